@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { coordinateSchema, pointSchema } from './geo.ts';
+import { directionIdSchema } from './lines.ts';
+import { idSchema, instantSchema, languageSchema } from './primitives.ts';
+
+export const activePeriodSchema = z.object({ start: instantSchema, end: instantSchema.nullable() });
+export type ActivePeriod = z.infer<typeof activePeriodSchema>;
+
+const temporaryStopSchema = pointSchema.extend({ id: idSchema, name: z.string() });
+export type TemporaryStop = z.infer<typeof temporaryStopSchema>;
+
+const replacementStopSchema = pointSchema.extend({
+  closedStopId: idSchema,
+  stopId: idSchema.describe('A stop id, or the id of one of `temporaryStops`'),
+  code: z.string().nullable().describe('Null for a temporary stop'),
+  name: z.string(),
+  distanceM: z.number().describe('Straight-line distance from the closed stop'),
+});
+export type ReplacementStop = z.infer<typeof replacementStopSchema>;
+
+const affectedSegmentSchema = z.object({
+  lineId: idSchema,
+  directionId: directionIdSchema,
+  fromStopId: idSchema.nullable().describe('Null from the start of the line'),
+  toStopId: idSchema.nullable().describe('Null to the end of the line'),
+  shape: z
+    .array(coordinateSchema)
+    .nullable()
+    .describe('The detour, from where it leaves the usual path to where it rejoins it'),
+  closedStopIds: z.array(idSchema),
+  replacementStops: z.array(replacementStopSchema),
+});
+export type AffectedSegment = z.infer<typeof affectedSegmentSchema>;
+
+export const alertSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['cut', 'detour']),
+  lineIds: z.array(idSchema),
+  title: z.string(),
+  body: z.string(),
+  translations: z.partialRecord(languageSchema, z.object({ title: z.string(), body: z.string() })),
+  ...activePeriodSchema.shape,
+  activePeriods: z
+    .array(activePeriodSchema)
+    .describe('If not empty, the alert applies only during these periods'),
+  detourShape: z.array(coordinateSchema).nullable(),
+  waypoints: z.array(z.union([coordinateSchema, z.string()])),
+  temporaryStops: z.array(temporaryStopSchema),
+  affectedSegments: z.array(affectedSegmentSchema),
+  version: z.int(),
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+export const alertsResponseSchema = z.object({ alerts: z.array(alertSchema) });

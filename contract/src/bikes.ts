@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { coordinateSchema, pointSchema } from './geo.ts';
+import { idSchema, instantSchema } from './primitives.ts';
+
+export const bikeStationSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  ...pointSchema.shape,
+  bikes: z.int().nonnegative().describe('Usable bikes'),
+  docks: z.int().nonnegative().describe('Free, usable docks'),
+  capacity: z.int().nonnegative(),
+  isRenting: z.boolean(),
+  isReturning: z.boolean(),
+  updatedAt: instantSchema,
+});
+export type BikeStation = z.infer<typeof bikeStationSchema>;
+
+export const bikeStationsResponseSchema = z.object({ stations: z.array(bikeStationSchema) });
+
+export const bikePathSchema = z.object({
+  id: idSchema,
+  name: z.string().nullable(),
+  kind: z.enum(['protected', 'lane', 'shared']),
+  isOneWay: z.boolean().describe('If true, travel follows the order of `geometry`'),
+  geometry: z.array(coordinateSchema).min(2),
+});
+export type BikePath = z.infer<typeof bikePathSchema>;
+
+export const bikePathsResponseSchema = z.object({ paths: z.array(bikePathSchema) });
+
+export function canRentBike(station: BikeStation): boolean {
+  return station.isRenting && station.bikes > 0;
+}
+
+export function canReturnBike(station: BikeStation): boolean {
+  return station.isReturning && station.docks > 0;
+}

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { instantSchema } from './primitives.ts';
+
+export const CARD_NUMBER_LENGTH = 16;
+
+/** Accepts spaces and hyphens; yields the digits. */
+export const cardNumberSchema = z
+  .string()
+  .max(64)
+  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .regex(/^\d{16}$/, 'must have exactly 16 digits');
+
+/** Accepts dots and spaces; yields the digits. */
+export const idNumberSchema = z
+  .string()
+  .max(32)
+  .overwrite((text) => text.replace(/[\s.]/g, ''))
+  .regex(/^\d{7,8}$/, 'must have 7 or 8 digits');
+
+export const cardStatusSchema = z.enum(['active', 'blocked']);
+export type CardStatus = z.infer<typeof cardStatusSchema>;
+
+const cardTokenSchema = z
+  .string()
+  .min(1)
+  .max(64)
+  .describe('Random value that reads only the balance of one card');
+
+export const cardBalanceRequestSchema = z.union([
+  z.object({ number: cardNumberSchema }),
+  z.object({ cardToken: cardTokenSchema }),
+]);
+export type CardBalanceRequest = z.infer<typeof cardBalanceRequestSchema>;
+
+const cardReferenceSchema = z.object({
+  cardToken: cardTokenSchema,
+  lastFourDigits: z.string().length(4),
+});
+export type CardReference = z.infer<typeof cardReferenceSchema>;
+
+/** An unknown card gets 404 with code `card_not_found`. */
+export const cardBalanceSchema = cardReferenceSchema.extend({
+  balance: z.number(),
+  balanceAt: instantSchema.describe("The fare system's timestamp"),
+  status: cardStatusSchema,
+});
+export type CardBalance = z.infer<typeof cardBalanceSchema>;
+
+export const cardLookupRequestSchema = z.object({ idNumber: idNumberSchema });
+export const cardLookupResponseSchema = z.object({ cards: z.array(cardReferenceSchema) });

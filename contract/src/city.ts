@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { boundsSchema, pointSchema } from './geo.ts';
+import { idSchema } from './primitives.ts';
+
+export const fareSchema = z.object({
+  id: idSchema,
+  name: z.string().min(1),
+  amount: z.number().nonnegative(),
+  validity: z.string(),
+});
+export type Fare = z.infer<typeof fareSchema>;
+
+export const faresResponseSchema = z.object({ fares: z.array(fareSchema) });
+
+export const fareRulesSchema = z.object({
+  busFareId: idSchema,
+  bikeFareId: idSchema.optional(),
+  transferWindowMin: z
+    .int()
+    .nonnegative()
+    .describe('Minutes after a paid boarding in which a transfer is free'),
+  freeTransferCount: z.int().nonnegative().describe('Free transfers per paid boarding'),
+});
+export type FareRules = z.infer<typeof fareRulesSchema>;
+
+export const citySchema = z.object({
+  name: z.string().min(1),
+  countryCode: z
+    .string()
+    .regex(/^[A-Z]{2}$/)
+    .describe('ISO 3166-1 alpha-2'),
+  currency: z
+    .string()
+    .regex(/^[A-Z]{3}$/)
+    .describe('ISO 4217'),
+  timeZone: z.string().describe('IANA time zone of the GTFS agency'),
+  center: pointSchema,
+  bounds: boundsSchema.describe('The box around all stops'),
+  fareRules: fareRulesSchema,
+});
+export type City = z.infer<typeof citySchema>;

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+/** `[lat, lon]`: the reverse of GeoJSON order. */
+export const coordinateSchema = z.tuple([latitudeSchema, longitudeSchema]);
+export type Coordinate = z.infer<typeof coordinateSchema>;
+
+export const pointSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });
+export type Point = z.infer<typeof pointSchema>;
+
+/** A point in a query string, where every value arrives as text. */
+export const pointQuerySchema = z.object({
+  lat: z.coerce.number().min(-90).max(90),
+  lon: z.coerce.number().min(-180).max(180),
+});
+
+export const boundsSchema = z.object({
+  south: latitudeSchema,
+  west: longitudeSchema,
+  north: latitudeSchema,
+  east: longitudeSchema,
+});
+export type Bounds = z.infer<typeof boundsSchema>;
+
+const EARTH_RADIUS_METERS = 6_371_008.8;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
+
+export function toPoint([lat, lon]: Coordinate): Point {
+  return { lat, lon };
+}
+
+export function toCoordinate({ lat, lon }: Point): Coordinate {
+  return [lat, lon];
+}
+
+/** Great-circle distance by the haversine formula. */
+export function calculateDistanceMeters(from: Point, to: Point): number {
+  const latitudeSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const longitudeSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
+  const cosineProduct =
+    Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const haversine = latitudeSine * latitudeSine + cosineProduct * longitudeSine * longitudeSine;
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Clockwise degrees from north in [0, 360), accurate over the extent of a city. */
+export function calculateBearingDegrees(from: Point, to: Point): number {
+  const eastDegrees = (to.lon - from.lon) * Math.cos(from.lat * RADIANS_PER_DEGREE);
+  return (Math.atan2(eastDegrees, to.lat - from.lat) / RADIANS_PER_DEGREE + 360) % 360;
+}
+
+/** The smallest box around `points`, which must not be empty. */
+export function calculateBounds(points: Iterable<Point>): Bounds {
+  const bounds = { south: 90, west: 180, north: -90, east: -180 };
+  for (const { lat, lon } of points) {
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.west = Math.min(bounds.west, lon);
+    bounds.north = Math.max(bounds.north, lat);
+    bounds.east = Math.max(bounds.east, lon);
+  }
+  return bounds;
+}
+
+export function isInsideBounds({ lat, lon }: Point, bounds: Bounds): boolean {
+  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema } from './primitives.ts';
+
+export const newsItemSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  body: z.string(),
+  publishedAt: instantSchema,
+});
+export type NewsItem = z.infer<typeof newsItemSchema>;
+
+export const newsQuerySchema = z.object({ cursor: z.string().max(200).optional() });
+
+export const newsPageSchema = z.object({
+  news: z.array(newsItemSchema),
+  nextCursor: z.string().nullable(),
+});
+export type NewsPage = z.infer<typeof newsPageSchema>;

@@ -1,0 +1,108 @@
+import { z } from 'zod';
+
+import { coordinateSchema, pointSchema } from './geo.ts';
+import { directionIdSchema, lineSummarySchema } from './lines.ts';
+import { idSchema, instantSchema, serviceDateSchema } from './primitives.ts';
+
+const planModeSchema = z.enum(['bus', 'bike']);
+export type PlanMode = z.infer<typeof planModeSchema>;
+
+export const planRequestSchema = z
+  .object({
+    origin: pointSchema,
+    destination: pointSchema,
+    departAt: instantSchema.optional(),
+    arriveBy: instantSchema.optional(),
+    modes: z
+      .array(planModeSchema)
+      .max(2)
+      .default(['bus', 'bike'])
+      .describe('Walking is always allowed'),
+  })
+  .refine(({ departAt, arriveBy }) => !(departAt && arriveBy), {
+    path: ['arriveBy'],
+    error: 'departAt and arriveBy are mutually exclusive',
+  });
+export type PlanRequest = z.input<typeof planRequestSchema>;
+
+const stepSchema = z.object({
+  maneuver: z.enum(['depart', 'straight', 'slightLeft', 'left', 'slightRight', 'right', 'uTurn']),
+  streetName: z.string().nullable(),
+  bearing: z
+    .number()
+    .describe('Direction of travel after the maneuver, in degrees clockwise from north'),
+  distanceM: z.number().describe('Distance from this maneuver to the next one'),
+  ...pointSchema.shape,
+});
+export type Step = z.infer<typeof stepSchema>;
+
+const legEndpointSchema = pointSchema.extend({
+  name: z
+    .string()
+    .nullable()
+    .describe("Stop or station name; null at the request's origin and destination"),
+  stopSequence: z.int().nullable().describe('Set on bus legs'),
+});
+export type LegEndpoint = z.infer<typeof legEndpointSchema>;
+
+const intermediateStopSchema = pointSchema.extend({
+  stopId: idSchema,
+  name: z.string(),
+  arrivalTime: instantSchema,
+});
+export type IntermediateStop = z.infer<typeof intermediateStopSchema>;
+
+export const legSchema = z.object({
+  mode: z.enum(['walk', 'bus', 'bike']),
+  from: legEndpointSchema,
+  to: legEndpointSchema,
+  start: instantSchema,
+  end: instantSchema,
+  geometry: z.array(coordinateSchema).min(1),
+  distanceM: z.number(),
+  steps: z.array(stepSchema).describe('Turn-by-turn steps of a walk or bike leg'),
+  fromStopId: idSchema.nullable(),
+  toStopId: idSchema.nullable(),
+  lineId: idSchema.nullable(),
+  line: lineSummarySchema.nullable(),
+  directionId: directionIdSchema.nullable(),
+  tripId: idSchema.nullable(),
+  serviceDate: serviceDateSchema.nullable(),
+  headsign: z.string().nullable(),
+  realtime: z.boolean(),
+  stopCount: z
+    .int()
+    .describe('Stops after boarding, the alighting stop included; 0 unless `mode` is `bus`'),
+  intermediateStops: z.array(intermediateStopSchema),
+  alertIds: z.array(idSchema),
+  fromStationId: idSchema.nullable(),
+  toStationId: idSchema.nullable(),
+  bikePathRatio: z.number().min(0).max(1).nullable(),
+});
+export type Leg = z.infer<typeof legSchema>;
+
+export const itinerarySchema = z.object({
+  id: z.string(),
+  durationMin: z.int(),
+  fare: z.number(),
+  legs: z.array(legSchema).min(1),
+  hasCut: z.boolean(),
+  alertIds: z.array(idSchema),
+  laterDepartures: z
+    .array(instantSchema)
+    .describe('Later departures of the first bus leg from its boarding stop'),
+});
+export type Itinerary = z.infer<typeof itinerarySchema>;
+
+export const planResponseSchema = z.object({
+  itineraries: z.array(itinerarySchema).max(3),
+  nextDepartureAt: instantSchema
+    .nullable()
+    .describe(
+      'Set when no bus runs near the requested time: the next `departAt` that has a bus itinerary',
+    ),
+});
+export type PlanResponse = z.infer<typeof planResponseSchema>;
+
+/** `code` of a 422 response to `POST /plan`. */
+export type PlanErrorCode = 'origin_outside_city' | 'destination_outside_city';
