@@ -1,0 +1,38 @@
+import type { LocalNotification, NotificationService } from '@/core/device/notification-service';
+import type { PermissionStatus } from '@/core/device/permission-status';
+
+interface ScheduledNotification extends LocalNotification {
+  readonly deliveryTime: Date;
+}
+
+/** Records notifications. The permission starts as granted; a request grants an undetermined one. */
+export class FakeNotificationService implements NotificationService {
+  readonly shownNotifications: LocalNotification[] = [];
+  readonly scheduledNotifications = new Map<string, ScheduledNotification>();
+  private permission: PermissionStatus = 'granted';
+
+  setPermission(status: PermissionStatus): void {
+    this.permission = status;
+  }
+
+  async getPermission(): Promise<PermissionStatus> {
+    return this.permission;
+  }
+
+  async requestPermission(): Promise<PermissionStatus> {
+    if (this.permission === 'undetermined') this.permission = 'granted';
+    return this.permission;
+  }
+
+  async showNotification(notification: LocalNotification): Promise<void> {
+    this.shownNotifications.push(notification);
+  }
+
+  async scheduleNotification(notification: LocalNotification, deliveryTime: Date): Promise<void> {
+    this.scheduledNotifications.set(notification.id, { ...notification, deliveryTime });
+  }
+
+  async cancelScheduledNotification(id: string): Promise<void> {
+    this.scheduledNotifications.delete(id);
+  }
+}

@@ -1,0 +1,27 @@
+import type { SpeechOutput, SpeechPriority, Utterance } from '@/core/device/speech-output';
+
+/** Records each utterance and ends it at once. */
+export class FakeSpeechOutput implements SpeechOutput {
+  /** Replaced on every change, so it serves as a `useSyncExternalStore` snapshot. */
+  utterances: readonly Utterance[] = [];
+  readonly stoppedPriorities: (SpeechPriority | undefined)[] = [];
+  private readonly utteranceListeners = new Set<() => void>();
+
+  async speakUtterance(utterance: Utterance): Promise<void> {
+    this.utterances = [...this.utterances, utterance];
+    this.utteranceListeners.forEach((listener) => listener());
+  }
+
+  stopSpeaking(priority?: SpeechPriority): void {
+    this.stoppedPriorities.push(priority);
+  }
+
+  getSpokenTexts(): string[] {
+    return this.utterances.map(({ text }) => text);
+  }
+
+  subscribeToUtterances(listener: () => void): () => void {
+    this.utteranceListeners.add(listener);
+    return () => this.utteranceListeners.delete(listener);
+  }
+}

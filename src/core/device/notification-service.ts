@@ -1,0 +1,25 @@
+import type { PermissionStatus } from './permission-status';
+
+export interface LocalNotification {
+  /** A later notification with the same id replaces this one. */
+  readonly id: string;
+  readonly title: string;
+  readonly body: string;
+  readonly shouldVibrate: boolean;
+}
+
+/** Translated names of the two Android channels, as the system settings list them. */
+export interface NotificationChannelNames {
+  readonly vibrating: string;
+  readonly nonVibrating: string;
+}
+
+export interface NotificationService {
+  getPermission(): Promise<PermissionStatus>;
+  /** Creates the channels first, because Android shows no prompt until one exists. */
+  requestPermission(channelNames: NotificationChannelNames): Promise<PermissionStatus>;
+  showNotification(notification: LocalNotification): Promise<void>;
+  /** The system delivers it at `deliveryTime` (device clock), even if the app is suspended. */
+  scheduleNotification(notification: LocalNotification, deliveryTime: Date): Promise<void>;
+  cancelScheduledNotification(id: string): Promise<void>;
+}
