@@ -1,0 +1,27 @@
+import { cardStatusSchema, instantSchema } from '@ochava/contract';
+import { z } from 'zod';
+
+export const MAX_CARD_COUNT = 10;
+export const MAX_ALIAS_LENGTH = 30;
+
+export const cardSchema = z
+  .object({
+    id: z.string(),
+    /** Null for a card linked by ID number: the lookup does not reveal card numbers. */
+    number: z.string().nullable(),
+    /** Null until the server has recognized the card. */
+    cardToken: z.string().nullable(),
+    lastFourDigits: z.string(),
+    /** Empty if the rider gave none. */
+    alias: z.string().max(MAX_ALIAS_LENGTH),
+    ownerIdNumber: z.string().nullable(),
+    /** `unknown`: the server has no such card. `unchecked`: it has not answered yet. */
+    status: z.enum([...cardStatusSchema.options, 'unknown', 'unchecked']),
+    lastBalance: z.number().nullable(),
+    balanceAt: instantSchema.nullable(),
+    /** Stored, so that a card keeps its colour when another one is unlinked. */
+    colorIndex: z.int().nonnegative(),
+    createdAt: instantSchema,
+  })
+  .readonly();
+export type Card = z.infer<typeof cardSchema>;
