@@ -24,6 +24,9 @@ const affectedSegmentSchema = z.object({
   directionId: directionIdSchema,
   fromStopId: idSchema.nullable().describe('Null from the start of the line'),
   toStopId: idSchema.nullable().describe('Null to the end of the line'),
+  stopIds: z
+    .array(idSchema)
+    .describe('The usual stops from `fromStopId` to `toStopId`; empty for a whole direction'),
   shape: z
     .array(coordinateSchema)
     .nullable()
@@ -47,7 +50,9 @@ export const alertSchema = z.object({
   detourShape: z.array(coordinateSchema).nullable(),
   waypoints: z.array(z.union([coordinateSchema, z.string()])),
   temporaryStops: z.array(temporaryStopSchema),
-  affectedSegments: z.array(affectedSegmentSchema),
+  affectedSegments: z
+    .array(affectedSegmentSchema)
+    .describe('A line of `lineIds` that has no segment is affected in both directions'),
   version: z.int(),
 });
 export type Alert = z.infer<typeof alertSchema>;

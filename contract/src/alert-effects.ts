@@ -1,0 +1,153 @@
+import { isAlertActive, isAlertActiveBetween } from './alert-period.ts';
+import type { AffectedSegment, Alert, ReplacementStop } from './alerts.ts';
+import type { Coordinate } from './geo.ts';
+import type { DirectionId } from './lines.ts';
+import type { Language } from './primitives.ts';
+
+export interface LineDirectionReference {
+  readonly lineId: string;
+  readonly directionId: DirectionId;
+}
+
+/** What one alert does to one part of a line's direction. */
+export interface AlertEffect {
+  readonly alert: Alert;
+  readonly segment: AffectedSegment;
+}
+
+export interface StopVisit extends LineDirectionReference {
+  readonly stopId: string;
+  readonly time: Date;
+}
+
+export interface StopClosure {
+  readonly alert: Alert;
+  /** Where to board instead. A temporary stop is served at the closed stop's times. */
+  readonly replacement: ReplacementStop | null;
+}
+
+export interface StopVisitEvaluation {
+  /** The active alerts of the line's direction: the one that closes the stop, then cuts, then the rest. */
+  readonly alerts: readonly Alert[];
+  readonly closure: StopClosure | null;
+}
+
+export interface Ride extends LineDirectionReference {
+  /** The stops from boarding to alighting, in order. */
+  readonly stopIds: readonly string[];
+  readonly start: Date;
+  readonly end: Date;
+}
+
+export interface RideEvaluation {
+  /** The alerts on the travelled part of the line, cuts first. */
+  readonly alerts: readonly Alert[];
+  /** The alert that removes the service on a part of the ride. */
+  readonly cut: Alert | null;
+  readonly detourShapes: readonly Coordinate[][];
+}
+
+export function createWholeDirectionSegment({
+  lineId,
+  directionId,
+}: LineDirectionReference): AffectedSegment {
+  return {
+    lineId,
+    directionId,
+    fromStopId: null,
+    toStopId: null,
+    stopIds: [],
+    shape: null,
+    closedStopIds: [],
+    replacementStops: [],
+  };
+}
+
+/** The effects of `alerts` on one direction of a line, whatever their periods. */
+export function findAlertEffects(
+  alerts: readonly Alert[],
+  direction: LineDirectionReference,
+): AlertEffect[] {
+  return alerts
+    .filter(({ lineIds }) => lineIds.includes(direction.lineId))
+    .flatMap((alert) => {
+      const segments = alert.affectedSegments.filter(({ lineId }) => lineId === direction.lineId);
+      if (segments.length === 0) return { alert, segment: createWholeDirectionSegment(direction) };
+      return segments
+        .filter(({ directionId }) => directionId === direction.directionId)
+        .map((segment) => ({ alert, segment }));
+    });
+}
+
+/** Whether no vehicle runs along the segment. A segment of one stop closes only that stop. */
+export function isServiceCut({ alert, segment }: AlertEffect): boolean {
+  return alert.kind === 'cut' && segment.stopIds.length !== 1;
+}
+
+/** Whether a vehicle that calls at the consecutive `stopIds` travels along a part of `segment`. */
+export function isSegmentTraversed(segment: AffectedSegment, stopIds: readonly string[]): boolean {
+  if (segment.stopIds.length === 0) return true;
+
+  const lastIndex = segment.stopIds.length - 1;
+  let previousIndex = -1;
+  for (const stopId of stopIds) {
+    const index = segment.stopIds.indexOf(stopId);
+    const isInnerStop = index > 0 && index < lastIndex;
+    if (isInnerStop || (previousIndex === 0 && index > 0)) return true;
+    previousIndex = index;
+  }
+  return false;
+}
+
+export function findStopClosure(
+  effects: readonly AlertEffect[],
+  stopId: string,
+): StopClosure | null {
+  const effect = effects.find(({ segment }) => segment.closedStopIds.includes(stopId));
+  if (!effect) return null;
+  const replacement = effect.segment.replacementStops.find((stop) => stop.closedStopId === stopId);
+  return { alert: effect.alert, replacement: replacement ?? null };
+}
+
+/** The distinct alerts behind `effects`, cuts first. */
+export function listEffectAlerts(effects: readonly AlertEffect[]): Alert[] {
+  return [...new Set([...effects.filter(isServiceCut), ...effects].map(({ alert }) => alert))];
+}
+
+export function listDetourShapes(effects: readonly AlertEffect[]): Coordinate[][] {
+  return effects.map(({ segment }) => segment.shape).filter((shape) => shape !== null);
+}
+
+export function evaluateStopVisit(alerts: readonly Alert[], visit: StopVisit): StopVisitEvaluation {
+  const effects = findAlertEffects(alerts, visit).filter(({ alert }) =>
+    isAlertActive(alert, visit.time),
+  );
+  const closure = findStopClosure(effects, visit.stopId);
+  const otherAlerts = listEffectAlerts(effects).filter((alert) => alert !== closure?.alert);
+  return { alerts: closure ? [closure.alert, ...otherAlerts] : otherAlerts, closure };
+}
+
+function isRideAffected(segment: AffectedSegment, { stopIds }: Ride): boolean {
+  const isAtReplacementStop = segment.replacementStops.some(
+    ({ stopId }) => stopId === stopIds.at(0) || stopId === stopIds.at(-1),
+  );
+  const hasClosedStop = segment.closedStopIds.some((stopId) => stopIds.includes(stopId));
+  return isAtReplacementStop || hasClosedStop || isSegmentTraversed(segment, stopIds);
+}
+
+export function evaluateRide(alerts: readonly Alert[], ride: Ride): RideEvaluation {
+  const effects = findAlertEffects(alerts, ride).filter(
+    ({ alert, segment }) =>
+      isRideAffected(segment, ride) && isAlertActiveBetween(alert, ride.start, ride.end),
+  );
+  return {
+    alerts: listEffectAlerts(effects),
+    cut: effects.find(isServiceCut)?.alert ?? null,
+    detourShapes: listDetourShapes(effects),
+  };
+}
+
+/** The translation for `language`, else the text that the editor wrote first. */
+export function getAlertText(alert: Alert, language: Language): Pick<Alert, 'title' | 'body'> {
+  return alert.translations[language] ?? { title: alert.title, body: alert.body };
+}
