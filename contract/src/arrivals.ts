@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { lineSummarySchema, vehiclePositionSchema } from './lines.ts';
+import { directionIdSchema, lineSummarySchema, vehiclePositionSchema } from './lines.ts';
 import { idSchema, instantSchema, serviceDateSchema } from './primitives.ts';
 
 /** A prediction or vehicle position that is older than this is ignored. */
@@ -25,6 +25,7 @@ const tripFields = {
   serviceDate: serviceDateSchema,
   lineId: idSchema,
   line: lineSummarySchema,
+  directionId: directionIdSchema,
   headsign: z.string(),
   vehicleId: z.string().nullable(),
   vehiclePosition: vehiclePositionSchema.nullable(),

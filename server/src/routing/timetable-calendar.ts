@@ -1,0 +1,67 @@
+import { TZDate } from '@date-fns/tz';
+
+export const SECONDS_PER_DAY = 86_400;
+export const MILLISECONDS_PER_DAY = SECONDS_PER_DAY * 1000;
+
+/** In the order of `Date.getUTCDay`. */
+export const WEEKDAYS = [
+  'sunday',
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
+/** The days on which a set of trips runs. A day number counts days since 1970-01-01. */
+export interface Service {
+  readonly weekdays: readonly Weekday[];
+  readonly firstDayNumber: number;
+  readonly lastDayNumber: number;
+  readonly addedDayNumbers: ReadonlySet<number>;
+  readonly removedDayNumbers: ReadonlySet<number>;
+}
+
+export interface ServiceDay {
+  readonly dayNumber: number;
+  /** `YYYY-MM-DD`. */
+  readonly date: string;
+  /** The instant of timetable time 0: noon minus 12 hours, which is not midnight on a DST change. */
+  readonly startMs: number;
+  /** 1 at the index of each service that runs. */
+  readonly activeServices: Uint8Array;
+}
+
+/** @param date - `YYYY-MM-DD`. */
+export function parseServiceDate(date: string): number {
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
+export function formatServiceDate(dayNumber: number): string {
+  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function isServiceActive(service: Service, dayNumber: number): boolean {
+  if (service.addedDayNumbers.has(dayNumber)) return true;
+  if (service.removedDayNumbers.has(dayNumber)) return false;
+  if (dayNumber < service.firstDayNumber || dayNumber > service.lastDayNumber) return false;
+  const weekday = WEEKDAYS[new Date(dayNumber * MILLISECONDS_PER_DAY).getUTCDay()];
+  return weekday !== undefined && service.weekdays.includes(weekday);
+}
+
+export function createServiceDay(
+  dayNumber: number,
+  { timeZone, services }: { readonly timeZone: string; readonly services: readonly Service[] },
+): ServiceDay {
+  const noon = new TZDate(1970, 0, 1 + dayNumber, 12, timeZone);
+  return {
+    dayNumber,
+    date: formatServiceDate(dayNumber),
+    startMs: noon.getTime() - MILLISECONDS_PER_DAY / 2,
+    activeServices: Uint8Array.from(services, (service) =>
+      Number(isServiceActive(service, dayNumber)),
+    ),
+  };
+}

@@ -1,0 +1,74 @@
+import type { DirectionId, LineSummary, Point } from '@ochava/contract';
+
+import type { Service } from './timetable-calendar.ts';
+
+/** Bits of `TimetableData.visitFlags`. */
+export const CAN_BOARD = 1;
+export const CAN_ALIGHT = 2;
+
+export const SHAPE_UNITS_PER_DEGREE = 1_000_000;
+
+export interface TimetableStop extends Readonly<Point> {
+  readonly id: string;
+  readonly code: string;
+  readonly name: string;
+  readonly parentStationId: string | null;
+}
+
+export interface TimetableLine {
+  readonly summary: LineSummary;
+  readonly longName: string;
+}
+
+export interface VariantHeader {
+  readonly lineIndex: number;
+  readonly directionId: DirectionId;
+  readonly headsign: string;
+}
+
+/**
+ * The stored form of a timetable; read it through `Timetable`.
+ *
+ * A *variant* is one path of a line: a shape and an ordered list of stop *visits*. A *pattern* is a
+ * set of trips of one variant that run on the same days and never overtake each other.
+ *
+ * Entries `i` and `i + 1` of a `…Starts` array delimit the rows that belong to item `i`.
+ */
+export interface TimetableData {
+  readonly timeZone: string;
+  readonly stops: readonly TimetableStop[];
+  readonly lines: readonly TimetableLine[];
+  readonly services: readonly Service[];
+  /** The latest time of any trip, in seconds since the start of its service day. */
+  readonly maxTime: number;
+
+  readonly variants: readonly VariantHeader[];
+  readonly variantShapeStarts: Int32Array;
+  readonly shapeLatitudes: Int32Array;
+  readonly shapeLongitudes: Int32Array;
+
+  readonly visitStopIndexes: Int32Array;
+  readonly visitStopSequences: Int32Array;
+  readonly visitFlags: Uint8Array;
+  readonly visitDistancesM: Float32Array;
+  /** Only the visits whose headsign differs from their variant's. */
+  readonly visitHeadsigns: ReadonlyMap<number, string>;
+
+  readonly patternVariantIndexes: Int32Array;
+  readonly patternServiceIndexes: Int32Array;
+  readonly patternFirstVisits: Int32Array;
+  readonly patternStopCounts: Int32Array;
+  readonly patternTripStarts: Int32Array;
+
+  readonly tripIds: readonly string[];
+  readonly tripPatternIndexes: Int32Array;
+  readonly tripStartTimes: Int32Array;
+  /** Index into the offset arrays. Consecutive trips with equal running times share their rows. */
+  readonly tripFirstOffsets: Int32Array;
+  readonly arrivalOffsets: Int32Array;
+  readonly departureOffsets: Int32Array;
+
+  readonly stopCallStarts: Int32Array;
+  readonly callPatternIndexes: Int32Array;
+  readonly callPositions: Int32Array;
+}

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { deserialize, serialize } from 'node:v8';
+
+import { type Point, REALTIME_MAX_AGE_MS } from '@ochava/contract';
+
+/** What a realtime feed reported about one trip on one service day. */
+interface TripObservation {
+  readonly tripIndex: number;
+  readonly dayNumber: number;
+  readonly observedAtMs: number;
+  readonly vehicleId: string | null;
+}
+
+export interface TripUpdate extends TripObservation {
+  readonly isCancelled: boolean;
+  /** Seconds at each position, or null without a prediction. Predicted times never decrease. */
+  readonly arrivalDelays: readonly (number | null)[];
+  readonly departureDelays: readonly (number | null)[];
+  readonly skippedPositions: readonly number[];
+  /** The vehicle has left every position below this one, whatever the schedule says. */
+  readonly passedStopCount: number;
+}
+
+export interface VehicleObservation extends TripObservation, Readonly<Point> {
+  readonly bearing: number | null;
+}
+
+/** Trip updates in shared memory: sending them to a worker thread copies only `id`. */
+export interface SharedRealtimeSnapshot {
+  /** Differs between snapshots, so a worker decodes each snapshot once. */
+  readonly id: string;
+  readonly bytes: Uint8Array;
+}
+
+export function isFresh({ observedAtMs }: TripObservation, nowMs: number): boolean {
+  return nowMs - observedAtMs <= REALTIME_MAX_AGE_MS;
+}
+
+function findFresh<Observation extends TripObservation>(
+  observations: readonly Observation[] | undefined,
+  dayNumber: number,
+  nowMs: number,
+): Observation | undefined {
+  return observations?.find((item) => item.dayNumber === dayNumber && isFresh(item, nowMs));
+}
+
+/** The immutable content of the latest GTFS-Realtime messages, resolved against a timetable. */
+export class RealtimeSnapshot {
+  /** Includes stale entries; filter them with `isFresh`. */
+  readonly tripUpdates: readonly TripUpdate[];
+  readonly vehicles: readonly VehicleObservation[];
+
+  readonly #updatesByTrip: ReadonlyMap<number, readonly TripUpdate[]>;
+  readonly #vehiclesByTrip: ReadonlyMap<number, readonly VehicleObservation[]>;
+  #shared?: SharedRealtimeSnapshot;
+
+  constructor(
+    tripUpdates: readonly TripUpdate[] = [],
+    vehicles: readonly VehicleObservation[] = [],
+  ) {
+    this.tripUpdates = tripUpdates;
+    this.vehicles = vehicles;
+    this.#updatesByTrip = Map.groupBy(tripUpdates, ({ tripIndex }) => tripIndex);
+    this.#vehiclesByTrip = Map.groupBy(vehicles, ({ tripIndex }) => tripIndex);
+  }
+
+  /** The result has trip updates and no vehicles. */
+  static fromShared({ bytes }: SharedRealtimeSnapshot): RealtimeSnapshot {
+    return new RealtimeSnapshot(deserialize(bytes));
+  }
+
+  toShared(): SharedRealtimeSnapshot {
+    if (!this.#shared) {
+      const serialized = serialize(this.tripUpdates);
+      const bytes = new Uint8Array(new SharedArrayBuffer(serialized.length));
+      bytes.set(serialized);
+      this.#shared = { id: randomUUID(), bytes };
+    }
+    return this.#shared;
+  }
+
+  /** Undefined if the trip has no update that is fresh at `nowMs`. */
+  findTripUpdate(tripIndex: number, dayNumber: number, nowMs: number): TripUpdate | undefined {
+    return findFresh(this.#updatesByTrip.get(tripIndex), dayNumber, nowMs);
+  }
+
+  findVehicle(tripIndex: number, dayNumber: number, nowMs: number): VehicleObservation | undefined {
+    return findFresh(this.#vehiclesByTrip.get(tripIndex), dayNumber, nowMs);
+  }
+}
