@@ -1,0 +1,121 @@
+import {
+  calculateBearingDegrees,
+  calculateBounds,
+  type Coordinate,
+  createPolyline,
+  getPointAlong,
+  toPoint,
+} from '@ochava/contract';
+import Flatbush from 'flatbush';
+
+import { restrictToMainComponent, type StreetTopology } from './main-component.ts';
+import {
+  getEdgeArcs,
+  getNodeCount,
+  getTailNode,
+  NO_NAME_INDEX,
+  type StreetGraph,
+} from './street-graph.ts';
+import type { StreetProfile } from './street-profiles.ts';
+
+/** Bearings are measured over this distance, which ignores the kink of a curb ramp. */
+const BEARING_SAMPLE_M = 15;
+
+export type DirectedPenalties = readonly [forward: number, backward: number];
+
+export interface StreetEdge {
+  readonly fromNodeId: number;
+  readonly toNodeId: number;
+  readonly coordinates: readonly Coordinate[];
+  readonly name: string | null;
+  readonly isBikePath: boolean;
+  readonly penalties: Readonly<Record<StreetProfile, DirectedPenalties>>;
+}
+
+function assignIndex<Key>(indexesByKey: Map<Key, number>, key: Key): number {
+  const index = indexesByKey.get(key) ?? indexesByKey.size;
+  indexesByKey.set(key, index);
+  return index;
+}
+
+function calculateOffsets(lengths: readonly number[]): Uint32Array {
+  let offset = 0;
+  return Uint32Array.from([0, ...lengths], (length) => (offset += length));
+}
+
+function buildTopology(edges: readonly StreetEdge[]): StreetTopology {
+  const nodesById = new Map<number, number>();
+  const arcHeadNodes = Uint32Array.from(
+    edges.flatMap(({ fromNodeId, toNodeId }) => [toNodeId, fromNodeId]),
+    (nodeId) => assignIndex(nodesById, nodeId),
+  );
+  const arcsByNode = Array.from({ length: nodesById.size }, (): number[] => []);
+  for (const arc of arcHeadNodes.keys()) arcsByNode[getTailNode({ arcHeadNodes }, arc)]?.push(arc);
+
+  return {
+    arcHeadNodes,
+    nodeArcOffsets: calculateOffsets(arcsByNode.map((arcs) => arcs.length)),
+    outgoingArcs: Uint32Array.from(arcsByNode.flat()),
+  };
+}
+
+function measureEdges(
+  edges: readonly StreetEdge[],
+  topology: StreetTopology,
+): Pick<StreetGraph, 'edgeLengthsM' | 'arcBearings' | 'nodeCoordinates'> {
+  const edgeLengthsM = new Float64Array(edges.length);
+  const arcBearings = new Uint16Array(edges.length * 2);
+  const nodeCoordinates = new Float64Array(getNodeCount(topology) * 2);
+
+  edges.forEach(({ coordinates }, edge) => {
+    const polyline = createPolyline(coordinates);
+    const measureArc = (arc: number, startM: number, sampleM: number): void => {
+      const start = getPointAlong(polyline, startM);
+      arcBearings[arc] = calculateBearingDegrees(start, getPointAlong(polyline, sampleM));
+      nodeCoordinates.set([start.lat, start.lon], getTailNode(topology, arc) * 2);
+    };
+    const [forwardArc, backwardArc] = getEdgeArcs(edge);
+    measureArc(forwardArc, 0, BEARING_SAMPLE_M);
+    measureArc(backwardArc, polyline.lengthM, polyline.lengthM - BEARING_SAMPLE_M);
+    edgeLengthsM[edge] = polyline.lengthM;
+  });
+  return { edgeLengthsM, arcBearings, nodeCoordinates };
+}
+
+function buildSpatialIndex(edges: readonly StreetEdge[]): Uint8Array {
+  const spatialIndex = new Flatbush(edges.length);
+  for (const { coordinates } of edges) {
+    const { west, south, east, north } = calculateBounds(coordinates.map(toPoint));
+    spatialIndex.add(west, south, east, north);
+  }
+  spatialIndex.finish();
+  return new Uint8Array(spatialIndex.data);
+}
+
+/** `edges` must not be empty. */
+export function buildStreetGraph(edges: readonly StreetEdge[]): StreetGraph {
+  const topology = buildTopology(edges);
+  const buildPenalties = (profile: StreetProfile): Uint8Array =>
+    restrictToMainComponent(
+      topology,
+      Uint8Array.from(edges.flatMap(({ penalties }) => penalties[profile])),
+    );
+  const nameIndexes = new Map<string, number>();
+  const edgeNameIndexes = Int32Array.from(edges, ({ name }) =>
+    name === null ? NO_NAME_INDEX : assignIndex(nameIndexes, name),
+  );
+
+  return {
+    ...topology,
+    ...measureEdges(edges, topology),
+    walkPenalties: buildPenalties('walk'),
+    bikePenalties: buildPenalties('bike'),
+    busPenalties: buildPenalties('bus'),
+    edgeNameIndexes,
+    edgeBikePathFlags: Uint8Array.from(edges, ({ isBikePath }) => Number(isBikePath)),
+    edgeGeometryOffsets: calculateOffsets(edges.map(({ coordinates }) => coordinates.length * 2)),
+    edgeGeometry: Float64Array.from(edges.flatMap(({ coordinates }) => coordinates.flat())),
+    edgeSpatialIndex: buildSpatialIndex(edges),
+    streetNames: [...nameIndexes.keys()],
+  };
+}

@@ -1,0 +1,55 @@
+import { createPolyline, getPointAlong, type Point, projectOntoPolyline } from '@ochava/contract';
+import type Flatbush from 'flatbush';
+
+import { searchAroundPoint } from './spatial-search.ts';
+import {
+  FORBIDDEN,
+  getArcCoordinates,
+  getArcLengthM,
+  getArcPenalty,
+  getEdgeArcs,
+  getForwardArc,
+  getPenalties,
+  isForwardArc,
+  type StreetGraph,
+} from './street-graph.ts';
+import type { StreetProfile } from './street-profiles.ts';
+
+/** A point, and the nearest position on an edge that `profile` may use. */
+export interface StreetLocation {
+  readonly point: Point;
+  readonly profile: StreetProfile;
+  readonly edge: number;
+  /** Distance from the start of the edge to `streetPoint`. */
+  readonly alongM: number;
+  readonly streetPoint: Point;
+  /** Distance between `point` and `streetPoint`. */
+  readonly offsetM: number;
+}
+
+export function getDistanceAlongArcM(
+  graph: StreetGraph,
+  arc: number,
+  { alongM }: StreetLocation,
+): number {
+  return isForwardArc(arc) ? alongM : getArcLengthM(graph, arc) - alongM;
+}
+
+export function findNearestLocation(
+  graph: StreetGraph,
+  edgeIndex: Flatbush,
+  { point, profile, radiusM }: { point: Point; profile: StreetProfile; radiusM: number },
+): StreetLocation | null {
+  const penalties = getPenalties(graph, profile);
+  let nearest: StreetLocation | null = null;
+
+  for (const edge of searchAroundPoint(edgeIndex, point, radiusM)) {
+    if (getEdgeArcs(edge).every((arc) => getArcPenalty(penalties, arc) === FORBIDDEN)) continue;
+    const polyline = createPolyline(getArcCoordinates(graph, getForwardArc(edge)));
+    const { alongM, offsetM } = projectOntoPolyline(polyline, point);
+    if (offsetM > (nearest?.offsetM ?? radiusM)) continue;
+    const streetPoint = getPointAlong(polyline, alongM);
+    nearest = { point, profile, edge, alongM, streetPoint, offsetM };
+  }
+  return nearest;
+}

@@ -1,0 +1,168 @@
+import { calculateDistanceMeters, type Point } from '@ochava/contract';
+import Flatbush from 'flatbush';
+
+import { SearchLabels } from './search-labels.ts';
+import { getEdgeArcs, getTailNode, type StreetGraph } from './street-graph.ts';
+import { findNearestLocation, type StreetLocation } from './street-location.ts';
+import type { StreetProfile } from './street-profiles.ts';
+import {
+  buildStreetRoute,
+  measureTravel,
+  type RouteEndpoints,
+  type StreetRoute,
+  type Travel,
+} from './street-route.ts';
+import { type SearchDirection, StreetSearch } from './street-search.ts';
+
+const DEFAULT_MAX_OFFSET_M = 500;
+const FIRST_SNAP_RADIUS_M = 20;
+const SNAP_RADIUS_GROWTH = 3;
+/** Preferences never make a route longer than this multiple of the shortest legal one. */
+const MAX_DETOUR_RATIO = 1.25;
+const REDUCED_PREFERENCE_WEIGHTS = [0.5, 0.25];
+
+/** A fixed list of points, such as stops or bike stations, snapped once for many searches. */
+export interface StreetTargets {
+  /** One entry per point; null if no usable street is near it. */
+  readonly locations: readonly (StreetLocation | null)[];
+  /** The targets on the edges that meet at a node. */
+  readonly targetIndexesByNode: ReadonlyMap<number, readonly number[]>;
+}
+
+export interface ReachedTarget extends Travel {
+  readonly targetIndex: number;
+}
+
+interface ReachQuery {
+  readonly origin: StreetLocation;
+  readonly targets: StreetTargets;
+  readonly maxDistanceM: number;
+  /** `backward` measures travel from each target to `origin`. */
+  readonly direction?: SearchDirection;
+}
+
+interface StreetPath {
+  readonly arcs: readonly number[];
+  readonly distanceM: number;
+}
+
+/** Searches a street graph. Threads share the graph, and each has its own router. */
+export class StreetRouter {
+  readonly #graph: StreetGraph;
+  readonly #edgeIndex: Flatbush;
+  readonly #labels: SearchLabels;
+
+  constructor(graph: StreetGraph) {
+    const { buffer, byteOffset } = graph.edgeSpatialIndex;
+    this.#graph = graph;
+    this.#edgeIndex = Flatbush.from(buffer, byteOffset);
+    this.#labels = new SearchLabels(graph);
+  }
+
+  /** Null if no edge that `profile` may use is within `maxOffsetM`. */
+  snapPoint(
+    { lat, lon }: Point,
+    profile: StreetProfile,
+    maxOffsetM = DEFAULT_MAX_OFFSET_M,
+  ): StreetLocation | null {
+    for (let radiusM = FIRST_SNAP_RADIUS_M; ; radiusM *= SNAP_RADIUS_GROWTH) {
+      const location = findNearestLocation(this.#graph, this.#edgeIndex, {
+        point: { lat, lon },
+        profile,
+        radiusM: Math.min(radiusM, maxOffsetM),
+      });
+      if (location || radiusM >= maxOffsetM) return location;
+    }
+  }
+
+  indexTargets(
+    points: readonly Point[],
+    profile: StreetProfile,
+    maxOffsetM = DEFAULT_MAX_OFFSET_M,
+  ): StreetTargets {
+    const locations = points.map((point) => this.snapPoint(point, profile, maxOffsetM));
+    const targetIndexesByNode = new Map<number, number[]>();
+    locations.forEach((location, targetIndex) => {
+      for (const node of location ? this.#getEdgeNodes(location) : []) {
+        targetIndexesByNode.set(node, [...(targetIndexesByNode.get(node) ?? []), targetIndex]);
+      }
+    });
+    return { locations, targetIndexesByNode };
+  }
+
+  /** The targets within `maxDistanceM` of travel, offsets included, nearest first. */
+  findReachableTargets({ origin, targets, maxDistanceM, direction }: ReachQuery): ReachedTarget[] {
+    const search = new StreetSearch(this.#graph, this.#labels, {
+      origin,
+      direction,
+      maxDistanceM: maxDistanceM - origin.offsetM,
+    });
+    const candidateIndexes = new Set<number>();
+    const addCandidates = (node: number): void =>
+      targets.targetIndexesByNode.get(node)?.forEach((index) => candidateIndexes.add(index));
+
+    // A target on the origin's own edge can be in range when neither end of the edge is.
+    this.#getEdgeNodes(origin).forEach(addCandidates);
+    for (let node = search.settleNextNode(); node !== undefined; node = search.settleNextNode()) {
+      addCandidates(node);
+    }
+
+    const reachedTargets: ReachedTarget[] = [];
+    for (const targetIndex of candidateIndexes) {
+      const to = targets.locations[targetIndex];
+      const approach = to && search.findApproach(to);
+      if (!approach) continue;
+      const { distanceM, durationS } = measureTravel({ from: origin, to }, approach.distanceM);
+      if (distanceM <= maxDistanceM) reachedTargets.push({ targetIndex, distanceM, durationS });
+    }
+    return reachedTargets.sort((left, right) => left.distanceM - right.distanceM);
+  }
+
+  /** The route that the endpoints' profile prefers, at most 25% longer than the shortest one. */
+  findRoute(endpoints: RouteEndpoints): StreetRoute | null {
+    const path = this.#findPreferredPath(endpoints);
+    return path && buildStreetRoute(this.#graph, endpoints, path.arcs);
+  }
+
+  /** The shortest route that obeys access and one-way rules. */
+  findShortestRoute(endpoints: RouteEndpoints): StreetRoute | null {
+    const path = this.#findPath(endpoints, 0);
+    return path && buildStreetRoute(this.#graph, endpoints, path.arcs);
+  }
+
+  #findPreferredPath(endpoints: RouteEndpoints): StreetPath | null {
+    const preferredPath = this.#findPath(endpoints, 1);
+    if (!preferredPath) return null;
+    // No path is shorter than the straight line, so most routes need no second search.
+    const straightM = calculateDistanceMeters(endpoints.from.streetPoint, endpoints.to.streetPoint);
+    if (preferredPath.distanceM <= straightM * MAX_DETOUR_RATIO) return preferredPath;
+
+    const shortestPath = this.#findPath(endpoints, 0) ?? preferredPath;
+    const maxDistanceM = shortestPath.distanceM * MAX_DETOUR_RATIO;
+    if (preferredPath.distanceM <= maxDistanceM) return preferredPath;
+    for (const preferenceWeight of REDUCED_PREFERENCE_WEIGHTS) {
+      const path = this.#findPath(endpoints, preferenceWeight);
+      if (path && path.distanceM <= maxDistanceM) return path;
+    }
+    return shortestPath;
+  }
+
+  #findPath({ from, to }: RouteEndpoints, preferenceWeight: number): StreetPath | null {
+    const search = new StreetSearch(this.#graph, this.#labels, {
+      origin: from,
+      goal: to.streetPoint,
+      preferenceWeight,
+    });
+    const lastNodes = this.#getEdgeNodes(to);
+    let approach = search.findApproach(to);
+    while (search.getFrontierCost() < (approach?.cost ?? Infinity)) {
+      const node = search.settleNextNode();
+      if (node !== undefined && lastNodes.includes(node)) approach = search.findApproach(to);
+    }
+    return approach ? { arcs: search.traceArcs(approach), distanceM: approach.distanceM } : null;
+  }
+
+  #getEdgeNodes({ edge }: StreetLocation): number[] {
+    return getEdgeArcs(edge).map((arc) => getTailNode(this.#graph, arc));
+  }
+}
