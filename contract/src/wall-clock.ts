@@ -1,0 +1,30 @@
+import { tzOffset } from '@date-fns/tz/tzOffset';
+
+/** Every time zone changes its offset on a multiple of 15 minutes. */
+const OFFSET_INTERVAL_MS = 900_000;
+const MAX_CACHED_OFFSETS = 2000;
+
+/** `tzOffset` formats a date on each call, which is slow on Hermes with the Intl polyfills. */
+const cachedOffsetsMs = new Map<string, number>();
+
+function getUtcOffsetMs(timeMs: number, timeZone: string): number {
+  const cacheKey = `${timeZone} ${Math.floor(timeMs / OFFSET_INTERVAL_MS)}`;
+  let offsetMs = cachedOffsetsMs.get(cacheKey);
+  if (offsetMs === undefined) {
+    if (cachedOffsetsMs.size >= MAX_CACHED_OFFSETS) cachedOffsetsMs.clear();
+    offsetMs = tzOffset(timeZone, new Date(timeMs)) * 60_000;
+    cachedOffsetsMs.set(cacheKey, offsetMs);
+  }
+  return offsetMs;
+}
+
+/** A date whose UTC fields (`getUTCHours`, `getUTCDay`) read as a clock in `timeZone` at `instant`. */
+export function toWallClock(instant: Date, timeZone: string): Date {
+  return new Date(instant.getTime() + getUtcOffsetMs(instant.getTime(), timeZone));
+}
+
+/** The inverse of {@link toWallClock}. */
+export function fromWallClock(wallClock: Date, timeZone: string): Date {
+  const estimateMs = wallClock.getTime() - getUtcOffsetMs(wallClock.getTime(), timeZone);
+  return new Date(wallClock.getTime() - getUtcOffsetMs(estimateMs, timeZone));
+}
