@@ -1,9 +1,11 @@
+export * from './alert-effects.ts';
 export * from './alert-period.ts';
 export * from './alerts.ts';
 export * from './arrivals.ts';
 export * from './bikes.ts';
 export * from './cards.ts';
 export * from './city.ts';
+export * from './detour-path.ts';
 export * from './errors.ts';
 export * from './geo.ts';
 export * from './lines.ts';
@@ -22,3 +24,4 @@ export * from './stops.ts';
 export * from './taxi.ts';
 export * from './tours.ts';
 export * from './walking.ts';
+export * from './wall-clock.ts';
