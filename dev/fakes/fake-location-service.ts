@@ -20,6 +20,7 @@ export interface FakeLocation extends Point {
 /** Both permissions start as granted. A request grants one that was set to `undetermined`. */
 export class FakeLocationService implements LocationService {
   isBackgroundTracking = false;
+  isPrecise = true;
   private location: FakeLocation | null;
   private readonly listeners = new Set<LocationListener>();
   private readonly permissions: Record<LocationPermissionName, PermissionStatus> = {
@@ -57,6 +58,10 @@ export class FakeLocationService implements LocationService {
 
   async requestForegroundPermission(): Promise<PermissionStatus> {
     return this.requestPermission('location');
+  }
+
+  async isPreciseLocationGranted(): Promise<boolean> {
+    return this.isPrecise;
   }
 
   async getBackgroundPermission(): Promise<PermissionStatus> {

@@ -19,6 +19,8 @@ export class FakeNotificationService implements NotificationService {
     return this.permission;
   }
 
+  async registerChannels(): Promise<void> {}
+
   async requestPermission(): Promise<PermissionStatus> {
     if (this.permission === 'undetermined') this.permission = 'granted';
     return this.permission;
@@ -32,7 +34,16 @@ export class FakeNotificationService implements NotificationService {
     this.scheduledNotifications.set(notification.id, { ...notification, deliveryTime });
   }
 
-  async cancelScheduledNotification(id: string): Promise<void> {
-    this.scheduledNotifications.delete(id);
+  async cancelScheduledNotification(id: string): Promise<boolean> {
+    return this.scheduledNotifications.delete(id);
+  }
+
+  /** Shows the scheduled notifications whose time has come, as the system would. */
+  deliverDueNotifications(): void {
+    for (const { deliveryTime, ...notification } of this.scheduledNotifications.values()) {
+      if (deliveryTime.getTime() > Date.now()) continue;
+      this.scheduledNotifications.delete(notification.id);
+      this.shownNotifications.push(notification);
+    }
   }
 }

@@ -12,7 +12,7 @@ export class FakeSpeechOutput implements SpeechOutput {
     this.utteranceListeners.forEach((listener) => listener());
   }
 
-  stopSpeaking(priority?: SpeechPriority): void {
+  async stopSpeaking(priority?: SpeechPriority): Promise<void> {
     this.stoppedPriorities.push(priority);
   }
 

@@ -20,6 +20,8 @@ export interface TrackingNotice {
 export interface LocationService {
   getForegroundPermission(): Promise<PermissionStatus>;
   requestForegroundPermission(): Promise<PermissionStatus>;
+  /** False if the rider granted only the approximate location. */
+  isPreciseLocationGranted(): Promise<boolean>;
   getBackgroundPermission(): Promise<PermissionStatus>;
   /** Needs the foreground permission. Opens the system settings on Android 11 and later. */
   requestBackgroundPermission(): Promise<PermissionStatus>;

@@ -16,10 +16,12 @@ export interface NotificationChannelNames {
 
 export interface NotificationService {
   getPermission(): Promise<PermissionStatus>;
-  /** Creates the channels first, because Android shows no prompt until one exists. */
-  requestPermission(channelNames: NotificationChannelNames): Promise<PermissionStatus>;
+  /** Creates or renames the channels. Android shows no permission prompt until one exists. */
+  registerChannels(channelNames: NotificationChannelNames): Promise<void>;
+  requestPermission(): Promise<PermissionStatus>;
   showNotification(notification: LocalNotification): Promise<void>;
   /** The system delivers it at `deliveryTime` (device clock), even if the app is suspended. */
   scheduleNotification(notification: LocalNotification, deliveryTime: Date): Promise<void>;
-  cancelScheduledNotification(id: string): Promise<void>;
+  /** @returns False if no notification with this id was awaiting delivery. */
+  cancelScheduledNotification(id: string): Promise<boolean>;
 }

@@ -16,6 +16,9 @@ export interface Utterance {
 export interface SpeechOutput {
   /** Resolves when the utterance has ended, failed or been stopped. Never rejects. */
   speakUtterance(utterance: Utterance): Promise<void>;
-  /** Stops and dequeues the utterances of `priority`, or all but alarms if it is omitted. */
-  stopSpeaking(priority?: SpeechPriority): void;
+  /**
+   * Stops and dequeues the utterances of `priority`, or all but alarms if it is omitted.
+   * Await it before recording, because the end of speech deactivates the iOS audio session.
+   */
+  stopSpeaking(priority?: SpeechPriority): Promise<void>;
 }

@@ -1,0 +1,66 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { toPermissionDecision, toPermissionStatus } from './expo-permission';
+import type {
+  LocalNotification,
+  NotificationChannelNames,
+  NotificationService,
+} from './notification-service';
+
+// An Android channel's vibration is immutable, so each value of the setting has its own channel.
+const VIBRATING_CHANNEL_ID = 'alarms-vibrating';
+const NON_VIBRATING_CHANNEL_ID = 'alarms-non-vibrating';
+const VIBRATION_PATTERN_MS = [0, 600, 200, 600, 200, 600];
+
+async function registerChannels(channelNames: NotificationChannelNames): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(VIBRATING_CHANNEL_ID, {
+    name: channelNames.vibrating,
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+    vibrationPattern: VIBRATION_PATTERN_MS,
+  });
+  await Notifications.setNotificationChannelAsync(NON_VIBRATING_CHANNEL_ID, {
+    name: channelNames.nonVibrating,
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: false,
+  });
+}
+
+/** Without `deliveryTime`, the notification is shown immediately. */
+async function postNotification(
+  { id, title, body, shouldVibrate }: LocalNotification,
+  deliveryTime?: Date,
+): Promise<void> {
+  const channelId = shouldVibrate ? VIBRATING_CHANNEL_ID : NON_VIBRATING_CHANNEL_ID;
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
+    trigger: deliveryTime
+      ? {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: deliveryTime,
+          delivery: 'alarmClock',
+          channelId,
+        }
+      : { channelId },
+  });
+}
+
+async function cancelScheduledNotification(id: string): Promise<boolean> {
+  const pendingRequests = await Notifications.getAllScheduledNotificationsAsync();
+  await Notifications.cancelScheduledNotificationAsync(id);
+  return pendingRequests.some(({ identifier }) => identifier === id);
+}
+
+export function createExpoNotificationService(): NotificationService {
+  return {
+    getPermission: () => Notifications.getPermissionsAsync().then(toPermissionStatus),
+    requestPermission: () => Notifications.requestPermissionsAsync().then(toPermissionDecision),
+    registerChannels,
+    showNotification: postNotification,
+    scheduleNotification: postNotification,
+    cancelScheduledNotification,
+  };
+}
