@@ -1,0 +1,87 @@
+import { z } from 'zod';
+
+import { OperatorError } from './operator-error.ts';
+
+const requiredTextSchema = z.string({ error: 'is required' });
+const feedUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an HTTP(S) URL' }).optional();
+
+const databaseUrlSchema = requiredTextSchema.regex(
+  /^postgres(ql)?:\/\//,
+  'must have the form postgres://user:password@host:5432/database',
+);
+
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'must list IP addresses or CIDR ranges',
+});
+
+const originSchema = z
+  .url({ protocol: /^https?$/, error: 'must list origins such as https://example.org' })
+  .transform((url) => new URL(url).origin);
+
+function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
+  return z
+    .string()
+    .transform((text) => text.split(',').map((item) => item.trim()))
+    .pipe(z.array(itemSchema))
+    .default([]);
+}
+
+const configurationSchema = z
+  .object({
+    DATABASE_URL: databaseUrlSchema,
+    CITY_BUILD_DIRECTORY: requiredTextSchema,
+    CARD_HASH_SECRET: requiredTextSchema.min(
+      32,
+      'must have at least 32 characters; generate one with `openssl rand -hex 32`',
+    ),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    TRUSTED_PROXIES: createListSchema(proxyAddressSchema),
+    CORS_ORIGINS: createListSchema(originSchema),
+    RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    PLANNER_WORKER_COUNT: z.coerce.number().int().min(1).max(64).default(2),
+    GTFS_RT_TRIP_UPDATES_URL: feedUrlSchema,
+    GTFS_RT_VEHICLE_POSITIONS_URL: feedUrlSchema,
+    GTFS_RT_ALERTS_URL: feedUrlSchema,
+    GBFS_URL: feedUrlSchema,
+  })
+  .transform((environment) => ({
+    databaseUrl: environment.DATABASE_URL,
+    cityBuildDirectory: environment.CITY_BUILD_DIRECTORY,
+    cardHashSecret: environment.CARD_HASH_SECRET,
+    host: environment.HOST,
+    port: environment.PORT,
+    trustedProxies: environment.TRUSTED_PROXIES,
+    corsOrigins: environment.CORS_ORIGINS,
+    rateLimitPerMinute: environment.RATE_LIMIT_PER_MINUTE,
+    logLevel: environment.LOG_LEVEL,
+    plannerWorkerCount: environment.PLANNER_WORKER_COUNT,
+    tripUpdatesUrl: environment.GTFS_RT_TRIP_UPDATES_URL,
+    vehiclePositionsUrl: environment.GTFS_RT_VEHICLE_POSITIONS_URL,
+    alertsUrl: environment.GTFS_RT_ALERTS_URL,
+    gbfsUrl: environment.GBFS_URL,
+  }));
+
+export type Configuration = Readonly<z.output<typeof configurationSchema>>;
+
+/** An empty variable counts as unset. The error names variables but no values, which may be secret. */
+function parseEnvironment<Output>(
+  schema: z.ZodType<Output>,
+  environment: NodeJS.Dict<string>,
+): Output {
+  const entries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(entries));
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`);
+  throw new OperatorError(problems.join('\n'));
+}
+
+export function readConfiguration(environment: NodeJS.Dict<string>): Configuration {
+  return parseEnvironment(configurationSchema, environment);
+}
+
+export function readDatabaseUrl(environment: NodeJS.Dict<string>): string {
+  return parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema }), environment).DATABASE_URL;
+}

@@ -1,0 +1,74 @@
+import type { CardStatus, Coordinate, TaxiStatus } from '@ochava/contract';
+import type { Generated, JSONColumnType } from 'kysely';
+
+export const ROLES = ['editor', 'fare-system', 'dispatcher'] as const;
+export type Role = (typeof ROLES)[number];
+
+interface AccessTokensTable {
+  readonly id: Generated<number>;
+  readonly name: string;
+  readonly role: Role;
+  readonly tokenHash: Buffer;
+  readonly createdAt: Generated<Date>;
+  readonly revokedAt: Date | null;
+}
+
+interface AuditLogTable {
+  readonly id: Generated<string>;
+  readonly accessTokenId: number;
+  readonly action: string;
+  readonly targetId: string;
+  readonly createdAt: Generated<Date>;
+}
+
+interface CardsTable {
+  readonly numberHash: Buffer;
+  readonly idNumberHash: Buffer | null;
+  readonly cardToken: Generated<string>;
+  readonly lastFourDigits: string;
+  /** A `bigint`, which pg returns as text. */
+  readonly balanceMinorUnits: string;
+  readonly balanceAt: Date;
+  readonly status: CardStatus;
+}
+
+/** Pickup, note and phone are null once erased. */
+interface TaxiRequestsTable {
+  readonly id: string;
+  readonly pickupLat: number | null;
+  readonly pickupLon: number | null;
+  readonly note: string | null;
+  readonly phone: string | null;
+  readonly status: TaxiStatus;
+  readonly plate: string | null;
+  readonly etaMin: number | null;
+  readonly createdAt: Date;
+  readonly endedAt: Date | null;
+}
+
+interface NewsTable {
+  readonly id: Generated<string>;
+  readonly title: string;
+  readonly body: string;
+  readonly publishedAt: Date;
+}
+
+interface ToursTable {
+  readonly id: Generated<string>;
+  readonly title: string;
+  readonly description: string;
+  readonly points: JSONColumnType<Coordinate[]>;
+  readonly pointNames: string[];
+  readonly stopIds: string[];
+  readonly createdAt: Generated<Date>;
+}
+
+/** Tables and columns are snake_case in PostgreSQL and camelCase in queries. */
+export interface Tables {
+  readonly accessTokens: AccessTokensTable;
+  readonly auditLog: AuditLogTable;
+  readonly cards: CardsTable;
+  readonly taxiRequests: TaxiRequestsTable;
+  readonly news: NewsTable;
+  readonly tours: ToursTable;
+}

@@ -1,0 +1,98 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+
+import cors from '@fastify/cors';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
+import { z } from 'zod';
+
+import type { Configuration } from './configuration.ts';
+import { handleError } from './error-handler.ts';
+import { HttpError } from './http-error.ts';
+import { registerOpenApi } from './openapi.ts';
+import { createGeneralRateLimitHook } from './rate-limits.ts';
+import { RouteLogController } from './route-log-controller.ts';
+
+const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
+/** Long enough to receive the largest balance upload. */
+const REQUEST_TIMEOUT_MS = 15 * 60_000;
+/** An id of 255 characters, percent-encoded. */
+const MAX_PARAMETER_LENGTH = 255 * 9;
+
+export type HttpServer = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export interface HttpServerOptions extends Pick<
+  Configuration,
+  'trustedProxies' | 'corsOrigins' | 'rateLimitPerMinute' | 'logLevel'
+> {
+  /** Receives the log's JSON lines; standard output by default. */
+  readonly logStream?: { write(line: string): void };
+}
+
+/** Validates a response and strips undeclared fields, with a parser that zod compiles once. */
+function compileSerializer({ schema }: { schema: z.ZodType }): (body: unknown) => string {
+  const compiledSchema = z.compile(schema);
+  return (body) => JSON.stringify(compiledSchema.parse(body));
+}
+
+function addSecurityHeaders(server: HttpServer): void {
+  // Built once, which @fastify/helmet does per request. The disabled headers concern only HTML.
+  const setSecurityHeaders = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    referrerPolicy: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
+  server.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
+}
+
+/** A Fastify instance with everything that all routes share, and no feature. */
+export async function createHttpServer(options: HttpServerOptions): Promise<HttpServer> {
+  const server = Fastify({
+    logger: { level: options.logLevel, stream: options.logStream },
+    logController: new RouteLogController(),
+    childLoggerFactory: (logger) => logger,
+    trustProxy: options.trustedProxies.length > 0 && options.trustedProxies,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(compileSerializer);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler((request) => {
+    throw new HttpError(404, 'route_not_found', `No ${request.method} route matches this path`);
+  });
+
+  addSecurityHeaders(server);
+  if (options.corsOrigins.length > 0) {
+    await server.register(cors, {
+      origin: options.corsOrigins,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['etag', 'retry-after'],
+      maxAge: 7200,
+    });
+  }
+  server.addHook('onRequest', createGeneralRateLimitHook(options.rateLimitPerMinute));
+  await registerOpenApi(server);
+  return server;
+}

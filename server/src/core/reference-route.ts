@@ -1,0 +1,60 @@
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+
+import { negotiate } from '@fastify/accept-negotiator';
+import type { z } from 'zod';
+
+import type { HttpServer } from './http-server.ts';
+
+const compressWithGzip = promisify(gzip);
+
+interface ReferenceRoute<Body extends object> {
+  readonly url: string;
+  readonly tag: string;
+  readonly summary: string;
+  readonly schema: z.ZodType<Body>;
+  /** Called per request. The body is encoded again only when this returns another object. */
+  readonly getBody: () => NoInfer<Body> | Promise<NoInfer<Body>>;
+}
+
+interface EncodedBody {
+  readonly json: Buffer;
+  readonly gzippedJson: Buffer;
+  readonly entityTag: string;
+}
+
+async function encodeBody(body: unknown): Promise<EncodedBody> {
+  const json = Buffer.from(JSON.stringify(body));
+  const entityTag = `"${hash('sha1', json, 'base64url')}"`;
+  return { json, gzippedJson: await compressWithGzip(json), entityTag };
+}
+
+/** Registers a GET route for data that rarely changes: validated and compressed once, with an ETag. */
+export function registerReferenceRoute<Body extends object>(
+  server: HttpServer,
+  { url, tag, summary, schema, getBody }: ReferenceRoute<Body>,
+): void {
+  const encodedBodies = new WeakMap<Body, Promise<EncodedBody>>();
+  const response: Record<number, z.ZodType> = { 200: schema };
+
+  function getEncodedBody(body: Body): Promise<EncodedBody> {
+    const encodedBody = encodedBodies.get(body) ?? encodeBody(schema.parse(body));
+    encodedBodies.set(body, encodedBody);
+    return encodedBody;
+  }
+
+  server.get(url, { schema: { tags: [tag], summary, response } }, async (request, reply) => {
+    const { json, gzippedJson, entityTag } = await getEncodedBody(await getBody());
+    reply.headers({
+      etag: `W/${entityTag}`,
+      'cache-control': 'no-cache',
+      vary: 'Origin, Accept-Encoding',
+    });
+    if (request.headers['if-none-match']?.includes(entityTag)) return reply.code(304).send();
+
+    reply.type('application/json; charset=utf-8');
+    const acceptsGzip = negotiate(request.headers['accept-encoding'] ?? '', ['gzip']) === 'gzip';
+    return acceptsGzip ? reply.header('content-encoding', 'gzip').send(gzippedJson) : json;
+  });
+}
