@@ -49,3 +49,20 @@ export type CardBalance = z.infer<typeof cardBalanceSchema>;
 
 export const cardLookupRequestSchema = z.object({ idNumber: idNumberSchema });
 export const cardLookupResponseSchema = z.object({ cards: z.array(cardReferenceSchema) });
+
+export const MAX_CARD_BALANCE = 1e9;
+
+export const cardRecordSchema = z.object({
+  number: cardNumberSchema,
+  idNumber: idNumberSchema.nullish().describe('Absent or null for an unregistered card'),
+  balance: z.number().min(-MAX_CARD_BALANCE).max(MAX_CARD_BALANCE),
+  balanceAt: instantSchema,
+  status: cardStatusSchema.default('active'),
+});
+export type CardRecord = z.input<typeof cardRecordSchema>;
+
+export const cardUploadResultSchema = z.object({
+  rowCount: z.int().describe('Rows received'),
+  changedCardCount: z.int().describe('Cards added or changed'),
+});
+export type CardUploadResult = z.infer<typeof cardUploadResultSchema>;

@@ -17,3 +17,12 @@ export const newsPageSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 export type NewsPage = z.infer<typeof newsPageSchema>;
+
+export const newsDraftSchema = z.object({
+  title: z.string().trim().min(1).max(200),
+  body: z.string().trim().min(1).max(20_000).describe('Plain text; markup is shown as typed'),
+  publishedAt: instantSchema
+    .optional()
+    .describe('Riders see the item from this instant. Default: now, or unchanged in an update.'),
+});
+export type NewsDraft = z.input<typeof newsDraftSchema>;

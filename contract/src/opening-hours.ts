@@ -1,6 +1,13 @@
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
 
-/** Minutes since Monday 00:00 in the city's time zone; `endMinute` is exclusive. */
+const MS_PER_MINUTE = 60_000;
+export const MINUTES_PER_WEEK = 7 * 24 * 60;
+
+/**
+ * Minutes since Monday 00:00 in the city's time zone; `endMinute` is exclusive. Hours that run from
+ * Sunday into Monday are two intervals.
+ */
 const weeklyIntervalSchema = z.object({ startMinute: z.int(), endMinute: z.int() });
 export type WeeklyInterval = z.infer<typeof weeklyIntervalSchema>;
 
@@ -11,3 +18,46 @@ export const openingHoursSchema = z.object({
     .nullable()
     .describe('Null if the hours are unknown'),
 });
+export type OpeningHours = z.infer<typeof openingHoursSchema>;
+
+export interface OpeningStatus {
+  readonly isOpen: boolean;
+  /** When `isOpen` next changes; null if it never does. */
+  readonly nextChange: Date | null;
+}
+
+/** The wall-clock time of `instant` in `timeZone`, as minutes since Monday 00:00. */
+export function getMinuteOfWeek(instant: Date, timeZone: string): number {
+  const wallClock = new Date(instant.getTime() + tzOffset(timeZone, instant) * MS_PER_MINUTE);
+  const daysSinceMonday = (wallClock.getUTCDay() + 6) % 7;
+  return (daysSinceMonday * 24 + wallClock.getUTCHours()) * 60 + wallClock.getUTCMinutes();
+}
+
+/** To filter a list, call `getMinuteOfWeek` once and this per item: time zone lookups are slow. */
+export function isOpenAtMinute(
+  intervals: readonly WeeklyInterval[],
+  minuteOfWeek: number,
+): boolean {
+  return intervals.some(
+    ({ startMinute, endMinute }) => startMinute <= minuteOfWeek && minuteOfWeek < endMinute,
+  );
+}
+
+export function getOpeningStatus(
+  intervals: readonly WeeklyInterval[],
+  now: Date,
+  timeZone: string,
+): OpeningStatus {
+  const currentMinute = getMinuteOfWeek(now, timeZone);
+  const isOpen = isOpenAtMinute(intervals, currentMinute);
+  const minutesToChanges = intervals
+    .flatMap(({ startMinute, endMinute }) => [startMinute, endMinute % MINUTES_PER_WEEK])
+    .filter((boundary) => isOpenAtMinute(intervals, boundary) !== isOpen)
+    .map((boundary) => (boundary - currentMinute + MINUTES_PER_WEEK) % MINUTES_PER_WEEK);
+  if (minutesToChanges.length === 0) return { isOpen, nextChange: null };
+
+  // Wall-clock arithmetic, so the result is right across a daylight saving change.
+  const nextChange = new TZDate(now, timeZone);
+  nextChange.setMinutes(nextChange.getMinutes() + Math.min(...minutesToChanges), 0, 0);
+  return { isOpen, nextChange: new Date(nextChange.getTime()) };
+}

@@ -14,3 +14,19 @@ export const tourSchema = z.object({
 export type Tour = z.infer<typeof tourSchema>;
 
 export const toursResponseSchema = z.object({ tours: z.array(tourSchema) });
+
+const MAX_TOUR_POINT_COUNT = 500;
+
+export const tourDraftSchema = z
+  .object({
+    title: z.string().trim().min(1).max(200),
+    description: z.string().trim().max(10_000).describe('Plain text; markup is shown as typed'),
+    points: z.array(coordinateSchema).min(1).max(MAX_TOUR_POINT_COUNT),
+    pointNames: z.array(z.string().trim().min(1).max(200)).max(MAX_TOUR_POINT_COUNT).default([]),
+    stopIds: z.array(idSchema).max(200).default([]),
+  })
+  .refine(({ points, pointNames }) => [0, points.length].includes(pointNames.length), {
+    path: ['pointNames'],
+    error: 'must be empty or have one name per entry of points',
+  });
+export type TourDraft = z.input<typeof tourDraftSchema>;
