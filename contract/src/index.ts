@@ -2,6 +2,7 @@ export * from './alert-effects.ts';
 export * from './alert-period.ts';
 export * from './alerts.ts';
 export * from './arrivals.ts';
+export * from './basemap.ts';
 export * from './bikes.ts';
 export * from './cards.ts';
 export * from './city.ts';
