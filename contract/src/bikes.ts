@@ -26,6 +26,7 @@ export const bikePathSchema = z.object({
   geometry: z.array(coordinateSchema).min(2),
 });
 export type BikePath = z.infer<typeof bikePathSchema>;
+export type BikePathKind = BikePath['kind'];
 
 export const bikePathsResponseSchema = z.object({ paths: z.array(bikePathSchema) });
 

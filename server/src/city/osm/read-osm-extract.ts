@@ -5,6 +5,7 @@ import { pipeline } from 'node:stream/promises';
 
 import { OSMTransform } from 'osm-pbf-parser-node';
 
+import { CityInputError } from '../city-input-error.ts';
 import { NodeCoordinateTable } from './node-coordinate-table.ts';
 import type {
   OsmElementType,
@@ -47,7 +48,8 @@ async function visitElements(
     );
   } catch (cause) {
     const reason = cause instanceof Error ? cause.message : String(cause);
-    throw new Error(`${basename(filePath)} is not a complete OSM PBF file: ${reason}`, { cause });
+    const problem = `is not a complete OSM PBF file (${reason})`;
+    throw new CityInputError({ fileName: basename(filePath), problem }, { cause });
   }
 }
 

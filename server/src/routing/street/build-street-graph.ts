@@ -1,13 +1,11 @@
 import {
   calculateBearingDegrees,
-  calculateBounds,
   type Coordinate,
   createPolyline,
   getPointAlong,
-  toPoint,
 } from '@ochava/contract';
-import Flatbush from 'flatbush';
 
+import { indexLineBounds } from './line-locator.ts';
 import { restrictToMainComponent, type StreetTopology } from './main-component.ts';
 import {
   getEdgeArcs,
@@ -28,7 +26,7 @@ export interface StreetEdge {
   readonly toNodeId: number;
   readonly coordinates: readonly Coordinate[];
   readonly name: string | null;
-  readonly isBikePath: boolean;
+  readonly hasBikePath: readonly [forward: boolean, backward: boolean];
   readonly penalties: Readonly<Record<StreetProfile, DirectedPenalties>>;
 }
 
@@ -82,16 +80,6 @@ function measureEdges(
   return { edgeLengthsM, arcBearings, nodeCoordinates };
 }
 
-function buildSpatialIndex(edges: readonly StreetEdge[]): Uint8Array {
-  const spatialIndex = new Flatbush(edges.length);
-  for (const { coordinates } of edges) {
-    const { west, south, east, north } = calculateBounds(coordinates.map(toPoint));
-    spatialIndex.add(west, south, east, north);
-  }
-  spatialIndex.finish();
-  return new Uint8Array(spatialIndex.data);
-}
-
 /** `edges` must not be empty. */
 export function buildStreetGraph(edges: readonly StreetEdge[]): StreetGraph {
   const topology = buildTopology(edges);
@@ -112,10 +100,13 @@ export function buildStreetGraph(edges: readonly StreetEdge[]): StreetGraph {
     bikePenalties: buildPenalties('bike'),
     busPenalties: buildPenalties('bus'),
     edgeNameIndexes,
-    edgeBikePathFlags: Uint8Array.from(edges, ({ isBikePath }) => Number(isBikePath)),
+    arcBikePathFlags: Uint8Array.from(
+      edges.flatMap(({ hasBikePath }) => hasBikePath),
+      Number,
+    ),
     edgeGeometryOffsets: calculateOffsets(edges.map(({ coordinates }) => coordinates.length * 2)),
     edgeGeometry: Float64Array.from(edges.flatMap(({ coordinates }) => coordinates.flat())),
-    edgeSpatialIndex: buildSpatialIndex(edges),
+    edgeSpatialIndex: new Uint8Array(indexLineBounds(edges).data),
     streetNames: [...nameIndexes.keys()],
   };
 }

@@ -22,12 +22,12 @@ export type StreetGraph = {
   readonly arcHeadNodes: Uint32Array;
   /** Bearing in degrees at the start of each arc. */
   readonly arcBearings: Uint16Array;
+  readonly arcBikePathFlags: Uint8Array;
   readonly walkPenalties: Uint8Array;
   readonly bikePenalties: Uint8Array;
   readonly busPenalties: Uint8Array;
   readonly edgeLengthsM: Float64Array;
   readonly edgeNameIndexes: Int32Array;
-  readonly edgeBikePathFlags: Uint8Array;
   /** Edge `e` has the values from `edgeGeometryOffsets[e]` to `edgeGeometryOffsets[e + 1]` in `edgeGeometry`. */
   readonly edgeGeometryOffsets: Uint32Array;
   /** Latitudes and longitudes, interleaved. */
@@ -117,8 +117,8 @@ export function getEdgeName(graph: StreetGraph, edge: number): string | null {
   return nameIndex === NO_NAME_INDEX ? null : (graph.streetNames[nameIndex] ?? null);
 }
 
-export function isBikePathEdge(graph: StreetGraph, edge: number): boolean {
-  return graph.edgeBikePathFlags[edge] === 1;
+export function isBikePathArc(graph: StreetGraph, arc: number): boolean {
+  return graph.arcBikePathFlags[arc] === 1;
 }
 
 /** In the direction of travel. */

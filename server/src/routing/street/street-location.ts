@@ -1,7 +1,7 @@
 import { createPolyline, getPointAlong, type Point, projectOntoPolyline } from '@ochava/contract';
 import type Flatbush from 'flatbush';
 
-import { searchAroundPoint } from './spatial-search.ts';
+import { searchAroundPoint } from './line-locator.ts';
 import {
   FORBIDDEN,
   getArcCoordinates,

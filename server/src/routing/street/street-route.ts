@@ -17,7 +17,7 @@ import {
   getEdgeName,
   getEndBearing,
   getStartBearing,
-  isBikePathEdge,
+  isBikePathArc,
   type StreetGraph,
 } from './street-graph.ts';
 import { getDistanceAlongArcM, type StreetLocation } from './street-location.ts';
@@ -87,7 +87,7 @@ function buildArcSection(
     endBearing: getEndBearing(graph, arc),
     distanceM,
     coordinates,
-    isBikePath: isBikePathEdge(graph, getArcEdge(arc)),
+    isBikePath: isBikePathArc(graph, arc),
   };
 }
 

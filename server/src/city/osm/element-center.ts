@@ -1,0 +1,26 @@
+import { calculateBounds, type Coordinate, type Point, toPoint } from '@ochava/contract';
+
+import { getWayCoordinates, type OsmElement, type OsmExtract } from './osm-elements.ts';
+
+export function getElementCoordinates(extract: OsmExtract, element: OsmElement): Coordinate[] {
+  if (element.type === 'node') return [[element.lat, element.lon]];
+  if (element.type === 'way') return getWayCoordinates(extract, element);
+  return element.members.flatMap(({ type, ref }) => {
+    const way = type === 'way' ? extract.memberWays.get(ref) : undefined;
+    if (way) return getWayCoordinates(extract, way);
+    const coordinate = type === 'node' ? extract.getNodeCoordinate(ref) : undefined;
+    return coordinate ? [coordinate] : [];
+  });
+}
+
+/** The center of the box around `points`, which must not be empty. */
+export function calculateCenter(points: readonly Point[]): Point {
+  const { south, west, north, east } = calculateBounds(points);
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
+/** Undefined if all of the element's nodes were clipped from the file. */
+export function getElementCenter(extract: OsmExtract, element: OsmElement): Point | undefined {
+  const points = getElementCoordinates(extract, element).map(toPoint);
+  return points.length > 0 ? calculateCenter(points) : undefined;
+}

@@ -1,0 +1,179 @@
+import {
+  type Bounds,
+  calculateBounds,
+  calculateDistanceMeters,
+  createPolyline,
+  findNearest,
+  normalizeSearchText,
+  type Point,
+  toPoint,
+} from '@ochava/contract';
+
+import { LineLocator } from '../../routing/street/line-locator.ts';
+import type { OsmAddress } from './addresses.ts';
+import { calculateCenter } from './element-center.ts';
+import {
+  type GazetteerStreet,
+  type HouseNumber,
+  listAliases,
+  listStreetLines,
+  type StreetCrossing,
+} from './gazetteer.ts';
+import type { StreetWay } from './street-ways.ts';
+
+/** A street continues across a park or a rail yard; a namesake beyond this gap is another street. */
+const MAX_STREET_GAP_M = 1000;
+const LONG_STREET_LENGTH_M = 10_000;
+/** Junctions of two streets within this distance are one crossing of divided carriageways. */
+const CROSSING_RADIUS_M = 100;
+const MAX_ADDRESS_OFFSET_M = 80;
+
+interface StreetDraft extends GazetteerStreet {
+  readonly ways: readonly StreetWay[];
+  readonly bounds: Bounds;
+  readonly houseNumbers: HouseNumber[];
+  readonly crossings: StreetCrossing[];
+}
+
+function clampToBounds({ lat, lon }: Point, bounds: Bounds): Point {
+  return {
+    lat: Math.min(bounds.north, Math.max(bounds.south, lat)),
+    lon: Math.min(bounds.east, Math.max(bounds.west, lon)),
+  };
+}
+
+function calculateGapM(first: Bounds, second: Bounds): number {
+  const nearestInSecond = clampToBounds({ lat: first.south, lon: first.west }, second);
+  return calculateDistanceMeters(nearestInSecond, clampToBounds(nearestInSecond, first));
+}
+
+/** Single-linkage clusters: a chain of linked items is one cluster. */
+function clusterItems<Item>(
+  items: readonly Item[],
+  areLinked: (left: Item, right: Item) => boolean,
+): Item[][] {
+  let clusters: Item[][] = [];
+  for (const item of items) {
+    const linked = clusters.filter((cluster) => cluster.some((other) => areLinked(item, other)));
+    clusters = [
+      ...clusters.filter((cluster) => !linked.includes(cluster)),
+      [...linked.flat(), item],
+    ];
+  }
+  return clusters;
+}
+
+function createStreetDraft(name: string, ways: readonly StreetWay[]): StreetDraft {
+  const lines = ways.map(({ coordinates }) => coordinates);
+  const points = lines.flat().map(toPoint);
+  const center = calculateCenter(points);
+  const { lat, lon } = findNearest(points, center, { maxCount: 1 })[0] ?? center;
+  const lengthM = lines.reduce((totalM, line) => totalM + createPolyline(line).lengthM, 0);
+  return {
+    id: `street/${ways[0]?.id}-${ways[0]?.nodeIds[0]}`,
+    name,
+    aliases: [...new Set(ways.flatMap(({ tags }) => listAliases(tags)))],
+    prominence: Math.min(1, Math.sqrt(lengthM / LONG_STREET_LENGTH_M)),
+    lat,
+    lon,
+    lines,
+    houseNumbers: [],
+    crossings: [],
+    ways,
+    bounds: calculateBounds(points),
+  };
+}
+
+function groupWaysIntoStreets(ways: readonly StreetWay[]): StreetDraft[] {
+  return [...Map.groupBy(ways, ({ tags }) => tags.name)].flatMap(([name, namesakes]) => {
+    if (!name) return [];
+    const boundedWays = namesakes.map((way) => ({
+      ...way,
+      bounds: calculateBounds(way.coordinates.map(toPoint)),
+    }));
+    return clusterItems(
+      boundedWays,
+      (left, right) => calculateGapM(left.bounds, right.bounds) <= MAX_STREET_GAP_M,
+    ).map((cluster) => createStreetDraft(name, cluster));
+  });
+}
+
+function addCrossings(streets: readonly StreetDraft[]): void {
+  const streetsByNodeId = new Map<number, StreetDraft[]>();
+  for (const street of streets) {
+    for (const { nodeIds, coordinates } of street.ways) {
+      nodeIds.forEach((nodeId, index) => {
+        const otherStreets = streetsByNodeId.get(nodeId) ?? [];
+        const coordinate = coordinates[index];
+        if (!coordinate || otherStreets.includes(street)) return;
+        for (const otherStreet of otherStreets) {
+          street.crossings.push({ streetId: otherStreet.id, ...toPoint(coordinate) });
+          otherStreet.crossings.push({ streetId: street.id, ...toPoint(coordinate) });
+        }
+        streetsByNodeId.set(nodeId, [...otherStreets, street]);
+      });
+    }
+  }
+}
+
+function mergeCrossings(crossings: readonly StreetCrossing[]): StreetCrossing[] {
+  return [...Map.groupBy(crossings, ({ streetId }) => streetId)].flatMap(([streetId, junctions]) =>
+    clusterItems(
+      junctions,
+      (left, right) => calculateDistanceMeters(left, right) <= CROSSING_RADIUS_M,
+    ).map((cluster) => ({ streetId, ...calculateCenter(cluster) })),
+  );
+}
+
+/** True for "Av. Pellegrini" and "Avenida Carlos Pellegrini". */
+function isShortenedName(shortName: string, fullName: string): boolean {
+  const fullWords = normalizeSearchText(fullName).split(' ');
+  return normalizeSearchText(shortName)
+    .split(' ')
+    .every((word) => fullWords.some((fullWord) => fullWord.startsWith(word)));
+}
+
+function addHouseNumbers(streets: readonly StreetDraft[], addresses: readonly OsmAddress[]): void {
+  const streetsByName = Map.groupBy(streets, ({ name }) => name);
+  const locator = new LineLocator(listStreetLines(streets));
+  const findNamedStreet = (address: OsmAddress): StreetDraft | undefined =>
+    streetsByName
+      .get(address.streetName ?? '')
+      ?.find(
+        ({ bounds }) =>
+          calculateDistanceMeters(address, clampToBounds(address, bounds)) <= MAX_STREET_GAP_M / 2,
+      );
+  const findNearbyStreet = ({ streetName, ...point }: OsmAddress): StreetDraft | undefined =>
+    locator
+      .findLinesNear(point, MAX_ADDRESS_OFFSET_M)
+      .map(({ line }) => line.street)
+      .find(
+        ({ name, aliases }) =>
+          !streetName ||
+          isShortenedName(name, streetName) ||
+          [name, ...aliases].some((fullName) => isShortenedName(streetName, fullName)),
+      );
+
+  for (const address of addresses) {
+    const { number, lat, lon } = address;
+    (findNamedStreet(address) ?? findNearbyStreet(address))?.houseNumbers.push({
+      number,
+      lat,
+      lon,
+    });
+  }
+}
+
+export function buildGazetteerStreets(
+  streetWays: readonly StreetWay[],
+  addresses: readonly OsmAddress[],
+): GazetteerStreet[] {
+  const streets = groupWaysIntoStreets(streetWays);
+  addCrossings(streets);
+  addHouseNumbers(streets, addresses);
+  return streets.map(({ ways, bounds, ...street }) => ({
+    ...street,
+    houseNumbers: street.houseNumbers.sort((left, right) => left.number - right.number),
+    crossings: mergeCrossings(street.crossings),
+  }));
+}

@@ -1,0 +1,55 @@
+import { basename } from 'node:path';
+
+import type { BikePath } from '@ochava/contract';
+
+import { buildStreetGraph } from '../../routing/street/build-street-graph.ts';
+import type { StreetGraph } from '../../routing/street/street-graph.ts';
+import { CityInputError } from '../city-input-error.ts';
+import { isAddress, listAddresses } from './addresses.ts';
+import { buildBikePaths } from './bike-paths.ts';
+import { getDrivingSide } from './driving-side.ts';
+import type { Gazetteer } from './gazetteer.ts';
+import { buildGazetteerPlaces } from './gazetteer-places.ts';
+import { buildGazetteerStreets } from './gazetteer-streets.ts';
+import type { OsmExtract } from './osm-elements.ts';
+import { isPlace } from './place-categories.ts';
+import { readOsmExtract } from './read-osm-extract.ts';
+import { buildStreetEdges } from './street-edges.ts';
+import { createStreetNameResolver, listStreetWays } from './street-ways.ts';
+import { isRoutableHighway } from './way-access.ts';
+
+export interface OsmImport {
+  readonly streetGraph: StreetGraph;
+  readonly bikePaths: BikePath[];
+  readonly gazetteer: Gazetteer;
+}
+
+/** `countryCode` decides which direction a bike lane on one side of a two-way street serves. */
+export function compileOsmExtract(
+  extract: OsmExtract,
+  { fileName, countryCode }: { readonly fileName: string; readonly countryCode: string },
+): OsmImport {
+  const streetWays = listStreetWays(extract, getDrivingSide(countryCode));
+  const resolveStreetName = createStreetNameResolver(streetWays);
+  const edges = buildStreetEdges(streetWays, resolveStreetName);
+  if (edges.length === 0) {
+    throw new CityInputError({ fileName, problem: 'has no usable way with a highway tag' });
+  }
+
+  return {
+    streetGraph: buildStreetGraph(edges),
+    bikePaths: buildBikePaths(streetWays, resolveStreetName),
+    gazetteer: {
+      places: buildGazetteerPlaces(extract),
+      streets: buildGazetteerStreets(streetWays, listAddresses(extract)),
+    },
+  };
+}
+
+export async function importOsm(filePath: string, countryCode: string): Promise<OsmImport> {
+  const extract = await readOsmExtract(
+    filePath,
+    (tags, type) => (type === 'way' && isRoutableHighway(tags)) || isAddress(tags) || isPlace(tags),
+  );
+  return compileOsmExtract(extract, { fileName: basename(filePath), countryCode });
+}

@@ -1,0 +1,120 @@
+import type { StreetProfile } from '../../routing/street/street-profiles.ts';
+import type { OsmTags } from './osm-elements.ts';
+
+/** `restricted` is legal for reaching a destination, but not as a through route. */
+export type WayAccess = 'allowed' | 'restricted' | 'denied';
+
+/** Relative to the order of a way's nodes. */
+export interface WayDirections {
+  readonly forward: boolean;
+  readonly backward: boolean;
+}
+
+export const BOTH_DIRECTIONS: WayDirections = { forward: true, backward: true };
+export const FORWARD_ONLY: WayDirections = { forward: true, backward: false };
+export const BACKWARD_ONLY: WayDirections = { forward: false, backward: true };
+
+export const ROAD_HIGHWAYS: ReadonlySet<string> = new Set([
+  ...['trunk', 'primary', 'secondary', 'tertiary'].flatMap((name) => [name, `${name}_link`]),
+  ...['unclassified', 'residential', 'living_street', 'road', 'service'],
+]);
+
+/** Besides roads, which every profile may use. */
+const DEFAULT_HIGHWAYS: Readonly<Record<StreetProfile, readonly string[]>> = {
+  walk: ['pedestrian', 'footway', 'path', 'steps', 'cycleway', 'track', 'bridleway', 'platform'],
+  bike: ['cycleway', 'path', 'track'],
+  bus: ['motorway', 'motorway_link', 'busway', 'bus_guideway'],
+};
+const ROUTABLE_HIGHWAYS = new Set([...ROAD_HIGHWAYS, ...Object.values(DEFAULT_HIGHWAYS).flat()]);
+
+/** Most specific first. An own key can open any highway; a general key can only close one. */
+const ACCESS_KEYS: Readonly<Record<StreetProfile, { own: string[]; general: string[] }>> = {
+  walk: { own: ['foot'], general: ['access'] },
+  bike: { own: ['bicycle'], general: ['vehicle', 'access'] },
+  bus: { own: ['bus', 'psv'], general: ['motor_vehicle', 'vehicle', 'access'] },
+};
+
+const ALLOWED_VALUES = new Set([
+  'yes',
+  'designated',
+  'permissive',
+  'official',
+  'optional_sidepath',
+]);
+const RESTRICTED_VALUES = new Set(['destination', 'customers', 'delivery', 'discouraged']);
+const DENIED_VALUES = new Set([
+  ...['no', 'private', 'permit', 'military', 'agricultural', 'forestry', 'emergency'],
+  ...['dismount', 'use_sidepath', 'bus', 'psv'],
+]);
+
+const DIRECTIONS_BY_ONEWAY_VALUE = new Map<string | undefined, WayDirections>([
+  ['yes', FORWARD_ONLY],
+  ['true', FORWARD_ONLY],
+  ['1', FORWARD_ONLY],
+  ['-1', BACKWARD_ONLY],
+  ['reverse', BACKWARD_ONLY],
+  ['no', BOTH_DIRECTIONS],
+  // The direction depends on the time of day, so neither one is safe to suggest.
+  ['reversible', { forward: false, backward: false }],
+]);
+
+function readAccess(
+  tags: OsmTags,
+  keys: readonly string[],
+  profile: StreetProfile,
+): WayAccess | undefined {
+  for (const key of keys) {
+    const value = tags[key] ?? '';
+    if (ALLOWED_VALUES.has(value) || ACCESS_KEYS[profile].own.includes(value)) return 'allowed';
+    // A separately mapped sidewalk often lacks its crossings, so the road stays as a last resort.
+    if (RESTRICTED_VALUES.has(value) || (key === 'foot' && value === 'use_sidepath')) {
+      return 'restricted';
+    }
+    if (DENIED_VALUES.has(value)) return 'denied';
+  }
+  return undefined;
+}
+
+export function isRoutableHighway(tags: OsmTags): boolean {
+  return ROUTABLE_HIGHWAYS.has(tags.highway ?? '');
+}
+
+export function getWayAccess(tags: OsmTags, profile: StreetProfile): WayAccess {
+  if (!isRoutableHighway(tags)) return 'denied';
+  const ownAccess = readAccess(tags, ACCESS_KEYS[profile].own, profile);
+  if (ownAccess) return ownAccess;
+
+  const highway = tags.motorroad === 'yes' ? 'motorway' : (tags.highway ?? '');
+  if (!ROAD_HIGHWAYS.has(highway) && !DEFAULT_HIGHWAYS[profile].includes(highway)) return 'denied';
+  return readAccess(tags, ACCESS_KEYS[profile].general, profile) ?? 'allowed';
+}
+
+export function parseOnewayValue(value: string | undefined): WayDirections | undefined {
+  return DIRECTIONS_BY_ONEWAY_VALUE.get(value);
+}
+
+/** The directions of general traffic. */
+export function getTrafficDirections(tags: OsmTags): WayDirections {
+  const isImpliedOneWay =
+    tags.highway === 'motorway' || tags.junction === 'roundabout' || tags.junction === 'circular';
+  return parseOnewayValue(tags.oneway) ?? (isImpliedOneWay ? FORWARD_ONLY : BOTH_DIRECTIONS);
+}
+
+function hasContraflowLane(tags: OsmTags, laneKey: 'cycleway' | 'busway'): boolean {
+  return [laneKey, `${laneKey}:left`, `${laneKey}:right`, `${laneKey}:both`].some((key) => {
+    const laneType = tags[key];
+    if (laneType === undefined || ['no', 'none', 'separate'].includes(laneType)) return false;
+    return laneType.startsWith('opposite') || parseOnewayValue(tags[`${key}:oneway`])?.backward;
+  });
+}
+
+export function getWayDirections(tags: OsmTags, profile: StreetProfile): WayDirections {
+  if (profile === 'walk') return BOTH_DIRECTIONS;
+  const ownOneway =
+    profile === 'bike' ? tags['oneway:bicycle'] : (tags['oneway:bus'] ?? tags['oneway:psv']);
+  const ownDirections = parseOnewayValue(ownOneway);
+  if (ownDirections) return ownDirections;
+  return hasContraflowLane(tags, profile === 'bike' ? 'cycleway' : 'busway')
+    ? BOTH_DIRECTIONS
+    : getTrafficDirections(tags);
+}

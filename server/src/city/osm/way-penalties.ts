@@ -1,0 +1,81 @@
+import type { BikePathKind } from '@ochava/contract';
+
+import type { DirectedPenalties } from '../../routing/street/build-street-graph.ts';
+import { FORBIDDEN } from '../../routing/street/street-graph.ts';
+import type { StreetProfile } from '../../routing/street/street-profiles.ts';
+import type { BikeFacilities } from './bike-facilities.ts';
+import type { OsmTags } from './osm-elements.ts';
+import { getWayAccess, getWayDirections, type WayDirections } from './way-access.ts';
+
+interface HighwayPenalties {
+  readonly [highway: string]: number;
+  readonly default: number;
+}
+
+/** Percent added to a way's length. A `_link` counts as its parent class. */
+const HIGHWAY_PENALTIES: Readonly<Record<StreetProfile, HighwayPenalties>> = {
+  walk: { default: 0, cycleway: 10, service: 10, track: 20, steps: 50, trunk: 50 },
+  bike: {
+    default: 40,
+    tertiary: 55,
+    service: 60,
+    track: 60,
+    secondary: 70,
+    footway: 70,
+    pedestrian: 70,
+    primary: 90,
+    trunk: 150,
+    motorway: 150,
+    steps: 250,
+  },
+  bus: {
+    default: 0,
+    tertiary: 5,
+    unclassified: 10,
+    residential: 10,
+    living_street: 100,
+    service: 100,
+  },
+};
+
+const BIKE_PATH_PENALTIES: Readonly<Record<BikePathKind, number>> = {
+  protected: 0,
+  lane: 10,
+  shared: 30,
+};
+const RESTRICTED_ACCESS_PENALTY = 50;
+const UNPAVED_PENALTY = 40;
+const UNPAVED_SURFACES = new Set([
+  'unpaved',
+  'dirt',
+  'earth',
+  'ground',
+  'grass',
+  'gravel',
+  'mud',
+  'sand',
+]);
+
+export function getWayPenalties(
+  tags: OsmTags,
+  profile: StreetProfile,
+  bikeFacilities: BikeFacilities,
+): DirectedPenalties {
+  const access = getWayAccess(tags, profile);
+  if (access === 'denied') return [FORBIDDEN, FORBIDDEN];
+
+  const directions = getWayDirections(tags, profile);
+  const highway = (tags.highway ?? '').replace(/_link$/, '');
+  const highwayPenalty = HIGHWAY_PENALTIES[profile][highway] ?? HIGHWAY_PENALTIES[profile].default;
+  const accessPenalty = access === 'restricted' ? RESTRICTED_ACCESS_PENALTY : 0;
+  const surfacePenalty =
+    profile !== 'walk' && UNPAVED_SURFACES.has(tags.surface ?? '') ? UNPAVED_PENALTY : 0;
+
+  const getPenalty = (direction: keyof WayDirections): number => {
+    if (!directions[direction]) return FORBIDDEN;
+    const bikePathKind = profile === 'bike' ? bikeFacilities[direction] : undefined;
+    const basePenalty = bikePathKind ? BIKE_PATH_PENALTIES[bikePathKind] : highwayPenalty;
+    return Math.min(FORBIDDEN - 1, basePenalty + accessPenalty + surfacePenalty);
+  };
+  return [getPenalty('forward'), getPenalty('backward')];
+}

@@ -1,0 +1,78 @@
+import {
+  calculateBearingDegrees,
+  calculateBounds,
+  type Coordinate,
+  createPolyline,
+  getPointAlong,
+  METERS_PER_LATITUDE_DEGREE,
+  type Point,
+  type Polyline,
+  type PolylineProjection,
+  projectOntoPolyline,
+  RADIANS_PER_DEGREE,
+  toPoint,
+} from '@ochava/contract';
+import Flatbush from 'flatbush';
+
+interface Line {
+  readonly coordinates: readonly Coordinate[];
+}
+
+export interface LineMatch<Item> extends PolylineProjection {
+  readonly line: Item;
+  readonly polyline: Polyline;
+}
+
+/** `lines` must not be empty. */
+export function indexLineBounds(lines: readonly Line[]): Flatbush {
+  const index = new Flatbush(lines.length);
+  for (const { coordinates } of lines) {
+    const { west, south, east, north } = calculateBounds(coordinates.map(toPoint));
+    index.add(west, south, east, north);
+  }
+  index.finish();
+  return index;
+}
+
+/** The lines whose bounds touch the square of `radiusM` around a point. */
+export function searchAroundPoint(index: Flatbush, { lat, lon }: Point, radiusM: number): number[] {
+  const latitudeRadius = radiusM / METERS_PER_LATITUDE_DEGREE;
+  const longitudeRadius = latitudeRadius / Math.cos(lat * RADIANS_PER_DEGREE);
+  return index.search(
+    lon - longitudeRadius,
+    lat - latitudeRadius,
+    lon + longitudeRadius,
+    lat + latitudeRadius,
+  );
+}
+
+export function getBearingAlong(polyline: Polyline, alongM: number): number {
+  return calculateBearingDegrees(
+    getPointAlong(polyline, alongM - 1),
+    getPointAlong(polyline, alongM + 1),
+  );
+}
+
+/** Finds the lines that pass near a point. */
+export class LineLocator<Item extends Line> {
+  readonly #lines: readonly Item[];
+  readonly #index: Flatbush | undefined;
+
+  constructor(lines: readonly Item[]) {
+    this.#lines = lines;
+    this.#index = lines.length > 0 ? indexLineBounds(lines) : undefined;
+  }
+
+  /** Nearest first. */
+  findLinesNear(point: Point, radiusM: number): LineMatch<Item>[] {
+    if (!this.#index) return [];
+    return searchAroundPoint(this.#index, point, radiusM)
+      .flatMap((lineIndex) => this.#lines[lineIndex] ?? [])
+      .map((line) => {
+        const polyline = createPolyline(line.coordinates);
+        return { line, polyline, ...projectOntoPolyline(polyline, point) };
+      })
+      .filter(({ offsetM }) => offsetM <= radiusM)
+      .sort((left, right) => left.offsetM - right.offsetM);
+  }
+}
