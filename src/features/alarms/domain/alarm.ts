@@ -1,0 +1,136 @@
+import { type Arrival, arrivalSchema, instantSchema, type Point } from '@ochava/contract';
+import { err, ok, type Result } from 'neverthrow';
+import { z } from 'zod';
+
+export const MAX_ACTIVE_ALARM_COUNT = 5;
+const MAX_ENDED_ALARM_COUNT = 5;
+
+export const GUIDANCE_ALARM_ROLES = ['boarding', 'alighting', 'destination'] as const;
+export type GuidanceAlarmRole = (typeof GUIDANCE_ALARM_ROLES)[number];
+
+export const alarmSchema = z.object({
+  id: z.string(),
+  type: z.enum(['stop', 'destination', 'vehicle']),
+  /** A trip id for a vehicle alarm, whose other `target` fields describe the rider's stop. */
+  targetId: z.string(),
+  targetName: z.string(),
+  targetLat: z.number(),
+  targetLon: z.number(),
+  radiusM: z.int(),
+  status: z.enum(['active', 'fired', 'cancelled']),
+  createdAt: instantSchema,
+  endedAt: instantSchema.nullable(),
+  /** The latest data of a vehicle alarm's arrival. */
+  arrival: arrivalSchema.nullable(),
+  /** Set on an alarm that belongs to the running trip. */
+  guidance: z.object({ role: z.enum(GUIDANCE_ALARM_ROLES), legIndex: z.int() }).nullable(),
+});
+export type Alarm = Readonly<z.infer<typeof alarmSchema>>;
+
+export interface AlarmTarget extends Readonly<Point> {
+  readonly id: string;
+  readonly name: string;
+}
+
+export interface AlarmOptions {
+  readonly radiusM: number;
+  readonly now: Date;
+}
+
+export type AlarmRejection = 'limitReached' | 'alreadySet' | 'vehicleNotStopping';
+
+export function createProximityAlarm(
+  type: Alarm['type'],
+  target: AlarmTarget,
+  { radiusM, now }: AlarmOptions,
+): Alarm {
+  return {
+    id: `${type}:${target.id}:${now.getTime()}`,
+    type,
+    targetId: target.id,
+    targetName: target.name,
+    targetLat: target.lat,
+    targetLon: target.lon,
+    radiusM,
+    status: 'active',
+    createdAt: now.toISOString(),
+    endedAt: null,
+    arrival: null,
+    guidance: null,
+  };
+}
+
+export function createVehicleAlarm(
+  stop: AlarmTarget,
+  arrival: Arrival,
+  options: AlarmOptions,
+): Alarm {
+  return { ...createProximityAlarm('vehicle', { ...stop, id: arrival.tripId }, options), arrival };
+}
+
+export function getAlarmPoint({ targetLat, targetLon }: Alarm): Point {
+  return { lat: targetLat, lon: targetLon };
+}
+
+export function listActiveAlarms(alarms: readonly Alarm[]): Alarm[] {
+  return alarms.filter(({ status }) => status === 'active');
+}
+
+/** Most recent first. */
+export function listEndedAlarms(alarms: readonly Alarm[]): Alarm[] {
+  return alarms.filter(({ status }) => status !== 'active');
+}
+
+/** The active alarm that the rider set on a stop, outside guidance. */
+export function findStopAlarm(alarms: readonly Alarm[], stopId: string): Alarm | undefined {
+  return listActiveAlarms(alarms).find(
+    ({ type, targetId, guidance }) => type === 'stop' && targetId === stopId && !guidance,
+  );
+}
+
+export function findVehicleAlarm(
+  alarms: readonly Alarm[],
+  { tripId, serviceDate, stopSequence }: Arrival,
+): Alarm | undefined {
+  return listActiveAlarms(alarms).find(
+    ({ arrival }) =>
+      arrival?.tripId === tripId &&
+      arrival.serviceDate === serviceDate &&
+      arrival.stopSequence === stopSequence,
+  );
+}
+
+function isAlreadySet(alarms: readonly Alarm[], { arrival, guidance, targetId }: Alarm): boolean {
+  if (guidance) return findGuidanceAlarm(alarms, guidance.role) !== undefined;
+  return (
+    (arrival ? findVehicleAlarm(alarms, arrival) : findStopAlarm(alarms, targetId)) !== undefined
+  );
+}
+
+export function findGuidanceAlarm(
+  alarms: readonly Alarm[],
+  role: GuidanceAlarmRole,
+): Alarm | undefined {
+  return listActiveAlarms(alarms).find(({ guidance }) => guidance?.role === role);
+}
+
+export function addAlarm(alarms: readonly Alarm[], alarm: Alarm): Result<Alarm[], AlarmRejection> {
+  if (alarm.arrival && alarm.arrival.status !== 'normal') return err('vehicleNotStopping');
+  if (isAlreadySet(alarms, alarm)) return err('alreadySet');
+  if (listActiveAlarms(alarms).length >= MAX_ACTIVE_ALARM_COUNT) return err('limitReached');
+  return ok([...alarms, alarm]);
+}
+
+/** Also drops the oldest ended alarms. */
+export function endAlarm(
+  alarms: readonly Alarm[],
+  alarmId: string,
+  { status, now }: { readonly status: 'fired' | 'cancelled'; readonly now: Date },
+): Alarm[] {
+  const otherAlarms = alarms.filter(({ id }) => id !== alarmId);
+  const endedAlarms = alarms
+    .filter(({ id }) => id === alarmId)
+    .map((alarm): Alarm => ({ ...alarm, status, endedAt: now.toISOString() }))
+    .concat(listEndedAlarms(otherAlarms));
+  return [...listActiveAlarms(otherAlarms), ...endedAlarms.slice(0, MAX_ENDED_ALARM_COUNT)];
+}

@@ -1,0 +1,87 @@
+import { type Disruption, getCurrentLeg, type GuidanceState } from './guidance-state';
+import { type GuidedLeg, listRemainingTurns } from './guided-leg';
+import { getInstruction, type Instruction } from './instruction';
+
+const TURN_NOTICE_DISTANCE_M = { walk: 35, bike: 80 };
+/** Every count up to this one is spoken; above it, only its multiples. */
+const STOP_COUNT_INTERVAL = 5;
+
+export type Announcement =
+  | Instruction
+  | { readonly kind: 'depart'; readonly leg: GuidedLeg }
+  | { readonly kind: 'boardNext'; readonly leg: GuidedLeg }
+  | { readonly kind: 'vehicleArriving'; readonly leg: GuidedLeg }
+  | { readonly kind: 'alight'; readonly leg: GuidedLeg }
+  | { readonly kind: 'dock'; readonly leg: GuidedLeg }
+  | { readonly kind: 'locationUncertain' }
+  | { readonly kind: 'offRoute' }
+  | { readonly kind: 'backOnRoute' }
+  | { readonly kind: 'estimateCorrection' }
+  | { readonly kind: 'disruption'; readonly disruption: Disruption };
+
+export interface GuidanceUpdate {
+  readonly state: GuidanceState;
+  readonly announcements: readonly Announcement[];
+}
+
+/** The turns whose notice distance the rider has reached since `previousAlongM`. */
+function listTurnAnnouncements(
+  leg: GuidedLeg,
+  previousAlongM: number,
+  alongM: number,
+): Announcement[] {
+  if (leg.mode === 'bus') return [];
+  const noticeM = TURN_NOTICE_DISTANCE_M[leg.mode];
+  return listRemainingTurns(leg, Math.max(alongM, previousAlongM + noticeM))
+    .filter((turn) => turn.alongM <= alongM + noticeM)
+    .map((turn) => ({ kind: 'turn', leg, step: turn.step, distanceM: turn.alongM - alongM }));
+}
+
+export function listLegStartAnnouncements(state: GuidanceState): Announcement[] {
+  const leg = getCurrentLeg(state);
+  if (!leg || leg.mode === 'bus') return [getInstruction(state)];
+
+  const announcements: Announcement[] = [
+    { kind: 'depart', leg },
+    ...listTurnAnnouncements(leg, -Infinity, state.position.alongM),
+  ];
+  const nextLeg = state.legs[state.position.legIndex + 1];
+  if (nextLeg?.mode === 'bus') announcements.push({ kind: 'boardNext', leg: nextLeg });
+  return announcements;
+}
+
+function listLegEndAnnouncements(leg: GuidedLeg): Announcement[] {
+  if (leg.mode === 'walk') return [];
+  return [{ kind: leg.mode === 'bus' ? 'alight' : 'dock', leg }];
+}
+
+function listRideAnnouncements(previous: Instruction, current: Instruction): Announcement[] {
+  if (previous.kind === 'finalApproach') {
+    return current.kind === 'finalApproach' ? [] : [{ kind: 'estimateCorrection' }, current];
+  }
+  if (previous.kind === 'ride' && current.kind === 'ride') {
+    const { stopCount } = current;
+    const isSpokenCount = stopCount < STOP_COUNT_INTERVAL || stopCount % STOP_COUNT_INTERVAL === 0;
+    return stopCount !== previous.stopCount && isSpokenCount ? [current] : [];
+  }
+  return previous.kind === current.kind ? [] : [current];
+}
+
+/** What to say about the progress between two states. */
+export function listProgressAnnouncements(
+  previous: GuidanceState,
+  current: GuidanceState,
+): Announcement[] {
+  const previousLeg = getCurrentLeg(previous);
+  if (!previousLeg) return [];
+
+  if (current.position.legIndex !== previous.position.legIndex) {
+    // After a signal loss, the rider can be far into the new leg already.
+    const isAtLegStart = current.position.alongM === 0;
+    const legEndAnnouncements = isAtLegStart ? listLegEndAnnouncements(previousLeg) : [];
+    return [...legEndAnnouncements, ...listLegStartAnnouncements(current)];
+  }
+  return previousLeg.mode === 'bus'
+    ? listRideAnnouncements(getInstruction(previous), getInstruction(current))
+    : listTurnAnnouncements(previousLeg, previous.position.alongM, current.position.alongM);
+}

@@ -1,0 +1,102 @@
+import { calculateDistanceMeters } from '@ochava/contract';
+
+import type { LocationFix } from '@/core/device/location-service';
+import {
+  type Alarm,
+  type AlarmOptions,
+  createProximityAlarm,
+  type GuidanceAlarmRole,
+} from '@/features/alarms/domain/alarm';
+import { isInsideAlarmRadius } from '@/features/alarms/domain/alarm-triggers';
+
+import { getDestination, getLeg, type GuidanceState, isBoardingPending } from './guidance-state';
+import { getInstruction } from './instruction';
+
+function findTargetLegIndex(
+  state: GuidanceState,
+  role: GuidanceAlarmRole,
+  minLegIndex: number,
+): number {
+  return state.legs.findIndex((leg, legIndex) => {
+    if (legIndex < Math.max(minLegIndex, state.position.legIndex)) return false;
+    if (role === 'destination') return legIndex === state.legs.length - 1;
+    return role === 'boarding' ? isBoardingPending(state, legIndex) : leg.mode === 'bus';
+  });
+}
+
+export function hasAlarmTarget(state: GuidanceState, role: GuidanceAlarmRole): boolean {
+  return findTargetLegIndex(state, role, 0) !== -1;
+}
+
+/** The alarm for the next target of `role`, or null if the remaining trip has none. */
+export function createGuidanceAlarm(
+  state: GuidanceState,
+  role: GuidanceAlarmRole,
+  { minLegIndex = 0, ...options }: AlarmOptions & { readonly minLegIndex?: number },
+): Alarm | null {
+  const legIndex = findTargetLegIndex(state, role, minLegIndex);
+  if (legIndex === -1) return null;
+
+  const leg = getLeg(state, legIndex);
+  const target = {
+    boarding: { ...leg.from, id: leg.fromStopId ?? '', name: leg.from.name ?? '' },
+    alighting: { ...leg.to, id: leg.toStopId ?? '', name: leg.to.name ?? '' },
+    destination: { ...getDestination(state), id: 'destination' },
+  }[role];
+  const alarm = createProximityAlarm(
+    role === 'destination' ? 'destination' : 'stop',
+    target,
+    options,
+  );
+  return { ...alarm, id: `${role}:${alarm.id}`, guidance: { role, legIndex } };
+}
+
+/** Omits a destination alarm that would fire at the start of the trip. */
+export function createDefaultGuidanceAlarms(state: GuidanceState, options: AlarmOptions): Alarm[] {
+  const tripDistanceM = calculateDistanceMeters(getLeg(state, 0).from, getDestination(state));
+  const roles: GuidanceAlarmRole[] =
+    tripDistanceM > options.radiusM ? ['alighting', 'destination'] : ['alighting'];
+  return roles.flatMap((role) => createGuidanceAlarm(state, role, options) ?? []);
+}
+
+/** Keeps a toggle on through a transfer: the alarm of the same role for the next bus leg. */
+export function createSuccessorAlarm(
+  state: GuidanceState,
+  endedAlarm: Alarm,
+  now: Date,
+): Alarm | null {
+  if (!endedAlarm.guidance) return null;
+  const { role, legIndex } = endedAlarm.guidance;
+  return createGuidanceAlarm(state, role, {
+    radiusM: endedAlarm.radiusM,
+    now,
+    minLegIndex: legIndex + 1,
+  });
+}
+
+/** Whether the trip has moved beyond the alarm's target. */
+export function isAlarmObsolete(state: GuidanceState, { guidance }: Alarm): boolean {
+  return (
+    guidance !== null &&
+    findTargetLegIndex(state, guidance.role, guidance.legIndex) !== guidance.legIndex
+  );
+}
+
+/** Applies the radius only on the final approach, because a route can pass near the stop earlier. */
+export function isAlightingAlarmDue(
+  state: GuidanceState,
+  alarm: Alarm,
+  fix: LocationFix | null,
+): boolean {
+  const { legIndex, alongM } = state.position;
+  const alarmLegIndex = alarm.guidance?.legIndex ?? legIndex;
+  if (legIndex !== alarmLegIndex)
+    return legIndex > alarmLegIndex && isInsideAlarmRadius(alarm, fix);
+  if (state.isFinalApproachEstimated) return true;
+  if (isBoardingPending(state, legIndex)) return false;
+  if (getLeg(state, legIndex).lengthM - alongM <= alarm.radiusM) return true;
+
+  // On an unplanned detour, the position along the route does not advance.
+  const canApplyRadius = state.isOffRoute || getInstruction(state).kind === 'finalApproach';
+  return canApplyRadius && isInsideAlarmRadius(alarm, fix);
+}

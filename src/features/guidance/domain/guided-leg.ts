@@ -1,0 +1,103 @@
+import {
+  createPolyline,
+  type Leg,
+  legSchema,
+  type Point,
+  type Polyline,
+  type Step,
+  stopTimeSchema,
+} from '@ochava/contract';
+import { z } from 'zod';
+
+import { projectOntoEarliestPass } from './earliest-pass';
+
+/** Farther than a waiting rider moves from the stop. */
+const BOARDING_DISTANCE_M = 70;
+/** A stop counts as passed once the vehicle has left it, so that nobody alights one stop early. */
+const STOP_DEPARTURE_DISTANCE_M = 20;
+/** The rider needs this distance to request the stop, however close the previous stop is. */
+const MIN_FINAL_APPROACH_M = 100;
+const LEG_END_DISTANCE_M = { walk: 20, bike: 25, bus: 50 };
+
+export const guidedLegSchema = legSchema.extend({
+  /** Length of `geometry`, the scale of every distance along the leg. */
+  lengthM: z.number(),
+  /** Distance along the leg of each of `intermediateStops`. */
+  stopDistancesM: z.array(z.number()),
+  /** Distance along the leg of each of `steps`. */
+  stepDistancesM: z.array(z.number()),
+  /** The latest data for the boarding stop; null until the trip has been fetched. */
+  boardingStopTime: stopTimeSchema.nullable(),
+});
+export type GuidedLeg = Readonly<z.infer<typeof guidedLegSchema>>;
+
+export interface Turn {
+  readonly step: Step;
+  readonly alongM: number;
+}
+
+function measureDistancesAlong(polyline: Polyline, orderedPoints: readonly Point[]): number[] {
+  const distancesM: number[] = [];
+  for (const point of orderedPoints) {
+    const range = { fromM: distancesM.at(-1) ?? 0, toM: polyline.lengthM };
+    distancesM.push(projectOntoEarliestPass(polyline, point, range).alongM);
+  }
+  return distancesM;
+}
+
+export function createGuidedLeg(leg: Leg): GuidedLeg {
+  const polyline = createPolyline(leg.geometry);
+  return {
+    ...leg,
+    lengthM: polyline.lengthM,
+    stopDistancesM: measureDistancesAlong(polyline, leg.intermediateStops),
+    stepDistancesM: measureDistancesAlong(polyline, leg.steps),
+    boardingStopTime: null,
+  };
+}
+
+export function getLegDurationMs(leg: Leg): number {
+  return Date.parse(leg.end) - Date.parse(leg.start);
+}
+
+export function getTravelledRatio(leg: GuidedLeg, alongM: number): number {
+  return leg.lengthM > 0 ? alongM / leg.lengthM : 1;
+}
+
+export function getRemainingDurationMs(leg: GuidedLeg, alongM: number): number {
+  return getLegDurationMs(leg) * (1 - getTravelledRatio(leg, alongM));
+}
+
+/** The last known departure, however old its prediction is. */
+export function getDepartureMs(leg: GuidedLeg): number {
+  return Date.parse(leg.boardingStopTime?.arrivalTime ?? leg.start);
+}
+
+export function hasBoarded(leg: GuidedLeg, alongM: number): boolean {
+  return alongM >= Math.min(BOARDING_DISTANCE_M, leg.lengthM / 2);
+}
+
+export function isLegComplete(leg: GuidedLeg, alongM: number): boolean {
+  if (leg.mode === 'bus' && !hasBoarded(leg, alongM)) return false;
+  return leg.lengthM - alongM <= LEG_END_DISTANCE_M[leg.mode];
+}
+
+/** The distance along a bus leg from which the next stop is the alighting stop. */
+export function getFinalApproachStartM(leg: GuidedLeg): number {
+  const previousStopM = leg.stopDistancesM.at(-1) ?? 0;
+  return Math.min(previousStopM + STOP_DEPARTURE_DISTANCE_M, leg.lengthM - MIN_FINAL_APPROACH_M);
+}
+
+/** Includes the alighting stop, so 1 means the final approach. */
+export function countRemainingStops(leg: GuidedLeg, alongM: number): number {
+  if (alongM >= getFinalApproachStartM(leg)) return 1;
+  return (
+    1 + leg.stopDistancesM.filter((stopM) => alongM < stopM + STOP_DEPARTURE_DISTANCE_M).length
+  );
+}
+
+export function listRemainingTurns(leg: GuidedLeg, alongM: number): Turn[] {
+  return leg.steps
+    .map((step, index) => ({ step, alongM: leg.stepDistancesM[index] ?? 0 }))
+    .filter((turn) => turn.step.maneuver !== 'depart' && turn.alongM > alongM);
+}

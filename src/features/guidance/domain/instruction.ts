@@ -1,0 +1,38 @@
+import type { Step } from '@ochava/contract';
+
+import { getCurrentLeg, type GuidanceState } from './guidance-state';
+import { countRemainingStops, type GuidedLeg, hasBoarded, listRemainingTurns } from './guided-leg';
+
+/** What the rider has to do next. The screen, Home's banner and Repeat all render it. */
+export type Instruction =
+  | {
+      readonly kind: 'turn';
+      readonly leg: GuidedLeg;
+      readonly step: Step;
+      readonly distanceM: number;
+    }
+  | { readonly kind: 'proceed'; readonly leg: GuidedLeg; readonly distanceM: number }
+  | { readonly kind: 'board'; readonly leg: GuidedLeg }
+  | { readonly kind: 'ride'; readonly leg: GuidedLeg; readonly stopCount: number }
+  | { readonly kind: 'finalApproach'; readonly leg: GuidedLeg; readonly isEstimated: boolean }
+  | { readonly kind: 'arrived' };
+
+export function getInstruction(state: GuidanceState): Instruction {
+  const leg = getCurrentLeg(state);
+  if (!leg) return { kind: 'arrived' };
+
+  const { alongM } = state.position;
+  if (leg.mode !== 'bus') {
+    const [turn] = listRemainingTurns(leg, alongM);
+    return turn
+      ? { kind: 'turn', leg, step: turn.step, distanceM: turn.alongM - alongM }
+      : { kind: 'proceed', leg, distanceM: leg.lengthM - alongM };
+  }
+
+  if (state.isFinalApproachEstimated) return { kind: 'finalApproach', leg, isEstimated: true };
+  if (!hasBoarded(leg, alongM)) return { kind: 'board', leg };
+  const stopCount = countRemainingStops(leg, alongM);
+  return stopCount === 1
+    ? { kind: 'finalApproach', leg, isEstimated: false }
+    : { kind: 'ride', leg, stopCount };
+}
