@@ -1,0 +1,45 @@
+import { DEMO_BUS_FARE } from '../seed/test-cards.ts';
+
+/** Central time with no daylight saving, so that no night of the year has a gap in service. */
+export const DEMO_TIME_ZONE = 'America/Regina';
+
+/** The stop beside `center`, and a line that serves it in direction 0. */
+export const DEMO_STOP_ID = '4512';
+export const DEMO_LINE_ID = '120';
+
+/** The content of city.json. */
+export const DEMO_CITY = {
+  name: 'Port Alder',
+  countryCode: 'US',
+  currency: 'USD',
+  center: { lat: 41.5, lon: -90.5 },
+  fares: [
+    {
+      id: 'standard',
+      name: 'Standard fare',
+      amount: DEMO_BUS_FARE,
+      validity: '60 minutes, with one transfer',
+    },
+    {
+      id: 'student',
+      name: 'Student fare',
+      amount: 1.1,
+      validity: 'School days, with a student card',
+    },
+    { id: 'senior', name: 'Senior fare', amount: 0.9, validity: 'Age 65 and over, at any time' },
+    { id: 'day-pass', name: 'Day pass', amount: 6, validity: 'Unlimited rides for 24 hours' },
+    {
+      id: 'monthly-pass',
+      name: 'Monthly pass',
+      amount: 72,
+      validity: 'Unlimited rides for 30 days',
+    },
+    { id: 'bike', name: 'Public bike', amount: 1.5, validity: 'One ride of up to 45 minutes' },
+  ],
+  fareRules: {
+    busFareId: 'standard',
+    bikeFareId: 'bike',
+    transferWindowMin: 60,
+    freeTransferCount: 1,
+  },
+} as const;

@@ -1,0 +1,60 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { findBlocks } from './blocks.ts';
+import { createBuildingFeatures } from './buildings.ts';
+import { DEMO_CITY } from './city-profile.ts';
+import { interpolateSegment, type Vector } from './geometry.ts';
+import { createLandscapeFeatures, createParkFeatures } from './landscape.ts';
+import {
+  DISTRICTS,
+  type Park,
+  PARKS,
+  RIVER_CENTER_LINE,
+  TRAIL_OFFSET_M,
+  URBAN_OUTLINE,
+} from './layout.ts';
+import type { OsmFeature, OsmTags } from './osm-pbf.ts';
+import { isInsidePolygon, type Polygon } from './polygons.ts';
+import { createProximityTest } from './segment-index.ts';
+import type { StreetNetwork } from './street-network.ts';
+
+export function createOsmFeatures(network: StreetNetwork): OsmFeature[] {
+  const blocks = findBlocks(network);
+  const parksByBlock = new Map(PARKS.map((park) => [findParkBlock(park, blocks), park]));
+  return [
+    { path: [[0, 300]], tags: { place: 'city', name: DEMO_CITY.name } },
+    ...DISTRICTS.map(({ name, origin }) => ({ path: [origin], tags: { place: 'suburb', name } })),
+    ...createLandscapeFeatures(),
+    ...[...parksByBlock].flatMap(([block, park]) => createParkFeatures(park, block)),
+    ...createStreetFeatures(network),
+    ...createBuildingFeatures(
+      network,
+      blocks.filter((block) => !parksByBlock.has(block)),
+    ),
+  ];
+}
+
+function findParkBlock({ name, position }: Park, blocks: readonly Polygon[]): Polygon {
+  const block = blocks.find((candidate) => isInsidePolygon(position, candidate));
+  if (!block) throw new Error(`position [${position.join()}] of park "${name}" is in no block`);
+  return block;
+}
+
+/** Joins consecutive edges with equal tags into one way. */
+function createStreetFeatures({ forwardEdges }: StreetNetwork): OsmFeature[] {
+  const isOverRiver = createProximityTest(RIVER_CENTER_LINE, TRAIL_OFFSET_M - 10);
+  const ways: { path: Vector[]; tags: OsmTags }[] = [];
+  for (const edge of forwardEdges) {
+    const midpoint = interpolateSegment(edge, 0.5);
+    const { cycleway, ...roadTags } = edge.street.tags;
+    const tags = {
+      ...roadTags,
+      ...(cycleway !== undefined && isInsidePolygon(midpoint, URBAN_OUTLINE) && { cycleway }),
+      ...(isOverRiver(midpoint) && { bridge: 'yes', layer: '1' }),
+    };
+    const way = ways.at(-1);
+    if (way?.path.at(-1) === edge.from && isDeepStrictEqual(way.tags, tags)) way.path.push(edge.to);
+    else ways.push({ path: [edge.from, edge.to], tags });
+  }
+  return ways;
+}
