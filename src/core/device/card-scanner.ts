@@ -35,23 +35,18 @@ export interface OcrHostProps {
   readonly onError: () => void;
 }
 
-/** Sizes in points. The guide frame is centred in the preview. */
-export interface ViewfinderLayout {
-  readonly previewSize: Size;
-  readonly guideSize: Size;
-}
-
 export interface CaptureOptions {
   readonly camera: Camera;
   readonly recognizer: CardRecognizer;
-  readonly layout: ViewfinderLayout;
+  /** In points. The guide frame is centred in the preview and spans its shorter side. */
+  readonly previewSize: Size;
 }
 
 export interface CardScanner {
   readonly getPermission: () => Promise<PermissionStatus>;
   readonly requestPermission: () => Promise<PermissionStatus>;
   /**
-   * Takes one photo, reads the part inside the guide frame and deletes the photo.
+   * Takes one photo, reads the square around the guide frame and deletes the photo.
    * Rejects if the camera or the recognizer fails.
    */
   readonly readCard: (options: CaptureOptions) => Promise<CardReading>;

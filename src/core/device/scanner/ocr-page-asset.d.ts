@@ -1,0 +1,4 @@
+declare module '*.html' {
+  const assetModuleId: number;
+  export default assetModuleId;
+}
