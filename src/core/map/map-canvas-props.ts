@@ -53,7 +53,7 @@ export interface MapMarker {
   readonly size?: 'small' | 'medium' | 'large';
   /** Short text beside the icon, such as a vehicle's line. */
   readonly label?: string;
-  /** Direction of travel in degrees clockwise from north, drawn as a pointer. */
+  /** Direction of travel in degrees clockwise from north, drawn as a pointer if there is no label. */
   readonly bearing?: number | null;
 }
 

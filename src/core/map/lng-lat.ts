@@ -1,0 +1,12 @@
+import type { Coordinate } from '@ochava/contract';
+
+/** The order that GeoJSON and MapLibre use. */
+export type LngLat = [lon: number, lat: number];
+
+export function toLngLat([lat, lon]: Coordinate): LngLat {
+  return [lon, lat];
+}
+
+export function fromLngLat([lon = 0, lat = 0]: readonly number[]): Coordinate {
+  return [lat, lon];
+}

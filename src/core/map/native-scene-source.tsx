@@ -1,0 +1,30 @@
+import { GeoJSONSource, Layer } from '@maplibre/maplibre-react-native';
+import { memo, type ReactElement } from 'react';
+
+import { CLUSTER_OPTIONS, type SceneSource } from './use-scene-sources';
+
+/** A source reports the features under a press only if it has a handler; the map's handler gets them. */
+function allowPressToBubble(): void {}
+
+export const NativeSceneSource = memo(function NativeSceneSource({
+  source,
+}: {
+  readonly source: SceneSource;
+}): ReactElement {
+  const { id, data, layers, isClustered, pressRadius: radius } = source;
+  return (
+    <GeoJSONSource
+      id={id}
+      data={data}
+      {...(isClustered && CLUSTER_OPTIONS)}
+      {...(radius && {
+        onPress: allowPressToBubble,
+        hitbox: { top: radius, right: radius, bottom: radius, left: radius },
+      })}
+    >
+      {layers.map((layer) => (
+        <Layer key={layer.id} {...layer} />
+      ))}
+    </GeoJSONSource>
+  );
+});

@@ -1,0 +1,103 @@
+import { calculateBounds, type Coordinate, toPoint } from '@ochava/contract';
+import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
+
+import { toLngLat } from './lng-lat';
+import type { MapLine, MapPoint, MapPolygon } from './map-canvas-props';
+import { MAP_WHITE, type MapPalette } from './map-palette';
+
+const DEFAULT_LINE_WIDTH = 6;
+const LINE_CASING_WIDTH = 1.5;
+const LABELLED_POINT_RADIUS = 13;
+const PLAIN_POINT_RADIUS = 5;
+const SELECTION_RADIUS_INCREASE = 6;
+
+function createCollection(features: Feature[]): FeatureCollection {
+  return { type: 'FeatureCollection', features };
+}
+
+function createPointFeature(coordinate: Coordinate, properties: GeoJsonProperties): Feature {
+  return {
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: toLngLat(coordinate) },
+    properties,
+  };
+}
+
+function convertPolygon({ id, coordinates, color, label }: MapPolygon): Feature[] {
+  const ring = [...coordinates, ...coordinates.slice(0, 1)].map(toLngLat);
+  const area: Feature = {
+    type: 'Feature',
+    geometry: { type: 'Polygon', coordinates: [ring] },
+    properties: { kind: 'polygon', id, color },
+  };
+  if (!label) return [area];
+
+  // A label on the polygon itself would repeat in every tile that the polygon touches.
+  const { south, west, north, east } = calculateBounds(coordinates.map(toPoint));
+  return [area, createPointFeature([(south + north) / 2, (west + east) / 2], { label })];
+}
+
+export function convertPolygons(polygons: readonly MapPolygon[] = []): FeatureCollection {
+  return createCollection(polygons.flatMap(convertPolygon));
+}
+
+function convertLine(line: MapLine): Feature {
+  const { id, color, pattern = 'solid', width = DEFAULT_LINE_WIDTH, hasCasing = true } = line;
+  return {
+    type: 'Feature',
+    geometry: { type: 'LineString', coordinates: line.coordinates.map(toLngLat) },
+    properties: {
+      ...(line.isPressable && { kind: 'line' }),
+      id,
+      color,
+      pattern,
+      width,
+      casingWidth: hasCasing ? width + 2 * LINE_CASING_WIDTH : 0,
+    },
+  };
+}
+
+/** Leaves out a line of fewer than 2 coordinates, for which MapLibre Native rejects the source. */
+export function convertLines(lines: readonly MapLine[] = []): FeatureCollection {
+  return createCollection(lines.filter((line) => line.coordinates.length > 1).map(convertLine));
+}
+
+function getPointRadius({ radius, label }: MapPoint): number {
+  return radius ?? (label ? LABELLED_POINT_RADIUS : PLAIN_POINT_RADIUS);
+}
+
+export function convertPoints(
+  points: readonly MapPoint[] | undefined,
+  palette: MapPalette,
+): FeatureCollection {
+  return createCollection(
+    (points ?? []).map((point, index) =>
+      createPointFeature(point.coordinate, {
+        kind: 'point',
+        id: point.id,
+        color: point.color,
+        strokeColor: point.strokeColor ?? palette.casing,
+        radius: getPointRadius(point),
+        label: point.label ?? '',
+        labelColor: point.labelColor ?? MAP_WHITE,
+        // Of two overlapping labels, the one with the lower sort key is shown: the upper circle's.
+        labelSortKey: -index,
+        minZoom: point.minZoom ?? 0,
+      }),
+    ),
+  );
+}
+
+/** The selected point, enlarged and visible at every zoom level. */
+export function convertSelectedPoint(
+  point: MapPoint | undefined,
+  palette: MapPalette,
+): FeatureCollection {
+  if (!point) return createCollection([]);
+  const radius = getPointRadius(point) + SELECTION_RADIUS_INCREASE;
+  return convertPoints([{ ...point, radius, minZoom: 0 }], palette);
+}
+
+export function convertUserLocation(coordinate: Coordinate | null | undefined): FeatureCollection {
+  return createCollection(coordinate ? [createPointFeature(coordinate, {})] : []);
+}

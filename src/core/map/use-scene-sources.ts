@@ -1,0 +1,112 @@
+import type { FeatureCollection } from 'geojson';
+import { useMemo } from 'react';
+
+import type { MapFeatureReference, MapScene } from './map-canvas-props';
+import type { MapPalette } from './map-palette';
+import {
+  convertLines,
+  convertPoints,
+  convertPolygons,
+  convertSelectedPoint,
+  convertUserLocation,
+} from './scene-features';
+import {
+  createClusterLayers,
+  createLineLayers,
+  createPointLayers,
+  createPolygonLayers,
+  createUserLocationLayers,
+  type SceneLayer,
+} from './scene-layers';
+
+const FINGER_RADIUS = 22;
+
+export const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 48, clusterMaxZoom: 14 } as const;
+
+/** A GeoJSON source with the layers that draw it. */
+export interface SceneSource {
+  readonly id: string;
+  readonly data: FeatureCollection;
+  readonly layers: readonly SceneLayer[];
+  readonly isClustered?: boolean;
+  /** How far from a press, in points, a feature counts as pressed. Omitted if none can be. */
+  readonly pressRadius?: number;
+}
+
+function getSelectedId({ selection }: MapScene, kind: MapFeatureReference['kind']): string {
+  return selection?.kind === kind ? selection.id : '';
+}
+
+/** The sources of `scene` from bottom to top. Each keeps its identity until its own input changes. */
+export function useSceneSources(scene: MapScene, palette: MapPalette): readonly SceneSource[] {
+  const { polygons, lines, points, clusterStyle, userLocation } = scene;
+  const selectedPolygonId = getSelectedId(scene, 'polygon');
+  const selectedLineId = getSelectedId(scene, 'line');
+  const selectedPointId = getSelectedId(scene, 'point');
+
+  const polygonSource = useMemo(
+    () => ({
+      id: 'polygons',
+      data: convertPolygons(polygons),
+      layers: createPolygonLayers(palette, selectedPolygonId),
+      pressRadius: 1,
+    }),
+    [polygons, palette, selectedPolygonId],
+  );
+  const lineSource = useMemo(
+    () => ({
+      id: 'lines',
+      data: convertLines(lines),
+      layers: createLineLayers(palette, selectedLineId),
+      pressRadius: FINGER_RADIUS / 2,
+    }),
+    [lines, palette, selectedLineId],
+  );
+  // Both point sources always exist, because a native source cannot start or stop clustering.
+  const pointSources = useMemo(
+    () => [
+      {
+        id: 'points',
+        data: convertPoints(clusterStyle ? [] : points, palette),
+        layers: createPointLayers('point'),
+        pressRadius: FINGER_RADIUS,
+      },
+      {
+        id: 'clustered-points',
+        data: convertPoints(clusterStyle ? points : [], palette),
+        layers: [
+          ...createPointLayers('clustered-point'),
+          ...createClusterLayers(
+            palette,
+            clusterStyle ?? { color: palette.label, labelColor: palette.casing },
+          ),
+        ],
+        isClustered: true,
+        pressRadius: FINGER_RADIUS,
+      },
+    ],
+    [points, palette, clusterStyle],
+  );
+  const selectedPointSource = useMemo(() => {
+    const point = points?.find(({ id }) => id === selectedPointId);
+    return {
+      id: 'selected-point',
+      data: convertSelectedPoint(point, palette),
+      layers: createPointLayers('selected-point'),
+      pressRadius: 1,
+    };
+  }, [points, palette, selectedPointId]);
+  const userLocationSource = useMemo(
+    () => ({
+      id: 'user-location',
+      data: convertUserLocation(userLocation),
+      layers: createUserLocationLayers(palette),
+    }),
+    [userLocation, palette],
+  );
+
+  return useMemo(
+    () => [polygonSource, lineSource, ...pointSources, userLocationSource, selectedPointSource],
+    [polygonSource, lineSource, pointSources, userLocationSource, selectedPointSource],
+  );
+}
