@@ -9,7 +9,7 @@ const FONT = [BASEMAP_FONTS.medium];
 /** Street names run beside the street, so a transit line drawn on it does not hide them. */
 const STREET_LAYOUT: SymbolLayerSpecification['layout'] = {
   'symbol-placement': 'line',
-  'symbol-spacing': 340,
+  'symbol-spacing': 190,
   'text-field': ['get', 'name'],
   'text-font': FONT,
   'text-size': ['interpolate', ['linear'], ['zoom'], 13, 9.5, 16, 11, 18, 13],
@@ -50,7 +50,13 @@ export function createBasemapLabelLayers(palette: MapPalette): SymbolLayerSpecif
       id: 'river-label',
       type: 'symbol',
       ...selectFeatures('waterway', ['river']),
-      layout: { ...STREET_LAYOUT, 'text-size': 12, 'text-letter-spacing': 0.1 },
+      layout: {
+        ...STREET_LAYOUT,
+        'symbol-spacing': 420,
+        'text-size': 12,
+        'text-offset': [0, 0],
+        'text-letter-spacing': 0.1,
+      },
       paint: { 'text-color': palette.waterLabel },
     },
     {

@@ -12,10 +12,10 @@ import type { MapPalette } from './map-palette';
 type Widths = readonly [number, number, number, number];
 
 const ROAD_WIDTHS: Readonly<Record<BasemapKinds['road'], Widths>> = {
-  motorway: [1.8, 4.5, 12, 56],
-  primary: [1.2, 3.6, 10, 50],
-  secondary: [0.7, 2.8, 8, 42],
-  street: [0.1, 1.2, 5, 30],
+  motorway: [2, 5, 12, 56],
+  primary: [1.4, 4, 10, 50],
+  secondary: [0.9, 3.2, 8, 42],
+  street: [0.2, 1.5, 5, 30],
   service: [0, 0.2, 1.8, 12],
   path: [0, 0.1, 1, 5],
   rail: [0.4, 0.7, 1.1, 2.4],
