@@ -16,16 +16,16 @@ interface HighwayPenalties {
 const HIGHWAY_PENALTIES: Readonly<Record<StreetProfile, HighwayPenalties>> = {
   walk: { default: 0, cycleway: 10, service: 10, track: 20, steps: 50, trunk: 50 },
   bike: {
-    default: 40,
-    tertiary: 55,
-    service: 60,
-    track: 60,
-    secondary: 70,
-    footway: 70,
-    pedestrian: 70,
-    primary: 90,
-    trunk: 150,
-    motorway: 150,
+    default: 60,
+    tertiary: 75,
+    service: 85,
+    track: 85,
+    secondary: 90,
+    footway: 90,
+    pedestrian: 90,
+    primary: 115,
+    trunk: 180,
+    motorway: 180,
     steps: 250,
   },
   bus: {
@@ -40,8 +40,8 @@ const HIGHWAY_PENALTIES: Readonly<Record<StreetProfile, HighwayPenalties>> = {
 
 const BIKE_PATH_PENALTIES: Readonly<Record<BikePathKind, number>> = {
   protected: 0,
-  lane: 10,
-  shared: 30,
+  lane: 12,
+  shared: 40,
 };
 const RESTRICTED_ACCESS_PENALTY = 50;
 const UNPAVED_PENALTY = 40;

@@ -1,0 +1,107 @@
+import { idSchema, latitudeSchema, longitudeSchema } from '@ochava/contract';
+import { z } from 'zod';
+
+/** Feeds use 0, 1 or 86400 for "never". */
+const MIN_TIMESTAMP_MS = Date.UTC(2000, 0);
+
+const numberSchema = z.union([z.number(), z.string().trim().min(1).pipe(z.coerce.number())]);
+const countSchema = numberSchema.pipe(z.int()).transform((count) => Math.max(0, count));
+const feedIdSchema = z.union([z.string(), z.number().transform(String)]).pipe(idSchema);
+
+/** GBFS 1.x has 0 and 1. */
+const flagSchema = z.union([z.boolean(), z.literal([0, 1]).transform(Boolean), z.stringbool()]);
+
+/** Milliseconds since the epoch, from POSIX time (up to 2.3) or RFC 3339 (3.0). */
+const timestampSchema = z
+  .union([
+    numberSchema.transform((time) => (time < MIN_TIMESTAMP_MS ? time * 1000 : time)),
+    z.iso.datetime({ offset: true }).transform((text) => Date.parse(text)),
+  ])
+  .pipe(z.number().min(MIN_TIMESTAMP_MS))
+  .optional()
+  .catch(undefined);
+
+/** A list that drops its invalid entries, so that one of them does not discard the rest. */
+function createLenientListSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {
+  return z
+    .array(z.unknown())
+    .transform((entries) => entries.flatMap((entry) => entrySchema.safeParse(entry).data ?? []));
+}
+
+const fileSchema = z.object({
+  last_updated: timestampSchema,
+  ttl: countSchema.catch(0).describe('Seconds'),
+});
+
+const feedListSchema = z.object({
+  feeds: createLenientListSchema(z.object({ name: z.string(), url: z.string() })),
+});
+
+/** `gbfs.json`. Up to 2.3 it has one feed list per language. */
+export const discoveryFileSchema = fileSchema.extend({
+  data: z.union([
+    feedListSchema.transform(({ feeds }) => [{ language: '', feeds }]),
+    z
+      .record(z.string(), feedListSchema)
+      .transform((listsByLanguage) =>
+        Object.entries(listsByLanguage).map(([language, { feeds }]) => ({ language, feeds })),
+      ),
+  ]),
+});
+
+const stationInformationSchema = z
+  .object({
+    station_id: feedIdSchema,
+    name: z.union([
+      z.string().transform((text) => [{ language: '', text }]),
+      z.array(z.object({ language: z.string(), text: z.string() })),
+    ]),
+    lat: numberSchema.pipe(latitudeSchema),
+    lon: numberSchema.pipe(longitudeSchema),
+    capacity: countSchema.optional().catch(undefined),
+  })
+  .refine(({ lat, lon }) => lat !== 0 || lon !== 0);
+export type StationInformation = z.infer<typeof stationInformationSchema>;
+
+export const stationInformationFileSchema = fileSchema.extend({
+  data: z.object({ stations: createLenientListSchema(stationInformationSchema) }),
+});
+
+const stationStatusSchema = z
+  .object({
+    station_id: feedIdSchema,
+    num_bikes_available: countSchema.optional(),
+    num_vehicles_available: countSchema.optional(),
+    num_bikes_disabled: countSchema.nullish(),
+    num_vehicles_disabled: countSchema.nullish(),
+    num_docks_available: countSchema.nullish(),
+    num_docks_disabled: countSchema.nullish(),
+    vehicle_types_available: z
+      .array(z.object({ vehicle_type_id: feedIdSchema, count: countSchema }))
+      .catch([]),
+    is_installed: flagSchema.default(true),
+    is_renting: flagSchema.default(true),
+    is_returning: flagSchema.default(true),
+    last_reported: timestampSchema,
+  })
+  .refine((status) => (status.num_vehicles_available ?? status.num_bikes_available) !== undefined);
+export type StationStatus = z.infer<typeof stationStatusSchema>;
+
+export const stationStatusFileSchema = fileSchema.extend({
+  data: z.object({ stations: createLenientListSchema(stationStatusSchema) }),
+});
+
+const vehicleTypeSchema = z.object({ vehicle_type_id: feedIdSchema, form_factor: z.string() });
+export type VehicleType = z.infer<typeof vehicleTypeSchema>;
+
+export const vehicleTypesFileSchema = fileSchema.extend({
+  data: z.object({ vehicle_types: createLenientListSchema(vehicleTypeSchema) }),
+});
+
+/** The entry in `language`, or else the first one. */
+export function pickByLanguage<Entry extends { readonly language: string }>(
+  entries: readonly Entry[],
+  language: string,
+): Entry | undefined {
+  return entries.find((entry) => entry.language.split('-')[0] === language) ?? entries[0];
+}

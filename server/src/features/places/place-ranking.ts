@@ -1,0 +1,33 @@
+import { calculateDistanceMeters, type Point } from '@ochava/contract';
+
+import type { PlaceMatch } from './place-formatter.ts';
+
+const PROMINENCE_WEIGHT = 0.3;
+const PROXIMITY_WEIGHT = 0.2;
+/** The distance at which a place gets half of `PROXIMITY_WEIGHT`. */
+const HALF_PROXIMITY_M = 4000;
+/** Hides typo matches when the query matches something well. */
+const MIN_RELATIVE_TEXT_SCORE = 0.72;
+
+export interface PlaceCandidate {
+  readonly match: PlaceMatch;
+  /** How well the name matches the query, from 0 to 1. */
+  readonly textScore: number;
+  /** From 0 to 1. */
+  readonly prominence: number;
+}
+
+/** Best first. Among equal names of equal prominence, the one nearest to `near` wins. */
+export function rankCandidates(candidates: readonly PlaceCandidate[], near: Point): PlaceMatch[] {
+  const bestTextScore = candidates.reduce((best, { textScore }) => Math.max(best, textScore), 0);
+  return candidates
+    .filter(({ textScore }) => textScore >= bestTextScore * MIN_RELATIVE_TEXT_SCORE)
+    .map(({ match, textScore, prominence }) => {
+      const distanceM = calculateDistanceMeters(near, match.point);
+      const proximity = HALF_PROXIMITY_M / (HALF_PROXIMITY_M + distanceM);
+      const score = textScore + PROMINENCE_WEIGHT * prominence + PROXIMITY_WEIGHT * proximity;
+      return { match, score };
+    })
+    .sort((left, right) => right.score - left.score)
+    .map(({ match }) => match);
+}

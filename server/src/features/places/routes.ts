@@ -1,0 +1,44 @@
+import {
+  placesQuerySchema,
+  placesResponseSchema,
+  pointQuerySchema,
+  reversePlaceResponseSchema,
+} from '@ochava/contract';
+
+import type { HttpServer } from '../../core/http-server.ts';
+import type { PlaceIndex } from './place-index.ts';
+
+export function registerPlaceRoutes(
+  server: HttpServer,
+  { placeIndex }: { readonly placeIndex: PlaceIndex },
+): void {
+  server.get(
+    '/places',
+    {
+      schema: {
+        tags: ['Places'],
+        summary: 'Search stops, named places, streets, addresses and intersections',
+        querystring: placesQuerySchema,
+        response: { 200: placesResponseSchema },
+      },
+    },
+    (request) => {
+      const { query, lat, lon } = request.query;
+      const near = lat === undefined || lon === undefined ? undefined : { lat, lon };
+      return { places: placeIndex.searchPlaces(query, near) };
+    },
+  );
+
+  server.get(
+    '/places/reverse',
+    {
+      schema: {
+        tags: ['Places'],
+        summary: 'Find the address or intersection at a point',
+        querystring: pointQuerySchema,
+        response: { 200: reversePlaceResponseSchema },
+      },
+    },
+    (request) => ({ place: placeIndex.findPlaceAt(request.query) }),
+  );
+}
