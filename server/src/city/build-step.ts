@@ -16,3 +16,10 @@ export interface BuildStepResult {
   readonly summary: string;
   readonly warnings?: readonly string[];
 }
+
+/** For example `3,595 stops, 52 lines` for `{ stops: 3595, lines: 52 }`. */
+export function formatCounts(counts: Readonly<Record<string, number>>): string {
+  return Object.entries(counts)
+    .map(([label, count]) => `${count.toLocaleString('en')} ${label}`)
+    .join(', ');
+}

@@ -1,3 +1,5 @@
+import { OperatorError } from '../core/operator-error.ts';
+
 export interface InputFault {
   readonly fileName: string;
   /** Counted from 1. */
@@ -24,7 +26,7 @@ export function formatInputFault({
 }
 
 /** A fault in a file of the city directory. `build:city` prints the message without a stack trace. */
-export class CityInputError extends Error {
+export class CityInputError extends OperatorError {
   override readonly name = 'CityInputError';
   readonly fault: InputFault;
 
@@ -32,4 +34,9 @@ export class CityInputError extends Error {
     super(formatInputFault(fault), options);
     this.fault = fault;
   }
+}
+
+export function createUnreadableFileError(fileName: string, cause: unknown): CityInputError {
+  const reason = cause instanceof Error ? cause.message : String(cause);
+  return new CityInputError({ fileName, problem: `cannot be read: ${reason}` }, { cause });
 }

@@ -49,6 +49,9 @@ export class RealtimeSnapshot {
   /** Includes stale entries; filter them with `isFresh`. */
   readonly tripUpdates: readonly TripUpdate[];
   readonly vehicles: readonly VehicleObservation[];
+  /** The range of all delays in seconds, including 0. */
+  readonly minDelay: number = 0;
+  readonly maxDelay: number = 0;
 
   readonly #updatesByTrip: ReadonlyMap<number, readonly TripUpdate[]>;
   readonly #vehiclesByTrip: ReadonlyMap<number, readonly VehicleObservation[]>;
@@ -62,6 +65,12 @@ export class RealtimeSnapshot {
     this.vehicles = vehicles;
     this.#updatesByTrip = Map.groupBy(tripUpdates, ({ tripIndex }) => tripIndex);
     this.#vehiclesByTrip = Map.groupBy(vehicles, ({ tripIndex }) => tripIndex);
+    for (const { arrivalDelays, departureDelays } of tripUpdates) {
+      for (const delay of arrivalDelays.concat(departureDelays)) {
+        this.minDelay = Math.min(this.minDelay, delay ?? 0);
+        this.maxDelay = Math.max(this.maxDelay, delay ?? 0);
+      }
+    }
   }
 
   /** The result has trip updates and no vehicles. */

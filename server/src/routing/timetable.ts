@@ -102,6 +102,14 @@ export class Timetable {
     return this.getStopCallStart(stopIndex + 1);
   }
 
+  listStopCalls(stopIndex: number): number[] {
+    const start = this.getStopCallStart(stopIndex);
+    return Array.from(
+      { length: this.getStopCallEnd(stopIndex) - start },
+      (_, index) => start + index,
+    );
+  }
+
   getCallPattern(callIndex: number): number {
     return this.data.callPatternIndexes[callIndex] ?? 0;
   }

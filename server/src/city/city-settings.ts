@@ -1,0 +1,70 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { citySchema, fareSchema } from '@ochava/contract';
+import { isSupportedCountry } from 'libphonenumber-js';
+import { z } from 'zod';
+
+import { CityInputError, createUnreadableFileError } from './city-input-error.ts';
+
+export const SETTINGS_FILE_NAME = 'city.json';
+
+const citySettingsSchema = citySchema
+  .omit({ timeZone: true, bounds: true })
+  .extend({
+    countryCode: z
+      .string()
+      .refine((code) => isSupportedCountry(code), 'expected an ISO 3166-1 alpha-2 code'),
+    currency: z
+      .string()
+      .refine(
+        (code) => Intl.supportedValuesOf('currency').includes(code),
+        'expected an ISO 4217 code',
+      ),
+    fares: z.array(fareSchema).min(1),
+  })
+  .superRefine(({ fares, fareRules }, context) => {
+    const fareIds = fares.map(({ id }) => id);
+    fareIds.forEach((input, index) => {
+      if (fareIds.indexOf(input) === index) return;
+      context.addIssue({
+        code: 'custom',
+        path: ['fares', index, 'id'],
+        input,
+        message: 'expected a unique id',
+      });
+    });
+    for (const key of ['busFareId', 'bikeFareId'] as const) {
+      const input = fareRules[key];
+      if (input === undefined || fareIds.includes(input)) continue;
+      context.addIssue({
+        code: 'custom',
+        path: ['fareRules', key],
+        input,
+        message: 'expected the id of a fare',
+      });
+    }
+  });
+type CitySettings = z.infer<typeof citySettingsSchema>;
+
+async function readJsonFile(filePath: string): Promise<unknown> {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(filePath)));
+  } catch (cause) {
+    throw createUnreadableFileError(SETTINGS_FILE_NAME, cause);
+  }
+}
+
+export async function readCitySettings(cityDirectory: string): Promise<CitySettings> {
+  const json = await readJsonFile(join(cityDirectory, SETTINGS_FILE_NAME));
+  const result = citySettingsSchema.safeParse(json, { reportInput: true });
+  if (result.success) return result.data;
+
+  const [issue] = result.error.issues;
+  throw new CityInputError({
+    fileName: SETTINGS_FILE_NAME,
+    field: issue?.path.join('.'),
+    value: issue?.input,
+    problem: `is invalid (${issue?.message})`,
+  });
+}

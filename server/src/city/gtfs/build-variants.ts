@@ -1,0 +1,173 @@
+import { calculateDistanceMeters, type DirectionId, type Point } from '@ochava/contract';
+
+import { getItem } from '../../routing/timetable.ts';
+import type { Service } from '../../routing/timetable-calendar.ts';
+import type { TripSource, VariantSource, VisitSource } from '../../routing/timetable-compiler.ts';
+import {
+  CAN_ALIGHT,
+  CAN_BOARD,
+  type TimetableLine,
+  type TimetableStop,
+} from '../../routing/timetable-data.ts';
+import type { FaultLog } from './fault-log.ts';
+import { formatRunId } from './gtfs-values.ts';
+import { IndexedSet } from './indexed-set.ts';
+import { matchShape } from './match-shape.ts';
+import { formatName } from './name-case.ts';
+import { STOP_TIMES_FILE_NAME, type StopTimeTable } from './read-stop-times.ts';
+import type { GtfsTrip } from './read-trips.ts';
+import {
+  interpolateBlankTimes,
+  orderTripRows,
+  readTripTimes,
+  type TripTimes,
+} from './trip-times.ts';
+
+interface VariantInput {
+  readonly trips: ReadonlyMap<string, GtfsTrip>;
+  readonly table: StopTimeTable;
+  readonly shapes: ReadonlyMap<string, readonly Point[]>;
+  readonly faultLog: FaultLog;
+}
+
+interface BuiltVariants {
+  readonly variants: readonly VariantSource[];
+  /** Only those that have a valid trip. */
+  readonly lines: readonly TimetableLine[];
+  readonly services: readonly Service[];
+}
+
+interface TimedTrip {
+  readonly trip: GtfsTrip;
+  readonly times: TripTimes;
+}
+
+/** Trips that differ only in their times and service days. */
+interface TripGroup {
+  readonly firstTrip: GtfsTrip;
+  /** The ordered rows of `firstTrip`. */
+  readonly rows: readonly number[];
+  readonly stops: readonly TimetableStop[];
+  readonly members: TimedTrip[];
+}
+
+function createGroupKey(trip: GtfsTrip, rows: readonly number[], table: StopTimeTable): string {
+  const visitValues = new Int32Array(rows.length * 4);
+  let length = 0;
+  for (const rowIndex of rows) {
+    visitValues[length++] = table.stopIndexes.get(rowIndex);
+    visitValues[length++] = table.stopSequences.get(rowIndex);
+    visitValues[length++] = table.flags.get(rowIndex);
+    visitValues[length++] = table.headsignIndexes.get(rowIndex);
+  }
+  const header = JSON.stringify([
+    trip.line.summary.id,
+    trip.directionId,
+    trip.headsign,
+    trip.shapeId,
+  ]);
+  return header + Buffer.from(visitValues.buffer).toString('latin1');
+}
+
+function groupTrips(input: VariantInput): TripGroup[] {
+  const { trips, table, faultLog } = input;
+  const groups = new Map<string, TripGroup>();
+  let faultCount = 0;
+  for (const trip of trips.values()) {
+    const rows = orderTripRows(trip.rowIndexes, input);
+    if (rows.length < 2) {
+      faultLog.addSkippedRow({
+        fileName: STOP_TIMES_FILE_NAME,
+        field: 'trip_id',
+        value: trip.id,
+        problem: 'has fewer than 2 valid rows',
+      });
+    }
+    const times = rows.length < 2 ? undefined : readTripTimes(rows, input);
+    if (!times) {
+      // Extracts and on-demand services list trips without stop times; no service is lost with them.
+      if (trip.rowIndexes.length >= 2) faultCount++;
+      continue;
+    }
+    const key = createGroupKey(trip, rows, table);
+    const group = groups.get(key);
+    if (group) {
+      group.members.push({ trip, times });
+    } else {
+      const stops = rows.map((rowIndex) => getItem(table.stops, table.stopIndexes.get(rowIndex)));
+      groups.set(key, { firstTrip: trip, rows, stops, members: [{ trip, times }] });
+    }
+  }
+  faultLog.assertUsable(STOP_TIMES_FILE_NAME, {
+    faultCount,
+    totalCount: trips.size,
+    unit: 'trips',
+  });
+  return [...groups.values()];
+}
+
+/** For a trip without `direction_id`: 1 if it runs against `referenceStops`. */
+function inferDirection(stops: readonly Point[], referenceStops: readonly Point[]): DirectionId {
+  const first = getItem(stops, 0);
+  const last = getItem(stops, stops.length - 1);
+  const referenceFirst = getItem(referenceStops, 0);
+  const referenceLast = getItem(referenceStops, referenceStops.length - 1);
+  const forwardM =
+    calculateDistanceMeters(first, referenceFirst) + calculateDistanceMeters(last, referenceLast);
+  const backwardM =
+    calculateDistanceMeters(first, referenceLast) + calculateDistanceMeters(last, referenceFirst);
+  return backwardM < forwardM ? 1 : 0;
+}
+
+function listRuns({ trip, times }: TimedTrip, serviceIndex: number): TripSource[] {
+  if (trip.runStartTimes.length === 0) return [{ id: trip.id, serviceIndex, ...times }];
+  return [...new Set(trip.runStartTimes)].map((startTime) => ({
+    id: formatRunId(trip.id, startTime),
+    serviceIndex,
+    ...times,
+    startTime,
+  }));
+}
+
+/** Groups the trips by their stops, and gives each group its path and each trip all its times. */
+export function buildVariants(input: VariantInput): BuiltVariants {
+  const { table, shapes } = input;
+  const stopHeadsigns = table.headsigns.map(formatName);
+  const lines = new IndexedSet<TimetableLine>();
+  const services = new IndexedSet<Service>();
+
+  function buildVisit(rowIndex: number, distanceM: number): VisitSource {
+    return {
+      stopIndex: table.stopIndexes.get(rowIndex),
+      stopSequence: table.stopSequences.get(rowIndex),
+      canBoard: (table.flags.get(rowIndex) & CAN_BOARD) !== 0,
+      canAlight: (table.flags.get(rowIndex) & CAN_ALIGHT) !== 0,
+      distanceM,
+      headsign: stopHeadsigns[table.headsignIndexes.get(rowIndex)] || null,
+    };
+  }
+
+  function buildVariant(
+    { firstTrip, rows, stops, members }: TripGroup,
+    lineReference: TripGroup,
+  ): VariantSource {
+    const { shape, stopDistancesM } = matchShape(stops, shapes.get(firstTrip.shapeId) ?? []);
+    for (const { times } of members) interpolateBlankTimes(times, stopDistancesM);
+    return {
+      lineIndex: lines.add(firstTrip.line),
+      directionId: firstTrip.directionId ?? inferDirection(stops, lineReference.stops),
+      headsign: formatName(firstTrip.headsign) || getItem(stops, stops.length - 1).name,
+      shape,
+      visits: rows.map((rowIndex, position) =>
+        buildVisit(rowIndex, getItem(stopDistancesM, position)),
+      ),
+      trips: members.flatMap((member) => listRuns(member, services.add(member.trip.service))),
+    };
+  }
+
+  const groupsByLine = Map.groupBy(groupTrips(input), ({ firstTrip }) => firstTrip.line);
+  const variants = [...groupsByLine.values()].flatMap((groups) =>
+    groups.map((group) => buildVariant(group, getItem(groups, 0))),
+  );
+  return { variants, lines: lines.items, services: services.items };
+}

@@ -1,0 +1,100 @@
+import { CityInputError, type InputFault } from '../city-input-error.ts';
+import type { FaultLog } from './fault-log.ts';
+import { parseGtfsDate, parseGtfsTime } from './gtfs-values.ts';
+
+const MAX_INT32 = 2 ** 31 - 1;
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
+/**
+ * A cursor over the rows of one file. A `column` is an index into the header, or -1 for an absent
+ * optional column. A getter throws `CityInputError` if the value is invalid.
+ */
+export class GtfsRow {
+  header: readonly string[] = [];
+  cells: readonly string[] = [];
+  lineNumber = 1;
+
+  readonly #fileName: string;
+  readonly #faultLog: FaultLog;
+
+  constructor(fileName: string, faultLog: FaultLog) {
+    this.#fileName = fileName;
+    this.#faultLog = faultLog;
+  }
+
+  getText(column: number): string {
+    return column < 0 ? '' : (this.cells[column]?.trim() ?? '');
+  }
+
+  /** Text that riders read. A wrong encoding is logged, but does not invalidate the row. */
+  getName(column: number): string {
+    const text = this.getText(column);
+    if (text === '') return text;
+    if (text.includes(REPLACEMENT_CHARACTER)) {
+      this.#faultLog.addKeptRow(this.#createFault(column, 'is not valid UTF-8'));
+    }
+    return text.replace(/\s+/g, ' ');
+  }
+
+  getId(column: number): string {
+    return this.getText(column) || this.rejectValue(column, 'is empty');
+  }
+
+  getUniqueId(column: number, existingIds: { has(id: string): boolean }): string {
+    const id = this.getId(column);
+    return existingIds.has(id) ? this.rejectValue(column, 'is a duplicate') : id;
+  }
+
+  getReference<Value>(column: number, values: ReadonlyMap<string, Value>, fileName: string): Value {
+    return (
+      values.get(this.getText(column)) ??
+      this.rejectValue(column, `has no valid row in ${fileName}`)
+    );
+  }
+
+  getInteger(column: number, minimum = 0, maximum = MAX_INT32): number {
+    const text = this.getText(column);
+    const value = Number(text);
+    if (text !== '' && Number.isInteger(value) && value >= minimum && value <= maximum)
+      return value;
+    return this.rejectValue(column, `is not an integer from ${minimum} to ${maximum}`);
+  }
+
+  /** Accepts a decimal point or a decimal comma. */
+  getDegrees(column: number, limit: 90 | 180): number {
+    const text = this.getText(column);
+    const value = Number(text) || Number(text.replace(',', '.'));
+    if (text !== '' && Math.abs(value) <= limit) return value;
+    return this.rejectValue(column, `is not a number from -${limit} to ${limit}`);
+  }
+
+  getTime(column: number): number {
+    return this.getOptionalTime(column) ?? this.rejectValue(column, 'is empty');
+  }
+
+  getOptionalTime(column: number): number | undefined {
+    const text = this.getText(column);
+    if (text === '') return undefined;
+    return parseGtfsTime(text) ?? this.rejectValue(column, 'is not HH:MM:SS');
+  }
+
+  getDayNumber(column: number): number {
+    return (
+      parseGtfsDate(this.getText(column)) ?? this.rejectValue(column, 'is not a YYYYMMDD date')
+    );
+  }
+
+  rejectValue(column: number, problem: string): never {
+    throw new CityInputError(this.#createFault(column, problem));
+  }
+
+  #createFault(column: number, problem: string): InputFault {
+    return {
+      fileName: this.#fileName,
+      lineNumber: this.lineNumber,
+      field: this.header[column],
+      value: this.getText(column),
+      problem,
+    };
+  }
+}

@@ -1,0 +1,66 @@
+import { formatServiceDate } from '../../routing/timetable-calendar.ts';
+import { compileTimetable } from '../../routing/timetable-compiler.ts';
+import type { TimetableData } from '../../routing/timetable-data.ts';
+import { CityInputError } from '../city-input-error.ts';
+import { buildVariants } from './build-variants.ts';
+import { FaultLog } from './fault-log.ts';
+import { openGtfsArchive } from './gtfs-archive.ts';
+import { findLastActiveDay, readServices, readTimeZone } from './read-calendar.ts';
+import { readLines } from './read-lines.ts';
+import { readShapes } from './read-shapes.ts';
+import { readStopTimes, STOP_TIMES_FILE_NAME } from './read-stop-times.ts';
+import { readStops } from './read-stops.ts';
+import { readTrips } from './read-trips.ts';
+
+export interface GtfsImport {
+  readonly timetableData: TimetableData;
+  /** `YYYY-MM-DD`. */
+  readonly lastServiceDate: string;
+  readonly stopTimeCount: number;
+  readonly skippedRowCount: number;
+  /** The first invalid rows of each file. */
+  readonly warnings: readonly string[];
+}
+
+/** Imports all service days of a GTFS Schedule archive. Throws `CityInputError` if it is unusable. */
+export async function importGtfs(archivePath: string): Promise<GtfsImport> {
+  using archive = await openGtfsArchive(archivePath);
+  const faultLog = new FaultLog();
+  const feed = { archive, faultLog };
+
+  const timeZone = await readTimeZone(feed);
+  const trips = await readTrips(feed, {
+    lines: await readLines(feed),
+    services: await readServices(feed),
+  });
+  const table = await readStopTimes(feed, trips, await readStops(feed));
+  const { variants, lines, services } = buildVariants({
+    trips,
+    table,
+    shapes: await readShapes(feed),
+    faultLog,
+  });
+  if (variants.length === 0) {
+    throw new CityInputError({
+      fileName: STOP_TIMES_FILE_NAME,
+      problem: 'has no trip with 2 or more valid rows',
+    });
+  }
+  const lastDayNumber = services
+    .map(findLastActiveDay)
+    .reduce((latest, day) => Math.max(latest, day));
+  if (lastDayNumber === -Infinity) {
+    throw new CityInputError({
+      fileName: 'calendar.txt',
+      problem: 'has no day on which a trip runs',
+    });
+  }
+
+  return {
+    timetableData: compileTimetable({ timeZone, stops: table.stops, lines, services, variants }),
+    lastServiceDate: formatServiceDate(lastDayNumber),
+    stopTimeCount: table.stopIndexes.length,
+    skippedRowCount: faultLog.skippedRowCount,
+    warnings: faultLog.listWarnings(),
+  };
+}

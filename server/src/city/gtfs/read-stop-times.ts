@@ -1,0 +1,82 @@
+import { CAN_ALIGHT, CAN_BOARD, type TimetableStop } from '../../routing/timetable-data.ts';
+import { IndexedSet } from './indexed-set.ts';
+import { IntegerList } from './integer-list.ts';
+import type { GtfsStops } from './read-stops.ts';
+import { type GtfsFeed, readTable } from './read-table.ts';
+import type { GtfsTrip } from './read-trips.ts';
+
+export const STOP_TIMES_FILE_NAME = 'stop_times.txt';
+export const BLANK_TIME = -1;
+
+const STOP_TIMES_TABLE = {
+  fileName: STOP_TIMES_FILE_NAME,
+  requiredColumns: ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'],
+  optionalColumns: ['stop_headsign', 'pickup_type', 'drop_off_type'],
+} as const;
+
+/** The `pickup_type` or `drop_off_type` that forbids it. */
+const NOT_AVAILABLE = '1';
+
+/** The valid rows of `stop_times.txt`, by column. */
+export interface StopTimeTable {
+  readonly stops: readonly TimetableStop[];
+  readonly headsigns: readonly string[];
+  readonly stopIndexes: IntegerList;
+  readonly stopSequences: IntegerList;
+  /** Both times of a row are `BLANK_TIME`, or neither is. */
+  readonly arrivalTimes: IntegerList;
+  readonly departureTimes: IntegerList;
+  readonly flags: IntegerList;
+  readonly headsignIndexes: IntegerList;
+  readonly lineNumbers: IntegerList;
+}
+
+/** Also appends each row's index to the `rowIndexes` of its trip. */
+export async function readStopTimes(
+  feed: GtfsFeed,
+  trips: ReadonlyMap<string, GtfsTrip>,
+  locations: GtfsStops,
+): Promise<StopTimeTable> {
+  const stops = [...locations.stops];
+  const stopIndexesById = new Map(stops.map(({ id }, index) => [id, index]));
+  const headsigns = new IndexedSet<string>();
+  const table: StopTimeTable = {
+    stops,
+    headsigns: headsigns.items,
+    stopIndexes: new IntegerList(),
+    stopSequences: new IntegerList(),
+    arrivalTimes: new IntegerList(),
+    departureTimes: new IntegerList(),
+    flags: new IntegerList(),
+    headsignIndexes: new IntegerList(),
+    lineNumbers: new IntegerList(),
+  };
+
+  function addStationAsStop(station: TimetableStop): number {
+    stopIndexesById.set(station.id, stops.length);
+    return stops.push(station) - 1;
+  }
+
+  await readTable(feed, STOP_TIMES_TABLE, (row, columns) => {
+    const trip = row.getReference(columns.trip_id, trips, 'trips.txt');
+    const stopIndex =
+      stopIndexesById.get(row.getText(columns.stop_id)) ??
+      addStationAsStop(row.getReference(columns.stop_id, locations.stations, 'stops.txt'));
+    const stopSequence = row.getInteger(columns.stop_sequence);
+    const arrivalTime = row.getOptionalTime(columns.arrival_time);
+    const departureTime = row.getOptionalTime(columns.departure_time);
+
+    trip.rowIndexes.push(table.stopIndexes.length);
+    table.stopIndexes.push(stopIndex);
+    table.stopSequences.push(stopSequence);
+    table.arrivalTimes.push(arrivalTime ?? departureTime ?? BLANK_TIME);
+    table.departureTimes.push(departureTime ?? arrivalTime ?? BLANK_TIME);
+    table.flags.push(
+      (row.getText(columns.pickup_type) === NOT_AVAILABLE ? 0 : CAN_BOARD) |
+        (row.getText(columns.drop_off_type) === NOT_AVAILABLE ? 0 : CAN_ALIGHT),
+    );
+    table.headsignIndexes.push(headsigns.add(row.getName(columns.stop_headsign)));
+    table.lineNumbers.push(row.lineNumber);
+  });
+  return table;
+}

@@ -1,0 +1,28 @@
+import { METERS_PER_LATITUDE_DEGREE, type Point, RADIANS_PER_DEGREE } from '@ochava/contract';
+import simplify from 'simplify-js';
+
+const SIMPLIFY_TOLERANCE_M = 2;
+
+/** A point with its position in meters on a plane that is accurate over the extent of a city. */
+export interface PlanarPoint extends Readonly<Point> {
+  readonly x: number;
+  readonly y: number;
+}
+
+export function projectToPlane(points: readonly Point[], referenceLatitude: number): PlanarPoint[] {
+  const metersPerLongitudeDegree =
+    METERS_PER_LATITUDE_DEGREE * Math.cos(referenceLatitude * RADIANS_PER_DEGREE);
+  return points.map(({ lat, lon }) => ({
+    lat,
+    lon,
+    x: lon * metersPerLongitudeDegree,
+    y: lat * METERS_PER_LATITUDE_DEGREE,
+  }));
+}
+
+/** Drops the points that move the path by less than about 2 m. */
+export function simplifyShape(points: readonly Point[]): Point[] {
+  return simplify(projectToPlane(points, points[0]?.lat ?? 0), SIMPLIFY_TOLERANCE_M).filter(
+    (point): point is PlanarPoint => 'lat' in point,
+  );
+}

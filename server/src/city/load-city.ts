@@ -1,0 +1,38 @@
+import { join } from 'node:path';
+
+import type { Line, Stop } from '@ochava/contract';
+
+import { listLines } from '../features/lines/line-catalog.ts';
+import { listStops } from '../features/stops/stop-catalog.ts';
+import { Timetable } from '../routing/timetable.ts';
+import { readArrayFile } from './array-file.ts';
+import { BUILD_FILE_NAMES, type BuildManifest, readManifest } from './build-manifest.ts';
+import type { OsmImport } from './osm/import-osm.ts';
+import { type CityPoints, loadPoints } from './points/city-points.ts';
+
+export interface LoadedCity extends BuildManifest, OsmImport, CityPoints {
+  readonly timetable: Timetable;
+  /** In the order of the timetable's stop indexes. */
+  readonly stops: readonly Stop[];
+  readonly lines: readonly Line[];
+}
+
+/** Reads the output of `buildCity` into memory. */
+export async function loadCity(buildDirectory: string): Promise<LoadedCity> {
+  const manifest = await readManifest(buildDirectory);
+  const timetable = new Timetable(
+    await readArrayFile(join(buildDirectory, BUILD_FILE_NAMES.timetable)),
+  );
+  const lines = listLines(timetable);
+  return {
+    ...manifest,
+    timetable,
+    lines,
+    stops: listStops(timetable, lines),
+    streetGraph: await readArrayFile(join(buildDirectory, BUILD_FILE_NAMES.streetGraph)),
+    ...(await readArrayFile<Omit<OsmImport, 'streetGraph'>>(
+      join(buildDirectory, BUILD_FILE_NAMES.places),
+    )),
+    ...(await loadPoints(buildDirectory)),
+  };
+}

@@ -1,0 +1,77 @@
+import {
+  type Alert,
+  arrivalsQuerySchema,
+  arrivalsResponseSchema,
+  idParamsSchema,
+  tripQuerySchema,
+  tripResponseSchema,
+} from '@ochava/contract';
+
+import { HttpError } from '../../core/http-error.ts';
+import type { HttpServer } from '../../core/http-server.ts';
+import type { Timetable } from '../../routing/timetable.ts';
+import type { RealtimeSnapshot } from '../../routing/timetable-realtime.ts';
+import { findArrivals, indexCallGroups } from './arrival-search.ts';
+import type { ServiceState } from './stop-visits.ts';
+import { findTripProgress } from './trip-progress.ts';
+
+interface ArrivalDependencies {
+  readonly timetable: Timetable;
+  readonly getRealtime: () => RealtimeSnapshot;
+  readonly getAlerts: () => readonly Alert[];
+}
+
+export function registerArrivalRoutes(
+  server: HttpServer,
+  { timetable, getRealtime, getAlerts }: ArrivalDependencies,
+): void {
+  const callGroupsByStopId = indexCallGroups(timetable);
+
+  function getServiceState(): ServiceState {
+    return { timetable, realtime: getRealtime(), alerts: getAlerts(), nowMs: Date.now() };
+  }
+
+  server.get(
+    '/arrivals',
+    {
+      schema: {
+        tags: ['Arrivals'],
+        summary: 'List the next 3 arrivals per line and headsign at a stop, within 24 hours',
+        querystring: arrivalsQuerySchema,
+        response: { 200: arrivalsResponseSchema },
+      },
+    },
+    ({ query: { stopId, startTime } }) => {
+      const groups = callGroupsByStopId.get(stopId);
+      if (!groups) throw new HttpError(404, 'stop_not_found', `No stop has id "${stopId}"`);
+      const state = getServiceState();
+      return {
+        arrivals: findArrivals(state, groups, startTime ? Date.parse(startTime) : state.nowMs),
+        serverTime: new Date(state.nowMs).toISOString(),
+      };
+    },
+  );
+
+  server.get(
+    '/trips/:id',
+    {
+      schema: {
+        tags: ['Arrivals'],
+        summary: "Get a trip's remaining stop times and its vehicle's position",
+        params: idParamsSchema,
+        querystring: tripQuerySchema,
+        response: { 200: tripResponseSchema },
+      },
+    },
+    ({ params: { id }, query: { serviceDate } }) => {
+      const progress = findTripProgress(getServiceState(), id, serviceDate);
+      if (!progress)
+        throw new HttpError(
+          404,
+          'trip_not_found',
+          `No trip with id "${id}" runs on ${serviceDate}`,
+        );
+      return progress;
+    },
+  );
+}

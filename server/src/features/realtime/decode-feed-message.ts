@@ -1,0 +1,33 @@
+import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+
+const { FeedHeader, FeedMessage } = bindings.transit_realtime;
+
+/** Throws if `bytes` is not a complete GTFS-Realtime dataset. */
+export function decodeFeedMessage(bytes: Uint8Array): transit_realtime.FeedMessage {
+  let message: transit_realtime.FeedMessage;
+  try {
+    message = FeedMessage.decode(bytes);
+  } catch (cause) {
+    throw new Error(`response is not a GTFS-Realtime message (${String(cause)})`, { cause });
+  }
+  if (message.header.incrementality === FeedHeader.Incrementality.DIFFERENTIAL) {
+    throw new Error('incrementality is DIFFERENTIAL, expected FULL_DATASET');
+  }
+  return message;
+}
+
+/** A numeric field if the feed set it. Decoded messages inherit 0 for every absent one. */
+export function getOptionalNumber<Message extends object>(
+  message: Message,
+  field: keyof Message,
+): number | null {
+  return Object.hasOwn(message, field) ? Number(message[field]) : null;
+}
+
+/** The `timestamp` of a header or entity, at most `latestMs`, which also replaces an absent one. */
+export function getTimestampMs(
+  { timestamp }: Pick<transit_realtime.IFeedHeader, 'timestamp'>,
+  latestMs: number,
+): number {
+  return Math.min(Number(timestamp) * 1000 || latestMs, latestMs);
+}
