@@ -1,0 +1,96 @@
+import type { Alert } from '@ochava/contract';
+
+import { getItem, type Timetable } from '../timetable.ts';
+import type { RealtimeSnapshot } from '../timetable-realtime.ts';
+import { splitIntoChains } from '../trip-chains.ts';
+import { type StopGraph, TransitNetwork } from './network.ts';
+import { applyRestrictions, listAlertRestrictions, listTripRestrictions } from './restrictions.ts';
+import { Route, type RouteStops } from './route.ts';
+import { createTrip, type Trip } from './trip.ts';
+
+export interface NetworkSource extends StopGraph {
+  readonly timetable: Timetable;
+  readonly realtime: RealtimeSnapshot;
+  readonly alerts: readonly Alert[];
+  /** Decides which realtime updates are fresh. */
+  readonly nowMs: number;
+  /** The window's start, in whole seconds. It becomes the network's epoch. */
+  readonly fromMs: number;
+  readonly toMs: number;
+}
+
+/** The trips of all service days that run inside the window and are not cancelled. */
+function listTrips({ timetable, realtime, nowMs, fromMs, toMs }: NetworkSource): Trip[] {
+  const windowEnd = (toMs - fromMs) / 1000;
+  const trips: Trip[] = [];
+  for (const serviceDay of timetable.listServiceDays(fromMs, toMs)) {
+    for (let pattern = 0; pattern < timetable.patternCount; pattern++) {
+      if (!timetable.isPatternActive(pattern, serviceDay)) continue;
+
+      const lastPosition = timetable.getPatternStopCount(pattern) - 1;
+      const tripEnd = timetable.getPatternTripEnd(pattern);
+      for (
+        let tripIndex = timetable.getPatternTripStart(pattern);
+        tripIndex < tripEnd;
+        tripIndex++
+      ) {
+        const update = realtime.findTripUpdate(tripIndex, serviceDay.dayNumber, nowMs);
+        if (update?.isCancelled) continue;
+
+        const trip = createTrip(timetable, { tripIndex, serviceDay, update }, fromMs);
+        if (trip.getArrivalTime(lastPosition) >= 0 && trip.getDepartureTime(0) <= windowEnd) {
+          trips.push(trip);
+        }
+      }
+    }
+  }
+  return trips;
+}
+
+function getUsualStops(timetable: Timetable, patternIndex: number): RouteStops {
+  const { patternFirstVisits, visitStopIndexes, visitFlags } = timetable.data;
+  const start = getItem(patternFirstVisits, patternIndex);
+  const end = start + timetable.getPatternStopCount(patternIndex);
+  return {
+    stopIndexes: visitStopIndexes.subarray(start, end),
+    flags: visitFlags.subarray(start, end),
+  };
+}
+
+function canFollow(earlier: Trip, later: Trip, stopCount: number): boolean {
+  for (let position = 0; position < stopCount; position++) {
+    if (later.getArrivalTime(position) < earlier.getArrivalTime(position)) return false;
+    if (later.getDepartureTime(position) < earlier.getDepartureTime(position)) return false;
+  }
+  return true;
+}
+
+/** Groups the trips of one variant by their restrictions, then separates those that overtake. */
+function buildVariantRoutes(source: NetworkSource, variantTrips: readonly Trip[]): Route[] {
+  const { timetable } = source;
+  const patternIndex = timetable.getTripPattern(getItem(variantTrips, 0).instance.tripIndex);
+  const lineIndex = timetable.getPatternLineIndex(patternIndex);
+  const stopCount = timetable.getPatternStopCount(patternIndex);
+  const alertRestrictions = listAlertRestrictions(source, patternIndex);
+
+  const tripsByRestrictions = Map.groupBy(
+    variantTrips.toSorted((left, right) => left.getDepartureTime(0) - right.getDepartureTime(0)),
+    (trip) => JSON.stringify(listTripRestrictions(trip, alertRestrictions)),
+  );
+  return [...tripsByRestrictions.values()].flatMap((group) => {
+    const restrictions = listTripRestrictions(getItem(group, 0), alertRestrictions);
+    const stops = applyRestrictions(getUsualStops(timetable, patternIndex), restrictions);
+    return splitIntoChains(group, (earlier, later) => canFollow(earlier, later, stopCount)).map(
+      (trips) => new Route({ patternIndex, lineIndex, trips, ...stops }),
+    );
+  });
+}
+
+export function buildNetwork(source: NetworkSource): TransitNetwork {
+  const { timetable } = source;
+  const tripsByVariant = Map.groupBy(listTrips(source), ({ instance }) =>
+    timetable.getPatternVariant(timetable.getTripPattern(instance.tripIndex)),
+  );
+  const routes = [...tripsByVariant.values()].flatMap((trips) => buildVariantRoutes(source, trips));
+  return new TransitNetwork(source, routes, source.fromMs);
+}

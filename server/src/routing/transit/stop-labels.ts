@@ -1,0 +1,50 @@
+import type { Ride } from './ride.ts';
+
+/** Later than any time, and small enough that adding a duration stays a 32-bit integer. */
+const UNREACHED = 2 ** 29;
+
+/** The last ride of the best known journey to a stop, linked to the rides before it. */
+export interface Label extends Ride {
+  readonly previous: Label | undefined;
+}
+
+/** The earliest known time at each stop. A stop is *marked* if the current round improved it. */
+export class StopLabels {
+  readonly markedStops: number[] = [];
+
+  readonly #times: Int32Array;
+  readonly #labels: (Label | undefined)[];
+  readonly #marks: Uint8Array;
+
+  constructor(stopCount: number) {
+    this.#times = new Int32Array(stopCount).fill(UNREACHED);
+    this.#labels = new Array<Label | undefined>(stopCount).fill(undefined);
+    this.#marks = new Uint8Array(stopCount);
+  }
+
+  getTime(stop: number): number {
+    return this.#times[stop] ?? UNREACHED;
+  }
+
+  /** Undefined at a stop that is reached without a ride. */
+  getLabel(stop: number): Label | undefined {
+    return this.#labels[stop];
+  }
+
+  isMarked(stop: number): boolean {
+    return this.#marks[stop] === 1;
+  }
+
+  setLabel(stop: number, time: number, label: Label | undefined): void {
+    this.#times[stop] = time;
+    this.#labels[stop] = label;
+    if (this.isMarked(stop)) return;
+    this.#marks[stop] = 1;
+    this.markedStops.push(stop);
+  }
+
+  clearMarks(): void {
+    this.#marks.fill(0);
+    this.markedStops.length = 0;
+  }
+}
