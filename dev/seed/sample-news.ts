@@ -1,0 +1,93 @@
+export interface SampleNewsItem {
+  readonly ageHours: number;
+  readonly title: string;
+  readonly paragraphs: readonly string[];
+}
+
+/** Names no place, line or amount, so it suits any city. */
+export const GENERIC_NEWS: readonly SampleNewsItem[] = [
+  {
+    ageHours: 74,
+    title: 'Let your phone tell you when to get off',
+    paragraphs: [
+      'Set an alarm on your stop and put the phone away. It vibrates and speaks as you get close, even with the screen locked.',
+      'You can also set an alarm on a bus from the arrivals screen, so that you leave for the stop just in time. Choose how early alarms ring in Settings.',
+    ],
+  },
+  {
+    ageHours: 220,
+    title: 'Register your card to protect its balance',
+    paragraphs: [
+      'A card that is registered to your ID can be blocked if you lose it, and its balance moves to the replacement.',
+      'Registration is free and takes a few minutes at any customer service desk. Afterwards you can add all your cards to the app with your ID number.',
+    ],
+  },
+  {
+    ageHours: 530,
+    title: 'What "Realtime" and "Scheduled" mean',
+    paragraphs: [
+      'A realtime arrival comes from the position that the bus reported in the last two minutes, so it allows for traffic.',
+      'When a bus stops reporting, we show the time from the timetable and tag it "Scheduled". Get to the stop a few minutes early for those.',
+    ],
+  },
+  {
+    ageHours: 890,
+    title: 'Left something on the bus?',
+    paragraphs: [
+      'Drivers hand in what they find at the end of each shift, and we keep it for 30 days.',
+      'Tell the customer service desk the line, the direction and roughly when you traveled. Bring an ID to collect your belongings.',
+    ],
+  },
+];
+
+export const DEMO_CITY_NEWS: readonly SampleNewsItem[] = [
+  {
+    ageHours: 3,
+    title: 'Line 120 now runs every 8 minutes',
+    paragraphs: [
+      'Six more buses joined line 120 this week. It now runs every 8 minutes between North Hills and South Terminal from 5 am to 11 pm, and every 12 minutes through the night.',
+      'Line 120 is the busiest in Port Alder, with about 31,000 trips on a weekday. In the last rider survey, crowding on Broadway in the morning was your most common complaint.',
+      'The route and the stops stay the same. We will count riders for three months and then decide whether lines 101 and 107 get more buses too.',
+    ],
+  },
+  {
+    ageHours: 27,
+    title: 'Eight new bike stations open in Old Mill',
+    paragraphs: [
+      'Public bikes have crossed the river. The new stations bring the system to 64, and put the Clock Tower, Weavers Square and the Textile Museum within a short walk of a bike.',
+      'The protected path on Market Street links them to Downtown and the Riverwalk. Unlock a bike with the same card that you use on the bus.',
+    ],
+  },
+  {
+    ageHours: 122,
+    title: 'Electric buses arrive on line K',
+    paragraphs: [
+      'Every bus between Union Station and Docklands is now electric. The new buses have a low floor, two wheelchair spaces, air conditioning and USB sockets.',
+      'They are very quiet, so each one plays a soft tone at low speed and announces its line and destination when the doors open.',
+    ],
+  },
+  {
+    ageHours: 310,
+    title: 'Getting to Alder Stadium on game days',
+    paragraphs: [
+      'Lines 102, 110 and 135 all end at the stadium. From Downtown, take line 102 on Market Street.',
+      'The streets around the stadium are busy for an hour after the game. Top up your card before you go, since recharge points nearby have long lines.',
+    ],
+  },
+  {
+    ageHours: 410,
+    title: 'Raised platforms at every Central Avenue stop',
+    paragraphs: [
+      'Work on Central Avenue is complete. Each stop now has a platform level with the bus floor, tactile paving, a lit shelter and its number in Braille.',
+      'Harbor Avenue is next. Any stop that has to close for the work will appear in Alerts, with the nearest place to board.',
+    ],
+  },
+  {
+    ageHours: 700,
+    title: 'Uptown parking is now free on weekends',
+    paragraphs: [
+      'Meters in the Uptown zone now charge only from Monday to Friday, 9 am to 6 pm. Rates and hours in the other zones do not change.',
+      'Open Parking to see which zone you are in and whether you need to pay right now.',
+    ],
+  },
+];
