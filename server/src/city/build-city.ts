@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { calculateBounds } from '@ochava/contract';
 
+import type { StreetGraph } from '../routing/street/street-graph.ts';
 import { Timetable } from '../routing/timetable.ts';
 import { writeArrayFile } from './array-file.ts';
 import { buildBasemap } from './basemap/build-basemap.ts';
@@ -11,6 +12,7 @@ import { type BuildContext, type BuildStepResult, formatCounts } from './build-s
 import { IMPLAUSIBLE_POSITION_PROBLEM, isPlausiblePosition } from './city-distance.ts';
 import { CityInputError } from './city-input-error.ts';
 import { readCitySettings, SETTINGS_FILE_NAME } from './city-settings.ts';
+import { buildFootpaths } from './footpaths.ts';
 import { importGtfs } from './gtfs/import-gtfs.ts';
 import { importOsm } from './osm/import-osm.ts';
 import { buildPoints } from './points/city-points.ts';
@@ -73,7 +75,7 @@ async function buildStreets({
   cityDirectory,
   outputDirectory,
   city,
-}: BuildContext): Promise<BuildStepResult> {
+}: BuildContext): Promise<BuildStepResult & { readonly streetGraph: StreetGraph }> {
   const { streetGraph, bikePaths, gazetteer } = await importOsm(
     join(cityDirectory, OSM_FILE_NAME),
     city.countryCode,
@@ -81,6 +83,7 @@ async function buildStreets({
   await writeArrayFile(join(outputDirectory, BUILD_FILE_NAMES.streetGraph), streetGraph);
   await writeArrayFile(join(outputDirectory, BUILD_FILE_NAMES.places), { bikePaths, gazetteer });
   return {
+    streetGraph,
     summary: formatCounts({
       'street edges': streetGraph.edgeLengthsM.length,
       'named streets': gazetteer.streets.length,
@@ -132,7 +135,8 @@ export async function buildCity({
       buildTimetable({ cityDirectory, outputDirectory: stagingDirectory }),
     );
     await runStep('recharge points and parking', () => buildPoints(context));
-    await runStep('streets and places', () => buildStreets(context));
+    const { streetGraph } = await runStep('streets and places', () => buildStreets(context));
+    await runStep('footpaths', () => buildFootpaths(context, streetGraph));
     await runStep('basemap', () => buildTiles(context));
   });
   return { warnings };

@@ -5,8 +5,10 @@ import type { Line, Stop } from '@ochava/contract';
 import { listLines } from '../features/lines/line-catalog.ts';
 import { listStops } from '../features/stops/stop-catalog.ts';
 import { Timetable } from '../routing/timetable.ts';
+import type { FootpathData } from '../routing/transit/footpaths.ts';
 import { readArrayFile } from './array-file.ts';
 import { BUILD_FILE_NAMES, type BuildManifest, readManifest } from './build-manifest.ts';
+import { loadFootpaths } from './footpaths.ts';
 import type { OsmImport } from './osm/import-osm.ts';
 import { type CityPoints, loadPoints } from './points/city-points.ts';
 
@@ -15,6 +17,7 @@ export interface LoadedCity extends BuildManifest, OsmImport, CityPoints {
   /** In the order of the timetable's stop indexes. */
   readonly stops: readonly Stop[];
   readonly lines: readonly Line[];
+  readonly footpaths: FootpathData;
 }
 
 /** Reads the output of `buildCity` into memory. */
@@ -29,6 +32,7 @@ export async function loadCity(buildDirectory: string): Promise<LoadedCity> {
     timetable,
     lines,
     stops: listStops(timetable, lines),
+    footpaths: await loadFootpaths(buildDirectory),
     streetGraph: await readArrayFile(join(buildDirectory, BUILD_FILE_NAMES.streetGraph)),
     ...(await readArrayFile<Omit<OsmImport, 'streetGraph'>>(
       join(buildDirectory, BUILD_FILE_NAMES.places),

@@ -8,6 +8,7 @@ import {
   type TimetableData,
   type VariantHeader,
 } from './timetable-data.ts';
+import { splitIntoChains } from './trip-chains.ts';
 
 export interface VisitSource {
   readonly stopIndex: number;
@@ -76,16 +77,10 @@ function haveEqualOffsets(left: TripSource, right: TripSource): boolean {
 }
 
 function splitOvertakingTrips(trips: readonly TripSource[]): TripSource[][] {
-  const groups: TripSource[][] = [];
-  for (const trip of trips.toSorted((left, right) => left.startTime - right.startTime)) {
-    const group = groups.find((candidate) => {
-      const lastTrip = getItem(candidate, candidate.length - 1);
-      return canFollow(lastTrip, trip, trip.startTime - lastTrip.startTime);
-    });
-    if (group) group.push(trip);
-    else groups.push([trip]);
-  }
-  return groups;
+  return splitIntoChains(
+    trips.toSorted((left, right) => left.startTime - right.startTime),
+    (earlier, later) => canFollow(earlier, later, later.startTime - earlier.startTime),
+  );
 }
 
 function listPatterns({ visits, trips }: VariantSource, variantIndex: number): Pattern[] {

@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { buildCity } from '@ochava/server/city/build-city.ts';
+import { importGtfs } from '@ochava/server/city/gtfs/import-gtfs.ts';
+import { loadCity, type LoadedCity } from '@ochava/server/city/load-city.ts';
+import { Timetable } from '@ochava/server/routing/timetable.ts';
+
+function requireDirectory(directory: string | undefined): string {
+  if (!directory) throw new Error('Run these tests with "npm run test:feeds -- <data_directory>"');
+  return directory;
+}
+
+export function getDataPath(relativePath: string): string {
+  return join(requireDirectory(process.env.FEEDS_DATA_DIRECTORY), relativePath);
+}
+
+/** The build directory of `cities/<cityName>`, which is built once per run. */
+export async function getRealCityBuild(cityName: string): Promise<string> {
+  const outputDirectory = join(requireDirectory(process.env.FEEDS_BUILDS_DIRECTORY), cityName);
+  if (!existsSync(outputDirectory)) {
+    await buildCity({ cityDirectory: getDataPath(`cities/${cityName}`), outputDirectory });
+  }
+  return outputDirectory;
+}
+
+export async function loadRealCity(cityName: string): Promise<LoadedCity> {
+  return loadCity(await getRealCityBuild(cityName));
+}
+
+export async function importRealTimetable(relativePath: string): Promise<Timetable> {
+  const { timetableData } = await importGtfs(getDataPath(relativePath));
+  return new Timetable(timetableData);
+}
