@@ -50,7 +50,7 @@ export type CardBalance = z.infer<typeof cardBalanceSchema>;
 export const cardLookupRequestSchema = z.object({ idNumber: idNumberSchema });
 export const cardLookupResponseSchema = z.object({ cards: z.array(cardReferenceSchema) });
 
-export const MAX_CARD_BALANCE = 1e9;
+const MAX_CARD_BALANCE = 1e9;
 
 export const cardRecordSchema = z.object({
   number: cardNumberSchema,
@@ -63,6 +63,6 @@ export type CardRecord = z.input<typeof cardRecordSchema>;
 
 export const cardUploadResultSchema = z.object({
   rowCount: z.int().describe('Rows received'),
-  changedCardCount: z.int().describe('Cards added or changed'),
+  appliedRowCount: z.int().describe('Rows that added or changed a card'),
 });
 export type CardUploadResult = z.infer<typeof cardUploadResultSchema>;

@@ -22,6 +22,7 @@ export const newsDraftSchema = z.object({
   title: z.string().trim().min(1).max(200),
   body: z.string().trim().min(1).max(20_000).describe('Plain text; markup is shown as typed'),
   publishedAt: instantSchema
+    .refine((instant) => /^(19|2)/.test(instant), 'must have a year from 1900 to 2999')
     .optional()
     .describe('Riders see the item from this instant. Default: now, or unchanged in an update.'),
 });

@@ -1,7 +1,7 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
 
-const MS_PER_MINUTE = 60_000;
+import { fromWallClock, toWallClock } from './wall-clock.ts';
+
 export const MINUTES_PER_WEEK = 7 * 24 * 60;
 
 /**
@@ -28,7 +28,7 @@ export interface OpeningStatus {
 
 /** The wall-clock time of `instant` in `timeZone`, as minutes since Monday 00:00. */
 export function getMinuteOfWeek(instant: Date, timeZone: string): number {
-  const wallClock = new Date(instant.getTime() + tzOffset(timeZone, instant) * MS_PER_MINUTE);
+  const wallClock = toWallClock(instant, timeZone);
   const daysSinceMonday = (wallClock.getUTCDay() + 6) % 7;
   return (daysSinceMonday * 24 + wallClock.getUTCHours()) * 60 + wallClock.getUTCMinutes();
 }
@@ -57,7 +57,7 @@ export function getOpeningStatus(
   if (minutesToChanges.length === 0) return { isOpen, nextChange: null };
 
   // Wall-clock arithmetic, so the result is right across a daylight saving change.
-  const nextChange = new TZDate(now, timeZone);
-  nextChange.setMinutes(nextChange.getMinutes() + Math.min(...minutesToChanges), 0, 0);
-  return { isOpen, nextChange: new Date(nextChange.getTime()) };
+  const wallClock = toWallClock(now, timeZone);
+  wallClock.setUTCMinutes(wallClock.getUTCMinutes() + Math.min(...minutesToChanges), 0, 0);
+  return { isOpen, nextChange: fromWallClock(wallClock, timeZone) };
 }

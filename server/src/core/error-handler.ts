@@ -2,10 +2,12 @@ import { STATUS_CODES } from 'node:http';
 
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { isDatabaseUnavailable } from './database/database-errors.ts';
-import { HttpError } from './http-error.ts';
+import { getSqlState, isDatabaseUnavailable } from './database/database-errors.ts';
+import { createFieldError, createSizeError, HttpError } from './http-error.ts';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
+/** What PostgreSQL raises for U+0000 in `text` and in `jsonb`. */
+const NUL_CHARACTER_SQLSTATES = ['22021', '22P05'];
 
 function describeValidationIssues({ validation = [], validationContext }: FastifyError): string {
   return validation
@@ -22,14 +24,14 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError | 
   if (error.validation) {
     return new HttpError(400, 'invalid_request', describeValidationIssues(error));
   }
-  if (error.statusCode === 413) {
-    const message = `body: exceeds the limit of ${request.routeOptions.bodyLimit} bytes`;
-    return new HttpError(413, 'payload_too_large', message);
-  }
+  if (error.statusCode === 413) return createSizeError(`${request.routeOptions.bodyLimit} bytes`);
   if (error.statusCode === 400) return new HttpError(400, 'invalid_request', error.message);
   if (error.statusCode !== undefined && error.statusCode < 500) {
     const code = String(STATUS_CODES[error.statusCode]).toLowerCase().replaceAll(' ', '_');
     return new HttpError(error.statusCode, code, error.message);
+  }
+  if (NUL_CHARACTER_SQLSTATES.includes(getSqlState(error))) {
+    return createFieldError('body', 'text must not contain the NUL character');
   }
   if (isDatabaseUnavailable(error)) {
     return new HttpError(503, 'database_unavailable', 'The database is unavailable', {

@@ -21,3 +21,8 @@ export class HttpError extends Error {
 export function createFieldError(fieldPath: string, problem: string): HttpError {
   return new HttpError(400, 'invalid_request', `${fieldPath}: ${problem}`);
 }
+
+/** A 413. `limit` includes its unit, as in `1024 bytes`. */
+export function createSizeError(limit: string): HttpError {
+  return new HttpError(413, 'payload_too_large', `body: exceeds the limit of ${limit}`);
+}

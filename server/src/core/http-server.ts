@@ -76,6 +76,7 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
+  server.removeContentTypeParser('text/plain');
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);

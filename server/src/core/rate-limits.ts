@@ -16,6 +16,8 @@ interface RateLimit {
 export interface SharedRateLimiter {
   /** Counts one attempt for `key`, and throws a 429 if it exceeds the limit. */
   consumeAttempt(key: string): Promise<void>;
+  /** Throws a 429 if `key` has no attempt left, without counting one. */
+  assertAttemptLeft(key: string): Promise<void>;
   /** Takes back an attempt that turned out not to count. */
   refundAttempt(key: string): Promise<void>;
 }
@@ -60,6 +62,10 @@ export function createSharedRateLimiter(database: Database, limit: RateLimit): S
   return {
     async consumeAttempt(key) {
       await limiter.consume(key).catch(throwRejection);
+    },
+    async assertAttemptLeft(key) {
+      const usage = await limiter.get(key);
+      if (usage?.remainingPoints === 0) throwRejection(usage);
     },
     async refundAttempt(key) {
       await limiter.reward(key);

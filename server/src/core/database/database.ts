@@ -10,7 +10,8 @@ import type { Tables } from './tables.ts';
 
 const CONNECTION_TIMEOUT_MS = 4000;
 const QUERY_TIMEOUT_MS = 8000;
-const KEEP_ALIVE_DELAY_MS = 10_000;
+/** Bounds how long a connection that a failover silently cut can stay in the pool. */
+const CONNECTION_LIFETIME_SECONDS = 60;
 
 /** The database or one of its transactions. */
 export type Queryable = Kysely<Tables>;
@@ -22,8 +23,7 @@ export class Database extends Kysely<Tables> {
   constructor(poolConfig: pg.PoolConfig) {
     const pool = new pg.Pool({
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+      maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
       ...poolConfig,
     });
     // A lost connection fails its query and leaves the pool. Its `error` event adds nothing, but

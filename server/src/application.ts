@@ -1,0 +1,116 @@
+import type { Alert, BikeStation } from '@ochava/contract';
+
+import { loadCity, type LoadedCity } from './city/load-city.ts';
+import { registerAuthentication } from './core/authentication.ts';
+import type { Configuration } from './core/configuration.ts';
+import { type Database, openDatabase } from './core/database/database.ts';
+import type { FeedPoller } from './core/feed-poller.ts';
+import { createHttpServer, type HttpServer } from './core/http-server.ts';
+import { createKeyedHasher } from './core/keyed-hash.ts';
+import { registerArrivalRoutes } from './features/arrivals/routes.ts';
+import { startBikeFeed } from './features/bikes/bike-feed.ts';
+import { registerBikeRoutes } from './features/bikes/routes.ts';
+import { registerCardRoutes } from './features/cards/routes.ts';
+import { registerCardUploadRoute } from './features/cards/upload-route.ts';
+import { registerCityRoutes } from './features/city/routes.ts';
+import { registerHealthRoutes } from './features/health/routes.ts';
+import { registerLineRoutes } from './features/lines/routes.ts';
+import { registerNewsRoutes } from './features/news/routes.ts';
+import { registerParkingRoutes } from './features/parking/routes.ts';
+import { PlaceIndex } from './features/places/place-index.ts';
+import { registerPlaceRoutes } from './features/places/routes.ts';
+import { createPlannerPool } from './features/planning/planner-pool.ts';
+import { registerPlanningRoutes } from './features/planning/routes.ts';
+import { startRealtimeFeeds } from './features/realtime/realtime-feeds.ts';
+import { registerRechargeRoutes } from './features/recharge/routes.ts';
+import { registerStopRoutes } from './features/stops/routes.ts';
+import { registerDispatchRoutes } from './features/taxi/dispatch-routes.ts';
+import { registerTaxiRoutes } from './features/taxi/routes.ts';
+import { startTaxiCleanup } from './features/taxi/taxi-cleanup.ts';
+import { registerTourRoutes } from './features/tours/routes.ts';
+
+const NO_BIKE_STATIONS: readonly BikeStation[] = [];
+
+interface ApplicationContext {
+  readonly configuration: Configuration;
+  readonly loadedCity: LoadedCity;
+  readonly database: Database;
+}
+
+/** The features that answer riders from memory, and so outlive a database outage. */
+async function registerTransitFeatures(
+  server: HttpServer,
+  { configuration, loadedCity }: ApplicationContext,
+): Promise<FeedPoller<unknown>[]> {
+  const { city, fares, timetable, streetGraph, footpaths, bikePaths, lines } = loadedCity;
+  const { tripUpdatesUrl, vehiclePositionsUrl, gbfsUrl } = configuration;
+
+  const tariff = { currency: city.currency, fares, fareRules: city.fareRules };
+  const pool = createPlannerPool(
+    { timetable: timetable.data, streetGraph, footpaths, tariff },
+    configuration.plannerWorkerCount,
+  );
+  const placeIndex = new PlaceIndex(loadedCity);
+  const { getRealtime, pollers } = startRealtimeFeeds({
+    timetable,
+    tripUpdatesUrl,
+    vehiclePositionsUrl,
+  });
+  const bikeFeed = gbfsUrl ? startBikeFeed(gbfsUrl, city) : undefined;
+  const alerts: Alert[] = [];
+  const getAlerts = (): Alert[] => alerts;
+
+  registerArrivalRoutes(server, { timetable, getRealtime, getAlerts });
+  registerPlanningRoutes(server, {
+    pool,
+    getRealtime,
+    getAlerts,
+    getBikeStations: () => bikeFeed?.getValue()?.stations ?? NO_BIKE_STATIONS,
+  });
+  registerPlaceRoutes(server, { placeIndex });
+  registerCityRoutes(server, loadedCity);
+  registerStopRoutes(server, loadedCity);
+  registerLineRoutes(server, { lines, timetable, getRealtime });
+  registerBikeRoutes(server, { bikePaths, bikeFeed });
+  registerRechargeRoutes(server, loadedCity);
+  registerParkingRoutes(server, loadedCity.parking);
+
+  return [...pollers, bikeFeed].filter((poller) => poller !== undefined);
+}
+
+function registerDatabaseFeatures(
+  server: HttpServer,
+  { configuration, loadedCity: { city, stops }, database }: ApplicationContext,
+): void {
+  const hashValue = createKeyedHasher(configuration.cardHashSecret);
+  registerCardRoutes(server, { database, city, hashValue });
+  registerCardUploadRoute(server, { database, city, hashValue });
+  registerTaxiRoutes(server, { database, city, hashValue });
+  registerDispatchRoutes(server, database);
+  registerNewsRoutes(server, database);
+  registerTourRoutes(server, { database, city, stops });
+
+  const taxiCleanup = startTaxiCleanup(database, server.log);
+  server.addHook('onClose', () => taxiCleanup.stop());
+}
+
+/**
+ * Loads the city, migrates the database and wires every feature. The result is not listening yet,
+ * and its `close()` stops everything that this started.
+ */
+export async function createApplication(configuration: Configuration): Promise<HttpServer> {
+  const loadedCity = await loadCity(configuration.cityBuildDirectory);
+  const database = await openDatabase(configuration.databaseUrl);
+  const context = { configuration, loadedCity, database };
+
+  const server = await createHttpServer(configuration);
+  // `onClose` hooks run in reverse order, so the database closes last.
+  server.addHook('onClose', () => database.destroy());
+  registerAuthentication(server, database);
+
+  const pollers = await registerTransitFeatures(server, context);
+  for (const poller of pollers) server.addHook('onClose', () => poller.stop());
+  registerDatabaseFeatures(server, context);
+  registerHealthRoutes(server, { ...loadedCity, database, pollers });
+  return server;
+}

@@ -1,0 +1,137 @@
+import {
+  type City,
+  idSchema,
+  type ParkingMeter,
+  type ParkingResponse,
+  type ParkingZone,
+  type Point,
+  pointSchema,
+  toCoordinate,
+} from '@ochava/contract';
+import { z } from 'zod';
+
+import { InvalidValueError } from '../../core/csv/csv-row.ts';
+import { parseAmount } from '../../core/csv/parse-number.ts';
+import { IMPLAUSIBLE_POSITION_PROBLEM, isPlausiblePosition } from '../city-distance.ts';
+import { CityInputError, type InputFault } from '../city-input-error.ts';
+import { parseWeeklyIntervals } from './weekly-intervals.ts';
+
+export const PARKING_FILE_NAME = 'parking.geojson';
+
+const positionSchema = z
+  .tuple([z.number(), z.number()], z.number())
+  .transform(([lon, lat]) => ({ lat, lon }))
+  .refine((point) => pointSchema.safeParse(point).success, 'expected WGS 84 degrees (EPSG:4326)');
+const ringSchema = z.array(positionSchema).min(3);
+const outerRingSchema = z.tuple([ringSchema], ringSchema).transform(([outerRing]) => outerRing);
+const labelSchema = z.union([z.string().trim(), z.number().transform(String)]);
+
+const featureSchema = z.object({
+  id: labelSchema.pipe(idSchema).nullish(),
+  geometry: z.discriminatedUnion('type', [
+    z.object({ type: z.literal('Point'), coordinates: positionSchema }),
+    z.object({ type: z.literal('Polygon'), coordinates: outerRingSchema }),
+    z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(outerRingSchema) }),
+  ]),
+  properties: z
+    .object({
+      id: labelSchema.pipe(idSchema).nullish(),
+      name: labelSchema.nullish(),
+      ratePerHour: z.union([z.number(), z.string().trim()]).nullish(),
+      hours: z.string().trim().nullish(),
+    })
+    .nullish(),
+});
+type Feature = z.infer<typeof featureSchema>;
+
+function createInputError(fault: Omit<InputFault, 'fileName'>): CityInputError {
+  return new CityInputError({ fileName: PARKING_FILE_NAME, ...fault });
+}
+
+function parseFeatures(content: Uint8Array): Feature[] {
+  try {
+    const collection: unknown = JSON.parse(new TextDecoder().decode(content));
+    return z.object({ features: z.array(featureSchema) }).parse(collection).features;
+  } catch (error) {
+    const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
+    if (!issue) throw createInputError({ problem: `is not JSON (${String(error)})` });
+    throw createInputError({
+      field: issue.path.join('.'),
+      problem: `is invalid (${issue.message})`,
+    });
+  }
+}
+
+function parseRate(rate: number | string | null | undefined): number {
+  if (rate === null || rate === undefined) throw new InvalidValueError('is missing');
+  const amount = typeof rate === 'number' ? rate : parseAmount(rate);
+  if (amount < 0) throw new InvalidValueError('is negative');
+  return amount;
+}
+
+function parseProperty<Input, Output>(
+  field: string,
+  value: Input,
+  parseValue: (value: Input) => Output,
+): Output {
+  try {
+    return parseValue(value);
+  } catch (error) {
+    if (!(error instanceof InvalidValueError)) throw error;
+    throw createInputError({ field, value, problem: error.message });
+  }
+}
+
+function parseZoneProperties(
+  id: string,
+  { properties }: Feature,
+): Omit<ParkingZone, 'id' | 'polygon'> {
+  const hours = properties?.hours ?? '';
+  return {
+    name: (properties?.name || id).normalize(),
+    ratePerHour: parseProperty(`zone ${id}: ratePerHour`, properties?.ratePerHour, parseRate),
+    hours,
+    weeklyIntervals: parseProperty(`zone ${id}: hours`, hours, parseWeeklyIntervals),
+  };
+}
+
+function assertUniqueIds(items: readonly { readonly id: string }[]): void {
+  const ids = new Set<string>();
+  for (const { id } of items) {
+    if (ids.has(id)) throw createInputError({ field: 'id', value: id, problem: 'is a duplicate' });
+    ids.add(id);
+  }
+}
+
+/** Points become meters, and each polygon's outer ring a zone. A missing id is the feature's number. */
+export function readParking(content: Uint8Array, city: City): ParkingResponse {
+  const zones: ParkingZone[] = [];
+  const meters: ParkingMeter[] = [];
+
+  for (const [featureIndex, feature] of parseFeatures(content).entries()) {
+    const { geometry } = feature;
+    const id = feature.properties?.id ?? feature.id ?? `feature-${featureIndex + 1}`;
+    const positions: Point[] = [geometry.coordinates].flat(2);
+    if (!positions.every((position) => isPlausiblePosition(position, city))) {
+      throw createInputError({
+        field: 'feature',
+        value: id,
+        problem: IMPLAUSIBLE_POSITION_PROBLEM,
+      });
+    }
+    if (geometry.type === 'Point') {
+      meters.push({ id, ...geometry.coordinates });
+      continue;
+    }
+    const properties = parseZoneProperties(id, feature);
+    const rings = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+    for (const [ringIndex, ring] of rings.entries()) {
+      const zoneId = ringIndex === 0 ? id : `${id}:${ringIndex + 1}`;
+      zones.push({ id: zoneId, ...properties, polygon: ring.map(toCoordinate) });
+    }
+  }
+
+  assertUniqueIds(zones);
+  assertUniqueIds(meters);
+  return { zones, meters };
+}

@@ -1,0 +1,64 @@
+import { type City, type OpeningHours, pointSchema, type RechargePoint } from '@ochava/contract';
+
+import { CsvError, type CsvRow } from '../../core/csv/csv-row.ts';
+import { parseDecimal } from '../../core/csv/parse-number.ts';
+import { readCsvBatches } from '../../core/csv/read-csv.ts';
+import { IMPLAUSIBLE_POSITION_PROBLEM, isPlausiblePosition } from '../city-distance.ts';
+import { CityInputError } from '../city-input-error.ts';
+import { parseWeeklyIntervals } from './weekly-intervals.ts';
+
+export const RECHARGE_POINTS_FILE_NAME = 'recharge-points.csv';
+
+const COLUMNS = { required: ['id', 'name', 'lat', 'lon'], optional: ['hours'] } as const;
+
+type RechargePointRow = CsvRow<'id' | 'name' | 'lat' | 'lon' | 'hours'>;
+export type StoredRechargePoint = Omit<RechargePoint, 'openNow'>;
+
+function getRequiredText(row: RechargePointRow, column: 'id' | 'name'): string {
+  const text = row.getText(column);
+  if (text === '') throw row.createError(column, 'is empty');
+  return text.normalize();
+}
+
+function parseRows(rows: readonly RechargePointRow[], city: City): StoredRechargePoint[] {
+  const pointsById = new Map<string, StoredRechargePoint>();
+  // Evaluating hours is slow, and most points share theirs with others.
+  const hoursCache = new Map<string, OpeningHours>();
+
+  function parseHours(hours: string): OpeningHours {
+    const openingHours = hoursCache.get(hours) ?? {
+      hours,
+      weeklyIntervals: parseWeeklyIntervals(hours),
+    };
+    hoursCache.set(hours, openingHours);
+    return openingHours;
+  }
+
+  for (const row of rows) {
+    const id = getRequiredText(row, 'id');
+    if (pointsById.has(id)) throw row.createError('id', 'is a duplicate');
+    const name = getRequiredText(row, 'name');
+    const point = {
+      lat: row.parseCell('lat', parseDecimal),
+      lon: row.parseCell('lon', parseDecimal),
+    };
+    if (!pointSchema.safeParse(point).success || !isPlausiblePosition(point, city)) {
+      throw row.createError('lat', `with lon "${point.lon}" ${IMPLAUSIBLE_POSITION_PROBLEM}`);
+    }
+    pointsById.set(id, { id, name, ...point, ...row.parseCell('hours', parseHours) });
+  }
+  return [...pointsById.values()];
+}
+
+export async function readRechargePoints(
+  content: Uint8Array,
+  city: City,
+): Promise<StoredRechargePoint[]> {
+  try {
+    const batches = await Array.fromAsync(readCsvBatches([content], COLUMNS));
+    return parseRows(batches.flat(), city);
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new CityInputError({ fileName: RECHARGE_POINTS_FILE_NAME, ...error.fault });
+  }
+}

@@ -1,0 +1,57 @@
+import Papa from 'papaparse';
+
+import { CsvError } from './csv-row.ts';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+export const MAX_HEADER_LINE_NUMBER = 20;
+
+export interface CsvColumns<Column extends string> {
+  readonly required: readonly Column[];
+  readonly optional: readonly Column[];
+}
+
+export interface CsvHeader<Column extends string> {
+  readonly lineNumber: number;
+  readonly delimiter: string;
+  readonly cellCount: number;
+  readonly columnIndexes: ReadonlyMap<Column, number>;
+}
+
+/** Makes `idNumber`, `ID number` and `id_number` equal. */
+function normalizeColumnName(name: string): string {
+  return name.toLowerCase().replaceAll(/[\s"_-]/g, '');
+}
+
+function parseColumnNames(line: string, delimiter: string): string[] {
+  return (Papa.parse<string[]>(line, { delimiter }).data[0] ?? []).map(normalizeColumnName);
+}
+
+/** Finds the first of `lines` that names every required column, and with it the delimiter. */
+export function findCsvHeader<Column extends string>(
+  lines: readonly string[],
+  { required, optional }: CsvColumns<Column>,
+): CsvHeader<Column> {
+  const candidates = lines.flatMap((line, lineIndex) =>
+    DELIMITERS.map((delimiter) => {
+      const names = parseColumnNames(line, delimiter);
+      const missingColumns = required.filter((name) => !names.includes(normalizeColumnName(name)));
+      return { lineNumber: lineIndex + 1, delimiter, names, missingColumns };
+    }),
+  );
+  const [header] = candidates.toSorted((a, b) => a.missingColumns.length - b.missingColumns.length);
+  if (!header || header.missingColumns.length > 0) {
+    const missingNames = (header?.missingColumns ?? required).join(', ');
+    throw new CsvError({ problem: `has no header row with the columns: ${missingNames}` });
+  }
+
+  const { lineNumber, delimiter, names } = header;
+  const columnIndexes = new Map<Column, number>();
+  for (const column of [...required, ...optional]) {
+    const name = normalizeColumnName(column);
+    if (names.indexOf(name) !== names.lastIndexOf(name)) {
+      throw new CsvError({ lineNumber, field: column, problem: 'names more than one column' });
+    }
+    if (names.includes(name)) columnIndexes.set(column, names.indexOf(name));
+  }
+  return { lineNumber, delimiter, cellCount: names.length, columnIndexes };
+}

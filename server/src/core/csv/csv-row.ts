@@ -1,0 +1,50 @@
+interface CsvFault {
+  readonly lineNumber?: number;
+  readonly field?: string;
+  readonly value?: string;
+  /** Completes the sentence that `field` and `value` begin, such as `is not a number`. */
+  readonly problem: string;
+}
+
+export class CsvError extends Error {
+  readonly fault: CsvFault;
+
+  constructor(fault: CsvFault) {
+    super(fault.problem);
+    this.fault = fault;
+  }
+}
+
+/** Thrown by the parser of one value. `CsvRow` adds the line, column and text. */
+export class InvalidValueError extends Error {}
+
+export class CsvRow<Column extends string> {
+  readonly lineNumber: number;
+  readonly #cells: readonly string[];
+  readonly #columnIndexes: ReadonlyMap<Column, number>;
+
+  constructor(lineNumber: number, cells: string[], columnIndexes: ReadonlyMap<Column, number>) {
+    this.lineNumber = lineNumber;
+    this.#cells = cells;
+    this.#columnIndexes = columnIndexes;
+  }
+
+  /** Trimmed, and empty if the file lacks the column. */
+  getText(column: Column): string {
+    const index = this.#columnIndexes.get(column);
+    return index === undefined ? '' : (this.#cells[index] ?? '').trim();
+  }
+
+  parseCell<Value>(column: Column, parseText: (text: string) => Value): Value {
+    try {
+      return parseText(this.getText(column));
+    } catch (error) {
+      throw error instanceof InvalidValueError ? this.createError(column, error.message) : error;
+    }
+  }
+
+  createError(column: Column, problem: string): CsvError {
+    const { lineNumber } = this;
+    return new CsvError({ lineNumber, field: column, value: this.getText(column), problem });
+  }
+}

@@ -1,0 +1,117 @@
+import Papa from 'papaparse';
+
+import {
+  type CsvColumns,
+  type CsvHeader,
+  findCsvHeader,
+  MAX_HEADER_LINE_NUMBER,
+} from './csv-header.ts';
+import { CsvError, CsvRow } from './csv-row.ts';
+
+const MAX_ROW_LENGTH = 65_536;
+
+type ByteSource = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+
+/** Yields the text of `source` without its BOM, and with `\n` for every kind of line end. */
+async function* decodeText(source: ByteSource): AsyncGenerator<string> {
+  const decoder = new TextDecoder();
+  let followsCarriageReturn = false;
+  for await (const chunk of source) {
+    const text = decoder.decode(chunk, { stream: true });
+    if (text.includes('\uFFFD')) {
+      throw new CsvError({ problem: 'is not UTF-8 text; save it as "CSV UTF-8"' });
+    }
+    const startIndex = followsCarriageReturn && text.startsWith('\n') ? 1 : 0;
+    yield text.slice(startIndex).replaceAll(/\r\n?/g, '\n');
+    followsCarriageReturn = text.endsWith('\r');
+  }
+}
+
+function countLineEnds(text: string): number {
+  let count = 0;
+  for (let index = text.indexOf('\n'); index >= 0; index = text.indexOf('\n', index + 1)) count++;
+  return count;
+}
+
+/** Parses text that arrives in pieces, holding back only the row that is still incomplete. */
+class IncrementalCsvParser<Column extends string> {
+  readonly #columns: CsvColumns<Column>;
+  #header: CsvHeader<Column> | undefined;
+  #pendingText = '';
+  #lineNumber = 1;
+
+  constructor(columns: CsvColumns<Column>) {
+    this.#columns = columns;
+  }
+
+  parseText(text: string): CsvRow<Column>[] {
+    this.#pendingText += text;
+    if (!this.#header && this.#pendingText.length <= MAX_ROW_LENGTH) return [];
+
+    const rows = this.#takeRows({ isEndOfFile: false });
+    if (this.#pendingText.length > MAX_ROW_LENGTH) {
+      throw this.#createError(`exceeds ${MAX_ROW_LENGTH} characters, or has an unclosed quote`);
+    }
+    return rows;
+  }
+
+  parseRemainder(): CsvRow<Column>[] {
+    this.#pendingText += '\n';
+    return this.#takeRows({ isEndOfFile: true });
+  }
+
+  #takeHeader(): CsvHeader<Column> {
+    const lines = this.#pendingText.split('\n');
+    const header = findCsvHeader(lines.slice(0, MAX_HEADER_LINE_NUMBER), this.#columns);
+    this.#pendingText = lines.slice(header.lineNumber).join('\n');
+    this.#lineNumber = header.lineNumber + 1;
+    return header;
+  }
+
+  #takeRows({ isEndOfFile }: { isEndOfFile: boolean }): CsvRow<Column>[] {
+    this.#header ??= this.#takeHeader();
+    const { delimiter, cellCount, columnIndexes } = this.#header;
+    const text = this.#pendingText.slice(0, this.#pendingText.lastIndexOf('\n') + 1);
+    const rows: CsvRow<Column>[] = [];
+    let rowStartIndex = 0;
+
+    Papa.parse<string[]>(text, {
+      delimiter,
+      newline: '\n',
+      step: ({ data: cells, errors: [quoteError], meta }) => {
+        if (quoteError?.code === 'MissingQuotes' && !isEndOfFile) return;
+        if (quoteError) throw this.#createError('has a misplaced or unclosed quote');
+
+        const usedCellCount = cells.findLastIndex((cell) => cell.trim() !== '') + 1;
+        if (usedCellCount > cellCount) {
+          throw this.#createError(
+            `has ${usedCellCount} fields and the header ${cellCount}; quote each value that contains "${delimiter}"`,
+          );
+        }
+        if (usedCellCount > 0) rows.push(new CsvRow(this.#lineNumber, cells, columnIndexes));
+        this.#lineNumber += countLineEnds(text.slice(rowStartIndex, meta.cursor));
+        rowStartIndex = meta.cursor;
+      },
+    });
+
+    this.#pendingText = this.#pendingText.slice(rowStartIndex);
+    return rows;
+  }
+
+  #createError(problem: string): CsvError {
+    return new CsvError({ lineNumber: this.#lineNumber, problem });
+  }
+}
+
+/**
+ * Streams the data rows of a CSV file in batches, in constant memory. Title rows above the header,
+ * empty rows and unknown columns are ignored. Throws a `CsvError`.
+ */
+export async function* readCsvBatches<Column extends string>(
+  source: ByteSource,
+  columns: CsvColumns<Column>,
+): AsyncGenerator<CsvRow<Column>[]> {
+  const parser = new IncrementalCsvParser(columns);
+  for await (const text of decodeText(source)) yield parser.parseText(text);
+  yield parser.parseRemainder();
+}

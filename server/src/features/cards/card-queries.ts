@@ -1,0 +1,49 @@
+import type { CardBalanceRequest, CardReference } from '@ochava/contract';
+import type { Selectable } from 'kysely';
+import { z } from 'zod';
+
+import type { Database } from '../../core/database/database.ts';
+import type { Tables } from '../../core/database/tables.ts';
+import type { KeyedHasher } from '../../core/keyed-hash.ts';
+
+const ID_NUMBER_LENGTH = 8;
+/** Bounds the answer for a placeholder ID that a fare system gives to many cards. */
+const MAX_CARDS_PER_ID_NUMBER = 50;
+
+const cardTokenSchema = z.uuid();
+
+export interface CardStore {
+  readonly database: Database;
+  readonly hashValue: KeyedHasher;
+}
+
+/** `7123456` and `07123456` are the same ID. */
+export function hashIdNumber(hashValue: KeyedHasher, idNumber: string): Buffer {
+  return hashValue(idNumber.padStart(ID_NUMBER_LENGTH, '0'));
+}
+
+export async function findCard(
+  { database, hashValue }: CardStore,
+  key: CardBalanceRequest,
+): Promise<Selectable<Tables['cards']> | undefined> {
+  const cards = database.selectFrom('cards').selectAll();
+  if ('number' in key)
+    return cards.where('numberHash', '=', hashValue(key.number)).executeTakeFirst();
+  if (!cardTokenSchema.safeParse(key.cardToken).success) return undefined;
+  return cards.where('cardToken', '=', key.cardToken).executeTakeFirst();
+}
+
+/** Most recently used first. */
+export function listCardsOfIdNumber(
+  { database, hashValue }: CardStore,
+  idNumber: string,
+): Promise<CardReference[]> {
+  return database
+    .selectFrom('cards')
+    .select(['cardToken', 'lastFourDigits'])
+    .where('idNumberHash', '=', hashIdNumber(hashValue, idNumber))
+    .orderBy('balanceAt', 'desc')
+    .orderBy('lastFourDigits')
+    .limit(MAX_CARDS_PER_ID_NUMBER)
+    .execute();
+}

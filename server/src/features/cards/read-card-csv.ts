@@ -1,0 +1,49 @@
+import { type CsvRow, InvalidValueError } from '../../core/csv/csv-row.ts';
+import { type DecimalMark, parseAmount } from '../../core/csv/parse-number.ts';
+import { parseTimestamp, type TimestampFormat } from '../../core/csv/parse-timestamp.ts';
+import { readCsvBatches } from '../../core/csv/read-csv.ts';
+import { type UploadedCard, uploadedCardSchema } from './uploaded-card.ts';
+
+const COLUMNS = {
+  required: ['number', 'idNumber', 'balance', 'balanceAt'],
+  optional: ['status'],
+} as const;
+
+export interface CardCsvFormat extends TimestampFormat {
+  readonly decimalMark?: DecimalMark;
+}
+
+/** Undoes what a number format adds to an identifier: thousands commas and a trailing `.0`. */
+function parseIdentifier(text: string): string {
+  if (/\de\+?\d+$/i.test(text)) {
+    throw new InvalidValueError(
+      'is in scientific notation: a spreadsheet has dropped digits; export the column as text',
+    );
+  }
+  return text.replaceAll(/[.,]00?$|,/g, '');
+}
+
+function parseCardRow(row: CsvRow<keyof UploadedCard>, format: CardCsvFormat): UploadedCard {
+  const result = uploadedCardSchema.safeParse({
+    number: row.parseCell('number', parseIdentifier),
+    idNumber: row.parseCell('idNumber', parseIdentifier) || null,
+    balance: row.parseCell('balance', (text) => parseAmount(text, format.decimalMark)),
+    balanceAt: row.parseCell('balanceAt', (text) => parseTimestamp(text, format)).toISOString(),
+    status: row.getText('status').toLowerCase() || undefined,
+  });
+  if (result.success) return result.data;
+
+  const [issue] = result.error.issues;
+  const column = uploadedCardSchema.keyof().parse(issue?.path[0]);
+  throw row.createError(column, String(issue?.message));
+}
+
+/** Streams a fare system's export in batches. Throws a `CsvError` at the first invalid row. */
+export async function* readCardCsv(
+  source: AsyncIterable<Uint8Array>,
+  format: CardCsvFormat,
+): AsyncGenerator<UploadedCard[]> {
+  for await (const rows of readCsvBatches(source, COLUMNS)) {
+    yield rows.map((row) => parseCardRow(row, format));
+  }
+}

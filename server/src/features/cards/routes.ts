@@ -1,0 +1,72 @@
+import {
+  cardBalanceRequestSchema,
+  cardBalanceSchema,
+  cardLookupRequestSchema,
+  cardLookupResponseSchema,
+  type City,
+  toMajorUnits,
+} from '@ochava/contract';
+
+import { HttpError } from '../../core/http-error.ts';
+import type { HttpServer } from '../../core/http-server.ts';
+import { createSharedRateLimiter, getClientKey } from '../../core/rate-limits.ts';
+import { type CardStore, findCard, listCardsOfIdNumber } from './card-queries.ts';
+
+export const UNKNOWN_CARD_LIMIT = { name: 'unknown-card', maxCount: 30, windowSeconds: 900 };
+export const ID_LOOKUP_LIMIT = { name: 'id-lookup', maxCount: 20, windowSeconds: 900 };
+
+export interface CardDependencies extends CardStore {
+  readonly city: City;
+}
+
+export function registerCardRoutes(server: HttpServer, dependencies: CardDependencies): void {
+  const { database, city } = dependencies;
+  const unknownCardLimiter = createSharedRateLimiter(database, UNKNOWN_CARD_LIMIT);
+  const idLookupLimiter = createSharedRateLimiter(database, ID_LOOKUP_LIMIT);
+
+  server.post(
+    '/cards/balance',
+    {
+      schema: {
+        tags: ['Cards'],
+        summary: "Get a card's balance by its number or token",
+        body: cardBalanceRequestSchema.meta({ examples: [{ number: '0000 0000 0000 0001' }] }),
+        response: { 200: cardBalanceSchema },
+      },
+    },
+    async (request) => {
+      const card = await findCard(dependencies, request.body);
+      if (!card) {
+        await unknownCardLimiter.consumeAttempt(getClientKey(request));
+        throw new HttpError(404, 'card_not_found', 'The fare system has uploaded no such card');
+      }
+      // Past the limit a known number is refused too, or the status code would still reveal it.
+      if ('number' in request.body)
+        await unknownCardLimiter.assertAttemptLeft(getClientKey(request));
+
+      return {
+        cardToken: card.cardToken,
+        lastFourDigits: card.lastFourDigits,
+        balance: toMajorUnits(Number(card.balanceMinorUnits), city.currency),
+        balanceAt: card.balanceAt.toISOString(),
+        status: card.status,
+      };
+    },
+  );
+
+  server.post(
+    '/cards/lookup',
+    {
+      schema: {
+        tags: ['Cards'],
+        summary: 'Find the cards registered to an ID number',
+        body: cardLookupRequestSchema.meta({ examples: [{ idNumber: '00.000.001' }] }),
+        response: { 200: cardLookupResponseSchema },
+      },
+    },
+    async (request) => {
+      await idLookupLimiter.consumeAttempt(getClientKey(request));
+      return { cards: await listCardsOfIdNumber(dependencies, request.body.idNumber) };
+    },
+  );
+}

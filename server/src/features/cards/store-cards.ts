@@ -1,0 +1,86 @@
+import { type CardUploadResult, toMinorUnits } from '@ochava/contract';
+import { sql } from 'kysely';
+
+import type { Queryable } from '../../core/database/database.ts';
+import { getSqlState } from '../../core/database/database-errors.ts';
+import { createSizeError, HttpError } from '../../core/http-error.ts';
+import type { KeyedHasher } from '../../core/keyed-hash.ts';
+import { hashIdNumber } from './card-queries.ts';
+import type { UploadedCard } from './uploaded-card.ts';
+
+const LOCK_TIMEOUT_SQLSTATE = '55P03';
+
+type CardBatches = AsyncIterable<UploadedCard[]> | Iterable<UploadedCard[]>;
+
+interface StoreOptions {
+  readonly hashValue: KeyedHasher;
+  readonly currency: string;
+  readonly maxRowCount: number;
+}
+
+/** Uploads run one at a time on all replicas, since two that overlap in cards would deadlock. */
+async function acquireUploadLock(transaction: Queryable): Promise<void> {
+  try {
+    // The idle timeout frees the lock if the client stalls. Readers are never blocked.
+    await sql`
+      SET LOCAL lock_timeout = '5s';
+      SET LOCAL idle_in_transaction_session_timeout = '60s';
+      SELECT pg_advisory_xact_lock(hashtext('card-upload'));
+    `.execute(transaction);
+  } catch (error) {
+    if (getSqlState(error) !== LOCK_TIMEOUT_SQLSTATE) throw error;
+    throw new HttpError(409, 'upload_in_progress', 'Another upload is running; retry after it');
+  }
+}
+
+/** Returns the number of rows written. Of a card's rows the newest wins, and on a tie the last. */
+async function upsertBatch(
+  transaction: Queryable,
+  cards: readonly UploadedCard[],
+  { hashValue, currency }: StoreOptions,
+): Promise<number> {
+  const { numAffectedRows } = await sql`
+    INSERT INTO cards
+      (number_hash, id_number_hash, last_four_digits, balance_minor_units, balance_at, status)
+    SELECT DISTINCT ON (number_hash)
+      number_hash, id_number_hash, last_four_digits, balance, balance_at, status
+    FROM unnest(
+      ${cards.map(({ number }) => hashValue(number))}::bytea[],
+      ${cards.map(({ idNumber }) => (idNumber ? hashIdNumber(hashValue, idNumber) : null))}::bytea[],
+      ${cards.map(({ number }) => number.slice(-4))}::text[],
+      ${cards.map(({ balance }) => toMinorUnits(balance, currency))}::bigint[],
+      ${cards.map(({ balanceAt }) => balanceAt)}::timestamptz[],
+      ${cards.map(({ status }) => status)}::text[]
+    ) WITH ORDINALITY
+      AS batch (number_hash, id_number_hash, last_four_digits, balance, balance_at, status, row_index)
+    ORDER BY number_hash, balance_at DESC, row_index DESC
+    ON CONFLICT (number_hash) DO UPDATE SET
+      id_number_hash = excluded.id_number_hash,
+      balance_minor_units = excluded.balance_minor_units,
+      balance_at = excluded.balance_at,
+      status = excluded.status
+    WHERE excluded.balance_at > cards.balance_at
+      OR (
+        excluded.balance_at = cards.balance_at
+        AND (excluded.id_number_hash, excluded.balance_minor_units, excluded.status)
+          IS DISTINCT FROM (cards.id_number_hash, cards.balance_minor_units, cards.status)
+      )
+  `.execute(transaction);
+  return Number(numAffectedRows);
+}
+
+export async function storeCards(
+  transaction: Queryable,
+  batches: CardBatches,
+  options: StoreOptions,
+): Promise<CardUploadResult> {
+  await acquireUploadLock(transaction);
+  let rowCount = 0;
+  let appliedRowCount = 0;
+  for await (const cards of batches) {
+    rowCount += cards.length;
+    if (rowCount > options.maxRowCount) throw createSizeError(`${options.maxRowCount} rows`);
+    if (cards.length > 0) appliedRowCount += await upsertBatch(transaction, cards, options);
+  }
+  return { rowCount, appliedRowCount };
+}

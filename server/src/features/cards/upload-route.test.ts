@@ -1,0 +1,152 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+
+import { createCardTestServer, TEST_CARD } from '../../../test/card-test-server.ts';
+import { createTestDatabase } from '../../../test/test-database.ts';
+import { createKeyedHasher } from '../../core/keyed-hash.ts';
+import { storeCards } from './store-cards.ts';
+
+const { number, idNumber } = TEST_CARD;
+const HEADER = 'number,idNumber,balance,balanceAt';
+
+const database = await createTestDatabase();
+const { server, headers, uploadCards, uploadCsv, queryBalance, lookUpCards } =
+  await createCardTestServer(database);
+
+beforeEach(() => database.deleteFrom('cards').execute());
+
+async function getStoredCard() {
+  return (await queryBalance({ number })).json();
+}
+
+function listStoredCards() {
+  return database.selectFrom('cards').select('lastFourDigits').execute();
+}
+
+function createCsv(rowCount: number) {
+  const rows = Array.from({ length: rowCount }, (_, index) => `${1e15 + index},,1,2026-01-15\n`);
+  return `${HEADER}\n${rows.join('')}`;
+}
+
+test('stores a CSV file of several batches', async () => {
+  const response = await uploadCsv(createCsv(5000));
+
+  assert.deepEqual(response.json(), { rowCount: 5000, appliedRowCount: 5000 });
+  assert.equal((await listStoredCards()).length, 5000);
+});
+
+test('a spreadsheet export gives the same card as JSON', async () => {
+  await uploadCards(TEST_CARD);
+
+  const response = await uploadCsv(
+    [
+      '\uFEFFSaldos de enero;;;;',
+      'NUMBER;ID Number;Balance;Balance At;Status',
+      ';;;;',
+      '6061 2680 1234 5678;30.123.456;1.250,50;15/01/2026 05:30;Active',
+    ].join('\r\n'),
+  );
+
+  assert.deepEqual(response.json(), { rowCount: 1, appliedRowCount: 0 });
+});
+
+test('an ID that a data tool wrote as a float keeps its digits', async () => {
+  await uploadCsv(`${HEADER}\n${number},7123456.0,1,2026-01-15`);
+
+  assert.equal((await lookUpCards('7123456')).json().cards.length, 1);
+});
+
+test('an older row never replaces a newer one', async () => {
+  await uploadCards(TEST_CARD);
+
+  await uploadCards({ ...TEST_CARD, balance: 1, balanceAt: '2026-01-14T08:30:00Z' });
+
+  assert.equal((await getStoredCard()).balance, TEST_CARD.balance);
+});
+
+test("the newest of a card's rows in one upload wins", async () => {
+  await uploadCards(TEST_CARD, { ...TEST_CARD, balance: 1, balanceAt: '2026-01-14T08:30:00Z' });
+
+  assert.equal((await getStoredCard()).balance, TEST_CARD.balance);
+});
+
+test('a card that changes owner leaves the previous ID', async () => {
+  await uploadCards(TEST_CARD);
+
+  await uploadCards({ ...TEST_CARD, idNumber: '7123456' });
+
+  assert.deepEqual((await lookUpCards(idNumber)).json(), { cards: [] });
+});
+
+test('an invalid last row stores nothing', async () => {
+  const response = await uploadCsv(`${createCsv(5000)}123,,1,2026-01-15`);
+
+  assert.equal(response.json().message, 'CSV line 5002: number "123" must have exactly 16 digits');
+  assert.deepEqual(await listStoredCards(), []);
+});
+
+const EXPECTED_ERRORS = {
+  '1.23457E+15,,1,2026-01-15':
+    /^CSV line 2: number "1.23457E\+15" is in scientific notation: a spreadsheet/,
+  [`${number},,1.250,2026-01-15`]: /^CSV line 2: balance "1.250" is ambiguous/,
+  [`${number},,1,01/02/2026`]: /^CSV line 2: balanceAt "01\/02\/2026" is ambiguous/,
+  [`${number},,,2026-01-15`]: /^CSV line 2: balance "" is not a number/,
+  [`${number},,1,2926-01-15`]:
+    /^CSV line 2: balanceAt "2926-01-15" is more than a day in the future/,
+};
+
+for (const [row, expectedMessage] of Object.entries(EXPECTED_ERRORS)) {
+  test(`refuses the row ${row} with its line and cause`, async () => {
+    const response = await uploadCsv(`${HEADER}\n${row}`);
+
+    assert.equal(response.statusCode, 400);
+    assert.match(response.json().message, expectedMessage);
+  });
+}
+
+test('query parameters resolve ambiguous dates and amounts', async () => {
+  const query = { dateOrder: 'day-first', decimalMark: 'comma' };
+
+  await uploadCsv(`${HEADER}\n${number},,1.250,01/02/2026`, query);
+
+  assert.partialDeepStrictEqual(await getStoredCard(), {
+    balance: 1250,
+    balanceAt: '2026-02-01T03:00:00.000Z',
+  });
+});
+
+test('a JSON error names the card and its field', async () => {
+  const response = await uploadCards(TEST_CARD, { ...TEST_CARD, idNumber: '12' });
+
+  assert.equal(response.json().message, 'cards.1.idNumber: must have 7 or 8 digits');
+});
+
+test('a client that is still sending receives the error', async () => {
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+
+  const response = await fetch(`${url}/admin/cards`, {
+    method: 'PUT',
+    headers: { ...headers, 'content-type': 'text/csv' },
+    body: `${HEADER}\n${'123,,1,2026-01-15\n'.repeat(1_000_000)}`,
+  });
+
+  assert.match(await response.text(), /CSV line 2: number/);
+});
+
+test('concurrent uploads of the same cards both succeed', async () => {
+  const responses = await Promise.all([uploadCsv(createCsv(100)), uploadCsv(createCsv(100))]);
+
+  const appliedRowCounts = responses.map((response) => response.json().appliedRowCount);
+  assert.deepEqual(appliedRowCounts.toSorted(), [0, 100]);
+});
+
+test('an upload over the row limit is refused', async () => {
+  const card = { ...TEST_CARD, status: 'active' } as const;
+  const options = { hashValue: createKeyedHasher('secret'), currency: 'ARS', maxRowCount: 2 };
+
+  const upload = database
+    .transaction()
+    .execute((transaction) => storeCards(transaction, [[card], [card, card]], options));
+
+  await assert.rejects(upload, { statusCode: 413, message: 'body: exceeds the limit of 2 rows' });
+});

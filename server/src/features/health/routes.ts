@@ -1,0 +1,68 @@
+import { type City, serviceDateSchema } from '@ochava/contract';
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import { getExpiryWarning } from '../../city/timetable-expiry.ts';
+import type { Queryable } from '../../core/database/database.ts';
+import { type FeedPoller, feedStatusSchema } from '../../core/feed-poller.ts';
+import type { HttpServer } from '../../core/http-server.ts';
+
+const DATABASE_CHECK_TIMEOUT_MS = 2000;
+
+const healthSchema = z.object({
+  status: z.enum(['ok', 'degraded']),
+  database: z.enum(['up', 'down']),
+  feeds: z.array(feedStatusSchema),
+  timetable: z.object({
+    lastServiceDate: serviceDateSchema,
+    warning: z.string().nullable().describe('Set if the timetable has expired or is about to'),
+  }),
+});
+type Health = z.infer<typeof healthSchema>;
+
+interface HealthDependencies {
+  readonly database: Queryable;
+  readonly city: City;
+  readonly lastServiceDate: string;
+  readonly pollers: readonly Pick<FeedPoller<unknown>, 'getStatus'>[];
+}
+
+async function checkDatabase(database: Queryable): Promise<Health['database']> {
+  try {
+    await sql`SELECT 1`.execute(database, {
+      signal: AbortSignal.timeout(DATABASE_CHECK_TIMEOUT_MS),
+    });
+    return 'up';
+  } catch {
+    return 'down';
+  }
+}
+
+async function checkHealth(dependencies: HealthDependencies): Promise<Health> {
+  const { city, lastServiceDate, pollers } = dependencies;
+  const database = await checkDatabase(dependencies.database);
+  const feeds = pollers.map((poller) => poller.getStatus());
+  const warning = getExpiryWarning(lastServiceDate, city.timeZone, new Date());
+  const isHealthy = database === 'up' && !warning && feeds.every(({ error }) => error === null);
+  return {
+    status: isHealthy ? 'ok' : 'degraded',
+    database,
+    feeds,
+    timetable: { lastServiceDate, warning },
+  };
+}
+
+export function registerHealthRoutes(server: HttpServer, dependencies: HealthDependencies): void {
+  server.get(
+    '/health',
+    {
+      schema: {
+        tags: ['Operations'],
+        summary: 'Get the state of the database, the feeds and the timetable',
+        description: 'Answers 200 when degraded too, because arrivals and plans are still served.',
+        response: { 200: healthSchema },
+      },
+    },
+    () => checkHealth(dependencies),
+  );
+}

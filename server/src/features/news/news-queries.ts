@@ -1,0 +1,91 @@
+import type { NewsDraft, NewsItem, NewsPage } from '@ochava/contract';
+import { type Selectable, sql } from 'kysely';
+import { z } from 'zod';
+
+import type { Queryable } from '../../core/database/database.ts';
+import type { Tables } from '../../core/database/tables.ts';
+import { createFieldError, HttpError } from '../../core/http-error.ts';
+
+export const NEWS_PAGE_SIZE = 20;
+
+const cursorPartsSchema = z.tuple([z.iso.datetime(), z.uuid()]);
+
+interface NewsFilter {
+  readonly cursor?: string;
+  readonly includesScheduled: boolean;
+}
+
+function createNotFoundError(): HttpError {
+  return new HttpError(404, 'news_item_not_found', 'No news item has this id');
+}
+
+function toNewsItem(row: Selectable<Tables['news']>): NewsItem {
+  return { ...row, publishedAt: row.publishedAt.toISOString() };
+}
+
+/** A cursor is the sort key of a page's last item, so publishing shifts no later page. */
+function encodeCursor({ publishedAt, id }: NewsItem): string {
+  return Buffer.from(`${publishedAt} ${id}`).toString('base64url');
+}
+
+function decodeCursor(cursor: string): { publishedAt: Date; id: string } {
+  const parts = cursorPartsSchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(' '));
+  if (!parts.success) throw createFieldError('cursor', 'must be the nextCursor of an earlier page');
+  const [publishedAt, id] = parts.data;
+  return { publishedAt: new Date(publishedAt), id };
+}
+
+/** Newest first. */
+export async function listNews(
+  database: Queryable,
+  { cursor, includesScheduled }: NewsFilter,
+): Promise<NewsPage> {
+  let query = database
+    .selectFrom('news')
+    .selectAll()
+    .orderBy('publishedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(NEWS_PAGE_SIZE + 1);
+  if (!includesScheduled) query = query.where('publishedAt', '<=', new Date());
+  if (cursor) {
+    const { publishedAt, id } = decodeCursor(cursor);
+    query = query.where(sql<boolean>`(published_at, id) < (${publishedAt}, ${id})`);
+  }
+
+  const rows = await query.execute();
+  const news = rows.slice(0, NEWS_PAGE_SIZE).map(toNewsItem);
+  const lastItem = news.at(-1);
+  const hasNextPage = rows.length > NEWS_PAGE_SIZE;
+  return { news, nextCursor: hasNextPage && lastItem ? encodeCursor(lastItem) : null };
+}
+
+export async function insertNewsItem(database: Queryable, draft: NewsDraft): Promise<NewsItem> {
+  const row = await database
+    .insertInto('news')
+    .values({ ...draft, publishedAt: new Date(draft.publishedAt ?? Date.now()) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return toNewsItem(row);
+}
+
+export async function updateNewsItem(
+  database: Queryable,
+  id: string,
+  { publishedAt, ...text }: NewsDraft,
+): Promise<NewsItem> {
+  const row = await database
+    .updateTable('news')
+    .set(publishedAt ? { ...text, publishedAt: new Date(publishedAt) } : text)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return toNewsItem(row);
+}
+
+export function deleteNewsItem(database: Queryable, id: string): Promise<{ id: string }> {
+  return database
+    .deleteFrom('news')
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow(createNotFoundError);
+}

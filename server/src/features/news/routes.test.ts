@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { beforeEach, test } from 'node:test';
+
+import type { NewsDraft, NewsPage } from '@ochava/contract';
+
+import { createAuthorizationHeaders, createTestDatabase } from '../../../test/test-database.ts';
+import { createTestHttpServer } from '../../../test/test-http-server.ts';
+import { NEWS_PAGE_SIZE } from './news-queries.ts';
+import { registerNewsRoutes } from './routes.ts';
+
+const database = await createTestDatabase();
+const headers = await createAuthorizationHeaders(database, 'editor');
+const server = await createTestHttpServer({ database });
+registerNewsRoutes(server, database);
+
+beforeEach(() => database.deleteFrom('news').execute());
+
+async function publishNews(overrides: Partial<NewsDraft> = {}) {
+  const body = { title: 'Title', body: 'Body', ...overrides };
+  return (await server.inject({ method: 'POST', url: '/admin/news', headers, body })).json();
+}
+
+async function getPage(url = '/news'): Promise<NewsPage> {
+  return (await server.inject({ url, headers })).json();
+}
+
+test('lists the newest item first', async () => {
+  const newer = await publishNews();
+  const older = await publishNews({ publishedAt: '2020-01-01T00:00:00-03:00' });
+
+  assert.deepEqual(await getPage(), { news: [newer, older], nextCursor: null });
+});
+
+test('pages hold each item once, with equal dates and a publication in between', async () => {
+  const itemCount = NEWS_PAGE_SIZE + 3;
+  const items = await Array.fromAsync({ length: itemCount }, () =>
+    publishNews({ publishedAt: '2020-01-01T00:00:00Z' }),
+  );
+
+  const firstPage = await getPage();
+  await publishNews();
+  const lastPage = await getPage(`/news?cursor=${firstPage.nextCursor}`);
+
+  const listedIds = [...firstPage.news, ...lastPage.news].map(({ id }) => id);
+  assert.deepEqual(listedIds.toSorted(), items.map(({ id }) => id).toSorted());
+  assert.equal(lastPage.nextCursor, null);
+});
+
+test('a future item stays hidden until its publishedAt', async (context) => {
+  context.mock.timers.enable({ apis: ['Date'], now: new Date('2026-01-15T11:59:59Z') });
+  const item = await publishNews({ publishedAt: '2026-01-15T12:00:00Z' });
+
+  assert.deepEqual((await getPage()).news, []);
+  context.mock.timers.tick(1000);
+  assert.deepEqual((await getPage()).news, [item]);
+});
+
+test('editors see a future item', async () => {
+  const item = await publishNews({ publishedAt: '2999-01-01T00:00:00Z' });
+
+  assert.deepEqual((await getPage('/admin/news')).news, [item]);
+});
+
+test('markup stays text', async () => {
+  const body = '<b>Fares</b> & **passes**\n<script>alert(1)</script>';
+  await publishNews({ body });
+
+  assert.equal((await getPage()).news[0]?.body, body);
+});
+
+test('text with a NUL character gets a 400', async () => {
+  assert.equal((await publishNews({ body: 'a\0b' })).code, 'invalid_request');
+});
+
+test('an edit without publishedAt keeps the date', async () => {
+  const item = await publishNews({ publishedAt: '2020-01-01T00:00:00Z' });
+  const body = { title: 'Corrected', body: 'Corrected body' };
+
+  await server.inject({ method: 'PUT', url: `/admin/news/${item.id}`, headers, body });
+
+  assert.deepEqual((await getPage()).news, [{ ...item, ...body }]);
+});
+
+test('a deleted item disappears', async () => {
+  const { id } = await publishNews();
+
+  const response = await server.inject({ method: 'DELETE', url: `/admin/news/${id}`, headers });
+
+  assert.equal(response.statusCode, 204);
+  assert.deepEqual((await getPage()).news, []);
+});
+
+test('deleting an unknown item gets a 404', async () => {
+  const response = await server.inject().delete(`/admin/news/${randomUUID()}`).headers(headers);
+
+  assert.equal(response.json().code, 'news_item_not_found');
+});
+
+test('an invalid cursor gets a 400 that names it', async () => {
+  assert.match((await server.inject('/news?cursor=abc')).json().message, /^cursor: /);
+});

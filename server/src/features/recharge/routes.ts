@@ -1,0 +1,45 @@
+import {
+  type City,
+  getMinuteOfWeek,
+  isOpenAtMinute,
+  rechargePointsResponseSchema,
+} from '@ochava/contract';
+import type { z } from 'zod';
+
+import type { StoredRechargePoint } from '../../city/points/read-recharge-points.ts';
+import type { HttpServer } from '../../core/http-server.ts';
+import { registerReferenceRoute } from '../../core/reference-route.ts';
+
+type RechargePointsResponse = z.infer<typeof rechargePointsResponseSchema>;
+
+interface RechargeDependencies {
+  readonly city: City;
+  readonly rechargePoints: readonly StoredRechargePoint[];
+}
+
+export function registerRechargeRoutes(
+  server: HttpServer,
+  { city, rechargePoints }: RechargeDependencies,
+): void {
+  let cache: { readonly minuteOfWeek: number; readonly body: RechargePointsResponse } | undefined;
+
+  function getCurrentBody(): RechargePointsResponse {
+    const minuteOfWeek = getMinuteOfWeek(new Date(), city.timeZone);
+    if (cache?.minuteOfWeek !== minuteOfWeek) {
+      const points = rechargePoints.map((point) => ({
+        ...point,
+        openNow: isOpenAtMinute(point.weeklyIntervals ?? [], minuteOfWeek),
+      }));
+      cache = { minuteOfWeek, body: { rechargePoints: points } };
+    }
+    return cache.body;
+  }
+
+  registerReferenceRoute(server, {
+    url: '/recharge-points',
+    tag: 'Cards',
+    summary: 'List the recharge points with their hours',
+    schema: rechargePointsResponseSchema,
+    getBody: getCurrentBody,
+  });
+}

@@ -1,0 +1,30 @@
+import { isTaxiStatusOpen, type TaxiRequest, type TaxiUpdate } from '@ochava/contract';
+
+import { createFieldError, HttpError } from '../../core/http-error.ts';
+
+type TaxiState = Pick<TaxiRequest, 'status' | 'plate' | 'etaMin'>;
+
+function createConflictError({ status }: TaxiState): HttpError {
+  const message = `status: the request is ${status}, which does not allow this change`;
+  return new HttpError(409, 'taxi_status_conflict', message);
+}
+
+function assignTaxi(current: TaxiState, { plate, etaMin }: TaxiUpdate): TaxiState {
+  if (plate === undefined) throw createFieldError('plate', 'is required to assign a taxi');
+  if (etaMin === undefined) throw createFieldError('etaMin', 'is required to assign a taxi');
+  const isSameTaxi = current.status === 'assigned' && current.plate === plate;
+  if (current.status !== 'searching' && !isSameTaxi) throw createConflictError(current);
+  return { status: 'assigned', plate, etaMin };
+}
+
+/** The state after `update`, or a 409. Repeating an update succeeds, so a client can retry it. */
+export function applyTaxiUpdate(current: TaxiState, update: TaxiUpdate): TaxiState {
+  const { status, plate = current.plate, etaMin = current.etaMin } = update;
+  if (status === 'assigned') return assignTaxi(current, update);
+  if (status === current.status) return { status, plate: current.plate, etaMin: null };
+
+  const needsTaxi = status === undefined || status === 'arrived';
+  const isAllowed = needsTaxi ? current.status === 'assigned' : isTaxiStatusOpen(current.status);
+  if (!isAllowed) throw createConflictError(current);
+  return status ? { status, plate, etaMin: null } : { status: 'assigned', plate, etaMin };
+}

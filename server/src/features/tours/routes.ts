@@ -1,0 +1,95 @@
+import { type City, type Stop, tourSchema, toursResponseSchema } from '@ochava/contract';
+
+import { runAuditedWrite } from '../../core/audit-log.ts';
+import type { Queryable } from '../../core/database/database.ts';
+import type { HttpServer } from '../../core/http-server.ts';
+import { registerReferenceRoute } from '../../core/reference-route.ts';
+import { noContentResponse, uuidParamsSchema } from '../../core/route-schemas.ts';
+import { createCityTourSchema } from './city-tour-schema.ts';
+import { deleteTour, insertTour, listTours, updateTour } from './tour-queries.ts';
+
+const TAG = 'Tours';
+const tags = [TAG];
+const config = { role: 'editor' } as const;
+
+interface TourDependencies {
+  readonly database: Queryable;
+  readonly city: City;
+  readonly stops: readonly Stop[];
+}
+
+function registerWriteRoutes(
+  server: HttpServer,
+  { database, city, stops }: TourDependencies,
+): void {
+  const draftSchema = createCityTourSchema(city, stops);
+
+  server.post(
+    '/admin/tours',
+    {
+      config,
+      schema: { tags, summary: 'Publish a tour', body: draftSchema, response: { 201: tourSchema } },
+    },
+    async (request, reply) => {
+      const tour = await runAuditedWrite(database, request, (transaction) =>
+        insertTour(transaction, request.body),
+      );
+      return reply.code(201).send(tour);
+    },
+  );
+
+  server.put(
+    '/admin/tours/:id',
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Replace a tour',
+        params: uuidParamsSchema,
+        body: draftSchema,
+        response: { 200: tourSchema },
+      },
+    },
+    (request) =>
+      runAuditedWrite(database, request, (transaction) =>
+        updateTour(transaction, request.params.id, request.body),
+      ),
+  );
+
+  server.delete(
+    '/admin/tours/:id',
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Delete a tour',
+        params: uuidParamsSchema,
+        response: noContentResponse,
+      },
+    },
+    async (request, reply) => {
+      await runAuditedWrite(database, request, (transaction) =>
+        deleteTour(transaction, request.params.id),
+      );
+      return reply.code(204).send();
+    },
+  );
+}
+
+export function registerTourRoutes(server: HttpServer, dependencies: TourDependencies): void {
+  const { database } = dependencies;
+
+  registerReferenceRoute(server, {
+    url: '/tours',
+    tag: TAG,
+    summary: 'List the tours',
+    schema: toursResponseSchema,
+    getBody: async () => ({ tours: await listTours(database) }),
+  });
+  server.get(
+    '/admin/tours',
+    { config, schema: { tags, summary: 'List the tours', response: { 200: toursResponseSchema } } },
+    async () => ({ tours: await listTours(database) }),
+  );
+  registerWriteRoutes(server, dependencies);
+}

@@ -1,0 +1,42 @@
+import type { Tour } from '@ochava/contract';
+
+import type { Queryable } from '../../core/database/database.ts';
+import { HttpError } from '../../core/http-error.ts';
+
+const TOUR_COLUMNS = ['id', 'title', 'description', 'points', 'pointNames', 'stopIds'] as const;
+
+type TourFields = Omit<Tour, 'id'>;
+
+function createNotFoundError(): HttpError {
+  return new HttpError(404, 'tour_not_found', 'No tour has this id');
+}
+
+/** In order of publication. */
+export function listTours(database: Queryable): Promise<Tour[]> {
+  return database.selectFrom('tours').select(TOUR_COLUMNS).orderBy('createdAt').execute();
+}
+
+export function insertTour(database: Queryable, fields: TourFields): Promise<Tour> {
+  return database
+    .insertInto('tours')
+    .values({ ...fields, points: JSON.stringify(fields.points) })
+    .returning(TOUR_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export function updateTour(database: Queryable, id: string, fields: TourFields): Promise<Tour> {
+  return database
+    .updateTable('tours')
+    .set({ ...fields, points: JSON.stringify(fields.points) })
+    .where('id', '=', id)
+    .returning(TOUR_COLUMNS)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export function deleteTour(database: Queryable, id: string): Promise<{ id: string }> {
+  return database
+    .deleteFrom('tours')
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow(createNotFoundError);
+}

@@ -1,0 +1,54 @@
+import type { CardBalanceRequest } from '@ochava/contract';
+import type { LightMyRequestResponse } from 'fastify';
+
+import type { Database } from '../src/core/database/database.ts';
+import type { HttpServer } from '../src/core/http-server.ts';
+import { createKeyedHasher } from '../src/core/keyed-hash.ts';
+import { registerCardRoutes } from '../src/features/cards/routes.ts';
+import { registerCardUploadRoute } from '../src/features/cards/upload-route.ts';
+import { TEST_CITY, TEST_HASH_SECRET } from './test-city.ts';
+import { createAuthorizationHeaders } from './test-database.ts';
+import { createTestHttpServer } from './test-http-server.ts';
+
+export const TEST_CARD = {
+  number: '6061268012345678',
+  idNumber: '30123456',
+  balance: 1250.5,
+  balanceAt: '2026-01-15T08:30:00.000Z',
+};
+
+interface CardTestServer {
+  readonly server: HttpServer;
+  readonly headers: { authorization: string };
+  readonly logLines: string[];
+  uploadCards(...cards: object[]): Promise<LightMyRequestResponse>;
+  uploadCsv(content: string, query?: Record<string, string>): Promise<LightMyRequestResponse>;
+  queryBalance(body: CardBalanceRequest): Promise<LightMyRequestResponse>;
+  lookUpCards(idNumber: string): Promise<LightMyRequestResponse>;
+}
+
+export async function createCardTestServer(database: Database): Promise<CardTestServer> {
+  const logLines: string[] = [];
+  const logStream = { write: (line: string) => logLines.push(line) };
+  const server = await createTestHttpServer({ database, logLevel: 'debug', logStream });
+  const dependencies = {
+    database,
+    city: TEST_CITY,
+    hashValue: createKeyedHasher(TEST_HASH_SECRET),
+  };
+  registerCardRoutes(server, dependencies);
+  registerCardUploadRoute(server, dependencies);
+  const headers = await createAuthorizationHeaders(database, 'fare-system');
+  const csvHeaders = { ...headers, 'content-type': 'text/csv; charset=utf-8' };
+
+  return {
+    server,
+    headers,
+    logLines,
+    uploadCards: (...cards) => server.inject().put('/admin/cards').headers(headers).body({ cards }),
+    uploadCsv: (body, query) =>
+      server.inject({ method: 'PUT', url: '/admin/cards', headers: csvHeaders, query, body }),
+    queryBalance: (body) => server.inject().post('/cards/balance').body(body),
+    lookUpCards: (idNumber) => server.inject().post('/cards/lookup').body({ idNumber }),
+  };
+}
