@@ -1,3 +1,4 @@
+export * from './affected-path.ts';
 export * from './alert-draft.ts';
 export * from './alert-effects.ts';
 export * from './alert-period.ts';
