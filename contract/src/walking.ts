@@ -1,7 +1,7 @@
 export const WALKING_SPEED_METERS_PER_SECOND = 1.3;
 
 /** Mean ratio of street distance to straight-line distance in a grid. */
-const STREET_DETOUR_FACTOR = 1.27;
+export const STREET_DETOUR_FACTOR = 1.27;
 
 /** Whole minutes on foot, at least 1, for a distance that was not routed over streets. */
 export function estimateWalkingMinutes(straightLineDistanceM: number): number {

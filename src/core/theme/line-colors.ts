@@ -1,3 +1,5 @@
+import { calculateContrastRatio } from '@ochava/contract';
+
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 import type { ColorScheme } from './theme';
 
@@ -12,31 +14,6 @@ interface LineColors {
   readonly fill: string;
   /** Black or white, whichever reads better on `fill`. */
   readonly onFill: string;
-}
-
-function parseChannels(color: string): [red: number, green: number, blue: number] {
-  const parseChannel = (offset: number): number => parseInt(color.slice(offset, offset + 2), 16);
-  return [parseChannel(1), parseChannel(3), parseChannel(5)];
-}
-
-function linearizeChannel(channel: number): number {
-  const value = channel / 255;
-  return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
-}
-
-function calculateLuminance(color: string): number {
-  const [red, green, blue] = parseChannels(color);
-  return (
-    0.2126 * linearizeChannel(red) +
-    0.7152 * linearizeChannel(green) +
-    0.0722 * linearizeChannel(blue)
-  );
-}
-
-/** The WCAG contrast ratio of two `#RRGGBB` colours, from 1 to 21. */
-export function calculateContrastRatio(first: string, second: string): number {
-  const luminances = [calculateLuminance(first), calculateLuminance(second)];
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
 function blendTowardGray(color: string, grayLevel: number): string {

@@ -1,0 +1,45 @@
+import '@/core/i18n/intl-polyfills';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { createAppRuntime } from '@/app-runtime';
+import { createHttpTransitApi } from '@/core/api/http-transit-api';
+import { getApiBaseUrl } from '@/core/app-config';
+import { createExpoHapticsService } from '@/core/device/expo-haptics-service';
+import { createExpoLocationService } from '@/core/device/expo-location-service';
+import { createExpoNetworkMonitor } from '@/core/device/expo-network-monitor';
+import { createExpoNotificationService } from '@/core/device/expo-notification-service';
+import { createExpoSpeechOutput } from '@/core/device/expo-speech-output';
+import { NativeDisplayMetricsProvider } from '@/core/device/native-display-metrics-provider';
+import { createNativeScreenReader } from '@/core/device/native-screen-reader';
+import { NativeCameraPreview } from '@/core/device/scanner/native-camera-preview';
+import { createNativeCardScanner } from '@/core/device/scanner/native-card-scanner';
+import { NativeOcrHost } from '@/core/device/scanner/native-ocr-host';
+import { NativeMapCanvas } from '@/core/map/native-map-canvas';
+import { OchavaApp } from '@/ochava-app';
+
+void preventAutoHideAsync();
+
+const runtime = createAppRuntime({
+  transitApi: createHttpTransitApi({ baseUrl: getApiBaseUrl(), fetchResponse: fetch }),
+  voice: createExpoSpeechOutput(),
+  cardScanner: createNativeCardScanner(),
+  locationService: createExpoLocationService(),
+  notificationService: createExpoNotificationService(),
+  hapticsService: createExpoHapticsService(),
+  networkMonitor: createExpoNetworkMonitor(),
+  screenReader: createNativeScreenReader(),
+  keyValueStorage: AsyncStorage,
+  generateId: randomUUID,
+  openSystemSettings: () => void openSettings(),
+  MapCanvas: NativeMapCanvas,
+  CameraPreview: NativeCameraPreview,
+  OcrHost: NativeOcrHost,
+  DisplayMetricsProvider: NativeDisplayMetricsProvider,
+});
+
+registerRootComponent(() => <OchavaApp runtime={runtime} />);

@@ -1,0 +1,6 @@
+import { getDefaultConfig } from 'expo/metro-config.js';
+
+const config = getDefaultConfig(import.meta.dirname);
+config.resolver.assetExts.push('pmtiles', 'pbf');
+
+export default config;

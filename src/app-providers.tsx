@@ -1,0 +1,61 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import type { AppRuntime } from './app-runtime';
+import { AppCoreContext } from './core/app-core';
+import { InteractionPreferencesContext } from './core/components/interaction-preferences';
+import { ThemeContext, THEMES } from './core/theme/theme';
+import { SettingsStoreContext, useSettingsStore } from './features/settings/data/settings-store';
+import { CardStoreContext } from './features/cards/data/card-store';
+import { FavoriteStopStoreContext } from './features/arrivals/data/favorite-stop-store';
+
+interface AppProvidersProps extends PropsWithChildren {
+  readonly runtime: AppRuntime;
+}
+
+function PreferenceProviders({ children }: PropsWithChildren): ReactNode {
+  const { theme, accessibilityHints, vibrate } = useStore(useSettingsStore());
+  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const preferences = useMemo(
+    () => ({ hasAccessibilityHints: accessibilityHints, hasHapticFeedback: vibrate }),
+    [accessibilityHints, vibrate],
+  );
+
+  return (
+    <ThemeContext value={THEMES[theme === 'system' ? systemColorScheme : theme]}>
+      <InteractionPreferencesContext value={preferences}>{children}</InteractionPreferencesContext>
+    </ThemeContext>
+  );
+}
+
+function FeatureProviders({ runtime: { stores }, children }: AppProvidersProps): ReactNode {
+  return (
+    <SettingsStoreContext value={stores.settingsStore}>
+      <CardStoreContext value={stores.cardStore}>
+        <FavoriteStopStoreContext value={stores.favoriteStopStore}>
+          {children}
+        </FavoriteStopStoreContext>
+      </CardStoreContext>
+    </SettingsStoreContext>
+  );
+}
+
+export function AppProviders({ runtime, children }: AppProvidersProps): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <AppCoreContext value={runtime.core}>
+        <QueryClientProvider client={runtime.core.queryClient}>
+          <I18nextProvider i18n={runtime.core.i18n}>
+            <FeatureProviders runtime={runtime}>
+              <PreferenceProviders>{children}</PreferenceProviders>
+            </FeatureProviders>
+          </I18nextProvider>
+        </QueryClientProvider>
+      </AppCoreContext>
+    </GestureHandlerRootView>
+  );
+}

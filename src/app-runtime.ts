@@ -1,0 +1,48 @@
+import { type AppCore, createAppCore } from './core/app-core';
+import type { AppServices } from './core/app-services';
+import { getDeviceLanguage } from './core/i18n/device-language';
+import { createSettingsStore, type SettingsStore } from './features/settings/data/settings-store';
+import { createCardStore, type CardStore } from './features/cards/data/card-store';
+import {
+  createFavoriteStopStore,
+  type FavoriteStopStore,
+} from './features/arrivals/data/favorite-stop-store';
+
+interface AppStores {
+  readonly favoriteStopStore: FavoriteStopStore;
+  readonly cardStore: CardStore;
+  readonly settingsStore: SettingsStore;
+}
+
+/** The dependency graph of the app. The screens and the background task share one instance. */
+export interface AppRuntime {
+  readonly core: AppCore;
+  readonly stores: AppStores;
+  /** Resolves when every store has loaded its stored state. */
+  readonly hydration: Promise<unknown>;
+}
+
+function followLanguageSetting({ i18n }: AppCore, settingsStore: SettingsStore): void {
+  function applyLanguage(): void {
+    const setting = settingsStore.getState().language;
+    const language = setting === 'system' ? getDeviceLanguage() : setting;
+    if (language !== i18n.language) void i18n.changeLanguage(language);
+  }
+  applyLanguage();
+  settingsStore.subscribe(applyLanguage);
+}
+
+export function createAppRuntime(services: AppServices): AppRuntime {
+  const core = createAppCore(services);
+  const stores = {
+    favoriteStopStore: createFavoriteStopStore(core),
+    cardStore: createCardStore(core),
+    settingsStore: createSettingsStore(core),
+  };
+  followLanguageSetting(core, stores.settingsStore);
+
+  const hydration = Promise.all(
+    [core.serverClock, ...Object.values(stores)].map((store) => store.hydration),
+  );
+  return { core, stores, hydration };
+}

@@ -1,0 +1,24 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import type { NetworkMonitor } from '../device/network-monitor';
+
+/** Tells react-query when the network or the app returns, so that stale queries refresh. */
+export function useConnectivityEvents(networkMonitor: NetworkMonitor): void {
+  useEffect(
+    () => networkMonitor.watchConnection((isOnline) => onlineManager.setOnline(isOnline)),
+    [networkMonitor],
+  );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}

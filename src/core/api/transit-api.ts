@@ -1,0 +1,66 @@
+import type {
+  Alert,
+  ArrivalsResponse,
+  BikePath,
+  BikeStation,
+  CardBalance,
+  CardBalanceRequest,
+  CardReference,
+  City,
+  Fare,
+  Line,
+  NearbyStop,
+  NewsItem,
+  NewsPage,
+  ParkingResponse,
+  Place,
+  PlanRequest,
+  PlanResponse,
+  Point,
+  RechargePoint,
+  Stop,
+  TaxiOrder,
+  TaxiRequest,
+  Tour,
+  TripResponse,
+  VehiclesResponse,
+} from '@ochava/contract';
+import type { ResultAsync } from 'neverthrow';
+
+import type { ApiError } from '../errors/api-error';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+export type ApiResult<Value> = ResultAsync<Value, ApiError>;
+
+/** The app's only way to the server. Every call settles within {@link REQUEST_TIMEOUT_MS} and is never resent. */
+export interface TransitApi {
+  getCity(): ApiResult<City>;
+  getStops(): ApiResult<Stop[]>;
+  getLines(): ApiResult<Line[]>;
+  getFares(): ApiResult<Fare[]>;
+  getRechargePoints(): ApiResult<RechargePoint[]>;
+  getTours(): ApiResult<Tour[]>;
+  getBikePaths(): ApiResult<BikePath[]>;
+  getParking(): ApiResult<ParkingResponse>;
+
+  getNearbyStops(origin: Point): ApiResult<NearbyStop[]>;
+  getArrivals(stopId: string): ApiResult<ArrivalsResponse>;
+  getTrip(tripId: string, serviceDate: string): ApiResult<TripResponse>;
+  getVehicles(lineId: string): ApiResult<VehiclesResponse>;
+  /** An empty `query` returns the city's best-known places. */
+  searchPlaces(query: string, origin: Point | null): ApiResult<Place[]>;
+  findPlaceAt(point: Point): ApiResult<Place | null>;
+  planTrip(request: PlanRequest): ApiResult<PlanResponse>;
+  getAlerts(): ApiResult<Alert[]>;
+  getBikeStations(): ApiResult<BikeStation[]>;
+  getNews(cursor: string | null): ApiResult<NewsPage>;
+  getNewsItem(id: string): ApiResult<NewsItem>;
+
+  getCardBalance(request: CardBalanceRequest): ApiResult<CardBalance>;
+  findCardsByIdNumber(idNumber: string): ApiResult<CardReference[]>;
+
+  orderTaxi(order: TaxiOrder): ApiResult<TaxiRequest>;
+  getTaxiRequest(id: string): ApiResult<TaxiRequest>;
+  cancelTaxiRequest(id: string): ApiResult<TaxiRequest>;
+}

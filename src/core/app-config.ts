@@ -1,0 +1,11 @@
+import Constants from 'expo-constants';
+import { z } from 'zod';
+
+/** `API_BASE_URL` at build time; see app.config.ts. */
+export function getApiBaseUrl(): string {
+  return z.object({ apiBaseUrl: z.url() }).parse(Constants.expoConfig?.extra).apiBaseUrl;
+}
+
+export function getAppVersion(): string {
+  return Constants.expoConfig?.version ?? '';
+}

@@ -1,0 +1,106 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsLargeText } from '../device/display-metrics';
+import type { Tone } from '../theme/colors';
+import { useTheme } from '../theme/theme';
+import { ICON_SIZES, MIN_TOUCH_TARGET, RADII, SPACING } from '../theme/tokens';
+import { AccessibleGroup } from './accessible-group';
+import { AppText } from './app-text';
+import { Touchable } from './touchable';
+
+interface BannerProps {
+  readonly tone: Tone;
+  readonly icon: LucideIcon;
+  readonly title: string;
+  /** Continues the title's line in regular weight. */
+  readonly suffix?: string;
+  /** A second, smaller line. */
+  readonly message?: string;
+  /** Makes the whole banner a button. */
+  readonly onPress?: () => void;
+  /** Names what `onPress` does, in place of the chevron. */
+  readonly actionTitle?: string;
+}
+
+/** An action title up to this length fits beside the text. */
+const MAX_INLINE_ACTION_LENGTH = 10;
+
+export function Banner({
+  tone,
+  icon: Icon,
+  title,
+  suffix,
+  message,
+  onPress,
+  actionTitle,
+}: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const titleColor = tone === 'neutral' ? 'text' : tone;
+  const label = [suffix ? `${title} ${suffix}` : title, message, actionTitle]
+    .filter(Boolean)
+    .join('. ')
+    .replaceAll('..', '.')
+    .replaceAll(' · ', ', ');
+  const style = [styles.banner, { backgroundColor: colors[`${tone}Tint`] }];
+  const isActionInline = !isLargeText && (actionTitle?.length ?? 0) <= MAX_INLINE_ACTION_LENGTH;
+
+  const action = actionTitle !== undefined && (
+    <AppText
+      variant="secondary"
+      weight="semibold"
+      color={tone === 'neutral' ? 'primary' : tone}
+      style={!isActionInline && styles.stackedAction}
+    >
+      {actionTitle}
+    </AppText>
+  );
+  const content = (
+    <>
+      {!isLargeText && <Icon size={ICON_SIZES.medium} color={colors[titleColor]} />}
+      <View style={styles.texts}>
+        <AppText variant="secondary" color={titleColor}>
+          <AppText variant="secondary" weight="semibold" color={titleColor}>
+            {title}
+          </AppText>
+          {suffix && ` ${suffix}`}
+        </AppText>
+        {message !== undefined && (
+          <AppText variant="caption" color={tone}>
+            {message}
+          </AppText>
+        )}
+        {!isActionInline && action}
+      </View>
+      {isActionInline && action}
+      {onPress && !action && <ChevronRight size={ICON_SIZES.small} color={colors[tone]} />}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable label={label} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <AccessibleGroup label={label} style={style}>
+      {content}
+    </AccessibleGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADII.banner,
+  },
+  texts: { flex: 1 },
+  stackedAction: { marginTop: SPACING.xs },
+});

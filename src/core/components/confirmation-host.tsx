@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useAppCore } from '../app-core';
+import { Button } from './button';
+import { Dialog } from './dialog';
+
+/** Shows the dialog that `requestConfirmation` opens. */
+export function ConfirmationHost(): ReactNode {
+  const { t } = useTranslation();
+  const confirmation = useStore(useAppCore().overlayStore, (state) => state.confirmation);
+  if (!confirmation) return null;
+
+  const { title, message, confirmTitle, cancelTitle, isDestructive, submitAnswer } = confirmation;
+  return (
+    <Dialog title={title} message={message} onClose={() => submitAnswer(false)}>
+      <Button
+        title={confirmTitle}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={() => submitAnswer(true)}
+      />
+      <Button
+        title={cancelTitle ?? t('common.cancel')}
+        variant="secondary"
+        onPress={() => submitAnswer(false)}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,75 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '../theme/colors';
+import { SPACING } from '../theme/tokens';
+import { AppText } from './app-text';
+import { Button } from './button';
+import { Illustration } from './illustration';
+
+interface EmptyStateProps {
+  readonly icon: LucideIcon;
+  readonly tone?: Tone;
+  readonly title: string;
+  readonly message: string;
+  readonly action?: {
+    readonly title: string;
+    readonly icon?: LucideIcon;
+    readonly onPress: () => void;
+  };
+  /** For a sheet or a section; otherwise it fills the screen. */
+  readonly isCompact?: boolean;
+}
+
+export function EmptyState({
+  icon,
+  tone = 'primary',
+  title,
+  message,
+  action,
+  isCompact = false,
+}: EmptyStateProps): ReactNode {
+  return (
+    <View style={[styles.container, !isCompact && styles.fullScreen]}>
+      <Illustration icon={icon} tone={tone} height={isCompact ? 84 : 168} />
+      <AppText
+        role="heading"
+        variant={isCompact ? 'headline' : 'title'}
+        align="center"
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <AppText
+        variant={isCompact ? 'secondary' : 'body'}
+        color="textSecondary"
+        align="center"
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          {...action}
+          variant={isCompact ? 'tinted' : 'primary'}
+          size={isCompact ? 'small' : 'medium'}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.md },
+  fullScreen: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingBottom: SPACING.xxl * 2,
+  },
+  title: { maxWidth: '100%', marginTop: SPACING.sm },
+  message: { maxWidth: '88%' },
+  action: { maxWidth: '100%', marginTop: SPACING.md },
+});

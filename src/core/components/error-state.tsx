@@ -1,0 +1,31 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ApiError } from '../errors/api-error';
+import { EmptyState } from './empty-state';
+
+interface ErrorStateProps {
+  readonly error: ApiError;
+  readonly onRetry: () => void;
+  readonly message?: string;
+  readonly isCompact?: boolean;
+}
+
+/** A failed request with nothing cached to show in its place. */
+export function ErrorState({ error, onRetry, message, isCompact }: ErrorStateProps): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = error.kind === 'offline';
+  return (
+    <EmptyState
+      icon={isOffline ? WifiOff : CloudOff}
+      tone="warning"
+      title={t(error.messageKey)}
+      message={message ?? t(isOffline ? 'errors.checkConnection' : 'errors.tryAgainSoon')}
+      action={{ title: t('common.retry'), icon: RefreshCw, onPress: onRetry }}
+      isCompact={isCompact}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { Point } from '@ochava/contract';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppCore } from '../../app-core';
+import { useCurrentLocation } from '../../device/use-current-location';
+import { IconButton } from '../icon-button';
+
+/** Hidden once the location permission is denied. */
+export function LocateButton({
+  onLocate,
+}: {
+  readonly onLocate: (location: Point) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { locationService, showToast } = useAppCore();
+  const { permission, location, requestPermission } = useCurrentLocation();
+  if (permission === 'denied') return null;
+
+  async function locateRider(): Promise<void> {
+    if ((await requestPermission()) !== 'granted') return;
+    const point = location ?? (await locationService.getCurrentLocation());
+    if (point) onLocate(point);
+    else showToast({ kind: 'error', message: t('common.location.unavailable') });
+  }
+
+  return (
+    <IconButton
+      icon={LocateFixed}
+      label={t('common.map.showMyLocation')}
+      onPress={() => void locateRider()}
+    />
+  );
+}

@@ -1,0 +1,201 @@
+import { type Point, toCoordinate } from '@ochava/contract';
+import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useAppCore } from '../../app-core';
+import { useDisplayMetrics, useIsLargeText } from '../../device/display-metrics';
+import { useCurrentLocation } from '../../device/use-current-location';
+import type { MapCanvasProps, MapFocus } from '../../map/map-canvas-props';
+import { useTheme } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { BackButton } from '../back-button';
+import { ICON_BUTTON_SIZE } from '../icon-button';
+import { LocateButton } from './_locate-button';
+import { MAP_CREDIT_HEIGHT, MapCredit } from './_map-credit';
+import { Sheet } from './_sheet';
+import type { SheetDetent } from './sheet-detents';
+import { useKeyboardHeight } from './use-keyboard-height';
+
+const LARGE_TEXT_SHEET_RATIO = 0.68;
+
+interface MapScreenProps extends PropsWithChildren {
+  /** The rider's location is added to the scene unless it sets `userLocation`. */
+  readonly map: Omit<MapCanvasProps, 'padding'>;
+  /** The top of the sheet, which drags it: usually a `SheetHeader`. */
+  readonly header: ReactNode;
+  /** Stays at the bottom of the sheet. */
+  readonly footer?: ReactNode;
+  /** The sheet's resting height as a share of the window. It rests lower if its content is shorter. */
+  readonly sheetRatio?: number;
+  /** False if the children bring their own list; they then fill the sheet without padding. */
+  readonly isScrollable?: boolean;
+  /** Holds the sheet at full height, for example while it shows search results. */
+  readonly isExpanded?: boolean;
+  /** Replaces what the back button does. */
+  readonly onBack?: () => void;
+  /** Floats between the back button and the actions. */
+  readonly topControl?: ReactNode;
+  /** Floating icon buttons, stacked above the location button. */
+  readonly actions?: ReactNode;
+  /** Replaces the whole row of floating buttons. */
+  readonly topBar?: ReactNode;
+  /** Floats just above the sheet: usually a `MapLegend`. */
+  readonly legend?: ReactNode;
+  /** Drawn at the centre of the map's visible area, where `onCameraIdle` reports. */
+  readonly centerOverlay?: ReactNode;
+  /** Called when the location button centres the map on the rider. */
+  readonly onLocate?: (location: Point) => void;
+}
+
+/** A full-screen map under floating round buttons and a draggable sheet. */
+export function MapScreen(props: MapScreenProps): ReactNode {
+  const { map, header, footer, sheetRatio = 0.55, isScrollable = true, children } = props;
+  const { MapCanvas } = useAppCore();
+  const { colors } = useTheme();
+  const { height: windowHeight, insets } = useDisplayMetrics();
+  const isLargeText = useIsLargeText();
+  const keyboardHeight = useKeyboardHeight();
+  const { location } = useCurrentLocation();
+  const [topBarHeight, setTopBarHeight] = useState(ICON_BUTTON_SIZE);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(Infinity);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  // The rider's choices of detent and camera hold until the screen focuses something else.
+  const [chosenDetent, setChosenDetent] = useState<SheetDetent>('resting');
+  const [riderFocus, setRiderFocus] = useState<MapFocus | null>(null);
+  const [focusKey, setFocusKey] = useState(map.focus.key);
+  if (focusKey !== map.focus.key) {
+    setFocusKey(map.focus.key);
+    setChosenDetent('resting');
+    setRiderFocus(null);
+  }
+
+  const topBarOffset = insets.top + SPACING.sm;
+  const top = topBarOffset + topBarHeight;
+  const bottomInset = Math.max(insets.bottom, SPACING.lg);
+  const expanded = windowHeight - top - MAP_CREDIT_HEIGHT - SPACING.md;
+  const maxRestingHeight =
+    windowHeight * (isLargeText ? Math.max(sheetRatio, LARGE_TEXT_SHEET_RATIO) : sheetRatio);
+  const resting = Math.round(
+    Math.min(expanded, maxRestingHeight, headerHeight + contentHeight + footerHeight),
+  );
+  const collapsed = Math.min(resting, headerHeight + Math.max(footerHeight, bottomInset));
+  const detent = props.isExpanded || keyboardHeight > 0 ? 'expanded' : chosenDetent;
+  const isAllScrolling = isScrollable && isLargeText;
+  const hasFixedFooter = Boolean(footer) && !isAllScrolling;
+
+  const padding = useMemo(() => ({ top, bottom: resting }), [top, resting]);
+  const userLocation = useMemo(() => location && toCoordinate(location), [location]);
+
+  function focusRider(point: Point): void {
+    setRiderFocus({ key: `rider ${Date.now()}`, coordinates: [toCoordinate(point)] });
+    props.onLocate?.(point);
+  }
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      <View style={StyleSheet.absoluteFill}>
+        <MapCanvas
+          {...map}
+          scene={{ userLocation, ...map.scene }}
+          focus={riderFocus ?? map.focus}
+          padding={padding}
+        />
+      </View>
+      <View style={[styles.centerOverlay, padding]}>{props.centerOverlay}</View>
+
+      <View style={[styles.topLayer, { top: topBarOffset }]}>
+        {props.topBar ? (
+          <View onLayout={({ nativeEvent }) => setTopBarHeight(nativeEvent.layout.height)}>
+            {props.topBar}
+          </View>
+        ) : (
+          <View style={styles.buttonRow}>
+            <BackButton onPress={props.onBack} />
+            {props.topControl}
+            <View style={styles.actions}>
+              {props.actions}
+              {detent !== 'expanded' && <LocateButton onLocate={focusRider} />}
+            </View>
+          </View>
+        )}
+      </View>
+
+      <View style={styles.legendRow}>
+        {detent !== 'expanded' && props.legend}
+        <MapCredit />
+      </View>
+      <Sheet
+        heights={{ collapsed, resting, expanded }}
+        detent={detent}
+        onDetentChange={setChosenDetent}
+        header={!isAllScrolling && header}
+        onHeaderLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+      >
+        {isScrollable ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            contentContainerStyle={[
+              styles.content,
+              !hasFixedFooter && { paddingBottom: bottomInset },
+            ]}
+          >
+            {isAllScrolling && header}
+            {children}
+            {isAllScrolling && footer}
+          </ScrollView>
+        ) : (
+          <View style={styles.list}>{children}</View>
+        )}
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={{ marginBottom: keyboardHeight }}
+        >
+          {hasFixedFooter && (
+            <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+          )}
+        </View>
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  centerOverlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  topLayer: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+  buttonRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  actions: { width: ICON_BUTTON_SIZE, gap: SPACING.sm, pointerEvents: 'box-none' },
+  legendRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  list: { flex: 1 },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+});

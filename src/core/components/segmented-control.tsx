@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsLargeText } from '../device/display-metrics';
+import { useTheme } from '../theme/theme';
+import { RADII, SHADOWS, SPACING } from '../theme/tokens';
+import { AppText } from './app-text';
+import { Touchable } from './touchable';
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for a screen reader. */
+  readonly label: string;
+  readonly options: readonly { readonly value: Value; readonly title: string }[];
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+  /** For a control over a map. Otherwise it fills its row, and stacks when text is large. */
+  readonly isFloating?: boolean;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  isFloating = false,
+}: SegmentedControlProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  const isStacked = useIsLargeText();
+  const trackStyle = isFloating
+    ? { backgroundColor: colors.surface, boxShadow: SHADOWS.floating }
+    : { backgroundColor: colors.neutralTint };
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, trackStyle, isStacked && styles.stackedTrack]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.title}
+            aria-checked={isSelected}
+            hitSlop={{ top: SPACING.xs, bottom: SPACING.xs }}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              isFloating && styles.floatingSegment,
+              isSelected && { backgroundColor: colors.text },
+            ]}
+          >
+            <AppText
+              variant="secondary"
+              weight="semibold"
+              align="center"
+              color={isSelected ? 'surface' : 'text'}
+            >
+              {option.title}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', padding: SPACING.xs, borderRadius: RADII.card + SPACING.xs },
+  stackedTrack: { flexDirection: 'column' },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: 40,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.card,
+  },
+  floatingSegment: { paddingHorizontal: SPACING.lg + SPACING.xs },
+});

@@ -1,0 +1,65 @@
+import { type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useAppCore } from '../app-core';
+import { InteractionPreferencesContext } from './interaction-preferences';
+
+const PRESSED_OPACITY = 0.6;
+const DISABLED_OPACITY = 0.45;
+
+const DEFAULT_HINT_KEYS = {
+  button: 'common.hints.activate',
+  link: 'common.hints.activate',
+  switch: 'common.hints.toggle',
+  checkbox: 'common.hints.toggle',
+  radio: 'common.hints.select',
+} as const;
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'children' | 'onPress' | 'role' | 'style'
+> {
+  /** The sentence that a screen reader reads for the whole control. */
+  readonly label: string;
+  /** Read after the label while accessibility hints are on. Defaults to the gesture for the role. */
+  readonly hint?: string;
+  readonly role?: keyof typeof DEFAULT_HINT_KEYS;
+  readonly onPress: () => void;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children?: ReactNode;
+}
+
+/** The base of every control: one labelled element with opacity and haptic feedback. */
+export function Touchable({
+  label,
+  hint,
+  role = 'button',
+  onPress,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const { t } = useTranslation();
+  const { hapticsService } = useAppCore();
+  const { hasAccessibilityHints, hasHapticFeedback } = use(InteractionPreferencesContext);
+
+  function handlePress(): void {
+    if (hasHapticFeedback) hapticsService.playTap();
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      accessibilityHint={hasAccessibilityHints ? (hint ?? t(DEFAULT_HINT_KEYS[role])) : undefined}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        style,
+        pressed && { opacity: PRESSED_OPACITY },
+        pressableProps.disabled && { opacity: DISABLED_OPACITY },
+      ]}
+      {...pressableProps}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export interface NetworkMonitor {
+  /** Reports the current state and then every change. Returns the function that unsubscribes. */
+  watchConnection(listener: (isOnline: boolean) => void): () => void;
+}

@@ -1,0 +1,35 @@
+import { focusManager } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useAppCore } from '../app-core';
+import type { LocationState } from './location-store';
+
+/** The rider's position and location permission. It never prompts by itself. */
+export function useCurrentLocation(): LocationState {
+  const state = useStore(useAppCore().locationStore);
+  const { refreshPermission } = state;
+  useFocusEffect(useCallback(() => void refreshPermission(), [refreshPermission]));
+  return state;
+}
+
+/** Feeds the location store while the app is open. Mount it once. */
+export function useLocationUpdates(): void {
+  const { locationService, locationStore } = useAppCore();
+  const permission = useStore(locationStore, (state) => state.permission);
+
+  useEffect(() => {
+    const { refreshPermission } = locationStore.getState();
+    void refreshPermission();
+    // The rider may return from the system settings with another permission.
+    return focusManager.subscribe(() => void refreshPermission());
+  }, [locationStore]);
+
+  useEffect(() => {
+    if (permission !== 'granted') return;
+    const { updateLocation } = locationStore.getState();
+    void locationService.getCurrentLocation().then(updateLocation);
+    return locationService.watchLocation(updateLocation);
+  }, [locationService, locationStore, permission]);
+}

@@ -1,0 +1,3 @@
+import type { SpeechOutput } from './speech-output';
+
+export type Voice = SpeechOutput;

@@ -1,0 +1,33 @@
+/**
+ * - `offline`: the request reached no server.
+ * - `timeout`: no response arrived in time; the server may have received the request.
+ * - `refused`: the response had a 4xx or 5xx status.
+ * - `invalidResponse`: the response body does not match the contract.
+ */
+type ApiErrorKind = 'offline' | 'timeout' | 'refused' | 'invalidResponse';
+
+interface ApiErrorDetails {
+  readonly message: string;
+  readonly status?: number;
+  readonly code?: string;
+}
+
+const TOO_MANY_REQUESTS_STATUS = 429;
+
+export class ApiError extends Error {
+  readonly kind: ApiErrorKind;
+  /** HTTP status of a `refused` call. */
+  readonly status: number | undefined;
+  /** `code` from the error body of a `refused` call. */
+  readonly code: string | undefined;
+  readonly messageKey: `errors.${ApiErrorKind | 'rateLimited'}`;
+
+  constructor(kind: ApiErrorKind, { message, status, code }: ApiErrorDetails) {
+    super(message);
+    this.name = 'ApiError';
+    this.kind = kind;
+    this.status = status;
+    this.code = code;
+    this.messageKey = status === TOO_MANY_REQUESTS_STATUS ? 'errors.rateLimited' : `errors.${kind}`;
+  }
+}

@@ -1,0 +1,17 @@
+export const errors = {
+  offline: 'No connection',
+  timeout: 'This is taking too long',
+  refused: 'The service is not available',
+  invalidResponse: 'The service sent an unexpected answer',
+  rateLimited: 'Too many attempts. Try again later',
+  saveFailed: 'Your change could not be saved. Free some space on your phone and try again.',
+  lastUpdated: 'Last updated {{time}}',
+  checkConnection: 'Check your connection and try again.',
+  tryAgainSoon: 'Try again in a moment.',
+  firstStart: 'Ochava needs to reach the city once, to download its stops and lines.',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your cards, favorites and alarms are safe.',
+  notFoundTitle: 'Page not found',
+  notFoundHeading: 'This link leads nowhere',
+  notFoundMessage: 'It may be mistyped or out of date.',
+};

@@ -1,0 +1,3 @@
+import type { alarms as english } from '../en/alarms';
+
+export const alarms: typeof english = {};

@@ -1,0 +1,48 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'Ochava',
+  back: 'Volver',
+  close: 'Cerrar',
+  cancel: 'Cancelar',
+  save: 'Guardar',
+  done: 'Listo',
+  edit: 'Editar',
+  delete: 'Eliminar',
+  retry: 'Reintentar',
+  refresh: 'Actualizar',
+  loading: 'Cargando',
+  goHome: 'Ir al inicio',
+  clearSearch: 'Borrar la búsqueda',
+  openSettings: 'Abrir ajustes',
+  updatedAt: 'Actualizado {{time}}',
+  cityTimeNote: 'Horarios en hora local de {{city}}',
+  walkTime: '{{duration}} a pie',
+  discard: {
+    title: '¿Descartar lo que escribiste?',
+    message: 'Todavía no se guardó.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+  location: {
+    requestTitle: 'Mira qué hay cerca',
+    requestMessage: 'Tu ubicación sirve para encontrar paradas cercanas e iniciar tus viajes.',
+    allow: 'Usar mi ubicación',
+    unavailable: 'Tu ubicación no está disponible en este momento',
+    deniedTitle: 'La ubicación está desactivada',
+    deniedMessage: 'Igual puedes buscar por nombre o número.',
+  },
+  map: {
+    showMyLocation: 'Mostrar mi ubicación',
+    expandSheet: 'Expandir el panel',
+    collapseSheet: 'Contraer el panel',
+    credit: '© OpenStreetMap',
+    legend: 'Referencias del mapa: {{items}}',
+  },
+  hints: {
+    activate: 'Toca dos veces para activar',
+    toggle: 'Toca dos veces para activar o desactivar',
+    select: 'Toca dos veces para seleccionar',
+    type: 'Toca dos veces para escribir',
+  },
+};

@@ -1,0 +1,3 @@
+import type { guidance as english } from '../en/guidance';
+
+export const guidance: typeof english = {};

@@ -1,0 +1,3 @@
+import type { news as english } from '../en/news';
+
+export const news: typeof english = {};

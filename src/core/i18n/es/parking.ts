@@ -1,0 +1,3 @@
+import type { parking as english } from '../en/parking';
+
+export const parking: typeof english = {};

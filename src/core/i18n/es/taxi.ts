@@ -1,0 +1,3 @@
+import type { taxi as english } from '../en/taxi';
+
+export const taxi: typeof english = {};

@@ -1,0 +1,3 @@
+import type { tours as english } from '../en/tours';
+
+export const tours: typeof english = {};

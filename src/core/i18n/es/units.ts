@@ -1,0 +1,43 @@
+import type { units as english } from '../en/units';
+
+export const units: typeof english = {
+  short: {
+    meters: '{{count}} m',
+    kilometers: '{{value}} km',
+    minutes: '{{count}} min',
+    hours: '{{count}} h',
+  },
+  spoken: {
+    meters: '{{count}} metros',
+    kilometers_one: '{{value}} kilómetro',
+    kilometers_other: '{{value}} kilómetros',
+    minutes_one: '{{count}} minuto',
+    minutes_other: '{{count}} minutos',
+    hours_one: '{{count}} hora',
+    hours_other: '{{count}} horas',
+  },
+  minuteSymbol: 'min',
+  hourSymbol: 'h',
+  negativeAmount: 'menos {{value}}',
+  list: '{{leadingItems}} y {{lastItem}}',
+  yesterday: 'ayer',
+  today: 'hoy',
+  tomorrow: 'mañana',
+  weekdays: ['domingo', 'lunes', 'martes', 'miércoles', 'jueves', 'viernes', 'sábado'],
+  months: [
+    'enero',
+    'febrero',
+    'marzo',
+    'abril',
+    'mayo',
+    'junio',
+    'julio',
+    'agosto',
+    'septiembre',
+    'octubre',
+    'noviembre',
+    'diciembre',
+  ],
+  monthAndDay: '{{day}} de {{month}}',
+  fullDate: '{{day}} de {{month}} de {{year}}',
+};

@@ -1,0 +1,48 @@
+import type { Point } from '@ochava/contract';
+import type { Href } from 'expo-router';
+
+export interface NamedPoint extends Readonly<Point> {
+  readonly name: string;
+}
+
+interface PlanLink {
+  /** Defaults to the current location. */
+  readonly origin?: NamedPoint;
+  readonly destination?: NamedPoint;
+  /** Limits the itineraries to one mode besides walking. */
+  readonly mode?: 'walk' | 'bus' | 'bike';
+}
+
+/** The route takes a stop's code, which is printed on its sign and outlives its id. */
+export function getStopHref(
+  stop: { readonly code: string; readonly id?: string } | { readonly id: string },
+): Href {
+  const code = 'code' in stop ? stop.code : stop.id;
+  return { pathname: '/stops/[code]', params: stop.id ? { code, id: stop.id } : { code } };
+}
+
+export function getLineHref(lineId: string, directionId?: number): Href {
+  return {
+    pathname: '/lines/[id]',
+    params: { id: lineId, ...(directionId !== undefined && { direction: directionId }) },
+  };
+}
+
+export function getAlertHref(alertId: string): Href {
+  return { pathname: '/alerts/[id]', params: { id: alertId } };
+}
+
+export function getPlanHref({ origin, destination, mode }: PlanLink): Href {
+  return {
+    pathname: '/plan',
+    params: {
+      ...(origin && { fromName: origin.name, fromLat: origin.lat, fromLon: origin.lon }),
+      ...(destination && {
+        toName: destination.name,
+        toLat: destination.lat,
+        toLon: destination.lon,
+      }),
+      ...(mode && { mode }),
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type { City } from '@ochava/contract';
+import { useQuery } from '@tanstack/react-query';
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { CityContext } from '@/core/api/city-context';
+import { getCityQuery } from '@/core/api/city-queries';
+import { useAppCore } from '@/core/app-core';
+import { ErrorState } from '@/core/components/error-state';
+import { LogoMark } from '@/core/components/logo-mark';
+import { getLanguage } from '@/core/i18n/create-i18n';
+import { createFormatters } from '@/core/i18n/formatters';
+import { FormattersContext } from '@/core/i18n/use-formatters';
+import { useTheme } from '@/core/theme/theme';
+
+import { CenteredPage } from './centered-page';
+
+function CityProviders({ city, children }: PropsWithChildren<{ readonly city: City }>): ReactNode {
+  const { i18n } = useTranslation();
+  const language = getLanguage(i18n);
+  const formatters = useMemo(() => createFormatters(i18n, city, language), [i18n, city, language]);
+  return (
+    <CityContext value={city}>
+      <FormattersContext value={formatters}>{children}</FormattersContext>
+    </CityContext>
+  );
+}
+
+/** Holds the screens back until the city's time zone and currency are known; only the first start waits for the network. */
+export function CityGate({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { data: city, error, refetch } = useQuery(getCityQuery(useAppCore().transitApi));
+  if (city) return <CityProviders city={city}>{children}</CityProviders>;
+
+  return error ? (
+    <CenteredPage>
+      <ErrorState error={error} message={t('errors.firstStart')} onRetry={() => void refetch()} />
+    </CenteredPage>
+  ) : (
+    <CenteredPage>
+      <LogoMark size={96} />
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+    </CenteredPage>
+  );
+}

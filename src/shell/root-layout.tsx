@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useConnectivityEvents } from '@/core/api/connectivity';
+import { useAppCore } from '@/core/app-core';
+import { ConfirmationHost } from '@/core/components/confirmation-host';
+import { ToastHost } from '@/core/components/toast-host';
+import { useLocationUpdates } from '@/core/device/use-current-location';
+import { useTheme } from '@/core/theme/theme';
+
+import { CityGate } from './city-gate';
+import { SystemChrome } from './system-chrome';
+import { useReferenceDataRefresh } from './use-reference-data-refresh';
+
+export function RootLayout(): ReactNode {
+  const { DisplayMetricsProvider, networkMonitor } = useAppCore();
+  const { colors } = useTheme();
+  useConnectivityEvents(networkMonitor);
+  useLocationUpdates();
+  useReferenceDataRefresh();
+
+  return (
+    <DisplayMetricsProvider>
+      <SystemChrome />
+      <CityGate>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        />
+        <ToastHost />
+        <ConfirmationHost />
+      </CityGate>
+    </DisplayMetricsProvider>
+  );
+}

@@ -1,0 +1,33 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { getFaresQuery, getLinesQuery, getStopsQuery } from '@/core/api/city-queries';
+import { type AppCore, useAppCore } from '@/core/app-core';
+
+/** Parsing the large datasets blocks the JavaScript thread, so the first screen goes first. */
+const START_DELAY_MS = 1500;
+
+async function prefetchReferenceData({ queryClient, transitApi }: AppCore): Promise<void> {
+  await queryClient.prefetchQuery(getStopsQuery(transitApi));
+  await queryClient.prefetchQuery(getFaresQuery(transitApi));
+  await queryClient.prefetchQuery(getLinesQuery(transitApi));
+}
+
+/** Keeps every reference dataset on the device, so a screen works offline before its first visit. */
+export function useReferenceDataRefresh(): void {
+  const core = useAppCore();
+
+  useEffect(() => {
+    const refreshIfActive = (isActive: boolean): void => {
+      if (isActive) void prefetchReferenceData(core);
+    };
+    const timer = setTimeout(() => refreshIfActive(true), START_DELAY_MS);
+    const unsubscribeFromFocus = focusManager.subscribe(refreshIfActive);
+    const unsubscribeFromNetwork = onlineManager.subscribe(refreshIfActive);
+    return () => {
+      clearTimeout(timer);
+      unsubscribeFromFocus();
+      unsubscribeFromNetwork();
+    };
+  }, [core]);
+}
