@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { z } from 'zod';
+
+import { createAppRuntime } from '@/app-runtime';
+import { createHttpTransitApi } from '@/core/api/http-transit-api';
+import { OchavaApp } from '@/ochava-app';
+
+import { createDevControls } from './preview/dev-controls';
+import { PreviewMapCanvas } from './preview/map/preview-map-canvas';
+import { createPhoneMetricsProvider, installPhoneFrame } from './preview/phone-frame';
+import { createPreviewDevices, setLocationToCityCenter } from './preview/preview-devices';
+import { readPreviewOptions } from './preview/preview-options';
+import { PreviewCamera } from './preview/scanner/preview-camera';
+import { createPreviewCardScanner } from './preview/scanner/preview-card-scanner';
+import { PreviewOcrHost } from './preview/scanner/preview-ocr-host';
+import { createSimulatedFetch } from './preview/simulated-fetch';
+
+async function fetchApiBaseUrl(): Promise<string> {
+  const response = await fetch('/preview-config.json');
+  return z.object({ apiBaseUrl: z.url() }).parse(await response.json()).apiBaseUrl;
+}
+
+async function startPreview(): Promise<void> {
+  const options = readPreviewOptions();
+  installPhoneFrame(options.fontScale);
+  const apiBaseUrl = await fetchApiBaseUrl();
+  const devices = createPreviewDevices();
+
+  const runtime = createAppRuntime({
+    ...devices,
+    transitApi: createHttpTransitApi({
+      baseUrl: apiBaseUrl,
+      fetchResponse: createSimulatedFetch(devices.networkMonitor),
+    }),
+    cardScanner: createPreviewCardScanner(() => devices.camera.permission),
+    keyValueStorage: AsyncStorage,
+    generateId: () => crypto.randomUUID(),
+    openSystemSettings: () =>
+      window.alert('A phone opens its settings here. In the preview, use the control panel.'),
+    MapCanvas: PreviewMapCanvas,
+    CameraPreview: PreviewCamera,
+    OcrHost: PreviewOcrHost,
+    DisplayMetricsProvider: createPhoneMetricsProvider(options.fontScale),
+  });
+
+  const controls = createDevControls(devices, runtime);
+  controls.setNetworkMode(options.network);
+  options.permissions.forEach(([name, status]) => controls.setPermission(name, status));
+  setLocationToCityCenter(devices, runtime.core);
+  window.devControls = controls;
+
+  registerRootComponent(() => <OchavaApp runtime={runtime} />);
+}
+
+void startPreview();

@@ -1,0 +1,16 @@
+/** `window.devControls`. This file has no imports, so that browser tests can use the type. */
+export interface DevControls {
+  setLocation(location: { lat: number; lon: number; accuracyM?: number }): void;
+  setNetworkMode(mode: 'online' | 'slow' | 'unreachable' | 'refusing'): void;
+  setPermission(
+    name: 'location' | 'backgroundLocation' | 'notifications' | 'camera' | 'microphone',
+    status: 'granted' | 'denied' | 'undetermined',
+  ): void;
+  getSpokenUtterances(): string[];
+}
+
+declare global {
+  interface Window {
+    devControls: DevControls;
+  }
+}

@@ -1,0 +1,19 @@
+import type { AppRuntime } from '@/app-runtime';
+
+import type { DevControls } from './dev-controls-type';
+import type { PreviewDevices } from './preview-devices';
+
+export function createDevControls(devices: PreviewDevices, runtime: AppRuntime): DevControls {
+  const { voice, locationService, notificationService, networkMonitor, camera } = devices;
+  return {
+    setLocation: (location) => locationService.setLocation(location),
+    setNetworkMode: (mode) => networkMonitor.setMode(mode),
+    setPermission: (name, status) => {
+      if (name === 'camera') camera.permission = status;
+      else if (name === 'notifications') notificationService.setPermission(status);
+      else if (name !== 'microphone') locationService.setPermission(name, status);
+      void runtime.core.locationStore.getState().refreshPermission();
+    },
+    getSpokenUtterances: () => voice.getSpokenTexts(),
+  };
+}

@@ -1,0 +1,35 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+const ES_MODULE_PACKAGES = ['@shopify/flash-list', '@maplibre', '@formatjs'];
+
+function createProject(platform, preset) {
+  const [nodeModulesPattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev/preview'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['<rootDir>/test/(feeds|integration)/'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],
+    transformIgnorePatterns: [
+      nodeModulesPattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+    moduleNameMapper: {
+      // Generated assets are absent from a fresh clone.
+      '\\.(pmtiles|pbf|html)$': '<rootDir>/test/support/asset-stub.ts',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^@/(.*)$': '<rootDir>/src/$1',
+    },
+  };
+}
+
+export default {
+  projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
+  // The first test of a file transforms and loads the whole app.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+};

@@ -1,0 +1,53 @@
+import 'expo-router/testing-library';
+
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/app-providers';
+import { createAppRuntime } from '@/app-runtime';
+import type { MapCanvasProps } from '@/core/map/map-canvas-props';
+
+import type { NetworkMode } from '../../dev/fakes/fake-network';
+import { createTestServices, type TestServices } from './test-services';
+
+/** A render can start a query whose result causes the next render; this many rounds cover the longest chain. */
+const SETTLE_ROUND_COUNT = 5;
+
+/** Advances the fake timers, then lets the requests and renders that follow finish. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  for (let round = 0; round < SETTLE_ROUND_COUNT; round++)
+    await act(() => jest.advanceTimersByTimeAsync(1));
+}
+
+/** Starts the whole app on fakes and opens `path`. Unmount it and pass the same services to restart it. */
+export async function renderApp(path = '/', services = createTestServices()) {
+  const runtime = createAppRuntime(services);
+  await runtime.hydration;
+  const { getPathname, getSearchParams, unmount } = await renderRouter('./src/app', {
+    initialUrl: path,
+    wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
+  });
+  await advanceTime(0);
+  return { services, runtime, getPathname, getSearchParams, unmount };
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export async function typeText(fieldLabel: string | RegExp, text: string) {
+  await fireEvent.changeText(screen.getByLabelText(fieldLabel), text);
+  await advanceTime(0);
+}
+
+export async function setNetworkMode(services: TestServices, mode: NetworkMode) {
+  await act(() => services.networkMonitor.setMode(mode));
+  await advanceTime(0);
+}
+
+/** The props of the visible map. */
+export function getMapProps() {
+  return screen.getByTestId('map').props as MapCanvasProps;
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { DisplayMetricsContext } from '@/core/device/display-metrics';
+import type { MapCanvasProps } from '@/core/map/map-canvas-props';
+
+import { FAKE_CITY } from '../../dev/fakes/fake-city';
+import { FakeHapticsService } from '../../dev/fakes/fake-haptics-service';
+import { FakeLocationService } from '../../dev/fakes/fake-location-service';
+import { FakeNetwork } from '../../dev/fakes/fake-network';
+import { FakeNotificationService } from '../../dev/fakes/fake-notification-service';
+import { FakeScreenReader } from '../../dev/fakes/fake-screen-reader';
+import { createFakeTransitApi } from '../../dev/fakes/fake-transit-api';
+import { FakeVoice } from '../../dev/fakes/fake-voice';
+import { FakeCameraPreview, FakeCardScanner, FakeOcrHost } from '../fakes/fake-card-scanner';
+import { MemoryStorage } from '../fakes/memory-storage';
+
+/** Wednesday 9:41 in the fake city. */
+export const TEST_NOW = new Date('2026-03-04T15:41:00Z');
+
+const DISPLAY_METRICS = {
+  width: 390,
+  height: 844,
+  fontScale: 1,
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+function FakeDisplayMetricsProvider({ children }: PropsWithChildren) {
+  return <DisplayMetricsContext value={DISPLAY_METRICS}>{children}</DisplayMetricsContext>;
+}
+
+function FakeMapCanvas(props: MapCanvasProps) {
+  return <View testID="map" {...props} />;
+}
+
+/** Fakes for every service. It also turns on fake timers at `now`, to which the fake records are relative. */
+export function createTestServices({ now = TEST_NOW, keyValueStorage = new MemoryStorage() } = {}) {
+  jest.useFakeTimers({ now });
+  const networkMonitor = new FakeNetwork();
+  return {
+    transitApi: createFakeTransitApi(networkMonitor),
+    voice: new FakeVoice(),
+    cardScanner: new FakeCardScanner(),
+    locationService: new FakeLocationService(FAKE_CITY.center),
+    notificationService: new FakeNotificationService(),
+    hapticsService: new FakeHapticsService(),
+    networkMonitor,
+    screenReader: new FakeScreenReader(),
+    keyValueStorage,
+    generateId: () => randomUUID(),
+    openSystemSettings: jest.fn(),
+    MapCanvas: FakeMapCanvas,
+    CameraPreview: FakeCameraPreview,
+    OcrHost: FakeOcrHost,
+    DisplayMetricsProvider: FakeDisplayMetricsProvider,
+  };
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+/** Stores `state` as a previous run of the app would have. Call it before rendering. */
+export function seedStore(services: TestServices, storeName: string, state: object) {
+  services.keyValueStorage.items.set(`store/${storeName}`, JSON.stringify({ version: 1, state }));
+}
