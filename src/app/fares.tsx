@@ -1,0 +1,1 @@
+export { FaresScreen as default } from '@/features/fares/presentation/fares-screen';

@@ -1,0 +1,15 @@
+export const hours = {
+  open: 'Open',
+  closed: 'Closed',
+  closingSoon: 'Closing soon',
+  alwaysOpen: 'Open 24 hours',
+  unknown: 'Hours unknown',
+  closesAt: 'Closes at {{time}}',
+  closesOn: 'Closes {{dayAndTime}}',
+  opensAt: 'Opens at {{time}}',
+  opensOn: 'Opens {{dayAndTime}}',
+  allDay: '24 hours',
+  everyDay: 'Every day',
+  dayRange: '{{firstDay}} to {{lastDay}}',
+  spokenTimeRange: 'from {{startTime}} to {{endTime}}',
+};

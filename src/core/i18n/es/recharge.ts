@@ -1,0 +1,20 @@
+import type { recharge as english } from '../en/recharge';
+
+export const recharge: typeof english = {
+  title: 'Puntos de recarga',
+  summary_one: '{{count}} punto · {{openCount}} atendiendo ahora',
+  summary_other: '{{count}} puntos · {{openCount}} atendiendo ahora',
+  openNow: 'Abierto ahora',
+  walkThere: 'Ir a pie',
+  backToList: 'Volver a la lista',
+  locationDenied: 'Mueve el mapa para ver los puntos de otra zona.',
+  noneOpen: {
+    title: 'No hay nada abierto ahora',
+    message: 'Mira todos los puntos para saber cuándo abren.',
+    action: 'Ver todos',
+  },
+  empty: {
+    title: 'Todavía no hay puntos de recarga',
+    message: 'La ciudad no publicó dónde recargar.',
+  },
+};

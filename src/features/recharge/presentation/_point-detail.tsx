@@ -1,0 +1,79 @@
+import {
+  calculateDistanceMeters,
+  estimateWalkingMinutes,
+  type RechargePoint,
+} from '@ochava/contract';
+import { useRouter } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/core/components/button';
+import { CityTimeNote } from '@/core/components/city-time-note';
+import { Divider } from '@/core/components/divider';
+import { IconButton } from '@/core/components/icon-button';
+import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { WeeklyHours } from '@/core/components/weekly-hours';
+import { useCity } from '@/core/api/city-context';
+import { useCurrentLocation } from '@/core/device/use-current-location';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { getPlanHref } from '@/core/navigation/hrefs';
+
+import { OpeningText } from './_opening-text';
+import { getOpeningSummary } from './opening-summary';
+
+interface PointProps {
+  readonly point: RechargePoint;
+}
+
+export function PointHeader({
+  point,
+  onClose,
+}: PointProps & { readonly onClose: () => void }): ReactNode {
+  const { t, formatDistance, formatDuration } = useFormatters();
+  const { location } = useCurrentLocation();
+
+  function formatWalk(distanceM: number): string {
+    const duration = formatDuration(estimateWalkingMinutes(distanceM));
+    return `${formatDistance(distanceM)} · ${t('common.walkTime', { duration })}`;
+  }
+
+  return (
+    <SheetHeader
+      title={point.name}
+      subtitle={location ? formatWalk(calculateDistanceMeters(location, point)) : undefined}
+      actions={
+        <IconButton icon={X} variant="muted" label={t('recharge.backToList')} onPress={onClose} />
+      }
+    />
+  );
+}
+
+export function PointHours({ point, now }: PointProps & { readonly now: Date }): ReactNode {
+  const formatters = useFormatters();
+  const summary = getOpeningSummary(point, { formatters, now, timeZone: useCity().timeZone });
+  return (
+    <>
+      <OpeningText summary={summary} variant="body" />
+      {point.weeklyIntervals && (
+        <>
+          <Divider />
+          <WeeklyHours intervals={point.weeklyIntervals} />
+          <CityTimeNote />
+        </>
+      )}
+    </>
+  );
+}
+
+export function WalkButton({ point }: PointProps): ReactNode {
+  const { t } = useFormatters();
+  const router = useRouter();
+  return (
+    <Button
+      icon={Footprints}
+      title={t('recharge.walkThere')}
+      onPress={() => router.push(getPlanHref({ destination: point, mode: 'walk' }))}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { getOpeningStatus, type RechargePoint } from '@ochava/contract';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import type { Formatters } from '@/core/i18n/formatters';
+import type { Tone } from '@/core/theme/colors';
+
+const CLOSING_SOON_MS = millisecondsInHour / 2;
+/** Within this time a clock time is clear without its day: "Closes at 2:00". */
+const CLOCK_TIME_LIMIT_MS = 12 * millisecondsInHour;
+
+export interface OpeningSummary {
+  readonly tone: Tone;
+  /** "Open" */
+  readonly status: string;
+  /** "Closes at 20:00" */
+  readonly nextChange?: string;
+}
+
+interface SummaryContext {
+  readonly formatters: Formatters;
+  readonly now: Date;
+  readonly timeZone: string;
+}
+
+export function getOpeningSummary(
+  { weeklyIntervals }: Pick<RechargePoint, 'weeklyIntervals'>,
+  { formatters, now, timeZone }: SummaryContext,
+): OpeningSummary {
+  const { t, formatClockTime, formatTimestamp } = formatters;
+  if (weeklyIntervals === null) return { tone: 'neutral', status: t('hours.unknown') };
+
+  const { isOpen, nextChange: changeTime } = getOpeningStatus(weeklyIntervals, now, timeZone);
+  if (changeTime === null) {
+    return isOpen
+      ? { tone: 'primary', status: t('hours.alwaysOpen') }
+      : { tone: 'danger', status: t('hours.closed') };
+  }
+
+  const remainingMs = changeTime.getTime() - now.getTime();
+  const time = formatClockTime(changeTime);
+  const dayAndTime = formatTimestamp(changeTime, now);
+  const isToday = dayAndTime === time;
+  const nextChange =
+    isToday || remainingMs <= CLOCK_TIME_LIMIT_MS
+      ? t(isOpen ? 'hours.closesAt' : 'hours.opensAt', { time })
+      : t(isOpen ? 'hours.closesOn' : 'hours.opensOn', { dayAndTime });
+
+  if (!isOpen) return { tone: 'danger', status: t('hours.closed'), nextChange };
+  return remainingMs <= CLOSING_SOON_MS
+    ? { tone: 'warning', status: t('hours.closingSoon'), nextChange }
+    : { tone: 'primary', status: t('hours.open'), nextChange };
+}

@@ -1,0 +1,66 @@
+import { type Point, type RechargePoint, toCoordinate } from '@ochava/contract';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useMemo } from 'react';
+
+import type { MapFocus, MapScene } from '@/core/map/map-canvas-props';
+import { useTheme } from '@/core/theme/theme';
+
+import { isPointOpen } from '../domain/nearby-points';
+
+const POINT_RADIUS = 8;
+const FOCUSED_POINT_COUNT = 5;
+
+interface SceneInput {
+  readonly points: readonly RechargePoint[];
+  readonly selectedPoint: RechargePoint | undefined;
+  readonly minuteOfWeek: number;
+}
+
+export function useRechargeScene({ points, selectedPoint, minuteOfWeek }: SceneInput): MapScene {
+  const { colors } = useTheme();
+  return useMemo(
+    () => ({
+      points: points.map((point) => ({
+        id: point.id,
+        coordinate: toCoordinate(point),
+        color: isPointOpen(point, minuteOfWeek) ? colors.primary : colors.neutral,
+        radius: POINT_RADIUS,
+      })),
+      clusterStyle: { color: colors.primary, labelColor: colors.onPrimary },
+      markers: selectedPoint && [
+        {
+          id: selectedPoint.id,
+          coordinate: toCoordinate(selectedPoint),
+          icon: Wallet,
+          color: colors.primary,
+          iconColor: colors.onPrimary,
+          size: 'large',
+        },
+      ],
+    }),
+    [points, selectedPoint, minuteOfWeek, colors],
+  );
+}
+
+interface FocusInput {
+  /** Nearest first. */
+  readonly listedPoints: readonly RechargePoint[];
+  readonly selectedPoint: RechargePoint | undefined;
+  readonly origin: Point;
+  readonly hasLocation: boolean;
+}
+
+/** The selected point, otherwise `origin` with the points nearest to it. */
+export function getRechargeFocus({
+  listedPoints,
+  selectedPoint,
+  origin,
+  hasLocation,
+}: FocusInput): MapFocus {
+  if (selectedPoint)
+    return { key: `point ${selectedPoint.id}`, coordinates: [toCoordinate(selectedPoint)] };
+  return {
+    key: `list ${hasLocation} ${listedPoints.length > 0}`,
+    coordinates: [origin, ...listedPoints.slice(0, FOCUSED_POINT_COUNT)].map(toCoordinate),
+  };
+}

@@ -1,0 +1,104 @@
+import { findNearest, getMinuteOfWeek, type RechargePoint, toPoint } from '@ochava/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useMemo, useState } from 'react';
+
+import { useCity } from '@/core/api/city-context';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { useNow } from '@/core/api/use-now';
+import { LocationNotice } from '@/core/components/location-notice';
+import { MapScreen } from '@/core/components/map-screen';
+import { QueryContent } from '@/core/components/query-content';
+import { useCurrentLocation } from '@/core/device/use-current-location';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import type { MapCanvasProps } from '@/core/map/map-canvas-props';
+
+import { getRechargePointsQuery } from '../data/recharge-queries';
+import { isPointOpen } from '../domain/nearby-points';
+import { EmptyList } from './_empty-list';
+import { ListHeader } from './_list-header';
+import { PointHeader, PointHours, WalkButton } from './_point-detail';
+import { PointList } from './_point-list';
+import { getRechargeFocus, useRechargeScene } from './recharge-map';
+
+const NO_POINTS: readonly RechargePoint[] = [];
+const CLOCK_INTERVAL_MS = 30_000;
+
+export function RechargeScreen(): ReactNode {
+  const { t } = useFormatters();
+  const city = useCity();
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const { location } = useCurrentLocation();
+  const query = useApiQuery(getRechargePointsQuery);
+  const [selectedId, setSelectedId] = useState(useLocalSearchParams<{ id?: string }>().id);
+  const [isOpenOnly, setIsOpenOnly] = useState(false);
+  const [mapCenter, setMapCenter] = useState(city.center);
+
+  const allPoints = query.data ?? NO_POINTS;
+  const minuteOfWeek = getMinuteOfWeek(now, city.timeZone);
+  const openPoints = useMemo(
+    () => allPoints.filter((point) => isPointOpen(point, minuteOfWeek)),
+    [allPoints, minuteOfWeek],
+  );
+  const points = isOpenOnly ? openPoints : allPoints;
+  const origin = location ?? mapCenter;
+  const listedPoints = useMemo(() => findNearest(points, origin), [points, origin]);
+  const selectedPoint = allPoints.find((point) => point.id === selectedId);
+  const clearSelection = (): void => setSelectedId(undefined);
+
+  const map: MapCanvasProps = {
+    scene: useRechargeScene({ points, selectedPoint, minuteOfWeek }),
+    focus: getRechargeFocus({
+      listedPoints,
+      selectedPoint,
+      origin,
+      hasLocation: location !== null,
+    }),
+    onFeaturePress: (feature) => setSelectedId(feature.id),
+    onMapPress: clearSelection,
+    onCameraIdle: (center) => setMapCenter(toPoint(center)),
+  };
+
+  if (selectedPoint) {
+    return (
+      <MapScreen
+        map={map}
+        header={<PointHeader point={selectedPoint} onClose={clearSelection} />}
+        footer={<WalkButton point={selectedPoint} />}
+      >
+        <PointHours point={selectedPoint} now={now} />
+      </MapScreen>
+    );
+  }
+
+  return (
+    <MapScreen
+      map={map}
+      isScrollable={false}
+      header={
+        <ListHeader
+          pointCount={allPoints.length}
+          openCount={openPoints.length}
+          isOpenOnly={isOpenOnly}
+          onOpenOnlyChange={setIsOpenOnly}
+        />
+      }
+    >
+      <PointList
+        points={listedPoints}
+        now={now}
+        hasDistance={location !== null}
+        onSelect={setSelectedId}
+      >
+        <QueryContent query={query} isCompact>
+          {() =>
+            points.length > 0 ? (
+              <LocationNotice deniedMessage={t('recharge.locationDenied')} />
+            ) : (
+              <EmptyList isFiltered={allPoints.length > 0} onShowAll={() => setIsOpenOnly(false)} />
+            )
+          }
+        </QueryContent>
+      </PointList>
+    </MapScreen>
+  );
+}
