@@ -50,7 +50,7 @@ function eraseEllipse(glyph: Raster, { left, top, width, height }: Box): Raster 
 }
 
 /** Tesseract reads a slashed zero as 8 or 9. Any other glyph is returned unchanged. */
-export function eraseZeroSlash(glyph: Raster): Raster {
+function eraseZeroSlash(glyph: Raster): Raster {
   const [upperHole, lowerHole] = findHoles(glyph);
   if (upperHole === undefined || lowerHole === undefined || glyph.width > glyph.height)
     return glyph;

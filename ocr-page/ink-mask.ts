@@ -1,4 +1,4 @@
-import { applyBoxBlur, createRaster, getValue, type Raster } from './raster.ts';
+import { applyBoxBlur, calculateMean, createRaster, getValue, type Raster } from './raster.ts';
 
 /** Ink differs from the local mean by this many local standard deviations (Niblack's method). */
 const INK_THRESHOLD = 0.6;

@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import type { CardScanner, Photo, Size } from '../card-scanner';
+import { toPermissionDecision, toPermissionStatus } from '../expo-permission';
 import { calculateGuideCrop, OCR_IMAGE_SIZE } from './guide-crop';
 
 const JPEG_QUALITY = 0.85;
@@ -31,8 +32,9 @@ async function cropToDataUrl(photo: Photo, previewSize: Size): Promise<string> {
 
 export function createNativeCardScanner(): CardScanner {
   return {
-    getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
-    requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+    getPermission: async () => toPermissionStatus(await Camera.getCameraPermissionsAsync()),
+    requestPermission: async () =>
+      toPermissionDecision(await Camera.requestCameraPermissionsAsync()),
     async readCard({ camera, recognizer, previewSize }) {
       const photo = await camera.takePhoto();
       const imageDataUrl = await cropToDataUrl(photo, previewSize).finally(() => {

@@ -9,7 +9,7 @@ import { createOcrClient, type OcrClient } from './ocr-client';
 
 export function NativeOcrHost({ onReady, onError }: OcrHostProps): ReactElement | null {
   const [assets, assetError] = useAssets(ocrPageAsset);
-  const webViewRef = useRef<WebView>(null);
+  const webViewRef = useRef<WebView<object>>(null);
   const clientRef = useRef<OcrClient>(null);
 
   useEffect(() => {
@@ -26,7 +26,7 @@ export function NativeOcrHost({ onReady, onError }: OcrHostProps): ReactElement 
 
   return (
     <View aria-hidden style={styles.container}>
-      <WebView
+      <WebView<object>
         ref={webViewRef}
         source={{ uri: pageUri }}
         originWhitelist={['file://*']}

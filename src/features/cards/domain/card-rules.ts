@@ -4,7 +4,7 @@ import { err, ok, type Result } from 'neverthrow';
 import { type Card, MAX_CARD_COUNT } from './card';
 
 type CardIdentity = Pick<Card, 'number' | 'cardToken'>;
-export type CardDraft = CardIdentity & Pick<Card, 'lastFourDigits' | 'alias' | 'ownerIdNumber'>;
+type CardDraft = Omit<Card, 'status' | 'lastBalance' | 'balanceAt' | 'colorIndex'>;
 export type LinkRefusal = 'duplicate' | 'limit-reached';
 
 function isSameCard(left: CardIdentity, right: CardIdentity): boolean {
@@ -22,7 +22,7 @@ export function countFreeSlots(cards: readonly Card[]): number {
   return MAX_CARD_COUNT - cards.length;
 }
 
-function findUnusedColorIndex(cards: readonly Card[]): number {
+export function findUnusedColorIndex(cards: readonly Card[]): number {
   const usedIndexes = new Set(cards.map((card) => card.colorIndex));
   let colorIndex = 0;
   while (usedIndexes.has(colorIndex)) colorIndex += 1;
@@ -31,7 +31,7 @@ function findUnusedColorIndex(cards: readonly Card[]): number {
 
 export function appendCard(
   cards: readonly Card[],
-  draft: CardDraft & Pick<Card, 'id' | 'createdAt'>,
+  draft: CardDraft,
 ): Result<readonly Card[], LinkRefusal> {
   if (isCardLinked(cards, draft)) return err('duplicate');
   if (countFreeSlots(cards) <= 0) return err('limit-reached');

@@ -1,20 +1,14 @@
-const VISIBLE_ID_DIGIT_COUNT = 3;
+export function groupInFours(characters: string): string {
+  return characters.replace(/(.{4})(?=.)/g, '$1 ');
+}
 
 /** Groups the digits in fours and drops every other character. Never truncates. */
 export function formatCardNumber(text: string): string {
-  return text.replace(/\D/g, '').replace(/(\d{4})(?=\d)/g, '$1 ');
+  return groupInFours(text.replace(/\D/g, ''));
 }
 
 export function maskCardNumber(lastFourDigits: string): string {
   return `•••• ${lastFourDigits}`;
-}
-
-export function getVisibleIdDigits(idNumber: string): string {
-  return idNumber.slice(-VISIBLE_ID_DIGIT_COUNT);
-}
-
-export function maskIdNumber(idNumber: string): string {
-  return getVisibleIdDigits(idNumber).padStart(idNumber.length, '•');
 }
 
 /** Makes speech engines say "0937" digit by digit, not as a quantity. */

@@ -1,0 +1,1 @@
+export { EditCardScreen as default } from '@/features/cards/presentation/edit-card-screen';

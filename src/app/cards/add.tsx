@@ -1,0 +1,1 @@
+export { AddCardScreen as default } from '@/features/cards/presentation/add-card-screen';

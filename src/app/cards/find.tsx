@@ -1,0 +1,1 @@
+export { FindCardsScreen as default } from '@/features/cards/presentation/find-cards-screen';

@@ -1,0 +1,1 @@
+export { CardNumberScreen as default } from '@/features/cards/presentation/card-number-screen';

@@ -1,0 +1,1 @@
+export { ScanCardScreen as default } from '@/features/cards/presentation/card-number-screen';

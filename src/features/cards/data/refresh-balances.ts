@@ -1,0 +1,48 @@
+import type { CardBalance, CardBalanceRequest } from '@ochava/contract';
+import { err, ok, okAsync, ResultAsync } from 'neverthrow';
+
+import type { ApiResult, TransitApi } from '@/core/api/transit-api';
+
+import type { Card } from '../domain/card';
+import { applyBalance, getBalanceRequest } from '../domain/card-rules';
+import { type CardStore, updateCard } from './card-store';
+
+interface RefreshDependencies {
+  readonly transitApi: TransitApi;
+  readonly cardStore: CardStore;
+}
+
+/** Yields null if the server has no such card. */
+export function fetchBalance(
+  transitApi: TransitApi,
+  request: CardBalanceRequest,
+): ApiResult<CardBalance | null> {
+  return transitApi
+    .getCardBalance(request)
+    .orElse((error) => (error.code === 'card_not_found' ? ok(null) : err(error)));
+}
+
+export function saveBalance(
+  cardStore: CardStore,
+  cardId: string,
+  balance: CardBalance | null,
+): Promise<boolean> {
+  if (balance === null) return updateCard(cardStore, cardId, { status: 'unknown' });
+  return cardStore.saveState(({ cards }) => ({ cards: applyBalance(cards, cardId, balance) }));
+}
+
+/** On an error the card keeps its last balance. Yields whether the new one was written to storage. */
+export function refreshBalance(
+  { transitApi, cardStore }: RefreshDependencies,
+  card: Card,
+): ApiResult<boolean> {
+  const request = getBalanceRequest(card);
+  const balanceResult = request === null ? okAsync(null) : fetchBalance(transitApi, request);
+  return balanceResult.map((balance) => saveBalance(cardStore, card.id, balance));
+}
+
+/** Refreshes every linked card, and fails with the first error once all calls have settled. */
+export function refreshBalances(dependencies: RefreshDependencies): ApiResult<unknown> {
+  const { cards } = dependencies.cardStore.getState();
+  return ResultAsync.combine(cards.map((card) => refreshBalance(dependencies, card)));
+}

@@ -1,0 +1,9 @@
+import { cardNumberSchema } from '@ochava/contract';
+import { z } from 'zod';
+
+import { MAX_ALIAS_LENGTH } from './card';
+
+export const aliasFormSchema = z.object({ alias: z.string().trim().max(MAX_ALIAS_LENGTH) });
+
+export const newCardFormSchema = aliasFormSchema.extend({ number: cardNumberSchema });
+export type NewCardForm = z.infer<typeof newCardFormSchema>;

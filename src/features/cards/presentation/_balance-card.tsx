@@ -1,0 +1,119 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AccessibleGroup } from '@/core/components/accessible-group';
+import { Touchable } from '@/core/components/touchable';
+import { TransitCardSurface } from '@/core/components/transit-card-surface';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { ON_CARD_COLOR } from '@/core/theme/colors';
+import { ICON_SIZES, MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
+
+import {
+  type BalanceContext,
+  formatBalanceStatus,
+  formatSpokenBalance,
+  getCardName,
+  getSpokenCardName,
+} from '../data/balance-messages';
+import { type BalanceDisplay, getBalanceDisplay } from '../domain/balance-display';
+import type { Card } from '../domain/card';
+import { getCardGradient } from '../domain/card-gradient';
+import { maskCardNumber } from '../domain/number-format';
+import { CardText, CardTitle } from './_card-face';
+
+const STATUS_ICONS: Partial<Record<BalanceDisplay['kind'], LucideIcon>> = {
+  blocked: Ban,
+  negative: TriangleAlert,
+  insufficient: TriangleAlert,
+  low: TriangleAlert,
+};
+
+function Balance({ display }: { readonly display: BalanceDisplay }): ReactNode {
+  const { t, formatMoney } = useFormatters();
+  const StatusIcon = STATUS_ICONS[display.kind];
+  return (
+    <View style={styles.balance}>
+      {display.kind === 'unknown' ? (
+        <CardText variant="title">{t('cards.balance.unknown')}</CardText>
+      ) : (
+        <CardText variant="balance">{formatMoney(display.amount)}</CardText>
+      )}
+      <View style={styles.row}>
+        {StatusIcon && <StatusIcon size={ICON_SIZES.small} color={ON_CARD_COLOR} />}
+        <CardText>{formatBalanceStatus(t, display)}</CardText>
+      </View>
+    </View>
+  );
+}
+
+function PendingBalance(): ReactNode {
+  const { t } = useFormatters();
+  return (
+    <View style={styles.balance}>
+      <View style={styles.row}>
+        <ActivityIndicator aria-hidden color={ON_CARD_COLOR} />
+        <CardText>{t('cards.balance.checking')}</CardText>
+      </View>
+    </View>
+  );
+}
+
+function formatFooter(
+  card: Card,
+  display: BalanceDisplay,
+  { formatters, now, isOutdated }: BalanceContext,
+): string {
+  const maskedNumber = maskCardNumber(card.lastFourDigits);
+  if (display.kind === 'unknown') return maskedNumber;
+  const time = formatters.formatTimestamp(display.balanceAt, now);
+  return `${maskedNumber} · ${formatters.t(isOutdated ? 'cards.balance.asOf' : 'common.updatedAt', { time })}`;
+}
+
+interface BalanceCardProps {
+  readonly card: Card;
+  readonly context: BalanceContext;
+  readonly onEdit: () => void;
+}
+
+export function BalanceCard({ card, context, onEdit }: BalanceCardProps): ReactNode {
+  const { t } = context.formatters;
+  const display = getBalanceDisplay(card, context.rideFare);
+  const isPending = card.status === 'unchecked' && !context.isOutdated;
+
+  return (
+    <TransitCardSurface gradient={getCardGradient(card)} style={styles.card}>
+      <AccessibleGroup label={formatSpokenBalance(card, context)} style={styles.summary}>
+        <CardTitle name={getCardName(t, card)} />
+        {isPending ? <PendingBalance /> : <Balance display={display} />}
+      </AccessibleGroup>
+      <View style={styles.footer}>
+        <CardText aria-hidden variant="caption">
+          {formatFooter(card, display, context)}
+        </CardText>
+        <Touchable
+          label={t('cards.editCard', { name: getSpokenCardName(t, card) })}
+          onPress={onEdit}
+          style={[styles.row, styles.editButton]}
+        >
+          <Pencil size={ICON_SIZES.inline} color={ON_CARD_COLOR} />
+          <CardText variant="secondary" weight="semibold">
+            {t('common.edit')}
+          </CardText>
+        </Touchable>
+      </View>
+    </TransitCardSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, paddingHorizontal: 22, paddingTop: 20, paddingBottom: SPACING.sm },
+  summary: { gap: SPACING.xl },
+  balance: { justifyContent: 'center', minHeight: 70 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  editButton: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, marginLeft: 'auto' },
+});

@@ -1,0 +1,34 @@
+import Nfc from 'lucide-react-native/icons/nfc';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, type AppTextProps } from '@/core/components/app-text';
+import { ON_CARD_COLOR } from '@/core/theme/colors';
+import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
+
+/** Text on a `TransitCardSurface`. */
+export function CardText({ style, ...textProps }: AppTextProps): ReactNode {
+  return <AppText style={[styles.text, style]} {...textProps} />;
+}
+
+export function CardTitle({ name }: { readonly name: string }): ReactNode {
+  return (
+    <View style={styles.titleRow}>
+      <CardText variant="headline" weight="bold" style={styles.name}>
+        {name}
+      </CardText>
+      <Nfc size={ICON_SIZES.medium} color={ON_CARD_COLOR} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, color: ON_CARD_COLOR },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginRight: SPACING.xl,
+  },
+  name: { fontSize: 21, lineHeight: 26 },
+});

@@ -1,0 +1,94 @@
+import type { CardReference } from '@ochava/contract';
+import { type ReactNode, useState } from 'react';
+
+import { SectionHeading } from '@/core/components/section-heading';
+import { useAppCore } from '@/core/app-core';
+import { BackButton } from '@/core/components/back-button';
+import { Button } from '@/core/components/button';
+import { ListGroup } from '@/core/components/list-group';
+import { Screen } from '@/core/components/screen';
+import { useFormatters } from '@/core/i18n/use-formatters';
+
+import { useCardStore } from '../data/card-store';
+import { linkFoundCards } from '../data/link-cards';
+import { countFreeSlots, isCardLinked } from '../domain/card-rules';
+import { OwnerRow } from './_owner-row';
+import { CardLimitBanner } from './_card-limit-banner';
+import { FoundCardRow, LinkedCardRow } from './_found-card-row';
+import { useReturnToCards } from './use-return-to-cards';
+
+interface FoundCardsProps {
+  readonly references: readonly CardReference[];
+  readonly idNumber: string;
+  readonly onBack: () => void;
+}
+
+export function FoundCards({ references, idNumber, onBack }: FoundCardsProps): ReactNode {
+  const { t } = useFormatters();
+  const core = useAppCore();
+  const cardStore = useCardStore();
+  const returnToCards = useReturnToCards();
+  // A snapshot, so that the rows do not change while the screen slides away.
+  const [{ cards }] = useState(cardStore.getState);
+  const freeSlotCount = countFreeSlots(cards);
+  const unlinked = references.filter(
+    ({ cardToken }) => !isCardLinked(cards, { number: null, cardToken }),
+  );
+  const [selection, setSelection] = useState(unlinked.slice(0, freeSlotCount));
+  const [isLinking, setIsLinking] = useState(false);
+  const count = selection.length;
+
+  function toggleCard(reference: CardReference): void {
+    setSelection(
+      selection.includes(reference)
+        ? selection.filter((selected) => selected !== reference)
+        : [...selection, reference],
+    );
+  }
+
+  async function linkSelection(): Promise<void> {
+    setIsLinking(true);
+    const result = await linkFoundCards({ ...core, cardStore }, selection, idNumber);
+    if (result.isErr())
+      core.showToast({ kind: 'error', message: t(`cards.errors.${result.error}`) });
+    returnToCards({ isSaved: result.unwrapOr(false), message: t('cards.form.added', { count }) });
+  }
+
+  return (
+    <Screen
+      title={t('cards.find.found', { count: references.length })}
+      leading={<BackButton onPress={onBack} />}
+      footer={
+        unlinked.length > 0 && (
+          <Button
+            title={count > 0 ? t('cards.find.link', { count }) : t('cards.find.selectCards')}
+            disabled={count === 0}
+            isBusy={isLinking}
+            onPress={() => void linkSelection()}
+          />
+        )
+      }
+    >
+      <ListGroup>
+        <OwnerRow idNumber={idNumber} />
+      </ListGroup>
+      <SectionHeading title={t('cards.find.choose')} />
+      {unlinked.length > freeSlotCount && <CardLimitBanner />}
+      <ListGroup>
+        {references.map((reference) =>
+          unlinked.includes(reference) ? (
+            <FoundCardRow
+              key={reference.cardToken}
+              reference={reference}
+              isSelected={selection.includes(reference)}
+              hasFreeSlot={count < freeSlotCount}
+              onPress={() => toggleCard(reference)}
+            />
+          ) : (
+            <LinkedCardRow key={reference.cardToken} reference={reference} />
+          ),
+        )}
+      </ListGroup>
+    </Screen>
+  );
+}

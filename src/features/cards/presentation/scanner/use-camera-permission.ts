@@ -1,0 +1,20 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useAppCore } from '@/core/app-core';
+import type { PermissionStatus } from '@/core/device/permission-status';
+
+/** Asks once, and notices a grant that the rider makes in the system settings afterwards. */
+export function useCameraPermission(): PermissionStatus {
+  const { cardScanner } = useAppCore();
+  const [permission, setPermission] = useState<PermissionStatus>('undetermined');
+
+  useEffect(() => {
+    void cardScanner.requestPermission().then(setPermission);
+    return focusManager.subscribe(async () => {
+      if ((await cardScanner.getPermission()) === 'granted') setPermission('granted');
+    });
+  }, [cardScanner]);
+
+  return permission;
+}

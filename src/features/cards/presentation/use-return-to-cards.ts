@@ -1,0 +1,26 @@
+import { useNavigation, useRouter } from 'expo-router';
+
+import { useAppCore } from '@/core/app-core';
+import { useDiscardConfirmation } from '@/core/navigation/use-discard-confirmation';
+
+interface FormOutcome {
+  /** False if the write failed, which the store has already told the rider. */
+  readonly isSaved: boolean;
+  readonly message: string;
+}
+
+/** Guards a form's unsaved changes, and returns the function that ends the form after a save. */
+export function useReturnToCards(hasUnsavedChanges = false): (outcome: FormOutcome) => void {
+  const { showToast } = useAppCore();
+  const router = useRouter();
+  const navigation = useNavigation();
+  const disableGuard = useDiscardConfirmation(hasUnsavedChanges);
+
+  return ({ isSaved, message }) => {
+    if (isSaved) showToast({ message });
+    // The rider may have left the form during a slow request.
+    if (!navigation.isFocused()) return;
+    disableGuard();
+    router.dismissTo('/cards');
+  };
+}

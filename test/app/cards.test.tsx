@@ -1,0 +1,214 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { TEST_CARDS, UNKNOWN_CARD_NUMBER } from '../../dev/seed/test-cards';
+import { buildCard, buildUnrelatedCards } from '../support/build-card';
+import { advanceTime, pressControl, setNetworkMode, typeText } from '../support/render-app';
+import { readStoredCards, renderCards } from '../support/render-cards';
+import { createTestServices, seedStore } from '../support/test-services';
+import { DEFAULT_SETTINGS } from '@/features/settings/domain/settings';
+
+const WORK_CARD = buildCard(TEST_CARDS.healthy, { alias: 'Work', lastBalance: 30 });
+const SCHOOL_CARD = buildCard(TEST_CARDS.low, { alias: 'School' });
+const UNKNOWN_CARD = buildCard({ ...TEST_CARDS.healthy, number: UNKNOWN_CARD_NUMBER });
+
+describe('balances', () => {
+  test('a card is one element that reads as a sentence', async () => {
+    await renderCards([WORK_CARD]);
+
+    expect(
+      screen.getByLabelText('Work: 24.50 US dollars. About 10 rides. Updated 9:38.'),
+    ).toBeVisible();
+  });
+
+  test.each([
+    [
+      'negative',
+      buildCard(TEST_CARDS.negative),
+      '-$1.50',
+      /minus 1\.50 US dollars\. Negative balance/,
+    ],
+    ['zero', buildCard(TEST_CARDS.zero), '$0', /: 0 US dollars\. Not enough for a ride/],
+    ['unknown', UNKNOWN_CARD, 'Balance unknown', /: balance unknown\. Card not found/],
+  ])(
+    'edge case: a balance is shown and spoken as %s',
+    async (_kind, card, expectedText, expectedLabel) => {
+      await renderCards([card]);
+
+      expect(screen.getByText(expectedText)).toBeVisible();
+      expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+    },
+  );
+
+  test('a low balance says how many rides are left', async () => {
+    await renderCards([SCHOOL_CARD]);
+
+    expect(screen.getByText('Low balance: 1 ride left')).toBeVisible();
+  });
+
+  test('a blocked card says so', async () => {
+    await renderCards([buildCard(TEST_CARDS.blocked, { status: 'active' })]);
+
+    expect(screen.getByText('This card is blocked')).toBeVisible();
+  });
+
+  test('a card reads in Spanish', async () => {
+    const services = createTestServices();
+    seedStore(services, 'settings', { ...DEFAULT_SETTINGS, language: 'es' });
+
+    await renderCards([WORK_CARD], services);
+
+    expect(screen.getByText('Unos 10 viajes')).toBeVisible();
+  });
+});
+
+describe('refreshing', () => {
+  test('acceptance check 10: offline, a cached balance shows "as of" with its time', async () => {
+    const services = createTestServices();
+    services.networkMonitor.setMode('unreachable');
+
+    await renderCards([WORK_CARD], services);
+
+    expect(screen.getByText('No connection')).toBeVisible();
+    expect(screen.getByText('•••• 3456 · as of 7:12', { hidden: true })).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Work: 30 US dollars as of 7:12/)).toBeVisible();
+  });
+
+  test('a server error keeps the cached balance and offers a retry', async () => {
+    const services = createTestServices();
+    services.networkMonitor.setMode('refusing');
+
+    await renderCards([WORK_CARD], services);
+
+    expect(
+      screen.getByRole('button', { name: 'The service is not available. Retry' }),
+    ).toBeVisible();
+    expect(screen.getByText('$30')).toBeVisible();
+  });
+
+  test('balances refresh silently when the connection returns', async () => {
+    const services = createTestServices();
+    services.networkMonitor.setMode('unreachable');
+    await renderCards([WORK_CARD], services);
+
+    await setNetworkMode(services, 'online');
+
+    expect(screen.getByText('$24.50')).toBeVisible();
+    expect(services.screenReader.announcements).toEqual([]);
+  });
+
+  test('pulling down refreshes the balances', async () => {
+    const { services } = await renderCards([WORK_CARD]);
+    services.transitApi.records.cards = [
+      { ...TEST_CARDS.healthy, balance: 50, balanceAt: new Date().toISOString() },
+    ];
+    const [scrollView] = screen.container.queryAll((element) =>
+      Boolean(element.props.refreshControl),
+    );
+
+    await act(() => scrollView?.props.refreshControl.props.onRefresh());
+    await advanceTime(0);
+
+    expect(screen.getByText('$50')).toBeVisible();
+  });
+
+  test('the refresh button confirms to the screen reader', async () => {
+    const { services } = await renderCards([WORK_CARD]);
+
+    await pressControl('Refresh balances');
+
+    expect(services.screenReader.announcements).toEqual(['Balances are up to date']);
+  });
+
+  test('an unknown card is not queried again on every reconnection', async () => {
+    const { services } = await renderCards([UNKNOWN_CARD]);
+
+    await setNetworkMode(services, 'unreachable');
+    await advanceTime(60_000);
+    await setNetworkMode(services, 'online');
+
+    expect(
+      services.transitApi.calls.filter(({ method }) => method === 'getCardBalance'),
+    ).toHaveLength(1);
+  });
+
+  test('no query key holds a card number', async () => {
+    const { runtime } = await renderCards([WORK_CARD]);
+
+    const queryHashes = runtime.core.queryClient
+      .getQueryCache()
+      .getAll()
+      .map((query) => query.queryHash);
+
+    expect(queryHashes.join()).not.toContain(TEST_CARDS.healthy.number);
+  });
+});
+
+describe('editing', () => {
+  test('a new alias shows in the list', async () => {
+    await renderCards([WORK_CARD]);
+
+    await pressControl('Edit Work');
+    await typeText('Alias', ' Office ');
+    await pressControl('Save');
+
+    expect(screen.getByLabelText(/^Office: 24.50/)).toBeVisible();
+  });
+
+  test('an alias of 31 characters is refused', async () => {
+    const { services } = await renderCards([WORK_CARD]);
+
+    await pressControl('Edit Work');
+    await typeText('Alias', 'x'.repeat(31));
+    await pressControl('Save');
+
+    expect(screen.getByRole('alert', { name: 'Use at most 30 characters' })).toBeVisible();
+    expect(readStoredCards(services)).toMatchObject([{ alias: 'Work' }]);
+  });
+
+  test('acceptance check 12: an unlinked card disappears from the list', async () => {
+    const { services } = await renderCards([WORK_CARD, SCHOOL_CARD]);
+
+    await pressControl('Edit Work');
+    await pressControl('Unlink card');
+    await pressControl('Unlink');
+
+    expect(screen.queryByText('Work')).toBeNull();
+    expect(screen.getByText('School')).toBeVisible();
+    expect(readStoredCards(services)).toMatchObject([{ alias: 'School' }]);
+  });
+
+  test('cancelling the confirmation keeps the card', async () => {
+    const { services } = await renderCards([WORK_CARD]);
+
+    await pressControl('Edit Work');
+    await pressControl('Unlink card');
+    await pressControl('Cancel');
+
+    expect(readStoredCards(services)).toHaveLength(1);
+  });
+});
+
+test('with 10 cards, the limit replaces "Add card"', async () => {
+  await renderCards(buildUnrelatedCards(10));
+
+  expect(screen.getByText('You can link up to 10 cards')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Add card' })).toBeNull();
+});
+
+test('the recharge link opens the nearest point that is open', async () => {
+  const services = createTestServices();
+  const { records } = services.transitApi;
+  records.rechargePoints.push({
+    id: 'closed',
+    name: 'Closed Shop',
+    ...records.city.center,
+    hours: 'off',
+    weeklyIntervals: [],
+    openNow: true,
+  });
+  await renderCards([WORK_CARD], services);
+
+  await pressControl('Recharge nearby, Market Street Kiosk, 120 meters, Open');
+
+  expect(screen.getByRole('heading', { name: 'Market Street Kiosk' })).toBeVisible();
+});

@@ -1,0 +1,163 @@
+import type { RechargePoint } from '@ochava/contract';
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  getMapProps,
+  pressControl,
+  renderApp,
+  setNetworkMode,
+} from '../support/render-app';
+import { createTestServices } from '../support/test-services';
+
+const WEDNESDAY_START_MINUTE = 2 * 24 * 60;
+const WEDNESDAY_19_59 = new Date('2026-03-04T19:59:00-06:00');
+const THURSDAY_00_30 = new Date('2026-03-05T00:30:00-06:00');
+
+/** A point that opens on Wednesdays only. The rider is at latitude 41.5. */
+function buildPoint(name: string, lat: number, hours: [number, number] | null): RechargePoint {
+  const weeklyIntervals = hours && [
+    {
+      startMinute: WEDNESDAY_START_MINUTE + hours[0] * 60,
+      endMinute: WEDNESDAY_START_MINUTE + hours[1] * 60,
+    },
+  ];
+  return { id: name, name, lat, lon: -90.5, hours: '', weeklyIntervals, openNow: true };
+}
+
+function createServices(now?: Date) {
+  const services = createTestServices({ now });
+  services.transitApi.records.rechargePoints = [
+    buildPoint('Night Shop', 41.502, [22, 26]),
+    buildPoint('Kiosk', 41.501, [9, 20]),
+    buildPoint('Pharmacy', 41.51, null),
+  ];
+  return services;
+}
+
+function getRowLabels(): string[] {
+  return screen
+    .queryAllByRole('button', { name: /^(Kiosk|Night Shop|Pharmacy),/ })
+    .map((row) => row.props.accessibilityLabel);
+}
+
+describe('recharge points', () => {
+  test('are listed nearest first, with distance and hours', async () => {
+    await renderApp('/recharge', createServices());
+
+    expect(getRowLabels()).toEqual([
+      'Kiosk, 110 meters, Open, Closes at 20:00',
+      'Night Shop, 220 meters, Closed, Opens at 22:00',
+      'Pharmacy, 1.1 kilometers, Hours unknown',
+    ]);
+  });
+
+  test('"Open now" filters the list and the map', async () => {
+    await renderApp('/recharge', createServices());
+
+    await pressControl('Open now', 'checkbox');
+
+    expect(getRowLabels()).toEqual([expect.stringMatching(/^Kiosk/)]);
+    expect(getMapProps().scene.points).toMatchObject([{ id: 'Kiosk' }]);
+  });
+
+  test('"Open now" is right past midnight', async () => {
+    await renderApp('/recharge', createServices(THURSDAY_00_30));
+
+    await pressControl('Open now', 'checkbox');
+
+    expect(getRowLabels()).toEqual(['Night Shop, 220 meters, Open, Closes at 2:00']);
+  });
+
+  test('an opening on a later day names the day', async () => {
+    await renderApp('/recharge', createServices(THURSDAY_00_30));
+
+    expect(getRowLabels()).toContain('Kiosk, 110 meters, Closed, Opens Wednesday 9:00');
+  });
+
+  test('a point warns when it is about to close', async () => {
+    await renderApp('/recharge', createServices(WEDNESDAY_19_59));
+
+    expect(getRowLabels()).toContain('Kiosk, 110 meters, Closing soon, Closes at 20:00');
+  });
+
+  test('offline, a point leaves "Open now" when it closes', async () => {
+    const { services } = await renderApp('/recharge', createServices(WEDNESDAY_19_59));
+    await pressControl('Open now', 'checkbox');
+    await setNetworkMode(services, 'unreachable');
+
+    await advanceTime(90_000);
+
+    expect(screen.getByText('Nothing is open right now')).toBeVisible();
+  });
+
+  test('pressing a point on the map shows its weekly hours', async () => {
+    await renderApp('/recharge', createServices());
+
+    await act(() => getMapProps().onFeaturePress?.({ kind: 'point', id: 'Night Shop' }));
+
+    expect(screen.getByLabelText('Wednesday, from 22:00 to 2:00')).toBeVisible();
+    expect(screen.getByLabelText('Thursday to Sunday, Closed')).toBeVisible();
+  });
+
+  test('"Walk there" plans a walk to the point', async () => {
+    const app = await renderApp('/recharge', createServices());
+
+    await pressControl(/^Kiosk,/);
+    await pressControl('Walk there');
+
+    expect(app.getPathname()).toBe('/plan');
+    expect(app.getSearchParams()).toMatchObject({ toName: 'Kiosk', mode: 'walk' });
+  });
+
+  test("without a location, the list follows the map's centre and shows no distance", async () => {
+    const services = createServices();
+    services.locationService.setPermission('location', 'denied');
+    await renderApp('/recharge', services);
+
+    await act(() => getMapProps().onCameraIdle?.([41.51, -90.5]));
+
+    expect(getRowLabels()[0]).toBe('Pharmacy, Hours unknown');
+  });
+
+  test('a city without points says so', async () => {
+    const services = createServices();
+    services.transitApi.records.rechargePoints = [];
+
+    await renderApp('/recharge', services);
+
+    expect(screen.getByText('No recharge points yet')).toBeVisible();
+  });
+});
+
+describe('fares', () => {
+  test("each fare reads with its amount in the city's currency and its validity", async () => {
+    await renderApp('/fares');
+
+    expect(
+      screen.getByLabelText('Standard fare, 2.25 US dollars, 60 minutes, with one transfer'),
+    ).toBeVisible();
+    expect(
+      screen.getByLabelText('Public bike, 1 US dollar, One ride of up to 45 minutes'),
+    ).toBeVisible();
+  });
+
+  test('a fare of 0 reads "Free"', async () => {
+    const services = createTestServices();
+    services.transitApi.records.fares.push({ id: 'child', name: 'Child', amount: 0, validity: '' });
+
+    await renderApp('/fares', services);
+
+    expect(screen.getByLabelText('Child, Free')).toBeVisible();
+  });
+
+  test('show after a restart without a connection', async () => {
+    const { services, unmount } = await renderApp('/fares');
+    await unmount();
+    services.networkMonitor.setMode('unreachable');
+
+    await renderApp('/fares', services);
+
+    expect(screen.getByText('$2.25')).toBeVisible();
+  });
+});

@@ -1,0 +1,32 @@
+import type { Card } from '@/features/cards/domain/card';
+
+import { TEST_CARDS, type TestCard } from '../../dev/seed/test-cards.ts';
+
+/** A test card as the device stores it after linking it by number. */
+export function buildCard(
+  testCard: TestCard = TEST_CARDS.healthy,
+  overrides: Partial<Card> = {},
+): Card {
+  const lastFourDigits = testCard.number.slice(-4);
+  return {
+    id: `card-${lastFourDigits}`,
+    number: testCard.number,
+    cardToken: null,
+    lastFourDigits,
+    alias: '',
+    ownerIdNumber: null,
+    status: testCard.status,
+    lastBalance: testCard.balance,
+    balanceAt: '2026-03-04T13:12:00Z',
+    colorIndex: 0,
+    createdAt: '2026-03-01T12:00:00Z',
+    ...overrides,
+  };
+}
+
+/** Cards that only occupy slots: no server knows them. */
+export function buildUnrelatedCards(count: number): Card[] {
+  return Array.from({ length: count }, (_, index) =>
+    buildCard({ ...TEST_CARDS.healthy, number: `555500000000000${index}` }, { colorIndex: index }),
+  );
+}
