@@ -1,1 +1,76 @@
-export const alarms = {};
+export const alarms = {
+  title: 'Alarms',
+  activeHeading: 'Active · {{activeCount}} of {{maxCount}}',
+  endedHeading: 'Earlier',
+  empty: {
+    title: 'No alarms set',
+    message:
+      'Tap the bell on an arrival or on a line’s stop, and your phone tells you when it is near.',
+    action: 'Find a stop',
+  },
+  row: {
+    stop: 'Stop · rings within {{distance}}',
+    boarding: 'Boarding stop · rings within {{distance}}',
+    alighting: 'My stop · rings within {{distance}}',
+    destination: 'Destination · rings within {{distance}}',
+    vehicle: '{{stop}} · rings {{duration}} before',
+    distance: '{{distance}} away',
+    fired: 'Rang {{time}}',
+    cancelled: 'Cancelled {{time}}',
+    delete: 'Delete the alarm for {{target}}',
+  },
+  result: {
+    set: 'Alarm set for {{target}}.',
+    removed: 'Alarm for {{target}} removed.',
+    onlyWhileOpen: 'Alarms work only while the app is open.',
+    limitReached: 'You can have up to {{maxCount}} active alarms. Delete one to add another.',
+    alreadySet: 'That alarm is already set.',
+    vehicleNotStopping: 'That vehicle is not coming to this stop. Choose a later one.',
+    locationDenied: 'This alarm needs your location. Allow it in your phone’s settings.',
+  },
+  event: {
+    stopTitle: 'Your stop is near',
+    boardingTitle: 'Your boarding stop is near',
+    alightingTitle: 'Get ready to get off',
+    destinationTitle: 'Your destination is near',
+    distance: '{{target}} is {{distance}} away.',
+    close: '{{target}} should be close.',
+    vehicleTitle: 'Your {{vehicle}} is near',
+    vehicle: '{{line}} reaches {{stop}} in {{duration}}.',
+    vehicleArriving: '{{line}} is arriving at {{stop}}.',
+    cancelledTitle: 'Your {{vehicle}} is not coming',
+    cancelled: '{{line}} was cancelled.',
+    skipped: '{{line}} will not stop at {{stop}}.',
+    departedTitle: 'Your {{vehicle}} has left',
+    departed: '{{line}} already passed {{stop}}.',
+    testTitle: 'Test alarm',
+    test: 'This is how you will know that your stop is near.',
+  },
+  permission: {
+    title: 'Let Ochava warn you in time',
+    message:
+      'Your location tells Ochava when you are near your stop, and a notification gets your attention. Alarms and guidance track you on this phone only.',
+    backgroundTitle: 'Keep alarms on with the screen locked',
+    backgroundMessage:
+      'Allow location all the time, so you can put the phone in your pocket. Ochava uses it only while an alarm or guidance is on.',
+    continue: 'Continue',
+    notNow: 'Not now',
+    allow: 'Allow',
+  },
+  notice: {
+    locationTitle: 'Location is off',
+    locationMessage: 'Guidance and stop alarms cannot follow you. Vehicle alarms still ring.',
+    preciseLocationTitle: 'Precise location is off',
+    preciseLocationMessage: 'Guidance and stop alarms cannot tell which stop you are near.',
+    backgroundLocationTitle: 'Alarms work only while the app is open',
+    backgroundLocationMessage: 'Allow location all the time to hear them with the screen locked.',
+    notificationsTitle: 'Notifications are off',
+    notificationsMessage:
+      'With the screen locked, alarms cannot show a message and may not vibrate.',
+  },
+  channels: { vibrating: 'Alarms', nonVibrating: 'Alarms without vibration' },
+  tracking: {
+    title: 'Ochava is watching for your stop',
+    body: 'Location is in use until your alarms and guidance end.',
+  },
+};

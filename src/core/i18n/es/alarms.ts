@@ -1,3 +1,80 @@
 import type { alarms as english } from '../en/alarms';
 
-export const alarms: typeof english = {};
+export const alarms: typeof english = {
+  title: 'Alarmas',
+  activeHeading: 'Activas · {{activeCount}} de {{maxCount}}',
+  endedHeading: 'Anteriores',
+  empty: {
+    title: 'No tienes alarmas',
+    message:
+      'Toca la campana en una llegada o en la parada de una línea y tu teléfono te avisará cuando esté cerca.',
+    action: 'Buscar una parada',
+  },
+  row: {
+    stop: 'Parada · suena a {{distance}}',
+    boarding: 'Parada de subida · suena a {{distance}}',
+    alighting: 'Mi parada · suena a {{distance}}',
+    destination: 'Destino · suena a {{distance}}',
+    vehicle: '{{stop}} · suena {{duration}} antes',
+    distance: 'está a {{distance}}',
+    fired: 'Sonó {{time}}',
+    cancelled: 'Cancelada {{time}}',
+    delete: 'Eliminar la alarma de {{target}}',
+  },
+  result: {
+    set: 'Alarma activada para {{target}}.',
+    removed: 'Alarma de {{target}} eliminada.',
+    onlyWhileOpen: 'Las alarmas solo funcionan con la app abierta.',
+    limitReached: 'Puedes tener hasta {{maxCount}} alarmas activas. Elimina una para agregar otra.',
+    alreadySet: 'Esa alarma ya está activada.',
+    vehicleNotStopping: 'Ese vehículo no pasará por esta parada. Elige uno posterior.',
+    locationDenied: 'Esta alarma necesita tu ubicación. Permítela en los ajustes del teléfono.',
+  },
+  event: {
+    stopTitle: 'Tu parada está cerca',
+    boardingTitle: 'Tu parada de subida está cerca',
+    alightingTitle: 'Prepárate para bajar',
+    destinationTitle: 'Tu destino está cerca',
+    distance: '{{target}} está a {{distance}}.',
+    close: '{{target}} debería estar cerca.',
+    vehicleTitle: 'Tu {{vehicle}} está cerca',
+    vehicle: '{{line}} llega a {{stop}} en {{duration}}.',
+    vehicleArriving: '{{line}} está llegando a {{stop}}.',
+    cancelledTitle: 'Tu {{vehicle}} no vendrá',
+    cancelled: '{{line}}: el viaje fue cancelado.',
+    skipped: '{{line}} no parará en {{stop}}.',
+    departedTitle: 'Tu {{vehicle}} ya pasó',
+    departed: '{{line}} ya pasó por {{stop}}.',
+    testTitle: 'Alarma de prueba',
+    test: 'Así sabrás que tu parada está cerca.',
+  },
+  permission: {
+    title: 'Deja que Ochava te avise a tiempo',
+    message:
+      'Con tu ubicación, Ochava sabe cuándo estás cerca de tu parada, y una notificación llama tu atención. Las alarmas y la guía te siguen solo en este teléfono.',
+    backgroundTitle: 'Mantén las alarmas con la pantalla bloqueada',
+    backgroundMessage:
+      'Permite la ubicación todo el tiempo para poder guardar el teléfono. Ochava solo la usa mientras hay una alarma o una guía activa.',
+    continue: 'Continuar',
+    notNow: 'Ahora no',
+    allow: 'Permitir',
+  },
+  notice: {
+    locationTitle: 'La ubicación está desactivada',
+    locationMessage:
+      'La guía y las alarmas de parada no pueden seguirte. Las de vehículo siguen sonando.',
+    preciseLocationTitle: 'La ubicación precisa está desactivada',
+    preciseLocationMessage: 'La guía y las alarmas no pueden saber de qué parada estás cerca.',
+    backgroundLocationTitle: 'Las alarmas solo funcionan con la app abierta',
+    backgroundLocationMessage:
+      'Permite la ubicación todo el tiempo para oírlas con la pantalla bloqueada.',
+    notificationsTitle: 'Las notificaciones están desactivadas',
+    notificationsMessage:
+      'Con la pantalla bloqueada, las alarmas no muestran un mensaje y quizá no vibren.',
+  },
+  channels: { vibrating: 'Alarmas', nonVibrating: 'Alarmas sin vibración' },
+  tracking: {
+    title: 'Ochava está pendiente de tu parada',
+    body: 'La ubicación se usa hasta que terminen tus alarmas y la guía.',
+  },
+};

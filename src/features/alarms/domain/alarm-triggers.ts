@@ -7,9 +7,8 @@ import {
 
 import type { LocationFix } from '@/core/device/location-service';
 
-import { type Alarm, getAlarmPoint } from './alarm';
+import { type Alarm, getAlarmPoint, getVehicleAlarmTimeMs } from './alarm';
 
-export const VEHICLE_ALARM_LEAD_MINUTES = 2;
 const DEPARTURE_TOLERANCE_MS = 60_000;
 
 export interface AlarmEvent {
@@ -22,11 +21,6 @@ export interface AlarmEvent {
 export function isInsideAlarmRadius(alarm: Alarm, fix: LocationFix | null): boolean {
   if (!fix || fix.accuracyM > alarm.radiusM) return false;
   return calculateDistanceMeters(fix, getAlarmPoint(alarm)) <= alarm.radiusM;
-}
-
-/** Uses the last prediction even if it is stale: the schedule would be late for an early vehicle. */
-export function getVehicleAlarmTimeMs(arrival: Arrival): number {
-  return Date.parse(arrival.arrivalTime) - VEHICLE_ALARM_LEAD_MINUTES * 60_000;
 }
 
 function isVehicleInsideRadius(alarm: Alarm, now: Date): boolean {

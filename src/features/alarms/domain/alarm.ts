@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 export const MAX_ACTIVE_ALARM_COUNT = 5;
 const MAX_ENDED_ALARM_COUNT = 5;
+export const VEHICLE_ALARM_LEAD_MINUTES = 2;
 
 export const GUIDANCE_ALARM_ROLES = ['boarding', 'alighting', 'destination'] as const;
 export type GuidanceAlarmRole = (typeof GUIDANCE_ALARM_ROLES)[number];
@@ -22,6 +23,8 @@ export const alarmSchema = z.object({
   endedAt: instantSchema.nullable(),
   /** The latest data of a vehicle alarm's arrival. */
   arrival: arrivalSchema.nullable(),
+  /** A notification was scheduled to stand in for this vehicle alarm while the app is suspended. */
+  hasFallbackNotification: z.boolean(),
   /** Set on an alarm that belongs to the running trip. */
   guidance: z.object({ role: z.enum(GUIDANCE_ALARM_ROLES), legIndex: z.int() }).nullable(),
 });
@@ -56,8 +59,14 @@ export function createProximityAlarm(
     createdAt: now.toISOString(),
     endedAt: null,
     arrival: null,
+    hasFallbackNotification: false,
     guidance: null,
   };
+}
+
+/** Uses the last prediction even if it is stale: the schedule would be late for an early vehicle. */
+export function getVehicleAlarmTimeMs(arrival: Arrival): number {
+  return Date.parse(arrival.arrivalTime) - VEHICLE_ALARM_LEAD_MINUTES * 60_000;
 }
 
 export function createVehicleAlarm(
@@ -65,7 +74,11 @@ export function createVehicleAlarm(
   arrival: Arrival,
   options: AlarmOptions,
 ): Alarm {
-  return { ...createProximityAlarm('vehicle', { ...stop, id: arrival.tripId }, options), arrival };
+  return {
+    ...createProximityAlarm('vehicle', { ...stop, id: arrival.tripId }, options),
+    arrival,
+    hasFallbackNotification: getVehicleAlarmTimeMs(arrival) > options.now.getTime(),
+  };
 }
 
 export function getAlarmPoint({ targetLat, targetLon }: Alarm): Point {

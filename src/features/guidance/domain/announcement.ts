@@ -3,6 +3,7 @@ import { type GuidedLeg, listRemainingTurns } from './guided-leg';
 import { getInstruction, type Instruction } from './instruction';
 
 const TURN_NOTICE_DISTANCE_M = { walk: 35, bike: 80 };
+const LEG_START_DISTANCE_M = 25;
 /** Every count up to this one is spoken; above it, only its multiples. */
 const STOP_COUNT_INTERVAL = 5;
 
@@ -84,4 +85,20 @@ export function listProgressAnnouncements(
   return previousLeg.mode === 'bus'
     ? listRideAnnouncements(getInstruction(previous), getInstruction(current))
     : listTurnAnnouncements(previousLeg, previous.position.alongM, current.position.alongM);
+}
+
+/** The current instruction, after whatever makes it doubtful. */
+export function listStatusAnnouncements(state: GuidanceState): Announcement[] {
+  const announcements: Announcement[] = [];
+  const [disruption] = state.disruptions;
+  if (state.isLocationUncertain) announcements.push({ kind: 'locationUncertain' });
+  if (state.isOffRoute) announcements.push({ kind: 'offRoute' });
+  else if (disruption) announcements.push({ kind: 'disruption', disruption });
+
+  // Before the first step of a leg, the rider still needs its direction.
+  const isAtLegStart = state.position.alongM < LEG_START_DISTANCE_M;
+  return [
+    ...announcements,
+    ...(isAtLegStart ? listLegStartAnnouncements(state) : [getInstruction(state)]),
+  ];
 }

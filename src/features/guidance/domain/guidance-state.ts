@@ -6,6 +6,9 @@ import { type GuidedLeg, guidedLegSchema, hasBoarded } from './guided-leg';
 const routePositionSchema = z.object({ legIndex: z.int(), alongM: z.number() });
 export type RoutePosition = Readonly<z.infer<typeof routePositionSchema>>;
 
+const routeMatchSchema = routePositionSchema.extend({ timestampMs: z.number() });
+export type RouteMatch = Readonly<z.infer<typeof routeMatchSchema>>;
+
 /** In order of severity. */
 export const DISRUPTION_KINDS = [
   'cancelled',
@@ -27,7 +30,7 @@ export const guidanceStateSchema = z.object({
   position: routePositionSchema,
   positionTimeMs: z.number(),
   /** Where a fix matched the route, awaiting confirmation by a later fix. */
-  pendingMatch: routePositionSchema.extend({ timestampMs: z.number() }).nullable(),
+  pendingMatch: routeMatchSchema.nullable(),
   lastAccurateFixMs: z.number(),
   /** The first of the consecutive accurate fixes that matched no part of the route. */
   firstUnmatchedFixMs: z.number().nullable(),

@@ -1,16 +1,23 @@
-import { createPolyline, type Point } from '@ochava/contract';
+import { createPolyline } from '@ochava/contract';
 
 import type { LocationFix } from '@/core/device/location-service';
 
 import { projectOntoEarliestPass } from './earliest-pass';
-import { getCurrentLeg, getLeg, type GuidanceState, type RoutePosition } from './guidance-state';
-import { type GuidedLeg, isLegComplete } from './guided-leg';
+import {
+  getCurrentLeg,
+  getLeg,
+  type GuidanceState,
+  type RouteMatch,
+  type RoutePosition,
+} from './guidance-state';
+import { type GuidedLeg, hasBoarded, isLegComplete } from './guided-leg';
 
 const MAX_ROUTE_OFFSET_M = 50;
 /** Noise moves the confirmed position ahead of the rider by up to this distance. */
 const BACKWARD_TOLERANCE_M = 30;
 /** Movement along a later leg that distinguishes travelling on it from crossing it. */
 const LEG_SKIP_DISTANCE_M = 60;
+const PLAUSIBLE_BUS_METERS_PER_SECOND = 16;
 const OFF_ROUTE_DELAY_MS = 20_000;
 
 /** Moves a position at the end of its leg to the start of the next leg that needs guidance. */
@@ -31,14 +38,14 @@ function getMinAlongM(state: GuidanceState): number {
   return state.isOffRoute && getCurrentLeg(state)?.mode === 'bus' ? 0 : state.position.alongM;
 }
 
-/** The first position on the remaining route that is near `point`. */
-function findRouteMatch(state: GuidanceState, point: Point): RoutePosition | null {
+/** The first position on the remaining route that is near `fix`. */
+function findRouteMatch(state: GuidanceState, fix: LocationFix): RouteMatch | null {
   let fromM = Math.max(0, getMinAlongM(state) - BACKWARD_TOLERANCE_M);
   for (let legIndex = state.position.legIndex; legIndex < state.legs.length; legIndex++) {
     const polyline = createPolyline(getLeg(state, legIndex).geometry);
     const range = { fromM, toM: polyline.lengthM };
-    const { alongM, offsetM } = projectOntoEarliestPass(polyline, point, range);
-    if (offsetM <= MAX_ROUTE_OFFSET_M) return { legIndex, alongM };
+    const { alongM, offsetM } = projectOntoEarliestPass(polyline, fix, range);
+    if (offsetM <= MAX_ROUTE_OFFSET_M) return { legIndex, alongM, timestampMs: fix.timestampMs };
     fromM = 0;
   }
   return null;
@@ -52,32 +59,49 @@ function applyUnmatchedFix(state: GuidanceState, { timestampMs }: LocationFix): 
 }
 
 /**
- * Advances the position to the lesser of the last two matches, so that one outlier cannot move it.
+ * The lesser of two consecutive matches, so that one outlier cannot advance the position. On board,
+ * that lag could span a short final approach, so a match at a plausible speed counts at once.
  */
+function selectConfirmedMatch(
+  leg: GuidedLeg,
+  previous: RouteMatch,
+  current: RouteMatch,
+): RouteMatch {
+  const movementM = current.alongM - previous.alongM;
+  if (movementM <= 0) return current;
+
+  const elapsedSeconds = (current.timestampMs - previous.timestampMs) / 1000;
+  const isOnBoard = leg.mode === 'bus' && hasBoarded(leg, previous.alongM);
+  return isOnBoard && movementM <= elapsedSeconds * PLAUSIBLE_BUS_METERS_PER_SECOND
+    ? current
+    : previous;
+}
+
+/** Advances the position once two fixes agree on it. */
 export function matchFixToRoute(state: GuidanceState, fix: LocationFix): GuidanceState {
   const match = findRouteMatch(state, fix);
   if (!match) return applyUnmatchedFix(state, fix);
 
   const { legIndex } = match;
+  const leg = getLeg(state, legIndex);
   const previousMatch = state.pendingMatch;
-  const pendingMatch = { ...match, timestampMs: fix.timestampMs };
-  const matchedState = { ...state, firstUnmatchedFixMs: null };
-  if (previousMatch?.legIndex !== legIndex) return { ...matchedState, pendingMatch };
+  const matchedState = { ...state, pendingMatch: match, firstUnmatchedFixMs: null };
+  if (previousMatch?.legIndex !== legIndex) return matchedState;
 
   const isCurrentLeg = legIndex === state.position.legIndex;
-  if (!isCurrentLeg && !isLegComplete(getLeg(state, legIndex), match.alongM)) {
+  if (!isCurrentLeg && !isLegComplete(leg, match.alongM)) {
     const movementM = match.alongM - previousMatch.alongM;
-    if (Math.abs(movementM) < LEG_SKIP_DISTANCE_M) return matchedState;
-    if (movementM < 0) return { ...matchedState, pendingMatch };
+    if (Math.abs(movementM) < LEG_SKIP_DISTANCE_M)
+      return { ...matchedState, pendingMatch: previousMatch };
+    if (movementM < 0) return matchedState;
   }
 
-  const minAlongM = isCurrentLeg ? getMinAlongM(state) : 0;
-  const alongM = Math.max(minAlongM, Math.min(previousMatch.alongM, match.alongM));
+  const confirmedMatch = selectConfirmedMatch(leg, previousMatch, match);
+  const alongM = Math.max(isCurrentLeg ? getMinAlongM(state) : 0, confirmedMatch.alongM);
   return {
     ...matchedState,
-    pendingMatch,
     position: skipCompletedLegs(state.legs, { legIndex, alongM }),
-    positionTimeMs: previousMatch.timestampMs,
+    positionTimeMs: confirmedMatch.timestampMs,
     isOffRoute: false,
   };
 }

@@ -8,6 +8,8 @@ const LOCATION_TIMEOUT_MS = 30_000;
 const ESTIMATION_DELAY_MS = 10_000;
 /** The estimate has to be this far into the final approach, since the vehicle may be slower. */
 const ESTIMATION_MARGIN_RATIO = 0.3;
+/** An estimate farther beyond the stop than this means that the app was not running. */
+const MAX_ESTIMATE_OVERSHOOT_M = 500;
 
 export function isSignalInterrupted(state: GuidanceState, deviceNowMs: number): boolean {
   return deviceNowMs - state.lastAccurateFixMs > LOCATION_TIMEOUT_MS;
@@ -38,7 +40,8 @@ function isFinalApproachExpected(state: GuidanceState, deviceNowMs: number): boo
     : Math.max(state.positionTimeMs, getDepartureMs(leg));
   const estimatedM = alongM + (leg.lengthM * (deviceNowMs - movingSinceMs)) / getLegDurationMs(leg);
   const startM = getFinalApproachStartM(leg);
-  return estimatedM >= startM + (leg.lengthM - startM) * ESTIMATION_MARGIN_RATIO;
+  const thresholdM = startM + (leg.lengthM - startM) * ESTIMATION_MARGIN_RATIO;
+  return estimatedM >= thresholdM && estimatedM <= leg.lengthM + MAX_ESTIMATE_OVERSHOOT_M;
 }
 
 /** Announces the final approach while no accurate fix arrives, without changing the position. */

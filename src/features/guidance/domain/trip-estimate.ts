@@ -1,8 +1,29 @@
+import { getExpectedTime } from '@ochava/contract';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
 import { getLeg, getTravelledM, type GuidanceState, isBoardingPending } from './guidance-state';
-import { getDepartureMs, getRemainingDurationMs } from './guided-leg';
+import { getDepartureMs, getRemainingDurationMs, type GuidedLeg } from './guided-leg';
 
 /** A trip that is this far past its planned end was abandoned without pressing End. */
 const EXPIRY_DELAY_MS = 3 * 60 * 60_000;
+
+interface DepartureCountdown {
+  /** Null once the departure has passed, or if the vehicle will not stop. */
+  readonly minutes: number | null;
+  readonly isRealtime: boolean;
+}
+
+export function getDepartureCountdown(
+  { boardingStopTime, start, realtime }: GuidedLeg,
+  now: Date,
+): DepartureCountdown {
+  const { time, isRealtime } = boardingStopTime
+    ? getExpectedTime(boardingStopTime, now)
+    : { time: start, isRealtime: realtime };
+  const minutes = differenceInMinutes(time, now, { roundingMethod: 'ceil' });
+  const isComing = minutes >= 0 && (boardingStopTime?.status ?? 'normal') === 'normal';
+  return { minutes: isComing ? minutes : null, isRealtime };
+}
 
 export function estimateArrivalTime(state: GuidanceState, now: Date): Date {
   let timeMs = now.getTime();

@@ -1,0 +1,93 @@
+import { type Arrival, calculateDistanceMeters } from '@ochava/contract';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import type { i18n as I18n, TFunction } from 'i18next';
+
+import type { LocationFix } from '@/core/device/location-service';
+import { createFormatters, type Formatters } from '@/core/i18n/formatters';
+
+import { type Alarm, getAlarmPoint } from '../domain/alarm';
+import { type AlarmEvent, isInsideAlarmRadius } from '../domain/alarm-triggers';
+
+/** UTC, "no currency" and "world". */
+const NEUTRAL_CITY_FORMATS = { timeZone: 'UTC', currency: 'XXX', countryCode: '001' };
+
+/** The formats that need no city data, which the background task does not load. */
+export type SpeechFormatters = Pick<
+  Formatters,
+  't' | 'formatSpokenDistance' | 'formatSpokenDuration'
+>;
+
+export function createSpeechFormatters(i18n: I18n): SpeechFormatters {
+  return createFormatters(i18n, NEUTRAL_CITY_FORMATS);
+}
+
+export interface AlarmMessage {
+  readonly title: string;
+  readonly body: string;
+}
+
+/** "Line 120 to South Terminal", or the name of the stop or destination. */
+export function formatAlarmTarget({ arrival, targetName }: Alarm, t: TFunction): string {
+  if (!arrival) return targetName;
+  return t('transit.lineToHeadsign', { line: arrival.line.shortName, headsign: arrival.headsign });
+}
+
+interface MessageContext {
+  readonly fix: LocationFix | null;
+  readonly now: Date;
+  readonly formatters: SpeechFormatters;
+}
+
+function formatProximityMessage(alarm: Alarm, { fix, formatters }: MessageContext): AlarmMessage {
+  const { t, formatSpokenDistance } = formatters;
+  const target = alarm.targetName;
+  const title = t(`alarms.event.${alarm.guidance?.role ?? 'stop'}Title`);
+  if (!fix || !isInsideAlarmRadius(alarm, fix))
+    return { title, body: t('alarms.event.close', { target }) };
+
+  const distance = formatSpokenDistance(calculateDistanceMeters(fix, getAlarmPoint(alarm)));
+  return { title, body: t('alarms.event.distance', { target, distance }) };
+}
+
+function formatVehicleMessage(
+  { kind, alarm }: AlarmEvent,
+  arrival: Arrival,
+  { now, formatters }: MessageContext,
+): AlarmMessage {
+  const { t, formatSpokenDuration } = formatters;
+  const minutes = differenceInMinutes(arrival.arrivalTime, now, { roundingMethod: 'ceil' });
+  const values = {
+    vehicle: t(`transit.vehicles.${arrival.line.vehicleType}`),
+    line: formatAlarmTarget(alarm, t),
+    stop: alarm.targetName,
+    duration: formatSpokenDuration(minutes),
+  };
+
+  switch (kind) {
+    case 'fired':
+      return {
+        title: t('alarms.event.vehicleTitle', values),
+        body: t(minutes > 0 ? 'alarms.event.vehicle' : 'alarms.event.vehicleArriving', values),
+      };
+    case 'cancelled':
+      return {
+        title: t('alarms.event.cancelledTitle', values),
+        body: t(
+          arrival.status === 'skipped' ? 'alarms.event.skipped' : 'alarms.event.cancelled',
+          values,
+        ),
+      };
+    case 'departed':
+      return {
+        title: t('alarms.event.departedTitle', values),
+        body: t('alarms.event.departed', values),
+      };
+  }
+}
+
+export function formatAlarmMessage(event: AlarmEvent, context: MessageContext): AlarmMessage {
+  const { arrival } = event.alarm;
+  return arrival
+    ? formatVehicleMessage(event, arrival, context)
+    : formatProximityMessage(event.alarm, context);
+}

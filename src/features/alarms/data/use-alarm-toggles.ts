@@ -1,0 +1,42 @@
+import type { Arrival } from '@ochava/contract';
+import { useStore } from 'zustand';
+
+import { useAppCore } from '@/core/app-core';
+
+import { type Alarm, type AlarmTarget, findStopAlarm, findVehicleAlarm } from '../domain/alarm';
+import { type AlarmOutcome, useAlarmService } from './alarm-service';
+
+interface AlarmToggle {
+  readonly isSet: boolean;
+  /** Sets or deletes the alarm, and shows the outcome in a toast. */
+  readonly toggleAlarm: () => void;
+}
+
+export function useAlarmToggle(
+  findAlarm: (alarms: readonly Alarm[]) => Alarm | undefined,
+  setAlarm: () => Promise<AlarmOutcome>,
+): AlarmToggle {
+  const { showToast } = useAppCore();
+  const { store, deleteAlarm } = useAlarmService();
+  const alarm = useStore(store, ({ alarms }) => findAlarm(alarms));
+  return {
+    isSet: alarm !== undefined,
+    toggleAlarm: () => void (alarm ? deleteAlarm(alarm) : setAlarm()).then(showToast),
+  };
+}
+
+export function useStopAlarmToggle(stop: AlarmTarget): AlarmToggle {
+  const { setStopAlarm } = useAlarmService();
+  return useAlarmToggle(
+    (alarms) => findStopAlarm(alarms, stop.id),
+    () => setStopAlarm(stop),
+  );
+}
+
+export function useVehicleAlarmToggle(stop: AlarmTarget, arrival: Arrival): AlarmToggle {
+  const { setVehicleAlarm } = useAlarmService();
+  return useAlarmToggle(
+    (alarms) => findVehicleAlarm(alarms, arrival),
+    () => setVehicleAlarm(stop, arrival),
+  );
+}

@@ -1,0 +1,28 @@
+import type { TransitApi } from '@/core/api/transit-api';
+import { type Alarm, listActiveAlarms } from '@/features/alarms/domain/alarm';
+
+import type { ServiceData } from '../domain/disruptions';
+import type { GuidanceState } from '../domain/guidance-state';
+
+/**
+ * Fetches what the remaining legs and the vehicle alarms depend on. It bypasses react-query, which
+ * pauses work while the app is in the background.
+ */
+export async function fetchServiceData(
+  transitApi: TransitApi,
+  guidance: GuidanceState | null,
+  alarms: readonly Alarm[],
+): Promise<ServiceData> {
+  const legs = guidance?.legs.slice(guidance.position.legIndex) ?? [];
+  const arrivals = listActiveAlarms(alarms).flatMap(({ arrival }) => arrival ?? []);
+  const tripRequests = [...legs, ...arrivals].flatMap(({ tripId, serviceDate }) =>
+    tripId && serviceDate ? transitApi.getTrip(tripId, serviceDate).unwrapOr(null) : [],
+  );
+
+  const [trips, alerts, stations] = await Promise.all([
+    Promise.all(tripRequests),
+    legs.some(({ mode }) => mode === 'bus') ? transitApi.getAlerts().unwrapOr(null) : null,
+    legs.some(({ mode }) => mode === 'bike') ? transitApi.getBikeStations().unwrapOr(null) : null,
+  ]);
+  return { trips: trips.filter((trip) => trip !== null), alerts, stations };
+}

@@ -1,0 +1,100 @@
+import type { Formatters } from '@/core/i18n/formatters';
+
+import type { GuidanceState } from '../domain/guidance-state';
+import { getRemainingDurationMs, type GuidedLeg } from '../domain/guided-leg';
+import { getInstruction } from '../domain/instruction';
+import { getDepartureCountdown } from '../domain/trip-estimate';
+import { getLegTargetName, getLineValues } from './announcement-text';
+
+/** The three lines of the instruction card. */
+interface InstructionText {
+  readonly heading: string;
+  readonly title: string;
+  readonly detail: string;
+}
+
+export function formatLegTitle(leg: GuidedLeg, state: GuidanceState, { t }: Formatters): string {
+  return leg.mode === 'bus'
+    ? t('transit.lineToHeadsign', getLineValues(leg))
+    : t(`guidance.legTitle.${leg.mode}`, { target: getLegTargetName(leg, state) });
+}
+
+function formatBoarding(
+  leg: GuidedLeg,
+  now: Date,
+  { t, formatDuration }: Formatters,
+): Omit<InstructionText, 'heading'> {
+  const { minutes, isRealtime } = getDepartureCountdown(leg, now);
+  const stopName = leg.from.name ?? '';
+  if (minutes === null) {
+    const vehicle = t(`transit.vehicles.${leg.line?.vehicleType ?? 'bus'}`);
+    return { title: t('guidance.instruction.wait', { vehicle }), detail: stopName };
+  }
+  return {
+    title:
+      minutes > 0
+        ? t('guidance.instruction.boardIn', { duration: formatDuration(minutes) })
+        : t('guidance.instruction.boardNow'),
+    detail: `${stopName} · ${t(isRealtime ? 'transit.realtime' : 'transit.scheduled')}`,
+  };
+}
+
+export function formatInstruction(
+  state: GuidanceState,
+  now: Date,
+  formatters: Formatters,
+): InstructionText {
+  const { t, formatDistance, formatDuration } = formatters;
+  const instruction = getInstruction(state);
+  if (instruction.kind === 'arrived') {
+    return {
+      heading: t('guidance.instruction.tripComplete'),
+      title: t('guidance.instruction.arrived'),
+      detail: state.destinationName,
+    };
+  }
+
+  const { leg } = instruction;
+  const heading = formatLegTitle(leg, state, formatters);
+  const duration = formatDuration(
+    Math.max(1, Math.round(getRemainingDurationMs(leg, state.position.alongM) / 60_000)),
+  );
+  const remainingTime = t('guidance.instruction.remainingTime', { duration });
+  const target = getLegTargetName(leg, state);
+
+  switch (instruction.kind) {
+    case 'turn': {
+      const { maneuver, streetName: street } = instruction.step;
+      return {
+        heading,
+        title: t('guidance.instruction.turn', {
+          maneuver: t(`guidance.maneuvers.${maneuver}`),
+          distance: formatDistance(instruction.distanceM),
+        }),
+        detail: street ? t('guidance.instruction.ontoStreet', { street }) : remainingTime,
+      };
+    }
+    case 'proceed':
+      return {
+        heading,
+        title: t('guidance.instruction.proceed', {
+          distance: formatDistance(instruction.distanceM),
+        }),
+        detail: remainingTime,
+      };
+    case 'board':
+      return { heading, ...formatBoarding(leg, now, formatters) };
+    case 'ride':
+      return {
+        heading,
+        title: t('guidance.instruction.ride', { count: instruction.stopCount }),
+        detail: `${target} · ${duration}`,
+      };
+    case 'finalApproach':
+      return {
+        heading,
+        title: t('guidance.instruction.finalApproach'),
+        detail: `${target} · ${instruction.isEstimated ? t('guidance.instruction.estimated') : duration}`,
+      };
+  }
+}

@@ -1,0 +1,95 @@
+import { focusManager } from '@tanstack/react-query';
+
+import type { LocationFix } from '@/core/device/location-service';
+import { listActiveAlarms } from '@/features/alarms/domain/alarm';
+
+import { hasArrived } from '../domain/guidance-state';
+import { createTrackingSwitch } from './background-tracking';
+import { createTripEvaluator, type TripDependencies } from './trip-evaluator';
+
+const EVALUATION_INTERVAL_MS = 5000;
+
+/** Runs guidance and alarms, and keeps location updates on only while one of them is active. */
+export interface TripMonitor {
+  /** The body of the background task. It needs nothing but the stored state. */
+  readonly handleBackgroundFixes: (fixes: readonly LocationFix[]) => Promise<void>;
+  /** Call it while the app is mounted. Returns the function that stops it. */
+  readonly startForegroundMonitoring: () => () => void;
+}
+
+/** Returns a function that keeps a subscription open while its argument is true. */
+function createSubscriptionSwitch(
+  openSubscription: () => () => void,
+): (isEnabled: boolean) => void {
+  let closeSubscription: (() => void) | null = null;
+  return (isEnabled) => {
+    if (isEnabled) {
+      closeSubscription ??= openSubscription();
+    } else {
+      closeSubscription?.();
+      closeSubscription = null;
+    }
+  };
+}
+
+export function createTripMonitor(
+  dependencies: TripDependencies & { readonly hydration: Promise<unknown> },
+): TripMonitor {
+  const { core, hydration, alarmService, guidanceService } = dependencies;
+  const { permissions } = alarmService;
+  const evaluateFixes = createTripEvaluator(dependencies);
+  const setBackgroundTracking = createTrackingSwitch(core);
+
+  async function handleFixes(fixes: readonly LocationFix[]): Promise<void> {
+    await hydration;
+    await evaluateFixes(fixes);
+  }
+
+  const setLocationWatch = createSubscriptionSwitch(() =>
+    core.locationService.watchLocation((fix) => void handleFixes([fix])),
+  );
+  const setEvaluationTimer = createSubscriptionSwitch(() => {
+    const intervalId = setInterval(() => void handleFixes([]), EVALUATION_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  });
+
+  function isMonitoringNeeded(): boolean {
+    const { guidance } = guidanceService.store.getState();
+    const isGuiding = guidance !== null && !hasArrived(guidance);
+    return isGuiding || listActiveAlarms(alarmService.store.getState().alarms).length > 0;
+  }
+
+  function synchronizeMonitoring(): void {
+    const { statuses } = permissions.store.getState();
+    if (!statuses) return;
+    const isNeeded = isMonitoringNeeded();
+    setEvaluationTimer(isNeeded);
+    setLocationWatch(isNeeded && statuses.location === 'granted');
+    void setBackgroundTracking(isNeeded && statuses.backgroundLocation === 'granted');
+  }
+
+  async function handleBackgroundFixes(fixes: readonly LocationFix[]): Promise<void> {
+    await handleFixes(fixes);
+    if (!isMonitoringNeeded()) await setBackgroundTracking(false);
+  }
+
+  function startForegroundMonitoring(): () => void {
+    const unsubscribeFunctions = [
+      alarmService.store.subscribe(synchronizeMonitoring),
+      guidanceService.store.subscribe(synchronizeMonitoring),
+      permissions.store.subscribe(synchronizeMonitoring),
+      // The rider may return from the system settings with other permissions.
+      focusManager.subscribe(() => void permissions.refreshStatuses()),
+    ];
+    void permissions.refreshStatuses();
+
+    // Background tracking continues: Android unmounts the app when the rider swipes it away.
+    return () => {
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      setEvaluationTimer(false);
+      setLocationWatch(false);
+    };
+  }
+
+  return { handleBackgroundFixes, startForegroundMonitoring };
+}

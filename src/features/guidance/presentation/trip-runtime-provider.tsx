@@ -1,0 +1,20 @@
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+
+import { AlarmServiceContext } from '@/features/alarms/data/alarm-service';
+
+import { GuidanceServiceContext } from '../data/guidance-service';
+import type { TripRuntime } from '../data/trip-runtime';
+
+/** Provides the alarm and guidance services, and runs them while the app is mounted. */
+export function TripRuntimeProvider({
+  runtime,
+  children,
+}: PropsWithChildren<{ readonly runtime: TripRuntime }>): ReactNode {
+  useEffect(() => runtime.tripMonitor.startForegroundMonitoring(), [runtime]);
+
+  return (
+    <AlarmServiceContext value={runtime.alarmService}>
+      <GuidanceServiceContext value={runtime.guidanceService}>{children}</GuidanceServiceContext>
+    </AlarmServiceContext>
+  );
+}
