@@ -37,6 +37,13 @@ function getWordWeight(word: string): number {
   return isMinorWord(word) ? MINOR_WORD_WEIGHT : 1;
 }
 
+/** True for the letters of "J. M. Gutiérrez", and false for that of "K Street Northwest". */
+function isInitialAt(queryWords: readonly string[], index: number): boolean {
+  const isSurname = (word: string): boolean =>
+    /^\D{3,}$/.test(word) && !isMinorWord(word) && listSynonyms(word).length === 0;
+  return /^[a-z]$/.test(queryWords[index] ?? '') && queryWords.slice(index + 1).some(isSurname);
+}
+
 /** A single letter matches too many names, unless it is being typed after other words. */
 function canBePrefix(queryWords: readonly string[], index: number): boolean {
   return queryWords[index]?.length !== 1 || (index > 0 && index === queryWords.length - 1);
@@ -82,11 +89,14 @@ export class NameIndex<Item> {
   /** Each matching item with a score above 0. The score is 1 if `queryWords` is one of its names. */
   findMatches(queryWords: readonly string[]): Map<Item, number> {
     const hasOnlyMinorWords = queryWords.every(isMinorWord);
-    const terms = queryWords.map((word, index) => ({
-      weight: getWordWeight(word),
-      isRequired: hasOnlyMinorWords || !isMinorWord(word),
-      qualitiesByWord: this.#matchWord(word, canBePrefix(queryWords, index)),
-    }));
+    const terms = queryWords.map((word, index): QueryTerm => {
+      const isInitial = isInitialAt(queryWords, index);
+      return {
+        weight: isInitial ? MINOR_WORD_WEIGHT : getWordWeight(word),
+        isRequired: hasOnlyMinorWords || !(isInitial || isMinorWord(word)),
+        qualitiesByWord: this.#matchWord(word, isInitial || canBePrefix(queryWords, index)),
+      };
+    });
     const [rarestTerm] = terms
       .filter(({ isRequired }) => isRequired)
       .sort((left, right) => this.#countNames(left) - this.#countNames(right));

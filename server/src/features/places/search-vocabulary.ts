@@ -18,6 +18,8 @@ const SYNONYM_GROUPS = [
   'plaza pza',
   'saint st',
   'santa sta',
+  'nuestra ntra',
+  'senora sra',
   'mount mt',
   'fort ft',
   'general gral',
