@@ -10,6 +10,8 @@ const MODE_WEIGHTS = { walk: 1.8, bike: 1.5, bus: 1 } as const;
 /** What a second costs that the rider spends at the origin, or early at the destination. */
 const IDLE_WEIGHT = 0.8;
 const VEHICLE_PENALTY_S = 300;
+/** Added for each vehicle after the first, which the rider can miss. */
+const TRANSFER_PENALTY_S = 180;
 /** How early the rider reaches the first stop, if the requested time allows it. */
 const BOARDING_MARGIN_MS = 60_000;
 
@@ -106,7 +108,9 @@ export function createCandidate(stages: readonly Stage[], time: RequestedTime): 
   const vehicles = stages
     .filter(({ mode }) => mode !== 'walk')
     .map((stage) => (stage.mode === 'bus' ? stage.ride.route.lineIndex : 'bike'));
-  const effortS = sumWeightedDurationsS(stages) + waitS + vehicles.length * VEHICLE_PENALTY_S;
+  const penaltyS =
+    vehicles.length * VEHICLE_PENALTY_S + Math.max(0, vehicles.length - 1) * TRANSFER_PENALTY_S;
+  const effortS = sumWeightedDurationsS(stages) + waitS + penaltyS;
   return {
     stages,
     startMs,

@@ -1,7 +1,6 @@
 import { Piscina } from 'piscina';
 
-import type { PlanResult } from './plan-trip.ts';
-import type { PlanTask } from './planner-worker.ts';
+import type { PlanTask, PlanTaskResult } from './planner-worker.ts';
 import type { PlannerData } from './trip-planner.ts';
 
 /** About 3 s of work in a large city, well inside the app's 10 s timeout. */
@@ -9,7 +8,7 @@ const QUEUE_SIZE_PER_WORKER = 32;
 /** On Linux, lowers the workers' priority, so that saturated planning does not delay other requests. */
 const WORKER_NICE_INCREMENT = 5;
 
-export type PlannerPool = Piscina<PlanTask, PlanResult>;
+export type PlannerPool = Piscina<PlanTask, PlanTaskResult>;
 
 /** Worker threads that share the typed arrays of `data`. Piscina replaces a worker that crashes. */
 export function createPlannerPool(data: PlannerData, workerCount: number): PlannerPool {

@@ -1,6 +1,9 @@
 import { workerData } from 'node:worker_threads';
 
-import type { ParsedPlanRequest, PlanResult } from './plan-trip.ts';
+import { type PlanErrorCode, planResponseSchema } from '@ochava/contract';
+import { z } from 'zod';
+
+import type { ParsedPlanRequest } from './plan-trip.ts';
 import { createValueDecoder, type SharedValue } from './shared-value.ts';
 import { createTripPlanner, type LiveData } from './trip-planner.ts';
 
@@ -12,18 +15,24 @@ export interface PlanTask {
   readonly bikeStations: SharedValue;
 }
 
-function createTaskHandler(): (task: PlanTask) => PlanResult {
+/** The worker validates and serializes the response, which would otherwise block the main thread. */
+export type PlanTaskResult = { readonly json: string } | { readonly errorCode: PlanErrorCode };
+
+function createTaskHandler(): (task: PlanTask) => PlanTaskResult {
+  const responseSchema = z.compile(planResponseSchema);
   const planTrip = createTripPlanner(workerData);
   const decodeTripUpdates = createValueDecoder<LiveData['tripUpdates']>();
   const decodeAlerts = createValueDecoder<LiveData['alerts']>();
   const decodeBikeStations = createValueDecoder<LiveData['bikeStations']>();
-  return (task) =>
-    planTrip(task.request, {
+  return (task) => {
+    const result = planTrip(task.request, {
       nowMs: task.nowMs,
       tripUpdates: decodeTripUpdates(task.tripUpdates),
       alerts: decodeAlerts(task.alerts),
       bikeStations: decodeBikeStations(task.bikeStations),
     });
+    return 'errorCode' in result ? result : { json: JSON.stringify(responseSchema.parse(result)) };
+  };
 }
 
 export default createTaskHandler();

@@ -6,6 +6,7 @@ import {
   planRequestSchema,
   planResponseSchema,
 } from '@ochava/contract';
+import type { FastifyReply } from 'fastify';
 
 import { HttpError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
@@ -25,6 +26,11 @@ interface PlanningDependencies {
   readonly getRealtime: () => RealtimeSnapshot;
   readonly getAlerts: () => readonly Alert[];
   readonly getBikeStations: () => readonly BikeStation[];
+}
+
+/** Fastify sends a string as it is, without the route's response serializer. */
+function sendJson(reply: FastifyReply, json: string): FastifyReply {
+  return reply.type('application/json').send(json);
 }
 
 export function registerPlanningRoutes(
@@ -47,7 +53,7 @@ export function registerPlanningRoutes(
         response: { 200: planResponseSchema, 422: errorResponseSchema, 503: errorResponseSchema },
       },
     },
-    async (request) => {
+    async (request, reply) => {
       if (pool.queueSize >= pool.options.maxQueue) {
         const message = `The planner queue is at its limit of ${pool.options.maxQueue} requests`;
         throw new HttpError(503, 'planner_busy', message, { 'retry-after': '1' });
@@ -62,7 +68,7 @@ export function registerPlanningRoutes(
       if ('errorCode' in result) {
         throw new HttpError(422, result.errorCode, ERROR_MESSAGES[result.errorCode]);
       }
-      return result;
+      return sendJson(reply, result.json);
     },
   );
 }

@@ -21,7 +21,7 @@ export function findLaterDepartures(
   for (let call = network.getCallStart(stop); call < network.getCallEnd(stop); call++) {
     const route = network.getRoute(network.getCallRouteIndex(call));
     const position = network.getCallPosition(call);
-    if (route.lineIndex !== ride.route.lineIndex) continue;
+    if (route.lineIndex !== ride.route.lineIndex || !route.canBoard(position)) continue;
     if (!canRideToStop(route, position, getAlightingStop(ride))) continue;
 
     const firstIndex = route.findEarliestTrip(position, getBoardingTime(ride) + 1);

@@ -18,7 +18,7 @@ export interface StopGraph {
 /**
  * What RAPTOR searches: the routes of a time window, with realtime updates and alerts applied.
  *
- * Times are seconds since `epochMs`. A *call* is a (route, position) pair at which riders can board.
+ * Times are seconds since `epochMs`. A *call* is a (route, position) pair at a stop.
  */
 export class TransitNetwork implements StopGraph {
   readonly stops: readonly NetworkStop[];
@@ -93,7 +93,7 @@ export class TransitNetwork implements StopGraph {
   #visitCalls(onCall: (stop: number, routeIndex: number, position: number) => void): void {
     this.routes.forEach((route, routeIndex) => {
       for (let position = 0; position < route.stopCount; position++) {
-        if (route.canBoard(position)) onCall(route.getStop(position), routeIndex, position);
+        onCall(route.getStop(position), routeIndex, position);
       }
     });
   }

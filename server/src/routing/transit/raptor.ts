@@ -61,24 +61,36 @@ class RaptorSearch {
       this.#boardings.setLabel(stop, time + durationS, undefined);
     }
 
+    const targetRoutes = this.#collectTargetRoutes();
     const journeys: Journey[] = [];
     for (let round = 1; round <= maxRideCount; round++) {
-      for (const range of this.#collectRoutes()) this.#scanRoute(range);
-      this.#boardings.clearMarks();
-
+      // Routes to a target go first: they tighten the time limit, and the last round needs no others.
+      const ranges = this.#collectMarkedRoutes();
+      for (const range of ranges) if (targetRoutes.has(range.route)) this.#scanRoute(range);
       const label = this.#relaxTargets();
       if (label) journeys.push(traceJourney(label));
+      if (round === maxRideCount) break;
 
-      if (round < maxRideCount) {
-        for (const stop of this.#alightings.markedStops) this.#relaxFootpaths(stop);
-      }
+      for (const range of ranges) if (!targetRoutes.has(range.route)) this.#scanRoute(range);
+      this.#boardings.clearMarks();
+      for (const stop of this.#alightings.markedStops) this.#relaxFootpaths(stop);
       this.#alightings.clearMarks();
     }
     return journeys;
   }
 
-  /** The routes that serve a marked stop. */
-  #collectRoutes(): MarkedRange[] {
+  #collectTargetRoutes(): Set<Route> {
+    const network = this.#network;
+    const routes = new Set<Route>();
+    for (const stop of this.#query.targets.keys()) {
+      for (let call = network.getCallStart(stop); call < network.getCallEnd(stop); call++) {
+        routes.add(network.getRoute(network.getCallRouteIndex(call)));
+      }
+    }
+    return routes;
+  }
+
+  #collectMarkedRoutes(): MarkedRange[] {
     const network = this.#network;
     const ranges = new Array<MarkedRange>(network.routes.length);
     for (const stop of this.#boardings.markedStops) {
@@ -127,11 +139,9 @@ class RaptorSearch {
       }
 
       if (!boardings.isMarked(stop) || !route.canBoard(position)) continue;
-      const earliestTripIndex = route.findEarliestTrip(
-        position,
-        boardings.getTime(stop),
-        tripIndex,
-      );
+      const readyTime = boardings.getTime(stop);
+      if (readyTime >= timeLimit || (trip && trip.getDepartureTime(position) < readyTime)) continue;
+      const earliestTripIndex = route.findEarliestTrip(position, readyTime, tripIndex);
       if (earliestTripIndex < tripIndex) {
         tripIndex = earliestTripIndex;
         trip = route.trips[tripIndex];
