@@ -29,7 +29,7 @@ const RIGHT_ANGLE_TURN_COST = 160;
 const WAYPOINT_RADIUS_M = 130;
 const MIN_TERMINAL_EDGE_LENGTH_M = 50;
 
-export function isDrivable({ street, isForward }: Edge): boolean {
+function isDrivable({ street, isForward }: Edge): boolean {
   return street.tags.highway in COST_FACTORS && (isForward || street.tags.oneway !== 'yes');
 }
 

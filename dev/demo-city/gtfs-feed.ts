@@ -1,3 +1,5 @@
+import { formatGtfsTime } from '@ochava/server/city/gtfs/gtfs-values.ts';
+import { WEEKDAYS } from '@ochava/server/routing/timetable-calendar.ts';
 import { zipSync } from 'fflate';
 import Papa from 'papaparse';
 
@@ -24,7 +26,6 @@ interface Trip {
 }
 
 const SERVICE_ID = 'daily';
-const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 /** A service day runs from 05:00 to 29:00, so night trips have times past 24:00. */
 const SERVICE_START_MIN = 5 * 60;
 const NIGHT_START_MIN = 23 * 60;
@@ -142,7 +143,7 @@ function createStopTimeRows(
     const stop = stopsByEdge.get(edge);
     if (stop) {
       const time = formatGtfsTime(
-        startSeconds + (edgeStartM + stop.alongM) / BUS_SPEED_METERS_PER_SECOND,
+        startSeconds + Math.floor((edgeStartM + stop.alongM) / BUS_SPEED_METERS_PER_SECOND),
       );
       rows.push({
         trip_id: id,
@@ -155,10 +156,4 @@ function createStopTimeRows(
     edgeStartM += calculateLength(edge);
   }
   return rows;
-}
-
-function formatGtfsTime(seconds: number): string {
-  return [seconds / 3600, (seconds / 60) % 60, seconds % 60]
-    .map((part) => String(Math.floor(part)).padStart(2, '0'))
-    .join(':');
 }

@@ -112,7 +112,7 @@ export const AVENUES: readonly Street[] = [
     path: createSmoothPath([[4300, 4300], [2350, 2000], [1800, 300], [2250, -1100], [3300, -1900], [5600, -2200]]),
   },
   {
-    tags: { name: 'Crescent Boulevard', highway: 'primary' },
+    tags: { name: 'Crescent Boulevard', highway: 'primary', cycleway: 'lane' },
     path: toClosedPath(createSmoothRing([
       [-2900, 100], [-2350, -1750], [-300, -2350], [1900, -2000], [2850, -500], [2700, 1500], [1300, 2250], [-700, 2350], [-2350, 1800],
     ])),
