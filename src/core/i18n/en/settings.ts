@@ -43,6 +43,9 @@ export const settings = {
       cardsTitle: 'Cards and ID',
       cardsText:
         'A card or ID number is sent only to find a card or its balance. Card photos are read on this phone and deleted.',
+      voiceTitle: 'Your voice',
+      voiceText:
+        'Speech is recognized on this phone. Where the phone cannot do that, you choose between its online recognizer and typing.',
       taxiTitle: 'Taxi',
       taxiText: 'Your pickup, note and phone number go to taxi dispatch when you order.',
     },

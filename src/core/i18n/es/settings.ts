@@ -45,6 +45,9 @@ export const settings: typeof english = {
       cardsTitle: 'Tarjetas y documento',
       cardsText:
         'El número de tarjeta o documento solo se envía para buscar una tarjeta o su saldo. Las fotos de la tarjeta se leen en este teléfono y se borran.',
+      voiceTitle: 'Tu voz',
+      voiceText:
+        'La voz se reconoce en este teléfono. Si el teléfono no puede hacerlo, eliges entre su reconocimiento en línea y escribir.',
       taxiTitle: 'Taxi',
       taxiText: 'Al pedir un taxi, la central recibe tu punto de partida, tu nota y tu teléfono.',
     },

@@ -1,11 +1,10 @@
 import { type Arrival, calculateDistanceMeters } from '@ochava/contract';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { i18n as I18n, TFunction } from 'i18next';
 
 import type { LocationFix } from '@/core/device/location-service';
 import { createFormatters, type Formatters } from '@/core/i18n/formatters';
 
-import { type Alarm, getAlarmPoint } from '../domain/alarm';
+import { type Alarm, getAlarmPoint, getMinutesToArrival } from '../domain/alarm';
 import { type AlarmEvent, isInsideAlarmRadius } from '../domain/alarm-triggers';
 
 /** UTC, "no currency" and "world". */
@@ -55,7 +54,7 @@ function formatVehicleMessage(
   { now, formatters }: MessageContext,
 ): AlarmMessage {
   const { t, formatSpokenDuration } = formatters;
-  const minutes = differenceInMinutes(arrival.arrivalTime, now, { roundingMethod: 'ceil' });
+  const minutes = getMinutesToArrival(arrival, now);
   const values = {
     vehicle: t(`transit.vehicles.${arrival.line.vehicleType}`),
     line: formatAlarmTarget(alarm, t),

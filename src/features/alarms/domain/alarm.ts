@@ -1,4 +1,5 @@
 import { type Arrival, arrivalSchema, instantSchema, type Point } from '@ochava/contract';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { err, ok, type Result } from 'neverthrow';
 import { z } from 'zod';
 
@@ -67,6 +68,10 @@ export function createProximityAlarm(
 /** Uses the last prediction even if it is stale: the schedule would be late for an early vehicle. */
 export function getVehicleAlarmTimeMs(arrival: Arrival): number {
   return Date.parse(arrival.arrivalTime) - VEHICLE_ALARM_LEAD_MINUTES * 60_000;
+}
+
+export function getMinutesToArrival({ arrivalTime }: Arrival, now: Date): number {
+  return Math.max(0, differenceInMinutes(arrivalTime, now, { roundingMethod: 'ceil' }));
 }
 
 export function createVehicleAlarm(

@@ -1,5 +1,6 @@
 import {
   createPolyline,
+  type IntermediateStop,
   type Leg,
   legSchema,
   type Point,
@@ -88,12 +89,17 @@ export function getFinalApproachStartM(leg: GuidedLeg): number {
   return Math.min(previousStopM + STOP_DEPARTURE_DISTANCE_M, leg.lengthM - MIN_FINAL_APPROACH_M);
 }
 
+/** The intermediate stops that the vehicle has not left yet. */
+export function listRemainingStops(leg: GuidedLeg, alongM: number): IntermediateStop[] {
+  if (alongM >= getFinalApproachStartM(leg)) return [];
+  return leg.intermediateStops.filter(
+    (_stop, index) => alongM < (leg.stopDistancesM[index] ?? 0) + STOP_DEPARTURE_DISTANCE_M,
+  );
+}
+
 /** Includes the alighting stop, so 1 means the final approach. */
 export function countRemainingStops(leg: GuidedLeg, alongM: number): number {
-  if (alongM >= getFinalApproachStartM(leg)) return 1;
-  return (
-    1 + leg.stopDistancesM.filter((stopM) => alongM < stopM + STOP_DEPARTURE_DISTANCE_M).length
-  );
+  return listRemainingStops(leg, alongM).length + 1;
 }
 
 export function listRemainingTurns(leg: GuidedLeg, alongM: number): Turn[] {

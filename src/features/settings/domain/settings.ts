@@ -1,13 +1,19 @@
 import { languageSchema } from '@ochava/contract';
 import { z } from 'zod';
 
-export const SPEECH_RATE_RANGE = { min: 0.5, max: 2, step: 0.25 } as const;
-export const ALARM_RADIUS_RANGE_M = { min: 100, max: 1000, step: 50 } as const;
+export const SPEECH_RATES = [0.5, 0.75, 0.9, 1, 1.1, 1.25, 1.5, 1.75, 2];
+export const ALARM_RADII_M = [100, 200, 300, 400, 500, 600, 700, 800, 900, 1000];
 
 export const settingsSchema = z.object({
   voiceOn: z.boolean(),
-  speechRate: z.number().min(SPEECH_RATE_RANGE.min).max(SPEECH_RATE_RANGE.max),
-  alarmRadiusM: z.int().min(ALARM_RADIUS_RANGE_M.min).max(ALARM_RADIUS_RANGE_M.max),
+  speechRate: z
+    .number()
+    .min(Math.min(...SPEECH_RATES))
+    .max(Math.max(...SPEECH_RATES)),
+  alarmRadiusM: z
+    .int()
+    .min(Math.min(...ALARM_RADII_M))
+    .max(Math.max(...ALARM_RADII_M)),
   vibrate: z.boolean(),
   accessibilityHints: z.boolean(),
   language: z.enum(['system', ...languageSchema.options]),

@@ -1,0 +1,44 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ComponentProps } from 'react';
+import { useStore } from 'zustand';
+
+import { useAppCore } from '@/core/app-core';
+import type { Banner } from '@/core/components/banner';
+import { useFormatters } from '@/core/i18n/use-formatters';
+
+import { ALARM_PERMISSION_NAMES } from './alarm-permissions';
+import { useAlarmService } from './alarm-service';
+
+const NOTICE_ICONS = {
+  location: MapPinOff,
+  preciseLocation: LocateOff,
+  backgroundLocation: LockKeyhole,
+  notifications: BellOff,
+};
+
+/** The banner for the most important permission that alarms lack, or null. */
+export function usePermissionNotice(): ComponentProps<typeof Banner> | null {
+  const { t } = useFormatters();
+  const { openSystemSettings } = useAppCore();
+  const { store, permissions } = useAlarmService();
+  const { statuses } = useStore(permissions.store);
+  const hasRequestedPermissions = useStore(store, (state) => state.hasRequestedPermissions);
+
+  const name =
+    statuses && ALARM_PERMISSION_NAMES.find((candidate) => statuses[candidate] !== 'granted');
+  if (!name) return null;
+  const canPrompt = statuses[name] === 'undetermined';
+  if (canPrompt && !hasRequestedPermissions) return null;
+
+  return {
+    tone: 'warning',
+    icon: NOTICE_ICONS[name],
+    title: t(`alarms.notice.${name}Title`),
+    message: t(`alarms.notice.${name}Message`),
+    actionTitle: t(canPrompt ? 'alarms.permission.allow' : 'common.openSettings'),
+    onPress: canPrompt ? () => void permissions.requestMissingPermissions() : openSystemSettings,
+  };
+}

@@ -1,0 +1,117 @@
+import { type Href, useRouter } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Flag from 'lucide-react-native/icons/flag';
+import Signpost from 'lucide-react-native/icons/signpost';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useAppCore } from '@/core/app-core';
+import { AppText } from '@/core/components/app-text';
+import { IconButton } from '@/core/components/icon-button';
+import { IconCircle } from '@/core/components/icon-circle';
+import { Panel } from '@/core/components/panel';
+import { Tag } from '@/core/components/tag';
+import { Touchable } from '@/core/components/touchable';
+import { VEHICLE_ICONS } from '@/core/components/vehicle-icons';
+import { useIsLargeText } from '@/core/device/display-metrics';
+import { useCurrentLocation } from '@/core/device/use-current-location';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { getStopHref } from '@/core/navigation/hrefs';
+import { useTheme } from '@/core/theme/theme';
+import { ICON_SIZES, RADII, SPACING } from '@/core/theme/tokens';
+
+import { formatAlarmTarget } from '../data/alarm-messages';
+import { useAlarmService } from '../data/alarm-service';
+import type { Alarm } from '../domain/alarm';
+import { describeAlarm } from './describe-alarm';
+
+function getAlarmHref({ guidance, arrival, targetId }: Alarm): Href {
+  return guidance ? '/guidance' : getStopHref({ id: arrival?.stopId ?? targetId });
+}
+
+function AlarmIcon({ alarm }: { readonly alarm: Alarm }): ReactNode {
+  if (alarm.arrival) return <IconCircle icon={VEHICLE_ICONS[alarm.arrival.line.vehicleType]} />;
+  return alarm.type === 'destination' ? (
+    <IconCircle icon={Flag} tone="bike" />
+  ) : (
+    <IconCircle icon={Signpost} tone="accent" />
+  );
+}
+
+export function ActiveAlarmCard({
+  alarm,
+  now,
+}: {
+  readonly alarm: Alarm;
+  readonly now: Date;
+}): ReactNode {
+  const formatters = useFormatters();
+  const { t, formatSpokenDistance, formatSpokenDuration } = formatters;
+  const { colors } = useTheme();
+  const { showToast } = useAppCore();
+  const { deleteAlarm } = useAlarmService();
+  const { location } = useCurrentLocation();
+  const isLargeText = useIsLargeText();
+  const router = useRouter();
+
+  const target = formatAlarmTarget(alarm, t);
+  const visible = describeAlarm(alarm, { now, location }, formatters);
+  const spoken = describeAlarm(
+    alarm,
+    { now, location },
+    { t, formatDistance: formatSpokenDistance, formatDuration: formatSpokenDuration },
+  );
+  const handleDelete = (): void => void deleteAlarm(alarm).then(showToast);
+
+  return (
+    <Swipeable
+      containerStyle={styles.container}
+      onSwipeableOpen={handleDelete}
+      renderRightActions={() => (
+        <View aria-hidden style={[styles.swipeAction, { backgroundColor: colors.danger }]}>
+          <Trash size={ICON_SIZES.medium} color={colors.surface} />
+        </View>
+      )}
+    >
+      <Panel style={styles.row}>
+        <Touchable
+          label={[target, spoken.status, spoken.trigger].filter(Boolean).join('. ')}
+          onPress={() => router.push(getAlarmHref(alarm))}
+          style={[styles.row, styles.content]}
+        >
+          {!isLargeText && <AlarmIcon alarm={alarm} />}
+          <View style={styles.texts}>
+            <AppText variant="headline">{target}</AppText>
+            {visible.status !== null && (
+              <AppText variant="secondary" weight="semibold" color="primary">
+                {visible.status}
+              </AppText>
+            )}
+            <Tag icon={BellRing} text={visible.trigger} />
+          </View>
+        </Touchable>
+        <IconButton
+          icon={Trash}
+          variant="muted"
+          label={t('alarms.row.delete', { target })}
+          onPress={handleDelete}
+        />
+      </Panel>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { borderRadius: RADII.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  content: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
+  swipeAction: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+  },
+});

@@ -1,0 +1,105 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AccessibleGroup } from '@/core/components/accessible-group';
+import { AppText } from '@/core/components/app-text';
+import { QuantityText } from '@/core/components/quantity-text';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { useTheme } from '@/core/theme/theme';
+import { RADII, SPACING } from '@/core/theme/tokens';
+
+import { getTravelledM, type GuidanceState, hasArrived } from '../domain/guidance-state';
+import { getLegDurationMs, getTravelledRatio } from '../domain/guided-leg';
+import { estimateArrivalTime } from '../domain/trip-estimate';
+
+/** One segment per leg, in proportion to its duration. */
+function ProgressBar({ state }: { readonly state: GuidanceState }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.bar}>
+      {state.legs.map((leg, legIndex) => {
+        const percent = 100 * getTravelledRatio(leg, getTravelledM(state, legIndex));
+        return (
+          <View
+            key={legIndex}
+            style={[
+              styles.segment,
+              { flexGrow: getLegDurationMs(leg), backgroundColor: colors.divider },
+            ]}
+          >
+            <View style={{ flex: 1, width: `${percent}%`, backgroundColor: colors.primary }} />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TripSummary({
+  state,
+  now,
+}: {
+  readonly state: GuidanceState;
+  readonly now: Date;
+}): ReactNode {
+  const { t, formatClockTime, formatDistance, formatSpokenDistance, formatSpokenDuration } =
+    useFormatters();
+  const target = state.destinationName;
+
+  if (hasArrived(state)) {
+    const distanceM = state.legs.reduce((totalM, leg) => totalM + leg.lengthM, 0);
+    return (
+      <AccessibleGroup
+        label={`${target}, ${t('guidance.travelled', { distance: formatSpokenDistance(distanceM) })}`}
+        style={styles.summary}
+      >
+        <View>
+          <AppText variant="title">{target}</AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {t('guidance.travelled', { distance: formatDistance(distanceM) })}
+          </AppText>
+        </View>
+        <ProgressBar state={state} />
+      </AccessibleGroup>
+    );
+  }
+
+  const arrivalTime = estimateArrivalTime(state, now);
+  const time = formatClockTime(arrivalTime);
+  const minutes = differenceInMinutes(arrivalTime, now, { roundingMethod: 'ceil' });
+  return (
+    <AccessibleGroup
+      label={t('guidance.summary', { target, time, duration: formatSpokenDuration(minutes) })}
+      style={styles.summary}
+    >
+      <View style={styles.figures}>
+        <AppText variant="title">
+          {time}
+          <AppText variant="secondary" color="textSecondary">{` ${t('guidance.arrival')}`}</AppText>
+        </AppText>
+        <QuantityText value={minutes} unit={t('units.minuteSymbol')} />
+      </View>
+      <ProgressBar state={state} />
+    </AccessibleGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.md, paddingVertical: SPACING.xs },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  bar: { flexDirection: 'row', gap: 3 },
+  segment: {
+    flexBasis: SPACING.lg,
+    flexShrink: 1,
+    height: SPACING.sm,
+    borderRadius: RADII.round,
+    overflow: 'hidden',
+  },
+});

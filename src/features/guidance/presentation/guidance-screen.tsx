@@ -1,0 +1,65 @@
+import { useRouter } from 'expo-router';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useNow } from '@/core/api/use-now';
+import { EmptyState } from '@/core/components/empty-state';
+import { MapScreen } from '@/core/components/map-screen';
+import { Screen } from '@/core/components/screen';
+import { useFormatters } from '@/core/i18n/use-formatters';
+
+import { useGuidanceService } from '../data/guidance-service';
+import { type GuidanceState, hasArrived } from '../domain/guidance-state';
+import { AlarmToggles } from './_alarm-toggles';
+import { GuidanceControls } from './_guidance-controls';
+import { GuidanceNotices } from './_guidance-notices';
+import { InstructionCard } from './_instruction-card';
+import { MapButtons } from './_map-buttons';
+import { TripSummary } from './_trip-summary';
+import { useGuidanceMap } from './use-guidance-map';
+import { useKeepAwakeWhileFocused } from './use-keep-awake-while-focused';
+
+function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNode {
+  const now = useNow();
+  const { map, recenterMap } = useGuidanceMap(state);
+  const isRunning = !hasArrived(state);
+  useKeepAwakeWhileFocused(isRunning);
+
+  return (
+    <MapScreen
+      map={map}
+      sheetRatio={0.6}
+      topBar={<InstructionCard state={state} now={now} />}
+      legend={<MapButtons state={state} onRecenter={recenterMap} />}
+      header={<TripSummary state={state} now={now} />}
+      footer={<GuidanceControls isRunning={isRunning} />}
+    >
+      {isRunning && <GuidanceNotices state={state} />}
+      {isRunning && <AlarmToggles state={state} />}
+    </MapScreen>
+  );
+}
+
+export function GuidanceScreen(): ReactNode {
+  const { t } = useFormatters();
+  const router = useRouter();
+  const { guidance } = useStore(useGuidanceService().store);
+  if (guidance) return <RunningGuidance state={guidance} />;
+
+  return (
+    <Screen title={t('guidance.title')}>
+      <EmptyState
+        icon={Navigation}
+        title={t('guidance.empty.title')}
+        message={t('guidance.empty.message')}
+        action={{
+          title: t('guidance.empty.action'),
+          icon: Route,
+          onPress: () => router.replace('/plan'),
+        }}
+      />
+    </Screen>
+  );
+}
