@@ -1,4 +1,5 @@
 import { calculateBearingDegrees, createPolyline, getPointAlong } from '@ochava/contract';
+import { parseRunId } from '@ochava/server/city/gtfs/gtfs-values.ts';
 import type { Timetable } from '@ochava/server/routing/timetable.ts';
 import { MILLISECONDS_PER_DAY } from '@ochava/server/routing/timetable-calendar.ts';
 import { addHours } from 'date-fns/addHours';
@@ -11,8 +12,6 @@ const { Alert, FeedMessage, TripDescriptor } = bindings.transit_realtime;
 
 const FIRST_VEHICLE_NUMBER = 1000;
 const BEARING_SAMPLE_DISTANCE_M = 5;
-/** The id that the timetable gives to one run of a frequency-based trip. */
-const FREQUENCY_RUN_ID_PATTERN = /^(?<tripId>.+)@(?<startTime>\d+:\d\d:\d\d)$/;
 
 export function encodeTripUpdates(timetable: Timetable, nowMs: number): Uint8Array {
   const entities = simulateTrips(timetable, nowMs).map((trip) => ({
@@ -86,7 +85,7 @@ function describeTrip(timetable: Timetable, trip: SimulatedTrip): Realtime.ITrip
   const { CANCELED, SCHEDULED } = TripDescriptor.ScheduleRelationship;
   const tripId = timetable.getTripId(trip.tripIndex);
   return {
-    ...(FREQUENCY_RUN_ID_PATTERN.exec(tripId)?.groups ?? { tripId }),
+    ...(parseRunId(tripId) ?? { tripId }),
     startDate: trip.serviceDay.date.replaceAll('-', ''),
     scheduleRelationship: trip.isCancelled ? CANCELED : SCHEDULED,
   };
