@@ -1,0 +1,50 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+const CONTROL_ROLES = [
+  'button',
+  'checkbox',
+  'combobox',
+  'link',
+  'radio',
+  'searchbox',
+  'slider',
+  'switch',
+  'tab',
+  'textbox',
+] as const;
+const MAX_HTML_LENGTH = 240;
+
+/** One line for each serious or critical axe finding, and for each control without a name. */
+export async function findAccessibilityProblems(page: Page): Promise<string[]> {
+  return [...(await findAxeViolations(page)), ...(await findUnnamedControls(page))];
+}
+
+async function findAxeViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    // Legacy mode analyzes in the page itself, without opening a second one.
+    .setLegacyMode()
+    .options({ iframes: false, resultTypes: ['violations'] })
+    // This rule is about scrolling with a desktop keyboard, and has no counterpart on a phone.
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${abbreviateHtml(html)}\n${failureSummary}`),
+    );
+}
+
+async function findUnnamedControls(page: Page): Promise<string[]> {
+  const unnamedControls = CONTROL_ROLES.map((role) => page.getByRole(role, { name: /^$/ })).reduce(
+    (union, locator) => union.or(locator),
+  );
+  const htmlFragments = await unnamedControls.evaluateAll((elements) =>
+    elements.map(({ outerHTML }) => outerHTML),
+  );
+  return htmlFragments.map((html) => `no accessible name: ${abbreviateHtml(html)}`);
+}
+
+function abbreviateHtml(html: string): string {
+  return html.replace(/ (class|style)="[^"]*"/g, '').slice(0, MAX_HTML_LENGTH);
+}
