@@ -1,4 +1,4 @@
-import type { CardStatus, Coordinate, TaxiStatus } from '@ochava/contract';
+import type { Alert, CardStatus, Coordinate, EditableAlert, TaxiStatus } from '@ochava/contract';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export const ROLES = ['editor', 'fare-system', 'dispatcher'] as const;
@@ -63,9 +63,21 @@ interface ToursTable {
   readonly createdAt: Generated<Date>;
 }
 
+interface AlertsTable {
+  readonly id: Generated<string>;
+  readonly version: Generated<number>;
+  /** What the editor wrote. */
+  readonly draft: JSONColumnType<Omit<EditableAlert, 'id' | 'version' | 'affectedSegments'>>;
+  /** What the server derived from `draft` when it was saved. */
+  readonly impact: JSONColumnType<Pick<Alert, 'lineIds' | 'temporaryStops' | 'affectedSegments'>>;
+  readonly endsAt: Date | null;
+  readonly createdAt: Generated<Date>;
+}
+
 /** Tables and columns are snake_case in PostgreSQL and camelCase in queries. */
 export interface Tables {
   readonly accessTokens: AccessTokensTable;
+  readonly alerts: AlertsTable;
   readonly auditLog: AuditLogTable;
   readonly cards: CardsTable;
   readonly taxiRequests: TaxiRequestsTable;

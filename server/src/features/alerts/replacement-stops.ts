@@ -1,0 +1,95 @@
+import {
+  type AffectedSegment,
+  type Alert,
+  createPolyline,
+  findAlertEffects,
+  findNearest,
+  type Point,
+  projectOntoPolyline,
+  type ReplacementStop,
+  type TemporaryStop,
+} from '@ochava/contract';
+
+import type { NetworkDirection, TransitNetwork } from './transit-network.ts';
+
+/** A bus serves a temporary stop that is within this distance of its path. */
+export const MAX_TEMPORARY_STOP_OFFSET_M = 60;
+const MAX_REPLACEMENT_DISTANCE_M = 2000;
+
+interface ReplacementSources {
+  readonly network: TransitNetwork;
+  readonly temporaryStops: readonly TemporaryStop[];
+  /** The segments in force at the same time, whose closed stops replace no other. */
+  readonly concurrentSegments: readonly AffectedSegment[];
+}
+
+interface Candidate extends Point {
+  readonly id: string;
+  readonly name: string;
+  readonly code: string | null;
+}
+
+function listOpenStops(direction: NetworkDirection, sources: ReplacementSources): Candidate[] {
+  const closedStopIds = sources.concurrentSegments
+    .filter(({ lineId }) => lineId === direction.lineId)
+    .filter(({ directionId }) => directionId === direction.directionId)
+    .flatMap((segment) => segment.closedStopIds);
+  // Nobody can board at the last stop.
+  return direction.stops.slice(0, -1).filter(({ id }) => !closedStopIds.includes(id));
+}
+
+/**
+ * Gives each closed stop of `segment` the nearest stop that the same line and direction still
+ * serves. A temporary stop always replaces the closed stop that is nearest to it.
+ */
+export function addReplacementStops(
+  segment: AffectedSegment,
+  sources: ReplacementSources,
+): AffectedSegment {
+  const { network } = sources;
+  const closedStops = segment.closedStopIds.flatMap((stopId) => network.getStop(stopId) ?? []);
+  const [direction] = network.listDirections(segment.lineId, segment.directionId);
+  if (!direction || closedStops.length === 0) return segment;
+
+  const path = createPolyline(segment.shape ?? direction.shape);
+  const temporaryStops = sources.temporaryStops
+    .filter((stop) => projectOntoPolyline(path, stop).offsetM <= MAX_TEMPORARY_STOP_OFFSET_M)
+    .map((stop): Candidate => ({ ...stop, code: null }));
+  const candidates = [...temporaryStops, ...listOpenStops(direction, sources)];
+
+  const replacementStops = closedStops.flatMap((closedStop): ReplacementStop[] => {
+    const ownStops = temporaryStops.filter(
+      (stop) => findNearest(closedStops, stop).at(0)?.id === closedStop.id,
+    );
+    return findNearest(ownStops.length > 0 ? ownStops : candidates, closedStop, {
+      maxCount: 1,
+      radiusM: MAX_REPLACEMENT_DISTANCE_M,
+    }).map(({ id, code, name, lat, lon, distanceM }) => {
+      return { closedStopId: closedStop.id, stopId: id, code, name, lat, lon, distanceM };
+    });
+  });
+  return { ...segment, replacementStops };
+}
+
+function startsBeforeEnd({ start }: Alert, { end }: Alert): boolean {
+  return end === null || Date.parse(start) < Date.parse(end);
+}
+
+/** Chooses the replacement stops of all alerts so that none is closed by another at the same time. */
+export function assignReplacementStops(alerts: readonly Alert[], network: TransitNetwork): Alert[] {
+  return alerts.map((alert) => {
+    const concurrentAlerts = alerts.filter(
+      (other) => startsBeforeEnd(alert, other) && startsBeforeEnd(other, alert),
+    );
+    const affectedSegments = alert.affectedSegments.map((segment) =>
+      addReplacementStops(segment, {
+        network,
+        temporaryStops: alert.temporaryStops,
+        concurrentSegments: findAlertEffects(concurrentAlerts, segment).map(
+          (effect) => effect.segment,
+        ),
+      }),
+    );
+    return { ...alert, affectedSegments };
+  });
+}

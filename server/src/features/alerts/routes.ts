@@ -1,0 +1,95 @@
+import {
+  type Alert,
+  alertsResponseSchema,
+  type City,
+  type Line,
+  type Stop,
+} from '@ochava/contract';
+
+import type { Queryable } from '../../core/database/database.ts';
+import { type FeedPoller, startFeedPoller } from '../../core/feed-poller.ts';
+import type { HttpServer } from '../../core/http-server.ts';
+import { startPeriodicTask } from '../../core/periodic-task.ts';
+import { registerReferenceRoute } from '../../core/reference-route.ts';
+import type { StreetGraph } from '../../routing/street/street-graph.ts';
+import { StreetRouter } from '../../routing/street/street-router.ts';
+import type { PlaceIndex } from '../places/place-index.ts';
+import { decodeFeedMessage } from '../realtime/decode-feed-message.ts';
+import { ALERTS_TAG, registerAlertAdminRoutes } from './admin-routes.ts';
+import { AlertStore } from './alert-store.ts';
+import { convertFeedAlerts } from './feed-alerts.ts';
+import { TransitNetwork } from './transit-network.ts';
+
+/** How soon a replica learns of a change that another one has written. */
+const DATABASE_POLL_INTERVAL_MS = 2000;
+const FEED_POLL_INTERVAL_MS = 20_000;
+
+interface AlertDependencies {
+  readonly database: Queryable;
+  readonly city: Pick<City, 'timeZone'>;
+  readonly lines: readonly Line[];
+  readonly stops: readonly Stop[];
+  readonly streetGraph: StreetGraph;
+  readonly placeIndex: PlaceIndex;
+  /** The GTFS-Realtime alerts feed. */
+  readonly feedUrl?: string;
+}
+
+interface AlertService {
+  /** The active and upcoming alerts: the same array until one of them changes. */
+  readonly getAlerts: () => readonly Alert[];
+  /** The caller stops it. */
+  readonly alertFeed: FeedPoller<Alert[]> | undefined;
+}
+
+function startAlertFeed(
+  url: string,
+  network: TransitNetwork,
+  store: AlertStore,
+): FeedPoller<Alert[]> {
+  return startFeedPoller({
+    name: 'alerts',
+    intervalMs: FEED_POLL_INTERVAL_MS,
+    load: async (download) => convertFeedAlerts(decodeFeedMessage(await download(url)), network),
+    onValue: (alerts) => store.setFeedAlerts(alerts),
+  });
+}
+
+/** Resolves once the stored alerts are loaded, and keeps them current until `server` closes. */
+export async function registerAlertRoutes(
+  server: HttpServer,
+  dependencies: AlertDependencies,
+): Promise<AlertService> {
+  const { database, city, streetGraph, placeIndex, feedUrl } = dependencies;
+  const network = new TransitNetwork(dependencies);
+  const geography = { network, streetRouter: new StreetRouter(streetGraph), placeIndex };
+  const store = new AlertStore({ database, geography, timeZone: city.timeZone });
+  await store.loadEditorAlerts();
+
+  const logLoadError = (error: unknown): void =>
+    server.log.warn({ cause: String(error) }, 'alerts were not reloaded');
+  const databasePoll = startPeriodicTask({
+    run: () => store.loadEditorAlerts(),
+    getIntervalMs: () => DATABASE_POLL_INTERVAL_MS,
+    onError: logLoadError,
+  });
+  server.addHook('preClose', () => databasePoll.stop());
+
+  registerReferenceRoute(server, {
+    url: '/alerts',
+    tag: ALERTS_TAG,
+    summary: 'List the active and upcoming alerts',
+    schema: alertsResponseSchema,
+    getBody: () => store.getResponse(),
+  });
+  registerAlertAdminRoutes(server, {
+    database,
+    geography,
+    onWrite: () => store.loadEditorAlerts().catch(logLoadError),
+  });
+
+  return {
+    getAlerts: () => store.getResponse().alerts,
+    alertFeed: feedUrl ? startAlertFeed(feedUrl, network, store) : undefined,
+  };
+}
