@@ -13,7 +13,6 @@ const FEED_PATHS = [
   ...readdirSync(getDataPath('gbfs')).map((name) => `gbfs/${name}`),
   'cities/rosario/gbfs',
 ];
-const SCOOTER_TYPE_IDS: Record<string, string> = { 'gbfs/v2.3-chicago': '3' };
 
 /** Every address is relative, so that no request leaves the loopback server. */
 function readDiscoveryFile(directory: string) {
@@ -51,19 +50,15 @@ for (const feedPath of FEED_PATHS) {
     assert.equal((await pollStations(directory)).length, expectedCount);
   });
 
-  test(`${feedPath} has the published counts, less scooters, at each installed station`, async () => {
+  test(`${feedPath} has the published counts at each installed station`, async () => {
     const stationsById = new Map(
       (await pollStations(directory)).map((station) => [station.id, station]),
     );
 
     for (const status of readRawStations('station_status.json')) {
       if (!status.is_installed) continue;
-      const scooters = status.vehicle_types_available?.find(
-        (type) => type.vehicle_type_id === SCOOTER_TYPE_IDS[feedPath],
-      );
       assert.partialDeepStrictEqual(stationsById.get(status.station_id), {
-        bikes:
-          (status.num_bikes_available ?? status.num_vehicles_available) - (scooters?.count ?? 0),
+        bikes: status.num_bikes_available ?? status.num_vehicles_available,
         docks: status.num_docks_available,
       });
     }

@@ -34,6 +34,10 @@ const EXPECTED_STATION = {
   isReturning: true,
   updatedAt: PUBLISHED_AT,
 };
+const THREE_BIKES_TWO_SCOOTERS = [
+  { vehicle_type_id: 'b', count: 3 },
+  { vehicle_type_id: 's', count: 2 },
+];
 const CLOSED = { bikes: 0, docks: 0, isRenting: false, isReturning: false };
 
 function createFile(data: unknown) {
@@ -98,9 +102,15 @@ for (const [title, informationChange, statusChange, expectedChange] of [
     { capacity: 15 },
   ],
   [
-    'does not count scooters as bikes',
+    'removes scooters from a total that includes them',
     {},
-    { vehicle_types_available: [{ vehicle_type_id: 's', count: 2 }] },
+    { vehicle_types_available: THREE_BIKES_TWO_SCOOTERS },
+    { bikes: 3 },
+  ],
+  [
+    'keeps a total that already excludes scooters',
+    {},
+    { num_bikes_available: 3, vehicle_types_available: THREE_BIKES_TWO_SCOOTERS },
     { bikes: 3 },
   ],
   ['reads a negative count as 0', {}, { num_docks_available: -1 }, { docks: 0 }],

@@ -36,12 +36,16 @@ function getAvailability(
   const docks =
     status.num_docks_available ??
     (capacity ? Math.max(0, capacity - occupiedCount) : UNLIMITED_DOCK_COUNT);
-  const nonBikeCount = status.vehicle_types_available
-    .filter(({ vehicle_type_id }) => nonBikeTypeIds.has(vehicle_type_id))
-    .reduce((total, { count }) => total + count, 0);
+  // Some feeds count scooters in the total and some do not, so the bikes are counted by type.
+  const typeCounts = status.vehicle_types_available;
+  const bikeTypeCounts = typeCounts.filter((type) => !nonBikeTypeIds.has(type.vehicle_type_id));
+  const bikes =
+    bikeTypeCounts.length === typeCounts.length
+      ? vehicleCount
+      : bikeTypeCounts.reduce((total, { count }) => total + count, 0);
 
   return {
-    bikes: Math.max(0, vehicleCount - nonBikeCount),
+    bikes: Math.min(bikes, vehicleCount),
     docks,
     capacity: Math.max(capacity ?? 0, occupiedCount + docks + (status.num_docks_disabled ?? 0)),
     isRenting: status.is_renting,
