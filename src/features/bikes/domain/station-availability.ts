@@ -1,0 +1,67 @@
+import {
+  type BikeStation,
+  canRentBike,
+  canReturnBike,
+  findNearest,
+  type Point,
+  type WithDistance,
+} from '@ochava/contract';
+
+const MAX_LOW_COUNT = 2;
+/** Stations of a healthy feed report at least every few minutes. */
+const STALE_AFTER_MS = 300_000;
+
+/** What the rider needs from a station: a bike to take, or a free dock to return one. */
+export type StationResource = 'bikes' | 'docks';
+
+export interface StationAvailability {
+  readonly level: 'good' | 'low' | 'none' | 'closed';
+  readonly count: number;
+  readonly isStale: boolean;
+}
+
+export type StationProblem = 'closed' | 'notRenting' | 'notReturning' | 'empty' | 'full';
+
+export function isStationStale(station: BikeStation, now: Date): boolean {
+  return now.getTime() - Date.parse(station.updatedAt) > STALE_AFTER_MS;
+}
+
+export function getStationAvailability(
+  station: BikeStation,
+  resource: StationResource,
+  now: Date,
+): StationAvailability {
+  const count = station[resource];
+  const isStale = isStationStale(station, now);
+  const isOpen = resource === 'bikes' ? station.isRenting : station.isReturning;
+  if (!isOpen) return { level: 'closed', count, isStale };
+  if (count === 0) return { level: 'none', count, isStale };
+  return { level: count <= MAX_LOW_COUNT ? 'low' : 'good', count, isStale };
+}
+
+/** Why a rider cannot get `resource` at the station, or null if they can. */
+export function getStationProblem(
+  station: BikeStation,
+  resource: StationResource,
+): StationProblem | null {
+  if (!station.isRenting && !station.isReturning) return 'closed';
+  if (resource === 'bikes') {
+    if (canRentBike(station)) return null;
+    return station.isRenting ? 'empty' : 'notRenting';
+  }
+  if (canReturnBike(station)) return null;
+  return station.isReturning ? 'full' : 'notReturning';
+}
+
+export function getOtherResource(resource: StationResource): StationResource {
+  return resource === 'bikes' ? 'docks' : 'bikes';
+}
+
+export function findNearestUsableStation(
+  stations: readonly BikeStation[],
+  origin: Point,
+  resource: StationResource,
+): WithDistance<BikeStation> | undefined {
+  const usableStations = stations.filter(resource === 'bikes' ? canRentBike : canReturnBike);
+  return findNearest(usableStations, origin, { maxCount: 1 })[0];
+}
