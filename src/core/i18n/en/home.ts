@@ -1,1 +1,25 @@
-export const home = {};
+export const home = {
+  alarms: 'Alarms',
+  settings: 'Settings',
+  askByVoice: 'Ask by voice',
+  askByVoiceHint: 'Listens for a question or a command',
+  activeAlerts_one: '{{count}} active alert',
+  activeAlerts_other: '{{count}} active alerts',
+  alertsOnYourLines: '{{count}} on your lines',
+  runningTrip: 'On your way to {{destination}}',
+  arrivalsPrompt: 'Find your stop by number or name',
+  arrivalsHint: 'Shows your favorite and nearby stops',
+  cardPrompt: 'Add a card to see its balance',
+  tiles: {
+    cards: 'My cards',
+    bikes: 'Bikes',
+    alerts: 'Alerts',
+    lines: 'Lines',
+    recharge: 'Recharge points',
+    taxi: 'Taxi',
+    parking: 'Parking',
+    tours: 'Tours',
+    fares: 'Fares',
+    news: 'News',
+  },
+};

@@ -1,0 +1,13 @@
+import type { places as english } from '../en/places';
+
+export const places: typeof english = {
+  searchLabel: 'Lugar, dirección o parada',
+  currentLocation: 'Ubicación actual',
+  chooseOnMap: 'Elegir en el mapa',
+  suggested: 'Lugares destacados',
+  noMatchTitle: 'No encontramos lugares',
+  noMatchMessage: 'Prueba con calle y número, una esquina o un número de parada.',
+  pointOnMap: 'Punto en el mapa',
+  moveMap: 'Mueve el mapa para ubicar el marcador',
+  usePoint: 'Usar este punto',
+};
