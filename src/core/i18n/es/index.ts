@@ -12,6 +12,7 @@ export { hours } from './hours';
 export { lines } from './lines';
 export { news } from './news';
 export { parking } from './parking';
+export { places } from './places';
 export { planning } from './planning';
 export { recharge } from './recharge';
 export { settings } from './settings';
