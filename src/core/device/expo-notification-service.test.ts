@@ -1,0 +1,64 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { createExpoNotificationService } from './expo-notification-service';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(async () => [{ identifier: 'pending' }]),
+  cancelScheduledNotificationAsync: jest.fn(),
+}));
+
+const notificationsMock = jest.mocked(Notifications);
+const service = createExpoNotificationService();
+const NOTIFICATION = { id: 'alarm-1', title: 'Title', body: 'Body', shouldVibrate: true };
+
+function getLastRequest() {
+  return notificationsMock.scheduleNotificationAsync.mock.lastCall?.[0];
+}
+
+test('creates a vibrating and a non-vibrating channel, on Android only', async () => {
+  await service.registerChannels({ vibrating: 'Alarms', nonVibrating: 'Quiet alarms' });
+
+  const androidChannels = [
+    ['alarms-vibrating', { name: 'Alarms', enableVibrate: true }],
+    ['alarms-non-vibrating', { name: 'Quiet alarms', enableVibrate: false }],
+  ];
+  expect(notificationsMock.setNotificationChannelAsync.mock.calls).toMatchObject(
+    Platform.OS === 'android' ? androidChannels : [],
+  );
+});
+
+test('shows a time-sensitive notification with sound immediately', async () => {
+  await service.showNotification(NOTIFICATION);
+
+  expect(getLastRequest()).toEqual({
+    identifier: 'alarm-1',
+    content: { title: 'Title', body: 'Body', sound: true, interruptionLevel: 'timeSensitive' },
+    trigger: { channelId: 'alarms-vibrating' },
+  });
+});
+
+test('uses the non-vibrating channel when vibration is off', async () => {
+  await service.showNotification({ ...NOTIFICATION, shouldVibrate: false });
+
+  expect(getLastRequest()?.trigger).toEqual({ channelId: 'alarms-non-vibrating' });
+});
+
+test('schedules a notification for exact delivery', async () => {
+  const date = new Date('2027-01-11T14:08:00Z');
+
+  await service.scheduleNotification(NOTIFICATION, date);
+
+  expect(getLastRequest()?.trigger).toMatchObject({ type: 'date', date, delivery: 'alarmClock' });
+});
+
+test.each([
+  ['pending', true],
+  ['delivered', false],
+])('cancelling a %s notification returns %s', async (id, expected) => {
+  expect(await service.cancelScheduledNotification(id)).toBe(expected);
+});

@@ -1,0 +1,141 @@
+import {
+  createPolyline,
+  getPointAlong,
+  METERS_PER_LATITUDE_DEGREE,
+  type Point,
+  RADIANS_PER_DEGREE,
+} from '@ochava/contract';
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
+
+import type { LocationFix } from '@/core/device/location-service';
+import { getLegDurationMs, type GuidedLeg } from '@/features/guidance/domain/guided-leg';
+
+const FIX_INTERVAL_SECONDS = 5;
+/** Standard deviation on each axis. */
+const NOISE_M = 15;
+/** Half of the outliers report a normal accuracy. */
+const OUTLIER = { probability: 0.03, minM: 100, maxM: 500 };
+const GAP = { durationSeconds: 60, meanIntervalSeconds: 600 };
+const STOP_DWELL = { probability: 0.6, minSeconds: 5, maxSeconds: 25 };
+const TRAFFIC_LIGHT = { probability: 0.25, minSeconds: 10, maxSeconds: 40 };
+/** Moving time between two stops, as a share of the scheduled time at the leg's mean speed. */
+const MOVING_TIME_RATIO = { min: 0.5, max: 1 };
+const MAX_BUS_SPEED_METERS_PER_SECOND = 17;
+const FINAL_WAIT_SECONDS = 120;
+
+type DrawNumber = (min: number, max: number) => number;
+
+/** Where the rider really is. */
+interface TruePosition {
+  readonly legIndex: number;
+  readonly alongM: number;
+  readonly point: Point;
+}
+
+export interface TraceSample extends TruePosition {
+  readonly timeMs: number;
+  /** Null during a gap. */
+  readonly fix: LocationFix | null;
+}
+
+/** One distance per second, for a movement at constant speed. */
+function interpolateDistances(fromM: number, toM: number, seconds: number): number[] {
+  const length = Math.max(1, Math.round(seconds));
+  return Array.from({ length }, (_value, index) => fromM + ((toM - fromM) * (index + 1)) / length);
+}
+
+function simulateHalt(alongM: number, halt: typeof STOP_DWELL, drawNumber: DrawNumber): number[] {
+  if (drawNumber(0, 1) >= halt.probability) return [];
+  return interpolateDistances(alongM, alongM, drawNumber(halt.minSeconds, halt.maxSeconds));
+}
+
+function simulateRide(leg: GuidedLeg, drawNumber: DrawNumber): number[] {
+  const scheduledSpeed = leg.lengthM / (getLegDurationMs(leg) / 1000);
+  return [...leg.stopDistancesM, leg.lengthM].flatMap((toM, index) => {
+    const fromM = leg.stopDistancesM[index - 1] ?? 0;
+    const lightM = drawNumber(fromM, toM);
+    const speed = Math.min(
+      MAX_BUS_SPEED_METERS_PER_SECOND,
+      scheduledSpeed / drawNumber(MOVING_TIME_RATIO.min, MOVING_TIME_RATIO.max),
+    );
+    return [
+      ...interpolateDistances(fromM, lightM, (lightM - fromM) / speed),
+      ...simulateHalt(lightM, TRAFFIC_LIGHT, drawNumber),
+      ...interpolateDistances(lightM, toM, (toM - lightM) / speed),
+      ...simulateHalt(toM, STOP_DWELL, drawNumber),
+    ];
+  });
+}
+
+/** One position per second. */
+function simulateRider(
+  legs: readonly GuidedLeg[],
+  startMs: number,
+  drawNumber: DrawNumber,
+): TruePosition[] {
+  let positions: TruePosition[] = [];
+  for (const [legIndex, leg] of legs.entries()) {
+    const waitSeconds = (Date.parse(leg.start) - startMs) / 1000 - positions.length;
+    const distancesM = [
+      ...interpolateDistances(0, 0, waitSeconds),
+      ...(leg.mode === 'bus'
+        ? simulateRide(leg, drawNumber)
+        : interpolateDistances(0, leg.lengthM, getLegDurationMs(leg) / 1000)),
+      ...interpolateDistances(
+        leg.lengthM,
+        leg.lengthM,
+        leg === legs.at(-1) ? FINAL_WAIT_SECONDS : 0,
+      ),
+    ];
+    const polyline = createPolyline(leg.geometry);
+    positions = positions.concat(
+      distancesM.map((alongM) => ({ legIndex, alongM, point: getPointAlong(polyline, alongM) })),
+    );
+  }
+  return positions;
+}
+
+function measurePoint(
+  { lat, lon }: Point,
+  timestampMs: number,
+  drawNumber: DrawNumber,
+): LocationFix {
+  const isOutlier = drawNumber(0, 1) < OUTLIER.probability;
+  // The Rayleigh distribution is the length of a two-dimensional Gaussian error.
+  const errorM = isOutlier
+    ? drawNumber(OUTLIER.minM, OUTLIER.maxM)
+    : NOISE_M * Math.sqrt(-2 * Math.log(1 - drawNumber(0, 1)));
+  const errorDegrees = errorM / METERS_PER_LATITUDE_DEGREE;
+  const angle = drawNumber(0, 2 * Math.PI);
+  return {
+    lat: lat + errorDegrees * Math.cos(angle),
+    lon: lon + (errorDegrees * Math.sin(angle)) / Math.cos(lat * RADIANS_PER_DEGREE),
+    accuracyM: isOutlier && drawNumber(0, 1) < 0.5 ? errorM : NOISE_M,
+    timestampMs,
+  };
+}
+
+/** A phone's fixes along `legs`, with noise, outliers and gaps, on buses that deviate from the schedule. */
+export function generateGpsTrace(
+  legs: readonly GuidedLeg[],
+  startMs: number,
+  seed: number,
+): TraceSample[] {
+  const generator = mersenne(seed);
+  const drawNumber: DrawNumber = (min, max) => min + uniformFloat64(generator) * (max - min);
+
+  const samples: TraceSample[] = [];
+  let gapEndSecond = 0;
+  for (const [second, position] of simulateRider(legs, startMs, drawNumber).entries()) {
+    if (second % FIX_INTERVAL_SECONDS !== 0) continue;
+    const isGapStart =
+      second > gapEndSecond && drawNumber(0, GAP.meanIntervalSeconds) < FIX_INTERVAL_SECONDS;
+    if (isGapStart) gapEndSecond = second + GAP.durationSeconds;
+
+    const timeMs = startMs + second * 1000;
+    const fix = second < gapEndSecond ? null : measurePoint(position.point, timeMs, drawNumber);
+    samples.push({ ...position, timeMs, fix });
+  }
+  return samples;
+}

@@ -1,0 +1,113 @@
+import type { Itinerary } from '@ochava/contract';
+
+import type { Alarm } from '@/features/alarms/domain/alarm';
+import type { AlarmEvent } from '@/features/alarms/domain/alarm-triggers';
+import { createGuidance } from '@/features/guidance/domain/advance-guidance';
+import type { Announcement, GuidanceUpdate } from '@/features/guidance/domain/announcement';
+import { applyServiceData, type ServiceData } from '@/features/guidance/domain/disruptions';
+import { evaluateAlarms, evaluateGuidance } from '@/features/guidance/domain/evaluate-trip';
+import { createDefaultGuidanceAlarms } from '@/features/guidance/domain/guidance-alarms';
+import type { GuidanceState } from '@/features/guidance/domain/guidance-state';
+
+import { BUS_ITINERARY, type GridPosition, START_MS, toGridPoint } from './grid-itinerary';
+
+const FIX_INTERVAL_MS = 2000;
+const STEP_LENGTH_M = 10;
+
+/** Drives the guidance and alarm rules with exact fixes, and records what they report. */
+export class GuidedRider {
+  state: GuidanceState;
+  alarms: readonly Alarm[];
+  readonly announcements: Announcement[];
+  readonly alarmEvents: AlarmEvent[] = [];
+  private position: GridPosition;
+  private timeMs = START_MS;
+
+  constructor(itinerary: Itinerary, position: GridPosition) {
+    const { state, announcements } = createGuidance(itinerary, 'Museum', START_MS);
+    this.state = state;
+    this.announcements = [...announcements];
+    this.alarms = createDefaultGuidanceAlarms(state, { radiusM: 300, now: new Date(START_MS) });
+    this.position = position;
+  }
+
+  /** Moves in straight lines through `waypoints`, with a fix every 10 m. */
+  moveThrough(...waypoints: GridPosition[]) {
+    for (const [eastM, northM] of waypoints) {
+      const [fromEastM, fromNorthM] = this.position;
+      const stepCount = Math.ceil(
+        Math.hypot(eastM - fromEastM, northM - fromNorthM) / STEP_LENGTH_M,
+      );
+      for (let step = 1; step <= stepCount; step++) {
+        const ratio = step / stepCount;
+        this.reportFix([
+          fromEastM + (eastM - fromEastM) * ratio,
+          fromNorthM + (northM - fromNorthM) * ratio,
+        ]);
+      }
+    }
+  }
+
+  reportFix(position: GridPosition, accuracyM = 10) {
+    this.position = position;
+    this.evaluateRules({ ...toGridPoint(position), accuracyM });
+  }
+
+  waitSeconds(seconds: number, { hasSignal = true } = {}) {
+    for (let elapsedMs = 0; elapsedMs < seconds * 1000; elapsedMs += FIX_INTERVAL_MS) {
+      if (hasSignal) this.reportFix(this.position);
+      else this.evaluateRules(null);
+    }
+  }
+
+  receiveServiceData(data: Partial<ServiceData>) {
+    this.applyUpdate(
+      applyServiceData(
+        this.state,
+        { trips: [], alerts: null, stations: null, ...data },
+        new Date(this.timeMs),
+      ),
+    );
+  }
+
+  /** The kinds announced since the previous call; a disruption appears as its own kind. */
+  takeAnnouncedKinds() {
+    return this.announcements
+      .splice(0)
+      .map((announcement) =>
+        announcement.kind === 'disruption' ? announcement.disruption.kind : announcement.kind,
+      );
+  }
+
+  private evaluateRules(measurement: { lat: number; lon: number; accuracyM: number } | null) {
+    this.timeMs += FIX_INTERVAL_MS;
+    const fix = measurement && { ...measurement, timestampMs: this.timeMs };
+    const observation = { fix, now: new Date(this.timeMs), deviceNowMs: this.timeMs };
+    this.applyUpdate(evaluateGuidance(this.state, observation));
+    const { alarms, events } = evaluateAlarms(this.alarms, this.state, observation);
+    this.alarms = alarms;
+    this.alarmEvents.push(...events);
+  }
+
+  private applyUpdate({ state, announcements }: GuidanceUpdate) {
+    this.state = state;
+    this.announcements.push(...announcements);
+  }
+}
+
+/** A rider who has travelled along `path`, with the announcements so far discarded. */
+export function createRiderAfter(
+  itinerary: Itinerary,
+  start: GridPosition,
+  ...path: GridPosition[]
+) {
+  const rider = new GuidedRider(itinerary, start);
+  rider.moveThrough(...path);
+  rider.takeAnnouncedKinds();
+  return rider;
+}
+
+/** A rider of {@link BUS_ITINERARY} who is `northM` along the ride; 0 is the boarding stop. */
+export function createBusRider(northM: number) {
+  return createRiderAfter(BUS_ITINERARY, [-200, -100], [0, -100], [0, northM]);
+}

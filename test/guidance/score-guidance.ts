@@ -1,0 +1,70 @@
+import type { Itinerary } from '@ochava/contract';
+
+import { createGuidance } from '@/features/guidance/domain/advance-guidance';
+import { evaluateGuidance } from '@/features/guidance/domain/evaluate-trip';
+import { hasArrived } from '@/features/guidance/domain/guidance-state';
+
+import { generateGpsTrace, type TraceSample } from './gps-trace';
+
+export interface GuidanceScore {
+  readonly itineraryCount: number;
+  readonly arrivedCount: number;
+  /** Itineraries with an off-route announcement, which is always wrong on these traces. */
+  readonly offRouteCount: number;
+  readonly busLegCount: number;
+  /** Bus legs with exactly one "Next stop is yours", given on board and before the stop. */
+  readonly timelyCount: number;
+  /** Of those, the legs where it came before the bus had reached the previous stop. */
+  readonly earlyCount: number;
+}
+
+function replayTrace(itinerary: Itinerary, seed: number) {
+  const startMs = Math.min(...itinerary.legs.map(({ start }) => Date.parse(start)));
+  let { state } = createGuidance(itinerary, 'Destination', startMs);
+  const legResults = state.legs.map((leg) => ({ leg, announcedSamples: new Array<TraceSample>() }));
+  let wasOffRoute = false;
+
+  for (const sample of generateGpsTrace(state.legs, startMs, seed)) {
+    const update = evaluateGuidance(state, {
+      fix: sample.fix,
+      now: new Date(sample.timeMs),
+      deviceNowMs: sample.timeMs,
+    });
+    state = update.state;
+    wasOffRoute ||= state.isOffRoute;
+    for (const { kind } of update.announcements) {
+      if (kind === 'finalApproach')
+        legResults[state.position.legIndex]?.announcedSamples.push(sample);
+    }
+  }
+
+  const busLegs = legResults.flatMap(
+    ({ leg, announcedSamples: [sample, ...repeats] }, legIndex) => {
+      if (leg.mode !== 'bus') return [];
+      const isTimely =
+        repeats.length === 0 &&
+        sample?.legIndex === legIndex &&
+        sample.alongM > 0 &&
+        sample.alongM < leg.lengthM - 1;
+      return {
+        isTimely,
+        isEarly: isTimely && sample.alongM < (leg.stopDistancesM.at(-1) ?? 0) - 1,
+      };
+    },
+  );
+  return { busLegs, wasOffRoute, hasArrived: hasArrived(state) };
+}
+
+/** Runs guidance along one seeded GPS trace per itinerary. */
+export function scoreGuidance(itineraries: readonly Itinerary[], firstSeed = 1): GuidanceScore {
+  const replays = itineraries.map((itinerary, index) => replayTrace(itinerary, firstSeed + index));
+  const busLegs = replays.flatMap((replay) => replay.busLegs);
+  return {
+    itineraryCount: replays.length,
+    arrivedCount: replays.filter((replay) => replay.hasArrived).length,
+    offRouteCount: replays.filter((replay) => replay.wasOffRoute).length,
+    busLegCount: busLegs.length,
+    timelyCount: busLegs.filter(({ isTimely }) => isTimely).length,
+    earlyCount: busLegs.filter(({ isEarly }) => isEarly).length,
+  };
+}
