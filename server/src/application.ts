@@ -1,4 +1,4 @@
-import type { Alert, BikeStation } from '@ochava/contract';
+import type { BikeStation } from '@ochava/contract';
 
 import { loadCity, type LoadedCity } from './city/load-city.ts';
 import { registerAuthentication } from './core/authentication.ts';
@@ -7,6 +7,7 @@ import { type Database, openDatabase } from './core/database/database.ts';
 import type { FeedPoller } from './core/feed-poller.ts';
 import { createHttpServer, type HttpServer } from './core/http-server.ts';
 import { createKeyedHasher } from './core/keyed-hash.ts';
+import { registerAlertRoutes } from './features/alerts/routes.ts';
 import { registerArrivalRoutes } from './features/arrivals/routes.ts';
 import { startBikeFeed } from './features/bikes/bike-feed.ts';
 import { registerBikeRoutes } from './features/bikes/routes.ts';
@@ -40,7 +41,7 @@ interface ApplicationContext {
 /** The features that answer riders from memory, and so outlive a database outage. */
 async function registerTransitFeatures(
   server: HttpServer,
-  { configuration, loadedCity }: ApplicationContext,
+  { configuration, loadedCity, database }: ApplicationContext,
 ): Promise<FeedPoller<unknown>[]> {
   const { city, fares, timetable, streetGraph, footpaths, bikePaths, lines } = loadedCity;
   const { tripUpdatesUrl, vehiclePositionsUrl, gbfsUrl } = configuration;
@@ -57,8 +58,12 @@ async function registerTransitFeatures(
     vehiclePositionsUrl,
   });
   const bikeFeed = gbfsUrl ? startBikeFeed(gbfsUrl, city) : undefined;
-  const alerts: Alert[] = [];
-  const getAlerts = (): Alert[] => alerts;
+  const { getAlerts, alertFeed } = await registerAlertRoutes(server, {
+    ...loadedCity,
+    database,
+    placeIndex,
+    feedUrl: configuration.alertsUrl,
+  });
 
   registerArrivalRoutes(server, { timetable, getRealtime, getAlerts });
   registerPlanningRoutes(server, {
@@ -75,7 +80,7 @@ async function registerTransitFeatures(
   registerRechargeRoutes(server, loadedCity);
   registerParkingRoutes(server, loadedCity.parking);
 
-  return [...pollers, bikeFeed].filter((poller) => poller !== undefined);
+  return [...pollers, alertFeed, bikeFeed].filter((poller) => poller !== undefined);
 }
 
 function registerDatabaseFeatures(

@@ -1,9 +1,9 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
 import cors from '@fastify/cors';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import { z } from 'zod';
 
 import type { Configuration } from './configuration.ts';
@@ -18,6 +18,22 @@ const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
 /** An id of 255 characters, percent-encoded. */
 const MAX_PARAMETER_LENGTH = 255 * 9;
+
+/** The disabled headers matter only to HTML, and would add bytes to every JSON response. */
+const HELMET_OPTIONS: FastifyHelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
 
 export type HttpServer = FastifyInstance<
   Server,
@@ -39,27 +55,6 @@ export interface HttpServerOptions extends Pick<
 function compileSerializer({ schema }: { schema: z.ZodType }): (body: unknown) => string {
   const compiledSchema = z.compile(schema);
   return (body) => JSON.stringify(compiledSchema.parse(body));
-}
-
-function addSecurityHeaders(server: HttpServer): void {
-  // Built once, which @fastify/helmet does per request. The disabled headers concern only HTML.
-  const setSecurityHeaders = helmet({
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-    },
-    crossOriginOpenerPolicy: false,
-    originAgentCluster: false,
-    referrerPolicy: false,
-    xDnsPrefetchControl: false,
-    xDownloadOptions: false,
-    xFrameOptions: false,
-    xPermittedCrossDomainPolicies: false,
-    xXssProtection: false,
-  });
-  server.addHook('onRequest', (request, reply, done) => {
-    setSecurityHeaders(request.raw, reply.raw, () => done());
-  });
 }
 
 /** A Fastify instance with everything that all routes share, and no feature. */
@@ -84,7 +79,7 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
     throw new HttpError(404, 'route_not_found', `No ${request.method} route matches this path`);
   });
 
-  addSecurityHeaders(server);
+  await server.register(helmet, HELMET_OPTIONS);
   if (options.corsOrigins.length > 0) {
     await server.register(cors, {
       origin: options.corsOrigins,

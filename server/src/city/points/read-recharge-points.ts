@@ -9,7 +9,7 @@ import { parseWeeklyIntervals } from './weekly-intervals.ts';
 
 export const RECHARGE_POINTS_FILE_NAME = 'recharge-points.csv';
 
-const COLUMNS = { required: ['id', 'name', 'lat', 'lon'], optional: ['hours'] } as const;
+const COLUMNS = { required: ['id', 'name', 'lat', 'lon', 'hours'], optional: [] } as const;
 
 type RechargePointRow = CsvRow<'id' | 'name' | 'lat' | 'lon' | 'hours'>;
 export type StoredRechargePoint = Omit<RechargePoint, 'openNow'>;

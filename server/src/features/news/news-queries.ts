@@ -59,6 +59,16 @@ export async function listNews(
   return { news, nextCursor: hasNextPage && lastItem ? encodeCursor(lastItem) : null };
 }
 
+export async function getPublishedNewsItem(database: Queryable, id: string): Promise<NewsItem> {
+  const row = await database
+    .selectFrom('news')
+    .selectAll()
+    .where('id', '=', id)
+    .where('publishedAt', '<=', new Date())
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return toNewsItem(row);
+}
+
 export async function insertNewsItem(database: Queryable, draft: NewsDraft): Promise<NewsItem> {
   const row = await database
     .insertInto('news')

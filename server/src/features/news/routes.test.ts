@@ -56,6 +56,18 @@ test('a future item stays hidden until its publishedAt', async (context) => {
   assert.deepEqual((await getPage()).news, [item]);
 });
 
+test('returns a published item by its id', async () => {
+  const item = await publishNews();
+
+  assert.deepEqual((await server.inject(`/news/${item.id}`)).json(), item);
+});
+
+test('a future item is not found by its id', async () => {
+  const { id } = await publishNews({ publishedAt: '2999-01-01T00:00:00Z' });
+
+  assert.equal((await server.inject(`/news/${id}`)).json().code, 'news_item_not_found');
+});
+
 test('editors see a future item', async () => {
   const item = await publishNews({ publishedAt: '2999-01-01T00:00:00Z' });
 

@@ -4,7 +4,13 @@ import { runAuditedWrite } from '../../core/audit-log.ts';
 import type { Queryable } from '../../core/database/database.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import { noContentResponse, uuidParamsSchema } from '../../core/route-schemas.ts';
-import { deleteNewsItem, insertNewsItem, listNews, updateNewsItem } from './news-queries.ts';
+import {
+  deleteNewsItem,
+  getPublishedNewsItem,
+  insertNewsItem,
+  listNews,
+  updateNewsItem,
+} from './news-queries.ts';
 
 const tags = ['News'];
 const config = { role: 'editor' } as const;
@@ -82,6 +88,18 @@ export function registerNewsRoutes(server: HttpServer, database: Queryable): voi
     '/news',
     { schema: { ...listSchema, summary: 'List published news, newest first' } },
     ({ query }) => listNews(database, { ...query, includesScheduled: false }),
+  );
+  server.get(
+    '/news/:id',
+    {
+      schema: {
+        tags,
+        summary: 'Get a published news item',
+        params: uuidParamsSchema,
+        response: { 200: newsItemSchema },
+      },
+    },
+    ({ params }) => getPublishedNewsItem(database, params.id),
   );
   server.get(
     '/admin/news',
