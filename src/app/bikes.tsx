@@ -1,0 +1,1 @@
+export { BikesScreen as default } from '@/features/bikes/presentation/bikes-screen';

@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Divider } from '@/core/components/divider';
+import { SectionHeading } from '@/core/components/section-heading';
+import { useDisplayMetrics } from '@/core/device/display-metrics';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import type { MapFeatureReference } from '@/core/map/map-canvas-props';
+import { SPACING } from '@/core/theme/tokens';
+
+import type { BikeListItem } from '../domain/bike-list';
+import type { StationResource } from '../domain/station-availability';
+import { PathRow } from './_path-row';
+import { StationRow } from './_station-row';
+
+interface BikeListProps {
+  readonly items: readonly BikeListItem[];
+  readonly resource: StationResource;
+  readonly now: Date;
+  /** False when distances are measured from the map's center, not from the rider. */
+  readonly hasDistance: boolean;
+  readonly onSelect: (feature: MapFeatureReference) => void;
+  /** Banners and states, which scroll with the rows. */
+  readonly children: ReactNode;
+}
+
+export function BikeList({
+  items,
+  resource,
+  now,
+  hasDistance,
+  onSelect,
+  children,
+}: BikeListProps): ReactNode {
+  const { t } = useFormatters();
+  const { insets } = useDisplayMetrics();
+
+  function renderItem({ item, index }: { item: BikeListItem; index: number }): ReactElement {
+    if (item.kind === 'heading') return <SectionHeading title={t(`bikes.sections.${item.key}`)} />;
+    const distanceM = hasDistance ? item.distanceM : null;
+    return (
+      <>
+        {items[index - 1]?.kind === item.kind && <Divider />}
+        {item.kind === 'station' ? (
+          <StationRow
+            station={item.station}
+            distanceM={distanceM}
+            resource={resource}
+            now={now}
+            onPress={() => onSelect({ kind: 'point', id: item.station.id })}
+          />
+        ) : (
+          <PathRow
+            path={item.path}
+            distanceM={distanceM}
+            onPress={() => onSelect({ kind: 'line', id: item.path.id })}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.kind}
+      renderItem={renderItem}
+      ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      tabIndex={0}
+      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: insets.bottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm },
+});

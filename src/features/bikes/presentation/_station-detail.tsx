@@ -1,0 +1,129 @@
+import { type BikeStation, calculateDistanceMeters } from '@ochava/contract';
+import { useRouter } from 'expo-router';
+import Bike from 'lucide-react-native/icons/bike';
+import Clock from 'lucide-react-native/icons/clock';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Star from 'lucide-react-native/icons/star';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/core/components/banner';
+import { Button } from '@/core/components/button';
+import { IconButton } from '@/core/components/icon-button';
+import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { useCurrentLocation } from '@/core/device/use-current-location';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { getPlanHref } from '@/core/navigation/hrefs';
+import { SPACING } from '@/core/theme/tokens';
+
+import { toggleFavoriteStation, useBikeStore } from '../data/bike-store';
+import {
+  getOtherResource,
+  getStationProblem,
+  isStationStale,
+  type StationResource,
+} from '../domain/station-availability';
+import { StationCounts } from './_station-counts';
+import { StationProblemBanner } from './_station-problem-banner';
+import { describeProximity } from './bike-messages';
+
+interface StationHeaderProps {
+  readonly station: BikeStation;
+  readonly now: Date;
+  readonly onClose: () => void;
+}
+
+export function StationHeader({ station, now, onClose }: StationHeaderProps): ReactNode {
+  const formatters = useFormatters();
+  const { t, formatTimestamp } = formatters;
+  const { location } = useCurrentLocation();
+  const bikeStore = useBikeStore();
+  const isFavorite = useStore(bikeStore, (state) => state.favoriteStationIds.includes(station.id));
+  const proximity =
+    location && describeProximity(calculateDistanceMeters(location, station), formatters);
+  const updateTime = t('common.updatedAt', { time: formatTimestamp(station.updatedAt, now) });
+
+  return (
+    <SheetHeader
+      title={station.name}
+      subtitle={[proximity, updateTime].filter(Boolean).join(' · ')}
+      actions={
+        <>
+          <IconButton
+            icon={Star}
+            role="switch"
+            aria-checked={isFavorite}
+            variant={isFavorite ? 'favorite' : 'muted'}
+            label={t('bikes.station.favorite')}
+            onPress={() => void toggleFavoriteStation(bikeStore, station.id)}
+          />
+          <IconButton icon={X} variant="muted" label={t('bikes.backToList')} onPress={onClose} />
+        </>
+      }
+    />
+  );
+}
+
+interface StationDetailProps {
+  readonly station: BikeStation;
+  readonly stations: readonly BikeStation[];
+  readonly resource: StationResource;
+  readonly now: Date;
+  readonly onSelectStation: (stationId: string) => void;
+}
+
+export function StationDetail({ now, resource, ...bannerProps }: StationDetailProps): ReactNode {
+  const { t, formatTimestamp } = useFormatters();
+  const { station } = bannerProps;
+  const isClosed = getStationProblem(station, resource) === 'closed';
+  return (
+    <>
+      {!isClosed && <StationCounts station={station} now={now} />}
+      <StationProblemBanner {...bannerProps} resource={resource} />
+      {!isClosed && <StationProblemBanner {...bannerProps} resource={getOtherResource(resource)} />}
+      {!isClosed && isStationStale(station, now) && (
+        <Banner
+          tone="warning"
+          icon={Clock}
+          title={t('bikes.station.staleTitle')}
+          message={t('bikes.station.staleMessage', {
+            time: formatTimestamp(station.updatedAt, now),
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+/** From a station with no bike, the planned ride begins with a walk to one that has a bike. */
+export function StationActions({ station }: { readonly station: BikeStation }): ReactNode {
+  const { t } = useFormatters();
+  const router = useRouter();
+  return (
+    <View style={styles.actions}>
+      <Button
+        icon={Bike}
+        title={t('bikes.station.ride')}
+        variant={getStationProblem(station, 'bikes') ? 'secondary' : 'primary'}
+        onPress={() => router.push(getPlanHref({ origin: station, mode: 'bike' }))}
+        style={styles.mainAction}
+      />
+      <Button
+        icon={Footprints}
+        title={t('bikes.station.walk')}
+        label={t('bikes.station.walkTo', { name: station.name })}
+        variant="secondary"
+        onPress={() => router.push(getPlanHref({ destination: station, mode: 'walk' }))}
+        style={styles.otherAction}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  mainAction: { flexGrow: 10, maxWidth: '100%' },
+  otherAction: { flexGrow: 1, maxWidth: '100%' },
+});

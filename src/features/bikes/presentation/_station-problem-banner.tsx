@@ -1,0 +1,59 @@
+import type { BikeStation } from '@ochava/contract';
+import Ban from 'lucide-react-native/icons/ban';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/core/components/banner';
+import { useFormatters } from '@/core/i18n/use-formatters';
+
+import {
+  findNearestUsableStation,
+  getStationProblem,
+  type StationResource,
+} from '../domain/station-availability';
+import { describeCount, describeProximity } from './bike-messages';
+
+interface StationProblemBannerProps {
+  readonly station: BikeStation;
+  readonly stations: readonly BikeStation[];
+  readonly resource: StationResource;
+  readonly onSelectStation: (stationId: string) => void;
+}
+
+/** Says why `resource` is not available here, and leads to the nearest station that has it. */
+export function StationProblemBanner({
+  station,
+  stations,
+  resource,
+  onSelectStation,
+}: StationProblemBannerProps): ReactNode {
+  const formatters = useFormatters();
+  const { t, formatDistance } = formatters;
+  const problem = getStationProblem(station, resource);
+  if (!problem) return null;
+
+  const isTemporary = problem === 'empty' || problem === 'full';
+  const bannerProps = {
+    tone: isTemporary ? 'warning' : 'danger',
+    icon: isTemporary ? TriangleAlert : Ban,
+    title: t(`bikes.station.problems.${problem}`),
+  } as const;
+  const alternative = findNearestUsableStation(stations, station, resource);
+  if (!alternative) {
+    return <Banner {...bannerProps} message={t(`bikes.station.noAlternative.${resource}`)} />;
+  }
+
+  // A rider who needs a dock is on a bike, so a walking time would mislead.
+  const distance =
+    resource === 'bikes'
+      ? describeProximity(alternative.distanceM, formatters)
+      : t('bikes.distanceAway', { distance: formatDistance(alternative.distanceM) });
+  const availability = describeCount(alternative, resource, formatters);
+  return (
+    <Banner
+      {...bannerProps}
+      message={t('bikes.station.alternative', { name: alternative.name, availability, distance })}
+      onPress={() => onSelectStation(alternative.id)}
+    />
+  );
+}

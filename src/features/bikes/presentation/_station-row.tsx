@@ -1,0 +1,115 @@
+import { type BikeStation, estimateWalkingMinutes } from '@ochava/contract';
+import Ban from 'lucide-react-native/icons/ban';
+import Clock from 'lucide-react-native/icons/clock';
+import Footprints from 'lucide-react-native/icons/footprints';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { ListRow } from '@/core/components/list-row';
+import { Tag } from '@/core/components/tag';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { useTheme } from '@/core/theme/theme';
+import { RADII, SPACING } from '@/core/theme/tokens';
+
+import {
+  getOtherResource,
+  getStationAvailability,
+  type StationAvailability,
+  type StationResource,
+} from '../domain/station-availability';
+import {
+  describeClosure,
+  describeCount,
+  describeSpokenProximity,
+  isWalkable,
+} from './bike-messages';
+import { getStationMarkerStyle } from './bike-styles';
+
+const BADGE_SIZE = 38;
+
+function CountBadge({ availability }: { readonly availability: StationAvailability }): ReactNode {
+  const { colors } = useTheme();
+  const {
+    label,
+    labelColor,
+    color,
+    strokeColor = color,
+  } = getStationMarkerStyle(availability, colors);
+  return (
+    <View style={[styles.badge, { backgroundColor: color, borderColor: strokeColor }]}>
+      <AppText
+        variant={label.length > 2 ? 'caption' : 'secondary'}
+        weight="bold"
+        style={{ color: labelColor }}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+function ProximityTag({ distanceM }: { readonly distanceM: number }): ReactNode {
+  const { formatDistance, formatDuration } = useFormatters();
+  return isWalkable(distanceM) ? (
+    <Tag icon={Footprints} text={formatDuration(estimateWalkingMinutes(distanceM))} />
+  ) : (
+    <Tag text={formatDistance(distanceM)} />
+  );
+}
+
+interface StationRowProps {
+  readonly station: BikeStation;
+  /** From the rider; null if their location is unknown. */
+  readonly distanceM: number | null;
+  readonly resource: StationResource;
+  readonly now: Date;
+  readonly onPress: () => void;
+}
+
+export function StationRow({
+  station,
+  distanceM,
+  resource,
+  now,
+  onPress,
+}: StationRowProps): ReactNode {
+  const formatters = useFormatters();
+  const { t, formatTimestamp } = formatters;
+  const availability = getStationAvailability(station, resource, now);
+  const isClosed = !station.isRenting && !station.isReturning;
+  const counts = (isClosed ? [] : [resource, getOtherResource(resource)]).map((countedResource) =>
+    describeCount(station, countedResource, formatters),
+  );
+  const closure = describeClosure(station, formatters);
+  const age =
+    availability.isStale &&
+    t('bikes.station.asOf', { time: formatTimestamp(station.updatedAt, now) });
+  const proximity = distanceM !== null && describeSpokenProximity(distanceM, formatters);
+
+  return (
+    <ListRow
+      leading={<CountBadge availability={availability} />}
+      title={station.name}
+      subtitle={counts.join(' · ')}
+      trailing={distanceM !== null && <ProximityTag distanceM={distanceM} />}
+      label={[station.name, closure, ...counts, age, proximity].filter(Boolean).join(', ')}
+      onPress={onPress}
+    >
+      {closure !== null && <Tag icon={Ban} tone="danger" text={closure} />}
+      {age !== false && <Tag icon={Clock} tone="warning" text={age} />}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: BADGE_SIZE,
+    minHeight: BADGE_SIZE,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.round,
+    borderWidth: 2,
+  },
+});

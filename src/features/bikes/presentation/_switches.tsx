@@ -1,0 +1,72 @@
+import Layers from 'lucide-react-native/icons/layers';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Chip } from '@/core/components/chip';
+import { IconButton } from '@/core/components/icon-button';
+import { SegmentedControl } from '@/core/components/segmented-control';
+import { SPACING } from '@/core/theme/tokens';
+
+import { useBikeStore } from '../data/bike-store';
+import type { BikeListName } from '../domain/bike-list';
+import type { StationResource } from '../domain/station-availability';
+
+const RESOURCES: readonly StationResource[] = ['bikes', 'docks'];
+const LIST_NAMES: readonly BikeListName[] = ['stations', 'paths'];
+
+interface ResourceSwitchProps {
+  readonly value: StationResource;
+  readonly onChange: (resource: StationResource) => void;
+  readonly isFloating: boolean;
+}
+
+export function ResourceSwitch(props: ResourceSwitchProps): ReactNode {
+  const { t } = useTranslation();
+  const options = RESOURCES.map((value) => ({ value, title: t(`bikes.resources.${value}`) }));
+  return <SegmentedControl label={t('bikes.resourceSwitch')} options={options} {...props} />;
+}
+
+interface ListSwitchProps {
+  /** Null during a search. */
+  readonly value: BikeListName | null;
+  readonly onChange: (listName: BikeListName) => void;
+}
+
+export function ListSwitch({ value, onChange }: ListSwitchProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('bikes.listSwitch')} style={styles.chips}>
+      {LIST_NAMES.map((listName) => (
+        <Chip
+          key={listName}
+          role="radio"
+          title={t(`bikes.lists.${listName}`)}
+          isSelected={listName === value}
+          onPress={() => onChange(listName)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function PathLayerSwitch(): ReactNode {
+  const { t } = useTranslation();
+  const bikeStore = useBikeStore();
+  const isVisible = useStore(bikeStore, (state) => state.isPathLayerVisible);
+  return (
+    <IconButton
+      icon={Layers}
+      role="switch"
+      aria-checked={isVisible}
+      variant={isVisible ? 'primary' : 'floating'}
+      label={t('bikes.pathLayer')}
+      onPress={() => void bikeStore.saveState({ isPathLayerVisible: !isVisible })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

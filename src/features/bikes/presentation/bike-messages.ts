@@ -1,0 +1,55 @@
+import { type BikeStation, estimateWalkingMinutes } from '@ochava/contract';
+
+import type { Formatters } from '@/core/i18n/formatters';
+
+import type { MeasuredPath } from '../domain/measured-path';
+import { getStationProblem, type StationResource } from '../domain/station-availability';
+
+/** Beyond this, a distance says more than a walking time. */
+const MAX_WALKING_MINUTES = 30;
+
+export function isWalkable(distanceM: number): boolean {
+  return estimateWalkingMinutes(distanceM) <= MAX_WALKING_MINUTES;
+}
+
+/** "4 min walk" or "5.2 km away" */
+export function describeProximity(distanceM: number, formatters: Formatters): string {
+  const { t, formatDuration, formatDistance } = formatters;
+  return isWalkable(distanceM)
+    ? t('common.walkTime', { duration: formatDuration(estimateWalkingMinutes(distanceM)) })
+    : t('bikes.distanceAway', { distance: formatDistance(distanceM) });
+}
+
+export function describeSpokenProximity(distanceM: number, formatters: Formatters): string {
+  const { t, formatSpokenDuration, formatSpokenDistance } = formatters;
+  const duration = formatSpokenDuration(estimateWalkingMinutes(distanceM));
+  return isWalkable(distanceM)
+    ? t('bikes.spokenWalkTime', { duration })
+    : t('bikes.distanceAway', { distance: formatSpokenDistance(distanceM) });
+}
+
+/** "7 bikes" or "1 free dock" */
+export function describeCount(
+  station: BikeStation,
+  resource: StationResource,
+  { t }: Formatters,
+): string {
+  return t(`bikes.station.${resource}`, { count: station[resource] });
+}
+
+/** What the station refuses whatever its counts are, or null if it is fully open. */
+export function describeClosure(station: BikeStation, { t }: Formatters): string | null {
+  if (station.isRenting && station.isReturning) return null;
+  const problem = getStationProblem(station, station.isRenting ? 'docks' : 'bikes');
+  return problem && t(`bikes.station.problems.${problem}`);
+}
+
+export function getPathName(path: MeasuredPath, { t }: Formatters): string {
+  return path.name ?? t('bikes.path.unnamed');
+}
+
+export function describePathDirection(path: MeasuredPath, { t }: Formatters): string {
+  return path.isOneWay
+    ? t('bikes.path.oneWay', { heading: t(`bikes.path.headings.${path.heading}`) })
+    : t('bikes.path.twoWay');
+}
