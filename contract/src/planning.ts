@@ -7,12 +7,17 @@ import { idSchema, instantSchema, serviceDateSchema } from './primitives.ts';
 const planModeSchema = z.enum(['bus', 'bike']);
 export type PlanMode = z.infer<typeof planModeSchema>;
 
+const planTimeSchema = instantSchema.refine(
+  (instant) => instant.startsWith('2'),
+  'must have a year from 2000 to 2999',
+);
+
 export const planRequestSchema = z
   .object({
     origin: pointSchema,
     destination: pointSchema,
-    departAt: instantSchema.optional(),
-    arriveBy: instantSchema.optional(),
+    departAt: planTimeSchema.optional(),
+    arriveBy: planTimeSchema.optional(),
     modes: z
       .array(planModeSchema)
       .max(2)

@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { mkdtempDisposable } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+import { buildDisruption, toInstant } from '../../../test/build-disruption.ts';
+import { buildPlannerData, createPoint, formatItineraries } from '../../../test/plan-test-trip.ts';
+import { createTestHttpServer } from '../../../test/test-http-server.ts';
+import { readArrayFile, writeArrayFile } from '../../city/array-file.ts';
+import { RealtimeSnapshot } from '../../routing/timetable-realtime.ts';
+import { createPlannerPool } from './planner-pool.ts';
+import { registerPlanningRoutes } from './routes.ts';
+
+const REQUEST = {
+  origin: createPoint(0, 200),
+  destination: createPoint(4000, 200),
+  departAt: toInstant('08:00'),
+};
+const DISTANT_POINT = createPoint(50_000, 0);
+
+async function loadAsBuilt(record) {
+  await using directory = await mkdtempDisposable(join(tmpdir(), 'ochava-test-'));
+  const filePath = join(directory.path, 'record.bin');
+  await writeArrayFile(filePath, record);
+  return await readArrayFile(filePath);
+}
+
+const data = buildPlannerData({ lines: { 120: 'A 08:05, E 08:19' } });
+const timetable = await loadAsBuilt(data.timetable);
+const pool = createPlannerPool({ ...data, timetable }, 1);
+const liveData = { realtime: new RealtimeSnapshot(), alerts: [], bikeStations: [] };
+const server = await createTestHttpServer({ logLevel: 'silent' });
+registerPlanningRoutes(server, {
+  pool,
+  getRealtime: () => liveData.realtime,
+  getAlerts: () => liveData.alerts,
+  getBikeStations: () => liveData.bikeStations,
+});
+
+function postPlan(overrides = {}) {
+  return server.inject({ method: 'POST', url: '/plan', body: { ...REQUEST, ...overrides } });
+}
+
+test('answers with itineraries as JSON', async () => {
+  const response = await postPlan();
+
+  assert.match(response.headers['content-type'], /^application\/json/);
+  assert.deepEqual(formatItineraries(response.json()), ['walk, A 08:05 120 E, walk']);
+});
+
+for (const field of ['origin', 'destination']) {
+  test(`${field} outside the city: 422 with its own code`, async () => {
+    const response = await postPlan({ [field]: DISTANT_POINT });
+
+    assert.deepEqual([response.statusCode, response.json().code], [422, `${field}_outside_city`]);
+  });
+}
+
+test('refuses departAt together with arriveBy', async () => {
+  const response = await postPlan({ arriveBy: toInstant('09:00') });
+
+  assert.equal(response.statusCode, 400);
+});
+
+test('refuses a time whose itineraries would end after the year 9999', async () => {
+  const response = await postPlan({ departAt: '9999-12-31T23:59:59Z', modes: [] });
+
+  assert.equal(response.statusCode, 400);
+});
+
+test('a worker applies a new alert to the next request', async (context) => {
+  await postPlan();
+  context.mock.property(liveData, 'alerts', [buildDisruption('cut', { lineId: '120' })]);
+
+  const response = await postPlan();
+
+  assert.deepEqual(formatItineraries(response.json()), ['walk, A 08:05 120 E, walk (cut)']);
+});
+
+test("a worker reads the main thread's timetable memory, not a copy", async (context) => {
+  await postPlan();
+  timetable.visitStopSequences[0] += 40;
+  context.after(() => (timetable.visitStopSequences[0] -= 40));
+
+  const response = await postPlan();
+
+  assert.equal(response.json().itineraries[0].legs[1].from.stopSequence, 41);
+});
+
+test('a full planner queue answers 503 at once', async () => {
+  // Nothing leaves the queue while the only worker is being replaced.
+  await pool.threads[0].terminate();
+  const requests = Array.from({ length: pool.options.maxQueue + 5 }, () => postPlan());
+
+  const firstResponse = await Promise.race(requests);
+  await Promise.all(requests);
+
+  assert.deepEqual([firstResponse.statusCode, firstResponse.json().code], [503, 'planner_busy']);
+  assert.equal(firstResponse.headers['retry-after'], '1');
+});
+
+test('a crashed planner worker is replaced', async () => {
+  const [crashedThread] = pool.threads;
+  await crashedThread.terminate();
+
+  const response = await postPlan();
+
+  assert.equal(response.statusCode, 200);
+  assert.notEqual(pool.threads[0], crashedThread);
+});
