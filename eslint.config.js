@@ -6,7 +6,7 @@ import prettierConfig from 'eslint-config-prettier';
 import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'server/test/**'];
 const FEATURE_NAMES = readdirSync(new URL('src/features', import.meta.url));
 
 /** Each zone forbids files in `target` to import from `from`. */

@@ -10,7 +10,10 @@ import { createAppRuntime } from '@/app-runtime';
 import { createHttpTransitApi } from '@/core/api/http-transit-api';
 import { getApiBaseUrl } from '@/core/app-config';
 import { createExpoHapticsService } from '@/core/device/expo-haptics-service';
-import { createExpoLocationService } from '@/core/device/expo-location-service';
+import {
+  createExpoLocationService,
+  defineBackgroundLocationTask,
+} from '@/core/device/expo-location-service';
 import { createExpoNetworkMonitor } from '@/core/device/expo-network-monitor';
 import { createExpoNotificationService } from '@/core/device/expo-notification-service';
 import { createExpoSpeechOutput } from '@/core/device/expo-speech-output';
@@ -41,5 +44,8 @@ const runtime = createAppRuntime({
   OcrHost: NativeOcrHost,
   DisplayMetricsProvider: NativeDisplayMetricsProvider,
 });
+
+// At module scope, because the system can start the task without mounting any component.
+defineBackgroundLocationTask(runtime.trips.tripMonitor.handleBackgroundFixes);
 
 registerRootComponent(() => <OchavaApp runtime={runtime} />);

@@ -1,3 +1,4 @@
+import { mountControlPanel } from './preview/control-panel';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { z } from 'zod';
@@ -49,6 +50,7 @@ async function startPreview(): Promise<void> {
   options.permissions.forEach(([name, status]) => controls.setPermission(name, status));
   setLocationToCityCenter(devices, runtime.core);
   window.devControls = controls;
+  mountControlPanel({ controls, options, voice: devices.voice });
 
   registerRootComponent(() => <OchavaApp runtime={runtime} />);
 }

@@ -1,3 +1,4 @@
+import { TripRuntimeProvider } from './features/guidance/presentation/trip-runtime-provider';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -12,6 +13,8 @@ import { ThemeContext, THEMES } from './core/theme/theme';
 import { SettingsStoreContext, useSettingsStore } from './features/settings/data/settings-store';
 import { CardStoreContext } from './features/cards/data/card-store';
 import { FavoriteStopStoreContext } from './features/arrivals/data/favorite-stop-store';
+import { PlanningStoreContext } from './features/planning/data/planning-store';
+import { BikeStoreContext } from './features/bikes/data/bike-store';
 
 interface AppProvidersProps extends PropsWithChildren {
   readonly runtime: AppRuntime;
@@ -32,12 +35,16 @@ function PreferenceProviders({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-function FeatureProviders({ runtime: { stores }, children }: AppProvidersProps): ReactNode {
+function FeatureProviders({ runtime: { stores, trips }, children }: AppProvidersProps): ReactNode {
   return (
     <SettingsStoreContext value={stores.settingsStore}>
       <CardStoreContext value={stores.cardStore}>
         <FavoriteStopStoreContext value={stores.favoriteStopStore}>
-          {children}
+          <PlanningStoreContext value={stores.planningStore}>
+            <BikeStoreContext value={stores.bikeStore}>
+              <TripRuntimeProvider runtime={trips}>{children}</TripRuntimeProvider>
+            </BikeStoreContext>
+          </PlanningStoreContext>
         </FavoriteStopStoreContext>
       </CardStoreContext>
     </SettingsStoreContext>

@@ -1,3 +1,4 @@
+import { createTripRuntime, type TripRuntime } from './features/guidance/data/trip-runtime';
 import { type AppCore, createAppCore } from './core/app-core';
 import type { AppServices } from './core/app-services';
 import { getDeviceLanguage } from './core/i18n/device-language';
@@ -7,8 +8,12 @@ import {
   createFavoriteStopStore,
   type FavoriteStopStore,
 } from './features/arrivals/data/favorite-stop-store';
+import { createPlanningStore, type PlanningStore } from './features/planning/data/planning-store';
+import { createBikeStore, type BikeStore } from './features/bikes/data/bike-store';
 
 interface AppStores {
+  readonly bikeStore: BikeStore;
+  readonly planningStore: PlanningStore;
   readonly favoriteStopStore: FavoriteStopStore;
   readonly cardStore: CardStore;
   readonly settingsStore: SettingsStore;
@@ -18,6 +23,7 @@ interface AppStores {
 export interface AppRuntime {
   readonly core: AppCore;
   readonly stores: AppStores;
+  readonly trips: TripRuntime;
   /** Resolves when every store has loaded its stored state. */
   readonly hydration: Promise<unknown>;
 }
@@ -35,14 +41,17 @@ function followLanguageSetting({ i18n }: AppCore, settingsStore: SettingsStore):
 export function createAppRuntime(services: AppServices): AppRuntime {
   const core = createAppCore(services);
   const stores = {
+    bikeStore: createBikeStore(core),
+    planningStore: createPlanningStore(core),
     favoriteStopStore: createFavoriteStopStore(core),
     cardStore: createCardStore(core),
     settingsStore: createSettingsStore(core),
   };
   followLanguageSetting(core, stores.settingsStore);
+  const trips = createTripRuntime({ core, settingsStore: stores.settingsStore });
 
   const hydration = Promise.all(
-    [core.serverClock, ...Object.values(stores)].map((store) => store.hydration),
+    [core.serverClock, trips, ...Object.values(stores)].map((store) => store.hydration),
   );
-  return { core, stores, hydration };
+  return { core, stores, trips, hydration };
 }

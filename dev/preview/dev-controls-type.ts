@@ -7,6 +7,8 @@ export interface DevControls {
     status: 'granted' | 'denied' | 'undetermined',
   ): void;
   getSpokenUtterances(): string[];
+  /** Moves the location along the running trip. Rejects if guidance has not been started. */
+  replayItinerary(speedFactor: number): Promise<void>;
 }
 
 declare global {

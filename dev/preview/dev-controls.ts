@@ -1,3 +1,4 @@
+import { createItineraryReplay } from './replay-itinerary';
 import type { AppRuntime } from '@/app-runtime';
 
 import type { DevControls } from './dev-controls-type';
@@ -13,7 +14,9 @@ export function createDevControls(devices: PreviewDevices, runtime: AppRuntime):
       else if (name === 'notifications') notificationService.setPermission(status);
       else if (name !== 'microphone') locationService.setPermission(name, status);
       void runtime.core.locationStore.getState().refreshPermission();
+      void runtime.trips.alarmService.permissions.refreshStatuses();
     },
     getSpokenUtterances: () => voice.getSpokenTexts(),
+    replayItinerary: createItineraryReplay(locationService, runtime.trips.guidanceService.store),
   };
 }

@@ -1,3 +1,6 @@
+import { getSuggestedPlacesQuery } from '@/core/api/place-queries';
+import { getBikePathsQuery } from '@/features/bikes/data/bike-queries';
+import { getRechargePointsQuery } from '@/features/recharge/data/recharge-queries';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -11,6 +14,9 @@ async function prefetchReferenceData({ queryClient, transitApi }: AppCore): Prom
   await queryClient.prefetchQuery(getStopsQuery(transitApi));
   await queryClient.prefetchQuery(getFaresQuery(transitApi));
   await queryClient.prefetchQuery(getLinesQuery(transitApi));
+  await queryClient.prefetchQuery(getRechargePointsQuery(transitApi));
+  await queryClient.prefetchQuery(getBikePathsQuery(transitApi));
+  await queryClient.prefetchQuery(getSuggestedPlacesQuery(transitApi));
 }
 
 /** Keeps every reference dataset on the device, so a screen works offline before its first visit. */

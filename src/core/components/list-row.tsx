@@ -25,6 +25,8 @@ interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'style'
   readonly trailing?: ReactNode;
   /** A separate control beside the row; it replaces the chevron. */
   readonly action?: ReactNode;
+  /** More content under the subtitle, such as badges. */
+  readonly children?: ReactNode;
 }
 
 export function ListRow({
@@ -37,6 +39,7 @@ export function ListRow({
   action,
   label,
   onPress,
+  children,
   ...touchableProps
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
@@ -56,6 +59,7 @@ export function ListRow({
               {subtitle}
             </AppText>
           )}
+          {children}
         </View>
         {trailing}
       </View>

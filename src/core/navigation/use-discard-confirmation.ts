@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { usePreventRemove } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -12,14 +13,26 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
   const { t } = useTranslation();
   const { requestConfirmation } = useAppCore();
 
-  return usePreventRemove(hasUnsavedChanges, async ({ repeat: repeatNavigation }) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmTitle: t('common.discard.confirm'),
-      cancelTitle: t('common.discard.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) repeatNavigation();
-  });
+  const [isGuardLifted, setIsGuardLifted] = useState(false);
+
+  const disablePrevention = usePreventRemove(
+    hasUnsavedChanges && !isGuardLifted,
+    async ({ repeat: repeatNavigation }) => {
+      const isConfirmed = await requestConfirmation({
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmTitle: t('common.discard.confirm'),
+        cancelTitle: t('common.discard.cancel'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      setIsGuardLifted(true);
+      repeatNavigation();
+    },
+  );
+
+  return () => {
+    setIsGuardLifted(true);
+    disablePrevention();
+  };
 }

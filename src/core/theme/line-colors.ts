@@ -10,16 +10,16 @@ const BLACK = '#000000';
 const MIN_SURFACE_CONTRAST = { light: 1.2, dark: 1.9 };
 const BLEND_STEP = 0.08;
 
-interface LineColors {
+export interface LineColors {
   readonly fill: string;
   /** Black or white, whichever reads better on `fill`. */
   readonly onFill: string;
 }
 
 function blendTowardGray(color: string, grayLevel: number): string {
-  const channels = parseChannels(color).map((channel) =>
-    Math.round(channel + (grayLevel - channel) * BLEND_STEP),
-  );
+  const channels = [1, 3, 5]
+    .map((offset) => parseInt(color.slice(offset, offset + 2), 16))
+    .map((channel) => Math.round(channel + (grayLevel - channel) * BLEND_STEP));
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
 

@@ -1,3 +1,4 @@
+import { useKeyedState } from './use-keyed-state';
 import { type Point, toCoordinate } from '@ochava/contract';
 import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -31,6 +32,8 @@ interface MapScreenProps extends PropsWithChildren {
   readonly isScrollable?: boolean;
   /** Holds the sheet at full height, for example while it shows search results. */
   readonly isExpanded?: boolean;
+  /** The sheet returns to its resting height when this changes. Defaults to `map.focus.key`. */
+  readonly sheetKey?: string;
   /** Replaces what the back button does. */
   readonly onBack?: () => void;
   /** Floats between the back button and the actions. */
@@ -61,15 +64,11 @@ export function MapScreen(props: MapScreenProps): ReactNode {
   const [contentHeight, setContentHeight] = useState(Infinity);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  // The rider's choices of detent and camera hold until the screen focuses something else.
-  const [chosenDetent, setChosenDetent] = useState<SheetDetent>('resting');
-  const [riderFocus, setRiderFocus] = useState<MapFocus | null>(null);
-  const [focusKey, setFocusKey] = useState(map.focus.key);
-  if (focusKey !== map.focus.key) {
-    setFocusKey(map.focus.key);
-    setChosenDetent('resting');
-    setRiderFocus(null);
-  }
+  const [chosenDetent, setChosenDetent] = useKeyedState<SheetDetent>(
+    'resting',
+    props.sheetKey ?? map.focus.key,
+  );
+  const [riderFocus, setRiderFocus] = useKeyedState<MapFocus | null>(null, map.focus.key);
 
   const topBarOffset = insets.top + SPACING.sm;
   const top = topBarOffset + topBarHeight;

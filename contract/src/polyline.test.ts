@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { calculateDistanceMeters } from './geo.ts';
+import { createPolyline, projectOntoPolyline, slicePolyline } from './polyline.ts';
+
+/** North for 1112 m and back. */
+const OUT_AND_BACK = createPolyline([
+  [0, 0],
+  [0.01, 0],
+  [0, 0],
+]);
+
+test('the haversine distance from Paris to London is 344 km', () => {
+  const distanceM = calculateDistanceMeters(
+    { lat: 48.8566, lon: 2.3522 },
+    { lat: 51.5074, lon: -0.1278 },
+  );
+
+  assert.equal(Math.round(distanceM / 1000), 344);
+});
+
+test('a projection gives the distance along the path and the offset from it', () => {
+  const { alongM, offsetM } = projectOntoPolyline(OUT_AND_BACK, { lat: 0.005, lon: 0.001 });
+
+  assert.deepEqual([alongM, offsetM].map(Math.round), [556, 111]);
+});
+
+test('a range selects the later pass of a path that doubles back', () => {
+  const { alongM } = projectOntoPolyline(
+    OUT_AND_BACK,
+    { lat: 0.005, lon: 0 },
+    { fromM: 1200, toM: 3000 },
+  );
+
+  assert.equal(Math.round(alongM), 1668);
+});
+
+test('a slice keeps the corner inside its range', () => {
+  const slice = slicePolyline(OUT_AND_BACK, { fromM: 1000, toM: 1300 });
+
+  assert.deepEqual(slice[1], [0.01, 0]);
+  assert.equal(Math.round(createPolyline(slice).lengthM), 300);
+});

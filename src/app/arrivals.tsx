@@ -1,0 +1,1 @@
+export { StopPickerScreen as default } from '@/features/arrivals/presentation/stop-picker';

@@ -1,0 +1,1 @@
+export { ItineraryScreen as default } from '@/features/planning/presentation/itinerary-screen';

@@ -1,0 +1,1 @@
+export { StopArrivalsScreen as default } from '@/features/arrivals/presentation/stop-arrivals';

@@ -1,0 +1,57 @@
+import { createHttpTransitApi } from './http-transit-api';
+
+function createApi(fetchResponse) {
+  return createHttpTransitApi({ baseUrl: 'https://transit.example/api/', fetchResponse });
+}
+
+function respondWith(status: number, text: string) {
+  return jest.fn(async () => ({ ok: status < 400, status, text: async () => text }));
+}
+
+test('encodes an id in the path and the query', async () => {
+  const fetchResponse = respondWith(404, '');
+
+  await createApi(fetchResponse).getTrip('a/b c', '2026-03-04');
+
+  expect(fetchResponse).toHaveBeenCalledWith(
+    'https://transit.example/api/trips/a%2Fb%20c?serviceDate=2026-03-04',
+    expect.anything(),
+  );
+});
+
+test('a request without a response in 10 s is a timeout', async () => {
+  jest.useFakeTimers();
+  const result = createApi(
+    (_url, { signal }) =>
+      new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+  ).getFares();
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect((await result)._unsafeUnwrapErr().kind).toBe('timeout');
+});
+
+test.each([
+  [
+    'a network failure',
+    () => Promise.reject(new TypeError('Network request failed')),
+    { messageKey: 'errors.offline' },
+  ],
+  [
+    'an error body',
+    respondWith(404, '{"code":"not_found","message":"x"}'),
+    { kind: 'refused', status: 404, code: 'not_found' },
+  ],
+  ["a proxy's HTML error page", respondWith(502, '<html>'), { kind: 'refused', status: 502 }],
+  ['a rate limit', respondWith(429, '{}'), { messageKey: 'errors.rateLimited' }],
+  ["a captive portal's page", respondWith(200, '<html>'), { kind: 'invalidResponse' }],
+  [
+    'a body that breaks the contract',
+    respondWith(200, '{"fares":[{"id":1}]}'),
+    { kind: 'invalidResponse' },
+  ],
+])('%s becomes a typed error', async (_description, fetchResponse, expectedError) => {
+  const result = await createApi(fetchResponse).getFares();
+
+  expect({ ...result._unsafeUnwrapErr() }).toMatchObject(expectedError);
+});

@@ -1,0 +1,36 @@
+import type { Place, Point } from '@ochava/contract';
+import { keepPreviousData, type UseQueryOptions } from '@tanstack/react-query';
+
+import { unwrapResult } from './query-client';
+import type { TransitApi } from './transit-api';
+
+export function getSuggestedPlacesQuery(transitApi: TransitApi): UseQueryOptions<Place[]> {
+  return {
+    queryKey: ['reference', 'suggested-places'],
+    queryFn: () => unwrapResult(transitApi.searchPlaces('', null)),
+  };
+}
+
+/** `origin` only ranks the results, so a move does not repeat the search. */
+export function getPlaceSearchQuery(
+  transitApi: TransitApi,
+  query: string,
+  origin: Point | null,
+): UseQueryOptions<Place[]> {
+  return {
+    queryKey: ['places', query],
+    queryFn: () => unwrapResult(transitApi.searchPlaces(query, origin)),
+    placeholderData: keepPreviousData,
+  };
+}
+
+export function getPlaceAtQuery(
+  transitApi: TransitApi,
+  { lat, lon }: Point,
+): UseQueryOptions<Place | null> {
+  return {
+    queryKey: ['place-at', lat, lon],
+    queryFn: () => unwrapResult(transitApi.findPlaceAt({ lat, lon })),
+    staleTime: Infinity,
+  };
+}

@@ -1,0 +1,56 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { useFormatters } from '../../i18n/use-formatters';
+import { SPACING } from '../../theme/tokens';
+import type { ArrivalGroup } from '../../transit/arrival-groups';
+import { describeReplacementStop } from '../../transit/arrival-messages';
+import { ALERT_KIND_STYLES } from '../alert-kind-styles';
+import { AppText } from '../app-text';
+import { RealtimeTag } from '../realtime-tag';
+import { Tag } from '../tag';
+
+export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactNode {
+  const formatters = useFormatters();
+  const { t, formatClockTime, formatDistance } = formatters;
+  const {
+    running: [next],
+    alerts: [alert],
+    missing,
+    closure,
+  } = group;
+
+  if (closure) {
+    const { kind } = closure.alert;
+    const advice =
+      describeReplacementStop(formatters, closure, formatDistance) ?? t('transit.notStopping');
+    return (
+      <Tag
+        icon={TriangleAlert}
+        tone={ALERT_KIND_STYLES[kind].tone}
+        text={`${t(`transit.alertKinds.${kind}`)} · ${advice}`}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.tags}>
+      {next && <RealtimeTag isRealtime={next.display.isRealtime} />}
+      {alert && (
+        <Tag {...ALERT_KIND_STYLES[alert.kind]} text={t(`transit.alertKinds.${alert.kind}`)} />
+      )}
+      {missing && (
+        <AppText variant="caption" weight="semibold" color="danger">
+          <Text style={styles.missingTime}>{formatClockTime(missing.scheduledTime)}</Text>
+          {` ${t(missing.kind === 'cancelled' ? 'transit.cancelled' : 'transit.notStopping')}`}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: SPACING.sm },
+  missingTime: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { useFormatters } from '../../i18n/use-formatters';
+import type { RunningDisplay } from '../../transit/arrival-display';
+import { AppText } from '../app-text';
+import { QuantityText } from '../quantity-text';
+
+export function ArrivalTime({ display }: { readonly display: RunningDisplay }): ReactNode {
+  const { t, formatClockTime } = useFormatters();
+  const color = display.isRealtime ? 'primary' : 'text';
+  switch (display.kind) {
+    case 'arriving':
+      return (
+        <AppText variant="headline" weight="bold" color={color}>
+          {t('transit.arriving')}
+        </AppText>
+      );
+    case 'countdown':
+      return <QuantityText value={display.minutes} unit={t('units.minuteSymbol')} color={color} />;
+    case 'clockTime':
+      return <QuantityText value={formatClockTime(display.time)} color={color} />;
+  }
+}

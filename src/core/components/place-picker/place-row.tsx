@@ -1,0 +1,72 @@
+import { calculateDistanceMeters, type Place } from '@ochava/contract';
+import type { LucideIcon } from 'lucide-react-native';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Building from 'lucide-react-native/icons/building';
+import Drama from 'lucide-react-native/icons/drama';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Hospital from 'lucide-react-native/icons/hospital';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Signpost from 'lucide-react-native/icons/signpost';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import Trees from 'lucide-react-native/icons/trees';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Volleyball from 'lucide-react-native/icons/volleyball';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useAppCore } from '../../app-core';
+import { useFormatters } from '../../i18n/use-formatters';
+import type { Tone } from '../../theme/colors';
+import { ListRow } from '../list-row';
+
+type PlaceType = NonNullable<Place['category']> | Place['kind'];
+
+const PLACE_STYLES: Readonly<
+  Record<PlaceType, { readonly icon: LucideIcon; readonly tone: Tone }>
+> = {
+  stop: { icon: Signpost, tone: 'primary' },
+  place: { icon: MapPin, tone: 'accent' },
+  street: { icon: MapPin, tone: 'neutral' },
+  address: { icon: MapPin, tone: 'neutral' },
+  intersection: { icon: MapPin, tone: 'neutral' },
+  landmark: { icon: Landmark, tone: 'bike' },
+  park: { icon: Trees, tone: 'primary' },
+  health: { icon: Hospital, tone: 'danger' },
+  education: { icon: GraduationCap, tone: 'accent' },
+  culture: { icon: Drama, tone: 'bike' },
+  sport: { icon: Volleyball, tone: 'primary' },
+  shopping: { icon: ShoppingBag, tone: 'warning' },
+  food: { icon: Utensils, tone: 'warning' },
+  lodging: { icon: BedDouble, tone: 'bike' },
+  transport: { icon: TrainFront, tone: 'accent' },
+  government: { icon: Building, tone: 'accent' },
+  district: { icon: MapIcon, tone: 'neutral' },
+};
+
+interface PlaceRowProps {
+  readonly place: Place;
+  readonly onSelect: (place: Place) => void;
+}
+
+export function PlaceRow({ place, onSelect }: PlaceRowProps): ReactNode {
+  const { t, formatDistance, formatSpokenDistance } = useFormatters();
+  const location = useStore(useAppCore().locationStore, (state) => state.location);
+  const detail =
+    place.kind === 'stop' ? t('transit.stopCode', { code: place.detail }) : place.detail;
+  const distanceM = location && calculateDistanceMeters(location, place);
+
+  return (
+    <ListRow
+      {...PLACE_STYLES[place.category ?? place.kind]}
+      title={place.name}
+      subtitle={[detail, distanceM && formatDistance(distanceM)].filter(Boolean).join(' · ')}
+      label={[place.name, detail, distanceM && formatSpokenDistance(distanceM)]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onSelect(place)}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { createI18n } from './create-i18n';
+import * as englishMessages from './en';
+import * as spanishMessages from './es';
+import { createFormatters } from './formatters';
+
+const CITY = { timeZone: 'America/Argentina/Cordoba', currency: 'ARS', countryCode: 'AR' };
+const WEDNESDAY_NOON = new Date('2026-03-04T15:00:00Z');
+
+const createEnglish = () => createFormatters(createI18n('en'), CITY);
+const createSpanish = () => createFormatters(createI18n('es'), CITY);
+
+// The formats run on the polyfills here, as they do on Hermes.
+beforeAll(() => {
+  ['Locale', 'PluralRules', 'NumberFormat', 'DateTimeFormat'].forEach((name) =>
+    Reflect.deleteProperty(Intl, name),
+  );
+  jest.requireActual('./intl-polyfills');
+});
+
+test.each([
+  ['2026-03-05T02:59:00Z', 'Today 23:59'],
+  ['2026-03-05T03:00:00Z', 'Tomorrow 0:00'],
+  ['2026-03-03T12:05:00Z', 'Yesterday 9:05'],
+  ['2026-03-06T21:00:00Z', 'Friday 18:00'],
+  ['2026-03-11T15:00:00Z', 'March 11 12:00'],
+  ['2025-12-31T15:00:00Z', 'December 31, 2025 12:00'],
+])("%s is %s in the city's zone", (instant, expectedText) => {
+  expect(createEnglish().formatDayAndTime(instant, WEDNESDAY_NOON)).toBe(expectedText);
+});
+
+test.each([
+  [8450, '$8,450'],
+  [24.5, '$24.50'],
+  [-1.5, '-$1.50'],
+])('the amount %d shows as %s', (amount, expectedText) => {
+  expect(createEnglish().formatMoney(amount)).toBe(expectedText);
+});
+
+test('a negative amount is spoken with its sign and its currency', () => {
+  expect(createSpanish().formatSpokenMoney(-1.5)).toBe('menos 1,50 pesos argentinos');
+});
+
+test.each([
+  [176, '180 m'],
+  [997, '1 km'],
+  [1240, '1,2 km'],
+])('%d meters show as %s in Spanish', (distanceM, expectedText) => {
+  expect(createSpanish().formatDistance(distanceM)).toBe(expectedText);
+});
+
+test.each([
+  [1, '1 minute'],
+  [65, '1 hour 5 minutes'],
+  [120, '2 hours'],
+])('%d minutes are spoken as %s', (minutes, expectedText) => {
+  expect(createEnglish().formatSpokenDuration(minutes)).toBe(expectedText);
+});
+
+test('no Spanish message uses a variable that the English one lacks', () => {
+  const listVariables = (messages, path = '') =>
+    typeof messages === 'string'
+      ? (messages.match(/{{\w+}}/g) ?? []).map((variable) => `${path} ${variable}`)
+      : Object.entries(messages).flatMap(([key, value]) => listVariables(value, `${path}.${key}`));
+  const englishVariables = listVariables(englishMessages);
+
+  expect(
+    listVariables(spanishMessages).filter((variable) => !englishVariables.includes(variable)),
+  ).toEqual([]);
+});

@@ -1,0 +1,50 @@
+import { type Alert, type AlertOccurrence, findNextOccurrence } from '@ochava/contract';
+import { millisecondsInWeek } from 'date-fns/constants';
+
+import type { Formatters } from '../i18n/formatters';
+
+/** "Cut", "Detour", or "Stop closed" for an alert that changes no route. */
+export function describeAlertKind({ t }: Formatters, { kind, affectedSegments }: Alert): string {
+  const isStopClosure =
+    kind === 'cut' &&
+    affectedSegments.length > 0 &&
+    affectedSegments.every(({ stopIds }) => stopIds.length === 1);
+  return isStopClosure ? t('alerts.stopClosed') : t(`transit.alertKinds.${kind}`);
+}
+
+export interface PeriodOptions {
+  readonly now: Date;
+  readonly style?: 'short' | 'spoken';
+}
+
+/** "Today 7:00 – Friday 18:00". A start more than a week ago is left out. */
+export function describeOccurrence(
+  { t, formatDay, formatClockTime, formatDayAndTime, formatTimestamp }: Formatters,
+  { start, end }: AlertOccurrence,
+  { now, style = 'short' }: PeriodOptions,
+): string {
+  if (!end) {
+    const time = formatTimestamp(start, now);
+    return start > now ? t('alerts.period.from', { time }) : t('alerts.period.untilFurtherNotice');
+  }
+  if (now.getTime() - start.getTime() > millisecondsInWeek) {
+    return t('alerts.period.until', { time: formatTimestamp(end, now) });
+  }
+  const isOneDay = formatDay(start, now) === formatDay(end, now);
+  return t(`alerts.period.${style}Range`, {
+    start: formatDayAndTime(start, now),
+    end: isOneDay ? formatClockTime(end) : formatDayAndTime(end, now),
+  });
+}
+
+/** The current or next occurrence of `alert`. */
+export function describeAlertPeriod(
+  formatters: Formatters,
+  alert: Alert,
+  options: PeriodOptions,
+): string {
+  const occurrence = findNextOccurrence(alert, options.now);
+  return occurrence
+    ? describeOccurrence(formatters, occurrence, options)
+    : formatters.t('alerts.ended.title');
+}

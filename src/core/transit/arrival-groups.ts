@@ -1,0 +1,88 @@
+import {
+  type Alert,
+  type Arrival,
+  type DirectionId,
+  evaluateStopVisit,
+  getExpectedTime,
+  type LineSummary,
+  type StopClosure,
+} from '@ochava/contract';
+
+import { getArrivalDisplay, type MissingDisplay, type RunningDisplay } from './arrival-display';
+
+export interface RunningArrival {
+  readonly arrival: Arrival;
+  readonly display: RunningDisplay;
+}
+
+/** The coming arrivals of one line toward one destination: one row on screen. */
+export interface ArrivalGroup {
+  /** Stable across refreshes. */
+  readonly key: string;
+  readonly line: LineSummary;
+  readonly directionId: DirectionId;
+  readonly headsign: string;
+  /** Soonest first. */
+  readonly running: readonly RunningArrival[];
+  /** The soonest scheduled vehicle that is cancelled or passes without stopping. */
+  readonly missing: MissingDisplay | null;
+  /** Set if an alert closes this stop for the next vehicle. */
+  readonly closure: StopClosure | null;
+  /** The line's active alerts, the most important first. */
+  readonly alerts: readonly Alert[];
+}
+
+function getGroupKey({ lineId, headsign }: Arrival): string {
+  return `${lineId} ${headsign}`;
+}
+
+function buildGroup(
+  [next, ...later]: readonly [Arrival, ...Arrival[]],
+  alerts: readonly Alert[],
+  now: Date,
+): ArrivalGroup {
+  const running: RunningArrival[] = [];
+  let missing: MissingDisplay | null = null;
+  for (const arrival of [next, ...later]) {
+    const display = getArrivalDisplay(arrival, now);
+    if ('scheduledTime' in display) missing ??= display;
+    else if (display.kind !== 'departed') running.push({ arrival, display });
+  }
+
+  const { line, directionId, headsign } = next;
+  const evaluation = evaluateStopVisit(alerts, { ...next, time: getExpectedTime(next, now).time });
+  return {
+    key: getGroupKey(next),
+    line,
+    directionId,
+    headsign,
+    running: evaluation.closure ? [] : running,
+    missing,
+    ...evaluation,
+  };
+}
+
+/** Groups a stop's arrivals by line and destination, soonest group first, without the departed ones. */
+export function groupArrivals(
+  arrivals: readonly Arrival[],
+  alerts: readonly Alert[],
+  now: Date,
+): ArrivalGroup[] {
+  const getTimeMs = (arrival: Arrival | undefined): number =>
+    arrival ? getExpectedTime(arrival, now).time.getTime() : Number.MAX_SAFE_INTEGER;
+  const comingArrivals = arrivals
+    .filter((arrival) => getArrivalDisplay(arrival, now).kind !== 'departed')
+    .sort((left, right) => getTimeMs(left) - getTimeMs(right));
+
+  const arrivalsByKey = new Map<string, [Arrival, ...Arrival[]]>();
+  for (const arrival of comingArrivals) {
+    const earlierArrivals = arrivalsByKey.get(getGroupKey(arrival));
+    if (earlierArrivals) earlierArrivals.push(arrival);
+    else arrivalsByKey.set(getGroupKey(arrival), [arrival]);
+  }
+  return [...arrivalsByKey.values()]
+    .map((groupedArrivals) => buildGroup(groupedArrivals, alerts, now))
+    .sort(
+      (left, right) => getTimeMs(left.running[0]?.arrival) - getTimeMs(right.running[0]?.arrival),
+    );
+}

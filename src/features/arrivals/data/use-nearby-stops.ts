@@ -1,0 +1,21 @@
+import { findNearbyStops, type NearbyStop, type Point } from '@ochava/contract';
+import { skipToken } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { getStopsQuery } from '@/core/api/city-queries';
+import { unwrapResult } from '@/core/api/query-client';
+import { useApiQuery } from '@/core/api/use-api-query';
+
+/** Computed on the device from the cached stops; the server answers until those have loaded. Undefined meanwhile. */
+export function useNearbyStops(origin: Point | null): readonly NearbyStop[] | undefined {
+  const stops = useApiQuery(getStopsQuery).data;
+  const serverStops = useApiQuery((transitApi) => ({
+    queryKey: ['nearby-stops', origin],
+    queryFn: origin && !stops ? () => unwrapResult(transitApi.getNearbyStops(origin)) : skipToken,
+  })).data;
+
+  return useMemo(
+    () => (stops && origin ? findNearbyStops(stops, origin) : serverStops),
+    [stops, origin, serverStops],
+  );
+}

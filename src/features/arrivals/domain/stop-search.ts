@@ -1,0 +1,52 @@
+import { normalizeSearchText, type Point, RADIANS_PER_DEGREE, type Stop } from '@ochava/contract';
+
+const MAX_RESULT_COUNT = 50;
+
+/** Words that join two street names; feeds and riders disagree on which one to use. */
+const JOINING_WORDS = new Set(['and', 'at', 'y', 'e', 'con', 'esquina']);
+
+interface StopIndexEntry {
+  readonly stop: Stop;
+  readonly code: string;
+  /** The code and the name, normalized, with a space before each word. */
+  readonly text: string;
+}
+
+export type StopIndex = readonly StopIndexEntry[];
+
+/** Orders the stops by distance from `origin`, so that a search can end at its first matches. */
+export function createStopIndex(stops: readonly Stop[], origin: Point): StopIndex {
+  const longitudeScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return stops
+    .map((stop) => ({
+      stop,
+      code: stop.code.toLowerCase(),
+      text: ` ${normalizeSearchText(`${stop.code} ${stop.name}`)}`,
+      squaredDistance:
+        (stop.lat - origin.lat) ** 2 + ((stop.lon - origin.lon) * longitudeScale) ** 2,
+    }))
+    .sort((left, right) => left.squaredDistance - right.squaredDistance);
+}
+
+/** The stop with exactly that code first, then those where every query word starts a word of the code or name. */
+export function searchStops(index: StopIndex, query: string): Stop[] {
+  const words = normalizeSearchText(query).split(' ').filter(Boolean);
+  if (words.length === 0) return [];
+  const prefixes = words
+    .filter((word, wordIndex) => wordIndex === 0 || !JOINING_WORDS.has(word))
+    .map((word) => ` ${word}`);
+  const [firstPrefix = '', ...otherPrefixes] = prefixes;
+  const queryCode = query.trim().toLowerCase();
+
+  const results: Stop[] = [];
+  for (const { stop, code, text } of index) {
+    if (code === queryCode) results.unshift(stop);
+    else if (
+      results.length < MAX_RESULT_COUNT &&
+      text.includes(firstPrefix) &&
+      otherPrefixes.every((prefix) => text.includes(prefix))
+    )
+      results.push(stop);
+  }
+  return results;
+}

@@ -1,0 +1,107 @@
+import {
+  calculateDistanceMeters,
+  estimateWalkingMinutes,
+  type Stop,
+  toCoordinate,
+} from '@ochava/contract';
+import Moon from 'lucide-react-native/icons/moon';
+import { type ReactNode, useState } from 'react';
+
+import { CityTimeNote } from '@/core/components/city-time-note';
+import { DividedRows } from '@/core/components/divider';
+import { EmptyState } from '@/core/components/empty-state';
+import { MapScreen } from '@/core/components/map-screen';
+import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { QueryContent } from '@/core/components/query-content';
+import { RefreshButton } from '@/core/components/refresh-button';
+import { useCurrentLocation } from '@/core/device/use-current-location';
+import type { Formatters } from '@/core/i18n/formatters';
+import { useFormatters } from '@/core/i18n/use-formatters';
+
+import { useArrivalGroups } from '../../data/use-arrival-groups';
+import { ArrivalItem } from './_arrival-item';
+import { FavoriteButton } from './_favorite-button';
+import { StopActions } from './_stop-actions';
+import { useStopScene } from './use-stop-scene';
+
+const MAX_WALKING_DISTANCE_M = 2000;
+
+/** The camera includes the next vehicle without being asked only while it is this close. */
+const APPROACH_DISTANCE_M = 900;
+
+function formatProximity(
+  { t, formatDuration, formatDistance }: Formatters,
+  distanceM: number,
+): string {
+  if (distanceM > MAX_WALKING_DISTANCE_M) return formatDistance(distanceM);
+  return t('common.walkTime', { duration: formatDuration(estimateWalkingMinutes(distanceM)) });
+}
+
+export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
+  const formatters = useFormatters();
+  const { t } = formatters;
+  const { location } = useCurrentLocation();
+  const { query, groups } = useArrivalGroups(stop.id);
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+
+  const selectedGroup = groups.find(({ key }) => key === selectedKey);
+  const highlightedGroup = selectedGroup ?? groups[0];
+  const scene = useStopScene(stop, groups, highlightedGroup);
+  const vehicle = highlightedGroup?.running[0]?.arrival.vehiclePosition;
+  const isVehicleInFocus =
+    vehicle && (selectedGroup || calculateDistanceMeters(vehicle, stop) <= APPROACH_DISTANCE_M);
+  const focus = {
+    key: `${selectedKey} ${groups.length > 0}`,
+    coordinates: (isVehicleInFocus ? [stop, vehicle] : [stop]).map(toCoordinate),
+  };
+
+  const subtitleParts = [
+    t('transit.stopCode', { code: stop.code }),
+    location && formatProximity(formatters, calculateDistanceMeters(location, stop)),
+  ];
+
+  return (
+    <MapScreen
+      map={{ scene, focus, onFeaturePress: ({ id }) => setSelectedKey(id) }}
+      sheetRatio={0.6}
+      header={
+        <SheetHeader
+          title={stop.name}
+          subtitle={subtitleParts.filter(Boolean).join(' · ')}
+          actions={<FavoriteButton stop={stop} />}
+        />
+      }
+    >
+      <QueryContent isCompact query={query}>
+        {() => (
+          <>
+            {groups.length === 0 && (
+              <EmptyState
+                isCompact
+                icon={Moon}
+                title={t('arrivals.noArrivalsTitle')}
+                message={t(
+                  query.isError ? 'arrivals.cacheExpiredMessage' : 'arrivals.noArrivalsMessage',
+                )}
+              />
+            )}
+            <DividedRows>
+              {groups.map((group) => (
+                <ArrivalItem
+                  key={group.key}
+                  stop={stop}
+                  group={group}
+                  isExpanded={group === selectedGroup}
+                  onToggle={() => setSelectedKey(group === selectedGroup ? null : group.key)}
+                />
+              ))}
+            </DividedRows>
+            <StopActions stop={stop} />
+            <RefreshButton query={query} />
+            <CityTimeNote />
+          </>
+        )}
+      </QueryContent>
+    </MapScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  findAlertEffects,
+  isAlertActive,
+  isObservationFresh,
+  listDetourShapes,
+  spliceDetours,
+  type Stop,
+  toCoordinate,
+} from '@ochava/contract';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { useMemo } from 'react';
+
+import { getAlertsQuery, getLinesQuery } from '@/core/api/city-queries';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { useNow } from '@/core/api/use-now';
+import { VEHICLE_ICONS } from '@/core/components/vehicle-icons';
+import type { MapLine, MapMarker, MapScene } from '@/core/map/map-canvas-props';
+import { MAP_PALETTES } from '@/core/map/map-palette';
+import { getLineColors } from '@/core/theme/line-colors';
+import { useTheme } from '@/core/theme/theme';
+import type { ArrivalGroup } from '@/core/transit/arrival-groups';
+
+function useRouteLines(group: ArrivalGroup | undefined): MapLine[] {
+  const { colorScheme } = useTheme();
+  const alerts = useApiQuery(getAlertsQuery).data;
+  const line = useApiQuery(getLinesQuery).data?.find(({ id }) => id === group?.line.id);
+  const direction = line?.directions.find(({ directionId }) => directionId === group?.directionId);
+  const now = useNow(60_000);
+
+  return useMemo(() => {
+    if (!line || !direction) return [];
+    const activeAlerts = alerts?.filter((alert) => isAlertActive(alert, now)) ?? [];
+    const detourShapes = listDetourShapes(
+      findAlertEffects(activeAlerts, { lineId: line.id, directionId: direction.directionId }),
+    );
+    return spliceDetours(direction.shape, detourShapes).map(
+      ({ isDetour, coordinates }, sectionIndex) => ({
+        id: `section-${sectionIndex}`,
+        coordinates,
+        color: isDetour
+          ? MAP_PALETTES[colorScheme].detour
+          : getLineColors(line.color, colorScheme).fill,
+        pattern: isDetour ? 'dashed' : 'solid',
+      }),
+    );
+  }, [line, direction, alerts, now, colorScheme]);
+}
+
+/** The stop, the route of `highlightedGroup`, and the next vehicle of each row; a vehicle's marker id is its group's key. */
+export function useStopScene(
+  stop: Stop,
+  groups: readonly ArrivalGroup[],
+  highlightedGroup: ArrivalGroup | undefined,
+): MapScene {
+  const { colors, colorScheme } = useTheme();
+  const now = useNow();
+  const lines = useRouteLines(highlightedGroup);
+
+  const vehicleMarkers = groups.flatMap(({ key, line, running }): MapMarker | [] => {
+    const position = running[0]?.arrival.vehiclePosition;
+    if (!position || !isObservationFresh(position.observedAt, now)) return [];
+    const { fill, onFill } = getLineColors(line.color, colorScheme);
+    return {
+      id: key,
+      coordinate: toCoordinate(position),
+      icon: VEHICLE_ICONS[line.vehicleType],
+      color: fill,
+      iconColor: onFill,
+      size: 'small',
+      label: line.shortName,
+      bearing: position.bearing,
+    };
+  });
+  const stopMarker: MapMarker = {
+    id: 'stop',
+    coordinate: toCoordinate(stop),
+    icon: Signpost,
+    color: colors.text,
+    iconColor: colors.surface,
+  };
+
+  return { lines, markers: [...vehicleMarkers, stopMarker] };
+}

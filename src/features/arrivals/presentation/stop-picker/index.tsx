@@ -1,0 +1,134 @@
+import { type Point, type Stop, toCoordinate, toPoint } from '@ochava/contract';
+import { FlashList } from '@shopify/flash-list';
+import { useRouter } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCity } from '@/core/api/city-context';
+import { getStopsQuery } from '@/core/api/city-queries';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { Divider } from '@/core/components/divider';
+import { EmptyState } from '@/core/components/empty-state';
+import { LocationNotice } from '@/core/components/location-notice';
+import { MapScreen } from '@/core/components/map-screen';
+import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { QueryContent } from '@/core/components/query-content';
+import { SearchField } from '@/core/components/search-field';
+import { SectionHeading } from '@/core/components/section-heading';
+import { useDisplayMetrics } from '@/core/device/display-metrics';
+import { useCurrentLocation } from '@/core/device/use-current-location';
+import { getStopHref } from '@/core/navigation/hrefs';
+import { useTheme } from '@/core/theme/theme';
+import { SPACING } from '@/core/theme/tokens';
+
+import { useNearbyStops } from '../../data/use-nearby-stops';
+import { FavoriteStops } from './_favorite-stops';
+import { StopRow } from './_stop-row';
+import { useStopSearch } from './use-stop-search';
+
+export function StopPickerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { insets } = useDisplayMetrics();
+  const router = useRouter();
+  const { center } = useCity();
+  const { location } = useCurrentLocation();
+  const stopsQuery = useApiQuery(getStopsQuery);
+  const [query, setQuery] = useState('');
+  const [mapCenter, setMapCenter] = useState<Point | null>(null);
+
+  const isSearching = query.trim() !== '';
+  const matchingStops = useStopSearch(stopsQuery.data, location ?? center, query);
+  const nearbyStops = useNearbyStops(mapCenter ?? location);
+  const listedStops: readonly Stop[] | undefined = isSearching ? matchingStops : nearbyStops;
+  const points = useMemo(
+    () =>
+      listedStops?.map((stop) => ({
+        id: stop.id,
+        coordinate: toCoordinate(stop),
+        color: colors.primary,
+        radius: 7,
+      })),
+    [listedStops, colors],
+  );
+
+  function openStop(stop: Stop | undefined): void {
+    if (stop) router.push(getStopHref(stop));
+  }
+
+  const emptyState = isSearching ? (
+    <EmptyState
+      isCompact
+      icon={Search}
+      title={t('arrivals.noMatchTitle')}
+      message={t('arrivals.noMatchMessage')}
+    />
+  ) : (
+    <EmptyState
+      isCompact
+      icon={Signpost}
+      title={t('arrivals.noNearbyTitle')}
+      message={t('arrivals.noNearbyMessage')}
+    />
+  );
+
+  return (
+    <MapScreen
+      map={{
+        scene: { points },
+        focus: {
+          key: location ? 'rider' : 'city',
+          coordinates: [toCoordinate(location ?? center)],
+          zoom: location ? 14.8 : 13,
+        },
+        onFeaturePress: ({ id }) => openStop(listedStops?.find((stop) => stop.id === id)),
+        onCameraIdle: (coordinate) => setMapCenter(toPoint(coordinate)),
+      }}
+      onLocate={() => setMapCenter(null)}
+      sheetRatio={0.58}
+      isScrollable={false}
+      isExpanded={isSearching}
+      header={
+        <SheetHeader title={t('arrivals.title')}>
+          <SearchField
+            label={t('arrivals.searchLabel')}
+            value={query}
+            onChangeText={setQuery}
+            onSubmitEditing={() =>
+              openStop(matchingStops.find(({ code }) => code === query.trim()))
+            }
+          />
+        </SheetHeader>
+      }
+    >
+      <FlashList
+        data={listedStops}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <StopRow stop={item} />}
+        ItemSeparatorComponent={Divider}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: insets.bottom }}
+        ListEmptyComponent={listedStops && stopsQuery.data ? emptyState : null}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <QueryContent isCompact query={stopsQuery}>
+              {(stops) => !isSearching && <FavoriteStops stops={stops} />}
+            </QueryContent>
+            {!isSearching && <LocationNotice />}
+            {!isSearching && nearbyStops && (
+              <SectionHeading title={t(mapCenter ? 'arrivals.inThisArea' : 'arrivals.nearby')} />
+            )}
+          </View>
+        }
+      />
+    </MapScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: SPACING.sm, paddingTop: SPACING.xs },
+});

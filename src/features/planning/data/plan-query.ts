@@ -1,0 +1,21 @@
+import type { PlanResponse, Point } from '@ochava/contract';
+import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
+
+import { LIVE_REFRESH_INTERVAL_MS, unwrapResult } from '@/core/api/query-client';
+import type { TransitApi } from '@/core/api/transit-api';
+
+import { buildPlanRequest, type TripRequest } from '../domain/trip-request';
+
+/** `location` is not part of the key, so a walking rider's results refresh in place. */
+export function getPlanQuery(
+  transitApi: TransitApi,
+  trip: TripRequest,
+  location: Point | null,
+): UseQueryOptions<PlanResponse> {
+  const request = buildPlanRequest(trip, location);
+  return {
+    queryKey: ['plan', trip],
+    queryFn: request ? () => unwrapResult(transitApi.planTrip(request)) : skipToken,
+    refetchInterval: LIVE_REFRESH_INTERVAL_MS,
+  };
+}

@@ -1,0 +1,44 @@
+import { type Alert, findNextOccurrence, type Itinerary, type Leg } from '@ochava/contract';
+
+export interface LegAlert {
+  readonly alert: Alert;
+  readonly lineName: string;
+  /** End of the period that affects the leg; null if open. */
+  readonly end: Date | null;
+}
+
+export function getItineraryTimes({ legs }: Itinerary): {
+  readonly start: Date;
+  readonly end: Date;
+} {
+  return {
+    start: new Date(Math.min(...legs.map(({ start }) => Date.parse(start)))),
+    end: new Date(Math.max(...legs.map(({ end }) => Date.parse(end)))),
+  };
+}
+
+export function getLegMinutes({ start, end }: Leg): number {
+  return Math.max(1, Math.round((Date.parse(end) - Date.parse(start)) / 60_000));
+}
+
+/** The alerts that the server attached to `leg`, cuts first. */
+export function findLegAlerts(leg: Leg, alerts: readonly Alert[]): LegAlert[] {
+  return leg.alertIds
+    .flatMap((alertId) => alerts.filter(({ id }) => id === alertId))
+    .map((alert) => ({
+      alert,
+      lineName: leg.line?.shortName ?? '',
+      end: findNextOccurrence(alert, new Date(leg.start))?.end ?? null,
+    }));
+}
+
+/** The one alert that an itinerary's card shows: its cut, if it has one. */
+export function findMainAlert(
+  itinerary: Itinerary,
+  alerts: readonly Alert[],
+): LegAlert | undefined {
+  const kind = itinerary.hasCut ? 'cut' : 'detour';
+  return itinerary.legs
+    .flatMap((leg) => findLegAlerts(leg, alerts))
+    .find(({ alert }) => alert.kind === kind);
+}

@@ -1,0 +1,165 @@
+import { canRentBike, canReturnBike, type Leg } from '@ochava/contract';
+import { useRouter } from 'expo-router';
+import Bike from 'lucide-react-native/icons/bike';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getAlertsQuery, getStopsQuery } from '@/core/api/city-queries';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { AppText } from '@/core/components/app-text';
+import { LineBadge } from '@/core/components/line-badge';
+import { RealtimeTag } from '@/core/components/realtime-tag';
+import { Tag } from '@/core/components/tag';
+import { Touchable } from '@/core/components/touchable';
+import { useIsLargeText } from '@/core/device/display-metrics';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { getLineHref, getStopHref } from '@/core/navigation/hrefs';
+import { useTheme } from '@/core/theme/theme';
+import { ICON_SIZES, MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
+import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
+
+import { describeLeg, formatBikePathShare } from '../../data/itinerary-messages';
+import { findLegAlerts, getLegMinutes } from '../../domain/itinerary-facts';
+import { LegAlertBanner } from '../leg-alert-banner';
+import { Disclosure } from './_disclosure';
+
+interface StationAvailabilityProps {
+  readonly stationId: string | null;
+  readonly resource: 'bikes' | 'docks';
+}
+
+/** The live count at one end of a bike ride; it opens the station. */
+export function StationAvailability({ stationId, resource }: StationAvailabilityProps): ReactNode {
+  const { t } = useFormatters();
+  const router = useRouter();
+  const station = useApiQuery(getBikeStationsQuery).data?.find(({ id }) => id === stationId);
+  if (!station) return null;
+
+  const { icon, text, isUsable } =
+    resource === 'bikes'
+      ? {
+          icon: Bike,
+          text: t('planning.bikeCount', { count: station.isRenting ? station.bikes : 0 }),
+          isUsable: canRentBike(station),
+        }
+      : {
+          icon: SquareParking,
+          text: t('planning.dockCount', { count: station.isReturning ? station.docks : 0 }),
+          isUsable: canReturnBike(station),
+        };
+  return (
+    <Touchable
+      label={`${station.name}, ${text}`}
+      hitSlop={9}
+      onPress={() => router.push({ pathname: '/bikes', params: { stationId: station.id } })}
+      style={styles.station}
+    >
+      <Tag isFilled icon={icon} tone={isUsable ? 'bike' : 'danger'} text={text} />
+    </Touchable>
+  );
+}
+
+export function StreetLegDetails({ leg }: { readonly leg: Leg }): ReactNode {
+  const formatters = useFormatters();
+  const { t, formatDistance, formatDuration } = formatters;
+  const duration = formatDuration(getLegMinutes(leg));
+  const summaryParts =
+    leg.mode === 'bike'
+      ? [
+          t('planning.bikeFor', { duration }),
+          formatDistance(leg.distanceM),
+          formatBikePathShare(formatters, leg),
+        ]
+      : [t('planning.walkFor', { duration }), formatDistance(leg.distanceM)];
+  const steps = leg.steps.map(({ maneuver, streetName: street, distanceM }) => {
+    const maneuverText = t(`guidance.maneuvers.${maneuver}`);
+    return {
+      text: street ? t('planning.stepOnStreet', { maneuver: maneuverText, street }) : maneuverText,
+      value: formatDistance(distanceM),
+    };
+  });
+  return (
+    <Disclosure
+      summary={summaryParts.join(' · ')}
+      label={describeLeg(formatters, leg)}
+      items={steps}
+    />
+  );
+}
+
+interface BusLegDetailsProps {
+  readonly leg: Leg;
+  readonly laterDepartures: readonly string[];
+  readonly hasCut: boolean;
+}
+
+export function BusLegDetails({ leg, laterDepartures, hasCut }: BusLegDetailsProps): ReactNode {
+  const formatters = useFormatters();
+  const { t, formatClockTime, formatDuration, formatList } = formatters;
+  const { colors } = useTheme();
+  const router = useRouter();
+  const isLargeText = useIsLargeText();
+  const boardingStop = useApiQuery(getStopsQuery).data?.find(({ id }) => id === leg.fromStopId);
+  // A cut that only closes a stop along the way does not interrupt the ride.
+  const legAlerts = findLegAlerts(leg, useApiQuery(getAlertsQuery).data ?? []).filter(
+    ({ alert }) => hasCut || alert.kind !== 'cut',
+  );
+  const { line, headsign } = leg;
+  if (!line) return null;
+
+  return (
+    <>
+      <Touchable
+        label={t('transit.lineToHeadsign', { line: line.shortName, headsign })}
+        hint={boardingStop && t('arrivals.openStopHint')}
+        onPress={() =>
+          router.push(
+            boardingStop
+              ? getStopHref(boardingStop)
+              : getLineHref(line.id, leg.directionId ?? undefined),
+          )
+        }
+        style={isLargeText ? styles.stackedLine : styles.line}
+      >
+        <LineBadge line={line} />
+        <View style={!isLargeText && styles.fill}>
+          <AppText variant="secondary" weight="semibold">
+            {headsign}
+          </AppText>
+          <RealtimeTag isRealtime={leg.realtime} />
+        </View>
+        {!isLargeText && <ChevronRight size={ICON_SIZES.small} color={colors.textSecondary} />}
+      </Touchable>
+      {laterDepartures.length > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {t('planning.laterDepartures', {
+            times: formatList(laterDepartures.map(formatClockTime)),
+          })}
+        </AppText>
+      )}
+      {legAlerts.map((legAlert) => (
+        <LegAlertBanner key={legAlert.alert.id} {...legAlert} />
+      ))}
+      <Disclosure
+        summary={t('planning.rideFor', {
+          count: leg.stopCount,
+          duration: formatDuration(getLegMinutes(leg)),
+        })}
+        label={describeLeg(formatters, leg)}
+        items={leg.intermediateStops.map(({ name, arrivalTime }) => ({
+          text: name,
+          value: formatClockTime(arrivalTime),
+        }))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  station: { alignSelf: 'flex-start', maxWidth: '100%' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: MIN_TOUCH_TARGET },
+  stackedLine: { alignItems: 'flex-start', gap: SPACING.xs },
+  fill: { flex: 1 },
+});

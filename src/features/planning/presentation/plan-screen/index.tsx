@@ -1,0 +1,76 @@
+import type { Place } from '@ochava/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlacePicker } from '@/core/components/place-picker';
+import { Screen } from '@/core/components/screen';
+
+import { usePlanningStore } from '../../data/planning-store';
+import { type EndpointName, parseTripDraft, type TripDraft } from '../../domain/trip-draft';
+import { EndpointFields } from './_endpoint-fields';
+import { KnownPlaces } from './_known-places';
+import { PlanResults } from './_plan-results';
+import { TripOptions } from './_trip-options';
+
+function TripPlanner({ initialDraft }: { readonly initialDraft: TripDraft }): ReactNode {
+  const { t } = useTranslation();
+  const { addRecentPlace } = usePlanningStore();
+  const [draft, setDraft] = useState(initialDraft);
+  const [editedEndpoint, setEditedEndpoint] = useState<EndpointName | null>(null);
+  const { origin, destination } = draft;
+
+  function updateDraft(change: Partial<TripDraft>): void {
+    setDraft({ ...draft, ...change });
+    setEditedEndpoint(null);
+  }
+
+  function selectPlace(place: Place): void {
+    const { name, lat, lon } = place;
+    addRecentPlace(place);
+    updateDraft({ [editedEndpoint ?? (origin ? 'destination' : 'origin')]: { name, lat, lon } });
+  }
+
+  if (editedEndpoint) {
+    const otherEndpoint = editedEndpoint === 'origin' ? destination : origin;
+    return (
+      <PlacePicker
+        title={t(`planning.endpoints.${editedEndpoint}.prompt`)}
+        onSelect={selectPlace}
+        onSelectCurrentLocation={
+          otherEndpoint === 'currentLocation'
+            ? undefined
+            : () => updateDraft({ [editedEndpoint]: 'currentLocation' })
+        }
+        onCancel={() => setEditedEndpoint(null)}
+      >
+        <KnownPlaces onSelect={selectPlace} />
+      </PlacePicker>
+    );
+  }
+
+  return (
+    <Screen title={t('planning.title')}>
+      <EndpointFields
+        draft={draft}
+        onEdit={setEditedEndpoint}
+        onSwap={() => updateDraft({ origin: destination, destination: origin })}
+      />
+      <TripOptions draft={draft} onChange={updateDraft} />
+      {origin && destination ? (
+        <PlanResults
+          trip={{ ...draft, origin, destination }}
+          onEdit={setEditedEndpoint}
+          onChange={updateDraft}
+        />
+      ) : (
+        <KnownPlaces onSelect={selectPlace} />
+      )}
+    </Screen>
+  );
+}
+
+export function PlanScreen(): ReactNode {
+  const initialDraft = parseTripDraft(useLocalSearchParams());
+  return <TripPlanner key={JSON.stringify(initialDraft)} initialDraft={initialDraft} />;
+}

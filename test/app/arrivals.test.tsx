@@ -1,0 +1,385 @@
+import { createWholeDirectionSegment } from '@ochava/contract';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildAlert, buildArrival, getInstantIn } from '../../dev/fakes/fake-builders';
+import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
+import { buildCard } from '../support/build-card';
+import { buildFavorite } from '../support/build-favorite';
+import {
+  advanceTime,
+  getMapProps,
+  pressControl,
+  renderApp,
+  setNetworkMode,
+  typeText,
+} from '../support/render-app';
+import { createTestServices, seedStore } from '../support/test-services';
+
+const getRow = (line: string) =>
+  screen.getByRole('button', { name: new RegExp(`^Line ${line} to`) });
+
+async function renderStop(buildRecords: () => object) {
+  const services = createTestServices();
+  Object.assign(services.transitApi.records, buildRecords());
+  return renderApp('/stops/4512', services);
+}
+
+describe('the arrivals of a stop', () => {
+  test('acceptance check 5: stop 4512 shows minutes and tags, and refreshes after 30 s', async () => {
+    const { services } = await renderApp('/arrivals');
+    await typeText('Stop number or name', '4512');
+    await pressControl(/^Central Ave & Market St, Stop 4512/);
+    expect(getRow('120')).toHaveTextContent(/South TerminalRealtime3 minthen 14, 26/);
+    expect(getRow('107')).toHaveTextContent(/OakwoodScheduled11 min/);
+
+    services.transitApi.records.arrivals = [buildArrival(FAKE_LINES[120], 8)];
+    await advanceTime(29_000);
+    expect(getRow('120')).toHaveTextContent(/3 min/);
+    await advanceTime(1000);
+
+    expect(getRow('120')).toHaveTextContent(/8 min/);
+  });
+
+  test('a covered screen does not refresh', async () => {
+    const { services } = await renderApp('/stops/4512');
+    await pressControl('Go here');
+    services.transitApi.calls.length = 0;
+
+    await advanceTime(60_000);
+
+    expect(services.transitApi.calls.map(({ method }) => method)).not.toContain('getArrivals');
+  });
+
+  test.each([
+    [-0.5, /Arriving/],
+    [0.1, /1 min/],
+    [59, /59 min/],
+    [60, /10:41/],
+  ])('an arrival in %d minutes shows as %s', async (minutes, expectedText) => {
+    await renderStop(() => ({ arrivals: [buildArrival(FAKE_LINES[120], minutes)] }));
+
+    expect(getRow('120')).toHaveTextContent(expectedText);
+  });
+
+  test('device clock 4 min fast, bus in 3 min: shows 3 min', async () => {
+    const services = createTestServices();
+    jest.setSystemTime(Date.now() + 240_000);
+    services.transitApi.clock.offsetMs = -240_000;
+
+    await renderApp('/stops/4512', services);
+
+    expect(getRow('120')).toHaveTextContent(/Realtime3 min/);
+  });
+
+  test('device in Asia/Taipei: an 08:00 departure shows in city time, with a note', async () => {
+    const services = createTestServices({ now: new Date('2026-03-04T12:00:00Z') });
+    const offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-480);
+    services.transitApi.records.arrivals = [buildArrival(FAKE_LINES[120], 120)];
+
+    await renderApp('/stops/4512', services);
+
+    expect(getRow('120')).toHaveTextContent(/8:00/);
+    expect(screen.getByText('Times are local to Port Alder')).toBeOnTheScreen();
+    offsetSpy.mockRestore();
+  });
+
+  test('prediction observed 121 s ago while offline: shows the scheduled time', async () => {
+    const { services } = await renderStop(() => ({
+      arrivals: [
+        buildArrival(FAKE_LINES[120], 10, {
+          scheduledTime: getInstantIn(6),
+          observedAt: getInstantIn(-1 / 60),
+        }),
+      ],
+    }));
+    await setNetworkMode(services, 'unreachable');
+
+    await advanceTime(120_000);
+
+    expect(getRow('120')).toHaveTextContent(/Scheduled4 min/);
+  });
+
+  test('a cancelled trip is shown and spoken as cancelled', async () => {
+    await renderStop(() => ({
+      arrivals: [
+        buildArrival(FAKE_LINES[120], 11, { status: 'cancelled' }),
+        buildArrival(FAKE_LINES[120], 29),
+      ],
+    }));
+
+    expect(getRow('120')).toHaveTextContent(/9:52 Cancelled29 min/);
+    expect(getRow('120')).toHaveAccessibleName(/The 9:52 bus is cancelled/);
+  });
+
+  test("line 120's detour skips stop 4512: no countdown, the replacement is named, other lines are unchanged", async () => {
+    const replacement = {
+      ...FAKE_CITY.center,
+      closedStopId: '4512',
+      stopId: '4498',
+      code: '4498',
+      name: 'Oak St',
+      distanceM: 180,
+    };
+    const segment = {
+      ...createWholeDirectionSegment({ lineId: '120', directionId: 0 }),
+      closedStopIds: ['4512'],
+      replacementStops: [replacement],
+    };
+
+    await renderStop(() => ({
+      alerts: [buildAlert({ kind: 'detour', affectedSegments: [segment] })],
+    }));
+
+    expect(getRow('120')).toHaveTextContent('120South TerminalDetour · use stop 4498, 180 m away');
+    expect(getRow('107')).toHaveTextContent('107OakwoodScheduled11 min');
+  });
+
+  test('a line with a cut is marked', async () => {
+    await renderStop(() => ({ alerts: [buildAlert()] }));
+
+    expect(getRow('120')).toHaveAccessibleName(/This line is cut/);
+  });
+
+  test('row at 11 min: one element whose label says "11 minutes" and the status', async () => {
+    await renderApp('/stops/4512');
+
+    expect(getRow('107')).toHaveAccessibleName('Line 107 to Oakwood, in 11 minutes, scheduled.');
+  });
+
+  test('a refresh that reorders the rows keeps the same element mounted and announces nothing', async () => {
+    const { services } = await renderApp('/stops/4512');
+    await advanceTime(1000);
+    const rowBeforeRefresh = getRow('107');
+    services.screenReader.focusedElements.length = 0;
+    services.transitApi.records.arrivals = [
+      buildArrival(FAKE_LINES[107], 2),
+      buildArrival(FAKE_LINES[120], 9),
+    ];
+
+    await advanceTime(30_000);
+
+    expect(screen.getAllByRole('button', { name: /^Line \d+ to/ }).indexOf(rowBeforeRefresh)).toBe(
+      0,
+    );
+    expect([
+      ...services.screenReader.announcements,
+      ...services.screenReader.focusedElements,
+    ]).toHaveLength(0);
+  });
+
+  test('an approaching bus is on the map', async () => {
+    await renderStop(() => ({
+      arrivals: [
+        buildArrival(FAKE_LINES[120], 2, {
+          vehiclePosition: { lat: 41.504, lon: -90.5, bearing: 180, observedAt: getInstantIn(0) },
+        }),
+      ],
+    }));
+
+    expect(getMapProps().scene.markers).toContainEqual(
+      expect.objectContaining({ label: '120', coordinate: [41.504, -90.5] }),
+    );
+  });
+
+  test('an alarm can be set on a later vehicle of a line', async () => {
+    await renderApp('/stops/4512');
+    await pressControl(/^Line 120 to/);
+
+    await pressControl('Set alarm for line 120 in 14 minutes', 'switch');
+
+    expect(screen.getByRole('switch', { checked: true })).toHaveAccessibleName(
+      'Set alarm for line 120 in 14 minutes',
+    );
+  });
+
+  test('a link to an unknown stop says so', async () => {
+    await renderApp('/stops/9999');
+
+    expect(screen.getByText('Stop not found')).toBeOnTheScreen();
+  });
+});
+
+describe('a failing connection', () => {
+  test.each([
+    ['unreachable', 'No connection'],
+    ['refusing', 'The service is not available'],
+    ['slow', 'This is taking too long'],
+  ] as const)('%s: the cached rows stay under a retry banner', async (mode, title) => {
+    const { services } = await renderApp('/stops/4512');
+    await setNetworkMode(services, mode);
+
+    await advanceTime(41_000);
+
+    expect(
+      screen.getByRole('button', { name: `${title}. Last updated 9:41. Retry` }),
+    ).toBeOnTheScreen();
+    expect(getRow('107')).toHaveTextContent(/11 min/);
+  });
+
+  test('a slow first load shows a spinner, and a retry after 10 s', async () => {
+    const { services } = await renderApp('/arrivals');
+    await setNetworkMode(services, 'slow');
+    await pressControl(/^North Hills/);
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+
+    await advanceTime(10_000);
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+});
+
+describe('choosing a stop', () => {
+  test('lists nearby stops, nearest first', async () => {
+    await renderApp('/arrivals');
+
+    const labels = screen
+      .getAllByRole('button', { name: /, Stop \d+/ })
+      .map((row) => row.props.accessibilityLabel);
+
+    expect(labels).toEqual([
+      'Central Ave & Market St, Stop 4512, 60 meters, Lines 107 and 120',
+      'Central Ave & Harbor Ave, Stop 4514, 500 meters, Lines 107 and 120',
+      'North Hills, Stop 4510, 610 meters, Line 120',
+    ]);
+  });
+
+  test('a stop pressed on the map opens its arrivals', async () => {
+    const app = await renderApp('/arrivals');
+
+    await act(() => getMapProps().onFeaturePress?.({ kind: 'point', id: '4510' }));
+
+    expect(app.getPathname()).toBe('/stops/4510');
+  });
+
+  test('submitting a stop number opens its arrivals', async () => {
+    const app = await renderApp('/arrivals');
+    await typeText('Stop number or name', '4518');
+
+    await fireEvent(screen.getByLabelText('Stop number or name'), 'submitEditing');
+
+    expect(app.getPathname()).toBe('/stops/4518');
+  });
+
+  test('with location denied the nearby list is hidden and text search remains', async () => {
+    const services = createTestServices();
+    services.locationService.setPermission('location', 'denied');
+    await renderApp('/arrivals', services);
+    expect(screen.queryByText('Nearby stops')).not.toBeOnTheScreen();
+
+    await typeText('Stop number or name', 'harbor and central');
+
+    expect(screen.getByRole('button', { name: /Stop 4514/ })).toBeOnTheScreen();
+  });
+});
+
+describe('favorites', () => {
+  function createServicesWithFavorite(stopCode: string) {
+    const services = createTestServices();
+    seedStore(services, 'favorite-stops', { favorites: [buildFavorite(stopCode, 'Office')] });
+    return services;
+  }
+
+  test('a starred stop is a favorite after a restart', async () => {
+    const { services, unmount } = await renderApp('/stops/4518');
+    await pressControl('Favorite stop', 'switch');
+    await unmount();
+
+    await renderApp('/arrivals', services);
+
+    expect(screen.getByRole('button', { name: 'South Terminal, Stop 4518' })).toBeOnTheScreen();
+  });
+
+  test('the label is editable', async () => {
+    await renderApp('/arrivals', createServicesWithFavorite('4518'));
+    await pressControl('Edit Office');
+    await typeText('Label', ' Gym ');
+
+    await pressControl('Save');
+
+    expect(
+      screen.getByRole('button', { name: 'Gym, South Terminal, Stop 4518' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('removing the last favorite shows the empty state', async () => {
+    await renderApp('/arrivals', createServicesWithFavorite('4518'));
+    await pressControl('Edit Office');
+
+    await pressControl('Remove favorite');
+
+    expect(screen.getByText('No favorites yet')).toBeOnTheScreen();
+  });
+
+  test('new feed keeps code 4512 under another stop_id: the favorite follows the code', async () => {
+    const services = createServicesWithFavorite('4512');
+    services.transitApi.records.stops = [{ ...FAKE_STOPS.market, id: 'renumbered' }];
+    services.transitApi.records.arrivals = [
+      buildArrival(FAKE_LINES[120], 5, { stopId: 'renumbered' }),
+    ];
+    await renderApp('/arrivals', services);
+
+    await pressControl(/^Office/);
+
+    expect(getRow('120')).toHaveTextContent(/5 min/);
+  });
+
+  test('a favorite whose stop was removed says so', async () => {
+    await renderApp('/arrivals', createServicesWithFavorite('1111'));
+
+    expect(screen.getByText('Stop 1111 is no longer in service')).toBeOnTheScreen();
+  });
+
+  test('Home shows the first favorite in place of the nearest stop', async () => {
+    await renderApp('/', createServicesWithFavorite('4518'));
+
+    expect(screen.getByRole('button', { name: 'Arrivals, Office, Stop 4518' })).toBeOnTheScreen();
+  });
+
+  test('Home counts the active alerts, and those on the lines of favorites', async () => {
+    const services = createServicesWithFavorite('4518');
+    services.transitApi.records.alerts = [
+      buildAlert(),
+      buildAlert({ id: 'other', lineIds: ['107'] }),
+      buildAlert({ id: 'ended', end: getInstantIn(-1 / 60) }),
+    ];
+
+    await renderApp('/', services);
+
+    expect(
+      screen.getByRole('button', { name: '2 active alerts, 1 on your lines' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Home after a restart', () => {
+  async function createServicesWithCache() {
+    const services = createTestServices();
+    seedStore(services, 'cards', { cards: [buildCard()] });
+    const { unmount } = await renderApp('/', services);
+    await advanceTime(2000);
+    await unmount();
+    return services;
+  }
+
+  test('draws the arrivals and the balance from the cache before any response', async () => {
+    const services = await createServicesWithCache();
+    services.networkMonitor.setMode('slow');
+
+    await renderApp('/', services);
+
+    expect(getRow('120')).toHaveTextContent(/South Terminal3 min/);
+    expect(screen.getByText('$24.50')).toBeOnTheScreen();
+  });
+
+  test('fetches again what a corrupt cache entry held', async () => {
+    const services = await createServicesWithCache();
+    const { items } = services.keyValueStorage;
+    [...items.keys()]
+      .filter((key) => key.endsWith('#0'))
+      .forEach((key) => items.set(key, '{"state":{"da'));
+
+    await renderApp('/', services);
+
+    expect(getRow('120')).toHaveTextContent(/South Terminal3 min/);
+  });
+});
