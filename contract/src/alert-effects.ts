@@ -140,9 +140,12 @@ export function evaluateRide(alerts: readonly Alert[], ride: Ride): RideEvaluati
     ({ alert, segment }) =>
       isRideAffected(segment, ride) && isAlertActiveBetween(alert, ride.start, ride.end),
   );
+  const cutEffect = effects.find(
+    (effect) => isServiceCut(effect) && isSegmentTraversed(effect.segment, ride.stopIds),
+  );
   return {
     alerts: listEffectAlerts(effects),
-    cut: effects.find(isServiceCut)?.alert ?? null,
+    cut: cutEffect?.alert ?? null,
     detourShapes: listDetourShapes(effects),
   };
 }

@@ -1,1 +1,29 @@
-export const lines = {};
+export const lines = {
+  title: 'Lines',
+  search: 'Line number or destination',
+  stopCount_one: '1 stop',
+  stopCount_other: '{{count}} stops',
+  noMatch: {
+    title: 'No line found',
+    message: 'Nothing matches “{{query}}”. Try the number on the front of the bus.',
+    action: 'Show all lines',
+  },
+  notFound: {
+    title: 'This line is not in the timetable',
+    message: 'It may have been renamed or withdrawn.',
+    action: 'Browse lines',
+  },
+  direction: 'Direction',
+  toHeadsign: 'To {{headsign}}',
+  vehicleCount_one: '1 on the way',
+  vehicleCount_other: '{{count}} on the way',
+  vehicleApproaching: 'A {{vehicle}} is approaching',
+  connections: 'Also {{lines}}',
+  spokenConnections_one: 'Connects with line {{lines}}',
+  spokenConnections_other: 'Connects with lines {{lines}}',
+  connectionCount: '{{count}} other lines',
+  notServed: 'Not served',
+  alarm: 'Alarm near {{stop}}',
+  openArrivalsHint: 'Double tap to see the arrivals',
+  openAlertHint: 'Double tap to read the alert',
+};

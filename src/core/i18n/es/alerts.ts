@@ -1,3 +1,57 @@
 import type { alerts as english } from '../en/alerts';
 
-export const alerts: typeof english = {};
+export const alerts: typeof english = {
+  title: 'Alertas',
+  filterLabel: 'Filtrar por línea',
+  allLines: 'Todas',
+  sections: {
+    favorite: 'En tus líneas',
+    active: 'Activas ahora',
+    otherActive: 'En otras líneas',
+    upcoming: 'Próximas',
+  },
+  stopClosed: 'Parada cerrada',
+  usualRoute: 'Ruta habitual',
+  noService: 'Sin servicio',
+  moreLines: '+{{count}}',
+  lineCount: '{{count}} líneas',
+  closedStopCount_one: '1 parada sin servicio',
+  closedStopCount_other: '{{count}} paradas sin servicio',
+  period: {
+    untilFurtherNotice: 'Hasta nuevo aviso',
+    until: 'Hasta {{time}}',
+    from: 'Desde {{time}}',
+    shortRange: '{{start}} – {{end}}',
+    spokenRange: 'Desde {{start}} hasta {{end}}',
+    upcoming: 'Próximamente: {{period}}',
+    later: 'También: {{periods}}',
+  },
+  empty: {
+    title: 'No hay alertas',
+    message: 'Todas las líneas hacen su recorrido habitual. Aquí verás los cortes y desvíos.',
+    action: 'Ver líneas',
+  },
+  emptyLine: {
+    title: 'La línea {{line}} no tiene alertas',
+    message: 'Hace su recorrido habitual.',
+    action: 'Ver todas las alertas',
+  },
+  noneActive: 'Ahora no hay cortes ni desvíos',
+  ended: {
+    title: 'Esta alerta terminó',
+    message: 'Ya no afecta a ninguna línea.',
+    action: 'Ver alertas vigentes',
+  },
+  detail: {
+    notServed: 'Parada {{code}} sin servicio',
+    useStop: 'Usa la parada {{code}}',
+    useTemporaryStop: 'Usa esta parada provisoria',
+    walkToStop: 'Caminar a esta parada',
+    walkToNamedStop: 'Caminar a esta parada: {{name}}',
+    planTrip: 'Planear un viaje',
+    cutWholeRoute: 'Sin servicio en todo el recorrido',
+    cutSegment: 'Sin servicio desde {{from}} hasta {{to}}',
+    detourWholeRoute: 'Puede salir de su recorrido habitual',
+    detourSegment: 'Desvío desde {{from}} hasta {{to}}',
+  },
+};

@@ -1,0 +1,1 @@
+export { LineDetailScreen as default } from '@/features/lines/presentation/line-detail';

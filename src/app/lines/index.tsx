@@ -1,0 +1,1 @@
+export { LineListScreen as default } from '@/features/lines/presentation/line-list';

@@ -1,0 +1,58 @@
+import type { Alert, Line } from '@ochava/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ALERT_KIND_STYLES } from '@/core/components/alert-kind-styles';
+import { LineBadge } from '@/core/components/line-badge';
+import { Tag } from '@/core/components/tag';
+import type { Formatters } from '@/core/i18n/formatters';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { SPACING } from '@/core/theme/tokens';
+import { describeAlertKind } from '@/core/transit/alert-messages';
+
+const MAX_BADGE_COUNT = 6;
+const MAX_SPOKEN_LINE_COUNT = 12;
+
+interface AlertBadgesProps {
+  readonly alert: Alert;
+  /** The alert's lines. */
+  readonly lines: readonly Line[];
+}
+
+/** "Detour, Lines 120 and 134" */
+export function describeAlertBadges(
+  formatters: Formatters,
+  { alert, lines }: AlertBadgesProps,
+): string {
+  const { t, formatList } = formatters;
+  const kind = describeAlertKind(formatters, alert);
+  const count = lines.length;
+  if (count === 0) return kind;
+  if (count > MAX_SPOKEN_LINE_COUNT) return `${kind}, ${t('alerts.lineCount', { count })}`;
+  const names = formatList(lines.map(({ shortName }) => shortName));
+  return `${kind}, ${t('transit.lines', { count, lines: names })}`;
+}
+
+export function AlertBadges({ alert, lines }: AlertBadgesProps): ReactNode {
+  const formatters = useFormatters();
+  const hiddenCount = lines.length - MAX_BADGE_COUNT;
+  return (
+    <View style={styles.badges}>
+      <Tag
+        isFilled
+        {...ALERT_KIND_STYLES[alert.kind]}
+        text={describeAlertKind(formatters, alert)}
+      />
+      {lines.slice(0, MAX_BADGE_COUNT).map((line) => (
+        <LineBadge key={line.id} line={line} />
+      ))}
+      {hiddenCount > 0 && (
+        <Tag isFilled text={formatters.t('alerts.moreLines', { count: hiddenCount })} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: SPACING.sm },
+});

@@ -1,0 +1,88 @@
+import {
+  estimateWalkingMinutes,
+  type Line,
+  type ReplacementStop,
+  type Stop,
+} from '@ochava/contract';
+import { type Href, useRouter } from 'expo-router';
+import Signpost from 'lucide-react-native/icons/signpost';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+
+import { DividedRows } from '@/core/components/divider';
+import { ListRow } from '@/core/components/list-row';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { getPlanHref, getStopHref } from '@/core/navigation/hrefs';
+
+import type { LineReplacement } from '../../domain/alert-details';
+
+/** The arrivals of a regular stop; a walk to a temporary one, which has no page of its own. */
+export function getReplacementHref(stop: ReplacementStop): Href {
+  return stop.code === null
+    ? getPlanHref({ destination: stop, mode: 'walk' })
+    : getStopHref({ id: stop.stopId, code: stop.code });
+}
+
+interface ReplacementRowProps {
+  readonly stop: ReplacementStop;
+  /** Empty if every affected line uses this stop. */
+  readonly lines: readonly Line[];
+}
+
+function ReplacementRow({ stop, lines }: ReplacementRowProps): ReactNode {
+  const { t, formatDuration, formatSpokenDuration, formatList } = useFormatters();
+  const router = useRouter();
+  const { name, code } = stop;
+  const minutes = estimateWalkingMinutes(stop.distanceM);
+  const lineNames = formatList(lines.map(({ shortName }) => shortName));
+  const instructions = [
+    ...(lines.length > 0 ? [t('transit.lines', { count: lines.length, lines: lineNames })] : []),
+    code === null ? t('alerts.detail.useTemporaryStop') : t('alerts.detail.useStop', { code }),
+  ];
+  return (
+    <ListRow
+      icon={Signpost}
+      tone="warning"
+      title={name}
+      subtitle={[...instructions, t('common.walkTime', { duration: formatDuration(minutes) })].join(
+        ' · ',
+      )}
+      label={[
+        name,
+        ...instructions,
+        t('common.walkTime', { duration: formatSpokenDuration(minutes) }),
+      ].join(', ')}
+      onPress={() => router.push(getReplacementHref(stop))}
+    />
+  );
+}
+
+interface ClosedStopRowsProps {
+  readonly stop: Stop;
+  readonly replacements: readonly LineReplacement[];
+  readonly lines: readonly Line[];
+}
+
+/** A closed stop, followed by where to board instead. */
+export function ClosedStopRows({ stop, replacements, lines }: ClosedStopRowsProps): ReactNode {
+  const { t } = useFormatters();
+  const router = useRouter();
+  return (
+    <DividedRows>
+      <ListRow
+        icon={X}
+        tone="danger"
+        title={stop.name}
+        subtitle={t('alerts.detail.notServed', { code: stop.code })}
+        onPress={() => router.push(getStopHref(stop))}
+      />
+      {replacements.map(({ lineIds, ...replacement }) => (
+        <ReplacementRow
+          key={replacement.stopId}
+          stop={replacement}
+          lines={replacements.length > 1 ? lines.filter(({ id }) => lineIds.includes(id)) : []}
+        />
+      ))}
+    </DividedRows>
+  );
+}

@@ -1,0 +1,44 @@
+import { findNextOccurrence } from '@ochava/contract';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getAlertsQuery } from '@/core/api/city-queries';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { useNow } from '@/core/api/use-now';
+import { EmptyState } from '@/core/components/empty-state';
+import { QueryContent } from '@/core/components/query-content';
+import { Screen } from '@/core/components/screen';
+
+import { AlertDetail } from './_alert-detail';
+
+export function AlertDetailScreen(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const now = useNow();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery((transitApi) => ({
+    ...getAlertsQuery(transitApi),
+    refetchOnMount: 'always',
+  }));
+  const alert = query.data?.find((candidate) => candidate.id === id);
+  if (alert && findNextOccurrence(alert, now)) return <AlertDetail alert={alert} query={query} />;
+
+  // An alert that the cached list lacks may be newer than the list, so only a fresh list decides.
+  const hasEnded = alert !== undefined || (query.isFetchedAfterMount && query.isSuccess);
+  return (
+    <Screen title={t('alerts.title')}>
+      <QueryContent query={{ ...query, data: hasEnded ? query.data : undefined }}>
+        {() => (
+          <EmptyState
+            icon={CircleCheck}
+            title={t('alerts.ended.title')}
+            message={t('alerts.ended.message')}
+            action={{ title: t('alerts.ended.action'), onPress: () => router.dismissTo('/alerts') }}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import type { Alert, Line } from '@ochava/contract';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Fragment, type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getLinesQuery, getStopsQuery } from '@/core/api/city-queries';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { useNow } from '@/core/api/use-now';
+import { Banner } from '@/core/components/banner';
+import { CityTimeNote } from '@/core/components/city-time-note';
+import { EmptyState } from '@/core/components/empty-state';
+import { SectionHeading } from '@/core/components/section-heading';
+import { useFavoriteStops } from '@/features/arrivals/data/favorite-stop-store';
+import { getFavoriteLineIds } from '@/features/arrivals/domain/favorite-stop';
+
+import { groupAlerts } from '../../domain/alert-sections';
+import { AlertCard } from './_alert-card';
+import { LineFilter } from './_line-filter';
+
+interface NoAlertsProps {
+  readonly line: Line | undefined;
+  readonly onClearFilter: () => void;
+}
+
+function NoAlerts({ line, onClearFilter }: NoAlertsProps): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  if (line) {
+    return (
+      <EmptyState
+        icon={CircleCheck}
+        title={t('alerts.emptyLine.title', { line: line.shortName })}
+        message={t('alerts.emptyLine.message')}
+        action={{ title: t('alerts.emptyLine.action'), onPress: onClearFilter }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={CircleCheck}
+      title={t('alerts.empty.title')}
+      message={t('alerts.empty.message')}
+      action={{ title: t('alerts.empty.action'), onPress: () => router.push('/lines') }}
+    />
+  );
+}
+
+/** The route parameter `lineId` preselects the filter. */
+export function AlertSections({ alerts }: { readonly alerts: readonly Alert[] }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [lineId, setLineId] = useState(useLocalSearchParams<{ lineId?: string }>().lineId);
+  const lines = useApiQuery(getLinesQuery).data ?? [];
+  const stops = useApiQuery(getStopsQuery).data;
+  const favorites = useFavoriteStops();
+  const favoriteLineIds = useMemo(
+    () => getFavoriteLineIds(favorites, stops ?? []),
+    [favorites, stops],
+  );
+
+  const selectedLine = lines.find(({ id }) => id === lineId);
+  const affectedLineIds = new Set(alerts.flatMap(({ lineIds }) => lineIds));
+  const filterLines = lines
+    .filter(({ id }) => affectedLineIds.has(id) || id === lineId)
+    .sort(
+      (left, right) => Number(favoriteLineIds.has(right.id)) - Number(favoriteLineIds.has(left.id)),
+    );
+  const shownAlerts = alerts.filter(
+    ({ lineIds }) => !selectedLine || lineIds.includes(selectedLine.id),
+  );
+  const sections = groupAlerts(shownAlerts, favoriteLineIds, now);
+
+  return (
+    <>
+      {filterLines.length > 0 && (
+        <LineFilter lines={filterLines} selectedLineId={selectedLine?.id} onSelect={setLineId} />
+      )}
+      {sections[0]?.name === 'upcoming' && (
+        <Banner tone="primary" icon={CircleCheck} title={t('alerts.noneActive')} />
+      )}
+      {sections.map((section) => (
+        <Fragment key={section.name}>
+          <SectionHeading title={t(`alerts.sections.${section.name}`)} />
+          {section.alerts.map((alert) => (
+            <AlertCard key={alert.id} alert={alert} cityLines={lines} now={now} />
+          ))}
+        </Fragment>
+      ))}
+      {sections.length > 0 ? (
+        <CityTimeNote />
+      ) : (
+        <NoAlerts line={selectedLine} onClearFilter={() => setLineId(undefined)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { DirectionId } from '@ochava/contract';
+import Radio from 'lucide-react-native/icons/radio';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LineBadge } from '@/core/components/line-badge';
+import { ScreenTitle } from '@/core/components/screen-title';
+import { SegmentedControl } from '@/core/components/segmented-control';
+import { Tag } from '@/core/components/tag';
+import { useIsLargeText } from '@/core/device/display-metrics';
+import { SPACING } from '@/core/theme/tokens';
+
+import { getLineTitle } from '../../domain/line-search';
+import type { LineRoute } from './use-line-route';
+
+interface LineHeaderProps {
+  readonly route: LineRoute;
+  readonly onDirectionChange: (directionId: DirectionId) => void;
+}
+
+export function LineHeader({ route, onDirectionChange }: LineHeaderProps): ReactNode {
+  const { line, direction, vehicles } = route;
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const title = getLineTitle(line);
+
+  return (
+    <View style={styles.header}>
+      <View style={isLargeText ? styles.stackedTitleRow : styles.titleRow}>
+        <View aria-hidden>
+          <LineBadge line={line} />
+        </View>
+        <View style={styles.texts}>
+          <ScreenTitle
+            variant="headline"
+            weight="bold"
+            aria-label={`${t('transit.line', { line: line.shortName })}, ${title}`}
+          >
+            {title}
+          </ScreenTitle>
+          <View style={styles.facts}>
+            <Tag text={t('lines.stopCount', { count: direction.stopIds.length })} />
+            {vehicles.length > 0 && (
+              <Tag
+                icon={Radio}
+                tone="primary"
+                text={t('lines.vehicleCount', { count: vehicles.length })}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+      {line.directions.length > 1 && (
+        <SegmentedControl
+          label={t('lines.direction')}
+          options={line.directions.map(({ directionId, headsign }) => ({
+            value: directionId,
+            title: t('lines.toHeadsign', { headsign }),
+          }))}
+          value={direction.directionId}
+          onChange={onDirectionChange}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stackedTitleRow: { alignItems: 'flex-start', gap: SPACING.sm },
+  texts: { flexShrink: 1, maxWidth: '100%' },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+});

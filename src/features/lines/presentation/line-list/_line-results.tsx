@@ -1,0 +1,55 @@
+import type { Line } from '@ochava/contract';
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useActiveAlerts } from '@/core/api/use-active-alerts';
+import { EmptyState } from '@/core/components/empty-state';
+import { ListGroupCell } from '@/core/components/list-group';
+import { useDisplayMetrics } from '@/core/device/display-metrics';
+import { SPACING } from '@/core/theme/tokens';
+
+import { createLineSearch } from '../../domain/line-search';
+import { LineRow } from './_line-row';
+
+interface LineResultsProps {
+  readonly lines: readonly Line[];
+  readonly searchText: string;
+  readonly onClearSearch: () => void;
+}
+
+export function LineResults({ lines, searchText, onClearSearch }: LineResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const { insets } = useDisplayMetrics();
+  const activeAlerts = useActiveAlerts();
+  const searchLines = useMemo(() => createLineSearch(lines), [lines]);
+  const matches = useMemo(() => searchLines(searchText), [searchLines, searchText]);
+
+  return (
+    <FlashList
+      // A new search starts at its best match, not at the old scroll position.
+      key={searchText}
+      data={matches}
+      keyExtractor={({ id }) => id}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
+      renderItem={({ item, index }) => (
+        <ListGroupCell index={index} rowCount={matches.length}>
+          <LineRow line={item} activeAlerts={activeAlerts} />
+        </ListGroupCell>
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          tone="neutral"
+          title={t('lines.noMatch.title')}
+          message={t('lines.noMatch.message', { query: searchText.trim() })}
+          action={{ title: t('lines.noMatch.action'), onPress: onClearSearch }}
+        />
+      }
+    />
+  );
+}
