@@ -6,7 +6,7 @@ import { calculateDistanceMeters } from '@ochava/contract';
 import { createBusNetwork } from './bus-network.ts';
 import { DEMO_CITY, DEMO_LINE_ID, DEMO_STOP_ID } from './city-profile.ts';
 import { getCurbPoint } from './curbside.ts';
-import { getCyclicItem } from './geometry.ts';
+import { findMinimum, getCyclicItem } from './geometry.ts';
 import { createOsmFeatures } from './osm-features.ts';
 import { encodeOsmPbf } from './osm-pbf.ts';
 import { createStreetNetwork, type Edge } from './street-network.ts';
@@ -64,15 +64,12 @@ test('line 120 and several others serve stop 4512', () => {
   assert.ok(lineIds.includes(DEMO_LINE_ID) && lineIds.length >= 4, lineIds.join());
 });
 
-test('stop 4512 is within 100 m of the center', () => {
-  const centralStopIds = [...stopsByEdge]
-    .filter(
-      ([edge, { alongM }]) =>
-        calculateDistanceMeters(getCurbPoint(edge, alongM), DEMO_CITY.center) < 100,
-    )
-    .map(([, { id }]) => id);
+test('stop 4512 is the nearest one to the center', () => {
+  const [, nearestStop] = findMinimum([...stopsByEdge], ([edge, { alongM }]) =>
+    calculateDistanceMeters(getCurbPoint(edge, alongM), DEMO_CITY.center),
+  );
 
-  assert.ok(centralStopIds.includes(DEMO_STOP_ID));
+  assert.equal(nearestStop.id, DEMO_STOP_ID);
 });
 
 test('two runs generate the same map', () => {

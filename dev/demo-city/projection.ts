@@ -3,8 +3,8 @@ import { METERS_PER_LATITUDE_DEGREE, type Point, RADIANS_PER_DEGREE } from '@och
 import { DEMO_CITY } from './city-profile.ts';
 import { subtractVectors, type Vector } from './geometry.ts';
 
-/** `center` is on Market Street, a short walk from the central intersection. */
-const CENTER_POSITION: Vector = [-70, -10];
+/** `center` is on Central Avenue, half a block north of the central intersection. */
+const CENTER_POSITION: Vector = [-19, 52];
 
 export function toGeographicPoint(position: Vector): Point {
   const { lat, lon } = DEMO_CITY.center;
