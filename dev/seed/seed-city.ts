@@ -1,6 +1,7 @@
 import { citySchema } from '@ochava/contract';
 
 import { createAdminClient } from './admin-client.ts';
+import { seedAlerts } from './seed-alerts.ts';
 import { seedCards } from './seed-cards.ts';
 import { seedNews } from './seed-news.ts';
 import { seedTours } from './seed-tours.ts';
@@ -12,4 +13,5 @@ export async function seedCity(apiBaseUrl: string): Promise<void> {
   await seedCards(createAdminClient(apiBaseUrl, 'fare-system'), city);
   await seedNews(editor, city);
   await seedTours(editor, city);
+  await seedAlerts(editor);
 }
