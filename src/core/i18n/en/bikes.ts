@@ -27,7 +27,7 @@ export const bikes = {
       empty: 'No bikes here',
       full: 'No free docks here',
     },
-    alternative: 'Nearest: {{name}} · {{availability}} · {{distance}}',
+    alternative: 'Nearest: {{name}}\n{{availability}} · {{distance}}',
     noAlternative: {
       bikes: 'No other station has a bike right now.',
       docks: 'No other station has a free dock right now.',

@@ -29,7 +29,7 @@ export const bikes: typeof english = {
       empty: 'Aquí no hay bicis',
       full: 'Aquí no hay anclajes libres',
     },
-    alternative: 'La más cercana: {{name}} · {{availability}} · {{distance}}',
+    alternative: 'La más cercana: {{name}}\n{{availability}} · {{distance}}',
     noAlternative: {
       bikes: 'Ninguna otra estación tiene bicis ahora.',
       docks: 'Ninguna otra estación tiene anclajes libres ahora.',

@@ -13,6 +13,7 @@ import { Banner } from '@/core/components/banner';
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getPlanHref } from '@/core/navigation/hrefs';
@@ -39,6 +40,7 @@ export function StationHeader({ station, now, onClose }: StationHeaderProps): Re
   const formatters = useFormatters();
   const { t, formatTimestamp } = formatters;
   const { location } = useCurrentLocation();
+  const isLargeText = useIsLargeText();
   const bikeStore = useBikeStore();
   const isFavorite = useStore(bikeStore, (state) => state.favoriteStationIds.includes(station.id));
   const proximity =
@@ -59,7 +61,10 @@ export function StationHeader({ station, now, onClose }: StationHeaderProps): Re
             label={t('bikes.station.favorite')}
             onPress={() => void toggleFavoriteStation(bikeStore, station.id)}
           />
-          <IconButton icon={X} variant="muted" label={t('bikes.backToList')} onPress={onClose} />
+          {/* Large text needs the width for the name; Back also closes the details. */}
+          {!isLargeText && (
+            <IconButton icon={X} variant="muted" label={t('bikes.backToList')} onPress={onClose} />
+          )}
         </>
       }
     />

@@ -1,4 +1,5 @@
 import Layers from 'lucide-react-native/icons/layers';
+import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import { SPACING } from '@/core/theme/tokens';
 import { useBikeStore } from '../data/bike-store';
 import type { BikeListName } from '../domain/bike-list';
 import type { StationResource } from '../domain/station-availability';
+import type { BikeListState } from './use-bike-list';
 
 const RESOURCES: readonly StationResource[] = ['bikes', 'docks'];
 const LIST_NAMES: readonly BikeListName[] = ['stations', 'paths'];
@@ -28,14 +30,10 @@ export function ResourceSwitch(props: ResourceSwitchProps): ReactNode {
   return <SegmentedControl label={t('bikes.resourceSwitch')} options={options} {...props} />;
 }
 
-interface ListSwitchProps {
-  /** Null during a search. */
-  readonly value: BikeListName | null;
-  readonly onChange: (listName: BikeListName) => void;
-}
-
-export function ListSwitch({ value, onChange }: ListSwitchProps): ReactNode {
+/** A search spans both lists, so neither is selected during one. */
+export function ListSwitch({ list }: { readonly list: BikeListState }): ReactNode {
   const { t } = useTranslation();
+  if (!list.hasBikeService) return null;
   return (
     <View role="radiogroup" aria-label={t('bikes.listSwitch')} style={styles.chips}>
       {LIST_NAMES.map((listName) => (
@@ -43,8 +41,8 @@ export function ListSwitch({ value, onChange }: ListSwitchProps): ReactNode {
           key={listName}
           role="radio"
           title={t(`bikes.lists.${listName}`)}
-          isSelected={listName === value}
-          onPress={() => onChange(listName)}
+          isSelected={listName === list.listName && !list.isSearching}
+          onPress={() => list.showList(listName)}
         />
       ))}
     </View>
@@ -57,10 +55,9 @@ export function PathLayerSwitch(): ReactNode {
   const isVisible = useStore(bikeStore, (state) => state.isPathLayerVisible);
   return (
     <IconButton
-      icon={Layers}
+      icon={isVisible ? Layers : RouteOff}
       role="switch"
       aria-checked={isVisible}
-      variant={isVisible ? 'primary' : 'floating'}
       label={t('bikes.pathLayer')}
       onPress={() => void bikeStore.saveState({ isPathLayerVisible: !isVisible })}
     />

@@ -1,15 +1,12 @@
 import { isInsideBounds, toPoint } from '@ochava/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useCity } from '@/core/api/city-context';
 import { ConnectionBanner } from '@/core/components/connection-banner';
 import { MapScreen } from '@/core/components/map-screen';
-import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { QueryContent } from '@/core/components/query-content';
-import { SearchField } from '@/core/components/search-field';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import type { MapCanvasProps } from '@/core/map/map-canvas-props';
@@ -17,6 +14,7 @@ import type { MapCanvasProps } from '@/core/map/map-canvas-props';
 import { useBikeStore } from '../data/bike-store';
 import type { StationResource } from '../domain/station-availability';
 import { BikeList } from './_bike-list';
+import { ListHeader } from './_list-header';
 import { ListStatus } from './_list-status';
 import { PathAction, PathDetail, PathHeader } from './_path-detail';
 import { PathLegend } from './_path-legend';
@@ -31,7 +29,6 @@ const LIST_SHEET_RATIO = 0.45;
 const DETAIL_SHEET_RATIO = 0.62;
 
 export function BikesScreen(): ReactNode {
-  const { t } = useTranslation();
   const params = useLocalSearchParams<{ stationId?: string; resource?: string }>();
   const city = useCity();
   const { location } = useCurrentLocation();
@@ -104,23 +101,12 @@ export function BikesScreen(): ReactNode {
     );
   }
 
-  const listSwitch = list.hasBikeService && (
-    <ListSwitch value={list.isSearching ? null : list.listName} onChange={list.showList} />
-  );
   return (
     <MapScreen
       {...mapScreenProps}
       isScrollable={false}
       isExpanded={list.isSearching}
-      header={
-        <SheetHeader title={t('bikes.title')} actions={!isLargeText && listSwitch}>
-          <SearchField
-            label={t('bikes.search')}
-            value={list.searchText}
-            onChangeText={list.setSearchText}
-          />
-        </SheetHeader>
-      }
+      header={<ListHeader list={list} />}
     >
       <BikeList
         key={list.isSearching ? 'search' : list.listName}
@@ -130,7 +116,7 @@ export function BikesScreen(): ReactNode {
         hasDistance={riderLocation !== null}
         onSelect={selectFeature}
       >
-        {isLargeText && listSwitch}
+        {isLargeText && <ListSwitch list={list} />}
         {isLargeText && list.listName === 'stations' && resourceSwitch}
         {isLargeText && list.listName === 'paths' && <PathLegend paths={network.paths} />}
         <QueryContent<unknown>

@@ -1,0 +1,24 @@
+import { expect, test } from './support/fixtures.ts';
+
+test('a rider goes from Home to a bike itinerary', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Bikes', exact: true }).click();
+  await page
+    .getByRole('button', { name: /, [1-9]\d* bikes?, \d+ free dock/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: 'Ride from here' }).click();
+
+  await page.getByRole('textbox').fill('City Zoo');
+  await page
+    .getByRole('button', { name: /^City Zoo/ })
+    .first()
+    .click();
+  await page
+    .getByRole('button', { name: /Ride a public bike/ })
+    .first()
+    .click();
+
+  await expect(page.getByRole('button', { name: 'Start guidance' })).toBeVisible();
+  await expect(page.getByText(/\d+% on bike paths/).filter({ visible: true })).toBeVisible();
+});
