@@ -1,6 +1,6 @@
 // Playwright's web server: the demo city on free ports, with a temporary database and a static
 // export of the preview.
-import { aborted } from 'node:util';
+import { once } from 'node:events';
 
 import fastifyStatic from '@fastify/static';
 import { runCommand } from '@ochava/server/core/operator-error.ts';
@@ -54,5 +54,5 @@ await runCommand(async () => {
 
   // playwright.config.ts parses this line.
   console.log(`Serving ${previewUrl} from database ${databaseName}`);
-  await aborted(shutdownSignal, resources);
+  if (!shutdownSignal.aborted) await once(shutdownSignal, 'abort');
 });
