@@ -9,7 +9,7 @@ export interface Street extends OsmFeature {
 
 export interface District {
   readonly name: string;
-  /** Where the label stands and two streets of the grid cross. */
+  /** Where two main streets of the grid cross. */
   readonly origin: Vector;
   readonly boundary: Polygon;
   readonly gridAngleDegrees: number;

@@ -57,12 +57,12 @@ export const LINE_DEFINITIONS: readonly LineDefinition[] = [
   defineLine(DEMO_LINE_ID, 'D7263D', 8, ['North Hills', ...CENTRAL_CORRIDOR, 'South Terminal']),
   defineLine('101', '1565C0', 10, ['University', ...CENTRAL_CORRIDOR, 'Docklands']),
   defineLine('107', 'F2A900', 12, ['Eastbank', ...CENTRAL_CORRIDOR, 'Oakwood']),
-  defineLine('115', '00897B', 12, ['College Hill', ...CENTRAL_CORRIDOR, 'City Zoo']),
+  defineLine('115', '00796B', 12, ['College Hill', ...CENTRAL_CORRIDOR, 'City Zoo']),
   defineLine('133', '7B3FB5', 15, ['Aquatic Center', ...CENTRAL_CORRIDOR, 'Westfield']),
-  defineLine('102', 'E8590C', 10, ['General Hospital', 'Founders Square', 'Stadium']),
+  defineLine('102', 'C94A08', 10, ['General Hospital', 'Founders Square', 'Stadium']),
   defineLine('103', '2E7D32', 12, ['Union Station', 'Founders Square', 'Clock Tower', 'Eastbank']),
   defineLine('106', 'C2185B', 15, ['Oakwood', 'Opera House', 'Clock Tower', 'Old Mill']),
-  defineLine('110', '0097C4', 12, ['West Gate', 'Northgate Mall', 'Millrace Park', 'Stadium']),
+  defineLine('110', '4FC3F7', 12, ['West Gate', 'Northgate Mall', 'Millrace Park', 'Stadium']),
   defineLine('112', '6D4C41', 15, ['Westfield', 'Cathedral Square', 'Weavers Square', 'Old Mill']),
   defineLine('116', '3949AB', 12, ['Observatory', 'Fairgrounds']),
   defineLine('121', '7CB342', 15, [
@@ -93,7 +93,7 @@ export const LINE_DEFINITIONS: readonly LineDefinition[] = [
     'Poets Square',
     'Ferry Landing',
   ]),
-  defineLine('135', '9E9D24', 20, ['Oakwood', 'Carver Square', 'City Zoo', 'Stadium']),
+  defineLine('135', 'C0CA33', 20, ['Oakwood', 'Carver Square', 'City Zoo', 'Stadium']),
   defineLine('138', '8E24AA', 15, ['College Hill', 'Science Museum', 'Poets Square', 'Southside']),
   defineLine('140', 'BF360C', 20, [
     'Observatory',
@@ -102,7 +102,7 @@ export const LINE_DEFINITIONS: readonly LineDefinition[] = [
     'Clock Tower',
     'Docklands',
   ]),
-  defineLine('142', '26A69A', 20, ['Fairgrounds', 'Westfield Common', 'North Hills']),
+  defineLine('142', '64D8CB', 20, ['Fairgrounds', 'Westfield Common', 'North Hills']),
   defineLine('145', '546E7A', 20, ['Union Station', 'Carver Square', 'Southside']),
   defineLine('K', '1B1B1F', 10, ['Union Station', 'Poets Square', 'Weavers Square', 'Docklands']),
 ];

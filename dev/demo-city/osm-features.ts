@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { findBlocks } from './blocks.ts';
 import { createBuildingFeatures } from './buildings.ts';
 import { DEMO_CITY } from './city-profile.ts';
-import { interpolateSegment, type Vector } from './geometry.ts';
+import { interpolateSegment, translatePosition, type Vector } from './geometry.ts';
 import { createLandscapeFeatures, createParkFeatures } from './landscape.ts';
 import {
   DISTRICTS,
@@ -18,12 +18,19 @@ import { isInsidePolygon, type Polygon } from './polygons.ts';
 import { createProximityTest } from './segment-index.ts';
 import type { StreetNetwork } from './street-network.ts';
 
+const CITY_LABEL_POSITION: Vector = [450, 700];
+/** Keeps a label clear of the stops at its district's main intersection. */
+const DISTRICT_LABEL_OFFSET_M = 280;
+
 export function createOsmFeatures(network: StreetNetwork): OsmFeature[] {
   const blocks = findBlocks(network);
   const parksByBlock = new Map(PARKS.map((park) => [findParkBlock(park, blocks), park]));
   return [
-    { path: [[0, 300]], tags: { place: 'city', name: DEMO_CITY.name } },
-    ...DISTRICTS.map(({ name, origin }) => ({ path: [origin], tags: { place: 'suburb', name } })),
+    { path: [CITY_LABEL_POSITION], tags: { place: 'city', name: DEMO_CITY.name } },
+    ...DISTRICTS.map(({ name, origin }) => ({
+      path: [translatePosition(origin, [1, -1], DISTRICT_LABEL_OFFSET_M)],
+      tags: { place: 'suburb', name },
+    })),
     ...createLandscapeFeatures(),
     ...[...parksByBlock].flatMap(([block, park]) => createParkFeatures(park, block)),
     ...createStreetFeatures(network),
