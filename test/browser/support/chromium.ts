@@ -1,6 +1,8 @@
 import which from 'which';
 
+/** The headless shell comes first because it opens pages with less CPU time. */
 const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
@@ -26,6 +28,8 @@ export function getChromiumLaunchOptions(): { executablePath: string; args: stri
       '--disable-component-update',
       '--disable-sync',
       '--disable-quic',
+      // Phones draw text without hinting, which would change its width.
+      '--font-render-hinting=none',
     ],
   };
 }
