@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { deserialize, serialize } from 'node:v8';
-
 import { type Point, REALTIME_MAX_AGE_MS } from '@ochava/contract';
 
 /** What a realtime feed reported about one trip on one service day. */
@@ -23,13 +20,6 @@ export interface TripUpdate extends TripObservation {
 
 export interface VehicleObservation extends TripObservation, Readonly<Point> {
   readonly bearing: number | null;
-}
-
-/** Trip updates in shared memory: sending them to a worker thread copies only `id`. */
-export interface SharedRealtimeSnapshot {
-  /** Differs between snapshots, so a worker decodes each snapshot once. */
-  readonly id: string;
-  readonly bytes: Uint8Array;
 }
 
 export function isFresh({ observedAtMs }: TripObservation, nowMs: number): boolean {
@@ -55,7 +45,6 @@ export class RealtimeSnapshot {
 
   readonly #updatesByTrip: ReadonlyMap<number, readonly TripUpdate[]>;
   readonly #vehiclesByTrip: ReadonlyMap<number, readonly VehicleObservation[]>;
-  #shared?: SharedRealtimeSnapshot;
 
   constructor(
     tripUpdates: readonly TripUpdate[] = [],
@@ -71,21 +60,6 @@ export class RealtimeSnapshot {
         this.maxDelay = Math.max(this.maxDelay, delay ?? 0);
       }
     }
-  }
-
-  /** The result has trip updates and no vehicles. */
-  static fromShared({ bytes }: SharedRealtimeSnapshot): RealtimeSnapshot {
-    return new RealtimeSnapshot(deserialize(bytes));
-  }
-
-  toShared(): SharedRealtimeSnapshot {
-    if (!this.#shared) {
-      const serialized = serialize(this.tripUpdates);
-      const bytes = new Uint8Array(new SharedArrayBuffer(serialized.length));
-      bytes.set(serialized);
-      this.#shared = { id: randomUUID(), bytes };
-    }
-    return this.#shared;
   }
 
   /** Undefined if the trip has no update that is fresh at `nowMs`. */

@@ -12,8 +12,10 @@ import {
 import type { FaultLog } from './fault-log.ts';
 import { formatRunId } from './gtfs-values.ts';
 import { IndexedSet } from './indexed-set.ts';
+import { hashRows } from './integer-list.ts';
 import { matchShape } from './match-shape.ts';
 import { formatName } from './name-case.ts';
+import { type PackedShape, unpackShape } from './read-shapes.ts';
 import { STOP_TIMES_FILE_NAME, type StopTimeTable } from './read-stop-times.ts';
 import type { GtfsTrip } from './read-trips.ts';
 import {
@@ -26,7 +28,7 @@ import {
 interface VariantInput {
   readonly trips: ReadonlyMap<string, GtfsTrip>;
   readonly table: StopTimeTable;
-  readonly shapes: ReadonlyMap<string, readonly Point[]>;
+  readonly shapes: ReadonlyMap<string, PackedShape>;
   readonly faultLog: FaultLog;
 }
 
@@ -39,6 +41,8 @@ interface BuiltVariants {
 
 interface TimedTrip {
   readonly trip: GtfsTrip;
+  /** Its valid rows, in order. */
+  readonly rows: readonly number[];
   readonly times: TripTimes;
 }
 
@@ -51,28 +55,10 @@ interface TripGroup {
   readonly members: TimedTrip[];
 }
 
-function createGroupKey(trip: GtfsTrip, rows: readonly number[], table: StopTimeTable): string {
-  const visitValues = new Int32Array(rows.length * 4);
-  let length = 0;
-  for (const rowIndex of rows) {
-    visitValues[length++] = table.stopIndexes.get(rowIndex);
-    visitValues[length++] = table.stopSequences.get(rowIndex);
-    visitValues[length++] = table.flags.get(rowIndex);
-    visitValues[length++] = table.headsignIndexes.get(rowIndex);
-  }
-  const header = JSON.stringify([
-    trip.line.summary.id,
-    trip.directionId,
-    trip.headsign,
-    trip.shapeId,
-  ]);
-  return header + Buffer.from(visitValues.buffer).toString('latin1');
-}
-
-function groupTrips(input: VariantInput): TripGroup[] {
-  const { trips, table, faultLog } = input;
-  const groups = new Map<string, TripGroup>();
-  let faultCount = 0;
+/** The trips that have at least 2 stops and do not go back in time. */
+function listValidTrips(input: VariantInput): TimedTrip[] {
+  const { trips, faultLog } = input;
+  const validTrips: TimedTrip[] = [];
   for (const trip of trips.values()) {
     const rows = orderTripRows(trip.rowIndexes, input);
     if (rows.length < 2) {
@@ -82,28 +68,40 @@ function groupTrips(input: VariantInput): TripGroup[] {
         value: trip.id,
         problem: 'has fewer than 2 valid rows',
       });
-    }
-    const times = rows.length < 2 ? undefined : readTripTimes(rows, input);
-    if (!times) {
-      // Extracts and on-demand services list trips without stop times; no service is lost with them.
-      if (trip.rowIndexes.length >= 2) faultCount++;
       continue;
     }
-    const key = createGroupKey(trip, rows, table);
-    const group = groups.get(key);
-    if (group) {
-      group.members.push({ trip, times });
-    } else {
-      const stops = rows.map((rowIndex) => getItem(table.stops, table.stopIndexes.get(rowIndex)));
-      groups.set(key, { firstTrip: trip, rows, stops, members: [{ trip, times }] });
-    }
+    const times = readTripTimes(rows, input);
+    if (times) validTrips.push({ trip, rows, times });
   }
+
+  // Extracts and on-demand services list trips without stop times; no service is lost with them.
+  const totalCount = [...trips.values()].filter(({ rowIndexes }) => rowIndexes.length >= 2).length;
   faultLog.assertUsable(STOP_TIMES_FILE_NAME, {
-    faultCount,
-    totalCount: trips.size,
+    faultCount: totalCount - validTrips.length,
+    totalCount,
     unit: 'trips',
   });
-  return [...groups.values()];
+  return validTrips;
+}
+
+function groupTrips(input: VariantInput): TripGroup[] {
+  const { table, shapes } = input;
+  const visitColumns = [table.stopIndexes, table.stopSequences, table.flags, table.headsignIndexes];
+  const distinctShapes = new IndexedSet<PackedShape | undefined>();
+  const tripsByKey = Map.groupBy(listValidTrips(input), ({ trip, rows }) =>
+    JSON.stringify([
+      trip.line.summary.id,
+      trip.directionId,
+      trip.headsign,
+      distinctShapes.add(shapes.get(trip.shapeId)),
+      hashRows(visitColumns, rows),
+    ]),
+  );
+  return [...tripsByKey.values()].map((members) => {
+    const { trip, rows } = getItem(members, 0);
+    const stops = rows.map((rowIndex) => getItem(table.stops, table.stopIndexes.get(rowIndex)));
+    return { firstTrip: trip, rows, stops, members };
+  });
 }
 
 /** For a trip without `direction_id`: 1 if it runs against `referenceStops`. */
@@ -151,7 +149,7 @@ export function buildVariants(input: VariantInput): BuiltVariants {
     { firstTrip, rows, stops, members }: TripGroup,
     lineReference: TripGroup,
   ): VariantSource {
-    const { shape, stopDistancesM } = matchShape(stops, shapes.get(firstTrip.shapeId) ?? []);
+    const { shape, stopDistancesM } = matchShape(stops, unpackShape(shapes.get(firstTrip.shapeId)));
     for (const { times } of members) interpolateBlankTimes(times, stopDistancesM);
     return {
       lineIndex: lines.add(firstTrip.line),

@@ -42,7 +42,7 @@ export class FaultLog {
   ): void {
     const fault = this.#faultsByFile.get(fileName)?.examples[0];
     const isOverLimit = faultCount > Math.max(MAX_FAULT_COUNT, totalCount * MAX_FAULT_RATIO);
-    if (fault && (isOverLimit || faultCount >= totalCount)) {
+    if (fault && faultCount > 0 && (isOverLimit || faultCount >= totalCount)) {
       const problem = `${fault.problem} (${faultCount} of ${totalCount} ${unit} are invalid, so the feed is refused)`;
       throw new CityInputError({ ...fault, problem });
     }

@@ -1,5 +1,6 @@
 import { basename, posix } from 'node:path';
-import type { Readable } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
+import { crc32, createInflateRaw } from 'node:zlib';
 
 import { type Entry, openPromise, type ZipFile } from 'yauzl';
 
@@ -7,11 +8,13 @@ import { CityInputError, createUnreadableFileError } from '../city-input-error.t
 
 const MAX_ENTRY_COUNT = 1000;
 const MAX_UNCOMPRESSED_BYTES = 2_000_000_000;
+/** yauzl inflates 16 kB at a time, which makes a large file wait for the thread pool too often. */
+const INFLATE_CHUNK_BYTES = 128 * 1024;
 
 /** The files of one feed, by their lower-case names. */
 export interface GtfsArchive extends Disposable {
   hasFile(fileName: string): boolean;
-  openFile(fileName: string): Promise<Readable>;
+  readFile(fileName: string): AsyncIterable<Buffer>;
 }
 
 async function listEntries(zipFile: ZipFile): Promise<Entry[]> {
@@ -19,7 +22,6 @@ async function listEntries(zipFile: ZipFile): Promise<Entry[]> {
     throw new RangeError(`${zipFile.entryCount} entries exceed the limit of ${MAX_ENTRY_COUNT}`);
   }
   const entries = await Array.fromAsync(zipFile.eachEntry());
-  // yauzl fails a stream that exceeds its declared size, so the declared sizes are reliable.
   const byteCount = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
   if (byteCount > MAX_UNCOMPRESSED_BYTES) {
     throw new RangeError(
@@ -47,6 +49,31 @@ function selectFeedEntries(entries: readonly Entry[]): Map<string, Entry> {
   );
 }
 
+function inflateStream(source: Readable): Readable {
+  // The pipeline destroys its result with any error, so the consumer receives it.
+  return pipeline(source, createInflateRaw({ chunkSize: INFLATE_CHUNK_BYTES }), () => undefined);
+}
+
+async function* readEntry(zipFile: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
+  try {
+    if (!entry.canDecodeFileData())
+      throw new Error('it is encrypted, or compressed without deflate');
+    const storedBytes = await zipFile.openReadStreamPromise(entry, { decodeFileData: false });
+    const chunks = entry.compressionMethod === 0 ? storedBytes : inflateStream(storedBytes);
+    let byteCount = 0;
+    let checksum = 0;
+    for await (const chunk of chunks) {
+      byteCount += chunk.length;
+      if (byteCount > entry.uncompressedSize) throw new Error('it exceeds its declared size');
+      checksum = crc32(chunk, checksum);
+      yield chunk;
+    }
+    if (checksum !== entry.crc32) throw new Error('its checksum does not match');
+  } catch (cause) {
+    throw createUnreadableFileError(entry.fileName, cause);
+  }
+}
+
 export async function openGtfsArchive(archivePath: string): Promise<GtfsArchive> {
   const archiveName = basename(archivePath);
   using cleanup = new DisposableStack();
@@ -58,13 +85,10 @@ export async function openGtfsArchive(archivePath: string): Promise<GtfsArchive>
     cleanup.move();
     return {
       hasFile: (fileName) => entries.has(fileName),
-      openFile: async (fileName) => {
+      readFile: (fileName) => {
         const entry = entries.get(fileName);
-        if (!entry)
-          throw new CityInputError({ fileName: archiveName, problem: `has no ${fileName}` });
-        return zipFile.openReadStreamPromise(entry).catch((cause: unknown) => {
-          throw createUnreadableFileError(fileName, cause);
-        });
+        if (entry) return readEntry(zipFile, entry);
+        throw new CityInputError({ fileName: archiveName, problem: `has no ${fileName}` });
       },
       [Symbol.dispose]: () => zipFile.close(),
     };

@@ -1,24 +1,31 @@
 import { formatServiceDate, parseServiceDate } from '../../routing/timetable-calendar.ts';
 
-const TIME_PATTERN = /^\d\d?:[0-5]\d(?::[0-5]\d)?$/;
 const DATE_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)$/;
 const ZERO_CHARACTER_CODE = 48;
 
-function readDigits(text: string, start: number, end: number): number {
-  let value = 0;
-  for (let index = start; index < end; index++) {
-    value = value * 10 + text.charCodeAt(index) - ZERO_CHARACTER_CODE;
-  }
-  return value;
+/** NaN if the character is not a digit. */
+function readDigit(text: string, index: number): number {
+  const digit = text.charCodeAt(index) - ZERO_CHARACTER_CODE;
+  return digit >= 0 && digit <= 9 ? digit : NaN;
+}
+
+/** The value of `:00` to `:59` at `index`; otherwise NaN. */
+function readClockField(text: string, index: number): number {
+  const value = readDigit(text, index + 1) * 10 + readDigit(text, index + 2);
+  return text[index] === ':' && value < 60 ? value : NaN;
 }
 
 /** Seconds for `HH:MM:SS`, `H:MM:SS` or `HH:MM`, where hours may exceed 23; otherwise undefined. */
 export function parseGtfsTime(text: string): number | undefined {
-  if (!TIME_PATTERN.test(text)) return undefined;
-  const hoursEnd = text[1] === ':' ? 1 : 2;
-  const hours = readDigits(text, 0, hoursEnd);
-  const minutes = readDigits(text, hoursEnd + 1, hoursEnd + 3);
-  return hours * 3600 + minutes * 60 + readDigits(text, hoursEnd + 4, text.length);
+  const hourLength = text[1] === ':' ? 1 : 2;
+  const hasSeconds = text.length === hourLength + 6;
+  if (!hasSeconds && text.length !== hourLength + 3) return undefined;
+
+  const hours =
+    hourLength === 1 ? readDigit(text, 0) : readDigit(text, 0) * 10 + readDigit(text, 1);
+  const seconds = hasSeconds ? readClockField(text, hourLength + 3) : 0;
+  const time = hours * 3600 + readClockField(text, hourLength) * 60 + seconds;
+  return Number.isNaN(time) ? undefined : time;
 }
 
 export function formatGtfsTime(seconds: number): string {

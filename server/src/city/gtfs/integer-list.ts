@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 /** A growable `Int32Array`: millions of rows take 4 bytes a value and no garbage collection. */
 export class IntegerList {
   length = 0;
@@ -15,4 +17,22 @@ export class IntegerList {
   get(index: number): number {
     return this.#values[index] ?? 0;
   }
+
+  /** `indexes` in the order of their values, which they usually have already. */
+  sortIndexes(indexes: readonly number[]): readonly number[] {
+    const isSorted = indexes.every(
+      (index, position) => this.get(index) <= this.get(indexes.at(position + 1) ?? index),
+    );
+    return isSorted ? indexes : indexes.toSorted((left, right) => this.get(left) - this.get(right));
+  }
+}
+
+/** A digest of the values of `columns` at `rowIndexes`, for use as a `Map` key. */
+export function hashRows(columns: readonly IntegerList[], rowIndexes: readonly number[]): string {
+  const values = new Int32Array(columns.length * rowIndexes.length);
+  let length = 0;
+  for (const column of columns) {
+    for (const rowIndex of rowIndexes) values[length++] = column.get(rowIndex);
+  }
+  return hash('sha1', values, 'base64');
 }

@@ -110,8 +110,9 @@ function buildPath(matches: readonly StopMatch[], shape: readonly Point[]): Vari
   let previousSegmentIndex = getItem(matches, 0).segmentIndex;
   const stopDistancesM = matches.map(({ segmentIndex, point: stopPoint }) => {
     for (const point of [...shape.slice(previousSegmentIndex + 1, segmentIndex + 1), stopPoint]) {
-      distanceM += calculateDistanceMeters(points.at(-1) ?? point, point);
-      points.push(point);
+      const stepM = calculateDistanceMeters(points.at(-1) ?? point, point);
+      if (stepM > 0 || points.length === 0) points.push(point);
+      distanceM += stepM;
     }
     previousSegmentIndex = segmentIndex;
     return distanceM;

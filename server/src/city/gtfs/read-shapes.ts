@@ -1,45 +1,73 @@
 import type { Point } from '@ochava/contract';
 
+import { getItem } from '../../routing/timetable.ts';
 import { SHAPE_UNITS_PER_DEGREE } from '../../routing/timetable-data.ts';
-import { IntegerList } from './integer-list.ts';
+import { hashRows, IntegerList } from './integer-list.ts';
 import { type GtfsFeed, readTable } from './read-table.ts';
 import { simplifyShape } from './shape-geometry.ts';
 
+export const SHAPES_FILE_NAME = 'shapes.txt';
+
 const SHAPES_TABLE = {
-  fileName: 'shapes.txt',
+  fileName: SHAPES_FILE_NAME,
   isOptional: true,
   requiredColumns: ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'],
 } as const;
 
-/** The simplified shapes by `shape_id`. */
-export async function readShapes(feed: GtfsFeed): Promise<ReadonlyMap<string, readonly Point[]>> {
+/** Points in a form that is cheap to send between threads. */
+export interface PackedShape {
+  readonly latitudes: readonly number[];
+  readonly longitudes: readonly number[];
+}
+
+function packShape(points: readonly Point[]): PackedShape {
+  return { latitudes: points.map(({ lat }) => lat), longitudes: points.map(({ lon }) => lon) };
+}
+
+export function unpackShape(shape: PackedShape | undefined): Point[] {
+  return (
+    shape?.latitudes.map((lat, index) => ({ lat, lon: getItem(shape.longitudes, index) })) ?? []
+  );
+}
+
+/** The simplified shapes by `shape_id`. Ids with equal points share one array. */
+export async function readShapes(feed: GtfsFeed): Promise<ReadonlyMap<string, PackedShape>> {
   const rowIndexesByShape = new Map<string, number[]>();
   const latitudes = new IntegerList();
   const longitudes = new IntegerList();
   const sequences = new IntegerList();
 
+  let shape = { id: '', rowIndexes: Array<number>() };
   await readTable(feed, SHAPES_TABLE, (row, columns) => {
     const id = row.getId(columns.shape_id);
     const lat = row.getDegrees(columns.shape_pt_lat, 90);
     const lon = row.getDegrees(columns.shape_pt_lon, 180);
     const sequence = row.getInteger(columns.shape_pt_sequence);
 
-    const rowIndexes = rowIndexesByShape.get(id);
-    if (rowIndexes) rowIndexes.push(sequences.length);
-    else rowIndexesByShape.set(id, [sequences.length]);
+    if (id !== shape.id) {
+      shape = { id, rowIndexes: rowIndexesByShape.get(id) ?? [] };
+      rowIndexesByShape.set(id, shape.rowIndexes);
+    }
+    shape.rowIndexes.push(sequences.length);
     latitudes.push(Math.round(lat * SHAPE_UNITS_PER_DEGREE));
     longitudes.push(Math.round(lon * SHAPE_UNITS_PER_DEGREE));
     sequences.push(sequence);
   });
 
-  function buildShape(rowIndexes: number[]): Point[] {
-    rowIndexes.sort((left, right) => sequences.get(left) - sequences.get(right));
-    return simplifyShape(
-      rowIndexes.map((rowIndex) => ({
-        lat: latitudes.get(rowIndex) / SHAPE_UNITS_PER_DEGREE,
-        lon: longitudes.get(rowIndex) / SHAPE_UNITS_PER_DEGREE,
-      })),
-    );
+  function getPoint(rowIndex: number): Point {
+    return {
+      lat: latitudes.get(rowIndex) / SHAPE_UNITS_PER_DEGREE,
+      lon: longitudes.get(rowIndex) / SHAPE_UNITS_PER_DEGREE,
+    };
+  }
+
+  const shapesByContent = new Map<string, PackedShape>();
+  function buildShape(rowIndexes: readonly number[]): PackedShape {
+    const rows = sequences.sortIndexes(rowIndexes);
+    const key = hashRows([latitudes, longitudes], rows);
+    const points = shapesByContent.get(key) ?? packShape(simplifyShape(rows.map(getPoint)));
+    shapesByContent.set(key, points);
+    return points;
   }
   return new Map([...rowIndexesByShape].map(([id, rowIndexes]) => [id, buildShape(rowIndexes)]));
 }

@@ -57,8 +57,12 @@ export async function readStopTimes(
     return stops.push(station) - 1;
   }
 
+  let trip: GtfsTrip | undefined;
   await readTable(feed, STOP_TIMES_TABLE, (row, columns) => {
-    const trip = row.getReference(columns.trip_id, trips, 'trips.txt');
+    // The rows of a trip are usually adjacent, and a comparison is cheaper than a lookup.
+    if (trip?.id !== row.getText(columns.trip_id)) {
+      trip = row.getReference(columns.trip_id, trips, 'trips.txt');
+    }
     const stopIndex =
       stopIndexesById.get(row.getText(columns.stop_id)) ??
       addStationAsStop(row.getReference(columns.stop_id, locations.stations, 'stops.txt'));

@@ -2,13 +2,15 @@ import { Readable } from 'node:stream';
 
 import Papa from 'papaparse';
 
-import { CityInputError, createUnreadableFileError } from '../city-input-error.ts';
+import { CityInputError } from '../city-input-error.ts';
 import type { FaultLog } from './fault-log.ts';
 import type { GtfsArchive } from './gtfs-archive.ts';
 import { GtfsRow } from './gtfs-row.ts';
 
 /** A file with this many faults is checked at once, without reading the rest. */
 const EARLY_CHECK_FAULT_COUNT = 50_000;
+/** The character that follows the first column name. */
+const DELIMITER_PATTERN = /_[a-z]+"? *([,;\t|])/i;
 
 export interface GtfsFeed {
   readonly archive: GtfsArchive;
@@ -36,7 +38,7 @@ function countLineBreaks(cells: readonly string[]): number {
 
 /** Calls `handleRecord` for each CSV record, with the line on which the record starts. */
 function parseRecords(
-  bytes: Readable,
+  bytes: AsyncIterable<Buffer>,
   fileName: string,
   handleRecord: (cells: readonly string[], lineNumber: number) => void,
 ): Promise<void> {
@@ -45,14 +47,10 @@ function parseRecords(
 
   async function* decodeText(): AsyncGenerator<string> {
     const decoder = new TextDecoder();
-    try {
-      for await (const chunk of bytes) {
-        const text = decoder.decode(chunk, { stream: true });
-        hasQuotes ||= text.includes('"');
-        yield text;
-      }
-    } catch (cause) {
-      throw createUnreadableFileError(fileName, cause);
+    for await (const chunk of bytes) {
+      const text = decoder.decode(chunk, { stream: true });
+      hasQuotes ||= text.includes('"');
+      yield text;
     }
   }
 
@@ -82,7 +80,9 @@ function parseRecords(
     Papa.parse<string[]>(text, {
       // The carriage return of a CRLF file is trimmed with the last cell, so line endings may be mixed.
       newline: '\n',
-      delimitersToGuess: [',', ';', '\t', '|'],
+      delimiter: (firstChunk) => DELIMITER_PATTERN.exec(firstChunk)?.[1] ?? ',',
+      // Despite its name, that mode is the slower one on V8.
+      fastMode: false,
       chunk: handleChunk,
       complete: () => resolve(),
       error: reject,
@@ -135,7 +135,7 @@ export async function readTable<const Name extends string>(
       unit: 'rows',
     });
 
-  await parseRecords(await archive.openFile(fileName), fileName, (cells, lineNumber) => {
+  await parseRecords(archive.readFile(fileName), fileName, (cells, lineNumber) => {
     if (cells.every(isBlank)) return;
     row.cells = cells;
     row.lineNumber = lineNumber;

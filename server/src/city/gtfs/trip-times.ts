@@ -35,9 +35,7 @@ export function orderTripRows(rowIndexes: readonly number[], source: StopTimeSou
   const { stopSequences, arrivalTimes } = source.table;
   const rows: number[] = [];
   let previousSequence = -1;
-  for (const rowIndex of rowIndexes.toSorted(
-    (left, right) => stopSequences.get(left) - stopSequences.get(right),
-  )) {
+  for (const rowIndex of stopSequences.sortIndexes(rowIndexes)) {
     const sequence = stopSequences.get(rowIndex);
     if (sequence === previousSequence) {
       skipRow(source, rowIndex, {

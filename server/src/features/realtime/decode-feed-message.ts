@@ -17,11 +17,12 @@ export function decodeFeedMessage(bytes: Uint8Array): transit_realtime.FeedMessa
 }
 
 /** A numeric field if the feed set it. Decoded messages inherit 0 for every absent one. */
-export function getOptionalNumber<Message extends object>(
-  message: Message,
-  field: keyof Message,
+export function getOptionalNumber<Field extends string>(
+  message: Partial<Record<NoInfer<Field>, number | { toNumber(): number } | null>>,
+  field: Field,
 ): number | null {
-  return Object.hasOwn(message, field) ? Number(message[field]) : null;
+  const value = Object.hasOwn(message, field) ? message[field] : null;
+  return typeof value === 'number' ? value : (value?.toNumber() ?? null);
 }
 
 /** The `timestamp` of a header or entity, at most `latestMs`, which also replaces an absent one. */

@@ -1,7 +1,7 @@
 import { REALTIME_MAX_AGE_MS } from '@ochava/contract';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
-import type { Timetable } from '../../routing/timetable.ts';
+import { getItem, type Timetable } from '../../routing/timetable.ts';
 import type { TripUpdate } from '../../routing/timetable-realtime.ts';
 import { getOptionalNumber, getTimestampMs } from './decode-feed-message.ts';
 import type { MatchedTrip, TripMatcher } from './trip-matcher.ts';
@@ -21,6 +21,13 @@ interface ScheduledTrip extends MatchedTrip {
   readonly patternIndex: number;
 }
 
+interface StopEvent {
+  /** Seconds since the Unix epoch. */
+  readonly scheduledTime: number;
+  readonly statedDelay: number | null;
+  readonly hasData: boolean;
+}
+
 interface Delays {
   readonly arrivalDelays: (number | null)[];
   readonly departureDelays: (number | null)[];
@@ -37,14 +44,17 @@ function locateUpdates(
   let nextPosition = 0;
   for (const update of updates) {
     const sequencePosition = sequences.indexOf(getOptionalNumber(update, 'stopSequence') ?? -1);
-    const idPosition = update.stopId ? stopIds.indexOf(update.stopId, nextPosition) : -1;
     const position =
-      idPosition === -1 || stopIds[sequencePosition] === update.stopId
+      !update.stopId || update.stopId === stopIds[sequencePosition]
         ? sequencePosition
-        : idPosition;
-    if (position === -1) continue;
-    updatesByPosition.set(position, update);
-    nextPosition = position + 1;
+        : stopIds.indexOf(update.stopId, nextPosition);
+    if (position !== -1) {
+      updatesByPosition.set(position, update);
+      nextPosition = position + 1;
+    } else if (sequencePosition >= nextPosition) {
+      // Another platform, or a stop that the timetable lacks; a later exact match replaces it.
+      updatesByPosition.set(sequencePosition, update);
+    }
   }
   return updatesByPosition;
 }
@@ -59,24 +69,12 @@ function getEventDelay(event: StopTimeUpdate['arrival'], scheduledSeconds: numbe
   return discardImplausible(time ? time - scheduledSeconds : getOptionalNumber(event, 'delay'));
 }
 
-/** Applies each delay to the following stops, up to the next update. */
-function propagateDelays(
+/** The arrival and then the departure at each stop. */
+function listEvents(
   updates: ReadonlyMap<number, StopTimeUpdate>,
-  trip: ScheduledTrip,
-  tripDelay: number | null,
-): Delays {
-  const { timetable, tripIndex, patternIndex, serviceDay } = trip;
-  const delays: Delays = { arrivalDelays: [], departureDelays: [] };
-  let delay = tripDelay;
-  let previousTime = -Infinity;
-
-  /** The current delay, raised if necessary so that predicted times never decrease. */
-  function predictDelay(scheduledTime: number): number | null {
-    if (delay === null) return null;
-    previousTime = Math.max(previousTime, scheduledTime + delay);
-    return previousTime - scheduledTime;
-  }
-
+  { timetable, tripIndex, patternIndex, serviceDay }: ScheduledTrip,
+): StopEvent[] {
+  const events: StopEvent[] = [];
   for (let position = 0; position < timetable.getPatternStopCount(patternIndex); position++) {
     const arrivalTime = serviceDay.startMs / 1000 + timetable.getArrivalTime(tripIndex, position);
     const departureTime =
@@ -85,16 +83,44 @@ function propagateDelays(
     const hasData = update?.scheduleRelationship !== NO_DATA;
     const arrivalDelay = getEventDelay(update?.arrival, arrivalTime);
     const departureDelay = getEventDelay(update?.departure, departureTime);
-
     // A vehicle waits at its first stop, so only its departure matters there.
-    const firstDelay =
+    const statedDelay =
       position === 0 ? (departureDelay ?? arrivalDelay) : (arrivalDelay ?? departureDelay);
-    delay = hasData ? (firstDelay ?? delay) : null;
-    delays.arrivalDelays.push(predictDelay(arrivalTime));
-    delay = hasData ? (departureDelay ?? delay) : null;
-    delays.departureDelays.push(predictDelay(departureTime));
+    events.push(
+      { scheduledTime: arrivalTime, statedDelay, hasData },
+      { scheduledTime: departureTime, statedDelay: departureDelay, hasData },
+    );
   }
-  return delays;
+  return events;
+}
+
+/** Applies each stated delay to the following events, such that predicted times never decrease. */
+function propagateDelays(events: readonly StopEvent[], tripDelay: number | null): Delays {
+  let delay = tripDelay;
+  let statedTime = -Infinity;
+  const delays = events.map(({ scheduledTime, statedDelay, hasData }) => {
+    if (!hasData) {
+      delay = null;
+    } else if (statedDelay !== null) {
+      statedTime = Math.max(statedTime, scheduledTime + statedDelay);
+      delay = statedTime - scheduledTime;
+    }
+    return delay;
+  });
+
+  // A vehicle that recovers its delay reaches the stops in between no later than the next stated time.
+  let nextTime = Infinity;
+  for (let index = events.length - 1; index >= 0; index--) {
+    const eventDelay = getItem(delays, index);
+    if (eventDelay === null) continue;
+    const { scheduledTime } = getItem(events, index);
+    nextTime = Math.min(nextTime, scheduledTime + eventDelay);
+    delays[index] = nextTime - scheduledTime;
+  }
+  return {
+    arrivalDelays: delays.filter((_, index) => index % 2 === 0),
+    departureDelays: delays.filter((_, index) => index % 2 === 1),
+  };
 }
 
 /** Feeds omit the stops behind a vehicle, where the schedule would still announce an early one. */
@@ -128,8 +154,11 @@ function resolveTripUpdate(
   const reportTimeMs = getTimestampMs(report, feedTimeMs);
   const hasPredictions = !isCancelled && feedTimeMs - reportTimeMs <= REALTIME_MAX_AGE_MS;
   const delays = hasPredictions
-    ? propagateDelays(updates, trip, discardImplausible(getOptionalNumber(report, 'delay')))
-    : propagateDelays(new Map(), trip, null);
+    ? propagateDelays(
+        listEvents(updates, trip),
+        discardImplausible(getOptionalNumber(report, 'delay')),
+      )
+    : propagateDelays(listEvents(new Map(), trip), null);
 
   return {
     tripIndex: trip.tripIndex,

@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { test } from 'node:test';
+
+import { DEMO_CITY } from '../../../dev/demo-city/city-profile.ts';
+import { encodeOsmPbf } from '../../../dev/demo-city/osm-pbf.ts';
+import {
+  createTemporaryDirectory,
+  type GtfsFiles,
+  MINIMAL_FEED,
+  writeGtfsArchive,
+} from '../../test/gtfs-files.ts';
+import { buildCity } from './build-city.ts';
+import { MANIFEST_FILE_NAME } from './build-manifest.ts';
+import { loadCity } from './load-city.ts';
+
+const { center } = DEMO_CITY;
+const SETTINGS = {
+  name: 'Test City',
+  countryCode: 'US',
+  currency: 'USD',
+  center,
+  fares: [{ id: 'bus', name: 'Standard', amount: 2, validity: '60 minutes' }],
+  fareRules: { busFareId: 'bus', transferWindowMin: 60, freeTransferCount: 1 },
+};
+
+/** Writes a city of one street and three stops. */
+function writeCity(settings: object = {}, files: GtfsFiles = {}) {
+  const cityDirectory = createTemporaryDirectory();
+  const stopRows = ['A', 'B', 'C'].map(
+    (id, index) => `${id},${center.lat + index / 1000},${center.lon}`,
+  );
+  const street = {
+    path: [
+      [0, 0],
+      [10, 300],
+    ] as const,
+    tags: { highway: 'residential', name: 'Main Street' },
+  };
+  writeGtfsArchive(
+    {
+      ...MINIMAL_FEED,
+      'stops.txt': ['stop_id,stop_lat,stop_lon', ...stopRows].join('\n'),
+      ...files,
+    },
+    cityDirectory,
+  );
+  writeFileSync(join(cityDirectory, 'city.osm.pbf'), encodeOsmPbf([street]));
+  writeFileSync(join(cityDirectory, 'city.json'), JSON.stringify({ ...SETTINGS, ...settings }));
+  return { cityDirectory, outputDirectory: join(createTemporaryDirectory(), 'build') };
+}
+
+function writePreviousBuild(outputDirectory: string) {
+  mkdirSync(outputDirectory);
+  writeFileSync(join(outputDirectory, MANIFEST_FILE_NAME), '{ "formatVersion": 0 }');
+}
+
+test('replaces the previous build with one that loads into shared memory', async () => {
+  const directories = writeCity();
+  writePreviousBuild(directories.outputDirectory);
+
+  await buildCity(directories);
+
+  const { timetable, lines } = await loadCity(directories.outputDirectory);
+  assert.deepEqual(lines[0].stopIds, ['A', 'B', 'C']);
+  assert.ok(timetable.data.arrivalOffsets.buffer instanceof SharedArrayBuffer);
+});
+
+test('the command reports skipped rows and an expired timetable', () => {
+  const { cityDirectory, outputDirectory } = writeCity(
+    {},
+    {
+      'stop_times.txt': `${MINIMAL_FEED['stop_times.txt']}\nT,8.30,8.30,A,4`,
+      'calendar.txt': MINIMAL_FEED['calendar.txt'].replaceAll('2026', '2020'),
+    },
+  );
+
+  const { stdout } = spawnSync(
+    process.execPath,
+    [join(import.meta.dirname, '../cli/build-city.ts'), cityDirectory, outputDirectory],
+    { encoding: 'utf8' },
+  );
+
+  assert.match(stdout, /1 invalid rows skipped/);
+  assert.match(stdout, /Warning: stop_times.txt line 5: arrival_time "8.30" is not HH:MM:SS/);
+  assert.match(stdout, /Warning: the timetable expired on 2020-12-31/);
+});
+
+test('a failure in a later step leaves only the previous build', async () => {
+  const directories = writeCity();
+  writePreviousBuild(directories.outputDirectory);
+  writeFileSync(join(directories.cityDirectory, 'city.osm.pbf'), 'garbage');
+
+  await assert.rejects(buildCity(directories), { name: 'CityInputError' });
+
+  assert.deepEqual(readdirSync(dirname(directories.outputDirectory), { recursive: true }), [
+    'build',
+    join('build', MANIFEST_FILE_NAME),
+  ]);
+});
+
+test('refuses to replace a directory that is not a build', async () => {
+  const { cityDirectory } = writeCity();
+
+  await assert.rejects(
+    buildCity({ cityDirectory, outputDirectory: cityDirectory }),
+    /neither empty nor a city build/,
+  );
+});
+
+test('names a missing input file', async () => {
+  const directories = writeCity();
+  rmSync(join(directories.cityDirectory, 'city.osm.pbf'));
+
+  await assert.rejects(buildCity(directories), /city.osm.pbf: is missing/);
+});
+
+for (const [name, settings, expectedMessage] of [
+  ['an unknown currency', { currency: 'PESO' }, /city.json: currency "PESO" is invalid/],
+  [
+    'an unknown fare',
+    { fareRules: { ...SETTINGS.fareRules, bikeFareId: 'x' } },
+    /fareRules.bikeFareId "x"/,
+  ],
+  ['a duplicate fare', { fares: [...SETTINGS.fares, ...SETTINGS.fares] }, /fares.1.id "bus"/],
+  [
+    'a center far from the stops',
+    { center: { lat: 0, lon: 0 } },
+    /city.json: center .* from the city/,
+  ],
+] as const) {
+  test(`refuses ${name} in city.json`, () =>
+    assert.rejects(buildCity(writeCity(settings)), expectedMessage));
+}
+
+test('loadCity refuses a build of another format version', async () => {
+  const { outputDirectory } = writeCity();
+  writePreviousBuild(outputDirectory);
+
+  await assert.rejects(loadCity(outputDirectory), /format version 0, expected/);
+});

@@ -1,0 +1,219 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import { importTestFeed, MINIMAL_FEED, STOP_TIMES_HEADER } from '../../../test/gtfs-files.ts';
+import type { Timetable } from '../../routing/timetable.ts';
+import { parseServiceDate } from '../../routing/timetable-calendar.ts';
+import { formatGtfsTime } from './gtfs-values.ts';
+
+function formatTrip(timetable: Timetable, tripIndex = 0) {
+  return timetable
+    .listPatternStops(timetable.getTripPattern(tripIndex))
+    .map(
+      ({ id }, position) =>
+        `${id} ${formatGtfsTime(timetable.getArrivalTime(tripIndex, position))}`,
+    )
+    .join(', ');
+}
+
+async function importTrip(...rows: string[]) {
+  const { timetable } = await importTestFeed({
+    'stop_times.txt': [STOP_TIMES_HEADER, ...rows].join('\n'),
+  });
+  return formatTrip(timetable);
+}
+
+async function importLine(row: string) {
+  const header =
+    'route_id,route_short_name,route_long_name,route_type,route_color,route_text_color';
+  const { timetable } = await importTestFeed({ 'routes.txt': `${header}\n${row}` });
+  return timetable.getLine(0).summary;
+}
+
+function isRunning(timetable: Timetable, date: string) {
+  return timetable.isPatternActive(0, timetable.getServiceDay(parseServiceDate(date)));
+}
+
+describe('stop times', () => {
+  test('blank times between timepoints are interpolated by distance', async () => {
+    const trip = await importTrip('T,08:00:00,08:00:00,A,1', 'T,,,B,2', 'T,08:20:00,08:20:00,C,3');
+    assert.equal(trip, 'A 08:00:00, B 08:05:00, C 08:20:00');
+  });
+
+  test('extrapolates blank times after the last timepoint at 18 km/h', async () => {
+    assert.equal(await importTrip('T,08:00:00,08:00:00,A,1', 'T,,,B,2'), 'A 08:00:00, B 08:03:42');
+  });
+
+  test('takes a missing arrival time from the departure time', async () => {
+    assert.equal(await importTrip('T,8:00:00,,A,1', 'T,,8:07:00,B,2'), 'A 08:00:00, B 08:07:00');
+  });
+
+  test('orders rows by the numeric stop_sequence', async () => {
+    assert.equal(
+      await importTrip('T,08:10,08:10,B,10', 'T,08:00,08:00,A,9'),
+      'A 08:00:00, B 08:10:00',
+    );
+  });
+
+  test('continues past 24:00 when the times wrap at midnight', async () => {
+    assert.equal(
+      await importTrip('T,23:55,23:55,A,1', 'T,00:05,00:05,B,2'),
+      'A 23:55:00, B 24:05:00',
+    );
+  });
+
+  test('raises a time that is slightly before the previous one', async () => {
+    assert.equal(
+      await importTrip('T,08:00,08:00,A,1', 'T,07:59,07:59,B,2'),
+      'A 08:00:00, B 08:00:00',
+    );
+  });
+
+  test('reads pickup and drop-off types', async () => {
+    const { timetable } = await importTestFeed({
+      'stop_times.txt': `${STOP_TIMES_HEADER},pickup_type,drop_off_type\nT,8:00,8:00,A,1,1,0\nT,8:10,8:10,B,2,3,1\nT,8:20,8:20,C,3,,`,
+    });
+
+    assert.deepEqual(
+      [0, 1, 2].filter((position) => timetable.canBoard(0, position)),
+      [1],
+    );
+    assert.deepEqual(
+      [0, 1, 2].filter((position) => timetable.canAlight(0, position)),
+      [2],
+    );
+  });
+
+  test('prefers stop_headsign to the name of the last stop', async () => {
+    const { timetable } = await importTestFeed({
+      'stop_times.txt': `${STOP_TIMES_HEADER},stop_headsign\nT,8:00,8:00,A,1,DOWNTOWN\nT,8:10,8:10,B,2,\nT,8:20,8:20,C,3,`,
+    });
+
+    assert.deepEqual(
+      [timetable.getHeadsign(0, 0), timetable.getHeadsign(0, 1)],
+      ['Downtown', 'Gamma'],
+    );
+  });
+});
+
+describe('trips', () => {
+  test('expands frequencies into runs that start before end_time', async () => {
+    const { timetable } = await importTestFeed({
+      'frequencies.txt': 'trip_id,start_time,end_time,headway_secs\nT,6:00:00,7:00:00,1800',
+    });
+
+    assert.deepEqual(timetable.data.tripIds, ['T@06:00:00', 'T@06:30:00']);
+    assert.equal(formatTrip(timetable, 1), 'A 06:30:00, B 06:40:00, C 06:50:00');
+  });
+
+  test('infers the opposite direction without direction_id', async () => {
+    const { timetable } = await importTestFeed({
+      'trips.txt': `${MINIMAL_FEED['trips.txt']}\nR,daily,U`,
+      'stop_times.txt': `${MINIMAL_FEED['stop_times.txt']}\nU,9:00,9:00,C,1\nU,9:20,9:20,A,2`,
+    });
+
+    assert.deepEqual([timetable.getPatternDirection(0), timetable.getPatternDirection(1)], [0, 1]);
+  });
+
+  test('follows the shape in the order of shape_pt_sequence, without its redundant points', async () => {
+    const { timetable } = await importTestFeed({
+      'trips.txt': 'route_id,service_id,trip_id,shape_id\nR,daily,T,S',
+      'shapes.txt':
+        'shape_id,shape_pt_lat,shape_pt_lon,shape_pt_sequence\nS,10.04,20,50\nS,10,20,1\nS,10.005,20.00001,2\nS,10.01,20,3\nS,10.02,20.01,4',
+    });
+
+    assert.equal(timetable.getPatternShape(0).join(' '), '10,20 10.01,20 10.02,20.01 10.04,20');
+  });
+
+  test('joins the stops when the shape is missing', async () => {
+    const { timetable } = await importTestFeed();
+
+    assert.equal(timetable.getPatternShape(0).join(' '), '10,20 10.01,20 10.04,20');
+  });
+});
+
+describe('calendars', () => {
+  test('applies added and removed dates', async () => {
+    const { timetable } = await importTestFeed({
+      'calendar_dates.txt': 'service_id,date,exception_type\ndaily,20260501,2\ndaily,20270102,1',
+    });
+
+    const dates = ['2025-12-31', '2026-04-30', '2026-05-01', '2027-01-01', '2027-01-02'];
+    assert.deepEqual(
+      dates.filter((date) => isRunning(timetable, date)),
+      ['2026-04-30', '2027-01-02'],
+    );
+  });
+
+  test('accepts calendar_dates.txt alone', async () => {
+    const { timetable } = await importTestFeed({
+      'calendar.txt': null,
+      'calendar_dates.txt': 'service_id,date,exception_type\ndaily,20260501,1',
+    });
+
+    assert.ok(isRunning(timetable, '2026-05-01'));
+  });
+
+  test('reports the last date on which a trip runs', async () => {
+    const { lastServiceDate } = await importTestFeed({
+      'calendar_dates.txt': 'service_id,date,exception_type\ndaily,20261231,2\nunused,20300101,1',
+    });
+
+    assert.equal(lastServiceDate, '2026-12-30');
+  });
+});
+
+describe('stops', () => {
+  const STATION_STOPS = `stop_id,stop_name,stop_lat,stop_lon,location_type,parent_station
+    A,,10,20,0,S
+    B,Beta,10.01,20,,
+    C,Gamma,10.04,20,1,
+    S,Central,10,20,1,
+    N,,,,3,S`;
+
+  test('the stop id serves as the number when the feed has no stop_code', async () => {
+    const { timetable } = await importTestFeed();
+
+    assert.equal(timetable.getStop(0).code, 'A');
+  });
+
+  test('lists a station only if a trip calls at it', async () => {
+    const { timetable } = await importTestFeed({ 'stops.txt': STATION_STOPS });
+
+    assert.deepEqual(
+      timetable.stops.map(({ id }) => id),
+      ['A', 'B', 'C'],
+    );
+  });
+
+  test('names an unnamed platform after its station', async () => {
+    const { timetable } = await importTestFeed({ 'stops.txt': STATION_STOPS });
+
+    assert.equal(timetable.getStop(0).name, 'Central');
+  });
+});
+
+describe('lines', () => {
+  test('uses the long name when the short name is missing', async () => {
+    assert.equal((await importLine('R,,AIRPORT,3,,')).shortName, 'Airport');
+  });
+
+  test('maps an extended route type', async () => {
+    assert.equal((await importLine('R,S1,,109,,')).vehicleType, 'train');
+  });
+
+  test('keeps legible colours', async () => {
+    assert.partialDeepStrictEqual(await importLine('R,1,,3,00205b,ffd100'), {
+      color: '#00205B',
+      textColor: '#FFD100',
+    });
+  });
+
+  test('replaces an illegible text colour', async () => {
+    assert.equal((await importLine('R,1,,3,FFFF33,FFFFFF')).textColor, '#000000');
+  });
+
+  test('gives different colours to lines that have none', async () => {
+    assert.notEqual((await importLine('R,1,,3,,')).color, (await importLine('R,2,,3,,')).color);
+  });
+});

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import type { Line, Vehicle } from '@ochava/contract';
+
+import { buildTimetable } from '../../../test/build-timetable.ts';
+import { type FeedEntity, resolveTestMessage } from '../../../test/realtime-messages.ts';
+import { createTestHttpServer } from '../../../test/test-http-server.ts';
+import { listLines } from './line-catalog.ts';
+import { registerLineRoutes } from './routes.ts';
+
+const timetable = buildTimetable({
+  L10: [
+    'A 07:00, B 07:10',
+    'A 08:00, B 08:10, C 08:20',
+    { stopTimes: 'C 09:00, A 09:20', directionId: 1 },
+  ],
+  L9: 'A 08:00, B 08:10',
+});
+
+async function requestLines(url: string, entities: FeedEntity[] = []) {
+  const server = await createTestHttpServer();
+  const realtime = resolveTestMessage(timetable, entities, Date.now());
+  registerLineRoutes(server, {
+    timetable,
+    lines: listLines(timetable),
+    getRealtime: () => realtime,
+  });
+  return (await server.inject(url)).json();
+}
+
+test('GET /lines sorts names by their numbers', async () => {
+  const { lines } = await requestLines('/lines');
+
+  assert.deepEqual(
+    lines.map(({ id }: Line) => id),
+    ['L9', 'L10'],
+  );
+});
+
+test('GET /lines describes each direction by its main variant', async () => {
+  const { lines } = await requestLines('/lines');
+
+  assert.partialDeepStrictEqual(lines[1].directions, [
+    { directionId: 0, headsign: 'C', stopIds: ['A', 'B', 'C'] },
+    { directionId: 1, headsign: 'A', stopIds: ['C', 'A'] },
+  ]);
+});
+
+test('GET /lines/:id/vehicles lists only the fresh, located vehicles of that line', async () => {
+  const position = { latitude: 1, longitude: 2 };
+
+  const { vehicles } = await requestLines('/lines/L10/vehicles', [
+    {
+      vehicle: {
+        trip: { tripId: 'L10-1' },
+        position,
+        timestamp: Math.floor(Date.now() / 1000) - 121,
+      },
+    },
+    { vehicle: { trip: { tripId: 'L10-2' }, position: { latitude: 0, longitude: 0 } } },
+    { vehicle: { trip: { tripId: 'L10-3' }, position } },
+    { vehicle: { trip: { tripId: 'L9-1' }, position } },
+  ]);
+
+  assert.deepEqual(
+    vehicles.map(({ tripId }: Vehicle) => tripId),
+    ['L10-3'],
+  );
+});
+
+test('GET /lines/:id/vehicles rejects an unknown line', async () => {
+  assert.equal((await requestLines('/lines/L1/vehicles')).code, 'line_not_found');
+});

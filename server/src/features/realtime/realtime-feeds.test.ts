@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+
+import { buildTimetable } from '../../../test/build-timetable.ts';
+import { startFeedServer } from '../../../test/feed-server.ts';
+import { encodeTestMessage } from '../../../test/realtime-messages.ts';
+import { startRealtimeFeeds } from './realtime-feeds.ts';
+
+const trip = { tripId: '120-1' };
+const ENTITIES = [
+  { tripUpdate: { trip, delay: 60 } },
+  { vehicle: { trip, position: { latitude: 1, longitude: 2 } } },
+];
+
+/** Polls a healthy vehicle feed and a trip update feed that answers `tripUpdatesBody`. */
+async function pollFeeds(tripUpdatesBody: Uint8Array | string) {
+  const url = await startFeedServer((request, response) => {
+    response.end(
+      request.url === '/updates' ? tripUpdatesBody : encodeTestMessage(ENTITIES, Date.now()),
+    );
+  });
+  const { getRealtime, pollers } = startRealtimeFeeds({
+    timetable: buildTimetable({ 120: 'A 08:00, B 08:10' }),
+    tripUpdatesUrl: `${url}/updates`,
+    vehiclePositionsUrl: `${url}/vehicles`,
+  });
+  after(() => Promise.all(pollers.map((poller) => poller.stop())));
+  await Promise.all(pollers.map(({ firstPoll }) => firstPoll));
+  const { tripUpdates, vehicles } = getRealtime();
+  return { counts: [tripUpdates.length, vehicles.length], error: pollers[0].getStatus().error };
+}
+
+test('merges both feeds into one snapshot', async () => {
+  assert.deepEqual(await pollFeeds(encodeTestMessage(ENTITIES, Date.now())), {
+    counts: [1, 1],
+    error: null,
+  });
+});
+
+for (const [name, body, expectedError] of [
+  ['garbage', '<html>Maintenance</html>', /not a GTFS-Realtime message/],
+  ['an empty body', '', /not a GTFS-Realtime message/],
+  ['a stale message', encodeTestMessage(ENTITIES, Date.now() - 600_000), /feed is stale/],
+] as const) {
+  test(`reports ${name} and keeps the other feed`, async () => {
+    const { counts, error } = await pollFeeds(body);
+
+    assert.deepEqual(counts, [0, 1]);
+    assert.match(error ?? '', expectedError);
+  });
+}

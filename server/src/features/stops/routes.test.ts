@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import type { NearbyStop } from '@ochava/contract';
+
+import { buildTimetable } from '../../../test/build-timetable.ts';
+import { createTestHttpServer } from '../../../test/test-http-server.ts';
+import { listLines } from '../lines/line-catalog.ts';
+import { registerStopRoutes } from './routes.ts';
+import { listStops } from './stop-catalog.ts';
+
+const timetable = buildTimetable({ L10: 'A 08:00, B 08:10, C 08:20', L9: 'A 08:00, C 08:10' });
+const server = await createTestHttpServer();
+registerStopRoutes(server, { stops: listStops(timetable, listLines(timetable)) });
+
+test('GET /stops gives each stop its lines in name order', async () => {
+  const { stops } = (await server.inject('/stops')).json();
+
+  assert.deepEqual(stops[0], {
+    id: 'A',
+    code: 'A',
+    name: 'A',
+    lat: 0,
+    lon: 0,
+    lineIds: ['L9', 'L10'],
+  });
+});
+
+test('GET /stops/nearby lists the stops within 1 km, nearest first', async () => {
+  const { stops } = (await server.inject('/stops/nearby?lat=0&lon=0.008')).json();
+
+  assert.deepEqual(
+    stops.map(({ id, distanceM }: NearbyStop) => `${id} ${distanceM}`),
+    ['B 222', 'A 890'],
+  );
+});
+
+test('GET /stops/nearby rejects an invalid latitude', async () => {
+  assert.equal((await server.inject('/stops/nearby?lat=91&lon=0')).statusCode, 400);
+});

@@ -1,0 +1,34 @@
+import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+
+import { decodeFeedMessage } from '../src/features/realtime/decode-feed-message.ts';
+import { TripMatcher } from '../src/features/realtime/trip-matcher.ts';
+import { resolveTripUpdates } from '../src/features/realtime/trip-updates.ts';
+import { resolveVehiclePositions } from '../src/features/realtime/vehicle-positions.ts';
+import type { Timetable } from '../src/routing/timetable.ts';
+import { RealtimeSnapshot } from '../src/routing/timetable-realtime.ts';
+
+export type FeedEntity = Omit<transit_realtime.IFeedEntity, 'id'>;
+
+export function encodeTestMessage(
+  entities: readonly FeedEntity[],
+  timestampMs: number,
+): Uint8Array {
+  return bindings.transit_realtime.FeedMessage.encode({
+    header: { gtfsRealtimeVersion: '2.0', timestamp: Math.floor(timestampMs / 1000) },
+    entity: entities.map((entity, index) => ({ id: String(index), ...entity })),
+  }).finish();
+}
+
+/** What the server holds after it has polled a feed with `entities` at `nowMs`. */
+export function resolveTestMessage(
+  timetable: Timetable,
+  entities: readonly FeedEntity[],
+  nowMs: number,
+): RealtimeSnapshot {
+  const message = decodeFeedMessage(encodeTestMessage(entities, nowMs));
+  const matcher = new TripMatcher(timetable);
+  return new RealtimeSnapshot(
+    resolveTripUpdates(message, matcher, nowMs),
+    resolveVehiclePositions(message, matcher, nowMs),
+  );
+}
