@@ -115,8 +115,8 @@ export function buildDetouredGeometry(ride: DetouredRide): Coordinate[] {
     ...geometry,
     ...(temporaryTo ? findNearestShape(detourShapes, temporaryTo).slice(-1) : []),
   ];
-  const coordinates = spliceDetours(extendedPath, detourShapes).flatMap(
-    (section) => section.coordinates,
+  const coordinates = spliceDetours(extendedPath, detourShapes).flatMap((section, index) =>
+    index === 0 ? section.coordinates : section.coordinates.slice(1),
   );
   if (coordinates.length === 0) return [...geometry];
 

@@ -37,7 +37,7 @@ function createDirectionDrafts({ lineId, directionId, stops }: NetworkDirection)
       title: 'Detour for roadworks',
       body: 'Buses take the next street while this one is repaved.',
       translations: {
-        es: { title: 'Desvío por obras', body: 'Los colectivos circulan por la calle paralela.' },
+        es: { title: 'Desvío por obras', body: 'Los autobuses circulan por la calle paralela.' },
       },
       lineIds: [lineId],
       directionId,

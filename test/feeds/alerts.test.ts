@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { describe, test } from 'node:test';
+
+import {
+  alertDraftSchema,
+  alertSchema,
+  calculateDistanceMeters,
+  createPolyline,
+  projectOntoPolyline,
+  toPoint,
+} from '@ochava/contract';
+import { getWayCoordinates } from '@ochava/server/city/osm/osm-elements.ts';
+import { readOsmExtract } from '@ochava/server/city/osm/read-osm-extract.ts';
+import { convertFeedAlerts } from '@ochava/server/features/alerts/feed-alerts.ts';
+import { prepareAlert } from '@ochava/server/features/alerts/prepare-alert.ts';
+import { TransitNetwork } from '@ochava/server/features/alerts/transit-network.ts';
+import { listLines } from '@ochava/server/features/lines/line-catalog.ts';
+import { PlaceIndex } from '@ochava/server/features/places/place-index.ts';
+import { decodeFeedMessage } from '@ochava/server/features/realtime/decode-feed-message.ts';
+import { listStops } from '@ochava/server/features/stops/stop-catalog.ts';
+import { StreetRouter } from '@ochava/server/routing/street/street-router.ts';
+
+import { getDataPath, importRealTimetable, loadRealCity } from './real-data.ts';
+
+describe('Rosario: a detour of line 120 through Catamarca', async () => {
+  const city = await loadRealCity('rosario');
+  const network = new TransitNetwork(city);
+  const geography = {
+    network,
+    streetRouter: new StreetRouter(city.streetGraph),
+    placeIndex: new PlaceIndex(city),
+  };
+  const draft = alertDraftSchema.parse({
+    kind: 'detour',
+    title: 'Obras en Jujuy',
+    lineIds: ['120'],
+    directionId: 1,
+    waypoints: ['Catamarca y España', 'Catamarca y Moreno'],
+  });
+  const { affectedSegments } = prepareAlert(draft, geography).impact;
+
+  test('skips only stop 4503', () => {
+    const closedStopIds = affectedSegments.flatMap((segment) => segment.closedStopIds);
+
+    assert.deepEqual(
+      closedStopIds.map((id) => network.getStop(id)?.code),
+      ['4503'],
+    );
+  });
+
+  test('follows each one-way street of the OSM file in its direction', async () => {
+    const detour = createPolyline(affectedSegments[0].shape ?? []);
+    const extract = await readOsmExtract(
+      getDataPath('cities/rosario/city.osm.pbf'),
+      (tags) => tags.oneway === 'yes' && tags.highway !== 'cycleway',
+    );
+
+    // How far the detour advances along each piece of a one-way street that lies on it.
+    const advancesM = extract.ways.flatMap((way) => {
+      const points = getWayCoordinates(extract, way).map(toPoint);
+      return points.slice(1).flatMap((point, index) => {
+        const [from, to] = [points[index], point].map((end) => projectOntoPolyline(detour, end));
+        const isOnDetour =
+          Math.max(from.offsetM, to.offsetM) < 8 &&
+          calculateDistanceMeters(points[index], point) > 20;
+        return isOnDetour ? to.alongM - from.alongM : [];
+      });
+    });
+
+    assert.ok(advancesM.length >= 6, `only ${advancesM.length} one-way pieces lie on the detour`);
+    assert.deepEqual(
+      advancesM.filter((advanceM) => advanceM < 0),
+      [],
+    );
+  });
+});
+
+describe("Halifax's alerts feed", async () => {
+  const timetable = await importRealTimetable('gtfs-realtime/halifax/gtfs.zip');
+  const lines = listLines(timetable);
+  const message = decodeFeedMessage(await readFile(getDataPath('gtfs-realtime/halifax/alerts.pb')));
+  const alerts = convertFeedAlerts(
+    message,
+    new TransitNetwork({ lines, stops: listStops(timetable, lines) }),
+  );
+
+  test('has 11 detours among its 46 alerts', () => {
+    assert.equal(message.entity.length, 46);
+    assert.deepEqual(
+      alerts.map((alert) => alertSchema.parse(alert).kind),
+      Array(11).fill('detour'),
+    );
+  });
+
+  test('closes stop 7323 for line 8', () => {
+    assert.partialDeepStrictEqual(alerts[0].affectedSegments, [
+      { lineId: '8', closedStopIds: ['7323'] },
+    ]);
+  });
+});
