@@ -51,17 +51,17 @@ async function createRoadworksDetour(
 ): Promise<AlertDraft> {
   const { lineId, headsign, stops } = sequence;
   const detour = await findSampleDetour(editor, { ...sequence, stops: stops.slice(1) });
-  const site = detour?.closedStop.name ?? headsign;
+  const [street] = (detour?.closedStop.name ?? headsign).split(/ [&+y] /);
   return {
     kind: 'detour',
     lineIds: [lineId],
     ...detour?.scope,
-    title: `Roadworks at ${site}`,
+    title: `Roadworks on ${street}`,
     body: `Buses toward ${headsign} take the next street while this block is repaved.`,
     translations: {
       es: {
-        title: `Obras en ${site}`,
-        body: `Los colectivos hacia ${headsign} circulan por la calle paralela mientras se repavimenta la cuadra.`,
+        title: `Obras en ${street}`,
+        body: `Los autobuses hacia ${headsign} circulan por la calle paralela mientras se repavimenta la cuadra.`,
       },
     },
     start: formatHour(-3),
@@ -84,7 +84,7 @@ async function createRepairDetour(
     translations: {
       es: {
         title: 'Reparación de un caño de agua',
-        body: `Los colectivos hacia ${headsign} rodean la calle cortada. El viaje demora 5 minutos más.`,
+        body: `Los autobuses hacia ${headsign} rodean la calle cortada. El viaje demora 5 minutos más.`,
       },
     },
     start: formatHour(-20),
@@ -103,11 +103,11 @@ function createSegmentScope(
 function createStormCut(sequence: CentralSequence): AlertDraft {
   return {
     ...createSegmentScope(sequence, 5),
-    title: 'Storm damage blocks the route',
+    title: 'Storm damage',
     body: 'No buses run on this part of the line while crews clear fallen trees and cables. The rest of the line runs as usual.',
     translations: {
       es: {
-        title: 'Recorrido cortado por la tormenta',
+        title: 'Daños por la tormenta',
         body: 'No hay servicio en este tramo mientras se retiran árboles y cables caídos. El resto de la línea funciona con normalidad.',
       },
     },

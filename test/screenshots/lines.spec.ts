@@ -39,7 +39,9 @@ for (const kind of ['detour', 'cut'] as const) {
   captureState(`lines-${kind}-stops`, async ({ page, admin, selectText }) => {
     const { lineIds } = await findSeededAlert(admin.editor, kind);
     await page.goto(`/lines/${lineIds[0]}`);
-    await page.getByRole('button', { name: selectText('Expand panel', 'Expandir panel') }).click();
+    await page
+      .getByRole('button', { name: selectText('Expand panel', 'Expandir el panel') })
+      .click();
     const name = selectText(/, (Not served|No service)/, /, (No para aquí|Sin servicio)/);
     const affectedStop = page.getByRole('button', { name }).first();
     await expect(async () => {

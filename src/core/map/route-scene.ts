@@ -1,17 +1,21 @@
 import {
   type AlertEffect,
   type Coordinate,
+  createPolyline,
   findAffectedPaths,
   isServiceCut,
   listDetourShapes,
+  PATH_TOLERANCE_M,
+  projectOntoPolyline,
   spliceDetours,
   toCoordinate,
+  toPoint,
 } from '@ochava/contract';
 import Signpost from 'lucide-react-native/icons/signpost';
 import X from 'lucide-react-native/icons/x';
 
 import type { StopLookup } from '../api/use-stop-lookup';
-import type { MapLine, MapMarker } from './map-canvas-props';
+import type { MapLine, MapMarker, MapPoint } from './map-canvas-props';
 import type { MapPalette } from './map-palette';
 
 interface AlertSceneInput {
@@ -42,6 +46,38 @@ export function createRouteLines(input: RouteSceneInput): MapLine[] {
       { coordinates, color: palette.cut, pattern: 'dotted' },
     ]);
   return [...sections, ...cuts].map((line, index) => ({ ...line, id: `${id} ${index}` }));
+}
+
+function isCoveredBy(line: MapLine, other: MapLine): boolean {
+  const path = createPolyline(other.coordinates);
+  return line.coordinates.every(
+    (coordinate) => projectOntoPolyline(path, toPoint(coordinate)).offsetM <= PATH_TOLERANCE_M,
+  );
+}
+
+/** Of consecutive dashed or dotted lines along one street, keeps the longest: together they look solid. */
+export function removeRepeatedPatterns(lines: readonly MapLine[]): MapLine[] {
+  const patterned: MapLine[] = [];
+  for (const line of lines.filter(({ pattern }) => pattern)) {
+    const previous = patterned.at(-1);
+    if (previous && isCoveredBy(line, previous)) continue;
+    if (previous && isCoveredBy(previous, line)) patterned.pop();
+    patterned.push(line);
+  }
+  return [...lines.filter(({ pattern }) => !pattern), ...patterned];
+}
+
+/** The stops along each cut segment. A point's id is its stop's. */
+export function createCutStopPoints({ effects, getStop, palette }: AlertSceneInput): MapPoint[] {
+  return effects
+    .filter(isServiceCut)
+    .flatMap(({ segment }) => segment.stopIds.flatMap((stopId) => getStop(stopId) ?? []))
+    .map((stop) => ({
+      id: stop.id,
+      coordinate: toCoordinate(stop),
+      color: palette.casing,
+      strokeColor: palette.cut,
+    }));
 }
 
 /** A cross on each closed stop and a sign on each replacement. A marker's id is its stop's. */

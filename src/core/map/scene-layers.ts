@@ -141,7 +141,7 @@ export function createPointLayers(idPrefix: string): SceneLayer[] {
         'circle-color': ['get', 'color'],
         'circle-radius': scaleWithZoom('radius'),
         'circle-stroke-color': ['get', 'strokeColor'],
-        'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 10, 1, 14, 2.25],
+        'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 10, 1.25, 14, 2.25],
       },
     },
     {

@@ -5,7 +5,12 @@ import { useCity } from '@/core/api/city-context';
 import type { StopLookup } from '@/core/api/use-stop-lookup';
 import type { MapCanvasProps } from '@/core/map/map-canvas-props';
 import { MAP_PALETTES } from '@/core/map/map-palette';
-import { createClosureMarkers, createRouteLines } from '@/core/map/route-scene';
+import {
+  createClosureMarkers,
+  createCutStopPoints,
+  createRouteLines,
+  removeRepeatedPatterns,
+} from '@/core/map/route-scene';
 import { getLineColors } from '@/core/theme/line-colors';
 import { useTheme } from '@/core/theme/theme';
 
@@ -60,6 +65,7 @@ export function useAlertMap(
       coordinates.length > 0
         ? { key, coordinates }
         : { key, coordinates: [toCoordinate(center)], zoom: CITY_ZOOM };
-    return { scene: { lines, markers }, focus };
+    const points = createCutStopPoints({ effects, getStop, palette });
+    return { scene: { lines: removeRepeatedPatterns(lines), points, markers }, focus };
   }, [alert, affectedDirections, getStop, colorScheme, center]);
 }

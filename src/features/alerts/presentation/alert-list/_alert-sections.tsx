@@ -50,7 +50,8 @@ function NoAlerts({ line, onClearFilter }: NoAlertsProps): ReactNode {
 export function AlertSections({ alerts }: { readonly alerts: readonly Alert[] }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const [lineId, setLineId] = useState(useLocalSearchParams<{ lineId?: string }>().lineId);
+  const initialLineId = useLocalSearchParams<{ lineId?: string }>().lineId;
+  const [lineId, setLineId] = useState(initialLineId);
   const lines = useApiQuery(getLinesQuery).data ?? [];
   const stops = useApiQuery(getStopsQuery).data;
   const favorites = useFavoriteStops();
@@ -61,11 +62,11 @@ export function AlertSections({ alerts }: { readonly alerts: readonly Alert[] })
 
   const selectedLine = lines.find(({ id }) => id === lineId);
   const affectedLineIds = new Set(alerts.flatMap(({ lineIds }) => lineIds));
+  const getPriority = ({ id }: Line): number =>
+    id === initialLineId ? 2 : Number(favoriteLineIds.has(id));
   const filterLines = lines
     .filter(({ id }) => affectedLineIds.has(id) || id === lineId)
-    .sort(
-      (left, right) => Number(favoriteLineIds.has(right.id)) - Number(favoriteLineIds.has(left.id)),
-    );
+    .sort((left, right) => getPriority(right) - getPriority(left));
   const shownAlerts = alerts.filter(
     ({ lineIds }) => !selectedLine || lineIds.includes(selectedLine.id),
   );

@@ -12,7 +12,7 @@ import { isInsideCut } from '../../domain/line-timeline';
 import type { LineRoute } from './use-line-route';
 
 const TERMINUS_STYLE = { radius: 8, minZoom: 0 };
-const STOP_STYLE = { radius: 3.5, minZoom: 12 };
+const STOP_STYLE = { radius: 3, minZoom: 11 };
 
 /** A point's id is its timeline key, and a marker's id is its vehicle's trip id. */
 export function useLineScene(route: LineRoute): MapScene {
