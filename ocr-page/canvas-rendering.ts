@@ -6,6 +6,7 @@ import type { TextRow } from './text-rows.ts';
 const ROW_END_MARGIN = 4;
 const GLYPH_SPACING = 10;
 const GROUP_SPACING = 36;
+const GROUP_LENGTH = 4;
 
 function createContext(width: number, height: number): CanvasRenderingContext2D {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
@@ -49,9 +50,9 @@ function convertToImage(glyph: Raster): ImageData {
 }
 
 /** Typesets `glyphs` black on white in evenly spaced groups, whatever their spacing on the card. */
-export function renderGlyphLine(glyphs: readonly Raster[], groupLength: number): ImageData {
+export function renderGlyphLine(glyphs: readonly Raster[]): ImageData {
   const getAdvance = (glyph: Raster, index: number): number =>
-    glyph.width + ((index + 1) % groupLength === 0 ? GROUP_SPACING : GLYPH_SPACING);
+    glyph.width + ((index + 1) % GROUP_LENGTH === 0 ? GROUP_SPACING : GLYPH_SPACING);
   const width = glyphs.reduce((sum, glyph, index) => sum + getAdvance(glyph, index), GROUP_SPACING);
   const context = createContext(width, 2 * GLYPH_HEIGHT);
   context.fillStyle = 'white';

@@ -1,17 +1,12 @@
-import {
-  type Box,
-  type Component,
-  findComponents,
-  isTouchingBorder,
-} from './connected-components.ts';
+import { type Box, type Component, findComponents } from './connected-components.ts';
+import { findHoles, measureWaist } from './glyph-shape.ts';
 import { createRaster, getValue, type Raster } from './raster.ts';
 
 /** Pixels to which a row is scaled before its glyphs are cut out. */
 export const GLYPH_HEIGHT = 56;
 const GLYPH_HEIGHT_TOLERANCE = 0.25 * GLYPH_HEIGHT;
-const MIN_HOLE_AREA = 8;
-/** The holes of an 8 are stacked; those of a slashed zero share at least this much of its height. */
-const MIN_SLASH_OVERLAP = 0.08;
+/** Two holes inside an outline with less of a waist than this belong to a zero, not an 8. */
+const MAX_ZERO_WAIST = 0.075;
 
 function cropComponent(component: Component, mask: Raster): Raster {
   const glyph = createRaster(component, () => 0);
@@ -21,13 +16,6 @@ function cropComponent(component: Component, mask: Raster): Raster {
     glyph.values[y * glyph.width + x] = 1;
   }
   return glyph;
-}
-
-function findHoles(glyph: Raster): Component[] {
-  const background = createRaster(glyph, (index) => 1 - getValue(glyph, index));
-  return findComponents(background).filter(
-    (region) => region.pixelIndexes.length >= MIN_HOLE_AREA && !isTouchingBorder(region, glyph),
-  );
 }
 
 function uniteBoxes(first: Box, second: Box): Box {
@@ -49,13 +37,10 @@ function eraseEllipse(glyph: Raster, { left, top, width, height }: Box): Raster 
   });
 }
 
-/** Tesseract reads a slashed zero as 8 or 9. Any other glyph is returned unchanged. */
-function eraseZeroSlash(glyph: Raster): Raster {
+/** Tesseract reads a zero that a slash or a dot divides as 8 or 9. Other glyphs stay unchanged. */
+function clearZeroInterior(glyph: Raster): Raster {
   const [upperHole, lowerHole] = findHoles(glyph);
-  if (upperHole === undefined || lowerHole === undefined || glyph.width > glyph.height)
-    return glyph;
-  const overlap = upperHole.top + upperHole.height - lowerHole.top;
-  return overlap >= glyph.height * MIN_SLASH_OVERLAP
+  return upperHole && lowerHole && measureWaist(glyph) <= MAX_ZERO_WAIST
     ? eraseEllipse(glyph, uniteBoxes(upperHole, lowerHole))
     : glyph;
 }
@@ -72,5 +57,5 @@ export function extractGlyphs(rowMask: Raster): Raster[] {
         Math.abs(top + height / 2 - rowMask.height / 2) <= GLYPH_HEIGHT_TOLERANCE,
     )
     .sort((first, second) => first.left - second.left)
-    .map((component) => eraseZeroSlash(cropComponent(component, rowMask)));
+    .map((component) => clearZeroInterior(cropComponent(component, rowMask)));
 }

@@ -1,8 +1,5 @@
 import { applyBoxBlur, calculateMean, createRaster, getValue, type Raster } from './raster.ts';
 
-/** Ink differs from the local mean by this many local standard deviations (Niblack's method). */
-const INK_THRESHOLD = 0.6;
-
 // Two floors under the local standard deviation keep sensor noise and faint artwork from counting
 // as ink: one in luminance levels, and one relative to the mean over the image.
 const NOISE_DEVIATION = 8;
@@ -32,8 +29,9 @@ export function calculateLocalContrast(luminance: Raster, windowRadius: number):
   );
 }
 
-export function createInkMask(contrast: Raster, polarity: Polarity): Raster {
+/** Niblack's binarization: ink is what exceeds `threshold` in the direction of `polarity`. */
+export function createInkMask(contrast: Raster, polarity: Polarity, threshold: number): Raster {
   return createRaster(contrast, (index) =>
-    getValue(contrast, index) * polarity > INK_THRESHOLD ? 1 : 0,
+    getValue(contrast, index) * polarity > threshold ? 1 : 0,
   );
 }
