@@ -8,6 +8,8 @@ import { TEST_CARDS, TEST_ID_NUMBERS, UNKNOWN_CARD_NUMBER } from '../../dev/seed
 import { buildCard, buildUnrelatedCards } from '../support/build-card';
 import { advanceTime, pressControl, setNetworkMode, typeText } from '../support/render-app';
 import { readStoredCards, renderCards } from '../support/render-cards';
+import { createTestServices, seedStore } from '../support/test-services';
+import { DEFAULT_SETTINGS } from '@/features/settings/domain/settings';
 
 const CARD_NUMBER = TEST_CARDS.healthy.number;
 
@@ -204,9 +206,10 @@ describe('scanning', () => {
     ]);
   });
 
-  test('with a screen reader, hints are announced and not spoken', async () => {
-    const { services } = await renderCards();
-    services.screenReader.isRunning = true;
+  test('with the voice off, hints go to the screen reader', async () => {
+    const services = createTestServices();
+    seedStore(services, 'settings', { ...DEFAULT_SETTINGS, voiceOn: false });
+    await renderCards([], services);
 
     await scanCard(1);
 

@@ -64,7 +64,7 @@ export const cards = {
   scan: {
     torch: 'Light',
     attempt: 'Attempt {{attempt}} of {{maxAttemptCount}}',
-    privacy: 'Read on your phone. No photo is kept.',
+    privacy: 'No photo is kept or sent',
     scanAgain: 'Scan again',
     confirmed: 'Read the card ending in {{digits}}. Check the number and save.',
     hints: {

@@ -67,7 +67,7 @@ export const cards: typeof english = {
   scan: {
     torch: 'Linterna',
     attempt: 'Intento {{attempt}} de {{maxAttemptCount}}',
-    privacy: 'Se lee en tu teléfono. No se guardan fotos.',
+    privacy: 'No se guardan ni envían fotos',
     scanAgain: 'Escanear de nuevo',
     confirmed: 'Se leyó la tarjeta terminada en {{digits}}. Revisa el número y guárdala.',
     hints: {

@@ -1,4 +1,5 @@
 import { useNavigation, useRouter } from 'expo-router';
+import { useState } from 'react';
 
 import { useAppCore } from '@/core/app-core';
 import { useDiscardConfirmation } from '@/core/navigation/use-discard-confirmation';
@@ -14,12 +15,14 @@ export function useReturnToCards(hasUnsavedChanges = false): (outcome: FormOutco
   const { showToast } = useAppCore();
   const router = useRouter();
   const navigation = useNavigation();
-  const disableGuard = useDiscardConfirmation(hasUnsavedChanges);
+  const [isFinished, setIsFinished] = useState(false);
+  const disableGuard = useDiscardConfirmation(hasUnsavedChanges && !isFinished);
 
   return ({ isSaved, message }) => {
     if (isSaved) showToast({ message });
     // The rider may have left the form during a slow request.
     if (!navigation.isFocused()) return;
+    setIsFinished(true);
     disableGuard();
     router.dismissTo('/cards');
   };

@@ -7,7 +7,7 @@ import { useTheme } from '@/core/theme/theme';
 
 import { isPointOpen } from '../domain/nearby-points';
 
-const POINT_RADIUS = 8;
+const OPEN_POINT_RADIUS = 9;
 const FOCUSED_POINT_COUNT = 5;
 
 interface SceneInput {
@@ -23,8 +23,10 @@ export function useRechargeScene({ points, selectedPoint, minuteOfWeek }: SceneI
       points: points.map((point) => ({
         id: point.id,
         coordinate: toCoordinate(point),
-        color: isPointOpen(point, minuteOfWeek) ? colors.primary : colors.neutral,
-        radius: POINT_RADIUS,
+        // A point that is not open is a smaller ring, so the two differ in more than colour.
+        ...(isPointOpen(point, minuteOfWeek)
+          ? { color: colors.primary, radius: OPEN_POINT_RADIUS }
+          : { color: colors.surface, strokeColor: colors.neutral }),
       })),
       clusterStyle: { color: colors.primary, labelColor: colors.onPrimary },
       markers: selectedPoint && [

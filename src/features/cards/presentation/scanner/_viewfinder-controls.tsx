@@ -68,7 +68,7 @@ export function ViewfinderControls({
           </ScreenTitle>
         )}
         {!isLargeText && failedScanCount === 0 && (
-          <Tag icon={ShieldCheck} text={t('cards.scan.privacy')} />
+          <Tag isFilled icon={ShieldCheck} text={t('cards.scan.privacy')} />
         )}
         {!isLargeText && failedScanCount > 0 && (
           <Tag

@@ -6,7 +6,7 @@ import { spellDigits } from '../../domain/number-format';
 import { ScanProblem, type ScanProblemKind } from './_scan-problem';
 import { Viewfinder } from './_viewfinder';
 import { useCameraPermission } from './use-camera-permission';
-import { useSpeakHint } from './use-spoken-text';
+import { useAnnounceText } from '@/features/settings/data/use-announce-text';
 import { Screen } from '@/core/components/screen';
 
 interface ScannerProps {
@@ -17,14 +17,14 @@ interface ScannerProps {
 
 export function Scanner({ onNumberConfirmed, ...exitHandlers }: ScannerProps): ReactNode {
   const { t } = useFormatters();
-  const speakHint = useSpeakHint();
+  const announceText = useAnnounceText();
   const permission = useCameraPermission();
   const [failure, setFailure] = useState<ScanProblemKind | null>(null);
   const handleError = useCallback(() => setFailure('error'), []);
   const problem = permission === 'denied' ? 'denied' : failure;
 
   function handleNumberConfirmed(number: string): void {
-    void speakHint(t('cards.scan.confirmed', { digits: spellDigits(number.slice(-4)) }));
+    announceText(t('cards.scan.confirmed', { digits: spellDigits(number.slice(-4)) }));
     onNumberConfirmed(number);
   }
 

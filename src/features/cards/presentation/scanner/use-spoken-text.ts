@@ -1,28 +1,16 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { useAppCore } from '@/core/app-core';
-import { useFormatters } from '@/core/i18n/use-formatters';
-import { useSettingsStore } from '@/features/settings/data/settings-store';
+import { useAnnounceText } from '@/features/settings/data/use-announce-text';
 
-/** A hint replaces the one before it. A running screen reader says it instead of the app's voice. */
-export function useSpeakHint(): (text: string) => Promise<void> {
-  const { voice, screenReader } = useAppCore();
-  const { language } = useFormatters();
-  const settingsStore = useSettingsStore();
-
-  return async (text) => {
-    const { voiceOn, speechRate } = settingsStore.getState();
-    if (await screenReader.isEnabled()) return screenReader.announceText(text);
-    if (!voiceOn) return;
-    await voice.stopSpeaking('reply');
-    await voice.speakUtterance({ text, language, rate: speechRate, priority: 'reply' });
-  };
-}
-
-/** Speaks `text` whenever it changes, unless it is empty. */
+/** Speaks `text` unless it is empty, and stops as soon as it is replaced. */
 export function useSpokenText(text: string): void {
-  const speakHint = useEffectEvent(useSpeakHint());
+  const { voice } = useAppCore();
+  const announceText = useAnnounceText();
+
   useEffect(() => {
-    if (text !== '') void speakHint(text);
-  }, [text]);
+    if (text === '') return;
+    announceText(text);
+    return () => void voice.stopSpeaking('reply');
+  }, [voice, announceText, text]);
 }

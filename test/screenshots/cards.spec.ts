@@ -1,0 +1,84 @@
+import { TEST_CARDS, TEST_ID_NUMBERS, UNKNOWN_CARD_NUMBER } from '../../dev/seed/test-cards.ts';
+import { expect } from '../browser/support/fixtures.ts';
+import { buildCard, buildUnrelatedCards } from '../support/build-card.ts';
+import { captureState } from './support/capture-state.ts';
+
+const WORK_CARD = buildCard(TEST_CARDS.healthy, {
+  alias: 'Work',
+  ownerIdNumber: TEST_ID_NUMBERS.withTwoCards,
+  lastBalance: null,
+});
+const CARDS = [WORK_CARD, buildCard(TEST_CARDS.low, { alias: 'School', colorIndex: 1 })];
+const WORK_BALANCE = /^Work: 24[.,]50/;
+
+captureState('cards-empty', async ({ page, selectText }) => {
+  await page.goto('/cards');
+  await expect(
+    page.getByText(selectText('Add your first card', 'Agrega tu primera')),
+  ).toBeVisible();
+});
+
+captureState('cards-list', async ({ page, seedStore, selectText }) => {
+  await seedStore('cards', { cards: CARDS });
+  await page.goto('/cards');
+  await expect(page.getByLabel(WORK_BALANCE)).toBeVisible();
+  await expect(page.getByText(selectText('Recharge nearby', 'Recarga cerca'))).toBeVisible();
+});
+
+captureState('cards-offline', async ({ page, seedStore, devControls, selectText }) => {
+  await seedStore('cards', { cards: [WORK_CARD, buildCard(TEST_CARDS.zero, { colorIndex: 3 })] });
+  await page.goto('/cards');
+  await expect(page.getByLabel(WORK_BALANCE)).toBeVisible();
+  await devControls.setNetworkMode('unreachable');
+  await expect(
+    page.getByRole('button', { name: selectText('No connection', 'Sin conexión') }),
+  ).toBeVisible();
+});
+
+captureState('cards-negative-blocked-unknown', async ({ page, seedStore, selectText }) => {
+  const unknownCard = buildCard({ ...TEST_CARDS.healthy, number: UNKNOWN_CARD_NUMBER });
+  await seedStore('cards', {
+    cards: [
+      buildCard(TEST_CARDS.negative, { alias: 'Grandmother’s card for Sundays', colorIndex: 2 }),
+      buildCard(TEST_CARDS.blocked),
+      unknownCard,
+    ],
+  });
+  await page.goto('/cards');
+  await expect(page.getByText(selectText('Balance unknown', 'Saldo desconocido'))).toBeVisible();
+});
+
+captureState('cards-loading', async ({ page, seedStore, apiBaseUrl, selectText }) => {
+  await seedStore('cards', { cards: [{ ...WORK_CARD, status: 'unchecked' }] });
+  await page.route(`${apiBaseUrl}/cards/balance`, () => undefined);
+  await page.goto('/cards');
+  await expect(page.getByText(selectText('Checking', 'Consultando'))).toBeVisible();
+});
+
+captureState(
+  'cards-limit-and-server-error',
+  async ({ page, seedStore, apiBaseUrl, selectText }) => {
+    await seedStore('cards', { cards: buildUnrelatedCards(10) });
+    await page.route(`${apiBaseUrl}/cards/balance`, (route) => route.fulfill({ status: 503 }));
+    await page.goto('/cards');
+    await expect(page.getByText(selectText('Retry', 'Reintentar'))).toBeVisible();
+  },
+);
+
+captureState('cards-edit', async ({ page, seedStore }) => {
+  await seedStore('cards', { cards: CARDS });
+  await page.goto(`/cards/${WORK_CARD.id}`);
+  await expect(page.getByRole('textbox')).toHaveValue('Work');
+});
+
+captureState('cards-unlink', async ({ page, seedStore, selectText }) => {
+  await seedStore('cards', { cards: CARDS });
+  await page.goto(`/cards/${WORK_CARD.id}`);
+  await page.getByRole('button', { name: selectText('Unlink', 'Desvincular') }).click();
+  await expect(page.getByText('Work?')).toBeVisible();
+});
+
+captureState('cards-edit-missing', async ({ page, selectText }) => {
+  await page.goto('/cards/unlinked');
+  await expect(page.getByText(selectText('is not linked', 'no está vinculada'))).toBeVisible();
+});

@@ -1,0 +1,79 @@
+import { DEMO_CITY } from '../../dev/demo-city/city-profile.ts';
+import { expect } from '../browser/support/fixtures.ts';
+import { captureState } from './support/capture-state.ts';
+
+const POINT_COUNT_PATTERN = /\d+ (points|puntos)/;
+
+captureState('recharge-list', async ({ page }) => {
+  await page.goto('/recharge');
+  await expect(page.getByText(POINT_COUNT_PATTERN)).toBeVisible();
+});
+
+captureState('recharge-detail', async ({ page, selectText }) => {
+  await page.goto('/recharge?id=1');
+  await expect(page.getByText(selectText('Walk there', 'Ir a pie'))).toBeVisible();
+});
+
+captureState('recharge-open-now-offline', async ({ page, devControls, selectText }) => {
+  await page.goto('/recharge');
+  await page.getByRole('checkbox').click();
+  await devControls.setNetworkMode('unreachable');
+  await expect(page.getByText(selectText('No connection', 'Sin conexión'))).toBeVisible();
+});
+
+captureState('recharge-location-denied', async ({ page, selectText }) => {
+  await page.goto('/recharge?permissions=location:denied');
+  await expect(page.getByText(selectText('Move the map', 'Mueve el mapa'))).toBeVisible();
+});
+
+captureState('recharge-none-open', async ({ page, apiBaseUrl, selectText }) => {
+  const closedPoint = {
+    id: '1',
+    name: 'Kiosk',
+    ...DEMO_CITY.center,
+    hours: 'off',
+    weeklyIntervals: [],
+    openNow: false,
+  };
+  await page.route(`${apiBaseUrl}/recharge-points`, (route) =>
+    route.fulfill({ json: { rechargePoints: [closedPoint] } }),
+  );
+  await page.goto('/recharge');
+  await page.getByRole('checkbox').click();
+  await expect(page.getByText(selectText('Show all', 'Ver todos'))).toBeVisible();
+});
+
+captureState('fares-table', async ({ page }) => {
+  await page.goto('/fares');
+  await expect(page.getByText('Standard fare')).toBeVisible();
+});
+
+captureState('fares-offline', async ({ page, devControls, selectText }) => {
+  await page.goto('/fares');
+  await expect(page.getByText('Standard fare')).toBeVisible();
+  await devControls.setNetworkMode('unreachable');
+  await expect(page.getByText(selectText('No connection', 'Sin conexión'))).toBeVisible();
+});
+
+for (const { screenName, endpoint, emptyResponse } of [
+  { screenName: 'recharge', endpoint: '/recharge-points', emptyResponse: { rechargePoints: [] } },
+  { screenName: 'fares', endpoint: '/fares', emptyResponse: { fares: [] } },
+]) {
+  captureState(`${screenName}-loading`, async ({ page, apiBaseUrl }) => {
+    await page.route(apiBaseUrl + endpoint, () => undefined);
+    await page.goto(`/${screenName}`);
+    await expect(page.getByRole('heading')).toBeVisible();
+  });
+
+  captureState(`${screenName}-error`, async ({ page, apiBaseUrl, selectText }) => {
+    await page.route(apiBaseUrl + endpoint, (route) => route.fulfill({ status: 503 }));
+    await page.goto(`/${screenName}`);
+    await expect(page.getByText(selectText('Retry', 'Reintentar'))).toBeVisible();
+  });
+
+  captureState(`${screenName}-empty`, async ({ page, apiBaseUrl, selectText }) => {
+    await page.route(apiBaseUrl + endpoint, (route) => route.fulfill({ json: emptyResponse }));
+    await page.goto(`/${screenName}`);
+    await expect(page.getByText(selectText('has not published', 'no publicó'))).toBeVisible();
+  });
+}
