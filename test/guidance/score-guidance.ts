@@ -3,6 +3,7 @@ import type { Itinerary } from '@ochava/contract';
 import { createGuidance } from '@/features/guidance/domain/advance-guidance';
 import { evaluateGuidance } from '@/features/guidance/domain/evaluate-trip';
 import { hasArrived } from '@/features/guidance/domain/guidance-state';
+import type { GuidedLeg } from '@/features/guidance/domain/guided-leg';
 
 import { generateGpsTrace, type TraceSample } from './gps-trace';
 
@@ -16,6 +17,15 @@ export interface GuidanceScore {
   readonly timelyCount: number;
   /** Of those, the legs where it came before the bus had reached the previous stop. */
   readonly earlyCount: number;
+}
+
+/** Feeds list some corners as two stops a few metres apart. */
+const SAME_STOP_DISTANCE_M = 30;
+
+function isBeforePreviousStop({ stopDistancesM, lengthM }: GuidedLeg, alongM: number) {
+  const previousStopM =
+    stopDistancesM.findLast((stopM) => stopM < lengthM - SAME_STOP_DISTANCE_M) ?? 0;
+  return alongM < previousStopM - 1;
 }
 
 function replayTrace(itinerary: Itinerary, seed: number) {
@@ -48,7 +58,7 @@ function replayTrace(itinerary: Itinerary, seed: number) {
         sample.alongM < leg.lengthM - 1;
       return {
         isTimely,
-        isEarly: isTimely && sample.alongM < (leg.stopDistancesM.at(-1) ?? 0) - 1,
+        isEarly: isTimely && isBeforePreviousStop(leg, sample.alongM),
       };
     },
   );
@@ -67,4 +77,19 @@ export function scoreGuidance(itineraries: readonly Itinerary[], firstSeed = 1):
     timelyCount: busLegs.filter(({ isTimely }) => isTimely).length,
     earlyCount: busLegs.filter(({ isEarly }) => isEarly).length,
   };
+}
+
+export function formatScore({
+  timelyCount,
+  busLegCount,
+  earlyCount,
+  arrivedCount,
+  offRouteCount,
+  itineraryCount,
+}: GuidanceScore): string {
+  const percent = ((100 * timelyCount) / busLegCount).toFixed(1);
+  return [
+    `"Next stop is yours" once and before the stop: ${timelyCount} of ${busLegCount} bus legs (${percent}%), ${earlyCount} of them before the previous stop.`,
+    `Arrived: ${arrivedCount} of ${itineraryCount} itineraries. False off-route: ${offRouteCount}.`,
+  ].join(' ');
 }

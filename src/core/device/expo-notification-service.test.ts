@@ -56,6 +56,15 @@ test('schedules a notification for exact delivery', async () => {
   expect(getLastRequest()?.trigger).toMatchObject({ type: 'date', date, delivery: 'alarmClock' });
 });
 
+test('logs a refused notification without rejecting', async () => {
+  const warnSpy = jest.spyOn(console, 'warn').mockImplementationOnce(jest.fn());
+  notificationsMock.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Not authorized'));
+
+  await service.showNotification(NOTIFICATION);
+
+  expect(warnSpy).toHaveBeenCalledTimes(1);
+});
+
 test.each([
   ['pending', true],
   ['delivered', false],

@@ -28,7 +28,10 @@ async function registerChannels(channelNames: NotificationChannelNames): Promise
   });
 }
 
-/** Without `deliveryTime`, the notification is shown immediately. */
+/**
+ * Without `deliveryTime`, the notification is shown immediately. Never rejects: an alarm must
+ * still speak and vibrate when the system refuses its notification.
+ */
 async function postNotification(
   { id, title, body, shouldVibrate }: LocalNotification,
   deliveryTime?: Date,
@@ -45,7 +48,7 @@ async function postNotification(
           channelId,
         }
       : { channelId },
-  });
+  }).catch((error: unknown) => console.warn('scheduleNotificationAsync failed', error));
 }
 
 async function cancelScheduledNotification(id: string): Promise<boolean> {

@@ -1,0 +1,246 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildArrival } from '../../dev/fakes/fake-builders';
+import { FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
+import {
+  getAlarmOutput,
+  getPointNorthOf,
+  readStoredAlarms,
+  seedSettings,
+  seedStopAlarms,
+  STOPS_AT_ALARM_LIMIT,
+} from '../guidance/fake-city-trip';
+import { advanceTime, pressControl, renderApp } from '../support/render-app';
+import { createTestServices } from '../support/test-services';
+
+const { park } = FAKE_STOPS;
+
+async function setAlarmAtPark(services = createTestServices()) {
+  await renderApp(`/stops/${park.code}`, services);
+  await pressControl('Alarm at this stop', 'switch');
+  return services;
+}
+
+async function renderAlarmsWithParkAlarm(services = createTestServices()) {
+  seedStopAlarms(services, [park]);
+  await renderApp('/alarms', services);
+  return services;
+}
+
+describe('setting an alarm', () => {
+  test('acceptance check 6: a stop alarm with a 300 m radius fires 250 m from the stop', async () => {
+    const services = await setAlarmAtPark();
+
+    await act(async () => services.locationService.setLocation(getPointNorthOf(park, 250)));
+    await advanceTime(0);
+
+    expect(getAlarmOutput(services)).toEqual({
+      spokenTexts: ['Your stop is near. Independence Park is 250 meters away.'],
+      vibrationCount: 1,
+      notificationCount: 1,
+    });
+    expect(readStoredAlarms(services)).toMatchObject([{ radiusM: 300, status: 'fired' }]);
+  });
+
+  test('acceptance check 7: a sixth alarm is refused with a message', async () => {
+    const services = createTestServices();
+    seedStopAlarms(services, STOPS_AT_ALARM_LIMIT);
+
+    await setAlarmAtPark(services);
+
+    expect(
+      screen.getByText('You can have up to 5 active alarms. Delete one to add another.'),
+    ).toBeOnTheScreen();
+    expect(readStoredAlarms(services)).toHaveLength(5);
+  });
+
+  test('edge case: a cancelled trip is not used by a new alarm', async () => {
+    const { runtime } = await renderApp('/alarms');
+    const arrival = buildArrival(FAKE_LINES[120], 10, { status: 'cancelled' });
+
+    const outcome = await act(() =>
+      runtime.trips.alarmService.setVehicleAlarm(FAKE_STOPS.market, arrival),
+    );
+
+    expect(outcome).toEqual({
+      kind: 'error',
+      message: 'That vehicle is not coming to this stop. Choose a later one.',
+    });
+  });
+
+  test('uses the alarm distance from the settings', async () => {
+    const services = createTestServices();
+    seedSettings(services, { alarmRadiusM: 700 });
+
+    await setAlarmAtPark(services);
+
+    expect(readStoredAlarms(services)).toMatchObject([{ radiusM: 700 }]);
+  });
+});
+
+describe('permissions', () => {
+  function createServicesWithBackgroundLocation(status: 'denied' | 'undetermined') {
+    const services = createTestServices();
+    services.locationService.setPermission('backgroundLocation', status);
+    return services;
+  }
+
+  test('are each explained before they are requested', async () => {
+    const services = createServicesWithBackgroundLocation('undetermined');
+    services.notificationService.setPermission('undetermined');
+
+    await setAlarmAtPark(services);
+    expect(await services.notificationService.getPermission()).toBe('undetermined');
+    await pressControl('Continue');
+    expect(await services.notificationService.getPermission()).toBe('granted');
+
+    expect(await services.locationService.getBackgroundPermission()).toBe('undetermined');
+    await pressControl('Continue');
+    expect(await services.locationService.getBackgroundPermission()).toBe('granted');
+  });
+
+  test('are not requested again after "Not now"', async () => {
+    await setAlarmAtPark(createServicesWithBackgroundLocation('undetermined'));
+    await pressControl('Not now');
+
+    await pressControl('Alarm at this stop', 'switch');
+    await pressControl('Alarm at this stop', 'switch');
+
+    expect(screen.getByRole('switch', { name: 'Alarm at this stop' })).toBeChecked();
+  });
+
+  test('with background location denied, a notice links to the system settings', async () => {
+    const services = await renderAlarmsWithParkAlarm(
+      createServicesWithBackgroundLocation('denied'),
+    );
+
+    await pressControl(/^Alarms work only while the app is open/);
+
+    expect(services.openSystemSettings).toHaveBeenCalled();
+  });
+
+  test('with background location denied, an alarm fires while the app is open', async () => {
+    const services = await setAlarmAtPark(createServicesWithBackgroundLocation('denied'));
+    expect(services.locationService.isBackgroundTracking).toBe(false);
+
+    await act(async () => services.locationService.setLocation(park));
+    await advanceTime(0);
+
+    expect(readStoredAlarms(services)).toMatchObject([{ status: 'fired' }]);
+  });
+
+  test('with location denied, a stop alarm is refused with a message', async () => {
+    const services = createTestServices();
+    services.locationService.setPermission('location', 'denied');
+
+    await setAlarmAtPark(services);
+
+    expect(screen.getByText(/^This alarm needs your location/)).toBeOnTheScreen();
+  });
+});
+
+describe('Alarms screen', () => {
+  test('reads a stop alarm as one sentence with its distance', async () => {
+    await renderAlarmsWithParkAlarm();
+
+    expect(
+      screen.getByRole('button', {
+        name: 'Independence Park. 1.1 kilometers away. Rings within 300 meters',
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows the minutes of a vehicle alarm that was set from Arrivals', async () => {
+    const { services, unmount } = await renderApp('/stops/4512');
+    await pressControl(/^Set alarm for line 107/, 'switch');
+    await unmount();
+
+    await renderApp('/alarms', services);
+
+    expect(screen.getByText('Arrives in 11 min')).toBeOnTheScreen();
+  });
+
+  test('deletes an alarm by its button', async () => {
+    await renderAlarmsWithParkAlarm();
+
+    await pressControl('Delete the alarm for Independence Park');
+
+    expect(screen.getByText('No alarms set')).toBeOnTheScreen();
+  });
+
+  test('stops the background updates when the last alarm is deleted', async () => {
+    const { locationService } = await renderAlarmsWithParkAlarm();
+    expect(locationService.isBackgroundTracking).toBe(true);
+
+    await pressControl('Delete the alarm for Independence Park');
+
+    expect(locationService.isBackgroundTracking).toBe(false);
+  });
+});
+
+describe('Settings screen', () => {
+  test('plays the sample at the chosen speech rate', async () => {
+    const { services } = await renderApp('/settings');
+
+    await pressControl('Faster speech');
+    await pressControl('Play a sample');
+
+    expect(services.voice.utterances).toMatchObject([{ rate: 1.1 }]);
+  });
+
+  test.each([
+    [100, 'Shorter alarm distance'],
+    [1000, 'Longer alarm distance'],
+  ])('at %i m, disables "%s"', async (alarmRadiusM, name) => {
+    const services = createTestServices();
+    seedSettings(services, { alarmRadiusM });
+
+    await renderApp('/settings', services);
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+
+  test('with vibration off, the test alarm speaks and notifies without vibrating', async () => {
+    const { services } = await renderApp('/settings');
+
+    await pressControl(/^Vibration/, 'switch');
+    await pressControl('Test the alarm');
+
+    expect(getAlarmOutput(services)).toMatchObject({
+      spokenTexts: [expect.stringMatching(/^Test alarm/)],
+      vibrationCount: 0,
+    });
+    expect(services.notificationService.shownNotifications).toMatchObject([
+      { shouldVibrate: false },
+    ]);
+  });
+
+  test('turning accessibility hints off removes the hint from a control', async () => {
+    await renderApp('/settings');
+    expect(screen.getByRole('button', { name: 'Test the alarm' })).toHaveProp('accessibilityHint');
+
+    await pressControl(/^Accessibility hints/, 'switch');
+
+    expect(
+      screen.getByRole('button', { name: 'Test the alarm' }).props.accessibilityHint,
+    ).toBeUndefined();
+  });
+
+  test('keeps the chosen language after a restart', async () => {
+    const { services, unmount } = await renderApp('/settings');
+    await pressControl('Español', 'radio');
+    await unmount();
+
+    await renderApp('/settings', services);
+
+    expect(screen.getByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
+  });
+
+  test('leads to About, which credits OpenStreetMap', async () => {
+    await renderApp('/settings');
+
+    await pressControl(/^About Ochava/);
+
+    expect(screen.getByRole('link', { name: /© OpenStreetMap contributors/ })).toBeOnTheScreen();
+  });
+});

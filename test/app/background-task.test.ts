@@ -1,0 +1,302 @@
+import type { Arrival, Point } from '@ochava/contract';
+import { AppState } from 'react-native';
+
+import { createAppRuntime } from '@/app-runtime';
+
+import { buildArrival, buildBusItinerary, getInstantIn } from '../../dev/fakes/fake-builders';
+import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
+import {
+  getAlarmOutput,
+  getPointNorthOf,
+  readStoredAlarms,
+  seedSettings,
+  seedStopAlarms,
+} from '../guidance/fake-city-trip';
+import { createTestServices, type TestServices } from '../support/test-services';
+
+const NEAR_PARK = getPointNorthOf(FAKE_STOPS.park, 250);
+
+/** A headless start: a new runtime that has only the storage, and no React tree. */
+function startBackgroundTask(services: TestServices) {
+  const { handleBackgroundFixes } = createAppRuntime(services).trips.tripMonitor;
+  const deliverFix = (point: Point, accuracyM = 10) =>
+    handleBackgroundFixes([{ ...point, accuracyM, timestampMs: Date.now() }]);
+
+  async function standStill(minutes: number) {
+    for (let elapsedMs = 0; elapsedMs < minutes * 60_000; elapsedMs += 5000) {
+      jest.advanceTimersByTime(5000);
+      services.notificationService.deliverDueNotifications();
+      await deliverFix(FAKE_CITY.center);
+    }
+  }
+
+  return { deliverFix, standStill };
+}
+
+beforeAll(() => {
+  Object.defineProperty(AppState, 'currentState', { value: 'background' });
+});
+
+describe('stop alarm', () => {
+  function createServicesWithAlarm() {
+    const services = createTestServices();
+    seedStopAlarms(services, [FAKE_STOPS.park]);
+    return services;
+  }
+
+  test('fires in a background task that starts from storage alone', async () => {
+    const services = createServicesWithAlarm();
+
+    await startBackgroundTask(services).deliverFix(NEAR_PARK);
+
+    expect(getAlarmOutput(services)).toEqual({
+      spokenTexts: ['Your stop is near. Independence Park is 250 meters away.'],
+      vibrationCount: 1,
+      notificationCount: 1,
+    });
+  });
+
+  test('speaks in the stored language at the stored rate', async () => {
+    const services = createServicesWithAlarm();
+    seedSettings(services, { language: 'es', speechRate: 1.5 });
+
+    await startBackgroundTask(services).deliverFix(NEAR_PARK);
+
+    expect(services.voice.utterances).toMatchObject([
+      {
+        text: 'Tu parada está cerca. Independence Park está a 250 metros.',
+        language: 'es',
+        rate: 1.5,
+      },
+    ]);
+  });
+
+  test('is stored as fired before it is spoken', async () => {
+    const services = createServicesWithAlarm();
+    const storedStatuses: string[] = [];
+    services.voice.subscribeToUtterances(() =>
+      storedStatuses.push(...readStoredAlarms(services).map(({ status }) => status)),
+    );
+
+    await startBackgroundTask(services).deliverFix(NEAR_PARK);
+
+    expect(storedStatuses).toEqual(['fired']);
+  });
+
+  test('fires once for concurrent events', async () => {
+    const services = createServicesWithAlarm();
+    const { deliverFix } = startBackgroundTask(services);
+
+    await Promise.all([deliverFix(NEAR_PARK), deliverFix(FAKE_STOPS.park)]);
+
+    expect(getAlarmOutput(services).notificationCount).toBe(1);
+  });
+
+  test.each([
+    ['is outside the radius', 310, 10],
+    ['has an uncertainty larger than the radius', 250, 1500],
+  ])('stays active when the fix %s', async (_case, distanceM, accuracyM) => {
+    const services = createServicesWithAlarm();
+
+    await startBackgroundTask(services).deliverFix(
+      getPointNorthOf(FAKE_STOPS.park, distanceM),
+      accuracyM,
+    );
+
+    expect(readStoredAlarms(services)).toMatchObject([{ status: 'active' }]);
+  });
+
+  test('vibrates and notifies without speech when the voice is off', async () => {
+    const services = createServicesWithAlarm();
+    seedSettings(services, { voiceOn: false });
+
+    await startBackgroundTask(services).deliverFix(NEAR_PARK);
+
+    expect(getAlarmOutput(services)).toEqual({
+      spokenTexts: [],
+      vibrationCount: 1,
+      notificationCount: 1,
+    });
+  });
+
+  test('stops the location updates when it was the last active alarm', async () => {
+    const services = createServicesWithAlarm();
+    services.locationService.isBackgroundTracking = true;
+
+    await startBackgroundTask(services).deliverFix(NEAR_PARK);
+
+    expect(services.locationService.isBackgroundTracking).toBe(false);
+  });
+});
+
+describe('vehicle alarm', () => {
+  /** At 8:00 in the city, sets an alarm on a bus that arrives at 8:10. */
+  async function createServicesWithAlarm() {
+    const services = createTestServices({ now: new Date('2026-03-04T14:00:00Z') });
+    const arrival = buildArrival(FAKE_LINES[120], 10);
+    const updateArrival = (changes: Partial<Arrival>) => {
+      services.transitApi.records.arrivals = [{ ...arrival, ...changes }];
+    };
+    updateArrival({});
+
+    const runtime = createAppRuntime(services);
+    await runtime.hydration;
+    await runtime.trips.alarmService.setVehicleAlarm(FAKE_STOPS.market, arrival);
+    return { services, updateArrival };
+  }
+
+  function listScheduledTimes({ notificationService }: TestServices) {
+    return [...notificationService.scheduledNotifications.values()].map(({ deliveryTime }) =>
+      deliveryTime.toISOString(),
+    );
+  }
+
+  test('edge case: with the phone locked and the rider standing still, fires once by minute 8', async () => {
+    const { services } = await createServicesWithAlarm();
+    const { standStill } = startBackgroundTask(services);
+    const expectedOutput = {
+      spokenTexts: [
+        'Your bus is near. Line 120 to South Terminal reaches Central Ave & Market St in 2 minutes.',
+      ],
+      vibrationCount: 1,
+      notificationCount: 1,
+    };
+
+    await standStill(8);
+    expect(getAlarmOutput(services)).toEqual(expectedOutput);
+    await standStill(4);
+    expect(getAlarmOutput(services)).toEqual(expectedOutput);
+  });
+
+  test('edge case: a prediction that moves from 8:10 to 8:04 moves the alarm from 8:08 to 8:02', async () => {
+    const { services, updateArrival } = await createServicesWithAlarm();
+    const { standStill } = startBackgroundTask(services);
+    expect(listScheduledTimes(services)).toEqual(['2026-03-04T14:08:00.000Z']);
+
+    updateArrival({ arrivalTime: getInstantIn(4) });
+    await standStill(1);
+    expect(listScheduledTimes(services)).toEqual(['2026-03-04T14:02:00.000Z']);
+
+    await standStill(2);
+    expect(readStoredAlarms(services)).toMatchObject([
+      { status: 'fired', endedAt: '2026-03-04T14:02:00.000Z' },
+    ]);
+  });
+
+  test('schedules the notification by the device clock when that is 4 minutes fast', async () => {
+    const { services } = await createServicesWithAlarm();
+    services.transitApi.clock.offsetMs = -4 * 60_000;
+
+    await startBackgroundTask(services).standStill(1);
+
+    expect(listScheduledTimes(services)).toEqual(['2026-03-04T14:12:00.000Z']);
+  });
+
+  test('fires early, in place of its scheduled notification, when the vehicle is inside the radius', async () => {
+    const { services, updateArrival } = await createServicesWithAlarm();
+    updateArrival({
+      vehiclePosition: {
+        ...getPointNorthOf(FAKE_STOPS.market, 280),
+        bearing: null,
+        observedAt: getInstantIn(0),
+      },
+    });
+
+    await startBackgroundTask(services).standStill(1);
+
+    expect([getAlarmOutput(services).notificationCount, listScheduledTimes(services)]).toEqual([
+      1,
+      [],
+    ]);
+  });
+
+  test('fires from the last prediction while offline', async () => {
+    const { services } = await createServicesWithAlarm();
+    services.networkMonitor.setMode('unreachable');
+
+    await startBackgroundTask(services).standStill(8);
+
+    expect(readStoredAlarms(services)).toMatchObject([{ status: 'fired' }]);
+  });
+
+  test('tells the rider that the vehicle was cancelled, and does not ring later', async () => {
+    const { services, updateArrival } = await createServicesWithAlarm();
+    updateArrival({ status: 'cancelled' });
+
+    await startBackgroundTask(services).standStill(10);
+
+    expect(getAlarmOutput(services)).toMatchObject({
+      spokenTexts: ['Your bus is not coming. Line 120 to South Terminal was cancelled.'],
+      notificationCount: 1,
+    });
+  });
+
+  test('adds nothing to the delivered notification when the app resumes after the departure', async () => {
+    const { services } = await createServicesWithAlarm();
+    jest.advanceTimersByTime(30 * 60_000);
+
+    await startBackgroundTask(services).standStill(1);
+
+    expect(getAlarmOutput(services)).toEqual({
+      spokenTexts: [],
+      vibrationCount: 0,
+      notificationCount: 1,
+    });
+  });
+
+  test('polls the trip every 30 seconds', async () => {
+    const { services } = await createServicesWithAlarm();
+
+    await startBackgroundTask(services).standStill(2);
+
+    expect(services.transitApi.calls.filter(({ method }) => method === 'getTrip')).toHaveLength(4);
+  });
+});
+
+describe('guidance', () => {
+  async function createServicesWithTrip() {
+    const services = createTestServices();
+    const runtime = createAppRuntime(services);
+    await runtime.hydration;
+    await runtime.trips.guidanceService.startGuidance(
+      buildBusItinerary(FAKE_LINES[120], 3),
+      'Maritime Museum',
+    );
+    return services;
+  }
+
+  test('continues in a background task that starts from storage alone', async () => {
+    const services = await createServicesWithTrip();
+    const { deliverFix } = startBackgroundTask(services);
+
+    for (let distanceM = 1110; distanceM > 400; distanceM -= 40) {
+      jest.advanceTimersByTime(5000);
+      await deliverFix(getPointNorthOf(FAKE_STOPS.park, distanceM));
+    }
+
+    expect(services.voice.getSpokenTexts().at(-1)).toBe('Next stop is yours: Independence Park.');
+  });
+
+  test('notifies a rider with a locked phone of a cancelled bus', async () => {
+    const services = await createServicesWithTrip();
+    services.transitApi.records.arrivals = [
+      buildArrival(FAKE_LINES[120], 3, { status: 'cancelled' }),
+    ];
+
+    await startBackgroundTask(services).standStill(1);
+
+    expect(services.notificationService.shownNotifications).toMatchObject([
+      { body: 'Your line 120 bus was cancelled. You can ask for a new plan.' },
+    ]);
+  });
+
+  test('stops the location updates 3 hours after the planned end of an abandoned trip', async () => {
+    const services = await createServicesWithTrip();
+    services.locationService.isBackgroundTracking = true;
+    jest.advanceTimersByTime(3.5 * 3_600_000);
+
+    await startBackgroundTask(services).deliverFix(FAKE_CITY.center);
+
+    expect(services.locationService.isBackgroundTracking).toBe(false);
+  });
+});

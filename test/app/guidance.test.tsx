@@ -1,0 +1,215 @@
+import { createPolyline, getPointAlong, type Point, toCoordinate } from '@ochava/contract';
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  buildAlert,
+  buildArrival,
+  buildBusItinerary,
+  FAKE_DESTINATION,
+  getInstantIn,
+} from '../../dev/fakes/fake-builders';
+import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
+import {
+  getPointNorthOf,
+  readStoredAlarms,
+  seedSettings,
+  seedStopAlarms,
+  STOPS_AT_ALARM_LIMIT,
+} from '../guidance/fake-city-trip';
+import { advanceTime, getMapProps, pressControl, renderApp } from '../support/render-app';
+import { createTestServices, type TestServices } from '../support/test-services';
+
+const { market, harbor, park } = FAKE_STOPS;
+const PATH_TO_STOP = [FAKE_CITY.center, market];
+const PATH_TO_MID_RIDE = [...PATH_TO_STOP, getPointNorthOf(harbor, 100)];
+const PATH_TO_DESTINATION = [...PATH_TO_STOP, park, FAKE_DESTINATION];
+
+async function renderGuidance(services = createTestServices()) {
+  const app = await renderApp('/guidance', services);
+  await act(() =>
+    app.runtime.trips.guidanceService.startGuidance(
+      buildBusItinerary(FAKE_LINES[120], 3),
+      FAKE_DESTINATION.name,
+    ),
+  );
+  await advanceTime(0);
+  return app;
+}
+
+async function travelAlong({ locationService }: TestServices, path: readonly Point[]) {
+  const polyline = createPolyline(path.map(toCoordinate));
+  await act(async () => {
+    for (let alongM = 0; alongM < polyline.lengthM + 10; alongM += 10) {
+      locationService.setLocation(getPointAlong(polyline, alongM));
+      await jest.advanceTimersByTimeAsync(1);
+    }
+  });
+}
+
+test('speaks a whole trip', async () => {
+  const { services } = await renderGuidance();
+
+  await travelAlong(services, PATH_TO_DESTINATION);
+
+  expect(services.voice.getSpokenTexts()).toEqual([
+    'Walk 60 meters to Central Ave & Market St. Head north on Central Avenue. Then take line 120 to South Terminal. It leaves in 3 minutes, realtime.',
+    'At Central Ave & Market St, take line 120 to South Terminal. It leaves in 3 minutes, realtime.',
+    'Get off in 2 stops, at Independence Park.',
+    'Next stop is yours: Independence Park.',
+    expect.stringMatching(/^Get ready to get off\. Independence Park is \d+ meters away\.$/),
+    'Your destination is near. Maritime Museum is 300 meters away.',
+    'Get off here, at Independence Park. Walk 250 meters to Maritime Museum. Head east on Central Avenue.',
+    'You have arrived at Maritime Museum.',
+  ]);
+});
+
+test('shows the next instruction as the heading of the screen', async () => {
+  const { services } = await renderGuidance();
+
+  await travelAlong(services, PATH_TO_MID_RIDE);
+
+  expect(
+    screen.getByRole('heading', { name: 'Get off in 2 stops, at Independence Park.' }),
+  ).toHaveTextContent('Get off in 2 stops');
+});
+
+test('splits the current leg on the map into a travelled and a remaining part', async () => {
+  const { services } = await renderGuidance();
+
+  await travelAlong(services, PATH_TO_MID_RIDE);
+
+  expect(getMapProps().scene.lines?.map(({ id }) => id)).toEqual([
+    'travelled-0',
+    'travelled-1',
+    'leg-2',
+    'leg-1',
+  ]);
+});
+
+test('follows the realtime departure', async () => {
+  const { services } = await renderGuidance();
+  await travelAlong(services, PATH_TO_STOP);
+
+  services.transitApi.records.arrivals = [
+    buildArrival(FAKE_LINES[120], 3, { arrivalTime: getInstantIn(7) }),
+  ];
+  await advanceTime(35_000);
+
+  expect(screen.getByText('Board in 7 min')).toBeOnTheScreen();
+});
+
+test('Repeat speaks the current instruction, also while muted', async () => {
+  const { services } = await renderGuidance();
+  await pressControl('Mute', 'switch');
+  await travelAlong(services, PATH_TO_MID_RIDE);
+
+  await pressControl('Repeat');
+
+  expect(services.voice.getSpokenTexts().slice(1)).toEqual([
+    'Get off in 2 stops, at Independence Park.',
+  ]);
+});
+
+test('Mute leaves the alarms audible', async () => {
+  const { services } = await renderGuidance();
+
+  await pressControl('Mute', 'switch');
+  await travelAlong(services, PATH_TO_DESTINATION);
+
+  expect(services.voice.utterances.slice(1).map(({ priority }) => priority)).toEqual([
+    'alarm',
+    'alarm',
+  ]);
+});
+
+test('with the voice off, instructions go to the screen reader instead', async () => {
+  const services = createTestServices();
+  seedSettings(services, { voiceOn: false });
+  await renderGuidance(services);
+
+  await travelAlong(services, PATH_TO_MID_RIDE);
+
+  expect(services.voice.utterances).toEqual([]);
+  expect(services.screenReader.announcements).toContain(
+    'Get off in 2 stops, at Independence Park.',
+  );
+});
+
+test('shows "Location uncertain" for an inaccurate fix', async () => {
+  const { services } = await renderGuidance();
+
+  await act(async () =>
+    services.locationService.setLocation({ ...FAKE_CITY.center, accuracyM: 80 }),
+  );
+
+  expect(screen.getByText('Location uncertain')).toBeOnTheScreen();
+});
+
+test('offers a new plan to the same destination after a new cut', async () => {
+  const app = await renderGuidance();
+  app.services.transitApi.records.alerts = [buildAlert()];
+  await advanceTime(35_000);
+
+  await pressControl('Line 120 is now cut on your route. New plan');
+
+  expect([app.getPathname(), app.getSearchParams().toName]).toEqual(['/plan', 'Maritime Museum']);
+});
+
+test('a toggle removes its alarm', async () => {
+  const { services } = await renderGuidance();
+
+  await pressControl('My stop alarm', 'switch');
+
+  expect(readStoredAlarms(services)).toMatchObject([{ type: 'destination' }]);
+});
+
+test('its alarms count toward the limit of 5', async () => {
+  const services = createTestServices();
+  seedStopAlarms(services, STOPS_AT_ALARM_LIMIT.slice(1));
+
+  await renderGuidance(services);
+
+  expect(screen.getByRole('switch', { name: 'My stop alarm' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Destination alarm' })).not.toBeChecked();
+  expect(screen.getByText(/up to 5 active alarms/)).toBeOnTheScreen();
+});
+
+test('survives an app restart, and Home leads back to it', async () => {
+  const { services, unmount } = await renderGuidance();
+  await travelAlong(services, PATH_TO_MID_RIDE);
+  await unmount();
+
+  const { getPathname } = await renderApp('/', services);
+  await pressControl(/Get off in 2 stops/);
+
+  expect(getPathname()).toBe('/guidance');
+});
+
+test("End removes the trip's alarms and stops the background updates", async () => {
+  const { services } = await renderGuidance();
+  expect(services.locationService.isBackgroundTracking).toBe(true);
+
+  await pressControl('End');
+  await pressControl('End guidance');
+
+  expect([readStoredAlarms(services), services.locationService.isBackgroundTracking]).toEqual([
+    [],
+    false,
+  ]);
+});
+
+test('the arrival stops the background updates', async () => {
+  const { services } = await renderGuidance();
+
+  await travelAlong(services, PATH_TO_DESTINATION);
+
+  expect(services.locationService.isBackgroundTracking).toBe(false);
+});
+
+test('without a trip, offers to plan one', async () => {
+  const { getPathname } = await renderApp('/guidance');
+
+  await pressControl('Plan trip');
+
+  expect(getPathname()).toBe('/plan');
+});
