@@ -1,5 +1,6 @@
 import type { CardBalanceRequest } from '@ochava/contract';
 import type { LightMyRequestResponse } from 'fastify';
+import { sql } from 'kysely';
 
 import type { Database } from '../src/core/database/database.ts';
 import type { HttpServer } from '../src/core/http-server.ts';
@@ -9,6 +10,7 @@ import { registerCardUploadRoute } from '../src/features/cards/upload-route.ts';
 import { TEST_CITY, TEST_HASH_SECRET } from './test-city.ts';
 import { createAuthorizationHeaders } from './test-database.ts';
 import { createTestHttpServer } from './test-http-server.ts';
+import { waitUntil } from './wait-until.ts';
 
 export const TEST_CARD = {
   number: '6061268012345678',
@@ -16,6 +18,25 @@ export const TEST_CARD = {
   balance: 1250.5,
   balanceAt: '2026-01-15T08:30:00.000Z',
 };
+
+export const CARD_CSV_HEADER = 'number,idNumber,balance,balanceAt';
+
+export function createCardCsv(rowCount: number): string {
+  const rows = Array.from({ length: rowCount }, (_, index) => `${1e15 + index},,1,2026-01-15\n`);
+  return `${CARD_CSV_HEADER}\n${rows.join('')}`;
+}
+
+export function waitForUncommittedCards(database: Database): Promise<void> {
+  return waitUntil(async () => {
+    const { rows } = await sql`
+      SELECT FROM pg_stat_activity
+      WHERE datname = current_database()
+        AND state = 'idle in transaction'
+        AND query LIKE '%INSERT INTO cards%'
+    `.execute(database);
+    return rows.length > 0;
+  });
+}
 
 interface CardTestServer {
   readonly server: HttpServer;

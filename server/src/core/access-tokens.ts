@@ -3,7 +3,7 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Selectable } from 'kysely';
 
 import type { Queryable } from './database/database.ts';
-import type { Role, Tables } from './database/tables.ts';
+import type { Tables } from './database/tables.ts';
 import { OperatorError } from './operator-error.ts';
 
 export type AccessToken = Readonly<Omit<Selectable<Tables['accessTokens']>, 'tokenHash'>>;

@@ -7,10 +7,12 @@ const IDLE_CHECK_INTERVAL_MS = 100;
 /** Stops accepting connections, lets the requests in progress finish, then closes `server`. */
 export async function drainServer(server: HttpServer): Promise<void> {
   // `close()` ends only the keep-alive connections that are idle when it is called.
-  using _idleTimer = setInterval(
-    () => server.server.closeIdleConnections(),
-    IDLE_CHECK_INTERVAL_MS,
-  );
-  using _deadlineTimer = setTimeout(() => server.server.closeAllConnections(), DRAIN_TIMEOUT_MS);
-  await server.close();
+  const idleTimer = setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const deadlineTimer = setTimeout(() => server.server.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  try {
+    await server.close();
+  } finally {
+    clearInterval(idleTimer);
+    clearTimeout(deadlineTimer);
+  }
 }

@@ -9,6 +9,8 @@ import {
 import { CsvError, CsvRow } from './csv-row.ts';
 
 const MAX_ROW_LENGTH = 65_536;
+/** Small batches are freed by the young-generation collector, and barely delay other requests. */
+const BATCH_TEXT_LENGTH = 12_000;
 
 type ByteSource = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
@@ -95,7 +97,9 @@ class IncrementalCsvParser<Column extends string> {
     });
 
     this.#pendingText = this.#pendingText.slice(rowStartIndex);
-    return rows;
+    // Papa's parser, and through `step` this array, lives until a full garbage collection.
+    // Emptying the array lets the rows be freed sooner.
+    return rows.splice(0);
   }
 
   #createError(problem: string): CsvError {
@@ -112,6 +116,10 @@ export async function* readCsvBatches<Column extends string>(
   columns: CsvColumns<Column>,
 ): AsyncGenerator<CsvRow<Column>[]> {
   const parser = new IncrementalCsvParser(columns);
-  for await (const text of decodeText(source)) yield parser.parseText(text);
+  for await (const text of decodeText(source)) {
+    for (let index = 0; index < text.length; index += BATCH_TEXT_LENGTH) {
+      yield parser.parseText(text.slice(index, index + BATCH_TEXT_LENGTH));
+    }
+  }
   yield parser.parseRemainder();
 }

@@ -18,7 +18,7 @@ export interface CardStore {
 }
 
 /** `7123456` and `07123456` are the same ID. */
-export function hashIdNumber(hashValue: KeyedHasher, idNumber: string): Buffer {
+export function hashIdNumber(hashValue: KeyedHasher, idNumber: string): string {
   return hashValue(idNumber.padStart(ID_NUMBER_LENGTH, '0'));
 }
 
@@ -28,7 +28,9 @@ export async function findCard(
 ): Promise<Selectable<Tables['cards']> | undefined> {
   const cards = database.selectFrom('cards').selectAll();
   if ('number' in key)
-    return cards.where('numberHash', '=', hashValue(key.number)).executeTakeFirst();
+    return cards
+      .where('numberHash', '=', Buffer.from(hashValue(key.number), 'hex'))
+      .executeTakeFirst();
   if (!cardTokenSchema.safeParse(key.cardToken).success) return undefined;
   return cards.where('cardToken', '=', key.cardToken).executeTakeFirst();
 }
@@ -41,7 +43,7 @@ export function listCardsOfIdNumber(
   return database
     .selectFrom('cards')
     .select(['cardToken', 'lastFourDigits'])
-    .where('idNumberHash', '=', hashIdNumber(hashValue, idNumber))
+    .where('idNumberHash', '=', Buffer.from(hashIdNumber(hashValue, idNumber), 'hex'))
     .orderBy('balanceAt', 'desc')
     .orderBy('lastFourDigits')
     .limit(MAX_CARDS_PER_ID_NUMBER)

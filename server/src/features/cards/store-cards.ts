@@ -39,21 +39,25 @@ async function upsertBatch(
   cards: readonly UploadedCard[],
   { hashValue, currency }: StoreOptions,
 ): Promise<number> {
+  const rows = cards.map(({ number, idNumber, balance, balanceAt, status }, index) => ({
+    index,
+    number_hash: hashValue(number),
+    id_number_hash: idNumber ? hashIdNumber(hashValue, idNumber) : null,
+    digits: number.slice(-4),
+    balance: toMinorUnits(balance, currency),
+    balance_at: balanceAt,
+    status,
+  }));
   const { numAffectedRows } = await sql`
     INSERT INTO cards
       (number_hash, id_number_hash, last_four_digits, balance_minor_units, balance_at, status)
     SELECT DISTINCT ON (number_hash)
-      number_hash, id_number_hash, last_four_digits, balance, balance_at, status
-    FROM unnest(
-      ${cards.map(({ number }) => hashValue(number))}::bytea[],
-      ${cards.map(({ idNumber }) => (idNumber ? hashIdNumber(hashValue, idNumber) : null))}::bytea[],
-      ${cards.map(({ number }) => number.slice(-4))}::text[],
-      ${cards.map(({ balance }) => toMinorUnits(balance, currency))}::bigint[],
-      ${cards.map(({ balanceAt }) => balanceAt)}::timestamptz[],
-      ${cards.map(({ status }) => status)}::text[]
-    ) WITH ORDINALITY
-      AS batch (number_hash, id_number_hash, last_four_digits, balance, balance_at, status, row_index)
-    ORDER BY number_hash, balance_at DESC, row_index DESC
+      decode(number_hash, 'hex'), decode(id_number_hash, 'hex'), digits, balance, balance_at, status
+    FROM json_to_recordset(${JSON.stringify(rows)}) AS batch (
+      index integer, number_hash text, id_number_hash text, digits text,
+      balance bigint, balance_at timestamptz, status text
+    )
+    ORDER BY number_hash, balance_at DESC, index DESC
     ON CONFLICT (number_hash) DO UPDATE SET
       id_number_hash = excluded.id_number_hash,
       balance_minor_units = excluded.balance_minor_units,

@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
-import { createCardTestServer, TEST_CARD } from '../../../test/card-test-server.ts';
+import {
+  CARD_CSV_HEADER,
+  createCardCsv,
+  createCardTestServer,
+  TEST_CARD,
+} from '../../../test/card-test-server.ts';
 import { createTestDatabase } from '../../../test/test-database.ts';
 import { createKeyedHasher } from '../../core/keyed-hash.ts';
 import { storeCards } from './store-cards.ts';
 
 const { number, idNumber } = TEST_CARD;
-const HEADER = 'number,idNumber,balance,balanceAt';
 
 const database = await createTestDatabase();
 const { server, headers, uploadCards, uploadCsv, queryBalance, lookUpCards } =
@@ -23,13 +27,8 @@ function listStoredCards() {
   return database.selectFrom('cards').select('lastFourDigits').execute();
 }
 
-function createCsv(rowCount: number) {
-  const rows = Array.from({ length: rowCount }, (_, index) => `${1e15 + index},,1,2026-01-15\n`);
-  return `${HEADER}\n${rows.join('')}`;
-}
-
 test('stores a CSV file of several batches', async () => {
-  const response = await uploadCsv(createCsv(5000));
+  const response = await uploadCsv(createCardCsv(5000));
 
   assert.deepEqual(response.json(), { rowCount: 5000, appliedRowCount: 5000 });
   assert.equal((await listStoredCards()).length, 5000);
@@ -51,7 +50,7 @@ test('a spreadsheet export gives the same card as JSON', async () => {
 });
 
 test('an ID that a data tool wrote as a float keeps its digits', async () => {
-  await uploadCsv(`${HEADER}\n${number},7123456.0,1,2026-01-15`);
+  await uploadCsv(`${CARD_CSV_HEADER}\n${number},7123456.0,1,2026-01-15`);
 
   assert.equal((await lookUpCards('7123456')).json().cards.length, 1);
 });
@@ -79,7 +78,7 @@ test('a card that changes owner leaves the previous ID', async () => {
 });
 
 test('an invalid last row stores nothing', async () => {
-  const response = await uploadCsv(`${createCsv(5000)}123,,1,2026-01-15`);
+  const response = await uploadCsv(`${createCardCsv(5000)}123,,1,2026-01-15`);
 
   assert.equal(response.json().message, 'CSV line 5002: number "123" must have exactly 16 digits');
   assert.deepEqual(await listStoredCards(), []);
@@ -97,7 +96,7 @@ const EXPECTED_ERRORS = {
 
 for (const [row, expectedMessage] of Object.entries(EXPECTED_ERRORS)) {
   test(`refuses the row ${row} with its line and cause`, async () => {
-    const response = await uploadCsv(`${HEADER}\n${row}`);
+    const response = await uploadCsv(`${CARD_CSV_HEADER}\n${row}`);
 
     assert.equal(response.statusCode, 400);
     assert.match(response.json().message, expectedMessage);
@@ -107,7 +106,7 @@ for (const [row, expectedMessage] of Object.entries(EXPECTED_ERRORS)) {
 test('query parameters resolve ambiguous dates and amounts', async () => {
   const query = { dateOrder: 'day-first', decimalMark: 'comma' };
 
-  await uploadCsv(`${HEADER}\n${number},,1.250,01/02/2026`, query);
+  await uploadCsv(`${CARD_CSV_HEADER}\n${number},,1.250,01/02/2026`, query);
 
   assert.partialDeepStrictEqual(await getStoredCard(), {
     balance: 1250,
@@ -127,14 +126,17 @@ test('a client that is still sending receives the error', async () => {
   const response = await fetch(`${url}/admin/cards`, {
     method: 'PUT',
     headers: { ...headers, 'content-type': 'text/csv' },
-    body: `${HEADER}\n${'123,,1,2026-01-15\n'.repeat(1_000_000)}`,
+    body: `${CARD_CSV_HEADER}\n${'123,,1,2026-01-15\n'.repeat(1_000_000)}`,
   });
 
   assert.match(await response.text(), /CSV line 2: number/);
 });
 
 test('concurrent uploads of the same cards both succeed', async () => {
-  const responses = await Promise.all([uploadCsv(createCsv(100)), uploadCsv(createCsv(100))]);
+  const responses = await Promise.all([
+    uploadCsv(createCardCsv(100)),
+    uploadCsv(createCardCsv(100)),
+  ]);
 
   const appliedRowCounts = responses.map((response) => response.json().appliedRowCount);
   assert.deepEqual(appliedRowCounts.toSorted(), [0, 100]);

@@ -30,9 +30,17 @@ const EXAMPLE_CARD = {
 };
 const EXAMPLE_CSV = `${Object.keys(EXAMPLE_CARD).join()}\n${Object.values(EXAMPLE_CARD).join()}\n`;
 
-const jsonUploadSchema = z
-  .object({ cards: z.array(uploadedCardSchema).max(MAX_JSON_CARD_COUNT) })
-  .meta({ examples: [{ cards: [EXAMPLE_CARD] }] });
+/** Checked first, because zod would otherwise report on every item of an oversized array. */
+function checkCardCount(cards: unknown, context: z.RefinementCtx): unknown {
+  if (Array.isArray(cards) && cards.length > MAX_JSON_CARD_COUNT) {
+    context.addIssue(`must have at most ${MAX_JSON_CARD_COUNT} items; send more as text/csv`);
+  }
+  return cards;
+}
+
+const jsonUploadSchema = z.object({
+  cards: z.preprocess(checkCardCount, z.array(uploadedCardSchema)),
+});
 
 const csvFormatSchema = z.object({
   dateOrder: z
@@ -54,7 +62,7 @@ function acceptCsvStreams(scope: FastifyInstance): void {
 const documentBothMediaTypes: SwaggerTransform = (route) => {
   const { schema, url } = jsonSchemaTransform(route);
   const content = {
-    'application/json': { schema: schema.body },
+    'application/json': { schema: { allOf: [schema.body], examples: [{ cards: [EXAMPLE_CARD] }] } },
     'text/csv': { schema: { type: 'string', examples: [EXAMPLE_CSV] } },
   };
   return { url, schema: { ...schema, body: { content } } };

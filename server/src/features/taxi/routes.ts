@@ -73,7 +73,7 @@ function registerOrderRoute(
       const earlierRequest = await findTaxiRequest(database, order.id);
       if (earlierRequest) return earlierRequest;
 
-      const phoneKey = hashValue(order.phone).toString('base64url');
+      const phoneKey = hashValue(order.phone);
       await addressLimiter.consumeAttempt(getClientKey(request));
       await phoneLimiter.consumeAttempt(phoneKey);
       if (await insertTaxiRequest(database, order)) reply.code(201);
