@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { getDefaultConfig } from 'expo/metro-config.js';
+import { getDefaultConfig } from 'expo/metro-config';
 
 const config = getDefaultConfig(import.meta.dirname);
 config.watchFolders = [path.resolve(import.meta.dirname, '..')];
