@@ -2,6 +2,7 @@
 import path from 'node:path';
 
 import { copyBasemap } from '@ochava/server/city/basemap/copy-basemap.ts';
+import { readManifest } from '@ochava/server/city/build-manifest.ts';
 import { runCommand } from '@ochava/server/core/operator-error.ts';
 
 import { buildOcrPage } from './build-ocr-page.ts';
@@ -19,7 +20,8 @@ async function buildDevelopmentCity(): Promise<string> {
 
 await runCommand(async () => {
   const cityBuildDirectory = process.env.CITY_BUILD_DIRECTORY || (await buildDevelopmentCity());
+  const { city } = await readManifest(cityBuildDirectory);
   await copyBasemap(cityBuildDirectory, path.join(ASSETS_DIRECTORY, 'city'));
   await buildOcrPage(path.join(ASSETS_DIRECTORY, 'ocr'));
-  console.log(`Bundling the basemap of ${cityBuildDirectory}`);
+  console.log(`Bundling the basemap of ${city.name}`);
 });
