@@ -3,6 +3,8 @@ import type { FaultLog } from './fault-log.ts';
 import { parseGtfsDate, parseGtfsTime } from './gtfs-values.ts';
 
 const MAX_INT32 = 2 ** 31 - 1;
+/** The API's limit of 255, less the suffix of a frequency-based run. */
+const MAX_ID_LENGTH = 246;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /**
@@ -33,7 +35,7 @@ export class GtfsRow {
     if (text.includes(REPLACEMENT_CHARACTER)) {
       this.#faultLog.addKeptRow(this.#createFault(column, 'is not valid UTF-8'));
     }
-    return text.replace(/\s+/g, ' ');
+    return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
   }
 
   getId(column: number): string {
@@ -42,6 +44,7 @@ export class GtfsRow {
 
   getUniqueId(column: number, existingIds: { has(id: string): boolean }): string {
     const id = this.getId(column);
+    if (id.length > MAX_ID_LENGTH) this.rejectValue(column, `exceeds ${MAX_ID_LENGTH} characters`);
     return existingIds.has(id) ? this.rejectValue(column, 'is a duplicate') : id;
   }
 

@@ -30,6 +30,7 @@ describe('gives the same timetable for', () => {
       (text) => `\uFEFF${text.replace(/[^,\n]+/g, '"$&"')}`,
     ),
     'CRLF line endings': rewriteFiles((text) => text.replaceAll('\n', '\r\n')),
+    'CR line endings': rewriteFiles((text) => text.replaceAll('\n', '\r')),
     'mixed line endings': rewriteFiles((text) => text.replace('\n', '\r\n')),
     'semicolons and decimal commas': rewriteFiles(
       (text) => `${text.replaceAll(',', ';').replaceAll('.', ',')}\n`,
@@ -136,6 +137,7 @@ describe('refuses', () => {
       { 'shapes.txt': 'shape_id,shape_pt_lat\nS,10' },
       /shapes.txt line 1: the header lacks/,
     ],
+    ['an oversized row', appendRows('stops.txt', 'x'.repeat(2_000_000)), /line 5: the row exceeds/],
     ['a missing header', { 'trips.txt': 'R,daily,T' }, /trips.txt: has no header/],
     ['a file without rows', { 'stop_times.txt': STOP_TIMES_HEADER }, /stop_times.txt: has no rows/],
     [

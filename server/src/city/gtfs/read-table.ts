@@ -1,16 +1,11 @@
-import { Readable } from 'node:stream';
-
-import Papa from 'papaparse';
-
 import { CityInputError } from '../city-input-error.ts';
+import { parseRecords } from './csv-records.ts';
 import type { FaultLog } from './fault-log.ts';
 import type { GtfsArchive } from './gtfs-archive.ts';
 import { GtfsRow } from './gtfs-row.ts';
 
 /** A file with this many faults is checked at once, without reading the rest. */
 const EARLY_CHECK_FAULT_COUNT = 50_000;
-/** The character that follows the first column name. */
-const DELIMITER_PATTERN = /_[a-z]+"? *([,;\t|])/i;
 
 export interface GtfsFeed {
   readonly archive: GtfsArchive;
@@ -29,66 +24,6 @@ interface TableDefinition<Name extends string> {
 export type Columns<Table extends TableDefinition<string>> = Readonly<
   Record<Table['requiredColumns'][number] | NonNullable<Table['optionalColumns']>[number], number>
 >;
-
-function countLineBreaks(cells: readonly string[]): number {
-  let count = 0;
-  for (const cell of cells) if (cell.includes('\n')) count += cell.split('\n').length - 1;
-  return count;
-}
-
-/** Calls `handleRecord` for each CSV record, with the line on which the record starts. */
-function parseRecords(
-  bytes: AsyncIterable<Buffer>,
-  fileName: string,
-  handleRecord: (cells: readonly string[], lineNumber: number) => void,
-): Promise<void> {
-  let lineNumber = 1;
-  let hasQuotes = false;
-
-  async function* decodeText(): AsyncGenerator<string> {
-    const decoder = new TextDecoder();
-    for await (const chunk of bytes) {
-      const text = decoder.decode(chunk, { stream: true });
-      hasQuotes ||= text.includes('"');
-      yield text;
-    }
-  }
-
-  function handleChunk({ data, errors }: Papa.ParseResult<string[]>): void {
-    data.forEach((cells, index) => {
-      const lineBreakCount = hasQuotes ? countLineBreaks(cells) : 0;
-      // An unbalanced quote merges the following lines into one field, and their rows would be lost.
-      if (
-        lineBreakCount > 0 &&
-        errors.some(({ type, row }) => type === 'Quotes' && row === index)
-      ) {
-        const value = cells.find((cell) => cell.includes('\n'));
-        throw new CityInputError({
-          fileName,
-          lineNumber,
-          value,
-          problem: 'has an unbalanced quote',
-        });
-      }
-      handleRecord(cells, lineNumber);
-      lineNumber += 1 + lineBreakCount;
-    });
-  }
-
-  const text = Readable.from(decodeText());
-  return new Promise<void>((resolve, reject) => {
-    Papa.parse<string[]>(text, {
-      // The carriage return of a CRLF file is trimmed with the last cell, so line endings may be mixed.
-      newline: '\n',
-      delimiter: (firstChunk) => DELIMITER_PATTERN.exec(firstChunk)?.[1] ?? ',',
-      // Despite its name, that mode is the slower one on V8.
-      fastMode: false,
-      chunk: handleChunk,
-      complete: () => resolve(),
-      error: reject,
-    });
-  }).finally(() => text.destroy());
-}
 
 function isBlank(cell: string): boolean {
   return cell.trim() === '';
