@@ -1,10 +1,11 @@
-import type { Arrival, Point } from '@ochava/contract';
+import type { Arrival } from '@ochava/contract';
 import { AppState } from 'react-native';
 
 import { createAppRuntime } from '@/app-runtime';
 
 import { buildArrival, buildBusItinerary, getInstantIn } from '../../dev/fakes/fake-builders';
 import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
+import { startBackgroundTask } from '../guidance/background-task';
 import {
   getAlarmOutput,
   getPointNorthOf,
@@ -15,23 +16,6 @@ import {
 import { createTestServices, type TestServices } from '../support/test-services';
 
 const NEAR_PARK = getPointNorthOf(FAKE_STOPS.park, 250);
-
-/** A headless start: a new runtime that has only the storage, and no React tree. */
-function startBackgroundTask(services: TestServices) {
-  const { handleBackgroundFixes } = createAppRuntime(services).trips.tripMonitor;
-  const deliverFix = (point: Point, accuracyM = 10) =>
-    handleBackgroundFixes([{ ...point, accuracyM, timestampMs: Date.now() }]);
-
-  async function standStill(minutes: number) {
-    for (let elapsedMs = 0; elapsedMs < minutes * 60_000; elapsedMs += 5000) {
-      jest.advanceTimersByTime(5000);
-      services.notificationService.deliverDueNotifications();
-      await deliverFix(FAKE_CITY.center);
-    }
-  }
-
-  return { deliverFix, standStill };
-}
 
 beforeAll(() => {
   Object.defineProperty(AppState, 'currentState', { value: 'background' });

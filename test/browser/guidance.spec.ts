@@ -23,7 +23,7 @@ test('replays a planned trip from "Start guidance" to the arrival', async ({
 }) => {
   await page.goto('/plan?toName=Alder%20Stadium&toLat=41.4973&toLon=-90.4631&mode=bus');
   await page
-    .getByRole('button', { name: /Line \w+/ })
+    .getByRole('button', { name: /line \w+/i })
     .first()
     .click();
   await page.getByRole('button', { name: 'Start guidance' }).click();

@@ -12,7 +12,7 @@ export const alarms = {
     radius: 'Rings within {{distance}}',
     guidanceRadius: 'Your trip, rings within {{distance}}',
     vehicle: 'Rings {{duration}} before',
-    vehicleStatus: '{{duration}} to {{stop}}',
+    vehicleStatus: 'Arrives in {{duration}}',
     distance: '{{distance}} away',
     fired: 'Rang {{time}}',
     cancelled: 'Cancelled {{time}}',

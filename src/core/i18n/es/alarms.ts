@@ -14,7 +14,7 @@ export const alarms: typeof english = {
     radius: 'Suena a {{distance}}',
     guidanceRadius: 'Tu viaje, suena a {{distance}}',
     vehicle: 'Suena {{duration}} antes',
-    vehicleStatus: 'A {{duration}} de {{stop}}',
+    vehicleStatus: 'Llega en {{duration}}',
     distance: 'A {{distance}}',
     fired: 'Sonó {{time}}',
     cancelled: 'Cancelada {{time}}',

@@ -3,7 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Flag from 'lucide-react-native/icons/flag';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -55,6 +55,7 @@ export function ActiveAlarmCard({
   const { location } = useCurrentLocation();
   const isLargeText = useIsLargeText();
   const router = useRouter();
+  const [isSwiping, setIsSwiping] = useState(false);
 
   const target = formatAlarmTarget(alarm, t);
   const visible = describeAlarm(alarm, { now, location }, formatters);
@@ -68,6 +69,8 @@ export function ActiveAlarmCard({
   return (
     <Swipeable
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleDelete}
       renderRightActions={() => (
         <View aria-hidden style={[styles.swipeAction, { backgroundColor: colors.danger }]}>
@@ -77,7 +80,10 @@ export function ActiveAlarmCard({
     >
       <Panel style={styles.row}>
         <Touchable
-          label={[target, spoken.status, spoken.trigger].filter(Boolean).join('. ')}
+          label={[target, spoken.status, alarm.arrival && alarm.targetName, spoken.trigger]
+            .filter(Boolean)
+            .join('. ')}
+          disabled={isSwiping}
           onPress={() => router.push(getAlarmHref(alarm))}
           style={[styles.row, styles.content]}
         >
@@ -89,6 +95,7 @@ export function ActiveAlarmCard({
                 {visible.status}
               </AppText>
             )}
+            {alarm.arrival && <Tag icon={Signpost} text={alarm.targetName} />}
             <Tag icon={BellRing} text={visible.trigger} />
           </View>
         </Touchable>
@@ -112,6 +119,9 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'center',
+    // Inset, so that its colour does not show at the card's antialiased corners.
+    margin: 1,
     paddingHorizontal: SPACING.xl,
+    borderRadius: RADII.card,
   },
 });

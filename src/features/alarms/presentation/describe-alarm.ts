@@ -10,7 +10,7 @@ import {
 } from '../domain/alarm';
 
 interface AlarmDescription {
-  /** How far the target is: "6 min from Market Square" or "1.2 km away". Null without a location. */
+  /** How far the target is: "Arrives in 6 min" or "1.2 km away". Null without a location. */
   readonly status: string | null;
   /** When the alarm rings. */
   readonly trigger: string;
@@ -28,7 +28,7 @@ export function describeAlarm(
   if (alarm.arrival) {
     const duration = formatDuration(getMinutesToArrival(alarm.arrival, now));
     return {
-      status: t('alarms.row.vehicleStatus', { duration, stop: alarm.targetName }),
+      status: t('alarms.row.vehicleStatus', { duration }),
       trigger: t('alarms.row.vehicle', { duration: formatDuration(VEHICLE_ALARM_LEAD_MINUTES) }),
     };
   }

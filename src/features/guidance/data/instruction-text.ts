@@ -1,3 +1,5 @@
+import type { Step } from '@ochava/contract';
+
 import type { Formatters } from '@/core/i18n/formatters';
 
 import type { GuidanceState } from '../domain/guidance-state';
@@ -11,6 +13,14 @@ interface InstructionText {
   readonly heading: string;
   readonly title: string;
   readonly detail: string;
+  /** Set where `title` is incomplete without `detail`. */
+  readonly summary?: string;
+}
+
+export function formatTurn(step: Step, { t }: Formatters): string {
+  const maneuver = t(`guidance.maneuvers.${step.maneuver}`);
+  const street = step.streetName;
+  return street ? t('guidance.instruction.turnOntoStreet', { maneuver, street }) : maneuver;
 }
 
 export function formatLegTitle(leg: GuidedLeg, state: GuidanceState, { t }: Formatters): string {
@@ -59,19 +69,17 @@ export function formatInstruction(
   const duration = formatDuration(
     Math.max(1, Math.round(getRemainingDurationMs(leg, state.position.alongM) / 60_000)),
   );
-  const remainingTime = t('guidance.instruction.remainingTime', { duration });
   const target = getLegTargetName(leg, state);
 
   switch (instruction.kind) {
     case 'turn': {
-      const { maneuver, streetName: street } = instruction.step;
+      const maneuver = t(`guidance.maneuvers.${instruction.step.maneuver}`);
+      const distance = formatDistance(instruction.distanceM);
       return {
         heading,
-        title: t('guidance.instruction.turn', {
-          maneuver: t(`guidance.maneuvers.${maneuver}`),
-          distance: formatDistance(instruction.distanceM),
-        }),
-        detail: street ? t('guidance.instruction.ontoStreet', { street }) : remainingTime,
+        title: t('guidance.instruction.turnDistance', { distance }),
+        detail: formatTurn(instruction.step, formatters),
+        summary: t('guidance.instruction.turn', { maneuver, distance }),
       };
     }
     case 'proceed':
@@ -80,7 +88,7 @@ export function formatInstruction(
         title: t('guidance.instruction.proceed', {
           distance: formatDistance(instruction.distanceM),
         }),
-        detail: remainingTime,
+        detail: t('guidance.instruction.remainingTime', { duration }),
       };
     case 'board':
       return { heading, ...formatBoarding(leg, now, formatters) };

@@ -21,10 +21,8 @@ export function useRunningTrip(): RunningTrip | null {
     useGuidanceService().store,
     useShallow(({ guidance }) => {
       if (!guidance || hasArrived(guidance)) return null;
-      return {
-        destinationName: guidance.destinationName,
-        instructionText: formatInstruction(guidance, now, formatters).title,
-      };
+      const { title, summary } = formatInstruction(guidance, now, formatters);
+      return { destinationName: guidance.destinationName, instructionText: summary ?? title };
     }),
   );
 }

@@ -203,6 +203,42 @@ describe('final approach without a signal', () => {
 
     expect(rider.takeAnnouncedKinds()).toEqual(['estimateCorrection', 'ride']);
   });
+
+  test('does not carry over to the next ride', () => {
+    const itinerary = buildItinerary([
+      buildBusLeg({
+        path: [
+          [0, 0],
+          [0, 1000],
+        ],
+        stops: [[0, 700]],
+        minutes: [0, 4],
+      }),
+      buildBusLeg({
+        path: [
+          [0, 1000],
+          [2000, 1000],
+        ],
+        stops: [[1000, 1000]],
+        minutes: [5, 9],
+      }),
+    ]);
+    const rider = createRiderAfter(itinerary, [0, 0], [0, 600]);
+    rider.waitSeconds(240, { hasSignal: false });
+
+    rider.reportFix([55, 1000]);
+    rider.moveThrough([120, 1000]);
+
+    expect(getInstruction(rider.state).kind).not.toBe('finalApproach');
+  });
+
+  test('is followed by a count of 1 stop after a correction', () => {
+    const rider = createRiderWithEstimate();
+
+    rider.moveThrough([0, 1300]);
+
+    expect(rider.announcements.at(-1)).toMatchObject({ kind: 'ride', stopCount: 1 });
+  });
 });
 
 describe('off the route', () => {

@@ -11,7 +11,7 @@ import {
 import { type GuidanceState, hasArrived } from './guidance-state';
 import { createGuidedLeg } from './guided-leg';
 import { matchFixToRoute, skipCompletedLegs } from './route-matching';
-import { isSignalInterrupted, markLocationUncertain } from './signal-loss';
+import { ESTIMATION_DELAY_MS, isSignalInterrupted, markLocationUncertain } from './signal-loss';
 
 const MAX_ACCURACY_M = 50;
 
@@ -32,6 +32,7 @@ export function createGuidance(
     isLocationUncertain: false,
     isOffRoute: false,
     isFinalApproachEstimated: false,
+    estimatedLegIndex: null,
     arrivingVehicleLegIndex: null,
     disruptions: [],
   };
@@ -39,17 +40,19 @@ export function createGuidance(
 }
 
 function applyAccurateFix(state: GuidanceState, fix: LocationFix): GuidanceState {
-  // Fixes from before an interruption say nothing about the rider's present position.
-  const recentState = isSignalInterrupted(state, fix.timestampMs)
-    ? { ...state, pendingMatch: null, firstUnmatchedFixMs: null }
-    : state;
-  const matchedState = matchFixToRoute(recentState, fix);
-  const isPositionConfirmed = matchedState.position !== state.position;
+  // Time without a signal does not count as time off the route.
+  const firstUnmatchedFixMs = isSignalInterrupted(state, fix.timestampMs)
+    ? null
+    : state.firstUnmatchedFixMs;
+  const matchedState = matchFixToRoute({ ...state, firstUnmatchedFixMs }, fix);
+  const isEstimateSuperseded =
+    matchedState.position.legIndex !== state.position.legIndex ||
+    fix.timestampMs - matchedState.positionTimeMs < ESTIMATION_DELAY_MS;
   return {
     ...matchedState,
     lastAccurateFixMs: fix.timestampMs,
     isLocationUncertain: false,
-    isFinalApproachEstimated: state.isFinalApproachEstimated && !isPositionConfirmed,
+    isFinalApproachEstimated: state.isFinalApproachEstimated && !isEstimateSuperseded,
   };
 }
 

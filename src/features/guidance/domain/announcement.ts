@@ -56,9 +56,15 @@ function listLegEndAnnouncements(leg: GuidedLeg): Announcement[] {
   return [{ kind: leg.mode === 'bus' ? 'alight' : 'dock', leg }];
 }
 
-function listRideAnnouncements(previous: Instruction, current: Instruction): Announcement[] {
+function listRideAnnouncements(previousState: GuidanceState, state: GuidanceState): Announcement[] {
+  const previous = getInstruction(previousState);
+  const current = getInstruction(state);
   if (previous.kind === 'finalApproach') {
     return current.kind === 'finalApproach' ? [] : [{ kind: 'estimateCorrection' }, current];
+  }
+  if (current.kind === 'finalApproach' && state.estimatedLegIndex === state.position.legIndex) {
+    // The final approach is announced once per leg, so after a correction the count continues.
+    return [{ kind: 'ride', leg: current.leg, stopCount: 1 }];
   }
   if (previous.kind === 'ride' && current.kind === 'ride') {
     const { stopCount } = current;
@@ -83,7 +89,7 @@ export function listProgressAnnouncements(
     return [...legEndAnnouncements, ...listLegStartAnnouncements(current)];
   }
   return previousLeg.mode === 'bus'
-    ? listRideAnnouncements(getInstruction(previous), getInstruction(current))
+    ? listRideAnnouncements(previous, current)
     : listTurnAnnouncements(previousLeg, previous.position.alongM, current.position.alongM);
 }
 

@@ -38,6 +38,8 @@ export const guidanceStateSchema = z.object({
   isOffRoute: z.boolean(),
   /** The current leg's final approach was announced from elapsed time, without a fix. */
   isFinalApproachEstimated: z.boolean(),
+  /** The last bus leg with such an estimate, also after a fix has disproved it. */
+  estimatedLegIndex: z.int().nullable(),
   /** The last bus leg whose vehicle was announced as arriving. */
   arrivingVehicleLegIndex: z.int().nullable(),
   disruptions: z.array(disruptionSchema),

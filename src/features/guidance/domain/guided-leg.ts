@@ -18,7 +18,7 @@ const BOARDING_DISTANCE_M = 70;
 const STOP_DEPARTURE_DISTANCE_M = 20;
 /** The rider needs this distance to request the stop, however close the previous stop is. */
 const MIN_FINAL_APPROACH_M = 100;
-const LEG_END_DISTANCE_M = { walk: 20, bike: 25, bus: 30 };
+const LEG_END_DISTANCE_M = { walk: 20, bike: 25, bus: 20 };
 
 export const guidedLegSchema = legSchema.extend({
   /** Length of `geometry`, the scale of every distance along the leg. */

@@ -5,9 +5,9 @@ import { getInstruction } from './instruction';
 
 const LOCATION_TIMEOUT_MS = 30_000;
 /** Shorter than the location timeout, because a final approach can take less time than that. */
-const ESTIMATION_DELAY_MS = 10_000;
+export const ESTIMATION_DELAY_MS = 10_000;
 /** The estimate has to be this far into the final approach, since the vehicle may be slower. */
-const ESTIMATION_MARGIN_RATIO = 0.3;
+const ESTIMATION_MARGIN_RATIO = 0.2;
 /** An estimate farther beyond the stop than this means that the app was not running. */
 const MAX_ESTIMATE_OVERSHOOT_M = 500;
 
@@ -46,13 +46,15 @@ function isFinalApproachExpected(state: GuidanceState, deviceNowMs: number): boo
 
 /** Announces the final approach while no accurate fix arrives, without changing the position. */
 export function estimateFinalApproach(state: GuidanceState, deviceNowMs: number): GuidanceUpdate {
+  const { legIndex } = state.position;
   const shouldAnnounce =
+    state.estimatedLegIndex !== legIndex &&
     deviceNowMs - state.lastAccurateFixMs >= ESTIMATION_DELAY_MS &&
     !state.isOffRoute &&
     getInstruction(state).kind !== 'finalApproach' &&
     isFinalApproachExpected(state, deviceNowMs);
   if (!shouldAnnounce) return { state, announcements: [] };
 
-  const nextState = { ...state, isFinalApproachEstimated: true };
+  const nextState = { ...state, isFinalApproachEstimated: true, estimatedLegIndex: legIndex };
   return { state: nextState, announcements: [getInstruction(nextState)] };
 }

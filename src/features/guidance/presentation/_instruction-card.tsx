@@ -23,7 +23,7 @@ import type { GuidanceState } from '../domain/guidance-state';
 import { getInstruction } from '../domain/instruction';
 import { getLegIcon } from '@/core/components/leg-styles';
 
-const MANEUVER_ICON_SIZE = 40;
+const MANEUVER_ICON_SIZE = 48;
 
 const MANEUVER_ICONS: Readonly<Record<Step['maneuver'], LucideIcon>> = {
   depart: ArrowUp,

@@ -27,7 +27,6 @@ export function MapButtons({
         icon={ListOrdered}
         label={t('guidance.steps.title')}
         onPress={() => setAreStepsOpen(true)}
-        style={styles.firstTrailing}
       />
       <IconButton icon={LocateFixed} label={t('common.map.showMyLocation')} onPress={onRecenter} />
       {areStepsOpen && <TripStepsDialog state={state} onClose={() => setAreStepsOpen(false)} />}
@@ -36,6 +35,5 @@ export function MapButtons({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm, width: '100%', pointerEvents: 'box-none' },
-  firstTrailing: { marginLeft: 'auto' },
+  row: { flexDirection: 'row', gap: SPACING.sm },
 });

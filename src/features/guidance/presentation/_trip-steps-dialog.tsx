@@ -12,21 +12,20 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
 
-import { formatLegTitle } from '../data/instruction-text';
+import { formatLegTitle, formatTurn } from '../data/instruction-text';
 import { getLeg, getTravelledM, type GuidanceState } from '../domain/guidance-state';
 import { type GuidedLeg, listRemainingStops, listRemainingTurns } from '../domain/guided-leg';
 import { getLegIcon } from '@/core/components/leg-styles';
 
 /** The stops or turns that the map shows ahead of the rider. */
-function listRemainingDetails(leg: GuidedLeg, travelledM: number, { t }: Formatters): string[] {
+function listRemainingDetails(
+  leg: GuidedLeg,
+  travelledM: number,
+  formatters: Formatters,
+): string[] {
   if (leg.mode === 'bus')
     return [...listRemainingStops(leg, travelledM), leg.to].map(({ name }) => name ?? '');
-  return listRemainingTurns(leg, travelledM).map(({ step }) => {
-    const maneuver = t(`guidance.maneuvers.${step.maneuver}`);
-    return step.streetName
-      ? t('guidance.steps.turn', { maneuver, street: step.streetName })
-      : maneuver;
-  });
+  return listRemainingTurns(leg, travelledM).map(({ step }) => formatTurn(step, formatters));
 }
 
 function LegSteps({

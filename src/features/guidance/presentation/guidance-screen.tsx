@@ -31,6 +31,7 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
     <MapScreen
       map={map}
       sheetRatio={0.6}
+      sheetKey={`${isRunning} ${state.isOffRoute} ${state.disruptions.length}`}
       topBar={<InstructionCard state={state} now={now} />}
       legend={<MapButtons state={state} onRecenter={recenterMap} />}
       header={<TripSummary state={state} now={now} />}
