@@ -9,9 +9,10 @@ test('a rider goes from Home to a bike itinerary', async ({ page }) => {
     .click();
   await page.getByRole('button', { name: 'Ride from here' }).click();
 
-  await page.getByRole('textbox').fill('City Zoo');
+  await page.getByRole('button', { name: 'Destination: Where to?' }).click();
+  await page.getByRole('textbox').fill('Alder University');
   await page
-    .getByRole('button', { name: /^City Zoo/ })
+    .getByRole('button', { name: /^Alder University/ })
     .first()
     .click();
   await page

@@ -126,6 +126,12 @@ for (const [title, informationChange, statusChange, expectedChange] of [
     { last_reported: PUBLISHED_AT_S - 3600 },
     { updatedAt: '2025-03-01T11:00:00.000Z' },
   ],
+  [
+    'reads a time with a space and no colon in its offset',
+    {},
+    { last_reported: '2025-03-01 08:00:00-0300' },
+    { updatedAt: '2025-03-01T11:00:00.000Z' },
+  ],
   ['dates a station that never reported by the file', {}, { last_reported: 86400 }, {}],
   ['dates a report from the future by the file', {}, { last_reported: PUBLISHED_AT_S + 3600 }, {}],
 ] as const) {

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 /** Feeds use 0, 1 or 86400 for "never". */
 const MIN_TIMESTAMP_MS = Date.UTC(2000, 0);
+/** Without an offset, the time would depend on the server's zone. */
+const DATE_TIME_WITH_OFFSET = /^\d{4}\D\d\d\D\d\d[T ].+(Z|[+-]\d\d:?\d\d)$/i;
 
 const numberSchema = z.union([z.number(), z.string().trim().min(1).pipe(z.coerce.number())]);
 const countSchema = numberSchema.pipe(z.int()).transform((count) => Math.max(0, count));
@@ -15,7 +17,10 @@ const flagSchema = z.union([z.boolean(), z.literal([0, 1]).transform(Boolean), z
 const timestampSchema = z
   .union([
     numberSchema.transform((time) => (time < MIN_TIMESTAMP_MS ? time * 1000 : time)),
-    z.iso.datetime({ offset: true }).transform((text) => Date.parse(text)),
+    z
+      .string()
+      .regex(DATE_TIME_WITH_OFFSET)
+      .transform((text) => Date.parse(text)),
   ])
   .pipe(z.number().min(MIN_TIMESTAMP_MS))
   .optional()

@@ -78,16 +78,18 @@ export class NameIndex<Item> {
 
   constructor(items: readonly Item[], listNames: (item: Item) => readonly string[]) {
     for (const item of items) {
-      for (const words of listNames(item).map(splitIntoWords)) {
+      for (const text of listNames(item)) {
+        const words = [...new Set(splitIntoWords(text))];
         const totalWeight = words.reduce((total, word) => total + getWordWeight(word), 0);
         const name = { item, words, totalWeight };
-        for (const word of new Set(words)) this.#namesByWord.fetch(word, () => []).push(name);
+        for (const word of words) this.#namesByWord.fetch(word, () => []).push(name);
       }
     }
   }
 
-  /** Each matching item with a score above 0. The score is 1 if `queryWords` is one of its names. */
-  findMatches(queryWords: readonly string[]): Map<Item, number> {
+  /** Each matching item with a score above 0. The score is 1 if `words` is one of its names. */
+  findMatches(words: readonly string[]): Map<Item, number> {
+    const queryWords = [...new Set(words)];
     const hasOnlyMinorWords = queryWords.every(isMinorWord);
     const terms = queryWords.map((word, index): QueryTerm => {
       const isInitial = isInitialAt(queryWords, index);

@@ -14,6 +14,8 @@ import { isConnectorWord } from './search-vocabulary.ts';
 
 /** Bounds the work for a query such as "a 100", which matches most streets. */
 const MAX_ADDRESS_STREET_COUNT = 30;
+/** A longer query is read as an intersection only if it has a connector word. */
+const MAX_UNCONNECTED_WORD_COUNT = 5;
 /** A whole street ranks below a landmark of the same name. */
 const STREET_PROMINENCE_FACTOR = 0.7;
 /** Applies to a street that lacks the requested number, and to two names with no connector word. */
@@ -61,6 +63,7 @@ export class StreetGeocoder {
   /** Tries each connector word as the boundary between two names or, if there is none, each space. */
   findIntersections(words: readonly string[]): PlaceCandidate[] {
     const hasConnector = words.slice(1, -1).some(isConnectorWord);
+    if (!hasConnector && words.length > MAX_UNCONNECTED_WORD_COUNT) return [];
     return words.flatMap((word, index) => {
       if (index === 0 || hasConnector !== isConnectorWord(word)) return [];
       return hasConnector

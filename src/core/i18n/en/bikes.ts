@@ -1,6 +1,7 @@
 export const bikes = {
   title: 'Bikes',
   search: 'Search stations and paths',
+  shortSearch: 'Search',
   resourceSwitch: 'Number shown on each station',
   resources: { bikes: 'Bikes', docks: 'Docks' },
   pathLayer: 'Bike paths on the map',
@@ -37,6 +38,7 @@ export const bikes = {
     staleMessage: 'The last report is from {{time}}.',
     favorite: 'Favorite station',
     ride: 'Ride from here',
+    spokenRide: 'Ride from here',
     walk: 'Walk',
     walkTo: 'Walk to {{name}}',
   },

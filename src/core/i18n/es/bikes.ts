@@ -2,7 +2,8 @@ import type { bikes as english } from '../en/bikes';
 
 export const bikes: typeof english = {
   title: 'Bicis',
-  search: 'Estación o ciclovía',
+  search: 'Buscar estación o ciclovía',
+  shortSearch: 'Buscar',
   resourceSwitch: 'Número que muestra cada estación',
   resources: { bikes: 'Bicis', docks: 'Anclajes' },
   pathLayer: 'Ciclovías en el mapa',
@@ -38,7 +39,8 @@ export const bikes: typeof english = {
     staleTitle: 'Estos números pueden haber cambiado',
     staleMessage: 'Último reporte: {{time}}.',
     favorite: 'Estación favorita',
-    ride: 'Salir desde aquí',
+    ride: 'Pedalear',
+    spokenRide: 'Pedalear desde aquí',
     walk: 'Ir a pie',
     walkTo: 'Ir a pie hasta {{name}}',
   },
@@ -46,7 +48,7 @@ export const bikes: typeof english = {
   distanceAway: 'a {{distance}}',
   path: {
     unnamed: 'Ciclovía sin nombre',
-    kinds: { protected: 'Protegida', lane: 'Carril pintado', shared: 'Compartida' },
+    kinds: { protected: 'Protegida', lane: 'Pintada', shared: 'Compartida' },
     kindDescriptions: {
       protected: 'Separada del tránsito',
       lane: 'Un carril señalizado junto al tránsito',

@@ -111,6 +111,7 @@ export function StationActions({ station }: { readonly station: BikeStation }): 
       <Button
         icon={Bike}
         title={t('bikes.station.ride')}
+        label={t('bikes.station.spokenRide')}
         variant={getStationProblem(station, 'bikes') ? 'secondary' : 'primary'}
         onPress={() => router.push(getPlanHref({ origin: station, mode: 'bike' }))}
         style={styles.mainAction}
@@ -129,6 +130,6 @@ export function StationActions({ station }: { readonly station: BikeStation }): 
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  mainAction: { flexGrow: 10, maxWidth: '100%' },
-  otherAction: { flexGrow: 1, maxWidth: '100%' },
+  mainAction: { flexGrow: 3, maxWidth: '100%', paddingHorizontal: SPACING.md },
+  otherAction: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.md },
 });

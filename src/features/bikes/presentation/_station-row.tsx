@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { ListRow } from '@/core/components/list-row';
 import { Tag } from '@/core/components/tag';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SPACING } from '@/core/theme/tokens';
@@ -76,6 +77,7 @@ export function StationRow({
 }: StationRowProps): ReactNode {
   const formatters = useFormatters();
   const { t, formatTimestamp } = formatters;
+  const isLargeText = useIsLargeText();
   const availability = getStationAvailability(station, resource, now);
   const isClosed = !station.isRenting && !station.isReturning;
   const counts = (isClosed ? [] : [resource, getOtherResource(resource)]).map((countedResource) =>
@@ -89,7 +91,7 @@ export function StationRow({
 
   return (
     <ListRow
-      leading={<CountBadge availability={availability} />}
+      leading={!isLargeText && <CountBadge availability={availability} />}
       title={station.name}
       subtitle={counts.join(' · ')}
       trailing={distanceM !== null && <ProximityTag distanceM={distanceM} />}

@@ -7,7 +7,7 @@ import { useCity } from '@/core/api/city-context';
 import { ConnectionBanner } from '@/core/components/connection-banner';
 import { MapScreen } from '@/core/components/map-screen';
 import { QueryContent } from '@/core/components/query-content';
-import { useIsLargeText } from '@/core/device/display-metrics';
+import { useDisplayMetrics, useIsLargeText } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import type { MapCanvasProps } from '@/core/map/map-canvas-props';
 
@@ -26,12 +26,15 @@ import { useBikeNetwork } from './use-bike-network';
 import { useBikeSelection, useHardwareBack } from './use-bike-selection';
 
 const LIST_SHEET_RATIO = 0.45;
-const DETAIL_SHEET_RATIO = 0.62;
+const DETAIL_SHEET_RATIO = 0.68;
+/** In a shorter window, the legend would cover the selected station. */
+const MIN_WINDOW_HEIGHT_FOR_LEGEND = 750;
 
 export function BikesScreen(): ReactNode {
   const params = useLocalSearchParams<{ stationId?: string; resource?: string }>();
   const city = useCity();
   const { location } = useCurrentLocation();
+  const windowHeight = useDisplayMetrics().height;
   const isLargeText = useIsLargeText();
   const isPathLayerVisible = useStore(useBikeStore(), (state) => state.isPathLayerVisible);
   const [resource, setResource] = useState<StationResource>(
@@ -60,6 +63,8 @@ export function BikesScreen(): ReactNode {
   const resourceSwitch = network.stations.length > 0 && (
     <ResourceSwitch value={resource} onChange={setResource} isFloating={!isLargeText} />
   );
+  const hasRoomForLegend =
+    !isLargeText && (!station || windowHeight >= MIN_WINDOW_HEIGHT_FOR_LEGEND);
   // Large text leaves little of the map visible, so the switches move into the list.
   const mapScreenProps = {
     map,
@@ -67,7 +72,7 @@ export function BikesScreen(): ReactNode {
     sheetRatio: onBack ? DETAIL_SHEET_RATIO : LIST_SHEET_RATIO,
     topControl: !isLargeText && resourceSwitch,
     actions: network.paths.length > 0 && <PathLayerSwitch />,
-    legend: isPathLayerVisible && !isLargeText && <PathLegend paths={network.paths} />,
+    legend: isPathLayerVisible && hasRoomForLegend && <PathLegend paths={network.paths} />,
   };
 
   if (station) {
