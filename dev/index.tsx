@@ -1,4 +1,3 @@
-import { mountControlPanel } from './preview/control-panel';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { z } from 'zod';
@@ -7,10 +6,11 @@ import { createAppRuntime } from '@/app-runtime';
 import { createHttpTransitApi } from '@/core/api/http-transit-api';
 import { OchavaApp } from '@/ochava-app';
 
+import { mountControlPanel } from './preview/control-panel';
 import { createDevControls } from './preview/dev-controls';
 import { PreviewMapCanvas } from './preview/map/preview-map-canvas';
 import { createPhoneMetricsProvider, installPhoneFrame } from './preview/phone-frame';
-import { createPreviewDevices, setLocationToCityCenter } from './preview/preview-devices';
+import { createPreviewDevices } from './preview/preview-devices';
 import { readPreviewOptions } from './preview/preview-options';
 import { PreviewCamera } from './preview/scanner/preview-camera';
 import { createPreviewCardScanner } from './preview/scanner/preview-card-scanner';
@@ -27,6 +27,7 @@ async function startPreview(): Promise<void> {
   installPhoneFrame(options.fontScale);
   const apiBaseUrl = await fetchApiBaseUrl();
   const devices = createPreviewDevices();
+  devices.networkMonitor.setMode(options.network);
 
   const runtime = createAppRuntime({
     ...devices,
@@ -46,9 +47,7 @@ async function startPreview(): Promise<void> {
   });
 
   const controls = createDevControls(devices, runtime);
-  controls.setNetworkMode(options.network);
   options.permissions.forEach(([name, status]) => controls.setPermission(name, status));
-  setLocationToCityCenter(devices, runtime.core);
   window.devControls = controls;
   mountControlPanel({ controls, options, voice: devices.voice });
 

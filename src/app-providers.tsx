@@ -1,4 +1,3 @@
-import { TripRuntimeProvider } from './features/guidance/presentation/trip-runtime-provider';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -10,11 +9,12 @@ import type { AppRuntime } from './app-runtime';
 import { AppCoreContext } from './core/app-core';
 import { InteractionPreferencesContext } from './core/components/interaction-preferences';
 import { ThemeContext, THEMES } from './core/theme/theme';
-import { SettingsStoreContext, useSettingsStore } from './features/settings/data/settings-store';
-import { CardStoreContext } from './features/cards/data/card-store';
 import { FavoriteStopStoreContext } from './features/arrivals/data/favorite-stop-store';
-import { PlanningStoreContext } from './features/planning/data/planning-store';
 import { BikeStoreContext } from './features/bikes/data/bike-store';
+import { CardStoreContext } from './features/cards/data/card-store';
+import { TripRuntimeProvider } from './features/guidance/presentation/trip-runtime-provider';
+import { PlanningStoreContext } from './features/planning/data/planning-store';
+import { SettingsStoreContext, useSettingsStore } from './features/settings/data/settings-store';
 
 interface AppProvidersProps extends PropsWithChildren {
   readonly runtime: AppRuntime;

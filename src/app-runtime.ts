@@ -1,15 +1,15 @@
-import { createTripRuntime, type TripRuntime } from './features/guidance/data/trip-runtime';
 import { type AppCore, createAppCore } from './core/app-core';
 import type { AppServices } from './core/app-services';
 import { getDeviceLanguage } from './core/i18n/device-language';
-import { createSettingsStore, type SettingsStore } from './features/settings/data/settings-store';
-import { createCardStore, type CardStore } from './features/cards/data/card-store';
 import {
   createFavoriteStopStore,
   type FavoriteStopStore,
 } from './features/arrivals/data/favorite-stop-store';
+import { type BikeStore, createBikeStore } from './features/bikes/data/bike-store';
+import { type CardStore, createCardStore } from './features/cards/data/card-store';
+import { createTripRuntime, type TripRuntime } from './features/guidance/data/trip-runtime';
 import { createPlanningStore, type PlanningStore } from './features/planning/data/planning-store';
-import { createBikeStore, type BikeStore } from './features/bikes/data/bike-store';
+import { createSettingsStore, type SettingsStore } from './features/settings/data/settings-store';
 
 interface AppStores {
   readonly bikeStore: BikeStore;

@@ -5,8 +5,7 @@ import { type ReactNode, Suspense, use } from 'react';
 import { AppProviders } from './app-providers';
 import type { AppRuntime } from './app-runtime';
 import { FONT_ASSETS } from './core/theme/typography';
-
-const routeContext = require.context('./app');
+import { routeContext } from './route-context';
 
 interface OchavaAppProps {
   readonly runtime: AppRuntime;

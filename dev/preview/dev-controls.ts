@@ -1,13 +1,17 @@
-import { createItineraryReplay } from './replay-itinerary';
 import type { AppRuntime } from '@/app-runtime';
 
 import type { DevControls } from './dev-controls-type';
-import type { PreviewDevices } from './preview-devices';
+import { type PreviewDevices, setLocationToCityCenter } from './preview-devices';
+import { createItineraryReplay } from './replay-itinerary';
 
 export function createDevControls(devices: PreviewDevices, runtime: AppRuntime): DevControls {
   const { voice, locationService, notificationService, networkMonitor, camera } = devices;
+  const cancelInitialLocation = setLocationToCityCenter(devices, runtime.core);
   return {
-    setLocation: (location) => locationService.setLocation(location),
+    setLocation: (location) => {
+      cancelInitialLocation();
+      locationService.setLocation(location);
+    },
     setNetworkMode: (mode) => networkMonitor.setMode(mode),
     setPermission: (name, status) => {
       if (name === 'camera') camera.permission = status;

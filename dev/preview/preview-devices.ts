@@ -38,11 +38,15 @@ export function createPreviewDevices(): PreviewDevices {
   };
 }
 
-/** Sets the location once, as soon as the app has the city from its cache or the server. */
+/**
+ * Sets the location once, as soon as the app has the city from its cache or the server.
+ *
+ * @returns A function that cancels it.
+ */
 export function setLocationToCityCenter(
   { locationService }: PreviewDevices,
   { queryClient, transitApi }: AppCore,
-): void {
+): () => void {
   const unsubscribeFromCity = new QueryObserver(queryClient, getCityQuery(transitApi)).subscribe(
     ({ data: city }) => {
       if (!city) return;
@@ -50,4 +54,5 @@ export function setLocationToCityCenter(
       unsubscribeFromCity();
     },
   );
+  return unsubscribeFromCity;
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 interface Toast {
   readonly message: string;
-  readonly kind?: 'success' | 'error';
+  readonly kind?: 'success' | 'error' | 'alarm';
 }
 
 export interface Confirmation {

@@ -1,11 +1,11 @@
-import { getSuggestedPlacesQuery } from '@/core/api/place-queries';
-import { getBikePathsQuery } from '@/features/bikes/data/bike-queries';
-import { getRechargePointsQuery } from '@/features/recharge/data/recharge-queries';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getFaresQuery, getLinesQuery, getStopsQuery } from '@/core/api/city-queries';
+import { getSuggestedPlacesQuery } from '@/core/api/place-queries';
 import { type AppCore, useAppCore } from '@/core/app-core';
+import { getBikePathsQuery } from '@/features/bikes/data/bike-queries';
+import { getRechargePointsQuery } from '@/features/recharge/data/recharge-queries';
 
 /** Parsing the large datasets blocks the JavaScript thread, so the first screen goes first. */
 const START_DELAY_MS = 1500;

@@ -3,3 +3,9 @@ import '@shopify/flash-list/jestSetup';
 // Hermes lacks these. The production entry polyfills PluralRules; no code may use the other two.
 Reflect.deleteProperty(Intl, 'RelativeTimeFormat');
 Reflect.deleteProperty(Intl, 'ListFormat');
+
+// The Reanimated mock lacks shared value listeners, which this component needs. A browser test covers the swipe.
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () => jest.requireActual('react-native').View,
+);

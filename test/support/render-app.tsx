@@ -1,5 +1,3 @@
-import 'expo-router/testing-library';
-
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 

@@ -21,7 +21,7 @@ export function ErrorState({ error, onRetry, message, isCompact }: ErrorStatePro
   return (
     <EmptyState
       icon={isOffline ? WifiOff : CloudOff}
-      tone="warning"
+      tone="neutral"
       title={t(error.messageKey)}
       message={message ?? t(isOffline ? 'errors.checkConnection' : 'errors.tryAgainSoon')}
       action={{ title: t('common.retry'), icon: RefreshCw, onPress: onRetry }}

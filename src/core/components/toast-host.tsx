@@ -1,3 +1,4 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect } from 'react';
@@ -12,7 +13,11 @@ import { ICON_SIZES, RADII, SHADOWS, SPACING, TRANSITION_DURATION_MS } from '../
 import { AppText } from './app-text';
 import { ICON_BUTTON_SIZE } from './icon-button';
 
-const DURATIONS_MS = { success: 4000, error: 7000 };
+const TOAST_KINDS = {
+  success: { Icon: CircleCheck, background: 'text', durationMs: 4000 },
+  error: { Icon: CircleAlert, background: 'danger', durationMs: 7000 },
+  alarm: { Icon: BellRing, background: 'text', durationMs: 8000 },
+} as const;
 
 /** Shows the current toast below the screen's header. Touches pass through it. */
 export function ToastHost(): ReactNode {
@@ -26,20 +31,19 @@ export function ToastHost(): ReactNode {
     screenReader.announceText(toast.message);
     const timer = setTimeout(
       () => overlayStore.setState({ toast: null }),
-      DURATIONS_MS[toast.kind ?? 'success'],
+      TOAST_KINDS[toast.kind ?? 'success'].durationMs,
     );
     return () => clearTimeout(timer);
   }, [toast, overlayStore, screenReader]);
 
   if (!toast) return null;
-  const isError = toast.kind === 'error';
-  const Icon = isError ? CircleAlert : CircleCheck;
+  const { Icon, background } = TOAST_KINDS[toast.kind ?? 'success'];
 
   return (
     <View style={[styles.layer, { top: insets.top + ICON_BUTTON_SIZE + SPACING.lg }]}>
       <Animated.View
         entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
-        style={[styles.toast, { backgroundColor: isError ? colors.danger : colors.text }]}
+        style={[styles.toast, { backgroundColor: colors[background] }]}
       >
         <Icon size={ICON_SIZES.medium} color={colors.surface} />
         <AppText variant="secondary" weight="medium" color="surface" style={styles.message}>

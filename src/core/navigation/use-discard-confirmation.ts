@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppCore } from '../app-core';

@@ -16,7 +16,7 @@ export const LIGHT_COLORS = {
   danger: '#B8241B',
   dangerTint: '#FDE7E4',
   neutral: '#56635C',
-  neutralTint: '#EBEFEC',
+  neutralTint: '#E8ECE9',
   favorite: '#F5A623',
   scrim: '#10181466',
 };

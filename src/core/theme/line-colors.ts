@@ -8,6 +8,8 @@ const BLACK = '#000000';
 
 /** Below this contrast with the surface, a filled shape is hard to see. */
 const MIN_SURFACE_CONTRAST = { light: 1.2, dark: 1.9 };
+const MID_TONE_CONTRAST = 3.5;
+const MIN_TEXT_CONTRAST = 4.5;
 const BLEND_STEP = 0.08;
 
 export interface LineColors {
@@ -23,7 +25,10 @@ function blendTowardGray(color: string, grayLevel: number): string {
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
 
-/** A feed's line colour, lightened or darkened only if it would vanish on the theme's surface. */
+/**
+ * A feed's line colour, adjusted only as far as needed: a mid tone darkens until white text reads on
+ * it, and a colour that would vanish on the theme's surface moves away from it.
+ */
 export function getLineColors(feedColor: string, colorScheme: ColorScheme): LineColors {
   const isDark = colorScheme === 'dark';
   const { surface } = isDark ? DARK_COLORS : LIGHT_COLORS;
@@ -31,7 +36,8 @@ export function getLineColors(feedColor: string, colorScheme: ColorScheme): Line
   while (calculateContrastRatio(fill, surface) < MIN_SURFACE_CONTRAST[colorScheme]) {
     fill = blendTowardGray(fill, isDark ? 255 : 0);
   }
-  const onFill =
-    calculateContrastRatio(fill, WHITE) >= calculateContrastRatio(fill, BLACK) ? WHITE : BLACK;
-  return { fill, onFill };
+  if (calculateContrastRatio(fill, WHITE) < MID_TONE_CONTRAST) return { fill, onFill: BLACK };
+
+  while (calculateContrastRatio(fill, WHITE) < MIN_TEXT_CONTRAST) fill = blendTowardGray(fill, 0);
+  return { fill, onFill: WHITE };
 }

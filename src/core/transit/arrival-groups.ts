@@ -3,7 +3,9 @@ import {
   type Arrival,
   type DirectionId,
   evaluateStopVisit,
+  findAlertEffects,
   getExpectedTime,
+  isServiceCut,
   type LineSummary,
   type StopClosure,
 } from '@ochava/contract';
@@ -28,7 +30,7 @@ export interface ArrivalGroup {
   readonly missing: MissingDisplay | null;
   /** Set if an alert closes this stop for the next vehicle. */
   readonly closure: StopClosure | null;
-  /** The line's active alerts, the most important first. */
+  /** The line's active cuts and detours, the most important first. A closure of another stop is neither. */
   readonly alerts: readonly Alert[];
 }
 
@@ -58,7 +60,10 @@ function buildGroup(
     headsign,
     running: evaluation.closure ? [] : running,
     missing,
-    ...evaluation,
+    closure: evaluation.closure,
+    alerts: evaluation.alerts.filter(
+      (alert) => alert.kind === 'detour' || findAlertEffects([alert], next).some(isServiceCut),
+    ),
   };
 }
 

@@ -1,4 +1,3 @@
-import { useKeyedState } from './use-keyed-state';
 import { type Point, toCoordinate } from '@ochava/contract';
 import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -16,6 +15,7 @@ import { MAP_CREDIT_HEIGHT, MapCredit } from './_map-credit';
 import { Sheet } from './_sheet';
 import type { SheetDetent } from './sheet-detents';
 import { useKeyboardHeight } from './use-keyboard-height';
+import { useKeyedState } from './use-keyed-state';
 
 const LARGE_TEXT_SHEET_RATIO = 0.68;
 
@@ -62,6 +62,7 @@ export function MapScreen(props: MapScreenProps): ReactNode {
   const [topBarHeight, setTopBarHeight] = useState(ICON_BUTTON_SIZE);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(Infinity);
+  const [legendHeight, setLegendHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const [chosenDetent, setChosenDetent] = useKeyedState<SheetDetent>(
@@ -84,7 +85,8 @@ export function MapScreen(props: MapScreenProps): ReactNode {
   const isAllScrolling = isScrollable && isLargeText;
   const hasFixedFooter = Boolean(footer) && !isAllScrolling;
 
-  const padding = useMemo(() => ({ top, bottom: resting }), [top, resting]);
+  const bottom = resting + (props.legend && !isLargeText ? legendHeight : 0);
+  const padding = useMemo(() => ({ top, bottom }), [top, bottom]);
   const userLocation = useMemo(() => location && toCoordinate(location), [location]);
 
   function focusRider(point: Point): void {
@@ -122,7 +124,14 @@ export function MapScreen(props: MapScreenProps): ReactNode {
       </View>
 
       <View style={styles.legendRow}>
-        {detent !== 'expanded' && props.legend}
+        {detent !== 'expanded' && (
+          <View
+            onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
+            style={styles.legend}
+          >
+            {props.legend}
+          </View>
+        )}
         <MapCredit />
       </View>
       <Sheet
@@ -195,6 +204,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  legend: { maxWidth: '100%' },
   list: { flex: 1 },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

@@ -1,12 +1,11 @@
-import { isAlertActive } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getAlertsQuery, getStopsQuery } from '@/core/api/city-queries';
+import { getStopsQuery } from '@/core/api/city-queries';
+import { useActiveAlerts } from '@/core/api/use-active-alerts';
 import { useApiQuery } from '@/core/api/use-api-query';
-import { useNow } from '@/core/api/use-now';
 import { Banner } from '@/core/components/banner';
 import { useFavoriteStops } from '@/features/arrivals/data/favorite-stop-store';
 import { getFavoriteLineIds } from '@/features/arrivals/domain/favorite-stop';
@@ -14,15 +13,13 @@ import { getFavoriteLineIds } from '@/features/arrivals/domain/favorite-stop';
 export function AlertsBanner(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const now = useNow();
   const favorites = useFavoriteStops();
   const stops = useApiQuery(getStopsQuery).data;
   const favoriteLineIds = useMemo(
     () => getFavoriteLineIds(favorites, stops ?? []),
     [favorites, stops],
   );
-  const activeAlerts =
-    useApiQuery(getAlertsQuery).data?.filter((alert) => isAlertActive(alert, now)) ?? [];
+  const activeAlerts = useActiveAlerts();
   if (activeAlerts.length === 0) return null;
 
   const ownAlertCount = activeAlerts.filter(({ lineIds }) =>

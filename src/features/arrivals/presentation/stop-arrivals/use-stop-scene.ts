@@ -1,49 +1,41 @@
-import {
-  findAlertEffects,
-  isAlertActive,
-  isObservationFresh,
-  listDetourShapes,
-  spliceDetours,
-  type Stop,
-  toCoordinate,
-} from '@ochava/contract';
+import { findAlertEffects, isObservationFresh, type Stop, toCoordinate } from '@ochava/contract';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useMemo } from 'react';
 
-import { getAlertsQuery, getLinesQuery } from '@/core/api/city-queries';
+import { getLinesQuery } from '@/core/api/city-queries';
+import { useActiveAlerts } from '@/core/api/use-active-alerts';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
+import { useStopLookup } from '@/core/api/use-stop-lookup';
 import { VEHICLE_ICONS } from '@/core/components/vehicle-icons';
 import type { MapLine, MapMarker, MapScene } from '@/core/map/map-canvas-props';
 import { MAP_PALETTES } from '@/core/map/map-palette';
+import { createRouteLines } from '@/core/map/route-scene';
 import { getLineColors } from '@/core/theme/line-colors';
 import { useTheme } from '@/core/theme/theme';
 import type { ArrivalGroup } from '@/core/transit/arrival-groups';
 
 function useRouteLines(group: ArrivalGroup | undefined): MapLine[] {
   const { colorScheme } = useTheme();
-  const alerts = useApiQuery(getAlertsQuery).data;
+  const activeAlerts = useActiveAlerts();
+  const getStop = useStopLookup();
   const line = useApiQuery(getLinesQuery).data?.find(({ id }) => id === group?.line.id);
   const direction = line?.directions.find(({ directionId }) => directionId === group?.directionId);
-  const now = useNow(60_000);
 
   return useMemo(() => {
     if (!line || !direction) return [];
-    const activeAlerts = alerts?.filter((alert) => isAlertActive(alert, now)) ?? [];
-    const detourShapes = listDetourShapes(
-      findAlertEffects(activeAlerts, { lineId: line.id, directionId: direction.directionId }),
-    );
-    return spliceDetours(direction.shape, detourShapes).map(
-      ({ isDetour, coordinates }, sectionIndex) => ({
-        id: `section-${sectionIndex}`,
-        coordinates,
-        color: isDetour
-          ? MAP_PALETTES[colorScheme].detour
-          : getLineColors(line.color, colorScheme).fill,
-        pattern: isDetour ? 'dashed' : 'solid',
+    return createRouteLines({
+      id: line.id,
+      shape: direction.shape,
+      color: getLineColors(line.color, colorScheme).fill,
+      effects: findAlertEffects(activeAlerts, {
+        lineId: line.id,
+        directionId: direction.directionId,
       }),
-    );
-  }, [line, direction, alerts, now, colorScheme]);
+      getStop,
+      palette: MAP_PALETTES[colorScheme],
+    });
+  }, [line, direction, activeAlerts, getStop, colorScheme]);
 }
 
 /** The stop, the route of `highlightedGroup`, and the next vehicle of each row; a vehicle's marker id is its group's key. */

@@ -1,12 +1,10 @@
-import { calculateDistanceMeters, type Stop } from '@ochava/contract';
+import { calculateDistanceMeters, type Line, type Stop } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getLinesQuery } from '@/core/api/city-queries';
-import { useApiQuery } from '@/core/api/use-api-query';
 import { useAppCore } from '@/core/app-core';
 import { AppText } from '@/core/components/app-text';
 import { LineBadge } from '@/core/components/line-badge';
@@ -17,12 +15,16 @@ import { SPACING } from '@/core/theme/tokens';
 
 const MAX_BADGE_COUNT = 6;
 
-export function StopRow({ stop }: { readonly stop: Stop }): ReactNode {
+interface StopRowProps {
+  readonly stop: Stop;
+  readonly cityLines: readonly Line[] | undefined;
+}
+
+export function StopRow({ stop, cityLines }: StopRowProps): ReactNode {
   const { t, formatDistance, formatSpokenDistance, formatList } = useFormatters();
   const router = useRouter();
   const location = useStore(useAppCore().locationStore, (state) => state.location);
-  const lines =
-    useApiQuery(getLinesQuery).data?.filter(({ id }) => stop.lineIds.includes(id)) ?? [];
+  const lines = cityLines?.filter(({ id }) => stop.lineIds.includes(id)) ?? [];
 
   const codeText = t('transit.stopCode', { code: stop.code });
   const distanceM = location && calculateDistanceMeters(location, stop);

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCity } from '@/core/api/city-context';
-import { getStopsQuery } from '@/core/api/city-queries';
+import { getLinesQuery, getStopsQuery } from '@/core/api/city-queries';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { Divider } from '@/core/components/divider';
 import { EmptyState } from '@/core/components/empty-state';
@@ -37,6 +37,7 @@ export function StopPickerScreen(): ReactNode {
   const { center } = useCity();
   const { location } = useCurrentLocation();
   const stopsQuery = useApiQuery(getStopsQuery);
+  const cityLines = useApiQuery(getLinesQuery).data;
   const [query, setQuery] = useState('');
   const [mapCenter, setMapCenter] = useState<Point | null>(null);
 
@@ -107,7 +108,7 @@ export function StopPickerScreen(): ReactNode {
       <FlashList
         data={listedStops}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <StopRow stop={item} />}
+        renderItem={({ item }) => <StopRow stop={item} cityLines={cityLines} />}
         ItemSeparatorComponent={Divider}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

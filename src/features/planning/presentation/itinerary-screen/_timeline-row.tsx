@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { AppText } from '@/core/components/app-text';
+import { getLegLineStyle } from '@/core/components/leg-styles';
 import { useDisplayMetrics, useIsLargeText } from '@/core/device/display-metrics';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SPACING } from '@/core/theme/tokens';
 import { TEXT_VARIANTS } from '@/core/theme/typography';
-
-import { getLegLineStyle } from '@/core/components/leg-styles';
 
 const TIME_COLUMN_WIDTH = 46;
 const NODE_SIZE = 16;

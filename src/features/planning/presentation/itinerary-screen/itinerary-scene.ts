@@ -1,11 +1,11 @@
 import { type Itinerary, toCoordinate } from '@ochava/contract';
 import Flag from 'lucide-react-native/icons/flag';
 
+import { getLegIcon, getLegLineStyle } from '@/core/components/leg-styles';
 import type { MapLine, MapMarker, MapPoint, MapScene } from '@/core/map/map-canvas-props';
 import { type ColorScheme, THEMES } from '@/core/theme/theme';
 
 import { getLegFillColors } from '../leg-fill-colors';
-import { getLegIcon, getLegLineStyle } from '@/core/components/leg-styles';
 
 export function buildItineraryScene({ legs }: Itinerary, colorScheme: ColorScheme): MapScene {
   const { colors } = THEMES[colorScheme];

@@ -1,4 +1,3 @@
-import { Touchable } from '@/core/components/touchable';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -9,6 +8,7 @@ import { AppText } from '@/core/components/app-text';
 import { DividedRows } from '@/core/components/divider';
 import { IconButton } from '@/core/components/icon-button';
 import { Panel } from '@/core/components/panel';
+import { Touchable } from '@/core/components/touchable';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';

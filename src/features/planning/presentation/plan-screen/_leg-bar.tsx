@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
+import { getLegIcon } from '@/core/components/leg-styles';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, RADII, SPACING } from '@/core/theme/tokens';
 
 import { getLegMinutes } from '../../domain/itinerary-facts';
 import { getLegFillColors } from '../leg-fill-colors';
-import { getLegIcon } from '@/core/components/leg-styles';
 
 /** One segment per leg. Each gets room for its label, and the rest of the width in proportion to its duration. */
 export function LegBar({ legs }: { readonly legs: readonly Leg[] }): ReactNode {

@@ -1,0 +1,2 @@
+/** Metro collects every file under `app/` when it bundles. */
+export const routeContext = require.context('./app');
