@@ -12,7 +12,7 @@ import {
 import { FAKE_CITY, FAKE_LINES } from '../../dev/fakes/fake-city';
 import { TEST_CARDS } from '../../dev/seed/test-cards.ts';
 import { buildCard } from '../support/build-card';
-import { advanceTime, getMapProps, pressControl, renderApp, typeText } from '../support/render-app';
+import { getMapProps, pressControl, renderApp, typeText } from '../support/render-app';
 import { createTestServices, seedStore, type TestServices } from '../support/test-services';
 
 const MUSEUM = { lat: 41.4905, lon: -90.497 };

@@ -14,30 +14,33 @@ import { useCurrentLocation } from '@/core/device/use-current-location';
 import { SPACING } from '@/core/theme/tokens';
 import { useFavoriteStops } from '@/features/arrivals/data/favorite-stop-store';
 import { useNearbyStops } from '@/features/arrivals/data/use-nearby-stops';
-import { resolveFavoriteStop } from '@/features/arrivals/domain/favorite-stop';
+import { type FavoriteStop, resolveFavoriteStop } from '@/features/arrivals/domain/favorite-stop';
 
 import { NextArrivals } from './_next-arrivals';
 
 /** The first favorite that is still in service, under its label. */
-function useFirstFavoriteStop(): Stop | undefined {
-  const favorites = useFavoriteStops();
-  const stops = useApiQuery(getStopsQuery).data;
-  return useMemo(() => {
-    for (const favorite of favorites) {
-      const stop = resolveFavoriteStop(favorite, stops ?? []);
-      if (stop) return { ...stop, name: favorite.label };
-    }
-    return undefined;
-  }, [favorites, stops]);
+function findFirstFavoriteStop(
+  favorites: readonly FavoriteStop[],
+  stops: readonly Stop[],
+): Stop | undefined {
+  for (const favorite of favorites) {
+    const stop = resolveFavoriteStop(favorite, stops);
+    if (stop) return { ...stop, name: favorite.label };
+  }
+  return undefined;
 }
 
 export function ArrivalsTile(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const { location, permission } = useCurrentLocation();
-  const favoriteStop = useFirstFavoriteStop();
-  const isFavoritePending = useApiQuery(getStopsQuery).isPending;
-  const nearbyStops = useNearbyStops(favoriteStop || isFavoritePending ? null : location);
+  const favorites = useFavoriteStops();
+  const stops = useApiQuery(getStopsQuery).data;
+  const favoriteStop = useMemo(
+    () => findFirstFavoriteStop(favorites, stops ?? []),
+    [favorites, stops],
+  );
+  const nearbyStops = useNearbyStops(favoriteStop || !stops ? null : location);
   const stop = favoriteStop ?? nearbyStops?.[0];
 
   return (
