@@ -2,13 +2,7 @@ import { MILLISECONDS_PER_DAY } from '../../routing/timetable-calendar.ts';
 import { findJourneys } from '../../routing/transit/find-journeys.ts';
 import { refineJourney } from '../../routing/transit/refine-journey.ts';
 import type { BikeOptions } from './bike-share.ts';
-import {
-  type Candidate,
-  createCandidate,
-  type RequestedTime,
-  sumDurationsS,
-  type Waypoint,
-} from './candidate.ts';
+import { type Candidate, createCandidate, type RequestedTime, type Waypoint } from './candidate.ts';
 import { listJourneyStages } from './journey-stages.ts';
 import { SEARCH_HORIZON_S } from './network-cache.ts';
 import type { PlanContext } from './plan-context.ts';
@@ -22,12 +16,14 @@ import {
 
 export const MAX_RIDE_COUNT = 4;
 const USUAL_WALK_LIMIT_M = 1000;
-/** Applies only if no bus is found within the usual limit. */
+/** Applies only if every candidate within the usual limit waits longer than `LONG_WAIT_S` in all. */
 export const EXTENDED_WALK_LIMIT_M = 2500;
+const LONG_WAIT_S = 30 * 60;
 /** A short walk takes at most this much longer than the walk to the nearest stop. */
 const SHORT_WALK_TOLERANCE_S = 240;
 const USUAL_WALK_SEARCH_COUNT = 3;
 const SHORT_WALK_SEARCH_COUNT = 2;
+const EXTENDED_WALK_SEARCH_COUNT = 2;
 /** Limits the time before the departure, and separately the total wait at transfers. */
 const MAX_WAIT_S = 90 * 60;
 const NEXT_DEPARTURE_RANGE_MS = 3 * MILLISECONDS_PER_DAY;
@@ -59,10 +55,6 @@ function findMainLineIndex({ stages }: Candidate): number {
     .lineIndex;
 }
 
-function hasAcceptableTransfers({ stages, startMs, endMs }: Candidate): boolean {
-  return (endMs - startMs) / 1000 - sumDurationsS(stages) <= MAX_WAIT_S;
-}
-
 /** Bounds a search to the journeys that can be selected beside `candidates`. */
 function calculateMaxDurationS(candidates: readonly Candidate[]): number {
   const limitsS = candidates.map(({ costS }) => Math.ceil(calculateCostLimitS(costS)));
@@ -86,12 +78,18 @@ export class BusSearch {
     const candidates: Candidate[] = [];
 
     // Each repeated search excludes the main lines of the results so far.
-    const addAlternatives = (accesses: Accesses, searchCount: number): void => {
+    const addAlternatives = (
+      accesses: Accesses,
+      searchCount: number,
+      maxCostS = Infinity,
+    ): void => {
       const excludedLineIndexes = new Set<number>();
       for (let count = 0; count < searchCount; count++) {
         const maxDurationS = calculateMaxDurationS(candidates);
         const options = { ...accesses, time, avoidsCuts, maxDurationS, excludedLineIndexes };
-        const found = this.#runSearch(options).filter(({ idleS }) => idleS <= MAX_WAIT_S);
+        const found = this.#runSearch(options).filter(
+          ({ idleS, costS }) => idleS <= MAX_WAIT_S && costS < maxCostS,
+        );
         if (found.length === 0) return;
         candidates.push(...found);
         for (const candidate of found) excludedLineIndexes.add(findMainLineIndex(candidate));
@@ -100,12 +98,18 @@ export class BusSearch {
 
     const walks = this.#getWalks(USUAL_WALK_LIMIT_M);
     addAlternatives(walks, USUAL_WALK_SEARCH_COUNT);
-    if (candidates.length > 0) {
-      const sources = filterNearestAccesses(walks.sources, SHORT_WALK_TOLERANCE_S);
-      const targets = filterNearestAccesses(walks.targets, SHORT_WALK_TOLERANCE_S);
-      addAlternatives({ sources, targets }, SHORT_WALK_SEARCH_COUNT);
-    } else {
-      addAlternatives(this.#getWalks(EXTENDED_WALK_LIMIT_M), USUAL_WALK_SEARCH_COUNT);
+    const shortWalks = {
+      sources: filterNearestAccesses(walks.sources, SHORT_WALK_TOLERANCE_S),
+      targets: filterNearestAccesses(walks.targets, SHORT_WALK_TOLERANCE_S),
+    };
+    addAlternatives(shortWalks, SHORT_WALK_SEARCH_COUNT);
+    if (candidates.every(({ idleS, waitS }) => idleS + waitS > LONG_WAIT_S)) {
+      const lowestCostS = Math.min(...candidates.map(({ costS }) => costS));
+      addAlternatives(
+        this.#getWalks(EXTENDED_WALK_LIMIT_M),
+        EXTENDED_WALK_SEARCH_COUNT,
+        lowestCostS,
+      );
     }
     if (bikeOptions) {
       addAlternatives({ ...walks, sources: bikeOptions.sources }, 1);
@@ -160,6 +164,6 @@ export class BusSearch {
         listJourneyStages({ timetable, alerts, network, sources, targets }, journey),
       )
       .map((stages) => createCandidate(stages, time))
-      .filter(hasAcceptableTransfers);
+      .filter(({ waitS }) => waitS <= MAX_WAIT_S);
   }
 }

@@ -54,6 +54,8 @@ export interface Candidate {
   readonly endMs: number;
   /** Between the requested time and the departure or, for an arrive-by request, the arrival. */
   readonly idleS: number;
+  /** Spent at stops. */
+  readonly waitS: number;
   readonly walkS: number;
   /** The weighted duration, with a penalty for each vehicle. */
   readonly effortS: number;
@@ -116,6 +118,7 @@ export function createCandidate(stages: readonly Stage[], time: RequestedTime): 
     startMs,
     endMs,
     idleS,
+    waitS,
     walkS: sumDurationsS(stages.filter(({ mode }) => mode === 'walk')),
     effortS,
     costS: effortS + idleS * IDLE_WEIGHT,

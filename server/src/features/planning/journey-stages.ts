@@ -41,13 +41,14 @@ function createBusStage({ timetable, alerts, network }: JourneyContext, ride: Ri
 function createTransferStages(network: TransitNetwork, from: Ride, to: Ride): StreetStage[] {
   const fromStop = getAlightingStop(from);
   const toStop = getBoardingStop(to);
-  if (fromStop === toStop) return [];
+  const durationS = network.footpaths.mapDurationsFrom(fromStop).get(toStop) ?? 0;
+  if (durationS === 0) return [];
   return [
     {
       mode: 'walk',
       from: toStopWaypoint(network.getStop(fromStop)),
       to: toStopWaypoint(network.getStop(toStop)),
-      durationS: network.footpaths.mapDurationsFrom(fromStop).get(toStop) ?? 0,
+      durationS,
     },
   ];
 }

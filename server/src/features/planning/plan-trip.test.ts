@@ -180,6 +180,14 @@ describe('the choice of itineraries', () => {
     assert.deepEqual(formatItineraries(response), ['walk, A 08:35 120 E, walk']);
   });
 
+  test('a longer walk is offered when it avoids an hour of waiting', () => {
+    const lines = { 120: 'A 09:05, E 09:19', 130: 'X 08:20, E 08:34' };
+
+    const response = createTestPlanner({ lines, stops: { X: createPoint(0, 1400) } })();
+
+    assert.equal(formatItineraries(response)[0], 'walk, X 08:20 130 E, walk');
+  });
+
   test('arrive-by leaves out a bus that has left when another can still be caught', () => {
     const lines = { 120: 'A 08:05, E 08:19', 130: 'A 07:59, E 08:19' };
 
