@@ -29,6 +29,8 @@ interface StreetSegment extends Segment {
 const MIN_AVENUE_DISTANCE_M = 50;
 /** The sine of 25 degrees. */
 const MAX_PARALLEL_SINE = 0.42;
+/** The sine of 15 degrees: a bike path that meets an avenue at a shallow angle must reach it. */
+const MAX_BIKE_PATH_PARALLEL_SINE = 0.26;
 
 /** Returns a test for the parts of a street grid that are not built. */
 export function createObstacleTest(): (segment: StreetSegment) => boolean {
@@ -79,11 +81,13 @@ function isCutByRailway(segment: StreetSegment, railwayIndex: SegmentIndex<Segme
   );
 }
 
-function isAlongsideAvenue(segment: Segment, avenueIndex: SegmentIndex<Segment>): boolean {
+function isAlongsideAvenue(segment: StreetSegment, avenueIndex: SegmentIndex<Segment>): boolean {
   const midpoint = interpolateSegment(segment, 0.5);
   const avenue = avenueIndex.findNearest(midpoint);
+  const maxSine =
+    'cycleway' in segment.street.tags ? MAX_BIKE_PATH_PARALLEL_SINE : MAX_PARALLEL_SINE;
   return (
     calculateSegmentDistance(midpoint, avenue) < MIN_AVENUE_DISTANCE_M &&
-    Math.abs(calculateCrossProduct(getDirection(segment), getDirection(avenue))) < MAX_PARALLEL_SINE
+    Math.abs(calculateCrossProduct(getDirection(segment), getDirection(avenue))) < maxSine
   );
 }
