@@ -16,7 +16,7 @@ const CONDITION_OFFSETS = { empty: 3, full: 6, closed: 11 };
 
 const stationSchema = z.looseObject({
   station_id: z.union([z.string(), z.number()]),
-  capacity: z.int().nonnegative().catch(DEFAULT_CAPACITY),
+  capacity: z.coerce.number().int().positive().catch(DEFAULT_CAPACITY),
 });
 export type StationInformation = z.infer<typeof stationSchema>;
 
