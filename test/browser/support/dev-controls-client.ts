@@ -4,7 +4,7 @@ import type { DevControls } from '../../../dev/preview/dev-controls-type.ts';
 
 type RemoteControl<Name extends keyof DevControls> = (
   ...parameters: Parameters<DevControls[Name]>
-) => Promise<Awaited<ReturnType<DevControls[Name]>>>;
+) => Promise<ReturnType<DevControls[Name]>>;
 
 /** The preview's `window.devControls`, callable from a test once the page has been opened. */
 export type DevControlsClient = { readonly [Name in keyof DevControls]: RemoteControl<Name> };
