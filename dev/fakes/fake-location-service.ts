@@ -32,10 +32,6 @@ export class FakeLocationService implements LocationService {
     this.location = initialLocation;
   }
 
-  get watcherCount(): number {
-    return this.listeners.size;
-  }
-
   setPermission(name: LocationPermissionName, status: PermissionStatus): void {
     this.permissions[name] = status;
   }

@@ -1,10 +1,9 @@
-import type { SpeechOutput, SpeechPriority, Utterance } from '@/core/device/speech-output';
+import type { SpeechOutput, Utterance } from '@/core/device/speech-output';
 
 /** Records each utterance and ends it at once. */
 export class FakeSpeechOutput implements SpeechOutput {
   /** Replaced on every change, so it serves as a `useSyncExternalStore` snapshot. */
   utterances: readonly Utterance[] = [];
-  readonly stoppedPriorities: (SpeechPriority | undefined)[] = [];
   private readonly utteranceListeners = new Set<() => void>();
 
   async speakUtterance(utterance: Utterance): Promise<void> {
@@ -12,9 +11,7 @@ export class FakeSpeechOutput implements SpeechOutput {
     this.utteranceListeners.forEach((listener) => listener());
   }
 
-  async stopSpeaking(priority?: SpeechPriority): Promise<void> {
-    this.stoppedPriorities.push(priority);
-  }
+  async stopSpeaking(): Promise<void> {}
 
   getSpokenTexts(): string[] {
     return this.utterances.map(({ text }) => text);

@@ -129,6 +129,15 @@ describe('permissions', () => {
     expect(readStoredAlarms(services)).toMatchObject([{ status: 'fired' }]);
   });
 
+  test('with only the approximate location, a notice says so', async () => {
+    const services = createTestServices();
+    services.locationService.isPrecise = false;
+
+    await renderAlarmsWithParkAlarm(services);
+
+    expect(screen.getByText('Precise location is off')).toBeOnTheScreen();
+  });
+
   test('with location denied, a stop alarm is refused with a message', async () => {
     const services = createTestServices();
     services.locationService.setPermission('location', 'denied');

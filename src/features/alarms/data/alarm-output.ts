@@ -33,7 +33,7 @@ export async function playAlarm(
   // A screen reader reads a toast aloud, which would overlap the app's own voice.
   const wouldOverlapSpeech = voiceOn && (await core.screenReader.isEnabled());
   if (AppState.currentState !== 'background' && !wouldOverlapSpeech)
-    core.showToast({ message: text });
+    core.showToast({ kind: 'alarm', message: text });
 }
 
 export async function announceAlarmEvent(

@@ -1,9 +1,4 @@
-import {
-  type Arrival,
-  calculateDistanceMeters,
-  isObservationFresh,
-  type TripResponse,
-} from '@ochava/contract';
+import { calculateDistanceMeters, isObservationFresh, type TripResponse } from '@ochava/contract';
 
 import type { LocationFix } from '@/core/device/location-service';
 

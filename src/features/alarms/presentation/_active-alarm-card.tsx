@@ -78,14 +78,14 @@ export function ActiveAlarmCard({
         </View>
       )}
     >
-      <Panel style={styles.row}>
+      <Panel style={isLargeText ? styles.column : styles.row}>
         <Touchable
           label={[target, spoken.status, alarm.arrival && alarm.targetName, spoken.trigger]
             .filter(Boolean)
             .join('. ')}
           disabled={isSwiping}
           onPress={() => router.push(getAlarmHref(alarm))}
-          style={[styles.row, styles.content]}
+          style={[styles.row, !isLargeText && styles.content]}
         >
           {!isLargeText && <AlarmIcon alarm={alarm} />}
           <View style={styles.texts}>
@@ -113,6 +113,7 @@ export function ActiveAlarmCard({
 const styles = StyleSheet.create({
   container: { borderRadius: RADII.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  column: { gap: SPACING.md },
   content: { flex: 1 },
   texts: { flex: 1, gap: 2 },
   swipeAction: {

@@ -10,7 +10,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { createElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AccessibleGroup } from '@/core/components/accessible-group';
 import { AppText } from '@/core/components/app-text';
+import { getLegIcon } from '@/core/components/leg-styles';
 import { ScreenTitle } from '@/core/components/screen-title';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
@@ -21,7 +23,6 @@ import { formatAnnouncements } from '../data/announcement-text';
 import { formatInstruction } from '../data/instruction-text';
 import type { GuidanceState } from '../domain/guidance-state';
 import { getInstruction } from '../domain/instruction';
-import { getLegIcon } from '@/core/components/leg-styles';
 
 const MANEUVER_ICON_SIZE = 48;
 
@@ -35,7 +36,7 @@ const MANEUVER_ICONS: Readonly<Record<Step['maneuver'], LucideIcon>> = {
   uTurn: Undo2,
 };
 
-/** A screen reader reads the card as its title alone, whose label is the spoken instruction. */
+/** The title takes the focus, and TalkBack reads each change of a focused label, so its label is constant. */
 export function InstructionCard({
   state,
   now,
@@ -53,35 +54,38 @@ export function InstructionCard({
 
   return (
     <View style={[styles.card, { backgroundColor: colors.primary }]}>
-      <View aria-hidden style={styles.row}>
+      <View style={styles.row}>
         {!isLargeText &&
           createElement(legIcon, { size: ICON_SIZES.medium, color: colors.onPrimary })}
-        <AppText
+        <ScreenTitle
           variant={isLargeText ? 'caption' : 'headline'}
           color="onPrimary"
+          aria-label={formatters.t('guidance.title')}
           style={styles.fill}
         >
           {heading}
-        </AppText>
+        </ScreenTitle>
       </View>
-      <View style={styles.row}>
+      <AccessibleGroup
+        label={`${heading}. ${formatAnnouncements([instruction], { state, now, formatters })}`}
+        style={styles.row}
+      >
         <View style={styles.fill}>
-          <ScreenTitle
+          <AppText
             variant={isLargeText ? 'headline' : 'instruction'}
             weight="bold"
             color="onPrimary"
-            aria-label={formatAnnouncements([instruction], { state, now, formatters })}
           >
             {title}
-          </ScreenTitle>
-          <AppText aria-hidden variant={isLargeText ? 'caption' : 'body'} color="onPrimary">
+          </AppText>
+          <AppText variant={isLargeText ? 'caption' : 'body'} color="onPrimary">
             {detail}
           </AppText>
         </View>
         {ManeuverIcon && !isLargeText && (
           <ManeuverIcon size={MANEUVER_ICON_SIZE} strokeWidth={2.5} color={colors.onPrimary} />
         )}
-      </View>
+      </AccessibleGroup>
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { Dialog } from '@/core/components/dialog';
 import { DividedRows } from '@/core/components/divider';
+import { getLegIcon } from '@/core/components/leg-styles';
 import { ListRow } from '@/core/components/list-row';
 import { Tag } from '@/core/components/tag';
 import type { Formatters } from '@/core/i18n/formatters';
@@ -15,7 +16,6 @@ import { SPACING } from '@/core/theme/tokens';
 import { formatLegTitle, formatTurn } from '../data/instruction-text';
 import { getLeg, getTravelledM, type GuidanceState } from '../domain/guidance-state';
 import { type GuidedLeg, listRemainingStops, listRemainingTurns } from '../domain/guided-leg';
-import { getLegIcon } from '@/core/components/leg-styles';
 
 /** The stops or turns that the map shows ahead of the rider. */
 function listRemainingDetails(

@@ -8,6 +8,7 @@ import { useNow } from '@/core/api/use-now';
 import { EmptyState } from '@/core/components/empty-state';
 import { MapScreen } from '@/core/components/map-screen';
 import { Screen } from '@/core/components/screen';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
 import { useGuidanceService } from '../data/guidance-service';
@@ -26,18 +27,24 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
   const { map, recenterMap } = useGuidanceMap(state);
   const isRunning = !hasArrived(state);
   useKeepAwakeWhileFocused(isRunning);
+  // With large text, a floating card would leave no room for the sheet, so it scrolls inside it.
+  const isCardInSheet = useIsLargeText();
+  const instructionCard = <InstructionCard state={state} now={now} />;
+  const mapButtons = <MapButtons state={state} onRecenter={recenterMap} />;
+  const tripSummary = <TripSummary state={state} now={now} />;
 
   return (
     <MapScreen
       map={map}
       sheetRatio={0.6}
       sheetKey={`${isRunning} ${state.isOffRoute} ${state.disruptions.length}`}
-      topBar={<InstructionCard state={state} now={now} />}
-      legend={<MapButtons state={state} onRecenter={recenterMap} />}
-      header={<TripSummary state={state} now={now} />}
+      topBar={isCardInSheet ? mapButtons : instructionCard}
+      legend={!isCardInSheet && mapButtons}
+      header={isCardInSheet ? instructionCard : tripSummary}
       footer={<GuidanceControls isRunning={isRunning} />}
     >
       {isRunning && <GuidanceNotices state={state} />}
+      {isCardInSheet && tripSummary}
       {isRunning && <AlarmToggles state={state} />}
     </MapScreen>
   );

@@ -1,7 +1,10 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useStore } from 'zustand';
 
 import { ListGroup } from '@/core/components/list-group';
 import { ListRow } from '@/core/components/list-row';
@@ -11,13 +14,14 @@ import { SectionHeading } from '@/core/components/section-heading';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
+import { useSettingsStore } from '../data/settings-store';
 import { settingsSchema } from '../domain/settings';
 import { AlarmSection } from './_alarm-section';
 import { SwitchRow } from './_switch-row';
 import { VoiceSection } from './_voice-section';
 import { useSetting } from './use-setting';
 
-export function SettingsScreen(): ReactNode {
+function SettingsFields(): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();
   const accessibilityHints = useSetting('accessibilityHints');
@@ -33,7 +37,7 @@ export function SettingsScreen(): ReactNode {
   }));
 
   return (
-    <Screen title={t('settings.title')}>
+    <>
       <VoiceSection />
       <AlarmSection />
 
@@ -70,6 +74,20 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.push('/about')}
         />
       </ListGroup>
+    </>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useFormatters();
+  const settings = useStore(useSettingsStore());
+  const form = useForm({ resolver: zodResolver(settingsSchema), values: settings });
+
+  return (
+    <Screen title={t('settings.title')}>
+      <FormProvider {...form}>
+        <SettingsFields />
+      </FormProvider>
     </Screen>
   );
 }

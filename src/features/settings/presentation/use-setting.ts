@@ -1,4 +1,4 @@
-import { useStore } from 'zustand';
+import { type FieldPathValue, useController, useFormContext } from 'react-hook-form';
 
 import { useSettingsStore } from '../data/settings-store';
 import type { Settings } from '../domain/settings';
@@ -8,11 +8,19 @@ interface SettingField<Value> {
   readonly onChange: (value: Value) => void;
 }
 
-/** The props of a control that saves one setting on every change. */
-export function useSetting<Name extends keyof Settings>(name: Name): SettingField<Settings[Name]> {
+/** The props of one field of the settings form, which is validated and saved on every change. */
+export function useSetting<Name extends keyof Settings>(
+  name: Name,
+): SettingField<FieldPathValue<Settings, Name>> {
   const store = useSettingsStore();
+  const { handleSubmit } = useFormContext<Settings>();
+  const { field } = useController<Settings, Name>({ name });
+  const saveSettings = handleSubmit((settings) => store.saveState(settings));
   return {
-    value: useStore(store, (settings) => settings[name]),
-    onChange: (value) => void store.saveState({ [name]: value }),
+    value: field.value,
+    onChange: (value) => {
+      field.onChange(value);
+      void saveSettings();
+    },
   };
 }
