@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { activePeriodSchema, alertSchema } from './alerts.ts';
+import { alertSchema } from './alerts.ts';
 import { coordinateSchema, pointSchema } from './geo.ts';
 import { directionIdSchema } from './lines.ts';
 import { idSchema, instantSchema, languageSchema } from './primitives.ts';
@@ -16,13 +16,23 @@ export const ALERT_WEEKDAYS = [
   'saturday',
 ] as const;
 
-const nameSchema = z.string().trim().min(1).max(200);
+const editorInstantSchema = instantSchema.refine(
+  (instant) => /^(19|2)/.test(instant),
+  'must have a year from 1900 to 2999',
+);
+
+/** Half of a surrogate pair, which a truncated paste leaves, is not valid in PostgreSQL's JSON. */
+const textSchema = z
+  .string()
+  .trim()
+  .overwrite((text) => text.toWellFormed());
+const nameSchema = textSchema.min(1).max(200);
 const intersectionSchema = nameSchema.describe('An intersection, such as "Main St & 5th Ave"');
 const clockTimeSchema = z.string().regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'must be HH:MM');
 
 const alertTextSchema = z.object({
   title: nameSchema,
-  body: z.string().trim().max(5000).default('').describe('Plain text; markup is shown as typed'),
+  body: textSchema.max(5000).default('').describe('Plain text; markup is shown as typed'),
 });
 
 const recurrenceSchema = z.strictObject({
@@ -50,9 +60,12 @@ export const alertDraftSchema = z.strictObject({
   fromStopId: idSchema.nullable().default(null).describe('The stop where the segment starts'),
   toStopId: idSchema.nullable().default(null).describe('The stop where the segment ends'),
   closedStopIds: z.array(idSchema).max(500).default([]).describe('Stop ids or numbers'),
-  start: instantSchema.optional().describe('Default: now'),
-  end: instantSchema.nullable().default(null).describe('Null until further notice'),
-  activePeriods: z.array(activePeriodSchema).max(100).default([]),
+  start: editorInstantSchema.optional().describe('Default: now'),
+  end: editorInstantSchema.nullable().default(null).describe('Null until further notice'),
+  activePeriods: z
+    .array(z.object({ start: editorInstantSchema, end: editorInstantSchema.nullable() }))
+    .max(100)
+    .default([]),
   recurrence: recurrenceSchema
     .nullable()
     .default(null)
@@ -75,7 +88,7 @@ export const editableAlertSchema = z.object({
   id: idSchema,
   version: z.int(),
   ...alertDraftSchema.shape,
-  start: instantSchema,
+  start: editorInstantSchema,
   affectedSegments: alertSchema.shape.affectedSegments,
 });
 export type EditableAlert = z.infer<typeof editableAlertSchema>;

@@ -14,7 +14,6 @@ import { prepareAlert } from './prepare-alert.ts';
 import type { NetworkDirection } from './transit-network.ts';
 
 const BLOCK_LENGTH_M = 120;
-const MAX_TRIED_LINE_COUNT = 20;
 
 /** Two waypoints that are `offsetM` to the right of `from` and `to`; to the left if negative. */
 export function createParallelWaypoints(from: Point, to: Point, offsetM: number): Coordinate[] {
@@ -70,7 +69,6 @@ function isPublishable(draft: AlertDraft, geography: AlertGeography): boolean {
 export function createExampleDrafts(geography: AlertGeography): AlertDraft[] {
   const { network } = geography;
   const candidates = network.lines
-    .slice(0, MAX_TRIED_LINE_COUNT)
     .flatMap(({ id }) => network.listDirections(id, null))
     .flatMap(createDirectionDrafts);
   return [...Map.groupBy(candidates, ({ title }) => title).values()].flatMap(

@@ -102,6 +102,20 @@ test('an edit without a version is refused', async () => {
   assert.match((await sendRequest('PUT', `/${id}`, CUT)).json().message, /^version: /);
 });
 
+test('a start whose recurrence would pass the year 9999 is refused', async () => {
+  const draft = {
+    ...CUT,
+    start: '9999-12-31T00:00:00Z',
+    recurrence: { startTime: '9:00', endTime: '11:00' },
+  };
+
+  assert.match((await sendRequest('POST', '', draft)).json().message, /^start: /);
+});
+
+test('half of a surrogate pair becomes the replacement character', async () => {
+  assert.equal((await publishAlert({ ...CUT, title: 'Storm \ud83c' })).title, 'Storm \ufffd');
+});
+
 test('a misspelled field is refused by name', async () => {
   assert.match(
     (await sendRequest('POST', '', { ...CUT, stopIds: ['E450'] })).json().message,
