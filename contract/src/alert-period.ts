@@ -1,6 +1,6 @@
 import type { ActivePeriod, Alert } from './alerts.ts';
 
-export type AlertSchedule = Pick<Alert, 'start' | 'end' | 'activePeriods'>;
+export type AlertSchedule = Readonly<Pick<Alert, 'start' | 'end' | 'activePeriods'>>;
 
 /** One span in which an alert applies. `start` is inclusive, `end` exclusive and null if open. */
 export interface AlertOccurrence {
@@ -8,22 +8,35 @@ export interface AlertOccurrence {
   readonly end: Date | null;
 }
 
+interface TimeSpan {
+  readonly startMs: number;
+  readonly endMs: number;
+}
+
+/** An alert is evaluated for every arrival and ride, and a recurring one has dozens of periods. */
+const parsedSchedules = new WeakMap<AlertSchedule, readonly TimeSpan[]>();
+
 function parseEndMs({ end }: ActivePeriod): number {
   return end === null ? Infinity : Date.parse(end);
 }
 
+/** The alert's periods in order of start, each clipped to the alert's own start and end. */
+function parseSchedule(alert: AlertSchedule): readonly TimeSpan[] {
+  const periods = alert.activePeriods.length > 0 ? alert.activePeriods : [alert];
+  return periods
+    .map((period) => ({
+      startMs: Math.max(Date.parse(alert.start), Date.parse(period.start)),
+      endMs: Math.min(parseEndMs(alert), parseEndMs(period)),
+    }))
+    .filter(({ startMs, endMs }) => startMs < endMs)
+    .sort((left, right) => left.startMs - right.startMs);
+}
+
 /** The occurrence that contains `time`, else the next one; null if the alert has ended. */
 export function findNextOccurrence(alert: AlertSchedule, time: Date): AlertOccurrence | null {
-  const periods = alert.activePeriods.length > 0 ? alert.activePeriods : [alert];
-  const alertStartMs = Date.parse(alert.start);
-  const alertEndMs = parseEndMs(alert);
-  const [next] = periods
-    .map((period) => ({
-      startMs: Math.max(alertStartMs, Date.parse(period.start)),
-      endMs: Math.min(alertEndMs, parseEndMs(period)),
-    }))
-    .filter(({ startMs, endMs }) => startMs < endMs && time.getTime() < endMs)
-    .sort((left, right) => left.startMs - right.startMs);
+  const spans = parsedSchedules.get(alert) ?? parseSchedule(alert);
+  parsedSchedules.set(alert, spans);
+  const next = spans.find(({ endMs }) => time.getTime() < endMs);
   if (!next) return null;
   return {
     start: new Date(next.startMs),
