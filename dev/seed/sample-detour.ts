@@ -23,7 +23,8 @@ interface SampleDetour {
   readonly scope: Omit<AlertDraft, 'title'>;
 }
 
-const SIDE_OFFSETS_M = [120, -120];
+/** One block to either side, then two: in a one-way grid, every second street runs the same way. */
+const SIDE_OFFSETS_M = [120, -120, 250, -250];
 /** Off the line, along the next street and back, with one bend. */
 const MAX_COORDINATE_COUNT = 5;
 const previewSchema = editableAlertSchema.pick({ affectedSegments: true });

@@ -13,6 +13,8 @@ import { findSampleDetour, type StopSequence } from './sample-detour.ts';
 
 const COLLECTION_PATH = '/admin/alerts';
 const HOUR_MS = 3_600_000;
+/** A line that ends in the centre contributes its last stops. */
+const MIN_SEQUENCE_LENGTH = 12;
 
 interface CentralSequence extends StopSequence {
   readonly headsign: string;
@@ -39,7 +41,8 @@ async function listCentralSequences(editor: AdminClient): Promise<CentralSequenc
       const lineStops = direction?.stopIds.flatMap((id) => stopsById.get(id) ?? []) ?? [];
       const [nearest] = findNearest(lineStops.slice(0, -1), center);
       if (!direction || !nearest) return [];
-      const onwardStops = lineStops.slice(direction.stopIds.indexOf(nearest.id));
+      const onwardStopCount = lineStops.length - direction.stopIds.indexOf(nearest.id);
+      const onwardStops = lineStops.slice(-Math.max(onwardStopCount, MIN_SEQUENCE_LENGTH));
       return { ...direction, lineId, stops: onwardStops, distanceM: nearest.distanceM };
     })
     .sort((left, right) => left.distanceM - right.distanceM);
@@ -57,11 +60,11 @@ async function createRoadworksDetour(
     lineIds: [lineId],
     ...detour?.scope,
     title: `Roadworks on ${street}`,
-    body: `Buses toward ${headsign} take the next street while this block is repaved.`,
+    body: `Buses toward ${headsign} take a parallel street while this block is repaved.`,
     translations: {
       es: {
         title: `Obras en ${street}`,
-        body: `Los autobuses hacia ${headsign} circulan por la calle paralela mientras se repavimenta la cuadra.`,
+        body: `Los autobuses hacia ${headsign} circulan por una calle paralela mientras se repavimenta la cuadra.`,
       },
     },
     start: formatHour(-3),
