@@ -19,7 +19,7 @@ const LIGHT_PALETTE = {
   label: '#5A665F',
   placeLabel: '#39443E',
   parkLabel: '#3F6B48',
-  waterLabel: '#38647F',
+  waterLabel: '#335E79',
   /** Outlines lines, points and markers. */
   casing: '#FFFFFF',
   detour: '#D96A00',

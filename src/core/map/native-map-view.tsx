@@ -38,6 +38,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
 
   return (
     <MapLibreMap
+      testID="native-map"
       mapStyle={mapStyle}
       // A SurfaceView ignores rounded corners and screen transitions.
       androidView="texture"

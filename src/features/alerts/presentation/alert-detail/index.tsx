@@ -1,7 +1,7 @@
 import { findNextOccurrence } from '@ochava/contract';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getAlertsQuery } from '@/core/api/city-queries';
@@ -17,19 +17,22 @@ export function AlertDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const now = useNow();
+  const [openedAtMs] = useState(Date.now);
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery((transitApi) => ({
-    ...getAlertsQuery(transitApi),
-    refetchOnMount: 'always',
-  }));
+  const query = useApiQuery(getAlertsQuery);
+  const { refetch } = query;
   const alert = query.data?.find((candidate) => candidate.id === id);
-  if (alert && findNextOccurrence(alert, now)) return <AlertDetail alert={alert} query={query} />;
 
   // An alert that the cached list lacks may be newer than the list, so only a fresh list decides.
-  const hasEnded = alert !== undefined || (query.isFetchedAfterMount && query.isSuccess);
+  const isUndecided = query.data !== undefined && !alert && query.dataUpdatedAt < openedAtMs;
+  useEffect(() => {
+    if (isUndecided) void refetch();
+  }, [isUndecided, refetch]);
+
+  if (alert && findNextOccurrence(alert, now)) return <AlertDetail alert={alert} query={query} />;
   return (
     <Screen title={t('alerts.title')}>
-      <QueryContent query={{ ...query, data: hasEnded ? query.data : undefined }}>
+      <QueryContent query={{ ...query, data: isUndecided ? undefined : query.data }}>
         {() => (
           <EmptyState
             icon={CircleCheck}

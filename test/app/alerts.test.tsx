@@ -1,0 +1,239 @@
+import { type Alert, createWholeDirectionSegment } from '@ochava/contract';
+import { screen } from '@testing-library/react-native';
+
+import { buildAlert, getInstantIn } from '../../dev/fakes/fake-builders';
+import { FAKE_STOPS } from '../../dev/fakes/fake-city';
+import { buildDetour } from '../support/build-detour';
+import { buildFavorite } from '../support/build-favorite';
+import {
+  advanceTime,
+  getMapProps,
+  pressControl,
+  renderApp,
+  setNetworkMode,
+} from '../support/render-app';
+import { createTestServices, seedStore } from '../support/test-services';
+
+const MINUTES_PER_DAY = 1440;
+
+function createServices(buildAlerts: () => Alert[]) {
+  const services = createTestServices();
+  services.transitApi.records.alerts = buildAlerts();
+  return services;
+}
+
+function listCardLabels() {
+  return screen
+    .queryAllByRole('button', { name: /^(Cut|Detour|Stop closed),/ })
+    .map(({ props }) => props.accessibilityLabel);
+}
+
+function listHeadings() {
+  return screen.getAllByRole('heading').map(({ props }) => props.children);
+}
+
+describe('the list of alerts', () => {
+  test('reads each alert as one sentence with its lines and times', async () => {
+    const buildAlerts = () => [
+      buildDetour({ lineIds: ['120', '107'], end: getInstantIn(2 * MINUTES_PER_DAY) }),
+    ];
+
+    await renderApp('/alerts', createServices(buildAlerts));
+
+    expect(listCardLabels()).toEqual([
+      'Detour, Lines 107 and 120. Roadworks on Central Avenue. From Today 8:41 until Friday 9:41. 1 stop is not served',
+    ]);
+  });
+
+  test("puts the lines of the rider's favorite stops first", async () => {
+    const services = createServices(() => [
+      buildAlert(),
+      buildAlert({ id: 'other', lineIds: ['107'] }),
+    ]);
+    seedStore(services, 'favorite-stops', {
+      favorites: [buildFavorite(FAKE_STOPS.oakwood.code, 'Home')],
+    });
+
+    await renderApp('/alerts', services);
+
+    expect(listCardLabels()).toEqual([
+      expect.stringContaining('Line 107'),
+      expect.stringContaining('Line 120'),
+    ]);
+  });
+
+  test('lists upcoming alerts apart', async () => {
+    await renderApp(
+      '/alerts',
+      createServices(() => [buildDetour({ start: getInstantIn(60) }), buildAlert()]),
+    );
+
+    expect(listHeadings()).toEqual(['Alerts', 'Active now', 'Upcoming']);
+  });
+
+  test('filters by line', async () => {
+    await renderApp(
+      '/alerts',
+      createServices(() => [buildDetour(), buildAlert({ lineIds: ['107'] })]),
+    );
+
+    await pressControl('Line 107', 'radio');
+
+    expect(listCardLabels()).toEqual([expect.stringContaining('Line 107')]);
+  });
+
+  test('explains that there are no alerts', async () => {
+    await renderApp('/alerts');
+
+    expect(screen.getByText(/Every line is running its usual route/)).toBeOnTheScreen();
+  });
+
+  test('shows a new alert within 30 seconds', async () => {
+    const { services } = await renderApp('/alerts');
+
+    services.transitApi.records.alerts = [buildAlert()];
+    await advanceTime(30_000);
+
+    expect(listCardLabels()).toHaveLength(1);
+  });
+
+  test('names a closure of single stops as such', async () => {
+    const segment = {
+      ...createWholeDirectionSegment({ lineId: '120', directionId: 0 }),
+      stopIds: ['4512'],
+      closedStopIds: ['4512'],
+    };
+
+    await renderApp(
+      '/alerts',
+      createServices(() => [buildAlert({ affectedSegments: [segment] })]),
+    );
+
+    expect(listCardLabels()).toEqual([expect.stringMatching(/^Stop closed, Line 120/)]);
+  });
+});
+
+describe('one alert with no end; another ended 1 s ago', () => {
+  async function restartOffline(path: string) {
+    const services = createServices(() => [buildAlert(), buildDetour({ end: getInstantIn(1) })]);
+    const { unmount } = await renderApp('/alerts', services);
+    await setNetworkMode(services, 'unreachable');
+    await advanceTime(61_000);
+    await unmount();
+    await renderApp(path, services);
+  }
+
+  test('the active count is 1, also from the cache', async () => {
+    await restartOffline('/');
+
+    expect(screen.getByRole('button', { name: /^1 active alert/ })).toBeOnTheScreen();
+  });
+
+  test('the cached list holds only the first', async () => {
+    await restartOffline('/alerts');
+
+    expect(listCardLabels()).toEqual([expect.stringContaining('Until further notice')]);
+  });
+});
+
+describe("an alert's detail", () => {
+  test('draws the detour dashed in place of its segment', async () => {
+    await renderApp(
+      '/alerts/detour',
+      createServices(() => [buildDetour()]),
+    );
+
+    expect(getMapProps().scene.lines?.map(({ pattern }) => pattern)).toEqual([
+      undefined,
+      undefined,
+      'dashed',
+    ]);
+  });
+
+  test('names the closed stop and where to board instead', async () => {
+    await renderApp(
+      '/alerts/detour',
+      createServices(() => [buildDetour()]),
+    );
+
+    expect(
+      screen.getByLabelText('Central Ave & Market St, Stop 4512 is not served'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/^Pine St & Market St, Use this temporary stop, 2 minutes/),
+    ).toBeOnTheScreen();
+  });
+
+  test('plans a walk to the replacement stop', async () => {
+    const app = await renderApp(
+      '/alerts/detour',
+      createServices(() => [buildDetour()]),
+    );
+
+    await pressControl(/^Walk to this stop/);
+
+    expect(app.getSearchParams()).toMatchObject({ toName: 'Pine St & Market St', mode: 'walk' });
+  });
+
+  test('shows the usual path for a detour with no shape', async () => {
+    await renderApp(
+      '/alerts/detour',
+      createServices(() => [buildDetour({ affectedSegments: [] })]),
+    );
+
+    expect(getMapProps().scene.lines?.map(({ pattern }) => pattern)).toEqual([
+      undefined,
+      undefined,
+    ]);
+  });
+
+  test('opens an affected direction of a line', async () => {
+    const app = await renderApp(
+      '/alerts/alert-1',
+      createServices(() => [buildAlert()]),
+    );
+
+    await pressControl('Line 120 to North Hills. No service on the whole route');
+
+    expect([app.getPathname(), app.getSearchParams().direction]).toEqual(['/lines/120', '1']);
+  });
+
+  test('lists the next periods of a recurring alert', async () => {
+    const createPeriod = (day: number) => ({
+      start: `2026-03-0${day}T18:00:00Z`,
+      end: `2026-03-0${day}T20:00:00Z`,
+    });
+
+    await renderApp(
+      '/alerts/alert-1',
+      createServices(() => [buildAlert({ activePeriods: [4, 5].map(createPeriod) })]),
+    );
+
+    expect(
+      screen.getByText('Upcoming: Today 12:00 – 14:00 Also Tomorrow 12:00 – 14:00'),
+    ).toBeOnTheScreen();
+  });
+
+  test('says so when the editor ends the alert', async () => {
+    const { services } = await renderApp(
+      '/alerts/alert-1',
+      createServices(() => [buildAlert()]),
+    );
+
+    services.transitApi.records.alerts = [];
+    await advanceTime(30_000);
+
+    expect(screen.getByText('This alert has ended')).toBeOnTheScreen();
+  });
+
+  test('does not claim offline that an alert missing from the cache has ended', async () => {
+    const { services, unmount } = await renderApp('/alerts');
+    await setNetworkMode(services, 'unreachable');
+    await unmount();
+
+    await renderApp('/alerts/newer', services);
+
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
+    expect(screen.queryByText('This alert has ended')).toBeNull();
+  });
+});
