@@ -16,7 +16,7 @@ import type {
   OsmWay,
 } from './osm-elements.ts';
 
-export type OsmTagFilter = (tags: OsmTags, type: OsmElementType) => boolean;
+type OsmTagFilter = (tags: OsmTags, type: OsmElementType) => boolean;
 
 /** The parser omits `tags` from an element that has none. */
 type Parsed<Element> = Omit<Element, 'tags'> & { readonly tags?: OsmTags };

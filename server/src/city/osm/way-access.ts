@@ -2,7 +2,7 @@ import type { StreetProfile } from '../../routing/street/street-profiles.ts';
 import type { OsmTags } from './osm-elements.ts';
 
 /** `restricted` is legal for reaching a destination, but not as a through route. */
-export type WayAccess = 'allowed' | 'restricted' | 'denied';
+type WayAccess = 'allowed' | 'restricted' | 'denied';
 
 /** Relative to the order of a way's nodes. */
 export interface WayDirections {

@@ -13,7 +13,7 @@ import { mergeStations } from './merge-stations.ts';
 
 const MAX_CACHE_MS = 3_600_000;
 
-export interface GbfsOptions {
+interface GbfsOptions {
   readonly discoveryUrl: string;
   /** The preferred language of station names. */
   readonly language: string;

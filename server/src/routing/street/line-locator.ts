@@ -18,7 +18,7 @@ interface Line {
   readonly coordinates: readonly Coordinate[];
 }
 
-export interface LineMatch<Item> extends PolylineProjection {
+interface LineMatch<Item> extends PolylineProjection {
   readonly line: Item;
   readonly polyline: Polyline;
 }

@@ -40,7 +40,7 @@ interface SearchOptions {
 }
 
 /** How a search arrives at a location in the middle of an edge. */
-export interface Approach {
+interface Approach {
   readonly arc: number;
   /** The last junction before the location, or `NO_NODE` if the path stays on the origin's edge. */
   readonly lastNode: number;

@@ -20,12 +20,12 @@ interface ListEntry {
   readonly searchText: string;
 }
 
-export interface StationEntry extends ListEntry {
+interface StationEntry extends ListEntry {
   readonly kind: 'station';
   readonly station: BikeStation;
 }
 
-export interface PathEntry extends ListEntry {
+interface PathEntry extends ListEntry {
   readonly kind: 'path';
   readonly path: MeasuredPath;
 }

@@ -20,7 +20,7 @@ export interface StationAvailability {
   readonly isStale: boolean;
 }
 
-export type StationProblem = 'closed' | 'notRenting' | 'notReturning' | 'empty' | 'full';
+type StationProblem = 'closed' | 'notRenting' | 'notReturning' | 'empty' | 'full';
 
 export function isStationStale(station: BikeStation, now: Date): boolean {
   return now.getTime() - Date.parse(station.updatedAt) > STALE_AFTER_MS;

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/core/components/divider';
@@ -16,6 +16,8 @@ import { StationRow } from './_station-row';
 
 interface BikeListProps {
   readonly items: readonly BikeListItem[];
+  /** A change scrolls to the top. A refresh of the same rows does not change it. */
+  readonly contentKey: string;
   readonly resource: StationResource;
   readonly now: Date;
   /** False when distances are measured from the map's center, not from the rider. */
@@ -27,6 +29,7 @@ interface BikeListProps {
 
 export function BikeList({
   items,
+  contentKey,
   resource,
   now,
   hasDistance,
@@ -35,6 +38,11 @@ export function BikeList({
 }: BikeListProps): ReactNode {
   const { t } = useFormatters();
   const { insets } = useDisplayMetrics();
+  const listRef = useRef<FlashListRef<BikeListItem>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [contentKey]);
 
   function renderItem({ item, index }: { item: BikeListItem; index: number }): ReactElement {
     if (item.kind === 'heading') return <SectionHeading title={t(`bikes.sections.${item.key}`)} />;
@@ -63,6 +71,7 @@ export function BikeList({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}

@@ -114,16 +114,19 @@ export function BikesScreen(): ReactNode {
       header={<ListHeader list={list} />}
     >
       <BikeList
-        key={list.isSearching ? 'search' : list.listName}
+        contentKey={`${list.listName} ${list.searchText}`}
         items={list.items}
         resource={resource}
         now={network.now}
         hasDistance={riderLocation !== null}
         onSelect={selectFeature}
       >
-        {isLargeText && <ListSwitch list={list} />}
-        {isLargeText && list.listName === 'stations' && resourceSwitch}
-        {isLargeText && list.listName === 'paths' && <PathLegend paths={network.paths} />}
+        {isLargeText && !list.isSearching && (
+          <>
+            <ListSwitch list={list} />
+            {list.listName === 'stations' ? resourceSwitch : <PathLegend paths={network.paths} />}
+          </>
+        )}
         <QueryContent<unknown>
           query={list.listName === 'stations' ? network.stationsQuery : network.pathsQuery}
           isCompact
