@@ -5,7 +5,9 @@ import { getFaresQuery, getLinesQuery, getStopsQuery } from '@/core/api/city-que
 import { getSuggestedPlacesQuery } from '@/core/api/place-queries';
 import { type AppCore, useAppCore } from '@/core/app-core';
 import { getBikePathsQuery } from '@/features/bikes/data/bike-queries';
+import { getParkingQuery } from '@/features/parking/data/parking-queries';
 import { getRechargePointsQuery } from '@/features/recharge/data/recharge-queries';
+import { getToursQuery } from '@/features/tours/data/tour-queries';
 
 /** Parsing the large datasets blocks the JavaScript thread, so the first screen goes first. */
 const START_DELAY_MS = 1500;
@@ -16,6 +18,8 @@ async function prefetchReferenceData({ queryClient, transitApi }: AppCore): Prom
   await queryClient.prefetchQuery(getLinesQuery(transitApi));
   await queryClient.prefetchQuery(getRechargePointsQuery(transitApi));
   await queryClient.prefetchQuery(getBikePathsQuery(transitApi));
+  await queryClient.prefetchQuery(getParkingQuery(transitApi));
+  await queryClient.prefetchQuery(getToursQuery(transitApi));
   await queryClient.prefetchQuery(getSuggestedPlacesQuery(transitApi));
 }
 

@@ -1,1 +1,31 @@
-export const parking = {};
+export const parking = {
+  title: 'Parking',
+  zoneCount_one: '{{count}} metered zone',
+  zoneCount_other: '{{count}} metered zones',
+  perHour: 'per hour',
+  hourlyRate: '{{rate}}/h',
+  paid: {
+    always: 'Pay at all hours',
+    untilTime: 'Pay until {{time}}',
+    untilDay: 'Pay until {{time}}',
+  },
+  free: {
+    always: 'Always free',
+    untilTime: 'Free until {{time}}',
+    untilDay: 'Free until {{time}}',
+  },
+  unknownHours: 'Check the signs for paid hours',
+  paidHours: 'Paid hours',
+  noCharge: 'Free',
+  insideZone: 'You are in this zone',
+  outsideZones: 'You are outside the metered zones',
+  showAllZones: 'Show all zones',
+  meter: 'Meter',
+  nearestMeter: 'Nearest meter',
+  meterCount_one: '{{count}} parking meter',
+  meterCount_other: '{{count}} parking meters',
+  walkToMeter: 'Double tap to plan the walk',
+  planTrip: 'Plan trip to this zone',
+  locationDenied: 'You can still choose a zone on the map or in the list.',
+  empty: { title: 'No metered parking', message: 'The city has not published any parking zones.' },
+};

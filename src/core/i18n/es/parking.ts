@@ -1,3 +1,36 @@
 import type { parking as english } from '../en/parking';
 
-export const parking: typeof english = {};
+export const parking: typeof english = {
+  title: 'Estacionamiento',
+  zoneCount_one: '{{count}} zona con parquímetro',
+  zoneCount_other: '{{count}} zonas con parquímetro',
+  perHour: 'por hora',
+  hourlyRate: '{{rate}}/h',
+  paid: {
+    always: 'Se paga a toda hora',
+    untilTime: 'Se paga hasta las {{time}}',
+    untilDay: 'Se paga hasta {{time}}',
+  },
+  free: {
+    always: 'Siempre gratis',
+    untilTime: 'Gratis hasta las {{time}}',
+    untilDay: 'Gratis hasta {{time}}',
+  },
+  unknownHours: 'Consulta el horario en las señales',
+  paidHours: 'Horario de pago',
+  noCharge: 'Gratis',
+  insideZone: 'Estás en esta zona',
+  outsideZones: 'Estás fuera de las zonas de pago',
+  showAllZones: 'Ver todas las zonas',
+  meter: 'Parquímetro',
+  nearestMeter: 'Parquímetro más cercano',
+  meterCount_one: '{{count}} parquímetro',
+  meterCount_other: '{{count}} parquímetros',
+  walkToMeter: 'Toca dos veces para ver cómo llegar a pie',
+  planTrip: 'Cómo llegar a esta zona',
+  locationDenied: 'Igual puedes elegir una zona en el mapa o en la lista.',
+  empty: {
+    title: 'No hay zonas de pago',
+    message: 'La ciudad no publicó zonas de estacionamiento.',
+  },
+};

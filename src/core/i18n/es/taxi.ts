@@ -1,3 +1,60 @@
 import type { taxi as english } from '../en/taxi';
 
-export const taxi: typeof english = {};
+export const taxi: typeof english = {
+  title: 'Taxi',
+  moveMap: 'Mueve el mapa para ajustar el punto',
+  pickup: 'Punto de partida',
+  pickupAt: 'Punto de partida: {{name}}',
+  currentPickup: 'Partida en tu ubicación',
+  choosePickup: 'Elige la partida',
+  choosePickupHint: 'Busca o mueve el mapa',
+  findingAddress: 'Buscando la dirección…',
+  changePickup: 'Cambiar',
+  pickupRequired: 'Elige dónde te busca el taxi.',
+  phone: 'Teléfono de contacto',
+  note: 'Nota para el conductor',
+  notePlaceholder: 'Opcional',
+  noteLength: '{{length}} de {{maxLength}} caracteres',
+  request: 'Pedir taxi',
+  requestAgain: 'Pedir de nuevo',
+  plate: 'Placa',
+  arrivesIn: 'Llega en',
+  requestedAt: 'Pedido a las {{time}}',
+  steps: { searching: 'Pedido', assigned: 'En camino', arrived: 'Llegó' },
+  status: {
+    searching: {
+      title: 'Buscando tu taxi',
+      message: 'Puede tardar hasta 10 minutos. Deja Ochava abierta y te avisamos.',
+    },
+    assigned: { title: 'Tu taxi va en camino', message: 'Espera en el punto de partida.' },
+    arrived: { title: 'Tu taxi llegó', message: 'Revisa la placa antes de subir.' },
+    cancelled: { title: 'Taxi cancelado', message: 'No irá ningún taxi por este pedido.' },
+    failed: { title: 'No encontramos taxi', message: 'Ningún conductor pudo tomar tu pedido.' },
+  },
+  cancel: {
+    action: 'Cancelar pedido',
+    title: '¿Cancelar tu taxi?',
+    message: 'Puedes pedir otro cuando quieras.',
+    confirm: 'Cancelar taxi',
+    keep: 'Seguir esperando',
+  },
+  spoken: {
+    eta: 'Llega en {{duration}}',
+    arriving: 'Está llegando',
+    plate: 'Placa {{plate}}',
+    requestAgain: 'Puedes pedir de nuevo',
+  },
+  errors: {
+    offline: 'Tu pedido no se envió: no hay conexión. Pide de nuevo cuando tengas conexión.',
+    notSent: 'Tu pedido no se envió. Inténtalo de nuevo.',
+    unconfirmed:
+      'El servicio de taxis no respondió y no hay un taxi confirmado. Si reintentas, no se pedirán dos.',
+    requestOpen: 'Ya tienes un pedido de taxi.',
+    phoneInUse: 'Este teléfono ya tiene un pedido de taxi. Espera a que termine.',
+    invalidPhone: 'Escribe un teléfono válido, con su código de área.',
+    outsideCity: 'Los taxis no llegan a este punto. Elige un lugar de la ciudad.',
+    rateLimited: 'Demasiados pedidos de taxi. Inténtalo más tarde.',
+    nothingToCancel: 'No hay un pedido de taxi en curso para cancelar.',
+    notCancelled: 'No se pudo cancelar tu taxi. Revisa tu conexión e inténtalo de nuevo.',
+  },
+};

@@ -1,0 +1,40 @@
+import { getOpeningStatus, type ParkingZone } from '@ochava/contract';
+
+import type { Formatters } from '@/core/i18n/formatters';
+
+export interface ParkingContext {
+  readonly formatters: Formatters;
+  readonly now: Date;
+  readonly timeZone: string;
+}
+
+export interface PaymentStatus {
+  readonly kind: 'paid' | 'free' | 'unknown';
+  /** "Pay until 20:00" or "Free until Monday 9:00" */
+  readonly text: string;
+}
+
+export function getPaymentStatus(
+  { weeklyIntervals, ratePerHour }: ParkingZone,
+  { formatters: { t, formatTimestamp, formatClockTime }, now, timeZone }: ParkingContext,
+): PaymentStatus {
+  if (ratePerHour === 0) return { kind: 'free', text: t('parking.free.always') };
+  if (weeklyIntervals === null) return { kind: 'unknown', text: t('parking.unknownHours') };
+
+  const { isOpen, nextChange } = getOpeningStatus(weeklyIntervals, now, timeZone);
+  const kind = isOpen ? 'paid' : 'free';
+  if (nextChange === null) return { kind, text: t(`parking.${kind}.always`) };
+
+  const time = formatTimestamp(nextChange, now);
+  const isToday = time === formatClockTime(nextChange);
+  return { kind, text: t(`parking.${kind}.${isToday ? 'untilTime' : 'untilDay'}`, { time }) };
+}
+
+/** "Downtown, 2 US dollars per hour. Pay until 20:00." */
+export function describeParkingZone(zone: ParkingZone, context: ParkingContext): string {
+  const { t, formatSpokenMoney } = context.formatters;
+  const status = getPaymentStatus(zone, context).text;
+  if (zone.ratePerHour === 0) return `${zone.name}. ${status}.`;
+  const rate = formatSpokenMoney(zone.ratePerHour);
+  return `${zone.name}, ${rate} ${t('parking.perHour')}. ${status}.`;
+}

@@ -1,0 +1,48 @@
+import type { TaxiRequest } from '@ochava/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { useAppCore } from '@/core/app-core';
+import type { RefreshableQuery } from '@/core/components/connection-banner';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { useSettingsStore } from '@/features/settings/data/settings-store';
+
+import { describeTaxiStatus } from './taxi-messages';
+import { failTimedOutRequest, refreshTaxiRequest } from './taxi-requests';
+import { useTaxiStore } from './taxi-store';
+
+const POLL_INTERVAL_MS = 10_000;
+
+/** Polls the taxi request and announces each change of status. All callers share one query. */
+export function useTaxiPolling(): RefreshableQuery {
+  const core = useAppCore();
+  const formatters = useFormatters();
+  const settingsStore = useSettingsStore();
+  const taxiStore = useTaxiStore();
+  const id = useStore(taxiStore, (state) => (state.request ?? state.unansweredOrder)?.id);
+
+  function announceStatus(request: TaxiRequest): void {
+    core.showToast({ kind: 'alarm', message: describeTaxiStatus(request, formatters) });
+    if (!settingsStore.getState().vibrate) return;
+    if (request.status === 'arrived') core.hapticsService.playAlarm();
+    else if (request.status === 'assigned') core.hapticsService.playSuccess();
+    else core.hapticsService.playError();
+  }
+
+  async function pollStatus(): Promise<null> {
+    const result = await refreshTaxiRequest({ core, taxiStore });
+    const changedRequest = result.isOk()
+      ? result.value
+      : await failTimedOutRequest({ core, taxiStore });
+    if (changedRequest) announceStatus(changedRequest);
+    if (result.isErr()) throw result.error;
+    return null;
+  }
+
+  return useQuery({
+    queryKey: ['taxi-status', id],
+    queryFn: pollStatus,
+    enabled: id !== undefined,
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+}

@@ -1,0 +1,7 @@
+import { useTaxiPolling } from '../data/use-taxi-polling';
+
+/** Follows the taxi request on every screen. Mount it once, below `CityGate`. */
+export function TaxiMonitor(): null {
+  useTaxiPolling();
+  return null;
+}
