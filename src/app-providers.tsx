@@ -15,6 +15,7 @@ import { CardStoreContext } from './features/cards/data/card-store';
 import { TripRuntimeProvider } from './features/guidance/presentation/trip-runtime-provider';
 import { PlanningStoreContext } from './features/planning/data/planning-store';
 import { SettingsStoreContext, useSettingsStore } from './features/settings/data/settings-store';
+import { TaxiStoreContext } from './features/taxi/data/taxi-store';
 
 interface AppProvidersProps extends PropsWithChildren {
   readonly runtime: AppRuntime;
@@ -42,7 +43,9 @@ function FeatureProviders({ runtime: { stores, trips }, children }: AppProviders
         <FavoriteStopStoreContext value={stores.favoriteStopStore}>
           <PlanningStoreContext value={stores.planningStore}>
             <BikeStoreContext value={stores.bikeStore}>
-              <TripRuntimeProvider runtime={trips}>{children}</TripRuntimeProvider>
+              <TripRuntimeProvider runtime={trips}>
+                <TaxiStoreContext value={stores.taxiStore}>{children}</TaxiStoreContext>
+              </TripRuntimeProvider>
             </BikeStoreContext>
           </PlanningStoreContext>
         </FavoriteStopStoreContext>

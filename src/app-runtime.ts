@@ -10,8 +10,10 @@ import { type CardStore, createCardStore } from './features/cards/data/card-stor
 import { createTripRuntime, type TripRuntime } from './features/guidance/data/trip-runtime';
 import { createPlanningStore, type PlanningStore } from './features/planning/data/planning-store';
 import { createSettingsStore, type SettingsStore } from './features/settings/data/settings-store';
+import { createTaxiStore, type TaxiStore } from './features/taxi/data/taxi-store';
 
 interface AppStores {
+  readonly taxiStore: TaxiStore;
   readonly bikeStore: BikeStore;
   readonly planningStore: PlanningStore;
   readonly favoriteStopStore: FavoriteStopStore;
@@ -24,7 +26,7 @@ export interface AppRuntime {
   readonly core: AppCore;
   readonly stores: AppStores;
   readonly trips: TripRuntime;
-  /** Resolves when every store has loaded its stored state. */
+  /** Resolves when every store has loaded. One that cannot be read stays empty and refuses writes. */
   readonly hydration: Promise<unknown>;
 }
 
@@ -41,6 +43,7 @@ function followLanguageSetting({ i18n }: AppCore, settingsStore: SettingsStore):
 export function createAppRuntime(services: AppServices): AppRuntime {
   const core = createAppCore(services);
   const stores = {
+    taxiStore: createTaxiStore(core),
     bikeStore: createBikeStore(core),
     planningStore: createPlanningStore(core),
     favoriteStopStore: createFavoriteStopStore(core),
@@ -50,7 +53,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   followLanguageSetting(core, stores.settingsStore);
   const trips = createTripRuntime({ core, settingsStore: stores.settingsStore });
 
-  const hydration = Promise.all(
+  const hydration = Promise.allSettled(
     [core.serverClock, trips, ...Object.values(stores)].map((store) => store.hydration),
   );
   return { core, stores, trips, hydration };

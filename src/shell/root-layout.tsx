@@ -7,6 +7,7 @@ import { ConfirmationHost } from '@/core/components/confirmation-host';
 import { ToastHost } from '@/core/components/toast-host';
 import { useLocationUpdates } from '@/core/device/use-current-location';
 import { useTheme } from '@/core/theme/theme';
+import { TaxiMonitor } from '@/features/taxi/presentation/taxi-monitor';
 
 import { CityGate } from './city-gate';
 import { SystemChrome } from './system-chrome';
@@ -29,6 +30,7 @@ export function RootLayout(): ReactNode {
             contentStyle: { backgroundColor: colors.background },
           }}
         />
+        <TaxiMonitor />
         <ToastHost />
         <ConfirmationHost />
       </CityGate>
