@@ -254,6 +254,9 @@ test("with location denied, the list follows the map's center and gives no dista
   await renderApp('/bikes', services);
 
   await act(() => getMapProps().onCameraIdle?.([41.495, -90.5]));
+  // FlashList reorders mounted rows by layout only, so the tree has the new order after a refill.
+  await pressControl('Paths', 'radio');
+  await pressControl('Stations', 'radio');
 
   expect(listStationLabels()).toEqual([
     'Museum, 4 bikes, 16 free docks',
