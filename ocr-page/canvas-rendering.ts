@@ -4,8 +4,10 @@ import type { TextRow } from './text-rows.ts';
 
 /** In character sizes, beyond each end of a row: room for digits that the row search missed. */
 const ROW_END_MARGIN = 4;
-const GLYPH_SPACING = 10;
-const GROUP_SPACING = 36;
+const TARGET_DIGIT_WIDTH = 0.75 * GLYPH_HEIGHT;
+const MAX_STRETCH_FACTOR = 2;
+const GLYPH_SPACING = 6;
+const GROUP_SPACING = 28;
 const GROUP_LENGTH = 4;
 
 function createContext(width: number, height: number): CanvasRenderingContext2D {
@@ -49,6 +51,19 @@ function convertToImage(glyph: Raster): ImageData {
   return image;
 }
 
+/** Tesseract reads a condensed 7 as 1, so a narrow typeface is widened. */
+function calculateStretchFactor(glyphs: readonly Raster[]): number {
+  const widths = glyphs.map(({ width }) => width).sort((left, right) => left - right);
+  const medianWidth = widths[Math.floor(widths.length / 2)] ?? TARGET_DIGIT_WIDTH;
+  return Math.min(Math.max(TARGET_DIGIT_WIDTH / medianWidth, 1), MAX_STRETCH_FACTOR);
+}
+
+function stretchCanvas(canvas: HTMLCanvasElement, widthFactor: number): ImageData {
+  const context = createContext(Math.round(canvas.width * widthFactor), canvas.height);
+  context.drawImage(canvas, 0, 0, context.canvas.width, canvas.height);
+  return readPixels(context);
+}
+
 /** Typesets `glyphs` black on white in evenly spaced groups, whatever their spacing on the card. */
 export function renderGlyphLine(glyphs: readonly Raster[]): ImageData {
   const getAdvance = (glyph: Raster, index: number): number =>
@@ -62,5 +77,5 @@ export function renderGlyphLine(glyphs: readonly Raster[]): ImageData {
     context.putImageData(convertToImage(glyph), left, Math.round(GLYPH_HEIGHT - glyph.height / 2));
     left += getAdvance(glyph, index);
   });
-  return readPixels(context);
+  return stretchCanvas(context.canvas, calculateStretchFactor(glyphs));
 }

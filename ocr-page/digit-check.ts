@@ -4,11 +4,11 @@ import type { Raster } from './raster.ts';
 // Fractions of a glyph's height.
 const MIN_ZERO_HOLE_HEIGHT = 0.55;
 const MAX_ONE_STEM_WIDTH = 0.36;
-const MAX_ONE_SLANT = 0.2;
+const MAX_ONE_SLANT = 0.11;
 // Fractions of a glyph's width.
 const MIN_EIGHT_WAIST = 0.12;
-const MIN_THREE_BOWL_EDGE = 0.5;
-const MAX_FIVE_STEM_EDGE = 0.65;
+const MAX_FIVE_STEM_LEFT = 0.3;
+const MAX_FIVE_STEM_RIGHT = 0.65;
 const MIN_SEVEN_SLANT = 0.2;
 
 /** The digits that have the holes of `glyph` in any ordinary typeface. A 4 may be open or closed. */
@@ -36,16 +36,23 @@ function hasCrossbar(glyph: Raster): boolean {
   );
 }
 
+function hasUpperLeftStem(glyph: Raster): boolean {
+  const rows = measureRows(glyph, 0.15, 0.35);
+  return (
+    rows.every(({ left }) => left <= MAX_FIVE_STEM_LEFT) &&
+    rows.some(({ right }) => right <= MAX_FIVE_STEM_RIGHT)
+  );
+}
+
 /** Tells apart the digits that have the same holes and are easily confused. */
 function hasOutlineOf(digit: string, glyph: Raster): boolean {
-  const upperRightEdge = Math.min(...measureRightEdges(glyph, 0.15, 0.35));
   switch (digit) {
     case '1':
       return measureSlant(glyph) <= MAX_ONE_SLANT * glyph.height && !hasCrossbar(glyph);
     case '3':
-      return upperRightEdge >= MIN_THREE_BOWL_EDGE;
+      return !hasUpperLeftStem(glyph);
     case '5':
-      return upperRightEdge <= MAX_FIVE_STEM_EDGE;
+      return hasUpperLeftStem(glyph);
     case '7':
       return measureSlant(glyph) >= MIN_SEVEN_SLANT * glyph.width;
     case '8':

@@ -46,7 +46,7 @@ test('drops the dot of a dotted zero', () => {
 });
 
 test('keeps the waist of an 8', () => {
-  const row = drawRow((x, y) => isOnZero(x, y) || (isInsideZero(x, y) && Math.abs(y) < 3));
+  const row = drawRow((x, y) => Math.abs(Math.hypot(x, Math.abs(y) - 13) - 12) < 3);
 
   assert.deepEqual(extractGlyphs(row).map(hasInkAtCenter), [true]);
 });

@@ -1,4 +1,14 @@
-import { applyBoxBlur, calculateMean, createRaster, getValue, type Raster } from './raster.ts';
+import {
+  applyBoxBlur,
+  calculateMean,
+  createRaster,
+  getValue,
+  type Raster,
+  subsampleRaster,
+} from './raster.ts';
+
+/** Local statistics vary slowly, so they are computed on a grid of this pitch in pixels. */
+const SAMPLE_STEP = 3;
 
 // Two floors under the local standard deviation keep sensor noise and faint artwork from counting
 // as ink: one in luminance levels, and one relative to the mean over the image.
@@ -11,22 +21,29 @@ export type Polarity = 1 | -1;
 /** Each pixel's distance from the mean of its surroundings, in standard deviations. */
 export function calculateLocalContrast(luminance: Raster, windowRadius: number): Raster {
   const denoised = applyBoxBlur(luminance, 1);
-  const means = applyBoxBlur(denoised, windowRadius);
-  const squares = createRaster(denoised, (index) => getValue(denoised, index) ** 2);
-  const meanSquares = applyBoxBlur(squares, windowRadius);
-  const deviations = createRaster(denoised, (index) =>
+  const samples = subsampleRaster(denoised, SAMPLE_STEP);
+  const sampleRadius = Math.round(windowRadius / SAMPLE_STEP);
+  const means = applyBoxBlur(samples, sampleRadius);
+  const squares = createRaster(samples, (index) => getValue(samples, index) ** 2);
+  const meanSquares = applyBoxBlur(squares, sampleRadius);
+  const deviations = createRaster(samples, (index) =>
     Math.sqrt(Math.max(0, getValue(meanSquares, index) - getValue(means, index) ** 2)),
   );
   const minDeviation = Math.max(
     NOISE_DEVIATION,
     ARTWORK_DEVIATION_RATIO * calculateMean(deviations),
   );
-  return createRaster(
-    denoised,
-    (index) =>
-      (getValue(denoised, index) - getValue(means, index)) /
-      Math.max(getValue(deviations, index), minDeviation),
-  );
+  const { width, height } = denoised;
+  const values = new Float32Array(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const sampleIndex = Math.floor(y / SAMPLE_STEP) * samples.width + Math.floor(x / SAMPLE_STEP);
+      const difference = getValue(denoised, y * width + x) - getValue(means, sampleIndex);
+      values[y * width + x] =
+        difference / Math.max(getValue(deviations, sampleIndex), minDeviation);
+    }
+  }
+  return { width, height, values };
 }
 
 /** Niblack's binarization: ink is what exceeds `threshold` in the direction of `polarity`. */

@@ -29,6 +29,14 @@ export function convertToLuminance(image: ImageData): Raster {
   );
 }
 
+/** Keeps every `step`-th pixel of every `step`-th row. */
+export function subsampleRaster(raster: Raster, step: number): Raster {
+  const width = Math.ceil(raster.width / step);
+  return createRaster({ width, height: Math.ceil(raster.height / step) }, (index) =>
+    getValue(raster, (Math.floor(index / width) * raster.width + (index % width)) * step),
+  );
+}
+
 export function calculateMean({ values }: Raster): number {
   let sum = 0;
   for (const value of values) sum += value;
