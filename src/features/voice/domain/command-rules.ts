@@ -1,0 +1,191 @@
+import { extractLineAndStop } from './extract-line-and-stop';
+import { extractTrip } from './extract-trip';
+import type { PhraseSet } from './phrases/phrase-set';
+import type { Sentence } from './sentence';
+import { type NearestTarget, SCREEN_NAMES, type VoiceCommand } from './voice-command';
+
+type CommandRule = (sentence: Sentence) => VoiceCommand | null;
+
+function isCancellation({ hasIntent }: Sentence): boolean {
+  return hasIntent('cancel') || hasIntent('unwanted');
+}
+
+function matchShortAnswer({ text, coreText, intents, values }: Sentence): VoiceCommand | null {
+  const consistsOf = (phrases: PhraseSet): boolean =>
+    phrases.isFoundIn(text) && values.opener.trimStart(phrases.removeFrom(text)) === '';
+
+  if (consistsOf(intents.no)) return { kind: 'no' };
+  if (intents.depart.isEqualTo(coreText) || consistsOf(intents.depart))
+    return { kind: 'startGuidance' };
+  if (consistsOf(intents.yes)) return { kind: 'yes' };
+  return consistsOf(intents.again) ? { kind: 'repeat' } : null;
+}
+
+/** "Open", then nothing but a screen's name; or a name together with the word "screen". */
+function matchOpenScreen(sentence: Sentence): VoiceCommand | null {
+  const { text, intents, screens, values, hasIntent } = sentence;
+  if (screens.addCard.isFoundIn(text) && !hasIntent('recharge'))
+    return { kind: 'openScreen', screen: 'addCard' };
+
+  const target = values.closer.trimEnd(intents.open.getTextAfter(text) ?? '');
+  const name = values.screenPadding.trimEnd(values.screenPadding.trimStart(target));
+  const screen = SCREEN_NAMES.find((screenName) =>
+    hasIntent('screenWord')
+      ? screens[screenName].isFoundIn(text)
+      : screens[screenName].isEqualTo(name),
+  );
+  const isTripHome = screen === 'home' && hasIntent('tripHome') && !hasIntent('screenWord');
+  return screen && !isTripHome ? { kind: 'openScreen', screen } : null;
+}
+
+function matchAlarm(sentence: Sentence): VoiceCommand | null {
+  const { hasIntent } = sentence;
+  const isNotificationRequest =
+    (hasIntent('notify') && !hasIntent('balance') && !hasIntent('alerts')) ||
+    (hasIntent('tellWhen') && hasIntent('approach'));
+  if (!hasIntent('alarm') && !isNotificationRequest) return null;
+  if (hasIntent('pastQuestion')) return { kind: 'listAlarms' };
+
+  const values = extractLineAndStop(sentence);
+  if (hasIntent('alarm') && isCancellation(sentence))
+    return { kind: 'cancelAlarm', ...values, isAll: hasIntent('all') };
+  if (isNotificationRequest) return { kind: 'setAlarm', ...values };
+
+  const [textBeforeNoun = ''] = sentence.intents.alarm.splitText(sentence.coreText);
+  const isCreation = hasIntent('create') || textBeforeNoun === '';
+  return isCreation && !hasIntent('alarmPlural') && !hasIntent('statusQuestion')
+    ? { kind: 'setAlarm', ...values }
+    : { kind: 'listAlarms' };
+}
+
+function matchTaxi(sentence: Sentence): VoiceCommand | null {
+  const { hasIntent } = sentence;
+  if (!hasIntent('taxi')) return null;
+  if (hasIntent('pastQuestion')) return { kind: 'taxiStatus' };
+  if (isCancellation(sentence)) return { kind: 'cancelTaxi' };
+  if (hasIntent('fares')) return { kind: 'fares' };
+  return { kind: hasIntent('taxiStatus') ? 'taxiStatus' : 'orderTaxi' };
+}
+
+function matchTripAfter(phrases: PhraseSet, sentence: Sentence): VoiceCommand | null {
+  const [, ...laterParts] = phrases.splitText(sentence.text);
+  if (laterParts.length === 0) return null;
+  const trips = laterParts.map((part) => extractTrip(part, sentence)).reverse();
+  const trip = trips.find(({ destination }) => destination) ?? trips[0];
+  return trip ? { kind: 'planTrip', ...trip } : null;
+}
+
+function matchGuidance(sentence: Sentence): VoiceCommand | null {
+  const { text, hasIntent, intents, values } = sentence;
+  if (hasIntent('tripStatus')) return { kind: 'tripStatus' };
+  const textAfterNoun = intents.guidance.getTextAfter(text);
+  if (textAfterNoun === null || /\d/.test(text)) return null;
+  const hasDestination = hasIntent('trip') && Boolean(values.to.getTextAfter(textAfterNoun));
+  if (hasDestination) return null;
+
+  if (hasIntent('start')) return { kind: 'startGuidance' };
+  return hasIntent('end') || isCancellation(sentence) ? { kind: 'endGuidance' } : null;
+}
+
+function findNearestTarget({ text, hasIntent, values }: Sentence): NearestTarget | null {
+  if (hasIntent('recharge')) return 'recharge';
+  if (hasIntent('dock')) return 'dock';
+  if (hasIntent('bike')) return 'bike';
+  return values.stopWord.isFoundIn(text) && hasIntent('nearest') ? 'stop' : null;
+}
+
+function matchTrip(sentence: Sentence): VoiceCommand | null {
+  const isToNearest = sentence.hasIntent('superlative') && findNearestTarget(sentence) !== null;
+  return isToNearest ? null : matchTripAfter(sentence.intents.trip, sentence);
+}
+
+function matchNearest(sentence: Sentence): VoiceCommand | null {
+  const { text, intents } = sentence;
+  const target = findNearestTarget(sentence);
+  const isAboutArrivals =
+    /\d/.test(text) || intents.arrival.isFoundIn(intents.superlative.removeFrom(text));
+  return target && !(target === 'stop' && isAboutArrivals) ? { kind: 'nearest', target } : null;
+}
+
+function matchTopic(sentence: Sentence): VoiceCommand | null {
+  const { hasIntent } = sentence;
+  const { line, stop } = extractLineAndStop(sentence);
+  // A stop's name can contain the word of a topic: "the next 120 at Price Street".
+  if (hasIntent('timeQuestion') && stop?.kind === 'name') return null;
+
+  if (hasIntent('parking')) return { kind: 'parkingRate' };
+  if (hasIntent('balance') && !line) return { kind: 'balance' };
+  if (hasIntent('alerts')) return { kind: 'alerts', line };
+  if (hasIntent('news')) return line ? { kind: 'alerts', line } : { kind: 'news' };
+  if (hasIntent('fares')) return { kind: 'fares' };
+  if (hasIntent('weakBalance')) return { kind: 'balance' };
+  return line && stop?.kind !== 'code' && hasIntent('lineRoute')
+    ? { kind: 'lineRoute', line }
+    : null;
+}
+
+function matchArrivals(sentence: Sentence): VoiceCommand | null {
+  const { text, coreText, hasIntent, values, intents } = sentence;
+  const { line, stop } = extractLineAndStop(sentence);
+  const hasVehicle = values.vehicle.isFoundIn(text);
+  const hasTransitWord =
+    hasVehicle || values.stopWord.isFoundIn(text) || values.namedNoun.isFoundIn(text);
+  const isBareQuestion =
+    values.functionWord.removeFrom(intents.arrival.removeFrom(coreText)) === '';
+
+  const isArrivalRequest = hasIntent('arrival')
+    ? line !== null || stop !== null || hasTransitWord || isBareQuestion
+    : !hasIntent('weakTrip') && hasTransitWord && (stop !== null || line !== null || hasVehicle);
+  return isArrivalRequest ? { kind: 'arrivals', line, stop } : null;
+}
+
+function matchAssistance({ hasIntent }: Sentence): VoiceCommand | null {
+  if (hasIntent('whereAmI')) return { kind: 'whereAmI' };
+  if (hasIntent('repeat')) return { kind: 'repeat' };
+  return hasIntent('help') ? { kind: 'help' } : null;
+}
+
+function matchWeakTrip(sentence: Sentence): VoiceCommand | null {
+  const { coreText, intents, values } = sentence;
+  const startsWithPreposition = [values.weakFrom, values.to].some(
+    (phrases) => phrases.trimStart(coreText) !== coreText,
+  );
+  return startsWithPreposition && values.to.isFoundIn(coreText) && !sentence.hasIntent('question')
+    ? { kind: 'planTrip', ...extractTrip(coreText, sentence) }
+    : matchTripAfter(intents.weakTrip, sentence);
+}
+
+/** Nothing but a line or a stop: "the 120", "4512". */
+function matchBareValues(sentence: Sentence): VoiceCommand | null {
+  const { functionWord, lineWord } = sentence.values;
+  const otherWords = functionWord.removeFrom(lineWord.removeFrom(sentence.coreText));
+  const { line, stop } = extractLineAndStop(sentence);
+  const isBare = /^[a-z]?[\d ]+[a-z]?$/.test(otherWords);
+  return (line && stop) || (isBare && (line ?? stop)) ? { kind: 'arrivals', line, stop } : null;
+}
+
+/** The screens that no other command opens. */
+function matchMentionedScreen({ text, coreText, screens }: Sentence): VoiceCommand | null {
+  const screen =
+    (['tours', 'settings', 'cards', 'lines', 'plan', 'arrivals', 'bikes'] as const).find((name) =>
+      screens[name].isFoundIn(text),
+    ) ?? SCREEN_NAMES.find((name) => screens[name].isEqualTo(coreText));
+  return screen ? { kind: 'openScreen', screen } : null;
+}
+
+/** The first rule that matches decides, so the rules with the most specific phrases come first. */
+export const COMMAND_RULES: readonly CommandRule[] = [
+  matchShortAnswer,
+  matchOpenScreen,
+  matchTaxi,
+  matchAlarm,
+  matchGuidance,
+  matchTrip,
+  matchNearest,
+  matchTopic,
+  matchArrivals,
+  matchAssistance,
+  matchWeakTrip,
+  matchBareValues,
+  matchMentionedScreen,
+];

@@ -1,0 +1,57 @@
+/** Phrases with one meaning. They match whole words of normalized text. */
+export interface PhraseSet {
+  /** A non-capturing regular expression group, for use inside a larger pattern. */
+  readonly source: string;
+  readonly isFoundIn: (text: string) => boolean;
+  readonly isEqualTo: (text: string) => boolean;
+  /** The parts of `text` between the phrases. */
+  readonly splitText: (text: string) => string[];
+  /** Null if `text` has none of the phrases. */
+  readonly getTextAfter: (text: string) => string | null;
+  readonly removeFrom: (text: string) => string;
+  readonly trimStart: (text: string) => string;
+  readonly trimEnd: (text: string) => string;
+}
+
+function convertToPattern(phrase: string): string {
+  return phrase
+    .replace(/ \((.+)\)/, '(?= $1\\b)')
+    .replaceAll('*', '[a-z]*')
+    .replaceAll(' … ', ' (?:\\S+ ){0,4}?');
+}
+
+/**
+ * @param list - Comma-separated phrases, in lower case and without accents or apostrophes. `*` stands
+ * for any word ending, `…` for up to four words, and `$` for the end of the text. Words in parentheses
+ * must follow the phrase but are no part of it.
+ */
+export function definePhrases(list: string): PhraseSet {
+  const patterns = list
+    .split(',')
+    .map((phrase) => phrase.trim().replace(/\s+/g, ' '))
+    .sort((left, right) => right.length - left.length)
+    .map(convertToPattern);
+  const source = `(?:\\b(?:${patterns.join('|')})\\b)`;
+  const anywherePattern = new RegExp(source);
+  const splitText = (text: string): string[] =>
+    text.split(anywherePattern).map((part) => part.trim());
+
+  return {
+    source,
+    isFoundIn: (text) => anywherePattern.test(text),
+    isEqualTo: (text) => new RegExp(`^${source}$`).test(text),
+    splitText,
+    getTextAfter: (text) => {
+      const match = anywherePattern.exec(text);
+      return match && text.slice(match.index + match[0].length).trim();
+    },
+    removeFrom: (text) => splitText(text).filter(Boolean).join(' '),
+    trimStart: (text) => text.replace(new RegExp(`^(?:${source} ?)+`), ''),
+    trimEnd: (text) => {
+      const endPattern = new RegExp(` ?${source}$`);
+      let trimmedText = text;
+      while (endPattern.test(trimmedText)) trimmedText = trimmedText.replace(endPattern, '');
+      return trimmedText;
+    },
+  };
+}
