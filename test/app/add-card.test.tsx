@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import type { CardReading } from '@/core/device/card-scanner';
 import { ApiError } from '@/core/errors/api-error';
 import { CAPTURES_PER_SCAN } from '@/features/cards/domain/scan-progress';
+import { DEFAULT_SETTINGS } from '@/features/settings/domain/settings';
 
 import { TEST_CARDS, TEST_ID_NUMBERS, UNKNOWN_CARD_NUMBER } from '../../dev/seed/test-cards';
 import { buildCard, buildUnrelatedCards } from '../support/build-card';
 import { advanceTime, pressControl, setNetworkMode, typeText } from '../support/render-app';
 import { readStoredCards, renderCards } from '../support/render-cards';
 import { createTestServices, seedStore } from '../support/test-services';
-import { DEFAULT_SETTINGS } from '@/features/settings/domain/settings';
 
 const CARD_NUMBER = TEST_CARDS.healthy.number;
 

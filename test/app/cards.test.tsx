@@ -1,11 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { DEFAULT_SETTINGS } from '@/features/settings/domain/settings';
+
+import type { NetworkMode } from '../../dev/fakes/fake-network';
 import { TEST_CARDS, UNKNOWN_CARD_NUMBER } from '../../dev/seed/test-cards';
 import { buildCard, buildUnrelatedCards } from '../support/build-card';
-import { advanceTime, pressControl, setNetworkMode, typeText } from '../support/render-app';
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+  setNetworkMode,
+  typeText,
+} from '../support/render-app';
 import { readStoredCards, renderCards } from '../support/render-cards';
-import { createTestServices, seedStore } from '../support/test-services';
-import { DEFAULT_SETTINGS } from '@/features/settings/domain/settings';
+import { createTestServices, seedStore, type TestServices } from '../support/test-services';
 
 const WORK_CARD = buildCard(TEST_CARDS.healthy, { alias: 'Work', lastBalance: 30 });
 const SCHOOL_CARD = buildCard(TEST_CARDS.low, { alias: 'School' });
@@ -62,45 +70,51 @@ describe('balances', () => {
 });
 
 describe('refreshing', () => {
-  test('acceptance check 10: offline, a cached balance shows "as of" with its time', async () => {
-    const services = createTestServices();
-    services.networkMonitor.setMode('unreachable');
+  /** Opens My cards online, then restarts the app an hour later in `mode`. */
+  async function restartWithNetworkMode(mode: NetworkMode) {
+    const { services, unmount } = await renderCards([WORK_CARD]);
+    await unmount();
+    jest.setSystemTime(Date.now() + 3_600_000);
+    services.networkMonitor.setMode(mode);
+    return renderApp('/cards', services);
+  }
 
-    await renderCards([WORK_CARD], services);
+  function uploadBalance(services: TestServices, balance: number) {
+    services.transitApi.records.cards = [
+      { ...TEST_CARDS.healthy, balance, balanceAt: new Date().toISOString() },
+    ];
+  }
+
+  test('acceptance check 10: offline, a cached balance shows "as of" with its time', async () => {
+    await restartWithNetworkMode('unreachable');
 
     expect(screen.getByText('No connection')).toBeVisible();
-    expect(screen.getByText('•••• 3456 · as of 7:12', { hidden: true })).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Work: 30 US dollars as of 7:12/)).toBeVisible();
+    expect(screen.getByText('•••• 3456 · as of 9:38', { hidden: true })).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Work: 24.50 US dollars as of 9:38/)).toBeVisible();
   });
 
   test('a server error keeps the cached balance and offers a retry', async () => {
-    const services = createTestServices();
-    services.networkMonitor.setMode('refusing');
-
-    await renderCards([WORK_CARD], services);
+    await restartWithNetworkMode('refusing');
 
     expect(
       screen.getByRole('button', { name: 'The service is not available. Retry' }),
     ).toBeVisible();
-    expect(screen.getByText('$30')).toBeVisible();
+    expect(screen.getByText('$24.50')).toBeVisible();
   });
 
   test('balances refresh silently when the connection returns', async () => {
-    const services = createTestServices();
-    services.networkMonitor.setMode('unreachable');
-    await renderCards([WORK_CARD], services);
+    const { services } = await restartWithNetworkMode('unreachable');
+    uploadBalance(services, 50);
 
     await setNetworkMode(services, 'online');
 
-    expect(screen.getByText('$24.50')).toBeVisible();
+    expect(screen.getByText('$50')).toBeVisible();
     expect(services.screenReader.announcements).toEqual([]);
   });
 
   test('pulling down refreshes the balances', async () => {
     const { services } = await renderCards([WORK_CARD]);
-    services.transitApi.records.cards = [
-      { ...TEST_CARDS.healthy, balance: 50, balanceAt: new Date().toISOString() },
-    ];
+    uploadBalance(services, 50);
     const [scrollView] = screen.container.queryAll((element) =>
       Boolean(element.props.refreshControl),
     );
@@ -188,11 +202,13 @@ describe('editing', () => {
   });
 });
 
-test('with 10 cards, the limit replaces "Add card"', async () => {
+test('with 10 cards, "Add card" states the limit', async () => {
   await renderCards(buildUnrelatedCards(10));
 
-  expect(screen.getByText('You can link up to 10 cards')).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Add card' })).toBeNull();
+  await pressControl('Add card');
+
+  expect(screen.getByText(/^You can link up to 10 cards/, { hidden: true })).toBeOnTheScreen();
+  expect(screen.queryByText('Type the number')).toBeNull();
 });
 
 test('the recharge link opens the nearest point that is open', async () => {

@@ -35,9 +35,15 @@ function createServices(now?: Date) {
   return services;
 }
 
+/** FlashList recycles its cells, so their order in the tree is not their order on screen. */
+function getCellIndex(element: ReturnType<typeof screen.getByRole> | null): number {
+  return element === null ? -1 : (element.props.index ?? getCellIndex(element.parent));
+}
+
 function getRowLabels(): string[] {
   return screen
     .queryAllByRole('button', { name: /^(Kiosk|Night Shop|Pharmacy),/ })
+    .sort((left, right) => getCellIndex(left) - getCellIndex(right))
     .map((row) => row.props.accessibilityLabel);
 }
 

@@ -10,7 +10,7 @@ const SCAN_TIMEOUT_MS = 45_000;
 async function submitFirstField(page: Page, path: string, text: string) {
   await page.goto(path);
   await page.getByRole('textbox').first().fill(text);
-  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: /^(Save|Guardar|Find|Buscar)/ }).click();
 }
 
 /** Replaces the recognition page with one that always gives `response`, or none if it is null. */

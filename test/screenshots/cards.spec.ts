@@ -61,7 +61,10 @@ captureState(
     await seedStore('cards', { cards: buildUnrelatedCards(10) });
     await page.route(`${apiBaseUrl}/cards/balance`, (route) => route.fulfill({ status: 503 }));
     await page.goto('/cards');
-    await expect(page.getByText(selectText('Retry', 'Reintentar'))).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: selectText('Retry', 'Reintentar') }),
+    ).toBeVisible();
+    await page.getByRole('button', { name: selectText('Add card', 'Agregar tarjeta') }).click();
   },
 );
 

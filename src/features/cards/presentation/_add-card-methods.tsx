@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { ListGroup } from '@/core/components/list-group';
 import { ListRow } from '@/core/components/list-row';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { SPACING } from '@/core/theme/tokens';
 
@@ -27,14 +28,16 @@ interface AddCardMethodsProps {
 export function AddCardMethods({ title, message }: AddCardMethodsProps): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
+  const align = isLargeText ? undefined : 'center';
   return (
     <>
-      <CardsIllustration />
-      <View style={styles.texts}>
-        <AppText role="heading" variant="title" align="center">
+      {!isLargeText && <CardsIllustration />}
+      <View style={!isLargeText && styles.texts}>
+        <AppText role="heading" variant={isLargeText ? 'headline' : 'title'} align={align}>
           {title}
         </AppText>
-        <AppText color="textSecondary" align="center">
+        <AppText variant={isLargeText ? 'caption' : 'body'} color="textSecondary" align={align}>
           {message}
         </AppText>
       </View>

@@ -8,6 +8,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AccessibleGroup } from '@/core/components/accessible-group';
 import { Touchable } from '@/core/components/touchable';
 import { TransitCardSurface } from '@/core/components/transit-card-surface';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { ON_CARD_COLOR } from '@/core/theme/colors';
 import { ICON_SIZES, MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
@@ -35,15 +36,24 @@ const STATUS_ICONS: Partial<Record<BalanceDisplay['kind'], LucideIcon>> = {
 function Balance({ display }: { readonly display: BalanceDisplay }): ReactNode {
   const { t, formatMoney } = useFormatters();
   const StatusIcon = STATUS_ICONS[display.kind];
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.balance}>
       {display.kind === 'unknown' ? (
-        <CardText variant="title">{t('cards.balance.unknown')}</CardText>
+        <CardText variant={isLargeText ? 'headline' : 'title'}>
+          {t('cards.balance.unknown')}
+        </CardText>
       ) : (
-        <CardText variant="balance">{formatMoney(display.amount)}</CardText>
+        <CardText
+          variant={isLargeText ? 'title' : 'balance'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {formatMoney(display.amount)}
+        </CardText>
       )}
       <View style={styles.row}>
-        {StatusIcon && <StatusIcon size={ICON_SIZES.small} color={ON_CARD_COLOR} />}
+        {StatusIcon && !isLargeText && <StatusIcon size={ICON_SIZES.small} color={ON_CARD_COLOR} />}
         <CardText>{formatBalanceStatus(t, display)}</CardText>
       </View>
     </View>

@@ -1,20 +1,20 @@
 import type { CardReference } from '@ochava/contract';
 import { type ReactNode, useState } from 'react';
 
-import { SectionHeading } from '@/core/components/section-heading';
 import { useAppCore } from '@/core/app-core';
 import { BackButton } from '@/core/components/back-button';
 import { Button } from '@/core/components/button';
 import { ListGroup } from '@/core/components/list-group';
 import { Screen } from '@/core/components/screen';
+import { SectionHeading } from '@/core/components/section-heading';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
 import { useCardStore } from '../data/card-store';
 import { linkFoundCards } from '../data/link-cards';
 import { countFreeSlots, isCardLinked } from '../domain/card-rules';
-import { OwnerRow } from './_owner-row';
 import { CardLimitBanner } from './_card-limit-banner';
 import { FoundCardRow, LinkedCardRow } from './_found-card-row';
+import { OwnerRow } from './_owner-row';
 import { useReturnToCards } from './use-return-to-cards';
 
 interface FoundCardsProps {

@@ -6,6 +6,7 @@ import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { Screen } from '@/core/components/screen';
 import { TextField } from '@/core/components/text-field';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useGoBack } from '@/core/navigation/use-go-back';
 
@@ -25,6 +26,7 @@ interface CardNumberFormProps {
 function CardNumberForm({ form, onScan }: CardNumberFormProps): ReactNode {
   const { t } = useFormatters();
   const cardStore = useCardStore();
+  const isLargeText = useIsLargeText();
   const [colorIndex] = useState(() => findUnusedColorIndex(cardStore.getState().cards));
   const { field: aliasField, fieldState: aliasState } = form.alias;
   const isCardMissing = form.numberError === 'not-found';
@@ -56,6 +58,8 @@ function CardNumberForm({ form, onScan }: CardNumberFormProps): ReactNode {
         autoFocus={form.number === ''}
         autoComplete="off"
         inputMode="numeric"
+        multiline={isLargeText}
+        submitBehavior="blurAndSubmit"
         trailing={
           <IconButton
             icon={ScanLine}

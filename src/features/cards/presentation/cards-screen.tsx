@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { useNow } from '@/core/api/use-now';
 import { useAppCore } from '@/core/app-core';
@@ -11,17 +12,16 @@ import { IconButton } from '@/core/components/icon-button';
 import { ListGroup } from '@/core/components/list-group';
 import { Screen } from '@/core/components/screen';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useTheme } from '@/core/theme/theme';
 
 import { useCards } from '../data/card-store';
 import { useBalanceRefresh } from '../data/use-balance-refresh';
 import { useRideFare } from '../data/use-ride-fare';
+import { MAX_CARD_COUNT } from '../domain/card';
 import { countFreeSlots } from '../domain/card-rules';
 import { AddCardMethods } from './_add-card-methods';
 import { BalanceCard } from './_balance-card';
-import { CardLimitBanner } from './_card-limit-banner';
 import { RechargeLink } from './_recharge-link';
-import { ActivityIndicator } from 'react-native';
-import { useTheme } from '@/core/theme/theme';
 
 const CLOCK_INTERVAL_MS = 30_000;
 
@@ -39,6 +39,12 @@ export function CardsScreen(): ReactNode {
   async function refreshWithConfirmation(): Promise<void> {
     if (await refresh.refetch()) showToast({ message: t('cards.refreshed') });
     else showToast({ kind: 'error', message: t('cards.refreshFailed') });
+  }
+
+  function openAddCard(): void {
+    if (countFreeSlots(cards) > 0) return router.push('/cards/add');
+    const message = `${t('cards.limit.title', { count: MAX_CARD_COUNT })}. ${t('cards.limit.message')}`;
+    showToast({ kind: 'error', message });
   }
 
   if (cards.length === 0) {
@@ -63,17 +69,7 @@ export function CardsScreen(): ReactNode {
           />
         </>
       }
-      footer={
-        countFreeSlots(cards) > 0 ? (
-          <Button
-            icon={Plus}
-            title={t('cards.addCard')}
-            onPress={() => router.push('/cards/add')}
-          />
-        ) : (
-          <CardLimitBanner />
-        )
-      }
+      footer={<Button icon={Plus} title={t('cards.addCard')} onPress={openAddCard} />}
     >
       <ConnectionBanner query={refresh} />
       {cards.map((card) => (

@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { CARD_NUMBER_LENGTH } from '@ochava/contract';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { useAppCore } from '@/core/app-core';
 import { Button } from '@/core/components/button';
 import { EmptyState } from '@/core/components/empty-state';
 import { Screen } from '@/core/components/screen';
-import { useAppCore } from '@/core/app-core';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
 import { getCardName } from '../data/balance-messages';

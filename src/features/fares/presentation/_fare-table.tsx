@@ -13,6 +13,7 @@ import { ListGroup } from '@/core/components/list-group';
 import { ListRow } from '@/core/components/list-row';
 import { SectionHeading } from '@/core/components/section-heading';
 import { TransitCardSurface } from '@/core/components/transit-card-surface';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import type { Formatters } from '@/core/i18n/formatters';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { ON_CARD_COLOR } from '@/core/theme/colors';
@@ -31,13 +32,20 @@ function formatFare(
 
 function BusFareCard({ fare }: { readonly fare: Fare }): ReactNode {
   const { price, label } = formatFare(useFormatters(), fare);
+
+  const isLargeText = useIsLargeText();
   return (
     <AccessibleGroup label={label}>
       <TransitCardSurface style={styles.card}>
         <AppText variant="headline" style={[styles.cardText, styles.cardTitle]}>
           {fare.name}
         </AppText>
-        <AppText variant="balance" style={styles.cardText}>
+        <AppText
+          variant={isLargeText ? 'title' : 'balance'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.cardText}
+        >
           {price}
         </AppText>
         <AppText variant="secondary" style={styles.cardText}>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/core/components/chip';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
 interface ListHeaderProps {
@@ -20,11 +21,12 @@ export function ListHeader({
   onOpenOnlyChange,
 }: ListHeaderProps): ReactNode {
   const { t } = useFormatters();
+  const isLargeText = useIsLargeText();
   if (pointCount === 0) return <SheetHeader title={t('recharge.title')} />;
   return (
     <SheetHeader
       title={t('recharge.title')}
-      subtitle={t('recharge.summary', { count: pointCount, openCount })}
+      subtitle={isLargeText ? undefined : t('recharge.summary', { count: pointCount, openCount })}
     >
       <Chip
         icon={Clock}

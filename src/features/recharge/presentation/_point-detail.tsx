@@ -8,13 +8,13 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
+import { useCity } from '@/core/api/city-context';
 import { Button } from '@/core/components/button';
 import { CityTimeNote } from '@/core/components/city-time-note';
 import { Divider } from '@/core/components/divider';
 import { IconButton } from '@/core/components/icon-button';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { WeeklyHours } from '@/core/components/weekly-hours';
-import { useCity } from '@/core/api/city-context';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getPlanHref } from '@/core/navigation/hrefs';

@@ -8,6 +8,7 @@ import { BackButton } from '@/core/components/back-button';
 import { Button } from '@/core/components/button';
 import { EmptyState } from '@/core/components/empty-state';
 import { Screen } from '@/core/components/screen';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
 import { useSpokenText } from './use-spoken-text';
@@ -29,6 +30,7 @@ export function ScanProblem({
 }: ScanProblemProps): ReactNode {
   const { t } = useFormatters();
   const { openSystemSettings } = useAppCore();
+  const isLargeText = useIsLargeText();
   const title = t(`cards.scan.problems.${kind}.title`);
   const message = t(`cards.scan.problems.${kind}.message`);
   useSpokenText(`${title}. ${message}`);
@@ -53,6 +55,7 @@ export function ScanProblem({
       }
     >
       <EmptyState
+        isCompact={isLargeText}
         icon={kind === 'failed' ? ScanLine : CameraOff}
         tone="neutral"
         title={title}

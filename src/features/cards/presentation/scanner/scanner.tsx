@@ -1,13 +1,13 @@
 import { type ReactNode, useCallback, useState } from 'react';
 
+import { Screen } from '@/core/components/screen';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useAnnounceText } from '@/features/settings/data/use-announce-text';
 
 import { spellDigits } from '../../domain/number-format';
 import { ScanProblem, type ScanProblemKind } from './_scan-problem';
 import { Viewfinder } from './_viewfinder';
 import { useCameraPermission } from './use-camera-permission';
-import { useAnnounceText } from '@/features/settings/data/use-announce-text';
-import { Screen } from '@/core/components/screen';
 
 interface ScannerProps {
   readonly onNumberConfirmed: (number: string) => void;
