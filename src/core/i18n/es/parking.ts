@@ -1,7 +1,7 @@
 import type { parking as english } from '../en/parking';
 
 export const parking: typeof english = {
-  title: 'Estacionamiento',
+  title: 'Estacionar',
   zoneCount_one: '{{count}} zona con parquímetro',
   zoneCount_other: '{{count}} zonas con parquímetro',
   perHour: 'por hora',
@@ -23,6 +23,7 @@ export const parking: typeof english = {
   outsideZones: 'Estás fuera de las zonas de pago',
   showAllZones: 'Ver todas las zonas',
   meter: 'Parquímetro',
+  meterLegend: 'Parquímetro',
   nearestMeter: 'Parquímetro más cercano',
   meterCount_one: '{{count}} parquímetro',
   meterCount_other: '{{count}} parquímetros',

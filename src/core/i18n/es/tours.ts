@@ -1,3 +1,23 @@
 import type { tours as english } from '../en/tours';
 
-export const tours: typeof english = {};
+export const tours: typeof english = {
+  title: 'Paseos',
+  placeCount_one: '{{count}} lugar',
+  placeCount_other: '{{count}} lugares',
+  approximateLength: 'cerca de {{distance}}',
+  places: 'En el recorrido',
+  placeNumber: 'Lugar {{number}}',
+  planToPlaceHint: 'Toca dos veces para ver cómo llegar',
+  stops: 'Paradas del paseo',
+  planToStart: 'Cómo llegar al inicio',
+  empty: {
+    title: 'Aún no hay paseos',
+    message: 'La ciudad no publicó ningún paseo.',
+    action: 'Planifica tu viaje',
+  },
+  missing: {
+    title: 'No se halló el paseo',
+    message: 'Puede que la ciudad lo haya quitado.',
+    action: 'Ver todos los paseos',
+  },
+};

@@ -29,3 +29,8 @@ export function findZoneAt(zones: readonly ParkingZone[], point: Point): Parking
     .filter((zone) => isInsideZone(point, zone))
     .sort((left, right) => calculateBoundsArea(left) - calculateBoundsArea(right))[0];
 }
+
+export function calculateZoneCenter({ polygon }: ParkingZone): Point {
+  const { south, west, north, east } = calculateBounds(polygon.map(toPoint));
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}

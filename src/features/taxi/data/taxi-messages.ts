@@ -2,23 +2,28 @@ import type { TaxiRequest } from '@ochava/contract';
 
 import type { Formatters } from '@/core/i18n/formatters';
 
-/** "AB 123" as "A B 1 2 3", so that speech reads no word or quantity into it. */
-export function formatSpokenPlate(plate: string): string {
-  return [...plate.replace(/[\s-]/g, '')].join(' ');
+/** Null unless a taxi is coming or has come: a cancelled request keeps its plate on the server. */
+export function getVehiclePlate({ status, plate }: TaxiRequest): string | null {
+  return status === 'assigned' || status === 'arrived' ? plate : null;
 }
 
-/** "Your taxi is on its way. It arrives in 4 minutes. Plate A B 1 2 3." */
-export function describeTaxiStatus(
-  { status, plate, etaMin }: TaxiRequest,
+/** "It arrives in 4 minutes. Plate A B 1 2 3." The plate is spelled, so it is not read as a word. */
+export function describeVehicle(
+  { plate, etaMin }: { readonly plate: string; readonly etaMin: number | null },
   { t, formatSpokenDuration }: Formatters,
 ): string {
-  const sentences: string[] = [t(`taxi.status.${status}.title`)];
-  if (status === 'assigned' && etaMin !== null) {
-    const duration = formatSpokenDuration(etaMin);
-    sentences.push(etaMin === 0 ? t('taxi.spoken.arriving') : t('taxi.spoken.eta', { duration }));
-  }
-  if (plate !== null && (status === 'assigned' || status === 'arrived'))
-    sentences.push(t('taxi.spoken.plate', { plate: formatSpokenPlate(plate) }));
-  if (status === 'failed') sentences.push(t('taxi.spoken.requestAgain'));
-  return `${sentences.join('. ')}.`;
+  const plateText = t('taxi.spoken.plate', { plate: [...plate.replace(/[\s-]/g, '')].join(' ') });
+  if (etaMin === null) return plateText;
+  const duration = formatSpokenDuration(etaMin);
+  const etaText = etaMin === 0 ? t('taxi.spoken.arriving') : t('taxi.spoken.eta', { duration });
+  return `${etaText} ${plateText}`;
+}
+
+/** "Your taxi is here. Plate A B 1 2 3." */
+export function describeTaxiStatus(request: TaxiRequest, formatters: Formatters): string {
+  const { t } = formatters;
+  const title = `${t(`taxi.status.${request.status}.title`)}.`;
+  if (request.status === 'failed') return `${title} ${t('taxi.spoken.requestAgain')}`;
+  const plate = getVehiclePlate(request);
+  return plate === null ? title : `${title} ${describeVehicle({ ...request, plate }, formatters)}`;
 }

@@ -19,7 +19,8 @@ export function useTaxiPolling(): RefreshableQuery {
   const formatters = useFormatters();
   const settingsStore = useSettingsStore();
   const taxiStore = useTaxiStore();
-  const id = useStore(taxiStore, (state) => (state.request ?? state.unansweredOrder)?.id);
+  const { request: storedRequest, unansweredOrder } = useStore(taxiStore);
+  const id = (storedRequest ?? unansweredOrder)?.id;
 
   function announceStatus(request: TaxiRequest): void {
     core.showToast({ kind: 'alarm', message: describeTaxiStatus(request, formatters) });
@@ -43,6 +44,8 @@ export function useTaxiPolling(): RefreshableQuery {
     queryKey: ['taxi-status', id],
     queryFn: pollStatus,
     enabled: id !== undefined,
+    // Initial data delays the first poll by one interval, so it does not overtake a new order.
+    initialData: unansweredOrder ? null : undefined,
     refetchInterval: POLL_INTERVAL_MS,
   });
 }

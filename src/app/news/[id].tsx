@@ -1,0 +1,1 @@
+export { NewsItemScreen as default } from '@/features/news/presentation/news-item-screen';

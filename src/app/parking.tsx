@@ -1,0 +1,1 @@
+export { ParkingScreen as default } from '@/features/parking/presentation/parking-screen';

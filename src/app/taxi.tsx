@@ -1,0 +1,1 @@
+export { TaxiScreen as default } from '@/features/taxi/presentation/taxi-screen';

@@ -1,0 +1,1 @@
+export { ToursScreen as default } from '@/features/tours/presentation/tours-screen';

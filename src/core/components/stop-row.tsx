@@ -1,0 +1,74 @@
+import { calculateDistanceMeters, type Line, type Stop } from '@ochava/contract';
+import { useRouter } from 'expo-router';
+import Signpost from 'lucide-react-native/icons/signpost';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAppCore } from '../app-core';
+import { AppText } from './app-text';
+import { LineBadge } from './line-badge';
+import { ListRow } from './list-row';
+import { useFormatters } from '../i18n/use-formatters';
+import { getStopHref } from '../navigation/hrefs';
+import { SPACING } from '../theme/tokens';
+
+const MAX_BADGE_COUNT = 6;
+
+interface StopRowProps {
+  readonly stop: Stop;
+  readonly cityLines: readonly Line[] | undefined;
+}
+
+export function StopRow({ stop, cityLines }: StopRowProps): ReactNode {
+  const { t, formatDistance, formatSpokenDistance, formatList } = useFormatters();
+  const router = useRouter();
+  const location = useStore(useAppCore().locationStore, (state) => state.location);
+  const lines = cityLines?.filter(({ id }) => stop.lineIds.includes(id)) ?? [];
+
+  const codeText = t('transit.stopCode', { code: stop.code });
+  const distanceM = location && calculateDistanceMeters(location, stop);
+  const labelParts = [
+    stop.name,
+    codeText,
+    distanceM !== null && formatSpokenDistance(distanceM),
+    lines.length > 0 &&
+      t('transit.lines', {
+        count: lines.length,
+        lines: formatList(lines.map(({ shortName }) => shortName)),
+      }),
+  ];
+
+  return (
+    <ListRow
+      icon={Signpost}
+      title={stop.name}
+      subtitle={distanceM === null ? codeText : `${codeText} · ${formatDistance(distanceM)}`}
+      label={labelParts.filter(Boolean).join(', ')}
+      hint={t('arrivals.openStopHint')}
+      onPress={() => router.push(getStopHref(stop))}
+    >
+      <View style={styles.badges}>
+        {lines.slice(0, MAX_BADGE_COUNT).map((line) => (
+          <LineBadge key={line.id} line={line} isCompact />
+        ))}
+        {lines.length > MAX_BADGE_COUNT && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+          >{`+${lines.length - MAX_BADGE_COUNT}`}</AppText>
+        )}
+      </View>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginTop: SPACING.xs,
+  },
+});

@@ -1,0 +1,85 @@
+import { findNearest, type ParkingZone } from '@ochava/contract';
+import { FlashList } from '@shopify/flash-list';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCity } from '@/core/api/city-context';
+import { AppText } from '@/core/components/app-text';
+import { Divider } from '@/core/components/divider';
+import { ListRow } from '@/core/components/list-row';
+import { useDisplayMetrics } from '@/core/device/display-metrics';
+import { useCurrentLocation } from '@/core/device/use-current-location';
+import { SPACING } from '@/core/theme/tokens';
+
+import {
+  describeParkingZone,
+  getPaymentStatus,
+  type ParkingContext,
+} from '../data/parking-messages';
+import type { RateTier } from '../domain/rate-tiers';
+import { calculateZoneCenter } from '../domain/zone-geometry';
+import { PaymentTag } from './_payment-tag';
+import { getRateStyle } from './rate-styles';
+
+interface RowProps {
+  readonly tiers: readonly RateTier[];
+  readonly context: ParkingContext;
+  readonly onSelect: (zoneId: string) => void;
+}
+
+function ZoneRow({
+  zone,
+  tiers,
+  context,
+  onSelect,
+}: RowProps & { readonly zone: ParkingZone }): ReactNode {
+  const { t, formatMoney } = context.formatters;
+  return (
+    <ListRow
+      icon={SquareParking}
+      tone={getRateStyle(tiers, zone.ratePerHour).tone}
+      title={zone.name}
+      trailing={
+        <AppText variant="headline" weight="bold">
+          {t('parking.hourlyRate', { rate: formatMoney(zone.ratePerHour) })}
+        </AppText>
+      }
+      label={describeParkingZone(zone, context)}
+      onPress={() => onSelect(zone.id)}
+    >
+      <PaymentTag status={getPaymentStatus(zone, context)} />
+    </ListRow>
+  );
+}
+
+interface ZoneListProps extends RowProps, PropsWithChildren {
+  readonly zones: readonly ParkingZone[];
+}
+
+/** The zones, nearest first. The children scroll above the rows. */
+export function ZoneList({ zones, children, ...rowProps }: ZoneListProps): ReactNode {
+  const { insets } = useDisplayMetrics();
+  const { center } = useCity();
+  const origin = useCurrentLocation().location ?? center;
+  const sortedZones = useMemo(() => {
+    const locatedZones = zones.map((zone) => ({ ...zone, ...calculateZoneCenter(zone) }));
+    return findNearest(locatedZones, origin);
+  }, [zones, origin]);
+
+  return (
+    <FlashList
+      data={sortedZones}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ZoneRow zone={item} {...rowProps} />}
+      ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      ItemSeparatorComponent={Divider}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: insets.bottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm },
+});

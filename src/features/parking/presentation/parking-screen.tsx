@@ -1,0 +1,156 @@
+import { type ParkingResponse, type ParkingZone, type Point, toCoordinate } from '@ochava/contract';
+import { useRouter } from 'expo-router';
+import Route from 'lucide-react-native/icons/route';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useMemo } from 'react';
+
+import { useCity } from '@/core/api/city-context';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { useNow } from '@/core/api/use-now';
+import { Button } from '@/core/components/button';
+import { ConnectionBanner } from '@/core/components/connection-banner';
+import { EmptyState } from '@/core/components/empty-state';
+import { IconButton } from '@/core/components/icon-button';
+import { LocationNotice } from '@/core/components/location-notice';
+import { MapScreen } from '@/core/components/map-screen';
+import { MapLegend } from '@/core/components/map-screen/map-legend';
+import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { QueryContent } from '@/core/components/query-content';
+import { useCurrentLocation } from '@/core/device/use-current-location';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import type { MapCanvasProps, MapFocus } from '@/core/map/map-canvas-props';
+import { getPlanHref } from '@/core/navigation/hrefs';
+
+import { getParkingQuery } from '../data/parking-queries';
+import { calculateZoneCenter, isInsideZone } from '../domain/zone-geometry';
+import { MeterRow } from './_meter-row';
+import { ZoneDetail } from './_zone-detail';
+import { ZoneList } from './_zone-list';
+import { useParkingLayers } from './use-parking-layers';
+import { useParkingSelection } from './use-parking-selection';
+
+const NO_PARKING: ParkingResponse = { zones: [], meters: [] };
+const CLOCK_INTERVAL_MS = 30_000;
+
+function getZonesFocus(zones: readonly ParkingZone[], fallbackPoint: Point): MapFocus {
+  if (zones.length === 0) return { key: 'empty', coordinates: [toCoordinate(fallbackPoint)] };
+  return {
+    key: zones.map(({ id }) => id).join(),
+    coordinates: zones.flatMap(({ polygon }) => polygon),
+  };
+}
+
+function PlanTripButton({ zone }: { readonly zone: ParkingZone }): ReactNode {
+  const { t } = useFormatters();
+  const router = useRouter();
+  const destination = { ...calculateZoneCenter(zone), name: zone.name };
+  return (
+    <Button
+      icon={Route}
+      title={t('parking.planTrip')}
+      onPress={() => router.push(getPlanHref({ destination }))}
+    />
+  );
+}
+
+export function ParkingScreen(): ReactNode {
+  const formatters = useFormatters();
+  const { t } = formatters;
+  const { center, timeZone } = useCity();
+  const context = { formatters, timeZone, now: useNow(CLOCK_INTERVAL_MS) };
+  const { location } = useCurrentLocation();
+  const query = useApiQuery(getParkingQuery);
+  const parking = query.data ?? NO_PARKING;
+  const { zones, meters } = parking;
+  const { tiers, polygons, points, legendItems } = useParkingLayers(parking);
+  const { currentZone, selectedZone, selectedMeter, selectZone, selectFeature, clearSelection } =
+    useParkingSelection(parking);
+  const listedMeters = useMemo(
+    () => (selectedZone ? meters.filter((meter) => isInsideZone(meter, selectedZone)) : meters),
+    [meters, selectedZone],
+  );
+
+  const map: MapCanvasProps = {
+    scene: {
+      polygons,
+      points,
+      selection: selectedMeter
+        ? { kind: 'point', id: selectedMeter.id }
+        : selectedZone && { kind: 'polygon', id: selectedZone.id },
+    },
+    focus: getZonesFocus(selectedZone ? [selectedZone] : zones, center),
+    onFeaturePress: selectFeature,
+    onMapPress: clearSelection,
+  };
+  const legend = legendItems.length > 0 && <MapLegend items={legendItems} />;
+  const meterRow = <MeterRow meters={listedMeters} selectedMeter={selectedMeter} />;
+
+  if (selectedZone) {
+    const isCurrentZone = selectedZone === currentZone;
+    const facts = [
+      isCurrentZone && t('parking.insideZone'),
+      listedMeters.length > 0 && t('parking.meterCount', { count: listedMeters.length }),
+    ];
+    return (
+      <MapScreen
+        map={map}
+        legend={legend}
+        header={
+          <SheetHeader
+            title={selectedZone.name}
+            subtitle={facts.filter(Boolean).join(' · ') || undefined}
+            actions={
+              <IconButton
+                icon={X}
+                variant="muted"
+                label={t('parking.showAllZones')}
+                onPress={clearSelection}
+              />
+            }
+          />
+        }
+      >
+        <ConnectionBanner query={query} />
+        <ZoneDetail zone={selectedZone} context={context} />
+        {(isCurrentZone || selectedMeter) && meterRow}
+        {!isCurrentZone && <PlanTripButton zone={selectedZone} />}
+      </MapScreen>
+    );
+  }
+
+  const summary =
+    location && !currentZone
+      ? t('parking.outsideZones')
+      : t('parking.zoneCount', { count: zones.length });
+  return (
+    <MapScreen
+      map={map}
+      legend={legend}
+      sheetRatio={0.5}
+      isScrollable={false}
+      header={
+        <SheetHeader title={t('parking.title')} subtitle={zones.length > 0 ? summary : undefined} />
+      }
+    >
+      <ZoneList zones={zones} tiers={tiers} context={context} onSelect={selectZone}>
+        <QueryContent query={query} isCompact>
+          {() =>
+            zones.length + meters.length > 0 ? (
+              <LocationNotice deniedMessage={t('parking.locationDenied')} />
+            ) : (
+              <EmptyState
+                isCompact
+                icon={SquareParking}
+                tone="accent"
+                title={t('parking.empty.title')}
+                message={t('parking.empty.message')}
+              />
+            )
+          }
+        </QueryContent>
+        {(zones.length === 0 || selectedMeter) && meterRow}
+      </ZoneList>
+    </MapScreen>
+  );
+}

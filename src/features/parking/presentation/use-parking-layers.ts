@@ -1,0 +1,55 @@
+import { type ParkingResponse, toCoordinate } from '@ochava/contract';
+import { useMemo } from 'react';
+
+import type { MapLegendItem } from '@/core/components/map-screen/map-legend';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import type { MapPoint, MapPolygon } from '@/core/map/map-canvas-props';
+import { useTheme } from '@/core/theme/theme';
+
+import { buildRateTiers, type RateTier } from '../domain/rate-tiers';
+import { getRateStyle, RATE_STYLES } from './rate-styles';
+
+const METER_RADIUS = 4;
+const METER_MIN_ZOOM = 13;
+
+interface ParkingLayers {
+  readonly tiers: readonly RateTier[];
+  readonly polygons: readonly MapPolygon[];
+  readonly points: readonly MapPoint[];
+  readonly legendItems: readonly MapLegendItem[];
+}
+
+export function useParkingLayers({ zones, meters }: ParkingResponse): ParkingLayers {
+  const { t, formatMoney } = useFormatters();
+  const { colors } = useTheme();
+
+  return useMemo(() => {
+    const tiers = buildRateTiers(zones, RATE_STYLES.length);
+    const getColor = (rate: number): string => colors[getRateStyle(tiers, rate).mapColor];
+    const formatRates = (rates: readonly number[]): string =>
+      t('parking.hourlyRate', { rate: [...new Set(rates)].map(formatMoney).join('–') });
+
+    const legendItems = tiers.map(({ minRate, maxRate }): MapLegendItem => ({
+      title: formatRates([minRate, maxRate]),
+      color: getColor(minRate),
+      swatch: 'area',
+    }));
+    if (meters.length > 0)
+      legendItems.push({ title: t('parking.meterLegend'), color: colors.neutral, swatch: 'dot' });
+
+    const polygons = zones.map(({ id, polygon, ratePerHour }) => ({
+      id,
+      coordinates: polygon,
+      color: getColor(ratePerHour),
+      label: formatRates([ratePerHour]),
+    }));
+    const points = meters.map((meter) => ({
+      id: meter.id,
+      coordinate: toCoordinate(meter),
+      color: colors.neutral,
+      radius: METER_RADIUS,
+      minZoom: METER_MIN_ZOOM,
+    }));
+    return { tiers, polygons, points, legendItems };
+  }, [zones, meters, colors, t, formatMoney]);
+}

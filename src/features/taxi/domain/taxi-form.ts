@@ -1,0 +1,42 @@
+import { TAXI_NOTE_MAX_LENGTH } from '@ochava/contract';
+import {
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
+import { z } from 'zod';
+
+export interface TaxiForm {
+  readonly phone: string;
+  readonly note: string;
+}
+
+/** `text` in E.164, read as a number of the first of `countryCodes` in which it is valid. */
+function parsePhone(text: string, countryCodes: readonly string[]): string | undefined {
+  for (const defaultCountry of countryCodes.filter((code) => isSupportedCountry(code))) {
+    const phone = parsePhoneNumberFromString(text, { defaultCountry });
+    if (phone?.isValid() && phone.countryCallingCode === getCountryCallingCode(defaultCountry))
+      return phone.number;
+  }
+  return undefined;
+}
+
+/** An E.164 `phone` as it is dialled in `countryCode`. */
+export function formatPhone(phone: string, countryCode: string): string {
+  const parsedPhone = parsePhoneNumberFromString(phone);
+  return (
+    parsedPhone?.format(parsedPhone.country === countryCode ? 'NATIONAL' : 'INTERNATIONAL') ?? phone
+  );
+}
+
+export function createTaxiFormSchema(
+  countryCodes: readonly string[],
+): z.ZodType<TaxiForm, TaxiForm> {
+  return z.object({
+    phone: z
+      .string()
+      .transform((text) => parsePhone(text, countryCodes))
+      .pipe(z.string()),
+    note: z.string().trim().max(TAXI_NOTE_MAX_LENGTH),
+  });
+}

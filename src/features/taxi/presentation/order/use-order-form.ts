@@ -1,0 +1,50 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { getLocales } from 'expo-localization';
+import { useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { useCity } from '@/core/api/city-context';
+import { useAppCore } from '@/core/app-core';
+
+import { orderTaxi, type TaxiError } from '../../data/taxi-requests';
+import { type Pickup, useTaxiStore } from '../../data/taxi-store';
+import { createTaxiFormSchema, formatPhone, type TaxiForm } from '../../domain/taxi-form';
+
+type OrderError = TaxiError | 'pickupRequired';
+
+interface OrderForm {
+  readonly control: Control<TaxiForm>;
+  readonly error: OrderError | null;
+  readonly isDirty: boolean;
+  readonly isSubmitting: boolean;
+  readonly submitOrder: (pickup: Pickup | null) => void;
+}
+
+export function useOrderForm(defaultNote: string): OrderForm {
+  const core = useAppCore();
+  const taxiStore = useTaxiStore();
+  const { countryCode } = useCity();
+  const [error, setError] = useState<OrderError | null>(null);
+  const deviceRegion = getLocales()[0].regionCode ?? countryCode;
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createTaxiFormSchema([countryCode, deviceRegion])),
+    defaultValues: {
+      phone: formatPhone(taxiStore.getState().phone ?? '', countryCode),
+      note: defaultNote,
+    },
+  });
+
+  function submitOrder(pickup: Pickup | null): void {
+    setError(pickup ? null : 'pickupRequired');
+    if (!pickup) return;
+    void handleSubmit(async (values) => {
+      Keyboard.dismiss();
+      const result = await orderTaxi({ core, taxiStore }, { ...values, pickup });
+      if (result.isErr()) setError(result.error);
+    })();
+  }
+
+  const { isDirty, isSubmitting } = formState;
+  return { control, error, isDirty, isSubmitting, submitOrder };
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AccessibleGroup } from '@/core/components/accessible-group';
+import { AppText } from '@/core/components/app-text';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { LIGHT_COLORS } from '@/core/theme/colors';
+import { useTheme } from '@/core/theme/theme';
+import { RADII, SPACING } from '@/core/theme/tokens';
+
+import { describeVehicle } from '../../data/taxi-messages';
+
+interface VehicleCardProps {
+  readonly plate: string;
+  /** Null once the taxi has arrived. */
+  readonly etaMin: number | null;
+}
+
+export function VehicleCard({ plate, etaMin }: VehicleCardProps): ReactNode {
+  const formatters = useFormatters();
+  const { t, formatDuration } = formatters;
+  const { colors } = useTheme();
+
+  return (
+    <AccessibleGroup
+      label={describeVehicle({ plate, etaMin }, formatters)}
+      style={[
+        styles.card,
+        { backgroundColor: colors.primaryTint },
+        etaMin === null && styles.centeredCard,
+      ]}
+    >
+      {etaMin !== null && (
+        <View>
+          <AppText variant="caption" weight="semibold" color="primary">
+            {t(etaMin === 0 ? 'transit.arriving' : 'taxi.arrivesIn')}
+          </AppText>
+          <AppText variant="instruction">
+            {etaMin === 0 ? t('taxi.now') : formatDuration(etaMin)}
+          </AppText>
+        </View>
+      )}
+      <View style={styles.plate}>
+        <View style={styles.plateBand} />
+        <AppText variant="minutes" align="center" style={styles.plateText}>
+          {plate}
+        </AppText>
+      </View>
+    </AccessibleGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    borderRadius: RADII.card,
+  },
+  centeredCard: { justifyContent: 'center' },
+  // Drawn as the physical plate, so it is the same in both themes.
+  plate: {
+    maxWidth: '100%',
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderRadius: RADII.badge,
+    borderColor: LIGHT_COLORS.text,
+    backgroundColor: LIGHT_COLORS.surface,
+  },
+  plateBand: { height: SPACING.sm, backgroundColor: LIGHT_COLORS.favorite },
+  plateText: { paddingHorizontal: SPACING.md, paddingVertical: 6, color: LIGHT_COLORS.text },
+});

@@ -1,0 +1,113 @@
+import {
+  isTaxiStatusOpen,
+  type TaxiRequest,
+  type TaxiStatus,
+  toCoordinate,
+} from '@ochava/contract';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useCity } from '@/core/api/city-context';
+import { ConnectionBanner } from '@/core/components/connection-banner';
+import { DividedRows } from '@/core/components/divider';
+import { IconCircle } from '@/core/components/icon-circle';
+import { ListRow } from '@/core/components/list-row';
+import { MapScreen } from '@/core/components/map-screen';
+import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import type { MapMarker } from '@/core/map/map-canvas-props';
+import { LIGHT_COLORS } from '@/core/theme/colors';
+import { useTheme } from '@/core/theme/theme';
+
+import { getVehiclePlate } from '../../data/taxi-messages';
+import type { Pickup } from '../../data/taxi-store';
+import { useTaxiPolling } from '../../data/use-taxi-polling';
+import { formatPhone } from '../../domain/taxi-form';
+import { usePickupName } from '../use-pickup-name';
+import { type StatusActionHandlers, StatusActions } from './_status-actions';
+import { StatusSteps } from './_status-steps';
+import { VehicleCard } from './_vehicle-card';
+
+const STATUS_ICONS = {
+  assigned: { icon: CarTaxiFront, tone: 'warning' },
+  arrived: { icon: CarTaxiFront, tone: 'primary' },
+  cancelled: { icon: Ban, tone: 'neutral' },
+  failed: { icon: SearchX, tone: 'danger' },
+} as const;
+
+function StatusIcon({ status }: { readonly status: TaxiStatus }): ReactNode {
+  const { colors } = useTheme();
+  return status === 'searching' ? (
+    <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+  ) : (
+    <IconCircle {...STATUS_ICONS[status]} size={48} />
+  );
+}
+
+interface TaxiStatusViewProps extends StatusActionHandlers {
+  readonly request: TaxiRequest;
+  readonly pickup: Pickup;
+}
+
+export function TaxiStatusView({ request, pickup, ...handlers }: TaxiStatusViewProps): ReactNode {
+  const { t, formatClockTime } = useFormatters();
+  const { countryCode } = useCity();
+  const statusQuery = useTaxiPolling();
+  const { displayName } = usePickupName(pickup);
+  const { status, note } = request;
+  const plate = getVehiclePlate(request);
+  const pickupDetail = note || t('taxi.requestedAt', { time: formatClockTime(request.createdAt) });
+
+  const marker: MapMarker = {
+    id: 'pickup',
+    coordinate: toCoordinate(pickup),
+    size: 'large',
+    ...(status === 'arrived'
+      ? { icon: CarTaxiFront, color: LIGHT_COLORS.favorite, iconColor: LIGHT_COLORS.text }
+      : { icon: MapPin, color: LIGHT_COLORS.danger }),
+  };
+
+  return (
+    <MapScreen
+      map={{
+        scene: { markers: [marker] },
+        focus: { key: status, coordinates: [marker.coordinate] },
+      }}
+      sheetRatio={0.68}
+      header={
+        <SheetHeader
+          title={t(`taxi.status.${status}.title`)}
+          subtitle={t(`taxi.status.${status}.message`)}
+          actions={<StatusIcon status={status} />}
+        />
+      }
+      footer={<StatusActions status={status} {...handlers} />}
+    >
+      {isTaxiStatusOpen(status) && <ConnectionBanner query={statusQuery} />}
+      <StatusSteps status={status} />
+      {plate !== null && <VehicleCard plate={plate} etaMin={request.etaMin} />}
+      <DividedRows>
+        <ListRow
+          icon={MapPin}
+          tone="danger"
+          title={displayName}
+          subtitle={pickupDetail}
+          label={`${t('taxi.pickup')}: ${displayName}. ${pickupDetail}`}
+        />
+        {isTaxiStatusOpen(status) && (
+          <ListRow
+            icon={Phone}
+            tone="accent"
+            title={formatPhone(request.phone, countryCode)}
+            subtitle={t('taxi.phone')}
+          />
+        )}
+      </DividedRows>
+    </MapScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useGoBack } from '@/core/navigation/use-go-back';
+
+import { NO_TAXI_REQUEST, useTaxiStore } from '../data/taxi-store';
+import { TaxiOrder, type TaxiOrderDefaults } from './order';
+import { TaxiStatusView } from './status';
+
+export function TaxiScreen(): ReactNode {
+  const taxiStore = useTaxiStore();
+  const goBack = useGoBack();
+  const { request, pickup: orderedPickup } = useStore(taxiStore);
+  const [defaults, setDefaults] = useState<TaxiOrderDefaults>({ pickup: null, note: '' });
+  if (!request) return <TaxiOrder defaults={defaults} />;
+
+  // A retry returns the first order that arrived, whose pickup may differ from the last one sent.
+  const point = { lat: request.pickupLat, lon: request.pickupLon };
+  const isSamePoint = orderedPickup?.lat === point.lat && orderedPickup.lon === point.lon;
+  const pickup = isSamePoint ? orderedPickup : point;
+
+  return (
+    <TaxiStatusView
+      request={request}
+      pickup={pickup}
+      onRequestAgain={() => {
+        setDefaults({ pickup, note: request.note });
+        void taxiStore.saveState(NO_TAXI_REQUEST);
+      }}
+      onDone={() => {
+        goBack();
+        void taxiStore.saveState(NO_TAXI_REQUEST);
+      }}
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import { toCoordinate, toPoint, type Tour } from '@ochava/contract';
+import { useRouter } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Route from 'lucide-react-native/icons/route';
+import { type ReactNode, useMemo, useState } from 'react';
+
+import { getLinesQuery } from '@/core/api/city-queries';
+import { useApiQuery } from '@/core/api/use-api-query';
+import { useStopLookup } from '@/core/api/use-stop-lookup';
+import { Button } from '@/core/components/button';
+import { DividedRows } from '@/core/components/divider';
+import { MapScreen } from '@/core/components/map-screen';
+import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { Paragraphs } from '@/core/components/paragraphs';
+import { SectionHeading } from '@/core/components/section-heading';
+import { StopRow } from '@/core/components/stop-row';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import type { MapFeatureReference, MapScene } from '@/core/map/map-canvas-props';
+import { getPlanHref, getStopHref } from '@/core/navigation/hrefs';
+import { ON_CARD_COLOR } from '@/core/theme/colors';
+import { useTheme } from '@/core/theme/theme';
+
+import { getNumberedPoints, type TourPoint } from '../domain/tour-points';
+import { PointRow } from './_point-row';
+import { getTourSummary } from './tour-summary';
+
+interface TourDetailProps {
+  readonly tour: Tour;
+  readonly color: string;
+}
+
+export function TourDetail({ tour, color }: TourDetailProps): ReactNode {
+  const formatters = useFormatters();
+  const { t } = formatters;
+  const { colors } = useTheme();
+  const router = useRouter();
+  const findStop = useStopLookup();
+  const cityLines = useApiQuery(getLinesQuery).data;
+  const [selectedPoint, setSelectedPoint] = useState<TourPoint>();
+  const points = useMemo(() => getNumberedPoints(tour), [tour]);
+  // A later timetable can remove a stop that the tour still names.
+  const stops = useMemo(
+    () => [...new Set(tour.stopIds)].flatMap((stopId) => findStop(stopId) ?? []),
+    [tour, findStop],
+  );
+  const [start] = points;
+
+  const scene = useMemo<MapScene>(
+    () => ({
+      lines: [
+        { id: 'route', coordinates: tour.points, color: colors.text, pattern: 'dotted', width: 4 },
+      ],
+      points: [
+        ...stops.map((stop) => ({
+          id: `stop ${stop.id}`,
+          coordinate: toCoordinate(stop),
+          color: colors.surface,
+          strokeColor: colors.primary,
+        })),
+        ...points.map(({ number, coordinate }) => ({
+          id: `point ${number}`,
+          coordinate,
+          color,
+          strokeColor: ON_CARD_COLOR,
+          label: String(number),
+        })),
+      ],
+    }),
+    [tour, points, stops, color, colors],
+  );
+  const markers = selectedPoint && [
+    {
+      id: 'selection',
+      coordinate: selectedPoint.coordinate,
+      icon: MapPin,
+      color,
+      label: selectedPoint.name,
+    },
+  ];
+
+  function handleFeaturePress({ id }: MapFeatureReference): void {
+    const pressedStop = stops.find((stop) => id === `stop ${stop.id}`);
+    if (pressedStop) router.push(getStopHref(pressedStop));
+    setSelectedPoint(points.find(({ number }) => id === `point ${number}`));
+  }
+
+  function planTripTo({ coordinate, name = tour.title }: TourPoint): void {
+    router.push(getPlanHref({ destination: { ...toPoint(coordinate), name } }));
+  }
+
+  return (
+    <MapScreen
+      map={{
+        scene: { ...scene, markers },
+        focus: { key: tour.id, coordinates: tour.points },
+        onFeaturePress: handleFeaturePress,
+        onMapPress: () => setSelectedPoint(undefined),
+      }}
+      header={<SheetHeader title={tour.title} subtitle={getTourSummary(tour, formatters).text} />}
+      footer={
+        start && (
+          <Button icon={Route} title={t('tours.planToStart')} onPress={() => planTripTo(start)} />
+        )
+      }
+    >
+      <Paragraphs text={tour.description} />
+      <SectionHeading title={t('tours.places')} />
+      <DividedRows>
+        {points.map((point) => (
+          <PointRow key={point.number} point={point} color={color} />
+        ))}
+      </DividedRows>
+      {stops.length > 0 && <SectionHeading title={t('tours.stops')} />}
+      <DividedRows>
+        {stops.map((stop) => (
+          <StopRow key={stop.id} stop={stop} cityLines={cityLines} />
+        ))}
+      </DividedRows>
+    </MapScreen>
+  );
+}

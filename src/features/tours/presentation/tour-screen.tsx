@@ -1,0 +1,47 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import Landmark from 'lucide-react-native/icons/landmark';
+import type { ReactNode } from 'react';
+
+import { useApiQuery } from '@/core/api/use-api-query';
+import { EmptyState } from '@/core/components/empty-state';
+import { LoadingState } from '@/core/components/loading-state';
+import { QueryContent } from '@/core/components/query-content';
+import { Screen } from '@/core/components/screen';
+import { useFormatters } from '@/core/i18n/use-formatters';
+
+import { getToursQuery } from '../data/tour-queries';
+import { TourDetail } from './_tour-detail';
+import { getTourGradient } from './tour-colors';
+
+export function TourScreen(): ReactNode {
+  const { t } = useFormatters();
+  const router = useRouter();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery(getToursQuery);
+  const tours = query.data ?? [];
+  const tour = tours.find((candidate) => candidate.id === id);
+  if (tour) return <TourDetail tour={tour} color={getTourGradient(tours.indexOf(tour))[0]} />;
+
+  return (
+    <Screen title={t('tours.title')}>
+      <QueryContent query={query}>
+        {() =>
+          query.isFetching ? (
+            <LoadingState />
+          ) : (
+            <EmptyState
+              icon={Landmark}
+              tone="bike"
+              title={t('tours.missing.title')}
+              message={t('tours.missing.message')}
+              action={{
+                title: t('tours.missing.action'),
+                onPress: () => router.dismissTo('/tours'),
+              }}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

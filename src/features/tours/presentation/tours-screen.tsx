@@ -1,0 +1,77 @@
+import type { Tour } from '@ochava/contract';
+import { useRouter } from 'expo-router';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useApiQuery } from '@/core/api/use-api-query';
+import { AppText } from '@/core/components/app-text';
+import { CardListScreen } from '@/core/components/card-list-screen';
+import { EmptyState } from '@/core/components/empty-state';
+import { SkeletonBlock } from '@/core/components/loading-state';
+import { TouchablePanel } from '@/core/components/panel';
+import { Tag } from '@/core/components/tag';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { RADII, SPACING } from '@/core/theme/tokens';
+
+import { getToursQuery } from '../data/tour-queries';
+import { TourCover } from './_tour-cover';
+import { getTourGradient } from './tour-colors';
+import { getTourSummary } from './tour-summary';
+
+function TourCard({ tour, index }: { readonly tour: Tour; readonly index: number }): ReactNode {
+  const router = useRouter();
+  const summary = getTourSummary(tour, useFormatters());
+  return (
+    <TouchablePanel
+      label={`${tour.title}, ${summary.spokenText}`}
+      onPress={() => router.push({ pathname: '/tours/[id]', params: { id: tour.id } })}
+      style={styles.card}
+    >
+      <TourCover tour={tour} gradient={getTourGradient(index)} />
+      <View style={styles.texts}>
+        <AppText variant="headline" weight="bold">
+          {tour.title}
+        </AppText>
+        {tour.description !== '' && (
+          <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+            {tour.description}
+          </AppText>
+        )}
+        <Tag icon={Route} tone="primary" text={summary.text} />
+      </View>
+    </TouchablePanel>
+  );
+}
+
+export function ToursScreen(): ReactNode {
+  const { t } = useFormatters();
+  const router = useRouter();
+  const query = useApiQuery(getToursQuery);
+  return (
+    <CardListScreen
+      title={t('tours.title')}
+      query={query}
+      items={query.data ?? []}
+      renderItem={({ item, index }) => <TourCard tour={item} index={index} />}
+      skeleton={[0, 1].map((index) => (
+        <SkeletonBlock key={index} height={290} radius={RADII.card} />
+      ))}
+      emptyState={
+        <EmptyState
+          icon={Landmark}
+          tone="bike"
+          title={t('tours.empty.title')}
+          message={t('tours.empty.message')}
+          action={{ title: t('tours.empty.action'), onPress: () => router.push('/plan') }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  texts: { gap: 6, padding: SPACING.lg },
+});
