@@ -1,5 +1,3 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-
 import { Map as MapLibreMap, type MapGeoJSONFeature, type MapMouseEvent } from 'maplibre-gl';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
@@ -11,6 +9,15 @@ import type { SceneSource } from '@/core/map/use-scene-sources';
 
 import { findMarkerId, PreviewMarker } from './preview-marker';
 import { addSceneToStyle } from './preview-style';
+
+/** The few styles that the map needs are inline, because a JavaScript bundle alone carries no CSS file. */
+const CONTAINER_STYLE = {
+  position: 'absolute',
+  inset: 0,
+  overflow: 'clip',
+  touchAction: 'none',
+  cursor: 'grab',
+} as const;
 
 /** Updates the `data-map-state` attribute that `PreviewMapCanvas` declares. */
 function reportMapState(map: MapLibreMap, state: 'loading' | 'idle'): void {
@@ -75,6 +82,7 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
     const map = createMap(containerRef.current);
     map.touchZoomRotate.disableRotation();
     map.getCanvas().tabIndex = -1;
+    map.getCanvas().style.position = 'absolute';
     map.once('style.load', () => setLoadedMap(map));
     map.on('idle', () => reportMapState(map, 'idle'));
     map.on('click', (event) => handleClick(event));
@@ -100,7 +108,7 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
   }, [loadedMap, camera]);
 
   return (
-    <div ref={containerRef} style={{ position: 'absolute', inset: 0 }}>
+    <div ref={containerRef} style={CONTAINER_STYLE}>
       {loadedMap &&
         markers.map((marker, index) => (
           <PreviewMarker key={marker.id} map={loadedMap} marker={marker} zIndex={index} />

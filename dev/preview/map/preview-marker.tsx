@@ -22,7 +22,7 @@ export function PreviewMarker({ map, marker, zIndex }: PreviewMarkerProps): Reac
 
   useEffect(() => {
     mapMarker.setLngLat(toLngLat(marker.coordinate)).addTo(map);
-    mapMarker.getElement().style.setProperty('z-index', String(zIndex));
+    Object.assign(mapMarker.getElement().style, { position: 'absolute', top: 0, left: 0, zIndex });
     return () => {
       mapMarker.remove();
     };
