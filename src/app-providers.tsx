@@ -16,6 +16,8 @@ import { TripRuntimeProvider } from './features/guidance/presentation/trip-runti
 import { PlanningStoreContext } from './features/planning/data/planning-store';
 import { SettingsStoreContext, useSettingsStore } from './features/settings/data/settings-store';
 import { TaxiStoreContext } from './features/taxi/data/taxi-store';
+import { VoiceStoreContext } from './features/voice/data/voice-store';
+import { VoiceProvider } from './features/voice/presentation/voice-provider';
 
 interface AppProvidersProps extends PropsWithChildren {
   readonly runtime: AppRuntime;
@@ -36,7 +38,10 @@ function PreferenceProviders({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-function FeatureProviders({ runtime: { stores, trips }, children }: AppProvidersProps): ReactNode {
+function FeatureProviders({
+  runtime: { stores, trips, voice },
+  children,
+}: AppProvidersProps): ReactNode {
   return (
     <SettingsStoreContext value={stores.settingsStore}>
       <CardStoreContext value={stores.cardStore}>
@@ -44,7 +49,9 @@ function FeatureProviders({ runtime: { stores, trips }, children }: AppProviders
           <PlanningStoreContext value={stores.planningStore}>
             <BikeStoreContext value={stores.bikeStore}>
               <TripRuntimeProvider runtime={trips}>
-                <TaxiStoreContext value={stores.taxiStore}>{children}</TaxiStoreContext>
+                <TaxiStoreContext value={stores.taxiStore}>
+                  <VoiceStoreContext value={stores.voiceStore}>{children}</VoiceStoreContext>
+                </TaxiStoreContext>
               </TripRuntimeProvider>
             </BikeStoreContext>
           </PlanningStoreContext>

@@ -11,8 +11,11 @@ import { createTripRuntime, type TripRuntime } from './features/guidance/data/tr
 import { createPlanningStore, type PlanningStore } from './features/planning/data/planning-store';
 import { createSettingsStore, type SettingsStore } from './features/settings/data/settings-store';
 import { createTaxiStore, type TaxiStore } from './features/taxi/data/taxi-store';
+import { createVoiceRuntime, type VoiceRuntime } from './features/voice/data/voice-runtime';
+import { createVoiceStore, type VoiceStore } from './features/voice/data/voice-store';
 
 interface AppStores {
+  readonly voiceStore: VoiceStore;
   readonly taxiStore: TaxiStore;
   readonly bikeStore: BikeStore;
   readonly planningStore: PlanningStore;
@@ -26,6 +29,7 @@ export interface AppRuntime {
   readonly core: AppCore;
   readonly stores: AppStores;
   readonly trips: TripRuntime;
+  readonly voice: VoiceRuntime;
   /** Resolves when every store has loaded. One that cannot be read stays empty and refuses writes. */
   readonly hydration: Promise<unknown>;
 }
@@ -43,6 +47,7 @@ function followLanguageSetting({ i18n }: AppCore, settingsStore: SettingsStore):
 export function createAppRuntime(services: AppServices): AppRuntime {
   const core = createAppCore(services);
   const stores = {
+    voiceStore: createVoiceStore(core),
     taxiStore: createTaxiStore(core),
     bikeStore: createBikeStore(core),
     planningStore: createPlanningStore(core),
@@ -52,9 +57,10 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   };
   followLanguageSetting(core, stores.settingsStore);
   const trips = createTripRuntime({ core, settingsStore: stores.settingsStore });
+  const voice = createVoiceRuntime({ core, trips, ...stores });
 
   const hydration = Promise.allSettled(
     [core.serverClock, trips, ...Object.values(stores)].map((store) => store.hydration),
   );
-  return { core, stores, trips, hydration };
+  return { core, stores, trips, voice, hydration };
 }
