@@ -16,7 +16,6 @@ import { TripRuntimeProvider } from './features/guidance/presentation/trip-runti
 import { PlanningStoreContext } from './features/planning/data/planning-store';
 import { SettingsStoreContext, useSettingsStore } from './features/settings/data/settings-store';
 import { TaxiStoreContext } from './features/taxi/data/taxi-store';
-import { VoiceStoreContext } from './features/voice/data/voice-store';
 import { VoiceProvider } from './features/voice/presentation/voice-provider';
 
 interface AppProvidersProps extends PropsWithChildren {
@@ -50,7 +49,7 @@ function FeatureProviders({
             <BikeStoreContext value={stores.bikeStore}>
               <TripRuntimeProvider runtime={trips}>
                 <TaxiStoreContext value={stores.taxiStore}>
-                  <VoiceStoreContext value={stores.voiceStore}>{children}</VoiceStoreContext>
+                  <VoiceProvider runtime={voice}>{children}</VoiceProvider>
                 </TaxiStoreContext>
               </TripRuntimeProvider>
             </BikeStoreContext>

@@ -10,6 +10,23 @@ const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 /** A narrower window is treated as the phone itself. */
 const MIN_FRAMED_WINDOW_WIDTH = 500;
 
+const MAX_TAP_DISTANCE = 8;
+
+/** A mouse drag ends in a click, whereas a phone cancels the press when a gesture starts. */
+function suppressClickAfterDrag(): void {
+  let start = { clientX: 0, clientY: 0 };
+  window.addEventListener('pointerdown', (event) => (start = event), true);
+  window.addEventListener(
+    'click',
+    (event) => {
+      const isPointerClick = event.detail > 0;
+      const distance = Math.hypot(event.clientX - start.clientX, event.clientY - start.clientY);
+      if (isPointerClick && distance > MAX_TAP_DISTANCE) event.stopPropagation();
+    },
+    true,
+  );
+}
+
 /**
  * Sizes the page's body as a phone. The transform keeps dialogs, which have fixed positions, inside it.
  * A browser has no system text size, so `fontScale` zooms every text and input element instead.
@@ -24,6 +41,7 @@ export function installPhoneFrame(fontScale: number): void {
       body { flex: none; width: ${PHONE_WIDTH}px; max-height: ${PHONE_HEIGHT}px; border-radius: 44px; transform: translateZ(0); box-shadow: 0 20px 60px #10181433; }
     }`;
   document.head.append(style);
+  suppressClickAfterDrag();
 }
 
 export function createPhoneMetricsProvider(fontScale: number): ComponentType<PropsWithChildren> {
