@@ -7,7 +7,7 @@ const DAY_MS = 86_400_000;
 
 type Row = Record<string, string>;
 
-export interface NaiveVisit {
+interface NaiveVisit {
   readonly stopId: string;
   readonly stopSequence: number;
   /** Line and headsign. */

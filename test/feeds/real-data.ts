@@ -15,17 +15,13 @@ export function getDataPath(relativePath: string): string {
   return join(requireDirectory(process.env.FEEDS_DATA_DIRECTORY), relativePath);
 }
 
-/** The build directory of `cities/<cityName>`, which is built once per run. */
-export async function getRealCityBuild(cityName: string): Promise<string> {
+/** Loads `cities/<cityName>`, which is built once per run. */
+export async function loadRealCity(cityName: string): Promise<LoadedCity> {
   const outputDirectory = join(requireDirectory(process.env.FEEDS_BUILDS_DIRECTORY), cityName);
   if (!existsSync(outputDirectory)) {
     await buildCity({ cityDirectory: getDataPath(`cities/${cityName}`), outputDirectory });
   }
-  return outputDirectory;
-}
-
-export async function loadRealCity(cityName: string): Promise<LoadedCity> {
-  return loadCity(await getRealCityBuild(cityName));
+  return loadCity(outputDirectory);
 }
 
 export async function importRealTimetable(relativePath: string): Promise<Timetable> {

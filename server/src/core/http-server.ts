@@ -21,10 +21,8 @@ const MAX_PARAMETER_LENGTH = 255 * 9;
 
 /** The disabled headers matter only to HTML, and would add bytes to every JSON response. */
 const HELMET_OPTIONS: FastifyHelmetOptions = {
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-  },
+  // @fastify/helmet would parse the policy for every request, so a hook sets the constant header.
+  contentSecurityPolicy: false,
   crossOriginOpenerPolicy: false,
   originAgentCluster: false,
   referrerPolicy: false,
@@ -34,6 +32,8 @@ const HELMET_OPTIONS: FastifyHelmetOptions = {
   xPermittedCrossDomainPolicies: false,
   xXssProtection: false,
 };
+
+const CONTENT_SECURITY_POLICY = "default-src 'none';frame-ancestors 'none'";
 
 export type HttpServer = FastifyInstance<
   Server,
@@ -80,6 +80,10 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
   });
 
   await server.register(helmet, HELMET_OPTIONS);
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('content-security-policy', CONTENT_SECURITY_POLICY);
+    done();
+  });
   if (options.corsOrigins.length > 0) {
     await server.register(cors, {
       origin: options.corsOrigins,

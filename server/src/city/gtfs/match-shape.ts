@@ -11,7 +11,7 @@ import { type PlanarPoint, projectToPlane } from './shape-geometry.ts';
 /** A stop farther than this from the shape is not on it. */
 const MAX_STOP_OFFSET_M = 200;
 
-export interface VariantPath {
+interface VariantPath {
   readonly shape: readonly Coordinate[];
   /** The distance of each stop along `shape`. */
   readonly stopDistancesM: readonly number[];
