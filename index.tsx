@@ -16,9 +16,9 @@ import {
 } from '@/core/device/expo-location-service';
 import { createExpoNetworkMonitor } from '@/core/device/expo-network-monitor';
 import { createExpoNotificationService } from '@/core/device/expo-notification-service';
-import { createExpoSpeechOutput } from '@/core/device/expo-speech-output';
 import { NativeDisplayMetricsProvider } from '@/core/device/native-display-metrics-provider';
 import { createNativeScreenReader } from '@/core/device/native-screen-reader';
+import { createExpoVoice } from '@/core/device/recognition/expo-voice';
 import { NativeCameraPreview } from '@/core/device/scanner/native-camera-preview';
 import { createNativeCardScanner } from '@/core/device/scanner/native-card-scanner';
 import { NativeOcrHost } from '@/core/device/scanner/native-ocr-host';
@@ -29,7 +29,7 @@ void preventAutoHideAsync();
 
 const runtime = createAppRuntime({
   transitApi: createHttpTransitApi({ baseUrl: getApiBaseUrl(), fetchResponse: fetch }),
-  voice: createExpoSpeechOutput(),
+  voice: createExpoVoice(),
   cardScanner: createNativeCardScanner(),
   locationService: createExpoLocationService(),
   notificationService: createExpoNotificationService(),

@@ -126,6 +126,15 @@ function ControlPanel({ controls, options, voice }: ControlPanelProps): ReactNod
       <LocationControls controls={controls} />
 
       <h2>Speech</h2>
+      <form action={(form) => controls.submitTranscript(String(form.get('transcript')))}>
+        <input
+          name="transcript"
+          aria-label="Transcript"
+          placeholder="when does line 120 reach stop 4512"
+          required
+        />
+        <button>Say</button>
+      </form>
       <ul>
         {utterances.slice(-SHOWN_UTTERANCE_COUNT).map(({ text }, utteranceIndex) => (
           <li key={utteranceIndex}>{text}</li>

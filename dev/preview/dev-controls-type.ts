@@ -6,6 +6,8 @@ export interface DevControls {
     name: 'location' | 'backgroundLocation' | 'notifications' | 'camera' | 'microphone',
     status: 'granted' | 'denied' | 'undetermined',
   ): void;
+  /** What the microphone hears. If nothing starts listening within a second, Voice opens to hear it. */
+  submitTranscript(text: string): void;
   getSpokenUtterances(): string[];
   /** Moves the location along the running trip. Rejects if guidance has not been started. */
   replayItinerary(speedFactor: number): Promise<void>;

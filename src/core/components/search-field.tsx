@@ -1,12 +1,15 @@
+import Mic from 'lucide-react-native/icons/mic';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '../device/display-metrics';
 import { useTheme } from '../theme/theme';
 import { ICON_SIZES } from '../theme/tokens';
 import { IconButton } from './icon-button';
 import { InputBox, type InputBoxProps } from './input-box';
+import { useVoiceSearch } from './voice-search';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -18,31 +21,46 @@ interface SearchFieldProps extends Omit<
   readonly onChangeText: (text: string) => void;
 }
 
-/** `label` is also the placeholder. */
+/** `label` is the default placeholder. An empty field has a microphone, a filled one a clear button. */
 export function SearchField(inputProps: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { label, value, onChangeText } = inputProps;
+  const isLargeText = useIsLargeText();
+  const { label, placeholder = label, value, onChangeText } = inputProps;
+  const { partialTranscript, toggleListening } = useVoiceSearch((query) =>
+    onChangeText(query.slice(0, MAX_QUERY_LENGTH)),
+  );
+  const isListening = partialTranscript !== null;
+
+  const button =
+    value === '' || isListening ? (
+      <IconButton
+        icon={Mic}
+        variant={isListening ? 'primary' : 'muted'}
+        label={t('voice.search.label')}
+        hint={t('voice.microphoneHint')}
+        onPress={toggleListening}
+      />
+    ) : (
+      <IconButton
+        icon={X}
+        variant="muted"
+        label={t('common.clearSearch')}
+        onPress={() => onChangeText('')}
+      />
+    );
+
   return (
     <InputBox
       isRound
-      placeholder={label}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"
       maxLength={MAX_QUERY_LENGTH}
-      leading={<Search size={ICON_SIZES.small} color={colors.textSecondary} />}
-      trailing={
-        value !== '' && (
-          <IconButton
-            icon={X}
-            variant="muted"
-            label={t('common.clearSearch')}
-            onPress={() => onChangeText('')}
-          />
-        )
-      }
+      leading={!isLargeText && <Search size={ICON_SIZES.small} color={colors.textSecondary} />}
+      trailing={button}
       {...inputProps}
+      placeholder={isListening ? partialTranscript || t('voice.status.listening') : placeholder}
     />
   );
 }

@@ -1,3 +1,147 @@
 import type { voice as english } from '../en/voice';
 
-export const voice: typeof english = {};
+export const voice: typeof english = {
+  title: 'Voz',
+  prompt: '¿En qué te ayudo?',
+  promptExample: 'Prueba con “¿Cuándo pasa el autobús por aquí?”',
+  status: {
+    ready: 'Toca el micrófono para hablar',
+    listening: 'Escuchando…',
+    spoken: 'Dijiste',
+    typing: 'Escribe o elige una sugerencia',
+    typed: 'Pediste',
+  },
+  microphone: 'Hablar',
+  microphoneHint: 'Empieza o deja de escuchar. Habla después del tono',
+  useKeyboard: 'Escribir',
+  useMicrophone: 'Usar el micrófono',
+  commandField: 'Escribe una orden',
+  send: 'Enviar',
+  stopOnline: 'Desactivar el reconocimiento en línea',
+  suggestions: ['Mi saldo', 'Llévame a…', 'Poner alarma', 'Bici más cercana', 'Ayuda'],
+  search: { label: 'Buscar por voz', result: 'Resultados de {{query}}' },
+  problems: {
+    noSpeech: { title: 'No escuché nada', message: 'Toca el micrófono e inténtalo de nuevo.' },
+    denied: {
+      title: 'No hay acceso al micrófono',
+      message: 'Escribe tu orden en el campo de texto.',
+    },
+    failed: {
+      title: 'El reconocimiento de voz no está disponible',
+      message: 'Escribe tu orden en el campo de texto.',
+    },
+    downloading: {
+      title: 'Tu teléfono está descargando el español',
+      message: 'Mientras tanto, escribe tu orden en el campo de texto.',
+    },
+  },
+  choice: {
+    title: '¿Reconocer tu voz en línea?',
+    message:
+      'Este teléfono no reconoce el español por sí solo. Su servicio en línea envía lo que dices al fabricante del sistema, como Apple o Google.',
+    prompt: 'Elige una opción en la pantalla.',
+    download: { title: 'Descargar el español', subtitle: 'Así tu voz no sale de este teléfono' },
+    online: {
+      title: 'Usar el servicio en línea',
+      subtitle: 'Puedes desactivarlo en esta pantalla',
+    },
+    keyboard: { title: 'Prefiero escribir', subtitle: 'Las mismas órdenes, sin micrófono' },
+  },
+  notUnderstood: {
+    speech: 'Escuché “{{transcript}}”. Inténtalo de nuevo.',
+    caption: 'No te entendí. Inténtalo de nuevo o di “ayuda”.',
+  },
+  yes: 'Sí',
+  no: 'No',
+  sayYesOrNo: 'Di sí o no.',
+  declined: 'De acuerdo. No cambié nada.',
+  whichOne: '¿Cuál?',
+  option: 'Opción {{number}}: {{text}}.',
+  moreOnScreen_one: 'Hay {{count}} resultado más en la pantalla.',
+  moreOnScreen_other: 'Hay {{count}} resultados más en la pantalla.',
+  nothingToRepeat: 'Todavía no hay nada que repetir.',
+  opening: 'Abriendo {{screen}}.',
+  homeScreen: 'el inicio',
+  unknownLine: 'No existe la línea {{line}}. Inténtalo de nuevo.',
+  location: {
+    near: 'Estás cerca de {{name}}.',
+    denied: 'La ubicación está desactivada. Puedes permitirla en los ajustes del teléfono.',
+    unavailable: 'Tu ubicación no está disponible ahora.',
+  },
+  stop: {
+    prompt: '¿Qué parada?',
+    nearest: 'La parada más cercana',
+    toward: 'hacia {{headsign}}',
+    notFound: {
+      code: 'No existe la parada {{code}}.',
+      name: 'No encontré ninguna parada llamada {{name}}.',
+      favorite: 'Todavía no tienes paradas favoritas.',
+      here: 'No hay paradas a menos de un kilómetro.',
+    },
+    notFoundOnLine: {
+      name: 'La línea {{line}} no tiene ninguna parada llamada {{name}}.',
+      favorite: 'No tienes paradas favoritas de la línea {{line}}.',
+      here: 'La línea {{line}} no tiene paradas a menos de un kilómetro.',
+    },
+  },
+  arrivals: {
+    notServed: 'La línea {{line}} no para ahí.',
+    noneOnLine: 'La línea {{line}} no tiene llegadas en las próximas 24 horas.',
+  },
+  trip: {
+    introduction: 'Hacia {{destination}}.',
+    howToStart: 'Para salir, pregunta por voz y di “iniciar guía”.',
+    notFound: 'No encontré ningún lugar llamado {{name}}.',
+    noFavorite: 'Ninguna de tus paradas favoritas se llama “{{name}}”.',
+    expired: 'Ese viaje ya salió, así que lo planifiqué de nuevo.',
+    notRunning: 'La guía no está activa. Para planificar un viaje, di “llévame a” y un lugar.',
+    ended: 'Guía finalizada.',
+  },
+  alarms: {
+    prompt: '¿Qué alarma?',
+    list_one: 'Tienes una alarma: {{targets}}.',
+    list_other: 'Tienes {{count}} alarmas: {{targets}}.',
+    none: 'No tienes alarmas activas.',
+    notFound: 'Ninguna alarma coincide con eso.',
+    notSet: 'No puse la alarma.',
+  },
+  alerts: {
+    lineCount: '{{count}} líneas',
+    none: 'No hay cortes ni desvíos en este momento.',
+    noneOnLine: 'La línea {{line}} no tiene cortes ni desvíos en este momento.',
+  },
+  nearest: {
+    stop: 'La parada más cercana es {{name}}, número {{code}}, a {{distance}}.',
+    station: '{{name}}, a {{distance}}, tiene {{availability}}.',
+    openPoint: 'El punto de recarga abierto más cercano es {{name}}, a {{distance}}.',
+    closedPoint:
+      'Ningún punto de recarga figura abierto ahora. El más cercano es {{name}}, a {{distance}}.',
+    none: {
+      bikes: 'Ninguna estación tiene bicis en este momento.',
+      docks: 'Ninguna estación tiene anclajes libres en este momento.',
+    },
+  },
+  taxi: {
+    confirmOrder: '¿Pido un taxi?',
+    pickupAt: 'Te recoge en {{name}}',
+    pickupHere: 'Te recoge donde estás',
+    pickupPrompt: '¿Dónde te recoge el taxi?',
+    phonePrompt: '¿A qué teléfono puede llamarte el conductor?',
+    invalidPhone: 'Ese teléfono no es válido. Incluye el código de área.',
+    lastKnownStatus: 'Este es el último estado conocido.',
+    none: 'No tienes ningún pedido de taxi. Para hacerlo, di “pedir un taxi”.',
+  },
+  help: {
+    caption: 'Puedes decir',
+    speech:
+      'Puedes preguntar cuándo llega una línea a una parada, o decir “llévame a” y un lugar, y después “iniciar guía”. Pregunta por tu saldo, las tarifas, las noticias, las alertas de una línea, el precio del estacionamiento, o la parada, la bici, el anclaje o el punto de recarga más cercano. Puedes poner, consultar o cancelar alarmas, pedir o cancelar un taxi y abrir cualquier pantalla. También puedes decir “dónde estoy” o “repetir”.',
+    examples: {
+      stop: '¿Cuándo pasa el autobús por aquí?',
+      trip: 'Llévame al hospital',
+      alarm: 'Avísame en mi parada',
+      detour: '¿Hay desvíos?',
+      recharge: '¿Dónde puedo recargar?',
+      taxi: 'Pide un taxi',
+    },
+  },
+};

@@ -18,7 +18,7 @@ function matchShortAnswer({ text, coreText, intents, values }: Sentence): VoiceC
   if (intents.depart.isEqualTo(coreText) || consistsOf(intents.depart))
     return { kind: 'startGuidance' };
   if (consistsOf(intents.yes)) return { kind: 'yes' };
-  return consistsOf(intents.again) ? { kind: 'repeat' } : null;
+  return consistsOf(intents.pardon) ? { kind: 'repeat' } : null;
 }
 
 /** "Open", then nothing but a screen's name; or a name together with the word "screen". */
@@ -39,10 +39,11 @@ function matchOpenScreen(sentence: Sentence): VoiceCommand | null {
 }
 
 function matchAlarm(sentence: Sentence): VoiceCommand | null {
-  const { hasIntent } = sentence;
+  const { text, intents, hasIntent } = sentence;
+  const subject = intents.notify.removeFrom(text);
+  const isAboutOtherTopic = intents.balance.isFoundIn(subject) || intents.alerts.isFoundIn(subject);
   const isNotificationRequest =
-    (hasIntent('notify') && !hasIntent('balance') && !hasIntent('alerts')) ||
-    (hasIntent('tellWhen') && hasIntent('approach'));
+    (hasIntent('notify') && !isAboutOtherTopic) || (hasIntent('tellWhen') && hasIntent('approach'));
   if (!hasIntent('alarm') && !isNotificationRequest) return null;
   if (hasIntent('pastQuestion')) return { kind: 'listAlarms' };
 
@@ -51,7 +52,7 @@ function matchAlarm(sentence: Sentence): VoiceCommand | null {
     return { kind: 'cancelAlarm', ...values, isAll: hasIntent('all') };
   if (isNotificationRequest) return { kind: 'setAlarm', ...values };
 
-  const [textBeforeNoun = ''] = sentence.intents.alarm.splitText(sentence.coreText);
+  const [textBeforeNoun = ''] = intents.alarm.splitText(sentence.coreText);
   const isCreation = hasIntent('create') || textBeforeNoun === '';
   return isCreation && !hasIntent('alarmPlural') && !hasIntent('statusQuestion')
     ? { kind: 'setAlarm', ...values }
@@ -91,7 +92,9 @@ function findNearestTarget({ text, hasIntent, values }: Sentence): NearestTarget
   if (hasIntent('recharge')) return 'recharge';
   if (hasIntent('dock')) return 'dock';
   if (hasIntent('bike')) return 'bike';
-  return values.stopWord.isFoundIn(text) && hasIntent('nearest') ? 'stop' : null;
+  return (values.stopWord.isFoundIn(text) || hasIntent('board')) && hasIntent('nearest')
+    ? 'stop'
+    : null;
 }
 
 function matchTrip(sentence: Sentence): VoiceCommand | null {
@@ -155,13 +158,13 @@ function matchWeakTrip(sentence: Sentence): VoiceCommand | null {
     : matchTripAfter(intents.weakTrip, sentence);
 }
 
-/** Nothing but a line or a stop: "the 120", "4512". */
+/** A line or a stop with no request that is understood: "has the 120 gone by", "4512". */
 function matchBareValues(sentence: Sentence): VoiceCommand | null {
-  const { functionWord, lineWord } = sentence.values;
-  const otherWords = functionWord.removeFrom(lineWord.removeFrom(sentence.coreText));
+  const { article, lineWord } = sentence.values;
   const { line, stop } = extractLineAndStop(sentence);
-  const isBare = /^[a-z]?[\d ]+[a-z]?$/.test(otherWords);
-  return (line && stop) || (isBare && (line ?? stop)) ? { kind: 'arrivals', line, stop } : null;
+  const valuePattern = new RegExp(`(?:^|(?:${article.source}|${lineWord.source}) )[a-z]?\\d`);
+  const hasValue = (line ?? stop) !== null && valuePattern.test(sentence.coreText);
+  return hasValue ? { kind: 'arrivals', line, stop } : null;
 }
 
 /** The screens that no other command opens. */
@@ -171,6 +174,10 @@ function matchMentionedScreen({ text, coreText, screens }: Sentence): VoiceComma
       screens[name].isFoundIn(text),
     ) ?? SCREEN_NAMES.find((name) => screens[name].isEqualTo(coreText));
   return screen ? { kind: 'openScreen', screen } : null;
+}
+
+function matchAgain({ hasIntent }: Sentence): VoiceCommand | null {
+  return hasIntent('again') ? { kind: 'repeat' } : null;
 }
 
 /** The first rule that matches decides, so the rules with the most specific phrases come first. */
@@ -188,4 +195,5 @@ export const COMMAND_RULES: readonly CommandRule[] = [
   matchWeakTrip,
   matchBareValues,
   matchMentionedScreen,
+  matchAgain,
 ];

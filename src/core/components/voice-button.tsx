@@ -1,0 +1,20 @@
+import { useRouter } from 'expo-router';
+import Mic from 'lucide-react-native/icons/mic';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from './icon-button';
+
+/** Opens Voice from a screen where the rider has a next thing to say. */
+export function VoiceButton(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <IconButton
+      icon={Mic}
+      label={t('home.askByVoice')}
+      hint={t('home.askByVoiceHint')}
+      onPress={() => router.push('/voice')}
+    />
+  );
+}

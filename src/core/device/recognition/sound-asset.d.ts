@@ -1,0 +1,4 @@
+declare module '*.wav' {
+  const assetModuleId: number;
+  export default assetModuleId;
+}

@@ -1,0 +1,68 @@
+import { getAlertsQuery } from '@/core/api/city-queries';
+import { getStopHref } from '@/core/navigation/hrefs';
+import { type ArrivalGroup, groupArrivals } from '@/core/transit/arrival-groups';
+import { describeArrivalGroup } from '@/core/transit/arrival-messages';
+import { getArrivalsQuery } from '@/features/arrivals/data/arrivals-queries';
+
+import { addOutdatedNotice, loadCurrentData } from './load-data';
+import { joinSentences, MAX_SPOKEN_ITEM_COUNT } from './questions';
+import type { ResolvedStop } from './resolve-stop';
+import type { ReplyContext, VoiceReply } from './voice-reply';
+
+interface StopArrivals extends Pick<VoiceReply, 'outdatedNotice'> {
+  readonly groups: readonly ArrivalGroup[];
+}
+
+export async function loadStopArrivals(
+  context: ReplyContext,
+  { stop, lines }: ResolvedStop,
+): Promise<StopArrivals> {
+  const [{ data, outdatedNotice }, alerts] = await Promise.all([
+    loadCurrentData(context, (transitApi) => getArrivalsQuery(transitApi, stop.id)),
+    loadCurrentData(context, getAlertsQuery).catch(() => ({ data: [] })),
+  ]);
+  const groups = groupArrivals(data.arrivals, alerts.data, context.getNow()).filter(
+    ({ line }) => lines.length === 0 || lines.some(({ id }) => id === line.id),
+  );
+  return { groups, outdatedNotice };
+}
+
+/** The arrivals in sentences, or the reason why there are none. */
+export function describeStopArrivals(
+  { t, formatters }: ReplyContext,
+  { stop, lines }: ResolvedStop,
+  { groups, outdatedNotice }: StopArrivals,
+): string {
+  const line = formatters.formatList(lines.map(({ shortName }) => shortName));
+  if (groups.length === 0) {
+    if (line && !lines.some(({ id }) => stop.lineIds.includes(id)))
+      return t('voice.arrivals.notServed', { line });
+    if (outdatedNotice) return t('arrivals.cacheExpiredMessage');
+    return line ? t('voice.arrivals.noneOnLine', { line }) : t('arrivals.noArrivalsMessage');
+  }
+
+  const spokenGroups = groups
+    .slice(0, MAX_SPOKEN_ITEM_COUNT)
+    .map((group) => (line ? group : { ...group, running: group.running.slice(0, 1) }));
+  const count = groups.length - spokenGroups.length;
+  return joinSentences(
+    ...spokenGroups.map((group) => describeArrivalGroup(formatters, group)),
+    count > 0 && t('voice.moreOnScreen', { count }),
+  );
+}
+
+export async function replyWithArrivals(
+  context: ReplyContext,
+  resolvedStop: ResolvedStop,
+): Promise<VoiceReply> {
+  const { stop } = resolvedStop;
+  const arrivals = await loadStopArrivals(context, resolvedStop);
+  const description = describeStopArrivals(context, resolvedStop, arrivals);
+  return addOutdatedNotice(arrivals, {
+    speech: `${stop.name}. ${description}`,
+    caption: arrivals.groups.length > 0 ? stop.name : `${stop.name}. ${description}`,
+    arrivalGroups: arrivals.groups.slice(0, MAX_SPOKEN_ITEM_COUNT),
+    href: getStopHref(stop),
+    refreshReply: (nextContext) => replyWithArrivals(nextContext, resolvedStop),
+  });
+}

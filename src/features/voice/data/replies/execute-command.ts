@@ -1,0 +1,116 @@
+import type { Href } from 'expo-router';
+import type { ParseKeys } from 'i18next';
+
+import { isStateChanging, type ScreenName, type VoiceCommand } from '../../domain/voice-command';
+import { cancelAlarm, replyWithAlarms, setAlarm } from './alarm-replies';
+import { replyWithArrivals } from './arrival-replies';
+import { endGuidance, replyWithTripStatus, startGuidance } from './guidance-replies';
+import {
+  replyWithAlerts,
+  replyWithBalances,
+  replyWithFares,
+  replyWithLineRoute,
+  replyWithNews,
+} from './information-replies';
+import { replyAboutNearby } from './nearby-replies';
+import { resolveStop } from './resolve-stop';
+import { replyWithTaxiStatus, requestTaxiCancellation, requestTaxiOrder } from './taxi-replies';
+import { planTrip } from './trip-replies';
+import type { ReplyContext, VoiceReply } from './voice-reply';
+
+const SCREENS = {
+  addCard: { href: '/cards/add', titleKey: 'cards.addCard' },
+  recharge: { href: '/recharge', titleKey: 'recharge.title' },
+  cards: { href: '/cards', titleKey: 'cards.title' },
+  arrivals: { href: '/arrivals', titleKey: 'arrivals.title' },
+  plan: { href: '/plan', titleKey: 'planning.title' },
+  tours: { href: '/tours', titleKey: 'tours.title' },
+  lines: { href: '/lines', titleKey: 'lines.title' },
+  alerts: { href: '/alerts', titleKey: 'alerts.title' },
+  bikes: { href: '/bikes', titleKey: 'bikes.title' },
+  parking: { href: '/parking', titleKey: 'parking.title' },
+  taxi: { href: '/taxi', titleKey: 'taxi.title' },
+  fares: { href: '/fares', titleKey: 'fares.title' },
+  news: { href: '/news', titleKey: 'news.title' },
+  alarms: { href: '/alarms', titleKey: 'alarms.title' },
+  guidance: { href: '/guidance', titleKey: 'guidance.title' },
+  settings: { href: '/settings', titleKey: 'settings.title' },
+  about: { href: '/about', titleKey: 'settings.about.link' },
+  home: { href: '/', titleKey: 'voice.homeScreen' },
+} as const satisfies Record<ScreenName, { href: Href; titleKey: ParseKeys }>;
+
+const EXAMPLE_TOPICS = ['stop', 'trip', 'alarm', 'detour', 'recharge', 'taxi'] as const;
+
+function replyWithHelp({ t }: ReplyContext): VoiceReply {
+  const rows = EXAMPLE_TOPICS.map((topic) => ({ topic, title: t(`voice.help.examples.${topic}`) }));
+  return { speech: t('voice.help.speech'), caption: t('voice.help.caption'), rows };
+}
+
+function buildReply(
+  context: ReplyContext,
+  command: VoiceCommand,
+): VoiceReply | Promise<VoiceReply> | null {
+  switch (command.kind) {
+    case 'arrivals':
+      return resolveStop(context, { ...command, continueWithStop: replyWithArrivals });
+    case 'planTrip':
+      return planTrip(context, command);
+    case 'startGuidance':
+      return startGuidance(context);
+    case 'endGuidance':
+      return endGuidance(context);
+    case 'tripStatus':
+      return replyWithTripStatus(context);
+    case 'balance':
+      return replyWithBalances(context);
+    case 'setAlarm':
+      return setAlarm(context, command);
+    case 'listAlarms':
+      return replyWithAlarms(context);
+    case 'cancelAlarm':
+      return cancelAlarm(context, command);
+    case 'alerts':
+      return replyWithAlerts(context, command.line);
+    case 'lineRoute':
+      return replyWithLineRoute(context, command.line);
+    case 'nearest':
+      return replyAboutNearby(context, command.target);
+    case 'parkingRate':
+    case 'whereAmI':
+      return replyAboutNearby(context, command.kind);
+    case 'fares':
+      return replyWithFares(context);
+    case 'news':
+      return replyWithNews(context);
+    case 'orderTaxi':
+      return requestTaxiOrder(context);
+    case 'cancelTaxi':
+      return requestTaxiCancellation(context);
+    case 'taxiStatus':
+      return replyWithTaxiStatus(context);
+    case 'help':
+      return replyWithHelp(context);
+    case 'openScreen': {
+      const { href, titleKey } = SCREENS[command.screen];
+      return { speech: context.t('voice.opening', { screen: context.t(titleKey) }), href };
+    }
+    case 'repeat':
+    case 'yes':
+    case 'no':
+    case 'unknown':
+      return null;
+  }
+}
+
+/** Yields null for a command that has no meaning without the dialogue before it. */
+export async function executeCommand(
+  context: ReplyContext,
+  command: VoiceCommand,
+): Promise<VoiceReply | null> {
+  const reply = await buildReply(context, command);
+  if (!reply || isStateChanging(command)) return reply;
+  return {
+    ...reply,
+    refreshReply: async (nextContext) => (await executeCommand(nextContext, command)) ?? reply,
+  };
+}

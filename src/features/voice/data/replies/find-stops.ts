@@ -1,0 +1,82 @@
+import { findNearbyStops, type Line, type Stop } from '@ochava/contract';
+
+import { getStopsQuery } from '@/core/api/city-queries';
+import { resolveFavoriteStop } from '@/features/arrivals/domain/favorite-stop';
+import { createStopIndex, searchStops } from '@/features/arrivals/domain/stop-search';
+
+import { isSameName } from '../../domain/match-names';
+import { parsePlaceAnswer, removeStreetWords } from '../../domain/parse-answer';
+import type { StopReference } from '../../domain/voice-command';
+import { findLocation, loadCachedData } from './load-data';
+import type { ReplyContext, ReplyRow } from './voice-reply';
+
+/** @param label - Omit it for every favorite. "work" also matches the label "My work". */
+export function findFavoriteStops(
+  { favoriteStopStore, formatters }: ReplyContext,
+  stops: readonly Stop[],
+  label?: string,
+): Stop[] {
+  return favoriteStopStore
+    .getState()
+    .favorites.filter(
+      (favorite) =>
+        label === undefined ||
+        isSameName(parsePlaceAnswer(favorite.label, formatters.language) ?? '', label),
+    )
+    .flatMap((favorite) => resolveFavoriteStop(favorite, stops) ?? []);
+}
+
+function findNamedStops(context: ReplyContext, stops: readonly Stop[], name: string): Stop[] {
+  const favoriteStops = findFavoriteStops(context, stops, name);
+  if (favoriteStops.length > 0) return favoriteStops;
+
+  const origin = context.core.locationStore.getState().location ?? context.city.center;
+  const stopIndex = createStopIndex(stops, origin);
+  const matches = searchStops(stopIndex, name);
+  const exactMatches = matches.filter((stop) => isSameName(stop.name, name));
+  if (matches.length > 0) return exactMatches.length > 0 ? exactMatches : matches;
+  return searchStops(stopIndex, removeStreetWords(name, context.formatters.language));
+}
+
+/**
+ * The stops that `reference` can mean, nearest first; null if that takes an unavailable location.
+ *
+ * @param lines - If not empty, only their stops match, unless `reference` is a code.
+ */
+export async function findStops(
+  context: ReplyContext,
+  reference: StopReference,
+  lines: readonly Line[],
+): Promise<Stop[] | null> {
+  const allStops = await loadCachedData(context, getStopsQuery);
+  const stops =
+    lines.length === 0
+      ? allStops
+      : allStops.filter(({ lineIds }) => lines.some(({ id }) => lineIds.includes(id)));
+
+  switch (reference.kind) {
+    case 'code':
+      return allStops.filter(({ code }) => Number(code) === Number(reference.code));
+    case 'name':
+      return findNamedStops(context, stops, reference.name);
+    case 'favorite':
+      return findFavoriteStops(context, stops);
+    case 'here': {
+      const location = await findLocation(context);
+      return location && findNearbyStops(stops, location).slice(0, 1);
+    }
+  }
+}
+
+/** The destination tells apart the two stops of one corner, which share a name. */
+export function createStopRow({ t }: ReplyContext, stop: Stop, lines: readonly Line[]): ReplyRow {
+  const direction = lines
+    .filter(({ id }) => stop.lineIds.includes(id))
+    .flatMap(({ directions }) => directions)
+    .find(({ stopIds }) => stopIds.slice(0, -1).includes(stop.id));
+  const details = [
+    t('transit.stopCode', { code: stop.code }),
+    direction && t('voice.stop.toward', { headsign: direction.headsign }),
+  ];
+  return { topic: 'stop', title: stop.name, subtitle: details.filter(Boolean).join(' · ') };
+}

@@ -1,0 +1,144 @@
+import { getAlertText, isAlertActive } from '@ochava/contract';
+import type { Href } from 'expo-router';
+
+import { getAlertsQuery, getFaresQuery, getLinesQuery } from '@/core/api/city-queries';
+import { getLineHref } from '@/core/navigation/hrefs';
+import { describeAlertKind, describeAlertPeriod } from '@/core/transit/alert-messages';
+import {
+  formatBalanceStatus,
+  formatSpokenBalances,
+  getCardName,
+} from '@/features/cards/data/balance-messages';
+import { refreshBalances } from '@/features/cards/data/refresh-balances';
+import { findRideFare, getBalanceDisplay } from '@/features/cards/domain/balance-display';
+import { getLineTitle } from '@/features/lines/domain/line-search';
+import { getLatestNewsQuery } from '@/features/news/data/news-queries';
+
+import { matchLines } from '../../domain/match-names';
+import { addOutdatedNotice, loadCachedData, loadCurrentData } from './load-data';
+import { askChoice, joinSentences, MAX_SPOKEN_ITEM_COUNT } from './questions';
+import { replyUnknownLine } from './resolve-stop';
+import type { ReplyContext, ReplyOption, ReplyRow, VoiceReply } from './voice-reply';
+
+interface SpokenList {
+  readonly introduction?: string;
+  readonly items: readonly (ReplyRow & { readonly speech: string })[];
+  readonly emptySpeech: string;
+  readonly href: Href;
+}
+
+/** Reads the first items, and says how many more the screen has. */
+function replyWithList(
+  { t }: ReplyContext,
+  { introduction, items, emptySpeech, href }: SpokenList,
+): VoiceReply {
+  if (items.length === 0) return { speech: emptySpeech, href };
+  const rows = items.slice(0, MAX_SPOKEN_ITEM_COUNT);
+  const count = items.length - rows.length;
+  const speech = joinSentences(
+    introduction,
+    ...rows.map((row) => row.speech),
+    count > 0 && t('voice.moreOnScreen', { count }),
+  );
+  return { speech, rows, href };
+}
+
+export async function replyWithBalances(context: ReplyContext): Promise<VoiceReply> {
+  const { t, formatters, core, cardStore, city } = context;
+  const [refreshResult, fares] = await Promise.all([
+    refreshBalances({ transitApi: core.transitApi, cardStore }),
+    loadCachedData(context, getFaresQuery).catch(() => []),
+  ]);
+  const { cards } = cardStore.getState();
+  const rideFare = findRideFare(city, fares);
+  const isOutdated = refreshResult.isErr();
+  const now = context.getNow();
+
+  const rows = cards.map((card): ReplyRow => {
+    const display = getBalanceDisplay(card, rideFare);
+    const row = { title: getCardName(t, card), subtitle: formatBalanceStatus(t, display) };
+    if (display.kind === 'unknown') return { ...row, topic: 'card' };
+    const time = formatters.formatTimestamp(display.balanceAt, now);
+    const subtitle = isOutdated ? t('cards.balance.asOf', { time }) : row.subtitle;
+    return { ...row, topic: 'card', subtitle, value: formatters.formatMoney(display.amount) };
+  });
+  const speech = formatSpokenBalances(cards, { formatters, rideFare, now, isOutdated });
+  return { speech, rows, href: '/cards' };
+}
+
+export async function replyWithAlerts(
+  context: ReplyContext,
+  line: string | null,
+): Promise<VoiceReply> {
+  const { t, formatters } = context;
+  const allLines = await loadCachedData(context, getLinesQuery);
+  const lineIds = line ? matchLines(allLines, line).map(({ id }) => id) : [];
+  if (line && lineIds.length === 0) return replyUnknownLine(context, line);
+
+  const alerts = await loadCurrentData(context, getAlertsQuery);
+  const now = context.getNow();
+  const items = alerts.data
+    .filter((alert) => isAlertActive(alert, now))
+    .filter((alert) => !line || alert.lineIds.some((id) => lineIds.includes(id)))
+    .map((alert) => {
+      const { title } = getAlertText(alert, formatters.language);
+      const names = allLines
+        .filter(({ id }) => alert.lineIds.includes(id))
+        .map(({ shortName }) => shortName);
+      const lines =
+        names.length > MAX_SPOKEN_ITEM_COUNT
+          ? t('voice.alerts.lineCount', { count: names.length })
+          : t('transit.lines', { count: names.length, lines: formatters.formatList(names) });
+      const kind = describeAlertKind(formatters, alert);
+      const period = describeAlertPeriod(formatters, alert, { now, style: 'spoken' });
+      const speech = `${kind}, ${lines}: ${title}. ${period}.`;
+      return { topic: alert.kind, title, subtitle: `${kind} · ${lines}`, speech };
+    });
+
+  const reply = replyWithList(context, {
+    introduction: `${t('home.activeAlerts', { count: items.length })}.`,
+    items,
+    emptySpeech: line ? t('voice.alerts.noneOnLine', { line }) : t('voice.alerts.none'),
+    href: { pathname: '/alerts', params: lineIds.length === 1 ? { lineId: lineIds[0] } : {} },
+  });
+  return addOutdatedNotice(alerts, reply);
+}
+
+export async function replyWithLineRoute(context: ReplyContext, name: string): Promise<VoiceReply> {
+  const { t } = context;
+  const lines = matchLines(await loadCachedData(context, getLinesQuery), name);
+  const options = lines.map((line): ReplyOption => {
+    const title = t('transit.line', { line: line.shortName });
+    const row: ReplyRow = { topic: 'trip', line, title, subtitle: getLineTitle(line) };
+    const speech = `${title}: ${row.subtitle}. ${t('lines.stopCount', { count: line.stopIds.length })}.`;
+    return { ...row, action: () => ({ speech, rows: [row], href: getLineHref(line.id) }) };
+  });
+  if (options.length > 1) return askChoice(context, t('voice.whichOne'), options);
+  return options[0]?.action(context) ?? replyUnknownLine(context, name);
+}
+
+export async function replyWithFares(context: ReplyContext): Promise<VoiceReply> {
+  const { t, formatters, city } = context;
+  const fares = await loadCurrentData(context, getFaresQuery);
+  const busFares = fares.data.filter(({ id }) => id === city.fareRules.busFareId);
+  const items = [...new Set([...busFares, ...fares.data])].map(({ name, amount, validity }) => ({
+    topic: 'fare' as const,
+    title: name,
+    subtitle: validity,
+    value: amount === 0 ? t('fares.free') : formatters.formatMoney(amount),
+    speech: `${name}: ${amount === 0 ? t('fares.free') : formatters.formatSpokenMoney(amount)}.`,
+  }));
+  const emptySpeech = t('fares.empty.message');
+  return addOutdatedNotice(fares, replyWithList(context, { items, emptySpeech, href: '/fares' }));
+}
+
+export async function replyWithNews(context: ReplyContext): Promise<VoiceReply> {
+  const { t, formatters, getNow } = context;
+  const page = await loadCurrentData(context, getLatestNewsQuery);
+  const items = page.data.news.map(({ title, publishedAt }) => {
+    const day = formatters.formatDay(publishedAt, getNow());
+    return { topic: 'news' as const, title, subtitle: day, speech: `${day}: ${title}.` };
+  });
+  const emptySpeech = `${t('news.empty.title')}.`;
+  return addOutdatedNotice(page, replyWithList(context, { items, emptySpeech, href: '/news' }));
+}

@@ -1,0 +1,67 @@
+import type { Point } from '@ochava/contract';
+import type { UseQueryOptions } from '@tanstack/react-query';
+
+import type { TransitApi } from '@/core/api/transit-api';
+import { waitForDuration } from '@/core/wait-for-duration';
+
+import { getReplyCaption, type ReplyContext, type VoiceReply } from './voice-reply';
+
+type QueryFactory<Data> = (transitApi: TransitApi) => UseQueryOptions<Data>;
+
+interface CurrentData<Data> extends Pick<VoiceReply, 'outdatedNotice'> {
+  readonly data: Data;
+}
+
+/** The device's copy at any age; the server is asked only if there is none. */
+export function loadCachedData<Data>(
+  { core }: Pick<ReplyContext, 'core'>,
+  getQuery: QueryFactory<Data>,
+): Promise<Data> {
+  return core.queryClient.query({ ...getQuery(core.transitApi), staleTime: 'static' });
+}
+
+/** The server's data or, if the call fails, the device's copy with a notice. Rejects if neither exists. */
+export async function loadCurrentData<Data>(
+  { core, t, formatters, getNow }: ReplyContext,
+  getQuery: QueryFactory<Data>,
+): Promise<CurrentData<Data>> {
+  const { queryClient, transitApi } = core;
+  const query = { ...getQuery(transitApi), staleTime: 0 };
+  const startMs = Date.now();
+  try {
+    await queryClient.query(query);
+    // A first call can return the stored copy, whose timestamp the persister sets one timer later.
+    // The second call fetches only if the data is older than the first call.
+    await waitForDuration(0);
+    const elapsedMs = Date.now() - startMs;
+    return { data: await queryClient.query({ ...query, staleTime: elapsedMs + 1 }) };
+  } catch (error) {
+    const state = queryClient.getQueryState<Data>(query.queryKey);
+    if (state?.data === undefined || !state.error) throw error;
+    const time = formatters.formatTimestamp(new Date(state.dataUpdatedAt), getNow());
+    const message = t('errors.lastUpdated', { time });
+    return { data: state.data, outdatedNotice: { title: t(state.error.messageKey), message } };
+  }
+}
+
+/** Makes `reply` begin with the age of its data, if that is outdated. */
+export function addOutdatedNotice(
+  { outdatedNotice }: Pick<VoiceReply, 'outdatedNotice'>,
+  reply: VoiceReply,
+): VoiceReply {
+  if (!outdatedNotice) return reply;
+  const speech = `${outdatedNotice.title}. ${outdatedNotice.message}. ${reply.speech}`;
+  return { ...reply, caption: getReplyCaption(reply), speech, outdatedNotice };
+}
+
+/** Asks for the permission on its first use. Null without the permission or a fix. */
+export async function findLocation({ core }: ReplyContext): Promise<Point | null> {
+  const permission = await core.locationStore.getState().requestPermission();
+  const fix = permission === 'granted' ? await core.locationService.getCurrentLocation() : null;
+  return fix && { lat: fix.lat, lon: fix.lon };
+}
+
+export function describeMissingLocation({ core, t }: ReplyContext): string {
+  const isGranted = core.locationStore.getState().permission === 'granted';
+  return t(isGranted ? 'voice.location.unavailable' : 'voice.location.denied');
+}

@@ -1,0 +1,156 @@
+import { findNearest, getMinuteOfWeek, type Place, type Point } from '@ochava/contract';
+
+import { getStopsQuery } from '@/core/api/city-queries';
+import { getPlaceAtQuery } from '@/core/api/place-queries';
+import { getStopHref } from '@/core/navigation/hrefs';
+import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
+import {
+  findNearestUsableStation,
+  isStationStale,
+  type StationResource,
+} from '@/features/bikes/domain/station-availability';
+import { describeParkingZone, getPaymentStatus } from '@/features/parking/data/parking-messages';
+import { getParkingQuery } from '@/features/parking/data/parking-queries';
+import { findZoneAt } from '@/features/parking/domain/zone-geometry';
+import { getRechargePointsQuery } from '@/features/recharge/data/recharge-queries';
+import { findNearestOpenPoint } from '@/features/recharge/domain/nearby-points';
+
+import type { NearestTarget } from '../../domain/voice-command';
+import {
+  addOutdatedNotice,
+  describeMissingLocation,
+  findLocation,
+  loadCachedData,
+  loadCurrentData,
+} from './load-data';
+import { joinSentences } from './questions';
+import type { Continuation, ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
+
+/** Null also if the server cannot be reached. */
+export function findPlaceAt(context: ReplyContext, location: Point): Promise<Place | null> {
+  return loadCachedData(context, (api) => getPlaceAtQuery(api, location)).catch(() => null);
+}
+
+async function replyWithNearestStop(context: ReplyContext, location: Point): Promise<VoiceReply> {
+  const { t, formatters } = context;
+  const [stop] = findNearest(await loadCachedData(context, getStopsQuery), location, {
+    maxCount: 1,
+  });
+  if (!stop) return { speech: t('voice.stop.notFound.here') };
+
+  const { name, code, distanceM } = stop;
+  const distance = formatters.formatSpokenDistance(distanceM);
+  const subtitle = t('transit.stopCode', { code });
+  return {
+    speech: t('voice.nearest.stop', { name, code, distance }),
+    rows: [{ topic: 'stop', title: name, subtitle, value: formatters.formatDistance(distanceM) }],
+    href: getStopHref(stop),
+  };
+}
+
+async function replyWithNearestStation(
+  context: ReplyContext,
+  location: Point,
+  resource: StationResource,
+): Promise<VoiceReply> {
+  const { t, formatters, getNow } = context;
+  const stations = await loadCurrentData(context, getBikeStationsQuery);
+  const station = findNearestUsableStation(stations.data, location, resource);
+  if (!station)
+    return addOutdatedNotice(stations, {
+      speech: t(`voice.nearest.none.${resource}`),
+      href: '/bikes',
+    });
+
+  const { id, name, distanceM, updatedAt } = station;
+  const subtitle = t(`bikes.station.${resource}`, { count: station[resource] });
+  const distance = formatters.formatSpokenDistance(distanceM);
+  const time = formatters.formatTimestamp(updatedAt, getNow());
+  const isStale = !stations.outdatedNotice && isStationStale(station, getNow());
+  return addOutdatedNotice(stations, {
+    speech: joinSentences(
+      t('voice.nearest.station', { name, distance, availability: subtitle }),
+      isStale && `${t('errors.lastUpdated', { time })}.`,
+    ),
+    rows: [{ topic: 'bike', title: name, subtitle, value: formatters.formatDistance(distanceM) }],
+    href: { pathname: '/bikes', params: { stationId: id, resource } },
+  });
+}
+
+async function replyWithRechargePoint(context: ReplyContext, location: Point): Promise<VoiceReply> {
+  const { t, formatters, city, getNow } = context;
+  const points = await loadCurrentData(context, getRechargePointsQuery);
+  const minuteOfWeek = getMinuteOfWeek(getNow(), city.timeZone);
+  const openPoint = findNearestOpenPoint(points.data, location, minuteOfWeek);
+  const point = openPoint ?? findNearest(points.data, location, { maxCount: 1 })[0];
+  if (!point) return { speech: t('recharge.empty.message') };
+
+  const { id, name, distanceM } = point;
+  const distance = formatters.formatSpokenDistance(distanceM);
+  const subtitle = t(openPoint ? 'recharge.openNow' : 'recharge.noneOpen.title');
+  return addOutdatedNotice(points, {
+    speech: t(`voice.nearest.${openPoint ? 'openPoint' : 'closedPoint'}`, { name, distance }),
+    rows: [
+      { topic: 'recharge', title: name, subtitle, value: formatters.formatDistance(distanceM) },
+    ],
+    href: { pathname: '/recharge', params: { id } },
+  });
+}
+
+async function replyWithParkingRate(context: ReplyContext, location: Point): Promise<VoiceReply> {
+  const { t, formatters, city, getNow } = context;
+  const parking = await loadCurrentData(context, getParkingQuery);
+  const zone = findZoneAt(parking.data.zones, location);
+  if (!zone)
+    return addOutdatedNotice(parking, {
+      speech: `${t('parking.outsideZones')}.`,
+      href: '/parking',
+    });
+
+  const parkingContext = { formatters, now: getNow(), timeZone: city.timeZone };
+  const subtitle = getPaymentStatus(zone, parkingContext).text;
+  const value = t('parking.hourlyRate', { rate: formatters.formatMoney(zone.ratePerHour) });
+  return addOutdatedNotice(parking, {
+    speech: describeParkingZone(zone, parkingContext),
+    rows: [{ topic: 'parking', title: zone.name, subtitle, value }],
+    href: '/parking',
+  });
+}
+
+/** Offline, the nearest stop alone says where the rider is. */
+async function replyWithPosition(context: ReplyContext, location: Point): Promise<VoiceReply> {
+  const [place, { speech, rows = [] }] = await Promise.all([
+    findPlaceAt(context, location),
+    replyWithNearestStop(context, location),
+  ]);
+  if (!place) return { speech, rows, href: '/arrivals' };
+
+  const placeRow: ReplyRow = { topic: 'location', title: place.name, subtitle: place.detail ?? '' };
+  return {
+    speech: joinSentences(context.t('voice.location.near', { name: place.name }), speech),
+    rows: [placeRow, ...rows],
+    href: '/arrivals',
+  };
+}
+
+const NEARBY_REPLIES: Readonly<
+  Record<NearestTarget | 'parkingRate' | 'whereAmI', Continuation<Point>>
+> = {
+  stop: replyWithNearestStop,
+  bike: (context, location) => replyWithNearestStation(context, location, 'bikes'),
+  dock: (context, location) => replyWithNearestStation(context, location, 'docks'),
+  recharge: replyWithRechargePoint,
+  parkingRate: replyWithParkingRate,
+  whereAmI: replyWithPosition,
+};
+
+/** Answers a question about the rider's surroundings. */
+export async function replyAboutNearby(
+  context: ReplyContext,
+  subject: keyof typeof NEARBY_REPLIES,
+): Promise<VoiceReply> {
+  const location = await findLocation(context);
+  return location
+    ? NEARBY_REPLIES[subject](context, location)
+    : { speech: describeMissingLocation(context) };
+}

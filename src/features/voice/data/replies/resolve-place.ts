@@ -1,0 +1,111 @@
+import { type Place, PLACE_QUERY_MAX_LENGTH } from '@ochava/contract';
+
+import { getStopsQuery } from '@/core/api/city-queries';
+import { getPlaceSearchQuery } from '@/core/api/place-queries';
+
+import { isSameName, matchPlaces } from '../../domain/match-names';
+import {
+  isBarePlace,
+  isPersonalPlace,
+  parsePlaceAnswer,
+  parseSearchQuery,
+} from '../../domain/parse-answer';
+import { findFavoriteStops } from './find-stops';
+import { loadCachedData } from './load-data';
+import { askChoice, askQuestion, MAX_SPOKEN_ITEM_COUNT } from './questions';
+import type { Answer, Continuation, ReplyContext, ReplyOption, VoiceReply } from './voice-reply';
+
+export interface PlaceRequest {
+  readonly prompt: string;
+  readonly continueWithPlace: Continuation<Place>;
+}
+
+/** Lets "take me home" mean the favorite stop that is labelled "Home". */
+async function findFavoritePlaces(context: ReplyContext, label: string): Promise<Place[]> {
+  const stops = await loadCachedData(context, getStopsQuery);
+  return findFavoriteStops(context, stops, label).map(({ id, name, code, lat, lon }) => ({
+    id,
+    name,
+    kind: 'stop',
+    category: null,
+    detail: code,
+    lat,
+    lon,
+  }));
+}
+
+async function searchPlaces(context: ReplyContext, name: string): Promise<Place[]> {
+  const query = parseSearchQuery(name, context.formatters.language).slice(
+    0,
+    PLACE_QUERY_MAX_LENGTH,
+  );
+  const origin = context.core.locationStore.getState().location;
+  const places = await loadCachedData(context, (api) => getPlaceSearchQuery(api, query, origin));
+  return matchPlaces(places, query);
+}
+
+function createPlaceOptions(
+  { t }: ReplyContext,
+  { continueWithPlace }: PlaceRequest,
+  places: readonly Place[],
+): ReplyOption[] {
+  return places.slice(0, MAX_SPOKEN_ITEM_COUNT).map((place) => ({
+    topic: place.kind === 'stop' ? 'stop' : 'place',
+    title: place.name,
+    subtitle:
+      place.kind === 'stop' ? t('transit.stopCode', { code: place.detail }) : (place.detail ?? ''),
+    action: (context) => continueWithPlace(context, place),
+  }));
+}
+
+/** An answer that is also a command, such as "Bike Museum", counts only if a place has that very name. */
+async function resolvePlaceAnswer(
+  context: ReplyContext,
+  request: PlaceRequest,
+  { transcripts: [transcript = ''], command }: Answer,
+): Promise<VoiceReply | null> {
+  const name = parsePlaceAnswer(transcript, context.formatters.language);
+  if (!name) return null;
+  const isAnswer =
+    command.kind === 'unknown' ||
+    isBarePlace(transcript, context.formatters.language) ||
+    (await findFavoritePlaces(context, name)).length > 0 ||
+    (await searchPlaces(context, name).catch(() => [])).some((place) =>
+      isSameName(place.name, name),
+    );
+  return isAnswer ? resolvePlace(context, request, name) : null;
+}
+
+export function askForPlace(
+  context: ReplyContext,
+  request: PlaceRequest,
+  explanation?: string,
+): VoiceReply {
+  return askQuestion(
+    {
+      prompt: request.prompt,
+      options: createPlaceOptions(context, request, context.planningStore.getState().recentPlaces),
+      resolveAnswer: (nextContext, answer) => resolvePlaceAnswer(nextContext, request, answer),
+    },
+    explanation,
+  );
+}
+
+/** Finds the place called `name`, asking the rider as often as that takes, then continues. */
+export async function resolvePlace(
+  context: ReplyContext,
+  request: PlaceRequest,
+  name: string | null,
+): Promise<VoiceReply> {
+  const { t } = context;
+  if (!name) return askForPlace(context, request);
+  const favoritePlaces = await findFavoritePlaces(context, name);
+  if (favoritePlaces.length === 0 && isPersonalPlace(name, context.formatters.language))
+    return askForPlace(context, request, t('voice.trip.noFavorite', { name }));
+
+  const places = favoritePlaces.length > 0 ? favoritePlaces : await searchPlaces(context, name);
+  if (!places[0]) return askForPlace(context, request, t('voice.trip.notFound', { name }));
+  return places.length === 1
+    ? request.continueWithPlace(context, places[0])
+    : askChoice(context, t('voice.whichOne'), createPlaceOptions(context, request, places));
+}

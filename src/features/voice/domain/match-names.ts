@@ -1,0 +1,44 @@
+import { type LineSummary, normalizeSearchText, type Place } from '@ochava/contract';
+
+function compactName(name: string): string {
+  return normalizeSearchText(name).replaceAll(' ', '');
+}
+
+export function isSameName(left: string, right: string): boolean {
+  return compactName(left) === compactName(right);
+}
+
+export function containsAllWords(name: string, query: string): boolean {
+  const nameWords = normalizeSearchText(name).split(' ');
+  return normalizeSearchText(query)
+    .split(' ')
+    .every((word) => nameWords.includes(word));
+}
+
+/** The line with exactly that name, or else its branches: "107" names both 107 R and 107 N. */
+export function matchLines<Line extends LineSummary>(
+  lines: readonly Line[],
+  spokenName: string,
+): Line[] {
+  const exactMatches = lines.filter(({ shortName }) => isSameName(shortName, spokenName));
+  if (exactMatches.length > 0) return exactMatches;
+  const branchPattern = new RegExp(`^${compactName(spokenName)}[a-z]`);
+  return lines.filter(({ shortName }) => branchPattern.test(compactName(shortName)));
+}
+
+/**
+ * The search results that `query` can equally mean. More than one calls for a question.
+ *
+ * @param places - Best result first.
+ */
+export function matchPlaces(places: readonly Place[], query: string): Place[] {
+  const [bestPlace] = places;
+  if (!bestPlace) return [];
+  const exactMatch = places.find(({ name }) => isSameName(name, query));
+  if (exactMatch) return [exactMatch];
+
+  const equalMatches = places.filter(
+    ({ kind, name }) => kind === 'place' && containsAllWords(name, query),
+  );
+  return equalMatches.includes(bestPlace) ? equalMatches : [bestPlace];
+}

@@ -1,0 +1,112 @@
+import type { Language } from '@ochava/contract';
+
+import { createStopReference, extractLineAndStop, trimName } from './extract-line-and-stop';
+import { extractTrip } from './extract-trip';
+import { parseVoiceCommand } from './parse-voice-command';
+import { createSentence } from './sentence';
+import type { LineAndStop, VoiceCommand } from './voice-command';
+
+/**
+ * Reads the answer to "Which stop?", where a bare number is a stop and not a line. An answer with any
+ * word besides a line, a stop number, "here" or "my stop" is read as a name, so that another command
+ * does not pass for one.
+ */
+export function parseStopAnswer(transcript: string, language: Language): LineAndStop | null {
+  const sentence = createSentence(transcript, language);
+  const { here, favorite, vehicle, lineWord, numberWord, functionWord } = sentence.values;
+  const digits = numberWord.removeFrom(sentence.coreText).replaceAll(' ', '');
+  if (/^\d+$/.test(digits)) return { line: null, stop: { kind: 'code', code: digits } };
+
+  const otherWords = [here, favorite, vehicle, lineWord, numberWord, functionWord].reduce(
+    (text, phrases) => phrases.removeFrom(text),
+    sentence.coreText,
+  );
+  if (/[a-z]{2}/.test(otherWords))
+    return {
+      line: null,
+      stop: createStopReference(trimName(sentence.coreText, sentence), sentence),
+    };
+  const values = extractLineAndStop(sentence);
+  return (values.line ?? values.stop) ? values : null;
+}
+
+/** Reads the answer to "Where to?". */
+export function parsePlaceAnswer(transcript: string, language: Language): string | null {
+  const sentence = createSentence(transcript, language);
+  return extractTrip(sentence.coreText, sentence).destination;
+}
+
+/** "Stop 4512" and "to the museum" are commands by themselves, but answers after "Where to?". */
+export function isBarePlace(transcript: string, language: Language): boolean {
+  const { coreText, values } = createSentence(transcript, language);
+  const startsWithPreposition = values.to.trimStart(coreText) !== coreText;
+  return startsWithPreposition || parseStopAnswer(transcript, language)?.stop?.kind === 'code';
+}
+
+/** "Home" and "work" mean a favorite, never a business with that word in its name. */
+export function isPersonalPlace(name: string, language: Language): boolean {
+  const { text, values } = createSentence(name, language);
+  return values.personalPlace.isEqualTo(text);
+}
+
+export function parseDigits(transcript: string, language: Language): string {
+  return createSentence(transcript, language).text.replace(/\D/g, '');
+}
+
+/** The text for a search field: "stop forty-five twelve" gives "4512". */
+export function parseSearchQuery(transcript: string, language: Language): string {
+  const { text, values, restoreSpelling } = createSentence(transcript, language);
+  const { article, stopWord, lineWord } = values;
+  const number = lineWord.trimStart(stopWord.trimStart(article.trimStart(text)));
+  return restoreSpelling(/^\d/.test(number) ? number : text);
+}
+
+export function removeStreetWords(name: string, language: Language): string {
+  const { text, values } = createSentence(name, language);
+  return values.streetWord.removeFrom(text);
+}
+
+/** "No" ends any question, although it also starts the name of North Station. */
+export function isRefusal(transcript: string, language: Language): boolean {
+  const { kind } = parseVoiceCommand([transcript], language);
+  return kind === 'no' && !createSentence(transcript, language).hasIntent('yes');
+}
+
+/**
+ * Whether `transcript` agrees to a command of `confirmedKind`. "Yes, cancel it" agrees only to a
+ * command that ends something.
+ */
+export function isConfirmation(
+  transcript: string,
+  language: Language,
+  confirmedKind: Extract<VoiceCommand['kind'], 'orderTaxi' | 'cancelTaxi' | 'endGuidance'>,
+): boolean {
+  const { kind } = parseVoiceCommand([transcript], language);
+  if (kind === 'yes') return true;
+  const { hasIntent } = createSentence(transcript, language);
+  if (!hasIntent('yes') || hasIntent('negation')) return false;
+
+  const isEnding =
+    (kind === 'no' || kind === 'unknown') && (hasIntent('cancel') || hasIntent('end'));
+  return kind === confirmedKind || (isEnding && confirmedKind !== 'orderTaxi');
+}
+
+/** The index of the one option that `transcript` names by its words or its position, or -1. */
+export function findOptionIndex(
+  transcript: string,
+  language: Language,
+  optionTexts: readonly string[],
+): number {
+  const { coreText, values } = createSentence(transcript, language);
+  const { optionWord, functionWord, streetWord, ordinals } = values;
+  const answerText = optionWord.removeFrom(coreText) || coreText.split(' ').slice(-1).join('');
+  const position = ordinals.findIndex((ordinal) => ordinal.isEqualTo(answerText));
+  if (position !== -1 && position < optionTexts.length) return position;
+
+  const words = streetWord.removeFrom(functionWord.removeFrom(answerText)).split(' ');
+  const matches = optionTexts.map((optionText) => {
+    const optionWords = createSentence(optionText, language).text.split(' ');
+    return words.every((word) => optionWords.includes(word));
+  });
+  return matches.filter(Boolean).length === 1 ? matches.indexOf(true) : -1;
+}

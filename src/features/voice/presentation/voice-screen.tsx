@@ -1,0 +1,122 @@
+import { useFocusEffect } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Mic from 'lucide-react-native/icons/mic';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { IconButton } from '@/core/components/icon-button';
+import { ScreenTitle } from '@/core/components/screen-title';
+import { useDisplayMetrics } from '@/core/device/display-metrics';
+import { useGoBack } from '@/core/navigation/use-go-back';
+import { SPACING } from '@/core/theme/tokens';
+
+import { useVoiceDialogue } from '../data/voice-dialogue';
+import { Backdrop } from './_backdrop';
+import { CommandField } from './_command-field';
+import { Conversation } from './_conversation';
+import { Microphone } from './_microphone';
+import { RecognitionChoice } from './_recognition-choice';
+import { Suggestions } from './_suggestions';
+import { useOpenReplyScreen } from './use-open-reply-screen';
+
+/** Window height, divided by the font scale, below which the suggestions scroll with the conversation. */
+const MIN_HEIGHT_FOR_FIXED_SUGGESTIONS = 640;
+
+function useDialogueWhileFocused(): void {
+  const { openDialogue, closeDialogue, stopListening } = useVoiceDialogue();
+  const openReplyScreen = useOpenReplyScreen();
+
+  useFocusEffect(
+    useCallback(() => {
+      openDialogue(openReplyScreen);
+      // The background audio mode would otherwise keep the microphone on.
+      const subscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'background') stopListening();
+      });
+      return () => {
+        subscription.remove();
+        closeDialogue();
+      };
+    }, [openDialogue, closeDialogue, stopListening, openReplyScreen]),
+  );
+}
+
+function Header(): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { store, startListening, startTyping } = useVoiceDialogue();
+  const isTyping = useStore(store, (state) => state.isTyping);
+
+  return (
+    <View style={styles.header}>
+      <IconButton icon={X} label={t('common.close')} onPress={goBack} />
+      <ScreenTitle variant="headline">{t('voice.title')}</ScreenTitle>
+      <IconButton
+        icon={isTyping ? Mic : Keyboard}
+        label={t(isTyping ? 'voice.useMicrophone' : 'voice.useKeyboard')}
+        onPress={isTyping ? startListening : startTyping}
+      />
+    </View>
+  );
+}
+
+export function VoiceScreen(): ReactNode {
+  const { insets, height, fontScale } = useDisplayMetrics();
+  const { status, isTyping, reply } = useStore(useVoiceDialogue().store);
+  useDialogueWhileFocused();
+
+  const isChoosing = status === 'choosing';
+  const hasSuggestions = !isChoosing && !reply?.question;
+  const areSuggestionsFixed = !isTyping && height / fontScale >= MIN_HEIGHT_FOR_FIXED_SUGGESTIONS;
+  const bottomInset = Math.max(insets.bottom, SPACING.lg);
+
+  return (
+    <Backdrop>
+      <StatusBar style="light" />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={SPACING.sm - bottomInset}
+        style={[styles.fill, { paddingTop: insets.top + SPACING.sm }]}
+      >
+        <Header />
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.conversation}
+          contentContainerStyle={styles.conversationContent}
+        >
+          {isChoosing ? <RecognitionChoice /> : <Conversation />}
+          {hasSuggestions && !areSuggestionsFixed && <Suggestions isCentered={false} />}
+        </ScrollView>
+        {!isChoosing && <Microphone />}
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+          {hasSuggestions && areSuggestionsFixed && <Suggestions isCentered />}
+          {isTyping && <CommandField />}
+        </View>
+      </KeyboardAvoidingView>
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  conversation: { flexGrow: 0 },
+  conversationContent: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  footer: { paddingHorizontal: SPACING.lg },
+});
