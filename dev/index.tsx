@@ -28,6 +28,7 @@ async function startPreview(): Promise<void> {
   const apiBaseUrl = await fetchApiBaseUrl();
   const devices = createPreviewDevices();
   devices.networkMonitor.setMode(options.network);
+  devices.voice.recognitionSupport = options.recognition;
 
   const runtime = createAppRuntime({
     ...devices,

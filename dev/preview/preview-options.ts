@@ -19,6 +19,7 @@ const permissionEntrySchema = z.tuple([
 const previewOptionsSchema = z.object({
   fontScale: z.coerce.number().min(0.8).max(3.6).default(1),
   network: z.enum(NETWORK_MODES).default('online'),
+  recognition: z.enum(['onDevice', 'downloadable', 'onlineOnly', 'none']).default('onDevice'),
   permissions: z
     .string()
     .transform((text): unknown => text.split(',').map((entry) => entry.split(':')))
