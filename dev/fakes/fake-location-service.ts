@@ -9,9 +9,9 @@ import type { PermissionStatus } from '@/core/device/permission-status';
 
 const DEFAULT_ACCURACY_M = 10;
 
-export type LocationPermissionName = 'location' | 'backgroundLocation';
+type LocationPermissionName = 'location' | 'backgroundLocation';
 
-export interface FakeLocation extends Point {
+interface FakeLocation extends Point {
   readonly accuracyM?: number;
   /** Defaults to the current time. */
   readonly timestampMs?: number;

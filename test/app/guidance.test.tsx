@@ -10,6 +10,7 @@ import {
 } from '../../dev/fakes/fake-builders';
 import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
 import {
+  getAlarmOutput,
   getPointNorthOf,
   readStoredAlarms,
   seedSettings,
@@ -36,14 +37,15 @@ async function renderGuidance(services = createTestServices()) {
   return app;
 }
 
+/** Reports all fixes at once, which saves a render per fix. */
 async function travelAlong({ locationService }: TestServices, path: readonly Point[]) {
   const polyline = createPolyline(path.map(toCoordinate));
   await act(async () => {
     for (let alongM = 0; alongM < polyline.lengthM + 10; alongM += 10) {
       locationService.setLocation(getPointAlong(polyline, alongM));
-      await jest.advanceTimersByTimeAsync(1);
     }
   });
+  await advanceTime(0);
 }
 
 test('speaks a whole trip', async () => {
@@ -51,15 +53,25 @@ test('speaks a whole trip', async () => {
 
   await travelAlong(services, PATH_TO_DESTINATION);
 
-  expect(services.voice.getSpokenTexts()).toEqual([
+  const instructions = services.voice.utterances.filter(({ priority }) => priority === 'guidance');
+  expect(instructions.map(({ text }) => text)).toEqual([
     'Walk 60 meters to Central Ave & Market St. Head north on Central Avenue. Then take line 120 to South Terminal. It leaves in 3 minutes, realtime.',
     'At Central Ave & Market St, take line 120 to South Terminal. It leaves in 3 minutes, realtime.',
     'Get off in 2 stops, at Independence Park.',
     'Next stop is yours: Independence Park.',
-    expect.stringMatching(/^Get ready to get off\. Independence Park is \d+ meters away\.$/),
-    'Your destination is near. Maritime Museum is 300 meters away.',
     'Get off here, at Independence Park. Walk 250 meters to Maritime Museum. Head east on Central Avenue.',
     'You have arrived at Maritime Museum.',
+  ]);
+});
+
+test('rings the alighting alarm, then the destination alarm', async () => {
+  const { services } = await renderGuidance();
+
+  await travelAlong(services, PATH_TO_DESTINATION);
+
+  expect(getAlarmOutput(services).spokenTexts).toEqual([
+    expect.stringMatching(/^Get ready to get off\. Independence Park is \d+ meters away\.$/),
+    'Your destination is near. Maritime Museum is 300 meters away.',
   ]);
 });
 
@@ -81,8 +93,8 @@ test('splits the current leg on the map into a travelled and a remaining part', 
   expect(getMapProps().scene.lines?.map(({ id }) => id)).toEqual([
     'travelled-0',
     'travelled-1',
-    'leg-2',
     'leg-1',
+    'leg-2',
   ]);
 });
 

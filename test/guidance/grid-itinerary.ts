@@ -11,6 +11,8 @@ import {
   type TripResponse,
 } from '@ochava/contract';
 
+import { buildWalkLeg } from '../../dev/fakes/fake-builders';
+
 /** Metres east and north of latitude 0, longitude 0. */
 export type GridPosition = readonly [eastM: number, northM: number];
 
@@ -32,7 +34,7 @@ export function getInstant(minutesAfterStart: number): string {
   return new Date(START_MS + minutesAfterStart * 60_000).toISOString();
 }
 
-export function buildStep(
+function buildStep(
   maneuver: Step['maneuver'],
   streetName: string | null,
   [from, to]: [GridPosition, GridPosition],
@@ -56,30 +58,15 @@ interface LegOptions extends Partial<Leg> {
 
 export function buildLeg({ path, minutes, fromName, toName, ...overrides }: LegOptions): Leg {
   const geometry = path.map((position) => toCoordinate(toGridPoint(position)));
+  const from = { ...toGridPoint(path[0]), name: fromName };
+  const to = { ...toGridPoint(path.at(-1) ?? path[0]), name: toName };
   return {
-    mode: 'walk',
-    from: { ...toGridPoint(path[0]), name: fromName ?? null, stopSequence: null },
-    to: { ...toGridPoint(path.at(-1) ?? path[0]), name: toName ?? null, stopSequence: null },
+    ...buildWalkLeg(from, to, minutes),
     start: getInstant(minutes[0]),
     end: getInstant(minutes[1]),
     geometry,
     distanceM: createPolyline(geometry).lengthM,
     steps: [],
-    fromStopId: null,
-    toStopId: null,
-    lineId: null,
-    line: null,
-    directionId: null,
-    tripId: null,
-    serviceDate: null,
-    headsign: null,
-    realtime: false,
-    stopCount: 0,
-    intermediateStops: [],
-    alertIds: [],
-    fromStationId: null,
-    toStationId: null,
-    bikePathRatio: null,
     ...overrides,
   };
 }

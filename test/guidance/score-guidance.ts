@@ -7,7 +7,7 @@ import type { GuidedLeg } from '@/features/guidance/domain/guided-leg';
 
 import { generateGpsTrace, type TraceSample } from './gps-trace';
 
-export interface GuidanceScore {
+interface GuidanceScore {
   readonly itineraryCount: number;
   readonly arrivedCount: number;
   /** Itineraries with an off-route announcement, which is always wrong on these traces. */

@@ -37,7 +37,7 @@ async function postNotification(
   deliveryTime?: Date,
 ): Promise<void> {
   const channelId = shouldVibrate ? VIBRATING_CHANNEL_ID : NON_VIBRATING_CHANNEL_ID;
-  await Notifications.scheduleNotificationAsync({
+  const request: Notifications.NotificationRequestInput = {
     identifier: id,
     content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
     trigger: deliveryTime
@@ -48,7 +48,12 @@ async function postNotification(
           channelId,
         }
       : { channelId },
-  }).catch((error: unknown) => console.warn('scheduleNotificationAsync failed', error));
+  };
+  try {
+    await Notifications.scheduleNotificationAsync(request);
+  } catch (error) {
+    console.warn('scheduleNotificationAsync failed', error);
+  }
 }
 
 async function cancelScheduledNotification(id: string): Promise<boolean> {

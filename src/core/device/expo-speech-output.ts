@@ -10,7 +10,7 @@ const ENGINE_START_TIMEOUT_MS = 5000;
 const TIMEOUT_PER_CHARACTER_MS = 150;
 
 /** expo-speech sets no iOS audio category, and the silent switch mutes the default one. */
-function activateAudioSession(): void {
+export function activateAudioSession(): void {
   if (Platform.OS !== 'ios') return;
   try {
     ExpoSpeechRecognitionModule.setCategoryIOS({
@@ -26,7 +26,7 @@ function activateAudioSession(): void {
 }
 
 /** Restores the volume of other apps. */
-function deactivateAudioSession(): void {
+export function deactivateAudioSession(): void {
   if (Platform.OS !== 'ios') return;
   try {
     ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, {

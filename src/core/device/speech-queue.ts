@@ -1,6 +1,6 @@
 import { SPEECH_PRIORITIES, type SpeechOutput, type Utterance } from './speech-output';
 
-export interface SpeechEngine {
+interface SpeechEngine {
   /** Resolves when the utterance has ended, failed or been aborted. Never rejects. */
   playUtterance(utterance: Utterance, signal: AbortSignal): Promise<void>;
   /** Called when the queue becomes empty. */

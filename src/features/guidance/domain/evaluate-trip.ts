@@ -9,7 +9,7 @@ import { createSuccessorAlarm, isAlarmObsolete, isAlightingAlarmDue } from './gu
 import { type GuidanceState, hasArrived } from './guidance-state';
 import { checkLocationTimeout, estimateFinalApproach } from './signal-loss';
 
-export interface Observation {
+interface Observation {
   /** Null when only time has passed. */
   readonly fix: LocationFix | null;
   /** The server's clock, which departures are compared with. */
@@ -18,7 +18,7 @@ export interface Observation {
   readonly deviceNowMs: number;
 }
 
-export interface AlarmsUpdate {
+interface AlarmsUpdate {
   readonly alarms: readonly Alarm[];
   readonly events: readonly AlarmEvent[];
 }

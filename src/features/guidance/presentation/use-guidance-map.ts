@@ -33,7 +33,7 @@ function buildRouteLines(
   position: RoutePosition,
   colorScheme: ColorScheme,
 ): MapLine[] {
-  const lines = legs.flatMap((leg, legIndex) => {
+  return legs.flatMap((leg, legIndex) => {
     const line = {
       id: `leg-${legIndex}`,
       coordinates: leg.geometry,
@@ -58,9 +58,6 @@ function buildRouteLines(
       },
     ];
   });
-  // Where legs overlap, the one that the rider travels next is drawn on top.
-  const isTravelled = ({ color }: MapLine): boolean => color === TRAVELLED_COLORS[colorScheme];
-  return [...lines.filter(isTravelled), ...lines.filter((line) => !isTravelled(line)).reverse()];
 }
 
 function buildStopPoints(legs: readonly GuidedLeg[], colorScheme: ColorScheme): MapPoint[] {
