@@ -83,6 +83,7 @@ function buildQuery(timetable: Timetable, search: SearchDescription): WeightedQu
     isArriveBy: search.isArriveBy ?? false,
     maxDurationS: 12 * 3600,
     maxRideCount: search.maxRideCount ?? 4,
+    minRideGainS: 0,
     excludedLineIndexes: new Set(),
     avoidsCuts: search.avoidsCuts ?? false,
   };

@@ -16,10 +16,10 @@ import {
   type Access,
   createAccess,
   createWalkStages,
-  findWalkAccesses,
   reverseAccesses,
   reverseStages,
   type StopAccesses,
+  toStopWaypoint,
 } from './stop-access.ts';
 
 const UNLOCK_DURATION_S = 60;
@@ -28,7 +28,6 @@ const RETURN_DURATION_S = 30;
 const LAST_UNIT_PENALTY_S = 420;
 const MAX_RIDE_DURATION_S = 3600;
 const MIN_FEEDER_RIDE_M = 600;
-const MAX_STATION_TO_STOP_WALK_M = 250;
 /** How many stations at each end of the trip are compared. */
 const STATION_OPTION_COUNT = 3;
 
@@ -158,11 +157,14 @@ function findBikeAccesses(
   options: readonly StationOption[],
   farRole: StationRole,
 ): StopAccesses {
+  const { stations, stationRouter, stopGraph } = context;
   const accesses = new Map<number, Access>();
   for (const [stationIndex, ride] of findStationAccesses(context, options, farRole)) {
-    const station = toStationWaypoint(getItem(context.stations, stationIndex));
-    const walks = findWalkAccesses(context.stopGraph, station, MAX_STATION_TO_STOP_WALK_M);
-    for (const [stop, walk] of walks) {
+    const station = toStationWaypoint(getItem(stations, stationIndex));
+    const walks = stationRouter.findStopWalks(stationIndex, stopGraph.stopFinder);
+    for (const { targetIndex: stop, durationS } of walks) {
+      const stopWaypoint = toStopWaypoint(getItem(stopGraph.stops, stop));
+      const walk = createAccess(createWalkStages(station, stopWaypoint, durationS));
       keepCheaperAccess(accesses, stop, {
         stages: [...ride.stages, ...walk.stages],
         durationS: ride.durationS + walk.durationS,

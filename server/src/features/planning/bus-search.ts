@@ -2,11 +2,17 @@ import { MILLISECONDS_PER_DAY } from '../../routing/timetable-calendar.ts';
 import { findJourneys } from '../../routing/transit/find-journeys.ts';
 import { refineJourney } from '../../routing/transit/refine-journey.ts';
 import type { BikeOptions } from './bike-share.ts';
-import { type Candidate, createCandidate, type RequestedTime, type Waypoint } from './candidate.ts';
+import {
+  calculateMaxSpanS,
+  type Candidate,
+  createCandidate,
+  type RequestedTime,
+  type Waypoint,
+} from './candidate.ts';
 import { listJourneyStages } from './journey-stages.ts';
 import { SEARCH_HORIZON_S } from './network-cache.ts';
 import type { PlanContext } from './plan-context.ts';
-import { calculateCostLimitS } from './select-candidates.ts';
+import { calculateCostLimitS, MIN_VEHICLE_GAIN_S } from './select-candidates.ts';
 import {
   filterNearestAccesses,
   findWalkAccesses,
@@ -38,13 +44,20 @@ interface BusRequest {
 interface Accesses {
   readonly sources: StopAccesses;
   readonly targets: StopAccesses;
+  readonly bikeCount?: number;
 }
 
-interface SearchOptions extends Accesses {
+interface SearchLimits {
+  readonly maxCostS: number;
+  readonly maxVehicleCount: number;
+}
+
+const NO_LIMITS: SearchLimits = { maxCostS: Infinity, maxVehicleCount: Infinity };
+
+interface SearchOptions extends Accesses, SearchLimits {
   readonly time: RequestedTime;
   readonly avoidsCuts: boolean;
-  readonly maxDurationS: number;
-  readonly excludedLineIndexes?: ReadonlySet<number>;
+  readonly excludedLineIndexes: ReadonlySet<number>;
 }
 
 /** The line on which the rider spends the most time. */
@@ -55,10 +68,26 @@ function findMainLineIndex({ stages }: Candidate): number {
     .lineIndex;
 }
 
-/** Bounds a search to the journeys that can be selected beside `candidates`. */
-function calculateMaxDurationS(candidates: readonly Candidate[]): number {
-  const limitsS = candidates.map(({ costS }) => Math.ceil(calculateCostLimitS(costS)));
-  return Math.min(SEARCH_HORIZON_S, ...limitsS);
+function findCheapest(candidates: readonly Candidate[]): Candidate | undefined {
+  return candidates.toSorted((left, right) => left.costS - right.costS)[0];
+}
+
+/** For results that are shown beside the cheapest of `candidates`. */
+function getAlternativeLimits(candidates: readonly Candidate[]): SearchLimits {
+  const cheapest = findCheapest(candidates);
+  if (!cheapest) return NO_LIMITS;
+  return {
+    maxCostS: calculateCostLimitS(cheapest.costS),
+    maxVehicleCount: cheapest.vehicles.length + 1,
+  };
+}
+
+/** For results that are worth showing only if they cost less than all of `candidates`. */
+function getImprovementLimits(candidates: readonly Candidate[]): SearchLimits {
+  return {
+    ...getAlternativeLimits(candidates),
+    maxCostS: findCheapest(candidates)?.costS ?? Infinity,
+  };
 }
 
 /** The transit searches of one request. */
@@ -78,42 +107,42 @@ export class BusSearch {
     const candidates: Candidate[] = [];
 
     // Each repeated search excludes the main lines of the results so far.
-    const addAlternatives = (
+    const addCandidates = (
       accesses: Accesses,
       searchCount: number,
-      maxCostS = Infinity,
+      getLimits = getAlternativeLimits,
     ): void => {
       const excludedLineIndexes = new Set<number>();
       for (let count = 0; count < searchCount; count++) {
-        const maxDurationS = calculateMaxDurationS(candidates);
-        const options = { ...accesses, time, avoidsCuts, maxDurationS, excludedLineIndexes };
-        const found = this.#runSearch(options).filter(
-          ({ idleS, costS }) => idleS <= MAX_WAIT_S && costS < maxCostS,
-        );
+        const options = {
+          ...accesses,
+          ...getLimits(candidates),
+          time,
+          avoidsCuts,
+          excludedLineIndexes,
+        };
+        const found = this.#runSearch(options).filter(({ idleS }) => idleS <= MAX_WAIT_S);
         if (found.length === 0) return;
-        candidates.push(...found);
+        candidates.push(...found.filter(({ costS }) => costS < options.maxCostS));
         for (const candidate of found) excludedLineIndexes.add(findMainLineIndex(candidate));
       }
     };
 
     const walks = this.#getWalks(USUAL_WALK_LIMIT_M);
-    addAlternatives(walks, USUAL_WALK_SEARCH_COUNT);
+    addCandidates(walks, USUAL_WALK_SEARCH_COUNT);
     const shortWalks = {
       sources: filterNearestAccesses(walks.sources, SHORT_WALK_TOLERANCE_S),
       targets: filterNearestAccesses(walks.targets, SHORT_WALK_TOLERANCE_S),
     };
-    addAlternatives(shortWalks, SHORT_WALK_SEARCH_COUNT);
+    addCandidates(shortWalks, SHORT_WALK_SEARCH_COUNT);
     if (candidates.every(({ idleS, waitS }) => idleS + waitS > LONG_WAIT_S)) {
-      const lowestCostS = Math.min(...candidates.map(({ costS }) => costS));
-      addAlternatives(
-        this.#getWalks(EXTENDED_WALK_LIMIT_M),
-        EXTENDED_WALK_SEARCH_COUNT,
-        lowestCostS,
-      );
+      const extendedWalks = this.#getWalks(EXTENDED_WALK_LIMIT_M);
+      addCandidates(extendedWalks, EXTENDED_WALK_SEARCH_COUNT, getImprovementLimits);
     }
     if (bikeOptions) {
-      addAlternatives({ ...walks, sources: bikeOptions.sources }, 1);
-      addAlternatives({ ...walks, targets: bikeOptions.targets }, 1);
+      const { sources, targets } = bikeOptions;
+      addCandidates({ ...walks, sources, bikeCount: 1 }, 1, getImprovementLimits);
+      addCandidates({ ...walks, targets, bikeCount: 1 }, 1, getImprovementLimits);
     }
     return candidates;
   }
@@ -123,13 +152,14 @@ export class BusSearch {
     const firstTimeMs = this.#request.time.timeMs;
     const stepMs = (SEARCH_HORIZON_S * 1000) / 2;
     for (let offsetMs = 0; offsetMs < NEXT_DEPARTURE_RANGE_MS; offsetMs += stepMs) {
-      const [candidate] = this.#runSearch({
+      const candidates = this.#runSearch({
         ...this.#getWalks(EXTENDED_WALK_LIMIT_M),
+        ...NO_LIMITS,
         time: { timeMs: firstTimeMs + offsetMs, isArriveBy: false },
         avoidsCuts: true,
-        maxDurationS: SEARCH_HORIZON_S,
-      }).sort((left, right) => left.costS - right.costS);
-      if (candidate) return candidate;
+        excludedLineIndexes: new Set(),
+      });
+      if (candidates.length > 0) return findCheapest(candidates);
     }
     return undefined;
   }
@@ -145,18 +175,22 @@ export class BusSearch {
     return walks;
   }
 
-  #runSearch({ time, excludedLineIndexes = new Set(), ...options }: SearchOptions): Candidate[] {
-    const { sources, targets } = options;
+  #runSearch(options: SearchOptions): Candidate[] {
+    const { sources, targets, time, bikeCount = 0 } = options;
     if (sources.size === 0 || targets.size === 0) return [];
 
     const { timetable, alerts, getNetwork } = this.#context;
     const network = getNetwork(time.timeMs);
     const query = {
-      ...options,
+      sources,
+      targets,
       time: Math.round((time.timeMs - network.epochMs) / 1000),
       isArriveBy: time.isArriveBy,
-      maxRideCount: MAX_RIDE_COUNT,
-      excludedLineIndexes,
+      maxDurationS: Math.min(SEARCH_HORIZON_S, calculateMaxSpanS(options.maxCostS, 1 + bikeCount)),
+      maxRideCount: Math.min(MAX_RIDE_COUNT, options.maxVehicleCount - bikeCount),
+      minRideGainS: MIN_VEHICLE_GAIN_S,
+      excludedLineIndexes: options.excludedLineIndexes,
+      avoidsCuts: options.avoidsCuts,
     };
     return findJourneys(network, query)
       .map((journey) => refineJourney(network, journey, query))

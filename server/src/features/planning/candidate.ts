@@ -74,6 +74,20 @@ export function sumWeightedDurationsS(stages: readonly Stage[]): number {
   return stages.reduce((totalS, { mode, durationS }) => totalS + durationS * MODE_WEIGHTS[mode], 0);
 }
 
+function calculateVehiclePenaltyS(vehicleCount: number): number {
+  return vehicleCount * VEHICLE_PENALTY_S + Math.max(0, vehicleCount - 1) * TRANSFER_PENALTY_S;
+}
+
+/** From the requested time to the arrival or, for an arrive-by request, back to the departure. */
+export function calculateSpanS({ idleS, startMs, endMs }: Candidate): number {
+  return idleS + (endMs - startMs) / 1000;
+}
+
+/** The longest span of a candidate that has `vehicleCount` vehicles and costs at most `costS`. */
+export function calculateMaxSpanS(costS: number, vehicleCount: number): number {
+  return Math.ceil((costS - calculateVehiclePenaltyS(vehicleCount)) / IDLE_WEIGHT);
+}
+
 export function hasMode({ stages }: Candidate, mode: Stage['mode']): boolean {
   return stages.some((stage) => stage.mode === mode);
 }
@@ -110,9 +124,7 @@ export function createCandidate(stages: readonly Stage[], time: RequestedTime): 
   const vehicles = stages
     .filter(({ mode }) => mode !== 'walk')
     .map((stage) => (stage.mode === 'bus' ? stage.ride.route.lineIndex : 'bike'));
-  const penaltyS =
-    vehicles.length * VEHICLE_PENALTY_S + Math.max(0, vehicles.length - 1) * TRANSFER_PENALTY_S;
-  const effortS = sumWeightedDurationsS(stages) + waitS + penaltyS;
+  const effortS = sumWeightedDurationsS(stages) + waitS + calculateVehiclePenaltyS(vehicles.length);
   return {
     stages,
     startMs,

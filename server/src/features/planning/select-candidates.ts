@@ -1,19 +1,14 @@
-import { type Candidate, hasMode } from './candidate.ts';
+import { calculateSpanS, type Candidate, hasMode } from './candidate.ts';
 
 const MAX_ITINERARY_COUNT = 3;
 const MAX_COST_RATIO = 1.3;
 const COST_TOLERANCE_S = 900;
 /** One more vehicle must save this much time or walking. */
-const MIN_VEHICLE_GAIN_S = 180;
+export const MIN_VEHICLE_GAIN_S = 180;
 
 /** The highest cost at which an alternative to a candidate of `costS` is still worth showing. */
 export function calculateCostLimitS(costS: number): number {
   return costS * MAX_COST_RATIO + COST_TOLERANCE_S;
-}
-
-/** From the requested time to the arrival or, for an arrive-by request, back to the departure. */
-function calculateSpanS({ idleS, startMs, endMs }: Candidate): number {
-  return idleS + (endMs - startMs) / 1000;
 }
 
 /** Whether a rider who sees `cheaper` has no reason to take `other`, which costs at least as much. */

@@ -6,24 +6,27 @@ import type {
   StreetTargets,
 } from '../../routing/street/street-router.ts';
 import type { SearchDirection } from '../../routing/street/street-search.ts';
+import { getItem } from '../../routing/timetable.ts';
+import type { StopFinder } from '../../routing/transit/walks.ts';
 
 const MAX_STATION_OFFSET_M = 200;
 const MAX_STATION_WALK_M = 1200;
+const MAX_STOP_WALK_M = 250;
 /** The longest bike ride before or after a bus. */
 const MAX_FEEDER_RIDE_M = 4000;
 
-/** Street searches over a fixed list of bike station positions; `targetIndex` indexes that list. */
+/** Memoized street searches over a fixed list of bike station positions. */
 export class StationRouter {
   readonly #router: StreetRouter;
+  readonly #stations: readonly Point[];
   readonly #walkTargets: StreetTargets;
   readonly #bikeTargets: StreetTargets;
-  readonly #rides = {
-    forward: new Map<number, ReachedTarget[]>(),
-    backward: new Map<number, ReachedTarget[]>(),
-  };
+  readonly #rides: Record<SearchDirection, ReachedTarget[][]> = { forward: [], backward: [] };
+  readonly #stopWalksByFinder = new WeakMap<StopFinder, ReachedTarget[][]>();
 
   constructor(router: StreetRouter, stations: readonly Point[]) {
     this.#router = router;
+    this.#stations = stations;
     this.#walkTargets = router.indexTargets(stations, 'walk', MAX_STATION_OFFSET_M);
     this.#bikeTargets = router.indexTargets(stations, 'bike', MAX_STATION_OFFSET_M);
   }
@@ -45,15 +48,20 @@ export class StationRouter {
   findFeederRides(stationIndex: number, direction: SearchDirection): ReachedTarget[] {
     const origin = this.#bikeTargets.locations[stationIndex];
     if (!origin) return [];
-    const rides =
-      this.#rides[direction].get(stationIndex) ??
-      this.#router.findReachableTargets({
-        origin,
-        targets: this.#bikeTargets,
-        maxDistanceM: MAX_FEEDER_RIDE_M,
-        direction,
-      });
-    this.#rides[direction].set(stationIndex, rides);
-    return rides;
+    const query = {
+      origin,
+      targets: this.#bikeTargets,
+      maxDistanceM: MAX_FEEDER_RIDE_M,
+      direction,
+    };
+    return (this.#rides[direction][stationIndex] ??= this.#router.findReachableTargets(query));
+  }
+
+  /** The walks between a station and the stops around it; here `targetIndex` is a stop index. */
+  findStopWalks(stationIndex: number, stopFinder: StopFinder): ReachedTarget[] {
+    const walksByStation = this.#stopWalksByFinder.get(stopFinder) ?? [];
+    this.#stopWalksByFinder.set(stopFinder, walksByStation);
+    const station = getItem(this.#stations, stationIndex);
+    return (walksByStation[stationIndex] ??= stopFinder.findWalks(station, MAX_STOP_WALK_M));
   }
 }

@@ -18,15 +18,10 @@ export interface RaptorQuery {
   /** Counted from `time`, so it includes the wait for the first ride. */
   readonly maxDurationS: number;
   readonly maxRideCount: number;
+  /** A journey with more rides than an earlier result must arrive more than this much sooner. */
+  readonly minRideGainS: number;
   readonly excludedLineIndexes: ReadonlySet<number>;
   readonly avoidsCuts: boolean;
-}
-
-/** The first and last positions of a route whose stops are marked. */
-interface MarkedRange {
-  readonly route: Route;
-  firstPosition: number;
-  lastPosition: number;
 }
 
 function traceJourney({ previous, ...ride }: Label): Journey {
@@ -56,22 +51,26 @@ class RaptorSearch {
   }
 
   findJourneys(): Journey[] {
-    const { sources, time, maxRideCount } = this.#query;
+    const { sources, targets, time, maxRideCount, minRideGainS } = this.#query;
     for (const [stop, { durationS }] of sources) {
       this.#boardings.setLabel(stop, time + durationS, undefined);
     }
 
-    const targetRoutes = this.#collectTargetRoutes();
+    const targetRoutes = new Set(this.#collectRoutes([...targets.keys()]));
     const journeys: Journey[] = [];
     for (let round = 1; round <= maxRideCount; round++) {
       // Routes to a target go first: they tighten the time limit, and the last round needs no others.
-      const ranges = this.#collectMarkedRoutes();
-      for (const range of ranges) if (targetRoutes.has(range.route)) this.#scanRoute(range);
+      for (const route of targetRoutes) this.#scanRoute(route);
       const label = this.#relaxTargets();
-      if (label) journeys.push(traceJourney(label));
+      if (label) {
+        journeys.push(traceJourney(label));
+        this.#timeLimit -= minRideGainS;
+      }
       if (round === maxRideCount) break;
 
-      for (const range of ranges) if (!targetRoutes.has(range.route)) this.#scanRoute(range);
+      for (const route of this.#collectRoutes(this.#boardings.markedStops)) {
+        if (!targetRoutes.has(route)) this.#scanRoute(route);
+      }
       this.#boardings.clearMarks();
       for (const stop of this.#alightings.markedStops) this.#relaxFootpaths(stop);
       this.#alightings.clearMarks();
@@ -79,63 +78,49 @@ class RaptorSearch {
     return journeys;
   }
 
-  #collectTargetRoutes(): Set<Route> {
+  /** The routes that serve any of `stops`. */
+  #collectRoutes(stops: readonly number[]): Route[] {
     const network = this.#network;
-    const routes = new Set<Route>();
-    for (const stop of this.#query.targets.keys()) {
-      for (let call = network.getCallStart(stop); call < network.getCallEnd(stop); call++) {
-        routes.add(network.getRoute(network.getCallRouteIndex(call)));
-      }
-    }
-    return routes;
-  }
-
-  #collectMarkedRoutes(): MarkedRange[] {
-    const network = this.#network;
-    const ranges = new Array<MarkedRange>(network.routes.length);
-    for (const stop of this.#boardings.markedStops) {
+    const isCollected = new Uint8Array(network.routes.length);
+    for (const stop of stops) {
       const callEnd = network.getCallEnd(stop);
       for (let call = network.getCallStart(stop); call < callEnd; call++) {
-        const routeIndex = network.getCallRouteIndex(call);
-        const position = network.getCallPosition(call);
-        const range = (ranges[routeIndex] ??= {
-          route: network.getRoute(routeIndex),
-          firstPosition: position,
-          lastPosition: position,
-        });
-        range.firstPosition = Math.min(range.firstPosition, position);
-        range.lastPosition = Math.max(range.lastPosition, position);
+        isCollected[network.getCallRouteIndex(call)] = 1;
       }
     }
-    return ranges.filter(({ route }) => !this.#query.excludedLineIndexes.has(route.lineIndex));
+    const { excludedLineIndexes } = this.#query;
+    return network.routes.filter(
+      (route, index) => isCollected[index] === 1 && !excludedLineIndexes.has(route.lineIndex),
+    );
   }
 
   /** Rides the earliest trip that can be caught, and changes to an earlier one where possible. */
-  #scanRoute({ route, firstPosition, lastPosition }: MarkedRange): void {
+  #scanRoute(route: Route): void {
     const alightings = this.#alightings;
     const boardings = this.#boardings;
     const timeLimit = this.#timeLimit;
     const { avoidsCuts } = this.#query;
     let trip: Trip | undefined;
     let tripIndex = route.trips.length;
-    let boardingPosition = firstPosition;
+    let boardingPosition = 0;
     let previous: Label | undefined;
 
-    for (let position = firstPosition; position < route.stopCount; position++) {
+    for (let position = 0; position < route.stopCount; position++) {
       if (avoidsCuts && route.isCutBefore(position)) {
         trip = undefined;
         tripIndex = route.trips.length;
       }
 
       const stop = route.getStop(position);
-      const arrivalTime = trip ? trip.getArrivalTime(position) : timeLimit;
-      if (trip && arrivalTime < timeLimit) {
-        if (arrivalTime < alightings.getTime(stop) && route.canAlight(position)) {
+      if (trip) {
+        const arrivalTime = trip.getArrivalTime(position);
+        const isImprovement = arrivalTime < timeLimit && arrivalTime < alightings.getTime(stop);
+        if (isImprovement && route.canAlight(position)) {
           const label = { route, trip, boardingPosition, alightingPosition: position, previous };
           alightings.setLabel(stop, arrivalTime, label);
         }
-      } else if (position > lastPosition) {
-        return;
+        // From here on only a trip before `tripIndex` can improve a label.
+        if (arrivalTime >= timeLimit) trip = undefined;
       }
 
       if (!boardings.isMarked(stop) || !route.canBoard(position)) continue;

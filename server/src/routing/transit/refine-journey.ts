@@ -36,10 +36,14 @@ function removeWaiting(network: TransitNetwork, journey: Journey, query: Journey
   const egressS = query.targets.get(getAlightingStop(lastRide))?.durationS ?? 0;
   const startTime = getBoardingTime(firstRide) - accessS;
   const endTime = getAlightingTime(lastRide) + egressS;
+  // Starting from the journey's own far stop keeps the search small.
+  const farEnd = query.isArriveBy
+    ? { time: startTime, sources: new Map([[getBoardingStop(firstRide), { durationS: accessS }]]) }
+    : { time: endTime, targets: new Map([[getAlightingStop(lastRide), { durationS: egressS }]]) };
   const oppositeJourneys = findJourneys(network, {
     ...query,
+    ...farEnd,
     isArriveBy: !query.isArriveBy,
-    time: query.isArriveBy ? startTime : endTime,
     maxDurationS: endTime - startTime,
     maxRideCount: journey.length,
   });

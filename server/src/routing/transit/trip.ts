@@ -57,7 +57,9 @@ export class Trip {
   }
 
   #getTime(offsets: Int32Array, position: number): number {
-    return this.#baseTime + this.#sign * (offsets[this.#firstIndex + this.#sign * position] ?? 0);
+    // Unlike `*`, Math.imul never yields -0, which would move this hot path to floating point.
+    const offset = offsets[this.#firstIndex + Math.imul(this.#sign, position)] ?? 0;
+    return this.#baseTime + Math.imul(this.#sign, offset);
   }
 }
 
