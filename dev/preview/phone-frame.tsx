@@ -35,6 +35,7 @@ export function installPhoneFrame(fontScale: number): void {
   const style = document.createElement('style');
   style.textContent = `
     body :is([dir="auto"], input, textarea) { zoom: ${fontScale}; }
+    body :is([data-testid="map-canvas"] [dir="auto"], [data-testid="map-credit"][dir="auto"]) { zoom: 1; }
     body * { scrollbar-width: none; }
     @media (min-width: ${MIN_FRAMED_WINDOW_WIDTH}px) {
       html { display: flex; align-items: center; justify-content: center; gap: 40px; overflow: hidden; background: #D9DEDB; }
