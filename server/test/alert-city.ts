@@ -90,6 +90,7 @@ const lines = [
 ];
 const city = {
   name: 'Grid',
+  countryCode: 'US',
   timeZone: 'America/Chicago',
   center: { lat: 0, lon: 0 },
   bounds: calculateBounds(stops),

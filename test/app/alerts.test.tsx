@@ -187,6 +187,17 @@ describe("an alert's detail", () => {
     ]);
   });
 
+  test('draws a cut of both directions of one street once', async () => {
+    await renderApp(
+      '/alerts/alert-1',
+      createServices(() => [buildAlert()]),
+    );
+
+    expect(getMapProps().scene.lines?.filter(({ pattern }) => pattern === 'dotted')).toHaveLength(
+      1,
+    );
+  });
+
   test('opens an affected direction of a line', async () => {
     const app = await renderApp(
       '/alerts/alert-1',

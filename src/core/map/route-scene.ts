@@ -3,10 +3,12 @@ import {
   type Coordinate,
   createPolyline,
   findAffectedPaths,
+  getPointAlong,
   isServiceCut,
   listDetourShapes,
   PATH_TOLERANCE_M,
   projectOntoPolyline,
+  slicePolyline,
   spliceDetours,
   toCoordinate,
   toPoint,
@@ -48,23 +50,37 @@ export function createRouteLines(input: RouteSceneInput): MapLine[] {
   return [...sections, ...cuts].map((line, index) => ({ ...line, id: `${id} ${index}` }));
 }
 
-function isCoveredBy(line: MapLine, other: MapLine): boolean {
-  const path = createPolyline(other.coordinates);
-  return line.coordinates.every(
-    (coordinate) => projectOntoPolyline(path, toPoint(coordinate)).offsetM <= PATH_TOLERANCE_M,
+/** The parts of `line` before and after the stretch that it shares with `other`. */
+function subtractLine(line: MapLine, other: MapLine): MapLine[] {
+  const path = createPolyline(line.coordinates);
+  const otherPath = createPolyline(other.coordinates);
+  const endsM = [0, otherPath.lengthM].map(
+    (alongM) => projectOntoPolyline(path, getPointAlong(otherPath, alongM)).alongM,
   );
+  const shared = { fromM: Math.min(...endsM), toM: Math.max(...endsM) };
+  const isShared = slicePolyline(path, shared).every(
+    (coordinate) => projectOntoPolyline(otherPath, toPoint(coordinate)).offsetM <= PATH_TOLERANCE_M,
+  );
+  if (!isShared) return [line];
+
+  return [
+    { fromM: 0, toM: shared.fromM },
+    { fromM: shared.toM, toM: path.lengthM },
+  ]
+    .filter(({ fromM, toM }) => toM - fromM > PATH_TOLERANCE_M)
+    .map((range) => ({ ...line, coordinates: slicePolyline(path, range) }));
 }
 
-/** Of consecutive dashed or dotted lines along one street, keeps the longest: together they look solid. */
+/** Draws a street that consecutive dashed or dotted lines share only once: together they look solid. */
 export function removeRepeatedPatterns(lines: readonly MapLine[]): MapLine[] {
-  const patterned: MapLine[] = [];
-  for (const line of lines.filter(({ pattern }) => pattern)) {
-    const previous = patterned.at(-1);
-    if (previous && isCoveredBy(line, previous)) continue;
-    if (previous && isCoveredBy(previous, line)) patterned.pop();
-    patterned.push(line);
-  }
-  return [...lines.filter(({ pattern }) => !pattern), ...patterned];
+  const patterned = lines.filter(({ pattern }) => pattern);
+  return [
+    ...lines.filter(({ pattern }) => !pattern),
+    ...patterned.flatMap((line, index) => {
+      const previous = patterned[index - 1];
+      return previous ? subtractLine(line, previous) : line;
+    }),
+  ];
 }
 
 /** The stops along each cut segment. A point's id is its stop's. */

@@ -1,6 +1,7 @@
 export const lines = {
   title: 'Lines',
   search: 'Line number or destination',
+  shortSearch: 'Search lines',
   stopCount_one: '1 stop',
   stopCount_other: '{{count}} stops',
   noMatch: {

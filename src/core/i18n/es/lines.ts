@@ -3,6 +3,7 @@ import type { lines as english } from '../en/lines';
 export const lines: typeof english = {
   title: 'Líneas',
   search: 'Número de línea o destino',
+  shortSearch: 'Buscar línea',
   stopCount_one: '1 parada',
   stopCount_other: '{{count}} paradas',
   noMatch: {

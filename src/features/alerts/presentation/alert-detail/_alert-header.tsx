@@ -8,11 +8,12 @@ import { useNow } from '@/core/api/use-now';
 import { AccessibleGroup } from '@/core/components/accessible-group';
 import { AppText } from '@/core/components/app-text';
 import { ScreenTitle } from '@/core/components/screen-title';
-import { useIsLargeText } from '@/core/device/display-metrics';
+import { useDisplayMetrics, useIsLargeText } from '@/core/device/display-metrics';
 import type { Formatters } from '@/core/i18n/formatters';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES } from '@/core/theme/tokens';
+import { TEXT_VARIANTS } from '@/core/theme/typography';
 import {
   describeAlertKind,
   describeAlertPeriod,
@@ -47,6 +48,7 @@ function describeSchedule(formatters: Formatters, alert: Alert, options: PeriodO
 export function AlertHeader({ alert, lines }: AlertHeaderProps): ReactNode {
   const formatters = useFormatters();
   const { colors } = useTheme();
+  const { fontScale } = useDisplayMetrics();
   const now = useNow();
   const title =
     getAlertText(alert, formatters.language).title || describeAlertKind(formatters, alert);
@@ -68,7 +70,9 @@ export function AlertHeader({ alert, lines }: AlertHeaderProps): ReactNode {
         label={describeSchedule(formatters, alert, { now, style: 'spoken' })}
         style={styles.schedule}
       >
-        <View style={styles.scheduleIcon}>
+        <View
+          style={[styles.scheduleIcon, { height: TEXT_VARIANTS.secondary.lineHeight * fontScale }]}
+        >
           <ScheduleIcon size={ICON_SIZES.inline} color={colors.textSecondary} />
         </View>
         <AppText variant="secondary" color="textSecondary" style={styles.scheduleText}>
@@ -83,6 +87,6 @@ const styles = StyleSheet.create({
   header: { gap: 2 },
   badges: { marginBottom: 6 },
   schedule: { flexDirection: 'row', gap: 6 },
-  scheduleIcon: { paddingTop: 2.5 },
+  scheduleIcon: { justifyContent: 'center' },
   scheduleText: { flex: 1 },
 });

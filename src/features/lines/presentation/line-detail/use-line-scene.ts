@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { VEHICLE_ICONS } from '@/core/components/vehicle-icons';
 import type { MapMarker, MapPoint, MapScene } from '@/core/map/map-canvas-props';
-import { MAP_PALETTES } from '@/core/map/map-palette';
+import { MAP_PALETTES, MAP_WHITE } from '@/core/map/map-palette';
 import { createRouteLines } from '@/core/map/route-scene';
 import { getLineColors } from '@/core/theme/line-colors';
 import { useTheme } from '@/core/theme/theme';
@@ -34,7 +34,7 @@ export function useLineScene(route: LineRoute): MapScene {
       timeline.map((entry): MapPoint => ({
         id: entry.key,
         coordinate: toCoordinate(entry.stop),
-        color: palette.casing,
+        color: MAP_WHITE,
         strokeColor: entry.closure || isInsideCut(entry) ? palette.cut : color,
         ...(entry.incomingHop && entry.outgoingHop ? STOP_STYLE : TERMINUS_STYLE),
       })),
