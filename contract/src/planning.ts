@@ -87,7 +87,9 @@ export const legSchema = z.object({
 export type Leg = z.infer<typeof legSchema>;
 
 export const itinerarySchema = z.object({
-  id: z.string(),
+  id: z
+    .string()
+    .describe('Equal in any two responses for the same rides, whatever the walks and delays'),
   durationMin: z.int(),
   fare: z.number(),
   legs: z.array(legSchema).min(1),

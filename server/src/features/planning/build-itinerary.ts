@@ -19,9 +19,16 @@ interface ItineraryContext {
   readonly tariff: Tariff;
 }
 
-/** Depends on the endpoints and trips and not on times, so it survives a realtime update. */
+/** Ignores times and walks, so it survives a realtime update and a rider who moves. */
 function createItineraryId(legs: readonly Leg[]): string {
-  const parts = legs.map((leg) => [leg.mode, leg.from, leg.to, leg.tripId, leg.serviceDate]);
+  const parts = legs
+    .filter(({ mode }) => mode !== 'walk')
+    .map((leg) => [
+      leg.fromStopId ?? leg.fromStationId,
+      leg.toStopId ?? leg.toStationId,
+      leg.tripId,
+      leg.serviceDate,
+    ]);
   return hash('sha256', JSON.stringify(parts)).slice(0, ID_LENGTH);
 }
 

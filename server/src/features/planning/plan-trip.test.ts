@@ -69,6 +69,14 @@ describe('an itinerary', () => {
     assert.deepEqual(formatItineraries(response), ['A 08:05 120 E, walk']);
   });
 
+  test('keeps its id while the rider walks to the stop', () => {
+    const ids = [200, 100, 0].map(
+      (northM) => planTrip({ origin: createPoint(0, northM) }).itineraries[0].id,
+    );
+
+    assert.equal(new Set(ids).size, 1);
+  });
+
   test('arrive-by takes the last bus that leaves time for the final walk', () => {
     const responses = ['08:51', '08:52'].map((time) => planTrip({ arriveBy: toInstant(time) }));
 
