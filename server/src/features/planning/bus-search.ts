@@ -78,7 +78,8 @@ function getAlternativeLimits(candidates: readonly Candidate[]): SearchLimits {
   if (!cheapest) return NO_LIMITS;
   return {
     maxCostS: calculateCostLimitS(cheapest.costS),
-    maxVehicleCount: cheapest.vehicles.length + 1,
+    // The first search has shown how many vehicles save time; one transfer is always tried.
+    maxVehicleCount: Math.max(2, ...candidates.map(({ vehicles }) => vehicles.length)),
   };
 }
 

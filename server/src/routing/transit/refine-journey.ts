@@ -94,6 +94,8 @@ function chooseTransferStops({ footpaths }: TransitNetwork, from: Ride, to: Ride
   let lowestCost = Infinity;
   for (const alightingPosition of listAlightingPositions(from)) {
     const readyTime = from.trip.getArrivalTime(alightingPosition) + TRANSFER_SLACK_S;
+    if (readyTime > getAlightingTime(to)) break;
+
     for (const [stop, walkS] of footpaths.mapDurationsFrom(from.route.getStop(alightingPosition))) {
       for (const boardingPosition of boardingPositionsByStop.get(stop) ?? []) {
         const spareS = to.trip.getDepartureTime(boardingPosition) - readyTime - walkS;
