@@ -11,9 +11,7 @@ const createSpanish = () => createFormatters(createI18n('es'), CITY);
 
 // The formats run on the polyfills here, as they do on Hermes.
 beforeAll(() => {
-  ['Locale', 'PluralRules', 'NumberFormat', 'DateTimeFormat'].forEach((name) =>
-    Reflect.deleteProperty(Intl, name),
-  );
+  ['Locale', 'PluralRules', 'NumberFormat'].forEach((name) => Reflect.deleteProperty(Intl, name));
   jest.requireActual('./intl-polyfills');
 });
 
@@ -34,6 +32,17 @@ test.each([
   [-1.5, '-$1.50'],
 ])('the amount %d shows as %s', (amount, expectedText) => {
   expect(createEnglish().formatMoney(amount)).toBe(expectedText);
+});
+
+test.each([
+  ['AR', 'ARS', '$\u00a01.580,50'],
+  ['MX', 'MXN', '$1,580.50'],
+  ['US', 'USD', '$1,580.50'],
+  ['ES', 'EUR', '1580,50\u00a0€'],
+])('a Spanish amount follows the convention of %s', (countryCode, currency, expectedText) => {
+  const { formatMoney } = createFormatters(createI18n('es'), { ...CITY, countryCode, currency });
+
+  expect(formatMoney(1580.5)).toBe(expectedText);
 });
 
 test('a negative amount is spoken with its sign and its currency', () => {

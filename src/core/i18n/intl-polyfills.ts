@@ -1,5 +1,6 @@
-// Hermes has no Intl.PluralRules, which i18next needs, and no `longOffset` time zone name, which
-// @date-fns/tz needs. Each polyfill depends on those above it and installs only where it is needed.
+// Hermes has no Intl.PluralRules, which i18next needs. Its Intl.NumberFormat ignores `narrowSymbol`
+// and, on Android, writes a currency's name in place of its symbol ("US Dollar2.25").
+// Each polyfill depends on those above it and installs only where it is needed.
 import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill.js';
@@ -8,6 +9,14 @@ import '@formatjs/intl-pluralrules/locale-data/es.js';
 import '@formatjs/intl-numberformat/polyfill.js';
 import '@formatjs/intl-numberformat/locale-data/en.js';
 import '@formatjs/intl-numberformat/locale-data/es.js';
-import '@formatjs/intl-datetimeformat/polyfill.js';
-import '@formatjs/intl-datetimeformat/locale-data/en.js';
-import '@formatjs/intl-datetimeformat/add-all-tz.js';
+// `es` has the formats of Spain. These are Latin America's, and those of each country that differs.
+import '@formatjs/intl-numberformat/locale-data/es-419.js';
+import '@formatjs/intl-numberformat/locale-data/es-AR.js';
+import '@formatjs/intl-numberformat/locale-data/es-BO.js';
+import '@formatjs/intl-numberformat/locale-data/es-CL.js';
+import '@formatjs/intl-numberformat/locale-data/es-CO.js';
+import '@formatjs/intl-numberformat/locale-data/es-CR.js';
+import '@formatjs/intl-numberformat/locale-data/es-EC.js';
+import '@formatjs/intl-numberformat/locale-data/es-PY.js';
+import '@formatjs/intl-numberformat/locale-data/es-UY.js';
+import '@formatjs/intl-numberformat/locale-data/es-VE.js';
