@@ -12,6 +12,8 @@ export function useConnectivityEvents(networkMonitor: NetworkMonitor): void {
   );
 
   useEffect(() => {
+    // iOS can start the app in the background, and Android can mount it again in the same process.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     );

@@ -5,6 +5,9 @@ import type { z } from 'zod';
 import { ApiError } from '../errors/api-error';
 import { type ApiResult, REQUEST_TIMEOUT_MS } from './transit-api';
 
+/** A large city's lines are about 1 MB compressed, which a slow mobile link cannot carry in 10 s. */
+const BODY_TIMEOUT_MS = 60_000;
+
 interface HttpRequest {
   readonly method?: 'GET' | 'POST' | 'DELETE';
   readonly path: string;
@@ -41,7 +44,7 @@ async function fetchWithTimeout(
   request: HttpRequest,
 ): Promise<Result<HttpResponse, ApiError>> {
   const abortController = new AbortController();
-  const timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+  let timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await fetchResponse(buildUrl(baseUrl, request), {
       method: request.method ?? 'GET',
@@ -49,11 +52,13 @@ async function fetchWithTimeout(
       body: JSON.stringify(request.body),
       signal: abortController.signal,
     });
+    clearTimeout(timer);
+    timer = setTimeout(() => abortController.abort(), BODY_TIMEOUT_MS);
     const body = parseJson(await response.text()).unwrapOr(undefined);
     return ok({ isSuccess: response.ok, status: response.status, body });
   } catch (error) {
     return abortController.signal.aborted
-      ? err(new ApiError('timeout', { message: `no response within ${REQUEST_TIMEOUT_MS} ms` }))
+      ? err(new ApiError('timeout', { message: `the request for ${request.path} timed out` }))
       : err(new ApiError('offline', { message: String(error) }));
   } finally {
     clearTimeout(timer);

@@ -1,3 +1,4 @@
+import { FAKE_LINES } from '../../../dev/fakes/fake-city';
 import { createHttpTransitApi } from './http-transit-api';
 
 function createApi(fetchResponse) {
@@ -29,6 +30,34 @@ test('a request without a response in 10 s is a timeout', async () => {
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect((await result)._unsafeUnwrapErr().kind).toBe('timeout');
+});
+
+test('a body may take longer than 10 s to download', async () => {
+  jest.useFakeTimers();
+  const readText = (signal) =>
+    new Promise((resolve, reject) => {
+      setTimeout(() => resolve('{"lines":[]}'), 30_000);
+      signal.addEventListener('abort', reject);
+    });
+  const result = createApi(async (_url, { signal }) => ({
+    ok: true,
+    text: () => readText(signal),
+  })).getLines();
+
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect((await result)._unsafeUnwrap()).toEqual([]);
+});
+
+test.each([
+  [[41.5, -90.5], true],
+  [[41.5, null], false],
+])('a line shape with the coordinate %j is valid: %s', async (coordinate, isValid) => {
+  const body = JSON.stringify({ lines: [{ ...FAKE_LINES[120], shape: [coordinate] }] });
+
+  const result = await createApi(respondWith(200, body)).getLines();
+
+  expect(result.isOk()).toBe(isValid);
 });
 
 test.each([

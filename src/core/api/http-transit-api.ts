@@ -1,5 +1,6 @@
 import * as contract from '@ochava/contract';
 
+import { fastBikePathsResponseSchema, fastLinesResponseSchema } from './geometry-response-schemas';
 import { createHttpClient, type HttpClientOptions } from './http-client';
 import type { TransitApi } from './transit-api';
 
@@ -11,7 +12,7 @@ export function createHttpTransitApi(options: HttpClientOptions): TransitApi {
     getStops: () =>
       sendRequest(contract.stopsResponseSchema, { path: '/stops' }).map(({ stops }) => stops),
     getLines: () =>
-      sendRequest(contract.linesResponseSchema, { path: '/lines' }).map(({ lines }) => lines),
+      sendRequest(fastLinesResponseSchema, { path: '/lines' }).map(({ lines }) => lines),
     getFares: () =>
       sendRequest(contract.faresResponseSchema, { path: '/fares' }).map(({ fares }) => fares),
     getRechargePoints: () =>
@@ -21,9 +22,7 @@ export function createHttpTransitApi(options: HttpClientOptions): TransitApi {
     getTours: () =>
       sendRequest(contract.toursResponseSchema, { path: '/tours' }).map(({ tours }) => tours),
     getBikePaths: () =>
-      sendRequest(contract.bikePathsResponseSchema, { path: '/bikes/paths' }).map(
-        ({ paths }) => paths,
-      ),
+      sendRequest(fastBikePathsResponseSchema, { path: '/bikes/paths' }).map(({ paths }) => paths),
     getParking: () => sendRequest(contract.parkingResponseSchema, { path: '/parking/zones' }),
 
     getNearbyStops: ({ lat, lon }) =>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { KeyValueStorage } from '../storage/key-value-storage';
 import { createPersistedStore } from '../storage/persisted-store';
-import type { TransitApi } from './transit-api';
+import { type ApiResult, REQUEST_TIMEOUT_MS, type TransitApi } from './transit-api';
 
 /** A smaller difference is indistinguishable from network latency. */
 const OFFSET_TOLERANCE_MS = 3000;
@@ -38,11 +38,20 @@ export function addClockSynchronization(
   transitApi: TransitApi,
   { synchronizeClock }: ServerClock,
 ): TransitApi {
+  function observeResponse<Response extends { readonly serverTime: string }>(
+    result: ApiResult<Response>,
+  ): ApiResult<Response> {
+    const sentAtMs = Date.now();
+    return result.andTee((response) => {
+      // A response that waited while the system suspended the app has an old `serverTime`.
+      if (Date.now() - sentAtMs <= REQUEST_TIMEOUT_MS) synchronizeClock(response);
+    });
+  }
+
   return {
     ...transitApi,
-    getArrivals: (stopId) => transitApi.getArrivals(stopId).andTee(synchronizeClock),
-    getTrip: (tripId, serviceDate) =>
-      transitApi.getTrip(tripId, serviceDate).andTee(synchronizeClock),
-    getVehicles: (lineId) => transitApi.getVehicles(lineId).andTee(synchronizeClock),
+    getArrivals: (stopId) => observeResponse(transitApi.getArrivals(stopId)),
+    getTrip: (tripId, serviceDate) => observeResponse(transitApi.getTrip(tripId, serviceDate)),
+    getVehicles: (lineId) => observeResponse(transitApi.getVehicles(lineId)),
   };
 }

@@ -33,7 +33,7 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 
 export type ApiResult<Value> = ResultAsync<Value, ApiError>;
 
-/** The app's only way to the server. Every call settles within {@link REQUEST_TIMEOUT_MS} and is never resent. */
+/** The app's only way to the server. A call fails unless a response starts within {@link REQUEST_TIMEOUT_MS}, and is never resent. */
 export interface TransitApi {
   getCity(): ApiResult<City>;
   getStops(): ApiResult<Stop[]>;

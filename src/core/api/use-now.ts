@@ -1,20 +1,28 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useAppCore } from '../app-core';
 
 const DEFAULT_INTERVAL_MS = 5000;
 
-/** The server's current time, updated every `intervalMs` and whenever the clock offset changes. */
+/**
+ * The server's current time. It is updated every `intervalMs` while the app is in the foreground,
+ * when the app returns there, and when the clock offset changes.
+ */
 export function useNow(intervalMs = DEFAULT_INTERVAL_MS): Date {
   const { serverClock } = useAppCore();
   const [now, setNow] = useState(serverClock.getNow);
 
   useEffect(() => {
-    const updateNow = (): void => setNow(serverClock.getNow());
+    function updateNow(): void {
+      if (focusManager.isFocused()) setNow(serverClock.getNow());
+    }
     const timer = setInterval(updateNow, intervalMs);
+    const unsubscribeFromFocus = focusManager.subscribe(updateNow);
     const unsubscribeFromOffset = serverClock.subscribeToOffset(updateNow);
     return () => {
       clearInterval(timer);
+      unsubscribeFromFocus();
       unsubscribeFromOffset();
     };
   }, [serverClock, intervalMs]);

@@ -1,5 +1,11 @@
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
-import { Vibration } from 'react-native';
+import {
+  AndroidHaptics,
+  notificationAsync,
+  NotificationFeedbackType,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
+import { Platform, Vibration } from 'react-native';
 
 import type { HapticsService } from './haptics-service';
 
@@ -8,7 +14,11 @@ const ALARM_PATTERN_MS = [0, 600, 250, 600, 250, 600];
 
 export function createExpoHapticsService(): HapticsService {
   return {
-    playTap: () => void selectionAsync(),
+    // On Android `selectionAsync` runs the motor, whatever the system's touch feedback setting is.
+    playTap: () =>
+      void (Platform.OS === 'android'
+        ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+        : selectionAsync()),
     playSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
     playError: () => void notificationAsync(NotificationFeedbackType.Error),
     playAlarm: () => {

@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from './network-monitor';
 
@@ -7,9 +8,14 @@ export function createExpoNetworkMonitor(): NetworkMonitor {
     watchConnection: (listener) => {
       // An unknown state counts as online: a failed request reports the truth.
       const reportState = ({ isConnected }: NetworkState): void => listener(isConnected !== false);
-      getNetworkStateAsync().then(reportState, console.warn);
-      const subscription = addNetworkStateListener(reportState);
-      return () => subscription.remove();
+      const readState = (): void => void getNetworkStateAsync().then(reportState, console.warn);
+      readState();
+      const subscriptions = [
+        addNetworkStateListener(reportState),
+        // A suspended app receives no network events.
+        AppState.addEventListener('change', (state) => state === 'active' && readState()),
+      ];
+      return () => subscriptions.forEach((subscription) => subscription.remove());
     },
   };
 }

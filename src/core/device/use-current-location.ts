@@ -6,6 +6,9 @@ import { useStore } from 'zustand';
 import { useAppCore } from '../app-core';
 import type { LocationState } from './location-store';
 
+/** After this long in the background, the rider may be in another part of the city. */
+const MAX_ABSENCE_MS = 300_000;
+
 /** The rider's position and location permission. It never prompts by itself. */
 export function useCurrentLocation(): LocationState {
   const state = useStore(useAppCore().locationStore);
@@ -31,5 +34,17 @@ export function useLocationUpdates(): void {
     const { updateLocation } = locationStore.getState();
     void locationService.getCurrentLocation().then(updateLocation);
     return locationService.watchLocation(updateLocation);
+  }, [locationService, locationStore, permission]);
+
+  useEffect(() => {
+    if (permission !== 'granted') return;
+    let focusChangedAtMs = Date.now();
+    return focusManager.subscribe((isFocused) => {
+      const isLocationOutdated = isFocused && Date.now() - focusChangedAtMs > MAX_ABSENCE_MS;
+      focusChangedAtMs = Date.now();
+      if (!isLocationOutdated) return;
+      locationStore.setState({ location: null });
+      void locationService.getCurrentLocation().then(locationStore.getState().updateLocation);
+    });
   }, [locationService, locationStore, permission]);
 }
