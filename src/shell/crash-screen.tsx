@@ -14,7 +14,7 @@ import { SystemChrome } from './system-chrome';
 /** Shown when a screen throws. While online, a retry drops the cached server data, a possible cause, and keeps the rider's own. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
-  const { cacheStorage, queryClient } = useAppCore();
+  const { cacheStorage, queryClient, DisplayMetricsProvider } = useAppCore();
   const isOnline = useIsOnline();
 
   async function restartApp(): Promise<void> {
@@ -23,19 +23,21 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   }
 
   return (
-    <CenteredPage>
-      <SystemChrome />
-      <EmptyState
-        icon={TriangleAlert}
-        tone="danger"
-        title={t('errors.crashTitle')}
-        message={t('errors.crashMessage')}
-        action={{
-          title: t('common.retry'),
-          icon: RefreshCw,
-          onPress: () => void (isOnline ? restartApp() : retry()),
-        }}
-      />
-    </CenteredPage>
+    <DisplayMetricsProvider>
+      <CenteredPage>
+        <SystemChrome />
+        <EmptyState
+          icon={TriangleAlert}
+          tone="danger"
+          title={t('errors.crashTitle')}
+          message={t('errors.crashMessage')}
+          action={{
+            title: t('common.retry'),
+            icon: RefreshCw,
+            onPress: () => void (isOnline ? restartApp() : retry()),
+          }}
+        />
+      </CenteredPage>
+    </DisplayMetricsProvider>
   );
 }

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useConnectivityEvents } from '@/core/api/connectivity';
@@ -6,16 +5,15 @@ import { useAppCore } from '@/core/app-core';
 import { ConfirmationHost } from '@/core/components/confirmation-host';
 import { ToastHost } from '@/core/components/toast-host';
 import { useLocationUpdates } from '@/core/device/use-current-location';
-import { useTheme } from '@/core/theme/theme';
 import { TaxiMonitor } from '@/features/taxi/presentation/taxi-monitor';
 
 import { CityGate } from './city-gate';
+import { ScreenStack } from './screen-stack';
 import { SystemChrome } from './system-chrome';
 import { useReferenceDataRefresh } from './use-reference-data-refresh';
 
 export function RootLayout(): ReactNode {
   const { DisplayMetricsProvider, networkMonitor } = useAppCore();
-  const { colors } = useTheme();
   useConnectivityEvents(networkMonitor);
   useLocationUpdates();
   useReferenceDataRefresh();
@@ -24,12 +22,7 @@ export function RootLayout(): ReactNode {
     <DisplayMetricsProvider>
       <SystemChrome />
       <CityGate>
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            contentStyle: { backgroundColor: colors.background },
-          }}
-        />
+        <ScreenStack />
         <TaxiMonitor />
         <ToastHost />
         <ConfirmationHost />

@@ -40,6 +40,21 @@ captureState('start-offline', async ({ page, selectText }) => {
   await expect(page.getByText(selectText('No connection', 'Sin conexión'))).toBeVisible();
 });
 
+captureState('crash', async ({ page, selectText }) => {
+  await page.addInitScript(() => {
+    const queryKey = ['live', 'alerts'];
+    const queryHash = JSON.stringify(queryKey);
+    const state = { data: 'not a list', dataUpdatedAt: Date.now() };
+    localStorage.setItem(`cache/dataset-${queryHash}`, '1');
+    localStorage.setItem(
+      `cache/dataset-${queryHash}#0`,
+      JSON.stringify({ queryKey, queryHash, state, buster: '1' }),
+    );
+  });
+  await page.goto('/');
+  await expect(page.getByText(selectText('Something went wrong', 'Algo salió mal'))).toBeVisible();
+});
+
 captureState('unknown-route', async ({ page, selectText }) => {
   await page.goto('/no-such-screen');
   await expect(page.getByText(selectText('Go to Home', 'Ir al inicio'))).toBeVisible();

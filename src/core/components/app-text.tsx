@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { Text, type TextInstance, type TextProps } from 'react-native';
+import { createContext, type ReactNode, type Ref, use } from 'react';
+import { Platform, Text, type TextInstance, type TextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
@@ -12,6 +12,8 @@ import {
 
 /** iOS scales text up to 3.57 times; beyond this size one word no longer fits a phone's width. */
 const MAX_SCALED_FONT_SIZE = 52;
+
+const IsInsideTextContext = createContext(false);
 
 export interface AppTextProps extends TextProps {
   readonly variant?: TextVariant;
@@ -27,20 +29,26 @@ export function AppText({
   weight,
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
-  const variantStyle = TEXT_VARIANTS[variant];
+  const { lineHeight, ...variantStyle } = TEXT_VARIANTS[variant];
+  // Android applies a nested text's line height to the whole line, which clips larger text beside it.
+  const inheritsLineHeight = use(IsInsideTextContext) && Platform.OS === 'android';
   return (
     <Text
       maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / variantStyle.fontSize}
       style={[
         variantStyle,
+        !inheritsLineHeight && { lineHeight },
         { color: colors[color], textAlign: align },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         style,
       ]}
       {...textProps}
-    />
+    >
+      <IsInsideTextContext value>{children}</IsInsideTextContext>
+    </Text>
   );
 }

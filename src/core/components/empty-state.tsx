@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../device/display-metrics';
 import type { Tone } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './app-text';
@@ -30,22 +31,24 @@ export function EmptyState({
   action,
   isCompact = false,
 }: EmptyStateProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const isSmall = isCompact || isLargeText;
   return (
     <View style={[styles.container, !isCompact && styles.fullScreen]}>
-      <Illustration icon={icon} tone={tone} height={isCompact ? 84 : 168} />
+      <Illustration icon={icon} tone={tone} height={isSmall ? 84 : 168} />
       <AppText
         role="heading"
-        variant={isCompact ? 'headline' : 'title'}
+        variant={isSmall ? 'headline' : 'title'}
         align="center"
         style={styles.title}
       >
         {title}
       </AppText>
       <AppText
-        variant={isCompact ? 'secondary' : 'body'}
+        variant={isSmall ? 'secondary' : 'body'}
         color="textSecondary"
         align="center"
-        style={styles.message}
+        style={!isLargeText && styles.message}
       >
         {message}
       </AppText>

@@ -11,7 +11,11 @@ export function FormError({ message }: { readonly message: string }): ReactNode 
   const errorRef = useRef<ViewInstance>(null);
 
   useEffect(() => {
-    if (errorRef.current) screenReader.focusElement(errorRef.current);
+    // After a press, the effect runs before the native view is mounted.
+    const timer = setTimeout(() => {
+      if (errorRef.current) screenReader.focusElement(errorRef.current);
+    });
+    return () => clearTimeout(timer);
   }, [screenReader, message]);
 
   return (

@@ -29,7 +29,7 @@ export function IconButton({
   style,
   ...touchableProps
 }: IconButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const { background, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -38,6 +38,9 @@ export function IconButton({
         styles.button,
         { backgroundColor: colors[background] },
         variant === 'floating' && styles.floating,
+        // A shadow does not show on the dark map.
+        variant === 'floating' &&
+          colorScheme === 'dark' && { borderWidth: 1, borderColor: colors.divider },
         style,
       ]}
       {...touchableProps}

@@ -1,6 +1,6 @@
-import { type ReactNode, type Ref, use, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, type Ref, useState } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   type TextInputInstance,
@@ -11,7 +11,9 @@ import {
 import { useTheme } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 import { TEXT_VARIANTS } from '../theme/typography';
-import { InteractionPreferencesContext } from './interaction-preferences';
+
+/** Hexadecimal alpha. iOS makes the selection translucent itself; Android would hide the text under it. */
+const SELECTION_ALPHA = Platform.OS === 'android' ? '4D' : '';
 
 export interface InputBoxProps extends TextInputProps {
   readonly label: string;
@@ -34,9 +36,7 @@ export function InputBox({
   style,
   ...inputProps
 }: InputBoxProps): ReactNode {
-  const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
-  const { hasAccessibilityHints } = use(InteractionPreferencesContext);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.divider;
   const boxStyle = {
@@ -50,10 +50,11 @@ export function InputBox({
       {leading}
       <TextInput
         aria-label={label}
-        accessibilityHint={hasAccessibilityHints ? t('common.hints.type') : undefined}
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.primary}
+        selectionColor={colors.primary + SELECTION_ALPHA}
+        selectionHandleColor={colors.primary}
+        cursorColor={colors.primary}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

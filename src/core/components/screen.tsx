@@ -68,17 +68,22 @@ export function Screen({
                 onRefresh={handleRefresh}
                 tintColor={colors.primary}
                 colors={[colors.primary]}
+                progressBackgroundColor={colors.surface}
               />
             )
           }
         >
-          {isLargeText && <ScreenTitle>{title}</ScreenTitle>}
+          {isLargeText && (
+            <ScreenTitle variant="headline" weight="bold">
+              {title}
+            </ScreenTitle>
+          )}
           {children}
         </ScrollView>
       ) : (
         <View style={styles.fill}>
           {isLargeText && (
-            <ScreenTitle variant="headline" style={styles.listTitle}>
+            <ScreenTitle variant="headline" weight="bold" style={styles.listTitle}>
               {title}
             </ScreenTitle>
           )}

@@ -2,7 +2,7 @@ import { calculateDistanceMeters, type Line, type Stop } from '@ochava/contract'
 import { useRouter } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAppCore } from '../app-core';
@@ -46,7 +46,10 @@ export function StopRow({ stop, cityLines }: StopRowProps): ReactNode {
       subtitle={distanceM === null ? codeText : `${codeText} · ${formatDistance(distanceM)}`}
       label={labelParts.filter(Boolean).join(', ')}
       hint={t('arrivals.openStopHint')}
-      onPress={() => router.push(getStopHref(stop))}
+      onPress={() => {
+        Keyboard.dismiss();
+        router.navigate(getStopHref(stop));
+      }}
     >
       <View style={styles.badges}>
         {lines.slice(0, MAX_BADGE_COUNT).map((line) => (

@@ -27,7 +27,12 @@ export function TransitCardSurface({
   const outlinePath = buildCutCornerPath({ width, height, radius: RADII.card, cut });
 
   return (
-    <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} {...viewProps}>
+    <View
+      // A flattened view is no stacking context, so its background would go behind its ancestors'.
+      collapsable={false}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      {...viewProps}
+    >
       <View aria-hidden style={styles.background}>
         <Svg width={width} height={height}>
           <Defs>

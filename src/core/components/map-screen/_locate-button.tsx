@@ -15,12 +15,13 @@ export function LocateButton({
 }): ReactNode {
   const { t } = useTranslation();
   const { locationService, showToast } = useAppCore();
-  const { permission, location, requestPermission } = useCurrentLocation();
+  const { permission, location, requestPermission, updateLocation } = useCurrentLocation();
   if (permission === 'denied') return null;
 
   async function locateRider(): Promise<void> {
     if ((await requestPermission()) !== 'granted') return;
     const point = location ?? (await locationService.getCurrentLocation());
+    updateLocation(point);
     if (point) onLocate(point);
     else showToast({ kind: 'error', message: t('common.location.unavailable') });
   }

@@ -14,6 +14,7 @@ export function MapCredit(): ReactNode {
   return (
     <AppText
       aria-hidden
+      testID="map-credit"
       maxFontSizeMultiplier={1}
       variant="caption"
       color="textSecondary"

@@ -1,89 +1,93 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useTheme } from '../../theme/theme';
-import { RADII, SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_TARGET, RADII, SPACING } from '../../theme/tokens';
 import { Touchable } from '../touchable';
 import { SheetSurface } from './_sheet-surface';
-import { findReleaseDetent, type SheetDetent, type SheetHeights } from './sheet-detents';
+import {
+  DRAG_THRESHOLD,
+  SheetDragContext,
+  type SheetPosition,
+  useEnclosingSheetDrag,
+  useSheetDrag,
+} from './use-sheet-drag';
 
-const SPRING = { duration: 350, dampingRatio: 0.9 };
-const DRAG_THRESHOLD = 8;
+const HANDLE_AREA_HEIGHT = 21;
 
-interface SheetProps extends PropsWithChildren {
-  readonly heights: SheetHeights;
-  readonly detent: SheetDetent;
-  readonly onDetentChange: (detent: SheetDetent) => void;
-  /** Drags the sheet, together with the handle. */
+function DragArea(viewProps: ViewProps): ReactNode {
+  const { onUpdate, onDeactivate } = useEnclosingSheetDrag();
+  const dragGesture = usePanGesture({
+    onUpdate,
+    onDeactivate,
+    activeOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+  });
+  return (
+    <GestureDetector gesture={dragGesture}>
+      <View collapsable={false} {...viewProps} />
+    </GestureDetector>
+  );
+}
+
+interface SheetProps extends SheetPosition, PropsWithChildren {
   readonly header: ReactNode;
   readonly onHeaderLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function Sheet({
-  heights,
-  detent,
-  onDetentChange,
-  header,
-  onHeaderLayout,
-  children,
-}: SheetProps): ReactNode {
+export function Sheet({ header, onHeaderLayout, children, ...position }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const targetHeight = heights[detent];
-  const height = useSharedValue(targetHeight);
+  const { detent, onDetentChange } = position;
+  const drag = useSheetDrag(position);
+  const { height, isExpanded } = drag;
   const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
-  const isExpanded = detent === 'expanded';
-
-  useEffect(() => height.set(withSpring(targetHeight, SPRING)), [height, targetHeight]);
-
-  const dragGesture = usePanGesture({
-    activeOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    onUpdate: ({ changeY }) => {
-      'worklet';
-      height.set(Math.min(heights.expanded, Math.max(heights.collapsed, height.get() - changeY)));
-    },
-    onDeactivate: ({ velocityY }) => {
-      'worklet';
-      const releaseDetent = findReleaseDetent(heights, height.get(), velocityY);
-      height.set(withSpring(heights[releaseDetent], SPRING));
-      scheduleOnRN(onDetentChange, releaseDetent);
-    },
-  });
 
   return (
-    <Animated.View style={heightStyle}>
-      <SheetSurface>
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} onLayout={onHeaderLayout} style={styles.dragArea}>
-            <Touchable
-              label={t(isExpanded ? 'common.map.collapseSheet' : 'common.map.expandSheet')}
-              aria-expanded={isExpanded}
-              hitSlop={{ bottom: SPACING.xl + SPACING.xs }}
-              onPress={() => onDetentChange(detent === 'resting' ? 'expanded' : 'resting')}
-              style={styles.handleButton}
-            >
-              <View style={[styles.handle, { backgroundColor: colors.divider }]} />
-            </Touchable>
+    <SheetDragContext value={drag}>
+      <Animated.View style={heightStyle}>
+        <DragArea style={styles.handleArea}>
+          <Touchable
+            label={t(isExpanded ? 'common.map.collapseSheet' : 'common.map.expandSheet')}
+            aria-expanded={isExpanded}
+            onPress={() => onDetentChange(detent === 'resting' ? 'expanded' : 'resting')}
+            style={styles.handleButton}
+          >
+            <View style={[styles.handle, { backgroundColor: colors.divider }]} />
+          </Touchable>
+        </DragArea>
+        <SheetSurface>
+          <DragArea onLayout={onHeaderLayout} style={styles.header}>
             {header}
-          </View>
-        </GestureDetector>
-        {children}
-      </SheetSurface>
-    </Animated.View>
+          </DragArea>
+          {children}
+        </SheetSurface>
+      </Animated.View>
+    </SheetDragContext>
   );
 }
 
 const styles = StyleSheet.create({
-  dragArea: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  handleButton: {
+  // The touch target extends above the sheet, so that it covers no control of the header.
+  handleArea: {
+    position: 'absolute',
+    top: HANDLE_AREA_HEIGHT - MIN_TOUCH_TARGET,
     zIndex: 1,
     alignSelf: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+  },
+  handleButton: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    paddingBottom: SPACING.sm,
   },
   handle: { width: 38, height: 5, borderRadius: RADII.round },
+  header: {
+    paddingTop: HANDLE_AREA_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
 });

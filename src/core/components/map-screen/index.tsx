@@ -1,6 +1,6 @@
 import { type Point, toCoordinate } from '@ochava/contract';
 import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAppCore } from '../../app-core';
 import { useDisplayMetrics, useIsLargeText } from '../../device/display-metrics';
@@ -14,10 +14,11 @@ import { LocateButton } from './_locate-button';
 import { MAP_CREDIT_HEIGHT, MapCredit } from './_map-credit';
 import { Sheet } from './_sheet';
 import type { SheetDetent } from './sheet-detents';
+import { SheetScrollView } from './sheet-scroll-view';
 import { useKeyboardHeight } from './use-keyboard-height';
 import { useKeyedState } from './use-keyed-state';
 
-const LARGE_TEXT_SHEET_RATIO = 0.68;
+const LARGE_TEXT_SHEET_RATIO = 0.62;
 
 interface MapScreenProps extends PropsWithChildren {
   /** The rider's location is added to the scene unless it sets `userLocation`. */
@@ -28,13 +29,13 @@ interface MapScreenProps extends PropsWithChildren {
   readonly footer?: ReactNode;
   /** The sheet's resting height as a share of the window. It rests lower if its content is shorter. */
   readonly sheetRatio?: number;
-  /** False if the children bring their own list; they then fill the sheet without padding. */
+  /** False if the children bring their own list, on `SheetScrollView`; they then fill the sheet without padding. */
   readonly isScrollable?: boolean;
-  /** Holds the sheet at full height, for example while it shows search results. */
+  /** Raises the sheet to full height, for example when it starts to show search results. */
   readonly isExpanded?: boolean;
   /** The sheet returns to its resting height when this changes. Defaults to `map.focus.key`. */
   readonly sheetKey?: string;
-  /** Replaces what the back button does. */
+  /** Replaces what the back button, and Android's, do. */
   readonly onBack?: () => void;
   /** Floats between the back button and the actions. */
   readonly topControl?: ReactNode;
@@ -66,8 +67,8 @@ export function MapScreen(props: MapScreenProps): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
 
   const [chosenDetent, setChosenDetent] = useKeyedState<SheetDetent>(
-    'resting',
-    props.sheetKey ?? map.focus.key,
+    props.isExpanded ? 'expanded' : 'resting',
+    `${props.sheetKey ?? map.focus.key} ${props.isExpanded}`,
   );
   const [riderFocus, setRiderFocus] = useKeyedState<MapFocus | null>(null, map.focus.key);
 
@@ -77,17 +78,22 @@ export function MapScreen(props: MapScreenProps): ReactNode {
   const expanded = windowHeight - top - MAP_CREDIT_HEIGHT - SPACING.md;
   const maxRestingHeight =
     windowHeight * (isLargeText ? Math.max(sheetRatio, LARGE_TEXT_SHEET_RATIO) : sheetRatio);
-  const resting = Math.round(
-    Math.min(expanded, maxRestingHeight, headerHeight + contentHeight + footerHeight),
-  );
+  const fittingHeight = isScrollable ? headerHeight + contentHeight + footerHeight : Infinity;
+  const resting = Math.round(Math.min(expanded, maxRestingHeight, fittingHeight));
   const collapsed = Math.min(resting, headerHeight + Math.max(footerHeight, bottomInset));
-  const detent = props.isExpanded || keyboardHeight > 0 ? 'expanded' : chosenDetent;
+  const detent = keyboardHeight > 0 ? 'expanded' : chosenDetent;
   const isAllScrolling = isScrollable && isLargeText;
   const hasFixedFooter = Boolean(footer) && !isAllScrolling;
+  const isLegendVisible = detent === 'collapsed' || (detent === 'resting' && !isLargeText);
 
   const bottom = resting + (props.legend && !isLargeText ? legendHeight : 0);
   const padding = useMemo(() => ({ top, bottom }), [top, bottom]);
   const userLocation = useMemo(() => location && toCoordinate(location), [location]);
+
+  function changeDetent(nextDetent: SheetDetent): void {
+    if (nextDetent !== 'expanded') Keyboard.dismiss();
+    setChosenDetent(nextDetent);
+  }
 
   function focusRider(point: Point): void {
     setRiderFocus({ key: `rider ${Date.now()}`, coordinates: [toCoordinate(point)] });
@@ -124,7 +130,7 @@ export function MapScreen(props: MapScreenProps): ReactNode {
       </View>
 
       <View style={styles.legendRow}>
-        {detent !== 'expanded' && (
+        {isLegendVisible && (
           <View
             onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
             style={styles.legend}
@@ -137,14 +143,12 @@ export function MapScreen(props: MapScreenProps): ReactNode {
       <Sheet
         heights={{ collapsed, resting, expanded }}
         detent={detent}
-        onDetentChange={setChosenDetent}
+        onDetentChange={changeDetent}
         header={!isAllScrolling && header}
         onHeaderLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
       >
         {isScrollable ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+          <SheetScrollView
             onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={[
               styles.content,
@@ -154,13 +158,13 @@ export function MapScreen(props: MapScreenProps): ReactNode {
             {isAllScrolling && header}
             {children}
             {isAllScrolling && footer}
-          </ScrollView>
+          </SheetScrollView>
         ) : (
           <View style={styles.list}>{children}</View>
         )}
         <View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={{ marginBottom: keyboardHeight }}
+          style={{ marginBottom: Math.max(0, keyboardHeight - bottomInset + SPACING.sm) }}
         >
           {hasFixedFooter && (
             <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>

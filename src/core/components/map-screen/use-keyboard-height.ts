@@ -1,8 +1,11 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
-/** The height that the on-screen keyboard covers, or 0 while it is hidden. */
+import { useDisplayMetrics } from '../../device/display-metrics';
+
+/** The distance from the top of the keyboard to the bottom of the window, or 0 while it is hidden. */
 export function useKeyboardHeight(): number {
+  const { insets } = useDisplayMetrics();
   const [height, setHeight] = useState(0);
 
   useEffect(() => {
@@ -16,5 +19,6 @@ export function useKeyboardHeight(): number {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
-  return height;
+  // Android's height leaves out the navigation bar, under which the window extends.
+  return height > 0 && Platform.OS === 'android' ? height + insets.bottom : height;
 }

@@ -12,6 +12,7 @@ export const arrivals = {
   unknownStopMessage: 'The timetable has no stop {{code}}. Check the number on the sign.',
   noArrivalsTitle: 'No arrivals',
   noArrivalsMessage: 'Nothing leaves from this stop in the next 24 hours.',
+  cacheExpiredTitle: 'No current times',
   cacheExpiredMessage: 'The saved arrivals have passed. Reconnect to see the next ones.',
   openStopHint: 'Shows the arrivals at this stop',
   openAlertHint: 'Shows where to board instead',

@@ -11,6 +11,7 @@ export const common = {
   refresh: 'Refresh',
   loading: 'Loading',
   goHome: 'Go to Home',
+  search: 'Search',
   clearSearch: 'Clear search',
   openSettings: 'Open settings',
   updatedAt: 'Updated {{time}}',
@@ -36,11 +37,5 @@ export const common = {
     collapseSheet: 'Collapse panel',
     credit: '© OpenStreetMap',
     legend: 'Map legend: {{items}}',
-  },
-  hints: {
-    activate: 'Double tap to activate',
-    toggle: 'Double tap to turn on or off',
-    select: 'Double tap to select',
-    type: 'Double tap to type',
   },
 };

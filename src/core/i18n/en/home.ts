@@ -2,6 +2,7 @@ export const home = {
   alarms: 'Alarms',
   settings: 'Settings',
   askByVoice: 'Ask by voice',
+  shortAskByVoice: 'Ask',
   askByVoiceHint: 'Listens for a question or a command',
   activeAlerts_one: '{{count}} active alert',
   activeAlerts_other: '{{count}} active alerts',

@@ -14,6 +14,7 @@ export const arrivals: typeof english = {
   unknownStopMessage: 'No existe la parada {{code}}. Revisa el número del cartel.',
   noArrivalsTitle: 'Sin llegadas',
   noArrivalsMessage: 'No hay salidas desde esta parada en las próximas 24 horas.',
+  cacheExpiredTitle: 'Sin horarios actuales',
   cacheExpiredMessage: 'Las llegadas guardadas ya pasaron. Conéctate para ver las próximas.',
   openStopHint: 'Muestra las llegadas a esta parada',
   openAlertHint: 'Muestra dónde subir',

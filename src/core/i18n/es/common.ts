@@ -13,6 +13,7 @@ export const common: typeof english = {
   refresh: 'Actualizar',
   loading: 'Cargando',
   goHome: 'Ir al inicio',
+  search: 'Buscar',
   clearSearch: 'Borrar la búsqueda',
   openSettings: 'Abrir ajustes',
   updatedAt: 'Actualizado {{time}}',
@@ -38,11 +39,5 @@ export const common: typeof english = {
     collapseSheet: 'Contraer el panel',
     credit: '© OpenStreetMap',
     legend: 'Referencias del mapa: {{items}}',
-  },
-  hints: {
-    activate: 'Toca dos veces para activar',
-    toggle: 'Toca dos veces para activar o desactivar',
-    select: 'Toca dos veces para seleccionar',
-    type: 'Toca dos veces para escribir',
   },
 };

@@ -4,6 +4,7 @@ export const home: typeof english = {
   alarms: 'Alarmas',
   settings: 'Ajustes',
   askByVoice: 'Preguntar por voz',
+  shortAskByVoice: 'Preguntar',
   askByVoiceHint: 'Escucha una pregunta o una orden',
   activeAlerts_one: '{{count}} alerta activa',
   activeAlerts_other: '{{count}} alertas activas',

@@ -12,6 +12,8 @@ import { getArrivalsQuery } from './arrivals-queries';
 interface ArrivalGroups {
   readonly query: UseQueryResult<ArrivalsResponse>;
   readonly groups: readonly ArrivalGroup[];
+  /** True if every cached arrival has departed, which says nothing about the coming ones. */
+  readonly isExpired: boolean;
 }
 
 /** The rows of a stop, counting down between the refreshes. */
@@ -24,5 +26,5 @@ export function useArrivalGroups(stopId: string): ArrivalGroups {
     () => groupArrivals(arrivals ?? [], alerts ?? [], now),
     [arrivals, alerts, now],
   );
-  return { query, groups };
+  return { query, groups, isExpired: groups.length === 0 && Boolean(arrivals?.length) };
 }

@@ -14,6 +14,15 @@ interface StopIndexEntry {
 
 export type StopIndex = readonly StopIndexEntry[];
 
+/** Normalizing costs far more than sorting, so every index shares the results. */
+const searchTexts = new WeakMap<Stop, string>();
+
+function getSearchText(stop: Stop): string {
+  const text = searchTexts.get(stop) ?? ` ${normalizeSearchText(`${stop.code} ${stop.name}`)}`;
+  searchTexts.set(stop, text);
+  return text;
+}
+
 /** Orders the stops by distance from `origin`, so that a search can end at its first matches. */
 export function createStopIndex(stops: readonly Stop[], origin: Point): StopIndex {
   const longitudeScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
@@ -21,7 +30,7 @@ export function createStopIndex(stops: readonly Stop[], origin: Point): StopInde
     .map((stop) => ({
       stop,
       code: stop.code.toLowerCase(),
-      text: ` ${normalizeSearchText(`${stop.code} ${stop.name}`)}`,
+      text: getSearchText(stop),
       squaredDistance:
         (stop.lat - origin.lat) ** 2 + ((stop.lon - origin.lon) * longitudeScale) ** 2,
     }))

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/core/components/divider';
+import { SheetScrollView } from '@/core/components/map-screen/sheet-scroll-view';
 import { SectionHeading } from '@/core/components/section-heading';
 import { useDisplayMetrics } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
@@ -78,9 +79,8 @@ export function BikeList({
       renderItem={renderItem}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={SheetScrollView}
       keyboardDismissMode="on-drag"
-      tabIndex={0}
       contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: insets.bottom }}
     />
   );

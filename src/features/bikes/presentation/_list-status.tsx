@@ -35,7 +35,7 @@ export function ListStatus({ list }: { readonly list: BikeListState }): ReactNod
   if (list.items.length === 0) {
     const action = list.hasBikeService
       ? { title: t('bikes.empty.showStations'), onPress: () => list.showList('stations') }
-      : { title: t('bikes.empty.planTrip'), onPress: () => router.push('/plan') };
+      : { title: t('bikes.empty.planTrip'), onPress: () => router.navigate('/plan') };
     return (
       <EmptyState
         isCompact

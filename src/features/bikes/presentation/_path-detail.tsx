@@ -80,7 +80,7 @@ export function PathAction({ path }: PathProps): ReactNode {
       ...getPointAlong(path.polyline, alongM),
       name: getPathName(path, formatters),
     };
-    router.push(getPlanHref({ destination }));
+    router.navigate(getPlanHref({ destination }));
   }
 
   return <Button icon={Route} title={formatters.t('bikes.path.planTrip')} onPress={openPlan} />;

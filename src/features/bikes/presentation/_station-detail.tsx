@@ -113,7 +113,7 @@ export function StationActions({ station }: { readonly station: BikeStation }): 
         title={t('bikes.station.ride')}
         label={t('bikes.station.spokenRide')}
         variant={getStationProblem(station, 'bikes') ? 'secondary' : 'primary'}
-        onPress={() => router.push(getPlanHref({ origin: station, mode: 'bike' }))}
+        onPress={() => router.navigate(getPlanHref({ origin: station, mode: 'bike' }))}
         style={styles.mainAction}
       />
       <Button
@@ -121,7 +121,7 @@ export function StationActions({ station }: { readonly station: BikeStation }): 
         title={t('bikes.station.walk')}
         label={t('bikes.station.walkTo', { name: station.name })}
         variant="secondary"
-        onPress={() => router.push(getPlanHref({ destination: station, mode: 'walk' }))}
+        onPress={() => router.navigate(getPlanHref({ destination: station, mode: 'walk' }))}
         style={styles.otherAction}
       />
     </View>

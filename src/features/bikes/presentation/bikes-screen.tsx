@@ -23,7 +23,7 @@ import { ListSwitch, PathLayerSwitch, ResourceSwitch } from './_switches';
 import { findFeature, getBikeFocus, useBikeScene } from './bike-map';
 import { useBikeList } from './use-bike-list';
 import { useBikeNetwork } from './use-bike-network';
-import { useBikeSelection, useHardwareBack } from './use-bike-selection';
+import { useBikeSelection } from './use-bike-selection';
 
 const LIST_SHEET_RATIO = 0.45;
 const DETAIL_SHEET_RATIO = 0.68;
@@ -49,7 +49,6 @@ export function BikesScreen(): ReactNode {
   const selectedFeature = selection.isOpen ? selection.feature : null;
   const { station, path } = findFeature(network, selectedFeature);
   const onBack = station || path ? closeSelection : undefined;
-  useHardwareBack(onBack);
 
   const map: MapCanvasProps = {
     scene: useBikeScene(network, { resource, isPathLayerVisible, selectedFeature }),

@@ -1,6 +1,5 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import type { MapFeatureReference } from '@/core/map/map-canvas-props';
 
@@ -36,18 +35,4 @@ export function useBikeSelection(initialStationId: string | undefined): BikeSele
   );
 
   return { selection, selectFeature, closeSelection };
-}
-
-/** While `onBack` is defined, Android's back button calls it and does not leave the screen. */
-export function useHardwareBack(onBack: (() => void) | undefined): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (!onBack || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
 }

@@ -33,7 +33,7 @@ export function AlertsBanner(): ReactNode {
       suffix={
         ownAlertCount > 0 ? `· ${t('home.alertsOnYourLines', { count: ownAlertCount })}` : undefined
       }
-      onPress={() => router.push('/alerts')}
+      onPress={() => router.navigate('/alerts')}
     />
   );
 }

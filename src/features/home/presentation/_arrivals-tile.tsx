@@ -54,7 +54,7 @@ export function ArrivalsTile(): ReactNode {
             : t('home.arrivalsPrompt')
         }
         hint={t('home.arrivalsHint')}
-        onPress={() => router.push('/arrivals')}
+        onPress={() => router.navigate('/arrivals')}
       />
       {(stop || permission === 'undetermined') && (
         <View style={styles.content}>

@@ -71,7 +71,7 @@ export function CardTile(): ReactNode {
   return (
     <Touchable
       label={`${t('home.tiles.cards')}. ${summary}`}
-      onPress={() => router.push('/cards')}
+      onPress={() => router.navigate('/cards')}
       style={styles.tile}
     >
       <TransitCardSurface gradient={card && getCardGradient(card)} style={styles.surface}>

@@ -66,11 +66,11 @@ export function NextArrivals({ stop }: { readonly stop: Stop }): ReactNode {
   const formatters = useFormatters();
   const { t, formatClockTime } = formatters;
   const router = useRouter();
-  const { query, groups } = useArrivalGroups(stop.id);
+  const { query, groups, isExpired } = useArrivalGroups(stop.id);
   const errorKey = useIsOnline() ? query.error?.messageKey : 'errors.offline';
   const nextGroups = groups.slice(0, ROW_COUNT);
 
-  if (query.isPending) {
+  if (query.isPending || (isExpired && !errorKey)) {
     return (
       <LoadingState>
         <SkeletonBlock height={30} />
@@ -93,7 +93,7 @@ export function NextArrivals({ stop }: { readonly stop: Stop }): ReactNode {
             .join(' ')}
           hint={t('arrivals.openStopHint')}
           hitSlop={SPACING.md}
-          onPress={() => router.push(getStopHref(stop))}
+          onPress={() => router.navigate(getStopHref(stop))}
           style={styles.rows}
         >
           {nextGroups.map((group) => (

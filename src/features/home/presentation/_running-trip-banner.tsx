@@ -18,7 +18,7 @@ export function RunningTripBanner(): ReactNode {
       icon={Navigation}
       title={t('home.runningTrip', { destination: trip.destinationName })}
       message={trip.instructionText}
-      onPress={() => router.push('/guidance')}
+      onPress={() => router.navigate('/guidance')}
     />
   );
 }

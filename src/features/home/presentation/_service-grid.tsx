@@ -44,7 +44,7 @@ export function ServiceGrid(): ReactNode {
         <TouchablePanel
           key={name}
           label={t(`home.tiles.${name}`)}
-          onPress={() => router.push(`/${name}`)}
+          onPress={() => router.navigate(`/${name}`)}
           style={isLargeText ? styles.rowTile : styles.tile}
         >
           <IconCircle icon={icon} tone={tone} size={36} />

@@ -28,7 +28,7 @@ function PlanTile(): ReactNode {
   return (
     <TouchablePanel
       label={t('planning.title')}
-      onPress={() => router.push('/plan')}
+      onPress={() => router.navigate('/plan')}
       style={styles.planTile}
     >
       <IconCircle icon={Route} tone="accent" size={36} />
@@ -45,7 +45,8 @@ function PlanTile(): ReactNode {
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const cellStyle = useIsLargeText() ? styles.fullCell : styles.halfCell;
+  const isLargeText = useIsLargeText();
+  const cellStyle = isLargeText ? styles.fullCell : styles.halfCell;
 
   return (
     <Screen
@@ -56,22 +57,23 @@ export function HomeScreen(): ReactNode {
           <IconButton
             icon={AlarmClock}
             label={t('home.alarms')}
-            onPress={() => router.push('/alarms')}
+            onPress={() => router.navigate('/alarms')}
           />
           <IconButton
             icon={Settings}
             label={t('home.settings')}
-            onPress={() => router.push('/settings')}
+            onPress={() => router.navigate('/settings')}
           />
         </>
       }
       footer={
         <Button
-          size="large"
+          size={isLargeText ? 'medium' : 'large'}
           icon={Mic}
-          title={t('home.askByVoice')}
+          title={t(isLargeText ? 'home.shortAskByVoice' : 'home.askByVoice')}
+          label={t('home.askByVoice')}
           hint={t('home.askByVoiceHint')}
-          onPress={() => router.push('/voice')}
+          onPress={() => router.navigate('/voice')}
         />
       }
     >

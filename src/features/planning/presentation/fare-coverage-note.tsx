@@ -39,7 +39,7 @@ export function FareCoverageNote({ fares }: { readonly fares: readonly number[] 
     <Touchable
       label={text}
       hint={t('planning.coverage.hint')}
-      onPress={() => router.push('/cards')}
+      onPress={() => router.navigate('/cards')}
       style={styles.note}
     >
       <CreditCard size={ICON_SIZES.small} color={colors[COVERAGE_COLORS[coverage.kind]]} />

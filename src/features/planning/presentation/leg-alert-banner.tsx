@@ -18,7 +18,7 @@ export function LegAlertBanner({ alert, lineName, end }: LegAlert): ReactNode {
       {...ALERT_KIND_STYLES[alert.kind]}
       title={t(`planning.alerts.${alert.kind}`, { line: lineName })}
       suffix={end ? t('planning.alerts.until', { time: formatTimestamp(end, now) }) : undefined}
-      onPress={() => router.push(getAlertHref(alert.id))}
+      onPress={() => router.navigate(getAlertHref(alert.id))}
     />
   );
 }

@@ -77,7 +77,7 @@ export function ArrivalItem({ stop, group, isExpanded, onToggle }: ArrivalItemPr
         <ArrivalRow
           group={group}
           hint={t('arrivals.openAlertHint')}
-          onPress={() => router.push(getAlertHref(closure.alert.id))}
+          onPress={() => router.navigate(getAlertHref(closure.alert.id))}
           action={<ChevronRight size={ICON_SIZES.small} color={colors.textSecondary} />}
         />
       ) : (
@@ -96,7 +96,7 @@ export function ArrivalItem({ stop, group, isExpanded, onToggle }: ArrivalItemPr
               key={alert.id}
               {...ALERT_KIND_STYLES[alert.kind]}
               title={getAlertText(alert, language).title}
-              onPress={() => router.push(getAlertHref(alert.id))}
+              onPress={() => router.navigate(getAlertHref(alert.id))}
             />
           ))}
           <View style={styles.chips}>
@@ -111,7 +111,7 @@ export function ArrivalItem({ stop, group, isExpanded, onToggle }: ArrivalItemPr
             <Chip
               icon={Waypoints}
               title={t('arrivals.viewLine')}
-              onPress={() => router.push(getLineHref(group.line.id, group.directionId))}
+              onPress={() => router.navigate(getLineHref(group.line.id, group.directionId))}
             />
           </View>
         </View>

@@ -21,7 +21,7 @@ export function StopActions({ stop }: { readonly stop: Stop }): ReactNode {
       <Chip
         icon={Route}
         title={t('arrivals.planTripHere')}
-        onPress={() => router.push(getPlanHref({ destination: stop }))}
+        onPress={() => router.navigate(getPlanHref({ destination: stop }))}
       />
       <Chip
         role="switch"

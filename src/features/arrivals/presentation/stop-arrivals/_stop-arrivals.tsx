@@ -4,12 +4,14 @@ import {
   type Stop,
   toCoordinate,
 } from '@ochava/contract';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Moon from 'lucide-react-native/icons/moon';
 import { type ReactNode, useState } from 'react';
 
 import { CityTimeNote } from '@/core/components/city-time-note';
 import { DividedRows } from '@/core/components/divider';
 import { EmptyState } from '@/core/components/empty-state';
+import { LoadingState } from '@/core/components/loading-state';
 import { MapScreen } from '@/core/components/map-screen';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { QueryContent } from '@/core/components/query-content';
@@ -41,7 +43,7 @@ export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
   const formatters = useFormatters();
   const { t } = formatters;
   const { location } = useCurrentLocation();
-  const { query, groups } = useArrivalGroups(stop.id);
+  const { query, groups, isExpired } = useArrivalGroups(stop.id);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
 
   const selectedGroup = groups.find(({ key }) => key === selectedKey);
@@ -63,6 +65,7 @@ export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
   return (
     <MapScreen
       map={{ scene, focus, onFeaturePress: ({ id }) => setSelectedKey(id) }}
+      sheetKey={stop.id}
       sheetRatio={0.6}
       header={
         <SheetHeader
@@ -75,14 +78,22 @@ export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
       <QueryContent isCompact query={query}>
         {() => (
           <>
-            {groups.length === 0 && (
+            {isExpired && !query.isError && <LoadingState />}
+            {isExpired && query.isError && (
+              <EmptyState
+                isCompact
+                icon={ClockAlert}
+                tone="neutral"
+                title={t('arrivals.cacheExpiredTitle')}
+                message={t('arrivals.cacheExpiredMessage')}
+              />
+            )}
+            {!isExpired && groups.length === 0 && (
               <EmptyState
                 isCompact
                 icon={Moon}
                 title={t('arrivals.noArrivalsTitle')}
-                message={t(
-                  query.isError ? 'arrivals.cacheExpiredMessage' : 'arrivals.noArrivalsMessage',
-                )}
+                message={t('arrivals.noArrivalsMessage')}
               />
             )}
             <DividedRows>

@@ -58,7 +58,7 @@ function FavoriteRow({
       title={label}
       subtitle={label === stop.name ? codeText : `${stop.name} · ${codeText}`}
       hint={t('arrivals.openStopHint')}
-      onPress={() => router.push(getStopHref(stop))}
+      onPress={() => router.navigate(getStopHref(stop))}
       action={editButton}
     />
   );

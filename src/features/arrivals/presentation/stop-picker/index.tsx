@@ -1,9 +1,9 @@
 import { type Point, type Stop, toCoordinate, toPoint } from '@ochava/contract';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,9 +15,11 @@ import { EmptyState } from '@/core/components/empty-state';
 import { LocationNotice } from '@/core/components/location-notice';
 import { MapScreen } from '@/core/components/map-screen';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { SheetScrollView } from '@/core/components/map-screen/sheet-scroll-view';
 import { QueryContent } from '@/core/components/query-content';
 import { SearchField } from '@/core/components/search-field';
 import { SectionHeading } from '@/core/components/section-heading';
+import { StopRow } from '@/core/components/stop-row';
 import { useDisplayMetrics } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { getStopHref } from '@/core/navigation/hrefs';
@@ -26,7 +28,6 @@ import { SPACING } from '@/core/theme/tokens';
 
 import { useNearbyStops } from '../../data/use-nearby-stops';
 import { FavoriteStops } from './_favorite-stops';
-import { StopRow } from './_stop-row';
 import { useStopSearch } from './use-stop-search';
 
 export function StopPickerScreen(): ReactNode {
@@ -40,6 +41,7 @@ export function StopPickerScreen(): ReactNode {
   const cityLines = useApiQuery(getLinesQuery).data;
   const [query, setQuery] = useState('');
   const [mapCenter, setMapCenter] = useState<Point | null>(null);
+  const listRef = useRef<FlashListRef<Stop>>(null);
 
   const isSearching = query.trim() !== '';
   const matchingStops = useStopSearch(stopsQuery.data, location ?? center, query);
@@ -56,8 +58,13 @@ export function StopPickerScreen(): ReactNode {
     [listedStops, colors],
   );
 
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToTop({ animated: false });
+  }
+
   function openStop(stop: Stop | undefined): void {
-    if (stop) router.push(getStopHref(stop));
+    if (stop) router.navigate(getStopHref(stop));
   }
 
   const emptyState = isSearching ? (
@@ -89,6 +96,7 @@ export function StopPickerScreen(): ReactNode {
         onCameraIdle: (coordinate) => setMapCenter(toPoint(coordinate)),
       }}
       onLocate={() => setMapCenter(null)}
+      sheetKey="stops"
       sheetRatio={0.58}
       isScrollable={false}
       isExpanded={isSearching}
@@ -97,7 +105,7 @@ export function StopPickerScreen(): ReactNode {
           <SearchField
             label={t('arrivals.searchLabel')}
             value={query}
-            onChangeText={setQuery}
+            onChangeText={changeQuery}
             onSubmitEditing={() =>
               openStop(matchingStops.find(({ code }) => code === query.trim()))
             }
@@ -106,11 +114,12 @@ export function StopPickerScreen(): ReactNode {
       }
     >
       <FlashList
+        ref={listRef}
         data={listedStops}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <StopRow stop={item} cityLines={cityLines} />}
         ItemSeparatorComponent={Divider}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={SheetScrollView}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: insets.bottom }}
         ListEmptyComponent={listedStops && stopsQuery.data ? emptyState : null}

@@ -1,9 +1,7 @@
 import type { Point, Stop } from '@ochava/contract';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { createStopIndex, searchStops } from '../../domain/stop-search';
-
-const NO_STOPS: readonly Stop[] = [];
 
 /** About 1 km: the index is rebuilt only after the rider has moved that far. */
 function roundDegrees(degrees: number): number {
@@ -15,12 +13,12 @@ export function useStopSearch(
   origin: Point,
   query: string,
 ): Stop[] {
-  // Deferred, so that the screen appears before the index is built.
-  const indexedStops = useDeferredValue(stops ?? NO_STOPS, NO_STOPS);
+  // Indexing a large city blocks the JavaScript thread, so it waits until the rider types.
+  const indexedStops = query === '' ? undefined : stops;
   const lat = roundDegrees(origin.lat);
   const lon = roundDegrees(origin.lon);
   const index = useMemo(
-    () => createStopIndex(indexedStops, { lat, lon }),
+    () => createStopIndex(indexedStops ?? [], { lat, lon }),
     [indexedStops, lat, lon],
   );
   return useMemo(() => searchStops(index, query), [index, query]);

@@ -53,7 +53,7 @@ export function StationAvailability({ stationId, resource }: StationAvailability
     <Touchable
       label={`${station.name}, ${text}`}
       hitSlop={9}
-      onPress={() => router.push({ pathname: '/bikes', params: { stationId: station.id } })}
+      onPress={() => router.navigate({ pathname: '/bikes', params: { stationId: station.id } })}
       style={styles.station}
     >
       <Tag isFilled icon={icon} tone={isUsable ? 'bike' : 'danger'} text={text} />
@@ -115,7 +115,7 @@ export function BusLegDetails({ leg, laterDepartures, hasCut }: BusLegDetailsPro
         label={t('transit.lineToHeadsign', { line: line.shortName, headsign })}
         hint={boardingStop && t('arrivals.openStopHint')}
         onPress={() =>
-          router.push(
+          router.navigate(
             boardingStop
               ? getStopHref(boardingStop)
               : getLineHref(line.id, leg.directionId ?? undefined),

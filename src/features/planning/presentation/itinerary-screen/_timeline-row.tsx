@@ -13,6 +13,9 @@ import { TEXT_VARIANTS } from '@/core/theme/typography';
 const TIME_COLUMN_WIDTH = 46;
 const NODE_SIZE = 16;
 
+/** Longer than any row, which clips it. Android keeps a percentage length when the row grows. */
+const RAIL_LENGTH = 10_000;
+
 interface TimelineRowProps extends PropsWithChildren {
   readonly time: string;
   readonly placeName: string;
@@ -43,7 +46,7 @@ export function TimelineRow({ time, placeName, leg, children }: TimelineRowProps
                 x1="50%"
                 x2="50%"
                 y1={0}
-                y2="100%"
+                y2={RAIL_LENGTH}
                 stroke={color}
                 strokeLinecap="round"
                 {...(leg.mode === 'walk'

@@ -1,6 +1,6 @@
 import { Redirect, useRouter } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,6 +11,7 @@ import { CityTimeNote } from '@/core/components/city-time-note';
 import { ConnectionBanner } from '@/core/components/connection-banner';
 import { MapScreen } from '@/core/components/map-screen';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { VoiceButton } from '@/core/components/voice-button';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
@@ -34,6 +35,7 @@ function ItineraryDetail({ trip, itinerary: selectedItinerary }: ItinerarySelect
   const now = useNow(60_000);
   const { startGuidance } = useGuidanceService();
   const { location } = useCurrentLocation();
+  const [isStarting, setIsStarting] = useState(false);
   const planQuery = useApiQuery((transitApi) => getPlanQuery(transitApi, trip, location));
 
   const itinerary =
@@ -48,8 +50,9 @@ function ItineraryDetail({ trip, itinerary: selectedItinerary }: ItinerarySelect
   );
 
   async function openGuidance(): Promise<void> {
-    await startGuidance(itinerary, destinationName);
-    router.push('/guidance');
+    setIsStarting(true);
+    await startGuidance(itinerary, destinationName).finally(() => setIsStarting(false));
+    router.navigate('/guidance');
   }
 
   function renderDocks(legIndex: number): ReactNode {
@@ -66,6 +69,7 @@ function ItineraryDetail({ trip, itinerary: selectedItinerary }: ItinerarySelect
         focus: { key: itinerary.id, coordinates: legs.flatMap(({ geometry }) => geometry) },
       }}
       sheetRatio={0.58}
+      actions={<VoiceButton />}
       header={
         <SheetHeader
           title={formatDuration(itinerary.durationMin)}
@@ -76,6 +80,7 @@ function ItineraryDetail({ trip, itinerary: selectedItinerary }: ItinerarySelect
         <Button
           icon={Navigation}
           title={t('planning.startGuidance')}
+          isBusy={isStarting}
           onPress={() => void openGuidance()}
         />
       }

@@ -1,4 +1,3 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -6,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { DividedRows } from '@/core/components/divider';
-import { IconButton } from '@/core/components/icon-button';
 import { Panel } from '@/core/components/panel';
 import { Touchable } from '@/core/components/touchable';
 import { useIsLargeText } from '@/core/device/display-metrics';
@@ -25,18 +23,19 @@ const FIELDS = [
 interface EndpointFieldsProps {
   readonly draft: TripDraft;
   readonly onEdit: (endpointName: EndpointName) => void;
-  readonly onSwap: () => void;
+  /** A control beside the fields. */
+  readonly action: ReactNode;
 }
 
-export function EndpointFields({ draft, onEdit, onSwap }: EndpointFieldsProps): ReactNode {
+export function EndpointFields({ draft, onEdit, action }: EndpointFieldsProps): ReactNode {
   const formatters = useFormatters();
   const { t } = formatters;
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
 
   return (
-    <Panel style={isLargeText ? styles.stackedPanel : styles.panel}>
-      <View style={isLargeText ? styles.stackedFields : styles.fill}>
+    <Panel style={styles.panel}>
+      <View style={styles.fill}>
         <DividedRows>
           {FIELDS.map(({ name, Icon, iconColor, weight }) => {
             const endpoint = draft[name];
@@ -63,7 +62,7 @@ export function EndpointFields({ draft, onEdit, onSwap }: EndpointFieldsProps): 
           })}
         </DividedRows>
       </View>
-      <IconButton icon={ArrowUpDown} variant="muted" label={t('planning.swap')} onPress={onSwap} />
+      {action}
     </Panel>
   );
 }
@@ -76,8 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     paddingRight: SPACING.md,
   },
-  stackedPanel: { alignItems: 'flex-end', paddingTop: 0 },
-  stackedFields: { alignSelf: 'stretch' },
   fill: { flex: 1 },
   field: {
     flexDirection: 'row',

@@ -79,7 +79,7 @@ export function PlanResults({ trip, onEdit, onChange }: PlanResultsProps): React
 
   function openItinerary(itinerary: Itinerary): void {
     selectionStore.setState({ trip, itinerary });
-    router.push('/plan/itinerary');
+    router.navigate('/plan/itinerary');
   }
 
   const unlocatedEndpoint = ENDPOINT_NAMES.find(

@@ -1,10 +1,13 @@
 import type { Place } from '@ochava/contract';
 import { useLocalSearchParams } from 'expo-router';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/core/components/icon-button';
 import { PlacePicker } from '@/core/components/place-picker';
 import { Screen } from '@/core/components/screen';
+import { useIsLargeText } from '@/core/device/display-metrics';
 
 import { usePlanningStore } from '../../data/planning-store';
 import { type EndpointName, parseTripDraft, type TripDraft } from '../../domain/trip-draft';
@@ -16,6 +19,7 @@ import { TripOptions } from './_trip-options';
 function TripPlanner({ initialDraft }: { readonly initialDraft: TripDraft }): ReactNode {
   const { t } = useTranslation();
   const { addRecentPlace } = usePlanningStore();
+  const isLargeText = useIsLargeText();
   const [draft, setDraft] = useState(initialDraft);
   const [editedEndpoint, setEditedEndpoint] = useState<EndpointName | null>(null);
   const { origin, destination } = draft;
@@ -49,12 +53,20 @@ function TripPlanner({ initialDraft }: { readonly initialDraft: TripDraft }): Re
     );
   }
 
+  const swapButton = (
+    <IconButton
+      icon={ArrowUpDown}
+      variant={isLargeText ? 'floating' : 'muted'}
+      label={t('planning.swap')}
+      onPress={() => updateDraft({ origin: destination, destination: origin })}
+    />
+  );
   return (
-    <Screen title={t('planning.title')}>
+    <Screen title={t('planning.title')} actions={isLargeText && swapButton}>
       <EndpointFields
         draft={draft}
         onEdit={setEditedEndpoint}
-        onSwap={() => updateDraft({ origin: destination, destination: origin })}
+        action={!isLargeText && swapButton}
       />
       <TripOptions draft={draft} onChange={updateDraft} />
       {origin && destination ? (
