@@ -44,7 +44,12 @@ function getCurrentLocation(): Promise<LocationFix | null> {
 
 function watchLocation(listener: LocationListener): () => void {
   const pendingSubscription = Location.watchPositionAsync(
-    { ...CONTINUOUS_UPDATE_OPTIONS, timeInterval: FOREGROUND_INTERVAL_MS },
+    {
+      ...CONTINUOUS_UPDATE_OPTIONS,
+      timeInterval: FOREGROUND_INTERVAL_MS,
+      // If the rider declines this Android dialog, the watcher never starts.
+      mayShowUserSettingsDialog: false,
+    },
     (position) => listener(toLocationFix(position)),
   ).catch((error: unknown) => console.warn('watchPositionAsync failed', error));
 

@@ -16,6 +16,8 @@ export const alarms = {
     distance: '{{distance}} away',
     fired: 'Rang {{time}}',
     cancelled: 'Cancelled {{time}}',
+    openTripHint: 'Opens guidance',
+    openStopHint: 'Opens the arrivals at this stop',
     delete: 'Delete the alarm for {{target}}',
   },
   result: {

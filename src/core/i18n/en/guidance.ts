@@ -83,6 +83,7 @@ export const guidance = {
     alighting: 'My stop',
     destination: 'Destination',
     label: '{{name}} alarm',
+    hint: 'Speaks and vibrates when you get near',
     noTarget: 'This trip has no such stop ahead.',
   },
   repeat: 'Repeat',
@@ -100,6 +101,7 @@ export const guidance = {
   voiceOff: 'The voice is off',
   turnVoiceOn: 'Turn on',
   steps: {
+    hint: 'Lists the remaining turns and stops',
     title: 'All steps',
     ride_one: '{{count}} stop from {{origin}}',
     ride_other: '{{count}} stops from {{origin}}',

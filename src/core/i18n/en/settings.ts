@@ -9,6 +9,7 @@ export const settings = {
     slower: 'Slower speech',
     faster: 'Faster speech',
     playSample: 'Play a sample',
+    playSampleHint: 'Speaks a sentence at this rate',
     sample: 'Get off in 2 stops. I will tell you when the next one is yours.',
   },
   alarms: {
@@ -18,6 +19,7 @@ export const settings = {
     farther: 'Longer alarm distance',
     vibration: 'Vibration',
     vibrationDescription: 'On alarms and taps',
+    testHint: 'Rings a sample alarm now',
     test: 'Test the alarm',
   },
   accessibility: {

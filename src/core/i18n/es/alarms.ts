@@ -18,6 +18,8 @@ export const alarms: typeof english = {
     distance: 'A {{distance}}',
     fired: 'Sonó {{time}}',
     cancelled: 'Cancelada {{time}}',
+    openTripHint: 'Abre la guía',
+    openStopHint: 'Abre las llegadas de esta parada',
     delete: 'Eliminar la alarma de {{target}}',
   },
   result: {

@@ -76,6 +76,7 @@ export const guidance: typeof english = {
     alighting: 'Mi parada',
     destination: 'Destino',
     label: 'Alarma: {{name}}',
+    hint: 'Habla y vibra cuando te acercas',
     noTarget: 'A este viaje no le queda una parada así.',
   },
   repeat: 'Repetir',
@@ -93,6 +94,7 @@ export const guidance: typeof english = {
   voiceOff: 'La voz está apagada',
   turnVoiceOn: 'Activar',
   steps: {
+    hint: 'Muestra los giros y las paradas que faltan',
     title: 'Todos los pasos',
     ride_one: '{{count}} parada desde {{origin}}',
     ride_other: '{{count}} paradas desde {{origin}}',

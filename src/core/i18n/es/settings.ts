@@ -11,6 +11,7 @@ export const settings: typeof english = {
     slower: 'Hablar más lento',
     faster: 'Hablar más rápido',
     playSample: 'Escuchar un ejemplo',
+    playSampleHint: 'Dice una frase a esta velocidad',
     sample: 'Baja en 2 paradas. Te avisaré cuando la próxima sea la tuya.',
   },
   alarms: {
@@ -20,6 +21,7 @@ export const settings: typeof english = {
     farther: 'Aumentar la distancia de aviso',
     vibration: 'Vibración',
     vibrationDescription: 'En alarmas y al tocar',
+    testHint: 'Hace sonar una alarma de ejemplo',
     test: 'Probar la alarma',
   },
   accessibility: {

@@ -83,8 +83,9 @@ export function ActiveAlarmCard({
           label={[target, spoken.status, alarm.arrival && alarm.targetName, spoken.trigger]
             .filter(Boolean)
             .join('. ')}
+          hint={t(alarm.guidance ? 'alarms.row.openTripHint' : 'alarms.row.openStopHint')}
           disabled={isSwiping}
-          onPress={() => router.push(getAlarmHref(alarm))}
+          onPress={() => router.navigate(getAlarmHref(alarm))}
           style={[styles.row, !isLargeText && styles.content]}
         >
           {!isLargeText && <AlarmIcon alarm={alarm} />}

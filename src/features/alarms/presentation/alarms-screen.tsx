@@ -39,7 +39,7 @@ export function AlarmsScreen(): ReactNode {
           action={{
             title: t('alarms.empty.action'),
             icon: Search,
-            onPress: () => router.push('/arrivals'),
+            onPress: () => router.navigate('/arrivals'),
           }}
           isCompact={endedAlarms.length > 0}
         />

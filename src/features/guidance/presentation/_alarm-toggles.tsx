@@ -43,6 +43,7 @@ function AlarmToggle({
     <Touchable
       role="switch"
       label={t('guidance.alarms.label', { name })}
+      hint={t('guidance.alarms.hint')}
       aria-checked={isSet}
       disabled={!hasTarget}
       onPress={toggleAlarm}

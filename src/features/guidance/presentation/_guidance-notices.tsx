@@ -30,7 +30,7 @@ export function GuidanceNotices({ state }: { readonly state: GuidanceState }): R
     onPress: () => {
       // The running trip stays until another one starts, and Home leads back to it.
       router.dismissTo('/');
-      router.push(getPlanHref({ destination: getDestination(state) }));
+      router.navigate(getPlanHref({ destination: getDestination(state) }));
     },
   };
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '@/core/components/back-button';
 import { IconButton } from '@/core/components/icon-button';
+import { VoiceButton } from '@/core/components/voice-button';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { SPACING } from '@/core/theme/tokens';
 
@@ -26,9 +27,11 @@ export function MapButtons({
       <IconButton
         icon={ListOrdered}
         label={t('guidance.steps.title')}
+        hint={t('guidance.steps.hint')}
         onPress={() => setAreStepsOpen(true)}
       />
       <IconButton icon={LocateFixed} label={t('common.map.showMyLocation')} onPress={onRecenter} />
+      <VoiceButton />
       {areStepsOpen && <TripStepsDialog state={state} onClose={() => setAreStepsOpen(false)} />}
     </View>
   );

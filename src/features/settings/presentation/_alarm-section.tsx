@@ -48,6 +48,7 @@ export function AlarmSection(): ReactNode {
         />
         <Button
           title={t('settings.alarms.test')}
+          hint={t('settings.alarms.testHint')}
           icon={BellRing}
           variant="tinted"
           size="small"

@@ -55,6 +55,7 @@ export function VoiceSection(): ReactNode {
         />
         <Button
           title={t('settings.voice.playSample')}
+          hint={t('settings.voice.playSampleHint')}
           icon={Play}
           variant="tinted"
           size="small"

@@ -71,7 +71,7 @@ function SettingsFields(): ReactNode {
           tone="accent"
           title={t('settings.about.link')}
           subtitle={t('settings.about.linkDescription')}
-          onPress={() => router.push('/about')}
+          onPress={() => router.navigate('/about')}
         />
       </ListGroup>
     </>
