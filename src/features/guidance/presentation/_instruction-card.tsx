@@ -14,7 +14,7 @@ import { AccessibleGroup } from '@/core/components/accessible-group';
 import { AppText } from '@/core/components/app-text';
 import { getLegIcon } from '@/core/components/leg-styles';
 import { ScreenTitle } from '@/core/components/screen-title';
-import { useIsLargeText } from '@/core/device/display-metrics';
+import { useDisplayMetrics, useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, RADII, SHADOWS, SPACING } from '@/core/theme/tokens';
@@ -25,6 +25,8 @@ import type { GuidanceState } from '../domain/guidance-state';
 import { getInstruction } from '../domain/instruction';
 
 const MANEUVER_ICON_SIZE = 48;
+/** In a narrower window, the usual titles wrap at full size. */
+const MIN_FULL_TITLE_WIDTH = 360;
 
 const MANEUVER_ICONS: Readonly<Record<Step['maneuver'], LucideIcon>> = {
   depart: ArrowUp,
@@ -47,6 +49,7 @@ export function InstructionCard({
   const formatters = useFormatters();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const titleVariant = useDisplayMetrics().width < MIN_FULL_TITLE_WIDTH ? 'title' : 'instruction';
   const instruction = getInstruction(state);
   const { heading, title, detail } = formatInstruction(state, now, formatters);
   const legIcon = instruction.kind === 'arrived' ? Flag : getLegIcon(instruction.leg);
@@ -72,7 +75,7 @@ export function InstructionCard({
       >
         <View style={styles.fill}>
           <AppText
-            variant={isLargeText ? 'headline' : 'instruction'}
+            variant={isLargeText ? 'headline' : titleVariant}
             weight="bold"
             color="onPrimary"
           >

@@ -17,7 +17,7 @@ export function MapButtons({
   onRecenter,
 }: {
   readonly state: GuidanceState;
-  readonly onRecenter: () => void;
+  readonly onRecenter: (() => void) | null;
 }): ReactNode {
   const { t } = useFormatters();
   const [areStepsOpen, setAreStepsOpen] = useState(false);
@@ -30,7 +30,13 @@ export function MapButtons({
         hint={t('guidance.steps.hint')}
         onPress={() => setAreStepsOpen(true)}
       />
-      <IconButton icon={LocateFixed} label={t('common.map.showMyLocation')} onPress={onRecenter} />
+      {onRecenter && (
+        <IconButton
+          icon={LocateFixed}
+          label={t('common.map.showMyLocation')}
+          onPress={onRecenter}
+        />
+      )}
       <VoiceButton />
       {areStepsOpen && <TripStepsDialog state={state} onClose={() => setAreStepsOpen(false)} />}
     </View>

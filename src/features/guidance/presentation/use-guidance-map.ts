@@ -112,7 +112,8 @@ function getRouteFocus(state: GuidanceState, riderCoordinate: Coordinate | null)
 
 interface GuidanceMap {
   readonly map: Omit<MapCanvasProps, 'padding'>;
-  readonly recenterMap: () => void;
+  /** Null while the camera follows the trip. */
+  readonly recenterMap: (() => void) | null;
 }
 
 /** The camera follows the trip until the rider moves the map, and again after `recenterMap`. */
@@ -133,11 +134,13 @@ export function useGuidanceMap(state: GuidanceState): GuidanceMap {
   const routeFocus = getRouteFocus(state, location && toCoordinate(location));
   const focus = pausedFocus ?? { ...routeFocus, key: `${routeFocus.key} ${recenterCount}` };
 
+  function recenterMap(): void {
+    setPausedFocus(null);
+    setRecenterCount(recenterCount + 1);
+  }
+
   return {
     map: { scene: { lines, points, markers }, focus, onCameraIdle: () => setPausedFocus(focus) },
-    recenterMap: () => {
-      setPausedFocus(null);
-      setRecenterCount(recenterCount + 1);
-    },
+    recenterMap: pausedFocus && recenterMap,
   };
 }
