@@ -26,7 +26,12 @@ export function SearchField(inputProps: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const { label, placeholder = label, value, onChangeText } = inputProps;
+  const {
+    label,
+    placeholder = isLargeText ? t('common.search') : label,
+    value,
+    onChangeText,
+  } = inputProps;
   const { partialTranscript, toggleListening } = useVoiceSearch((query) =>
     onChangeText(query.slice(0, MAX_QUERY_LENGTH)),
   );
@@ -38,7 +43,6 @@ export function SearchField(inputProps: SearchFieldProps): ReactNode {
         icon={Mic}
         variant={isListening ? 'primary' : 'muted'}
         label={t('voice.search.label')}
-        hint={t('voice.microphoneHint')}
         onPress={toggleListening}
       />
     ) : (

@@ -52,9 +52,7 @@ export function createExpoVoice(): Voice {
     const { locale } = await findRecognitionLocale(request.language);
     request.onStart();
     await playTone('start');
-    const result: RecognitionResult = request.signal.aborted
-      ? { kind: 'aborted' }
-      : await recordSentence(locale, request);
+    const result = await recordSentence(locale, request);
     await playTone('end');
     deactivateAudioSession();
     return result;

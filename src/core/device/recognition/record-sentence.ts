@@ -2,6 +2,7 @@ import {
   type ExpoSpeechRecognitionErrorCode,
   ExpoSpeechRecognitionModule,
 } from 'expo-speech-recognition';
+import { AppState } from 'react-native';
 
 import type { RecognitionRequest, RecognitionResult } from '../voice';
 
@@ -38,6 +39,8 @@ export function recordSentence(
   { isOnlineAllowed, expectedPhrases, signal, onPartialTranscript }: RecognitionRequest,
 ): Promise<RecognitionResult> {
   return new Promise((resolve) => {
+    if (signal.aborted || AppState.currentState === 'background')
+      return resolve({ kind: 'aborted' });
     let result: RecognitionResult | null = null;
     let timeoutId = setTimeout(() => requestEnd('stop'), MAX_RECORDING_DURATION_MS);
 
@@ -70,6 +73,10 @@ export function recordSentence(
         result ??= { kind: RESULT_KINDS[error] };
       }),
       ExpoSpeechRecognitionModule.addListener('end', finishRecording),
+      // The app's background audio mode would otherwise keep the microphone on.
+      AppState.addEventListener('change', (appState) => {
+        if (appState === 'background') abortRecording();
+      }),
     ];
     signal.addEventListener('abort', abortRecording);
 

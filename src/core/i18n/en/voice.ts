@@ -10,7 +10,6 @@ export const voice = {
     typed: 'You asked',
   },
   microphone: 'Speak',
-  microphoneHint: 'Starts or stops listening. Speak after the tone',
   useKeyboard: 'Type instead',
   useMicrophone: 'Use the microphone',
   commandField: 'Type a command',

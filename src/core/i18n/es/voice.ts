@@ -12,7 +12,6 @@ export const voice: typeof english = {
     typed: 'Pediste',
   },
   microphone: 'Hablar',
-  microphoneHint: 'Empieza o deja de escuchar. Habla después del tono',
   useKeyboard: 'Escribir',
   useMicrophone: 'Usar el micrófono',
   commandField: 'Escribe una orden',

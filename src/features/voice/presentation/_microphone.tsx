@@ -20,32 +20,37 @@ import { useVoiceDialogue } from '../data/voice-dialogue';
 const MAX_RING_SIZE = 236;
 const MIN_AREA_HEIGHT = 124;
 const BUTTON_TO_RING_RATIO = 0.56;
-const MIN_BUTTON_SIZE = 76;
+const ICON_TO_BUTTON_RATIO = 0.42;
+const MIN_BUTTON_SIZE = 72;
 const PULSE_DURATION_MS = 900;
 const PULSE_SCALE = 0.9;
 
-function PulsingRing({ size }: { readonly size: number }): ReactNode {
+interface RingProps {
+  readonly size: number;
+  readonly isPulsing: boolean;
+}
+
+function Ring({ size, isPulsing }: RingProps): ReactNode {
   const { colors } = useTheme();
   const scale = useSharedValue(1);
   useEffect(() => {
-    scale.set(withRepeat(withTiming(PULSE_SCALE, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [scale]);
+    const shrinkAnimation = withTiming(PULSE_SCALE, { duration: PULSE_DURATION_MS });
+    scale.set(isPulsing ? withRepeat(shrinkAnimation, -1, true) : 1);
+  }, [scale, isPulsing]);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const ringStyle = {
+    width: size,
+    height: size,
+    backgroundColor: colors.primary,
+    opacity: isPulsing ? 0.24 : 0.09,
+  };
 
-  return (
-    <Animated.View
-      style={[
-        styles.ring,
-        { width: size, height: size, backgroundColor: colors.primary },
-        pulseStyle,
-      ]}
-    />
-  );
+  return <Animated.View style={[styles.circle, ringStyle, pulseStyle]} />;
 }
 
 /**
- * Fills the height that the conversation leaves. Its label and state never change, because a screen
- * reader would read the change into the microphone.
+ * Fills the height that the conversation leaves. It has no hint, and its label and state never
+ * change, because a screen reader would read them into the microphone.
  */
 export function Microphone(): ReactNode {
   const { t } = useTranslation();
@@ -55,7 +60,7 @@ export function Microphone(): ReactNode {
   const [areaHeight, setAreaHeight] = useState(MIN_AREA_HEIGHT);
 
   const isListening = status === 'listening';
-  const ringSize = Math.min(MAX_RING_SIZE, areaHeight - SPACING.sm);
+  const ringSize = Math.min(MAX_RING_SIZE, areaHeight - SPACING.xl);
   const buttonSize = Math.max(MIN_BUTTON_SIZE, ringSize * BUTTON_TO_RING_RATIO);
   const Icon = isTyping ? MicOff : Mic;
   const backgroundColor = isTyping ? colors.surface : colors.primary;
@@ -66,30 +71,31 @@ export function Microphone(): ReactNode {
       onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}
       style={[styles.area, !isTyping && { minHeight: MIN_AREA_HEIGHT }]}
     >
-      {isListening && <PulsingRing size={ringSize} />}
-      {isListening && <PulsingRing size={(ringSize + buttonSize) / 2} />}
       {buttonSize <= ringSize && (
-        <Touchable
-          label={t('voice.microphone')}
-          hint={t('voice.microphoneHint')}
-          onPress={isListening ? stopListening : startListening}
-          style={[styles.button, { width: buttonSize, height: buttonSize, backgroundColor }]}
-        >
-          {status === 'working' ? (
-            <ActivityIndicator aria-hidden size="large" color={contentColor} />
-          ) : (
-            <Icon size={buttonSize * 0.42} color={contentColor} />
-          )}
-        </Touchable>
+        <View style={[styles.circle, styles.rings, { width: ringSize, height: ringSize }]}>
+          {!isTyping && <Ring size={ringSize} isPulsing={isListening} />}
+          {!isTyping && <Ring size={(ringSize + buttonSize) / 2} isPulsing={isListening} />}
+          <Touchable
+            label={t('voice.microphone')}
+            onPress={isListening ? stopListening : startListening}
+            style={[styles.circle, { width: buttonSize, height: buttonSize, backgroundColor }]}
+          >
+            {status === 'working' ? (
+              <ActivityIndicator aria-hidden size="large" color={contentColor} />
+            ) : (
+              <Icon size={buttonSize * ICON_TO_BUTTON_RATIO} color={contentColor} />
+            )}
+          </Touchable>
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute', borderRadius: RADII.round, opacity: 0.14 },
-  button: {
+  area: { flexGrow: 1, alignItems: 'center' },
+  rings: { bottom: SPACING.lg },
+  circle: {
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',

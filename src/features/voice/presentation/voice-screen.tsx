@@ -5,7 +5,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/core/components/icon-button';
@@ -25,23 +25,17 @@ import { useOpenReplyScreen } from './use-open-reply-screen';
 
 /** Window height, divided by the font scale, below which the suggestions scroll with the conversation. */
 const MIN_HEIGHT_FOR_FIXED_SUGGESTIONS = 640;
+const MAX_ROW_COUNT_WITH_SUGGESTIONS = 3;
 
 function useDialogueWhileFocused(): void {
-  const { openDialogue, closeDialogue, stopListening } = useVoiceDialogue();
+  const { openDialogue, closeDialogue } = useVoiceDialogue();
   const openReplyScreen = useOpenReplyScreen();
 
   useFocusEffect(
     useCallback(() => {
       openDialogue(openReplyScreen);
-      // The background audio mode would otherwise keep the microphone on.
-      const subscription = AppState.addEventListener('change', (appState) => {
-        if (appState === 'background') stopListening();
-      });
-      return () => {
-        subscription.remove();
-        closeDialogue();
-      };
-    }, [openDialogue, closeDialogue, stopListening, openReplyScreen]),
+      return closeDialogue;
+    }, [openDialogue, closeDialogue, openReplyScreen]),
   );
 }
 
@@ -70,7 +64,8 @@ export function VoiceScreen(): ReactNode {
   useDialogueWhileFocused();
 
   const isChoosing = status === 'choosing';
-  const hasSuggestions = !isChoosing && !reply?.question;
+  const hasLongReply = (reply?.rows?.length ?? 0) > MAX_ROW_COUNT_WITH_SUGGESTIONS;
+  const hasSuggestions = !isChoosing && !reply?.question && !hasLongReply;
   const areSuggestionsFixed = !isTyping && height / fontScale >= MIN_HEIGHT_FOR_FIXED_SUGGESTIONS;
   const bottomInset = Math.max(insets.bottom, SPACING.lg);
 

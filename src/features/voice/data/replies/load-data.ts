@@ -56,8 +56,10 @@ export function addOutdatedNotice(
 
 /** Asks for the permission on its first use. Null without the permission or a fix. */
 export async function findLocation({ core }: ReplyContext): Promise<Point | null> {
-  const permission = await core.locationStore.getState().requestPermission();
-  const fix = permission === 'granted' ? await core.locationService.getCurrentLocation() : null;
+  const { locationStore, locationService } = core;
+  if (locationStore.getState().permission !== 'granted')
+    await locationStore.getState().requestPermission();
+  const fix = await locationService.getCurrentLocation();
   return fix && { lat: fix.lat, lon: fix.lon };
 }
 

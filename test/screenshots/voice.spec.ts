@@ -1,0 +1,100 @@
+import { TEST_CARDS } from '../../dev/seed/test-cards.ts';
+import { DEFAULT_SETTINGS } from '../../src/features/settings/domain/settings.ts';
+import { expect } from '../browser/support/fixtures.ts';
+import { buildCard } from '../support/build-card.ts';
+import { buildFavorite } from '../support/build-favorite.ts';
+import { captureState } from './support/capture-state.ts';
+
+/** With the voice off, a reply stays on screen for its reading time. */
+const SILENT_SETTINGS = { ...DEFAULT_SETTINGS, voiceOn: false };
+
+const REPLY_STATES: readonly (readonly [string, string, string, RegExp])[] = [
+  [
+    'arrivals',
+    'When does line 120 reach stop 4512?',
+    '¿Cuándo llega la línea 120 a la parada 4512?',
+    /^South Terminal$/,
+  ],
+  ['balance', 'my balance', 'mi saldo', /24[.,]50/],
+  ['trip', 'take me to South Terminal', 'llévame a South Terminal', /\d – \d/],
+  ['bike', 'nearest bike', 'bici más cercana', /^\d+ m$/],
+  ['alerts', 'any detours today?', '¿hay desvíos hoy?', / · (Line|Línea)/],
+  ['fares', 'how much is a ticket?', '¿cuánto cuesta el boleto?', /2[.,]25/],
+  ['sentence', 'list my alarms', 'mis alarmas', /no active alarms|No tienes alarmas/],
+  ['which-stop', 'when is the next 120?', '¿cuándo pasa el 120?', /Which stop|Qué parada/],
+  ['choice', 'next bus at Central Avenue', 'próximo autobús en Central', / · (toward|hacia) /],
+  ['taxi', 'order a taxi', 'pide un taxi', /555-0199/],
+  ['not-understood', 'purple elephants', 'elefantes morados', /Try again|Inténtalo/],
+  ['help', 'help', 'ayuda', /Things you can say|Puedes decir/],
+];
+
+for (const [stateName, english, spanish, expectedText] of REPLY_STATES) {
+  captureState(`voice-${stateName}`, async ({ page, devControls, seedStore, selectText }) => {
+    const label = selectText('Work', 'Trabajo');
+    await seedStore('settings', SILENT_SETTINGS);
+    await seedStore('favorite-stops', { favorites: [buildFavorite('4512', label)] });
+    await seedStore('cards', {
+      cards: [buildCard(TEST_CARDS.healthy, { alias: label }), buildCard(TEST_CARDS.negative)],
+    });
+    await seedStore('taxi', {
+      phone: '+13125550199',
+      pickup: null,
+      unansweredOrder: null,
+      request: null,
+      endedAtMs: null,
+    });
+    await page.goto('/voice');
+    await expect(page.getByText(selectText('Listening…', 'Escuchando…'))).toBeVisible();
+    await devControls.submitTranscript(selectText(english, spanish));
+    await expect(page.getByText(expectedText).first()).toBeVisible();
+  });
+}
+
+captureState('voice-listening', async ({ page, selectText }) => {
+  await page.goto('/voice');
+  await expect(page.getByText(selectText('Listening…', 'Escuchando…'))).toBeVisible();
+});
+
+captureState('voice-ready', async ({ page, selectText }) => {
+  await page.goto('/voice');
+  await expect(page.getByText(selectText('Listening…', 'Escuchando…'))).toBeVisible();
+  await page.getByRole('button', { name: selectText('Speak', 'Hablar') }).click();
+  await expect(page.getByText(selectText('Tap the microphone', 'Toca el micrófono'))).toBeVisible();
+});
+
+captureState('voice-working', async ({ page, devControls, selectText }) => {
+  await page.goto('/voice');
+  await expect(page.getByText(selectText('Listening…', 'Escuchando…'))).toBeVisible();
+  await devControls.setNetworkMode('slow');
+  await devControls.submitTranscript(selectText('nearest bike', 'bici más cercana'));
+  await expect(page.getByRole('progressbar')).toBeVisible();
+});
+
+captureState('voice-offline', async ({ page, devControls, seedStore, selectText }) => {
+  const chip = page.getByRole('button', { name: selectText('Nearest bike', 'Bici más cercana') });
+  await seedStore('settings', SILENT_SETTINGS);
+  await page.goto('/voice');
+  await chip.click();
+  await expect(page.getByText(/^\d+ m$/)).toBeVisible();
+  await devControls.setNetworkMode('unreachable');
+  await chip.click();
+  await expect(page.getByText(selectText('No connection', 'Sin conexión'))).toBeVisible();
+});
+
+captureState('voice-microphone-denied', async ({ page }) => {
+  await page.goto('/voice?permissions=microphone:denied');
+  await expect(page.getByRole('textbox')).toBeVisible();
+});
+
+captureState('voice-recognition-choice', async ({ page, selectText }) => {
+  await page.goto('/voice?recognition=downloadable');
+  await expect(
+    page.getByText(selectText('Download English', 'Descargar el español')),
+  ).toBeVisible();
+});
+
+captureState('voice-search', async ({ page, selectText }) => {
+  await page.goto('/lines');
+  await page.getByRole('button', { name: selectText('Search by voice', 'Buscar por voz') }).click();
+  await expect(page.getByPlaceholder(selectText('Listening…', 'Escuchando…'))).toBeVisible();
+});

@@ -1,0 +1,208 @@
+import { NO_TAXI_REQUEST } from '@/features/taxi/data/taxi-store';
+
+import { FAKE_DESTINATION } from '../../dev/fakes/fake-builders';
+import { FAKE_STOPS } from '../../dev/fakes/fake-city';
+import { readStoredAlarms, seedStopAlarms, STOPS_AT_ALARM_LIMIT } from '../guidance/fake-city-trip';
+import { buildFavorite } from '../support/build-favorite';
+import { createTestServices, seedStore } from '../support/test-services';
+import { createVoiceRider } from './voice-rider';
+
+describe('trips', () => {
+  test('asks for a missing destination', async () => {
+    const { saySentence } = await createVoiceRider();
+
+    expect(await saySentence('plan a trip')).toBe('Where to?');
+    expect(await saySentence('the museum')).toMatch(/^To Maritime Museum\..* take line 120/);
+  });
+
+  test('offers the places that share a name', async () => {
+    const { saySentence, services } = await createVoiceRider();
+    services.transitApi.records.places.push({
+      ...FAKE_DESTINATION,
+      id: 'art',
+      name: 'Art Museum',
+      kind: 'place',
+      category: 'culture',
+      detail: null,
+    });
+
+    expect(await saySentence('take me to the museum')).toBe(
+      'Option 1: Maritime Museum, Riverside Drive. Option 2: Art Museum. Which one?',
+    );
+    expect(await saySentence('the art one')).toMatch(/^To Art Museum\./);
+  });
+
+  test('"home" is the favorite stop with that label', async () => {
+    const services = createTestServices();
+    seedStore(services, 'favorite-stops', { favorites: [buildFavorite('7020', 'Home')] });
+    const { saySentence } = await createVoiceRider(services);
+
+    expect(await saySentence('take me home')).toMatch(/^To Oakwood\./);
+  });
+
+  test('asks for the origin when the location is denied', async () => {
+    const { saySentence, services } = await createVoiceRider();
+    services.locationService.setPermission('location', 'denied');
+
+    expect(await saySentence('take me to the museum')).toMatch(/^Location is off.* From where\?$/);
+    expect(await saySentence('100 Market Street')).toMatch(/^To Maritime Museum\./);
+  });
+
+  test('plans again instead of guiding to a bus that has left', async () => {
+    const { saySentence, runtime } = await createVoiceRider();
+    await saySentence('take me to the museum');
+    await jest.advanceTimersByTimeAsync(240_000);
+
+    expect(await saySentence('start guidance')).toMatch(/^That trip has already left/);
+    expect(runtime.trips.guidanceService.store.getState().guidance).toBeNull();
+  });
+
+  test('ends guidance after a confirmation', async () => {
+    const { saySentence, runtime } = await createVoiceRider();
+    await saySentence('take me to the museum');
+    await saySentence('start guidance');
+
+    expect(await saySentence('stop guiding me')).toBe('End guidance? Say yes or no.');
+    expect(await saySentence('yes')).toBe('Guidance ended.');
+    expect(runtime.trips.guidanceService.store.getState().guidance).toBeNull();
+  });
+});
+
+describe('alarms', () => {
+  function createRiderWithAlarms(stops = [FAKE_STOPS.oakwood, FAKE_STOPS.southTerminal]) {
+    const services = createTestServices();
+    seedStopAlarms(services, stops);
+    return createVoiceRider(services);
+  }
+
+  test('"set alarm" asks for the stop', async () => {
+    const { saySentence } = await createVoiceRider();
+
+    expect(await saySentence('set alarm')).toBe('Which stop?');
+    expect(await saySentence('Independence Park')).toBe('Alarm set for Independence Park.');
+  });
+
+  test('an alarm for a line follows its next vehicle', async () => {
+    const { saySentence, services } = await createVoiceRider();
+
+    await saySentence('warn me when the 107 is near stop 4512');
+
+    expect(readStoredAlarms(services)).toMatchObject([{ type: 'vehicle', targetId: '107-11' }]);
+  });
+
+  test('refuses a sixth alarm aloud', async () => {
+    const { saySentence } = await createRiderWithAlarms(STOPS_AT_ALARM_LIMIT);
+
+    expect(await saySentence('wake me at Independence Park')).toMatch('up to 5 active alarms');
+  });
+
+  test('lists the active alarms', async () => {
+    const { saySentence } = await createRiderWithAlarms();
+
+    expect(await saySentence('my alarms')).toBe('You have 2 alarms: Oakwood and South Terminal.');
+  });
+
+  test.each([
+    [['cancel the Oakwood alarm'], ['South Terminal']],
+    [['cancel my alarm', 'the second one'], ['Oakwood']],
+    [
+      ['cancel my alarm', 'never mind'],
+      ['Oakwood', 'South Terminal'],
+    ],
+    [['cancel the alarm for North Hills'], ['Oakwood', 'South Terminal']],
+    [['cancel all alarms'], []],
+  ])('%j leaves the alarms %j', async (transcripts, expectedNames) => {
+    const { saySentence, services } = await createRiderWithAlarms();
+
+    for (const transcript of transcripts) await saySentence(transcript);
+
+    expect(readStoredAlarms(services).map(({ targetName }) => targetName)).toEqual(expectedNames);
+  });
+});
+
+describe('taxi', () => {
+  function createRiderWithPhone() {
+    const services = createTestServices();
+    seedStore(services, 'taxi', { ...NO_TAXI_REQUEST, phone: '+13125550142' });
+    return createVoiceRider(services);
+  }
+
+  test('reads the pickup and the phone before it asks for a confirmation', async () => {
+    const { saySentence } = await createRiderWithPhone();
+
+    expect(await saySentence('get me a cab')).toBe(
+      'Pickup at 100 Market Street. Contact phone: 3 1 2 5 5 5 0 1 4 2. Order a taxi? Say yes or no.',
+    );
+  });
+
+  test.each([
+    [[], []],
+    [['no'], []],
+    [['order a taxi'], []],
+    [['okay cancel that'], []],
+    [['help', 'yes'], []],
+    [['yes please'], ['searching']],
+    [['yes', 'repeat'], ['searching']],
+    [['yes', 'cancel my taxi'], ['searching']],
+    [['yes', 'cancel my taxi', 'no, keep it'], ['searching']],
+    [['yes', 'cancel my taxi', 'yes, cancel it'], ['cancelled']],
+  ])('"order a taxi", then %j, leaves the requests %j', async (answers, expectedStatuses) => {
+    const { saySentence, services } = await createRiderWithPhone();
+
+    for (const transcript of ['order a taxi', ...answers]) await saySentence(transcript);
+
+    const statuses = services.transitApi.records.taxiRequests.map(({ status }) => status);
+    expect(statuses).toEqual(expectedStatuses);
+  });
+
+  test('a less likely transcript does not confirm an order', async () => {
+    const { saySentence, services } = await createRiderWithPhone();
+    await saySentence('order a taxi');
+
+    await saySentence('chess', 'yes');
+
+    expect(services.transitApi.records.taxiRequests).toEqual([]);
+  });
+
+  test('the first order takes the phone number by voice', async () => {
+    const { saySentence, services } = await createVoiceRider();
+
+    await saySentence('order a taxi');
+    await saySentence('three one two five five five oh one forty-two');
+    await saySentence('yes');
+
+    expect(services.transitApi.records.taxiRequests).toMatchObject([{ phone: '+13125550142' }]);
+  });
+});
+
+describe('listening', () => {
+  test('vibrates at its start and end', async () => {
+    const { saySentence, services } = await createVoiceRider();
+
+    await saySentence('help');
+
+    expect(services.hapticsService.playedPatterns).toEqual(['success', 'success']);
+  });
+
+  test('waits for a screen reader to read the title', async () => {
+    const { openVoice, services } = await createVoiceRider();
+    services.screenReader.isRunning = true;
+
+    await openVoice();
+    const isListeningAtOnce = services.voice.isListening;
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect([isListeningAtOnce, services.voice.isListening]).toEqual([false, true]);
+  });
+
+  test('a reply that arrives after the screen was closed is not spoken', async () => {
+    const { saySentence, dialogue, services } = await createVoiceRider();
+    services.networkMonitor.setMode('slow');
+    await saySentence('news');
+
+    dialogue.closeDialogue();
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(services.voice.utterances).toEqual([]);
+  });
+});

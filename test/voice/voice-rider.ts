@@ -1,0 +1,36 @@
+import type { Href } from 'expo-router';
+
+import { createAppRuntime } from '@/app-runtime';
+
+import { createTestServices } from '../support/test-services';
+
+/** Covers a reply and the navigation after it. */
+export const TURN_DURATION_MS = 1000;
+
+/** Runs the app's voice dialogue on fakes, with no React tree. */
+export async function createVoiceRider(services = createTestServices()) {
+  const runtime = createAppRuntime(services);
+  await runtime.hydration;
+  const { dialogue } = runtime.voice;
+  const openedHrefs: Href[] = [];
+
+  async function openVoice() {
+    dialogue.openDialogue((href) => {
+      openedHrefs.push(href);
+      dialogue.closeDialogue();
+    });
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  /** Resolves to everything that the app says in return. */
+  async function saySentence(...transcripts: string[]) {
+    const utteranceCount = services.voice.utterances.length;
+    if (!dialogue.isOpen()) await openVoice();
+    else if (!services.voice.isListening) dialogue.startListening();
+    services.voice.submitTranscripts(...transcripts);
+    await jest.advanceTimersByTimeAsync(TURN_DURATION_MS);
+    return services.voice.getSpokenTexts().slice(utteranceCount).join(' ');
+  }
+
+  return { services, runtime, dialogue, openedHrefs, openVoice, saySentence };
+}
