@@ -7,7 +7,7 @@ export const tourSchema = z.object({
   id: idSchema,
   title: z.string(),
   description: z.string(),
-  points: z.array(coordinateSchema),
+  points: z.array(coordinateSchema).min(1),
   pointNames: z.array(z.string()).describe('One name per entry of `points`, or empty'),
   stopIds: z.array(idSchema),
 });

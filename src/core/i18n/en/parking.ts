@@ -25,7 +25,7 @@ export const parking = {
   nearestMeter: 'Nearest meter',
   meterCount_one: '{{count}} parking meter',
   meterCount_other: '{{count}} parking meters',
-  walkToMeter: 'Double tap to plan the walk',
+  walkToMeter: 'Plans the walk there',
   planTrip: 'Plan trip to this zone',
   locationDenied: 'You can still choose a zone on the map or in the list.',
   empty: { title: 'No metered parking', message: 'The city has not published any parking zones.' },

@@ -6,7 +6,7 @@ export const taxi = {
   choosePickup: 'Choose a pickup',
   locationDenied: 'Search for your pickup, or move the map to it.',
   findingAddress: 'Finding the address…',
-  changePickupHint: 'Double tap to search for another pickup',
+  changePickupHint: 'Searches for another pickup',
   phone: 'Contact phone',
   note: 'Note for the driver',
   notePlaceholder: 'Optional',

@@ -5,7 +5,7 @@ export const tours = {
   approximateLength: 'about {{distance}}',
   places: 'Along the way',
   placeNumber: 'Place {{number}}',
-  planToPlaceHint: 'Double tap to plan a trip there',
+  planToPlaceHint: 'Plans a trip there',
   stops: 'Stops served',
   planToStart: 'Plan trip to start',
   empty: {

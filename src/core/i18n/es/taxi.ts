@@ -8,7 +8,7 @@ export const taxi: typeof english = {
   choosePickup: 'Elige un lugar',
   locationDenied: 'Busca el punto de partida o mueve el mapa hasta él.',
   findingAddress: 'Buscando la dirección…',
-  changePickupHint: 'Toca dos veces para buscar otro punto de partida',
+  changePickupHint: 'Busca otro punto de partida',
   phone: 'Teléfono de contacto',
   note: 'Nota para el conductor',
   notePlaceholder: 'Opcional',

@@ -7,7 +7,7 @@ export const tours: typeof english = {
   approximateLength: 'cerca de {{distance}}',
   places: 'En el recorrido',
   placeNumber: 'Lugar {{number}}',
-  planToPlaceHint: 'Toca dos veces para ver cómo llegar',
+  planToPlaceHint: 'Muestra cómo llegar',
   stops: 'Paradas del paseo',
   planToStart: 'Cómo llegar al inicio',
   empty: {

@@ -32,7 +32,7 @@ export function NewsCard({ item, isFeatured = false }: NewsCardProps): ReactNode
   return (
     <TouchablePanel
       label={`${item.title}, ${day}`}
-      onPress={() => router.push({ pathname: '/news/[id]', params: { id: item.id } })}
+      onPress={() => router.navigate({ pathname: '/news/[id]', params: { id: item.id } })}
       style={[styles.card, isFeatured && { backgroundColor: colors.accentTint }]}
     >
       <View style={styles.dateRow}>

@@ -35,7 +35,7 @@ function MeterLink({ meter, title }: MeterLinkProps): ReactNode {
         .filter(Boolean)
         .join(', ')}
       hint={t('parking.walkToMeter')}
-      onPress={() => router.push(getPlanHref({ destination, mode: 'walk' }))}
+      onPress={() => router.navigate(getPlanHref({ destination, mode: 'walk' }))}
     />
   );
 }

@@ -1,11 +1,19 @@
 import type { ParkingZone } from '@ochava/contract';
+import { useRouter } from 'expo-router';
+import Route from 'lucide-react-native/icons/route';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AccessibleGroup } from '@/core/components/accessible-group';
 import { AppText } from '@/core/components/app-text';
+import { Button } from '@/core/components/button';
 import { CityTimeNote } from '@/core/components/city-time-note';
+import { IconButton } from '@/core/components/icon-button';
+import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { WeeklyHours } from '@/core/components/weekly-hours';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { getPlanHref } from '@/core/navigation/hrefs';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SPACING } from '@/core/theme/tokens';
 
@@ -14,7 +22,37 @@ import {
   getPaymentStatus,
   type ParkingContext,
 } from '../data/parking-messages';
+import { calculateZoneCenter } from '../domain/zone-geometry';
 import { PaymentTag } from './_payment-tag';
+
+interface ZoneHeaderProps {
+  readonly zone: ParkingZone;
+  readonly isCurrentZone: boolean;
+  readonly meterCount: number;
+  readonly onClose: () => void;
+}
+
+export function ZoneHeader({
+  zone,
+  isCurrentZone,
+  meterCount,
+  onClose,
+}: ZoneHeaderProps): ReactNode {
+  const { t } = useFormatters();
+  const subtitleParts = [
+    isCurrentZone && t('parking.insideZone'),
+    meterCount > 0 && t('parking.meterCount', { count: meterCount }),
+  ];
+  return (
+    <SheetHeader
+      title={zone.name}
+      subtitle={subtitleParts.filter(Boolean).join(' · ') || undefined}
+      actions={
+        <IconButton icon={X} variant="muted" label={t('parking.showAllZones')} onPress={onClose} />
+      }
+    />
+  );
+}
 
 interface ZoneDetailProps {
   readonly zone: ParkingZone;
@@ -44,6 +82,19 @@ export function ZoneDetail({ zone, context }: ZoneDetailProps): ReactNode {
         </View>
       )}
     </>
+  );
+}
+
+export function PlanTripButton({ zone }: { readonly zone: ParkingZone }): ReactNode {
+  const { t } = useFormatters();
+  const router = useRouter();
+  const destination = { ...calculateZoneCenter(zone), name: zone.name };
+  return (
+    <Button
+      icon={Route}
+      title={t('parking.planTrip')}
+      onPress={() => router.navigate(getPlanHref({ destination }))}
+    />
   );
 }
 

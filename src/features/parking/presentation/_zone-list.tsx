@@ -8,6 +8,7 @@ import { useCity } from '@/core/api/city-context';
 import { AppText } from '@/core/components/app-text';
 import { Divider } from '@/core/components/divider';
 import { ListRow } from '@/core/components/list-row';
+import { SheetScrollView } from '@/core/components/map-screen/sheet-scroll-view';
 import { useDisplayMetrics } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { SPACING } from '@/core/theme/tokens';
@@ -70,6 +71,7 @@ export function ZoneList({ zones, children, ...rowProps }: ZoneListProps): React
   return (
     <FlashList
       data={sortedZones}
+      renderScrollComponent={SheetScrollView}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ZoneRow zone={item} {...rowProps} />}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}

@@ -1,17 +1,12 @@
 import { type ParkingResponse, type ParkingZone, type Point, toCoordinate } from '@ochava/contract';
-import { useRouter } from 'expo-router';
-import Route from 'lucide-react-native/icons/route';
 import SquareParking from 'lucide-react-native/icons/square-parking';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo } from 'react';
 
 import { useCity } from '@/core/api/city-context';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
-import { Button } from '@/core/components/button';
 import { ConnectionBanner } from '@/core/components/connection-banner';
 import { EmptyState } from '@/core/components/empty-state';
-import { IconButton } from '@/core/components/icon-button';
 import { LocationNotice } from '@/core/components/location-notice';
 import { MapScreen } from '@/core/components/map-screen';
 import { MapLegend } from '@/core/components/map-screen/map-legend';
@@ -20,12 +15,11 @@ import { QueryContent } from '@/core/components/query-content';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import type { MapCanvasProps, MapFocus } from '@/core/map/map-canvas-props';
-import { getPlanHref } from '@/core/navigation/hrefs';
 
 import { getParkingQuery } from '../data/parking-queries';
-import { calculateZoneCenter, isInsideZone } from '../domain/zone-geometry';
+import { isInsideZone } from '../domain/zone-geometry';
 import { MeterRow } from './_meter-row';
-import { ZoneDetail } from './_zone-detail';
+import { PlanTripButton, ZoneDetail, ZoneHeader } from './_zone-detail';
 import { ZoneList } from './_zone-list';
 import { useParkingLayers } from './use-parking-layers';
 import { useParkingSelection } from './use-parking-selection';
@@ -41,19 +35,6 @@ function getZonesFocus(zones: readonly ParkingZone[], fallbackPoint: Point): Map
   };
 }
 
-function PlanTripButton({ zone }: { readonly zone: ParkingZone }): ReactNode {
-  const { t } = useFormatters();
-  const router = useRouter();
-  const destination = { ...calculateZoneCenter(zone), name: zone.name };
-  return (
-    <Button
-      icon={Route}
-      title={t('parking.planTrip')}
-      onPress={() => router.push(getPlanHref({ destination }))}
-    />
-  );
-}
-
 export function ParkingScreen(): ReactNode {
   const formatters = useFormatters();
   const { t } = formatters;
@@ -64,8 +45,8 @@ export function ParkingScreen(): ReactNode {
   const parking = query.data ?? NO_PARKING;
   const { zones, meters } = parking;
   const { tiers, polygons, points, legendItems } = useParkingLayers(parking);
-  const { currentZone, selectedZone, selectedMeter, selectZone, selectFeature, clearSelection } =
-    useParkingSelection(parking);
+  const selection = useParkingSelection(parking);
+  const { currentZone, selectedZone, selectedMeter, clearSelection } = selection;
   const listedMeters = useMemo(
     () => (selectedZone ? meters.filter((meter) => isInsideZone(meter, selectedZone)) : meters),
     [meters, selectedZone],
@@ -80,7 +61,7 @@ export function ParkingScreen(): ReactNode {
         : selectedZone && { kind: 'polygon', id: selectedZone.id },
     },
     focus: getZonesFocus(selectedZone ? [selectedZone] : zones, center),
-    onFeaturePress: selectFeature,
+    onFeaturePress: selection.selectFeature,
     onMapPress: clearSelection,
   };
   const legend = legendItems.length > 0 && <MapLegend items={legendItems} />;
@@ -88,33 +69,25 @@ export function ParkingScreen(): ReactNode {
 
   if (selectedZone) {
     const isCurrentZone = selectedZone === currentZone;
-    const facts = [
-      isCurrentZone && t('parking.insideZone'),
-      listedMeters.length > 0 && t('parking.meterCount', { count: listedMeters.length }),
-    ];
     return (
       <MapScreen
         map={map}
         legend={legend}
+        sheetRatio={0.58}
+        onBack={selection.isPreselected ? undefined : clearSelection}
         header={
-          <SheetHeader
-            title={selectedZone.name}
-            subtitle={facts.filter(Boolean).join(' · ') || undefined}
-            actions={
-              <IconButton
-                icon={X}
-                variant="muted"
-                label={t('parking.showAllZones')}
-                onPress={clearSelection}
-              />
-            }
+          <ZoneHeader
+            zone={selectedZone}
+            isCurrentZone={isCurrentZone}
+            meterCount={listedMeters.length}
+            onClose={clearSelection}
           />
         }
+        footer={!isCurrentZone && <PlanTripButton zone={selectedZone} />}
       >
         <ConnectionBanner query={query} />
         <ZoneDetail zone={selectedZone} context={context} />
-        {(isCurrentZone || selectedMeter) && meterRow}
-        {!isCurrentZone && <PlanTripButton zone={selectedZone} />}
+        {meterRow}
       </MapScreen>
     );
   }
@@ -133,7 +106,7 @@ export function ParkingScreen(): ReactNode {
         <SheetHeader title={t('parking.title')} subtitle={zones.length > 0 ? summary : undefined} />
       }
     >
-      <ZoneList zones={zones} tiers={tiers} context={context} onSelect={selectZone}>
+      <ZoneList zones={zones} tiers={tiers} context={context} onSelect={selection.selectZone}>
         <QueryContent query={query} isCompact>
           {() =>
             zones.length + meters.length > 0 ? (

@@ -12,6 +12,7 @@ interface ParkingSelection {
   readonly currentZone: ParkingZone | undefined;
   readonly selectedZone: ParkingZone | undefined;
   readonly selectedMeter: ParkingMeter | undefined;
+  readonly isPreselected: boolean;
   readonly selectZone: (zoneId: string) => void;
   readonly selectFeature: (feature: MapFeatureReference) => void;
   readonly clearSelection: () => void;
@@ -43,6 +44,7 @@ export function useParkingSelection({ zones, meters }: ParkingResponse): Parking
     currentZone,
     selectedZone: choice ? zones.find(({ id }) => id === choice.zoneId) : currentZone,
     selectedMeter: choice?.meter,
+    isPreselected: choice === null || choice.zoneId === linkedZoneId,
     selectZone: (zoneId) => setChoice({ zoneId }),
     selectFeature,
     clearSelection: () => setChoice({}),

@@ -30,7 +30,7 @@ export function PointRow({ point, color }: PointRowProps): ReactNode {
     <Touchable
       label={[numberText, point.name].filter(Boolean).join(', ')}
       hint={t('tours.planToPlaceHint')}
-      onPress={() => router.push(getPlanHref({ destination }))}
+      onPress={() => router.navigate(getPlanHref({ destination }))}
       style={styles.row}
     >
       <View style={[styles.badge, { backgroundColor: color }]}>

@@ -80,12 +80,12 @@ export function TourDetail({ tour, color }: TourDetailProps): ReactNode {
 
   function handleFeaturePress({ id }: MapFeatureReference): void {
     const pressedStop = stops.find((stop) => id === `stop ${stop.id}`);
-    if (pressedStop) router.push(getStopHref(pressedStop));
+    if (pressedStop) router.navigate(getStopHref(pressedStop));
     setSelectedPoint(points.find(({ number }) => id === `point ${number}`));
   }
 
   function planTripTo({ coordinate, name = tour.title }: TourPoint): void {
-    router.push(getPlanHref({ destination: { ...toPoint(coordinate), name } }));
+    router.navigate(getPlanHref({ destination: { ...toPoint(coordinate), name } }));
   }
 
   return (

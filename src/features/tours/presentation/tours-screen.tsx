@@ -26,7 +26,7 @@ function TourCard({ tour, index }: { readonly tour: Tour; readonly index: number
   return (
     <TouchablePanel
       label={`${tour.title}, ${summary.spokenText}`}
-      onPress={() => router.push({ pathname: '/tours/[id]', params: { id: tour.id } })}
+      onPress={() => router.navigate({ pathname: '/tours/[id]', params: { id: tour.id } })}
       style={styles.card}
     >
       <TourCover tour={tour} gradient={getTourGradient(index)} />
@@ -64,7 +64,7 @@ export function ToursScreen(): ReactNode {
           tone="bike"
           title={t('tours.empty.title')}
           message={t('tours.empty.message')}
-          action={{ title: t('tours.empty.action'), onPress: () => router.push('/plan') }}
+          action={{ title: t('tours.empty.action'), onPress: () => router.navigate('/plan') }}
         />
       }
     />

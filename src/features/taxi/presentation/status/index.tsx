@@ -4,6 +4,7 @@ import {
   type TaxiStatus,
   toCoordinate,
 } from '@ochava/contract';
+import { useKeepAwake } from 'expo-keep-awake';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -49,6 +50,12 @@ function StatusIcon({ status }: { readonly status: TaxiStatus }): ReactNode {
   );
 }
 
+/** Polling stops when the screen locks. */
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 interface TaxiStatusViewProps extends StatusActionHandlers {
   readonly request: TaxiRequest;
   readonly pickup: Pickup;
@@ -88,7 +95,8 @@ export function TaxiStatusView({ request, pickup, ...handlers }: TaxiStatusViewP
       }
       footer={<StatusActions status={status} {...handlers} />}
     >
-      {isTaxiStatusOpen(status) && <ConnectionBanner query={statusQuery} />}
+      {isTaxiStatusOpen(status) && <KeepAwake />}
+      <ConnectionBanner query={statusQuery} />
       <StatusSteps status={status} />
       {plate !== null && <VehicleCard plate={plate} etaMin={request.etaMin} />}
       <DividedRows>

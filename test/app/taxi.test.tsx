@@ -1,0 +1,227 @@
+import { TAXI_SEARCH_TIMEOUT_MS, type TaxiRequest } from '@ochava/contract';
+import { act, screen } from '@testing-library/react-native';
+import { err } from 'neverthrow';
+
+import { ApiError } from '@/core/errors/api-error';
+
+import {
+  advanceTime,
+  getMapProps,
+  pressControl,
+  renderApp,
+  setNetworkMode,
+  typeText,
+} from '../support/render-app';
+import { createTestServices, type TestServices } from '../support/test-services';
+
+const POLL_INTERVAL_MS = 10_000;
+const ASSIGNMENT = { status: 'assigned', plate: 'AB 12', etaMin: 4 } as const;
+const TIMEOUT_ERROR = new ApiError('timeout', { message: 'no response' });
+
+async function submitOrder(phone = '312 555 0142') {
+  await typeText('Contact phone', phone);
+  await pressControl('Request taxi');
+}
+
+async function renderOpenRequest(services = createTestServices()) {
+  const app = await renderApp('/taxi', services);
+  await submitOrder();
+  return app;
+}
+
+async function cancelRequest() {
+  await pressControl('Cancel request');
+  await pressControl('Cancel taxi');
+}
+
+function updateRequest({ transitApi: { records } }: TestServices, change: Partial<TaxiRequest>) {
+  records.taxiRequests = records.taxiRequests.map((request) => ({ ...request, ...change }));
+}
+
+/** The server stores each order, but no response to it or to a status lookup arrives. */
+function dropResponses({ transitApi }: TestServices) {
+  const { orderTaxi } = transitApi;
+  transitApi.orderTaxi = (order) => orderTaxi(order).andThen(() => err(TIMEOUT_ERROR));
+  transitApi.errors.getTaxiRequest = TIMEOUT_ERROR;
+}
+
+function expectHeading(name: string) {
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+}
+
+describe('taxi form', () => {
+  test('sends the current location, the note and the phone in E.164', async () => {
+    const { services } = await renderApp('/taxi');
+    await typeText('Note for the driver', 'Blue door');
+    await submitOrder();
+    expect(services.transitApi.records.taxiRequests).toMatchObject([
+      { pickupLat: 41.5, pickupLon: -90.5, note: 'Blue door', phone: '+13125550142' },
+    ]);
+  });
+
+  test('moving the map shows the address of the new pickup', async () => {
+    await renderApp('/taxi');
+    await act(() => getMapProps().onCameraIdle?.([41.4905, -90.497]));
+    await advanceTime(0);
+    expect(screen.getByRole('button', { name: 'Pickup: Maritime Museum' })).toBeOnTheScreen();
+  });
+
+  test('choosing a pickup by search keeps the typed note', async () => {
+    await renderApp('/taxi');
+    await typeText('Note for the driver', 'Blue door');
+    await pressControl('Pickup at your location: 100 Market Street');
+    await pressControl(/^Maritime Museum/);
+    await submitOrder();
+    expect(screen.getByLabelText('Pickup: Maritime Museum. Blue door')).toBeOnTheScreen();
+  });
+
+  test('without a location, a pickup must be chosen', async () => {
+    const services = createTestServices();
+    services.locationService.setPermission('location', 'denied');
+    await renderOpenRequest(services);
+    expect(screen.getByRole('alert', { name: /^Choose where/ })).toBeOnTheScreen();
+    expect(services.transitApi.records.taxiRequests).toEqual([]);
+  });
+
+  test('an invalid phone is not sent', async () => {
+    const { services } = await renderApp('/taxi');
+    await submitOrder('555');
+    expect(screen.getByRole('alert', { name: /valid phone/ })).toBeOnTheScreen();
+    expect(services.transitApi.records.taxiRequests).toEqual([]);
+  });
+
+  test.each([
+    [409, 'taxi_request_open', /already has a taxi request/],
+    [422, 'pickup_outside_city', /do not serve this pickup/],
+    [429, 'rate_limited', /Too many taxi requests/],
+    [503, 'service_unavailable', /was not sent/],
+  ])('explains the response %i %s', async (status, code, name) => {
+    const services = createTestServices();
+    services.transitApi.errors.orderTaxi = new ApiError('refused', { status, code, message: code });
+    await renderOpenRequest(services);
+    expect(screen.getByRole('alert', { name })).toBeOnTheScreen();
+  });
+});
+
+describe('unanswered taxi order', () => {
+  test('a request made offline is never sent on reconnect', async () => {
+    const { services } = await renderApp('/taxi');
+    await setNetworkMode(services, 'unreachable');
+    await submitOrder();
+    await setNetworkMode(services, 'online');
+    await advanceTime(12 * POLL_INTERVAL_MS);
+    expect(services.transitApi.records.taxiRequests).toEqual([]);
+    expect(screen.getByRole('alert', { name: /was not sent/ })).toBeOnTheScreen();
+  });
+
+  test('an order that did arrive is shown once the server answers', async () => {
+    const services = createTestServices();
+    dropResponses(services);
+    await renderOpenRequest(services);
+    expect(screen.getByRole('alert', { name: /no taxi is confirmed/ })).toBeOnTheScreen();
+
+    delete services.transitApi.errors.getTaxiRequest;
+    await advanceTime(POLL_INTERVAL_MS);
+    expectHeading('Finding your taxi');
+  });
+
+  test('a manual retry does not order a second taxi', async () => {
+    const services = createTestServices();
+    dropResponses(services);
+    await renderOpenRequest(services);
+    await pressControl('Request taxi');
+    expect(services.transitApi.records.taxiRequests).toHaveLength(1);
+  });
+});
+
+describe('taxi status', () => {
+  test('acceptance check 11: a request fails after 10 minutes, and a new one is allowed', async () => {
+    const { services } = await renderOpenRequest();
+    await advanceTime(TAXI_SEARCH_TIMEOUT_MS - 1000);
+    expectHeading('Finding your taxi');
+    await advanceTime(2000);
+    expectHeading('No taxi found');
+
+    await pressControl('Request again');
+    await pressControl('Request taxi');
+    expectHeading('Finding your taxi');
+    expect(services.transitApi.records.taxiRequests).toHaveLength(2);
+  });
+
+  test('a request that timed out offline shows the taxi that was assigned meanwhile', async () => {
+    const { services } = await renderOpenRequest();
+    await setNetworkMode(services, 'unreachable');
+    updateRequest(services, ASSIGNMENT);
+    await advanceTime(TAXI_SEARCH_TIMEOUT_MS + POLL_INTERVAL_MS);
+    expectHeading('No taxi found');
+    await setNetworkMode(services, 'online');
+    expectHeading('Your taxi is on its way');
+  });
+
+  test('a device clock that is 15 minutes fast does not fail the request', async () => {
+    const services = createTestServices();
+    services.transitApi.clock.offsetMs = -15 * 60_000;
+    await renderOpenRequest(services);
+    await advanceTime(POLL_INTERVAL_MS);
+    expectHeading('Finding your taxi');
+  });
+
+  test('a change of status is announced once, also on another screen', async () => {
+    const { services, getPathname } = await renderOpenRequest();
+    await pressControl('Back');
+    updateRequest(services, ASSIGNMENT);
+    await advanceTime(POLL_INTERVAL_MS);
+    updateRequest(services, { etaMin: 3 });
+    await advanceTime(POLL_INTERVAL_MS);
+    expect(getPathname()).toBe('/');
+    expect(services.screenReader.announcements).toEqual([
+      'Your taxi is on its way. It arrives in 4 minutes. Plate A B 1 2.',
+    ]);
+  });
+
+  test('the request is restored after a restart', async () => {
+    const { services, unmount } = await renderOpenRequest();
+    await unmount();
+    updateRequest(services, ASSIGNMENT);
+    await renderApp('/taxi', services);
+    expect(screen.getByLabelText('It arrives in 4 minutes. Plate A B 1 2.')).toBeOnTheScreen();
+  });
+
+  test('an erased request leaves the form with the remembered phone', async () => {
+    const { services, unmount } = await renderOpenRequest();
+    await unmount();
+    services.transitApi.records.taxiRequests = [];
+    await renderApp('/taxi', services);
+    expect(screen.getByLabelText('Contact phone')).toHaveDisplayValue('(312) 555-0142');
+  });
+
+  test('a status without a connection states its age', async () => {
+    const { services } = await renderOpenRequest();
+    await setNetworkMode(services, 'unreachable');
+    await advanceTime(12 * POLL_INTERVAL_MS);
+    expect(screen.getByText('Last updated 9:41')).toBeOnTheScreen();
+  });
+
+  test('a confirmed cancellation ends the request', async () => {
+    await renderOpenRequest();
+    await cancelRequest();
+    expectHeading('Taxi cancelled');
+  });
+
+  test('a cancellation without a connection keeps the request and says so', async () => {
+    const { services } = await renderOpenRequest();
+    await setNetworkMode(services, 'unreachable');
+    await cancelRequest();
+    expectHeading('Finding your taxi');
+    expect(screen.getByText(/could not be cancelled/)).toBeOnTheScreen();
+  });
+
+  test('a cancellation that loses to the arrival shows the arrival', async () => {
+    const { services } = await renderOpenRequest();
+    updateRequest(services, { status: 'arrived', plate: 'AB 12' });
+    const conflict = { status: 409, code: 'taxi_status_conflict', message: 'status: arrived' };
+    services.transitApi.errors.cancelTaxiRequest = new ApiError('refused', conflict);
+    await cancelRequest();
+    expectHeading('Your taxi is here');
+  });
+});

@@ -1,0 +1,97 @@
+import type { TaxiRequest } from '@ochava/contract';
+import type { Page } from '@playwright/test';
+
+import { DEMO_CITY } from '../../dev/demo-city/city-profile.ts';
+import { expect } from '../browser/support/fixtures.ts';
+import { captureState } from './support/capture-state.ts';
+
+/** Answers every taxi call with one request. */
+async function stubTaxiRequest(page: Page, apiBaseUrl: string, fields: Partial<TaxiRequest> = {}) {
+  const request: TaxiRequest = {
+    id: '3f0c7a52-8d1e-4b6a-9c44-5e2f1a7b9d10',
+    pickupLat: DEMO_CITY.center.lat,
+    pickupLon: DEMO_CITY.center.lon,
+    note: 'By the fountain, with a guide dog',
+    phone: '+13125550199',
+    status: 'searching',
+    plate: null,
+    etaMin: null,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  };
+  await page.route(
+    (url) => url.href.startsWith(`${apiBaseUrl}/taxi`),
+    (route) => route.fulfill({ json: request }),
+  );
+}
+
+async function fillForm(page: Page, phone = '312 555 0199') {
+  await page.goto('/taxi');
+  await page.getByRole('textbox').first().fill(phone);
+}
+
+function submitForm(page: Page) {
+  return page.getByRole('button', { name: /^(Request|Pedir) taxi$/ }).click();
+}
+
+captureState('taxi-form', async ({ page }) => {
+  await page.goto('/taxi');
+  await expect(page.getByText('Central Avenue')).toBeVisible();
+});
+
+captureState('taxi-location-denied', async ({ page, selectText }) => {
+  await page.goto('/taxi?permissions=location:denied');
+  await expect(page.getByText(selectText('Open settings', 'Abrir ajustes'))).toBeVisible();
+});
+
+captureState('taxi-pickup-search', async ({ page, selectText }) => {
+  await page.goto('/taxi');
+  await page.getByText('Central Avenue').click();
+  await expect(page.getByRole('heading', { name: selectText('Popular', 'Lugares') })).toBeVisible();
+});
+
+captureState('taxi-invalid-phone', async ({ page }) => {
+  await fillForm(page, '555');
+  await page.getByRole('textbox').last().fill('By the fountain');
+  await submitForm(page);
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+
+captureState('taxi-not-sent', async ({ page, devControls }) => {
+  await fillForm(page);
+  await devControls.setNetworkMode('unreachable');
+  await submitForm(page);
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+
+for (const { title, ...fields } of [
+  { status: 'searching', title: /Finding|Buscando/ },
+  { status: 'assigned', plate: 'TX 4821', etaMin: 4, title: /on its way|en camino/ },
+  { status: 'arrived', plate: 'TX 4821', title: /is here|llegó/ },
+  { status: 'cancelled', title: /cancelled|cancelado/ },
+  { status: 'failed', title: /No taxi|No encontramos/ },
+] as const) {
+  captureState(`taxi-${fields.status}`, async ({ page, apiBaseUrl }) => {
+    await stubTaxiRequest(page, apiBaseUrl, fields);
+    await fillForm(page);
+    await submitForm(page);
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+  });
+}
+
+captureState('taxi-cancel-confirmation', async ({ page, apiBaseUrl, selectText }) => {
+  await stubTaxiRequest(page, apiBaseUrl);
+  await fillForm(page);
+  await submitForm(page);
+  await page.getByText(selectText('Cancel request', 'Cancelar pedido')).click();
+  await expect(page.getByText(selectText('Keep waiting', 'Seguir esperando'))).toBeVisible();
+});
+
+captureState('taxi-status-offline', async ({ page, apiBaseUrl, devControls, selectText }) => {
+  await stubTaxiRequest(page, apiBaseUrl, { status: 'assigned', plate: 'TX 4821', etaMin: 0 });
+  await fillForm(page);
+  await submitForm(page);
+  await expect(page.getByText('TX 4821')).toBeVisible();
+  await devControls.setNetworkMode('unreachable');
+  await expect(page.getByText(selectText('Retry', 'Reintentar'))).toBeVisible();
+});
