@@ -118,6 +118,14 @@ test('responses carry security headers', async () => {
   assert.match(String(headers['content-security-policy']), /default-src 'none'/);
 });
 
+test('responses forbid caching by default', async () => {
+  const server = await createEchoServer();
+
+  const { headers } = await server.inject('/ping');
+
+  assert.equal(headers['cache-control'], 'no-store');
+});
+
 test('CORS allows only the configured origins', async () => {
   const server = await createEchoServer({ corsOrigins: ['https://office.example'] });
 

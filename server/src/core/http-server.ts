@@ -33,7 +33,11 @@ const HELMET_OPTIONS: FastifyHelmetOptions = {
   xXssProtection: false,
 };
 
-const CONTENT_SECURITY_POLICY = "default-src 'none';frame-ancestors 'none'";
+const DEFAULT_HEADERS = {
+  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  // iOS would otherwise write responses and their URLs, which hold positions, to its disk cache.
+  'cache-control': 'no-store',
+};
 
 export type HttpServer = FastifyInstance<
   Server,
@@ -81,7 +85,7 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
 
   await server.register(helmet, HELMET_OPTIONS);
   server.addHook('onRequest', (_request, reply, done) => {
-    reply.header('content-security-policy', CONTENT_SECURITY_POLICY);
+    reply.headers(DEFAULT_HEADERS);
     done();
   });
   if (options.corsOrigins.length > 0) {

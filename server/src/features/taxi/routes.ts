@@ -95,10 +95,8 @@ export function registerTaxiRoutes(server: HttpServer, dependencies: TaxiDepende
   server.get(
     '/taxi/:id',
     { schema: { ...schema, summary: 'Get the status of a taxi request' } },
-    async ({ params }, reply) => {
-      reply.header('cache-control', 'no-store');
-      return (await findTaxiRequest(database, params.id)) ?? throwTaxiRequestNotFound();
-    },
+    async ({ params }) =>
+      (await findTaxiRequest(database, params.id)) ?? throwTaxiRequestNotFound(),
   );
 
   server.delete(
