@@ -48,7 +48,7 @@ export function AddCardMethods({ title, message }: AddCardMethodsProps): ReactNo
             icon={icon}
             title={t(`cards.methods.${name}.title`)}
             subtitle={t(`cards.methods.${name}.subtitle`)}
-            onPress={() => router.push(href)}
+            onPress={() => router.navigate(href)}
           />
         ))}
       </ListGroup>

@@ -33,7 +33,7 @@ export function RechargeLink({ now }: { readonly now: Date }): ReactNode {
         icon={Wallet}
         title={t('recharge.title')}
         subtitle={subtitle}
-        onPress={() => router.push('/recharge')}
+        onPress={() => router.navigate('/recharge')}
       />
     );
   }
@@ -52,7 +52,7 @@ export function RechargeLink({ now }: { readonly now: Date }): ReactNode {
         </>
       }
       label={[title, point.name, formatSpokenDistance(point.distanceM), t('hours.open')].join(', ')}
-      onPress={() => router.push({ pathname: '/recharge', params: { id: point.id } })}
+      onPress={() => router.navigate({ pathname: '/recharge', params: { id: point.id } })}
     />
   );
 }

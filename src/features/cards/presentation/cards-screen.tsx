@@ -42,7 +42,7 @@ export function CardsScreen(): ReactNode {
   }
 
   function openAddCard(): void {
-    if (countFreeSlots(cards) > 0) return router.push('/cards/add');
+    if (countFreeSlots(cards) > 0) return router.navigate('/cards/add');
     const message = `${t('cards.limit.title', { count: MAX_CARD_COUNT })}. ${t('cards.limit.message')}`;
     showToast({ kind: 'error', message });
   }
@@ -77,7 +77,7 @@ export function CardsScreen(): ReactNode {
           key={card.id}
           card={card}
           context={context}
-          onEdit={() => router.push({ pathname: '/cards/[id]', params: { id: card.id } })}
+          onEdit={() => router.navigate({ pathname: '/cards/[id]', params: { id: card.id } })}
         />
       ))}
       <ListGroup>

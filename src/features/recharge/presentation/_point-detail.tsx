@@ -73,7 +73,7 @@ export function WalkButton({ point }: PointProps): ReactNode {
     <Button
       icon={Footprints}
       title={t('recharge.walkThere')}
-      onPress={() => router.push(getPlanHref({ destination: point, mode: 'walk' }))}
+      onPress={() => router.navigate(getPlanHref({ destination: point, mode: 'walk' }))}
     />
   );
 }

@@ -8,6 +8,7 @@ import { useCity } from '@/core/api/city-context';
 import { AppText } from '@/core/components/app-text';
 import { Divider } from '@/core/components/divider';
 import { ListRow } from '@/core/components/list-row';
+import { SheetScrollView } from '@/core/components/map-screen/sheet-scroll-view';
 import { useDisplayMetrics } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { SPACING } from '@/core/theme/tokens';
@@ -63,6 +64,7 @@ export function PointList({ points, children, ...rowProps }: PointListProps): Re
   const { insets } = useDisplayMetrics();
   return (
     <FlashList
+      renderScrollComponent={SheetScrollView}
       data={points}
       keyExtractor={(point) => point.id}
       renderItem={({ item }) => <PointRow point={item} {...rowProps} />}

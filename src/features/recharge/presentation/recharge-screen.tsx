@@ -29,7 +29,8 @@ export function RechargeScreen(): ReactNode {
   const now = useNow(CLOCK_INTERVAL_MS);
   const { location } = useCurrentLocation();
   const query = useApiQuery(getRechargePointsQuery);
-  const [selectedId, setSelectedId] = useState(useLocalSearchParams<{ id?: string }>().id);
+  const linkedId = useLocalSearchParams<{ id?: string }>().id;
+  const [selectedId, setSelectedId] = useState(linkedId);
   const [isOpenOnly, setIsOpenOnly] = useState(false);
   const [mapCenter, setMapCenter] = useState(city.center);
 
@@ -63,6 +64,7 @@ export function RechargeScreen(): ReactNode {
       <MapScreen
         map={map}
         header={<PointHeader point={selectedPoint} onClose={clearSelection} />}
+        onBack={selectedId === linkedId ? undefined : clearSelection}
         footer={<WalkButton point={selectedPoint} />}
       >
         <PointHours point={selectedPoint} now={now} />

@@ -6,6 +6,7 @@ import { useAppCore } from '@/core/app-core';
 import type { Camera, CardRecognizer } from '@/core/device/card-scanner';
 import { useDisplayMetrics } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useHardwareBack } from '@/core/navigation/use-hardware-back';
 import { ThemeContext, THEMES } from '@/core/theme/theme';
 
 import { GuideFrame } from './_guide-frame';
@@ -46,6 +47,7 @@ export function Viewfinder({
   const scan = progress.status === 'scanning' ? progress : null;
   const hintText = scan ? t(`cards.scan.hints.${scan.hint}`) : '';
   useSpokenText(hintText);
+  useHardwareBack(onClose);
 
   return (
     <ThemeContext value={THEMES.dark}>
