@@ -4,7 +4,7 @@ import type { CardReading } from '@/core/device/card-scanner';
 export const CAPTURES_PER_SCAN = 4;
 export const MAX_FAILED_SCAN_COUNT = 3;
 
-export type ScanHint = 'aim' | 'hold-still' | Exclude<CardReading['status'], 'recognized'>;
+type ScanHint = 'aim' | 'hold-still' | Exclude<CardReading['status'], 'recognized'>;
 
 export type ScanProgress =
   | { readonly status: 'scanning'; readonly failedScanCount: number; readonly hint: ScanHint }
