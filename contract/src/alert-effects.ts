@@ -110,7 +110,7 @@ export function findStopClosure(
 }
 
 /** The distinct alerts behind `effects`, cuts first. */
-export function listEffectAlerts(effects: readonly AlertEffect[]): Alert[] {
+function listEffectAlerts(effects: readonly AlertEffect[]): Alert[] {
   return [...new Set([...effects.filter(isServiceCut), ...effects].map(({ alert }) => alert))];
 }
 

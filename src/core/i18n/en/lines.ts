@@ -25,6 +25,6 @@ export const lines = {
   connectionCount: '{{count}} other lines',
   notServed: 'Not served',
   alarm: 'Alarm near {{stop}}',
-  openArrivalsHint: 'Double tap to see the arrivals',
-  openAlertHint: 'Double tap to read the alert',
+  openArrivalsHint: 'Shows the arrivals',
+  openAlertHint: 'Shows the alert',
 };

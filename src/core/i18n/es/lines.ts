@@ -27,6 +27,6 @@ export const lines: typeof english = {
   connectionCount: '{{count}} líneas más',
   notServed: 'No para aquí',
   alarm: 'Alarma cerca de {{stop}}',
-  openArrivalsHint: 'Toca dos veces para ver las llegadas',
-  openAlertHint: 'Toca dos veces para leer la alerta',
+  openArrivalsHint: 'Muestra las llegadas',
+  openAlertHint: 'Muestra la alerta',
 };

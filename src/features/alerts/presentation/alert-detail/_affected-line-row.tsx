@@ -47,7 +47,7 @@ export function AffectedLineRow({
       title={t('lines.toHeadsign', { headsign })}
       subtitle={description}
       label={`${t('transit.lineToHeadsign', { line: line.shortName, headsign })}. ${description}`}
-      onPress={() => router.push(getLineHref(line.id, directionId))}
+      onPress={() => router.navigate(getLineHref(line.id, directionId))}
     />
   );
 }

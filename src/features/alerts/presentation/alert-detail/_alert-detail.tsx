@@ -40,7 +40,7 @@ function MainAction({ alert }: { readonly alert: Alert }): ReactNode {
       <Button
         icon={Route}
         title={t('alerts.detail.planTrip')}
-        onPress={() => router.push(getPlanHref({}))}
+        onPress={() => router.navigate(getPlanHref({}))}
       />
     );
   }
@@ -49,7 +49,7 @@ function MainAction({ alert }: { readonly alert: Alert }): ReactNode {
       icon={Footprints}
       title={t('alerts.detail.walkToStop')}
       label={t('alerts.detail.walkToNamedStop', { name: destination.name })}
-      onPress={() => router.push(getPlanHref({ destination, mode: 'walk' }))}
+      onPress={() => router.navigate(getPlanHref({ destination, mode: 'walk' }))}
     />
   );
 }
@@ -74,7 +74,9 @@ export function AlertDetail({ alert, query }: AlertDetailProps): ReactNode {
     const replacement = alert.affectedSegments
       .flatMap(({ replacementStops }) => replacementStops)
       .find(({ stopId }) => stopId === id);
-    router.push(replacement ? getReplacementHref(replacement) : getStopHref(getStop(id) ?? { id }));
+    router.navigate(
+      replacement ? getReplacementHref(replacement) : getStopHref(getStop(id) ?? { id }),
+    );
   }
 
   return (

@@ -52,7 +52,7 @@ function ReplacementRow({ stop, lines }: ReplacementRowProps): ReactNode {
         ...instructions,
         t('common.walkTime', { duration: formatSpokenDuration(minutes) }),
       ].join(', ')}
-      onPress={() => router.push(getReplacementHref(stop))}
+      onPress={() => router.navigate(getReplacementHref(stop))}
     />
   );
 }
@@ -74,7 +74,7 @@ export function ClosedStopRows({ stop, replacements, lines }: ClosedStopRowsProp
         tone="danger"
         title={stop.name}
         subtitle={t('alerts.detail.notServed', { code: stop.code })}
-        onPress={() => router.push(getStopHref(stop))}
+        onPress={() => router.navigate(getStopHref(stop))}
       />
       {replacements.map(({ lineIds, ...replacement }) => (
         <ReplacementRow

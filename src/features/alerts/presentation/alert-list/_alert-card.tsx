@@ -42,7 +42,7 @@ export function AlertCard({ alert, cityLines, now }: AlertCardProps): ReactNode 
   return (
     <TouchablePanel
       label={labelParts.filter(Boolean).join('. ')}
-      onPress={() => router.push(getAlertHref(alert.id))}
+      onPress={() => router.navigate(getAlertHref(alert.id))}
       style={styles.card}
     >
       <View style={styles.badgeRow}>

@@ -41,7 +41,7 @@ function NoAlerts({ line, onClearFilter }: NoAlertsProps): ReactNode {
       icon={CircleCheck}
       title={t('alerts.empty.title')}
       message={t('alerts.empty.message')}
-      action={{ title: t('alerts.empty.action'), onPress: () => router.push('/lines') }}
+      action={{ title: t('alerts.empty.action'), onPress: () => router.navigate('/lines') }}
     />
   );
 }

@@ -48,7 +48,7 @@ export function LineAlerts({ lineId, vehiclesQuery }: LineAlertsProps): ReactNod
           {...(isAlertActive(alert, now) ? ALERT_KIND_STYLES[alert.kind] : UPCOMING_STYLE)}
           title={getAlertText(alert, formatters.language).title}
           message={`${describeAlertKind(formatters, alert)} · ${describeAlertPeriod(formatters, alert, { now })}`}
-          onPress={() => router.push(getAlertHref(alert.id))}
+          onPress={() => router.navigate(getAlertHref(alert.id))}
         />
       ))}
     </>

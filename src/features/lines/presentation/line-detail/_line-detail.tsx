@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MapScreen } from '@/core/components/map-screen';
 import { RouteLegend } from '@/core/components/map-screen/route-legend';
+import { SheetScrollView } from '@/core/components/map-screen/sheet-scroll-view';
 import { useDisplayMetrics, useIsLargeText } from '@/core/device/display-metrics';
 import type { MapFeatureReference } from '@/core/map/map-canvas-props';
 import { SPACING } from '@/core/theme/tokens';
@@ -68,6 +69,7 @@ export function LineDetail({ line, direction, cityLines }: LineDetailProps): Rea
       <FlashList
         ref={listRef}
         data={timeline}
+        renderScrollComponent={SheetScrollView}
         keyExtractor={({ key }) => key}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}

@@ -10,10 +10,42 @@ import { getLineColors } from '@/core/theme/line-colors';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, RADII } from '@/core/theme/tokens';
 
-import { isInsideCut, type TimelineEntry } from '../../domain/line-timeline';
+import { type HopStatus, isInsideCut, type TimelineEntry } from '../../domain/line-timeline';
 
 const RAIL_WIDTH = 28;
-const CENTER = { x1: '50%', x2: '50%', y1: '50%', strokeWidth: 5 };
+const STROKE_WIDTH = 5;
+/** Fixed and clipped by the row, because Android keeps an SVG's percentages when a row is recycled. */
+const STROKE_LENGTH = 400;
+const STROKE_PATTERNS = {
+  usual: { y1: 0 },
+  detour: { y1: 4, strokeDasharray: '8 5' },
+  cut: { y1: 5, strokeDasharray: '0.1 8.5', strokeLinecap: 'round' },
+} as const;
+
+interface HalfStrokeProps {
+  readonly hop: HopStatus | null;
+  readonly colors: Readonly<Record<HopStatus, string>>;
+}
+
+function HalfStroke({ hop, colors }: HalfStrokeProps): ReactNode {
+  const x = STROKE_WIDTH / 2;
+  return (
+    <View style={styles.halfStroke}>
+      {hop && (
+        <Svg width={STROKE_WIDTH} height={STROKE_LENGTH} style={styles.stroke}>
+          <SvgLine
+            x1={x}
+            x2={x}
+            y2={STROKE_LENGTH}
+            stroke={colors[hop]}
+            strokeWidth={STROKE_WIDTH}
+            {...STROKE_PATTERNS[hop]}
+          />
+        </Svg>
+      )}
+    </View>
+  );
+}
 
 interface TimelineRailProps {
   readonly line: Line;
@@ -28,11 +60,7 @@ export function TimelineRail({ line, entry, hasVehicle }: TimelineRailProps): Re
   const { fill, onFill } = getLineColors(line.color, colorScheme);
   const { closure, incomingHop, outgoingHop } = entry;
   const VehicleIcon = VEHICLE_ICONS[line.vehicleType];
-  const strokes = {
-    usual: { stroke: fill },
-    detour: { stroke: palette.detour, strokeDasharray: '8 5' },
-    cut: { stroke: palette.cut, strokeDasharray: '0.1 8.5', strokeLinecap: 'round' },
-  } as const;
+  const strokeColors = { usual: fill, detour: palette.detour, cut: palette.cut };
 
   function renderNode(): ReactNode {
     if (closure) {
@@ -64,10 +92,10 @@ export function TimelineRail({ line, entry, hasVehicle }: TimelineRailProps): Re
 
   return (
     <View style={styles.rail}>
-      <Svg width={RAIL_WIDTH} height="100%" style={StyleSheet.absoluteFill}>
-        {incomingHop && <SvgLine {...CENTER} y2="0%" {...strokes[incomingHop]} />}
-        {outgoingHop && <SvgLine {...CENTER} y2="100%" {...strokes[outgoingHop]} />}
-      </Svg>
+      <View style={StyleSheet.absoluteFill}>
+        <HalfStroke hop={incomingHop} colors={strokeColors} />
+        <HalfStroke hop={outgoingHop} colors={strokeColors} />
+      </View>
       {renderNode()}
     </View>
   );
@@ -75,6 +103,8 @@ export function TimelineRail({ line, entry, hasVehicle }: TimelineRailProps): Re
 
 const styles = StyleSheet.create({
   rail: { width: RAIL_WIDTH, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  halfStroke: { flex: 1, width: STROKE_WIDTH, alignSelf: 'center', overflow: 'hidden' },
+  stroke: { position: 'absolute' },
   dot: { width: 14, height: 14, borderWidth: 3, borderRadius: RADII.round },
   terminusDot: { width: 20, height: 20, borderWidth: 5 },
   symbol: {

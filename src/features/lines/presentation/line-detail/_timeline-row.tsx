@@ -106,7 +106,9 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): R
           .filter(Boolean)
           .join(', ')}
         hint={t(closure ? 'lines.openAlertHint' : 'lines.openArrivalsHint')}
-        onPress={() => router.push(closure ? getAlertHref(closure.alert.id) : getStopHref(stop))}
+        onPress={() =>
+          router.navigate(closure ? getAlertHref(closure.alert.id) : getStopHref(stop))
+        }
         style={styles.stop}
       >
         <TimelineRail line={line} entry={entry} hasVehicle={hasVehicle} />

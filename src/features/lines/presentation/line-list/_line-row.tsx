@@ -42,7 +42,7 @@ export function LineRow({ line, activeAlerts }: LineRowProps): ReactNode {
         stopCountText,
         ...kindsByText.keys(),
       ].join(', ')}
-      onPress={() => router.push(getLineHref(line.id))}
+      onPress={() => router.navigate(getLineHref(line.id))}
     >
       <View style={styles.tags}>
         <Tag icon={VEHICLE_ICONS[line.vehicleType]} text={stopCountText} />
