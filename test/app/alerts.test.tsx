@@ -28,10 +28,6 @@ function listCardLabels() {
     .map(({ props }) => props.accessibilityLabel);
 }
 
-function listHeadings() {
-  return screen.getAllByRole('heading').map(({ props }) => props.children);
-}
-
 describe('the list of alerts', () => {
   test('reads each alert as one sentence with its lines and times', async () => {
     const buildAlerts = () => [
@@ -68,7 +64,13 @@ describe('the list of alerts', () => {
       createServices(() => [buildDetour({ start: getInstantIn(60) }), buildAlert()]),
     );
 
-    expect(listHeadings()).toEqual(['Alerts', 'Active now', 'Upcoming']);
+    const texts = screen.getAllByText(/^(Active now|Upcoming|.* on Central Avenue)$/);
+    expect(texts.map(({ props }) => props.children)).toEqual([
+      'Active now',
+      'Water main repair on Central Avenue',
+      'Upcoming',
+      'Roadworks on Central Avenue',
+    ]);
   });
 
   test('filters by line', async () => {

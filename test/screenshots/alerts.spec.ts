@@ -2,8 +2,8 @@ import { alertsResponseSchema, getAlertText } from '@ochava/contract';
 
 import { DEMO_LINE_ID } from '../../dev/demo-city/city-profile.ts';
 import { expect } from '../browser/support/fixtures.ts';
+import { findSeededAlert } from '../browser/support/seeded-alerts.ts';
 import { captureState } from './support/capture-state.ts';
-import { findSeededAlert } from './support/seeded-alerts.ts';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,7 +1,7 @@
 import { DEMO_LINE_ID } from '../../dev/demo-city/city-profile.ts';
 import { expect } from '../browser/support/fixtures.ts';
+import { findSeededAlert } from '../browser/support/seeded-alerts.ts';
 import { captureState } from './support/capture-state.ts';
-import { findSeededAlert } from './support/seeded-alerts.ts';
 
 captureState('lines-list', async ({ page, selectText }) => {
   await page.goto('/lines');
