@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
@@ -10,7 +12,7 @@ function createProject(platform, preset) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev/preview'],
     testMatch: ['**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: ['<rootDir>/test/(feeds|integration)/'],
+    testPathIgnorePatterns: ['<rootDir>/test/feeds/'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],
     transformIgnorePatterns: [
@@ -20,8 +22,7 @@ function createProject(platform, preset) {
     moduleNameMapper: {
       // Generated assets are absent from a fresh clone.
       '\\.(pmtiles|pbf|html)$': '<rootDir>/test/support/asset-stub.ts',
-      '^lucide-react-native/icons/(.*)$':
-        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/test/support/icon-stub.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
     },
   };
@@ -31,5 +32,6 @@ export default {
   projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
   // The first test of a file transforms and loads the whole app.
   testTimeout: 120_000,
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '1500MB',
 };

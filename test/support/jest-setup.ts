@@ -9,3 +9,6 @@ jest.mock(
   'react-native-gesture-handler/ReanimatedSwipeable',
   () => jest.requireActual('react-native').View,
 );
+
+// React captures a stack for each element that it creates; Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
