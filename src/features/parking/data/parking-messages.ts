@@ -1,6 +1,10 @@
-import { getOpeningStatus, type ParkingZone } from '@ochava/contract';
+import { getOpeningStatus, type ParkingZone, toWallClock } from '@ochava/contract';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Formatters } from '@/core/i18n/formatters';
+
+/** By the number of days until the change. Spanish phrases each differently. */
+const UNTIL_MESSAGE_KEYS = ['untilToday', 'untilTomorrow'] as const;
 
 export interface ParkingContext {
   readonly formatters: Formatters;
@@ -16,7 +20,7 @@ export interface PaymentStatus {
 
 export function getPaymentStatus(
   { weeklyIntervals, ratePerHour }: ParkingZone,
-  { formatters: { t, formatTimestamp, formatClockTime }, now, timeZone }: ParkingContext,
+  { formatters: { t, formatTimestamp }, now, timeZone }: ParkingContext,
 ): PaymentStatus {
   if (ratePerHour === 0) return { kind: 'free', text: t('parking.free.always') };
   if (weeklyIntervals === null) return { kind: 'unknown', text: t('parking.unknownHours') };
@@ -25,9 +29,12 @@ export function getPaymentStatus(
   const kind = isOpen ? 'paid' : 'free';
   if (nextChange === null) return { kind, text: t(`parking.${kind}.always`) };
 
+  const getDayIndex = (instant: Date): number =>
+    Math.floor(toWallClock(instant, timeZone).getTime() / millisecondsInDay);
+  const messageKey =
+    UNTIL_MESSAGE_KEYS.at(getDayIndex(nextChange) - getDayIndex(now)) ?? 'untilLater';
   const time = formatTimestamp(nextChange, now);
-  const isToday = time === formatClockTime(nextChange);
-  return { kind, text: t(`parking.${kind}.${isToday ? 'untilTime' : 'untilDay'}`, { time }) };
+  return { kind, text: t(`parking.${kind}.${messageKey}`, { time }) };
 }
 
 /** "Downtown, 2 US dollars per hour. Pay until 20:00." */

@@ -40,7 +40,7 @@ export function useTaxiPolling(): RefreshableQuery {
     return null;
   }
 
-  return useQuery({
+  const { error, dataUpdatedAt, refetch } = useQuery({
     queryKey: ['taxi-status', id],
     queryFn: pollStatus,
     enabled: id !== undefined,
@@ -48,4 +48,5 @@ export function useTaxiPolling(): RefreshableQuery {
     initialData: unansweredOrder ? null : undefined,
     refetchInterval: POLL_INTERVAL_MS,
   });
+  return { error, dataUpdatedAt, refetch };
 }

@@ -21,8 +21,9 @@ export function ContactFields({ control }: { readonly control: Control<TaxiForm>
       <Controller
         control={control}
         name="phone"
-        render={({ field: { value, onChange }, fieldState }) => (
+        render={({ field: { ref, value, onChange }, fieldState }) => (
           <TextField
+            ref={ref}
             label={t('taxi.phone')}
             leading={<Phone {...iconProps} />}
             value={value}

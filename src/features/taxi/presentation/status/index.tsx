@@ -5,11 +5,11 @@ import {
   toCoordinate,
 } from '@ochava/contract';
 import { useKeepAwake } from 'expo-keep-awake';
+import Ban from 'lucide-react-native/icons/ban';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
