@@ -13,6 +13,7 @@ export const voice = {
   useKeyboard: 'Type instead',
   useMicrophone: 'Use the microphone',
   commandField: 'Type a command',
+  shortCommandField: 'Type',
   send: 'Send',
   stopOnline: 'Turn off online recognition',
   suggestions: ['My balance', 'Take me to…', 'Set alarm', 'Nearest bike', 'Help'],

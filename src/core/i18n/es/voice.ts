@@ -15,6 +15,7 @@ export const voice: typeof english = {
   useKeyboard: 'Escribir',
   useMicrophone: 'Usar el micrófono',
   commandField: 'Escribe una orden',
+  shortCommandField: 'Escribe',
   send: 'Enviar',
   stopOnline: 'Desactivar el reconocimiento en línea',
   suggestions: ['Mi saldo', 'Llévame a…', 'Poner alarma', 'Bici más cercana', 'Ayuda'],

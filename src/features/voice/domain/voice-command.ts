@@ -21,7 +21,7 @@ export const SCREEN_NAMES = [
 export type ScreenName = (typeof SCREEN_NAMES)[number];
 
 export const TRAVEL_MODES = ['walk', 'bike', 'bus'] as const;
-export type TravelMode = (typeof TRAVEL_MODES)[number];
+type TravelMode = (typeof TRAVEL_MODES)[number];
 
 export type NearestTarget = 'stop' | 'bike' | 'dock' | 'recharge';
 
@@ -48,7 +48,7 @@ export interface TripValues {
   readonly mode: TravelMode | null;
 }
 
-export type PlainCommandKind =
+type PlainCommandKind =
   | 'startGuidance'
   | 'endGuidance'
   /** "How many stops are left?" */

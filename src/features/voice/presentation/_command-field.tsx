@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/core/components/icon-button';
 import { InputBox } from '@/core/components/input-box';
+import { useIsLargeText } from '@/core/device/display-metrics';
 
 import { useVoiceDialogue } from '../data/voice-dialogue';
 import { TRANSCRIPT_MAX_LENGTH } from '../domain/sentence';
 
 export function CommandField(): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { submitText } = useVoiceDialogue();
   const [text, setText] = useState('');
   const isEmpty = text.trim() === '';
@@ -25,7 +27,7 @@ export function CommandField(): ReactNode {
       autoFocus
       isRound
       label={t('voice.commandField')}
-      placeholder={t('voice.commandField')}
+      placeholder={t(isLargeText ? 'voice.shortCommandField' : 'voice.commandField')}
       value={text}
       maxLength={TRANSCRIPT_MAX_LENGTH}
       enterKeyHint="send"

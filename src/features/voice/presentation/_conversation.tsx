@@ -58,6 +58,8 @@ export function Conversation(): ReactNode {
   const isLargeText = useIsLargeText();
   const state = useStore(useVoiceDialogue().store);
   const { status, transcript, reply, problem } = state;
+  // Large text must leave room for the reply.
+  const largeTextVariant = reply ? 'caption' : 'headline';
 
   return (
     <>
@@ -65,10 +67,10 @@ export function Conversation(): ReactNode {
         <AppText variant="secondary" color={status === 'listening' ? 'primary' : 'textSecondary'}>
           {t(`voice.status.${getStatusName(state)}`)}
         </AppText>
-        <AppText variant={isLargeText ? 'headline' : 'instruction'} weight="bold">
+        <AppText variant={isLargeText ? largeTextVariant : 'instruction'} weight="bold">
           {capitalizeText(transcript) || t('voice.prompt')}
         </AppText>
-        {transcript === '' && !problem && (
+        {transcript === '' && !problem && !isLargeText && (
           <AppText color="textSecondary">{t('voice.promptExample')}</AppText>
         )}
       </View>

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/core/components/app-text';
 import { ListGroup } from '@/core/components/list-group';
 import { ListRow } from '@/core/components/list-row';
+import { useIsLargeText } from '@/core/device/display-metrics';
 
 import { useVoiceDialogue } from '../data/voice-dialogue';
 
@@ -19,13 +20,14 @@ const CHOICES = [
 
 export function RecognitionChoice(): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { store, chooseRecognition } = useVoiceDialogue();
   const canDownload = useStore(store, (state) => state.canDownloadModel);
   const choices = CHOICES.filter(({ choice }) => canDownload || choice !== 'download');
 
   return (
     <>
-      <AppText role="heading" variant="instruction">
+      <AppText role="heading" variant={isLargeText ? 'headline' : 'instruction'} weight="bold">
         {t('voice.choice.title')}
       </AppText>
       <AppText color="textSecondary">{t('voice.choice.message')}</AppText>

@@ -6,6 +6,7 @@ import { ArrivalRow } from '@/core/components/arrival-row';
 import { Banner } from '@/core/components/banner';
 import { ListGroup } from '@/core/components/list-group';
 import { Panel } from '@/core/components/panel';
+import { useIsLargeText } from '@/core/device/display-metrics';
 
 import { getReplyCaption, type VoiceReply } from '../data/replies/voice-reply';
 import { useVoiceDialogue } from '../data/voice-dialogue';
@@ -13,6 +14,7 @@ import { ReplyRowView } from './_reply-row';
 import { useOpenReplyScreen } from './use-open-reply-screen';
 
 export function Reply({ reply }: { readonly reply: VoiceReply }): ReactNode {
+  const isLargeText = useIsLargeText();
   const { submitAction } = useVoiceDialogue();
   const openReplyScreen = useOpenReplyScreen();
   const { rows = [], arrivalGroups = [], question, outdatedNotice, href } = reply;
@@ -25,14 +27,21 @@ export function Reply({ reply }: { readonly reply: VoiceReply }): ReactNode {
       {outdatedNotice && <Banner tone="neutral" icon={CloudOff} {...outdatedNotice} />}
       {caption !== undefined &&
         (hasRows || question ? (
-          <AppText color="textSecondary">{caption}</AppText>
+          <AppText variant={isLargeText ? 'caption' : 'body'} color="textSecondary">
+            {caption}
+          </AppText>
         ) : (
           <Panel>
             <AppText weight="medium">{caption}</AppText>
           </Panel>
         ))}
       {question && (
-        <AppText role="heading" variant="title" color="primary">
+        <AppText
+          role="heading"
+          variant={isLargeText ? 'headline' : 'title'}
+          weight="bold"
+          color="primary"
+        >
           {question.prompt}
         </AppText>
       )}

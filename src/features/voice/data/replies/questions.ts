@@ -15,7 +15,7 @@ export function joinSentences(...sentences: readonly (string | false | undefined
   return sentences.filter(Boolean).join(' ');
 }
 
-export function describeRow({ title, subtitle }: ReplyRow): string {
+function describeRow({ title, subtitle }: ReplyRow): string {
   return subtitle ? `${title}, ${subtitle.replaceAll(' · ', ', ')}` : title;
 }
 

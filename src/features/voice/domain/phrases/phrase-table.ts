@@ -1,7 +1,9 @@
 import type { Language } from '@ochava/contract';
 
-import { ENGLISH_INTENTS, ENGLISH_SCREENS, ENGLISH_VALUES } from './english';
-import { SPANISH_INTENTS, SPANISH_SCREENS, SPANISH_VALUES } from './spanish';
+import { ENGLISH_INTENTS, ENGLISH_SCREENS } from './english-commands';
+import { ENGLISH_VALUES } from './english-values';
+import { SPANISH_INTENTS, SPANISH_SCREENS } from './spanish-commands';
+import { SPANISH_VALUES } from './spanish-values';
 
 export interface PhraseTable {
   readonly intents: typeof ENGLISH_INTENTS;
