@@ -36,7 +36,7 @@ export const citySchema = z.object({
     .describe('ISO 4217'),
   timeZone: z.string().describe('IANA time zone of the GTFS agency'),
   center: pointSchema,
-  bounds: boundsSchema.describe('The box around all stops'),
+  bounds: boundsSchema.describe('The box around the stops within 100 km of `center`'),
   fareRules: fareRulesSchema,
 });
 export type City = z.infer<typeof citySchema>;

@@ -1,10 +1,32 @@
 import { z } from 'zod';
 
 /** An ISO 8601 instant, with `Z` or a UTC offset. */
-export const instantSchema = z.iso.datetime({ offset: true });
+export const instantSchema = z.iso.datetime({
+  offset: true,
+  error:
+    'must be an ISO 8601 instant with seconds and an offset, such as 2027-03-01T06:00:00-03:00',
+});
+
+/** An instant that an editor types, where a year such as 0027 is a mistake. */
+export const editorInstantSchema = instantSchema.refine(
+  (instant) => /^(19|2)/.test(instant),
+  'must have a year from 1900 to 2999',
+);
 
 /** A GTFS service day as `YYYY-MM-DD`. */
 export const serviceDateSchema = z.iso.date();
+
+/** In the order of `Date.getUTCDay`. */
+export const WEEKDAYS = [
+  'sunday',
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
 
 export const idSchema = z.string().min(1).max(255);
 export const idParamsSchema = z.object({ id: idSchema });

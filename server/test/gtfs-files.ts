@@ -1,12 +1,11 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { after } from 'node:test';
 
 import { zipSync } from 'fflate';
 
 import { type GtfsImport, importGtfs } from '../src/city/gtfs/import-gtfs.ts';
 import { Timetable } from '../src/routing/timetable.ts';
+import { createTemporaryDirectory } from './temporary-directory.ts';
 
 /** File contents by path; null omits a file. */
 export type GtfsFiles = Readonly<Record<string, string | Buffer | null>>;
@@ -25,13 +24,6 @@ export const MINIMAL_FEED = {
   'trips.txt': 'route_id,service_id,trip_id\nR,daily,T',
   'stop_times.txt': `${STOP_TIMES_HEADER}\nT,08:00:00,08:00:00,A,1\nT,08:10:00,08:10:00,B,2\nT,08:20:00,08:20:00,C,3`,
 };
-
-/** A directory that is removed after the current test. */
-export function createTemporaryDirectory(): string {
-  const directory = mkdtempSync(join(tmpdir(), 'ochava-test-'));
-  after(() => rmSync(directory, { recursive: true }));
-  return directory;
-}
 
 /** Writes `gtfs.zip` and returns its path. */
 export function writeGtfsArchive(files: GtfsFiles, directory = createTemporaryDirectory()): string {

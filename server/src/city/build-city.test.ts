@@ -6,12 +6,8 @@ import { test } from 'node:test';
 
 import { DEMO_CITY } from '../../../dev/demo-city/city-profile.ts';
 import { encodeOsmPbf } from '../../../dev/demo-city/osm-pbf.ts';
-import {
-  createTemporaryDirectory,
-  type GtfsFiles,
-  MINIMAL_FEED,
-  writeGtfsArchive,
-} from '../../test/gtfs-files.ts';
+import { createTemporaryDirectory } from '../../test/temporary-directory.ts';
+import { type GtfsFiles, MINIMAL_FEED, writeGtfsArchive } from '../../test/gtfs-files.ts';
 import { buildCity } from './build-city.ts';
 import { MANIFEST_FILE_NAME } from './build-manifest.ts';
 import { loadCity } from './load-city.ts';
@@ -86,6 +82,40 @@ test('the command reports skipped rows and an expired timetable', () => {
   assert.match(stdout, /1 invalid rows skipped/);
   assert.match(stdout, /Warning: stop_times.txt line 5: arrival_time "8.30" is not HH:MM:SS/);
   assert.match(stdout, /Warning: the timetable expired on 2020-12-31/);
+});
+
+test('a misplaced stop is reported and does not widen the bounds', async () => {
+  const stopRows = [
+    `A,${center.lat},${center.lon}`,
+    `B,${center.lat + 0.001},${center.lon}`,
+    `C,${-center.lat},${center.lon}`,
+  ];
+  const directories = writeCity(
+    {},
+    { 'stops.txt': ['stop_id,stop_lat,stop_lon', ...stopRows].join('\n') },
+  );
+
+  const { warnings } = await buildCity(directories);
+
+  const { bounds } = (await loadCity(directories.outputDirectory)).city;
+  assert.match(warnings.join(), /check stop_lat and stop_lon of "C"/);
+  assert.deepEqual([bounds.south, bounds.north], [center.lat, center.lat + 0.001]);
+});
+
+test('reports an OSM extract of another area', async () => {
+  const directories = writeCity();
+  const distantStreet = {
+    path: [
+      [5000, 0],
+      [5000, 300],
+    ] as const,
+    tags: { highway: 'residential' },
+  };
+  writeFileSync(join(directories.cityDirectory, 'city.osm.pbf'), encodeOsmPbf([distantStreet]));
+
+  const { warnings } = await buildCity(directories);
+
+  assert.match(warnings.join(), /3 of 3 stops have no street within 300 m/);
 });
 
 test('a failure in a later step leaves only the previous build', async () => {

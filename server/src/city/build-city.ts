@@ -1,15 +1,13 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { calculateBounds } from '@ochava/contract';
-
 import type { StreetGraph } from '../routing/street/street-graph.ts';
 import { Timetable } from '../routing/timetable.ts';
 import { writeArrayFile } from './array-file.ts';
 import { buildBasemap } from './basemap/build-basemap.ts';
 import { BUILD_FILE_NAMES, writeManifest } from './build-manifest.ts';
 import { type BuildContext, type BuildStepResult, formatCounts } from './build-step.ts';
-import { IMPLAUSIBLE_POSITION_PROBLEM, isPlausiblePosition } from './city-distance.ts';
+import { calculateCityBounds } from './city-bounds.ts';
 import { CityInputError } from './city-input-error.ts';
 import { readCitySettings, SETTINGS_FILE_NAME } from './city-settings.ts';
 import { buildFootpaths } from './footpaths.ts';
@@ -17,7 +15,8 @@ import { importGtfs } from './gtfs/import-gtfs.ts';
 import { importOsm } from './osm/import-osm.ts';
 import { buildPoints } from './points/city-points.ts';
 import { replaceBuildDirectory } from './replace-directory.ts';
-import { getExpiryWarning } from './timetable-expiry.ts';
+import { getCoverageWarning } from './street-coverage.ts';
+import { getTimetableWarning } from './timetable-expiry.ts';
 
 export const GTFS_FILE_NAME = 'gtfs.zip';
 const OSM_FILE_NAME = 'city.osm.pbf';
@@ -38,19 +37,8 @@ async function buildTimetable(
     join(cityDirectory, GTFS_FILE_NAME),
   );
   const timetable = new Timetable(timetableData);
-  const city = {
-    ...settings,
-    timeZone: timetable.timeZone,
-    bounds: calculateBounds(timetable.stops),
-  };
-  if (!isPlausiblePosition(city.center, city)) {
-    throw new CityInputError({
-      fileName: SETTINGS_FILE_NAME,
-      field: 'center',
-      value: city.center,
-      problem: IMPLAUSIBLE_POSITION_PROBLEM,
-    });
-  }
+  const { bounds, warnings: stopWarnings } = calculateCityBounds(timetable.stops, settings.center);
+  const city = { ...settings, timeZone: timetable.timeZone, bounds };
 
   await writeArrayFile(join(outputDirectory, BUILD_FILE_NAMES.timetable), timetableData);
   await writeManifest(outputDirectory, { city, fares, lastServiceDate });
@@ -66,7 +54,8 @@ async function buildTimetable(
     context: { ...directories, city, timetable },
     summary: `${counts}, service until ${lastServiceDate}`,
     warnings: report.warnings.concat(
-      getExpiryWarning(lastServiceDate, city.timeZone, new Date()) ?? [],
+      stopWarnings,
+      getTimetableWarning({ timetable, lastServiceDate }, new Date()) ?? [],
     ),
   };
 }
@@ -75,6 +64,7 @@ async function buildStreets({
   cityDirectory,
   outputDirectory,
   city,
+  timetable,
 }: BuildContext): Promise<BuildStepResult & { readonly streetGraph: StreetGraph }> {
   const { streetGraph, bikePaths, gazetteer } = await importOsm(
     join(cityDirectory, OSM_FILE_NAME),
@@ -82,8 +72,10 @@ async function buildStreets({
   );
   await writeArrayFile(join(outputDirectory, BUILD_FILE_NAMES.streetGraph), streetGraph);
   await writeArrayFile(join(outputDirectory, BUILD_FILE_NAMES.places), { bikePaths, gazetteer });
+  const coverageWarning = getCoverageWarning(streetGraph, timetable.stops);
   return {
     streetGraph,
+    warnings: coverageWarning ? [coverageWarning] : [],
     summary: formatCounts({
       'street edges': streetGraph.edgeLengthsM.length,
       'named streets': gazetteer.streets.length,

@@ -1,7 +1,7 @@
 import { calculateDistanceMeters, type City, type Point } from '@ochava/contract';
 
 /** Beyond this distance a position is an input error, most often swapped coordinates. */
-const MAX_PLAUSIBLE_DISTANCE_METERS = 100_000;
+export const MAX_PLAUSIBLE_DISTANCE_METERS = 100_000;
 
 export const IMPLAUSIBLE_POSITION_PROBLEM = `is more than ${MAX_PLAUSIBLE_DISTANCE_METERS / 1000} km from the city; check the order of latitude and longitude`;
 

@@ -6,6 +6,7 @@ import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 
 import { CityInputError, createUnreadableFileError } from './city-input-error.ts';
+import { parseJsonFile } from './parse-json-file.ts';
 
 export const SETTINGS_FILE_NAME = 'city.json';
 
@@ -47,16 +48,13 @@ const citySettingsSchema = citySchema
   });
 type CitySettings = z.infer<typeof citySettingsSchema>;
 
-async function readJsonFile(filePath: string): Promise<unknown> {
-  try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(filePath)));
-  } catch (cause) {
-    throw createUnreadableFileError(SETTINGS_FILE_NAME, cause);
-  }
-}
-
 export async function readCitySettings(cityDirectory: string): Promise<CitySettings> {
-  const json = await readJsonFile(join(cityDirectory, SETTINGS_FILE_NAME));
+  const content = await readFile(join(cityDirectory, SETTINGS_FILE_NAME)).catch(
+    (cause: unknown) => {
+      throw createUnreadableFileError(SETTINGS_FILE_NAME, cause);
+    },
+  );
+  const json = parseJsonFile(SETTINGS_FILE_NAME, content);
   const result = citySettingsSchema.safeParse(json, { reportInput: true });
   if (result.success) return result.data;
 

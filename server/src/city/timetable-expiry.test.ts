@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getExpiryWarning } from './timetable-expiry.ts';
+import { importTestFeed } from '../../test/gtfs-files.ts';
+import { getExpiryWarning, getTimetableWarning } from './timetable-expiry.ts';
 
 for (const [name, localTime, expectedWarning] of [
   ['gives no warning 15 days before the end', '2026-06-15T23:59', null],
@@ -20,3 +21,9 @@ for (const [name, localTime, expectedWarning] of [
     );
   });
 }
+
+test('reports a timetable that has not started', async () => {
+  const warning = getTimetableWarning(await importTestFeed(), new Date('2025-12-01T12:00:00Z'));
+
+  assert.equal(warning, 'the timetable has no trip in the next 7 days');
+});

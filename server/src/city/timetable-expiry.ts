@@ -1,8 +1,10 @@
-import { tzOffset } from '@date-fns/tz';
+import { toWallClock } from '@ochava/contract';
 
+import type { Timetable } from '../routing/timetable.ts';
 import { MILLISECONDS_PER_DAY, parseServiceDate } from '../routing/timetable-calendar.ts';
 
 const EXPIRY_WARNING_DAYS = 14;
+const SERVICE_GAP_WARNING_DAYS = 7;
 
 /** A warning if the timetable has expired at `now` or ends within 14 days; otherwise null. */
 export function getExpiryWarning(
@@ -10,11 +12,36 @@ export function getExpiryWarning(
   timeZone: string,
   now: Date,
 ): string | null {
-  const localTimeMs = now.getTime() + tzOffset(timeZone, now) * 60_000;
+  const localTimeMs = toWallClock(now, timeZone).getTime();
   const remainingDays =
     parseServiceDate(lastServiceDate) - Math.floor(localTimeMs / MILLISECONDS_PER_DAY);
   if (remainingDays < 0) return `the timetable expired on ${lastServiceDate}`;
   return remainingDays <= EXPIRY_WARNING_DAYS
     ? `the timetable expires on ${lastServiceDate}`
     : null;
+}
+
+/** Agencies publish a feed before its first day, and one special service can outlast all others. */
+function getServiceGapWarning(timetable: Timetable, now: Date): string | null {
+  const endMs = now.getTime() + SERVICE_GAP_WARNING_DAYS * MILLISECONDS_PER_DAY;
+  const hasService = timetable
+    .listServiceDays(now.getTime(), endMs)
+    .some(({ activeServices }) => activeServices.includes(1));
+  return hasService
+    ? null
+    : `the timetable has no trip in the next ${SERVICE_GAP_WARNING_DAYS} days`;
+}
+
+/** Why riders get no arrivals at `now`, or soon will get none; otherwise null. */
+export function getTimetableWarning(
+  {
+    timetable,
+    lastServiceDate,
+  }: { readonly timetable: Timetable; readonly lastServiceDate: string },
+  now: Date,
+): string | null {
+  return (
+    getExpiryWarning(lastServiceDate, timetable.timeZone, now) ??
+    getServiceGapWarning(timetable, now)
+  );
 }

@@ -1,11 +1,20 @@
-import swagger from '@fastify/swagger';
+import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
+import { errorResponseSchema } from '@ochava/contract';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import serverPackage from '../../package.json' with { type: 'json' };
 
 export const BEARER_SCHEME_NAME = 'accessToken';
+
+const ERROR_RESPONSES = { default: errorResponseSchema.describe('Any 4xx or 5xx status') };
+
+/** Converts a route's zod schemas to JSON Schema, adding the error body that all routes share. */
+export const transformRouteSchema: SwaggerTransform = (route) => {
+  const response = Object.assign({}, route.schema?.response, ERROR_RESPONSES);
+  return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
+};
 
 /** Serves the interactive API reference at `/docs` and its OpenAPI document at `/docs/json`. */
 export async function registerOpenApi(server: FastifyInstance): Promise<void> {
@@ -21,7 +30,7 @@ export async function registerOpenApi(server: FastifyInstance): Promise<void> {
       },
       components: { securitySchemes: { [BEARER_SCHEME_NAME]: { type: 'http', scheme: 'bearer' } } },
     },
-    transform: jsonSchemaTransform,
+    transform: transformRouteSchema,
   });
   await server.register(swaggerUi, {
     routePrefix: '/docs',

@@ -1,6 +1,6 @@
 import { calculateDistanceMeters, type DirectionId, type Point } from '@ochava/contract';
 
-import { getItem } from '../../routing/timetable.ts';
+import { getItem } from '../../core/get-item.ts';
 import type { Service } from '../../routing/timetable-calendar.ts';
 import type { TripSource, VariantSource, VisitSource } from '../../routing/timetable-compiler.ts';
 import {

@@ -1,4 +1,5 @@
-import { CityInputError, formatInputFault, type InputFault } from '../city-input-error.ts';
+import { formatInputFault, type InputFault } from '../../core/input-fault.ts';
+import { CityInputError } from '../city-input-error.ts';
 
 /** A file is unusable if its invalid rows exceed both limits. */
 const MAX_FAULT_COUNT = 10;

@@ -1,4 +1,5 @@
-import { CityInputError, type InputFault } from '../city-input-error.ts';
+import type { InputFault } from '../../core/input-fault.ts';
+import { CityInputError } from '../city-input-error.ts';
 import type { FaultLog } from './fault-log.ts';
 import { parseGtfsDate, parseGtfsTime } from './gtfs-values.ts';
 
@@ -61,6 +62,12 @@ export class GtfsRow {
     if (text !== '' && Number.isInteger(value) && value >= minimum && value <= maximum)
       return value;
     return this.rejectValue(column, `is not an integer from ${minimum} to ${maximum}`);
+  }
+
+  /** The number of an enum field, which data tools may write as `1.0`; undefined if it is empty. */
+  getEnumValue(column: number): number | undefined {
+    const text = this.getText(column);
+    return text === '' ? undefined : Number(text);
   }
 
   /** Accepts a decimal point or a decimal comma. */

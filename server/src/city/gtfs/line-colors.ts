@@ -2,7 +2,7 @@ import { crc32 } from 'node:zlib';
 
 import { calculateContrastRatio, type LineSummary } from '@ochava/contract';
 
-import { getItem } from '../../routing/timetable.ts';
+import { getItem } from '../../core/get-item.ts';
 
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';

@@ -5,7 +5,7 @@ import {
   toCoordinate,
 } from '@ochava/contract';
 
-import { getItem } from '../../routing/timetable.ts';
+import { getItem } from '../../core/get-item.ts';
 import { type PlanarPoint, projectToPlane } from './shape-geometry.ts';
 
 /** A stop farther than this from the shape is not on it. */

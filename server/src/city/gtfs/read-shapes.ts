@@ -1,6 +1,6 @@
 import type { Point } from '@ochava/contract';
 
-import { getItem } from '../../routing/timetable.ts';
+import { getItem } from '../../core/get-item.ts';
 import { SHAPE_UNITS_PER_DEGREE } from '../../routing/timetable-data.ts';
 import { hashRows, IntegerList } from './integer-list.ts';
 import { type GtfsFeed, readTable } from './read-table.ts';

@@ -15,7 +15,7 @@ const STOP_TIMES_TABLE = {
 } as const;
 
 /** The `pickup_type` or `drop_off_type` that forbids it. */
-const NOT_AVAILABLE = '1';
+const NOT_AVAILABLE = 1;
 
 /** The valid rows of `stop_times.txt`, by column. */
 export interface StopTimeTable {
@@ -76,8 +76,8 @@ export async function readStopTimes(
     table.arrivalTimes.push(arrivalTime ?? departureTime ?? BLANK_TIME);
     table.departureTimes.push(departureTime ?? arrivalTime ?? BLANK_TIME);
     table.flags.push(
-      (row.getText(columns.pickup_type) === NOT_AVAILABLE ? 0 : CAN_BOARD) |
-        (row.getText(columns.drop_off_type) === NOT_AVAILABLE ? 0 : CAN_ALIGHT),
+      (row.getEnumValue(columns.pickup_type) === NOT_AVAILABLE ? 0 : CAN_BOARD) |
+        (row.getEnumValue(columns.drop_off_type) === NOT_AVAILABLE ? 0 : CAN_ALIGHT),
     );
     table.headsignIndexes.push(headsigns.add(row.getName(columns.stop_headsign)));
     table.lineNumbers.push(row.lineNumber);

@@ -11,9 +11,10 @@ const STOPS_TABLE = {
   optionalColumns: ['stop_name', 'stop_code', 'location_type', 'parent_station'],
 } as const;
 
-const STATION_TYPE = '1';
+const STOP_TYPE = 0;
+const STATION_TYPE = 1;
 /** Entrances, generic nodes and boarding areas. */
-const IGNORED_LOCATION_TYPES = new Set(['2', '3', '4']);
+const IGNORED_LOCATION_TYPES = new Set([2, 3, 4]);
 
 export interface GtfsStops {
   readonly stops: readonly TimetableStop[];
@@ -32,7 +33,7 @@ export async function readStops(feed: GtfsFeed): Promise<GtfsStops> {
   const stops = new Map<string, TimetableStop>();
   const stations = new Map<string, TimetableStop>();
   await readTable(feed, STOPS_TABLE, (row, columns) => {
-    const locationType = row.getText(columns.location_type);
+    const locationType = row.getEnumValue(columns.location_type) ?? STOP_TYPE;
     if (IGNORED_LOCATION_TYPES.has(locationType)) return;
 
     const locations = locationType === STATION_TYPE ? stations : stops;

@@ -55,6 +55,25 @@ describe('gives the same timetable for', () => {
   }
 });
 
+test('reads enum values that a data tool wrote as floats', async () => {
+  const importWithValue = (value: string) =>
+    importTestFeed({
+      'stops.txt': `stop_id,stop_lat,stop_lon,location_type\nA,10,20,\nB,10.01,20,\nS,10,20,${value}`,
+      'trips.txt': `route_id,service_id,trip_id,direction_id\nR,daily,T,${value}`,
+      'stop_times.txt': `${STOP_TIMES_HEADER},pickup_type\nT,8:00,8:00,A,1,${value}\nT,8:10,8:10,B,2,`,
+    });
+
+  assert.deepEqual(await importWithValue('1.0'), await importWithValue('1'));
+});
+
+test('a frequency whose end_time is written as 00:30 runs past midnight', async () => {
+  const { timetableData } = await importTestFeed({
+    'frequencies.txt': 'trip_id,start_time,end_time,headway_secs\nT,23:30:00,00:30:00,1800',
+  });
+
+  assert.deepEqual(timetableData.tripIds, ['T@23:30:00', 'T@24:00:00']);
+});
+
 describe('skips and reports', () => {
   const cases: [string, GtfsFiles][] = [
     [
@@ -138,6 +157,11 @@ describe('refuses', () => {
       /shapes.txt line 1: the header lacks/,
     ],
     ['an oversized row', appendRows('stops.txt', 'x'.repeat(2_000_000)), /line 5: the row exceeds/],
+    [
+      'a UTF-16 file',
+      { 'trips.txt': Buffer.from(`\uFEFF${MINIMAL_FEED['trips.txt']}`, 'utf16le') },
+      /trips.txt: is UTF-16/,
+    ],
     ['a missing header', { 'trips.txt': 'R,daily,T' }, /trips.txt: has no header/],
     ['a file without rows', { 'stop_times.txt': STOP_TIMES_HEADER }, /stop_times.txt: has no rows/],
     [

@@ -36,6 +36,9 @@ function parseHeader(
 ): Record<string, number> | undefined {
   const { fileName, requiredColumns, optionalColumns = [] } = table;
   const header = row.cells.map((cell) => cell.trim().toLowerCase());
+  if (header.some((name) => name.includes('\0'))) {
+    throw new CityInputError({ fileName, problem: 'is UTF-16 or binary; save it as UTF-8' });
+  }
   const missingColumns = requiredColumns.filter((name) => !header.includes(name));
   if (missingColumns.length === requiredColumns.length) return undefined;
   if (missingColumns.length > 0) {

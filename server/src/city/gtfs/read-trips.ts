@@ -1,6 +1,6 @@
 import type { DirectionId } from '@ochava/contract';
 
-import type { Service } from '../../routing/timetable-calendar.ts';
+import { SECONDS_PER_DAY, type Service } from '../../routing/timetable-calendar.ts';
 import type { TimetableLine } from '../../routing/timetable-data.ts';
 import { CityInputError } from '../city-input-error.ts';
 import { type GtfsFeed, readTable } from './read-table.ts';
@@ -17,9 +17,11 @@ const FREQUENCIES_TABLE = {
 } as const;
 
 const MAX_FREQUENCY_RUN_COUNT = 2_000_000;
-const DIRECTION_IDS = new Map<string, DirectionId>([
-  ['0', 0],
-  ['1', 1],
+/** An `end_time` up to this hour that precedes its `start_time` is on the next day. */
+const MAX_NEXT_DAY_END_TIME = 4 * 3600;
+const DIRECTION_IDS = new Map<number | undefined, DirectionId>([
+  [0, 0],
+  [1, 1],
 ]);
 
 export interface GtfsTrip {
@@ -40,6 +42,12 @@ interface TripReferences {
   readonly services: ReadonlyMap<string, Service>;
 }
 
+/** Some feeds write 00:30 for 24:30. */
+function unwrapEndTime(endTime: number, startTime: number): number {
+  const isNextDay = endTime < startTime && endTime <= MAX_NEXT_DAY_END_TIME;
+  return isNextDay ? endTime + SECONDS_PER_DAY : endTime;
+}
+
 async function readFrequencies(
   feed: GtfsFeed,
   trips: ReadonlyMap<string, GtfsTrip>,
@@ -48,7 +56,7 @@ async function readFrequencies(
   await readTable(feed, FREQUENCIES_TABLE, (row, columns) => {
     const trip = row.getReference(columns.trip_id, trips, TRIPS_TABLE.fileName);
     const startTime = row.getTime(columns.start_time);
-    const endTime = row.getTime(columns.end_time);
+    const endTime = unwrapEndTime(row.getTime(columns.end_time), startTime);
     const headway = row.getInteger(columns.headway_secs, 1);
     if (endTime < startTime) row.rejectValue(columns.end_time, 'is before start_time');
 
@@ -76,7 +84,7 @@ export async function readTrips(
       id,
       line: row.getReference(columns.route_id, lines, 'routes.txt'),
       service: row.getReference(columns.service_id, services, 'calendar.txt or calendar_dates.txt'),
-      directionId: DIRECTION_IDS.get(row.getText(columns.direction_id)),
+      directionId: DIRECTION_IDS.get(row.getEnumValue(columns.direction_id)),
       headsign: row.getName(columns.trip_headsign),
       shapeId: row.getText(columns.shape_id),
       rowIndexes: [],

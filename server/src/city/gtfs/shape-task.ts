@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
-import type { InputFault } from '../city-input-error.ts';
+import type { InputFault } from '../../core/input-fault.ts';
 import type { GtfsArchive } from './gtfs-archive.ts';
 import { type PackedShape, SHAPES_FILE_NAME } from './read-shapes.ts';
 

@@ -1,19 +1,18 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
 import { encodeOsmPbf } from '../../../../dev/demo-city/osm-pbf.ts';
+import { createTemporaryDirectory } from '../../../test/temporary-directory.ts';
 import { importOsm } from './import-osm.ts';
 import { getWayCoordinates } from './osm-elements.ts';
 import { readOsmExtract } from './read-osm-extract.ts';
 import { listStreetWays } from './street-ways.ts';
 
-const directory = await mkdtemp(join(tmpdir(), 'ochava-osm-'));
-after(() => rm(directory, { recursive: true }));
+const directory = createTemporaryDirectory();
 
 const STREET = {
   path: [

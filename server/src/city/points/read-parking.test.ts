@@ -84,3 +84,10 @@ test('refuses a file that is not JSON', () => {
     /parking\.geojson: is not JSON/,
   );
 });
+
+test('refuses a file saved as Windows-1252', () => {
+  const features = [{ ...ZONE, properties: { ...ZONE.properties, name: 'Oroño' } }];
+  const content = Buffer.from(JSON.stringify({ features }), 'latin1');
+
+  assert.throws(() => readParking(content, TEST_CITY), /parking\.geojson: is not UTF-8/);
+});

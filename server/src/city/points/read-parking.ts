@@ -13,7 +13,9 @@ import { z } from 'zod';
 import { InvalidValueError } from '../../core/csv/csv-row.ts';
 import { parseAmount } from '../../core/csv/parse-number.ts';
 import { IMPLAUSIBLE_POSITION_PROBLEM, isPlausiblePosition } from '../city-distance.ts';
-import { CityInputError, type InputFault } from '../city-input-error.ts';
+import type { InputFault } from '../../core/input-fault.ts';
+import { CityInputError } from '../city-input-error.ts';
+import { parseJsonFile } from '../parse-json-file.ts';
 import { parseWeeklyIntervals } from './weekly-intervals.ts';
 
 export const PARKING_FILE_NAME = 'parking.geojson';
@@ -44,22 +46,21 @@ const featureSchema = z.object({
 });
 type Feature = z.infer<typeof featureSchema>;
 
+const featureCollectionSchema = z.object({ features: z.array(featureSchema) });
+
 function createInputError(fault: Omit<InputFault, 'fileName'>): CityInputError {
   return new CityInputError({ fileName: PARKING_FILE_NAME, ...fault });
 }
 
 function parseFeatures(content: Uint8Array): Feature[] {
-  try {
-    const collection: unknown = JSON.parse(new TextDecoder().decode(content));
-    return z.object({ features: z.array(featureSchema) }).parse(collection).features;
-  } catch (error) {
-    const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
-    if (!issue) throw createInputError({ problem: `is not JSON (${String(error)})` });
-    throw createInputError({
-      field: issue.path.join('.'),
-      problem: `is invalid (${issue.message})`,
-    });
-  }
+  const result = featureCollectionSchema.safeParse(parseJsonFile(PARKING_FILE_NAME, content));
+  if (result.success) return result.data.features;
+
+  const [issue] = result.error.issues;
+  throw createInputError({
+    field: issue?.path.join('.'),
+    problem: `is invalid (${issue?.message})`,
+  });
 }
 
 function parseRate(rate: number | string | null | undefined): number {

@@ -34,7 +34,7 @@ test('hours that are only a comment are unknown', () => {
   assert.equal(parseWeeklyIntervals('"on appointment"'), null);
 });
 
-test('a closed date in the week of the build does not close that weekday for good', (context) => {
+test('a closed date in the week of the build does not close that weekday permanently', (context) => {
   context.mock.timers.enable({ apis: ['Date'], now: new Date('2026-12-22T12:00:00Z') });
 
   assert.deepEqual(parseHourRanges('Fr 09:00-17:00; Dec 25 off'), ['105-113']);

@@ -1,10 +1,6 @@
-interface CsvFault {
-  readonly lineNumber?: number;
-  readonly field?: string;
-  readonly value?: string;
-  /** Completes the sentence that `field` and `value` begin, such as `is not a number`. */
-  readonly problem: string;
-}
+import type { InputFault } from '../input-fault.ts';
+
+type CsvFault = Omit<InputFault, 'fileName'>;
 
 export class CsvError extends Error {
   readonly fault: CsvFault;

@@ -89,6 +89,14 @@ test('refuses a file that is not UTF-8', async () => {
   await assert.rejects(readRows(Buffer.from('stopId,name\n1,Córdoba\n', 'latin1')), /not UTF-8/);
 });
 
+for (const [variant, content] of Object.entries({
+  'Windows-1252 whose only accent is the last byte': Buffer.from('stopId,name\n1,José', 'latin1'),
+  'UTF-16 with a BOM': Buffer.from('\uFEFFstopId\tname\r\n1\tCentro\r\n', 'utf16le'),
+  'UTF-16 without a BOM': Buffer.from('stopId,name\r\n1,Centro\r\n', 'utf16le'),
+})) {
+  test(`refuses ${variant}`, () => assert.rejects(readRows(content), /save it as "CSV UTF-8"/));
+}
+
 test('reads back any cells, wherever the chunks end', async () => {
   const textArbitrary = fc
     .string({ unit: fc.constantFrom('a', 'ñ', '🚌', ',', ';', '"', '\n', ' '), maxLength: 30 })

@@ -14,19 +14,25 @@ const BATCH_TEXT_LENGTH = 12_000;
 
 type ByteSource = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
+/** Invalid UTF-8 decodes to U+FFFD, and UTF-16 without a BOM to text with NUL characters. */
+function assertUtf8(decodedText: string): void {
+  if (decodedText.includes('\uFFFD') || decodedText.includes('\0')) {
+    throw new CsvError({ problem: 'is not UTF-8 text; save it as "CSV UTF-8"' });
+  }
+}
+
 /** Yields the text of `source` without its BOM, and with `\n` for every kind of line end. */
 async function* decodeText(source: ByteSource): AsyncGenerator<string> {
   const decoder = new TextDecoder();
   let followsCarriageReturn = false;
   for await (const chunk of source) {
     const text = decoder.decode(chunk, { stream: true });
-    if (text.includes('\uFFFD')) {
-      throw new CsvError({ problem: 'is not UTF-8 text; save it as "CSV UTF-8"' });
-    }
+    assertUtf8(text);
     const startIndex = followsCarriageReturn && text.startsWith('\n') ? 1 : 0;
     yield text.slice(startIndex).replaceAll(/\r\n?/g, '\n');
     followsCarriageReturn = text.endsWith('\r');
   }
+  assertUtf8(decoder.decode());
 }
 
 function countLineEnds(text: string): number {
@@ -97,7 +103,7 @@ class IncrementalCsvParser<Column extends string> {
     });
 
     this.#pendingText = this.#pendingText.slice(rowStartIndex);
-    // Papa's parser, and through `step` this array, lives until a full garbage collection.
+    // Papa's parser, and through `step` this array, is retained until a full garbage collection.
     // Emptying the array lets the rows be freed sooner.
     return rows.splice(0);
   }

@@ -6,24 +6,24 @@ import { getSqlState } from '../../core/database/database-errors.ts';
 import { createSizeError, HttpError } from '../../core/http-error.ts';
 import type { KeyedHasher } from '../../core/keyed-hash.ts';
 import { hashIdNumber } from './card-queries.ts';
+import type { UploadLimits } from './upload-limits.ts';
 import type { UploadedCard } from './uploaded-card.ts';
 
 const LOCK_TIMEOUT_SQLSTATE = '55P03';
 
 type CardBatches = AsyncIterable<UploadedCard[]> | Iterable<UploadedCard[]>;
 
-interface StoreOptions {
+interface StoreOptions extends Pick<UploadLimits, 'maxRowCount' | 'lockTimeoutMs'> {
   readonly hashValue: KeyedHasher;
   readonly currency: string;
-  readonly maxRowCount: number;
 }
 
 /** Uploads run one at a time on all replicas, since two that overlap in cards would deadlock. */
-async function acquireUploadLock(transaction: Queryable): Promise<void> {
+async function acquireUploadLock(transaction: Queryable, timeoutMs: number): Promise<void> {
   try {
     // The idle timeout frees the lock if the client stalls. Readers are never blocked.
     await sql`
-      SET LOCAL lock_timeout = '5s';
+      SET LOCAL lock_timeout = ${sql.lit(timeoutMs)};
       SET LOCAL idle_in_transaction_session_timeout = '60s';
       SELECT pg_advisory_xact_lock(hashtext('card-upload'));
     `.execute(transaction);
@@ -78,7 +78,7 @@ export async function storeCards(
   batches: CardBatches,
   options: StoreOptions,
 ): Promise<CardUploadResult> {
-  await acquireUploadLock(transaction);
+  await acquireUploadLock(transaction, options.lockTimeoutMs);
   let rowCount = 0;
   let appliedRowCount = 0;
   for await (const cards of batches) {

@@ -1,11 +1,12 @@
-import { type City, serviceDateSchema } from '@ochava/contract';
+import { serviceDateSchema } from '@ochava/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
-import { getExpiryWarning } from '../../city/timetable-expiry.ts';
+import { getTimetableWarning } from '../../city/timetable-expiry.ts';
 import type { Queryable } from '../../core/database/database.ts';
 import { type FeedPoller, feedStatusSchema } from '../../core/feed-poller.ts';
 import type { HttpServer } from '../../core/http-server.ts';
+import type { Timetable } from '../../routing/timetable.ts';
 
 const DATABASE_CHECK_TIMEOUT_MS = 2000;
 
@@ -15,14 +16,17 @@ const healthSchema = z.object({
   feeds: z.array(feedStatusSchema),
   timetable: z.object({
     lastServiceDate: serviceDateSchema,
-    warning: z.string().nullable().describe('Set if the timetable has expired or is about to'),
+    warning: z
+      .string()
+      .nullable()
+      .describe('Set if it ends within 14 days or has no trip in the next 7'),
   }),
 });
 type Health = z.infer<typeof healthSchema>;
 
 interface HealthDependencies {
   readonly database: Queryable;
-  readonly city: City;
+  readonly timetable: Timetable;
   readonly lastServiceDate: string;
   readonly pollers: readonly Pick<FeedPoller<unknown>, 'getStatus'>[];
 }
@@ -39,10 +43,10 @@ async function checkDatabase(database: Queryable): Promise<Health['database']> {
 }
 
 async function checkHealth(dependencies: HealthDependencies): Promise<Health> {
-  const { city, lastServiceDate, pollers } = dependencies;
+  const { lastServiceDate, pollers } = dependencies;
   const database = await checkDatabase(dependencies.database);
   const feeds = pollers.map((poller) => poller.getStatus());
-  const warning = getExpiryWarning(lastServiceDate, city.timeZone, new Date());
+  const warning = getTimetableWarning(dependencies, new Date());
   const isHealthy = database === 'up' && !warning && feeds.every(({ error }) => error === null);
   return {
     status: isHealthy ? 'ok' : 'degraded',

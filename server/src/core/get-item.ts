@@ -1,0 +1,6 @@
+/** `items[index]`, for an index that must exist. */
+export function getItem<Item>(items: ArrayLike<Item>, index: number): Item {
+  const item = items[index];
+  if (item === undefined) throw new RangeError(`index ${index} is outside [0, ${items.length})`);
+  return item;
+}
