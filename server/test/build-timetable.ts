@@ -4,15 +4,13 @@ import {
   type DirectionId,
   type Point,
   toCoordinate,
-} from '@ochava/contract';
-
-import { getItem, Timetable } from '../src/routing/timetable.ts';
-import {
-  parseServiceDate,
-  type Service,
   type Weekday,
   WEEKDAYS,
-} from '../src/routing/timetable-calendar.ts';
+} from '@ochava/contract';
+
+import { getItem } from '../src/core/get-item.ts';
+import { Timetable } from '../src/routing/timetable.ts';
+import { parseServiceDate, type Service } from '../src/routing/timetable-calendar.ts';
 import {
   compileTimetable,
   type TripSource,

@@ -9,6 +9,7 @@ import {
   planResponseSchema,
   type Point,
   toPoint,
+  WEEKDAYS,
 } from '@ochava/contract';
 
 import {
@@ -24,7 +25,6 @@ import {
   type PlannerData,
 } from '../src/features/planning/trip-planner.ts';
 import { StreetRouter } from '../src/routing/street/street-router.ts';
-import { WEEKDAYS } from '../src/routing/timetable-calendar.ts';
 import { findFootpaths } from '../src/routing/transit/find-footpaths.ts';
 import { toClockTime, toInstant } from './build-disruption.ts';
 import { buildTimetable } from './build-timetable.ts';

@@ -1,19 +1,8 @@
 import { TZDate } from '@date-fns/tz';
+import { type Weekday, WEEKDAYS } from '@ochava/contract';
 
 export const SECONDS_PER_DAY = 86_400;
 export const MILLISECONDS_PER_DAY = SECONDS_PER_DAY * 1000;
-
-/** In the order of `Date.getUTCDay`. */
-export const WEEKDAYS = [
-  'sunday',
-  'monday',
-  'tuesday',
-  'wednesday',
-  'thursday',
-  'friday',
-  'saturday',
-] as const;
-export type Weekday = (typeof WEEKDAYS)[number];
 
 /** The days on which a set of trips runs. A day number counts days since 1970-01-01. */
 export interface Service {

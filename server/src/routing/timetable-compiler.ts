@@ -1,6 +1,6 @@
 import type { Coordinate } from '@ochava/contract';
 
-import { getItem } from './timetable.ts';
+import { getItem } from '../core/get-item.ts';
 import {
   CAN_ALIGHT,
   CAN_BOARD,

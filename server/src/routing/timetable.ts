@@ -1,5 +1,6 @@
 import type { Coordinate, DirectionId } from '@ochava/contract';
 
+import { getItem } from '../core/get-item.ts';
 import { createServiceDay, MILLISECONDS_PER_DAY, type ServiceDay } from './timetable-calendar.ts';
 import {
   CAN_ALIGHT,
@@ -12,13 +13,6 @@ import {
 } from './timetable-data.ts';
 
 const MAX_CACHED_SERVICE_DAYS = 64;
-
-/** `items[index]`, for an index that must exist. */
-export function getItem<Item>(items: ArrayLike<Item>, index: number): Item {
-  const item = items[index];
-  if (item === undefined) throw new RangeError(`index ${index} is outside [0, ${items.length})`);
-  return item;
-}
 
 function indexIds(ids: readonly string[]): Map<string, number> {
   return new Map(ids.map((id, index) => [id, index]));

@@ -1,7 +1,8 @@
 import { type Coordinate, type Line, type LineDirection, toPoint } from '@ochava/contract';
 
 import { simplifyShape } from '../../city/gtfs/shape-geometry.ts';
-import { getItem, type Timetable } from '../../routing/timetable.ts';
+import { getItem } from '../../core/get-item.ts';
+import type { Timetable } from '../../routing/timetable.ts';
 
 /** Five decimal places are about 1 m. */
 const COORDINATE_SCALE = 100_000;

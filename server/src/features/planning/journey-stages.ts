@@ -1,6 +1,7 @@
 import { type Alert, evaluateRide } from '@ochava/contract';
 
-import { getItem, type Timetable } from '../../routing/timetable.ts';
+import { getItem } from '../../core/get-item.ts';
+import type { Timetable } from '../../routing/timetable.ts';
 import type { TransitNetwork } from '../../routing/transit/network.ts';
 import {
   getAlightingStop,

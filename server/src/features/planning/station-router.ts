@@ -6,7 +6,7 @@ import type {
   StreetTargets,
 } from '../../routing/street/street-router.ts';
 import type { SearchDirection } from '../../routing/street/street-search.ts';
-import { getItem } from '../../routing/timetable.ts';
+import { getItem } from '../../core/get-item.ts';
 import type { StopFinder } from '../../routing/transit/walks.ts';
 
 const MAX_STATION_OFFSET_M = 200;

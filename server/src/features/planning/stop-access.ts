@@ -1,6 +1,6 @@
 import { calculateDistanceMeters } from '@ochava/contract';
 
-import { getItem } from '../../routing/timetable.ts';
+import { getItem } from '../../core/get-item.ts';
 import type { WalkableStopGraph } from '../../routing/transit/find-footpaths.ts';
 import type { NetworkStop } from '../../routing/transit/network.ts';
 import {

@@ -1,7 +1,8 @@
 import { REALTIME_MAX_AGE_MS } from '@ochava/contract';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
-import { getItem, type Timetable } from '../../routing/timetable.ts';
+import { getItem } from '../../core/get-item.ts';
+import type { Timetable } from '../../routing/timetable.ts';
 import type { TripUpdate } from '../../routing/timetable-realtime.ts';
 import { getOptionalNumber, getTimestampMs } from './decode-feed-message.ts';
 import type { MatchedTrip, TripMatcher } from './trip-matcher.ts';

@@ -1,6 +1,7 @@
 import type { Alert } from '@ochava/contract';
 
-import { getItem, type Timetable } from '../timetable.ts';
+import { getItem } from '../../core/get-item.ts';
+import type { Timetable } from '../timetable.ts';
 import type { RealtimeSnapshot } from '../timetable-realtime.ts';
 import { splitIntoChains } from '../trip-chains.ts';
 import { type StopGraph, TransitNetwork } from './network.ts';

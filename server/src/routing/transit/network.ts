@@ -1,6 +1,6 @@
 import type { Point } from '@ochava/contract';
 
-import { getItem } from '../timetable.ts';
+import { getItem } from '../../core/get-item.ts';
 import type { Footpaths } from './footpaths.ts';
 import type { Route } from './route.ts';
 

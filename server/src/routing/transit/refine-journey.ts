@@ -1,4 +1,4 @@
-import { getItem } from '../timetable.ts';
+import { getItem } from '../../core/get-item.ts';
 import { findJourneys, type JourneyQuery } from './find-journeys.ts';
 import type { TransitNetwork } from './network.ts';
 import { TRANSFER_SLACK_S } from './raptor.ts';
