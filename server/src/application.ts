@@ -38,13 +38,13 @@ interface ApplicationContext {
   readonly database: Database;
 }
 
-/** The features that answer riders from memory, and so outlive a database outage. */
+/** The features that answer riders from memory, and so stay available during a database outage. */
 async function registerTransitFeatures(
   server: HttpServer,
   { configuration, loadedCity, database }: ApplicationContext,
 ): Promise<FeedPoller<unknown>[]> {
   const { city, fares, timetable, streetGraph, footpaths, bikePaths, lines } = loadedCity;
-  const { tripUpdatesUrl, vehiclePositionsUrl, gbfsUrl } = configuration;
+  const { tripUpdatesUrl, vehiclePositionsUrl, realtimeHeaders, gbfsUrl } = configuration;
 
   const tariff = { currency: city.currency, fares, fareRules: city.fareRules };
   const pool = createPlannerPool(
@@ -56,6 +56,7 @@ async function registerTransitFeatures(
     timetable,
     tripUpdatesUrl,
     vehiclePositionsUrl,
+    headers: realtimeHeaders,
   });
   const bikeFeed = gbfsUrl ? startBikeFeed(gbfsUrl, city) : undefined;
   const { getAlerts, alertFeed } = await registerAlertRoutes(server, {

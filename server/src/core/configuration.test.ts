@@ -44,3 +44,9 @@ test('refuses a short hash secret', () => {
 
   assert.throws(() => readConfiguration(environment), /CARD_HASH_SECRET: must have at least 32/);
 });
+
+test('splits a feed header at its first colon', () => {
+  const environment = { ...REQUIRED_VARIABLES, GTFS_RT_HEADER: 'Authorization: apikey a:b' };
+
+  assert.deepEqual(readConfiguration(environment).realtimeHeaders, { Authorization: 'apikey a:b' });
+});

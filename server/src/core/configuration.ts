@@ -5,6 +5,14 @@ import { OperatorError } from './operator-error.ts';
 const requiredTextSchema = z.string({ error: 'is required' });
 const feedUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an HTTP(S) URL' }).optional();
 
+const headerSchema = z
+  .string()
+  .regex(/^[\w-]+:[ -~]+$/, 'must have the form "Name: value"')
+  .transform((text) => {
+    const colonIndex = text.indexOf(':');
+    return { [text.slice(0, colonIndex)]: text.slice(colonIndex + 1).trim() };
+  });
+
 const databaseUrlSchema = requiredTextSchema.regex(
   /^postgres(ql)?:\/\//,
   'must have the form postgres://user:password@host:5432/database',
@@ -44,6 +52,7 @@ const configurationSchema = z
     GTFS_RT_TRIP_UPDATES_URL: feedUrlSchema,
     GTFS_RT_VEHICLE_POSITIONS_URL: feedUrlSchema,
     GTFS_RT_ALERTS_URL: feedUrlSchema,
+    GTFS_RT_HEADER: headerSchema.optional(),
     GBFS_URL: feedUrlSchema,
   })
   .transform((environment) => ({
@@ -60,6 +69,7 @@ const configurationSchema = z
     tripUpdatesUrl: environment.GTFS_RT_TRIP_UPDATES_URL,
     vehiclePositionsUrl: environment.GTFS_RT_VEHICLE_POSITIONS_URL,
     alertsUrl: environment.GTFS_RT_ALERTS_URL,
+    realtimeHeaders: environment.GTFS_RT_HEADER,
     gbfsUrl: environment.GBFS_URL,
   }));
 

@@ -1,7 +1,10 @@
 const DEFAULT_TIMEOUT_MS = 10_000;
 const DEFAULT_MAX_BYTE_COUNT = 32 * 1024 * 1024;
 
-export interface FeedLimits {
+export type FeedHeaders = Readonly<Record<string, string>>;
+
+export interface DownloadOptions {
+  readonly headers?: FeedHeaders;
   /** Covers the whole download, body included. */
   readonly timeoutMs?: number;
   /** Counted after decompression. */
@@ -22,12 +25,19 @@ async function readBody(response: Response, maxByteCount: number): Promise<Buffe
 /** Error messages omit `url`, because it may hold an API key and `/health` shows them. */
 export async function downloadFeed(
   url: string,
-  { timeoutMs = DEFAULT_TIMEOUT_MS, maxByteCount = DEFAULT_MAX_BYTE_COUNT }: FeedLimits,
+  {
+    headers,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+    maxByteCount = DEFAULT_MAX_BYTE_COUNT,
+  }: DownloadOptions,
   stopSignal: AbortSignal,
 ): Promise<Buffer> {
   const timeoutSignal = AbortSignal.timeout(timeoutMs);
   try {
-    const response = await fetch(url, { signal: AbortSignal.any([stopSignal, timeoutSignal]) });
+    const response = await fetch(url, {
+      headers,
+      signal: AbortSignal.any([stopSignal, timeoutSignal]),
+    });
     if (!response.ok) {
       await response.body?.cancel();
       throw new Error(`HTTP status ${response.status}`);

@@ -6,11 +6,12 @@ import { gzipSync } from 'node:zlib';
 
 import { startFeedServer } from '../../test/feed-server.ts';
 import { waitUntil } from '../../test/wait-until.ts';
+import type { DownloadOptions } from './feed-download.ts';
 import { startFeedPoller } from './feed-poller.ts';
 
 async function pollFeed(
   listener: RequestListener,
-  options: { timeoutMs?: number; getTtlMs?: () => number } = {},
+  options: DownloadOptions & { getTtlMs?: () => number } = {},
 ) {
   const url = `${await startFeedServer(listener)}/feed?key=secret`;
   const poller = startFeedPoller({
@@ -29,6 +30,15 @@ test('a successful poll provides the value', async () => {
   const poller = await pollFeed((_request, response) => response.end('{"bikes":3}'));
 
   assert.deepEqual([poller.getValue(), poller.getStatus().error], [{ bikes: 3 }, null]);
+});
+
+test('a poll sends the configured headers', async () => {
+  const poller = await pollFeed(
+    (request, response) => response.end(JSON.stringify(request.headers['x-api-key'])),
+    { headers: { 'x-api-key': 'key' } },
+  );
+
+  assert.equal(poller.getValue(), 'key');
 });
 
 test('a body that stalls times out', async () => {
@@ -51,7 +61,7 @@ test('a connection error does not reveal the URL', async () => {
   assert.match(String(poller.getStatus().error), /^connection failed \(\w+\)$/);
 });
 
-test('the last good value outlives a failure', async () => {
+test('the last good value is kept after a failed poll', async () => {
   let statusCode = 200;
   const poller = await pollFeed((_request, response) => response.writeHead(statusCode).end('1'));
 

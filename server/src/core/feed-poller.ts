@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { downloadFeed, type FeedLimits } from './feed-download.ts';
+import { downloadFeed, type DownloadOptions } from './feed-download.ts';
 import { type PeriodicTask, startPeriodicTask } from './periodic-task.ts';
 
 const MAX_TTL_MS = 300_000;
@@ -15,7 +15,7 @@ export type FeedStatus = z.infer<typeof feedStatusSchema>;
 
 export type DownloadFeed = (url: string) => Promise<Buffer>;
 
-interface FeedPollerOptions<Value> extends FeedLimits {
+interface FeedPollerOptions<Value> extends DownloadOptions {
   /** Shown by `/health`. */
   readonly name: string;
   readonly intervalMs: number;
@@ -34,7 +34,7 @@ export interface FeedPoller<Value> extends PeriodicTask {
   getStatus(): FeedStatus;
 }
 
-function describeFeedError(error: unknown): string {
+export function describeFeedError(error: unknown): string {
   if (error instanceof z.ZodError) return z.prettifyError(error).replaceAll(/\s+/g, ' ');
   return error instanceof Error ? error.message : String(error);
 }

@@ -1,7 +1,7 @@
 import type { BikeStation } from '@ochava/contract';
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import type { DownloadFeed } from '../../core/feed-poller.ts';
+import { describeFeedError, type DownloadFeed } from '../../core/feed-poller.ts';
 import {
   discoveryFileSchema,
   pickByLanguage,
@@ -39,9 +39,7 @@ async function loadFile<File>(
   try {
     return schema.parse(JSON.parse(new TextDecoder().decode(await download(url))));
   } catch (cause) {
-    if (!(cause instanceof Error)) throw cause;
-    const reason = cause instanceof z.ZodError ? z.prettifyError(cause) : cause.message;
-    throw new Error(`${name}.json: ${reason.replaceAll(/\s+/g, ' ')}`, { cause });
+    throw new Error(`${name}.json: ${describeFeedError(cause)}`, { cause });
   }
 }
 

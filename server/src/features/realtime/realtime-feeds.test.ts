@@ -40,6 +40,11 @@ test('merges both feeds into one snapshot', async () => {
 for (const [name, body, expectedError] of [
   ['garbage', '<html>Maintenance</html>', /not a GTFS-Realtime message/],
   ['an empty body', '', /not a GTFS-Realtime message/],
+  [
+    'trips of another timetable',
+    encodeTestMessage(Array(10).fill({ tripUpdate: { trip: { tripId: 'unknown' } } }), 0),
+    /none of its 10 trips matches the timetable/,
+  ],
   ['a stale message', encodeTestMessage(ENTITIES, Date.now() - 600_000), /feed is stale/],
 ] as const) {
   test(`reports ${name} and keeps the other feed`, async () => {
