@@ -14,7 +14,7 @@ export function VoiceButton(): ReactNode {
       icon={Mic}
       label={t('home.askByVoice')}
       hint={t('home.askByVoiceHint')}
-      onPress={() => router.push('/voice')}
+      onPress={() => router.navigate('/voice')}
     />
   );
 }

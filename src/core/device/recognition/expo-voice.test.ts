@@ -27,6 +27,8 @@ jest.mock('expo-speech-recognition', () => ({
     getSupportedLocales: jest.fn(),
     supportsOnDeviceRecognition: jest.fn(),
     isRecognitionAvailable: jest.fn(),
+    getPermissionsAsync: jest.fn(),
+    getMicrophonePermissionsAsync: jest.fn(),
     requestPermissionsAsync: jest.fn(),
     requestMicrophonePermissionsAsync: jest.fn(),
     setCategoryIOS: jest.fn(),
@@ -44,6 +46,8 @@ function setDeviceLocale(languageTag: string) {
 
 function setPermission(granted: boolean) {
   const response = { granted } as Awaited<ReturnType<typeof nativeModule.requestPermissionsAsync>>;
+  nativeModule.getPermissionsAsync.mockResolvedValue(response);
+  nativeModule.getMicrophonePermissionsAsync.mockResolvedValue(response);
   nativeModule.requestPermissionsAsync.mockResolvedValue(response);
   nativeModule.requestMicrophonePermissionsAsync.mockResolvedValue(response);
 }
@@ -172,6 +176,12 @@ test('does not record without the permission', async () => {
 
   expect(await result).toEqual({ kind: 'denied' });
   expect(nativeModule.start).not.toHaveBeenCalled();
+});
+
+test('does not request a permission that is granted', async () => {
+  await startRecognition();
+
+  expect(nativeModule.requestMicrophonePermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('plays one tone before the recording and one after it', async () => {

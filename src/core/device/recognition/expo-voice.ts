@@ -13,12 +13,20 @@ interface Recording {
   readonly result: Promise<RecognitionResult>;
 }
 
-/** On iOS only the online recognizer needs the second, speech recognition permission. */
+/**
+ * On iOS only the online recognizer needs the second, speech recognition permission. On Android a
+ * request pauses the app even if the permission is granted, so the status is read first.
+ */
 async function requestPermission(isOnlineAllowed: boolean): Promise<boolean> {
-  const { granted } = await (isOnlineAllowed
+  const status = await (isOnlineAllowed
+    ? ExpoSpeechRecognitionModule.getPermissionsAsync()
+    : ExpoSpeechRecognitionModule.getMicrophonePermissionsAsync());
+  if (status.granted) return true;
+
+  const decision = await (isOnlineAllowed
     ? ExpoSpeechRecognitionModule.requestPermissionsAsync()
     : ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync());
-  return granted;
+  return decision.granted;
 }
 
 async function downloadRecognitionModel(language: Language): Promise<boolean> {
