@@ -27,10 +27,10 @@ const cardTokenSchema = z
   .max(64)
   .describe('Random value that reads only the balance of one card');
 
-export const cardBalanceRequestSchema = z.union([
-  z.object({ number: cardNumberSchema }),
-  z.object({ cardToken: cardTokenSchema }),
-]);
+export const cardBalanceRequestSchema = z.union(
+  [z.object({ number: cardNumberSchema }), z.object({ cardToken: cardTokenSchema })],
+  'must have number or cardToken, as a string',
+);
 export type CardBalanceRequest = z.infer<typeof cardBalanceRequestSchema>;
 
 const cardReferenceSchema = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema } from './primitives.ts';
+import { editorInstantSchema, idSchema, instantSchema } from './primitives.ts';
 
 export const newsItemSchema = z.object({
   id: idSchema,
@@ -18,11 +18,12 @@ export const newsPageSchema = z.object({
 });
 export type NewsPage = z.infer<typeof newsPageSchema>;
 
-export const newsDraftSchema = z.object({
+/** Unknown fields are refused: a misspelled `publishedAt` would publish a scheduled item now. */
+export const newsDraftSchema = z.strictObject({
+  id: idSchema.optional().describe('Ignored, so that a listed item is a valid body'),
   title: z.string().trim().min(1).max(200),
   body: z.string().trim().min(1).max(20_000).describe('Plain text; markup is shown as typed'),
-  publishedAt: instantSchema
-    .refine((instant) => /^(19|2)/.test(instant), 'must have a year from 1900 to 2999')
+  publishedAt: editorInstantSchema
     .optional()
     .describe('Riders see the item from this instant. Default: now, or unchanged in an update.'),
 });

@@ -17,8 +17,10 @@ export const toursResponseSchema = z.object({ tours: z.array(tourSchema) });
 
 const MAX_TOUR_POINT_COUNT = 500;
 
+/** Unknown fields are refused: a misspelled optional one would otherwise be lost. */
 export const tourDraftSchema = z
-  .object({
+  .strictObject({
+    id: idSchema.optional().describe('Ignored, so that a listed tour is a valid body'),
     title: z.string().trim().min(1).max(200),
     description: z.string().trim().max(10_000).describe('Plain text; markup is shown as typed'),
     points: z.array(coordinateSchema).min(1).max(MAX_TOUR_POINT_COUNT),

@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type { CardBalanceRequest } from '@ochava/contract';
 import type { LightMyRequestResponse } from 'fastify';
 import { sql } from 'kysely';
@@ -6,6 +8,7 @@ import type { Database } from '../src/core/database/database.ts';
 import type { HttpServer } from '../src/core/http-server.ts';
 import { createKeyedHasher } from '../src/core/keyed-hash.ts';
 import { registerCardRoutes } from '../src/features/cards/routes.ts';
+import { UPLOAD_LIMITS, type UploadLimits } from '../src/features/cards/upload-limits.ts';
 import { registerCardUploadRoute } from '../src/features/cards/upload-route.ts';
 import { TEST_CITY, TEST_HASH_SECRET } from './test-city.ts';
 import { createAuthorizationHeaders } from './test-database.ts';
@@ -43,12 +46,18 @@ interface CardTestServer {
   readonly headers: { authorization: string };
   readonly logLines: string[];
   uploadCards(...cards: object[]): Promise<LightMyRequestResponse>;
-  uploadCsv(content: string, query?: Record<string, string>): Promise<LightMyRequestResponse>;
+  uploadCsv(
+    content: string | Readable,
+    query?: Record<string, string>,
+  ): Promise<LightMyRequestResponse>;
   queryBalance(body: CardBalanceRequest): Promise<LightMyRequestResponse>;
   lookUpCards(idNumber: string): Promise<LightMyRequestResponse>;
 }
 
-export async function createCardTestServer(database: Database): Promise<CardTestServer> {
+export async function createCardTestServer(
+  database: Database,
+  limits: Partial<UploadLimits> = {},
+): Promise<CardTestServer> {
   const logLines: string[] = [];
   const logStream = { write: (line: string) => logLines.push(line) };
   const server = await createTestHttpServer({ database, logLevel: 'debug', logStream });
@@ -58,7 +67,7 @@ export async function createCardTestServer(database: Database): Promise<CardTest
     hashValue: createKeyedHasher(TEST_HASH_SECRET),
   };
   registerCardRoutes(server, dependencies);
-  registerCardUploadRoute(server, dependencies);
+  registerCardUploadRoute(server, dependencies, { ...UPLOAD_LIMITS, ...limits });
   const headers = await createAuthorizationHeaders(database, 'fare-system');
   const csvHeaders = { ...headers, 'content-type': 'text/csv; charset=utf-8' };
 

@@ -25,6 +25,10 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError | 
     return new HttpError(400, 'invalid_request', describeValidationIssues(error));
   }
   if (error.statusCode === 413) return createSizeError(`${request.routeOptions.bodyLimit} bytes`);
+  if (error.statusCode === 415) {
+    const message = 'Content-Type: must be application/json, or text/csv for a balance upload';
+    return new HttpError(415, 'unsupported_media_type', message);
+  }
   if (error.statusCode === 400) return new HttpError(400, 'invalid_request', error.message);
   if (error.statusCode !== undefined && error.statusCode < 500) {
     const code = String(STATUS_CODES[error.statusCode]).toLowerCase().replaceAll(' ', '_');

@@ -40,6 +40,40 @@ test('malformed JSON gets a 400', async () => {
   assert.deepEqual([response.statusCode, response.json().code], [400, 'invalid_request']);
 });
 
+test('a request without a body may have the JSON content type', async () => {
+  const server = await createEchoServer();
+  server.delete('/item', () => ({}));
+
+  const response = await server
+    .inject()
+    .delete('/item')
+    .headers({ 'content-type': 'application/json' });
+
+  assert.equal(response.statusCode, 200);
+});
+
+test('a 415 names the accepted content types', async () => {
+  const server = await createEchoServer();
+
+  const response = await server
+    .inject()
+    .post('/echo/1')
+    .headers({ 'content-type': 'text/plain' })
+    .body('{}');
+
+  assert.equal(response.statusCode, 415);
+  assert.match(response.json().message, /must be application\/json/);
+});
+
+test('an empty query parameter counts as absent', async () => {
+  const server = await createEchoServer();
+  server.get('/query', (request) => request.query);
+
+  const response = await server.inject('/query?query=San+Mart%C3%ADn&lat=');
+
+  assert.deepEqual(response.json(), { query: 'San Martín' });
+});
+
 test('a malformed URL gets a 400 in the common error format', async () => {
   const server = await createEchoServer();
 

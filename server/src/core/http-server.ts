@@ -11,6 +11,7 @@ import { handleError } from './error-handler.ts';
 import { HttpError } from './http-error.ts';
 import { registerOpenApi } from './openapi.ts';
 import { createGeneralRateLimitHook } from './rate-limits.ts';
+import { parseQueryString, registerBodyParser } from './request-parsers.ts';
 import { RouteLogController } from './route-log-controller.ts';
 
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
@@ -70,17 +71,21 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
     trustProxy: options.trustedProxies.length > 0 && options.trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
+    routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH, querystringParser: parseQueryString },
     return503OnClosing: false,
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  server.removeContentTypeParser('text/plain');
+  registerBodyParser(server);
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler((request) => {
-    throw new HttpError(404, 'route_not_found', `No ${request.method} route matches this path`);
+    throw new HttpError(
+      404,
+      'route_not_found',
+      `No ${request.method} route matches this path; see /docs`,
+    );
   });
 
   await server.register(helmet, HELMET_OPTIONS);

@@ -18,7 +18,7 @@ export interface SharedRateLimiter {
   consumeAttempt(key: string): Promise<void>;
   /** Throws a 429 if `key` has no attempt left, without counting one. */
   assertAttemptLeft(key: string): Promise<void>;
-  /** Takes back an attempt that turned out not to count. */
+  /** Decrements the count of `key`, for an attempt that had no effect. */
   refundAttempt(key: string): Promise<void>;
 }
 

@@ -9,18 +9,24 @@ const COLUMNS = {
   optional: ['status'],
 } as const;
 
+/** `="0123"` and `'0123`, which stop a spreadsheet from reading digits as a number. */
+const TEXT_MARKER_PATTERN = /^="(.*)"$|^'/;
+/** What SQL exports write for a missing value. */
+const NULL_MARKERS = ['NULL', '\\N'];
+
 export interface CardCsvFormat extends TimestampFormat {
   readonly decimalMark?: DecimalMark;
 }
 
-/** Undoes what a number format adds to an identifier: thousands commas and a trailing `.0`. */
+/** Removes what exports add to an identifier: text markers, thousands commas and a trailing `.0`. */
 function parseIdentifier(text: string): string {
+  if (NULL_MARKERS.includes(text)) return '';
   if (/\de\+?\d+$/i.test(text)) {
     throw new InvalidValueError(
       'is in scientific notation: a spreadsheet has dropped digits; export the column as text',
     );
   }
-  return text.replaceAll(/[.,]00?$|,/g, '');
+  return text.replace(TEXT_MARKER_PATTERN, '$1').replaceAll(/[.,]00?$|,/g, '');
 }
 
 function parseCardRow(row: CsvRow<keyof UploadedCard>, format: CardCsvFormat): UploadedCard {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { hash } from 'node:crypto';
-import { beforeEach, test } from 'node:test';
+import { beforeEach, describe, test } from 'node:test';
 
 import { sql } from 'kysely';
 
@@ -14,11 +14,6 @@ const UNKNOWN_NUMBER = '9999888877776666';
 const database = await createTestDatabase();
 const { logLines, uploadCards, uploadCsv, queryBalance, lookUpCards } =
   await createCardTestServer(database);
-
-beforeEach(async () => {
-  await sql`DELETE FROM cards; DELETE FROM rate_limits`.execute(database);
-  await uploadCards(TEST_CARD);
-});
 
 async function exhaustUnknownCardLimit() {
   for (let count = 0; count < UNKNOWN_CARD_LIMIT.maxCount; count++) {
@@ -37,109 +32,119 @@ function dumpDatabase() {
   });
 }
 
-test("returns a balance with the fare system's timestamp", async () => {
-  const { cardToken, ...balance } = (await queryBalance({ number: '6061-2680 1234 5678' })).json();
-
-  assert.deepEqual(balance, {
-    lastFourDigits: '5678',
-    balance: 1250.5,
-    balanceAt: TEST_CARD.balanceAt,
-    status: 'active',
+describe('card routes', () => {
+  beforeEach(async () => {
+    await sql`DELETE FROM cards; DELETE FROM rate_limits`.execute(database);
+    await uploadCards(TEST_CARD);
   });
-});
 
-test('returns a blocked card with a negative balance', async () => {
-  await uploadCards({ ...TEST_CARD, balance: -1.5, status: 'blocked' });
+  test("returns a balance with the fare system's timestamp", async () => {
+    const { cardToken, ...balance } = (
+      await queryBalance({ number: '6061-2680 1234 5678' })
+    ).json();
 
-  const response = await queryBalance({ number });
+    assert.deepEqual(balance, {
+      lastFourDigits: '5678',
+      balance: 1250.5,
+      balanceAt: TEST_CARD.balanceAt,
+      status: 'active',
+    });
+  });
 
-  assert.partialDeepStrictEqual(response.json(), { balance: -1.5, status: 'blocked' });
-});
+  test('returns a blocked card with a negative balance', async () => {
+    await uploadCards({ ...TEST_CARD, balance: -1.5, status: 'blocked' });
 
-test('an unknown number gets a 404', async () => {
-  const response = await queryBalance({ number: UNKNOWN_NUMBER });
+    const response = await queryBalance({ number });
 
-  assert.deepEqual([response.statusCode, response.json().code], [404, 'card_not_found']);
-});
+    assert.partialDeepStrictEqual(response.json(), { balance: -1.5, status: 'blocked' });
+  });
 
-test('an unknown token gets a 404', async () => {
-  assert.equal((await queryBalance({ cardToken: 'unknown' })).statusCode, 404);
-});
+  test('an unknown number gets a 404', async () => {
+    const response = await queryBalance({ number: UNKNOWN_NUMBER });
 
-test('a number of 15 digits gets a 400 that names the field', async () => {
-  const response = await queryBalance({ number: number.slice(1) });
+    assert.deepEqual([response.statusCode, response.json().code], [404, 'card_not_found']);
+  });
 
-  assert.equal(response.json().message, 'number: must have exactly 16 digits');
-});
+  test('an unknown token gets a 404', async () => {
+    assert.equal((await queryBalance({ cardToken: 'unknown' })).statusCode, 404);
+  });
 
-test('an ID lookup reveals only a token and the last four digits', async () => {
-  const { cardToken } = (await queryBalance({ number })).json();
+  test('a number of 15 digits gets a 400 that names the field', async () => {
+    const response = await queryBalance({ number: number.slice(1) });
 
-  const response = await lookUpCards('30.123.456');
+    assert.equal(response.json().message, 'number: must have exactly 16 digits');
+  });
 
-  assert.deepEqual(response.json(), { cards: [{ cardToken, lastFourDigits: '5678' }] });
-});
+  test('an ID lookup reveals only a token and the last four digits', async () => {
+    const { cardToken } = (await queryBalance({ number })).json();
 
-test('a token from an ID lookup reads the balance of later uploads', async () => {
-  const [{ cardToken }] = (await lookUpCards(idNumber)).json().cards;
-  await uploadCards({ ...TEST_CARD, balance: 80, balanceAt: '2026-01-16T08:30:00Z' });
+    const response = await lookUpCards('30.123.456');
 
-  assert.equal((await queryBalance({ cardToken })).json().balance, 80);
-});
+    assert.deepEqual(response.json(), { cards: [{ cardToken, lastFourDigits: '5678' }] });
+  });
 
-test('an ID with no cards gets an empty list', async () => {
-  assert.deepEqual((await lookUpCards('1234567')).json(), { cards: [] });
-});
+  test('a token from an ID lookup reads the balance of later uploads', async () => {
+    const [{ cardToken }] = (await lookUpCards(idNumber)).json().cards;
+    await uploadCards({ ...TEST_CARD, balance: 80, balanceAt: '2026-01-16T08:30:00Z' });
 
-test('a 7-digit ID matches its zero-padded form', async () => {
-  await uploadCards({ ...TEST_CARD, idNumber: '07123456' });
+    assert.equal((await queryBalance({ cardToken })).json().balance, 80);
+  });
 
-  assert.equal((await lookUpCards('7123456')).json().cards.length, 1);
-});
+  test('an ID with no cards gets an empty list', async () => {
+    assert.deepEqual((await lookUpCards('1234567')).json(), { cards: [] });
+  });
 
-test('ID lookups are limited per address', async () => {
-  for (let count = 0; count < ID_LOOKUP_LIMIT.maxCount; count++) await lookUpCards(idNumber);
+  test('a 7-digit ID matches its zero-padded form', async () => {
+    await uploadCards({ ...TEST_CARD, idNumber: '07123456' });
 
-  assert.equal((await lookUpCards(idNumber)).statusCode, 429);
-});
+    assert.equal((await lookUpCards('7123456')).json().cards.length, 1);
+  });
 
-test('queries for a known card do not count against the strict limit', async () => {
-  for (let count = 0; count < UNKNOWN_CARD_LIMIT.maxCount; count++) await queryBalance({ number });
+  test('ID lookups are limited per address', async () => {
+    for (let count = 0; count < ID_LOOKUP_LIMIT.maxCount; count++) await lookUpCards(idNumber);
 
-  assert.equal((await queryBalance({ number })).statusCode, 200);
-});
+    assert.equal((await lookUpCards(idNumber)).statusCode, 429);
+  });
 
-test('past the unknown-card limit, known and unknown numbers get the same status', async () => {
-  await exhaustUnknownCardLimit();
+  test('queries for a known card do not count against the strict limit', async () => {
+    for (let count = 0; count < UNKNOWN_CARD_LIMIT.maxCount; count++)
+      await queryBalance({ number });
 
-  assert.equal((await queryBalance({ number })).statusCode, 429);
-  assert.equal((await queryBalance({ number: UNKNOWN_NUMBER })).statusCode, 429);
-});
+    assert.equal((await queryBalance({ number })).statusCode, 200);
+  });
 
-test('past the unknown-card limit, a linked card still refreshes by its token', async () => {
-  const { cardToken } = (await queryBalance({ number })).json();
-  await exhaustUnknownCardLimit();
+  test('past the unknown-card limit, known and unknown numbers get the same status', async () => {
+    await exhaustUnknownCardLimit();
 
-  assert.equal((await queryBalance({ cardToken })).statusCode, 200);
-});
+    assert.equal((await queryBalance({ number })).statusCode, 429);
+    assert.equal((await queryBalance({ number: UNKNOWN_NUMBER })).statusCode, 429);
+  });
 
-test('no card or ID number reaches the log or the database', async () => {
-  const csvHeader = 'number,idNumber,balance,balanceAt';
-  await uploadCards({ ...TEST_CARD, balance: 'invalid' });
-  await uploadCsv(`${csvHeader}\n${number},${idNumber},1,2026-01-16`);
-  await uploadCsv(`${csvHeader}\n${number}0,${idNumber},1,2026-01-16`);
-  const { cardToken } = (await queryBalance({ number })).json();
-  await queryBalance({ cardToken });
-  await queryBalance({ number: UNKNOWN_NUMBER });
-  await queryBalance({ number: `${number}0` });
-  await lookUpCards(idNumber);
-  await lookUpCards(`${idNumber}0`);
+  test('past the unknown-card limit, a linked card still refreshes by its token', async () => {
+    const { cardToken } = (await queryBalance({ number })).json();
+    await exhaustUnknownCardLimit();
 
-  const storedText = logLines.join('') + (await dumpDatabase());
+    assert.equal((await queryBalance({ cardToken })).statusCode, 200);
+  });
 
-  assert.ok(storedText.includes(cardToken) && storedText.includes('/cards/lookup'));
-  for (const digits of [number, UNKNOWN_NUMBER, idNumber]) {
-    const encodings = [digits, Buffer.from(digits).toString('hex'), hash('sha256', digits)];
-    assert.doesNotMatch(storedText, new RegExp(encodings.join('|'), 'i'));
-  }
+  test('no card or ID number reaches the log or the database', async () => {
+    const csvHeader = 'number,idNumber,balance,balanceAt';
+    await uploadCards({ ...TEST_CARD, balance: 'invalid' });
+    await uploadCsv(`${csvHeader}\n${number},${idNumber},1,2026-01-16`);
+    await uploadCsv(`${csvHeader}\n${number}0,${idNumber},1,2026-01-16`);
+    const { cardToken } = (await queryBalance({ number })).json();
+    await queryBalance({ cardToken });
+    await queryBalance({ number: UNKNOWN_NUMBER });
+    await queryBalance({ number: `${number}0` });
+    await lookUpCards(idNumber);
+    await lookUpCards(`${idNumber}0`);
+
+    const storedText = logLines.join('') + (await dumpDatabase());
+
+    assert.ok(storedText.includes(cardToken) && storedText.includes('/cards/lookup'));
+    for (const digits of [number, UNKNOWN_NUMBER, idNumber]) {
+      const encodings = [digits, Buffer.from(digits).toString('hex'), hash('sha256', digits)];
+      assert.doesNotMatch(storedText, new RegExp(encodings.join('|'), 'i'));
+    }
+  });
 });

@@ -69,10 +69,13 @@ export async function getPublishedNewsItem(database: Queryable, id: string): Pro
   return toNewsItem(row);
 }
 
-export async function insertNewsItem(database: Queryable, draft: NewsDraft): Promise<NewsItem> {
+export async function insertNewsItem(
+  database: Queryable,
+  { title, body, publishedAt }: NewsDraft,
+): Promise<NewsItem> {
   const row = await database
     .insertInto('news')
-    .values({ ...draft, publishedAt: new Date(draft.publishedAt ?? Date.now()) })
+    .values({ title, body, publishedAt: new Date(publishedAt ?? Date.now()) })
     .returningAll()
     .executeTakeFirstOrThrow();
   return toNewsItem(row);
@@ -81,11 +84,11 @@ export async function insertNewsItem(database: Queryable, draft: NewsDraft): Pro
 export async function updateNewsItem(
   database: Queryable,
   id: string,
-  { publishedAt, ...text }: NewsDraft,
+  { title, body, publishedAt }: NewsDraft,
 ): Promise<NewsItem> {
   const row = await database
     .updateTable('news')
-    .set(publishedAt ? { ...text, publishedAt: new Date(publishedAt) } : text)
+    .set({ title, body, publishedAt: publishedAt ? new Date(publishedAt) : undefined })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow(createNotFoundError);

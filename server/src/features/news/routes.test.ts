@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { beforeEach, test } from 'node:test';
+import { beforeEach, describe, test } from 'node:test';
 
 import type { NewsDraft, NewsPage } from '@ochava/contract';
 
@@ -14,8 +14,6 @@ const headers = await createAuthorizationHeaders(database, 'editor');
 const server = await createTestHttpServer({ database });
 registerNewsRoutes(server, database);
 
-beforeEach(() => database.deleteFrom('news').execute());
-
 async function publishNews(overrides: Partial<NewsDraft> = {}) {
   const body = { title: 'Title', body: 'Body', ...overrides };
   return (await server.inject({ method: 'POST', url: '/admin/news', headers, body })).json();
@@ -25,90 +23,110 @@ async function getPage(url = '/news'): Promise<NewsPage> {
   return (await server.inject({ url, headers })).json();
 }
 
-test('lists the newest item first', async () => {
-  const newer = await publishNews();
-  const older = await publishNews({ publishedAt: '2020-01-01T00:00:00-03:00' });
+describe('news routes', () => {
+  beforeEach(() => database.deleteFrom('news').execute());
 
-  assert.deepEqual(await getPage(), { news: [newer, older], nextCursor: null });
-});
+  test('lists the newest item first', async () => {
+    const newer = await publishNews();
+    const older = await publishNews({ publishedAt: '2020-01-01T00:00:00-03:00' });
 
-test('pages hold each item once, with equal dates and a publication in between', async () => {
-  const itemCount = NEWS_PAGE_SIZE + 3;
-  const items = await Array.fromAsync({ length: itemCount }, () =>
-    publishNews({ publishedAt: '2020-01-01T00:00:00Z' }),
-  );
+    assert.deepEqual(await getPage(), { news: [newer, older], nextCursor: null });
+  });
 
-  const firstPage = await getPage();
-  await publishNews();
-  const lastPage = await getPage(`/news?cursor=${firstPage.nextCursor}`);
+  test('pages hold each item once, with equal dates and a publication in between', async () => {
+    const itemCount = NEWS_PAGE_SIZE + 3;
+    const items = await Array.fromAsync({ length: itemCount }, () =>
+      publishNews({ publishedAt: '2020-01-01T00:00:00Z' }),
+    );
 
-  const listedIds = [...firstPage.news, ...lastPage.news].map(({ id }) => id);
-  assert.deepEqual(listedIds.toSorted(), items.map(({ id }) => id).toSorted());
-  assert.equal(lastPage.nextCursor, null);
-});
+    const firstPage = await getPage();
+    await publishNews();
+    const lastPage = await getPage(`/news?cursor=${firstPage.nextCursor}`);
 
-test('a future item stays hidden until its publishedAt', async (context) => {
-  context.mock.timers.enable({ apis: ['Date'], now: new Date('2026-01-15T11:59:59Z') });
-  const item = await publishNews({ publishedAt: '2026-01-15T12:00:00Z' });
+    const listedIds = [...firstPage.news, ...lastPage.news].map(({ id }) => id);
+    assert.deepEqual(listedIds.toSorted(), items.map(({ id }) => id).toSorted());
+    assert.equal(lastPage.nextCursor, null);
+  });
 
-  assert.deepEqual((await getPage()).news, []);
-  context.mock.timers.tick(1000);
-  assert.deepEqual((await getPage()).news, [item]);
-});
+  test('a future item stays hidden until its publishedAt', async (context) => {
+    context.mock.timers.enable({ apis: ['Date'], now: new Date('2026-01-15T11:59:59Z') });
+    const item = await publishNews({ publishedAt: '2026-01-15T12:00:00Z' });
 
-test('returns a published item by its id', async () => {
-  const item = await publishNews();
+    assert.deepEqual((await getPage()).news, []);
+    context.mock.timers.tick(1000);
+    assert.deepEqual((await getPage()).news, [item]);
+  });
 
-  assert.deepEqual((await server.inject(`/news/${item.id}`)).json(), item);
-});
+  test('returns a published item by its id', async () => {
+    const item = await publishNews();
 
-test('a future item is not found by its id', async () => {
-  const { id } = await publishNews({ publishedAt: '2999-01-01T00:00:00Z' });
+    assert.deepEqual((await server.inject(`/news/${item.id}`)).json(), item);
+  });
 
-  assert.equal((await server.inject(`/news/${id}`)).json().code, 'news_item_not_found');
-});
+  test('a future item is not found by its id', async () => {
+    const { id } = await publishNews({ publishedAt: '2999-01-01T00:00:00Z' });
 
-test('editors see a future item', async () => {
-  const item = await publishNews({ publishedAt: '2999-01-01T00:00:00Z' });
+    assert.equal((await server.inject(`/news/${id}`)).json().code, 'news_item_not_found');
+  });
 
-  assert.deepEqual((await getPage('/admin/news')).news, [item]);
-});
+  test('editors see a future item', async () => {
+    const item = await publishNews({ publishedAt: '2999-01-01T00:00:00Z' });
 
-test('markup stays text', async () => {
-  const body = '<b>Fares</b> & **passes**\n<script>alert(1)</script>';
-  await publishNews({ body });
+    assert.deepEqual((await getPage('/admin/news')).news, [item]);
+  });
 
-  assert.equal((await getPage()).news[0]?.body, body);
-});
+  test('a misspelled publishedAt is refused instead of publishing now', async () => {
+    const body = { title: 'Title', body: 'Body', publishAt: '2999-01-01T00:00:00Z' };
 
-test('text with a NUL character gets a 400', async () => {
-  assert.equal((await publishNews({ body: 'a\0b' })).code, 'invalid_request');
-});
+    const response = await server.inject({ method: 'POST', url: '/admin/news', headers, body });
 
-test('an edit without publishedAt keeps the date', async () => {
-  const item = await publishNews({ publishedAt: '2020-01-01T00:00:00Z' });
-  const body = { title: 'Corrected', body: 'Corrected body' };
+    assert.equal(response.json().message, 'body: Unrecognized key: "publishAt"');
+  });
 
-  await server.inject({ method: 'PUT', url: `/admin/news/${item.id}`, headers, body });
+  test('a listed item is a valid body for its edit', async () => {
+    const body = { ...(await publishNews()), title: 'Corrected' };
 
-  assert.deepEqual((await getPage()).news, [{ ...item, ...body }]);
-});
+    await server.inject({ method: 'PUT', url: `/admin/news/${body.id}`, headers, body });
 
-test('a deleted item disappears', async () => {
-  const { id } = await publishNews();
+    assert.deepEqual((await getPage()).news, [body]);
+  });
 
-  const response = await server.inject({ method: 'DELETE', url: `/admin/news/${id}`, headers });
+  test('markup stays text', async () => {
+    const body = '<b>Fares</b> & **passes**\n<script>alert(1)</script>';
+    await publishNews({ body });
 
-  assert.equal(response.statusCode, 204);
-  assert.deepEqual((await getPage()).news, []);
-});
+    assert.equal((await getPage()).news[0]?.body, body);
+  });
 
-test('deleting an unknown item gets a 404', async () => {
-  const response = await server.inject().delete(`/admin/news/${randomUUID()}`).headers(headers);
+  test('text with a NUL character gets a 400', async () => {
+    assert.equal((await publishNews({ body: 'a\0b' })).code, 'invalid_request');
+  });
 
-  assert.equal(response.json().code, 'news_item_not_found');
-});
+  test('an edit without publishedAt keeps the date', async () => {
+    const item = await publishNews({ publishedAt: '2020-01-01T00:00:00Z' });
+    const body = { title: 'Corrected', body: 'Corrected body' };
 
-test('an invalid cursor gets a 400 that names it', async () => {
-  assert.match((await server.inject('/news?cursor=abc')).json().message, /^cursor: /);
+    await server.inject({ method: 'PUT', url: `/admin/news/${item.id}`, headers, body });
+
+    assert.deepEqual((await getPage()).news, [{ ...item, ...body }]);
+  });
+
+  test('a deleted item disappears', async () => {
+    const { id } = await publishNews();
+
+    const response = await server.inject({ method: 'DELETE', url: `/admin/news/${id}`, headers });
+
+    assert.equal(response.statusCode, 204);
+    assert.deepEqual((await getPage()).news, []);
+  });
+
+  test('deleting an unknown item gets a 404', async () => {
+    const response = await server.inject().delete(`/admin/news/${randomUUID()}`).headers(headers);
+
+    assert.equal(response.json().code, 'news_item_not_found');
+  });
+
+  test('an invalid cursor gets a 400 that names it', async () => {
+    assert.match((await server.inject('/news?cursor=abc')).json().message, /^cursor: /);
+  });
 });

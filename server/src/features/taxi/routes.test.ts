@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { afterEach, beforeEach, mock, test } from 'node:test';
+import { afterEach, beforeEach, describe, mock, test } from 'node:test';
 
 import { TAXI_SEARCH_TIMEOUT_MS, type TaxiOrder, type TaxiUpdate } from '@ochava/contract';
 import { sql } from 'kysely';
@@ -33,12 +33,6 @@ registerTaxiRoutes(server, {
 });
 registerDispatchRoutes(server, database);
 
-beforeEach(async () => {
-  mock.timers.enable({ apis: ['Date'], now: new Date('2026-01-15T12:00:00Z') });
-  await sql`DELETE FROM taxi_requests; DELETE FROM rate_limits`.execute(database);
-});
-afterEach(() => mock.timers.reset());
-
 function orderTaxi(overrides: Partial<TaxiOrder> = {}) {
   return server.inject({ method: 'POST', url: '/taxi', body: { ...ORDER, ...overrides } });
 }
@@ -68,165 +62,173 @@ async function getPersonalDataAfter(elapsedMs: number) {
   );
 }
 
-test('a new request is searching, with its phone in E.164', async () => {
-  const response = await orderTaxi();
-
-  assert.equal(response.statusCode, 201);
-  assert.deepEqual(response.json(), {
-    ...ORDER,
-    phone: '+543414802222',
-    status: 'searching',
-    plate: null,
-    etaMin: null,
-    createdAt: '2026-01-15T12:00:00.000Z',
+describe('taxi routes', () => {
+  beforeEach(async () => {
+    mock.timers.enable({ apis: ['Date'], now: new Date('2026-01-15T12:00:00Z') });
+    await sql`DELETE FROM taxi_requests; DELETE FROM rate_limits`.execute(database);
   });
-});
+  afterEach(() => mock.timers.reset());
 
-test('repeating an id orders one taxi', async () => {
-  const responses = await Promise.all([orderTaxi(), orderTaxi(), orderTaxi()]);
+  test('a new request is searching, with its phone in E.164', async () => {
+    const response = await orderTaxi();
 
-  assert.deepEqual(responses.map(({ statusCode }) => statusCode).toSorted(), [200, 200, 201]);
-  assert.equal((await listOpenRequests()).length, 1);
-});
+    assert.equal(response.statusCode, 201);
+    assert.deepEqual(response.json(), {
+      ...ORDER,
+      phone: '+543414802222',
+      status: 'searching',
+      plate: null,
+      etaMin: null,
+      createdAt: '2026-01-15T12:00:00.000Z',
+    });
+  });
 
-test('a phone has one open request, however it is spelled', async () => {
-  await orderTaxi();
+  test('repeating an id orders one taxi', async () => {
+    const responses = await Promise.all([orderTaxi(), orderTaxi(), orderTaxi()]);
 
-  const response = await orderTaxi({ id: randomUUID(), phone: '+54 341 4802222' });
+    assert.deepEqual(responses.map(({ statusCode }) => statusCode).toSorted(), [200, 200, 201]);
+    assert.equal((await listOpenRequests()).length, 1);
+  });
 
-  assert.deepEqual([response.statusCode, response.json().code], [409, 'taxi_request_open']);
-});
+  test('a phone has one open request, however it is spelled', async () => {
+    await orderTaxi();
 
-test('refuses an invalid phone', async () => {
-  assert.match((await orderTaxi({ phone: '12345' })).json().message, /^phone: /);
-});
+    const response = await orderTaxi({ id: randomUUID(), phone: '+54 341 4802222' });
 
-test('refuses a note of 141 characters', async () => {
-  assert.match((await orderTaxi({ note: 'x'.repeat(141) })).json().message, /^note: /);
-});
+    assert.deepEqual([response.statusCode, response.json().code], [409, 'taxi_request_open']);
+  });
 
-test('refuses a pickup outside the city', async () => {
-  assert.equal((await orderTaxi({ pickupLat: -34.6 })).json().code, 'pickup_outside_city');
-});
+  test('refuses an invalid phone', async () => {
+    assert.match((await orderTaxi({ phone: '12345' })).json().message, /^phone: /);
+  });
 
-test('requests are limited per phone', async () => {
-  for (let count = 0; count < TAXI_PHONE_LIMIT.maxCount; count++) {
-    await cancelTaxi((await orderTaxi({ id: randomUUID() })).json().id);
-  }
+  test('refuses a note of 141 characters', async () => {
+    assert.match((await orderTaxi({ note: 'x'.repeat(141) })).json().message, /^note: /);
+  });
 
-  assert.equal((await orderTaxi()).statusCode, 429);
-});
+  test('refuses a pickup outside the city', async () => {
+    assert.equal((await orderTaxi({ pickupLat: -34.6 })).json().code, 'pickup_outside_city');
+  });
 
-test('the rider sees the plate and the latest ETA', async () => {
-  await orderTaxi();
-  await dispatchUpdate(ASSIGNMENT);
+  test('requests are limited per phone', async () => {
+    for (let count = 0; count < TAXI_PHONE_LIMIT.maxCount; count++) {
+      await cancelTaxi((await orderTaxi({ id: randomUUID() })).json().id);
+    }
 
-  await dispatchUpdate({ etaMin: 2 });
+    assert.equal((await orderTaxi()).statusCode, 429);
+  });
 
-  assert.partialDeepStrictEqual(await getTaxiRequest(), { ...ASSIGNMENT, etaMin: 2 });
-});
+  test('the rider sees the plate and the latest ETA', async () => {
+    await orderTaxi();
+    await dispatchUpdate(ASSIGNMENT);
 
-test('an assignment needs a plate', async () => {
-  await orderTaxi();
+    await dispatchUpdate({ etaMin: 2 });
 
-  assert.match(
-    (await dispatchUpdate({ status: 'assigned', etaMin: 5 })).json().message,
-    /^plate: /,
-  );
-});
+    assert.partialDeepStrictEqual(await getTaxiRequest(), { ...ASSIGNMENT, etaMin: 2 });
+  });
 
-test('a taxi cannot arrive before it is assigned', async () => {
-  await orderTaxi();
+  test('an assignment needs a plate', async () => {
+    await orderTaxi();
 
-  assert.equal((await dispatchUpdate({ status: 'arrived' })).statusCode, 409);
-});
+    assert.match(
+      (await dispatchUpdate({ status: 'assigned', etaMin: 5 })).json().message,
+      /^plate: /,
+    );
+  });
 
-test('an assigned request can be cancelled', async () => {
-  await orderTaxi();
-  await dispatchUpdate(ASSIGNMENT);
+  test('a taxi cannot arrive before it is assigned', async () => {
+    await orderTaxi();
 
-  assert.equal((await cancelTaxi()).json().status, 'cancelled');
-  assert.deepEqual(await listOpenRequests(), []);
-});
+    assert.equal((await dispatchUpdate({ status: 'arrived' })).statusCode, 409);
+  });
 
-test('an arrived request cannot be cancelled', async () => {
-  await orderTaxi();
-  await dispatchUpdate(ASSIGNMENT);
-  await dispatchUpdate({ status: 'arrived' });
+  test('an assigned request can be cancelled', async () => {
+    await orderTaxi();
+    await dispatchUpdate(ASSIGNMENT);
 
-  assert.equal((await cancelTaxi()).statusCode, 409);
-});
+    assert.equal((await cancelTaxi()).json().status, 'cancelled');
+    assert.deepEqual(await listOpenRequests(), []);
+  });
 
-test('a cancellation can be repeated', async () => {
-  await orderTaxi();
-  await cancelTaxi();
+  test('an arrived request cannot be cancelled', async () => {
+    await orderTaxi();
+    await dispatchUpdate(ASSIGNMENT);
+    await dispatchUpdate({ status: 'arrived' });
 
-  assert.equal((await cancelTaxi()).statusCode, 200);
-});
+    assert.equal((await cancelTaxi()).statusCode, 409);
+  });
 
-test('an unknown id gets a 404', async () => {
-  assert.equal((await getTaxiRequest()).code, 'taxi_request_not_found');
-});
+  test('a cancellation can be repeated', async () => {
+    await orderTaxi();
+    await cancelTaxi();
 
-test('of several dispatchers at once, one wins', async () => {
-  await orderTaxi();
+    assert.equal((await cancelTaxi()).statusCode, 200);
+  });
 
-  const responses = await Promise.all(
-    ['A', 'B', 'C', 'D'].map((plate) => dispatchUpdate({ ...ASSIGNMENT, plate })),
-  );
+  test('an unknown id gets a 404', async () => {
+    assert.equal((await getTaxiRequest()).code, 'taxi_request_not_found');
+  });
 
-  const winners = responses.filter(({ statusCode }) => statusCode !== 409);
-  assert.deepEqual(
-    winners.map((response) => response.json()),
-    [await getTaxiRequest()],
-  );
-});
+  test('of several dispatchers at once, one wins', async () => {
+    await orderTaxi();
 
-test('an assignment never overwrites a concurrent cancellation', async () => {
-  await orderTaxi();
+    const responses = await Promise.all(
+      ['A', 'B', 'C', 'D'].map((plate) => dispatchUpdate({ ...ASSIGNMENT, plate })),
+    );
 
-  await Promise.all([cancelTaxi(), dispatchUpdate(ASSIGNMENT)]);
+    const winners = responses.filter(({ statusCode }) => statusCode !== 409);
+    assert.deepEqual(
+      winners.map((response) => response.json()),
+      [await getTaxiRequest()],
+    );
+  });
 
-  assert.equal((await getTaxiRequest()).status, 'cancelled');
-});
+  test('an assignment never overwrites a concurrent cancellation', async () => {
+    await orderTaxi();
 
-test('a request fails after 10 minutes of searching', async () => {
-  await orderTaxi();
-  mock.timers.tick(TAXI_SEARCH_TIMEOUT_MS);
+    await Promise.all([cancelTaxi(), dispatchUpdate(ASSIGNMENT)]);
 
-  assert.equal((await getTaxiRequest()).status, 'failed');
-});
+    assert.equal((await getTaxiRequest()).status, 'cancelled');
+  });
 
-test('a timed-out request cannot be assigned', async () => {
-  await orderTaxi();
-  mock.timers.tick(TAXI_SEARCH_TIMEOUT_MS);
+  test('a request fails after 10 minutes of searching', async () => {
+    await orderTaxi();
+    mock.timers.tick(TAXI_SEARCH_TIMEOUT_MS);
 
-  assert.equal((await dispatchUpdate(ASSIGNMENT)).statusCode, 409);
-});
+    assert.equal((await getTaxiRequest()).status, 'failed');
+  });
 
-test('a timed-out request allows a new one', async () => {
-  await orderTaxi();
-  mock.timers.tick(TAXI_SEARCH_TIMEOUT_MS);
+  test('a timed-out request cannot be assigned', async () => {
+    await orderTaxi();
+    mock.timers.tick(TAXI_SEARCH_TIMEOUT_MS);
 
-  assert.equal((await orderTaxi({ id: randomUUID() })).statusCode, 201);
-});
+    assert.equal((await dispatchUpdate(ASSIGNMENT)).statusCode, 409);
+  });
 
-test('phone, note and pickup are erased a day after the request ends', async () => {
-  await orderTaxi();
-  await cancelTaxi();
+  test('a timed-out request allows a new one', async () => {
+    await orderTaxi();
+    mock.timers.tick(TAXI_SEARCH_TIMEOUT_MS);
 
-  assert.deepEqual(await getPersonalDataAfter(23 * HOUR_MS), [
-    '+543414802222',
-    'Red door',
-    -32.95,
-    -60.65,
-  ]);
-  assert.deepEqual(await getPersonalDataAfter(HOUR_MS), [null, null, null, null]);
-});
+    assert.equal((await orderTaxi({ id: randomUUID() })).statusCode, 201);
+  });
 
-test('an assignment that dispatch never closes is erased too', async () => {
-  await orderTaxi();
-  await dispatchUpdate(ASSIGNMENT);
+  test('phone, note and pickup are erased a day after the request ends', async () => {
+    await orderTaxi();
+    await cancelTaxi();
 
-  assert.deepEqual(await getPersonalDataAfter(28 * HOUR_MS), [null, null, null, null]);
+    assert.deepEqual(await getPersonalDataAfter(23 * HOUR_MS), [
+      '+543414802222',
+      'Red door',
+      -32.95,
+      -60.65,
+    ]);
+    assert.deepEqual(await getPersonalDataAfter(HOUR_MS), [null, null, null, null]);
+  });
+
+  test('an assignment that dispatch never closes is erased too', async () => {
+    await orderTaxi();
+    await dispatchUpdate(ASSIGNMENT);
+
+    assert.deepEqual(await getPersonalDataAfter(28 * HOUR_MS), [null, null, null, null]);
+  });
 });

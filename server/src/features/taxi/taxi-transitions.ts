@@ -4,8 +4,10 @@ import { createFieldError, HttpError } from '../../core/http-error.ts';
 
 type TaxiState = Pick<TaxiRequest, 'status' | 'plate' | 'etaMin'>;
 
-function createConflictError({ status }: TaxiState): HttpError {
-  const message = `status: the request is ${status}, which does not allow this change`;
+function createConflictError({ status, plate }: TaxiState): HttpError {
+  const state = status === 'assigned' ? `assigned to "${plate}"` : status;
+  const hint = status === 'searching' ? '; first send the status "assigned"' : '';
+  const message = `status: the request is ${state}, which does not allow this change${hint}`;
   return new HttpError(409, 'taxi_status_conflict', message);
 }
 

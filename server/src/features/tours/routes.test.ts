@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { beforeEach, test } from 'node:test';
+import { beforeEach, describe, test } from 'node:test';
 
 import type { TourDraft } from '@ochava/contract';
 
@@ -25,8 +25,6 @@ const headers = await createAuthorizationHeaders(database, 'editor');
 const server = await createTestHttpServer({ database });
 registerTourRoutes(server, { database, city: TEST_CITY, stops: [STOP] });
 
-beforeEach(() => database.deleteFrom('tours').execute());
-
 async function publishTour(overrides: Partial<TourDraft> = {}) {
   const body = { ...DRAFT, ...overrides };
   return (await server.inject({ method: 'POST', url: '/admin/tours', headers, body })).json();
@@ -40,45 +38,64 @@ async function listTours() {
   return (await server.inject('/tours')).json().tours;
 }
 
-test('riders get a published tour as it was typed', async () => {
-  const { id } = await publishTour();
+describe('tour routes', () => {
+  beforeEach(() => database.deleteFrom('tours').execute());
 
-  assert.deepEqual(await listTours(), [{ ...DRAFT, id, pointNames: [] }]);
-});
+  test('riders get a published tour as it was typed', async () => {
+    const { id } = await publishTour();
 
-test('an edit replaces the tour', async () => {
-  const { id } = await publishTour();
-  const editedDraft = { ...DRAFT, pointNames: ['Plaza "Mayor"', 'Pier, north'] };
+    assert.deepEqual(await listTours(), [{ ...DRAFT, id, pointNames: [] }]);
+  });
 
-  await replaceTour(id, editedDraft);
+  test('an edit replaces the tour', async () => {
+    const { id } = await publishTour();
+    const editedDraft = { ...DRAFT, pointNames: ['Plaza "Mayor"', 'Pier, north'] };
 
-  assert.deepEqual(await listTours(), [{ ...editedDraft, id }]);
-});
+    await replaceTour(id, editedDraft);
 
-test('editing an unknown tour gets a 404', async () => {
-  assert.equal((await replaceTour(randomUUID(), DRAFT)).json().code, 'tour_not_found');
-});
+    assert.deepEqual(await listTours(), [{ ...editedDraft, id }]);
+  });
 
-test('a deleted tour disappears', async () => {
-  const { id } = await publishTour();
+  test('editing an unknown tour gets a 404', async () => {
+    assert.equal((await replaceTour(randomUUID(), DRAFT)).json().code, 'tour_not_found');
+  });
 
-  await server.inject({ method: 'DELETE', url: `/admin/tours/${id}`, headers });
+  test('a deleted tour disappears', async () => {
+    const { id } = await publishTour();
 
-  assert.deepEqual(await listTours(), []);
-});
+    await server.inject({ method: 'DELETE', url: `/admin/tours/${id}`, headers });
 
-test('an unknown stop is named', async () => {
-  const { message } = await publishTour({ stopIds: ['A', 'Z'] });
+    assert.deepEqual(await listTours(), []);
+  });
 
-  assert.equal(message, 'stopIds.1: no stop has the id "Z"');
-});
+  test('publishing a listed tour creates a copy with a new id', async () => {
+    const original = await publishTour();
 
-test('a point in [lon, lat] order is named', async () => {
-  const { message } = await publishTour({ points: [[-60.65, -32.95]] });
+    const copy = await publishTour(original);
 
-  assert.match(message, /^points\.0: .* order of latitude and longitude$/);
-});
+    assert.deepEqual(await listTours(), [original, copy]);
+  });
 
-test('point names must match the points', async () => {
-  assert.match((await publishTour({ pointNames: ['Plaza'] })).message, /^pointNames: /);
+  test('a misspelled field is named', async () => {
+    const { id } = await publishTour();
+    const body = { ...DRAFT, stops: ['A'] };
+
+    assert.equal((await replaceTour(id, body)).json().message, 'body: Unrecognized key: "stops"');
+  });
+
+  test('an unknown stop is named', async () => {
+    const { message } = await publishTour({ stopIds: ['A', 'Z'] });
+
+    assert.equal(message, 'stopIds.1: no stop has the id "Z"');
+  });
+
+  test('a point in [lon, lat] order is named', async () => {
+    const { message } = await publishTour({ points: [[-60.65, -32.95]] });
+
+    assert.match(message, /^points\.0: .* order of latitude and longitude$/);
+  });
+
+  test('point names must match the points', async () => {
+    assert.match((await publishTour({ pointNames: ['Plaza'] })).message, /^pointNames: /);
+  });
 });

@@ -1,6 +1,8 @@
 import type { Tour } from '@ochava/contract';
+import type { Insertable } from 'kysely';
 
 import type { Queryable } from '../../core/database/database.ts';
+import type { Tables } from '../../core/database/tables.ts';
 import { HttpError } from '../../core/http-error.ts';
 
 const TOUR_COLUMNS = ['id', 'title', 'description', 'points', 'pointNames', 'stopIds'] as const;
@@ -11,6 +13,16 @@ function createNotFoundError(): HttpError {
   return new HttpError(404, 'tour_not_found', 'No tour has this id');
 }
 
+function toTourRow({
+  title,
+  description,
+  points,
+  pointNames,
+  stopIds,
+}: TourFields): Insertable<Tables['tours']> {
+  return { title, description, points: JSON.stringify(points), pointNames, stopIds };
+}
+
 /** In order of publication. */
 export function listTours(database: Queryable): Promise<Tour[]> {
   return database.selectFrom('tours').select(TOUR_COLUMNS).orderBy('createdAt').execute();
@@ -19,7 +31,7 @@ export function listTours(database: Queryable): Promise<Tour[]> {
 export function insertTour(database: Queryable, fields: TourFields): Promise<Tour> {
   return database
     .insertInto('tours')
-    .values({ ...fields, points: JSON.stringify(fields.points) })
+    .values(toTourRow(fields))
     .returning(TOUR_COLUMNS)
     .executeTakeFirstOrThrow();
 }
@@ -27,7 +39,7 @@ export function insertTour(database: Queryable, fields: TourFields): Promise<Tou
 export function updateTour(database: Queryable, id: string, fields: TourFields): Promise<Tour> {
   return database
     .updateTable('tours')
-    .set({ ...fields, points: JSON.stringify(fields.points) })
+    .set(toTourRow(fields))
     .where('id', '=', id)
     .returning(TOUR_COLUMNS)
     .executeTakeFirstOrThrow(createNotFoundError);
