@@ -45,7 +45,8 @@ export function findBusPath(network: StreetNetwork, waypoints: readonly Vector[]
     for (const edge of network.getOutgoingEdges(node)) {
       if (!isDrivable(edge) || edge.to === previous?.edge.from) continue;
       const label = extendLabel(previous, edge, innerWaypoints);
-      queue.push(label, label.cost);
+      const remainingWaypoints = innerWaypoints.slice(label.passedWaypointCount);
+      queue.push(label, label.cost + estimateCost(edge.to, remainingWaypoints, destination));
     }
   };
 
@@ -61,6 +62,17 @@ export function findBusPath(network: StreetNetwork, waypoints: readonly Vector[]
     expandNode(edge.to, label);
   }
   throw new Error(`no bus path passes waypoints ${JSON.stringify(waypoints)}`);
+}
+
+/** The A* heuristic: straight lines, less the most that passing beside each waypoint can save. */
+function estimateCost(start: Vector, waypoints: readonly Vector[], destination: Vector): number {
+  let cost = 0;
+  let position = start;
+  for (const waypoint of waypoints) {
+    cost += calculateDistance(position, waypoint) - 2 * WAYPOINT_RADIUS_M;
+    position = waypoint;
+  }
+  return cost + calculateDistance(position, destination);
 }
 
 /** The nearest intersection on a main street that has room for a stop on every side. */
