@@ -1,6 +1,7 @@
 import {
   type AffectedSegment,
   type AlertDraft,
+  type Coordinate,
   createPolyline,
   editableAlertSchema,
   getPointAlong,
@@ -27,6 +28,7 @@ interface SampleDetour {
 const SIDE_OFFSETS_M = [120, -120, 250, -250];
 /** Off the line, along the next street and back, with one bend. */
 const MAX_COORDINATE_COUNT = 5;
+const MIDPOINT_OFFSETS_M = [0, -20, 20, -40, 40, -60, 60, -80, 80];
 const previewSchema = editableAlertSchema.pick({ affectedSegments: true });
 
 /** Undefined if the server refuses the waypoints, as it does where the block has no street. */
@@ -40,17 +42,19 @@ async function previewSegment(
   return previewSchema.safeParse(preview).data?.affectedSegments.at(0);
 }
 
-async function addTemporaryStop(
+/** At the intersection nearest to the middle of the detour; none if no intersection is near. */
+async function findTemporaryStops(
   editor: AdminClient,
-  { closedStop, scope }: SampleDetour,
-  shape: NonNullable<AffectedSegment['shape']>,
-): Promise<SampleDetour> {
+  shape: readonly Coordinate[],
+): Promise<AlertDraft['temporaryStops']> {
   const path = createPolyline(shape);
-  const { lat, lon } = getPointAlong(path, path.lengthM / 2);
-  const reversePath = `/places/reverse?lat=${lat}&lon=${lon}`;
-  const { place } = await editor.getResource(reversePath, reversePlaceResponseSchema);
-  const temporaryStops = place ? [{ lat, lon, name: place.name }] : [];
-  return { closedStop, scope: { ...scope, temporaryStops } };
+  for (const offsetM of MIDPOINT_OFFSETS_M) {
+    const { lat, lon } = getPointAlong(path, path.lengthM / 2 + offsetM);
+    const reversePath = `/places/reverse?lat=${lat}&lon=${lon}`;
+    const { place } = await editor.getResource(reversePath, reversePlaceResponseSchema);
+    if (place?.kind === 'intersection') return [{ lat, lon, name: place.name }];
+  }
+  return [];
 }
 
 /** Waypoints beside `stop`, halfway to the stop before it and to the one after it. */
@@ -77,7 +81,8 @@ export async function findSampleDetour(
         shape.length <= MAX_COORDINATE_COUNT &&
         String(closedStopIds) === closedStop.id
       ) {
-        return addTemporaryStop(editor, { closedStop, scope }, shape);
+        const temporaryStops = await findTemporaryStops(editor, shape);
+        return { closedStop, scope: { ...scope, temporaryStops } };
       }
     }
   }
