@@ -120,6 +120,17 @@ captureState('stop-no-arrivals', async ({ page, apiBaseUrl, selectText }) => {
   await expect(page.getByText(selectText('No arrivals', 'Sin llegadas'))).toBeVisible();
 });
 
+captureState('stop-cache-expired', async ({ page, devControls, selectText }) => {
+  await page.goto('/stops/4512');
+  await expect(page.getByRole('button', LINE_120_ROW)).toBeVisible();
+  await devControls.setNetworkMode('unreachable');
+  await page.clock.setSystemTime(Date.now() + 6 * 3_600_000);
+  await page.getByText(selectText('Retry', 'Reintentar')).click();
+  await expect(
+    page.getByText(selectText('No current times', 'Sin horarios actuales')),
+  ).toBeVisible();
+});
+
 captureState('stop-unknown', async ({ page, selectText }) => {
   await page.goto('/stops/99999');
   await expect(page.getByText(selectText('Stop not found', 'Parada no encontrada'))).toBeVisible();

@@ -6,12 +6,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAppCore } from '../app-core';
-import { AppText } from './app-text';
-import { LineBadge } from './line-badge';
-import { ListRow } from './list-row';
 import { useFormatters } from '../i18n/use-formatters';
 import { getStopHref } from '../navigation/hrefs';
 import { SPACING } from '../theme/tokens';
+import { AppText } from './app-text';
+import { LineBadge } from './line-badge';
+import { ListRow } from './list-row';
 
 const MAX_BADGE_COUNT = 6;
 

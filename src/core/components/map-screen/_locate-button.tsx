@@ -19,7 +19,7 @@ export function LocateButton({
   if (permission === 'denied') return null;
 
   async function locateRider(): Promise<void> {
-    if ((await requestPermission()) !== 'granted') return;
+    if (permission !== 'granted' && (await requestPermission()) !== 'granted') return;
     const point = location ?? (await locationService.getCurrentLocation());
     updateLocation(point);
     if (point) onLocate(point);

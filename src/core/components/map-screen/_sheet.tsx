@@ -48,16 +48,18 @@ export function Sheet({ header, onHeaderLayout, children, ...position }: SheetPr
   return (
     <SheetDragContext value={drag}>
       <Animated.View style={heightStyle}>
-        <DragArea style={styles.handleArea}>
-          <Touchable
-            label={t(isExpanded ? 'common.map.collapseSheet' : 'common.map.expandSheet')}
-            aria-expanded={isExpanded}
-            onPress={() => onDetentChange(detent === 'resting' ? 'expanded' : 'resting')}
-            style={styles.handleButton}
-          >
-            <View style={[styles.handle, { backgroundColor: colors.divider }]} />
-          </Touchable>
-        </DragArea>
+        <View style={styles.handleArea}>
+          <DragArea>
+            <Touchable
+              label={t(isExpanded ? 'common.map.collapseSheet' : 'common.map.expandSheet')}
+              aria-expanded={isExpanded}
+              onPress={() => onDetentChange(detent === 'resting' ? 'expanded' : 'resting')}
+              style={styles.handleButton}
+            >
+              <View style={[styles.handle, { backgroundColor: colors.divider }]} />
+            </Touchable>
+          </DragArea>
+        </View>
         <SheetSurface>
           <DragArea onLayout={onHeaderLayout} style={styles.header}>
             {header}

@@ -4,9 +4,6 @@ import { GestureDetector, ScrollView, usePanGesture } from 'react-native-gesture
 
 import { DRAG_THRESHOLD, useEnclosingSheetDrag } from './use-sheet-drag';
 
-/** An offset that no touch reaches. */
-const UNREACHABLE_OFFSET = 10_000;
-
 /**
  * The scroll view of a sheet's body; a FlashList takes it as `renderScrollComponent`. While the content
  * is at its top, a drag moves the sheet, except that an upward drag scrolls an expanded sheet.
@@ -18,8 +15,8 @@ export function SheetScrollView({ onScroll, ...scrollViewProps }: ScrollViewProp
     onUpdate,
     onDeactivate,
     enabled: isAtTop,
-    activeOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    failOffsetY: isExpanded ? 1 - DRAG_THRESHOLD : -UNREACHABLE_OFFSET,
+    activeOffsetY: isExpanded ? DRAG_THRESHOLD : [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    failOffsetY: isExpanded ? -DRAG_THRESHOLD : undefined,
   });
 
   return (

@@ -113,6 +113,7 @@ export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
           </>
         )}
       </QueryContent>
+      {query.isLoadingError && <StopActions stop={stop} />}
     </MapScreen>
   );
 }

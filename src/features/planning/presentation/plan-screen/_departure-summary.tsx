@@ -7,9 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
 import { AppText } from '@/core/components/app-text';
+import { useDisplayMetrics } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
+import { TEXT_VARIANTS } from '@/core/theme/typography';
 import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
 
 import { formatBikePathShare } from '../../data/itinerary-messages';
@@ -25,6 +27,7 @@ function SummaryText({ children }: PropsWithChildren): ReactNode {
 function BusDeparture({ leg }: { readonly leg: Leg }): ReactNode {
   const { t, formatDuration, formatClockTime } = useFormatters();
   const { colors } = useTheme();
+  const lineHeight = TEXT_VARIANTS.secondary.lineHeight * useDisplayMetrics().fontScale;
   const minutes = differenceInMinutes(leg.start, useNow(), { roundingMethod: 'ceil' });
   const stopText = t('planning.fromStop', { stop: leg.from.name });
   if (!leg.realtime || minutes < 0 || minutes >= 60)
@@ -32,7 +35,9 @@ function BusDeparture({ leg }: { readonly leg: Leg }): ReactNode {
 
   return (
     <View style={styles.realtimeRow}>
-      <Radio size={ICON_SIZES.inline} color={colors.primary} style={styles.realtimeIcon} />
+      <View style={[styles.realtimeIcon, { height: lineHeight }]}>
+        <Radio size={ICON_SIZES.inline} color={colors.primary} />
+      </View>
       <SummaryText>
         <AppText variant="secondary" weight="semibold" color="primary">
           {minutes === 0
@@ -78,5 +83,5 @@ export function DepartureSummary({
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   realtimeRow: { flexDirection: 'row', gap: SPACING.xs },
-  realtimeIcon: { flexShrink: 0, marginTop: 3 },
+  realtimeIcon: { justifyContent: 'center' },
 });
