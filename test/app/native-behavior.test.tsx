@@ -162,6 +162,20 @@ describe('the sheet', () => {
   });
 });
 
+test.each(['/arrivals', '/settings'])(
+  'each control of %s has a hint that names no gesture',
+  async (path) => {
+    await renderApp(path);
+
+    const hints = screen.root
+      .queryAll(({ props }) => props.onClick || props.onChangeText)
+      .map(({ props }) => props.accessibilityHint);
+
+    expect(hints).not.toHaveLength(0);
+    expect(hints.filter((hint) => !hint || /double tap/i.test(hint))).toEqual([]);
+  },
+);
+
 testOnAndroid('a unit beside a large number sets no line height of its own', async () => {
   await renderApp('/stops/4512');
 

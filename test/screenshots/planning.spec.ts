@@ -79,7 +79,9 @@ captureState('plan-results-cut', async ({ page, apiBaseUrl, selectText }) => {
     await route.fulfill({ json: plan });
   });
   await planTrip(page, '/plan?mode=bus');
-  await page.getByText(selectText('is cut', 'está cortada')).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: /^(Line|La línea) \w+ (is cut|está cortada)/ })
+    .scrollIntoViewIfNeeded();
 });
 
 captureState('plan-loading', async ({ page, apiBaseUrl }) => {

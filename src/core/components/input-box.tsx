@@ -1,4 +1,5 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Platform,
   StyleSheet,
@@ -11,6 +12,7 @@ import {
 import { useTheme } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 import { TEXT_VARIANTS } from '../theme/typography';
+import { InteractionPreferencesContext } from './interaction-preferences';
 
 /** Hexadecimal alpha. iOS makes the selection translucent itself; Android would hide the text under it. */
 const SELECTION_ALPHA = Platform.OS === 'android' ? '4D' : '';
@@ -37,6 +39,8 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps): ReactNode {
   const { colors, colorScheme } = useTheme();
+  const { t } = useTranslation();
+  const { hasAccessibilityHints } = use(InteractionPreferencesContext);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.divider;
   const boxStyle = {
@@ -50,6 +54,7 @@ export function InputBox({
       {leading}
       <TextInput
         aria-label={label}
+        accessibilityHint={hasAccessibilityHints ? t('common.hints.type') : undefined}
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.primary + SELECTION_ALPHA}

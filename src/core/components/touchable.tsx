@@ -1,4 +1,5 @@
 import { type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAppCore } from '../app-core';
@@ -7,15 +8,23 @@ import { InteractionPreferencesContext } from './interaction-preferences';
 const PRESSED_OPACITY = 0.6;
 const DISABLED_OPACITY = 0.45;
 
+const DEFAULT_HINT_KEYS = {
+  button: 'common.hints.activate',
+  link: 'common.hints.activate',
+  switch: 'common.hints.toggle',
+  checkbox: 'common.hints.toggle',
+  radio: 'common.hints.select',
+} as const;
+
 export interface TouchableProps extends Omit<
   PressableProps,
   'children' | 'onPress' | 'role' | 'style'
 > {
   /** The sentence that a screen reader reads for the whole control. */
   readonly label: string;
-  /** The result of a press, read while accessibility hints are on. The screen reader names the gesture itself. */
+  /** Names the result of a press; the screen reader names the gesture. Each role has a default. */
   readonly hint?: string;
-  readonly role?: 'button' | 'link' | 'switch' | 'checkbox' | 'radio';
+  readonly role?: keyof typeof DEFAULT_HINT_KEYS;
   readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
@@ -30,6 +39,7 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps): ReactNode {
+  const { t } = useTranslation();
   const { hapticsService } = useAppCore();
   const { hasAccessibilityHints, hasHapticFeedback } = use(InteractionPreferencesContext);
 
@@ -42,7 +52,7 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
-      accessibilityHint={hasAccessibilityHints ? hint : undefined}
+      accessibilityHint={hasAccessibilityHints ? (hint ?? t(DEFAULT_HINT_KEYS[role])) : undefined}
       onPress={handlePress}
       style={({ pressed }) => [
         style,

@@ -38,4 +38,10 @@ export const common = {
     credit: '© OpenStreetMap',
     legend: 'Map legend: {{items}}',
   },
+  hints: {
+    activate: 'Performs this action',
+    toggle: 'Turns this on or off',
+    select: 'Selects this option',
+    type: 'Accepts typed text',
+  },
 };

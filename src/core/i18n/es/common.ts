@@ -40,4 +40,10 @@ export const common: typeof english = {
     credit: '© OpenStreetMap',
     legend: 'Referencias del mapa: {{items}}',
   },
+  hints: {
+    activate: 'Realiza esta acción',
+    toggle: 'Activa o desactiva esta opción',
+    select: 'Selecciona esta opción',
+    type: 'Permite escribir texto',
+  },
 };
