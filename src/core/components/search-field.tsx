@@ -43,6 +43,8 @@ export function SearchField(inputProps: SearchFieldProps): ReactNode {
         icon={Mic}
         variant={isListening ? 'primary' : 'muted'}
         label={t('voice.search.label')}
+        // A screen reader would read a hint into the microphone.
+        hint=""
         onPress={toggleListening}
       />
     ) : (

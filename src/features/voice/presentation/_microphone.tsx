@@ -77,6 +77,7 @@ export function Microphone(): ReactNode {
           {!isTyping && <Ring size={(ringSize + buttonSize) / 2} isPulsing={isListening} />}
           <Touchable
             label={t('voice.microphone')}
+            hint=""
             onPress={isListening ? stopListening : startListening}
             style={[styles.circle, { width: buttonSize, height: buttonSize, backgroundColor }]}
           >
