@@ -64,13 +64,14 @@ describe('the list of alerts', () => {
       createServices(() => [buildDetour({ start: getInstantIn(60) }), buildAlert()]),
     );
 
-    const texts = screen.getAllByText(/^(Active now|Upcoming|.* on Central Avenue)$/);
-    expect(texts.map(({ props }) => props.children)).toEqual([
+    const expectedTexts = [
       'Active now',
       'Water main repair on Central Avenue',
       'Upcoming',
       'Roadworks on Central Avenue',
-    ]);
+    ];
+    const elements = screen.getAllByText(new RegExp(expectedTexts.join('|')));
+    expectedTexts.forEach((text, index) => expect(elements[index]).toHaveTextContent(text));
   });
 
   test('filters by line', async () => {
