@@ -9,7 +9,6 @@ export const PERMISSION_NAMES = [
   'camera',
   'microphone',
 ] as const;
-export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
 const permissionEntrySchema = z.tuple([
   z.enum(PERMISSION_NAMES),
