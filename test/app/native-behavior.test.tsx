@@ -169,6 +169,8 @@ test.each(['/arrivals', '/settings'])(
 
     const hints = screen.root
       .queryAll(({ props }) => props.onClick || props.onChangeText)
+      // The microphone would record its own hint.
+      .filter(({ props }) => props.accessibilityLabel !== 'Search by voice')
       .map(({ props }) => props.accessibilityHint);
 
     expect(hints).not.toHaveLength(0);
