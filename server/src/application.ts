@@ -64,6 +64,7 @@ async function registerTransitFeatures(
     database,
     placeIndex,
     feedUrl: configuration.alertsUrl,
+    feedHeaders: realtimeHeaders,
   });
 
   registerArrivalRoutes(server, { timetable, getRealtime, getAlerts });

@@ -55,3 +55,27 @@ test('plans come from the schedule while every feed fails', async () => {
 test('/health names a feed that hangs', async () => {
   assert.match(await waitForFeedError('trip-updates'), /^timeout after/);
 });
+
+test('GTFS_RT_HEADER is sent to the three realtime feeds and not to GBFS', async () => {
+  const keysByPath = new Map<unknown, unknown>();
+  const url = await startFeedServer((request, response) => {
+    keysByPath.set(request.url, request.headers['x-api-key']);
+    response.end();
+  });
+
+  await startReplica({
+    GTFS_RT_HEADER: 'x-api-key: key',
+    GTFS_RT_TRIP_UPDATES_URL: `${url}/updates`,
+    GTFS_RT_VEHICLE_POSITIONS_URL: `${url}/vehicles`,
+    GTFS_RT_ALERTS_URL: `${url}/alerts`,
+    GBFS_URL: `${url}/gbfs`,
+  });
+  await waitUntil(() => keysByPath.size === 4);
+
+  assert.deepEqual(Object.fromEntries(keysByPath), {
+    '/updates': 'key',
+    '/vehicles': 'key',
+    '/alerts': 'key',
+    '/gbfs': undefined,
+  });
+});

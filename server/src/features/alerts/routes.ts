@@ -7,6 +7,7 @@ import {
 } from '@ochava/contract';
 
 import type { Queryable } from '../../core/database/database.ts';
+import type { FeedHeaders } from '../../core/feed-download.ts';
 import { type FeedPoller, startFeedPoller } from '../../core/feed-poller.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import { startPeriodicTask } from '../../core/periodic-task.ts';
@@ -33,6 +34,7 @@ interface AlertDependencies {
   readonly placeIndex: PlaceIndex;
   /** The GTFS-Realtime alerts feed. */
   readonly feedUrl?: string;
+  readonly feedHeaders?: FeedHeaders;
 }
 
 interface AlertService {
@@ -43,12 +45,13 @@ interface AlertService {
 }
 
 function startAlertFeed(
-  url: string,
+  { url, headers }: { readonly url: string; readonly headers?: FeedHeaders },
   network: TransitNetwork,
   store: AlertStore,
 ): FeedPoller<Alert[]> {
   return startFeedPoller({
     name: 'alerts',
+    headers,
     intervalMs: FEED_POLL_INTERVAL_MS,
     load: async (download) => convertFeedAlerts(decodeFeedMessage(await download(url)), network),
     onValue: (alerts) => store.setFeedAlerts(alerts),
@@ -60,7 +63,7 @@ export async function registerAlertRoutes(
   server: HttpServer,
   dependencies: AlertDependencies,
 ): Promise<AlertService> {
-  const { database, city, streetGraph, placeIndex, feedUrl } = dependencies;
+  const { database, city, streetGraph, placeIndex, feedUrl, feedHeaders } = dependencies;
   const network = new TransitNetwork(dependencies);
   const geography = { network, streetRouter: new StreetRouter(streetGraph), placeIndex };
   const store = new AlertStore({ database, geography, timeZone: city.timeZone });
@@ -90,6 +93,8 @@ export async function registerAlertRoutes(
 
   return {
     getAlerts: () => store.getResponse().alerts,
-    alertFeed: feedUrl ? startAlertFeed(feedUrl, network, store) : undefined,
+    alertFeed: feedUrl
+      ? startAlertFeed({ url: feedUrl, headers: feedHeaders }, network, store)
+      : undefined,
   };
 }
