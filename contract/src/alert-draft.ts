@@ -3,23 +3,7 @@ import { z } from 'zod';
 import { alertSchema } from './alerts.ts';
 import { coordinateSchema, pointSchema } from './geo.ts';
 import { directionIdSchema } from './lines.ts';
-import { idSchema, instantSchema, languageSchema } from './primitives.ts';
-
-/** In the order of `Date.getDay`. */
-export const ALERT_WEEKDAYS = [
-  'sunday',
-  'monday',
-  'tuesday',
-  'wednesday',
-  'thursday',
-  'friday',
-  'saturday',
-] as const;
-
-const editorInstantSchema = instantSchema.refine(
-  (instant) => /^(19|2)/.test(instant),
-  'must have a year from 1900 to 2999',
-);
+import { editorInstantSchema, idSchema, languageSchema, WEEKDAYS } from './primitives.ts';
 
 /** Half of a surrogate pair, which a truncated paste leaves, is not valid in PostgreSQL's JSON. */
 const textSchema = z
@@ -37,10 +21,10 @@ const alertTextSchema = z.object({
 
 const recurrenceSchema = z.strictObject({
   weekdays: z
-    .array(z.enum(ALERT_WEEKDAYS))
+    .array(z.enum(WEEKDAYS))
     .min(1)
     .max(7)
-    .default([...ALERT_WEEKDAYS]),
+    .default([...WEEKDAYS]),
   startTime: clockTimeSchema,
   endTime: clockTimeSchema.describe('On the next day if it is not after `startTime`'),
 });

@@ -12,7 +12,7 @@ export const cardNumberSchema = z
   .regex(/^\d{16}$/, 'must have exactly 16 digits');
 
 /** Accepts dots and spaces; yields the digits. */
-export const idNumberSchema = z
+const idNumberSchema = z
   .string()
   .max(32)
   .overwrite((text) => text.replace(/[\s.]/g, ''))

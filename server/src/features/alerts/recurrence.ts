@@ -1,9 +1,9 @@
 import {
   type ActivePeriod,
-  ALERT_WEEKDAYS,
   type AlertRecurrence,
   fromWallClock,
   toWallClock,
+  WEEKDAYS,
 } from '@ochava/contract';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
@@ -32,7 +32,7 @@ export function expandRecurrence(
     (_, day) => firstMidnightMs + day * millisecondsInDay,
   )
     .filter((midnightMs) => {
-      const weekday = ALERT_WEEKDAYS[new Date(midnightMs).getUTCDay()];
+      const weekday = WEEKDAYS[new Date(midnightMs).getUTCDay()];
       return weekday && weekdays.includes(weekday);
     })
     .map((midnightMs) => ({
