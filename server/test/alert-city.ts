@@ -1,13 +1,9 @@
 import { calculateBounds, type Line, type Stop, toPoint } from '@ochava/contract';
 
-import {
-  createTestElement,
-  importTestElements,
-  offsetCoordinate,
-} from '../src/city/osm/osm-fixtures.ts';
 import { TransitNetwork } from '../src/features/alerts/transit-network.ts';
 import { PlaceIndex } from '../src/features/places/place-index.ts';
 import { StreetRouter } from '../src/routing/street/street-router.ts';
+import { createTestElement, importTestElements, offsetCoordinate } from './osm-fixtures.ts';
 
 /** From west to east, 100 m apart, starting at 0. */
 const AVENUE_NAMES = [

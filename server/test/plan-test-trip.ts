@@ -12,12 +12,6 @@ import {
   WEEKDAYS,
 } from '@ochava/contract';
 
-import {
-  buildTestStreetGraph,
-  createTestElement,
-  offsetCoordinate,
-  type TestElement,
-} from '../src/city/osm/osm-fixtures.ts';
 import type { Tariff } from '../src/features/planning/fare.ts';
 import {
   createTripPlanner,
@@ -28,6 +22,12 @@ import { StreetRouter } from '../src/routing/street/street-router.ts';
 import { findFootpaths } from '../src/routing/transit/find-footpaths.ts';
 import { toClockTime, toInstant } from './build-disruption.ts';
 import { buildTimetable } from './build-timetable.ts';
+import {
+  buildTestStreetGraph,
+  createTestElement,
+  offsetCoordinate,
+  type TestElement,
+} from './osm-fixtures.ts';
 
 const BLOCK_LENGTH_M = 200;
 const RESIDENTIAL = { highway: 'residential' };

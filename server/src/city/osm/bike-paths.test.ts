@@ -3,7 +3,11 @@ import { test } from 'node:test';
 
 import { METERS_PER_LATITUDE_DEGREE } from '@ochava/contract';
 
-import { createTestElement, importTestElements, type TestElement } from './osm-fixtures.ts';
+import {
+  createTestElement,
+  importTestElements,
+  type TestElement,
+} from '../../../test/osm-fixtures.ts';
 
 const GREENWAY = { highway: 'cycleway', name: 'Greenway' };
 const ONE_WAY_LANE = { highway: 'primary', name: 'Main', oneway: 'yes', cycleway: 'lane' };

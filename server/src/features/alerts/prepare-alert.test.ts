@@ -9,7 +9,7 @@ import {
 } from '@ochava/contract';
 
 import { ALERT_GEOGRAPHY } from '../../../test/alert-city.ts';
-import { createTestElement } from '../../city/osm/osm-fixtures.ts';
+import { createTestElement } from '../../../test/osm-fixtures.ts';
 import { prepareAlert } from './prepare-alert.ts';
 
 const parsePath = (positions: string) => [...createTestElement(positions, {}).coordinates];

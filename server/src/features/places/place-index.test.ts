@@ -4,12 +4,12 @@ import { test } from 'node:test';
 import { METERS_PER_LATITUDE_DEGREE, type Place, placeSchema, toPoint } from '@ochava/contract';
 import * as fc from 'fast-check';
 
-import { createTestHttpServer } from '../../../test/test-http-server.ts';
 import {
   createTestElement,
   importTestElements,
   offsetCoordinate,
-} from '../../city/osm/osm-fixtures.ts';
+} from '../../../test/osm-fixtures.ts';
+import { createTestHttpServer } from '../../../test/test-http-server.ts';
 import { PlaceIndex } from './place-index.ts';
 import { registerPlaceRoutes } from './routes.ts';
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { buildDisruption, toInstant } from '../../../test/build-disruption.ts';
+import { createTestElement } from '../../../test/osm-fixtures.ts';
 import { createPoint, createTestPlanner, formatItineraries } from '../../../test/plan-test-trip.ts';
-import { createTestElement } from '../../city/osm/osm-fixtures.ts';
 
 describe('cuts', () => {
   const cut = buildDisruption('cut', { lineId: '120' });

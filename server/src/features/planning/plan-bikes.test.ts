@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { toInstant } from '../../../test/build-disruption.ts';
+import { createTestElement } from '../../../test/osm-fixtures.ts';
 import {
   buildStation,
   createPoint,
   createTestPlanner,
   formatItineraries,
 } from '../../../test/plan-test-trip.ts';
-import { createTestElement } from '../../city/osm/osm-fixtures.ts';
 
 const LINES = { 120: 'A 08:05, E 08:19' };
 

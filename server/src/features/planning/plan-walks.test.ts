@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import { createTestElement } from '../../../test/osm-fixtures.ts';
 import { createPoint, createTestPlanner, formatItineraries } from '../../../test/plan-test-trip.ts';
-import { createTestElement } from '../../city/osm/osm-fixtures.ts';
 
 const createStreet = (positions) => createTestElement(positions, { highway: 'residential' });
 

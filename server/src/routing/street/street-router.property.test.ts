@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { createPolyline, toPoint } from '@ochava/contract';
 import * as fc from 'fast-check';
 
-import { buildTestStreetGraph, offsetCoordinate } from '../../city/osm/osm-fixtures.ts';
+import { buildTestStreetGraph, offsetCoordinate } from '../../../test/osm-fixtures.ts';
 import { StreetRouter } from './street-router.ts';
 
 const GRID_SIZE = 5;
@@ -39,8 +39,9 @@ function findReferenceDistanceM(grid: { oneway: string }[], fromNode: number, to
       const { oneway } = grid[index];
       const isLegal = (start === node && oneway !== '-1') || (end === node && oneway !== 'yes');
       const neighbor = start === node ? end : start;
-      if (isLegal && !distancesM.has(neighbor))
+      if (isLegal && !distancesM.has(neighbor)) {
         distancesM.set(neighbor, distanceM + BLOCK_LENGTH_M);
+      }
     });
   }
   return distancesM.get(toNode);

@@ -8,7 +8,7 @@ import {
   createTestElement,
   offsetCoordinate,
   type TestElement,
-} from '../../city/osm/osm-fixtures.ts';
+} from '../../../test/osm-fixtures.ts';
 import type { StreetProfile } from './street-profiles.ts';
 import type { StreetRoute } from './street-route.ts';
 import { StreetRouter } from './street-router.ts';
