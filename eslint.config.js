@@ -71,6 +71,22 @@ export default defineConfig([
     },
   },
   {
+    files: [
+      '{contract,server,scripts,ocr-page}/**/*.test.ts',
+      'dev/{cli,demo-city,seed,simulator}/**/*.test.ts',
+    ],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'Program > ExpressionStatement > CallExpression[callee.name=/^(before|after)Each$/]',
+          message: 'All Node test files share one process; put this hook inside a describe block.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/features/*/domain/**'],
     ignores: TEST_FILES,
     rules: {

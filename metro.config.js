@@ -1,4 +1,4 @@
-import { getDefaultConfig } from 'expo/metro-config.js';
+import { getDefaultConfig } from 'expo/metro-config';
 
 const config = getDefaultConfig(import.meta.dirname);
 config.resolver.assetExts.push('pmtiles', 'pbf');
