@@ -1,10 +1,14 @@
-import { type Alert, type Arrival, arrivalsResponseSchema } from '@ochava/contract';
+import { type Alert, type Arrival, arrivalsResponseSchema, type StopTime } from '@ochava/contract';
 
 import type { HttpServer } from '../src/core/http-server.ts';
 import { registerArrivalRoutes } from '../src/features/arrivals/routes.ts';
 import type { Timetable } from '../src/routing/timetable.ts';
 import { RealtimeSnapshot } from '../src/routing/timetable-realtime.ts';
+import { buildTimetable } from './build-timetable.ts';
+import { type FeedEntity, resolveTestMessage } from './realtime-messages.ts';
 import { createTestHttpServer } from './test-http-server.ts';
+
+export const FRIDAY_08_00_MS = Date.parse('2026-06-05T08:00Z');
 
 interface LiveData {
   readonly realtime?: RealtimeSnapshot;
@@ -37,4 +41,36 @@ export async function createArrivalsClient(
       return arrivalsResponseSchema.parse(response.json()).arrivals;
     },
   };
+}
+
+/** A client for `lines` that run on Fridays, with `entities` polled at `FRIDAY_08_00_MS`. */
+export function createFridayClient(
+  lines: Parameters<typeof buildTimetable>[0],
+  entities: FeedEntity[] = [],
+  alerts: Alert[] = [],
+) {
+  const timetable = buildTimetable(lines, ['friday']);
+  return createArrivalsClient(timetable, {
+    realtime: resolveTestMessage(timetable, entities, FRIDAY_08_00_MS),
+    alerts,
+  });
+}
+
+export function createDelay(
+  tripId: string,
+  stopSequence: number,
+  delayMinutes: number,
+): FeedEntity {
+  return {
+    tripUpdate: {
+      trip: { tripId },
+      stopTimeUpdate: [{ stopSequence, arrival: { delay: delayMinutes * 60 } }],
+    },
+  };
+}
+
+export function listTimes(stopTimes: readonly StopTime[]) {
+  return stopTimes.map(
+    ({ arrivalTime, realtime }) => arrivalTime.slice(11, 16) + (realtime ? ' realtime' : ''),
+  );
 }

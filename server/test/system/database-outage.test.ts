@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { PassThrough } from 'node:stream';
-import { beforeEach, test } from 'node:test';
+import { beforeEach, describe, test } from 'node:test';
 
 import { createCardCsv, waitForUncommittedCards } from '../card-test-server.ts';
 import { createAuthorizationHeaders } from '../test-database.ts';
@@ -22,80 +22,84 @@ const alert = (
   await server.inject().post('/admin/alerts').headers(editorHeaders).body(CUT_DRAFT)
 ).json();
 
-beforeEach(() => proxy.setState('disconnected'));
-
 async function restoreDatabase() {
   proxy.setState('forwarding');
   await waitUntil(async () => (await server.inject('/health')).json().database === 'up');
 }
 
-test('arrivals continue', async () => {
-  assert.equal((await server.inject(ARRIVALS_URL)).json().arrivals[0].tripId, 'T');
-});
+describe('during a database outage', () => {
+  beforeEach(() => proxy.setState('disconnected'));
 
-test('plans continue', async () => {
-  const response = await server.inject().post('/plan').body(PLAN_REQUEST);
+  test('arrivals continue', async () => {
+    assert.equal((await server.inject(ARRIVALS_URL)).json().arrivals[0].tripId, 'T');
+  });
 
-  assert.partialDeepStrictEqual(response.json().itineraries, [{ legs: [{ tripId: 'T' }] }]);
-});
+  test('plans continue', async () => {
+    const response = await server.inject().post('/plan').body(PLAN_REQUEST);
 
-test('the last alerts stay', async () => {
-  assert.partialDeepStrictEqual((await server.inject('/alerts')).json().alerts, [{ id: alert.id }]);
-});
+    assert.partialDeepStrictEqual(response.json().itineraries, [{ legs: [{ tripId: 'T' }] }]);
+  });
 
-test('calls that need the database get a 503', async () => {
-  const responses = await Promise.all([
-    server.inject().get('/news'),
-    server.inject().get('/tours'),
-    server.inject().post('/cards/balance').body({ number: '1234567890123456' }),
-    server.inject().post('/cards/lookup').body({ idNumber: '1234567' }),
-    server.inject().post('/taxi').body(createTaxiOrder()),
-    server.inject().post('/admin/alerts').headers(editorHeaders).body(CUT_DRAFT),
-  ]);
+  test('the last alerts stay', async () => {
+    assert.partialDeepStrictEqual((await server.inject('/alerts')).json().alerts, [
+      { id: alert.id },
+    ]);
+  });
 
-  for (const response of responses) {
-    assert.deepEqual([response.statusCode, response.json().code], [503, 'database_unavailable']);
-  }
-});
+  test('calls that need the database get a 503', async () => {
+    const responses = await Promise.all([
+      server.inject().get('/news'),
+      server.inject().get('/tours'),
+      server.inject().post('/cards/balance').body({ number: '1234567890123456' }),
+      server.inject().post('/cards/lookup').body({ idNumber: '1234567' }),
+      server.inject().post('/taxi').body(createTaxiOrder()),
+      server.inject().post('/admin/alerts').headers(editorHeaders).body(CUT_DRAFT),
+    ]);
 
-test('/health reports the database as down', async () => {
-  const health = (await server.inject('/health')).json();
+    for (const response of responses) {
+      assert.deepEqual([response.statusCode, response.json().code], [503, 'database_unavailable']);
+    }
+  });
 
-  assert.partialDeepStrictEqual(health, { status: 'degraded', database: 'down' });
-});
+  test('/health reports the database as down', async () => {
+    const health = (await server.inject('/health')).json();
 
-test('the server recovers by itself', async () => {
-  assert.equal((await server.inject('/news')).statusCode, 503);
+    assert.partialDeepStrictEqual(health, { status: 'degraded', database: 'down' });
+  });
 
-  await restoreDatabase();
+  test('the server recovers by itself', async () => {
+    assert.equal((await server.inject('/news')).statusCode, 503);
 
-  assert.equal((await server.inject('/news')).statusCode, 200);
-});
+    await restoreDatabase();
 
-test('a database that stops answering times out into a 503', async () => {
-  await restoreDatabase();
-  proxy.setState('stalled');
+    assert.equal((await server.inject('/news')).statusCode, 200);
+  });
 
-  // More requests than the pool has connections: some query, some connect and some queue.
-  const responses = await Promise.all(Array.from({ length: 15 }, () => server.inject('/news')));
+  test('a database that stops answering times out into a 503', async () => {
+    await restoreDatabase();
+    proxy.setState('stalled');
 
-  assert.deepEqual(new Set(responses.map(({ statusCode }) => statusCode)), new Set([503]));
-});
+    // More requests than the pool has connections: some query, some connect and some queue.
+    const responses = await Promise.all(Array.from({ length: 15 }, () => server.inject('/news')));
 
-test('an outage during an upload gets a 503 and stores nothing', async () => {
-  await restoreDatabase();
-  const headers = {
-    ...(await createAuthorizationHeaders(database, 'fare-system')),
-    'content-type': 'text/csv',
-  };
-  const body = new PassThrough();
-  body.write(createCardCsv(5000));
-  const upload = server.inject().put('/admin/cards').headers(headers).body(body).end();
-  await waitForUncommittedCards(database);
+    assert.deepEqual(new Set(responses.map(({ statusCode }) => statusCode)), new Set([503]));
+  });
 
-  proxy.setState('disconnected');
-  body.end();
+  test('an outage during an upload gets a 503 and stores nothing', async () => {
+    await restoreDatabase();
+    const headers = {
+      ...(await createAuthorizationHeaders(database, 'fare-system')),
+      'content-type': 'text/csv',
+    };
+    const body = new PassThrough();
+    body.write(createCardCsv(5000));
+    const upload = server.inject().put('/admin/cards').headers(headers).body(body).end();
+    await waitForUncommittedCards(database);
 
-  assert.equal((await upload).statusCode, 503);
-  assert.deepEqual(await database.selectFrom('cards').selectAll().execute(), []);
+    proxy.setState('disconnected');
+    body.end();
+
+    assert.equal((await upload).statusCode, 503);
+    assert.deepEqual(await database.selectFrom('cards').selectAll().execute(), []);
+  });
 });

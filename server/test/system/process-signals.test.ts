@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { PassThrough } from 'node:stream';
-import { beforeEach, test } from 'node:test';
+import { beforeEach, describe, test } from 'node:test';
 
 import { createCardCsv, waitForUncommittedCards } from '../card-test-server.ts';
 import { createAuthorizationHeaders } from '../test-database.ts';
@@ -10,8 +10,6 @@ import { createTestDeployment } from './test-deployment.ts';
 const { database, startServerProcess } = await createTestDeployment();
 const editorHeaders = await createAuthorizationHeaders(database, 'editor');
 const fareSystemHeaders = await createAuthorizationHeaders(database, 'fare-system');
-
-beforeEach(() => database.deleteFrom('cards').execute());
 
 /** Resolves while the server is in the middle of an upload, which lasts until `body` ends. */
 async function startUpload(url: string) {
@@ -40,43 +38,47 @@ async function publishUntilDisconnected(url: string, acknowledgedIds: string[]) 
   }
 }
 
-test('SIGKILL loses no acknowledged write', async () => {
-  const { child, url } = await startServerProcess();
-  const acknowledgedIds: string[] = [];
-  const writers = Promise.allSettled(
-    [1, 2, 3, 4].map(() => publishUntilDisconnected(url, acknowledgedIds)),
-  );
-  await waitUntil(() => acknowledgedIds.length >= 20);
+describe('process signals', () => {
+  beforeEach(() => database.deleteFrom('cards').execute());
 
-  child.kill('SIGKILL');
-  await writers;
+  test('SIGKILL loses no acknowledged write', async () => {
+    const { child, url } = await startServerProcess();
+    const acknowledgedIds: string[] = [];
+    const writers = Promise.allSettled(
+      [1, 2, 3, 4].map(() => publishUntilDisconnected(url, acknowledgedIds)),
+    );
+    await waitUntil(() => acknowledgedIds.length >= 20);
 
-  const storedRows = await database
-    .selectFrom('news')
-    .select('id')
-    .where('id', 'in', acknowledgedIds)
-    .execute();
-  assert.equal(storedRows.length, acknowledgedIds.length);
-});
+    child.kill('SIGKILL');
+    await writers;
 
-test('SIGKILL during an upload stores no part of it', async () => {
-  const { child, url } = await startServerProcess();
-  const { outcome } = await startUpload(url);
+    const storedRows = await database
+      .selectFrom('news')
+      .select('id')
+      .where('id', 'in', acknowledgedIds)
+      .execute();
+    assert.equal(storedRows.length, acknowledgedIds.length);
+  });
 
-  child.kill('SIGKILL');
+  test('SIGKILL during an upload stores no part of it', async () => {
+    const { child, url } = await startServerProcess();
+    const { outcome } = await startUpload(url);
 
-  assert.equal(await outcome, 'disconnected');
-  assert.deepEqual(await database.selectFrom('cards').selectAll().execute(), []);
-});
+    child.kill('SIGKILL');
 
-test('SIGTERM lets a request in progress finish, then exits with 0', async () => {
-  const { child, exit, url, getLog } = await startServerProcess();
-  const { body, outcome } = await startUpload(url);
+    assert.equal(await outcome, 'disconnected');
+    assert.deepEqual(await database.selectFrom('cards').selectAll().execute(), []);
+  });
 
-  child.kill('SIGTERM');
-  await waitUntil(() => getLog().includes('draining requests'));
-  body.end();
+  test('SIGTERM lets a request in progress finish, then exits with 0', async () => {
+    const { child, exit, url, getLog } = await startServerProcess();
+    const { body, outcome } = await startUpload(url);
 
-  assert.deepEqual(await outcome, { rowCount: 5000, appliedRowCount: 5000 });
-  assert.deepEqual(await exit, [0, null]);
+    child.kill('SIGTERM');
+    await waitUntil(() => getLog().includes('draining requests'));
+    body.end();
+
+    assert.deepEqual(await outcome, { rowCount: 5000, appliedRowCount: 5000 });
+    assert.deepEqual(await exit, [0, null]);
+  });
 });

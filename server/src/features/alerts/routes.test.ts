@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, test } from 'node:test';
+import { after, afterEach, describe, test } from 'node:test';
 
 import type { Alert } from '@ochava/contract';
 import bindings from 'gtfs-realtime-bindings';
@@ -40,201 +40,204 @@ async function listRiderAlerts(): Promise<Alert[]> {
   return (await server.inject('/alerts')).json().alerts;
 }
 
-afterEach(async () => {
-  for (const { id } of (await sendRequest('GET', '')).json().alerts)
+describe('alert routes', () => {
+  afterEach(async () => {
+    for (const { id } of (await sendRequest('GET', '')).json().alerts) {
+      await sendRequest('DELETE', `/${id}`);
+    }
+  });
+
+  test("the specification's fields without id publish an alert", async () => {
+    const draft = {
+      ...CUT,
+      lineIds: ['route-120'],
+      body: '<b>Text</b>',
+      start: '2026-01-01T06:00:00-03:00',
+      end: null,
+      detourShape: null,
+    };
+
+    await publishAlert(draft);
+
+    assert.partialDeepStrictEqual(await listRiderAlerts(), [draft]);
+  });
+
+  test('an upcoming alert is listed', async () => {
+    await publishAlert({ ...CUT, start: '2099-01-01T00:00:00Z' });
+
+    assert.equal((await listRiderAlerts()).length, 1);
+  });
+
+  test('a recurrence reaches riders as periods', async () => {
+    await publishAlert({
+      ...CUT,
+      recurrence: { weekdays: ['sunday'], startTime: '09:00', endTime: '11:00' },
+    });
+
+    assert.equal((await listRiderAlerts())[0].activePeriods.length, 6);
+  });
+
+  test('an alert that was read can be sent back with a change', async () => {
+    const { id } = await publishAlert(DETOUR);
+    const alert = (await sendRequest('GET', `/${id}`)).json();
+
+    await sendRequest('PUT', `/${id}`, { ...alert, waypoints: ['Hill & Cedar', 'Hill & Dogwood'] });
+
+    assert.partialDeepStrictEqual(await listRiderAlerts(), [
+      { version: 2, affectedSegments: [{ closedStopIds: ['E250'] }] },
+    ]);
+  });
+
+  test('of two simultaneous edits of one version, one gets 409', async () => {
+    const alert = await publishAlert(CUT);
+
+    const responses = await Promise.all(
+      ['First', 'Second'].map((title) => sendRequest('PUT', `/${alert.id}`, { ...alert, title })),
+    );
+
+    assert.deepEqual(responses.map(({ statusCode }) => statusCode).sort(), [200, 409]);
+  });
+
+  test('an edit without a version is refused', async () => {
+    const { id } = await publishAlert(CUT);
+
+    assert.match((await sendRequest('PUT', `/${id}`, CUT)).json().message, /^version: /);
+  });
+
+  test('a start whose recurrence would pass the year 9999 is refused', async () => {
+    const draft = {
+      ...CUT,
+      start: '9999-12-31T00:00:00Z',
+      recurrence: { startTime: '9:00', endTime: '11:00' },
+    };
+
+    assert.match((await sendRequest('POST', '', draft)).json().message, /^start: /);
+  });
+
+  test('half of a surrogate pair becomes the replacement character', async () => {
+    assert.equal((await publishAlert({ ...CUT, title: 'Storm \ud83c' })).title, 'Storm \ufffd');
+  });
+
+  test('a misspelled field is refused by name', async () => {
+    assert.match(
+      (await sendRequest('POST', '', { ...CUT, stopIds: ['E450'] })).json().message,
+      /stopIds/,
+    );
+  });
+
+  for (const [description, start] of [
+    ['active', undefined],
+    ['upcoming', '2099-01-01T00:00:00Z'],
+  ]) {
+    test(`ending an ${description} alert removes it from the riders' list`, async () => {
+      const { id } = await publishAlert({ ...CUT, start });
+
+      await sendRequest('POST', `/${id}/end`);
+
+      assert.deepEqual(await listRiderAlerts(), []);
+    });
+  }
+
+  test('an edit made before an alert was ended cannot revive it', async () => {
+    const alert = await publishAlert(CUT);
+    await sendRequest('POST', `/${alert.id}/end`);
+
+    assert.equal((await sendRequest('PUT', `/${alert.id}`, alert)).statusCode, 409);
+  });
+
+  test('a deleted alert is not found', async () => {
+    const { id } = await publishAlert(CUT);
     await sendRequest('DELETE', `/${id}`);
-});
 
-test("the specification's fields without id publish an alert", async () => {
-  const draft = {
-    ...CUT,
-    lineIds: ['route-120'],
-    body: '<b>Text</b>',
-    start: '2026-01-01T06:00:00-03:00',
-    end: null,
-    detourShape: null,
-  };
-
-  await publishAlert(draft);
-
-  assert.partialDeepStrictEqual(await listRiderAlerts(), [draft]);
-});
-
-test('an upcoming alert is listed', async () => {
-  await publishAlert({ ...CUT, start: '2099-01-01T00:00:00Z' });
-
-  assert.equal((await listRiderAlerts()).length, 1);
-});
-
-test('a recurrence reaches riders as periods', async () => {
-  await publishAlert({
-    ...CUT,
-    recurrence: { weekdays: ['sunday'], startTime: '09:00', endTime: '11:00' },
+    assert.equal((await sendRequest('GET', `/${id}`)).json().code, 'alert_not_found');
   });
 
-  assert.equal((await listRiderAlerts())[0].activePeriods.length, 6);
-});
+  test('the preview returns each effect as GeoJSON', async () => {
+    const { features } = (await sendRequest('POST', '/preview', DETOUR)).json();
 
-test('an alert that was read can be sent back with a change', async () => {
-  const { id } = await publishAlert(DETOUR);
-  const alert = (await sendRequest('GET', `/${id}`)).json();
-
-  await sendRequest('PUT', `/${id}`, { ...alert, waypoints: ['Hill & Cedar', 'Hill & Dogwood'] });
-
-  assert.partialDeepStrictEqual(await listRiderAlerts(), [
-    { version: 2, affectedSegments: [{ closedStopIds: ['E250'] }] },
-  ]);
-});
-
-test('of two simultaneous edits of one version, one gets 409', async () => {
-  const alert = await publishAlert(CUT);
-
-  const responses = await Promise.all(
-    ['First', 'Second'].map((title) => sendRequest('PUT', `/${alert.id}`, { ...alert, title })),
-  );
-
-  assert.deepEqual(responses.map(({ statusCode }) => statusCode).sort(), [200, 409]);
-});
-
-test('an edit without a version is refused', async () => {
-  const { id } = await publishAlert(CUT);
-
-  assert.match((await sendRequest('PUT', `/${id}`, CUT)).json().message, /^version: /);
-});
-
-test('a start whose recurrence would pass the year 9999 is refused', async () => {
-  const draft = {
-    ...CUT,
-    start: '9999-12-31T00:00:00Z',
-    recurrence: { startTime: '9:00', endTime: '11:00' },
-  };
-
-  assert.match((await sendRequest('POST', '', draft)).json().message, /^start: /);
-});
-
-test('half of a surrogate pair becomes the replacement character', async () => {
-  assert.equal((await publishAlert({ ...CUT, title: 'Storm \ud83c' })).title, 'Storm \ufffd');
-});
-
-test('a misspelled field is refused by name', async () => {
-  assert.match(
-    (await sendRequest('POST', '', { ...CUT, stopIds: ['E450'] })).json().message,
-    /stopIds/,
-  );
-});
-
-for (const [description, start] of [
-  ['active', undefined],
-  ['upcoming', '2099-01-01T00:00:00Z'],
-]) {
-  test(`ending an ${description} alert removes it from the riders' list`, async () => {
-    const { id } = await publishAlert({ ...CUT, start });
-
-    await sendRequest('POST', `/${id}/end`);
-
-    assert.deepEqual(await listRiderAlerts(), []);
+    assert.deepEqual(
+      features.map(({ properties, geometry }) => `${properties.role} ${geometry.type}`),
+      [
+        'affectedSegment LineString',
+        'detour LineString',
+        'closedStop Point',
+        'replacementStop Point',
+      ],
+    );
   });
-}
 
-test('an edit made before an alert was ended cannot revive it', async () => {
-  const alert = await publishAlert(CUT);
-  await sendRequest('POST', `/${alert.id}/end`);
+  test('the preview publishes nothing', async () => {
+    await sendRequest('POST', '/preview', DETOUR);
 
-  assert.equal((await sendRequest('PUT', `/${alert.id}`, alert)).statusCode, 409);
-});
-
-test('a deleted alert is not found', async () => {
-  const { id } = await publishAlert(CUT);
-  await sendRequest('DELETE', `/${id}`);
-
-  assert.equal((await sendRequest('GET', `/${id}`)).json().code, 'alert_not_found');
-});
-
-test('the preview returns each effect as GeoJSON', async () => {
-  const { features } = (await sendRequest('POST', '/preview', DETOUR)).json();
-
-  assert.deepEqual(
-    features.map(({ properties, geometry }) => `${properties.role} ${geometry.type}`),
-    [
-      'affectedSegment LineString',
-      'detour LineString',
-      'closedStop Point',
-      'replacementStop Point',
-    ],
-  );
-});
-
-test('the preview publishes nothing', async () => {
-  await sendRequest('POST', '/preview', DETOUR);
-
-  assert.deepEqual((await sendRequest('GET', '')).json().alerts, []);
-});
-
-test('with two detours on one line, neither sends riders to the stop that the other closes', async () => {
-  await publishAlert(DETOUR);
-  await publishAlert({ ...DETOUR, waypoints: ['Hill & Ginkgo', 'Hill & Hazel'] });
-
-  const segments = getAlerts().flatMap(({ affectedSegments }) => affectedSegments);
-
-  assert.deepEqual(
-    segments.map(({ replacementStops }) => replacementStops[0].stopId),
-    ['E250', 'E250'],
-  );
-});
-
-test('each example of the API reference can be published', async () => {
-  const { paths } = (await server.inject('/docs/json')).json();
-  const { examples } = paths['/admin/alerts'].post.requestBody.content['application/json'];
-
-  for (const { value } of Object.values<{ value: object }>(examples)) await publishAlert(value);
-
-  assert.equal((await listRiderAlerts()).length, 4);
-});
-
-test('an alert survives a restart', async () => {
-  await publishAlert(DETOUR);
-
-  assert.deepEqual((await startReplica()).getAlerts(), getAlerts());
-});
-
-test('after a new timetable, a closed stop follows its number to the new id', async () => {
-  await publishAlert({ ...CUT, closedStopIds: ['1450'] });
-  const renumberedCity = JSON.parse(
-    JSON.stringify({ lines: ALERT_CITY.lines, stops: ALERT_CITY.stops }).replaceAll(
-      'E450',
-      'new-id',
-    ),
-  );
-
-  const [alert] = (await startReplica(renumberedCity)).getAlerts();
-
-  assert.deepEqual(alert.affectedSegments[0].closedStopIds, ['new-id']);
-});
-
-test('an alert whose line a new timetable lacks stays listed', async () => {
-  await publishAlert(CUT);
-
-  assert.equal((await startReplica({ lines: [] })).getAlerts().length, 1);
-});
-
-test("the feed's alerts join the editors' alerts", async () => {
-  const { FeedMessage } = bindings.transit_realtime;
-  const entity = [
-    { id: '7', alert: { effect: 'DETOUR', informedEntity: [{ routeId: 'route-L' }] } },
-  ];
-  const bytes = FeedMessage.encode(
-    FeedMessage.fromObject({ header: { gtfsRealtimeVersion: '2.0' }, entity }),
-  ).finish();
-  const { id } = await publishAlert(CUT);
-
-  const replica = await startReplica({
-    feedUrl: await startFeedServer((_, response) => response.end(bytes)),
+    assert.deepEqual((await sendRequest('GET', '')).json().alerts, []);
   });
-  after(() => replica.alertFeed?.stop());
-  await replica.alertFeed?.firstPoll;
 
-  assert.deepEqual(
-    replica.getAlerts().map((alert) => alert.id),
-    [id, 'feed-7'],
-  );
+  test('with two detours on one line, neither sends riders to the stop that the other closes', async () => {
+    await publishAlert(DETOUR);
+    await publishAlert({ ...DETOUR, waypoints: ['Hill & Ginkgo', 'Hill & Hazel'] });
+
+    const segments = getAlerts().flatMap(({ affectedSegments }) => affectedSegments);
+
+    assert.deepEqual(
+      segments.map(({ replacementStops }) => replacementStops[0].stopId),
+      ['E250', 'E250'],
+    );
+  });
+
+  test('each example of the API reference can be published', async () => {
+    const { paths } = (await server.inject('/docs/json')).json();
+    const { examples } = paths['/admin/alerts'].post.requestBody.content['application/json'];
+
+    for (const { value } of Object.values<{ value: object }>(examples)) await publishAlert(value);
+
+    assert.equal((await listRiderAlerts()).length, 4);
+  });
+
+  test('an alert survives a restart', async () => {
+    await publishAlert(DETOUR);
+
+    assert.deepEqual((await startReplica()).getAlerts(), getAlerts());
+  });
+
+  test('after a new timetable, a closed stop follows its number to the new id', async () => {
+    await publishAlert({ ...CUT, closedStopIds: ['1450'] });
+    const renumberedCity = JSON.parse(
+      JSON.stringify({ lines: ALERT_CITY.lines, stops: ALERT_CITY.stops }).replaceAll(
+        'E450',
+        'new-id',
+      ),
+    );
+
+    const [alert] = (await startReplica(renumberedCity)).getAlerts();
+
+    assert.deepEqual(alert.affectedSegments[0].closedStopIds, ['new-id']);
+  });
+
+  test('an alert whose line a new timetable lacks stays listed', async () => {
+    await publishAlert(CUT);
+
+    assert.equal((await startReplica({ lines: [] })).getAlerts().length, 1);
+  });
+
+  test("the feed's alerts join the editors' alerts", async () => {
+    const { FeedMessage } = bindings.transit_realtime;
+    const entity = [
+      { id: '7', alert: { effect: 'DETOUR', informedEntity: [{ routeId: 'route-L' }] } },
+    ];
+    const bytes = FeedMessage.encode(
+      FeedMessage.fromObject({ header: { gtfsRealtimeVersion: '2.0' }, entity }),
+    ).finish();
+    const { id } = await publishAlert(CUT);
+
+    const replica = await startReplica({
+      feedUrl: await startFeedServer((_, response) => response.end(bytes)),
+    });
+    after(() => replica.alertFeed?.stop());
+    await replica.alertFeed?.firstPoll;
+
+    assert.deepEqual(
+      replica.getAlerts().map((alert) => alert.id),
+      [id, 'feed-7'],
+    );
+  });
 });

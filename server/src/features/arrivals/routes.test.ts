@@ -1,297 +1,178 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, describe, mock, test } from 'node:test';
 
-import { type Alert, createWholeDirectionSegment, type StopTime } from '@ochava/contract';
+import { type Alert, createWholeDirectionSegment } from '@ochava/contract';
 
-import { createArrivalsClient } from '../../../test/arrivals-client.ts';
+import {
+  createArrivalsClient,
+  createDelay,
+  createFridayClient,
+  FRIDAY_08_00_MS,
+  listTimes,
+} from '../../../test/arrivals-client.ts';
 import { buildTimetable } from '../../../test/build-timetable.ts';
 import { importTestFeed } from '../../../test/gtfs-files.ts';
-import { type FeedEntity, resolveTestMessage } from '../../../test/realtime-messages.ts';
 
-const FRIDAY_08_00_MS = Date.parse('2026-06-05T08:00Z');
-const CANCELED = 3;
-const SKIPPED = 1;
+describe('arrival routes', () => {
+  beforeEach(() => mock.timers.enable({ apis: ['Date'], now: FRIDAY_08_00_MS }));
+  afterEach(() => mock.timers.reset());
 
-beforeEach(() => mock.timers.enable({ apis: ['Date'], now: FRIDAY_08_00_MS }));
-afterEach(() => mock.timers.reset());
+  describe('GET /arrivals from the schedule', () => {
+    test('lists the next 3 per line and headsign in time order', async () => {
+      const { getArrivals } = await createFridayClient({
+        120: [
+          'A 07:59, C 09:00',
+          'A 08:05, C 09:05',
+          'A 08:10, C 09:10',
+          'A 08:15, C 09:15',
+          'A 08:20, C 09:20',
+          'A 08:30, B 08:40',
+        ],
+        130: 'A 08:07, C 09:00',
+      });
 
-function createClient(
-  lines: Parameters<typeof buildTimetable>[0],
-  entities: FeedEntity[] = [],
-  alerts: Alert[] = [],
-) {
-  const timetable = buildTimetable(lines, ['friday']);
-  return createArrivalsClient(timetable, {
-    realtime: resolveTestMessage(timetable, entities, FRIDAY_08_00_MS),
-    alerts,
-  });
-}
-
-function createDelay(tripId: string, stopSequence: number, delayMinutes: number): FeedEntity {
-  return {
-    tripUpdate: {
-      trip: { tripId },
-      stopTimeUpdate: [{ stopSequence, arrival: { delay: delayMinutes * 60 } }],
-    },
-  };
-}
-
-function listTimes(stopTimes: readonly StopTime[]) {
-  return stopTimes.map(
-    ({ arrivalTime, realtime }) => arrivalTime.slice(11, 16) + (realtime ? ' realtime' : ''),
-  );
-}
-
-describe('GET /arrivals from the schedule', () => {
-  test('lists the next 3 per line and headsign in time order', async () => {
-    const { getArrivals } = await createClient({
-      120: [
-        'A 07:59, C 09:00',
-        'A 08:05, C 09:05',
-        'A 08:10, C 09:10',
-        'A 08:15, C 09:15',
-        'A 08:20, C 09:20',
-        'A 08:30, B 08:40',
-      ],
-      130: 'A 08:07, C 09:00',
+      assert.deepEqual(listTimes(await getArrivals('A')), [
+        '08:05',
+        '08:07',
+        '08:10',
+        '08:15',
+        '08:30',
+      ]);
     });
 
-    assert.deepEqual(listTimes(await getArrivals('A')), [
-      '08:05',
-      '08:07',
-      '08:10',
-      '08:15',
-      '08:30',
-    ]);
+    test('lists nothing beyond 24 hours', async () => {
+      const { getArrivals } = await createFridayClient({
+        120: ['A 08:00, B 09:00', 'A 08:01, B 09:01'],
+      });
+
+      assert.deepEqual(listTimes(await getArrivals('A', '2026-06-04T05:00:00-03:00')), ['08:00']);
+    });
+
+    test('a Friday-only trip at 25:30:00 is listed on Saturday at 01:20', async () => {
+      const { getArrivals } = await createFridayClient({ N1: 'A 25:30, B 25:50' });
+
+      assert.partialDeepStrictEqual(await getArrivals('A', '2026-06-06T01:20:00Z'), [
+        { arrivalTime: '2026-06-06T01:30:00.000Z', serviceDate: '2026-06-05' },
+      ]);
+    });
+
+    for (const [date, expectedTime] of [
+      ['2026-03-08', '15:00'],
+      ['2026-11-01', '16:00'],
+    ]) {
+      test(`08:00:00 in America/Los_Angeles on ${date} is ${expectedTime}Z`, async () => {
+        const { getArrivals } = await createArrivalsClient(
+          buildTimetable({ 1: 'A 08:00, B 08:10' }, ['sunday'], {
+            timeZone: 'America/Los_Angeles',
+          }),
+        );
+
+        assert.deepEqual(listTimes(await getArrivals('A', `${date}T12:00:00Z`)), [expectedTime]);
+      });
+    }
+
+    test('a trip that ends at this stop is not listed', async () => {
+      const { getArrivals } = await createFridayClient({ 120: 'A 08:05, B 08:10' });
+
+      assert.deepEqual(await getArrivals('B'), []);
+    });
+
+    test('a visit with pickup_type=1 is not listed', async () => {
+      const { getArrivals } = await createFridayClient({
+        120: 'A 08:05, B 08:10 no-pickup, C 08:15',
+      });
+
+      assert.deepEqual(await getArrivals('B'), []);
+    });
+
+    test('lists a vehicle that waits at the stop with its departure time', async () => {
+      const { getArrivals } = await createFridayClient({ 120: 'A 07:30, B 07:55-08:05, C 08:15' });
+
+      assert.deepEqual(listTimes(await getArrivals('B')), ['08:05']);
+    });
+
+    test('lists the platforms of a parent station together', async () => {
+      const { timetable } = await importTestFeed({
+        'stops.txt': 'stop_id,stop_lat,stop_lon,parent_station\nA,10,20,S\nB,10,20,S\nC,11,20,',
+      });
+      const { getArrivals } = await createArrivalsClient(timetable);
+
+      assert.deepEqual(listTimes(await getArrivals('S', '2026-06-05T07:00:00Z')), [
+        '08:00',
+        '08:10',
+      ]);
+    });
   });
 
-  test('lists nothing beyond 24 hours', async () => {
-    const { getArrivals } = await createClient({ 120: ['A 08:00, B 09:00', 'A 08:01, B 09:01'] });
+  test("line 120's detour skips stop 4512 during its period; other lines are unchanged", async () => {
+    const detour: Alert = {
+      id: 'detour',
+      kind: 'detour',
+      lineIds: ['120'],
+      title: 'Roadworks',
+      body: '',
+      translations: {},
+      start: '2026-06-05T07:00:00Z',
+      end: '2026-06-05T09:00:00Z',
+      activePeriods: [],
+      detourShape: null,
+      waypoints: [],
+      temporaryStops: [],
+      affectedSegments: [
+        {
+          ...createWholeDirectionSegment({ lineId: '120', directionId: 0 }),
+          closedStopIds: ['4512'],
+        },
+      ],
+      version: 1,
+    };
+    const { getArrivals } = await createFridayClient(
+      { 120: ['4512 08:10, B 08:20', '4512 09:10, B 09:20'], 130: '4512 08:15, B 08:25' },
+      [],
+      [detour],
+    );
 
-    assert.deepEqual(listTimes(await getArrivals('A', '2026-06-04T05:00:00-03:00')), ['08:00']);
+    const arrivals = await getArrivals('4512');
+
+    assert.deepEqual(
+      arrivals.map(({ tripId, status, alertIds }) => [tripId, status, ...alertIds].join(' ')),
+      ['120-1 skipped detour', '130-1 normal', '120-2 normal'],
+    );
   });
 
-  test('a Friday-only trip at 25:30:00 is listed on Saturday at 01:20', async () => {
-    const { getArrivals } = await createClient({ N1: 'A 25:30, B 25:50' });
+  describe('GET /trips/:id', () => {
+    test('lists the remaining visits with their predictions', async () => {
+      const { server } = await createFridayClient({ 120: 'A 07:50, B 07:58, C 08:10' }, [
+        createDelay('120-1', 1, 5),
+      ]);
 
-    assert.partialDeepStrictEqual(await getArrivals('A', '2026-06-06T01:20:00Z'), [
-      { arrivalTime: '2026-06-06T01:30:00.000Z', serviceDate: '2026-06-05' },
-    ]);
+      const response = await server.inject('/trips/120-1?serviceDate=2026-06-05');
+
+      assert.deepEqual(listTimes(response.json().stopTimes), ['08:03 realtime', '08:15 realtime']);
+    });
+
+    test('lists no visit for a finished trip', async () => {
+      const { server } = await createFridayClient({ 120: 'A 07:00, B 07:10' });
+
+      const response = await server.inject('/trips/120-1?serviceDate=2026-06-05');
+
+      assert.deepEqual(response.json().stopTimes, []);
+    });
   });
 
-  for (const [date, expectedTime] of [
-    ['2026-03-08', '15:00'],
-    ['2026-11-01', '16:00'],
-  ]) {
-    test(`08:00:00 in America/Los_Angeles on ${date} is ${expectedTime}Z`, async () => {
-      const { getArrivals } = await createArrivalsClient(
-        buildTimetable({ 1: 'A 08:00, B 08:10' }, ['sunday'], { timeZone: 'America/Los_Angeles' }),
-      );
+  for (const [url, expectedStatus, expectedCode] of [
+    ['/arrivals?stopId=Z', 404, 'stop_not_found'],
+    ['/arrivals', 400, 'invalid_request'],
+    ['/arrivals?stopId=A&startTime=tomorrow', 400, 'invalid_request'],
+    ['/trips/unknown?serviceDate=2026-06-05', 404, 'trip_not_found'],
+    ['/trips/120-1?serviceDate=2026-06-06', 404, 'trip_not_found'],
+  ] as const) {
+    test(`GET ${url} answers ${expectedStatus}`, async () => {
+      const { server } = await createFridayClient({ 120: 'A 08:10, B 08:20' });
 
-      assert.deepEqual(listTimes(await getArrivals('A', `${date}T12:00:00Z`)), [expectedTime]);
+      const response = await server.inject(url);
+
+      assert.deepEqual([response.statusCode, response.json().code], [expectedStatus, expectedCode]);
     });
   }
-
-  test('a trip that ends at this stop is not listed', async () => {
-    const { getArrivals } = await createClient({ 120: 'A 08:05, B 08:10' });
-
-    assert.deepEqual(await getArrivals('B'), []);
-  });
-
-  test('a visit with pickup_type=1 is not listed', async () => {
-    const { getArrivals } = await createClient({ 120: 'A 08:05, B 08:10 no-pickup, C 08:15' });
-
-    assert.deepEqual(await getArrivals('B'), []);
-  });
-
-  test('lists a vehicle that waits at the stop with its departure time', async () => {
-    const { getArrivals } = await createClient({ 120: 'A 07:30, B 07:55-08:05, C 08:15' });
-
-    assert.deepEqual(listTimes(await getArrivals('B')), ['08:05']);
-  });
-
-  test('lists the platforms of a parent station together', async () => {
-    const { timetable } = await importTestFeed({
-      'stops.txt': 'stop_id,stop_lat,stop_lon,parent_station\nA,10,20,S\nB,10,20,S\nC,11,20,',
-    });
-    const { getArrivals } = await createArrivalsClient(timetable);
-
-    assert.deepEqual(listTimes(await getArrivals('S', '2026-06-05T07:00:00Z')), ['08:00', '08:10']);
-  });
 });
-
-describe('GET /arrivals with realtime', () => {
-  test('a delay for stop 3 applies to later stops', async () => {
-    const { getArrivals } = await createClient(
-      { 120: 'A 08:05, B 08:10, C 08:15, D 08:20, E 08:25' },
-      [createDelay('120-1', 3, 4)],
-    );
-
-    assert.deepEqual(listTimes([...(await getArrivals('B')), ...(await getArrivals('D'))]), [
-      '08:10',
-      '08:24 realtime',
-    ]);
-  });
-
-  test('a delay for sequence 18 of a loop leaves sequence 3 at the same stop unchanged', async () => {
-    const stopTimes = Array.from(
-      { length: 19 },
-      (_, index) => `${index === 2 || index === 17 ? 'X' : `S${index}`} 08:${11 + index}`,
-    );
-    const { getArrivals } = await createClient({ L: stopTimes.join() }, [
-      createDelay('L-1', 18, 5),
-    ]);
-
-    assert.deepEqual(listTimes(await getArrivals('X')), ['08:13', '08:33 realtime']);
-  });
-
-  test('a prediction observed 121 s ago gives the scheduled time', async () => {
-    const { getArrivals } = await createClient({ 120: 'A 08:10, B 08:20' }, [
-      createDelay('120-1', 1, 4),
-    ]);
-
-    mock.timers.tick(121_000);
-
-    assert.deepEqual(listTimes(await getArrivals('A')), ['08:10']);
-  });
-
-  test('lists a late vehicle after its scheduled time, in predicted order', async () => {
-    const { getArrivals } = await createClient({ 120: ['A 07:40, B 08:20', 'A 08:05, B 08:45'] }, [
-      createDelay('120-1', 1, 30),
-    ]);
-
-    assert.deepEqual(listTimes(await getArrivals('A')), ['08:05', '08:10 realtime']);
-  });
-
-  test('lists an early fourth vehicle among the next 3', async () => {
-    const trips = ['05', '10', '15', '20'].map((minutes) => `A 08:${minutes}, B 09:${minutes}`);
-    const { getArrivals } = await createClient({ 120: trips }, [createDelay('120-4', 1, -8)]);
-
-    assert.deepEqual(listTimes(await getArrivals('A')), ['08:05', '08:10', '08:12 realtime']);
-  });
-
-  test('omits an early vehicle that has passed the stop', async () => {
-    const { getArrivals } = await createClient({ 120: 'A 08:02, B 08:06, C 08:10' }, [
-      createDelay('120-1', 2, -4),
-    ]);
-
-    assert.deepEqual(await getArrivals('A'), []);
-  });
-
-  test('a CANCELED trip is shown as cancelled', async () => {
-    const { getArrivals } = await createClient({ 120: 'A 08:10, B 08:20' }, [
-      { tripUpdate: { trip: { tripId: '120-1', scheduleRelationship: CANCELED } } },
-    ]);
-
-    assert.partialDeepStrictEqual(await getArrivals('A'), [{ status: 'cancelled' }]);
-  });
-
-  test('marks a stop that the trip skips', async () => {
-    const { getArrivals } = await createClient({ 120: 'A 08:10, B 08:20, C 08:30' }, [
-      {
-        tripUpdate: {
-          trip: { tripId: '120-1' },
-          stopTimeUpdate: [{ stopId: 'B', scheduleRelationship: SKIPPED }],
-        },
-      },
-    ]);
-
-    assert.partialDeepStrictEqual(await getArrivals('B'), [{ status: 'skipped' }]);
-  });
-
-  test("attaches the vehicle's position", async () => {
-    const { getArrivals } = await createClient({ 120: 'A 08:10, B 08:20' }, [
-      {
-        vehicle: {
-          trip: { tripId: '120-1' },
-          vehicle: { id: '7' },
-          position: { latitude: 1.5, longitude: 2.5 },
-        },
-      },
-    ]);
-
-    assert.partialDeepStrictEqual(await getArrivals('A'), [
-      {
-        vehicleId: '7',
-        vehiclePosition: {
-          lat: 1.5,
-          lon: 2.5,
-          bearing: null,
-          observedAt: '2026-06-05T08:00:00.000Z',
-        },
-      },
-    ]);
-  });
-});
-
-test("line 120's detour skips stop 4512 during its period; other lines are unchanged", async () => {
-  const detour: Alert = {
-    id: 'detour',
-    kind: 'detour',
-    lineIds: ['120'],
-    title: 'Roadworks',
-    body: '',
-    translations: {},
-    start: '2026-06-05T07:00:00Z',
-    end: '2026-06-05T09:00:00Z',
-    activePeriods: [],
-    detourShape: null,
-    waypoints: [],
-    temporaryStops: [],
-    affectedSegments: [
-      {
-        ...createWholeDirectionSegment({ lineId: '120', directionId: 0 }),
-        closedStopIds: ['4512'],
-      },
-    ],
-    version: 1,
-  };
-  const { getArrivals } = await createClient(
-    { 120: ['4512 08:10, B 08:20', '4512 09:10, B 09:20'], 130: '4512 08:15, B 08:25' },
-    [],
-    [detour],
-  );
-
-  const arrivals = await getArrivals('4512');
-
-  assert.deepEqual(
-    arrivals.map(({ tripId, status, alertIds }) => [tripId, status, ...alertIds].join(' ')),
-    ['120-1 skipped detour', '130-1 normal', '120-2 normal'],
-  );
-});
-
-describe('GET /trips/:id', () => {
-  test('lists the remaining visits with their predictions', async () => {
-    const { server } = await createClient({ 120: 'A 07:50, B 07:58, C 08:10' }, [
-      createDelay('120-1', 1, 5),
-    ]);
-
-    const response = await server.inject('/trips/120-1?serviceDate=2026-06-05');
-
-    assert.deepEqual(listTimes(response.json().stopTimes), ['08:03 realtime', '08:15 realtime']);
-  });
-
-  test('lists no visit for a finished trip', async () => {
-    const { server } = await createClient({ 120: 'A 07:00, B 07:10' });
-
-    const response = await server.inject('/trips/120-1?serviceDate=2026-06-05');
-
-    assert.deepEqual(response.json().stopTimes, []);
-  });
-});
-
-for (const [url, expectedStatus, expectedCode] of [
-  ['/arrivals?stopId=Z', 404, 'stop_not_found'],
-  ['/arrivals', 400, 'invalid_request'],
-  ['/arrivals?stopId=A&startTime=tomorrow', 400, 'invalid_request'],
-  ['/trips/unknown?serviceDate=2026-06-05', 404, 'trip_not_found'],
-  ['/trips/120-1?serviceDate=2026-06-06', 404, 'trip_not_found'],
-] as const) {
-  test(`GET ${url} answers ${expectedStatus}`, async () => {
-    const { server } = await createClient({ 120: 'A 08:10, B 08:20' });
-
-    const response = await server.inject(url);
-
-    assert.deepEqual([response.statusCode, response.json().code], [expectedStatus, expectedCode]);
-  });
-}

@@ -107,8 +107,9 @@ describe('card routes', () => {
   });
 
   test('queries for a known card do not count against the strict limit', async () => {
-    for (let count = 0; count < UNKNOWN_CARD_LIMIT.maxCount; count++)
+    for (let count = 0; count < UNKNOWN_CARD_LIMIT.maxCount; count++) {
       await queryBalance({ number });
+    }
 
     assert.equal((await queryBalance({ number })).statusCode, 200);
   });
