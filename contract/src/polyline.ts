@@ -95,8 +95,9 @@ export function projectOntoPolyline(
     const offsetM = Math.sqrt(
       (pointX - segmentX * fraction) ** 2 + (pointY - segmentY * fraction) ** 2,
     );
-    if (!nearest || offsetM < nearest.offsetM)
+    if (!nearest || offsetM < nearest.offsetM) {
       nearest = { alongM: startM + lengthM * fraction, offsetM };
+    }
   }
   if (nearest) return nearest;
 

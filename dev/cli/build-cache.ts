@@ -40,6 +40,7 @@ async function* listFiles(inputPath: string): AsyncGenerator<string> {
     yield inputPath;
     return;
   }
-  for (const name of (await readdir(inputPath)).sort())
+  for (const name of (await readdir(inputPath)).sort()) {
     yield* listFiles(path.join(inputPath, name));
+  }
 }

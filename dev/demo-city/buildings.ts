@@ -49,8 +49,9 @@ export function createBuildingFeatures(
     .flatMap((lot) => {
       const position = calculateVertexMean(lot);
       const vacancyRatio = calculateDistance(position, [0, 0]) / ZERO_DENSITY_DISTANCE_M;
-      if (drawNumber(0, 1) < vacancyRatio || isNearRiver(position) || isNearRailway(position))
+      if (drawNumber(0, 1) < vacancyRatio || isNearRiver(position) || isNearRailway(position)) {
         return [];
+      }
       return { position, footprint: insetPolygon(lot, drawNumber(1, 4) + 10 * vacancyRatio) };
     })
     .filter(({ footprint }) => calculateSignedArea(footprint) > MIN_FOOTPRINT_AREA_M2);

@@ -53,8 +53,9 @@ export function findBusPath(network: StreetNetwork, waypoints: readonly Vector[]
   expandNode(origin, null);
   for (let label = queue.pop(); label; label = queue.pop()) {
     const { edge, passedWaypointCount } = label;
-    if (edge.to === destination && passedWaypointCount === innerWaypoints.length)
+    if (edge.to === destination && passedWaypointCount === innerWaypoints.length) {
       return toPath(label);
+    }
 
     const settledEdges = getCyclicItem(settledEdgeSets, passedWaypointCount);
     if (settledEdges.has(edge)) continue;

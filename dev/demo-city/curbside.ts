@@ -46,8 +46,9 @@ export function selectCornerSites(
     if (
       !cornerName ||
       sitesByEdge.keys().some(({ to }) => calculateDistance(to, edge.to) < minDistanceM)
-    )
+    ) {
       continue;
+    }
 
     const point = getCurbPoint(edge, calculateLength(edge) - SITE_CORNER_DISTANCE_M);
     sitesByEdge.set(edge, { ...point, cornerName, streetName: edge.street.tags.name });

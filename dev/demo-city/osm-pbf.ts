@@ -73,9 +73,9 @@ function toElements(features: readonly OsmFeature[]): { nodes: OsmNode[]; ways: 
 
   for (const { path, tags } of features) {
     const points = path.map(toGeographicPoint);
-    if (points.length > 1)
+    if (points.length > 1) {
       ways.push({ id: ways.length + 1, nodeIds: points.map(internWayNode), tags });
-    else if (points[0]) addNode(points[0], tags);
+    } else if (points[0]) addNode(points[0], tags);
   }
   return { nodes, ways };
 }
@@ -96,8 +96,9 @@ function* encodeDataBlocks<Element>(
       },
     );
     const stringTable = new PbfWriter();
-    for (const text of stringIndexes.keys())
+    for (const text of stringIndexes.keys()) {
       stringTable.writeStringField(STRING_TABLE.strings, text);
+    }
 
     const block = new PbfWriter();
     block.writeBytesField(PRIMITIVE_BLOCK.stringTable, stringTable.finish());

@@ -89,7 +89,8 @@ function isPartlyUrban(line: Segment): boolean {
 
 function toStreet({ from, to, district, gridIndex }: GridLine, name: string): Street {
   const tags = { ...getCyclicItem(STREET_TAG_CYCLE, gridIndex), name };
-  if (!district.hasOneWayStreets || tags.highway !== 'residential')
+  if (!district.hasOneWayStreets || tags.highway !== 'residential') {
     return { tags, path: [from, to] };
+  }
   return { tags: { ...tags, oneway: 'yes' }, path: gridIndex % 2 === 0 ? [from, to] : [to, from] };
 }

@@ -13,8 +13,8 @@ export async function publishDrafts(
 ): Promise<void> {
   for (const draft of drafts) {
     const publishedItem = publishedItems.find(({ title }) => title === draft.title);
-    if (publishedItem)
+    if (publishedItem) {
       await editor.sendRequest('PUT', `${collectionPath}/${publishedItem.id}`, draft);
-    else await editor.sendRequest('POST', collectionPath, draft);
+    } else await editor.sendRequest('POST', collectionPath, draft);
   }
 }

@@ -68,8 +68,9 @@ function simulateTrip(timetable: Timetable, run: TripRun, nowMs: number): Simula
   if (progressTime >= timetable.getArrivalTime(tripIndex, lastPosition)) return null;
 
   let departedPosition = -1;
-  while (timetable.getDepartureTime(tripIndex, departedPosition + 1) <= progressTime)
+  while (timetable.getDepartureTime(tripIndex, departedPosition + 1) <= progressTime) {
     departedPosition++;
+  }
 
   const isCancelled = getTrait('cancellation') < CANCELLED_RATIO;
   return { ...run, isCancelled, delaySeconds, progressTime, departedPosition };

@@ -7,7 +7,7 @@ import { getStableFraction } from './stable-fraction.ts';
 const POLL_INTERVAL_MS = 3000;
 const ASSIGNMENT_AGE_MS = 15_000;
 const ARRIVAL_AGE_MS = 150_000;
-/** A request from such a phone is left alone, to time out or to be dispatched by hand. */
+/** A request from such a phone is never assigned, so it times out or is dispatched manually. */
 const IGNORED_PHONE_SUFFIX = '99';
 
 export function startTaxiDispatcher(dispatcher: AdminClient): PeriodicTask {

@@ -17,8 +17,9 @@ await runCommand(async () => {
   });
   const [dataDirectory] = positionals;
   if (!dataDirectory) throw new OperatorError(USAGE);
-  if (!existsSync(dataDirectory))
+  if (!existsSync(dataDirectory)) {
     throw new OperatorError(`data_directory ${dataDirectory} does not exist`);
+  }
 
   await using temporaryDirectory = await mkdtempDisposable(join(tmpdir(), 'ochava-feeds-'));
   const testFiles = join(import.meta.dirname, `${values.only}.test.ts`);

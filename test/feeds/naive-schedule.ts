@@ -64,8 +64,9 @@ function listServiceIds(archive: Uint8Array, date: string): Set<string> {
     .toLowerCase();
   const serviceIds = new Set<string>();
   for (const row of readRows(archive, 'calendar.txt')) {
-    if (row[weekday] === '1' && row.start_date <= digits && digits <= row.end_date)
+    if (row[weekday] === '1' && row.start_date <= digits && digits <= row.end_date) {
       serviceIds.add(row.service_id);
+    }
   }
   for (const row of readRows(archive, 'calendar_dates.txt')) {
     if (row.date === digits && row.exception_type === '1') serviceIds.add(row.service_id);

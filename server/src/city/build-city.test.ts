@@ -6,8 +6,8 @@ import { test } from 'node:test';
 
 import { DEMO_CITY } from '../../../dev/demo-city/city-profile.ts';
 import { encodeOsmPbf } from '../../../dev/demo-city/osm-pbf.ts';
-import { createTemporaryDirectory } from '../../test/temporary-directory.ts';
 import { type GtfsFiles, MINIMAL_FEED, writeGtfsArchive } from '../../test/gtfs-files.ts';
+import { createTemporaryDirectory } from '../../test/temporary-directory.ts';
 import { buildCity } from './build-city.ts';
 import { MANIFEST_FILE_NAME } from './build-manifest.ts';
 import { loadCity } from './load-city.ts';

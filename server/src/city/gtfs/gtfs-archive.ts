@@ -56,8 +56,9 @@ function inflateStream(source: Readable): Readable {
 
 async function* readEntry(zipFile: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
   try {
-    if (!entry.canDecodeFileData())
+    if (!entry.canDecodeFileData()) {
       throw new Error('it is encrypted, or compressed without deflate');
+    }
     const storedBytes = await zipFile.openReadStreamPromise(entry, { decodeFileData: false });
     const chunks = entry.compressionMethod === 0 ? storedBytes : inflateStream(storedBytes);
     let byteCount = 0;

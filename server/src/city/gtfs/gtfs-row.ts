@@ -59,8 +59,9 @@ export class GtfsRow {
   getInteger(column: number, minimum = 0, maximum = MAX_INT32): number {
     const text = this.getText(column);
     const value = Number(text);
-    if (text !== '' && Number.isInteger(value) && value >= minimum && value <= maximum)
+    if (text !== '' && Number.isInteger(value) && value >= minimum && value <= maximum) {
       return value;
+    }
     return this.rejectValue(column, `is not an integer from ${minimum} to ${maximum}`);
   }
 

@@ -34,8 +34,9 @@ function isAcronym(word: string): boolean {
 }
 
 function capitalizeWord(word: string): string {
-  if (/\d/.test(word))
+  if (/\d/.test(word)) {
     return word.replace(/(?<=^\d+)(ST|ND|RD|TH|RO|DO|TO)$/, (suffix) => suffix.toLowerCase());
+  }
   if (isAcronym(word)) return word;
   return word
     .toLowerCase()

@@ -1,4 +1,5 @@
 import { WEEKDAYS } from '@ochava/contract';
+
 import { isServiceActive, type Service } from '../../routing/timetable-calendar.ts';
 import { CityInputError } from '../city-input-error.ts';
 import { type GtfsFeed, readTable } from './read-table.ts';

@@ -63,8 +63,9 @@ async function readFrequencies(
     const rowRunCount = Math.max(1, Math.ceil((endTime - startTime) / headway));
     runCount += rowRunCount;
     if (runCount > MAX_FREQUENCY_RUN_COUNT) return;
-    for (let index = 0; index < rowRunCount; index++)
+    for (let index = 0; index < rowRunCount; index++) {
       trip.runStartTimes.push(startTime + index * headway);
+    }
   });
   if (runCount > MAX_FREQUENCY_RUN_COUNT) {
     const problem = `expands to ${runCount} trips; the limit is ${MAX_FREQUENCY_RUN_COUNT}`;

@@ -72,8 +72,9 @@ export async function readOsmExtract(filePath: string, isMatch: OsmTagFilter): P
   }
   const coordinateTable = new NodeCoordinateTable(nodeIds);
   await visitElements(filePath, false, (element) => {
-    if (element.type === 'node')
+    if (element.type === 'node') {
       coordinateTable.setCoordinate(element.id, element.lat, element.lon);
+    }
   });
 
   return {

@@ -33,8 +33,9 @@ export function buildStreetEdges(
       Object.values(penalties)
         .flat()
         .every((penalty) => penalty === FORBIDDEN)
-    )
+    ) {
       continue;
+    }
 
     let start: { nodeId: number; index: number } | undefined;
     for (const [index, nodeId] of nodeIds.entries()) {

@@ -12,8 +12,8 @@ import { z } from 'zod';
 
 import { InvalidValueError } from '../../core/csv/csv-row.ts';
 import { parseAmount } from '../../core/csv/parse-number.ts';
-import { IMPLAUSIBLE_POSITION_PROBLEM, isPlausiblePosition } from '../city-distance.ts';
 import type { InputFault } from '../../core/input-fault.ts';
+import { IMPLAUSIBLE_POSITION_PROBLEM, isPlausiblePosition } from '../city-distance.ts';
 import { CityInputError } from '../city-input-error.ts';
 import { parseJsonFile } from '../parse-json-file.ts';
 import { parseWeeklyIntervals } from './weekly-intervals.ts';

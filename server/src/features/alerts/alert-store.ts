@@ -17,7 +17,7 @@ interface AlertStoreOptions {
   readonly timeZone: string;
 }
 
-/** An alert outlives a timetable, so it is derived again; if that fails, the saved impact stands. */
+/** Derived again, since the timetable may have changed; if that fails, the saved impact is used. */
 function deriveCurrentImpact(
   { draft, impact }: AlertRecord,
   geography: AlertGeography,

@@ -102,8 +102,9 @@ export function findArrivals(
     startMs + SEARCH_WINDOW_MS,
   );
   const visits: ExpectedVisit[] = [];
-  for (const calls of groups)
+  for (const calls of groups) {
     visits.push(...findNextVisits(calls, { state, startMs, serviceDays }));
+  }
   return visits
     .sort((left, right) => left.expectedMs - right.expectedMs)
     .map((visit) => describeVisit(state, visit));

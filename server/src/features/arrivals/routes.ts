@@ -65,12 +65,13 @@ export function registerArrivalRoutes(
     },
     ({ params: { id }, query: { serviceDate } }) => {
       const progress = findTripProgress(getServiceState(), id, serviceDate);
-      if (!progress)
+      if (!progress) {
         throw new HttpError(
           404,
           'trip_not_found',
           `No trip with id "${id}" runs on ${serviceDate}`,
         );
+      }
       return progress;
     },
   );

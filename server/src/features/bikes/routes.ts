@@ -40,8 +40,9 @@ export function registerBikeRoutes(
       await bikeFeed.firstPoll;
       const snapshot = bikeFeed.getValue();
       // An empty list would replace the stations that the app has cached.
-      if (!snapshot)
+      if (!snapshot) {
         throw new HttpError(503, 'bike_feed_unavailable', 'No GBFS poll has succeeded');
+      }
       return snapshot;
     },
   });

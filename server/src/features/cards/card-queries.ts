@@ -27,10 +27,11 @@ export async function findCard(
   key: CardBalanceRequest,
 ): Promise<Selectable<Tables['cards']> | undefined> {
   const cards = database.selectFrom('cards').selectAll();
-  if ('number' in key)
+  if ('number' in key) {
     return cards
       .where('numberHash', '=', Buffer.from(hashValue(key.number), 'hex'))
       .executeTakeFirst();
+  }
   if (!cardTokenSchema.safeParse(key.cardToken).success) return undefined;
   return cards.where('cardToken', '=', key.cardToken).executeTakeFirst();
 }

@@ -41,8 +41,9 @@ export function registerCardRoutes(server: HttpServer, dependencies: CardDepende
         throw new HttpError(404, 'card_not_found', 'The fare system has uploaded no such card');
       }
       // Past the limit a known number is refused too, or the status code would still reveal it.
-      if ('number' in request.body)
+      if ('number' in request.body) {
         await unknownCardLimiter.assertAttemptLeft(getClientKey(request));
+      }
 
       return {
         cardToken: card.cardToken,

@@ -26,8 +26,9 @@ export function registerLineRoutes(
   function listVehicles(lineIndex: number, nowMs: number): Vehicle[] {
     return getRealtime().vehicles.flatMap((vehicle) => {
       const pattern = timetable.getTripPattern(vehicle.tripIndex);
-      if (timetable.getPatternLineIndex(pattern) !== lineIndex || !isFresh(vehicle, nowMs))
+      if (timetable.getPatternLineIndex(pattern) !== lineIndex || !isFresh(vehicle, nowMs)) {
         return [];
+      }
       return {
         vehicleId: vehicle.vehicleId,
         tripId: timetable.getTripId(vehicle.tripIndex),
@@ -58,8 +59,9 @@ export function registerLineRoutes(
     },
     ({ params }) => {
       const lineIndex = timetable.findLineIndex(params.id);
-      if (lineIndex === undefined)
+      if (lineIndex === undefined) {
         throw new HttpError(404, 'line_not_found', `No line has id "${params.id}"`);
+      }
       const now = new Date();
       return { vehicles: listVehicles(lineIndex, now.getTime()), serverTime: now.toISOString() };
     },

@@ -6,7 +6,7 @@ import type { Gazetteer, GazetteerPlace, GazetteerStreet } from '../../city/osm/
 const MAX_DISTRICT_DISTANCE_M = 2500;
 const NUMBER_FIRST_LANGUAGES = ['en', 'fr'];
 
-/** What a search found, before it is worded for the API. */
+/** A search result, before it is formatted for the API. */
 export type PlaceMatch = { readonly point: Point } & (
   | { readonly kind: 'stop'; readonly stop: Stop }
   | { readonly kind: 'place'; readonly place: GazetteerPlace }
@@ -15,7 +15,7 @@ export type PlaceMatch = { readonly point: Point } & (
   | { readonly kind: 'intersection'; readonly streets: readonly GazetteerStreet[] }
 );
 
-/** Words addresses and intersections as the city's residents write them. */
+/** Formats addresses and intersections as the city's residents write them. */
 export function createPlaceFormatter(
   gazetteer: Gazetteer,
   countryCode: string,

@@ -57,8 +57,9 @@ export class TripMatcher {
       EXTRA_TRIP_RELATIONSHIPS.has(
         descriptor.scheduleRelationship ?? ScheduleRelationship.SCHEDULED,
       )
-    )
+    ) {
       return undefined;
+    }
 
     const { timetable } = this;
     const candidates = this.#listTrips(descriptor).flatMap((tripIndex) =>

@@ -137,8 +137,9 @@ function countPassedStops(
   while (
     count < firstPredictedPosition &&
     timetable.getDepartureTime(tripIndex, count) < scheduleTime
-  )
+  ) {
     count++;
+  }
   return count;
 }
 

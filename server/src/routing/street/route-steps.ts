@@ -22,8 +22,9 @@ function getManeuver(previous: RouteSection | undefined, next: RouteSection): St
   const turnDegrees = calculateTurnDegrees(previous.endBearing, next.startBearing);
   const isRight = turnDegrees > 0;
   if (Math.abs(turnDegrees) <= MAX_STRAIGHT_DEGREES) return 'straight';
-  if (Math.abs(turnDegrees) <= MAX_SLIGHT_TURN_DEGREES)
+  if (Math.abs(turnDegrees) <= MAX_SLIGHT_TURN_DEGREES) {
     return isRight ? 'slightRight' : 'slightLeft';
+  }
   if (Math.abs(turnDegrees) >= MIN_U_TURN_DEGREES) return 'uTurn';
   return isRight ? 'right' : 'left';
 }
