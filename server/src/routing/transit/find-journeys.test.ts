@@ -65,6 +65,24 @@ describe('schedule', () => {
     assert.deepEqual(journeys, ['A 08:00 X-1 B 08:10, D 08:13 Y-2 C 08:21']);
   });
 
+  test('finds a journey with the maximum ride count among many unrelated lines', () => {
+    const otherLines = Array.from({ length: 50 }, (_, index) => [`L${index}`, 'B 08:15, F 08:20']);
+    const timetable = buildTimetable({
+      ...Object.fromEntries(otherLines),
+      X: 'A 08:00, B 08:10',
+      Y: 'B 08:15, D 08:20',
+      Z: 'E 08:25, C 08:30',
+    });
+
+    const journeys = listJourneys(timetable, {
+      ...A_TO_C,
+      maxRideCount: 3,
+      footpaths: [['D', 'E', 60]],
+    });
+
+    assert.deepEqual(journeys, ['A 08:00 X-1 B 08:10, B 08:15 Y-1 D 08:20, E 08:25 Z-1 C 08:30']);
+  });
+
   test('obeys pickup and drop-off types', () => {
     const timetable = buildTimetable({
       X: ['A 08:00 no-pickup, B 08:10', 'A 08:01, B 08:11 no-drop-off', 'A 08:02, B 08:12'],

@@ -6,6 +6,8 @@ import type { Trip } from './trip.ts';
 
 /** The time between the end of a transfer's walk and the next departure. */
 export const TRANSFER_SLACK_S = 60;
+/** A larger share of the routes connects to nearly all others, so their feeders prune nothing. */
+const FEW_ROUTES_RATIO = 0.04;
 
 /** By stop index: the travel time between that stop and the journey's origin or destination. */
 export type StopDurations = ReadonlyMap<number, { readonly durationS: number }>;
@@ -57,6 +59,7 @@ class RaptorSearch {
     }
 
     const targetRoutes = new Set(this.#collectRoutes([...targets.keys()]));
+    const hasFewTargetRoutes = targetRoutes.size < this.#network.routes.length * FEW_ROUTES_RATIO;
     const journeys: Journey[] = [];
     for (let round = 1; round <= maxRideCount; round++) {
       // Routes to a target go first: they tighten the time limit, and the last round needs no others.
@@ -68,8 +71,12 @@ class RaptorSearch {
       }
       if (round === maxRideCount) break;
 
+      // With one round left after this one, a ride helps only if it connects to a route to a target.
+      // The first round scans too few routes to gain from that test.
+      const isFeederRound = hasFewTargetRoutes && round > 1 && round === maxRideCount - 1;
+      const feeders = isFeederRound ? this.#collectFeeders(targetRoutes) : undefined;
       for (const route of this.#collectRoutes(this.#boardings.markedStops)) {
-        if (!targetRoutes.has(route)) this.#scanRoute(route);
+        if (!targetRoutes.has(route) && (!feeders || feeders.has(route))) this.#scanRoute(route);
       }
       this.#boardings.clearMarks();
       for (const stop of this.#alightings.markedStops) this.#relaxFootpaths(stop);
@@ -92,6 +99,27 @@ class RaptorSearch {
     return network.routes.filter(
       (route, index) => isCollected[index] === 1 && !excludedLineIndexes.has(route.lineIndex),
     );
+  }
+
+  /** The routes that pass within one footpath of any of `routes`. */
+  #collectFeeders(routes: Iterable<Route>): Set<Route> {
+    const { footpaths, stops } = this.#network;
+    const nearbyStops: number[] = [];
+    const isNearby = new Uint8Array(stops.length);
+    function addStop(stop: number): void {
+      if (isNearby[stop] === 0) nearbyStops.push(stop);
+      isNearby[stop] = 1;
+    }
+    for (const route of routes) {
+      for (let position = 0; position < route.stopCount; position++) {
+        const stop = route.getStop(position);
+        addStop(stop);
+        for (let row = footpaths.getRowStart(stop); row < footpaths.getRowEnd(stop); row++) {
+          addStop(footpaths.getTargetStop(row));
+        }
+      }
+    }
+    return new Set(this.#collectRoutes(nearbyStops));
   }
 
   /** Rides the earliest trip that can be caught, and changes to an earlier one where possible. */

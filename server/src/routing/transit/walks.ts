@@ -8,10 +8,10 @@ import {
 } from '@ochava/contract';
 import Flatbush from 'flatbush';
 
+import { getItem } from '../../core/get-item.ts';
 import { searchAroundPoint } from '../street/line-locator.ts';
 import type { StreetRoute, Travel } from '../street/street-route.ts';
 import type { ReachedTarget, StreetRouter, StreetTargets } from '../street/street-router.ts';
-import { getItem } from '../../core/get-item.ts';
 
 /** A point with no walkable street within this distance is *uncovered*. */
 const COVERAGE_RADIUS_M = 75;
