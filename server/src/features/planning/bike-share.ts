@@ -6,10 +6,10 @@ import {
   STREET_DETOUR_FACTOR,
 } from '@ochava/contract';
 
+import { getItem } from '../../core/get-item.ts';
 import { PROFILE_SETTINGS } from '../../routing/street/street-profiles.ts';
 import type { StreetRoute } from '../../routing/street/street-route.ts';
 import type { StreetRouter } from '../../routing/street/street-router.ts';
-import { getItem } from '../../core/get-item.ts';
 import { type StreetStage, sumWeightedDurationsS, type Waypoint } from './candidate.ts';
 import type { PlanContext } from './plan-context.ts';
 import {

@@ -21,7 +21,7 @@ const ERROR_MESSAGES: Readonly<Record<PlanErrorCode, string>> = {
 
 /** Each getter returns the same object until its content changes. */
 interface PlanningDependencies {
-  /** Destroyed when the server closes. */
+  /** Closed with the server. */
   readonly pool: PlannerPool;
   readonly getRealtime: () => RealtimeSnapshot;
   readonly getAlerts: () => readonly Alert[];
@@ -41,7 +41,7 @@ export function registerPlanningRoutes(
   const encodeAlerts = createValueEncoder();
   const encodeBikeStations = createValueEncoder();
   pool.on('error', (error) => server.log.error(error, 'An idle planner worker crashed'));
-  server.addHook('onClose', () => pool.destroy());
+  server.addHook('onClose', () => pool.close());
 
   server.post(
     '/plan',

@@ -1,12 +1,12 @@
 import type { Point } from '@ochava/contract';
 
+import { getItem } from '../../core/get-item.ts';
 import type {
   ReachedTarget,
   StreetRouter,
   StreetTargets,
 } from '../../routing/street/street-router.ts';
 import type { SearchDirection } from '../../routing/street/street-search.ts';
-import { getItem } from '../../core/get-item.ts';
 import type { StopFinder } from '../../routing/transit/walks.ts';
 
 const MAX_STATION_OFFSET_M = 200;
