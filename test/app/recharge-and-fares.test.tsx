@@ -106,6 +106,17 @@ describe('recharge points', () => {
     expect(screen.getByLabelText('Thursday to Sunday, Closed')).toBeVisible();
   });
 
+  test('hours without a weekly pattern are shown as published', async () => {
+    const services = createServices();
+    services.transitApi.records.rechargePoints = [
+      { ...buildPoint('Office', 41.5, null), hours: '"by appointment"' },
+    ];
+
+    await renderApp('/recharge?id=Office', services);
+
+    expect(screen.getByText('"by appointment"')).toBeVisible();
+  });
+
   test('"Walk there" plans a walk to the point', async () => {
     const app = await renderApp('/recharge', createServices());
 

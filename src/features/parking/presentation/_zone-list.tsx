@@ -1,17 +1,12 @@
 import { findNearest, type ParkingZone } from '@ochava/contract';
-import { FlashList } from '@shopify/flash-list';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useCity } from '@/core/api/city-context';
 import { AppText } from '@/core/components/app-text';
-import { Divider } from '@/core/components/divider';
 import { ListRow } from '@/core/components/list-row';
-import { SheetScrollView } from '@/core/components/map-screen/sheet-scroll-view';
-import { useDisplayMetrics } from '@/core/device/display-metrics';
+import { SheetList } from '@/core/components/map-screen/sheet-list';
 import { useCurrentLocation } from '@/core/device/use-current-location';
-import { SPACING } from '@/core/theme/tokens';
 
 import {
   describeParkingZone,
@@ -60,7 +55,6 @@ interface ZoneListProps extends RowProps, PropsWithChildren {
 
 /** The zones, nearest first. The children scroll above the rows. */
 export function ZoneList({ zones, children, ...rowProps }: ZoneListProps): ReactNode {
-  const { insets } = useDisplayMetrics();
   const { center } = useCity();
   const origin = useCurrentLocation().location ?? center;
   const sortedZones = useMemo(() => {
@@ -69,19 +63,12 @@ export function ZoneList({ zones, children, ...rowProps }: ZoneListProps): React
   }, [zones, origin]);
 
   return (
-    <FlashList
+    <SheetList
       data={sortedZones}
-      renderScrollComponent={SheetScrollView}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ZoneRow zone={item} {...rowProps} />}
-      ListHeaderComponent={<View style={styles.header}>{children}</View>}
-      ItemSeparatorComponent={Divider}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: insets.bottom }}
-    />
+    >
+      {children}
+    </SheetList>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.sm },
-});

@@ -18,7 +18,7 @@ interface ParkingSelection {
   readonly clearSelection: () => void;
 }
 
-interface Choice {
+interface ManualSelection {
   readonly zoneId?: string;
   readonly meter?: ParkingMeter;
 }
@@ -27,7 +27,7 @@ interface Choice {
 export function useParkingSelection({ zones, meters }: ParkingResponse): ParkingSelection {
   const { location } = useCurrentLocation();
   const linkedZoneId = useLocalSearchParams<{ id?: string }>().id;
-  const [choice, setChoice] = useState<Choice | null>(
+  const [selection, setSelection] = useState<ManualSelection | null>(
     linkedZoneId ? { zoneId: linkedZoneId } : null,
   );
   const currentZone = useMemo(
@@ -37,16 +37,16 @@ export function useParkingSelection({ zones, meters }: ParkingResponse): Parking
 
   function selectFeature({ kind, id }: MapFeatureReference): void {
     const meter = kind === 'point' && meters.find((candidate) => candidate.id === id);
-    setChoice(meter ? { meter, zoneId: findZoneAt(zones, meter)?.id } : { zoneId: id });
+    setSelection(meter ? { meter, zoneId: findZoneAt(zones, meter)?.id } : { zoneId: id });
   }
 
   return {
     currentZone,
-    selectedZone: choice ? zones.find(({ id }) => id === choice.zoneId) : currentZone,
-    selectedMeter: choice?.meter,
-    isPreselected: choice === null || choice.zoneId === linkedZoneId,
-    selectZone: (zoneId) => setChoice({ zoneId }),
+    selectedZone: selection ? zones.find(({ id }) => id === selection.zoneId) : currentZone,
+    selectedMeter: selection?.meter,
+    isPreselected: selection === null || selection.zoneId === linkedZoneId,
+    selectZone: (zoneId) => setSelection({ zoneId }),
     selectFeature,
-    clearSelection: () => setChoice({}),
+    clearSelection: () => setSelection({}),
   };
 }

@@ -9,6 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { useCity } from '@/core/api/city-context';
+import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { CityTimeNote } from '@/core/components/city-time-note';
 import { Divider } from '@/core/components/divider';
@@ -55,6 +56,7 @@ export function PointHours({ point, now }: PointProps & { readonly now: Date }):
   return (
     <>
       <OpeningText summary={summary} variant="body" />
+      {point.weeklyIntervals === null && point.hours !== '' && <AppText>{point.hours}</AppText>}
       {point.weeklyIntervals && (
         <>
           <Divider />

@@ -7,6 +7,7 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
 import { LocationNotice } from '@/core/components/location-notice';
 import { MapScreen } from '@/core/components/map-screen';
+import { SheetList } from '@/core/components/map-screen/sheet-list';
 import { QueryContent } from '@/core/components/query-content';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
@@ -17,7 +18,7 @@ import { isPointOpen } from '../domain/nearby-points';
 import { EmptyList } from './_empty-list';
 import { ListHeader } from './_list-header';
 import { PointHeader, PointHours, WalkButton } from './_point-detail';
-import { PointList } from './_point-list';
+import { PointRow } from './_point-row';
 import { getRechargeFocus, useRechargeScene } from './recharge-map';
 
 const NO_POINTS: readonly RechargePoint[] = [];
@@ -85,11 +86,17 @@ export function RechargeScreen(): ReactNode {
         />
       }
     >
-      <PointList
-        points={listedPoints}
-        now={now}
-        hasDistance={location !== null}
-        onSelect={setSelectedId}
+      <SheetList
+        data={listedPoints}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <PointRow
+            point={item}
+            now={now}
+            hasDistance={location !== null}
+            onSelect={setSelectedId}
+          />
+        )}
       >
         <QueryContent query={query} isCompact>
           {() =>
@@ -100,7 +107,7 @@ export function RechargeScreen(): ReactNode {
             )
           }
         </QueryContent>
-      </PointList>
+      </SheetList>
     </MapScreen>
   );
 }
