@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 
 import { createAppRuntime } from '@/app-runtime';
 
-import { buildArrival, buildBusItinerary, getInstantIn } from '../../dev/fakes/fake-builders';
-import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
+import { buildArrival, getInstantIn } from '../../dev/fakes/fake-builders';
+import { FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
 import { startBackgroundTask } from '../guidance/background-task';
 import {
   getAlarmOutput,
@@ -234,53 +234,5 @@ describe('vehicle alarm', () => {
     await startBackgroundTask(services).standStill(2);
 
     expect(services.transitApi.calls.filter(({ method }) => method === 'getTrip')).toHaveLength(4);
-  });
-});
-
-describe('guidance', () => {
-  async function createServicesWithTrip() {
-    const services = createTestServices();
-    const runtime = createAppRuntime(services);
-    await runtime.hydration;
-    await runtime.trips.guidanceService.startGuidance(
-      buildBusItinerary(FAKE_LINES[120], 3),
-      'Maritime Museum',
-    );
-    return services;
-  }
-
-  test('continues in a background task that starts from storage alone', async () => {
-    const services = await createServicesWithTrip();
-    const { deliverFix } = startBackgroundTask(services);
-
-    for (let distanceM = 1110; distanceM > 400; distanceM -= 40) {
-      jest.advanceTimersByTime(5000);
-      await deliverFix(getPointNorthOf(FAKE_STOPS.park, distanceM));
-    }
-
-    expect(services.voice.getSpokenTexts().at(-1)).toBe('Next stop is yours: Independence Park.');
-  });
-
-  test('notifies a rider with a locked phone of a cancelled bus', async () => {
-    const services = await createServicesWithTrip();
-    services.transitApi.records.arrivals = [
-      buildArrival(FAKE_LINES[120], 3, { status: 'cancelled' }),
-    ];
-
-    await startBackgroundTask(services).standStill(1);
-
-    expect(services.notificationService.shownNotifications).toMatchObject([
-      { body: 'Your line 120 bus was cancelled. You can ask for a new plan.' },
-    ]);
-  });
-
-  test('stops the location updates 3 hours after the planned end of an abandoned trip', async () => {
-    const services = await createServicesWithTrip();
-    services.locationService.isBackgroundTracking = true;
-    jest.advanceTimersByTime(3.5 * 3_600_000);
-
-    await startBackgroundTask(services).deliverFix(FAKE_CITY.center);
-
-    expect(services.locationService.isBackgroundTracking).toBe(false);
   });
 });

@@ -147,6 +147,18 @@ test('with the voice off, instructions go to the screen reader instead', async (
   );
 });
 
+test.each([
+  ['location', 'Location is off, so guidance cannot follow you.'],
+  ['backgroundLocation', 'Keep the app open. Guidance and alarms stop when the screen locks.'],
+] as const)('warns aloud at the start when %s is denied', async (permissionName, expectedText) => {
+  const services = createTestServices();
+  services.locationService.setPermission(permissionName, 'denied');
+
+  await renderGuidance(services);
+
+  expect(services.voice.getSpokenTexts().at(-1)).toBe(expectedText);
+});
+
 test('shows "Location uncertain" for an inaccurate fix', async () => {
   const { services } = await renderGuidance();
 

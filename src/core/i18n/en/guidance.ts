@@ -63,6 +63,11 @@ export const guidance = {
     arrived: 'You have arrived at {{target}}.',
     backOnRoute: 'You are back on the route.',
     offerNewPlan: 'You can ask for a new plan.',
+    missingPermission: {
+      location: 'Location is off, so guidance cannot follow you.',
+      preciseLocation: 'Precise location is off, so guidance cannot follow you.',
+      backgroundLocation: 'Keep the app open. Guidance and alarms stop when the screen locks.',
+    },
   },
   locationUncertain: 'Location uncertain',
   locationUncertainMessage: 'Guidance continues when the signal returns.',

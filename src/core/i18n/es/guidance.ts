@@ -11,9 +11,9 @@ export const guidance: typeof english = {
   maneuvers: {
     depart: 'Sal',
     straight: 'Sigue derecho',
-    slightLeft: 'Tuerce a la izquierda',
+    slightLeft: 'Gira un poco a la izquierda',
     left: 'Gira a la izquierda',
-    slightRight: 'Tuerce a la derecha',
+    slightRight: 'Gira un poco a la derecha',
     right: 'Gira a la derecha',
     uTurn: 'Da la vuelta',
   },
@@ -46,7 +46,7 @@ export const guidance: typeof english = {
     departureIn: 'Sale en {{duration}}, {{source}}.',
     departureNow: 'Está llegando, {{source}}.',
     vehicleArriving: 'La línea {{line}} a {{headsign}} está llegando.',
-    ride_one: 'Baja en una parada, en {{target}}.',
+    ride_one: 'Falta una parada. Baja en {{target}}.',
     ride_other: 'Baja en {{count}} paradas, en {{target}}.',
     finalApproach: 'La próxima es tu parada: {{target}}.',
     estimated: 'Es una estimación, así que confirma el nombre de la parada.',
@@ -56,6 +56,12 @@ export const guidance: typeof english = {
     arrived: 'Llegaste a {{target}}.',
     backOnRoute: 'Volviste a la ruta.',
     offerNewPlan: 'Puedes pedir un nuevo plan.',
+    missingPermission: {
+      location: 'La ubicación está desactivada, así que la guía no puede seguirte.',
+      preciseLocation: 'La ubicación precisa está desactivada, así que la guía no puede seguirte.',
+      backgroundLocation:
+        'Deja la app abierta. La guía y las alarmas se detienen al bloquear la pantalla.',
+    },
   },
   locationUncertain: 'Ubicación incierta',
   locationUncertainMessage: 'La guía sigue cuando vuelva la señal.',

@@ -4,16 +4,15 @@ import type { AppCore } from '@/core/app-core';
 import type { PermissionStatus } from '@/core/device/permission-status';
 
 /** In order of importance. */
-export const ALARM_PERMISSION_NAMES = [
+const ALARM_PERMISSION_NAMES = [
   'location',
   'preciseLocation',
   'backgroundLocation',
   'notifications',
 ] as const;
 
-type AlarmPermissionStatuses = Readonly<
-  Record<(typeof ALARM_PERMISSION_NAMES)[number], PermissionStatus>
->;
+type AlarmPermissionName = (typeof ALARM_PERMISSION_NAMES)[number];
+type AlarmPermissionStatuses = Readonly<Record<AlarmPermissionName, PermissionStatus>>;
 
 export interface AlarmPermissions {
   /** `statuses` is null until the system has answered. */
@@ -21,6 +20,13 @@ export interface AlarmPermissions {
   readonly refreshStatuses: () => Promise<AlarmPermissionStatuses>;
   /** Explains, then requests, each permission that the system still prompts for. */
   readonly requestMissingPermissions: () => Promise<AlarmPermissionStatuses>;
+}
+
+/** The most important permission that is not granted. */
+export function findMissingPermission(
+  statuses: AlarmPermissionStatuses,
+): AlarmPermissionName | undefined {
+  return ALARM_PERMISSION_NAMES.find((name) => statuses[name] !== 'granted');
 }
 
 export function createAlarmPermissions(core: AppCore): AlarmPermissions {

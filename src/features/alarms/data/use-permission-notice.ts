@@ -9,7 +9,7 @@ import { useAppCore } from '@/core/app-core';
 import type { Banner } from '@/core/components/banner';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
-import { ALARM_PERMISSION_NAMES } from './alarm-permissions';
+import { findMissingPermission } from './alarm-permissions';
 import { useAlarmService } from './alarm-service';
 
 const NOTICE_ICONS = {
@@ -27,8 +27,7 @@ export function usePermissionNotice(): ComponentProps<typeof Banner> | null {
   const { statuses } = useStore(permissions.store);
   const hasRequestedPermissions = useStore(store, (state) => state.hasRequestedPermissions);
 
-  const name =
-    statuses && ALARM_PERMISSION_NAMES.find((candidate) => statuses[candidate] !== 'granted');
+  const name = statuses && findMissingPermission(statuses);
   if (!name) return null;
   const canPrompt = statuses[name] === 'undetermined';
   if (canPrompt && !hasRequestedPermissions) return null;

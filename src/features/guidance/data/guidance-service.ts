@@ -1,25 +1,16 @@
 import type { Itinerary } from '@ochava/contract';
-import { AppState } from 'react-native';
 
 import { createRequiredContext } from '@/core/required-context';
-import { createSpeechFormatters } from '@/features/alarms/data/alarm-messages';
+import { findMissingPermission } from '@/features/alarms/data/alarm-permissions';
 import type { AlarmOutcome, AlarmService } from '@/features/alarms/data/alarm-service';
 import type { GuidanceAlarmRole } from '@/features/alarms/domain/alarm';
 import { announceText, type SpeechDependencies } from '@/features/settings/data/speak-text';
 
 import { createGuidance } from '../domain/advance-guidance';
-import {
-  type Announcement,
-  type GuidanceUpdate,
-  listStatusAnnouncements,
-} from '../domain/announcement';
+import { type GuidanceUpdate, listStatusAnnouncements } from '../domain/announcement';
 import { createDefaultGuidanceAlarms, createGuidanceAlarm } from '../domain/guidance-alarms';
-import { formatAnnouncements } from './announcement-text';
+import { announceUpdate, formatUpdate } from './guidance-output';
 import { createGuidanceStore, type GuidanceStore } from './guidance-store';
-
-const NOTIFICATION_ID = 'guidance';
-/** A rider with a locked or muted phone must learn of these too. */
-const NOTIFIED_KINDS: readonly Announcement['kind'][] = ['disruption', 'offRoute'];
 
 export interface GuidanceService {
   readonly store: GuidanceStore;
@@ -42,30 +33,20 @@ export function createGuidanceService(dependencies: GuidanceDependencies): Guida
   const { core, settingsStore, alarmService } = dependencies;
   const store = createGuidanceStore(core);
 
-  function formatUpdate({ state, announcements }: GuidanceUpdate): string {
-    return formatAnnouncements(announcements, {
-      state,
-      now: core.serverClock.getNow(),
-      formatters: createSpeechFormatters(core.i18n),
-    });
-  }
-
   async function applyUpdate(update: GuidanceUpdate): Promise<void> {
     if (update.announcements.length === 0) return store.updateProgress(update.state);
 
     await store.saveState({ guidance: update.state });
-    const text = formatUpdate(update);
-    if (!store.getState().isMuted) announceText(dependencies, text, 'guidance');
+    await announceUpdate(dependencies, update, store.getState().isMuted);
+  }
 
-    const isNotified = update.announcements.some(({ kind }) => NOTIFIED_KINDS.includes(kind));
-    if (isNotified && AppState.currentState === 'background') {
-      await core.notificationService.showNotification({
-        id: NOTIFICATION_ID,
-        title: update.state.destinationName,
-        body: text,
-        shouldVibrate: settingsStore.getState().vibrate,
-      });
-    }
+  /** A rider who locks the phone at once never sees the screen's notice. */
+  function announceMissingPermission(): void {
+    const { statuses } = alarmService.permissions.store.getState();
+    const name = statuses && findMissingPermission(statuses);
+    if (!name || name === 'notifications') return;
+    const text = core.i18n.t(`guidance.spoken.missingPermission.${name}`);
+    announceText(dependencies, text, 'guidance');
   }
 
   async function endGuidance(): Promise<void> {
@@ -83,6 +64,7 @@ export function createGuidanceService(dependencies: GuidanceDependencies): Guida
     await endGuidance();
     const update = createGuidance(itinerary, destinationName, Date.now());
     await applyUpdate(update);
+    announceMissingPermission();
     if (locationPermission !== 'granted') return;
 
     for (const alarm of createDefaultGuidanceAlarms(update.state, alarmService.getAlarmOptions())) {
@@ -105,7 +87,7 @@ export function createGuidanceService(dependencies: GuidanceDependencies): Guida
     void core.voice.stopSpeaking();
     announceText(
       dependencies,
-      formatUpdate({ state, announcements: listStatusAnnouncements(state) }),
+      formatUpdate(core, { state, announcements: listStatusAnnouncements(state) }),
       'reply',
     );
   }

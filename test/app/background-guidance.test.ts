@@ -1,0 +1,96 @@
+import { AppState } from 'react-native';
+
+import { createAppRuntime } from '@/app-runtime';
+
+import { buildArrival, buildBusItinerary } from '../../dev/fakes/fake-builders';
+import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
+import { startBackgroundTask } from '../guidance/background-task';
+import { getPointNorthOf, seedSettings } from '../guidance/fake-city-trip';
+import { createTestServices, type TestServices } from '../support/test-services';
+
+beforeAll(() => {
+  Object.defineProperty(AppState, 'currentState', { value: 'background' });
+});
+
+async function createServicesWithTrip() {
+  const services = createTestServices();
+  const runtime = createAppRuntime(services);
+  await runtime.hydration;
+  await runtime.trips.guidanceService.startGuidance(
+    buildBusItinerary(FAKE_LINES[120], 3),
+    'Maritime Museum',
+  );
+  return services;
+}
+
+async function rideTowardPark(services: TestServices, finalDistanceM: number) {
+  const { deliverFix } = startBackgroundTask(services);
+  for (let distanceM = 1110; distanceM > finalDistanceM; distanceM -= 40) {
+    jest.advanceTimersByTime(5000);
+    await deliverFix(getPointNorthOf(FAKE_STOPS.park, distanceM));
+  }
+}
+
+test('continues in a background task that starts from storage alone', async () => {
+  const services = await createServicesWithTrip();
+
+  await rideTowardPark(services, 400);
+
+  expect(services.voice.getSpokenTexts().at(-1)).toBe('Next stop is yours: Independence Park.');
+});
+
+test('speaks the final approach and the alighting alarm while a screen reader is on', async () => {
+  const services = await createServicesWithTrip();
+  services.screenReader.isRunning = true;
+
+  await rideTowardPark(services, 200);
+
+  expect(services.voice.getSpokenTexts().slice(-2)).toEqual([
+    'Next stop is yours: Independence Park.',
+    expect.stringMatching(/^Get ready to get off/),
+  ]);
+});
+
+test('with the voice off, gives a screen reader the instructions as notifications', async () => {
+  const services = await createServicesWithTrip();
+  seedSettings(services, { voiceOn: false });
+  services.screenReader.isRunning = true;
+
+  await rideTowardPark(services, 400);
+
+  expect(services.notificationService.shownNotifications.at(-1)).toMatchObject({
+    body: 'Next stop is yours: Independence Park.',
+  });
+});
+
+test('with the voice off and no screen reader, notifies of no instruction', async () => {
+  const services = await createServicesWithTrip();
+  seedSettings(services, { voiceOn: false });
+
+  await rideTowardPark(services, 400);
+
+  expect(services.notificationService.shownNotifications).toEqual([]);
+});
+
+test('notifies a rider with a locked phone of a cancelled bus', async () => {
+  const services = await createServicesWithTrip();
+  services.transitApi.records.arrivals = [
+    buildArrival(FAKE_LINES[120], 3, { status: 'cancelled' }),
+  ];
+
+  await startBackgroundTask(services).standStill(1);
+
+  expect(services.notificationService.shownNotifications).toMatchObject([
+    { body: 'Your line 120 bus was cancelled. You can ask for a new plan.' },
+  ]);
+});
+
+test('stops the location updates 3 hours after the planned end of an abandoned trip', async () => {
+  const services = await createServicesWithTrip();
+  services.locationService.isBackgroundTracking = true;
+  jest.advanceTimersByTime(3.5 * 3_600_000);
+
+  await startBackgroundTask(services).deliverFix(FAKE_CITY.center);
+
+  expect(services.locationService.isBackgroundTracking).toBe(false);
+});
