@@ -7,29 +7,12 @@ import { DEFAULT_SETTINGS } from '@/features/settings/domain/settings';
 
 import { TEST_CARDS, TEST_ID_NUMBERS, UNKNOWN_CARD_NUMBER } from '../../dev/seed/test-cards';
 import { buildCard, buildUnrelatedCards } from '../support/build-card';
+import { chooseMethod, findCards, submitNumber } from '../support/card-forms';
 import { advanceTime, pressControl, setNetworkMode, typeText } from '../support/render-app';
 import { readStoredCards, renderCards } from '../support/render-cards';
 import { createTestServices, seedStore } from '../support/test-services';
 
 const CARD_NUMBER = TEST_CARDS.healthy.number;
-
-async function chooseMethod(name: RegExp) {
-  if (screen.queryByRole('button', { name: 'Add card' })) await pressControl('Add card');
-  await pressControl(name);
-}
-
-async function submitNumber(number: string, alias = '') {
-  await chooseMethod(/^Type the number/);
-  await typeText('Card number', number);
-  await typeText('Alias', alias);
-  await pressControl('Save card');
-}
-
-async function findCards(idNumber: string) {
-  await chooseMethod(/^Find by ID/);
-  await typeText('ID number', idNumber);
-  await pressControl('Find cards');
-}
 
 describe('typing', () => {
   test('acceptance check 1: a typed card appears with a balance and a timestamp', async () => {
@@ -76,7 +59,7 @@ describe('typing', () => {
     expect(readStoredCards(services)).toMatchObject([{ number: CARD_NUMBER }]);
   });
 
-  test('an unknown number is saved only if the rider insists', async () => {
+  test('an unknown number is saved only after a confirmation', async () => {
     const { services } = await renderCards();
 
     await submitNumber(UNKNOWN_CARD_NUMBER);
@@ -251,6 +234,17 @@ describe('finding by ID', () => {
 
     expect(screen.getByLabelText('Card ending in 3 4 5 6, Already linked')).toBeVisible();
     expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+  });
+
+  test('if every card is already linked, "Done" returns to My cards', async () => {
+    const { getPathname } = await renderCards();
+    await findCards(TEST_ID_NUMBERS.withOneCard);
+    await pressControl('Link 1 card');
+
+    await findCards(TEST_ID_NUMBERS.withOneCard);
+    await pressControl('Done');
+
+    expect(getPathname()).toBe('/cards');
   });
 
   test('typing the number of a card linked by ID is a duplicate', async () => {

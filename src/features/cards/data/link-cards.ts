@@ -5,11 +5,11 @@ import type { AppCore } from '@/core/app-core';
 
 import type { Card } from '../domain/card';
 import type { NewCardForm } from '../domain/card-forms';
-import { appendCard, isCardLinked, type LinkRefusal } from '../domain/card-rules';
+import { appendCard, isCardLinked, type LinkError } from '../domain/card-rules';
 import type { CardStore } from './card-store';
 import { fetchBalance, saveBalance } from './refresh-balances';
 
-export type NumberRefusal = LinkRefusal | 'not-found';
+export type LinkByNumberError = LinkError | 'not-found';
 
 interface LinkDependencies extends Pick<AppCore, 'transitApi' | 'generateId' | 'serverClock'> {
   readonly cardStore: CardStore;
@@ -24,7 +24,7 @@ interface LinkDependencies extends Pick<AppCore, 'transitApi' | 'generateId' | '
 export async function linkCardByNumber(
   { transitApi, generateId, serverClock, cardStore }: LinkDependencies,
   { number, alias, isUnknownCardAllowed }: NewCardForm & { readonly isUnknownCardAllowed: boolean },
-): Promise<Result<boolean, NumberRefusal>> {
+): Promise<Result<boolean, LinkByNumberError>> {
   if (isCardLinked(cardStore.getState().cards, { number, cardToken: null }))
     return err('duplicate');
 
@@ -56,7 +56,7 @@ export async function linkFoundCards(
   { generateId, serverClock, cardStore }: LinkDependencies,
   references: readonly CardReference[],
   ownerIdNumber: string,
-): Promise<Result<boolean, LinkRefusal>> {
+): Promise<Result<boolean, LinkError>> {
   const createdAt = serverClock.getNow().toISOString();
   let cards: readonly Card[] = cardStore.getState().cards;
   for (const reference of references) {

@@ -5,7 +5,7 @@ import { type Card, MAX_CARD_COUNT } from './card';
 
 type CardIdentity = Pick<Card, 'number' | 'cardToken'>;
 type CardDraft = Omit<Card, 'status' | 'lastBalance' | 'balanceAt' | 'colorIndex'>;
-export type LinkRefusal = 'duplicate' | 'limit-reached';
+export type LinkError = 'duplicate' | 'limit-reached';
 
 function isSameCard(left: CardIdentity, right: CardIdentity): boolean {
   return (
@@ -32,7 +32,7 @@ export function findUnusedColorIndex(cards: readonly Card[]): number {
 export function appendCard(
   cards: readonly Card[],
   draft: CardDraft,
-): Result<readonly Card[], LinkRefusal> {
+): Result<readonly Card[], LinkError> {
   if (isCardLinked(cards, draft)) return err('duplicate');
   if (countFreeSlots(cards) <= 0) return err('limit-reached');
   const colorIndex = findUnusedColorIndex(cards);

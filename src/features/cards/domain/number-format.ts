@@ -1,10 +1,10 @@
-export function groupInFours(characters: string): string {
+export function groupCardDigits(characters: string): string {
   return characters.replace(/(.{4})(?=.)/g, '$1 ');
 }
 
 /** Groups the digits in fours and drops every other character. Never truncates. */
 export function formatCardNumber(text: string): string {
-  return groupInFours(text.replace(/\D/g, ''));
+  return groupCardDigits(text.replace(/\D/g, ''));
 }
 
 export function maskCardNumber(lastFourDigits: string): string {

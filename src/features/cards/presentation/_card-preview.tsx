@@ -6,7 +6,7 @@ import { useDisplayMetrics, useIsLargeText } from '@/core/device/display-metrics
 import type { CardGradientName } from '@/core/theme/colors';
 import { SPACING } from '@/core/theme/tokens';
 
-import { groupInFours } from '../domain/number-format';
+import { groupCardDigits } from '../domain/number-format';
 import { CardText, CardTitle } from './_card-face';
 
 /** A shorter window needs its height for the fields above the keyboard. */
@@ -27,7 +27,7 @@ export function CardPreview({ name, digits, gradient }: CardPreviewProps): React
     <TransitCardSurface aria-hidden gradient={gradient} style={styles.card}>
       <CardTitle name={name} />
       <CardText variant="headline" numberOfLines={1} style={styles.digits}>
-        {groupInFours(digits)}
+        {groupCardDigits(digits)}
       </CardText>
     </TransitCardSurface>
   );

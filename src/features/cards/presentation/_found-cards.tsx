@@ -1,4 +1,5 @@
 import type { CardReference } from '@ochava/contract';
+import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useAppCore } from '@/core/app-core';
@@ -26,17 +27,19 @@ interface FoundCardsProps {
 export function FoundCards({ references, idNumber, onBack }: FoundCardsProps): ReactNode {
   const { t } = useFormatters();
   const core = useAppCore();
+  const router = useRouter();
   const cardStore = useCardStore();
   const returnToCards = useReturnToCards();
   // A snapshot, so that the rows do not change while the screen slides away.
   const [{ cards }] = useState(cardStore.getState);
   const freeSlotCount = countFreeSlots(cards);
-  const unlinked = references.filter(
+  const unlinkedReferences = references.filter(
     ({ cardToken }) => !isCardLinked(cards, { number: null, cardToken }),
   );
-  const [selection, setSelection] = useState(unlinked.slice(0, freeSlotCount));
+  const [selection, setSelection] = useState(unlinkedReferences.slice(0, freeSlotCount));
   const [isLinking, setIsLinking] = useState(false);
   const count = selection.length;
+  const canLinkCards = unlinkedReferences.length > 0 && freeSlotCount > 0;
 
   function toggleCard(reference: CardReference): void {
     setSelection(
@@ -59,24 +62,23 @@ export function FoundCards({ references, idNumber, onBack }: FoundCardsProps): R
       title={t('cards.find.found', { count: references.length })}
       leading={<BackButton onPress={onBack} />}
       footer={
-        unlinked.length > 0 && (
+        canLinkCards ? (
           <Button
             title={count > 0 ? t('cards.find.link', { count }) : t('cards.find.selectCards')}
             disabled={count === 0}
             isBusy={isLinking}
             onPress={() => void linkSelection()}
           />
+        ) : (
+          <Button title={t('common.done')} onPress={() => router.dismissTo('/cards')} />
         )
       }
     >
-      <ListGroup>
-        <OwnerRow idNumber={idNumber} />
-      </ListGroup>
-      <SectionHeading title={t('cards.find.choose')} />
-      {unlinked.length > freeSlotCount && <CardLimitBanner />}
+      {canLinkCards && <SectionHeading title={t('cards.find.choose')} />}
+      {unlinkedReferences.length > freeSlotCount && <CardLimitBanner />}
       <ListGroup>
         {references.map((reference) =>
-          unlinked.includes(reference) ? (
+          unlinkedReferences.includes(reference) ? (
             <FoundCardRow
               key={reference.cardToken}
               reference={reference}
@@ -88,6 +90,9 @@ export function FoundCards({ references, idNumber, onBack }: FoundCardsProps): R
             <LinkedCardRow key={reference.cardToken} reference={reference} />
           ),
         )}
+      </ListGroup>
+      <ListGroup>
+        <OwnerRow idNumber={idNumber} />
       </ListGroup>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { useAppCore } from '@/core/app-core';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
 import { useCardStore } from '../data/card-store';
-import { linkCardByNumber, type NumberRefusal } from '../data/link-cards';
+import { linkCardByNumber, type LinkByNumberError } from '../data/link-cards';
 import { type NewCardForm, newCardFormSchema } from '../domain/card-forms';
 import { isCardLinked } from '../domain/card-rules';
 import { formatCardNumber } from '../domain/number-format';
@@ -14,7 +14,7 @@ import { useReturnToCards } from './use-return-to-cards';
 
 export interface NewCardFormState {
   readonly number: string;
-  readonly numberError: NumberRefusal | 'invalidNumber' | null;
+  readonly numberError: LinkByNumberError | 'invalidNumber' | null;
   readonly isNumberScanned: boolean;
   readonly alias: UseControllerReturn<NewCardForm, 'alias'>;
   readonly isBusy: boolean;
@@ -27,7 +27,7 @@ export function useNewCardForm(): NewCardFormState {
   const { t } = useFormatters();
   const core = useAppCore();
   const cardStore = useCardStore();
-  const [refusal, setRefusal] = useState<NumberRefusal | null>(null);
+  const [linkError, setLinkError] = useState<LinkByNumberError | null>(null);
   const [isNumberScanned, setIsNumberScanned] = useState(false);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(newCardFormSchema),
@@ -39,19 +39,19 @@ export function useNewCardForm(): NewCardFormState {
 
   return {
     number: field.value,
-    numberError: fieldState.invalid ? 'invalidNumber' : refusal,
+    numberError: fieldState.invalid ? 'invalidNumber' : linkError,
     isNumberScanned,
     alias: useController({ control, name: 'alias' }),
     isBusy,
     setTypedNumber(text) {
       field.onChange(formatCardNumber(text));
       setIsNumberScanned(false);
-      setRefusal(null);
+      setLinkError(null);
     },
     setScannedNumber(number) {
       field.onChange(formatCardNumber(number));
       setIsNumberScanned(true);
-      setRefusal(
+      setLinkError(
         isCardLinked(cardStore.getState().cards, { number, cardToken: null }) ? 'duplicate' : null,
       );
     },
@@ -61,7 +61,7 @@ export function useNewCardForm(): NewCardFormState {
         const result = await linkCardByNumber({ ...core, cardStore }, { ...values, ...options });
         result.match(
           (isSaved) => returnToCards({ isSaved, message: t('cards.form.added', { count: 1 }) }),
-          setRefusal,
+          setLinkError,
         );
       })();
     },

@@ -25,11 +25,11 @@ function buildFramePath(previewSize: Size): string {
 
 interface GuideFrameProps {
   readonly previewSize: Size;
-  readonly isNumberInSight: boolean;
+  readonly isNumberRecognized: boolean;
 }
 
 /** Dims the camera preview around a card-shaped opening at its centre. */
-export function GuideFrame({ previewSize, isNumberInSight }: GuideFrameProps): ReactNode {
+export function GuideFrame({ previewSize, isNumberRecognized }: GuideFrameProps): ReactNode {
   const { colors } = useTheme();
   const { width, height } = previewSize;
   const framePath = buildFramePath(previewSize);
@@ -44,7 +44,7 @@ export function GuideFrame({ previewSize, isNumberInSight }: GuideFrameProps): R
         <Path
           d={framePath}
           fill="none"
-          stroke={isNumberInSight ? colors.primary : colors.text}
+          stroke={isNumberRecognized ? colors.primary : colors.text}
           strokeWidth={3}
         />
       </Svg>

@@ -55,7 +55,7 @@ export function Viewfinder({
       <View style={styles.screen}>
         <OcrHost onReady={setRecognizer} onError={onError} />
         <CameraPreview isTorchOn={isTorchOn} onReady={setCamera} onError={onError} />
-        <GuideFrame previewSize={previewSize} isNumberInSight={scan?.hint === 'hold-still'} />
+        <GuideFrame previewSize={previewSize} isNumberRecognized={scan?.hint === 'hold-still'} />
         <ViewfinderControls
           hintText={hintText}
           failedScanCount={scan?.failedScanCount ?? 0}
