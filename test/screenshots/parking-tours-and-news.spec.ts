@@ -57,7 +57,7 @@ for (const { screenName, endpoint, loadedText, emptyResponse } of SCREENS) {
 for (const screenName of ['tours', 'news']) {
   captureState(`${screenName}-unknown`, async ({ page, selectText }) => {
     await page.goto(`/${screenName}/unknown`);
-    await expect(page.getByText(selectText('not found', 'No se halló'))).toBeVisible();
+    await expect(page.getByText(selectText('not found', 'no encontrad'))).toBeVisible();
   });
 }
 

@@ -35,7 +35,7 @@ export const cards = {
   },
   methods: {
     title: 'Add another card',
-    message: 'Choose the way that suits you.',
+    message: 'Choose how to add it.',
     type: { title: 'Type the number', subtitle: 'The 16 digits on your card' },
     scan: { title: 'Scan the card', subtitle: 'Point the camera at the number' },
     find: { title: 'Find by ID', subtitle: 'Cards registered to your ID number' },

@@ -37,7 +37,7 @@ export const cards: typeof english = {
   },
   methods: {
     title: 'Agrega otra tarjeta',
-    message: 'Elige la forma que prefieras.',
+    message: 'Elige cómo agregarla.',
     type: { title: 'Escribir el número', subtitle: 'Los 16 dígitos de tu tarjeta' },
     scan: { title: 'Escanear la tarjeta', subtitle: 'Apunta la cámara al número' },
     find: { title: 'Buscar por documento', subtitle: 'Tarjetas registradas a tu nombre' },

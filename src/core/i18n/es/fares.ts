@@ -10,5 +10,5 @@ export const fares: typeof english = {
     message: 'Hasta {{duration}} después de pagar',
   },
   currencyNote: 'Tarifas de {{city}}, en {{currency}}',
-  empty: { title: 'Todavía no hay tarifas', message: 'La ciudad no publicó sus tarifas.' },
+  empty: { title: 'Aún no hay tarifas', message: 'La ciudad no publicó sus tarifas.' },
 };

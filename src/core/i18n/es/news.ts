@@ -11,7 +11,7 @@ export const news: typeof english = {
     action: 'Buscar de nuevo',
   },
   missing: {
-    title: 'No se halló la noticia',
+    title: 'Noticia no encontrada',
     message: 'Puede que la ciudad la haya quitado.',
     action: 'Ver todas las noticias',
   },

@@ -14,7 +14,7 @@ export const recharge: typeof english = {
     action: 'Ver todos',
   },
   empty: {
-    title: 'Todavía no hay puntos de recarga',
+    title: 'Aún no hay puntos de recarga',
     message: 'La ciudad no publicó dónde recargar.',
   },
 };

@@ -13,10 +13,10 @@ export const tours: typeof english = {
   empty: {
     title: 'Aún no hay paseos',
     message: 'La ciudad no publicó ningún paseo.',
-    action: 'Planifica tu viaje',
+    action: 'Planea tu viaje',
   },
   missing: {
-    title: 'No se halló el paseo',
+    title: 'Paseo no encontrado',
     message: 'Puede que la ciudad lo haya quitado.',
     action: 'Ver todos los paseos',
   },
