@@ -57,6 +57,20 @@ describe('trips', () => {
     expect(runtime.trips.guidanceService.store.getState().guidance).toBeNull();
   });
 
+  test('"new plan" keeps the destination of the running trip', async () => {
+    const { saySentence } = await createVoiceRider();
+    await saySentence('take me to the museum');
+    await saySentence('start guidance');
+
+    expect(await saySentence('new plan')).toMatch(/^To Maritime Museum\./);
+  });
+
+  test('"new plan" asks for a destination when no trip is running', async () => {
+    const { saySentence } = await createVoiceRider();
+
+    expect(await saySentence('new plan')).toBe('Where to?');
+  });
+
   test('ends guidance after a confirmation', async () => {
     const { saySentence, runtime } = await createVoiceRider();
     await saySentence('take me to the museum');

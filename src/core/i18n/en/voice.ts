@@ -126,7 +126,7 @@ export const voice = {
   help: {
     caption: 'Things you can say',
     speech:
-      'You can ask when a line reaches a stop, or say “take me to” and a place, then “start guidance”. Ask for your balance, the fares, the news, alerts on a line, the parking rate, or the nearest stop, bike, dock or recharge point. You can set, list or cancel alarms, order or cancel a taxi, and open any screen. You can also say “where am I” or “repeat”.',
+      'You can ask when a line reaches a stop, or say “take me to” and a place, then “start guidance”. On the way, ask how many stops are left, or for a new plan. Ask for your balance, the fares, the news, alerts on a line, the parking rate, or the nearest stop, bike, dock or recharge point. You can set, list or cancel alarms, order or cancel a taxi, and open any screen. You can also say “where am I” or “repeat”.',
     examples: {
       stop: 'When is the next bus here?',
       trip: 'Take me to the hospital',

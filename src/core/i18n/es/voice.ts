@@ -93,9 +93,9 @@ export const voice: typeof english = {
     howToStart: 'Para salir, pregunta por voz y di “iniciar guía”.',
     notFound: 'No encontré ningún lugar llamado {{name}}.',
     noFavorite: 'Ninguna de tus paradas favoritas se llama “{{name}}”.',
-    expired: 'Ese viaje ya salió, así que lo planifiqué de nuevo.',
-    notRunning: 'La guía no está activa. Para planificar un viaje, di “llévame a” y un lugar.',
-    ended: 'Guía finalizada.',
+    expired: 'Ese viaje ya salió, así que lo planeé de nuevo.',
+    notRunning: 'La guía no está activa. Para planear un viaje, di “llévame a” y un lugar.',
+    ended: 'Guía terminada.',
   },
   alarms: {
     prompt: '¿Qué alarma?',
@@ -134,7 +134,7 @@ export const voice: typeof english = {
   help: {
     caption: 'Puedes decir',
     speech:
-      'Puedes preguntar cuándo llega una línea a una parada, o decir “llévame a” y un lugar, y después “iniciar guía”. Pregunta por tu saldo, las tarifas, las noticias, las alertas de una línea, el precio del estacionamiento, o la parada, la bici, el anclaje o el punto de recarga más cercano. Puedes poner, consultar o cancelar alarmas, pedir o cancelar un taxi y abrir cualquier pantalla. También puedes decir “dónde estoy” o “repetir”.',
+      'Puedes preguntar cuándo llega una línea a una parada, o decir “llévame a” y un lugar, y después “iniciar guía”. En el camino, pregunta cuántas paradas faltan o pide un nuevo plan. Pregunta por tu saldo, las tarifas, las noticias, las alertas de una línea, el precio del estacionamiento, o la parada, la bici, el anclaje o el punto de recarga más cercano. Puedes poner, consultar o cancelar alarmas, pedir o cancelar un taxi y abrir cualquier pantalla. También puedes decir “dónde estoy” o “repetir”.',
     examples: {
       stop: '¿Cuándo pasa el autobús por aquí?',
       trip: 'Llévame al hospital',

@@ -7,7 +7,7 @@ import { type NearestTarget, SCREEN_NAMES, type VoiceCommand } from './voice-com
 type CommandRule = (sentence: Sentence) => VoiceCommand | null;
 
 function isCancellation({ hasIntent }: Sentence): boolean {
-  return hasIntent('cancel') || hasIntent('unwanted');
+  return hasIntent('cancel') || hasIntent('implicitCancel');
 }
 
 function matchShortAnswer({ text, coreText, intents, values }: Sentence): VoiceCommand | null {
@@ -74,6 +74,13 @@ function matchTripAfter(phrases: PhraseSet, sentence: Sentence): VoiceCommand | 
   const trips = laterParts.map((part) => extractTrip(part, sentence)).reverse();
   const trip = trips.find(({ destination }) => destination) ?? trips[0];
   return trip ? { kind: 'planTrip', ...trip } : null;
+}
+
+/** With a line or a destination, the sentence is about a detour or another trip. */
+function matchReplan({ text, intents, values }: Sentence): VoiceCommand | null {
+  const textAfterPhrase = intents.replan.getTextAfter(text);
+  if (textAfterPhrase === null || /\d/.test(text)) return null;
+  return values.to.isFoundIn(textAfterPhrase) ? null : { kind: 'replanTrip' };
 }
 
 function matchGuidance(sentence: Sentence): VoiceCommand | null {
@@ -186,6 +193,7 @@ export const COMMAND_RULES: readonly CommandRule[] = [
   matchOpenScreen,
   matchTaxi,
   matchAlarm,
+  matchReplan,
   matchGuidance,
   matchTrip,
   matchNearest,

@@ -51,8 +51,17 @@ function extractLine(text: string, { values }: Sentence): Extraction {
 
 /** The parts of `text` between the values and the phrases of a command. */
 function splitIntoClauses(text: string, { intents, values }: Sentence): string[] {
-  const { arrival, alarm, notify, tellWhen, cancel, unwanted } = intents;
-  return [tellWhen, notify, unwanted, cancel, alarm, arrival, values.vehicle, values.here].reduce(
+  const { arrival, alarm, notify, tellWhen, cancel, implicitCancel } = intents;
+  return [
+    tellWhen,
+    notify,
+    implicitCancel,
+    cancel,
+    alarm,
+    arrival,
+    values.vehicle,
+    values.here,
+  ].reduce(
     (clauses, phrases) => clauses.flatMap(phrases.splitText),
     text.replace(new RegExp(`\\S+ ${values.unit.source}`), SEPARATOR).split(SEPARATOR),
   );

@@ -5,8 +5,8 @@ import { createSentence, type Sentence } from './sentence';
 import { isStateChanging, type VoiceCommand } from './voice-command';
 
 function isNegated({ text, intents }: Sentence): boolean {
-  const { negation, falseNegation, unwanted } = intents;
-  return negation.isFoundIn(unwanted.removeFrom(falseNegation.removeFrom(text)));
+  const { negation, falseNegation, implicitCancel } = intents;
+  return negation.isFoundIn(implicitCancel.removeFrom(falseNegation.removeFrom(text)));
 }
 
 function parseSentence(sentence: Sentence): VoiceCommand {

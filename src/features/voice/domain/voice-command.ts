@@ -53,6 +53,8 @@ type PlainCommandKind =
   | 'endGuidance'
   /** "How many stops are left?" */
   | 'tripStatus'
+  /** "New plan": the running trip's destination, from the current location. */
+  | 'replanTrip'
   | 'balance'
   | 'listAlarms'
   | 'fares'

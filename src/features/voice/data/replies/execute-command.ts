@@ -4,7 +4,7 @@ import type { ParseKeys } from 'i18next';
 import { isStateChanging, type ScreenName, type VoiceCommand } from '../../domain/voice-command';
 import { cancelAlarm, replyWithAlarms, setAlarm } from './alarm-replies';
 import { replyWithArrivals } from './arrival-replies';
-import { endGuidance, replyWithTripStatus, startGuidance } from './guidance-replies';
+import { endGuidance, replanTrip, replyWithTripStatus, startGuidance } from './guidance-replies';
 import {
   replyWithAlerts,
   replyWithBalances,
@@ -61,6 +61,8 @@ function buildReply(
       return endGuidance(context);
     case 'tripStatus':
       return replyWithTripStatus(context);
+    case 'replanTrip':
+      return replanTrip(context);
     case 'balance':
       return replyWithBalances(context);
     case 'setAlarm':

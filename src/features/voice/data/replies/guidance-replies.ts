@@ -2,9 +2,14 @@ import type { Itinerary } from '@ochava/contract';
 
 import { formatAnnouncements } from '@/features/guidance/data/announcement-text';
 import { listStatusAnnouncements } from '@/features/guidance/domain/announcement';
-import { type GuidanceState, hasArrived } from '@/features/guidance/domain/guidance-state';
+import {
+  getDestination,
+  type GuidanceState,
+  hasArrived,
+} from '@/features/guidance/domain/guidance-state';
 import { getEndpointName } from '@/features/planning/data/itinerary-messages';
 import { getItineraryTimes } from '@/features/planning/domain/itinerary-facts';
+import { ALL_PLAN_MODES } from '@/features/planning/domain/trip-request';
 
 import { askConfirmation, joinSentences } from './questions';
 import { planTrip, replyWithItinerary } from './trip-replies';
@@ -22,6 +27,18 @@ export function replyWithTripStatus(context: ReplyContext): VoiceReply {
   const announcements = listStatusAnnouncements(state);
   const speech = formatAnnouncements(announcements, { state, now: getNow(), formatters });
   return { speech, href: '/guidance' };
+}
+
+/** The running trip continues until the rider starts guidance on the new itinerary. */
+export function replanTrip(context: ReplyContext): Promise<VoiceReply> {
+  const state = findRunningGuidance(context);
+  if (!state) return planTrip(context, { destination: null, origin: null, mode: null });
+  return replyWithItinerary(context, {
+    origin: 'currentLocation',
+    destination: getDestination(state),
+    time: { kind: 'now' },
+    modes: ALL_PLAN_MODES,
+  });
 }
 
 /** Its first bus has left or, without a bus, its arrival time has passed. */

@@ -48,7 +48,8 @@ export const ENGLISH_INTENTS = {
     switch … off, shut off, disable, deactivate, dismiss, drop, scrap, kill, erase, get rid of,
     call off, call … off, forget, never mind, nevermind, stop the, stop my, stop all, stop that,
     stop alarm*, unset, wipe, ditch, scratch, abort, silence, take off`),
-  unwanted: definePhrases(`dont need the, dont need my, dont need that, dont need a, dont need any,
+  implicitCancel:
+    definePhrases(`dont need the, dont need my, dont need that, dont need a, dont need any,
     do not need the, do not need a, dont want the, dont want that, dont want my, do not want the,
     no longer need, no longer want, wont need, wont be needing, no more, dont need it`),
   all: definePhrases(`all, every, everything, both, alarms, reminders`),
@@ -80,6 +81,8 @@ export const ENGLISH_INTENTS = {
     talk me through it, lets start, lets roll, guide me step by step, off we go, lets head out,
     lets do this, lets begin, get going, get started, lets get started, start it, take that one,
     set off`),
+  replan: definePhrases(`new plan, new route, another plan, another route, another way,
+    alternative route, replan*, re plan, recalculate, reroute me, plan again, plan it again`),
   tripStatus: definePhrases(`how many … stops, stops left, next stop, do i get off,
     should i get off, there yet, whats next, next step, next instruction, how much further,
     how much farther, when will i arrive, when do i arrive, when do we arrive,

@@ -48,7 +48,7 @@ export const SPANISH_INTENTS: typeof ENGLISH_INTENTS = {
     sacame, sacas, apaga, apagar, apagame, apague, desactiva, desactivar, desactivame, desactive,
     anula, anular, anulame, anule, de baja, olvida*, suspende, suspender, limpia, limpiar, deten,
     detener, cancelamelo, quitala, sacala, eliminala, apagala, anulalo, desprograma*, suprime`),
-  unwanted:
+  implicitCancel:
     definePhrases(`ya no necesito, ya no quiero, ya no hace falta, no necesito el, no necesito la,
     no necesito mas, no quiero el, no quiero la, no quiero mas, no lo necesito, no la necesito,
     no lo quiero, no voy a necesitar`),
@@ -85,6 +85,8 @@ export const SPANISH_INTENTS: typeof ENGLISH_INTENTS = {
     empieza, empecemos, comenzar, arranca, arrancamos, arranquemos, en marcha, andando,
     guiame paso a paso, ya salgo, salgamos, salimos, partamos, empezamos, comencemos, empeza,
     inicia, vamos con ese, vamos con esa, vamos alla`),
+  replan: definePhrases(`nuevo plan, plan nuevo, otro plan, nueva ruta, ruta nueva, otra ruta,
+    otro camino, ruta alternativa, recalcul*, replan*, plan* de nuevo, plan* otra vez`),
   tripStatus: definePhrases(`cuantas paradas, proxima parada, siguiente parada, me bajo,
     que bajar*, que sigue, parada sigue, siguiente paso, proximo paso, siguiente indicacion,
     ya llegamos, a que hora llego, cuanto me falta, falta para llegar$, estado del viaje,
