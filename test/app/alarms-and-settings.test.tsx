@@ -185,6 +185,16 @@ describe('Alarms screen', () => {
 
     expect(locationService.isBackgroundTracking).toBe(false);
   });
+
+  test('a fired alarm leads to the arrivals at its stop', async () => {
+    const services = await renderAlarmsWithParkAlarm();
+    await act(async () => services.locationService.setLocation(park));
+    await advanceTime(0);
+
+    await pressControl(/^Independence Park.*Rang/);
+
+    expect(screen.getByRole('heading', { name: 'Independence Park' })).toBeOnTheScreen();
+  });
 });
 
 describe('Settings screen', () => {

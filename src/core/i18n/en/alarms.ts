@@ -18,6 +18,7 @@ export const alarms = {
     cancelled: 'Cancelled {{time}}',
     openTripHint: 'Opens guidance',
     openStopHint: 'Opens the arrivals at this stop',
+    planTripHint: 'Plans a trip to this place',
     delete: 'Delete the alarm for {{target}}',
   },
   result: {

@@ -20,6 +20,7 @@ export const alarms: typeof english = {
     cancelled: 'Cancelada {{time}}',
     openTripHint: 'Abre la guía',
     openStopHint: 'Abre las llegadas de esta parada',
+    planTripHint: 'Planea un viaje a este lugar',
     delete: 'Eliminar la alarma de {{target}}',
   },
   result: {
@@ -53,7 +54,7 @@ export const alarms: typeof english = {
     title: 'Deja que Ochava te avise a tiempo',
     message:
       'Con tu ubicación, Ochava sabe cuándo estás cerca de tu parada, y una notificación llama tu atención. Las alarmas y la guía te siguen solo en este teléfono.',
-    backgroundTitle: 'Mantén las alarmas con la pantalla bloqueada',
+    backgroundTitle: 'Alarmas con la pantalla bloqueada',
     backgroundMessage:
       'Permite la ubicación todo el tiempo para poder guardar el teléfono. Ochava solo la usa mientras hay una alarma o una guía activa.',
     continue: 'Continuar',

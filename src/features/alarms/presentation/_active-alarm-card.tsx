@@ -1,4 +1,4 @@
-import { type Href, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Flag from 'lucide-react-native/icons/flag';
 import Signpost from 'lucide-react-native/icons/signpost';
@@ -18,7 +18,6 @@ import { VEHICLE_ICONS } from '@/core/components/vehicle-icons';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import { getStopHref } from '@/core/navigation/hrefs';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, RADII, SPACING } from '@/core/theme/tokens';
 
@@ -26,10 +25,7 @@ import { formatAlarmTarget } from '../data/alarm-messages';
 import { useAlarmService } from '../data/alarm-service';
 import type { Alarm } from '../domain/alarm';
 import { describeAlarm } from './describe-alarm';
-
-function getAlarmHref({ guidance, arrival, targetId }: Alarm): Href {
-  return guidance ? '/guidance' : getStopHref({ id: arrival?.stopId ?? targetId });
-}
+import { getAlarmHref } from './get-alarm-href';
 
 function AlarmIcon({ alarm }: { readonly alarm: Alarm }): ReactNode {
   if (alarm.arrival) return <IconCircle icon={VEHICLE_ICONS[alarm.arrival.line.vehicleType]} />;

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 
 import { formatAlarmTarget } from '../data/alarm-messages';
 import type { Alarm } from '../domain/alarm';
+import { getAlarmHref } from './get-alarm-href';
 
 export function EndedAlarmRow({
   alarm,
@@ -16,6 +18,7 @@ export function EndedAlarmRow({
   readonly now: Date;
 }): ReactNode {
   const { t, formatTimestamp } = useFormatters();
+  const router = useRouter();
   const hasFired = alarm.status === 'fired';
   const time = formatTimestamp(alarm.endedAt ?? alarm.createdAt, now);
   return (
@@ -24,6 +27,8 @@ export function EndedAlarmRow({
       tone={hasFired ? 'neutral' : 'danger'}
       title={formatAlarmTarget(alarm, t)}
       subtitle={t(hasFired ? 'alarms.row.fired' : 'alarms.row.cancelled', { time })}
+      hint={t(alarm.type === 'destination' ? 'alarms.row.planTripHint' : 'alarms.row.openStopHint')}
+      onPress={() => router.navigate(getAlarmHref(alarm))}
     />
   );
 }
