@@ -134,6 +134,47 @@ describe('unanswered taxi order', () => {
   });
 });
 
+describe('taxi request that timed out offline', () => {
+  async function renderTimedOutRequest(serverChange: Partial<TaxiRequest>) {
+    const { services } = await renderOpenRequest();
+    await setNetworkMode(services, 'unreachable');
+    updateRequest(services, serverChange);
+    jest.setSystemTime(Date.now() + TAXI_SEARCH_TIMEOUT_MS);
+    await advanceTime(POLL_INTERVAL_MS);
+    return services;
+  }
+
+  test('shows the taxi that was assigned meanwhile', async () => {
+    const services = await renderTimedOutRequest(ASSIGNMENT);
+    expectHeading('No taxi found');
+    await setNetworkMode(services, 'online');
+    expectHeading('Your taxi is on its way');
+  });
+
+  test('shows that taxi also after the rider dismissed the request', async () => {
+    const services = await renderTimedOutRequest(ASSIGNMENT);
+    await pressControl('Request again');
+    await setNetworkMode(services, 'online');
+    expectHeading('Your taxi is on its way');
+  });
+
+  test('does not replace the form with the same failure', async () => {
+    const services = await renderTimedOutRequest({ status: 'failed' });
+    await pressControl('Request again');
+    await setNetworkMode(services, 'online');
+    expectHeading('Taxi');
+  });
+
+  test('allows a new order before the next poll', async () => {
+    const services = await renderTimedOutRequest({ status: 'failed' });
+    await pressControl('Request again');
+    services.transitApi.errors.getTaxiRequest = TIMEOUT_ERROR;
+    await setNetworkMode(services, 'online');
+    await pressControl('Request taxi');
+    expectHeading('Finding your taxi');
+  });
+});
+
 describe('taxi status', () => {
   test('acceptance check 11: a request fails after 10 minutes, and a new one is allowed', async () => {
     const { services } = await renderOpenRequest();
@@ -146,16 +187,6 @@ describe('taxi status', () => {
     await pressControl('Request taxi');
     expectHeading('Finding your taxi');
     expect(services.transitApi.records.taxiRequests).toHaveLength(2);
-  });
-
-  test('a request that timed out offline shows the taxi that was assigned meanwhile', async () => {
-    const { services } = await renderOpenRequest();
-    await setNetworkMode(services, 'unreachable');
-    updateRequest(services, ASSIGNMENT);
-    await advanceTime(TAXI_SEARCH_TIMEOUT_MS + POLL_INTERVAL_MS);
-    expectHeading('No taxi found');
-    await setNetworkMode(services, 'online');
-    expectHeading('Your taxi is on its way');
   });
 
   test('a device clock that is 15 minutes fast does not fail the request', async () => {

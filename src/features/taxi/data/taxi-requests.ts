@@ -43,6 +43,11 @@ function isRequestUnknown(result: Result<TaxiRequest, ApiError>): boolean {
   return result.isErr() && result.error.code === 'taxi_request_not_found';
 }
 
+function hasEndedWithoutTaxi(request: TaxiRequest, now: Date): boolean {
+  const status = getTaxiStatus(request, now);
+  return status === 'failed' || status === 'cancelled';
+}
+
 /** Undefined if `error` leaves open whether the server accepted the order. */
 function findRejectionReason({ code, message, messageKey }: ApiError): TaxiError | undefined {
   if (code === 'taxi_request_open') return 'phoneInUse';
@@ -66,15 +71,30 @@ export function getOpenTaxiRequest(taxiStore: TaxiStore): TaxiRequest | null {
   return request && isTaxiStatusOpen(request.status) ? request : null;
 }
 
-/** Sends the order once. After an unanswered order it reuses that id, so two taxis never come. */
-export async function orderTaxi(
+/**
+ * Removes the ended request from the store. One that timed out only on the device stays as the
+ * unanswered order, as dispatch may have assigned it during the outage.
+ */
+export async function dismissTaxiRequest(taxiStore: TaxiStore): Promise<void> {
+  await taxiStore.saveState(({ request, endedAtMs }) =>
+    request && endedAtMs === null
+      ? {
+          request: null,
+          unansweredOrder: { id: request.id, sentAtMs: Date.parse(request.createdAt) },
+        }
+      : NO_TAXI_REQUEST,
+  );
+}
+
+/** Uses `earlierId` if it is set, and a new id if that request has ended without a taxi. */
+async function sendOrder(
   dependencies: TaxiDependencies,
-  { pickup: { lat, lon, name }, phone, note = '' }: OrderDetails,
+  details: OrderDetails,
+  earlierId?: string,
 ): TaxiResult {
   const { core, taxiStore } = dependencies;
-  if (getOpenTaxiRequest(taxiStore)) return err('requestOpen');
-
-  const earlierId = taxiStore.getState().unansweredOrder?.id;
+  const { phone, note = '' } = details;
+  const { lat, lon, name } = details.pickup;
   const id = earlierId ?? core.generateId();
   const wasOnline = onlineManager.isOnline();
   // Saved first, so the order is found again if the app is closed before the response.
@@ -88,6 +108,9 @@ export async function orderTaxi(
   const order = { id, pickupLat: lat, pickupLon: lon, note, phone };
   const result = await core.transitApi.orderTaxi(order);
   if (result.isOk()) {
+    if (earlierId && hasEndedWithoutTaxi(result.value, core.serverClock.getNow())) {
+      return sendOrder(dependencies, details);
+    }
     // Otherwise a device clock that is ahead would shorten the search timeout.
     if (!earlierId) core.serverClock.synchronizeClock({ serverTime: result.value.createdAt });
     return ok(await saveRequest(dependencies, result.value));
@@ -103,6 +126,17 @@ export async function orderTaxi(
   if (lookup.isOk()) return ok(await saveRequest(dependencies, lookup.value));
   if (isRequestUnknown(lookup)) return err('notSent');
   return err(wasOnline ? 'unconfirmed' : 'offline');
+}
+
+/**
+ * Sends the order, and never resends it after an error. It reuses the id of an earlier order whose
+ * end the server has not reported, so two taxis never come.
+ */
+export async function orderTaxi(dependencies: TaxiDependencies, details: OrderDetails): TaxiResult {
+  if (getOpenTaxiRequest(dependencies.taxiStore)) return err('requestOpen');
+  const { request, unansweredOrder, endedAtMs } = dependencies.taxiStore.getState();
+  const earlierId = endedAtMs === null ? (request ?? unansweredOrder)?.id : undefined;
+  return sendOrder(dependencies, details, earlierId);
 }
 
 /**
@@ -136,6 +170,11 @@ export async function refreshTaxiRequest(
     return ok(null);
   }
   if (result.isErr()) return result;
+  // The rider already expects no taxi, and may be filling in the form again.
+  if (unansweredOrder && hasEndedWithoutTaxi(result.value, core.serverClock.getNow())) {
+    await taxiStore.saveState(NO_TAXI_REQUEST);
+    return ok(null);
+  }
 
   const current = await saveRequest(dependencies, result.value);
   return ok(current.status !== request?.status || current.plate !== request.plate ? current : null);

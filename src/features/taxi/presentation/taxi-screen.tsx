@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 
 import { useGoBack } from '@/core/navigation/use-go-back';
 
-import { NO_TAXI_REQUEST, useTaxiStore } from '../data/taxi-store';
+import { dismissTaxiRequest } from '../data/taxi-requests';
+import { useTaxiStore } from '../data/taxi-store';
 import { TaxiOrder, type TaxiOrderDefaults } from './order';
 import { TaxiStatusView } from './status';
 
@@ -25,11 +26,11 @@ export function TaxiScreen(): ReactNode {
       pickup={pickup}
       onRequestAgain={() => {
         setDefaults({ pickup, note: request.note });
-        void taxiStore.saveState(NO_TAXI_REQUEST);
+        void dismissTaxiRequest(taxiStore);
       }}
       onDone={() => {
         goBack();
-        void taxiStore.saveState(NO_TAXI_REQUEST);
+        void dismissTaxiRequest(taxiStore);
       }}
     />
   );
