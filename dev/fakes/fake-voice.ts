@@ -12,6 +12,8 @@ import { FakeSpeechOutput } from './fake-speech-output';
 export class FakeVoice extends FakeSpeechOutput implements Voice {
   microphonePermission: PermissionStatus = 'granted';
   recognitionSupport: RecognitionSupport = 'onDevice';
+  /** If true, a model download is accepted but never completes. */
+  isDownloadStalled = false;
   readonly recognitionRequests: RecognitionRequest[] = [];
   readonly queuedResults: RecognitionResult[] = [];
   private resolveRequest: ((result: RecognitionResult) => void) | null = null;
@@ -35,7 +37,7 @@ export class FakeVoice extends FakeSpeechOutput implements Voice {
   }
 
   async downloadRecognitionModel(): Promise<boolean> {
-    this.recognitionSupport = 'onDevice';
+    if (!this.isDownloadStalled) this.recognitionSupport = 'onDevice';
     return true;
   }
 

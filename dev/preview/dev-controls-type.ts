@@ -8,6 +8,8 @@ export interface DevControls {
   ): void;
   /** What the microphone hears. If nothing starts listening within a second, Voice opens to hear it. */
   submitTranscript(text: string): void;
+  /** Ends the current or next recording without a transcript. */
+  submitSilence(): void;
   getSpokenUtterances(): string[];
   /** Moves the location along the running trip. Rejects if guidance has not been started. */
   replayItinerary(speedFactor: number): Promise<void>;

@@ -28,7 +28,10 @@ export function createDevControls(devices: PreviewDevices, runtime: AppRuntime):
       cancelInitialLocation();
       locationService.setLocation(location);
     },
-    setNetworkMode: (mode) => networkMonitor.setMode(mode),
+    setNetworkMode: (mode) => {
+      networkMonitor.setMode(mode);
+      voice.isDownloadStalled = mode !== 'online';
+    },
     setPermission: (name, status) => {
       if (name === 'camera') camera.permission = status;
       else if (name === 'notifications') notificationService.setPermission(status);
@@ -38,6 +41,7 @@ export function createDevControls(devices: PreviewDevices, runtime: AppRuntime):
       void runtime.trips.alarmService.permissions.refreshStatuses();
     },
     submitTranscript: (text) => submitTranscript(devices, runtime, text),
+    submitSilence: () => voice.submitResult({ kind: 'noSpeech' }),
     getSpokenUtterances: () => voice.getSpokenTexts(),
     replayItinerary: createItineraryReplay(locationService, runtime.trips.guidanceService.store),
   };

@@ -11,9 +11,10 @@ import { createGuidance } from '@/features/guidance/domain/advance-guidance';
 import { createDefaultGuidanceAlarms } from '@/features/guidance/domain/guidance-alarms';
 import { getLeg, type GuidanceState } from '@/features/guidance/domain/guidance-state';
 import { getFinalApproachStartM, type GuidedLeg } from '@/features/guidance/domain/guided-leg';
+import { DEFAULT_SETTINGS, type Settings } from '@/features/settings/domain/settings';
 
 import { DEMO_CITY } from '../../dev/demo-city/city-profile.ts';
-import { expect } from '../browser/support/fixtures.ts';
+import { expect, waitForMapIdle } from '../browser/support/fixtures.ts';
 import { captureState } from './support/capture-state.ts';
 
 const DESTINATION = { name: 'Independence Park', lat: 41.4862, lon: -90.4962 };
@@ -25,6 +26,9 @@ interface Scene {
   readonly getOverrides?: (state: GuidanceState, legIndex: number) => Partial<GuidanceState>;
   readonly locationError?: { readonly offsetDegrees?: number; readonly accuracyM?: number };
   readonly query?: string;
+  readonly isMuted?: boolean;
+  readonly settings?: Partial<Settings>;
+  readonly isMapDragged?: boolean;
   /** English and Spanish. */
   readonly buttonNames?: readonly [string, string];
   readonly expectedTexts: readonly [RegExp, RegExp];
@@ -37,6 +41,16 @@ async function planItinerary(page: Page, apiBaseUrl: string, mode: PlanMode) {
   const itinerary = itineraries.find(({ legs }) => legs.some((leg) => leg.mode === mode));
   if (!itinerary) throw new Error(`No ${mode} itinerary to ${DESTINATION.name}`);
   return itinerary;
+}
+
+/** Drags inside the top inset, where no variant covers the map, until the recenter button appears. */
+async function dragMap(page: Page) {
+  await waitForMapIdle(page);
+  await page.mouse.move(200, 20);
+  await page.mouse.down();
+  await page.mouse.move(140, 20, { steps: 3 });
+  await page.mouse.up();
+  await expect(page.getByRole('button', { name: /my location|mi ubicación/ })).toBeVisible();
 }
 
 function captureGuidance(stateName: string, scene: Scene) {
@@ -58,7 +72,8 @@ function captureGuidance(stateName: string, scene: Scene) {
         ...scene.getOverrides?.(state, legIndex),
       };
       const alarms = createDefaultGuidanceAlarms(guidance, { radiusM: 100, now: new Date() });
-      await seedStore('guidance', { guidance, isMuted: false });
+      await seedStore('guidance', { guidance, isMuted: scene.isMuted ?? false });
+      await seedStore('settings', { ...DEFAULT_SETTINGS, ...scene.settings });
       await seedStore('alarms', { alarms, hasRequestedPermissions: true });
 
       // A failed poll keeps the seeded disruptions.
@@ -70,6 +85,7 @@ function captureGuidance(stateName: string, scene: Scene) {
       const { lat, lon } = getPointAlong(createPolyline(leg.geometry), alongM);
       const { offsetDegrees = 0, accuracyM } = scene.locationError ?? {};
       await devControls.setLocation({ lat, lon: lon + offsetDegrees, accuracyM });
+      if (scene.isMapDragged) await dragMap(page);
       if (scene.buttonNames)
         await page
           .getByRole('button', { name: selectText(...scene.buttonNames), exact: true })
@@ -101,6 +117,17 @@ captureGuidance('board', {
   expectedTexts: [/^Line \w+ to/, /^Línea \w+ a/],
 });
 captureGuidance('ride', { ...RIDE, expectedTexts: [/^Get off in/, /^Baja en/] });
+captureGuidance('muted', { ...RIDE, isMuted: true, expectedTexts: [/^Get off in/, /^Baja en/] });
+captureGuidance('recenter', {
+  ...RIDE,
+  isMapDragged: true,
+  expectedTexts: [/^Get off in/, /^Baja en/],
+});
+captureGuidance('voice-off', {
+  ...RIDE,
+  settings: { voiceOn: false },
+  expectedTexts: [/^The voice is off/, /^La voz está apagada/],
+});
 captureGuidance('final-approach', {
   mode: 'bus',
   getAlongM: getFinalApproachStartM,

@@ -86,6 +86,27 @@ captureState('voice-microphone-denied', async ({ page }) => {
   await expect(page.getByRole('textbox')).toBeVisible();
 });
 
+captureState('voice-no-speech', async ({ page, devControls, selectText }) => {
+  await page.goto('/voice');
+  await devControls.submitSilence();
+  const title = selectText('I didn’t hear anything', 'No escuché nada');
+  await expect(page.getByText(title, { exact: true })).toBeVisible();
+});
+
+captureState('voice-recognition-failed', async ({ page }) => {
+  await page.goto('/voice?recognition=none');
+  await expect(page.getByRole('textbox')).toBeVisible();
+});
+
+captureState('voice-downloading', async ({ page, devControls, selectText }) => {
+  await page.goto('/voice?recognition=downloadable');
+  const downloadOption = page.getByText(selectText('Download English', 'Descargar el español'));
+  await expect(downloadOption).toBeVisible();
+  await devControls.setNetworkMode('slow');
+  await downloadOption.click();
+  await expect(page.getByRole('textbox')).toBeVisible();
+});
+
 captureState('voice-recognition-choice', async ({ page, selectText }) => {
   await page.goto('/voice?recognition=downloadable');
   await expect(

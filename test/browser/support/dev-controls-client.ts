@@ -22,6 +22,7 @@ export function createDevControlsClient(page: Page): DevControlsClient {
     setNetworkMode: bindControl('setNetworkMode'),
     setPermission: bindControl('setPermission'),
     submitTranscript: bindControl('submitTranscript'),
+    submitSilence: bindControl('submitSilence'),
     getSpokenUtterances: bindControl('getSpokenUtterances'),
     replayItinerary: bindControl('replayItinerary'),
   };
