@@ -1,6 +1,9 @@
 import { readdirSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
+import { errAsync } from 'neverthrow';
+
+import { ApiError } from '@/core/errors/api-error';
 
 import { buildAlert } from '../../dev/fakes/fake-builders';
 import { buildCard } from '../support/build-card';
@@ -94,6 +97,37 @@ describe('reference data', () => {
       );
     },
   );
+});
+
+describe('a failed first load', () => {
+  /** The first request for the lines fails, and the second never settles. */
+  async function renderFailedLines() {
+    const services = createTestServices();
+    const getLines = jest
+      .fn()
+      .mockReturnValueOnce(errAsync(new ApiError('refused', { message: 'HTTP status 503' })))
+      .mockReturnValue(new Promise(() => undefined));
+    services.transitApi.getLines = getLines;
+    await renderApp('/lines', services);
+    return getLines;
+  }
+
+  test('stays on screen while the start-up prefetch repeats the request', async () => {
+    const getLines = await renderFailedLines();
+
+    await advanceTime(2000);
+
+    expect(getLines).toHaveBeenCalledTimes(2);
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  test('shows the skeleton during a retry', async () => {
+    await renderFailedLines();
+
+    await pressControl('Retry');
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
 });
 
 describe('every route', () => {

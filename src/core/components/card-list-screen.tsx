@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../api/connectivity';
 import { useDisplayMetrics } from '../device/display-metrics';
 import { SPACING } from '../theme/tokens';
-import { ConnectionBanner, type RefreshableQuery } from './connection-banner';
+import { ConnectionBanner } from './connection-banner';
 import { IconButton } from './icon-button';
-import { QueryContent } from './query-content';
+import { type LoadableQuery, QueryContent } from './query-content';
 import { Screen } from './screen';
 
 interface CardListScreenProps<Item> extends Pick<
@@ -17,7 +17,7 @@ interface CardListScreenProps<Item> extends Pick<
   'renderItem' | 'ListFooterComponent'
 > {
   readonly title: string;
-  readonly query: RefreshableQuery & { readonly data: unknown };
+  readonly query: LoadableQuery<unknown>;
   readonly items: readonly Item[];
   readonly skeleton: ReactNode;
   readonly emptyState: ReactNode;

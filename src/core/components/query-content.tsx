@@ -1,11 +1,16 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ConnectionBanner, type RefreshableQuery } from './connection-banner';
 import { ErrorState } from './error-state';
 import { LoadingState } from './loading-state';
 
+export interface LoadableQuery<Data> extends RefreshableQuery {
+  readonly data: Data | undefined;
+  readonly errorUpdateCount: number;
+}
+
 interface QueryContentProps<Data> {
-  readonly query: RefreshableQuery & { readonly data: Data | undefined };
+  readonly query: LoadableQuery<Data>;
   /** `SkeletonBlock`s in the shape of the final layout. Defaults to list rows. */
   readonly skeleton?: ReactNode;
   /** For the limited height of a sheet. */
@@ -20,6 +25,20 @@ export function QueryContent<Data>({
   isCompact,
   children,
 }: QueryContentProps<Data>): ReactNode {
+  // react-query clears the error of a query without data at the start of every refetch. Keeping it
+  // stops a poll or a prefetch from replacing the error state, and its focused button, by the skeleton.
+  const [lastError, setLastError] = useState(query.error);
+  const [isRetrying, setIsRetrying] = useState(false);
+  const hasFailed = query.data === undefined && query.errorUpdateCount > 0;
+  const error = query.error ?? (hasFailed ? lastError : null);
+  if (error !== lastError) setLastError(error);
+
+  async function retryQuery(): Promise<void> {
+    setIsRetrying(true);
+    await query.refetch();
+    setIsRetrying(false);
+  }
+
   if (query.data !== undefined) {
     return (
       <>
@@ -28,9 +47,8 @@ export function QueryContent<Data>({
       </>
     );
   }
-  if (query.error)
-    return (
-      <ErrorState error={query.error} onRetry={() => void query.refetch()} isCompact={isCompact} />
-    );
+  if (error && !isRetrying) {
+    return <ErrorState error={error} onRetry={() => void retryQuery()} isCompact={isCompact} />;
+  }
   return <LoadingState>{skeleton}</LoadingState>;
 }

@@ -113,7 +113,7 @@ export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
           </>
         )}
       </QueryContent>
-      {query.isLoadingError && <StopActions stop={stop} />}
+      {query.isFetched && !query.data && <StopActions stop={stop} />}
     </MapScreen>
   );
 }
