@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../device/display-metrics';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { ICON_SIZES, MIN_TOUCH_TARGET, RADII, SPACING } from '../theme/tokens';
@@ -21,6 +22,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children' | 'label'> {
   readonly title: string;
   /** Defaults to `title`. */
   readonly label?: string;
+  /** Left out when text is large, unless `size` is `'large'`. */
   readonly icon?: LucideIcon;
   readonly variant?: keyof typeof VARIANT_COLORS;
   readonly size?: keyof typeof MIN_HEIGHTS;
@@ -41,7 +43,9 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { background, content } = VARIANT_COLORS[variant];
-  const isLarge = size === 'large';
+  const isLargeText = useIsLargeText();
+  const isLargeSize = size === 'large';
+  const isIconVisible = !isBusy && (isLargeSize || !isLargeText);
 
   return (
     <Touchable
@@ -58,14 +62,14 @@ export function Button({
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isBusy && Icon && (
-        <Icon size={isLarge ? ICON_SIZES.large : ICON_SIZES.medium} color={colors[content]} />
+      {isIconVisible && Icon && (
+        <Icon size={isLargeSize ? ICON_SIZES.large : ICON_SIZES.medium} color={colors[content]} />
       )}
       <AppText
         variant="headline"
         color={content}
         align="center"
-        style={[styles.title, isLarge && styles.largeTitle]}
+        style={[styles.title, isLargeSize && !isLargeText && styles.largeTitle]}
       >
         {title}
       </AppText>

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { useDisplayMetrics } from '../device/display-metrics';
+import { useDisplayMetrics, useIsLargeText } from '../device/display-metrics';
 import { useTheme } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 import { AppText } from './app-text';
@@ -21,6 +21,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { insets } = useDisplayMetrics();
+  const isLargeText = useIsLargeText();
   const margins = { marginTop: insets.top, marginBottom: Math.max(insets.bottom, SPACING.sm) };
 
   return (
@@ -47,13 +48,22 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
             contentContainerStyle={styles.content}
           >
             <View style={styles.header}>
-              <AppText role="heading" variant="headline" weight="bold" style={styles.title}>
+              <AppText
+                role="heading"
+                variant="headline"
+                weight="bold"
+                style={[styles.title, !isLargeText && styles.enlargedTitle]}
+              >
                 {title}
               </AppText>
               <IconButton icon={X} variant="muted" label={t('common.close')} onPress={onClose} />
             </View>
             {message !== undefined && (
-              <AppText color="textSecondary" style={styles.message}>
+              <AppText
+                variant={isLargeText ? 'secondary' : 'body'}
+                color="textSecondary"
+                style={styles.message}
+              >
                 {message}
               </AppText>
             )}
@@ -75,6 +85,7 @@ const styles = StyleSheet.create({
   },
   content: { gap: SPACING.md, padding: SPACING.lg + SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  title: { flex: 1, alignSelf: 'center', fontSize: 20, lineHeight: 26 },
+  title: { flex: 1, alignSelf: 'center' },
+  enlargedTitle: { fontSize: 20, lineHeight: 26 },
   message: { marginBottom: SPACING.xs },
 });

@@ -35,7 +35,7 @@ export function EmptyState({
   const isSmall = isCompact || isLargeText;
   return (
     <View style={[styles.container, !isCompact && styles.fullScreen]}>
-      <Illustration icon={icon} tone={tone} height={isSmall ? 84 : 168} />
+      {!isLargeText && <Illustration icon={icon} tone={tone} height={isCompact ? 84 : 168} />}
       <AppText
         role="heading"
         variant={isSmall ? 'headline' : 'title'}

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: 40,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 6,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.card,
   },
