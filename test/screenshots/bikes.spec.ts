@@ -1,7 +1,7 @@
 import { type BikeStation, bikeStationsResponseSchema } from '@ochava/contract';
 import type { Locator, Page } from '@playwright/test';
 
-import { expect } from '../browser/support/fixtures.ts';
+import { expect, waitForMapIdle } from '../browser/support/fixtures.ts';
 import { captureState } from './support/capture-state.ts';
 
 const STATIONS_URL = '**/bikes/stations';
@@ -28,12 +28,48 @@ async function makeStationsStale(page: Page) {
   await changeStations(page, { updatedAt: new Date(Date.now() - STALE_AGE_MS).toISOString() });
 }
 
+/** Replaces the stations by a jittered grid of 400 around the first one, 400 m apart. */
+async function stubLargeSystem(page: Page) {
+  await page.route(STATIONS_URL, async (route) => {
+    const { stations } = bikeStationsResponseSchema.parse(await (await route.fetch()).json());
+    const [{ lat, lon }] = stations;
+    const gridStations = Array.from({ length: 400 }, (_, index) => ({
+      ...stations[index % stations.length],
+      id: String(index),
+      lat: lat + (Math.floor(index / 20) - 10 + Math.sin(index) / 2) * 0.0036,
+      lon: lon + ((index % 20) - 10 + Math.cos(index * 2) / 2) * 0.0048,
+    }));
+    await route.fulfill({ json: { stations: gridStations } });
+  });
+}
+
+/** MapLibre limits one wheel event to one zoom level. */
+async function zoomMapOut(page: Page) {
+  await waitForMapIdle(page);
+  await page.mouse.move(160, 130);
+  await page.mouse.wheel(0, 2000);
+}
+
 async function openPathList(page: Page) {
   await page.goto('/bikes');
   await page.getByRole('radio', { name: /Paths|Ciclovías/ }).click();
 }
 
 captureState('bikes-list', async ({ page }) => {
+  await page.goto('/bikes');
+  await expect(getStationRow(page)).toBeVisible();
+});
+
+captureState('bikes-large-system-clustered', async ({ page }) => {
+  await stubLargeSystem(page);
+  await page.goto('/bikes');
+  await expect(getStationRow(page)).toBeVisible();
+  await zoomMapOut(page);
+  await zoomMapOut(page);
+});
+
+captureState('bikes-large-system', async ({ page }) => {
+  await stubLargeSystem(page);
   await page.goto('/bikes');
   await expect(getStationRow(page)).toBeVisible();
 });

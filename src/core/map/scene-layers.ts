@@ -179,7 +179,7 @@ export function createClusterLayers(palette: MapPalette, style: MapClusterStyle)
       filter,
       paint: {
         'circle-color': style.color,
-        'circle-radius': ['step', ['get', 'point_count'], 13, 10, 16, 100, 20],
+        'circle-radius': ['step', ['get', 'point_count'], 14, 10, 17, 100, 21],
         'circle-stroke-color': palette.casing,
         'circle-stroke-width': 2,
       },
@@ -189,7 +189,8 @@ export function createClusterLayers(palette: MapPalette, style: MapClusterStyle)
       type: 'symbol',
       filter,
       layout: {
-        'text-field': ['get', 'point_count_abbreviated'],
+        // The sign distinguishes a point count from a point's own label, such as its bike count.
+        'text-field': ['concat', '×', ['get', 'point_count_abbreviated']],
         'text-font': BOLD_FONT,
         'text-size': 13,
         'text-allow-overlap': true,

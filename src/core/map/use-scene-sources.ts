@@ -21,7 +21,8 @@ import {
 
 const FINGER_RADIUS = 22;
 
-export const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 48, clusterMaxZoom: 14 } as const;
+/** Clusters end at zoom 13, so a map that opens on the nearest points shows each of them. */
+export const CLUSTER_OPTIONS = { cluster: true, clusterRadius: 48, clusterMaxZoom: 12 } as const;
 
 /** A GeoJSON source with the layers that draw it. */
 export interface SceneSource {

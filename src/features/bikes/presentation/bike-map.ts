@@ -30,7 +30,7 @@ const OVERVIEW_ZOOM = 14;
 const SELECTION_ZOOM = 14.5;
 /** The camera includes a rider who is this near to the selected station. */
 const NEARBY_RIDER_DISTANCE_M = 800;
-/** A cluster's number is easily read as bikes, so only a very large system clusters. */
+/** A cluster hides the availability of its stations, so only a very large system clusters. */
 const MIN_CLUSTERED_STATION_COUNT = 300;
 
 export function findFeature(
