@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
+import Svg, { Circle, Line } from 'react-native-svg';
 
 import { useTheme } from '../../theme/theme';
 import { RADII, SHADOWS, SPACING } from '../../theme/tokens';
@@ -20,7 +20,7 @@ const SWATCH_STROKES = {
 export interface MapLegendItem {
   readonly title: string;
   readonly color: string;
-  readonly swatch: keyof typeof SWATCH_STROKES;
+  readonly swatch: keyof typeof SWATCH_STROKES | 'ring';
 }
 
 export function MapLegend({ items }: { readonly items: readonly MapLegendItem[] }): ReactNode {
@@ -34,7 +34,11 @@ export function MapLegend({ items }: { readonly items: readonly MapLegendItem[] 
       {items.map(({ title, color, swatch }) => (
         <View key={title} style={styles.item}>
           <Svg width={22} height={12}>
-            <Line y1={6} y2={6} stroke={color} {...SWATCH_STROKES[swatch]} />
+            {swatch === 'ring' ? (
+              <Circle cx={11} cy={6} r={4} fill="none" stroke={color} strokeWidth={2} />
+            ) : (
+              <Line y1={6} y2={6} stroke={color} {...SWATCH_STROKES[swatch]} />
+            )}
           </Svg>
           <AppText variant="caption">{title}</AppText>
         </View>
