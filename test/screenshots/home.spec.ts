@@ -2,6 +2,7 @@ import { TEST_CARDS } from '../../dev/seed/test-cards.ts';
 import { expect } from '../browser/support/fixtures.ts';
 import { buildCard } from '../support/build-card.ts';
 import { buildFavorite } from '../support/build-favorite.ts';
+import { buildTaxiState } from '../support/build-taxi-state.ts';
 import { captureState } from './support/capture-state.ts';
 
 const ARRIVAL_ROW = { name: /^(Line|Línea) \w+ / };
@@ -28,6 +29,15 @@ captureState('home-offline', async ({ page, seedStore, devControls, selectText }
   await expect(page.getByRole('button', ARRIVAL_ROW)).toBeVisible();
   await devControls.setNetworkMode('unreachable');
   await expect(page.getByText(selectText('No connection', 'Sin conexión'))).toBeVisible();
+});
+
+captureState('home-taxi', async ({ page, apiBaseUrl, seedStore }) => {
+  const taxiState = buildTaxiState({ status: 'assigned', plate: 'TX 4821', etaMin: 4 });
+  await seedStore('taxi', taxiState);
+  await page.route(`${apiBaseUrl}/taxi/*`, (route) => route.fulfill({ json: taxiState.request }));
+  await page.goto('/');
+  await expect(page.getByText('TX 4821')).toBeVisible();
+  await expect(page.getByRole('button', ARRIVAL_ROW)).toBeVisible();
 });
 
 captureState('start-loading', async ({ page }) => {

@@ -19,6 +19,8 @@ interface BannerProps {
   readonly suffix?: string;
   /** A second, smaller line. */
   readonly message?: string;
+  /** What a screen reader reads. Defaults to the visible texts. */
+  readonly label?: string;
   /** Makes the whole banner a button. */
   readonly onPress?: () => void;
   /** Names what `onPress` does, in place of the chevron. */
@@ -34,17 +36,20 @@ export function Banner({
   title,
   suffix,
   message,
+  label,
   onPress,
   actionTitle,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const titleColor = tone === 'neutral' ? 'text' : tone;
-  const label = [suffix ? `${title} ${suffix}` : title, message, actionTitle]
-    .filter(Boolean)
-    .join('. ')
-    .replaceAll('..', '.')
-    .replaceAll(' · ', ', ');
+  const spokenLabel =
+    label ??
+    [suffix ? `${title} ${suffix}` : title, message, actionTitle]
+      .filter(Boolean)
+      .join('. ')
+      .replaceAll('..', '.')
+      .replaceAll(' · ', ', ');
   const style = [styles.banner, { backgroundColor: colors[`${tone}Tint`] }];
   const isActionInline = !isLargeText && (actionTitle?.length ?? 0) <= MAX_INLINE_ACTION_LENGTH;
 
@@ -81,11 +86,11 @@ export function Banner({
   );
 
   return onPress ? (
-    <Touchable label={label} onPress={onPress} style={style}>
+    <Touchable label={spokenLabel} onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (
-    <AccessibleGroup label={label} style={style}>
+    <AccessibleGroup label={spokenLabel} style={style}>
       {content}
     </AccessibleGroup>
   );

@@ -21,6 +21,7 @@ import { ArrivalsTile } from './_arrivals-tile';
 import { CardTile } from './_card-tile';
 import { RunningTripBanner } from './_running-trip-banner';
 import { ServiceGrid, TILE_GAP } from './_service-grid';
+import { TaxiRequestBanner } from './_taxi-request-banner';
 
 function PlanTile(): ReactNode {
   const { t } = useTranslation();
@@ -68,7 +69,7 @@ export function HomeScreen(): ReactNode {
       }
       footer={
         <Button
-          size={isLargeText ? 'medium' : 'large'}
+          size="large"
           icon={Mic}
           title={t(isLargeText ? 'home.shortAskByVoice' : 'home.askByVoice')}
           label={t('home.askByVoice')}
@@ -79,6 +80,7 @@ export function HomeScreen(): ReactNode {
     >
       <View style={styles.tiles}>
         <RunningTripBanner />
+        <TaxiRequestBanner />
         <AlertsBanner />
         <ArrivalsTile />
         <View style={styles.pair}>
