@@ -1,14 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/core/components/divider';
-import { SheetScrollView } from '@/core/components/map-screen/sheet-scroll-view';
+import { SheetList } from '@/core/components/map-screen/sheet-list';
 import { SectionHeading } from '@/core/components/section-heading';
-import { useDisplayMetrics } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import type { MapFeatureReference } from '@/core/map/map-canvas-props';
-import { SPACING } from '@/core/theme/tokens';
 
 import type { BikeListItem } from '../domain/bike-list';
 import type { StationResource } from '../domain/station-availability';
@@ -38,7 +35,6 @@ export function BikeList({
   children,
 }: BikeListProps): ReactNode {
   const { t } = useFormatters();
-  const { insets } = useDisplayMetrics();
   const listRef = useRef<FlashListRef<BikeListItem>>(null);
 
   useEffect(() => {
@@ -71,21 +67,16 @@ export function BikeList({
   }
 
   return (
-    <FlashList
+    <SheetList
       ref={listRef}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
       renderItem={renderItem}
-      ListHeaderComponent={<View style={styles.header}>{children}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderScrollComponent={SheetScrollView}
+      ItemSeparatorComponent={null}
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: insets.bottom }}
-    />
+    >
+      {children}
+    </SheetList>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.sm },
-});

@@ -1,24 +1,16 @@
 import { useRouter } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getStopsQuery } from '@/core/api/city-queries';
 import { useActiveAlerts } from '@/core/api/use-active-alerts';
-import { useApiQuery } from '@/core/api/use-api-query';
 import { Banner } from '@/core/components/banner';
-import { useFavoriteStops } from '@/features/arrivals/data/favorite-stop-store';
-import { getFavoriteLineIds } from '@/features/arrivals/domain/favorite-stop';
+import { useFavoriteLineIds } from '@/features/arrivals/data/use-favorite-line-ids';
 
 export function AlertsBanner(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const favorites = useFavoriteStops();
-  const stops = useApiQuery(getStopsQuery).data;
-  const favoriteLineIds = useMemo(
-    () => getFavoriteLineIds(favorites, stops ?? []),
-    [favorites, stops],
-  );
+  const favoriteLineIds = useFavoriteLineIds();
   const activeAlerts = useActiveAlerts();
   if (activeAlerts.length === 0) return null;
 

@@ -1,18 +1,17 @@
 import type { Alert, Line } from '@ochava/contract';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Fragment, type ReactNode, useMemo, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLinesQuery, getStopsQuery } from '@/core/api/city-queries';
+import { getLinesQuery } from '@/core/api/city-queries';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
 import { Banner } from '@/core/components/banner';
 import { CityTimeNote } from '@/core/components/city-time-note';
 import { EmptyState } from '@/core/components/empty-state';
 import { SectionHeading } from '@/core/components/section-heading';
-import { useFavoriteStops } from '@/features/arrivals/data/favorite-stop-store';
-import { getFavoriteLineIds } from '@/features/arrivals/domain/favorite-stop';
+import { useFavoriteLineIds } from '@/features/arrivals/data/use-favorite-line-ids';
 
 import { groupAlerts } from '../../domain/alert-sections';
 import { AlertCard } from './_alert-card';
@@ -53,12 +52,7 @@ export function AlertSections({ alerts }: { readonly alerts: readonly Alert[] })
   const initialLineId = useLocalSearchParams<{ lineId?: string }>().lineId;
   const [lineId, setLineId] = useState(initialLineId);
   const lines = useApiQuery(getLinesQuery).data ?? [];
-  const stops = useApiQuery(getStopsQuery).data;
-  const favorites = useFavoriteStops();
-  const favoriteLineIds = useMemo(
-    () => getFavoriteLineIds(favorites, stops ?? []),
-    [favorites, stops],
-  );
+  const favoriteLineIds = useFavoriteLineIds();
 
   const selectedLine = lines.find(({ id }) => id === lineId);
   const affectedLineIds = new Set(alerts.flatMap(({ lineIds }) => lineIds));

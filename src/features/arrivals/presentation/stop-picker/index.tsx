@@ -1,30 +1,26 @@
 import { type Point, type Stop, toCoordinate, toPoint } from '@ochava/contract';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useCity } from '@/core/api/city-context';
 import { getLinesQuery, getStopsQuery } from '@/core/api/city-queries';
 import { useApiQuery } from '@/core/api/use-api-query';
-import { Divider } from '@/core/components/divider';
 import { EmptyState } from '@/core/components/empty-state';
 import { LocationNotice } from '@/core/components/location-notice';
 import { MapScreen } from '@/core/components/map-screen';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
-import { SheetScrollView } from '@/core/components/map-screen/sheet-scroll-view';
+import { SheetList } from '@/core/components/map-screen/sheet-list';
 import { QueryContent } from '@/core/components/query-content';
 import { SearchField } from '@/core/components/search-field';
 import { SectionHeading } from '@/core/components/section-heading';
 import { StopRow } from '@/core/components/stop-row';
-import { useDisplayMetrics } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { getStopHref } from '@/core/navigation/hrefs';
 import { useTheme } from '@/core/theme/theme';
-import { SPACING } from '@/core/theme/tokens';
 
 import { useNearbyStops } from '../../data/use-nearby-stops';
 import { FavoriteStops } from './_favorite-stops';
@@ -33,7 +29,6 @@ import { useStopSearch } from './use-stop-search';
 export function StopPickerScreen(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { insets } = useDisplayMetrics();
   const router = useRouter();
   const { center } = useCity();
   const { location } = useCurrentLocation();
@@ -113,32 +108,21 @@ export function StopPickerScreen(): ReactNode {
         </SheetHeader>
       }
     >
-      <FlashList
+      <SheetList
         ref={listRef}
         data={listedStops}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <StopRow stop={item} cityLines={cityLines} />}
-        ItemSeparatorComponent={Divider}
-        renderScrollComponent={SheetScrollView}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: insets.bottom }}
         ListEmptyComponent={listedStops && stopsQuery.data ? emptyState : null}
-        ListHeaderComponent={
-          <View style={styles.listHeader}>
-            <QueryContent isCompact query={stopsQuery}>
-              {(stops) => !isSearching && <FavoriteStops stops={stops} />}
-            </QueryContent>
-            {!isSearching && <LocationNotice />}
-            {!isSearching && nearbyStops && (
-              <SectionHeading title={t(mapCenter ? 'arrivals.inThisArea' : 'arrivals.nearby')} />
-            )}
-          </View>
-        }
-      />
+      >
+        <QueryContent isCompact query={stopsQuery}>
+          {(stops) => !isSearching && <FavoriteStops stops={stops} />}
+        </QueryContent>
+        {!isSearching && <LocationNotice />}
+        {!isSearching && nearbyStops && (
+          <SectionHeading title={t(mapCenter ? 'arrivals.inThisArea' : 'arrivals.nearby')} />
+        )}
+      </SheetList>
     </MapScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  listHeader: { gap: SPACING.sm, paddingTop: SPACING.xs },
-});
