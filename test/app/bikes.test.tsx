@@ -185,7 +185,7 @@ test('a favorite station is listed first after a restart', async () => {
 test('search ignores accents and case', async () => {
   await renderApp('/bikes', createServices());
 
-  await typeText('Search stations and paths', 'LOPEZ');
+  await typeText('Station or bike path', 'LOPEZ');
 
   expect(listStationLabels()).toEqual([expect.stringMatching(/^Plaza López/)]);
 });
@@ -193,7 +193,7 @@ test('search ignores accents and case', async () => {
 test('search finds paths too', async () => {
   await renderApp('/bikes', createServices());
 
-  await typeText('Search stations and paths', 'harb');
+  await typeText('Station or bike path', 'harb');
 
   expect(
     screen.getByRole('button', {

@@ -1,7 +1,6 @@
 export const bikes = {
   title: 'Bikes',
-  search: 'Search stations and paths',
-  shortSearch: 'Search',
+  search: 'Station or bike path',
   resourceSwitch: 'Number shown on each station',
   resources: { bikes: 'Bikes', docks: 'Docks' },
   pathLayer: 'Bike paths on the map',
@@ -42,7 +41,6 @@ export const bikes = {
     walk: 'Walk',
     walkTo: 'Walk to {{name}}',
   },
-  spokenWalkTime: '{{duration}} on foot',
   distanceAway: '{{distance}} away',
   path: {
     unnamed: 'Unnamed path',

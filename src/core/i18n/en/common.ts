@@ -6,7 +6,6 @@ export const common = {
   save: 'Save',
   done: 'Done',
   edit: 'Edit',
-  delete: 'Delete',
   retry: 'Retry',
   refresh: 'Refresh',
   loading: 'Loading',
@@ -17,6 +16,7 @@ export const common = {
   updatedAt: 'Updated {{time}}',
   cityTimeNote: 'Times are local to {{city}}',
   walkTime: '{{duration}} walk',
+  spokenWalkTime: '{{duration}} on foot',
   discard: {
     title: 'Discard what you typed?',
     message: 'It has not been saved.',

@@ -1,7 +1,6 @@
 export const lines = {
   title: 'Lines',
   search: 'Line number or destination',
-  shortSearch: 'Search lines',
   stopCount_one: '1 stop',
   stopCount_other: '{{count}} stops',
   noMatch: {
@@ -25,6 +24,4 @@ export const lines = {
   connectionCount: '{{count}} other lines',
   notServed: 'Not served',
   alarm: 'Alarm near {{stop}}',
-  openArrivalsHint: 'Shows the arrivals',
-  openAlertHint: 'Shows the alert',
 };

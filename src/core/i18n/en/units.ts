@@ -15,7 +15,6 @@ export const units = {
     hours_other: '{{count}} hours',
   },
   minuteSymbol: 'min',
-  hourSymbol: 'h',
   negativeAmount: 'minus {{value}}',
   list: '{{leadingItems}} and {{lastItem}}',
   yesterday: 'yesterday',

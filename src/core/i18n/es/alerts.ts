@@ -11,7 +11,7 @@ export const alerts: typeof english = {
     upcoming: 'Próximas',
   },
   stopClosed: 'Parada cerrada',
-  usualRoute: 'Ruta habitual',
+  usualRoute: 'Recorrido',
   noService: 'Sin servicio',
   moreLines: '+{{count}}',
   lineCount: '{{count}} líneas',
@@ -45,7 +45,7 @@ export const alerts: typeof english = {
   detail: {
     notServed: 'Parada {{code}} sin servicio',
     useStop: 'Usa la parada {{code}}',
-    useTemporaryStop: 'Usa esta parada provisoria',
+    useTemporaryStop: 'Usa esta parada provisional',
     walkToStop: 'Caminar a esta parada',
     walkToNamedStop: 'Caminar a esta parada: {{name}}',
     planTrip: 'Planear un viaje',

@@ -2,8 +2,7 @@ import type { bikes as english } from '../en/bikes';
 
 export const bikes: typeof english = {
   title: 'Bicis',
-  search: 'Buscar estación o ciclovía',
-  shortSearch: 'Buscar',
+  search: 'Estación o ciclovía',
   resourceSwitch: 'Número que muestra cada estación',
   resources: { bikes: 'Bicis', docks: 'Anclajes' },
   pathLayer: 'Ciclovías en el mapa',
@@ -44,7 +43,6 @@ export const bikes: typeof english = {
     walk: 'Ir a pie',
     walkTo: 'Ir a pie hasta {{name}}',
   },
-  spokenWalkTime: '{{duration}} a pie',
   distanceAway: 'a {{distance}}',
   path: {
     unnamed: 'Ciclovía sin nombre',

@@ -8,7 +8,6 @@ export const common: typeof english = {
   save: 'Guardar',
   done: 'Listo',
   edit: 'Editar',
-  delete: 'Eliminar',
   retry: 'Reintentar',
   refresh: 'Actualizar',
   loading: 'Cargando',
@@ -19,6 +18,7 @@ export const common: typeof english = {
   updatedAt: 'Actualizado {{time}}',
   cityTimeNote: 'Horarios en hora local de {{city}}',
   walkTime: '{{duration}} a pie',
+  spokenWalkTime: '{{duration}} a pie',
   discard: {
     title: '¿Descartar lo que escribiste?',
     message: 'Todavía no se guardó.',
@@ -31,7 +31,7 @@ export const common: typeof english = {
     allow: 'Usar mi ubicación',
     unavailable: 'Tu ubicación no está disponible en este momento',
     deniedTitle: 'La ubicación está desactivada',
-    deniedMessage: 'Igual puedes buscar por nombre o número.',
+    deniedMessage: 'Aún puedes buscar por nombre o número.',
   },
   map: {
     showMyLocation: 'Mostrar mi ubicación',

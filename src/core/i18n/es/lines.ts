@@ -3,7 +3,6 @@ import type { lines as english } from '../en/lines';
 export const lines: typeof english = {
   title: 'Líneas',
   search: 'Número de línea o destino',
-  shortSearch: 'Buscar línea',
   stopCount_one: '1 parada',
   stopCount_other: '{{count}} paradas',
   noMatch: {
@@ -22,11 +21,9 @@ export const lines: typeof english = {
   vehicleCount_other: '{{count}} en camino',
   vehicleApproaching: 'Se acerca un {{vehicle}}',
   connections: 'También {{lines}}',
-  spokenConnections_one: 'Combina con la línea {{lines}}',
-  spokenConnections_other: 'Combina con las líneas {{lines}}',
+  spokenConnections_one: 'Transbordo a la línea {{lines}}',
+  spokenConnections_other: 'Transbordo a las líneas {{lines}}',
   connectionCount: '{{count}} líneas más',
   notServed: 'No para aquí',
   alarm: 'Alarma cerca de {{stop}}',
-  openArrivalsHint: 'Muestra las llegadas',
-  openAlertHint: 'Muestra la alerta',
 };

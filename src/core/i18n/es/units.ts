@@ -17,7 +17,6 @@ export const units: typeof english = {
     hours_other: '{{count}} horas',
   },
   minuteSymbol: 'min',
-  hourSymbol: 'h',
   negativeAmount: 'menos {{value}}',
   list: '{{leadingItems}} y {{lastItem}}',
   yesterday: 'ayer',

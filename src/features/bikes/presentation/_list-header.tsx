@@ -15,7 +15,6 @@ export function ListHeader({ list }: { readonly list: BikeListState }): ReactNod
     <SheetHeader title={t('bikes.title')} actions={!isLargeText && <ListSwitch list={list} />}>
       <SearchField
         label={t('bikes.search')}
-        placeholder={t(isLargeText ? 'bikes.shortSearch' : 'bikes.search')}
         value={list.searchText}
         onChangeText={list.setSearchText}
       />

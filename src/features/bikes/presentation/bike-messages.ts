@@ -24,7 +24,7 @@ export function describeSpokenProximity(distanceM: number, formatters: Formatter
   const { t, formatSpokenDuration, formatSpokenDistance } = formatters;
   const duration = formatSpokenDuration(estimateWalkingMinutes(distanceM));
   return isWalkable(distanceM)
-    ? t('bikes.spokenWalkTime', { duration })
+    ? t('common.spokenWalkTime', { duration })
     : t('bikes.distanceAway', { distance: formatSpokenDistance(distanceM) });
 }
 

@@ -50,7 +50,7 @@ function ReplacementRow({ stop, lines }: ReplacementRowProps): ReactNode {
       label={[
         name,
         ...instructions,
-        t('common.walkTime', { duration: formatSpokenDuration(minutes) }),
+        t('common.spokenWalkTime', { duration: formatSpokenDuration(minutes) }),
       ].join(', ')}
       onPress={() => router.navigate(getReplacementHref(stop))}
     />

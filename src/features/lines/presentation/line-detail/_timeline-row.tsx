@@ -105,7 +105,7 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): R
         label={[stop.name, codeText, spokenStatus?.text, connections?.spoken]
           .filter(Boolean)
           .join(', ')}
-        hint={t(closure ? 'lines.openAlertHint' : 'lines.openArrivalsHint')}
+        hint={t(closure ? 'arrivals.openAlertHint' : 'arrivals.openStopHint')}
         onPress={() =>
           router.navigate(closure ? getAlertHref(closure.alert.id) : getStopHref(stop))
         }

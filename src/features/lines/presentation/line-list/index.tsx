@@ -7,24 +7,18 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import { QueryContent } from '@/core/components/query-content';
 import { Screen } from '@/core/components/screen';
 import { SearchField } from '@/core/components/search-field';
-import { useIsLargeText } from '@/core/device/display-metrics';
 import { SPACING } from '@/core/theme/tokens';
 
 import { LineResults } from './_line-results';
 
 export function LineListScreen(): ReactNode {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const query = useApiQuery(getLinesQuery);
   const [searchText, setSearchText] = useState('');
   return (
     <Screen title={t('lines.title')} isScrollable={false}>
       <View style={styles.content}>
-        <SearchField
-          label={t(isLargeText ? 'lines.shortSearch' : 'lines.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField label={t('lines.search')} value={searchText} onChangeText={setSearchText} />
         <QueryContent query={query}>
           {(lines) => (
             <LineResults

@@ -41,12 +41,12 @@ export function StationAvailability({ stationId, resource }: StationAvailability
     resource === 'bikes'
       ? {
           icon: Bike,
-          text: t('planning.bikeCount', { count: station.isRenting ? station.bikes : 0 }),
+          text: t('bikes.station.bikes', { count: station.isRenting ? station.bikes : 0 }),
           isUsable: canRentBike(station),
         }
       : {
           icon: SquareParking,
-          text: t('planning.dockCount', { count: station.isReturning ? station.docks : 0 }),
+          text: t('bikes.station.docks', { count: station.isReturning ? station.docks : 0 }),
           isUsable: canReturnBike(station),
         };
   return (

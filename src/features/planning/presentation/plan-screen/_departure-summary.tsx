@@ -56,7 +56,8 @@ function BikeDeparture({ leg }: { readonly leg: Leg }): ReactNode {
     ({ id }) => id === leg.fromStationId,
   );
   const parts = [
-    station && formatters.t('planning.bikeCount', { count: station.bikes }),
+    station &&
+      formatters.t('bikes.station.bikes', { count: station.isRenting ? station.bikes : 0 }),
     formatBikePathShare(formatters, leg),
   ];
   return <SummaryText>{parts.filter(Boolean).join(' · ')}</SummaryText>;
