@@ -30,7 +30,7 @@ interface GuidanceDependencies extends SpeechDependencies {
 }
 
 export function createGuidanceService(dependencies: GuidanceDependencies): GuidanceService {
-  const { core, settingsStore, alarmService } = dependencies;
+  const { core, alarmService } = dependencies;
   const store = createGuidanceStore(core);
 
   async function applyUpdate(update: GuidanceUpdate): Promise<void> {

@@ -30,6 +30,7 @@ export function MapButtons({
         hint={t('guidance.steps.hint')}
         onPress={() => setAreStepsOpen(true)}
       />
+      <VoiceButton />
       {onRecenter && (
         <IconButton
           icon={LocateFixed}
@@ -37,7 +38,6 @@ export function MapButtons({
           onPress={onRecenter}
         />
       )}
-      <VoiceButton />
       {areStepsOpen && <TripStepsDialog state={state} onClose={() => setAreStepsOpen(false)} />}
     </View>
   );
