@@ -58,22 +58,25 @@ export function Conversation(): ReactNode {
   const isLargeText = useIsLargeText();
   const state = useStore(useVoiceDialogue().store);
   const { status, transcript, reply, problem } = state;
-  // Large text must leave room for the reply.
+  // Large text must leave room for the reply or the problem.
   const largeTextVariant = reply ? 'caption' : 'headline';
+  const isTranscriptVisible = !isLargeText || problem === null;
 
   return (
     <>
-      <View style={styles.transcript}>
-        <AppText variant="secondary" color={status === 'listening' ? 'primary' : 'textSecondary'}>
-          {t(`voice.status.${getStatusName(state)}`)}
-        </AppText>
-        <AppText variant={isLargeText ? largeTextVariant : 'instruction'} weight="bold">
-          {capitalizeText(transcript) || t('voice.prompt')}
-        </AppText>
-        {transcript === '' && !problem && !isLargeText && (
-          <AppText color="textSecondary">{t('voice.promptExample')}</AppText>
-        )}
-      </View>
+      {isTranscriptVisible && (
+        <View style={styles.transcript}>
+          <AppText variant="secondary" color={status === 'listening' ? 'primary' : 'textSecondary'}>
+            {t(`voice.status.${getStatusName(state)}`)}
+          </AppText>
+          <AppText variant={isLargeText ? largeTextVariant : 'instruction'} weight="bold">
+            {capitalizeText(transcript) || t('voice.prompt')}
+          </AppText>
+          {transcript === '' && !problem && !isLargeText && (
+            <AppText color="textSecondary">{t('voice.promptExample')}</AppText>
+          )}
+        </View>
+      )}
       {status === 'working' && (
         <Panel
           accessible

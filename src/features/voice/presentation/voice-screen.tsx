@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Mic from 'lucide-react-native/icons/mic';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useCallback } from 'react';
+import { type ComponentRef, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -60,7 +60,8 @@ function Header(): ReactNode {
 
 export function VoiceScreen(): ReactNode {
   const { insets, height, fontScale } = useDisplayMetrics();
-  const { status, isTyping, reply } = useStore(useVoiceDialogue().store);
+  const { status, isTyping, reply, problem } = useStore(useVoiceDialogue().store);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useDialogueWhileFocused();
 
   const isChoosing = status === 'choosing';
@@ -68,6 +69,10 @@ export function VoiceScreen(): ReactNode {
   const hasSuggestions = !isChoosing && !reply?.question && !hasLongReply;
   const areSuggestionsFixed = !isTyping && height / fontScale >= MIN_HEIGHT_FOR_FIXED_SUGGESTIONS;
   const bottomInset = Math.max(insets.bottom, SPACING.lg);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isChoosing, reply, problem]);
 
   return (
     <Backdrop>
@@ -79,6 +84,7 @@ export function VoiceScreen(): ReactNode {
       >
         <Header />
         <ScrollView
+          ref={scrollViewRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.conversation}
@@ -106,7 +112,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
-  conversation: { flexGrow: 0 },
+  conversation: { flexGrow: 0, marginBottom: SPACING.sm },
   conversationContent: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
