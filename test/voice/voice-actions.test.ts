@@ -71,6 +71,16 @@ describe('trips', () => {
     expect(await saySentence('new plan')).toBe('Where to?');
   });
 
+  test('"where am I" returns to the running trip', async () => {
+    const { saySentence, openedHrefs } = await createVoiceRider();
+    await saySentence('take me to the museum');
+    await saySentence('start guidance');
+
+    await saySentence('where am I');
+
+    expect(openedHrefs).toEqual(['/plan/itinerary', '/guidance', '/guidance']);
+  });
+
   test('ends guidance after a confirmation', async () => {
     const { saySentence, runtime } = await createVoiceRider();
     await saySentence('take me to the museum');

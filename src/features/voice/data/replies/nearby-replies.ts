@@ -16,6 +16,7 @@ import { getRechargePointsQuery } from '@/features/recharge/data/recharge-querie
 import { findNearestOpenPoint } from '@/features/recharge/domain/nearby-points';
 
 import type { NearestTarget } from '../../domain/voice-command';
+import { findRunningGuidance } from './guidance-replies';
 import {
   addOutdatedNotice,
   describeMissingLocation,
@@ -123,13 +124,14 @@ async function replyWithPosition(context: ReplyContext, location: Point): Promis
     findPlaceAt(context, location),
     replyWithNearestStop(context, location),
   ]);
-  if (!place) return { speech, rows, href: '/arrivals' };
+  const href = findRunningGuidance(context) ? '/guidance' : '/arrivals';
+  if (!place) return { speech, rows, href };
 
   const placeRow: ReplyRow = { topic: 'location', title: place.name, subtitle: place.detail ?? '' };
   return {
     speech: joinSentences(context.t('voice.location.near', { name: place.name }), speech),
     rows: [placeRow, ...rows],
-    href: '/arrivals',
+    href,
   };
 }
 
