@@ -4,14 +4,18 @@ test('a rider hears arrivals, plans a trip and starts guidance by voice', async 
   page,
   devControls,
 }) => {
-  await page.goto('/');
-  await page.getByRole('button', { name: 'Ask by voice' }).click();
+  async function askByVoice(transcript: string) {
+    await page.getByRole('button', { name: 'Ask by voice' }).click();
+    await devControls.submitTranscript(transcript);
+  }
 
-  await devControls.submitTranscript('when does the one twenty get to stop forty-five twelve');
+  await page.goto('/');
+  await askByVoice('when does the one twenty get to stop forty-five twelve');
   await expect(page).toHaveURL(/\/stops\/4512/);
-  await devControls.submitTranscript('take me to South Terminal');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await askByVoice('take me to South Terminal');
   await expect(page).toHaveURL(/\/plan\/itinerary/);
-  await devControls.submitTranscript('start guidance');
+  await askByVoice('start guidance');
   await expect(page).toHaveURL(/\/guidance/);
 
   const [arrivalsReply, tripReply] = await devControls.getSpokenUtterances();
