@@ -145,6 +145,17 @@ describe('recharge points', () => {
 
     expect(screen.getByText('No recharge points yet')).toBeVisible();
   });
+
+  test('"Refresh" replaces a cached empty list', async () => {
+    const services = createServices();
+    services.transitApi.records.rechargePoints = [];
+    await renderApp('/recharge', services);
+    services.transitApi.records.rechargePoints = [buildPoint('Kiosk', 41.501, null)];
+
+    await pressControl('Refresh');
+
+    expect(getRowLabels()).toEqual([expect.stringMatching(/^Kiosk/)]);
+  });
 });
 
 describe('fares', () => {

@@ -3,6 +3,7 @@ export const recharge = {
   summary_one: '{{count}} point · {{openCount}} open now',
   summary_other: '{{count}} points · {{openCount}} open now',
   openNow: 'Open now',
+  notOpenLegend: 'Closed or unknown',
   walkThere: 'Walk there',
   backToList: 'Back to the list',
   locationDenied: 'Move the map to list the points in another area.',

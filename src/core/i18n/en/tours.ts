@@ -7,6 +7,8 @@ export const tours = {
   placeNumber: 'Place {{number}}',
   planToPlaceHint: 'Plans a trip there',
   stops: 'Stops served',
+  placeLegend: 'Place',
+  stopLegend: 'Stop',
   planToStart: 'Plan trip to start',
   empty: {
     title: 'No tours yet',

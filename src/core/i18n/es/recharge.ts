@@ -5,6 +5,7 @@ export const recharge: typeof english = {
   summary_one: '{{count}} punto · {{openCount}} atendiendo ahora',
   summary_other: '{{count}} puntos · {{openCount}} atendiendo ahora',
   openNow: 'Abierto ahora',
+  notOpenLegend: 'Cerrado o sin dato',
   walkThere: 'Ir a pie',
   backToList: 'Volver a la lista',
   locationDenied: 'Mueve el mapa para ver los puntos de otra zona.',

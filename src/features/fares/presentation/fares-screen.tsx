@@ -30,6 +30,7 @@ export function FaresScreen(): ReactNode {
               icon={Ticket}
               title={t('fares.empty.title')}
               message={t('fares.empty.message')}
+              action={{ title: t('common.refresh'), onPress: () => void query.refetch() }}
             />
           )
         }

@@ -1,6 +1,6 @@
-import { getOpeningStatus, type ParkingZone, toWallClock } from '@ochava/contract';
-import { millisecondsInDay } from 'date-fns/constants';
+import { getOpeningStatus, type ParkingZone } from '@ochava/contract';
 
+import { getDayOffset } from '@/core/i18n/day-offset';
 import type { Formatters } from '@/core/i18n/formatters';
 
 /** By the number of days until the change. Spanish phrases each differently. */
@@ -29,10 +29,7 @@ export function getPaymentStatus(
   const kind = isOpen ? 'paid' : 'free';
   if (nextChange === null) return { kind, text: t(`parking.${kind}.always`) };
 
-  const getDayIndex = (instant: Date): number =>
-    Math.floor(toWallClock(instant, timeZone).getTime() / millisecondsInDay);
-  const messageKey =
-    UNTIL_MESSAGE_KEYS.at(getDayIndex(nextChange) - getDayIndex(now)) ?? 'untilLater';
+  const messageKey = UNTIL_MESSAGE_KEYS.at(getDayOffset(nextChange, now, timeZone)) ?? 'untilLater';
   const time = formatTimestamp(nextChange, now);
   return { kind, text: t(`parking.${kind}.${messageKey}`, { time }) };
 }

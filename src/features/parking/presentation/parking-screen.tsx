@@ -118,6 +118,7 @@ export function ParkingScreen(): ReactNode {
                 tone="accent"
                 title={t('parking.empty.title')}
                 message={t('parking.empty.message')}
+                action={{ title: t('common.refresh'), onPress: () => void query.refetch() }}
               />
             )
           }

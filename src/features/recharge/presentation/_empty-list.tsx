@@ -9,9 +9,10 @@ interface EmptyListProps {
   /** True if the "Open now" filter hides every point; false if the city has none. */
   readonly isFiltered: boolean;
   readonly onShowAll: () => void;
+  readonly onRefresh: () => void;
 }
 
-export function EmptyList({ isFiltered, onShowAll }: EmptyListProps): ReactNode {
+export function EmptyList({ isFiltered, onShowAll, onRefresh }: EmptyListProps): ReactNode {
   const { t } = useFormatters();
   return isFiltered ? (
     <EmptyState
@@ -27,6 +28,7 @@ export function EmptyList({ isFiltered, onShowAll }: EmptyListProps): ReactNode 
       icon={Wallet}
       title={t('recharge.empty.title')}
       message={t('recharge.empty.message')}
+      action={{ title: t('common.refresh'), onPress: onRefresh }}
     />
   );
 }

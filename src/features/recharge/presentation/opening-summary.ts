@@ -1,6 +1,7 @@
 import { getOpeningStatus, type RechargePoint } from '@ochava/contract';
 import { millisecondsInHour } from 'date-fns/constants';
 
+import { getDayOffset } from '@/core/i18n/day-offset';
 import type { Formatters } from '@/core/i18n/formatters';
 import type { Tone } from '@/core/theme/colors';
 
@@ -22,11 +23,25 @@ interface SummaryContext {
   readonly timeZone: string;
 }
 
+function formatChange(
+  change: 'opens' | 'closes',
+  changeTime: Date,
+  { formatters: { t, formatClockTime, formatTimestamp }, now, timeZone }: SummaryContext,
+): string {
+  const dayOffset = getDayOffset(changeTime, now, timeZone);
+  if (dayOffset === 0 || changeTime.getTime() - now.getTime() <= CLOCK_TIME_LIMIT_MS) {
+    return t(`hours.${change}At`, { time: formatClockTime(changeTime) });
+  }
+  const dayAndTime = formatTimestamp(changeTime, now);
+  return t(dayOffset === 1 ? `hours.${change}Tomorrow` : `hours.${change}On`, { dayAndTime });
+}
+
 export function getOpeningSummary(
   { weeklyIntervals }: Pick<RechargePoint, 'weeklyIntervals'>,
-  { formatters, now, timeZone }: SummaryContext,
+  context: SummaryContext,
 ): OpeningSummary {
-  const { t, formatClockTime, formatTimestamp } = formatters;
+  const { formatters, now, timeZone } = context;
+  const { t } = formatters;
   if (weeklyIntervals === null) return { tone: 'neutral', status: t('hours.unknown') };
 
   const { isOpen, nextChange: changeTime } = getOpeningStatus(weeklyIntervals, now, timeZone);
@@ -37,13 +52,7 @@ export function getOpeningSummary(
   }
 
   const remainingMs = changeTime.getTime() - now.getTime();
-  const time = formatClockTime(changeTime);
-  const dayAndTime = formatTimestamp(changeTime, now);
-  const isToday = dayAndTime === time;
-  const nextChange =
-    isToday || remainingMs <= CLOCK_TIME_LIMIT_MS
-      ? t(isOpen ? 'hours.closesAt' : 'hours.opensAt', { time })
-      : t(isOpen ? 'hours.closesOn' : 'hours.opensOn', { dayAndTime });
+  const nextChange = formatChange(isOpen ? 'closes' : 'opens', changeTime, context);
 
   if (!isOpen) return { tone: 'danger', status: t('hours.closed'), nextChange };
   return remainingMs <= CLOSING_SOON_MS

@@ -19,6 +19,7 @@ import { EmptyList } from './_empty-list';
 import { ListHeader } from './_list-header';
 import { PointHeader, PointHours, WalkButton } from './_point-detail';
 import { PointRow } from './_point-row';
+import { RechargeLegend } from './_recharge-legend';
 import { getRechargeFocus, useRechargeScene } from './recharge-map';
 
 const NO_POINTS: readonly RechargePoint[] = [];
@@ -76,6 +77,7 @@ export function RechargeScreen(): ReactNode {
   return (
     <MapScreen
       map={map}
+      legend={points.length > openPoints.length && <RechargeLegend />}
       isScrollable={false}
       header={
         <ListHeader
@@ -103,7 +105,11 @@ export function RechargeScreen(): ReactNode {
             points.length > 0 ? (
               <LocationNotice deniedMessage={t('recharge.locationDenied')} />
             ) : (
-              <EmptyList isFiltered={allPoints.length > 0} onShowAll={() => setIsOpenOnly(false)} />
+              <EmptyList
+                isFiltered={allPoints.length > 0}
+                onShowAll={() => setIsOpenOnly(false)}
+                onRefresh={() => void query.refetch()}
+              />
             )
           }
         </QueryContent>

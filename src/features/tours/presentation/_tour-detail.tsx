@@ -10,6 +10,7 @@ import { useStopLookup } from '@/core/api/use-stop-lookup';
 import { Button } from '@/core/components/button';
 import { DividedRows } from '@/core/components/divider';
 import { MapScreen } from '@/core/components/map-screen';
+import { MapLegend, type MapLegendItem } from '@/core/components/map-screen/map-legend';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { Paragraphs } from '@/core/components/paragraphs';
 import { SectionHeading } from '@/core/components/section-heading';
@@ -77,6 +78,10 @@ export function TourDetail({ tour, color }: TourDetailProps): ReactNode {
       label: selectedPoint.name,
     },
   ];
+  const legendItems: MapLegendItem[] = [
+    { title: t('tours.placeLegend'), color, swatch: 'dot' },
+    { title: t('tours.stopLegend'), color: colors.primary, swatch: 'ring' },
+  ];
 
   function handleFeaturePress({ id }: MapFeatureReference): void {
     const pressedStop = stops.find((stop) => id === `stop ${stop.id}`);
@@ -96,6 +101,7 @@ export function TourDetail({ tour, color }: TourDetailProps): ReactNode {
         onFeaturePress: handleFeaturePress,
         onMapPress: () => setSelectedPoint(undefined),
       }}
+      legend={stops.length > 0 && <MapLegend items={legendItems} />}
       header={<SheetHeader title={tour.title} subtitle={getTourSummary(tour, formatters).text} />}
       footer={
         start && (
