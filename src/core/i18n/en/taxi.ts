@@ -8,6 +8,7 @@ export const taxi = {
   findingAddress: 'Finding the address…',
   changePickupHint: 'Searches for another pickup',
   phone: 'Contact phone',
+  phonePlaceholder: 'With area code',
   note: 'Note for the driver',
   notePlaceholder: 'Optional',
   noteLength: '{{length}} of {{maxLength}} characters',

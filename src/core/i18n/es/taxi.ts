@@ -10,6 +10,7 @@ export const taxi: typeof english = {
   findingAddress: 'Buscando la dirección…',
   changePickupHint: 'Busca otro punto de partida',
   phone: 'Teléfono de contacto',
+  phonePlaceholder: 'Área y número',
   note: 'Nota para el conductor',
   notePlaceholder: 'Opcional',
   noteLength: '{{length}} de {{maxLength}} caracteres',

@@ -26,6 +26,7 @@ export function ContactFields({ control }: { readonly control: Control<TaxiForm>
             ref={ref}
             label={t('taxi.phone')}
             leading={<Phone {...iconProps} />}
+            placeholder={t('taxi.phonePlaceholder')}
             value={value}
             onChangeText={onChange}
             error={fieldState.invalid ? t('taxi.errors.invalidPhone') : undefined}
