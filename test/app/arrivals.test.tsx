@@ -232,13 +232,21 @@ describe('choosing a stop', () => {
 
     const labels = screen
       .getAllByRole('button', { name: /, Stop \d+/ })
-      .map((row) => row.props.accessibilityLabel);
+      .map((row) => row.props.accessibilityLabel.replace(/, Toward .*/, ''));
 
     expect(labels).toEqual([
       'Central Ave & Market St, Stop 4512, 60 meters, Lines 107 and 120',
       'Central Ave & Harbor Ave, Stop 4514, 500 meters, Lines 107 and 120',
       'North Hills, Stop 4510, 610 meters, Line 120',
     ]);
+  });
+
+  test('a row names the headsigns that depart from its stop, not those that end there', async () => {
+    await renderApp('/arrivals');
+
+    expect(screen.getByRole('button', { name: /^North Hills/ })).toHaveAccessibleName(
+      /, Toward South Terminal$/,
+    );
   });
 
   test('a stop pressed on the map opens its arrivals', async () => {

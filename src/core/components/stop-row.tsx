@@ -9,11 +9,13 @@ import { useAppCore } from '../app-core';
 import { useFormatters } from '../i18n/use-formatters';
 import { getStopHref } from '../navigation/hrefs';
 import { SPACING } from '../theme/tokens';
+import { listStopHeadsigns } from '../transit/stop-headsigns';
 import { AppText } from './app-text';
 import { LineBadge } from './line-badge';
 import { ListRow } from './list-row';
 
 const MAX_BADGE_COUNT = 6;
+const MAX_HEADSIGN_COUNT = 2;
 
 interface StopRowProps {
   readonly stop: Stop;
@@ -28,6 +30,9 @@ export function StopRow({ stop, cityLines }: StopRowProps): ReactNode {
 
   const codeText = t('transit.stopCode', { code: stop.code });
   const distanceM = location && calculateDistanceMeters(location, stop);
+  const headsigns = listStopHeadsigns(stop, lines).slice(0, MAX_HEADSIGN_COUNT);
+  const directionText =
+    headsigns.length > 0 && t('transit.toward', { headsigns: headsigns.join(', ') });
   const labelParts = [
     stop.name,
     codeText,
@@ -37,6 +42,7 @@ export function StopRow({ stop, cityLines }: StopRowProps): ReactNode {
         count: lines.length,
         lines: formatList(lines.map(({ shortName }) => shortName)),
       }),
+    directionText,
   ];
 
   return (
@@ -51,6 +57,11 @@ export function StopRow({ stop, cityLines }: StopRowProps): ReactNode {
         router.navigate(getStopHref(stop));
       }}
     >
+      {directionText !== false && (
+        <AppText variant="caption" color="textSecondary">
+          {directionText}
+        </AppText>
+      )}
       <View style={styles.badges}>
         {lines.slice(0, MAX_BADGE_COUNT).map((line) => (
           <LineBadge key={line.id} line={line} isCompact />

@@ -3,6 +3,7 @@ export const transit = {
   lines_one: 'Line {{lines}}',
   lines_other: 'Lines {{lines}}',
   lineToHeadsign: 'Line {{line}} to {{headsign}}',
+  toward: 'Toward {{headsigns}}',
   stopCode: 'Stop {{code}}',
   vehicles: {
     bus: 'bus',

@@ -5,6 +5,7 @@ export const transit: typeof english = {
   lines_one: 'Línea {{lines}}',
   lines_other: 'Líneas {{lines}}',
   lineToHeadsign: 'Línea {{line}} a {{headsign}}',
+  toward: 'Hacia {{headsigns}}',
   stopCode: 'Parada {{code}}',
   vehicles: {
     bus: 'autobús',
