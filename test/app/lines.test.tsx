@@ -42,14 +42,14 @@ describe('the list of lines', () => {
   ])('finds "%s"', async (query, expectedLines) => {
     await renderApp('/lines');
 
-    await typeText('Line number or destination', query);
+    await typeText('Line or destination', query);
 
     expect(listMatches(/^Line (\d+)/)).toEqual(expectedLines);
   });
 
   test('offers all lines when nothing matches', async () => {
     await renderApp('/lines');
-    await typeText('Line number or destination', '999');
+    await typeText('Line or destination', '999');
 
     await pressControl('Show all lines');
 

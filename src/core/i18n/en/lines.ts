@@ -1,6 +1,6 @@
 export const lines = {
   title: 'Lines',
-  search: 'Line number or destination',
+  search: 'Line or destination',
   stopCount_one: '1 stop',
   stopCount_other: '{{count}} stops',
   noMatch: {

@@ -2,7 +2,7 @@ import type { arrivals as english } from '../en/arrivals';
 
 export const arrivals: typeof english = {
   title: 'Llegadas',
-  searchLabel: 'Número o nombre de parada',
+  searchLabel: 'Calle o n.º de parada',
   searchStops: 'Buscar paradas',
   nearby: 'Paradas cercanas',
   inThisArea: 'Paradas en esta zona',

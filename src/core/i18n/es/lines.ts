@@ -2,7 +2,7 @@ import type { lines as english } from '../en/lines';
 
 export const lines: typeof english = {
   title: 'Líneas',
-  search: 'Número de línea o destino',
+  search: 'Línea o destino',
   stopCount_one: '1 parada',
   stopCount_other: '{{count}} paradas',
   noMatch: {

@@ -1,7 +1,7 @@
 import type { places as english } from '../en/places';
 
 export const places: typeof english = {
-  searchLabel: 'Lugar, dirección o parada',
+  searchLabel: 'Lugar, calle o parada',
   currentLocation: 'Ubicación actual',
   chooseOnMap: 'Elegir en el mapa',
   suggested: 'Lugares destacados',
