@@ -109,7 +109,8 @@ export function BikesScreen(): ReactNode {
     <MapScreen
       {...mapScreenProps}
       isScrollable={false}
-      isExpanded={list.isSearching}
+      // With large text, the switches alone fill a resting sheet.
+      isExpanded={list.isSearching || isLargeText}
       header={<ListHeader list={list} />}
     >
       <BikeList
