@@ -36,6 +36,11 @@ export function Screen({
   const isLargeText = useIsLargeText();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const bottomInset = Math.max(insets.bottom, SPACING.lg);
+  const largeTextTitle = (
+    <ScreenTitle variant="headline" weight="bold">
+      {title}
+    </ScreenTitle>
+  );
 
   function handleRefresh(): void {
     setIsRefreshing(true);
@@ -73,20 +78,12 @@ export function Screen({
             )
           }
         >
-          {isLargeText && (
-            <ScreenTitle variant="headline" weight="bold">
-              {title}
-            </ScreenTitle>
-          )}
+          {isLargeText && largeTextTitle}
           {children}
         </ScrollView>
       ) : (
         <View style={styles.fill}>
-          {isLargeText && (
-            <ScreenTitle variant="headline" weight="bold" style={styles.listTitle}>
-              {title}
-            </ScreenTitle>
-          )}
+          {isLargeText && <View style={styles.listTitle}>{largeTextTitle}</View>}
           {children}
         </View>
       )}

@@ -1,6 +1,7 @@
 import { toWallClock } from '@ochava/contract';
-import { millisecondsInDay } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
+
+import { getDayOffset } from './day-offset';
 
 type Instant = Date | string;
 
@@ -24,8 +25,6 @@ export function capitalizeText(text: string): string {
 
 export function createTimeFormatters(t: TFunction, timeZone: string): TimeFormatters {
   const getWallClock = (instant: Instant): Date => toWallClock(new Date(instant), timeZone);
-  const getDayIndex = (instant: Instant): number =>
-    Math.floor(getWallClock(instant).getTime() / millisecondsInDay);
 
   function getDateFields(
     instant: Instant,
@@ -41,7 +40,7 @@ export function createTimeFormatters(t: TFunction, timeZone: string): TimeFormat
   }
 
   function formatRelativeDay(instant: Instant, now: Date): string {
-    const dayOffset = getDayIndex(instant) - getDayIndex(now);
+    const dayOffset = getDayOffset(new Date(instant), now, timeZone);
     if (dayOffset === -1) return t('units.yesterday');
     if (dayOffset === 0) return t('units.today');
     if (dayOffset === 1) return t('units.tomorrow');
@@ -64,7 +63,7 @@ export function createTimeFormatters(t: TFunction, timeZone: string): TimeFormat
     formatDay: (instant, now) => capitalizeText(formatRelativeDay(instant, now)),
     formatDayAndTime: (instant, now) => capitalizeText(formatRelativeDayAndTime(instant, now)),
     formatTimestamp: (instant, now) =>
-      getDayIndex(instant) === getDayIndex(now)
+      getDayOffset(new Date(instant), now, timeZone) === 0
         ? formatClockTime(instant)
         : formatRelativeDayAndTime(instant, now),
   };
