@@ -146,3 +146,12 @@ captureState('itinerary-expanded', async ({ page, selectText }) => {
     .click();
   await expect(page.getByText(selectText('Start guidance', 'Iniciar guía'))).toBeVisible();
 });
+
+captureState('home-running-trip', async ({ page, selectText }) => {
+  await planTrip(page);
+  await page.getByRole('button', BUS_ITINERARY).first().click();
+  await page.getByText(selectText('Start guidance', 'Iniciar guía')).click();
+  await expect(page).toHaveURL(/\/guidance/);
+  await page.goto('/');
+  await expect(page.getByText(selectText('On your way to', 'En camino a'))).toBeVisible();
+});
