@@ -36,6 +36,7 @@ export function installPhoneFrame(fontScale: number): void {
   style.textContent = `
     body :is([dir="auto"], input, textarea) { zoom: ${fontScale}; }
     body :is([data-testid="map-canvas"] [dir="auto"], [data-testid="map-credit"][dir="auto"]) { zoom: 1; }
+    svg { flex-shrink: 0; }
     body * { scrollbar-width: none; }
     @media (min-width: ${MIN_FRAMED_WINDOW_WIDTH}px) {
       html { display: flex; align-items: center; justify-content: center; gap: 40px; overflow: hidden; background: #D9DEDB; }

@@ -60,7 +60,7 @@ export function encodeAlerts(timetable: Timetable, nowMs: number): Uint8Array {
     }),
     descriptionText: toTranslatedString({
       en: `Buses will not stop at ${stop.name} while its shelter is replaced.`,
-      es: `Los colectivos no pararán en ${stop.name} mientras se cambia el refugio.`,
+      es: `Los autobuses no pararán en ${stop.name} mientras se cambia el refugio.`,
     }),
   };
   return encodeFeed([{ id: 'shelter-replacement', alert }], nowMs);
