@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { TEST_CARDS, TEST_ID_NUMBERS, UNKNOWN_CARD_NUMBER } from '../../dev/seed/test-cards.ts';
 import { expect } from '../browser/support/fixtures.ts';
-import { buildCard } from '../support/build-card.ts';
+import { buildCard, buildUnrelatedCards } from '../support/build-card.ts';
 import { captureState } from './support/capture-state.ts';
 
 const SCAN_TIMEOUT_MS = 45_000;
@@ -23,7 +23,7 @@ async function stubRecognitionPage(page: Page, response: object | null) {
 
 captureState('add-card-methods', async ({ page, selectText }) => {
   await page.goto('/cards/add');
-  await expect(page.getByText(selectText('Add another card', 'Agrega otra'))).toBeVisible();
+  await expect(page.getByText(selectText('Choose how', 'Elige cómo'))).toBeVisible();
 });
 
 captureState('add-card-invalid', async ({ page }) => {
@@ -82,6 +82,16 @@ captureState('add-card-found', async ({ page, seedStore, request, apiBaseUrl }) 
   await seedStore('cards', { cards: [buildCard(TEST_CARDS.healthy, { cardToken })] });
   await submitFirstField(page, '/cards/find', TEST_ID_NUMBERS.withTwoCards);
   await expect(page.getByRole('checkbox')).toBeVisible();
+});
+
+captureState('add-card-found-at-limit', async ({ page, seedStore, apiBaseUrl, selectText }) => {
+  await seedStore('cards', { cards: buildUnrelatedCards(10) });
+  await page.route(`${apiBaseUrl}/cards/balance`, () => undefined);
+  await page.route(`${apiBaseUrl}/cards/lookup`, (route) =>
+    route.fulfill({ json: { cards: [{ cardToken: 'token', lastFourDigits: '7731' }] } }),
+  );
+  await submitFirstField(page, '/cards/find', TEST_ID_NUMBERS.withOneCard);
+  await expect(page.getByText(selectText('up to 10 cards', 'hasta 10 tarjetas'))).toBeVisible();
 });
 
 captureState('add-card-none-found', async ({ page }) => {

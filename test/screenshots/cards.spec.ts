@@ -55,18 +55,22 @@ captureState('cards-loading', async ({ page, seedStore, apiBaseUrl, selectText }
   await expect(page.getByText(selectText('Checking', 'Consultando'))).toBeVisible();
 });
 
-captureState(
-  'cards-limit-and-server-error',
-  async ({ page, seedStore, apiBaseUrl, selectText }) => {
-    await seedStore('cards', { cards: buildUnrelatedCards(10) });
-    await page.route(`${apiBaseUrl}/cards/balance`, (route) => route.fulfill({ status: 503 }));
-    await page.goto('/cards');
-    await expect(
-      page.getByRole('button', { name: selectText('Retry', 'Reintentar') }),
-    ).toBeVisible();
-    await page.getByRole('button', { name: selectText('Add card', 'Agregar tarjeta') }).click();
-  },
-);
+captureState('cards-server-error', async ({ page, seedStore, apiBaseUrl, selectText }) => {
+  await seedStore('cards', { cards: buildUnrelatedCards(2) });
+  await page.route(`${apiBaseUrl}/cards/balance`, (route) => route.fulfill({ status: 503 }));
+  await page.goto('/cards');
+  await expect(page.getByRole('button', { name: selectText('Retry', 'Reintentar') })).toBeVisible();
+});
+
+captureState('cards-limit', async ({ page, seedStore, apiBaseUrl, selectText }) => {
+  await seedStore('cards', { cards: buildUnrelatedCards(10) });
+  await page.route(`${apiBaseUrl}/cards/balance`, () => undefined);
+  await page.goto('/cards');
+  await page.getByRole('button', { name: selectText('Add card', 'Agregar tarjeta') }).click();
+  await expect(
+    page.getByText(selectText('up to 10 cards', 'hasta 10 tarjetas')).first(),
+  ).toBeVisible();
+});
 
 captureState('cards-edit', async ({ page, seedStore }) => {
   await seedStore('cards', { cards: CARDS });

@@ -84,7 +84,7 @@ export const cards: typeof english = {
       },
       denied: {
         title: 'Sin acceso a la cámara',
-        message: 'Igual puedes escribir el número, o permitir la cámara en los ajustes.',
+        message: 'Escribe el número o permite la cámara en los ajustes.',
       },
       error: {
         title: 'El escáner se detuvo',

@@ -21,7 +21,7 @@ const METHODS = [
 ] as const;
 
 interface AddCardMethodsProps {
-  readonly title: string;
+  readonly title?: string;
   readonly message: string;
 }
 
@@ -34,9 +34,11 @@ export function AddCardMethods({ title, message }: AddCardMethodsProps): ReactNo
     <>
       {!isLargeText && <CardsIllustration />}
       <View style={!isLargeText && styles.texts}>
-        <AppText role="heading" variant={isLargeText ? 'headline' : 'title'} align={align}>
-          {title}
-        </AppText>
+        {title !== undefined && (
+          <AppText role="heading" variant={isLargeText ? 'headline' : 'title'} align={align}>
+            {title}
+          </AppText>
+        )}
         <AppText variant={isLargeText ? 'caption' : 'body'} color="textSecondary" align={align}>
           {message}
         </AppText>

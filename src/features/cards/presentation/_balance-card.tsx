@@ -72,15 +72,18 @@ function PendingBalance(): ReactNode {
   );
 }
 
-function formatFooter(
+function formatFooterParts(
   card: Card,
   display: BalanceDisplay,
   { formatters, now, isOutdated }: BalanceContext,
-): string {
+): string[] {
   const maskedNumber = maskCardNumber(card.lastFourDigits);
-  if (display.kind === 'unknown') return maskedNumber;
+  if (display.kind === 'unknown') return [maskedNumber];
   const time = formatters.formatTimestamp(display.balanceAt, now);
-  return `${maskedNumber} · ${formatters.t(isOutdated ? 'cards.balance.asOf' : 'common.updatedAt', { time })}`;
+  return [
+    maskedNumber,
+    formatters.t(isOutdated ? 'cards.balance.asOf' : 'common.updatedAt', { time }),
+  ];
 }
 
 interface BalanceCardProps {
@@ -92,17 +95,21 @@ interface BalanceCardProps {
 export function BalanceCard({ card, context, onEdit }: BalanceCardProps): ReactNode {
   const { t } = context.formatters;
   const display = getBalanceDisplay(card, context.rideFare);
+  const footerSeparator = useIsLargeText() ? '\n' : ' · ';
   const isPending = card.status === 'unchecked' && !context.isOutdated;
+  const label = isPending
+    ? `${getSpokenCardName(t, card)}: ${t('cards.balance.checking')}`
+    : formatSpokenBalance(card, context);
 
   return (
     <TransitCardSurface gradient={getCardGradient(card)} style={styles.card}>
-      <AccessibleGroup label={formatSpokenBalance(card, context)} style={styles.summary}>
+      <AccessibleGroup label={label} style={styles.summary}>
         <CardTitle name={getCardName(t, card)} />
         {isPending ? <PendingBalance /> : <Balance display={display} />}
       </AccessibleGroup>
       <View style={styles.footer}>
         <CardText aria-hidden variant="caption">
-          {formatFooter(card, display, context)}
+          {formatFooterParts(card, display, context).join(footerSeparator)}
         </CardText>
         <Touchable
           label={t('cards.editCard', { name: getSpokenCardName(t, card) })}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, type AppTextProps } from '@/core/components/app-text';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { ON_CARD_COLOR } from '@/core/theme/colors';
 import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
 
@@ -12,6 +13,13 @@ export function CardText({ style, ...textProps }: AppTextProps): ReactNode {
 }
 
 export function CardTitle({ name }: { readonly name: string }): ReactNode {
+  if (useIsLargeText()) {
+    return (
+      <CardText variant="headline" style={styles.fullWidthName}>
+        {name}
+      </CardText>
+    );
+  }
   return (
     <View style={styles.titleRow}>
       <CardText variant="headline" weight="bold" style={styles.name}>
@@ -31,4 +39,6 @@ const styles = StyleSheet.create({
     marginRight: SPACING.xl,
   },
   name: { fontSize: 21, lineHeight: 26 },
+  // Starts below the card's cut corner.
+  fullWidthName: { marginTop: SPACING.xs },
 });

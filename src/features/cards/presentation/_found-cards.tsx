@@ -8,6 +8,7 @@ import { Button } from '@/core/components/button';
 import { ListGroup } from '@/core/components/list-group';
 import { Screen } from '@/core/components/screen';
 import { SectionHeading } from '@/core/components/section-heading';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
 import { useCardStore } from '../data/card-store';
@@ -28,6 +29,7 @@ export function FoundCards({ references, idNumber, onBack }: FoundCardsProps): R
   const { t } = useFormatters();
   const core = useAppCore();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const cardStore = useCardStore();
   const returnToCards = useReturnToCards();
   // A snapshot, so that the rows do not change while the screen slides away.
@@ -74,6 +76,11 @@ export function FoundCards({ references, idNumber, onBack }: FoundCardsProps): R
         )
       }
     >
+      {!isLargeText && (
+        <ListGroup>
+          <OwnerRow idNumber={idNumber} />
+        </ListGroup>
+      )}
       {canLinkCards && <SectionHeading title={t('cards.find.choose')} />}
       {unlinkedReferences.length > freeSlotCount && <CardLimitBanner />}
       <ListGroup>
@@ -90,9 +97,6 @@ export function FoundCards({ references, idNumber, onBack }: FoundCardsProps): R
             <LinkedCardRow key={reference.cardToken} reference={reference} />
           ),
         )}
-      </ListGroup>
-      <ListGroup>
-        <OwnerRow idNumber={idNumber} />
       </ListGroup>
     </Screen>
   );
