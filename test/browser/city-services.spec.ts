@@ -21,7 +21,7 @@ test('a taxi request goes from searching to arrived', async ({ page, admin }) =>
   const assignment = { status: 'assigned', plate: 'TX 4821', etaMin: 4 };
   await admin.dispatcher.sendRequest('PATCH', `/admin/taxi-requests/${id}`, assignment);
   await page.clock.fastForward(TAXI_POLL_INTERVAL_MS);
-  await expect(page.getByText('TX 4821')).toBeVisible();
+  await expect(page.getByText('TX 4821', { exact: true })).toBeVisible();
   await expect(page.getByText('4 min', { exact: true })).toBeVisible();
 
   await admin.dispatcher.sendRequest('PATCH', `/admin/taxi-requests/${id}`, { status: 'arrived' });

@@ -91,7 +91,7 @@ captureState('taxi-status-offline', async ({ page, apiBaseUrl, devControls, sele
   await stubTaxiRequest(page, apiBaseUrl, { status: 'assigned', plate: 'TX 4821', etaMin: 0 });
   await fillForm(page);
   await submitForm(page);
-  await expect(page.getByText('TX 4821')).toBeVisible();
+  await expect(page.getByText('TX 4821').filter({ visible: true })).toBeVisible();
   await devControls.setNetworkMode('unreachable');
   await expect(page.getByText(selectText('Retry', 'Reintentar'))).toBeVisible();
 });

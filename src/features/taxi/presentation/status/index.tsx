@@ -20,6 +20,7 @@ import { IconCircle } from '@/core/components/icon-circle';
 import { ListRow } from '@/core/components/list-row';
 import { MapScreen } from '@/core/components/map-screen';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import type { MapMarker } from '@/core/map/map-canvas-props';
 import { LIGHT_COLORS } from '@/core/theme/colors';
@@ -43,6 +44,7 @@ const STATUS_ICONS = {
 
 function StatusIcon({ status }: { readonly status: TaxiStatus }): ReactNode {
   const { colors } = useTheme();
+  if (useIsLargeText()) return null;
   return status === 'searching' ? (
     <ActivityIndicator aria-hidden size="large" color={colors.primary} />
   ) : (
