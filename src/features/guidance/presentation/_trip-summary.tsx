@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AccessibleGroup } from '@/core/components/accessible-group';
 import { AppText } from '@/core/components/app-text';
 import { QuantityText } from '@/core/components/quantity-text';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SPACING } from '@/core/theme/tokens';
@@ -45,6 +46,7 @@ export function TripSummary({
 }): ReactNode {
   const { t, formatClockTime, formatDistance, formatSpokenDistance, formatSpokenDuration } =
     useFormatters();
+  const isLargeText = useIsLargeText();
   const target = state.destinationName;
 
   if (hasArrived(state)) {
@@ -55,7 +57,7 @@ export function TripSummary({
         style={styles.summary}
       >
         <View>
-          <AppText variant="title">{target}</AppText>
+          {!isLargeText && <AppText variant="title">{target}</AppText>}
           <AppText variant="secondary" color="textSecondary">
             {t('guidance.travelled', { distance: formatDistance(distanceM) })}
           </AppText>

@@ -32,6 +32,7 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
   const instructionCard = <InstructionCard state={state} now={now} />;
   const mapButtons = <MapButtons state={state} onRecenter={recenterMap} />;
   const tripSummary = <TripSummary state={state} now={now} />;
+  const controls = <GuidanceControls isRunning={isRunning} />;
 
   return (
     <MapScreen
@@ -41,9 +42,10 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
       topBar={isCardInSheet ? mapButtons : instructionCard}
       legend={!isCardInSheet && mapButtons}
       header={isCardInSheet ? instructionCard : tripSummary}
-      footer={<GuidanceControls isRunning={isRunning} />}
+      footer={!isCardInSheet && controls}
     >
       {isRunning && <GuidanceNotices state={state} />}
+      {isCardInSheet && controls}
       {isCardInSheet && tripSummary}
       {isRunning && <AlarmToggles state={state} />}
     </MapScreen>
