@@ -53,30 +53,41 @@ function getStatusName({
   return isTyping ? 'typing' : 'ready';
 }
 
-export function Conversation(): ReactNode {
+/** With large text it shrinks, to leave room for the reply or the problem. */
+function Transcript({ state }: { readonly state: DialogueState }): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const state = useStore(useVoiceDialogue().store);
   const { status, transcript, reply, problem } = state;
-  // Large text must leave room for the reply or the problem.
+  if (isLargeText && problem) return null;
+
+  const isListening = status === 'listening';
+  const isStatusVisible = !isLargeText || !reply || isListening;
   const largeTextVariant = reply ? 'caption' : 'headline';
-  const isTranscriptVisible = !isLargeText || problem === null;
+  return (
+    <View style={styles.transcript}>
+      {isStatusVisible && (
+        <AppText variant="secondary" color={isListening ? 'primary' : 'textSecondary'}>
+          {t(`voice.status.${getStatusName(state)}`)}
+        </AppText>
+      )}
+      <AppText variant={isLargeText ? largeTextVariant : 'instruction'} weight="bold">
+        {capitalizeText(transcript) || t('voice.prompt')}
+      </AppText>
+      {transcript === '' && !problem && !isLargeText && (
+        <AppText color="textSecondary">{t('voice.promptExample')}</AppText>
+      )}
+    </View>
+  );
+}
+
+export function Conversation(): ReactNode {
+  const { t } = useTranslation();
+  const state = useStore(useVoiceDialogue().store);
+  const { status, reply, problem } = state;
 
   return (
     <>
-      {isTranscriptVisible && (
-        <View style={styles.transcript}>
-          <AppText variant="secondary" color={status === 'listening' ? 'primary' : 'textSecondary'}>
-            {t(`voice.status.${getStatusName(state)}`)}
-          </AppText>
-          <AppText variant={isLargeText ? largeTextVariant : 'instruction'} weight="bold">
-            {capitalizeText(transcript) || t('voice.prompt')}
-          </AppText>
-          {transcript === '' && !problem && !isLargeText && (
-            <AppText color="textSecondary">{t('voice.promptExample')}</AppText>
-          )}
-        </View>
-      )}
+      <Transcript state={state} />
       {status === 'working' && (
         <Panel
           accessible

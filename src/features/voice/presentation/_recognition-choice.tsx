@@ -30,7 +30,9 @@ export function RecognitionChoice(): ReactNode {
       <AppText role="heading" variant={isLargeText ? 'headline' : 'instruction'} weight="bold">
         {t('voice.choice.title')}
       </AppText>
-      <AppText color="textSecondary">{t('voice.choice.message')}</AppText>
+      <AppText variant={isLargeText ? 'caption' : 'body'} color="textSecondary">
+        {t('voice.choice.message')}
+      </AppText>
       <ListGroup>
         {choices.map(({ choice, ...iconProps }) => (
           <ListRow
