@@ -1,6 +1,7 @@
 import { findNearbyStops, type Line, type Stop } from '@ochava/contract';
 
 import { getStopsQuery } from '@/core/api/city-queries';
+import { listStopHeadsigns } from '@/core/transit/stop-headsigns';
 import { resolveFavoriteStop } from '@/features/arrivals/domain/favorite-stop';
 import { createStopIndex, searchStops } from '@/features/arrivals/domain/stop-search';
 
@@ -70,13 +71,10 @@ export async function findStops(
 
 /** The destination tells apart the two stops of one corner, which share a name. */
 export function createStopRow({ t }: ReplyContext, stop: Stop, lines: readonly Line[]): ReplyRow {
-  const direction = lines
-    .filter(({ id }) => stop.lineIds.includes(id))
-    .flatMap(({ directions }) => directions)
-    .find(({ stopIds }) => stopIds.slice(0, -1).includes(stop.id));
+  const [headsign] = listStopHeadsigns(stop, lines);
   const details = [
     t('transit.stopCode', { code: stop.code }),
-    direction && t('voice.stop.toward', { headsign: direction.headsign }),
+    headsign && t('voice.stop.toward', { headsign }),
   ];
   return { topic: 'stop', title: stop.name, subtitle: details.filter(Boolean).join(' · ') };
 }
