@@ -6,7 +6,7 @@ import { useAppCore } from '@/core/app-core';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
 import { useCardStore } from '../data/card-store';
-import { linkCardByNumber, type LinkByNumberError } from '../data/link-cards';
+import { type LinkByNumberError, linkCardByNumber } from '../data/link-cards';
 import { type NewCardForm, newCardFormSchema } from '../domain/card-forms';
 import { isCardLinked } from '../domain/card-rules';
 import { formatCardNumber } from '../domain/number-format';
