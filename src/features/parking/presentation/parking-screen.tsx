@@ -44,9 +44,9 @@ export function ParkingScreen(): ReactNode {
   const query = useApiQuery(getParkingQuery);
   const parking = query.data ?? NO_PARKING;
   const { zones, meters } = parking;
-  const { tiers, polygons, points, legendItems } = useParkingLayers(parking);
   const selection = useParkingSelection(parking);
   const { currentZone, selectedZone, selectedMeter, clearSelection } = selection;
+  const { tiers, polygons, points, legendItems } = useParkingLayers(parking, selectedZone);
   const listedMeters = useMemo(
     () => (selectedZone ? meters.filter((meter) => isInsideZone(meter, selectedZone)) : meters),
     [meters, selectedZone],

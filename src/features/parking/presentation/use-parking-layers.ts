@@ -1,4 +1,4 @@
-import { type ParkingResponse, toCoordinate } from '@ochava/contract';
+import { type ParkingResponse, type ParkingZone, toCoordinate } from '@ochava/contract';
 import { useMemo } from 'react';
 
 import type { MapLegendItem } from '@/core/components/map-screen/map-legend';
@@ -7,10 +7,13 @@ import type { MapPoint, MapPolygon } from '@/core/map/map-canvas-props';
 import { useTheme } from '@/core/theme/theme';
 
 import { buildRateTiers, type RateTier } from '../domain/rate-tiers';
+import { isInsideZone } from '../domain/zone-geometry';
 import { getRateStyle, RATE_STYLES } from './rate-styles';
 
 const METER_RADIUS = 4;
 const METER_MIN_ZOOM = 13;
+/** A small phone fits a zone below `METER_MIN_ZOOM`. */
+const SELECTED_ZONE_METER_MIN_ZOOM = 12;
 
 interface ParkingLayers {
   readonly tiers: readonly RateTier[];
@@ -19,7 +22,10 @@ interface ParkingLayers {
   readonly legendItems: readonly MapLegendItem[];
 }
 
-export function useParkingLayers({ zones, meters }: ParkingResponse): ParkingLayers {
+export function useParkingLayers(
+  { zones, meters }: ParkingResponse,
+  selectedZone: ParkingZone | undefined,
+): ParkingLayers {
   const { t, formatMoney } = useFormatters();
   const { colors } = useTheme();
 
@@ -48,8 +54,11 @@ export function useParkingLayers({ zones, meters }: ParkingResponse): ParkingLay
       coordinate: toCoordinate(meter),
       color: colors.neutral,
       radius: METER_RADIUS,
-      minZoom: METER_MIN_ZOOM,
+      minZoom:
+        selectedZone && isInsideZone(meter, selectedZone)
+          ? SELECTED_ZONE_METER_MIN_ZOOM
+          : METER_MIN_ZOOM,
     }));
     return { tiers, polygons, points, legendItems };
-  }, [zones, meters, colors, t, formatMoney]);
+  }, [zones, meters, selectedZone, colors, t, formatMoney]);
 }
