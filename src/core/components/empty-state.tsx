@@ -2,12 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '../device/display-metrics';
+import { useDisplayMetrics, useIsLargeText } from '../device/display-metrics';
 import type { Tone } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Illustration } from './illustration';
+
+/** In a shorter window, the full illustration would push the action off screen. */
+const MIN_WINDOW_HEIGHT_FOR_FULL_ILLUSTRATION = 750;
 
 interface EmptyStateProps {
   readonly icon: LucideIcon;
@@ -32,10 +35,13 @@ export function EmptyState({
   isCompact = false,
 }: EmptyStateProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const isWindowShort = useDisplayMetrics().height < MIN_WINDOW_HEIGHT_FOR_FULL_ILLUSTRATION;
   const isSmall = isCompact || isLargeText;
   return (
     <View style={[styles.container, !isCompact && styles.fullScreen]}>
-      {!isLargeText && <Illustration icon={icon} tone={tone} height={isCompact ? 84 : 168} />}
+      {!isLargeText && (
+        <Illustration icon={icon} tone={tone} height={isCompact || isWindowShort ? 84 : 168} />
+      )}
       <AppText
         role="heading"
         variant={isSmall ? 'headline' : 'title'}
