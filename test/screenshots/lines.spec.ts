@@ -22,6 +22,12 @@ captureState('lines-loading', async ({ page, apiBaseUrl }) => {
   await expect(page.getByRole('textbox')).toBeVisible();
 });
 
+captureState('lines-error', async ({ page, apiBaseUrl, selectText }) => {
+  await page.route(`${apiBaseUrl}/lines`, (route) => route.fulfill({ status: 503, json: {} }));
+  await page.goto('/lines');
+  await expect(page.getByRole('button', { name: selectText('Retry', 'Reintentar') })).toBeVisible();
+});
+
 captureState('lines-detail', async ({ page, selectText }) => {
   await page.goto(`/lines/${DEMO_LINE_ID}`);
   await expect(
