@@ -68,7 +68,7 @@ captureState('plan-results', async ({ page, seedStore, selectText }) => {
   await page.getByRole('button', BUS_ITINERARY).first().scrollIntoViewIfNeeded();
 });
 
-captureState('plan-results-cut', async ({ page, apiBaseUrl, selectText }) => {
+captureState('plan-results-cut', async ({ page, apiBaseUrl }) => {
   const alert = buildAlert({ end: getInstantIn(180) });
   await page.route(`${apiBaseUrl}/alerts`, (route) => route.fulfill({ json: { alerts: [alert] } }));
   await page.route(`${apiBaseUrl}/plan`, async (route) => {
