@@ -58,7 +58,11 @@ export function buildItinerary(
   );
   return {
     id: createItineraryId(legs),
-    durationMin: Math.ceil((candidate.endMs - candidate.startMs) / 60_000),
+    // The difference of the two clock times, which riders see without their seconds.
+    durationMin: Math.max(
+      1,
+      Math.floor(candidate.endMs / 60_000) - Math.floor(candidate.startMs / 60_000),
+    ),
     fare: calculateFare(legs, tariff),
     legs,
     hasCut: candidate.hasCut,

@@ -23,7 +23,7 @@ describe('an itinerary', () => {
         ['08:19', '08:21:34'],
       ].map((times) => times.map(toInstant)),
     );
-    assert.equal(durationMin, 21);
+    assert.equal(durationMin, 20);
   });
 
   test('never leaves before the requested time', () => {
