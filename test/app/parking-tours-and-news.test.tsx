@@ -84,6 +84,20 @@ describe('parking', () => {
     ).toBeOnTheScreen();
   });
 
+  test('the meters of a zone are listed on request, nearest first', async () => {
+    const services = createTestServices();
+    services.transitApi.records.parking.meters.unshift({ id: 'meter-2', lat: 41.502, lon: -90.5 });
+    await renderApp('/parking', services);
+
+    await pressControl('Show more meters');
+
+    const rows = screen.getAllByRole('button', { name: /^(Nearest|Parking) meter/ });
+    expect(rows.map(({ props }) => props.accessibilityLabel)).toEqual([
+      'Nearest meter, 90 meters, 100 Market Street',
+      'Parking meter, 220 meters, 100 Market Street',
+    ]);
+  });
+
   test('a meter pressed on the map leads to a walk there', async () => {
     const { getSearchParams } = await renderApp('/parking');
     await act(() => getMapProps().onFeaturePress?.({ kind: 'point', id: 'meter-1' }));

@@ -3,15 +3,18 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useAppCore } from '../app-core';
 import { useDisplayMetrics } from '../device/display-metrics';
+import { useKeyboardHeight } from '../device/use-keyboard-height';
 import { useTheme } from '../theme/theme';
 import { ICON_SIZES, RADII, SHADOWS, SPACING, TRANSITION_DURATION_MS } from '../theme/tokens';
 import { AppText } from './app-text';
-import { ICON_BUTTON_SIZE } from './icon-button';
+
+/** Room for a screen's main button. */
+const FOOTER_CLEARANCE = 80;
 
 const TOAST_KINDS = {
   success: { Icon: CircleCheck, background: 'text', durationMs: 4000 },
@@ -19,11 +22,12 @@ const TOAST_KINDS = {
   alarm: { Icon: BellRing, background: 'text', durationMs: 8000 },
 } as const;
 
-/** Shows the current toast below the screen's header. Touches pass through it. */
+/** Shows the current toast above the screen's main button and the keyboard. Touches pass through it. */
 export function ToastHost(): ReactNode {
   const { overlayStore, screenReader } = useAppCore();
   const { colors } = useTheme();
   const { insets } = useDisplayMetrics();
+  const bottom = Math.max(insets.bottom, useKeyboardHeight()) + FOOTER_CLEARANCE;
   const toast = useStore(overlayStore, (state) => state.toast);
 
   useEffect(() => {
@@ -40,9 +44,9 @@ export function ToastHost(): ReactNode {
   const { Icon, background } = TOAST_KINDS[toast.kind ?? 'success'];
 
   return (
-    <View style={[styles.layer, { top: insets.top + ICON_BUTTON_SIZE + SPACING.lg }]}>
+    <View style={[styles.layer, { bottom }]}>
       <Animated.View
-        entering={FadeInUp.duration(TRANSITION_DURATION_MS)}
+        entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
         style={[styles.toast, { backgroundColor: colors[background] }]}
       >
         <Icon size={ICON_SIZES.medium} color={colors.surface} />

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppCore } from '../../app-core';
 import { useDisplayMetrics, useIsLargeText } from '../../device/display-metrics';
 import { useCurrentLocation } from '../../device/use-current-location';
+import { useKeyboardHeight } from '../../device/use-keyboard-height';
 import type { MapCanvasProps, MapFocus } from '../../map/map-canvas-props';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
@@ -15,7 +16,6 @@ import { MAP_CREDIT_HEIGHT, MapCredit } from './_map-credit';
 import { Sheet } from './_sheet';
 import type { SheetDetent } from './sheet-detents';
 import { SheetScrollView } from './sheet-scroll-view';
-import { useKeyboardHeight } from './use-keyboard-height';
 import { useKeyedState } from './use-keyed-state';
 
 const LARGE_TEXT_SHEET_RATIO = 0.62;

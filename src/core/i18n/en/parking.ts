@@ -27,6 +27,7 @@ export const parking = {
   nearestMeter: 'Nearest meter',
   meterCount_one: '{{count}} parking meter',
   meterCount_other: '{{count}} parking meters',
+  showMoreMeters: 'Show more meters',
   walkToMeter: 'Plans the walk there',
   planTrip: 'Plan trip to this zone',
   locationDenied: 'You can still choose a zone on the map or in the list.',

@@ -29,6 +29,7 @@ export const parking: typeof english = {
   nearestMeter: 'Parquímetro más cercano',
   meterCount_one: '{{count}} parquímetro',
   meterCount_other: '{{count}} parquímetros',
+  showMoreMeters: 'Ver más parquímetros',
   walkToMeter: 'Muestra cómo llegar a pie',
   planTrip: 'Cómo llegar a esta zona',
   locationDenied: 'Igual puedes elegir una zona en el mapa o en la lista.',

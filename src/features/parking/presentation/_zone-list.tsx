@@ -1,6 +1,6 @@
 import { findNearest, type ParkingZone } from '@ochava/contract';
 import SquareParking from 'lucide-react-native/icons/square-parking';
-import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { useCity } from '@/core/api/city-context';
 import { AppText } from '@/core/components/app-text';
@@ -51,10 +51,11 @@ function ZoneRow({
 
 interface ZoneListProps extends RowProps, PropsWithChildren {
   readonly zones: readonly ParkingZone[];
+  readonly footer: ReactElement | null;
 }
 
 /** The zones, nearest first. The children scroll above the rows. */
-export function ZoneList({ zones, children, ...rowProps }: ZoneListProps): ReactNode {
+export function ZoneList({ zones, footer, children, ...rowProps }: ZoneListProps): ReactNode {
   const { center } = useCity();
   const origin = useCurrentLocation().location ?? center;
   const sortedZones = useMemo(() => {
@@ -65,6 +66,7 @@ export function ZoneList({ zones, children, ...rowProps }: ZoneListProps): React
   return (
     <SheetList
       data={sortedZones}
+      ListFooterComponent={footer}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ZoneRow zone={item} {...rowProps} />}
     >

@@ -18,7 +18,7 @@ import type { MapCanvasProps, MapFocus } from '@/core/map/map-canvas-props';
 
 import { getParkingQuery } from '../data/parking-queries';
 import { isInsideZone } from '../domain/zone-geometry';
-import { MeterRow } from './_meter-row';
+import { MeterList } from './_meter-list';
 import { PlanTripButton, ZoneDetail, ZoneHeader } from './_zone-detail';
 import { ZoneList } from './_zone-list';
 import { useParkingLayers } from './use-parking-layers';
@@ -65,7 +65,7 @@ export function ParkingScreen(): ReactNode {
     onMapPress: clearSelection,
   };
   const legend = legendItems.length > 0 && <MapLegend items={legendItems} />;
-  const meterRow = <MeterRow meters={listedMeters} selectedMeter={selectedMeter} />;
+  const meterList = <MeterList meters={listedMeters} selectedMeter={selectedMeter} />;
 
   if (selectedZone) {
     const isCurrentZone = selectedZone === currentZone;
@@ -87,7 +87,7 @@ export function ParkingScreen(): ReactNode {
       >
         <ConnectionBanner query={query} />
         <ZoneDetail zone={selectedZone} context={context} />
-        {meterRow}
+        {meterList}
       </MapScreen>
     );
   }
@@ -106,7 +106,13 @@ export function ParkingScreen(): ReactNode {
         <SheetHeader title={t('parking.title')} subtitle={zones.length > 0 ? summary : undefined} />
       }
     >
-      <ZoneList zones={zones} tiers={tiers} context={context} onSelect={selection.selectZone}>
+      <ZoneList
+        zones={zones}
+        tiers={tiers}
+        context={context}
+        onSelect={selection.selectZone}
+        footer={selectedMeter ? null : meterList}
+      >
         <QueryContent query={query} isCompact>
           {() =>
             zones.length + meters.length > 0 ? (
@@ -123,7 +129,7 @@ export function ParkingScreen(): ReactNode {
             )
           }
         </QueryContent>
-        {(zones.length === 0 || selectedMeter) && meterRow}
+        {selectedMeter && meterList}
       </ZoneList>
     </MapScreen>
   );

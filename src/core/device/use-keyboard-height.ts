@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
-import { useDisplayMetrics } from '../../device/display-metrics';
+import { useDisplayMetrics } from './display-metrics';
 
 /** The distance from the top of the keyboard to the bottom of the window, or 0 while it is hidden. */
 export function useKeyboardHeight(): number {

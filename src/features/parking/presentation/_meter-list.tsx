@@ -1,16 +1,18 @@
 import { calculateDistanceMeters, findNearest, type ParkingMeter } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import ParkingMeterIcon from 'lucide-react-native/icons/parking-meter';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { getPlaceAtQuery } from '@/core/api/place-queries';
 import { useApiQuery } from '@/core/api/use-api-query';
+import { Button } from '@/core/components/button';
+import { DividedRows } from '@/core/components/divider';
 import { ListRow } from '@/core/components/list-row';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getPlanHref } from '@/core/navigation/hrefs';
 
-const NEAREST_METER_RADIUS_M = 2000;
+const PAGE_SIZE = 10;
 
 interface MeterLinkProps {
   readonly meter: ParkingMeter;
@@ -40,21 +42,42 @@ function MeterLink({ meter, title }: MeterLinkProps): ReactNode {
   );
 }
 
-interface MeterRowProps {
+interface MeterListProps {
   readonly meters: readonly ParkingMeter[];
   readonly selectedMeter: ParkingMeter | undefined;
 }
 
-/** The selected meter, otherwise the one of `meters` that is nearest to the driver. */
-export function MeterRow({ meters, selectedMeter }: MeterRowProps): ReactNode {
+/** The selected or the nearest meter, and the others on request, since each row looks up its address. */
+export function MeterList({ meters, selectedMeter }: MeterListProps): ReactNode {
   const { t } = useFormatters();
   const { location } = useCurrentLocation();
-  const nearestMeter = useMemo(
-    () =>
-      location &&
-      findNearest(meters, location, { maxCount: 1, radiusM: NEAREST_METER_RADIUS_M })[0],
-    [meters, location],
+  const [rowCount, setRowCount] = useState(1);
+  const origin = selectedMeter ?? location;
+  const sortedMeters = useMemo(
+    () => (origin ? findNearest(meters, origin) : meters),
+    [meters, origin],
   );
-  if (selectedMeter) return <MeterLink meter={selectedMeter} title={t('parking.meter')} />;
-  return nearestMeter && <MeterLink meter={nearestMeter} title={t('parking.nearestMeter')} />;
+  const isNearestFirst = !selectedMeter && location !== null;
+
+  return (
+    <>
+      <DividedRows>
+        {sortedMeters.slice(0, rowCount).map((meter, rowIndex) => (
+          <MeterLink
+            key={meter.id}
+            meter={meter}
+            title={t(isNearestFirst && rowIndex === 0 ? 'parking.nearestMeter' : 'parking.meter')}
+          />
+        ))}
+      </DividedRows>
+      {rowCount < meters.length && (
+        <Button
+          variant="secondary"
+          size="small"
+          title={t('parking.showMoreMeters')}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
 }
