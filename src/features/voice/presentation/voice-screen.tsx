@@ -24,7 +24,7 @@ import { Suggestions } from './_suggestions';
 import { useOpenReplyScreen } from './use-open-reply-screen';
 
 /** Window height, divided by the font scale, below which the suggestions scroll with the conversation. */
-const MIN_HEIGHT_FOR_FIXED_SUGGESTIONS = 640;
+const MIN_HEIGHT_FOR_FIXED_SUGGESTIONS = 720;
 const MAX_ROW_COUNT_WITH_SUGGESTIONS = 3;
 
 function useDialogueWhileFocused(): void {
