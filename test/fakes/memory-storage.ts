@@ -5,6 +5,9 @@ export class MemoryStorage implements KeyValueStorage {
   /** A write to a key that matches fails, as on a full disk. */
   failingKeyPattern: RegExp | null = null;
 
+  /** Total characters that fit. A `multiSet` keeps the entries that it wrote before reaching it. */
+  capacity = Infinity;
+
   async getItem(key: string) {
     return this.items.get(key) ?? null;
   }
@@ -20,7 +23,12 @@ export class MemoryStorage implements KeyValueStorage {
   async multiSet(entries: [string, string][]) {
     if (entries.some(([key]) => this.failingKeyPattern?.test(key)))
       throw new Error('database or disk is full');
-    entries.forEach(([key, value]) => this.items.set(key, value));
+    for (const [key, value] of entries) {
+      const otherValues = [...this.items].flatMap((entry) => (entry[0] === key ? [] : entry[1]));
+      if (otherValues.join('').length + value.length > this.capacity)
+        throw new Error('quota exceeded');
+      this.items.set(key, value);
+    }
   }
 
   async multiRemove(keys: readonly string[]) {

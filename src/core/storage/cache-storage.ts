@@ -53,7 +53,17 @@ export function createCacheStorage(storage: KeyValueStorage): CacheStorage {
         getRowKey(key, rowIndex),
         row,
       ]);
-      await storage.multiSet([...rows, [KEY_PREFIX + key, String(rows.length)]]);
+      try {
+        await storage.multiSet([...rows, [KEY_PREFIX + key, String(rows.length)]]);
+      } catch (error) {
+        // Where `multiSet` is not a transaction, the rows that it did write would only take up space.
+        await storage.multiRemove([
+          KEY_PREFIX + key,
+          ...previousRowKeys,
+          ...rows.map(([rowKey]) => rowKey),
+        ]);
+        throw error;
+      }
       if (previousRowKeys.length > rows.length)
         await storage.multiRemove(previousRowKeys.slice(rows.length));
     },

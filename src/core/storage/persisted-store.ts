@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { CacheStorage } from './cache-storage';
 import type { KeyValueStorage } from './key-value-storage';
 
 /** A zustand store of the rider's own data. Read it with `useStore` or `getState`. */
@@ -19,6 +20,8 @@ export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'>
 
 export interface StoreDependencies {
   readonly keyValueStorage: KeyValueStorage;
+  /** Cleared to make room when a write fails. */
+  readonly cacheStorage?: CacheStorage;
   readonly reportSaveError?: () => void;
 }
 
@@ -47,7 +50,7 @@ function parseStoredState<State>(
  * `store/<name>/invalid` before the store starts from `initialState`, so no write destroys it.
  */
 export function createPersistedStore<State extends object>(
-  { keyValueStorage, reportSaveError }: StoreDependencies,
+  { keyValueStorage, cacheStorage, reportSaveError }: StoreDependencies,
   definition: StoreDefinition<State>,
 ): PersistedStore<State> {
   const storageKey = `store/${definition.name}`;
@@ -66,13 +69,20 @@ export function createPersistedStore<State extends object>(
 
   const hydration = loadState();
 
+  function writeValue(): Promise<void> {
+    return keyValueStorage.setItem(
+      storageKey,
+      JSON.stringify({ version, state: store.getState() }),
+    );
+  }
+
   async function writeState(): Promise<boolean> {
     try {
       await hydration;
-      await keyValueStorage.setItem(
-        storageKey,
-        JSON.stringify({ version, state: store.getState() }),
-      );
+      await writeValue().catch(async () => {
+        await cacheStorage?.clearCache();
+        await writeValue();
+      });
       return true;
     } catch {
       reportSaveError?.();

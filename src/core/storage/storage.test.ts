@@ -45,6 +45,17 @@ describe('createCacheStorage', () => {
     expect(await cache.getItem('lines')).toBeNull();
   });
 
+  test('a write that fails halfway leaves no rows', async () => {
+    const storage = new MemoryStorage();
+    storage.capacity = MAX_ROW_LENGTH;
+
+    await expect(
+      createCacheStorage(storage).setItem('lines', 'a'.repeat(MAX_ROW_LENGTH * 2)),
+    ).rejects.toThrow();
+
+    expect(storage.items.size).toBe(0);
+  });
+
   test("clearing the cache keeps the rider's stores", async () => {
     const storage = new MemoryStorage();
     const cache = createCacheStorage(storage);
@@ -100,6 +111,16 @@ describe('createPersistedStore', () => {
     await (await openStore(storage)).saveState({ notes: ['a'] });
 
     expect(storage.items.get('store/notes/invalid')).toBe('{"version":1,"sta');
+  });
+
+  test('a cache that fills the storage does not block a save', async () => {
+    const keyValueStorage = new MemoryStorage();
+    keyValueStorage.capacity = 100;
+    const cacheStorage = createCacheStorage(keyValueStorage);
+    await cacheStorage.setItem('lines', 'a'.repeat(99));
+    const store = createPersistedStore({ keyValueStorage, cacheStorage }, definition);
+
+    expect(await store.saveState({ notes: ['a'] })).toBe(true);
   });
 
   test('reports a failed write', async () => {
