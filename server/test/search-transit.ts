@@ -104,8 +104,11 @@ export function searchTransit(
       to: network.getStop(getAlightingStop(ride)).id,
       arrivalTime: getAlightingTime(ride),
     }));
-  return findJourneys(network, query)
-    .map((journey) => (search.isRefined ? refineJourney(network, journey, query) : journey))
+  const { journeys, oppositeLimits: alightingLimits } = findJourneys(network, query);
+  return journeys
+    .map((journey) =>
+      search.isRefined ? refineJourney(network, journey, { ...query, alightingLimits }) : journey,
+    )
     .map(describeJourney);
 }
 

@@ -193,8 +193,9 @@ export class BusSearch {
       excludedLineIndexes: options.excludedLineIndexes,
       avoidsCuts: options.avoidsCuts,
     };
-    return findJourneys(network, query)
-      .map((journey) => refineJourney(network, journey, query))
+    const { journeys, oppositeLimits: alightingLimits } = findJourneys(network, query);
+    return journeys
+      .map((journey) => refineJourney(network, journey, { ...query, alightingLimits }))
       .map((journey) =>
         listJourneyStages({ timetable, alerts, network, sources, targets }, journey),
       )

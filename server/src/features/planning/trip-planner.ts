@@ -73,7 +73,7 @@ export function createTripPlanner(data: PlannerData): TripPlanner {
       stopGraph,
       stations: bikeStations,
       stationRouter: getStationRouter(bikeStations.map(({ lat, lon }) => ({ lat, lon }))),
-      getNetwork: (timeMs) => networkCache.getNetwork(inputs, timeMs),
+      getNetwork: memoizeLast((timeMs: number) => networkCache.getNetwork(inputs, timeMs)),
     });
   };
 }

@@ -24,6 +24,15 @@ export interface RaptorQuery {
   readonly minRideGainS: number;
   readonly excludedLineIndexes: ReadonlySet<number>;
   readonly avoidsCuts: boolean;
+  /** `oppositeLimits` of a search between the same stops in the other direction of time. */
+  readonly alightingLimits?: Int32Array;
+}
+
+export interface RaptorResult {
+  /** The Pareto set over arrival time and ride count: each journey has more rides and arrives earlier. */
+  readonly journeys: Journey[];
+  /** Prunes a search in the other direction: it can board nowhere sooner than this one could. */
+  readonly oppositeLimits: Int32Array;
 }
 
 function traceJourney({ previous, ...ride }: Label): Journey {
@@ -47,12 +56,12 @@ class RaptorSearch {
   constructor(network: TransitNetwork, query: RaptorQuery) {
     this.#network = network;
     this.#query = query;
-    this.#alightings = new StopLabels(network.stops.length);
+    this.#alightings = new StopLabels(network.stops.length, query.alightingLimits);
     this.#boardings = new StopLabels(network.stops.length);
     this.#timeLimit = query.time + query.maxDurationS + 1;
   }
 
-  findJourneys(): Journey[] {
+  findJourneys(): RaptorResult {
     const { sources, targets, time, maxRideCount, minRideGainS } = this.#query;
     for (const [stop, { durationS }] of sources) {
       this.#boardings.setLabel(stop, time + durationS, undefined);
@@ -82,7 +91,7 @@ class RaptorSearch {
       for (const stop of this.#alightings.markedStops) this.#relaxFootpaths(stop);
       this.#alightings.clearMarks();
     }
-    return journeys;
+    return { journeys, oppositeLimits: this.#boardings.createMirroredLimits() };
   }
 
   /** The routes that serve any of `stops`. */
@@ -195,7 +204,6 @@ class RaptorSearch {
   }
 }
 
-/** The Pareto set over arrival time and ride count: each journey has more rides and arrives earlier. */
-export function runRaptor(network: TransitNetwork, query: RaptorQuery): Journey[] {
+export function runRaptor(network: TransitNetwork, query: RaptorQuery): RaptorResult {
   return new RaptorSearch(network, query).findJourneys();
 }
