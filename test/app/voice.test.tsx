@@ -60,6 +60,17 @@ test.each(['my balance', 'repeat'])(
   },
 );
 
+test('saying "start guidance" again does not restart the running trip', async () => {
+  const { services, runtime } = await renderApp('/');
+  const startSpy = jest.spyOn(runtime.trips.guidanceService, 'startGuidance');
+  await askByVoice(services, 'take me to the Maritime Museum');
+  await askByVoice(services, 'start guidance');
+
+  await askByVoice(services, 'start guidance');
+
+  expect(startSpy).toHaveBeenCalledTimes(1);
+});
+
 test('a whole trip by voice alone', async () => {
   const { services } = await renderApp('/');
   const path = [FAKE_CITY.center, FAKE_STOPS.market, FAKE_STOPS.park, FAKE_DESTINATION];

@@ -22,6 +22,7 @@ export function createGuidance(
 ): GuidanceUpdate {
   const legs = itinerary.legs.map(createGuidedLeg);
   const state: GuidanceState = {
+    itineraryId: itinerary.id,
     destinationName,
     legs,
     position: skipCompletedLegs(legs, { legIndex: 0, alongM: 0 }),

@@ -24,6 +24,7 @@ export type Disruption = Readonly<z.infer<typeof disruptionSchema>>;
 
 /** Every `…Ms` field is an instant on the device clock. */
 export const guidanceStateSchema = z.object({
+  itineraryId: z.string(),
   destinationName: z.string(),
   legs: z.array(guidedLegSchema).min(1),
   /** Confirmed by two fixes. `legIndex` equals the leg count after the arrival. */

@@ -51,7 +51,8 @@ export async function startGuidance(context: ReplyContext): Promise<VoiceReply> 
   const { t, formatters, planningStore, trips } = context;
   const selection = planningStore.selectionStore.getState();
   const isExpired = !selection || isItineraryExpired(selection.itinerary, context.getNow());
-  if (isExpired && findRunningGuidance(context)) return replyWithTripStatus(context);
+  const runningGuidance = findRunningGuidance(context);
+  if (isExpired && runningGuidance) return replyWithTripStatus(context);
   if (!selection) return planTrip(context, { destination: null, origin: null, mode: null });
   if (isExpired) {
     const reply = await replyWithItinerary(context, { ...selection.trip, time: { kind: 'now' } });
@@ -59,6 +60,12 @@ export async function startGuidance(context: ReplyContext): Promise<VoiceReply> 
   }
 
   const destination = getEndpointName(formatters, selection.trip.destination);
+  const isAlreadyGuided =
+    runningGuidance?.itineraryId === selection.itinerary.id &&
+    runningGuidance.destinationName === destination &&
+    !runningGuidance.isOffRoute;
+  if (isAlreadyGuided) return replyWithTripStatus(context);
+
   await trips.guidanceService.startGuidance(selection.itinerary, destination);
   return {
     // Guidance speaks its first instruction itself.
