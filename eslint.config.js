@@ -43,6 +43,8 @@ export default defineConfig([
     rules: {
       'simple-import-sort/imports': 'error',
       'simple-import-sort/exports': 'error',
+      // `prepare:assets` generates this file, so a fresh clone lacks it.
+      'import/no-unresolved': ['error', { ignore: ['/assets/ocr/'] }],
       // tsc reports these, without parsing every dependency a second time.
       'import/namespace': 'off',
       'import/default': 'off',
