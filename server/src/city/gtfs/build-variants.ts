@@ -12,7 +12,6 @@ import {
 import type { FaultLog } from './fault-log.ts';
 import { formatRunId } from './gtfs-values.ts';
 import { IndexedSet } from './indexed-set.ts';
-import { hashRows } from './integer-list.ts';
 import { matchShape } from './match-shape.ts';
 import { formatName } from './name-case.ts';
 import { type PackedShape, unpackShape } from './read-shapes.ts';
@@ -84,24 +83,35 @@ function listValidTrips(input: VariantInput): TimedTrip[] {
   return validTrips;
 }
 
+function groupByVisits(trips: readonly TimedTrip[], table: StopTimeTable): TripGroup[] {
+  const visitColumns = [table.stopSequences, table.stopIndexes, table.flags, table.headsignIndexes];
+  const groups: TripGroup[] = [];
+  for (const member of trips) {
+    const { trip, rows } = member;
+    const group = groups.find((candidate) =>
+      visitColumns.every((column) => column.hasEqualValues(candidate.rows, rows)),
+    );
+    if (group) {
+      group.members.push(member);
+    } else {
+      const stops = rows.map((rowIndex) => getItem(table.stops, table.stopIndexes.get(rowIndex)));
+      groups.push({ firstTrip: trip, rows, stops, members: [member] });
+    }
+  }
+  return groups;
+}
+
 function groupTrips(input: VariantInput): TripGroup[] {
-  const { table, shapes } = input;
-  const visitColumns = [table.stopIndexes, table.stopSequences, table.flags, table.headsignIndexes];
   const distinctShapes = new IndexedSet<PackedShape | undefined>();
-  const tripsByKey = Map.groupBy(listValidTrips(input), ({ trip, rows }) =>
+  const tripsByHeader = Map.groupBy(listValidTrips(input), ({ trip }) =>
     JSON.stringify([
       trip.line.summary.id,
       trip.directionId,
       trip.headsign,
-      distinctShapes.add(shapes.get(trip.shapeId)),
-      hashRows(visitColumns, rows),
+      distinctShapes.add(input.shapes.get(trip.shapeId)),
     ]),
   );
-  return [...tripsByKey.values()].map((members) => {
-    const { trip, rows } = getItem(members, 0);
-    const stops = rows.map((rowIndex) => getItem(table.stops, table.stopIndexes.get(rowIndex)));
-    return { firstTrip: trip, rows, stops, members };
-  });
+  return [...tripsByHeader.values()].flatMap((trips) => groupByVisits(trips, input.table));
 }
 
 /** For a trip without `direction_id`: 1 if it runs against `referenceStops`. */

@@ -1,21 +1,28 @@
 import { Readable } from 'node:stream';
+import { StringDecoder } from 'node:string_decoder';
 
 import Papa from 'papaparse';
 
 import { CityInputError } from '../city-input-error.ts';
 
 const MAX_RECORD_LENGTH = 1_000_000;
+const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
 /** The character that follows the first column name. */
 const DELIMITER_PATTERN = /_[a-z]+"? *([,;\t|])/i;
 
+function replaceLoneCarriageReturns(text: string): string {
+  return text.includes('\r') ? text.replace(/\r(?!\n)/g, '\n') : text;
+}
+
 /** Yields text whose lines end in LF or CRLF. The CR of the latter is trimmed with the last cell. */
 async function* decodeText(bytes: AsyncIterable<Buffer>): AsyncGenerator<string> {
-  const decoder = new TextDecoder();
+  // Unlike a streaming `TextDecoder`, this returns ASCII as one-byte strings, which parse faster.
+  const decoder = new StringDecoder();
   let pendingText = '';
   for await (const chunk of bytes) {
-    const text = pendingText + decoder.decode(chunk, { stream: true });
+    const text = pendingText + decoder.write(chunk);
     pendingText = text.endsWith('\r') ? '\r' : '';
-    yield text.slice(0, text.length - pendingText.length).replace(/\r(?!\n)/g, '\n');
+    yield replaceLoneCarriageReturns(text.slice(0, text.length - pendingText.length));
   }
 }
 
@@ -66,6 +73,7 @@ export function parseRecords(
   });
   return new Promise<void>((resolve, reject) => {
     Papa.parse<string[]>(textStream, {
+      beforeFirstChunk: (text) => text.replace(BYTE_ORDER_MARK_PATTERN, ''),
       newline: '\n',
       delimiter: (firstChunk) => DELIMITER_PATTERN.exec(firstChunk)?.[1] ?? ',',
       // Despite its name, that mode is the slower one on V8.

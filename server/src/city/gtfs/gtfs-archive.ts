@@ -9,7 +9,7 @@ import { CityInputError, createUnreadableFileError } from '../city-input-error.t
 const MAX_ENTRY_COUNT = 1000;
 const MAX_UNCOMPRESSED_BYTES = 2_000_000_000;
 /** yauzl inflates 16 kB at a time, which makes a large file wait for the thread pool too often. */
-const INFLATE_CHUNK_BYTES = 128 * 1024;
+const INFLATE_CHUNK_BYTES = 64 * 1024;
 
 /** The files of one feed, by their lower-case names. */
 export interface GtfsArchive extends Disposable {

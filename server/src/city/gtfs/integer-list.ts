@@ -18,6 +18,15 @@ export class IntegerList {
     return this.#values[index] ?? 0;
   }
 
+  hasEqualValues(leftIndexes: readonly number[], rightIndexes: readonly number[]): boolean {
+    return (
+      leftIndexes.length === rightIndexes.length &&
+      leftIndexes.every(
+        (index, position) => this.get(index) === this.get(rightIndexes[position] ?? 0),
+      )
+    );
+  }
+
   /** `indexes` in the order of their values, which they usually have already. */
   sortIndexes(indexes: readonly number[]): readonly number[] {
     const isSorted = indexes.every(
