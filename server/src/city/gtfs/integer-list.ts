@@ -1,5 +1,8 @@
 import { hash } from 'node:crypto';
 
+/** Large, because copying is slow and the unused pages of an array take no memory. */
+const GROWTH_FACTOR = 4;
+
 /** A growable `Int32Array`: millions of rows take 4 bytes a value and no garbage collection. */
 export class IntegerList {
   length = 0;
@@ -7,7 +10,7 @@ export class IntegerList {
 
   push(value: number): void {
     if (this.length === this.#values.length) {
-      const values = new Int32Array(this.length * 2);
+      const values = new Int32Array(this.length * GROWTH_FACTOR);
       values.set(this.#values);
       this.#values = values;
     }

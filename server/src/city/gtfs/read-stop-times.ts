@@ -68,7 +68,11 @@ export async function readStopTimes(
       addStationAsStop(row.getReference(columns.stop_id, locations.stations, 'stops.txt'));
     const stopSequence = row.getInteger(columns.stop_sequence);
     const arrivalTime = row.getOptionalTime(columns.arrival_time);
-    const departureTime = row.getOptionalTime(columns.departure_time);
+    // The two times are usually equal, and a comparison is cheaper than parsing.
+    const departureTime =
+      row.cells[columns.departure_time] === row.cells[columns.arrival_time]
+        ? arrivalTime
+        : row.getOptionalTime(columns.departure_time);
 
     trip.rowIndexes.push(table.stopIndexes.length);
     table.stopIndexes.push(stopIndex);
