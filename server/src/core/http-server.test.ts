@@ -149,6 +149,8 @@ test('responses carry security headers', async () => {
   const { headers } = await server.inject('/ping');
 
   assert.equal(headers['x-content-type-options'], 'nosniff');
+  assert.equal(headers['cross-origin-resource-policy'], 'same-origin');
+  assert.equal(headers['strict-transport-security'], 'max-age=31536000; includeSubDomains');
   assert.match(String(headers['content-security-policy']), /default-src 'none'/);
 });
 

@@ -1,7 +1,6 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
 import cors from '@fastify/cors';
-import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -20,22 +19,12 @@ const REQUEST_TIMEOUT_MS = 15 * 60_000;
 /** An id of 255 characters, percent-encoded. */
 const MAX_PARAMETER_LENGTH = 255 * 9;
 
-/** The disabled headers matter only to HTML, and would add bytes to every JSON response. */
-const HELMET_OPTIONS: FastifyHelmetOptions = {
-  // @fastify/helmet would parse the policy for every request, so a hook sets the constant header.
-  contentSecurityPolicy: false,
-  crossOriginOpenerPolicy: false,
-  originAgentCluster: false,
-  referrerPolicy: false,
-  xDnsPrefetchControl: false,
-  xDownloadOptions: false,
-  xFrameOptions: false,
-  xPermittedCrossDomainPolicies: false,
-  xXssProtection: false,
-};
-
+/** The security headers that apply to a JSON API; the others matter only to HTML. */
 const DEFAULT_HEADERS = {
   'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  'cross-origin-resource-policy': 'same-origin',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
   // iOS would otherwise write responses and their URLs, which hold positions, to its disk cache.
   'cache-control': 'no-store',
 };
@@ -88,7 +77,6 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
     );
   });
 
-  await server.register(helmet, HELMET_OPTIONS);
   server.addHook('onRequest', (_request, reply, done) => {
     reply.headers(DEFAULT_HEADERS);
     done();

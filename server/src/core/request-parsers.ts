@@ -2,8 +2,11 @@ import type { FastifyInstance } from 'fastify';
 
 /** An empty parameter counts as absent. Number coercion would otherwise read `lat=` as 0. */
 export function parseQueryString(queryString: string): Record<string, string> {
-  const parameters = [...new URLSearchParams(queryString)];
-  return Object.fromEntries(parameters.filter(([, value]) => value !== ''));
+  const parameters: Record<string, string> = {};
+  for (const [name, value] of new URLSearchParams(queryString)) {
+    if (value !== '') parameters[name] = value;
+  }
+  return parameters;
 }
 
 /** Accepts only JSON. An empty body is valid, as many clients set `Content-Type` on every request. */
