@@ -19,7 +19,7 @@ export class StopLabels {
   /** @param timeLimits - By stop index: only an earlier time counts as an improvement. */
   constructor(stopCount: number, timeLimits?: Int32Array) {
     this.#times = timeLimits?.slice() ?? new Int32Array(stopCount).fill(UNREACHED);
-    this.#labels = new Array<Label | undefined>(stopCount).fill(undefined);
+    this.#labels = new Array<Label | undefined>(stopCount);
     this.#marks = new Uint8Array(stopCount);
   }
 
