@@ -1,19 +1,53 @@
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import protobuf from 'protobufjs';
 
-const { FeedHeader, FeedMessage } = bindings.transit_realtime;
+import { getItem } from '../../core/get-item.ts';
 
-/** Throws if `bytes` is not a complete GTFS-Realtime dataset. */
-export function decodeFeedMessage(bytes: Uint8Array): transit_realtime.FeedMessage {
-  let message: transit_realtime.FeedMessage;
+const { FeedEntity, FeedHeader, FeedMessage } = bindings.transit_realtime;
+
+/** Reads a `FeedMessage` without decoding its header and entities, which are bytes on the wire. */
+const ENVELOPE_TYPE = protobuf
+  .parse('message Envelope { required bytes header = 1; repeated bytes entities = 2; }')
+  .root.lookupType('Envelope');
+
+function decodeMessage<Message>(
+  type: { decode(bytes: Uint8Array): Message },
+  bytes: Uint8Array,
+): Message {
   try {
-    message = FeedMessage.decode(bytes);
+    return type.decode(bytes);
   } catch (cause) {
     throw new Error(`response is not a GTFS-Realtime message (${String(cause)})`, { cause });
   }
-  if (message.header.incrementality === FeedHeader.Incrementality.DIFFERENTIAL) {
+}
+
+/**
+ * Decodes a feed lazily, as one or more messages with its header and at most `batchSize` entities.
+ * Throws if `bytes` is not a complete GTFS-Realtime dataset.
+ */
+export function* decodeFeedBatches(
+  bytes: Uint8Array,
+  batchSize: number,
+): Generator<transit_realtime.FeedMessage> {
+  const envelope = decodeMessage(ENVELOPE_TYPE, bytes);
+  const header = decodeMessage(FeedHeader, envelope.header);
+  if (header.incrementality === FeedHeader.Incrementality.DIFFERENTIAL) {
     throw new Error('incrementality is DIFFERENTIAL, expected FULL_DATASET');
   }
-  return message;
+
+  const encodedEntities: readonly Uint8Array[] = envelope.entities;
+  let startIndex = 0;
+  do {
+    const entity = encodedEntities
+      .slice(startIndex, startIndex + batchSize)
+      .map((entityBytes) => decodeMessage(FeedEntity, entityBytes));
+    yield new FeedMessage({ header, entity });
+    startIndex += batchSize;
+  } while (startIndex < encodedEntities.length);
+}
+
+export function decodeFeedMessage(bytes: Uint8Array): transit_realtime.FeedMessage {
+  return getItem([...decodeFeedBatches(bytes, Infinity)], 0);
 }
 
 /** A numeric field if the feed set it. Decoded messages inherit 0 for every absent one. */

@@ -11,6 +11,8 @@ const ENTITIES = [
   { tripUpdate: { trip, delay: 60 } },
   { vehicle: { trip, position: { latitude: 1, longitude: 2 } } },
 ];
+/** Field 2 of `FeedMessage`, with length 0. */
+const ENTITY_WITHOUT_ID = Uint8Array.of(0x12, 0);
 
 /** Polls a healthy vehicle feed and a trip update feed that answers `tripUpdatesBody`. */
 async function pollFeeds(tripUpdatesBody: Uint8Array | string) {
@@ -37,6 +39,13 @@ test('merges both feeds into one snapshot', async () => {
   });
 });
 
+test('finds the one matching trip of a large feed', async () => {
+  const unknownTrips = Array(500).fill({ tripUpdate: { trip: { tripId: 'unknown' } } });
+  const body = encodeTestMessage([...unknownTrips, ...ENTITIES, ...unknownTrips], Date.now());
+
+  assert.deepEqual(await pollFeeds(body), { counts: [1, 1], error: null });
+});
+
 for (const [name, body, expectedError] of [
   ['garbage', '<html>Maintenance</html>', /not a GTFS-Realtime message/],
   ['an empty body', '', /not a GTFS-Realtime message/],
@@ -46,6 +55,12 @@ for (const [name, body, expectedError] of [
     /none of its 10 trips matches the timetable/,
   ],
   ['a stale message', encodeTestMessage(ENTITIES, Date.now() - 600_000), /feed is stale/],
+  ['a stale message without entities', encodeTestMessage([], Date.now() - 600_000), /is stale/],
+  [
+    'an invalid entity after many valid ones',
+    Buffer.concat([encodeTestMessage(Array(500).fill(ENTITIES[0]), 0), ENTITY_WITHOUT_ID]),
+    /not a GTFS-Realtime message/,
+  ],
 ] as const) {
   test(`reports ${name} and keeps the other feed`, async () => {
     const { counts, error } = await pollFeeds(body);

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { REALTIME_MAX_AGE_MS } from '@ochava/contract';
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 
@@ -5,7 +7,7 @@ import type { FeedHeaders } from '../../core/feed-download.ts';
 import { type FeedPoller, startFeedPoller } from '../../core/feed-poller.ts';
 import type { Timetable } from '../../routing/timetable.ts';
 import { RealtimeSnapshot } from '../../routing/timetable-realtime.ts';
-import { decodeFeedMessage, getTimestampMs } from './decode-feed-message.ts';
+import { decodeFeedBatches, getTimestampMs } from './decode-feed-message.ts';
 import { TripMatcher } from './trip-matcher.ts';
 import { resolveTripUpdates } from './trip-updates.ts';
 import { resolveVehiclePositions } from './vehicle-positions.ts';
@@ -13,6 +15,14 @@ import { resolveVehiclePositions } from './vehicle-positions.ts';
 const POLL_INTERVAL_MS = 10_000;
 /** Fewer trips than this can all be unscheduled ones, as at night. */
 const MIN_MISMATCH_TRIP_COUNT = 10;
+/** A few milliseconds of work. A large city's whole feed would block requests for about 100 ms. */
+const ENTITY_BATCH_SIZE = 50;
+
+type ResolveItems<Item> = (
+  message: transit_realtime.FeedMessage,
+  matcher: TripMatcher,
+  nowMs: number,
+) => Item[];
 
 interface RealtimeFeedOptions {
   readonly timetable: Timetable;
@@ -35,16 +45,31 @@ function assertFresh({ header }: transit_realtime.FeedMessage, nowMs: number): v
 }
 
 /** Many agencies change all trip ids with each timetable, which would silently end predictions. */
-function assertMatchesTimetable(
-  { entity }: transit_realtime.FeedMessage,
-  matchCount: number,
-): void {
-  const tripCount = entity.filter(({ tripUpdate, vehicle }) => tripUpdate ?? vehicle?.trip).length;
+function assertMatchesTimetable(tripCount: number, matchCount: number): void {
   if (matchCount === 0 && tripCount >= MIN_MISMATCH_TRIP_COUNT) {
     throw new Error(
       `none of its ${tripCount} trips matches the timetable; check the URL, or build the current gtfs.zip`,
     );
   }
+}
+
+/** Yields to the event loop between batches, so that requests are answered meanwhile. */
+async function resolveFeed<Item>(
+  bytes: Uint8Array,
+  matcher: TripMatcher,
+  resolveItems: ResolveItems<Item>,
+): Promise<Item[]> {
+  const nowMs = Date.now();
+  const items: Item[] = [];
+  let tripCount = 0;
+  for (const batch of decodeFeedBatches(bytes, ENTITY_BATCH_SIZE)) {
+    assertFresh(batch, nowMs);
+    items.push(...resolveItems(batch, matcher, nowMs));
+    tripCount += batch.entity.filter((entity) => entity.tripUpdate ?? entity.vehicle?.trip).length;
+    await setImmediate();
+  }
+  assertMatchesTimetable(tripCount, items.length);
+  return items;
 }
 
 /** Polls the GTFS-Realtime feeds that have a URL. */
@@ -60,25 +85,14 @@ export function startRealtimeFeeds({
   function startPoller<Item>(
     name: string,
     url: string | undefined,
-    resolveItems: (
-      message: transit_realtime.FeedMessage,
-      matcher: TripMatcher,
-      nowMs: number,
-    ) => Item[],
+    resolveItems: ResolveItems<Item>,
   ): FeedPoller<Item[]> | undefined {
     if (!url) return undefined;
     return startFeedPoller({
       name,
       headers,
       intervalMs: POLL_INTERVAL_MS,
-      load: async (download) => {
-        const message = decodeFeedMessage(await download(url));
-        const nowMs = Date.now();
-        assertFresh(message, nowMs);
-        const items = resolveItems(message, matcher, nowMs);
-        assertMatchesTimetable(message, items.length);
-        return items;
-      },
+      load: async (download) => resolveFeed(await download(url), matcher, resolveItems),
       onValue: () => {
         snapshot = new RealtimeSnapshot(updatePoller?.getValue(), vehiclePoller?.getValue());
       },
