@@ -44,7 +44,7 @@ function throwRejection(rejection: unknown): never {
 export function createGeneralRateLimitHook(
   requestsPerMinute: number,
 ): (request: FastifyRequest) => Promise<unknown> {
-  const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60 });
+  const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60, keyPrefix: '' });
   return (request) => limiter.consume(getClientKey(request)).catch(throwRejection);
 }
 

@@ -9,6 +9,7 @@ import {
 
 import { HttpError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
+import { memoizeLast } from '../../core/memoize-last.ts';
 import type { Timetable } from '../../routing/timetable.ts';
 import type { RealtimeSnapshot } from '../../routing/timetable-realtime.ts';
 import { findArrivals, indexCallGroups } from './arrival-search.ts';
@@ -21,14 +22,26 @@ interface ArrivalDependencies {
   readonly getAlerts: () => readonly Alert[];
 }
 
+function indexAlertsByLineId(alerts: readonly Alert[]): ServiceState['alertsByLineId'] {
+  const alertsByLineId = new Map<string, Alert[]>();
+  for (const alert of alerts) {
+    for (const lineId of alert.lineIds) {
+      alertsByLineId.set(lineId, [...(alertsByLineId.get(lineId) ?? []), alert]);
+    }
+  }
+  return alertsByLineId;
+}
+
 export function registerArrivalRoutes(
   server: HttpServer,
   { timetable, getRealtime, getAlerts }: ArrivalDependencies,
 ): void {
   const callGroupsByStopId = indexCallGroups(timetable);
+  const getAlertsByLineId = memoizeLast(indexAlertsByLineId);
 
   function getServiceState(): ServiceState {
-    return { timetable, realtime: getRealtime(), alerts: getAlerts(), nowMs: Date.now() };
+    const alertsByLineId = getAlertsByLineId(getAlerts());
+    return { timetable, realtime: getRealtime(), alertsByLineId, nowMs: Date.now() };
   }
 
   server.get(

@@ -10,7 +10,8 @@ import { toVehiclePosition } from '../realtime/vehicle-positions.ts';
 export interface ServiceState {
   readonly timetable: Timetable;
   readonly realtime: RealtimeSnapshot;
-  readonly alerts: readonly Alert[];
+  /** A line without alerts has no entry. */
+  readonly alertsByLineId: ReadonlyMap<string, readonly Alert[]>;
   readonly nowMs: number;
 }
 
@@ -64,7 +65,7 @@ function getStatus({ update, position }: ExpectedVisit, isStopClosed: boolean): 
 }
 
 export function describeVisit(
-  { timetable, realtime, alerts, nowMs }: ServiceState,
+  { timetable, realtime, alertsByLineId, nowMs }: ServiceState,
   visit: ExpectedVisit,
 ): Arrival {
   const { tripIndex, serviceDay, position, update } = visit;
@@ -73,12 +74,15 @@ export function describeVisit(
   const directionId = timetable.getPatternDirection(pattern);
   const stopId = timetable.getStop(timetable.getPatternStop(pattern, position)).id;
   const vehicle = realtime.findVehicle(tripIndex, serviceDay.dayNumber, nowMs);
-  const evaluation = evaluateStopVisit(alerts, {
-    lineId: line.id,
-    directionId,
-    stopId,
-    time: new Date(visit.expectedMs),
-  });
+  const alerts = alertsByLineId.get(line.id);
+  const evaluation =
+    alerts &&
+    evaluateStopVisit(alerts, {
+      lineId: line.id,
+      directionId,
+      stopId,
+      time: new Date(visit.expectedMs),
+    });
 
   return {
     stopId,
@@ -87,7 +91,7 @@ export function describeVisit(
     scheduledTime: formatInstant(visit.scheduledMs),
     realtime: visit.isRealtime,
     observedAt: update && visit.isRealtime ? formatInstant(update.observedAtMs) : null,
-    status: getStatus(visit, evaluation.closure !== null),
+    status: getStatus(visit, Boolean(evaluation?.closure)),
     tripId: timetable.getTripId(tripIndex),
     serviceDate: serviceDay.date,
     lineId: line.id,
@@ -96,6 +100,6 @@ export function describeVisit(
     headsign: timetable.getHeadsign(pattern, position),
     vehicleId: vehicle?.vehicleId ?? update?.vehicleId ?? null,
     vehiclePosition: vehicle ? toVehiclePosition(vehicle) : null,
-    alertIds: evaluation.alerts.map(({ id }) => id),
+    alertIds: evaluation?.alerts.map(({ id }) => id) ?? [],
   };
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Alert, BikeStation, Point } from '@ochava/contract';
 
+import { memoizeLast } from '../../core/memoize-last.ts';
 import type { StreetGraph } from '../../routing/street/street-graph.ts';
 import { StreetRouter } from '../../routing/street/street-router.ts';
 import { Timetable } from '../../routing/timetable.ts';
@@ -11,7 +12,6 @@ import { addTemporaryStops } from '../../routing/transit/find-footpaths.ts';
 import { type FootpathData, Footpaths } from '../../routing/transit/footpaths.ts';
 import type { NetworkStop } from '../../routing/transit/network.ts';
 import type { Tariff } from './fare.ts';
-import { memoizeLast } from './memoize-last.ts';
 import { NetworkCache } from './network-cache.ts';
 import { type ParsedPlanRequest, type PlanResult, planTrip } from './plan-trip.ts';
 import { StationRouter } from './station-router.ts';
