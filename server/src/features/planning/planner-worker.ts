@@ -16,7 +16,7 @@ export interface PlanTask {
 }
 
 /** The worker validates and serializes the response, which would otherwise block the main thread. */
-export type PlanTaskResult = { readonly json: string } | { readonly errorCode: PlanErrorCode };
+export type PlanTaskResult = { json: string } | { readonly errorCode: PlanErrorCode };
 
 function createTaskHandler(): (task: PlanTask) => PlanTaskResult {
   const responseSchema = z.compile(planResponseSchema);

@@ -68,7 +68,10 @@ export function registerPlanningRoutes(
       if ('errorCode' in result) {
         throw new HttpError(422, result.errorCode, ERROR_MESSAGES[result.errorCode]);
       }
-      return sendJson(reply, result.json);
+      const { json } = result;
+      // Piscina keeps `result` reachable until the next major garbage collection.
+      result.json = '';
+      return sendJson(reply, json);
     },
   );
 }
