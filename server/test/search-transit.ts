@@ -3,10 +3,10 @@ import type { Alert } from '@ochava/contract';
 import type { Timetable } from '../src/routing/timetable.ts';
 import { MILLISECONDS_PER_DAY } from '../src/routing/timetable-calendar.ts';
 import { RealtimeSnapshot, type TripUpdate } from '../src/routing/timetable-realtime.ts';
-import { buildNetwork } from '../src/routing/transit/build-network.ts';
 import { findJourneys } from '../src/routing/transit/find-journeys.ts';
 import { Footpaths } from '../src/routing/transit/footpaths.ts';
 import type { TransitNetwork } from '../src/routing/transit/network.ts';
+import { NetworkBuilder } from '../src/routing/transit/network-builder.ts';
 import { refineJourney, type WeightedQuery } from '../src/routing/transit/refine-journey.ts';
 import {
   getAlightingStop,
@@ -56,16 +56,16 @@ function buildTestNetwork(timetable: Timetable, search: SearchDescription): Tran
     toStop: getStopIndex(timetable, to),
     durationS,
   }));
-  return buildNetwork({
+  const builder = new NetworkBuilder({
     timetable,
     stops: timetable.stops,
     footpaths: Footpaths.fromPairs(timetable.stops.length, pairs),
-    realtime: new RealtimeSnapshot(search.tripUpdates),
     alerts: search.alerts ?? [],
-    nowMs: Date.parse(toInstant(search.time)),
     fromMs: EPOCH_MS,
     toMs: EPOCH_MS + 2 * MILLISECONDS_PER_DAY,
   });
+  const nowMs = Date.parse(toInstant(search.time));
+  return builder.buildNetwork(new RealtimeSnapshot(search.tripUpdates), nowMs);
 }
 
 function buildQuery(timetable: Timetable, search: SearchDescription): WeightedQuery {

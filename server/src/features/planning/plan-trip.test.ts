@@ -107,6 +107,26 @@ describe('realtime', () => {
     assert.partialDeepStrictEqual(leg, { start: toInstant('08:05'), realtime: false });
   });
 
+  test('an arrive-by plan takes a delay that was reported after an earlier plan', () => {
+    const request = { arriveBy: toInstant('08:30') };
+    planTrip(request);
+
+    const leg = planTrip(request, { tripUpdates }).itineraries[0].legs[1];
+
+    assert.partialDeepStrictEqual(leg, { start: toInstant('08:09'), realtime: true });
+  });
+
+  test('a trip runs again when the feed withdraws its cancellation', () => {
+    const cancellation = { ...tripUpdates[0], isCancelled: true };
+
+    const plans = [[cancellation], []].map((updates) => planTrip({}, { tripUpdates: updates }));
+
+    assert.deepEqual(plans.flatMap(formatItineraries), [
+      'walk, A 08:35 120 E, walk',
+      'walk, A 08:05 120 E, walk',
+    ]);
+  });
+
   test('a delay does not change the id of an itinerary', () => {
     assert.equal(planTrip({}, { tripUpdates }).itineraries[0].id, planTrip().itineraries[0].id);
   });

@@ -32,7 +32,7 @@ export function mirrorRide({ route, trip, boardingPosition, alightingPosition }:
   const lastPosition = route.stopCount - 1;
   return {
     route: route.getMirror(),
-    trip: trip.createMirror(route.stopCount),
+    trip: trip.getMirror(route.stopCount),
     boardingPosition: lastPosition - alightingPosition,
     alightingPosition: lastPosition - boardingPosition,
   };

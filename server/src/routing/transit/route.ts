@@ -94,7 +94,7 @@ export class Route {
         lineIndex: this.lineIndex,
         stopIndexes: this.#stopIndexes.toReversed(),
         flags: this.#flags.map(mirrorFlags).reverse(),
-        trips: this.trips.map((trip) => trip.createMirror(this.stopCount)).reverse(),
+        trips: this.trips.map((trip) => trip.getMirror(this.stopCount)).reverse(),
       });
       this.#mirror.#mirror = this;
     }

@@ -27,6 +27,7 @@ export class Trip {
   readonly #departureOffsets: Int32Array;
   readonly #firstIndex: number;
   readonly #sign: number;
+  #mirror: Trip | undefined;
 
   constructor(instance: TripInstance, times: TripTimes) {
     this.instance = instance;
@@ -46,14 +47,16 @@ export class Trip {
   }
 
   /** The same trip with its stops reversed and its times negated. */
-  createMirror(stopCount: number): Trip {
-    return new Trip(this.instance, {
+  getMirror(stopCount: number): Trip {
+    this.#mirror ??= new Trip(this.instance, {
       baseTime: 0 - this.#baseTime,
       arrivalOffsets: this.#departureOffsets,
       departureOffsets: this.#arrivalOffsets,
       firstIndex: this.#firstIndex + this.#sign * (stopCount - 1),
       sign: -this.#sign,
     });
+    this.#mirror.#mirror = this;
+    return this.#mirror;
   }
 
   #getTime(offsets: Int32Array, position: number): number {

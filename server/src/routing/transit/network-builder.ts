@@ -2,7 +2,7 @@ import type { Alert } from '@ochava/contract';
 
 import { getItem } from '../../core/get-item.ts';
 import type { Timetable } from '../timetable.ts';
-import type { RealtimeSnapshot } from '../timetable-realtime.ts';
+import type { RealtimeSnapshot, TripUpdate } from '../timetable-realtime.ts';
 import { splitIntoChains } from '../trip-chains.ts';
 import { type StopGraph, TransitNetwork } from './network.ts';
 import { applyRestrictions, listAlertRestrictions, listTripRestrictions } from './restrictions.ts';
@@ -11,17 +11,20 @@ import { createTrip, type Trip } from './trip.ts';
 
 export interface NetworkSource extends StopGraph {
   readonly timetable: Timetable;
-  readonly realtime: RealtimeSnapshot;
   readonly alerts: readonly Alert[];
-  /** Decides which realtime updates are fresh. */
-  readonly nowMs: number;
   /** The window's start, in whole seconds. It becomes the network's epoch. */
   readonly fromMs: number;
   readonly toMs: number;
 }
 
-/** The trips of all service days that run inside the window and are not cancelled. */
-function listTrips({ timetable, realtime, nowMs, fromMs, toMs }: NetworkSource): Trip[] {
+interface ScheduledVariant {
+  readonly trips: readonly Trip[];
+  /** The routes of `trips`, once a network has needed them. */
+  routes?: readonly Route[];
+}
+
+/** The trips of all service days that are scheduled inside the window. */
+function listScheduledTrips({ timetable, fromMs, toMs }: NetworkSource): Trip[] {
   const windowEnd = (toMs - fromMs) / 1000;
   const trips: Trip[] = [];
   for (const serviceDay of timetable.listServiceDays(fromMs, toMs)) {
@@ -35,10 +38,7 @@ function listTrips({ timetable, realtime, nowMs, fromMs, toMs }: NetworkSource):
         tripIndex < tripEnd;
         tripIndex++
       ) {
-        const update = realtime.findTripUpdate(tripIndex, serviceDay.dayNumber, nowMs);
-        if (update?.isCancelled) continue;
-
-        const trip = createTrip(timetable, { tripIndex, serviceDay, update }, fromMs);
+        const trip = createTrip(timetable, { tripIndex, serviceDay, update: undefined }, fromMs);
         if (trip.getArrivalTime(lastPosition) >= 0 && trip.getDepartureTime(0) <= windowEnd) {
           trips.push(trip);
         }
@@ -68,8 +68,11 @@ function canFollow(earlier: Trip, later: Trip, stopCount: number): boolean {
 
 /** Groups the trips of one variant by their restrictions, then separates those that overtake. */
 function buildVariantRoutes(source: NetworkSource, variantTrips: readonly Trip[]): Route[] {
+  const [firstTrip] = variantTrips;
+  if (!firstTrip) return [];
+
   const { timetable } = source;
-  const patternIndex = timetable.getTripPattern(getItem(variantTrips, 0).instance.tripIndex);
+  const patternIndex = timetable.getTripPattern(firstTrip.instance.tripIndex);
   const lineIndex = timetable.getPatternLineIndex(patternIndex);
   const stopCount = timetable.getPatternStopCount(patternIndex);
   const alertRestrictions = listAlertRestrictions(source, patternIndex);
@@ -87,11 +90,42 @@ function buildVariantRoutes(source: NetworkSource, variantTrips: readonly Trip[]
   });
 }
 
-export function buildNetwork(source: NetworkSource): TransitNetwork {
-  const { timetable } = source;
-  const tripsByVariant = Map.groupBy(listTrips(source), ({ instance }) =>
-    timetable.getPatternVariant(timetable.getTripPattern(instance.tripIndex)),
-  );
-  const routes = [...tripsByVariant.values()].flatMap((trips) => buildVariantRoutes(source, trips));
-  return new TransitNetwork(source, routes, source.fromMs);
+/** Builds the networks of one time window, which share the trips and routes that have no update. */
+export class NetworkBuilder {
+  readonly #source: NetworkSource;
+  readonly #variants: readonly ScheduledVariant[];
+
+  constructor(source: NetworkSource) {
+    const { timetable } = source;
+    const tripsByVariant = Map.groupBy(listScheduledTrips(source), ({ instance }) =>
+      timetable.getPatternVariant(timetable.getTripPattern(instance.tripIndex)),
+    );
+    this.#source = source;
+    this.#variants = [...tripsByVariant.values()].map((trips) => ({ trips }));
+  }
+
+  /** Applies the updates of `realtime` that are fresh at `nowMs`. */
+  buildNetwork(realtime: RealtimeSnapshot, nowMs: number): TransitNetwork {
+    const source = this.#source;
+    const findUpdate = ({ instance }: Trip): TripUpdate | undefined =>
+      realtime.findTripUpdate(instance.tripIndex, instance.serviceDay.dayNumber, nowMs);
+
+    function applyUpdate(trip: Trip): Trip {
+      const update = findUpdate(trip);
+      if (!update) return trip;
+      const { tripIndex, serviceDay } = trip.instance;
+      return createTrip(source.timetable, { tripIndex, serviceDay, update }, source.fromMs);
+    }
+
+    const routes = this.#variants.flatMap((variant) => {
+      if (!variant.trips.some(findUpdate)) {
+        return (variant.routes ??= buildVariantRoutes(source, variant.trips));
+      }
+      const runningTrips = variant.trips
+        .map(applyUpdate)
+        .filter(({ instance }) => !instance.update?.isCancelled);
+      return buildVariantRoutes(source, runningTrips);
+    });
+    return new TransitNetwork(source, routes, source.fromMs);
+  }
 }
