@@ -32,7 +32,7 @@ const MIDPOINT_OFFSETS_M = [0, -20, 20, -40, 40, -60, 60, -80, 80];
 const previewSchema = editableAlertSchema.pick({ affectedSegments: true });
 
 /** Undefined if the server refuses the waypoints, as it does where the block has no street. */
-async function previewSegment(
+export async function previewSegment(
   editor: AdminClient,
   scope: SampleDetour['scope'],
 ): Promise<AffectedSegment | undefined> {
