@@ -53,19 +53,35 @@ function sampleAround({ lat, lon }: Point): Point[] {
   ];
 }
 
-function findShortest(routes: readonly PartialRoute[]): PartialRoute | undefined {
-  return routes.toSorted((left, right) => left.distanceM - right.distanceM).at(0);
-}
-
-function extendRoute(
+/** The shortest way to continue one of `routes` to one of `ends`. */
+function findShortestExtension(
   router: StreetRouter,
-  route: PartialRoute,
-  end: StreetLocation,
-): PartialRoute[] {
-  const leg = router.findRoute({ from: route.end, to: end });
-  if (!leg) return [];
-  const points = [...route.points, ...leg.geometry.map(toPoint)];
-  return [{ end, distanceM: route.distanceM + leg.distanceM, points }];
+  routes: readonly PartialRoute[],
+  ends: readonly StreetLocation[],
+): PartialRoute | undefined {
+  // No leg is shorter than the straight line, so the last pairs need no street search.
+  const pairs = routes
+    .flatMap((route) =>
+      ends.map((end) => {
+        const straightM = calculateDistanceMeters(route.end.streetPoint, end.streetPoint);
+        return { route, end, minDistanceM: route.distanceM + straightM };
+      }),
+    )
+    .sort((left, right) => left.minDistanceM - right.minDistanceM);
+
+  let shortest: PartialRoute | undefined;
+  for (const { route, end, minDistanceM } of pairs) {
+    const limitM = shortest?.distanceM ?? Infinity;
+    if (minDistanceM >= limitM) break;
+
+    const endpoints = { from: route.end, to: end };
+    if (shortest && !router.hasPathWithin(endpoints, limitM - route.distanceM)) continue;
+    const leg = router.findRoute(endpoints);
+    if (!leg || route.distanceM + leg.distanceM >= limitM) continue;
+    const points = [...route.points, ...leg.geometry.map(toPoint)];
+    shortest = { end, distanceM: route.distanceM + leg.distanceM, points };
+  }
+  return shortest;
 }
 
 function isUTurn([before, at]: readonly Point[], after: Point): boolean {
@@ -99,20 +115,18 @@ export function routeDetour(
   const { path, waypoints } = query;
   const { fromM, toM } = query.bypassedRange;
   const inwardM = Math.min(JUNCTION_SEARCH_DISTANCE_M, (toM - fromM) / 2);
-  const [exits = [], ...stages] = [
+  const [exits = [], entries = [], ...waypointLocations] = [
     samplePath(path, { fromM: fromM - JUNCTION_SEARCH_DISTANCE_M, toM: fromM + inwardM }),
-    ...waypoints.map(sampleAround),
     samplePath(path, { fromM: toM - inwardM, toM: toM + JUNCTION_SEARCH_DISTANCE_M }),
+    ...waypoints.map(sampleAround),
   ].map((points) =>
     points.flatMap((point) => router.snapPoint(point, 'bus', MAX_WAYPOINT_STREET_OFFSET_M) ?? []),
   );
 
   let routes = exits.map((end): PartialRoute => ({ end, distanceM: 0, points: [] }));
-  for (const locations of stages) {
-    routes = locations.flatMap(
-      (end) => findShortest(routes.flatMap((route) => extendRoute(router, route, end))) ?? [],
-    );
+  for (const locations of waypointLocations) {
+    routes = locations.flatMap((end) => findShortestExtension(router, routes, [end]) ?? []);
   }
-  const shortestRoute = findShortest(routes);
+  const shortestRoute = findShortestExtension(router, routes, entries);
   return shortestRoute && removeUTurns(shortestRoute.points);
 }

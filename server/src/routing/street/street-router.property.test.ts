@@ -72,6 +72,15 @@ test('the shortest route is as long as that of a reference search', () => {
   });
 });
 
+test('a path is within a distance only if that of a reference search is', () => {
+  checkRandomTrips(({ router, from, to, shortestM }) => {
+    const results = [-1, 1].map((marginM) =>
+      router.hasPathWithin({ from, to }, shortestM + marginM),
+    );
+    assert.deepEqual(results, [false, true]);
+  });
+});
+
 test('the preferred route is at most 25% longer than that of a reference search', () => {
   checkRandomTrips(({ router, from, to, shortestM }) => {
     const { distanceM } = router.findRoute({ from, to });

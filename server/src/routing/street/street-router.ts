@@ -130,6 +130,12 @@ export class StreetRouter {
     return path && buildStreetRoute(this.#graph, endpoints, path.arcs);
   }
 
+  /** Whether a legal path of at most `maxDistanceM` along streets exists; it searches no further. */
+  hasPathWithin(endpoints: RouteEndpoints, maxDistanceM: number): boolean {
+    const path = this.#findPath(endpoints, 0, maxDistanceM);
+    return path !== null && path.distanceM <= maxDistanceM;
+  }
+
   #findPreferredPath(endpoints: RouteEndpoints): StreetPath | null {
     const preferredPath = this.#findPath(endpoints, 1);
     if (!preferredPath) return null;
@@ -147,7 +153,11 @@ export class StreetRouter {
     return shortestPath;
   }
 
-  #findPath({ from, to }: RouteEndpoints, preferenceWeight: number): StreetPath | null {
+  #findPath(
+    { from, to }: RouteEndpoints,
+    preferenceWeight: number,
+    maxCost = Infinity,
+  ): StreetPath | null {
     const search = new StreetSearch(this.#graph, this.#labels, {
       origin: from,
       goal: to.streetPoint,
@@ -155,7 +165,7 @@ export class StreetRouter {
     });
     const lastNodes = this.#getEdgeNodes(to);
     let approach = search.findApproach(to);
-    while (search.getFrontierCost() < (approach?.cost ?? Infinity)) {
+    while (search.getFrontierCost() < (approach?.cost ?? maxCost)) {
       const node = search.settleNextNode();
       if (node !== undefined && lastNodes.includes(node)) approach = search.findApproach(to);
     }
