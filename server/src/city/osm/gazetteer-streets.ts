@@ -6,10 +6,12 @@ import {
   findNearest,
   normalizeSearchText,
   type Point,
+  toCoordinate,
   toPoint,
 } from '@ochava/contract';
 
 import { LineLocator } from '../../routing/street/line-locator.ts';
+import { simplifyShape } from '../gtfs/shape-geometry.ts';
 import type { OsmAddress } from './addresses.ts';
 import { calculateCenter } from './element-center.ts';
 import {
@@ -173,6 +175,7 @@ export function buildGazetteerStreets(
   addHouseNumbers(streets, addresses);
   return streets.map(({ ways, bounds, ...street }) => ({
     ...street,
+    lines: street.lines.map((line) => simplifyShape(line.map(toPoint)).map(toCoordinate)),
     houseNumbers: street.houseNumbers.sort((left, right) => left.number - right.number),
     crossings: mergeCrossings(street.crossings),
   }));
