@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
 import { negotiate } from '@fastify/accept-negotiator';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { HttpServer } from './http-server.ts';
 
@@ -36,10 +36,11 @@ export function registerReferenceRoute<Body extends object>(
   { url, tag, summary, schema, getBody }: ReferenceRoute<Body>,
 ): void {
   const encodedBodies = new WeakMap<Body, Promise<EncodedBody>>();
+  const compiledSchema = z.compile(schema);
   const response: Record<number, z.ZodType> = { 200: schema };
 
   function getEncodedBody(body: Body): Promise<EncodedBody> {
-    const encodedBody = encodedBodies.get(body) ?? encodeBody(schema.parse(body));
+    const encodedBody = encodedBodies.get(body) ?? encodeBody(compiledSchema.parse(body));
     encodedBodies.set(body, encodedBody);
     return encodedBody;
   }
