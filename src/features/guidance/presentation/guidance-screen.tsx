@@ -8,7 +8,7 @@ import { useNow } from '@/core/api/use-now';
 import { EmptyState } from '@/core/components/empty-state';
 import { MapScreen } from '@/core/components/map-screen';
 import { Screen } from '@/core/components/screen';
-import { useIsLargeText } from '@/core/device/display-metrics';
+import { useDisplayMetrics, useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
 import { useGuidanceService } from '../data/guidance-service';
@@ -22,8 +22,14 @@ import { TripSummary } from './_trip-summary';
 import { useGuidanceMap } from './use-guidance-map';
 import { useKeepAwakeWhileFocused } from './use-keep-awake-while-focused';
 
+/** For the instruction card, the route ahead and the map buttons. */
+const HEIGHT_ABOVE_SHEET = 390;
+/** Fits the trip summary, one notice and the controls on a small phone; the alarms then scroll. */
+const MIN_SHEET_HEIGHT = 305;
+
 function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNode {
   const now = useNow();
+  const { height: windowHeight } = useDisplayMetrics();
   const { map, recenterMap } = useGuidanceMap(state);
   const isRunning = !hasArrived(state);
   useKeepAwakeWhileFocused(isRunning);
@@ -37,7 +43,7 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
   return (
     <MapScreen
       map={map}
-      sheetRatio={0.6}
+      sheetRatio={Math.max(MIN_SHEET_HEIGHT, windowHeight - HEIGHT_ABOVE_SHEET) / windowHeight}
       sheetKey={`${isRunning} ${state.isOffRoute} ${state.disruptions.length}`}
       topBar={isCardInSheet ? mapButtons : instructionCard}
       legend={!isCardInSheet && mapButtons}
