@@ -43,11 +43,14 @@ async function stubLargeSystem(page: Page) {
   });
 }
 
+const ZOOM_DURATION_MS = 1000;
+
 /** MapLibre limits one wheel event to one zoom level. */
 async function zoomMapOut(page: Page) {
   await waitForMapIdle(page);
   await page.mouse.move(160, 130);
   await page.mouse.wheel(0, 2000);
+  await page.waitForTimeout(ZOOM_DURATION_MS);
 }
 
 async function openPathList(page: Page) {
