@@ -6,12 +6,10 @@ import {
   findNearest,
   normalizeSearchText,
   type Point,
-  toCoordinate,
   toPoint,
 } from '@ochava/contract';
 
 import { LineLocator } from '../../routing/street/line-locator.ts';
-import { simplifyShape } from '../gtfs/shape-geometry.ts';
 import type { OsmAddress } from './addresses.ts';
 import { calculateCenter } from './element-center.ts';
 import {
@@ -175,7 +173,6 @@ export function buildGazetteerStreets(
   addHouseNumbers(streets, addresses);
   return streets.map(({ ways, bounds, ...street }) => ({
     ...street,
-    lines: street.lines.map((line) => simplifyShape(line.map(toPoint)).map(toCoordinate)),
     houseNumbers: street.houseNumbers.sort((left, right) => left.number - right.number),
     crossings: mergeCrossings(street.crossings),
   }));
