@@ -1,6 +1,7 @@
 import { calculateDistanceMeters, type DirectionId, type Point } from '@ochava/contract';
 
 import { getItem } from '../../core/get-item.ts';
+import { memoizeLast } from '../../core/memoize-last.ts';
 import type { Service } from '../../routing/timetable-calendar.ts';
 import type { TripSource, VariantSource, VisitSource } from '../../routing/timetable-compiler.ts';
 import {
@@ -12,6 +13,7 @@ import {
 import type { FaultLog } from './fault-log.ts';
 import { formatRunId } from './gtfs-values.ts';
 import { IndexedSet } from './indexed-set.ts';
+import { hashRows } from './integer-list.ts';
 import { matchShape } from './match-shape.ts';
 import { formatName } from './name-case.ts';
 import { type PackedShape, unpackShape } from './read-shapes.ts';
@@ -83,35 +85,29 @@ function listValidTrips(input: VariantInput): TimedTrip[] {
   return validTrips;
 }
 
-function groupByVisits(trips: readonly TimedTrip[], table: StopTimeTable): TripGroup[] {
-  const visitColumns = [table.stopSequences, table.stopIndexes, table.flags, table.headsignIndexes];
-  const groups: TripGroup[] = [];
-  for (const member of trips) {
-    const { trip, rows } = member;
-    const group = groups.find((candidate) =>
-      visitColumns.every((column) => column.hasEqualValues(candidate.rows, rows)),
-    );
-    if (group) {
-      group.members.push(member);
-    } else {
-      const stops = rows.map((rowIndex) => getItem(table.stops, table.stopIndexes.get(rowIndex)));
-      groups.push({ firstTrip: trip, rows, stops, members: [member] });
-    }
-  }
-  return groups;
-}
-
 function groupTrips(input: VariantInput): TripGroup[] {
+  const { table, shapes } = input;
+  const visitColumns = [table.stopIndexes, table.stopSequences, table.flags, table.headsignIndexes];
+  // Consecutive trips usually have equal visits, and a comparison is cheaper than a hash.
+  const hashVisits = memoizeLast(
+    (rows: readonly number[]) => hashRows(visitColumns, rows),
+    (left, right) => visitColumns.every((column) => column.hasEqualValues(left, right)),
+  );
   const distinctShapes = new IndexedSet<PackedShape | undefined>();
-  const tripsByHeader = Map.groupBy(listValidTrips(input), ({ trip }) =>
+  const tripsByKey = Map.groupBy(listValidTrips(input), ({ trip, rows }) =>
     JSON.stringify([
       trip.line.summary.id,
       trip.directionId,
       trip.headsign,
-      distinctShapes.add(input.shapes.get(trip.shapeId)),
+      distinctShapes.add(shapes.get(trip.shapeId)),
+      hashVisits(rows),
     ]),
   );
-  return [...tripsByHeader.values()].flatMap((trips) => groupByVisits(trips, input.table));
+  return [...tripsByKey.values()].map((members) => {
+    const { trip, rows } = getItem(members, 0);
+    const stops = rows.map((rowIndex) => getItem(table.stops, table.stopIndexes.get(rowIndex)));
+    return { firstTrip: trip, rows, stops, members };
+  });
 }
 
 /** For a trip without `direction_id`: 1 if it runs against `referenceStops`. */

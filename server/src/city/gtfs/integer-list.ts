@@ -21,6 +21,7 @@ export class IntegerList {
     return this.#values[index] ?? 0;
   }
 
+  /** Whether the two lists of indexes select the same sequence of values. */
   hasEqualValues(leftIndexes: readonly number[], rightIndexes: readonly number[]): boolean {
     return (
       leftIndexes.length === rightIndexes.length &&
