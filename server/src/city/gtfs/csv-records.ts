@@ -21,9 +21,11 @@ async function* decodeText(bytes: AsyncIterable<Buffer>): AsyncGenerator<string>
   let pendingText = '';
   for await (const chunk of bytes) {
     const text = pendingText + decoder.write(chunk);
+    if (text === '') continue;
     pendingText = text.endsWith('\r') ? '\r' : '';
     yield replaceLoneCarriageReturns(text.slice(0, text.length - pendingText.length));
   }
+  yield decoder.end();
 }
 
 function countLineBreaks(cells: readonly string[]): number {

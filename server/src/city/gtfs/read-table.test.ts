@@ -142,6 +142,14 @@ test('keeps and reports a name that is not UTF-8', async () => {
   assert.equal(skippedRowCount, 0);
 });
 
+test('reports a name whose last byte, at the end of the file, is not UTF-8', async () => {
+  const text = 'stop_id,stop_lat,stop_lon,stop_name\nA,10,20,A\nB,10.01,20,B\nC,10.02,20,Bogotá';
+
+  const { warnings } = await importTestFeed({ 'stops.txt': Buffer.from(text, 'latin1') });
+
+  assert.deepEqual(warnings, ['stops.txt line 4: stop_name "Bogot\uFFFD" is not valid UTF-8']);
+});
+
 describe('refuses', () => {
   const cases: [string, GtfsFiles, RegExp][] = [
     ['a missing file', { 'stops.txt': null }, /gtfs.zip: has no stops.txt/],
