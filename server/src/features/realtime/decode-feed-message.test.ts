@@ -34,3 +34,12 @@ test('a batch has at most batchSize entities', () => {
     [2, 2, 1],
   );
 });
+
+test('merges the headers of concatenated feeds', () => {
+  const header = { gtfsRealtimeVersion: '2.0' };
+  const untimedFeed = bindings.transit_realtime.FeedMessage.encode({ header }).finish();
+
+  const [batch] = decodeFeedBatches(Buffer.concat([encodeTestMessage([], 5000), untimedFeed]), 1);
+
+  assert.equal(Number(batch.header.timestamp), 5);
+});

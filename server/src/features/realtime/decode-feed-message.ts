@@ -7,7 +7,7 @@ const { FeedEntity, FeedHeader, FeedMessage } = bindings.transit_realtime;
 
 /** Reads a `FeedMessage` without decoding its header and entities, which are bytes on the wire. */
 const ENVELOPE_TYPE = protobuf
-  .parse('message Envelope { required bytes header = 1; repeated bytes entities = 2; }')
+  .parse('message Envelope { repeated bytes headers = 1; repeated bytes entities = 2; }')
   .root.lookupType('Envelope');
 
 function decodeMessage<Message>(
@@ -30,7 +30,8 @@ export function* decodeFeedBatches(
   batchSize: number,
 ): Generator<transit_realtime.FeedMessage> {
   const envelope = decodeMessage(ENVELOPE_TYPE, bytes);
-  const header = decodeMessage(FeedHeader, envelope.header);
+  // Concatenated feeds have several headers, which protobuf merges.
+  const header = decodeMessage(FeedHeader, Buffer.concat(envelope.headers));
   if (header.incrementality === FeedHeader.Incrementality.DIFFERENTIAL) {
     throw new Error('incrementality is DIFFERENTIAL, expected FULL_DATASET');
   }
