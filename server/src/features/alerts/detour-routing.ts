@@ -21,6 +21,8 @@ const PATH_SAMPLE_INTERVAL_M = 40;
 const WAYPOINT_RADIUS_M = 20;
 const MIN_U_TURN_DEGREES = 175;
 const MIN_POINT_SPACING_M = 2;
+/** A leg's `distanceM` is rounded, and its lower bounds are not. */
+const ROUNDING_MARGIN_M = 1;
 
 interface DetourQuery {
   readonly path: Polyline;
@@ -32,6 +34,15 @@ interface PartialRoute {
   readonly end: StreetLocation;
   readonly distanceM: number;
   readonly points: readonly Point[];
+}
+
+interface RoutePair {
+  readonly route: PartialRoute;
+  readonly end: StreetLocation;
+  /** `route`, continued to `end` in a straight line. */
+  readonly minDistanceM: number;
+  /** `route`, continued to `end` along streets; unset if the pair was pruned. */
+  extension?: PartialRoute;
 }
 
 function samplePath(path: Polyline, { fromM, toM }: PolylineRange): Point[] {
@@ -53,35 +64,37 @@ function sampleAround({ lat, lon }: Point): Point[] {
   ];
 }
 
-/** The shortest way to continue one of `routes` to one of `ends`. */
+/** The shortest way to continue one of `routes` to one of `ends`; the earliest pair wins a tie. */
 function findShortestExtension(
   router: StreetRouter,
   routes: readonly PartialRoute[],
   ends: readonly StreetLocation[],
 ): PartialRoute | undefined {
-  // No leg is shorter than the straight line, so the last pairs need no street search.
-  const pairs = routes
-    .flatMap((route) =>
-      ends.map((end) => {
-        const straightM = calculateDistanceMeters(route.end.streetPoint, end.streetPoint);
-        return { route, end, minDistanceM: route.distanceM + straightM };
-      }),
-    )
-    .sort((left, right) => left.minDistanceM - right.minDistanceM);
+  const pairs = ends.flatMap((end) =>
+    routes.map((route): RoutePair => {
+      const straightM = calculateDistanceMeters(route.end.streetPoint, end.streetPoint);
+      return { route, end, minDistanceM: route.distanceM + straightM };
+    }),
+  );
 
-  let shortest: PartialRoute | undefined;
-  for (const { route, end, minDistanceM } of pairs) {
-    const limitM = shortest?.distanceM ?? Infinity;
-    if (minDistanceM >= limitM) break;
+  // Branch and bound: a pair is routed only if it can be as short as the best one so far.
+  let limitM = Infinity;
+  for (const pair of pairs.toSorted((left, right) => left.minDistanceM - right.minDistanceM)) {
+    const { route, end, minDistanceM } = pair;
+    if (minDistanceM > limitM) break;
 
     const endpoints = { from: route.end, to: end };
-    if (shortest && !router.hasPathWithin(endpoints, limitM - route.distanceM)) continue;
-    const leg = router.findRoute(endpoints);
-    if (!leg || route.distanceM + leg.distanceM >= limitM) continue;
+    const leg =
+      router.hasPathWithin(endpoints, limitM - route.distanceM) && router.findRoute(endpoints);
+    if (!leg) continue;
     const points = [...route.points, ...leg.geometry.map(toPoint)];
-    shortest = { end, distanceM: route.distanceM + leg.distanceM, points };
+    pair.extension = { end, distanceM: route.distanceM + leg.distanceM, points };
+    limitM = Math.min(limitM, pair.extension.distanceM + ROUNDING_MARGIN_M);
   }
-  return shortest;
+  return pairs
+    .flatMap(({ extension }) => extension ?? [])
+    .sort((left, right) => left.distanceM - right.distanceM)
+    .at(0);
 }
 
 function isUTurn([before, at]: readonly Point[], after: Point): boolean {

@@ -165,7 +165,7 @@ export class StreetRouter {
     });
     const lastNodes = this.#getEdgeNodes(to);
     let approach = search.findApproach(to);
-    while (search.getFrontierCost() < (approach?.cost ?? maxCost)) {
+    while (search.getFrontierCost() < Math.min(approach?.cost ?? Infinity, maxCost)) {
       const node = search.settleNextNode();
       if (node !== undefined && lastNodes.includes(node)) approach = search.findApproach(to);
     }
