@@ -44,6 +44,7 @@ function throwRejection(rejection: unknown): never {
 export function createGeneralRateLimitHook(
   requestsPerMinute: number,
 ): (request: FastifyRequest) => Promise<unknown> {
+  // Without a prefix, the limiter builds no new key string for each request.
   const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60, keyPrefix: '' });
   return (request) => limiter.consume(getClientKey(request)).catch(throwRejection);
 }

@@ -69,7 +69,7 @@ export function registerPlanningRoutes(
         throw new HttpError(422, result.errorCode, ERROR_MESSAGES[result.errorCode]);
       }
       const { json } = result;
-      // Piscina keeps `result` reachable until the next major garbage collection.
+      // Releases the string: Piscina keeps `result` reachable until the next major garbage collection.
       result.json = '';
       return sendJson(reply, json);
     },

@@ -23,7 +23,7 @@ interface ScheduledVariant {
   routes?: readonly Route[];
 }
 
-/** The trips of all service days that are scheduled inside the window. */
+/** The trips of all service days that are scheduled inside the window; no delay adds another. */
 function listScheduledTrips({ timetable, fromMs, toMs }: NetworkSource): Trip[] {
   const windowEnd = (toMs - fromMs) / 1000;
   const trips: Trip[] = [];
