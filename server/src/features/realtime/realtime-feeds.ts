@@ -15,8 +15,8 @@ import { resolveVehiclePositions } from './vehicle-positions.ts';
 const POLL_INTERVAL_MS = 10_000;
 /** Fewer trips than this can all be unscheduled ones, as at night. */
 const MIN_MISMATCH_TRIP_COUNT = 10;
-/** A few milliseconds of work. A large city's whole feed would block requests for about 100 ms. */
-const ENTITY_BATCH_SIZE = 50;
+/** About 1 ms of work. A large city's whole feed would block requests for about 100 ms. */
+const ENTITY_BATCH_SIZE = 20;
 
 type ResolveItems<Item> = (
   message: transit_realtime.FeedMessage,
