@@ -6,7 +6,7 @@ import prettierConfig from 'eslint-config-prettier';
 import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'server/test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', '{engine,server}/test/**'];
 const FEATURE_NAMES = readdirSync(new URL('src/features', import.meta.url));
 
 /** Each zone forbids files in `target` to import from `from`. */
@@ -74,7 +74,7 @@ export default defineConfig([
   },
   {
     files: [
-      '{contract,server,scripts,ocr-page}/**/*.test.ts',
+      '{contract,engine,server,scripts,ocr-page}/**/*.test.ts',
       'dev/{cli,demo-city,seed,simulator}/**/*.test.ts',
     ],
     rules: {

@@ -1,4 +1,4 @@
-import type { Timetable } from '@ochava/server/routing/timetable.ts';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import Fastify, { type FastifyInstance } from 'fastify';
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { decodeFeedMessage } from '@ochava/server/features/realtime/decode-feed-message.ts';
 
-import { buildTimetable } from '../../server/test/build-timetable.ts';
+import { buildTimetable } from '../../engine/test/build-timetable.ts';
 import { encodeAlerts, encodeTripUpdates, encodeVehiclePositions } from './realtime-feeds.ts';
 
 const TRIP_COUNT = 400;

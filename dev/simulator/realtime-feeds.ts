@@ -1,7 +1,7 @@
 import { calculateBearingDegrees, createPolyline, getPointAlong } from '@ochava/contract';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import { MILLISECONDS_PER_DAY } from '@ochava/engine/timetable/timetable-calendar.ts';
 import { parseRunId } from '@ochava/server/city/gtfs/gtfs-values.ts';
-import type { Timetable } from '@ochava/server/routing/timetable.ts';
-import { MILLISECONDS_PER_DAY } from '@ochava/server/routing/timetable-calendar.ts';
 import { addHours } from 'date-fns/addHours';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import bindings, { type transit_realtime as Realtime } from 'gtfs-realtime-bindings';

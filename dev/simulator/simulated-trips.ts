@@ -1,5 +1,5 @@
-import type { Timetable } from '@ochava/server/routing/timetable.ts';
-import type { ServiceDay } from '@ochava/server/routing/timetable-calendar.ts';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import type { ServiceDay } from '@ochava/engine/timetable/timetable-calendar.ts';
 
 import { getStableFraction } from './stable-fraction.ts';
 

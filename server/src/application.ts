@@ -1,4 +1,5 @@
 import type { BikeStation } from '@ochava/contract';
+import { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 
 import { loadCity, type LoadedCity } from './city/load-city.ts';
 import { registerAuthentication } from './core/authentication.ts';
@@ -18,7 +19,6 @@ import { registerHealthRoutes } from './features/health/routes.ts';
 import { registerLineRoutes } from './features/lines/routes.ts';
 import { registerNewsRoutes } from './features/news/routes.ts';
 import { registerParkingRoutes } from './features/parking/routes.ts';
-import { PlaceIndex } from './features/places/place-index.ts';
 import { registerPlaceRoutes } from './features/places/routes.ts';
 import { createPlannerPool } from './features/planning/planner-pool.ts';
 import { registerPlanningRoutes } from './features/planning/routes.ts';

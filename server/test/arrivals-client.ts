@@ -1,10 +1,10 @@
 import { type Alert, type Arrival, arrivalsResponseSchema, type StopTime } from '@ochava/contract';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
 
+import { buildTimetable } from '../../engine/test/build-timetable.ts';
 import type { HttpServer } from '../src/core/http-server.ts';
 import { registerArrivalRoutes } from '../src/features/arrivals/routes.ts';
-import type { Timetable } from '../src/routing/timetable.ts';
-import { RealtimeSnapshot } from '../src/routing/timetable-realtime.ts';
-import { buildTimetable } from './build-timetable.ts';
 import { type FeedEntity, resolveTestMessage } from './realtime-messages.ts';
 import { createTestHttpServer } from './test-http-server.ts';
 

@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { zipSync } from 'fflate';
 
 import { type GtfsImport, importGtfs } from '../src/city/gtfs/import-gtfs.ts';
-import { Timetable } from '../src/routing/timetable.ts';
 import { createTemporaryDirectory } from './temporary-directory.ts';
 
 /** File contents by path; null omits a file. */

@@ -1,8 +1,8 @@
 import { type Coordinate, METERS_PER_LATITUDE_DEGREE } from '@ochava/contract';
+import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 
 import { compileOsmExtract, type OsmImport } from '../src/city/osm/import-osm.ts';
 import type { OsmNode, OsmRelation, OsmTags, OsmWay } from '../src/city/osm/osm-elements.ts';
-import type { StreetGraph } from '../src/routing/street/street-graph.ts';
 
 /** A node if it has one coordinate, otherwise a way. Equal coordinates are one node. */
 export interface TestElement {

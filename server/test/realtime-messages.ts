@@ -1,11 +1,11 @@
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
 import { decodeFeedMessage } from '../src/features/realtime/decode-feed-message.ts';
 import { TripMatcher } from '../src/features/realtime/trip-matcher.ts';
 import { resolveTripUpdates } from '../src/features/realtime/trip-updates.ts';
 import { resolveVehiclePositions } from '../src/features/realtime/vehicle-positions.ts';
-import type { Timetable } from '../src/routing/timetable.ts';
-import { RealtimeSnapshot } from '../src/routing/timetable-realtime.ts';
 
 export type FeedEntity = Omit<transit_realtime.IFeedEntity, 'id'>;
 

@@ -10,16 +10,16 @@ import {
   projectOntoPolyline,
   toPoint,
 } from '@ochava/contract';
+import { prepareAlert } from '@ochava/engine/alerts/prepare-alert.ts';
+import { TransitNetwork } from '@ochava/engine/alerts/transit-network.ts';
+import { PlaceIndex } from '@ochava/engine/search/place-index.ts';
+import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
+import { listLines } from '@ochava/engine/timetable/line-catalog.ts';
+import { listStops } from '@ochava/engine/timetable/stop-catalog.ts';
 import { getWayCoordinates } from '@ochava/server/city/osm/osm-elements.ts';
 import { readOsmExtract } from '@ochava/server/city/osm/read-osm-extract.ts';
 import { convertFeedAlerts } from '@ochava/server/features/alerts/feed-alerts.ts';
-import { prepareAlert } from '@ochava/server/features/alerts/prepare-alert.ts';
-import { TransitNetwork } from '@ochava/server/features/alerts/transit-network.ts';
-import { listLines } from '@ochava/server/features/lines/line-catalog.ts';
-import { PlaceIndex } from '@ochava/server/features/places/place-index.ts';
 import { decodeFeedMessage } from '@ochava/server/features/realtime/decode-feed-message.ts';
-import { listStops } from '@ochava/server/features/stops/stop-catalog.ts';
-import { StreetRouter } from '@ochava/server/routing/street/street-router.ts';
 
 import { getDataPath, importRealTimetable, loadRealCity } from './real-data.ts';
 

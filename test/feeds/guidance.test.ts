@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createTripPlanner } from '@ochava/server/features/planning/trip-planner.ts';
+import { createTripPlanner } from '@ochava/engine/planning/trip-planner.ts';
 
 import { sampleBusItineraries } from '../guidance/sample-itineraries.ts';
 import { formatScore, scoreGuidance } from '../guidance/score-guidance.ts';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { calculateDistanceMeters, type Point } from '@ochava/contract';
-import { PlaceIndex } from '@ochava/server/features/places/place-index.ts';
+import { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 
 import { loadRealCity } from './real-data.ts';
 

@@ -7,7 +7,7 @@ import {
   planResponseSchema,
   toPoint,
 } from '@ochava/contract';
-import { createTripPlanner } from '@ochava/server/features/planning/trip-planner.ts';
+import { createTripPlanner } from '@ochava/engine/planning/trip-planner.ts';
 
 import { createRandom } from '../../benchmark/random.ts';
 import { loadRealCity } from './real-data.ts';

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { buildCity } from '@ochava/server/city/build-city.ts';
 import { importGtfs } from '@ochava/server/city/gtfs/import-gtfs.ts';
 import { loadCity, type LoadedCity } from '@ochava/server/city/load-city.ts';
-import { Timetable } from '@ochava/server/routing/timetable.ts';
 
 function requireDirectory(directory: string | undefined): string {
   if (!directory) throw new Error('Run these tests with "npm run test:feeds -- <data_directory>"');

@@ -3,11 +3,11 @@ import { globSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { linesResponseSchema, stopsResponseSchema } from '@ochava/contract';
+import { listLines } from '@ochava/engine/timetable/line-catalog.ts';
+import { listStops } from '@ochava/engine/timetable/stop-catalog.ts';
+import { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import { parseServiceDate } from '@ochava/engine/timetable/timetable-calendar.ts';
 import { importGtfs } from '@ochava/server/city/gtfs/import-gtfs.ts';
-import { listLines } from '@ochava/server/features/lines/line-catalog.ts';
-import { listStops } from '@ochava/server/features/stops/stop-catalog.ts';
-import { Timetable } from '@ochava/server/routing/timetable.ts';
-import { parseServiceDate } from '@ochava/server/routing/timetable-calendar.ts';
 
 import { createRandom } from '../../benchmark/random.ts';
 import { createArrivalsClient } from '../../server/test/arrivals-client.ts';

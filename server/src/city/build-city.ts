@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { StreetGraph } from '../routing/street/street-graph.ts';
-import { Timetable } from '../routing/timetable.ts';
+import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
+import { Timetable } from '@ochava/engine/timetable/timetable.ts';
+
 import { writeArrayFile } from './array-file.ts';
 import { buildBasemap } from './basemap/build-basemap.ts';
 import { BUILD_FILE_NAMES, writeManifest } from './build-manifest.ts';

@@ -1,6 +1,5 @@
 import type { City } from '@ochava/contract';
-
-import type { Timetable } from '../routing/timetable.ts';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 
 /** The input of each step that `build:city` runs after the GTFS import. */
 export interface BuildContext {

@@ -4,8 +4,8 @@ import {
   calculateDistanceMeters,
   type Point,
 } from '@ochava/contract';
+import type { TimetableStop } from '@ochava/engine/timetable/timetable-data.ts';
 
-import type { TimetableStop } from '../routing/timetable-data.ts';
 import { IMPLAUSIBLE_POSITION_PROBLEM, MAX_PLAUSIBLE_DISTANCE_METERS } from './city-distance.ts';
 import { CityInputError } from './city-input-error.ts';
 import { SETTINGS_FILE_NAME } from './city-settings.ts';

@@ -1,9 +1,10 @@
 import path from 'node:path';
 
-import type { StreetGraph } from '../routing/street/street-graph.ts';
-import { StreetRouter } from '../routing/street/street-router.ts';
-import { findFootpaths } from '../routing/transit/find-footpaths.ts';
-import type { FootpathData } from '../routing/transit/footpaths.ts';
+import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
+import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
+import { findFootpaths } from '@ochava/engine/transit/find-footpaths.ts';
+import type { FootpathData } from '@ochava/engine/transit/footpaths.ts';
+
 import { readArrayFile, writeArrayFile } from './array-file.ts';
 import type { BuildContext, BuildStepResult } from './build-step.ts';
 

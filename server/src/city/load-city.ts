@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 
 import type { Line, Stop } from '@ochava/contract';
+import { listLines } from '@ochava/engine/timetable/line-catalog.ts';
+import { listStops } from '@ochava/engine/timetable/stop-catalog.ts';
+import { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import type { FootpathData } from '@ochava/engine/transit/footpaths.ts';
 
-import { listLines } from '../features/lines/line-catalog.ts';
-import { listStops } from '../features/stops/stop-catalog.ts';
-import { Timetable } from '../routing/timetable.ts';
-import type { FootpathData } from '../routing/transit/footpaths.ts';
 import { readArrayFile } from './array-file.ts';
 import { BUILD_FILE_NAMES, type BuildManifest, readManifest } from './build-manifest.ts';
 import { loadFootpaths } from './footpaths.ts';

@@ -1,7 +1,6 @@
 import type { Point } from '@ochava/contract';
-
-import type { StreetGraph } from '../routing/street/street-graph.ts';
-import { StreetRouter } from '../routing/street/street-router.ts';
+import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
+import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
 
 const MAX_STREET_DISTANCE_M = 300;
 /** An extract usually omits the outer ends of a few lines. */

@@ -1,20 +1,24 @@
 import { calculateDistanceMeters, type DirectionId, type Point } from '@ochava/contract';
-
-import { getItem } from '../../core/get-item.ts';
-import { memoizeLast } from '../../core/memoize-last.ts';
-import type { Service } from '../../routing/timetable-calendar.ts';
-import type { TripSource, VariantSource, VisitSource } from '../../routing/timetable-compiler.ts';
+import { getItem } from '@ochava/engine/common/get-item.ts';
+import { memoizeLast } from '@ochava/engine/common/memoize-last.ts';
+import { matchShape } from '@ochava/engine/timetable/match-shape.ts';
+import type { Service } from '@ochava/engine/timetable/timetable-calendar.ts';
+import type {
+  TripSource,
+  VariantSource,
+  VisitSource,
+} from '@ochava/engine/timetable/timetable-compiler.ts';
 import {
   CAN_ALIGHT,
   CAN_BOARD,
   type TimetableLine,
   type TimetableStop,
-} from '../../routing/timetable-data.ts';
+} from '@ochava/engine/timetable/timetable-data.ts';
+
 import type { FaultLog } from './fault-log.ts';
 import { formatRunId } from './gtfs-values.ts';
 import { IndexedSet } from './indexed-set.ts';
 import { hashRows } from './integer-list.ts';
-import { matchShape } from './match-shape.ts';
 import { formatName } from './name-case.ts';
 import { type PackedShape, unpackShape } from './read-shapes.ts';
 import { STOP_TIMES_FILE_NAME, type StopTimeTable } from './read-stop-times.ts';

@@ -1,6 +1,7 @@
-import { formatServiceDate } from '../../routing/timetable-calendar.ts';
-import { compileTimetable } from '../../routing/timetable-compiler.ts';
-import type { TimetableData } from '../../routing/timetable-data.ts';
+import { formatServiceDate } from '@ochava/engine/timetable/timetable-calendar.ts';
+import { compileTimetable } from '@ochava/engine/timetable/timetable-compiler.ts';
+import type { TimetableData } from '@ochava/engine/timetable/timetable-data.ts';
+
 import { CityInputError } from '../city-input-error.ts';
 import { buildVariants } from './build-variants.ts';
 import { FaultLog } from './fault-log.ts';

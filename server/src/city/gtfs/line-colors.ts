@@ -1,8 +1,7 @@
 import { crc32 } from 'node:zlib';
 
 import { calculateContrastRatio, type LineSummary } from '@ochava/contract';
-
-import { getItem } from '../../core/get-item.ts';
+import { getItem } from '@ochava/engine/common/get-item.ts';
 
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';

@@ -1,6 +1,6 @@
 import { WEEKDAYS } from '@ochava/contract';
+import { isServiceActive, type Service } from '@ochava/engine/timetable/timetable-calendar.ts';
 
-import { isServiceActive, type Service } from '../../routing/timetable-calendar.ts';
 import { CityInputError } from '../city-input-error.ts';
 import { type GtfsFeed, readTable } from './read-table.ts';
 

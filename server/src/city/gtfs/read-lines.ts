@@ -1,6 +1,6 @@
 import type { VehicleType } from '@ochava/contract';
+import type { TimetableLine } from '@ochava/engine/timetable/timetable-data.ts';
 
-import type { TimetableLine } from '../../routing/timetable-data.ts';
 import { chooseLineColors } from './line-colors.ts';
 import { formatName } from './name-case.ts';
 import { type GtfsFeed, readTable } from './read-table.ts';

@@ -1,10 +1,10 @@
 import type { Point } from '@ochava/contract';
+import { getItem } from '@ochava/engine/common/get-item.ts';
+import { simplifyShape } from '@ochava/engine/timetable/shape-geometry.ts';
+import { SHAPE_UNITS_PER_DEGREE } from '@ochava/engine/timetable/timetable-data.ts';
 
-import { getItem } from '../../core/get-item.ts';
-import { SHAPE_UNITS_PER_DEGREE } from '../../routing/timetable-data.ts';
 import { hashRows, IntegerList } from './integer-list.ts';
 import { type GtfsFeed, readTable } from './read-table.ts';
-import { simplifyShape } from './shape-geometry.ts';
 
 export const SHAPES_FILE_NAME = 'shapes.txt';
 

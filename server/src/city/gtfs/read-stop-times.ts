@@ -1,4 +1,9 @@
-import { CAN_ALIGHT, CAN_BOARD, type TimetableStop } from '../../routing/timetable-data.ts';
+import {
+  CAN_ALIGHT,
+  CAN_BOARD,
+  type TimetableStop,
+} from '@ochava/engine/timetable/timetable-data.ts';
+
 import { IndexedSet } from './indexed-set.ts';
 import { IntegerList } from './integer-list.ts';
 import type { GtfsStops } from './read-stops.ts';

@@ -1,6 +1,6 @@
 import type { Point } from '@ochava/contract';
+import type { TimetableStop } from '@ochava/engine/timetable/timetable-data.ts';
 
-import type { TimetableStop } from '../../routing/timetable-data.ts';
 import type { GtfsRow } from './gtfs-row.ts';
 import { formatName } from './name-case.ts';
 import { type Columns, type GtfsFeed, readTable } from './read-table.ts';

@@ -1,7 +1,7 @@
 import type { DirectionId } from '@ochava/contract';
+import { SECONDS_PER_DAY, type Service } from '@ochava/engine/timetable/timetable-calendar.ts';
+import type { TimetableLine } from '@ochava/engine/timetable/timetable-data.ts';
 
-import { SECONDS_PER_DAY, type Service } from '../../routing/timetable-calendar.ts';
-import type { TimetableLine } from '../../routing/timetable-data.ts';
 import { CityInputError } from '../city-input-error.ts';
 import { type GtfsFeed, readTable } from './read-table.ts';
 

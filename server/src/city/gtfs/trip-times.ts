@@ -1,7 +1,8 @@
-import { getItem } from '../../core/get-item.ts';
+import { getItem } from '@ochava/engine/common/get-item.ts';
+import { SECONDS_PER_DAY } from '@ochava/engine/timetable/timetable-calendar.ts';
+import type { TripSource } from '@ochava/engine/timetable/timetable-compiler.ts';
+
 import type { InputFault } from '../../core/input-fault.ts';
-import { SECONDS_PER_DAY } from '../../routing/timetable-calendar.ts';
-import type { TripSource } from '../../routing/timetable-compiler.ts';
 import type { FaultLog } from './fault-log.ts';
 import { formatGtfsTime } from './gtfs-values.ts';
 import { BLANK_TIME, STOP_TIMES_FILE_NAME, type StopTimeTable } from './read-stop-times.ts';

@@ -1,6 +1,6 @@
 import { type BikePath, calculateBearingDegrees, type Coordinate, toPoint } from '@ochava/contract';
+import { calculateTurnDegrees } from '@ochava/engine/streets/street-graph.ts';
 
-import { calculateTurnDegrees } from '../../routing/street/street-graph.ts';
 import type { ResolveStreetName, StreetWay } from './street-ways.ts';
 
 /** A sharper turn is the other carriageway of the same avenue, not its continuation. */

@@ -8,8 +8,8 @@ import {
   type Point,
   toPoint,
 } from '@ochava/contract';
+import { LineLocator } from '@ochava/engine/streets/line-locator.ts';
 
-import { LineLocator } from '../../routing/street/line-locator.ts';
 import type { OsmAddress } from './addresses.ts';
 import { calculateCenter } from './element-center.ts';
 import {

@@ -1,9 +1,9 @@
 import { basename } from 'node:path';
 
 import type { BikePath } from '@ochava/contract';
+import { buildStreetGraph } from '@ochava/engine/streets/build-street-graph.ts';
+import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 
-import { buildStreetGraph } from '../../routing/street/build-street-graph.ts';
-import type { StreetGraph } from '../../routing/street/street-graph.ts';
 import { CityInputError } from '../city-input-error.ts';
 import { isAddress, listAddresses } from './addresses.ts';
 import { buildBikePaths } from './bike-paths.ts';

@@ -1,5 +1,6 @@
-import type { StreetEdge } from '../../routing/street/build-street-graph.ts';
-import { FORBIDDEN } from '../../routing/street/street-graph.ts';
+import type { StreetEdge } from '@ochava/engine/streets/build-street-graph.ts';
+import { FORBIDDEN } from '@ochava/engine/streets/street-graph.ts';
+
 import type { ResolveStreetName, StreetWay } from './street-ways.ts';
 import { getWayPenalties } from './way-penalties.ts';
 

@@ -1,7 +1,7 @@
 import { type Coordinate, createPolyline, getPointAlong } from '@ochava/contract';
+import { getBearingAlong, LineLocator } from '@ochava/engine/streets/line-locator.ts';
+import { calculateTurnDegrees } from '@ochava/engine/streets/street-graph.ts';
 
-import { getBearingAlong, LineLocator } from '../../routing/street/line-locator.ts';
-import { calculateTurnDegrees } from '../../routing/street/street-graph.ts';
 import { type BikeFacilities, getBikeFacilities } from './bike-facilities.ts';
 import type { RoadSide } from './driving-side.ts';
 import type { OsmExtract, OsmTags, OsmWay } from './osm-elements.ts';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { FORBIDDEN } from '@ochava/engine/streets/street-graph.ts';
 import * as fc from 'fast-check';
 
-import { FORBIDDEN } from '../../routing/street/street-graph.ts';
 import { getBikeFacilities } from './bike-facilities.ts';
 import { getWayAccess, getWayDirections } from './way-access.ts';
 import { getWayPenalties } from './way-penalties.ts';

@@ -1,4 +1,5 @@
-import type { StreetProfile } from '../../routing/street/street-profiles.ts';
+import type { StreetProfile } from '@ochava/engine/streets/street-profiles.ts';
+
 import type { OsmTags } from './osm-elements.ts';
 
 /** `restricted` is legal for reaching a destination, but not as a through route. */

@@ -1,8 +1,8 @@
 import type { BikePathKind } from '@ochava/contract';
+import type { DirectedPenalties } from '@ochava/engine/streets/build-street-graph.ts';
+import { FORBIDDEN } from '@ochava/engine/streets/street-graph.ts';
+import type { StreetProfile } from '@ochava/engine/streets/street-profiles.ts';
 
-import type { DirectedPenalties } from '../../routing/street/build-street-graph.ts';
-import { FORBIDDEN } from '../../routing/street/street-graph.ts';
-import type { StreetProfile } from '../../routing/street/street-profiles.ts';
 import type { BikeFacilities } from './bike-facilities.ts';
 import type { OsmTags } from './osm-elements.ts';
 import { getWayAccess, getWayDirections, type WayDirections } from './way-access.ts';

@@ -4,13 +4,14 @@ import {
   editableAlertSchema,
   editableAlertsResponseSchema,
 } from '@ochava/contract';
+import { alertPreviewSchema, createAlertPreview } from '@ochava/engine/alerts/alert-preview.ts';
+import { prepareAlert } from '@ochava/engine/alerts/prepare-alert.ts';
 import type { FastifyRequest } from 'fastify';
 
 import { runAuditedWrite } from '../../core/audit-log.ts';
 import type { Queryable } from '../../core/database/database.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import { noContentResponse, uuidParamsSchema } from '../../core/route-schemas.ts';
-import { alertPreviewSchema, createAlertPreview } from './alert-preview.ts';
 import {
   deleteAlert,
   endAlert,
@@ -22,7 +23,6 @@ import {
 import type { AlertGeography } from './alert-record.ts';
 import { toEditableAlert } from './alert-views.ts';
 import { createExampleDrafts } from './example-drafts.ts';
-import { prepareAlert } from './prepare-alert.ts';
 
 export const ALERTS_TAG = 'Alerts';
 const tags = [ALERTS_TAG];

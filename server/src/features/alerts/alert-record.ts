@@ -1,9 +1,9 @@
+import type { TransitNetwork } from '@ochava/engine/alerts/transit-network.ts';
+import type { PlaceIndex } from '@ochava/engine/search/place-index.ts';
+import type { StreetRouter } from '@ochava/engine/streets/street-router.ts';
 import type { Selectable } from 'kysely';
 
 import type { Tables } from '../../core/database/tables.ts';
-import type { StreetRouter } from '../../routing/street/street-router.ts';
-import type { PlaceIndex } from '../places/place-index.ts';
-import type { TransitNetwork } from './transit-network.ts';
 
 export type AlertRecord = Selectable<Tables['alerts']>;
 export type AlertContent = Pick<AlertRecord, 'draft' | 'impact'>;

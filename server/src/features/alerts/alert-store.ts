@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { type Alert, findNextOccurrence } from '@ochava/contract';
+import { deriveImpact } from '@ochava/engine/alerts/derive-impact.ts';
+import { assignReplacementStops } from '@ochava/engine/alerts/replacement-stops.ts';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Queryable } from '../../core/database/database.ts';
@@ -8,8 +10,6 @@ import { HttpError } from '../../core/http-error.ts';
 import { listCurrentAlerts } from './alert-queries.ts';
 import type { AlertGeography, AlertImpact, AlertRecord } from './alert-record.ts';
 import { toRiderAlert } from './alert-views.ts';
-import { deriveImpact } from './derive-impact.ts';
-import { assignReplacementStops } from './replacement-stops.ts';
 
 interface AlertStoreOptions {
   readonly database: Queryable;

@@ -1,8 +1,8 @@
 import type { Alert, EditableAlert } from '@ochava/contract';
+import { expandRecurrence } from '@ochava/engine/alerts/recurrence.ts';
 import { max } from 'date-fns/max';
 
 import type { AlertRecord } from './alert-record.ts';
-import { expandRecurrence } from './recurrence.ts';
 
 export function toEditableAlert({ id, version, draft, impact }: AlertRecord): EditableAlert {
   return { id, version, ...draft, affectedSegments: impact.affectedSegments };

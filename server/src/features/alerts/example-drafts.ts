@@ -7,11 +7,11 @@ import {
   type Point,
   RADIANS_PER_DEGREE,
 } from '@ochava/contract';
+import { prepareAlert } from '@ochava/engine/alerts/prepare-alert.ts';
+import type { NetworkDirection } from '@ochava/engine/alerts/transit-network.ts';
 
 import { HttpError } from '../../core/http-error.ts';
 import type { AlertGeography } from './alert-record.ts';
-import { prepareAlert } from './prepare-alert.ts';
-import type { NetworkDirection } from './transit-network.ts';
 
 const BLOCK_LENGTH_M = 120;
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import bindings from 'gtfs-realtime-bindings';
 
-import { ALERT_GEOGRAPHY } from '../../../test/alert-city.ts';
+import { ALERT_GEOGRAPHY } from '../../../../engine/test/alert-city.ts';
 import { convertFeedAlerts } from './feed-alerts.ts';
 
 function convertAlert(fields: object) {

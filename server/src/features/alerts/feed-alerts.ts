@@ -7,11 +7,11 @@ import {
   type Language,
   languageSchema,
 } from '@ochava/contract';
+import { deriveClosedStopSegments } from '@ochava/engine/alerts/stop-segments.ts';
+import type { TransitNetwork } from '@ochava/engine/alerts/transit-network.ts';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
 import { getOptionalNumber } from '../realtime/decode-feed-message.ts';
-import { deriveClosedStopSegments } from './stop-segments.ts';
-import type { TransitNetwork } from './transit-network.ts';
 
 const { Effect } = bindings.transit_realtime.Alert;
 

@@ -4,7 +4,7 @@ import { after, afterEach, describe, test } from 'node:test';
 import type { Alert } from '@ochava/contract';
 import bindings from 'gtfs-realtime-bindings';
 
-import { ALERT_CITY } from '../../../test/alert-city.ts';
+import { ALERT_CITY } from '../../../../engine/test/alert-city.ts';
 import { startFeedServer } from '../../../test/feed-server.ts';
 import { createAuthorizationHeaders, createTestDatabase } from '../../../test/test-database.ts';
 import { createTestHttpServer } from '../../../test/test-http-server.ts';

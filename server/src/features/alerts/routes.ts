@@ -5,6 +5,10 @@ import {
   type Line,
   type Stop,
 } from '@ochava/contract';
+import { TransitNetwork } from '@ochava/engine/alerts/transit-network.ts';
+import type { PlaceIndex } from '@ochava/engine/search/place-index.ts';
+import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
+import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
 
 import type { Queryable } from '../../core/database/database.ts';
 import type { FeedHeaders } from '../../core/feed-download.ts';
@@ -12,14 +16,10 @@ import { type FeedPoller, startFeedPoller } from '../../core/feed-poller.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import { startPeriodicTask } from '../../core/periodic-task.ts';
 import { registerReferenceRoute } from '../../core/reference-route.ts';
-import type { StreetGraph } from '../../routing/street/street-graph.ts';
-import { StreetRouter } from '../../routing/street/street-router.ts';
-import type { PlaceIndex } from '../places/place-index.ts';
 import { decodeFeedMessage } from '../realtime/decode-feed-message.ts';
 import { ALERTS_TAG, registerAlertAdminRoutes } from './admin-routes.ts';
 import { AlertStore } from './alert-store.ts';
 import { convertFeedAlerts } from './feed-alerts.ts';
-import { TransitNetwork } from './transit-network.ts';
 
 /** How soon a replica learns of a change that another one has written. */
 const DATABASE_POLL_INTERVAL_MS = 2000;

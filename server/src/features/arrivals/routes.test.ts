@@ -3,6 +3,7 @@ import { afterEach, beforeEach, describe, mock, test } from 'node:test';
 
 import { type Alert, createWholeDirectionSegment } from '@ochava/contract';
 
+import { buildTimetable } from '../../../../engine/test/build-timetable.ts';
 import {
   createArrivalsClient,
   createDelay,
@@ -10,7 +11,6 @@ import {
   FRIDAY_08_00_MS,
   listTimes,
 } from '../../../test/arrivals-client.ts';
-import { buildTimetable } from '../../../test/build-timetable.ts';
 import { importTestFeed } from '../../../test/gtfs-files.ts';
 
 describe('arrival routes', () => {

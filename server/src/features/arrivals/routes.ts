@@ -6,15 +6,15 @@ import {
   tripQuerySchema,
   tripResponseSchema,
 } from '@ochava/contract';
+import { memoizeLast } from '@ochava/engine/common/memoize-last.ts';
+import { findArrivals, indexCallGroups } from '@ochava/engine/timetable/arrival-search.ts';
+import type { ServiceState } from '@ochava/engine/timetable/stop-visits.ts';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import type { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
+import { findTripProgress } from '@ochava/engine/timetable/trip-progress.ts';
 
 import { HttpError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
-import { memoizeLast } from '../../core/memoize-last.ts';
-import type { Timetable } from '../../routing/timetable.ts';
-import type { RealtimeSnapshot } from '../../routing/timetable-realtime.ts';
-import { findArrivals, indexCallGroups } from './arrival-search.ts';
-import type { ServiceState } from './stop-visits.ts';
-import { findTripProgress } from './trip-progress.ts';
 
 interface ArrivalDependencies {
   readonly timetable: Timetable;

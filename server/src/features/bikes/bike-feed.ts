@@ -1,6 +1,6 @@
 import type { City } from '@ochava/contract';
+import { getCountryLanguage } from '@ochava/engine/common/country-language.ts';
 
-import { getCountryLanguage } from '../../city/country-language.ts';
 import { type FeedPoller, startFeedPoller } from '../../core/feed-poller.ts';
 import { createGbfsLoader, type GbfsSnapshot } from './gbfs-client.ts';
 

@@ -1,4 +1,5 @@
 import { serviceDateSchema } from '@ochava/contract';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
@@ -6,7 +7,6 @@ import { getTimetableWarning } from '../../city/timetable-expiry.ts';
 import type { Queryable } from '../../core/database/database.ts';
 import { type FeedPoller, feedStatusSchema } from '../../core/feed-poller.ts';
 import type { HttpServer } from '../../core/http-server.ts';
-import type { Timetable } from '../../routing/timetable.ts';
 
 const DATABASE_CHECK_TIMEOUT_MS = 2000;
 

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import type { Line, Vehicle } from '@ochava/contract';
+import { listLines } from '@ochava/engine/timetable/line-catalog.ts';
 
-import { buildTimetable } from '../../../test/build-timetable.ts';
+import { buildTimetable } from '../../../../engine/test/build-timetable.ts';
 import { type FeedEntity, resolveTestMessage } from '../../../test/realtime-messages.ts';
 import { createTestHttpServer } from '../../../test/test-http-server.ts';
-import { listLines } from './line-catalog.ts';
 import { registerLineRoutes } from './routes.ts';
 
 const timetable = buildTimetable({

@@ -5,12 +5,12 @@ import {
   type Vehicle,
   vehiclesResponseSchema,
 } from '@ochava/contract';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import { isFresh, type RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
 
 import { HttpError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import { registerReferenceRoute } from '../../core/reference-route.ts';
-import type { Timetable } from '../../routing/timetable.ts';
-import { isFresh, type RealtimeSnapshot } from '../../routing/timetable-realtime.ts';
 import { toVehiclePosition } from '../realtime/vehicle-positions.ts';
 
 interface LineDependencies {

@@ -4,9 +4,9 @@ import {
   pointQuerySchema,
   reversePlaceResponseSchema,
 } from '@ochava/contract';
+import type { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 
 import type { HttpServer } from '../../core/http-server.ts';
-import type { PlaceIndex } from './place-index.ts';
 
 export function registerPlaceRoutes(
   server: HttpServer,

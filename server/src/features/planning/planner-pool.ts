@@ -1,7 +1,7 @@
+import type { PlannerData } from '@ochava/engine/planning/trip-planner.ts';
 import { Piscina } from 'piscina';
 
 import type { PlanTask, PlanTaskResult } from './planner-worker.ts';
-import type { PlannerData } from './trip-planner.ts';
 
 /** About 3 s of work in a large city, well inside the app's 10 s timeout. */
 const QUEUE_SIZE_PER_WORKER = 32;

@@ -1,11 +1,11 @@
 import { workerData } from 'node:worker_threads';
 
 import { type PlanErrorCode, planResponseSchema } from '@ochava/contract';
+import type { ParsedPlanRequest } from '@ochava/engine/planning/plan-trip.ts';
+import { createTripPlanner, type LiveData } from '@ochava/engine/planning/trip-planner.ts';
 import { z } from 'zod';
 
-import type { ParsedPlanRequest } from './plan-trip.ts';
 import { createValueDecoder, type SharedValue } from './shared-value.ts';
-import { createTripPlanner, type LiveData } from './trip-planner.ts';
 
 export interface PlanTask {
   readonly request: ParsedPlanRequest;

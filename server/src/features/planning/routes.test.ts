@@ -4,11 +4,16 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { buildDisruption, toInstant } from '../../../test/build-disruption.ts';
-import { buildPlannerData, createPoint, formatItineraries } from '../../../test/plan-test-trip.ts';
+import { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
+
+import { buildDisruption, toInstant } from '../../../../engine/test/build-disruption.ts';
+import {
+  buildPlannerData,
+  createPoint,
+  formatItineraries,
+} from '../../../../engine/test/plan-test-trip.ts';
 import { createTestHttpServer } from '../../../test/test-http-server.ts';
 import { readArrayFile, writeArrayFile } from '../../city/array-file.ts';
-import { RealtimeSnapshot } from '../../routing/timetable-realtime.ts';
 import { createPlannerPool } from './planner-pool.ts';
 import { registerPlanningRoutes } from './routes.ts';
 

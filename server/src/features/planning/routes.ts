@@ -6,11 +6,11 @@ import {
   planRequestSchema,
   planResponseSchema,
 } from '@ochava/contract';
+import type { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
 import type { FastifyReply } from 'fastify';
 
 import { HttpError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
-import type { RealtimeSnapshot } from '../../routing/timetable-realtime.ts';
 import type { PlannerPool } from './planner-pool.ts';
 import { createValueEncoder } from './shared-value.ts';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deserialize, serialize } from 'node:v8';
 
-import { memoizeLast } from '../../core/memoize-last.ts';
+import { memoizeLast } from '@ochava/engine/common/memoize-last.ts';
 
 /** A serialized value in shared memory: sending it to a worker thread copies only `id`. */
 export interface SharedValue {

@@ -1,7 +1,6 @@
+import { getItem } from '@ochava/engine/common/get-item.ts';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 import protobuf from 'protobufjs';
-
-import { getItem } from '../../core/get-item.ts';
 
 const { FeedEntity, FeedHeader, FeedMessage } = bindings.transit_realtime;
 

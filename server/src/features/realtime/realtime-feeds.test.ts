@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { buildTimetable } from '../../../test/build-timetable.ts';
+import { buildTimetable } from '../../../../engine/test/build-timetable.ts';
 import { startFeedServer } from '../../../test/feed-server.ts';
 import { encodeTestMessage } from '../../../test/realtime-messages.ts';
 import { startRealtimeFeeds } from './realtime-feeds.ts';

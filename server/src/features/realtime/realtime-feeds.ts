@@ -1,12 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { REALTIME_MAX_AGE_MS } from '@ochava/contract';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 
 import type { FeedHeaders } from '../../core/feed-download.ts';
 import { type FeedPoller, startFeedPoller } from '../../core/feed-poller.ts';
-import type { Timetable } from '../../routing/timetable.ts';
-import { RealtimeSnapshot } from '../../routing/timetable-realtime.ts';
 import { decodeFeedBatches, getTimestampMs } from './decode-feed-message.ts';
 import { TripMatcher } from './trip-matcher.ts';
 import { resolveTripUpdates } from './trip-updates.ts';

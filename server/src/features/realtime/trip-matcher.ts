@@ -1,12 +1,12 @@
-import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
-
-import { parseGtfsDate, parseGtfsTime, parseRunId } from '../../city/gtfs/gtfs-values.ts';
-import type { Timetable } from '../../routing/timetable.ts';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import {
   MILLISECONDS_PER_DAY,
   SECONDS_PER_DAY,
   type ServiceDay,
-} from '../../routing/timetable-calendar.ts';
+} from '@ochava/engine/timetable/timetable-calendar.ts';
+import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+
+import { parseGtfsDate, parseGtfsTime, parseRunId } from '../../city/gtfs/gtfs-values.ts';
 
 type TripDescriptor = transit_realtime.ITripDescriptor;
 

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import { formatServiceDate } from '@ochava/engine/timetable/timetable-calendar.ts';
 import * as fc from 'fast-check';
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 
-import { buildTimetable } from '../../../test/build-timetable.ts';
+import { buildTimetable } from '../../../../engine/test/build-timetable.ts';
 import { importTestFeed } from '../../../test/gtfs-files.ts';
 import { resolveTestMessage } from '../../../test/realtime-messages.ts';
-import type { Timetable } from '../../routing/timetable.ts';
-import { formatServiceDate } from '../../routing/timetable-calendar.ts';
 
 const NOW_MS = Date.parse('2026-06-05T08:00Z');
 const ADDED = 1;

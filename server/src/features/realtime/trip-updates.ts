@@ -1,9 +1,9 @@
 import { REALTIME_MAX_AGE_MS } from '@ochava/contract';
+import { getItem } from '@ochava/engine/common/get-item.ts';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import type { TripUpdate } from '@ochava/engine/timetable/timetable-realtime.ts';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
-import { getItem } from '../../core/get-item.ts';
-import type { Timetable } from '../../routing/timetable.ts';
-import type { TripUpdate } from '../../routing/timetable-realtime.ts';
 import { getOptionalNumber, getTimestampMs } from './decode-feed-message.ts';
 import type { MatchedTrip, TripMatcher } from './trip-matcher.ts';
 import { getVehicleId } from './vehicle-positions.ts';

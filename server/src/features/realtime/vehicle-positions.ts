@@ -1,9 +1,9 @@
 import { pointSchema, type VehiclePosition } from '@ochava/contract';
+import { formatInstant } from '@ochava/engine/timetable/format-instant.ts';
+import type { VehicleObservation } from '@ochava/engine/timetable/timetable-realtime.ts';
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 
-import type { VehicleObservation } from '../../routing/timetable-realtime.ts';
 import { getOptionalNumber, getTimestampMs } from './decode-feed-message.ts';
-import { formatInstant } from './format-instant.ts';
 import type { TripMatcher } from './trip-matcher.ts';
 
 /** Removes the noise that a 32-bit float gains as a JavaScript number. */

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import type { NearbyStop } from '@ochava/contract';
+import { listLines } from '@ochava/engine/timetable/line-catalog.ts';
+import { listStops } from '@ochava/engine/timetable/stop-catalog.ts';
 
-import { buildTimetable } from '../../../test/build-timetable.ts';
+import { buildTimetable } from '../../../../engine/test/build-timetable.ts';
 import { createTestHttpServer } from '../../../test/test-http-server.ts';
-import { listLines } from '../lines/line-catalog.ts';
 import { registerStopRoutes } from './routes.ts';
-import { listStops } from './stop-catalog.ts';
 
 const timetable = buildTimetable({ L10: 'A 08:00, B 08:10, C 08:20', L9: 'A 08:00, C 08:10' });
 const server = await createTestHttpServer();

@@ -1,0 +1,145 @@
+import {
+  calculateBearingDegrees,
+  calculateDistanceMeters,
+  getPointAlong,
+  METERS_PER_LATITUDE_DEGREE,
+  type Point,
+  type Polyline,
+  type PolylineRange,
+  RADIANS_PER_DEGREE,
+  toPoint,
+} from '@ochava/contract';
+
+import { calculateTurnDegrees } from '../streets/street-graph.ts';
+import type { StreetLocation } from '../streets/street-location.ts';
+import type { StreetRouter } from '../streets/street-router.ts';
+import { JUNCTION_SEARCH_DISTANCE_M } from './detour-shape.ts';
+
+export const MAX_WAYPOINT_STREET_OFFSET_M = 60;
+const PATH_SAMPLE_INTERVAL_M = 40;
+/** A waypoint counts as passed within this distance, on any carriageway or arm of its junction. */
+const WAYPOINT_RADIUS_M = 20;
+const MIN_U_TURN_DEGREES = 175;
+const MIN_POINT_SPACING_M = 2;
+/** A leg's `distanceM` is rounded, and its lower bounds are not. */
+const ROUNDING_MARGIN_M = 1;
+
+interface DetourQuery {
+  readonly path: Polyline;
+  readonly bypassedRange: PolylineRange;
+  readonly waypoints: readonly Point[];
+}
+
+interface PartialRoute {
+  readonly end: StreetLocation;
+  readonly distanceM: number;
+  readonly points: readonly Point[];
+}
+
+interface RoutePair {
+  readonly route: PartialRoute;
+  readonly end: StreetLocation;
+  /** `route`, continued to `end` in a straight line. */
+  readonly minDistanceM: number;
+  /** `route`, continued to `end` along streets; unset if the pair was pruned. */
+  extension?: PartialRoute;
+}
+
+function samplePath(path: Polyline, { fromM, toM }: PolylineRange): Point[] {
+  const sampleCount = Math.floor((toM - fromM) / PATH_SAMPLE_INTERVAL_M) + 1;
+  return Array.from({ length: sampleCount }, (_, index) =>
+    getPointAlong(path, fromM + index * PATH_SAMPLE_INTERVAL_M),
+  );
+}
+
+function sampleAround({ lat, lon }: Point): Point[] {
+  const latitudeOffset = WAYPOINT_RADIUS_M / METERS_PER_LATITUDE_DEGREE;
+  const longitudeOffset = latitudeOffset / Math.cos(lat * RADIANS_PER_DEGREE);
+  return [
+    { lat, lon },
+    { lat: lat + latitudeOffset, lon },
+    { lat: lat - latitudeOffset, lon },
+    { lat, lon: lon + longitudeOffset },
+    { lat, lon: lon - longitudeOffset },
+  ];
+}
+
+/** The shortest way to continue one of `routes` to one of `ends`; the earliest pair wins a tie. */
+function findShortestExtension(
+  router: StreetRouter,
+  routes: readonly PartialRoute[],
+  ends: readonly StreetLocation[],
+): PartialRoute | undefined {
+  const pairs = ends.flatMap((end) =>
+    routes.map((route): RoutePair => {
+      const straightM = calculateDistanceMeters(route.end.streetPoint, end.streetPoint);
+      return { route, end, minDistanceM: route.distanceM + straightM };
+    }),
+  );
+
+  // Branch and bound: a pair is routed only if it can be as short as the best one so far.
+  let limitM = Infinity;
+  for (const pair of pairs.toSorted((left, right) => left.minDistanceM - right.minDistanceM)) {
+    const { route, end, minDistanceM } = pair;
+    if (minDistanceM > limitM) break;
+
+    const endpoints = { from: route.end, to: end };
+    const leg =
+      router.hasPathWithin(endpoints, limitM - route.distanceM) && router.findRoute(endpoints);
+    if (!leg) continue;
+    const points = [...route.points, ...leg.geometry.map(toPoint)];
+    pair.extension = { end, distanceM: route.distanceM + leg.distanceM, points };
+    limitM = Math.min(limitM, pair.extension.distanceM + ROUNDING_MARGIN_M);
+  }
+  return pairs
+    .flatMap(({ extension }) => extension ?? [])
+    .sort((left, right) => left.distanceM - right.distanceM)
+    .at(0);
+}
+
+function isUTurn([before, at]: readonly Point[], after: Point): boolean {
+  if (!before || !at || calculateDistanceMeters(at, after) < MIN_POINT_SPACING_M) return false;
+  const turnDegrees = calculateTurnDegrees(
+    calculateBearingDegrees(before, at),
+    calculateBearingDegrees(at, after),
+  );
+  return Math.abs(turnDegrees) >= MIN_U_TURN_DEGREES;
+}
+
+/** Removes each drive to a waypoint that lies past its corner and straight back. */
+function removeUTurns(points: readonly Point[]): Point[] {
+  const kept: Point[] = [];
+  for (const point of points) {
+    if (isUTurn(kept.slice(-2), point)) kept.pop();
+    const last = kept.at(-1);
+    if (!last || calculateDistanceMeters(last, point) >= MIN_POINT_SPACING_M) kept.push(point);
+  }
+  return kept;
+}
+
+/**
+ * The shortest legal drive from anywhere on the path before the waypoints, through each of them,
+ * to anywhere on the path after them.
+ */
+export function routeDetour(
+  router: StreetRouter,
+  query: DetourQuery,
+): readonly Point[] | undefined {
+  const { path, waypoints } = query;
+  const { fromM, toM } = query.bypassedRange;
+  const inwardM = Math.min(JUNCTION_SEARCH_DISTANCE_M, (toM - fromM) / 2);
+  const [exits = [], entries = [], ...waypointLocations] = [
+    samplePath(path, { fromM: fromM - JUNCTION_SEARCH_DISTANCE_M, toM: fromM + inwardM }),
+    samplePath(path, { fromM: toM - inwardM, toM: toM + JUNCTION_SEARCH_DISTANCE_M }),
+    ...waypoints.map(sampleAround),
+  ].map((points) =>
+    points.flatMap((point) => router.snapPoint(point, 'bus', MAX_WAYPOINT_STREET_OFFSET_M) ?? []),
+  );
+
+  let routes = exits.map((end): PartialRoute => ({ end, distanceM: 0, points: [] }));
+  for (const locations of waypointLocations) {
+    routes = locations.flatMap((end) => findShortestExtension(router, routes, [end]) ?? []);
+  }
+  const shortestRoute = findShortestExtension(router, routes, entries);
+  return shortestRoute && removeUTurns(shortestRoute.points);
+}

@@ -1,0 +1,205 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import {
+  type AffectedSegment,
+  type AlertDraft,
+  alertDraftSchema,
+  METERS_PER_LATITUDE_DEGREE,
+} from '@ochava/contract';
+
+import { createTestElement } from '../../../server/test/osm-fixtures.ts';
+import { ALERT_GEOGRAPHY } from '../../test/alert-city.ts';
+import { prepareAlert } from './prepare-alert.ts';
+
+const parsePath = (positions: string) => [...createTestElement(positions, {}).coordinates];
+
+function deriveSegments(fields: Partial<AlertDraft>) {
+  const draft = alertDraftSchema.parse({
+    kind: 'detour',
+    title: 'Roadworks',
+    lineIds: ['120'],
+    ...fields,
+  });
+  return prepareAlert(draft, ALERT_GEOGRAPHY).impact.affectedSegments;
+}
+
+function formatShape({ shape }: AffectedSegment) {
+  const toMeters = (degrees: number) => Math.round(degrees * METERS_PER_LATITUDE_DEGREE);
+  return shape?.map(([lat, lon]) => `${toMeters(lon)},${toMeters(lat)}`).join(' ');
+}
+
+function formatStops({ lineId, directionId, stopIds }: AffectedSegment) {
+  return [lineId, directionId, ...stopIds].join(' ');
+}
+
+const HILL_DETOUR = { directionId: 0 as const, waypoints: ['Hill & Elm', 'Hill & Fir'] };
+
+describe('the scope of an alert', () => {
+  test('a line covers both directions', () => {
+    assert.deepEqual(deriveSegments({ kind: 'cut' }).map(formatStops), [
+      'route-120 0',
+      'route-120 1',
+    ]);
+  });
+
+  test('directionId limits it to one direction', () => {
+    assert.deepEqual(deriveSegments({ kind: 'cut', directionId: 1 }).map(formatStops), [
+      'route-120 1',
+    ]);
+  });
+
+  test('a segment also covers the stops across the street', () => {
+    const segments = deriveSegments({ kind: 'cut', fromStopId: 'E250', toStopId: 'E650' });
+
+    assert.deepEqual(segments.map(formatStops), [
+      'route-120 0 E250 E450 E650',
+      'route-120 1 W650 W450 W250',
+    ]);
+  });
+
+  test('a segment without toStopId runs to the end of the line', () => {
+    assert.deepEqual(deriveSegments({ kind: 'cut', fromStopId: 'E650' }).map(formatStops), [
+      'route-120 0 E650 E850',
+    ]);
+  });
+
+  test('a cut closes no stop by itself', () => {
+    const segments = deriveSegments({ kind: 'cut', fromStopId: 'E250', toStopId: 'E650' });
+
+    assert.deepEqual(
+      segments.flatMap(({ closedStopIds }) => closedStopIds),
+      [],
+    );
+  });
+
+  test('a stop, given by its number, closes for every line that serves it', () => {
+    const segments = deriveSegments({ kind: 'cut', lineIds: [], closedStopIds: ['1450'] });
+
+    assert.deepEqual(segments.map(formatStops), ['route-120 0 E450', 'route-L 0 E450']);
+  });
+
+  test('a detour with neither shape nor waypoints keeps the usual path', () => {
+    assert.deepEqual(
+      deriveSegments({}).map(({ shape }) => shape),
+      [null, null],
+    );
+  });
+});
+
+describe('a detour through waypoints', () => {
+  test('runs over streets from where it leaves the line to where it rejoins it', () => {
+    assert.deepEqual(deriveSegments(HILL_DETOUR).map(formatShape), ['400,0 400,100 500,100 500,0']);
+  });
+
+  test('closes the stops of the replaced segment', () => {
+    const expected = [{ fromStopId: 'E250', toStopId: 'E650', closedStopIds: ['E450'] }];
+
+    assert.partialDeepStrictEqual(deriveSegments(HILL_DETOUR), expected);
+  });
+
+  test('does not drive against a one-way street', () => {
+    const segments = deriveSegments({ directionId: 0, waypoints: ['Mill & Elm', 'Canal & Fir'] });
+
+    assert.deepEqual(segments.map(formatShape), ['400,0 400,-200 500,-200 500,0']);
+  });
+
+  test('makes no U-turn for a coordinate beyond the corner', () => {
+    const segments = deriveSegments({ directionId: 0, waypoints: parsePath('370,100 500,100') });
+
+    assert.deepEqual(segments.map(formatShape), ['400,0 400,100 500,100 500,0']);
+  });
+
+  test('is reversed for the other direction of the same street', () => {
+    const segments = deriveSegments({ ...HILL_DETOUR, directionId: null });
+
+    assert.deepEqual(segments.map(formatShape), [
+      '400,0 400,100 500,100 500,0',
+      '500,0 500,100 400,100 400,0',
+    ]);
+  });
+
+  test('on a loop affects only the pass in the order of its waypoints', () => {
+    const segments = deriveSegments({ lineIds: ['L'], waypoints: ['Hill & Fir', 'Hill & Elm'] });
+
+    assert.deepEqual(segments.map(formatStops), ['route-L 0 W650 W450 W250']);
+  });
+});
+
+test('a drawn shape is trimmed to the part that leaves the line', () => {
+  const detourShape = parsePath('100,0 400,8 400,100 500,100 500,8 800,0');
+
+  assert.deepEqual(deriveSegments({ directionId: 0, detourShape }).map(formatShape), [
+    '400,0 400,100 500,100 500,0',
+  ]);
+});
+
+describe('the replacement of a closed stop', () => {
+  test('is the nearest open stop in the same direction', () => {
+    const [segment] = deriveSegments({ directionId: 0, waypoints: ['Hill & Cedar', 'Hill & Fir'] });
+
+    assert.deepEqual(
+      segment.replacementStops.map(({ closedStopId, stopId }) => `${closedStopId} ${stopId}`),
+      ['E250 E50', 'E450 E650'],
+    );
+  });
+
+  test('is the temporary stop, if the editor sets one', () => {
+    const [segment] = deriveSegments({ ...HILL_DETOUR, temporaryStops: ['Hill & Elm'] });
+
+    assert.partialDeepStrictEqual(segment.replacementStops, [
+      { closedStopId: 'E450', name: 'Hill & Elm', code: null },
+    ]);
+  });
+});
+
+describe('a 400 names the field', () => {
+  const cases: [description: string, fields: Partial<AlertDraft>, expectedField: string][] = [
+    ['an unknown line', { lineIds: ['120', '999'] }, 'lineIds.1'],
+    ['no line and no stop', { lineIds: [] }, 'lineIds'],
+    [
+      'an end before the start',
+      { start: '2030-01-02T00:00:00Z', end: '2030-01-01T00:00:00Z' },
+      'end',
+    ],
+    [
+      'a reversed period',
+      { activePeriods: [{ start: '2030-01-02T00:00:00Z', end: '2030-01-01T00:00:00Z' }] },
+      'activePeriods.0.end',
+    ],
+    [
+      'a shape that never meets the line',
+      { detourShape: parsePath('400,300 500,300') },
+      'detourShape',
+    ],
+    [
+      'a shape that does not come back',
+      { detourShape: parsePath('400,0 400,100 500,100') },
+      'detourShape',
+    ],
+    ['waypoints on the line itself', { waypoints: ['Main & Elm', 'Main & Fir'] }, 'waypoints'],
+    ['waypoints on a cut', { ...HILL_DETOUR, kind: 'cut' }, 'waypoints'],
+    ['an unknown intersection', { waypoints: ['Hill & Elm', 'Hill & Zebra'] }, 'waypoints.1'],
+    ['a waypoint far from any street', { waypoints: [[45, 45]] }, 'waypoints.0'],
+    ['an unknown stop', { closedStopIds: ['9999'] }, 'closedStopIds.0'],
+    [
+      'a closed stop of the other direction',
+      { directionId: 1, closedStopIds: ['E450'] },
+      'closedStopIds',
+    ],
+    ['a direction that the line lacks', { lineIds: ['L'], directionId: 1 }, 'directionId'],
+    [
+      'a temporary stop off the detour',
+      { ...HILL_DETOUR, temporaryStops: ['Canal & Ash'] },
+      'temporaryStops.0',
+    ],
+  ];
+  for (const [description, fields, expectedField] of cases) {
+    test(`for ${description}`, () => {
+      assert.throws(() => deriveSegments(fields), {
+        statusCode: 400,
+        message: new RegExp(`^${expectedField}: `),
+      });
+    });
+  }
+});

@@ -1,0 +1,78 @@
+import {
+  createPolyline,
+  type Line,
+  type LineDirection,
+  normalizeSearchText,
+  type Polyline,
+  type Stop,
+  toPoint,
+} from '@ochava/contract';
+
+import { matchShape } from '../timetable/match-shape.ts';
+
+/** One direction of a line with its stops in travel order. */
+export interface NetworkDirection extends LineDirection {
+  readonly lineId: string;
+  readonly stops: readonly Stop[];
+}
+
+export interface MeasuredPath {
+  readonly path: Polyline;
+  readonly stops: readonly (Stop & { readonly alongM: number })[];
+}
+
+/** The lines and stops that alerts refer to. */
+export class TransitNetwork {
+  readonly lines: readonly Line[];
+  readonly #stops: readonly Stop[];
+  readonly #linesById: ReadonlyMap<string, Line>;
+  readonly #stopsById: ReadonlyMap<string, Stop>;
+
+  constructor({ lines, stops }: { lines: readonly Line[]; stops: readonly Stop[] }) {
+    this.lines = lines;
+    this.#stops = stops;
+    this.#linesById = new Map(lines.map((line) => [line.id, line]));
+    this.#stopsById = new Map(stops.map((stop) => [stop.id, stop]));
+  }
+
+  getLine(lineId: string): Line | undefined {
+    return this.#linesById.get(lineId);
+  }
+
+  getStop(stopId: string): Stop | undefined {
+    return this.#stopsById.get(stopId);
+  }
+
+  /** The line with this id, else the lines with this short name. */
+  findLines(reference: string): Line[] {
+    const line = this.getLine(reference);
+    if (line) return [line];
+    const name = normalizeSearchText(reference);
+    return this.lines.filter(({ shortName }) => normalizeSearchText(shortName) === name);
+  }
+
+  /** The stop with this id, else the stops with this code. */
+  findStops(reference: string): Stop[] {
+    const stop = this.getStop(reference);
+    return stop ? [stop] : this.#stops.filter(({ code }) => code === reference);
+  }
+
+  /** @param directionId - Null selects both directions. */
+  listDirections(lineId: string, directionId: number | null): NetworkDirection[] {
+    return (this.getLine(lineId)?.directions ?? [])
+      .filter((direction) => directionId === null || direction.directionId === directionId)
+      .map((direction) => ({
+        ...direction,
+        lineId,
+        stops: direction.stopIds.flatMap((stopId) => this.getStop(stopId) ?? []),
+      }));
+  }
+}
+
+export function measurePath({ stops, shape }: NetworkDirection): MeasuredPath {
+  const match = matchShape(stops, shape.map(toPoint));
+  return {
+    path: createPolyline(match.shape),
+    stops: stops.map((stop, index) => ({ ...stop, alongM: match.stopDistancesM[index] ?? 0 })),
+  };
+}

@@ -1,0 +1,190 @@
+import {
+  type BikeStation,
+  calculateDistanceMeters,
+  canRentBike,
+  canReturnBike,
+  STREET_DETOUR_FACTOR,
+} from '@ochava/contract';
+
+import { getItem } from '../common/get-item.ts';
+import { PROFILE_SETTINGS } from '../streets/street-profiles.ts';
+import type { StreetRoute } from '../streets/street-route.ts';
+import type { StreetRouter } from '../streets/street-router.ts';
+import { type StreetStage, sumWeightedDurationsS, type Waypoint } from './candidate.ts';
+import type { PlanContext } from './plan-context.ts';
+import {
+  type Access,
+  createAccess,
+  createWalkStages,
+  reverseAccesses,
+  reverseStages,
+  type StopAccesses,
+  toStopWaypoint,
+} from './stop-access.ts';
+
+const UNLOCK_DURATION_S = 60;
+const RETURN_DURATION_S = 30;
+/** The cost of relying on a station's last bike or dock, which another rider may take first. */
+const LAST_UNIT_PENALTY_S = 420;
+const MAX_RIDE_DURATION_S = 3600;
+const MIN_FEEDER_RIDE_M = 600;
+/** How many stations at each end of the trip are compared. */
+const STATION_OPTION_COUNT = 3;
+
+type StationRole = 'pickup' | 'dropOff';
+
+/** A usable station near one end of the trip. */
+interface StationOption {
+  readonly stationIndex: number;
+  readonly waypoint: Waypoint;
+  /** From that end of the trip to the station. */
+  readonly walkStages: readonly StreetStage[];
+  readonly costS: number;
+}
+
+export interface BikeOptions {
+  /** Walk, bike and walk; undefined if an end of the trip has no usable station. */
+  readonly directStages: readonly StreetStage[] | undefined;
+  /** From the origin to stops, by bike. */
+  readonly sources: StopAccesses;
+  /** From stops to the destination, by bike. */
+  readonly targets: StopAccesses;
+}
+
+function toStationWaypoint({ id, name, lat, lon }: BikeStation): Waypoint {
+  return { stationId: id, name, lat, lon };
+}
+
+/** Infinity if the station cannot serve in `role`. */
+function calculateStationPenaltyS(station: BikeStation, role: StationRole): number {
+  const isUsable = role === 'pickup' ? canRentBike(station) : canReturnBike(station);
+  if (!isUsable) return Infinity;
+  const availableCount = role === 'pickup' ? station.bikes : station.docks;
+  return availableCount === 1 ? LAST_UNIT_PENALTY_S : 0;
+}
+
+function createBikeStage(from: Waypoint, to: Waypoint, rideS: number): StreetStage {
+  return { mode: 'bike', from, to, durationS: UNLOCK_DURATION_S + rideS + RETURN_DURATION_S };
+}
+
+export function findBikeRoute(
+  router: StreetRouter,
+  fromPoint: Waypoint,
+  toPoint: Waypoint,
+): StreetRoute | null {
+  const from = router.snapPoint(fromPoint, 'bike');
+  const to = router.snapPoint(toPoint, 'bike');
+  return from && to && router.findRoute({ from, to });
+}
+
+function findStationOptions(
+  { stationRouter, stations }: PlanContext,
+  endpoint: Waypoint,
+  role: StationRole,
+): StationOption[] {
+  return stationRouter
+    .findWalks(endpoint)
+    .map(({ targetIndex, durationS }) => {
+      const station = getItem(stations, targetIndex);
+      const waypoint = toStationWaypoint(station);
+      const walkStages = createWalkStages(endpoint, waypoint, durationS);
+      const costS = sumWeightedDurationsS(walkStages) + calculateStationPenaltyS(station, role);
+      return { stationIndex: targetIndex, waypoint, walkStages, costS };
+    })
+    .filter(({ costS }) => costS < Infinity)
+    .sort((left, right) => left.costS - right.costS)
+    .slice(0, STATION_OPTION_COUNT);
+}
+
+function estimatePairCostS(pickup: StationOption, dropOff: StationOption): number {
+  const rideM = calculateDistanceMeters(pickup.waypoint, dropOff.waypoint) * STREET_DETOUR_FACTOR;
+  const rideS = rideM / PROFILE_SETTINGS.bike.speedMetersPerSecond;
+  const ride = createBikeStage(pickup.waypoint, dropOff.waypoint, rideS);
+  return pickup.costS + sumWeightedDurationsS([ride]) + dropOff.costS;
+}
+
+function findDirectStages(
+  router: StreetRouter,
+  pickups: readonly StationOption[],
+  dropOffs: readonly StationOption[],
+): StreetStage[] | undefined {
+  const [pair] = pickups
+    .flatMap((pickup) =>
+      dropOffs.map((dropOff) => ({ pickup, dropOff, costS: estimatePairCostS(pickup, dropOff) })),
+    )
+    .filter(({ pickup, dropOff }) => pickup.stationIndex !== dropOff.stationIndex)
+    .sort((left, right) => left.costS - right.costS);
+  if (!pair) return undefined;
+
+  const { pickup, dropOff } = pair;
+  const route = findBikeRoute(router, pickup.waypoint, dropOff.waypoint);
+  if (!route || route.durationS > MAX_RIDE_DURATION_S) return undefined;
+
+  const ride = { ...createBikeStage(pickup.waypoint, dropOff.waypoint, route.durationS), route };
+  return [...pickup.walkStages, ride, ...reverseStages(dropOff.walkStages)];
+}
+
+function keepCheaperAccess(accesses: Map<number, Access>, key: number, access: Access): void {
+  if (access.costS < (accesses.get(key)?.costS ?? Infinity)) accesses.set(key, access);
+}
+
+/** By station index: the cheapest walk and ride to each station that can serve in `farRole`. */
+function findStationAccesses(
+  { stationRouter, stations }: PlanContext,
+  options: readonly StationOption[],
+  farRole: StationRole,
+): Map<number, Access> {
+  const accesses = new Map<number, Access>();
+  const direction = farRole === 'dropOff' ? 'forward' : 'backward';
+  for (const option of options) {
+    for (const reached of stationRouter.findFeederRides(option.stationIndex, direction)) {
+      if (reached.distanceM < MIN_FEEDER_RIDE_M) continue;
+      const station = getItem(stations, reached.targetIndex);
+      const ride = createBikeStage(option.waypoint, toStationWaypoint(station), reached.durationS);
+      keepCheaperAccess(accesses, reached.targetIndex, {
+        ...createAccess([...option.walkStages, ride]),
+        costS:
+          option.costS + sumWeightedDurationsS([ride]) + calculateStationPenaltyS(station, farRole),
+      });
+    }
+  }
+  return accesses;
+}
+
+/** From one end of the trip to the stops around the far stations. The stages lead away from that end. */
+function findBikeAccesses(
+  context: PlanContext,
+  options: readonly StationOption[],
+  farRole: StationRole,
+): StopAccesses {
+  const { stations, stationRouter, stopGraph } = context;
+  const accesses = new Map<number, Access>();
+  for (const [stationIndex, ride] of findStationAccesses(context, options, farRole)) {
+    const station = toStationWaypoint(getItem(stations, stationIndex));
+    const walks = stationRouter.findStopWalks(stationIndex, stopGraph.stopFinder);
+    for (const { targetIndex: stop, durationS } of walks) {
+      const stopWaypoint = toStopWaypoint(getItem(stopGraph.stops, stop));
+      const walk = createAccess(createWalkStages(station, stopWaypoint, durationS));
+      keepCheaperAccess(accesses, stop, {
+        stages: [...ride.stages, ...walk.stages],
+        durationS: ride.durationS + walk.durationS,
+        costS: ride.costS + walk.costS,
+      });
+    }
+  }
+  return accesses;
+}
+
+export function findBikeOptions(
+  context: PlanContext,
+  origin: Waypoint,
+  destination: Waypoint,
+): BikeOptions {
+  const pickups = findStationOptions(context, origin, 'pickup');
+  const dropOffs = findStationOptions(context, destination, 'dropOff');
+  return {
+    directStages: findDirectStages(context.streetRouter, pickups, dropOffs),
+    sources: findBikeAccesses(context, pickups, 'dropOff'),
+    targets: reverseAccesses(findBikeAccesses(context, dropOffs, 'pickup')),
+  };
+}

@@ -1,0 +1,72 @@
+import { hash } from 'node:crypto';
+
+import type { Itinerary, Leg } from '@ochava/contract';
+
+import type { StreetRouter } from '../streets/street-router.ts';
+import type { Timetable } from '../timetable/timetable.ts';
+import { findLaterDepartures } from '../transit/later-departures.ts';
+import { buildBusLeg, buildStreetLeg } from './build-legs.ts';
+import { type Candidate, scheduleStages } from './candidate.ts';
+import { calculateFare, type Tariff } from './fare.ts';
+
+const LATER_DEPARTURE_COUNT = 3;
+const LATER_DEPARTURE_RANGE_MS = 2 * 3_600_000;
+const ID_LENGTH = 16;
+
+interface ItineraryContext {
+  readonly timetable: Timetable;
+  readonly streetRouter: StreetRouter;
+  readonly tariff: Tariff;
+}
+
+/** Ignores times and walks, so it survives a realtime update and a rider who moves. */
+function createItineraryId(legs: readonly Leg[]): string {
+  const parts = legs
+    .filter(({ mode }) => mode !== 'walk')
+    .map((leg) => [
+      leg.fromStopId ?? leg.fromStationId,
+      leg.toStopId ?? leg.toStationId,
+      leg.tripId,
+      leg.serviceDate,
+    ]);
+  return hash('sha256', JSON.stringify(parts)).slice(0, ID_LENGTH);
+}
+
+function listLaterDepartures({ stages }: Candidate): string[] {
+  const firstBus = stages.find((stage) => stage.mode === 'bus');
+  if (!firstBus) return [];
+
+  const { network, ride, startMs } = firstBus;
+  return findLaterDepartures(network, ride, LATER_DEPARTURE_COUNT)
+    .map((time) => network.toDate(time))
+    .filter((date) => date.getTime() - startMs <= LATER_DEPARTURE_RANGE_MS)
+    .map((date) => date.toISOString());
+}
+
+export function buildItinerary(
+  { timetable, streetRouter, tariff }: ItineraryContext,
+  candidate: Candidate,
+): Itinerary {
+  const legs = scheduleStages(candidate.stages, candidate.startMs).map(
+    ({ stage, startMs, endMs }) => ({
+      ...(stage.mode === 'bus'
+        ? buildBusLeg(timetable, stage)
+        : buildStreetLeg(streetRouter, stage)),
+      start: new Date(startMs).toISOString(),
+      end: new Date(endMs).toISOString(),
+    }),
+  );
+  return {
+    id: createItineraryId(legs),
+    // The difference of the two clock times, which riders see without their seconds.
+    durationMin: Math.max(
+      1,
+      Math.floor(candidate.endMs / 60_000) - Math.floor(candidate.startMs / 60_000),
+    ),
+    fare: calculateFare(legs, tariff),
+    legs,
+    hasCut: candidate.hasCut,
+    alertIds: [...new Set(legs.flatMap(({ alertIds }) => alertIds))],
+    laterDepartures: listLaterDepartures(candidate),
+  };
+}

@@ -1,0 +1,122 @@
+import {
+  buildDetouredGeometry,
+  type Coordinate,
+  createPolyline,
+  type IntermediateStop,
+  type Leg,
+  type LegEndpoint,
+  slicePolyline,
+} from '@ochava/contract';
+
+import type { StreetRouter } from '../streets/street-router.ts';
+import type { Timetable } from '../timetable/timetable.ts';
+import type { NetworkStop } from '../transit/network.ts';
+import { findWalkRoute } from '../transit/walks.ts';
+import { findBikeRoute } from './bike-share.ts';
+import type { BusStage, StreetStage, Waypoint } from './candidate.ts';
+
+type UntimedLeg = Omit<Leg, 'start' | 'end'>;
+
+function toLegEndpoint({ lat, lon, name }: Waypoint): LegEndpoint {
+  return { lat, lon, name: name ?? null, stopSequence: null };
+}
+
+export function buildStreetLeg(router: StreetRouter, stage: StreetStage): UntimedLeg {
+  const { mode, from, to } = stage;
+  const findRoute = mode === 'walk' ? findWalkRoute : findBikeRoute;
+  const route = stage.route ?? findRoute(router, from, to);
+  if (!route) throw new Error(`A ${mode} stage of ${stage.durationS} s has no street route`);
+  return {
+    mode,
+    from: toLegEndpoint(from),
+    to: toLegEndpoint(to),
+    geometry: route.geometry,
+    distanceM: route.distanceM,
+    steps: route.steps,
+    fromStopId: from.stopId ?? null,
+    toStopId: to.stopId ?? null,
+    lineId: null,
+    line: null,
+    directionId: null,
+    tripId: null,
+    serviceDate: null,
+    headsign: null,
+    realtime: false,
+    stopCount: 0,
+    intermediateStops: [],
+    alertIds: [],
+    fromStationId: from.stationId ?? null,
+    toStationId: to.stationId ?? null,
+    bikePathRatio: mode === 'bike' ? route.bikePathRatio : null,
+  };
+}
+
+function getStageStop({ network, ride }: BusStage, position: number): NetworkStop {
+  return network.getStop(ride.route.getStop(position));
+}
+
+function buildRideGeometry(timetable: Timetable, stage: BusStage): Coordinate[] {
+  const { route, boardingPosition, alightingPosition } = stage.ride;
+  const findTemporaryStop = (position: number): NetworkStop | null =>
+    route.getStop(position) === timetable.getPatternStop(route.patternIndex, position)
+      ? null
+      : getStageStop(stage, position);
+  return buildDetouredGeometry({
+    geometry: slicePolyline(createPolyline(timetable.getPatternShape(route.patternIndex)), {
+      fromM: timetable.getStopDistanceM(route.patternIndex, boardingPosition),
+      toM: timetable.getStopDistanceM(route.patternIndex, alightingPosition),
+    }),
+    detourShapes: stage.evaluation.detourShapes,
+    temporaryFrom: findTemporaryStop(boardingPosition),
+    temporaryTo: findTemporaryStop(alightingPosition),
+  });
+}
+
+/** The stops at which the vehicle halts between boarding and alighting. */
+function listIntermediateStops(stage: BusStage): IntermediateStop[] {
+  const { route, trip, boardingPosition, alightingPosition } = stage.ride;
+  const stops: IntermediateStop[] = [];
+  for (let position = boardingPosition + 1; position < alightingPosition; position++) {
+    if (!route.canBoard(position) && !route.canAlight(position)) continue;
+    const { id, name, lat, lon } = getStageStop(stage, position);
+    const arrivalTime = stage.network.toDate(trip.getArrivalTime(position)).toISOString();
+    stops.push({ stopId: id, name, lat, lon, arrivalTime });
+  }
+  return stops;
+}
+
+export function buildBusLeg(timetable: Timetable, stage: BusStage): UntimedLeg {
+  const { route, trip, boardingPosition, alightingPosition } = stage.ride;
+  const { patternIndex } = route;
+  const { tripIndex, serviceDay, update } = trip.instance;
+  const buildEndpoint = (position: number): LegEndpoint => ({
+    ...toLegEndpoint(getStageStop(stage, position)),
+    stopSequence: timetable.getStopSequence(patternIndex, position),
+  });
+  const line = timetable.getPatternLine(patternIndex).summary;
+  const geometry = buildRideGeometry(timetable, stage);
+  const intermediateStops = listIntermediateStops(stage);
+  return {
+    mode: 'bus',
+    from: buildEndpoint(boardingPosition),
+    to: buildEndpoint(alightingPosition),
+    geometry,
+    distanceM: Math.round(createPolyline(geometry).lengthM),
+    steps: [],
+    fromStopId: getStageStop(stage, boardingPosition).id,
+    toStopId: getStageStop(stage, alightingPosition).id,
+    lineId: line.id,
+    line,
+    directionId: timetable.getPatternDirection(patternIndex),
+    tripId: timetable.getTripId(tripIndex),
+    serviceDate: serviceDay.date,
+    headsign: timetable.getHeadsign(patternIndex, boardingPosition),
+    realtime: typeof update?.departureDelays[boardingPosition] === 'number',
+    stopCount: intermediateStops.length + 1,
+    intermediateStops,
+    alertIds: stage.evaluation.alerts.map(({ id }) => id),
+    fromStationId: null,
+    toStationId: null,
+    bikePathRatio: null,
+  };
+}

@@ -1,0 +1,205 @@
+import { MILLISECONDS_PER_DAY } from '../timetable/timetable-calendar.ts';
+import { findJourneys } from '../transit/find-journeys.ts';
+import { refineJourney } from '../transit/refine-journey.ts';
+import type { BikeOptions } from './bike-share.ts';
+import {
+  calculateMaxSpanS,
+  type Candidate,
+  createCandidate,
+  type RequestedTime,
+  type Waypoint,
+} from './candidate.ts';
+import { listJourneyStages } from './journey-stages.ts';
+import { SEARCH_HORIZON_S } from './network-cache.ts';
+import type { PlanContext } from './plan-context.ts';
+import { calculateCostLimitS, MIN_VEHICLE_GAIN_S } from './select-candidates.ts';
+import {
+  filterNearestAccesses,
+  findWalkAccesses,
+  reverseAccesses,
+  type StopAccesses,
+} from './stop-access.ts';
+
+export const MAX_RIDE_COUNT = 4;
+const USUAL_WALK_LIMIT_M = 1000;
+/** Applies only if every candidate within the usual limit waits longer than `LONG_WAIT_S` in all. */
+export const EXTENDED_WALK_LIMIT_M = 2500;
+const LONG_WAIT_S = 30 * 60;
+/** A short walk takes at most this much longer than the walk to the nearest stop. */
+const SHORT_WALK_TOLERANCE_S = 240;
+const USUAL_WALK_SEARCH_COUNT = 3;
+const SHORT_WALK_SEARCH_COUNT = 2;
+const EXTENDED_WALK_SEARCH_COUNT = 2;
+/** Limits the time before the departure, and separately the total wait at transfers. */
+const MAX_WAIT_S = 90 * 60;
+const NEXT_DEPARTURE_RANGE_MS = 3 * MILLISECONDS_PER_DAY;
+
+interface BusRequest {
+  readonly origin: Waypoint;
+  readonly destination: Waypoint;
+  readonly time: RequestedTime;
+  readonly bikeOptions: BikeOptions | undefined;
+}
+
+interface Accesses {
+  readonly sources: StopAccesses;
+  readonly targets: StopAccesses;
+  readonly bikeCount?: number;
+}
+
+interface SearchLimits {
+  readonly maxCostS: number;
+  readonly maxVehicleCount: number;
+}
+
+const NO_LIMITS: SearchLimits = { maxCostS: Infinity, maxVehicleCount: Infinity };
+
+interface SearchOptions extends Accesses, SearchLimits {
+  readonly time: RequestedTime;
+  readonly avoidsCuts: boolean;
+  readonly excludedLineIndexes: ReadonlySet<number>;
+}
+
+/** The line on which the rider spends the most time. */
+function findMainLineIndex({ stages }: Candidate): number {
+  return stages
+    .filter((stage) => stage.mode === 'bus')
+    .reduce((longest, stage) => (stage.durationS > longest.durationS ? stage : longest)).ride.route
+    .lineIndex;
+}
+
+function findCheapest(candidates: readonly Candidate[]): Candidate | undefined {
+  return candidates.toSorted((left, right) => left.costS - right.costS)[0];
+}
+
+/** For results that are shown beside the cheapest of `candidates`. */
+function getAlternativeLimits(candidates: readonly Candidate[]): SearchLimits {
+  const cheapest = findCheapest(candidates);
+  if (!cheapest) return NO_LIMITS;
+  return {
+    maxCostS: calculateCostLimitS(cheapest.costS),
+    // The first search has shown how many vehicles save time; one transfer is always tried.
+    maxVehicleCount: Math.max(2, ...candidates.map(({ vehicles }) => vehicles.length)),
+  };
+}
+
+/** For results that are worth showing only if they cost less than all of `candidates`. */
+function getImprovementLimits(candidates: readonly Candidate[]): SearchLimits {
+  return {
+    ...getAlternativeLimits(candidates),
+    maxCostS: findCheapest(candidates)?.costS ?? Infinity,
+  };
+}
+
+/** The transit searches of one request. */
+export class BusSearch {
+  readonly #context: PlanContext;
+  readonly #request: BusRequest;
+  readonly #walksByLimit = new Map<number, Accesses>();
+
+  constructor(context: PlanContext, request: BusRequest) {
+    this.#context = context;
+    this.#request = request;
+  }
+
+  /** Varied candidates with at least one bus, near the requested time; some may be equal. */
+  findCandidates({ avoidsCuts }: { readonly avoidsCuts: boolean }): Candidate[] {
+    const { time, bikeOptions } = this.#request;
+    const candidates: Candidate[] = [];
+
+    // Each repeated search excludes the main lines of the results so far.
+    const addCandidates = (
+      accesses: Accesses,
+      searchCount: number,
+      getLimits = getAlternativeLimits,
+    ): void => {
+      const excludedLineIndexes = new Set<number>();
+      for (let count = 0; count < searchCount; count++) {
+        const options = {
+          ...accesses,
+          ...getLimits(candidates),
+          time,
+          avoidsCuts,
+          excludedLineIndexes,
+        };
+        const found = this.#runSearch(options).filter(({ idleS }) => idleS <= MAX_WAIT_S);
+        if (found.length === 0) return;
+        candidates.push(...found.filter(({ costS }) => costS < options.maxCostS));
+        for (const candidate of found) excludedLineIndexes.add(findMainLineIndex(candidate));
+      }
+    };
+
+    const walks = this.#getWalks(USUAL_WALK_LIMIT_M);
+    addCandidates(walks, USUAL_WALK_SEARCH_COUNT);
+    const shortWalks = {
+      sources: filterNearestAccesses(walks.sources, SHORT_WALK_TOLERANCE_S),
+      targets: filterNearestAccesses(walks.targets, SHORT_WALK_TOLERANCE_S),
+    };
+    addCandidates(shortWalks, SHORT_WALK_SEARCH_COUNT);
+    if (candidates.every(({ idleS, waitS }) => idleS + waitS > LONG_WAIT_S)) {
+      const extendedWalks = this.#getWalks(EXTENDED_WALK_LIMIT_M);
+      addCandidates(extendedWalks, EXTENDED_WALK_SEARCH_COUNT, getImprovementLimits);
+    }
+    if (bikeOptions) {
+      const { sources, targets } = bikeOptions;
+      addCandidates({ ...walks, sources, bikeCount: 1 }, 1, getImprovementLimits);
+      addCandidates({ ...walks, targets, bikeCount: 1 }, 1, getImprovementLimits);
+    }
+    return candidates;
+  }
+
+  /** The first bus candidate after the requested time, however long the wait for it. */
+  findNextCandidate(): Candidate | undefined {
+    const firstTimeMs = this.#request.time.timeMs;
+    const stepMs = (SEARCH_HORIZON_S * 1000) / 2;
+    for (let offsetMs = 0; offsetMs < NEXT_DEPARTURE_RANGE_MS; offsetMs += stepMs) {
+      const candidates = this.#runSearch({
+        ...this.#getWalks(EXTENDED_WALK_LIMIT_M),
+        ...NO_LIMITS,
+        time: { timeMs: firstTimeMs + offsetMs, isArriveBy: false },
+        avoidsCuts: true,
+        excludedLineIndexes: new Set(),
+      });
+      if (candidates.length > 0) return findCheapest(candidates);
+    }
+    return undefined;
+  }
+
+  #getWalks(limitM: number): Accesses {
+    const { stopGraph } = this.#context;
+    const { origin, destination } = this.#request;
+    const walks = this.#walksByLimit.get(limitM) ?? {
+      sources: findWalkAccesses(stopGraph, origin, limitM),
+      targets: reverseAccesses(findWalkAccesses(stopGraph, destination, limitM)),
+    };
+    this.#walksByLimit.set(limitM, walks);
+    return walks;
+  }
+
+  #runSearch(options: SearchOptions): Candidate[] {
+    const { sources, targets, time, bikeCount = 0 } = options;
+    if (sources.size === 0 || targets.size === 0) return [];
+
+    const { timetable, alerts, getNetwork } = this.#context;
+    const network = getNetwork(time.timeMs);
+    const query = {
+      sources,
+      targets,
+      time: Math.round((time.timeMs - network.epochMs) / 1000),
+      isArriveBy: time.isArriveBy,
+      maxDurationS: Math.min(SEARCH_HORIZON_S, calculateMaxSpanS(options.maxCostS, 1 + bikeCount)),
+      maxRideCount: Math.min(MAX_RIDE_COUNT, options.maxVehicleCount - bikeCount),
+      minRideGainS: MIN_VEHICLE_GAIN_S,
+      excludedLineIndexes: options.excludedLineIndexes,
+      avoidsCuts: options.avoidsCuts,
+    };
+    const { journeys, oppositeLimits: alightingLimits } = findJourneys(network, query);
+    return journeys
+      .map((journey) => refineJourney(network, journey, { ...query, alightingLimits }))
+      .map((journey) =>
+        listJourneyStages({ timetable, alerts, network, sources, targets }, journey),
+      )
+      .map((stages) => createCandidate(stages, time))
+      .filter(({ waitS }) => waitS <= MAX_WAIT_S);
+  }
+}

@@ -1,0 +1,68 @@
+import { type Alert, evaluateRide } from '@ochava/contract';
+
+import { getItem } from '../common/get-item.ts';
+import type { Timetable } from '../timetable/timetable.ts';
+import type { TransitNetwork } from '../transit/network.ts';
+import {
+  getAlightingStop,
+  getAlightingTime,
+  getBoardingStop,
+  getBoardingTime,
+  type Journey,
+  type Ride,
+} from '../transit/ride.ts';
+import type { BusStage, Stage, StreetStage } from './candidate.ts';
+import { type StopAccesses, toStopWaypoint } from './stop-access.ts';
+
+interface JourneyContext {
+  readonly timetable: Timetable;
+  readonly alerts: readonly Alert[];
+  readonly network: TransitNetwork;
+  readonly sources: StopAccesses;
+  readonly targets: StopAccesses;
+}
+
+function createBusStage({ timetable, alerts, network }: JourneyContext, ride: Ride): BusStage {
+  const { patternIndex } = ride.route;
+  const start = network.toDate(getBoardingTime(ride));
+  const evaluation = evaluateRide(alerts, {
+    lineId: timetable.getPatternLine(patternIndex).summary.id,
+    directionId: timetable.getPatternDirection(patternIndex),
+    stopIds: timetable
+      .listPatternStops(patternIndex)
+      .slice(ride.boardingPosition, ride.alightingPosition + 1)
+      .map(({ id }) => id),
+    start,
+    end: network.toDate(getAlightingTime(ride)),
+  });
+  const durationS = getAlightingTime(ride) - getBoardingTime(ride);
+  return { mode: 'bus', network, ride, startMs: start.getTime(), durationS, evaluation };
+}
+
+function createTransferStages(network: TransitNetwork, from: Ride, to: Ride): StreetStage[] {
+  const fromStop = getAlightingStop(from);
+  const toStop = getBoardingStop(to);
+  const durationS = network.footpaths.mapDurationsFrom(fromStop).get(toStop) ?? 0;
+  if (durationS === 0) return [];
+  return [
+    {
+      mode: 'walk',
+      from: toStopWaypoint(network.getStop(fromStop)),
+      to: toStopWaypoint(network.getStop(toStop)),
+      durationS,
+    },
+  ];
+}
+
+/** The door-to-door stages of a journey. */
+export function listJourneyStages(context: JourneyContext, journey: Journey): Stage[] {
+  const { network, sources, targets } = context;
+  const access = sources.get(getBoardingStop(getItem(journey, 0)));
+  const egress = targets.get(getAlightingStop(getItem(journey, journey.length - 1)));
+  const transitStages = journey.flatMap((ride, index) => {
+    const previousRide = journey[index - 1];
+    const transferStages = previousRide ? createTransferStages(network, previousRide, ride) : [];
+    return [...transferStages, createBusStage(context, ride)];
+  });
+  return [...(access?.stages ?? []), ...transitStages, ...(egress?.stages ?? [])];
+}

@@ -1,0 +1,65 @@
+import type { Alert } from '@ochava/contract';
+
+import { MILLISECONDS_PER_DAY } from '../timetable/timetable-calendar.ts';
+import { isFresh, type RealtimeSnapshot } from '../timetable/timetable-realtime.ts';
+import type { TransitNetwork } from '../transit/network.ts';
+import { NetworkBuilder, type NetworkSource } from '../transit/network-builder.ts';
+
+/** How far a search can look from the requested time, in either direction. */
+export const SEARCH_HORIZON_S = 5 * 3600;
+const MAX_DAY_COUNT = 4;
+
+export interface NetworkInputs extends Omit<NetworkSource, 'fromMs' | 'toMs'> {
+  readonly realtime: RealtimeSnapshot;
+  readonly nowMs: number;
+}
+
+interface CachedDay {
+  readonly builder: NetworkBuilder;
+  network?: TransitNetwork;
+}
+
+/** Per UTC day: a builder until the alerts change, and its network until the fresh updates do. */
+export class NetworkCache {
+  readonly #daysByNumber = new Map<number, CachedDay>();
+  #alerts: readonly Alert[] | undefined;
+  #realtime: RealtimeSnapshot | undefined;
+  #freshUpdateCount = 0;
+
+  /** A network that covers the search horizon on both sides of `timeMs`. */
+  getNetwork(inputs: NetworkInputs, timeMs: number): TransitNetwork {
+    this.#dropOutdatedEntries(inputs);
+    const { realtime, nowMs, ...source } = inputs;
+    const day = this.#getDay(source, Math.floor(timeMs / MILLISECONDS_PER_DAY));
+    return (day.network ??= day.builder.buildNetwork(realtime, nowMs));
+  }
+
+  #getDay(source: Omit<NetworkSource, 'fromMs' | 'toMs'>, dayNumber: number): CachedDay {
+    const day = this.#daysByNumber.get(dayNumber) ?? {
+      builder: new NetworkBuilder({
+        ...source,
+        fromMs: dayNumber * MILLISECONDS_PER_DAY - SEARCH_HORIZON_S * 1000,
+        toMs: (dayNumber + 1) * MILLISECONDS_PER_DAY + SEARCH_HORIZON_S * 1000,
+      }),
+    };
+
+    // A Map iterates in insertion order, so reinserting leaves the least recently used day first.
+    this.#daysByNumber.delete(dayNumber);
+    this.#daysByNumber.set(dayNumber, day);
+    for (const oldDayNumber of [...this.#daysByNumber.keys()].slice(0, -MAX_DAY_COUNT)) {
+      this.#daysByNumber.delete(oldDayNumber);
+    }
+    return day;
+  }
+
+  #dropOutdatedEntries({ alerts, realtime, nowMs }: NetworkInputs): void {
+    const freshUpdateCount = realtime.tripUpdates.filter((item) => isFresh(item, nowMs)).length;
+    if (alerts !== this.#alerts) this.#daysByNumber.clear();
+    if (realtime !== this.#realtime || freshUpdateCount !== this.#freshUpdateCount) {
+      for (const day of this.#daysByNumber.values()) day.network = undefined;
+    }
+    this.#alerts = alerts;
+    this.#realtime = realtime;
+    this.#freshUpdateCount = freshUpdateCount;
+  }
+}

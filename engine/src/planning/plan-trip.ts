@@ -1,0 +1,109 @@
+import {
+  calculateDistanceMeters,
+  type PlanErrorCode,
+  type planRequestSchema,
+  type PlanResponse,
+} from '@ochava/contract';
+import type { z } from 'zod';
+
+import type { StreetRouter } from '../streets/street-router.ts';
+import { createStraightRoute, findWalkRoute } from '../transit/walks.ts';
+import { findBikeOptions } from './bike-share.ts';
+import { buildItinerary } from './build-itinerary.ts';
+import { BusSearch, EXTENDED_WALK_LIMIT_M } from './bus-search.ts';
+import { type Candidate, createCandidate, type RequestedTime } from './candidate.ts';
+import type { PlanContext } from './plan-context.ts';
+import { isEasierThanWalking, selectCandidates } from './select-candidates.ts';
+import { SAME_LOCATION_RADIUS_M } from './stop-access.ts';
+
+/** A walk up to this long is the only itinerary. */
+const WALK_ONLY_DURATION_S = 360;
+/** Does not apply to a request whose only mode is walking. */
+const MAX_DIRECT_WALK_M = 3500;
+
+export type ParsedPlanRequest = z.output<typeof planRequestSchema>;
+export type PlanResult = PlanResponse | { readonly errorCode: PlanErrorCode };
+
+interface TimedRequest extends ParsedPlanRequest {
+  readonly time: RequestedTime;
+}
+
+interface Selection {
+  readonly candidates: readonly Candidate[];
+  /** Set if no bus runs near the requested time, and one does later. */
+  readonly nextBusCandidate?: Candidate;
+}
+
+/** Rounded to a whole second, on the side that satisfies the request. */
+function getRequestedTime({ departAt, arriveBy }: ParsedPlanRequest, nowMs: number): RequestedTime {
+  if (arriveBy) return { timeMs: Math.floor(Date.parse(arriveBy) / 1000) * 1000, isArriveBy: true };
+  const departAtMs = departAt ? Date.parse(departAt) : nowMs;
+  return { timeMs: Math.ceil(departAtMs / 1000) * 1000, isArriveBy: false };
+}
+
+function findWalkCandidate(
+  router: StreetRouter,
+  { origin, destination, modes, time }: TimedRequest,
+): Candidate | undefined {
+  const maxDistanceM = modes.length === 0 ? Infinity : MAX_DIRECT_WALK_M;
+  const straightM = calculateDistanceMeters(origin, destination);
+  if (straightM > maxDistanceM) return undefined;
+
+  const route =
+    straightM <= SAME_LOCATION_RADIUS_M
+      ? createStraightRoute(origin, destination)
+      : findWalkRoute(router, origin, destination);
+  if (!route || route.distanceM > maxDistanceM) return undefined;
+
+  const { durationS } = route;
+  return createCandidate([{ mode: 'walk', from: origin, to: destination, durationS, route }], time);
+}
+
+/** An arrive-by request can yield itineraries that have left; those remain only if all have. */
+function preferUpcoming(candidates: readonly Candidate[], nowMs: number): readonly Candidate[] {
+  const upcoming = candidates.filter(({ startMs }) => startMs >= nowMs);
+  return upcoming.length > 0 ? upcoming : candidates;
+}
+
+function selectItineraries(context: PlanContext, request: TimedRequest): Selection {
+  const { origin, destination, modes, time } = request;
+  const walk = findWalkCandidate(context.streetRouter, request);
+  if (walk && walk.walkS <= WALK_ONLY_DURATION_S) return { candidates: [walk] };
+
+  const hasBikes = modes.includes('bike') && context.stations.length > 0;
+  const bikeOptions = hasBikes ? findBikeOptions(context, origin, destination) : undefined;
+  const bike = bikeOptions?.directStages && createCandidate(bikeOptions.directStages, time);
+  const streetCandidates = [walk, bike].filter((candidate) => candidate !== undefined);
+  if (!modes.includes('bus')) return { candidates: selectCandidates(streetCandidates, () => []) };
+
+  const busSearch = new BusSearch(context, { origin, destination, time, bikeOptions });
+  const busCandidates = busSearch.findCandidates({ avoidsCuts: false });
+  const allCandidates = [...streetCandidates, ...busCandidates];
+  const candidates = selectCandidates(
+    time.isArriveBy ? preferUpcoming(allCandidates, context.nowMs) : allCandidates,
+    () => busSearch.findCandidates({ avoidsCuts: true }),
+  );
+  if (busCandidates.length > 0) return { candidates };
+
+  const next = busSearch.findNextCandidate();
+  return next && isEasierThanWalking(next, walk)
+    ? { candidates, nextBusCandidate: next }
+    : { candidates };
+}
+
+export function planTrip(request: ParsedPlanRequest, context: PlanContext): PlanResult {
+  const { stopFinder } = context.stopGraph;
+  if (!stopFinder.hasStopWithin(request.origin, EXTENDED_WALK_LIMIT_M)) {
+    return { errorCode: 'origin_outside_city' };
+  }
+  if (!stopFinder.hasStopWithin(request.destination, EXTENDED_WALK_LIMIT_M)) {
+    return { errorCode: 'destination_outside_city' };
+  }
+
+  const time = getRequestedTime(request, context.nowMs);
+  const { candidates, nextBusCandidate } = selectItineraries(context, { ...request, time });
+  return {
+    itineraries: candidates.map((candidate) => buildItinerary(context, candidate)),
+    nextDepartureAt: nextBusCandidate ? new Date(nextBusCandidate.startMs).toISOString() : null,
+  };
+}

@@ -1,0 +1,63 @@
+import type { Point } from '@ochava/contract';
+
+import { getItem } from '../common/get-item.ts';
+import type { ReachedTarget, StreetRouter, StreetTargets } from '../streets/street-router.ts';
+import type { SearchDirection } from '../streets/street-search.ts';
+import type { StopFinder } from '../transit/walks.ts';
+
+const MAX_STATION_OFFSET_M = 200;
+const MAX_STATION_WALK_M = 1200;
+const MAX_STOP_WALK_M = 250;
+/** The longest bike ride before or after a bus. */
+const MAX_FEEDER_RIDE_M = 4000;
+
+/** Memoized street searches over a fixed list of bike station positions. */
+export class StationRouter {
+  readonly #router: StreetRouter;
+  readonly #stations: readonly Point[];
+  readonly #walkTargets: StreetTargets;
+  readonly #bikeTargets: StreetTargets;
+  readonly #rides: Record<SearchDirection, ReachedTarget[][]> = { forward: [], backward: [] };
+  readonly #stopWalksByFinder = new WeakMap<StopFinder, ReachedTarget[][]>();
+
+  constructor(router: StreetRouter, stations: readonly Point[]) {
+    this.#router = router;
+    this.#stations = stations;
+    this.#walkTargets = router.indexTargets(stations, 'walk', MAX_STATION_OFFSET_M);
+    this.#bikeTargets = router.indexTargets(stations, 'bike', MAX_STATION_OFFSET_M);
+  }
+
+  /** The stations within walking distance of `point` that are on the bike network. */
+  findWalks(point: Point): ReachedTarget[] {
+    const origin = this.#router.snapPoint(point, 'walk');
+    if (!origin) return [];
+    return this.#router
+      .findReachableTargets({
+        origin,
+        targets: this.#walkTargets,
+        maxDistanceM: MAX_STATION_WALK_M,
+      })
+      .filter(({ targetIndex }) => this.#bikeTargets.locations[targetIndex]);
+  }
+
+  /** The rides from a station or, if `direction` is `backward`, to it. */
+  findFeederRides(stationIndex: number, direction: SearchDirection): ReachedTarget[] {
+    const origin = this.#bikeTargets.locations[stationIndex];
+    if (!origin) return [];
+    const query = {
+      origin,
+      targets: this.#bikeTargets,
+      maxDistanceM: MAX_FEEDER_RIDE_M,
+      direction,
+    };
+    return (this.#rides[direction][stationIndex] ??= this.#router.findReachableTargets(query));
+  }
+
+  /** The walks between a station and the stops around it; here `targetIndex` is a stop index. */
+  findStopWalks(stationIndex: number, stopFinder: StopFinder): ReachedTarget[] {
+    const walksByStation = this.#stopWalksByFinder.get(stopFinder) ?? [];
+    this.#stopWalksByFinder.set(stopFinder, walksByStation);
+    const station = getItem(this.#stations, stationIndex);
+    return (walksByStation[stationIndex] ??= stopFinder.findWalks(station, MAX_STOP_WALK_M));
+  }
+}

@@ -1,0 +1,72 @@
+import { calculateDistanceMeters } from '@ochava/contract';
+
+import { getItem } from '../common/get-item.ts';
+import type { WalkableStopGraph } from '../transit/find-footpaths.ts';
+import type { NetworkStop } from '../transit/network.ts';
+import {
+  type StreetStage,
+  sumDurationsS,
+  sumWeightedDurationsS,
+  type Waypoint,
+} from './candidate.ts';
+
+/** Two points this near each other need no walk between them. */
+export const SAME_LOCATION_RADIUS_M = 10;
+
+/** The way from the request's origin to a stop, or from a stop to its destination. */
+export interface Access {
+  readonly stages: readonly StreetStage[];
+  readonly durationS: number;
+  readonly costS: number;
+}
+
+/** By stop index. */
+export type StopAccesses = ReadonlyMap<number, Access>;
+
+export function toStopWaypoint({ id, name, lat, lon }: NetworkStop): Waypoint {
+  return { stopId: id, name, lat, lon };
+}
+
+export function createAccess(stages: readonly StreetStage[]): Access {
+  return { stages, durationS: sumDurationsS(stages), costS: sumWeightedDurationsS(stages) };
+}
+
+/** One walk, or none if `from` and `to` are the same location. */
+export function createWalkStages(from: Waypoint, to: Waypoint, durationS: number): StreetStage[] {
+  const isSameLocation = calculateDistanceMeters(from, to) <= SAME_LOCATION_RADIUS_M;
+  return isSameLocation ? [] : [{ mode: 'walk', from, to, durationS }];
+}
+
+/** The walks from `endpoint` to the stops around it. */
+export function findWalkAccesses(
+  { stops, stopFinder }: WalkableStopGraph,
+  endpoint: Waypoint,
+  maxDistanceM: number,
+): StopAccesses {
+  return new Map(
+    stopFinder.findWalks(endpoint, maxDistanceM).map(({ targetIndex, durationS }) => {
+      const stop = toStopWaypoint(getItem(stops, targetIndex));
+      return [targetIndex, createAccess(createWalkStages(endpoint, stop, durationS))];
+    }),
+  );
+}
+
+export function reverseStages(stages: readonly StreetStage[]): StreetStage[] {
+  return stages.map((stage) => ({ ...stage, from: stage.to, to: stage.from })).reverse();
+}
+
+/** Turns accesses that lead away from the destination into ones that lead to it. */
+export function reverseAccesses(accesses: StopAccesses): StopAccesses {
+  return new Map(
+    [...accesses].map(([stop, access]) => [
+      stop,
+      { ...access, stages: reverseStages(access.stages) },
+    ]),
+  );
+}
+
+/** The accesses that take at most `toleranceS` longer than the shortest one. */
+export function filterNearestAccesses(accesses: StopAccesses, toleranceS: number): StopAccesses {
+  const shortestS = Math.min(...accesses.values().map(({ durationS }) => durationS));
+  return new Map([...accesses].filter(([, { durationS }]) => durationS <= shortestS + toleranceS));
+}

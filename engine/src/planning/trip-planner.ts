@@ -1,0 +1,79 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { Alert, BikeStation, Point } from '@ochava/contract';
+
+import { memoizeLast } from '../common/memoize-last.ts';
+import type { StreetGraph } from '../streets/street-graph.ts';
+import { StreetRouter } from '../streets/street-router.ts';
+import { Timetable } from '../timetable/timetable.ts';
+import type { TimetableData } from '../timetable/timetable-data.ts';
+import { RealtimeSnapshot, type TripUpdate } from '../timetable/timetable-realtime.ts';
+import { addTemporaryStops } from '../transit/find-footpaths.ts';
+import { type FootpathData, Footpaths } from '../transit/footpaths.ts';
+import type { NetworkStop } from '../transit/network.ts';
+import type { Tariff } from './fare.ts';
+import { NetworkCache } from './network-cache.ts';
+import { type ParsedPlanRequest, type PlanResult, planTrip } from './plan-trip.ts';
+import { StationRouter } from './station-router.ts';
+
+/** The immutable city data. A structured clone shares its typed arrays. */
+export interface PlannerData {
+  readonly timetable: TimetableData;
+  readonly streetGraph: StreetGraph;
+  readonly footpaths: FootpathData;
+  readonly tariff: Tariff;
+}
+
+/** Each array keeps its identity until its content changes; the planner's caches rely on that. */
+export interface LiveData {
+  readonly nowMs: number;
+  readonly tripUpdates: readonly TripUpdate[];
+  readonly alerts: readonly Alert[];
+  readonly bikeStations: readonly BikeStation[];
+}
+
+export type TripPlanner = (request: ParsedPlanRequest, liveData: LiveData) => PlanResult;
+
+function listTemporaryStops(alerts: readonly Alert[]): NetworkStop[] {
+  const entries = alerts
+    .flatMap(({ affectedSegments }) => affectedSegments)
+    .flatMap(({ replacementStops }) => replacementStops)
+    .filter(({ code }) => code === null)
+    .map(({ stopId: id, name, lat, lon }) => [id, { id, name, lat, lon }] as const);
+  return [...new Map(entries).values()];
+}
+
+/** A planner for one thread. It keeps what it derives from the live data until that changes. */
+export function createTripPlanner(data: PlannerData): TripPlanner {
+  const timetable = new Timetable(data.timetable);
+  const streetRouter = new StreetRouter(data.streetGraph);
+  const usualStopGraph = { stops: timetable.stops, footpaths: new Footpaths(data.footpaths) };
+  const networkCache = new NetworkCache();
+  const getRealtime = memoizeLast(
+    (updates: readonly TripUpdate[]) => new RealtimeSnapshot(updates),
+  );
+  const getStopGraph = memoizeLast(
+    (stops: readonly NetworkStop[]) => addTemporaryStops(streetRouter, usualStopGraph, stops),
+    isDeepStrictEqual,
+  );
+  const getStationRouter = memoizeLast(
+    (positions: readonly Point[]) => new StationRouter(streetRouter, positions),
+    isDeepStrictEqual,
+  );
+
+  return (request, { nowMs, tripUpdates, alerts, bikeStations }) => {
+    const stopGraph = getStopGraph(listTemporaryStops(alerts));
+    const inputs = { ...stopGraph, timetable, realtime: getRealtime(tripUpdates), alerts, nowMs };
+    return planTrip(request, {
+      nowMs,
+      timetable,
+      streetRouter,
+      tariff: data.tariff,
+      alerts,
+      stopGraph,
+      stations: bikeStations,
+      stationRouter: getStationRouter(bikeStations.map(({ lat, lon }) => ({ lat, lon }))),
+      getNetwork: memoizeLast((timeMs: number) => networkCache.getNetwork(inputs, timeMs)),
+    });
+  };
+}

@@ -1,0 +1,115 @@
+import {
+  calculateDistanceMeters,
+  createPolyline,
+  findNearest,
+  getPointAlong,
+  type Point,
+  type Polyline,
+  projectOntoPolyline,
+  toCoordinate,
+} from '@ochava/contract';
+
+import type { GazetteerStreet, HouseNumber } from '../../../server/src/city/osm/gazetteer.ts';
+
+/** Known numbers further apart than this, in value or on the ground, say too little about those between. */
+const MAX_NUMBER_GAP = 600;
+const MAX_SPAN_M = 900;
+const NEIGHBOR_COUNT = 8;
+/** A neighbor across the street counts as this many numbers further away. */
+const OPPOSITE_SIDE_GAP = 100;
+/** A number this close to the last known one is placed there. */
+const MAX_EXTRAPOLATED_GAP = 20;
+const SAME_BUILDING_RADIUS_M = 15;
+const REVERSE_SEARCH_RADIUS_M = 150;
+const MAX_REVERSE_OFFSET_M = 50;
+
+interface NumberSpan {
+  readonly lower: HouseNumber;
+  readonly upper: HouseNumber;
+  readonly polyline: Polyline;
+}
+
+function isSameSide(left: number, right: number): boolean {
+  return left % 2 === right % 2;
+}
+
+function createSpan(lower: HouseNumber, upper: HouseNumber): NumberSpan {
+  return { lower, upper, polyline: createPolyline([lower, upper].map(toCoordinate)) };
+}
+
+function isPlausibleSpan({ lower, upper, polyline }: NumberSpan): boolean {
+  return upper.number - lower.number <= MAX_NUMBER_GAP && polyline.lengthM <= MAX_SPAN_M;
+}
+
+function interpolateNumber(
+  houseNumbers: readonly HouseNumber[],
+  number: number,
+): Point | undefined {
+  const lowerNumbers = houseNumbers.filter((known) => known.number < number).slice(-NEIGHBOR_COUNT);
+  const upperNumbers = houseNumbers
+    .filter((known) => known.number > number)
+    .slice(0, NEIGHBOR_COUNT);
+  const measureGap = (known: HouseNumber): number =>
+    Math.abs(known.number - number) + (isSameSide(known.number, number) ? 0 : OPPOSITE_SIDE_GAP);
+  const measureSpan = ({ lower, upper, polyline }: NumberSpan): number =>
+    measureGap(lower) + measureGap(upper) + polyline.lengthM;
+
+  const [span] = lowerNumbers
+    .flatMap((lower) => upperNumbers.map((upper) => createSpan(lower, upper)))
+    .filter(isPlausibleSpan)
+    .sort((left, right) => measureSpan(left) - measureSpan(right));
+  if (!span) return undefined;
+  const fraction = (number - span.lower.number) / (span.upper.number - span.lower.number);
+  return getPointAlong(span.polyline, span.polyline.lengthM * fraction);
+}
+
+/** `near` chooses between equal numbers, which a street has where it runs through two towns. */
+export function locateHouseNumber(
+  { houseNumbers }: GazetteerStreet,
+  number: number,
+  near: Point,
+): Point | undefined {
+  const findKnownNumber = (maxGap: number): HouseNumber | undefined =>
+    houseNumbers
+      .filter((known) => Math.abs(known.number - number) <= maxGap)
+      .sort(
+        (left, right) =>
+          Math.abs(left.number - number) - Math.abs(right.number - number) ||
+          calculateDistanceMeters(left, near) - calculateDistanceMeters(right, near),
+      )[0];
+  return (
+    findKnownNumber(0) ??
+    interpolateNumber(houseNumbers, number) ??
+    findKnownNumber(MAX_EXTRAPOLATED_GAP)
+  );
+}
+
+/** The mapped or interpolated number that is nearest to `point`. */
+export function findHouseNumberAt(
+  { houseNumbers }: GazetteerStreet,
+  point: Point,
+): number | undefined {
+  const nearbyNumbers = findNearest(houseNumbers, point, {
+    maxCount: NEIGHBOR_COUNT,
+    radiusM: REVERSE_SEARCH_RADIUS_M,
+  });
+  const [nearest] = nearbyNumbers;
+  if (nearest && nearest.distanceM <= SAME_BUILDING_RADIUS_M) return nearest.number;
+
+  const [best] = nearbyNumbers
+    .map((lower) => {
+      const upper = houseNumbers.find(
+        ({ number }) => number > lower.number && isSameSide(number, lower.number),
+      );
+      const span = createSpan(lower, upper ?? lower);
+      return isPlausibleSpan(span) ? span : createSpan(lower, lower);
+    })
+    .map((span) => ({ ...span, ...projectOntoPolyline(span.polyline, point) }))
+    .sort((left, right) => left.offsetM - right.offsetM);
+  if (!best || best.offsetM > MAX_REVERSE_OFFSET_M) return undefined;
+
+  const fraction = best.alongM === 0 ? 0 : best.alongM / best.polyline.lengthM;
+  return (
+    best.lower.number + 2 * Math.round(((best.upper.number - best.lower.number) * fraction) / 2)
+  );
+}

@@ -1,0 +1,241 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { METERS_PER_LATITUDE_DEGREE, type Place, placeSchema, toPoint } from '@ochava/contract';
+import * as fc from 'fast-check';
+
+import { registerPlaceRoutes } from '../../../server/src/features/places/routes.ts';
+import {
+  createTestElement,
+  importTestElements,
+  offsetCoordinate,
+} from '../../../server/test/osm-fixtures.ts';
+import { createTestHttpServer } from '../../../server/test/test-http-server.ts';
+import { PlaceIndex } from './place-index.ts';
+
+function createAddress(position: string, street: string, number: string) {
+  return createTestElement(position, { 'addr:street': street, 'addr:housenumber': number });
+}
+
+function createPoint(eastM: number, northM: number) {
+  return toPoint(offsetCoordinate(eastM, northM));
+}
+
+const { gazetteer } = importTestElements([
+  createTestElement('0,0 500,0 1000,0', { highway: 'pedestrian', name: 'Córdoba' }),
+  createTestElement('500,500 500,0 500,-490 500,-510', {
+    highway: 'secondary',
+    name: 'Corrientes',
+  }),
+  createTestElement('0,-490 500,-490 1000,-490', {
+    highway: 'primary',
+    name: 'Avenida Carlos Pellegrini',
+  }),
+  createTestElement('0,-510 500,-510 1000,-510', {
+    highway: 'primary',
+    name: 'Avenida Carlos Pellegrini',
+  }),
+  createTestElement('0,-900 1000,-900', { highway: 'primary', name: 'Bulevar 27 de Febrero' }),
+  createTestElement('9000,0 9400,0', { highway: 'residential', name: 'Córdoba' }),
+  createTestElement('100,-520 200,-520', { 'addr:interpolation': 'even' }),
+  createAddress('100,-520', 'Avenida Carlos Pellegrini', '1200'),
+  createAddress('200,-520', 'Avenida Carlos Pellegrini', '1300'),
+  createAddress('100,-480', 'Av. Pellegrini', '1201'),
+  createAddress('200,-480', 'Av. Pellegrini', '1301'),
+  createAddress('700,-910', 'Bulevar 27 de Febrero', '850'),
+  createTestElement('600,10 700,10 700,110', {
+    'addr:interpolation': 'even',
+    'addr:street': 'Córdoba',
+  }),
+  createTestElement('600,10', { 'addr:housenumber': '400' }),
+  createTestElement('700,110', { 'addr:housenumber': '600' }),
+  createTestElement('900,200 1000,200 1000,300 900,300 900,200', {
+    type: 'multipolygon',
+    historic: 'monument',
+    name: 'Monumento Histórico Nacional a la Bandera',
+    short_name: 'Monumento a la Bandera',
+  }),
+  createTestElement('10,20', { amenity: 'cafe', name: 'Bar Monumento a la Bandera' }),
+  createTestElement('100,300', { amenity: 'pharmacy', name: 'Farmacia Central' }),
+  createTestElement('900,-300', { amenity: 'pharmacy', name: 'Farmacia Central' }),
+  createTestElement('300,300', {
+    amenity: 'hospital',
+    name: 'Hospital de Emergencias',
+    alt_name: 'HECA;Clemente',
+  }),
+  createTestElement('290,290 320,290 320,320 290,290', {
+    building: 'yes',
+    name: 'Hospital de Emergencias',
+  }),
+  createTestElement('400,100', { place: 'neighbourhood', name: 'Centro' }),
+]);
+const stops = [
+  { id: 's1', code: '4503', name: 'CORRIENTES y CORDOBA', lineIds: [], ...createPoint(505, 15) },
+];
+const city = {
+  name: 'Villa Norte',
+  countryCode: 'AR',
+  center: createPoint(0, 0),
+  bounds: { south: -1, west: -1, north: 1, east: 1 },
+};
+const placeIndex = new PlaceIndex({ gazetteer, stops, city });
+
+function formatPlace({ kind, name, lat, lon }: Place) {
+  const position = [lon, lat].map((degrees) => Math.round(degrees * METERS_PER_LATITUDE_DEGREE));
+  return `${kind} ${name} at ${position}`;
+}
+
+for (const [title, query, expectedPlace] of [
+  [
+    'cordoba y corrientes: the intersection',
+    'cordoba y corrientes',
+    'intersection Córdoba y Corrientes at 500,0',
+  ],
+  [
+    'cordoba y corrientes, in the other order',
+    'corrientes y cordoba',
+    'intersection Corrientes y Córdoba at 500,0',
+  ],
+  [
+    'an intersection joined by a symbol',
+    'Córdoba/Corrientes',
+    'intersection Córdoba y Corrientes at 500,0',
+  ],
+  [
+    'one intersection for a divided avenue',
+    'corrientes & pellegrini',
+    'intersection Corrientes y Avenida Carlos Pellegrini at 500,-500',
+  ],
+  [
+    'monumento a la bandera: the relation with that short_name',
+    'monumento a la bandera',
+    'place Monumento Histórico Nacional a la Bandera at 950,250',
+  ],
+  [
+    'pellegrini 1250: the address on an interpolation way',
+    'pellegrini 1250',
+    'address Avenida Carlos Pellegrini 1250 at 150,-520',
+  ],
+  [
+    'an address between two known numbers on its side',
+    'pellegrini 1251',
+    'address Avenida Carlos Pellegrini 1251 at 150,-480',
+  ],
+  [
+    'an address after the bend of an interpolation way',
+    'cordoba 550',
+    'address Córdoba 550 at 700,60',
+  ],
+  [
+    'an address with the number first',
+    '1250 Av. Pellegrini',
+    'address Avenida Carlos Pellegrini 1250 at 150,-520',
+  ],
+  [
+    'an address followed by the city',
+    'Pellegrini 1250, Villa Norte',
+    'address Avenida Carlos Pellegrini 1250 at 150,-520',
+  ],
+  [
+    'an address on a street with a number in its name',
+    'bv 27 de febrero 850',
+    'address Bulevar 27 de Febrero 850 at 700,-910',
+  ],
+  ['the street, for a number that it lacks', 'corrientes 9000', 'street Corrientes at 500,0'],
+  ['a stop by its number', '4503', 'stop CORRIENTES y CORDOBA at 505,15'],
+  ['a place by its alt_name', 'heca', 'place Hospital de Emergencias at 300,300'],
+  ['a place by prefixes', 'hosp emer', 'place Hospital de Emergencias at 300,300'],
+  ['a place despite typos', 'ospital de emergnecias', 'place Hospital de Emergencias at 300,300'],
+]) {
+  test(`ranks first ${title}`, () => {
+    assert.equal(formatPlace(placeIndex.searchPlaces(query)[0]), expectedPlace);
+  });
+}
+
+test('ranks the nearer of two equal places first', () => {
+  const [first] = placeIndex.searchPlaces('farmacia', createPoint(1000, -400));
+
+  assert.equal(formatPlace(first), 'place Farmacia Central at 900,-300');
+});
+
+test('lists a place once when it is mapped as a node and as a building', () => {
+  assert.equal(placeIndex.searchPlaces('hospital').length, 1);
+});
+
+test('lists distant streets of one name apart', () => {
+  const streets = placeIndex.searchPlaces('cordoba').filter(({ kind }) => kind === 'street');
+
+  assert.deepEqual(
+    streets.map(({ detail }) => detail),
+    ['Centro', null],
+  );
+});
+
+test('finds nothing for an unknown name', () => {
+  assert.deepEqual(placeIndex.searchPlaces('zoologico'), []);
+});
+
+test('words an address and an intersection in the language of the country', () => {
+  const englishIndex = new PlaceIndex({ gazetteer, stops, city: { ...city, countryCode: 'US' } });
+
+  assert.equal(englishIndex.searchPlaces('cordoba 400')[0].name, '400 Córdoba');
+  assert.equal(
+    englishIndex.findIntersection('cordoba and corrientes').name,
+    'Córdoba & Corrientes',
+  );
+});
+
+test('finds no intersection of streets that do not meet', () => {
+  assert.equal(placeIndex.findIntersection('Córdoba y Pellegrini'), null);
+});
+
+test('names the intersection at a point', () => {
+  assert.equal(placeIndex.findPlaceAt(createPoint(510, 2)).name, 'Córdoba y Corrientes');
+});
+
+test("interpolates the address at a point on that point's side of the street", () => {
+  assert.equal(
+    placeIndex.findPlaceAt(createPoint(140, -518)).name,
+    'Avenida Carlos Pellegrini 1240',
+  );
+});
+
+test('any query gives at most 10 valid places with distinct ids', () => {
+  const wordArbitrary = fc.oneof(
+    fc.constantFrom('y', 'cordoba', 'corrientes', '1250', 'de', '&', ',', 'constructor'),
+    fc.string({ unit: 'binary', maxLength: 6 }),
+  );
+  const property = fc.property(fc.array(wordArbitrary, { maxLength: 8 }), (words) => {
+    const places = placeSchema
+      .array()
+      .max(10)
+      .parse(placeIndex.searchPlaces(words.join(' ')));
+    assert.equal(new Set(places.map(({ id }) => id)).size, places.length);
+  });
+  fc.assert(property, { seed: 3, numRuns: 500 });
+});
+
+const server = await createTestHttpServer();
+registerPlaceRoutes(server, { placeIndex });
+
+test('GET /places with no query lists the best-known places first', async () => {
+  const { places } = (await server.inject('/places')).json();
+
+  assert.deepEqual(
+    places
+      .slice(0, 2)
+      .map(({ category }) => category)
+      .sort(),
+    ['health', 'landmark'],
+  );
+});
+
+test('GET /places refuses a query of over 100 characters', async () => {
+  assert.equal((await server.inject(`/places?query=${'a'.repeat(101)}`)).statusCode, 400);
+});
+
+test('GET /places/reverse returns null far from any street', async () => {
+  assert.deepEqual((await server.inject('/places/reverse?lat=0.5&lon=0.5')).json(), {
+    place: null,
+  });
+});

@@ -1,0 +1,42 @@
+import type { Arrival, TripResponse } from '@ochava/contract';
+
+import { toVehiclePosition } from '../../../server/src/features/realtime/vehicle-positions.ts';
+import { describeVisit, findExpectedVisit, type ServiceState } from './stop-visits.ts';
+import { parseServiceDate } from './timetable-calendar.ts';
+
+/** A trip's vehicle and remaining visits; undefined if no such trip runs on `serviceDate`. */
+export function findTripProgress(
+  state: ServiceState,
+  tripId: string,
+  serviceDate: string,
+): TripResponse | undefined {
+  const { timetable, realtime, nowMs } = state;
+  const tripIndex = timetable.findTripIndex(tripId);
+  if (tripIndex === undefined) return undefined;
+  const pattern = timetable.getTripPattern(tripIndex);
+  const serviceDay = timetable.getServiceDay(parseServiceDate(serviceDate));
+  if (!timetable.isPatternActive(pattern, serviceDay)) return undefined;
+
+  // Once one visit lies ahead, all later ones do, even where only an earlier scheduled time is known.
+  const stopTimes: Arrival[] = [];
+  for (let position = 0; position < timetable.getPatternStopCount(pattern); position++) {
+    const fromMs = stopTimes.length === 0 ? nowMs : -Infinity;
+    const visit = findExpectedVisit(state, { tripIndex, serviceDay, position }, fromMs);
+    if (visit) stopTimes.push(describeVisit(state, visit));
+  }
+
+  const line = timetable.getPatternLine(pattern).summary;
+  const vehicle = realtime.findVehicle(tripIndex, serviceDay.dayNumber, nowMs);
+  return {
+    tripId,
+    serviceDate,
+    lineId: line.id,
+    line,
+    directionId: timetable.getPatternDirection(pattern),
+    headsign: stopTimes[0]?.headsign ?? timetable.getHeadsign(pattern, 0),
+    vehicleId: vehicle?.vehicleId ?? stopTimes[0]?.vehicleId ?? null,
+    vehiclePosition: vehicle ? toVehiclePosition(vehicle) : null,
+    stopTimes,
+    serverTime: new Date(nowMs).toISOString(),
+  };
+}

@@ -1,0 +1,131 @@
+import type { Alert } from '@ochava/contract';
+
+import { getItem } from '../common/get-item.ts';
+import type { Timetable } from '../timetable/timetable.ts';
+import type { RealtimeSnapshot, TripUpdate } from '../timetable/timetable-realtime.ts';
+import { splitIntoChains } from '../timetable/trip-chains.ts';
+import { type StopGraph, TransitNetwork } from './network.ts';
+import { applyRestrictions, listAlertRestrictions, listTripRestrictions } from './restrictions.ts';
+import { Route, type RouteStops } from './route.ts';
+import { createTrip, type Trip } from './trip.ts';
+
+export interface NetworkSource extends StopGraph {
+  readonly timetable: Timetable;
+  readonly alerts: readonly Alert[];
+  /** The window's start, in whole seconds. It becomes the network's epoch. */
+  readonly fromMs: number;
+  readonly toMs: number;
+}
+
+interface ScheduledVariant {
+  readonly trips: readonly Trip[];
+  /** The routes of `trips`, once a network has needed them. */
+  routes?: readonly Route[];
+}
+
+/** The trips of all service days that are scheduled inside the window; no delay adds another. */
+function listScheduledTrips({ timetable, fromMs, toMs }: NetworkSource): Trip[] {
+  const windowEnd = (toMs - fromMs) / 1000;
+  const trips: Trip[] = [];
+  for (const serviceDay of timetable.listServiceDays(fromMs, toMs)) {
+    for (let pattern = 0; pattern < timetable.patternCount; pattern++) {
+      if (!timetable.isPatternActive(pattern, serviceDay)) continue;
+
+      const lastPosition = timetable.getPatternStopCount(pattern) - 1;
+      const tripEnd = timetable.getPatternTripEnd(pattern);
+      for (
+        let tripIndex = timetable.getPatternTripStart(pattern);
+        tripIndex < tripEnd;
+        tripIndex++
+      ) {
+        const trip = createTrip(timetable, { tripIndex, serviceDay, update: undefined }, fromMs);
+        if (trip.getArrivalTime(lastPosition) >= 0 && trip.getDepartureTime(0) <= windowEnd) {
+          trips.push(trip);
+        }
+      }
+    }
+  }
+  return trips;
+}
+
+function getUsualStops(timetable: Timetable, patternIndex: number): RouteStops {
+  const { patternFirstVisits, visitStopIndexes, visitFlags } = timetable.data;
+  const start = getItem(patternFirstVisits, patternIndex);
+  const end = start + timetable.getPatternStopCount(patternIndex);
+  return {
+    stopIndexes: visitStopIndexes.subarray(start, end),
+    flags: visitFlags.subarray(start, end),
+  };
+}
+
+function canFollow(earlier: Trip, later: Trip, stopCount: number): boolean {
+  for (let position = 0; position < stopCount; position++) {
+    if (later.getArrivalTime(position) < earlier.getArrivalTime(position)) return false;
+    if (later.getDepartureTime(position) < earlier.getDepartureTime(position)) return false;
+  }
+  return true;
+}
+
+/** Groups the trips of one variant by their restrictions, then separates those that overtake. */
+function buildVariantRoutes(source: NetworkSource, variantTrips: readonly Trip[]): Route[] {
+  const [firstTrip] = variantTrips;
+  if (!firstTrip) return [];
+
+  const { timetable } = source;
+  const patternIndex = timetable.getTripPattern(firstTrip.instance.tripIndex);
+  const lineIndex = timetable.getPatternLineIndex(patternIndex);
+  const stopCount = timetable.getPatternStopCount(patternIndex);
+  const alertRestrictions = listAlertRestrictions(source, patternIndex);
+
+  const tripsByRestrictions = Map.groupBy(
+    variantTrips.toSorted((left, right) => left.getDepartureTime(0) - right.getDepartureTime(0)),
+    (trip) => JSON.stringify(listTripRestrictions(trip, alertRestrictions)),
+  );
+  return [...tripsByRestrictions.values()].flatMap((group) => {
+    const restrictions = listTripRestrictions(getItem(group, 0), alertRestrictions);
+    const stops = applyRestrictions(getUsualStops(timetable, patternIndex), restrictions);
+    return splitIntoChains(group, (earlier, later) => canFollow(earlier, later, stopCount)).map(
+      (trips) => new Route({ patternIndex, lineIndex, trips, ...stops }),
+    );
+  });
+}
+
+/** Builds the networks of one time window, which share the trips and routes that have no update. */
+export class NetworkBuilder {
+  readonly #source: NetworkSource;
+  readonly #variants: readonly ScheduledVariant[];
+
+  constructor(source: NetworkSource) {
+    const { timetable } = source;
+    const tripsByVariant = Map.groupBy(listScheduledTrips(source), ({ instance }) =>
+      timetable.getPatternVariant(timetable.getTripPattern(instance.tripIndex)),
+    );
+    this.#source = source;
+    this.#variants = [...tripsByVariant.values()].map((trips) => ({ trips }));
+  }
+
+  /** Applies the updates of `realtime` that are fresh at `nowMs`. */
+  buildNetwork(realtime: RealtimeSnapshot, nowMs: number): TransitNetwork {
+    const source = this.#source;
+    const findUpdate = ({ instance }: Trip): TripUpdate | undefined =>
+      realtime.findTripUpdate(instance.tripIndex, instance.serviceDay.dayNumber, nowMs);
+
+    function applyUpdate(trip: Trip): Trip {
+      const update = findUpdate(trip);
+      if (!update) return trip;
+      const { tripIndex, serviceDay } = trip.instance;
+      return createTrip(source.timetable, { tripIndex, serviceDay, update }, source.fromMs);
+    }
+
+    const routes = this.#variants.flatMap((variant) => {
+      if (!variant.trips.some(findUpdate)) {
+        return (variant.routes ??= buildVariantRoutes(source, variant.trips));
+      }
+      const runningTrips = variant.trips
+        .map(applyUpdate)
+        .filter(({ instance }) => !instance.update?.isCancelled);
+      return buildVariantRoutes(source, runningTrips);
+    });
+    return new TransitNetwork(source, routes, source.fromMs);
+  }
+}

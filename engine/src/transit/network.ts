@@ -1,0 +1,100 @@
+import type { Point } from '@ochava/contract';
+
+import { getItem } from '../common/get-item.ts';
+import type { Footpaths } from './footpaths.ts';
+import type { Route } from './route.ts';
+
+export interface NetworkStop extends Readonly<Point> {
+  readonly id: string;
+  readonly name: string;
+}
+
+/** The timetable's stops, at their timetable indexes, followed by the temporary stops of alerts. */
+export interface StopGraph {
+  readonly stops: readonly NetworkStop[];
+  readonly footpaths: Footpaths;
+}
+
+/**
+ * What RAPTOR searches: the routes of a time window, with realtime updates and alerts applied.
+ *
+ * Times are seconds since `epochMs`. A *call* is a (route, position) pair at a stop.
+ */
+export class TransitNetwork implements StopGraph {
+  readonly stops: readonly NetworkStop[];
+  readonly footpaths: Footpaths;
+  readonly routes: readonly Route[];
+  readonly epochMs: number;
+
+  readonly #callStarts: Int32Array;
+  readonly #callRouteIndexes: Int32Array;
+  readonly #callPositions: Int32Array;
+  #mirror: TransitNetwork | undefined;
+
+  constructor({ stops, footpaths }: StopGraph, routes: readonly Route[], epochMs: number) {
+    this.stops = stops;
+    this.footpaths = footpaths;
+    this.routes = routes;
+    this.epochMs = epochMs;
+
+    // Counting sort by stop: each entry counts down from the end of its stop's calls to their start.
+    const callCounts = new Int32Array(stops.length + 1);
+    this.#visitCalls((stop) => (callCounts[stop] = (callCounts[stop] ?? 0) + 1));
+    let callCount = 0;
+    this.#callStarts = callCounts.map((count) => (callCount += count));
+    this.#callRouteIndexes = new Int32Array(callCount);
+    this.#callPositions = new Int32Array(callCount);
+    this.#visitCalls((stop, routeIndex, position) => {
+      const call = this.getCallStart(stop) - 1;
+      this.#callStarts[stop] = call;
+      this.#callRouteIndexes[call] = routeIndex;
+      this.#callPositions[call] = position;
+    });
+  }
+
+  getStop(stop: number): NetworkStop {
+    return getItem(this.stops, stop);
+  }
+
+  getRoute(routeIndex: number): Route {
+    return getItem(this.routes, routeIndex);
+  }
+
+  getCallStart(stop: number): number {
+    return this.#callStarts[stop] ?? 0;
+  }
+
+  getCallEnd(stop: number): number {
+    return this.getCallStart(stop + 1);
+  }
+
+  getCallRouteIndex(call: number): number {
+    return this.#callRouteIndexes[call] ?? 0;
+  }
+
+  getCallPosition(call: number): number {
+    return this.#callPositions[call] ?? 0;
+  }
+
+  toDate(time: number): Date {
+    return new Date(this.epochMs + time * 1000);
+  }
+
+  /** The network in reversed time: an earliest arrival there is a latest departure here. */
+  getMirror(): TransitNetwork {
+    this.#mirror ??= new TransitNetwork(
+      this,
+      this.routes.map((route) => route.getMirror()),
+      this.epochMs,
+    );
+    return this.#mirror;
+  }
+
+  #visitCalls(onCall: (stop: number, routeIndex: number, position: number) => void): void {
+    this.routes.forEach((route, routeIndex) => {
+      for (let position = 0; position < route.stopCount; position++) {
+        onCall(route.getStop(position), routeIndex, position);
+      }
+    });
+  }
+}

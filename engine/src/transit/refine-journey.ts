@@ -1,0 +1,139 @@
+import { getItem } from '../common/get-item.ts';
+import { findJourneys, type JourneyQuery } from './find-journeys.ts';
+import type { TransitNetwork } from './network.ts';
+import { TRANSFER_SLACK_S } from './raptor.ts';
+import {
+  getAlightingStop,
+  getAlightingTime,
+  getBoardingStop,
+  getBoardingTime,
+  type Journey,
+  mirrorRide,
+  type Ride,
+} from './ride.ts';
+
+/** Seconds of walking that are worth one more second of spare time at a transfer. */
+const SPARE_TIME_WEIGHT = 0.15;
+
+/** By stop index. `costS` is `durationS` weighted against time on a vehicle. */
+type StopCosts = ReadonlyMap<number, { readonly durationS: number; readonly costS: number }>;
+
+export interface WeightedQuery extends JourneyQuery {
+  readonly sources: StopCosts;
+  readonly targets: StopCosts;
+}
+
+/**
+ * RAPTOR boards as early as it can and then waits at a transfer. A search in the opposite
+ * direction, from the time that the journey achieves, moves that wait to before the departure.
+ */
+function removeWaiting(network: TransitNetwork, journey: Journey, query: JourneyQuery): Journey {
+  if (journey.length === 1) return journey;
+
+  const firstRide = getItem(journey, 0);
+  const lastRide = getItem(journey, journey.length - 1);
+  const accessS = query.sources.get(getBoardingStop(firstRide))?.durationS ?? 0;
+  const egressS = query.targets.get(getAlightingStop(lastRide))?.durationS ?? 0;
+  const startTime = getBoardingTime(firstRide) - accessS;
+  const endTime = getAlightingTime(lastRide) + egressS;
+  // Starting from the journey's own far stop keeps the search small.
+  const farEnd = query.isArriveBy
+    ? { time: startTime, sources: new Map([[getBoardingStop(firstRide), { durationS: accessS }]]) }
+    : { time: endTime, targets: new Map([[getAlightingStop(lastRide), { durationS: egressS }]]) };
+  const { journeys: oppositeJourneys } = findJourneys(network, {
+    ...query,
+    ...farEnd,
+    isArriveBy: !query.isArriveBy,
+    maxDurationS: endTime - startTime,
+    maxRideCount: journey.length,
+  });
+  return oppositeJourneys.at(-1) ?? journey;
+}
+
+/** Boards the same trip at the source with the lowest cost, leaving the origin no sooner than `earliestTime`. */
+function chooseBoardingStop(ride: Ride, sources: StopCosts, earliestTime: number): Ride {
+  const { route, trip } = ride;
+  let { boardingPosition } = ride;
+  let lowestCost = Infinity;
+  for (let position = 0; position < ride.alightingPosition; position++) {
+    const source = sources.get(route.getStop(position));
+    if (!source || !route.canBoard(position)) continue;
+    if (route.hasCutBetween(position, ride.boardingPosition)) continue;
+
+    const departureTime = trip.getDepartureTime(position);
+    const cost = source.costS - departureTime;
+    if (departureTime - source.durationS >= earliestTime && cost < lowestCost) {
+      lowestCost = cost;
+      boardingPosition = position;
+    }
+  }
+  return { ...ride, boardingPosition };
+}
+
+function chooseAlightingStop(ride: Ride, targets: StopCosts, latestTime: number): Ride {
+  return mirrorRide(chooseBoardingStop(mirrorRide(ride), targets, -latestTime));
+}
+
+/** The positions at which the ride could end instead, without passing a further cut. */
+function listAlightingPositions({ route, boardingPosition, alightingPosition }: Ride): number[] {
+  const positions: number[] = [];
+  for (let position = boardingPosition + 1; position < route.stopCount; position++) {
+    if (position > alightingPosition && route.isCutBefore(position)) break;
+    if (route.canAlight(position)) positions.push(position);
+  }
+  return positions;
+}
+
+/** Changes between the same two trips where the walk is shortest. */
+function chooseTransferStops({ footpaths }: TransitNetwork, from: Ride, to: Ride): [Ride, Ride] {
+  const boardingPositionsByStop = Map.groupBy(
+    listAlightingPositions(mirrorRide(to)).map((position) => to.route.stopCount - 1 - position),
+    (position) => to.route.getStop(position),
+  );
+  let bestRides: [Ride, Ride] = [from, to];
+  let lowestCost = Infinity;
+  for (const alightingPosition of listAlightingPositions(from)) {
+    const readyTime = from.trip.getArrivalTime(alightingPosition) + TRANSFER_SLACK_S;
+    if (readyTime > getAlightingTime(to)) break;
+
+    for (const [stop, walkS] of footpaths.mapDurationsFrom(from.route.getStop(alightingPosition))) {
+      for (const boardingPosition of boardingPositionsByStop.get(stop) ?? []) {
+        const spareS = to.trip.getDepartureTime(boardingPosition) - readyTime - walkS;
+        const cost = walkS - spareS * SPARE_TIME_WEIGHT;
+        if (spareS < 0 || cost >= lowestCost) continue;
+        lowestCost = cost;
+        bestRides = [
+          { ...from, alightingPosition },
+          { ...to, boardingPosition },
+        ];
+      }
+    }
+  }
+  return bestRides;
+}
+
+/**
+ * Turns a journey that is optimal only in time into the one that a rider would take.
+ *
+ * @param query - The journey's own query. Its `alightingLimits` apply to the opposite search.
+ */
+export function refineJourney(
+  network: TransitNetwork,
+  journey: Journey,
+  query: WeightedQuery,
+): Journey {
+  const { sources, targets, time, isArriveBy } = query;
+  const rides = [...removeWaiting(network, journey, query)];
+  const lastIndex = rides.length - 1;
+  rides[0] = chooseBoardingStop(getItem(rides, 0), sources, isArriveBy ? -Infinity : time);
+  rides[lastIndex] = chooseAlightingStop(
+    getItem(rides, lastIndex),
+    targets,
+    isArriveBy ? time : Infinity,
+  );
+  for (let index = 0; index < lastIndex; index++) {
+    const pair = chooseTransferStops(network, getItem(rides, index), getItem(rides, index + 1));
+    rides.splice(index, 2, ...pair);
+  }
+  return rides;
+}

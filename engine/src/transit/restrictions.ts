@@ -1,0 +1,158 @@
+import {
+  type AffectedSegment,
+  type Alert,
+  type AlertEffect,
+  findAlertEffects,
+  findNextOccurrence,
+  isSegmentTraversed,
+  isServiceCut,
+} from '@ochava/contract';
+
+import type { Timetable } from '../timetable/timetable.ts';
+import { CAN_ALIGHT, CAN_BOARD } from '../timetable/timetable-data.ts';
+import type { NetworkStop } from './network.ts';
+import { CUT_AFTER, CUT_BEFORE, type RouteStops } from './route.ts';
+import type { Trip } from './trip.ts';
+
+/** A change to one position of a trip. A `cut` removes the hop from that position to the next. */
+export type Restriction =
+  | { readonly kind: 'cut' | 'closed'; readonly position: number }
+  | { readonly kind: 'moved'; readonly position: number; readonly temporaryStop: number };
+
+/** In seconds since the network's epoch; `end` is exclusive. */
+interface Period {
+  readonly start: number;
+  readonly end: number;
+}
+
+export interface AlertRestrictions {
+  readonly periods: readonly Period[];
+  readonly restrictions: readonly Restriction[];
+}
+
+interface AlertScope {
+  readonly timetable: Timetable;
+  readonly alerts: readonly Alert[];
+  readonly stops: readonly NetworkStop[];
+  readonly fromMs: number;
+  readonly toMs: number;
+}
+
+function listPeriods(alert: Alert, { fromMs, toMs }: AlertScope): Period[] {
+  const periods: Period[] = [];
+  let occurrence = findNextOccurrence(alert, new Date(fromMs));
+  while (occurrence && occurrence.start.getTime() <= toMs) {
+    const { start, end } = occurrence;
+    periods.push({
+      start: (start.getTime() - fromMs) / 1000,
+      end: end ? (end.getTime() - fromMs) / 1000 : Infinity,
+    });
+    occurrence = end && findNextOccurrence(alert, end);
+  }
+  return periods;
+}
+
+/** A temporary stop that replaces several closed stops is served once, at the nearest one's times. */
+function findTemporaryStopId(segment: AffectedSegment, closedStopId: string): string | undefined {
+  const temporaryStops = segment.replacementStops
+    .filter(({ code }) => code === null)
+    .sort((left, right) => left.distanceM - right.distanceM);
+  const replacement = temporaryStops.find((stop) => stop.closedStopId === closedStopId);
+  const nearest = temporaryStops.find(({ stopId }) => stopId === replacement?.stopId);
+  return replacement === nearest ? replacement?.stopId : undefined;
+}
+
+function listEffectRestrictions(
+  effect: AlertEffect,
+  stopIds: readonly string[],
+  stops: readonly NetworkStop[],
+): Restriction[] {
+  const { segment } = effect;
+  const restrictions: Restriction[] = [];
+  stopIds.forEach((stopId, position) => {
+    const hop = stopIds.slice(position, position + 2);
+    if (hop.length === 2 && isServiceCut(effect) && isSegmentTraversed(segment, hop)) {
+      restrictions.push({ kind: 'cut', position });
+    }
+    if (!segment.closedStopIds.includes(stopId)) return;
+
+    const temporaryStopId = findTemporaryStopId(segment, stopId);
+    if (temporaryStopId === undefined) {
+      restrictions.push({ kind: 'closed', position });
+    } else {
+      const temporaryStop = stops.findLastIndex(({ id }) => id === temporaryStopId);
+      restrictions.push({ kind: 'moved', position, temporaryStop });
+    }
+  });
+  return restrictions;
+}
+
+/** What each alert does to the trips of a pattern, and when. */
+export function listAlertRestrictions(
+  scope: AlertScope,
+  patternIndex: number,
+): AlertRestrictions[] {
+  const { timetable, alerts, stops } = scope;
+  const effects = findAlertEffects(alerts, {
+    lineId: timetable.getPatternLine(patternIndex).summary.id,
+    directionId: timetable.getPatternDirection(patternIndex),
+  });
+  return effects.map((effect) => {
+    const stopIds = timetable.listPatternStops(patternIndex).map(({ id }) => id);
+    return {
+      periods: listPeriods(effect.alert, scope),
+      restrictions: listEffectRestrictions(effect, stopIds, stops),
+    };
+  });
+}
+
+function isActiveDuring(periods: readonly Period[], fromTime: number, toTime: number): boolean {
+  return periods.some(({ start, end }) => start <= toTime && fromTime < end);
+}
+
+/** The trip's skipped stops, and the restrictions that are active when it reaches their position. */
+export function listTripRestrictions(
+  trip: Trip,
+  alertRestrictions: readonly AlertRestrictions[],
+): Restriction[] {
+  const active = alertRestrictions.flatMap(({ periods, restrictions }) =>
+    restrictions.filter(({ kind, position }) =>
+      kind === 'cut'
+        ? isActiveDuring(
+            periods,
+            trip.getDepartureTime(position),
+            trip.getArrivalTime(position + 1),
+          )
+        : isActiveDuring(periods, trip.getArrivalTime(position), trip.getDepartureTime(position)),
+    ),
+  );
+  // A feed reports a moved stop as skipped, although the trip serves its temporary stop.
+  const skipped = (trip.instance.update?.skippedPositions ?? [])
+    .filter(
+      (position) => !active.some((item) => item.kind === 'moved' && item.position === position),
+    )
+    .map((position): Restriction => ({ kind: 'closed', position }));
+  return [...active, ...skipped];
+}
+
+export function applyRestrictions(
+  usualStops: RouteStops,
+  restrictions: readonly Restriction[],
+): RouteStops {
+  if (restrictions.length === 0) return usualStops;
+
+  const stopIndexes = usualStops.stopIndexes.slice();
+  const flags = usualStops.flags.slice();
+  for (const restriction of restrictions) {
+    const { position } = restriction;
+    if (restriction.kind === 'moved') {
+      stopIndexes[position] = restriction.temporaryStop;
+    } else if (restriction.kind === 'closed') {
+      flags[position] = (flags[position] ?? 0) & ~(CAN_BOARD | CAN_ALIGHT);
+    } else {
+      flags[position] = (flags[position] ?? 0) | CUT_AFTER;
+      flags[position + 1] = (flags[position + 1] ?? 0) | CUT_BEFORE;
+    }
+  }
+  return { stopIndexes, flags };
+}

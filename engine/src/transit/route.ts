@@ -1,0 +1,112 @@
+import { CAN_ALIGHT, CAN_BOARD } from '../timetable/timetable-data.ts';
+import type { Trip } from './trip.ts';
+
+/** Bits of `RouteStops.flags`, beside the timetable's: an alert cuts the hop to or from the stop. */
+export const CUT_BEFORE = 4;
+export const CUT_AFTER = 8;
+
+/** One entry per position of the timetable's pattern. */
+export interface RouteStops {
+  readonly stopIndexes: Int32Array;
+  readonly flags: Uint8Array;
+}
+
+interface RouteDefinition extends RouteStops {
+  readonly patternIndex: number;
+  readonly lineIndex: number;
+  readonly trips: readonly Trip[];
+}
+
+function mirrorFlags(flags: number): number {
+  return (
+    (flags & CAN_BOARD ? CAN_ALIGHT : 0) |
+    (flags & CAN_ALIGHT ? CAN_BOARD : 0) |
+    (flags & CUT_BEFORE ? CUT_AFTER : 0) |
+    (flags & CUT_AFTER ? CUT_BEFORE : 0)
+  );
+}
+
+/** A route in RAPTOR's sense: trips with equal stops and restrictions that never overtake. */
+export class Route {
+  /** Any timetable pattern with this route's line, shape and usual stops. */
+  readonly patternIndex: number;
+  readonly lineIndex: number;
+  readonly stopCount: number;
+  /** Sorted by time at every position. */
+  readonly trips: readonly Trip[];
+
+  readonly #stopIndexes: Int32Array;
+  readonly #flags: Uint8Array;
+  #mirror: Route | undefined;
+
+  constructor({ patternIndex, lineIndex, stopIndexes, flags, trips }: RouteDefinition) {
+    this.patternIndex = patternIndex;
+    this.lineIndex = lineIndex;
+    this.stopCount = stopIndexes.length;
+    this.trips = trips;
+    this.#stopIndexes = stopIndexes;
+    this.#flags = flags;
+  }
+
+  getStop(position: number): number {
+    return this.#stopIndexes[position] ?? 0;
+  }
+
+  canBoard(position: number): boolean {
+    return this.#hasFlag(position, CAN_BOARD);
+  }
+
+  canAlight(position: number): boolean {
+    return this.#hasFlag(position, CAN_ALIGHT);
+  }
+
+  isCutBefore(position: number): boolean {
+    return this.#hasFlag(position, CUT_BEFORE);
+  }
+
+  hasCutBetween(fromPosition: number, toPosition: number): boolean {
+    for (let position = fromPosition + 1; position <= toPosition; position++) {
+      if (this.isCutBefore(position)) return true;
+    }
+    return false;
+  }
+
+  /** The index of the first trip below `endIndex` that departs at or after `time`, else `endIndex`. */
+  findEarliestTrip(position: number, time: number, endIndex = this.trips.length): number {
+    // Most calls of a route scan find no earlier trip, which the first comparison proves.
+    if (endIndex === 0 || !this.#canCatchTrip(endIndex - 1, position, time)) return endIndex;
+
+    let low = 0;
+    let high = endIndex - 1;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.#canCatchTrip(middle, position, time)) high = middle;
+      else low = middle + 1;
+    }
+    return low;
+  }
+
+  /** The same route with its stops reversed and its times negated. */
+  getMirror(): Route {
+    if (!this.#mirror) {
+      this.#mirror = new Route({
+        patternIndex: this.patternIndex,
+        lineIndex: this.lineIndex,
+        stopIndexes: this.#stopIndexes.toReversed(),
+        flags: this.#flags.map(mirrorFlags).reverse(),
+        trips: this.trips.map((trip) => trip.getMirror(this.stopCount)).reverse(),
+      });
+      this.#mirror.#mirror = this;
+    }
+    return this.#mirror;
+  }
+
+  #hasFlag(position: number, flag: number): boolean {
+    return ((this.#flags[position] ?? 0) & flag) !== 0;
+  }
+
+  #canCatchTrip(index: number, position: number, time: number): boolean {
+    const trip = this.trips[index];
+    return trip !== undefined && trip.getDepartureTime(position) >= time;
+  }
+}

@@ -1,0 +1,119 @@
+import type { Timetable } from '../timetable/timetable.ts';
+import type { ServiceDay } from '../timetable/timetable-calendar.ts';
+import type { TripUpdate } from '../timetable/timetable-realtime.ts';
+
+/** One trip of the timetable on one service day. */
+export interface TripInstance {
+  readonly tripIndex: number;
+  readonly serviceDay: ServiceDay;
+  readonly update: TripUpdate | undefined;
+}
+
+/** The time at `position` is `baseTime + sign * offsets[firstIndex + sign * position]`. */
+interface TripTimes {
+  readonly baseTime: number;
+  readonly arrivalOffsets: Int32Array;
+  readonly departureOffsets: Int32Array;
+  readonly firstIndex: number;
+  readonly sign: number;
+}
+
+/** The expected times of a trip instance. Without an update it is a view of the shared timetable. */
+export class Trip {
+  readonly instance: TripInstance;
+
+  readonly #baseTime: number;
+  readonly #arrivalOffsets: Int32Array;
+  readonly #departureOffsets: Int32Array;
+  readonly #firstIndex: number;
+  readonly #sign: number;
+  #mirror: Trip | undefined;
+
+  constructor(instance: TripInstance, times: TripTimes) {
+    this.instance = instance;
+    this.#baseTime = times.baseTime;
+    this.#arrivalOffsets = times.arrivalOffsets;
+    this.#departureOffsets = times.departureOffsets;
+    this.#firstIndex = times.firstIndex;
+    this.#sign = times.sign;
+  }
+
+  getArrivalTime(position: number): number {
+    return this.#getTime(this.#arrivalOffsets, position);
+  }
+
+  getDepartureTime(position: number): number {
+    return this.#getTime(this.#departureOffsets, position);
+  }
+
+  /** The same trip with its stops reversed and its times negated. */
+  getMirror(stopCount: number): Trip {
+    this.#mirror ??= new Trip(this.instance, {
+      baseTime: 0 - this.#baseTime,
+      arrivalOffsets: this.#departureOffsets,
+      departureOffsets: this.#arrivalOffsets,
+      firstIndex: this.#firstIndex + this.#sign * (stopCount - 1),
+      sign: -this.#sign,
+    });
+    this.#mirror.#mirror = this;
+    return this.#mirror;
+  }
+
+  #getTime(offsets: Int32Array, position: number): number {
+    // Unlike `*`, Math.imul never yields -0, which would move this hot path to floating point.
+    const offset = offsets[this.#firstIndex + Math.imul(this.#sign, position)] ?? 0;
+    return this.#baseTime + Math.imul(this.#sign, offset);
+  }
+}
+
+/** Alternating arrival and departure times since the start of the service day; they never decrease. */
+function listPredictedTimes(
+  timetable: Timetable,
+  update: TripUpdate,
+  serviceDay: ServiceDay,
+): number[] {
+  const { tripIndex, arrivalDelays, departureDelays, passedStopCount, observedAtMs } = update;
+  const latestPassedTime = Math.floor((observedAtMs - serviceDay.startMs) / 1000) - 1;
+  const times: number[] = [];
+  function addTime(scheduledTime: number, delay: number | null, position: number): void {
+    const time =
+      delay === null ? Math.max(scheduledTime, times.at(-1) ?? 0) : scheduledTime + delay;
+    times.push(position < passedStopCount ? Math.min(time, latestPassedTime) : time);
+  }
+  arrivalDelays.forEach((arrivalDelay, position) => {
+    const departureDelay = departureDelays[position] ?? null;
+    addTime(timetable.getArrivalTime(tripIndex, position), arrivalDelay, position);
+    addTime(timetable.getDepartureTime(tripIndex, position), departureDelay, position);
+  });
+
+  // A vehicle that is predicted early at one stop is also early at the preceding stops.
+  for (let index = times.length - 2; index >= 0; index--) {
+    times[index] = Math.min(times[index] ?? 0, times[index + 1] ?? 0);
+  }
+  return times;
+}
+
+/** @param epochMs - The instant of time 0 in the result. */
+export function createTrip(timetable: Timetable, instance: TripInstance, epochMs: number): Trip {
+  const { tripIndex, serviceDay, update } = instance;
+  const dayStartTime = Math.round((serviceDay.startMs - epochMs) / 1000);
+  if (!update) {
+    const { tripStartTimes, tripFirstOffsets, arrivalOffsets, departureOffsets } = timetable.data;
+    return new Trip(instance, {
+      baseTime: dayStartTime + (tripStartTimes[tripIndex] ?? 0),
+      arrivalOffsets,
+      departureOffsets,
+      firstIndex: tripFirstOffsets[tripIndex] ?? 0,
+      sign: 1,
+    });
+  }
+
+  const times = listPredictedTimes(timetable, update, serviceDay);
+  return new Trip(instance, {
+    baseTime: dayStartTime,
+    arrivalOffsets: new Int32Array(times.filter((_, index) => index % 2 === 0)),
+    departureOffsets: new Int32Array(times.filter((_, index) => index % 2 === 1)),
+    firstIndex: 0,
+    sign: 1,
+  });
+}

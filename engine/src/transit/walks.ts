@@ -1,0 +1,106 @@
+import {
+  calculateBearingDegrees,
+  calculateDistanceMeters,
+  type Point,
+  STREET_DETOUR_FACTOR,
+  toCoordinate,
+  WALKING_SPEED_METERS_PER_SECOND,
+} from '@ochava/contract';
+import Flatbush from 'flatbush';
+
+import { getItem } from '../common/get-item.ts';
+import { searchAroundPoint } from '../streets/line-locator.ts';
+import type { StreetRoute, Travel } from '../streets/street-route.ts';
+import type { ReachedTarget, StreetRouter, StreetTargets } from '../streets/street-router.ts';
+
+/** A point with no walkable street within this distance is *uncovered*. */
+const COVERAGE_RADIUS_M = 75;
+/** A rider in a park or a car park can be this far from a street. */
+const MAX_RIDER_OFFSET_M = 500;
+
+/** One end of a walk. A stop joins the streets only if it is covered, so never from across a river. */
+export interface WalkEndpoint extends Readonly<Point> {
+  readonly stopId?: string;
+}
+
+function getMaxOffsetM({ stopId }: WalkEndpoint): number {
+  return stopId === undefined ? MAX_RIDER_OFFSET_M : COVERAGE_RADIUS_M;
+}
+
+function isCovered(router: StreetRouter, point: Point): boolean {
+  return router.snapPoint(point, 'walk', COVERAGE_RADIUS_M) !== null;
+}
+
+function estimateTravel(from: Point, to: Point): Travel {
+  const distanceM = calculateDistanceMeters(from, to) * STREET_DETOUR_FACTOR;
+  return {
+    distanceM: Math.round(distanceM),
+    durationS: Math.round(distanceM / WALKING_SPEED_METERS_PER_SECOND),
+  };
+}
+
+/** The walk along streets or, between two uncovered points that have none, a straight line. */
+export function findWalkRoute(
+  router: StreetRouter,
+  from: WalkEndpoint,
+  to: WalkEndpoint,
+): StreetRoute | null {
+  const fromLocation = router.snapPoint(from, 'walk', getMaxOffsetM(from));
+  const toLocation = router.snapPoint(to, 'walk', getMaxOffsetM(to));
+  if (fromLocation && toLocation) return router.findRoute({ from: fromLocation, to: toLocation });
+  return isCovered(router, from) || isCovered(router, to) ? null : createStraightRoute(from, to);
+}
+
+export function createStraightRoute(from: Point, to: Point): StreetRoute {
+  const { distanceM, durationS } = estimateTravel(from, to);
+  const { lat, lon } = from;
+  const bearing = Math.floor(calculateBearingDegrees(from, to));
+  return {
+    distanceM,
+    durationS,
+    geometry: [toCoordinate(from), toCoordinate(to)],
+    steps: [{ maneuver: 'depart', streetName: null, bearing, distanceM, lat, lon }],
+    bikePathRatio: 0,
+  };
+}
+
+/** Finds the stops around a point: covered ones along streets, uncovered ones by an estimate. */
+export class StopFinder {
+  readonly #router: StreetRouter;
+  readonly #stops: readonly Point[];
+  readonly #targets: StreetTargets;
+  readonly #spatialIndex: Flatbush;
+
+  constructor(router: StreetRouter, stops: readonly Point[]) {
+    this.#router = router;
+    this.#stops = stops;
+    this.#targets = router.indexTargets(stops, 'walk', COVERAGE_RADIUS_M);
+    this.#spatialIndex = new Flatbush(stops.length);
+    for (const { lat, lon } of stops) this.#spatialIndex.add(lon, lat);
+    this.#spatialIndex.finish();
+  }
+
+  /** The stops within `maxDistanceM` of walking. `targetIndex` is the stop index. */
+  findWalks(endpoint: WalkEndpoint, maxDistanceM: number): ReachedTarget[] {
+    const origin = this.#router.snapPoint(endpoint, 'walk', getMaxOffsetM(endpoint));
+    const streetWalks = origin
+      ? this.#router.findReachableTargets({ origin, targets: this.#targets, maxDistanceM })
+      : [];
+    if (origin && origin.offsetM <= COVERAGE_RADIUS_M) return streetWalks;
+
+    const estimatedWalks = searchAroundPoint(this.#spatialIndex, endpoint, maxDistanceM)
+      .filter((stop) => this.#targets.locations[stop] === null)
+      .map((stop) => ({
+        targetIndex: stop,
+        ...estimateTravel(endpoint, getItem(this.#stops, stop)),
+      }))
+      .filter(({ distanceM }) => distanceM <= maxDistanceM);
+    return [...streetWalks, ...estimatedWalks];
+  }
+
+  hasStopWithin(point: Point, radiusM: number): boolean {
+    return searchAroundPoint(this.#spatialIndex, point, radiusM).some(
+      (stop) => calculateDistanceMeters(point, getItem(this.#stops, stop)) <= radiusM,
+    );
+  }
+}
