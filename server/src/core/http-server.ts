@@ -1,6 +1,7 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
 import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -14,19 +15,15 @@ import { parseQueryString, registerBodyParser } from './request-parsers.ts';
 import { RouteLogController } from './route-log-controller.ts';
 
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
-/** Long enough to receive the largest balance upload. */
+/** The timeout is long enough to receive the largest balance upload. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
-/** An id of 255 characters, percent-encoded. */
+/** The limit fits a percent-encoded id of 255 characters. */
 const MAX_PARAMETER_LENGTH = 255 * 9;
 
-/** The security headers that apply to a JSON API; the others matter only to HTML. */
-const DEFAULT_HEADERS = {
-  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
-  'cross-origin-resource-policy': 'same-origin',
-  'strict-transport-security': 'max-age=31536000; includeSubDomains',
-  'x-content-type-options': 'nosniff',
-  // iOS would otherwise write responses and their URLs, which hold positions, to its disk cache.
-  'cache-control': 'no-store',
+/** A JSON response loads nothing. A route that serves HTML sets its own policy. */
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
 };
 
 export type HttpServer = FastifyInstance<
@@ -51,12 +48,11 @@ function compileSerializer({ schema }: { schema: z.ZodType }): (body: unknown) =
   return (body) => JSON.stringify(compiledSchema.parse(body));
 }
 
-/** A Fastify instance with everything that all routes share, and no feature. */
+/** Creates a Fastify instance with the plugins and hooks that all routes share. */
 export async function createHttpServer(options: HttpServerOptions): Promise<HttpServer> {
   const server = Fastify({
     logger: { level: options.logLevel, stream: options.logStream },
     logController: new RouteLogController(),
-    childLoggerFactory: (logger) => logger,
     trustProxy: options.trustedProxies.length > 0 && options.trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -77,9 +73,10 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
     );
   });
 
-  server.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(DEFAULT_HEADERS);
-    done();
+  await server.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
+  server.addHook('onRequest', async (_request, reply) => {
+    // iOS would otherwise write responses and their URLs, which hold positions, to its disk cache.
+    reply.header('cache-control', 'no-store');
   });
   if (options.corsOrigins.length > 0) {
     await server.register(cors, {
