@@ -24,6 +24,12 @@ export const boundsSchema = z.object({
 });
 export type Bounds = z.infer<typeof boundsSchema>;
 
+/** A displacement in meters. Negative values point south and west. */
+interface PointOffset {
+  readonly northM?: number;
+  readonly eastM?: number;
+}
+
 const EARTH_RADIUS_METERS = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
@@ -36,7 +42,20 @@ export function toCoordinate({ lat, lon }: Point): Coordinate {
   return [lat, lon];
 }
 
-/** Great-circle distance by the haversine formula. */
+/** Returns the length of one degree of longitude at `latitude`, on the haversine formula's sphere. */
+export function getMetersPerLongitudeDegree(latitude: number): number {
+  return METERS_PER_LATITUDE_DEGREE * Math.cos(latitude * RADIANS_PER_DEGREE);
+}
+
+/** Moves a point by `offset`. The result is accurate over the extent of a city. */
+export function offsetPoint({ lat, lon }: Point, { northM = 0, eastM = 0 }: PointOffset): Point {
+  return {
+    lat: lat + northM / METERS_PER_LATITUDE_DEGREE,
+    lon: lon + eastM / getMetersPerLongitudeDegree(lat),
+  };
+}
+
+/** Returns the great-circle distance, calculated with the haversine formula. */
 export function calculateDistanceMeters(from: Point, to: Point): number {
   const latitudeSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
   const longitudeSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
@@ -48,8 +67,9 @@ export function calculateDistanceMeters(from: Point, to: Point): number {
 
 /** Clockwise degrees from north in [0, 360), accurate over the extent of a city. */
 export function calculateBearingDegrees(from: Point, to: Point): number {
-  const eastDegrees = (to.lon - from.lon) * Math.cos(from.lat * RADIANS_PER_DEGREE);
-  return (Math.atan2(eastDegrees, to.lat - from.lat) / RADIANS_PER_DEGREE + 360) % 360;
+  const eastM = (to.lon - from.lon) * getMetersPerLongitudeDegree(from.lat);
+  const northM = (to.lat - from.lat) * METERS_PER_LATITUDE_DEGREE;
+  return (Math.atan2(eastM, northM) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
 /** The smallest box around `points`, which must not be empty. */

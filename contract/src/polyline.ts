@@ -1,9 +1,9 @@
 import {
   calculateDistanceMeters,
   type Coordinate,
+  getMetersPerLongitudeDegree,
   METERS_PER_LATITUDE_DEGREE,
   type Point,
-  RADIANS_PER_DEGREE,
   toCoordinate,
   toPoint,
 } from './geo.ts';
@@ -75,8 +75,7 @@ export function projectOntoPolyline(
   point: Point,
   range: PolylineRange = { fromM: 0, toM: polyline.lengthM },
 ): PolylineProjection {
-  const metersPerLongitudeDegree =
-    METERS_PER_LATITUDE_DEGREE * Math.cos(point.lat * RADIANS_PER_DEGREE);
+  const metersPerLongitudeDegree = getMetersPerLongitudeDegree(point.lat);
   let nearest: PolylineProjection | undefined;
 
   for (const { from, to, startM, lengthM } of polyline.segments) {

@@ -1,4 +1,4 @@
-import { METERS_PER_LATITUDE_DEGREE, type Point, RADIANS_PER_DEGREE } from '@ochava/contract';
+import { offsetPoint, type Point } from '@ochava/contract';
 
 import { DEMO_CITY } from './city-profile.ts';
 import { subtractVectors, type Vector } from './geometry.ts';
@@ -7,13 +7,9 @@ import { subtractVectors, type Vector } from './geometry.ts';
 const CENTER_POSITION: Vector = [-19, 52];
 
 export function toGeographicPoint(position: Vector): Point {
-  const { lat, lon } = DEMO_CITY.center;
   const [eastM, northM] = subtractVectors(position, CENTER_POSITION);
-  const metersPerLongitudeDegree = METERS_PER_LATITUDE_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
-  return {
-    lat: roundDegrees(lat + northM / METERS_PER_LATITUDE_DEGREE),
-    lon: roundDegrees(lon + eastM / metersPerLongitudeDegree),
-  };
+  const { lat, lon } = offsetPoint(DEMO_CITY.center, { northM, eastM });
+  return { lat: roundDegrees(lat), lon: roundDegrees(lon) };
 }
 
 function roundDegrees(degrees: number): number {

@@ -1,4 +1,9 @@
-import { normalizeSearchText, type Point, RADIANS_PER_DEGREE, type Stop } from '@ochava/contract';
+import {
+  calculateDistanceMeters,
+  normalizeSearchText,
+  type Point,
+  type Stop,
+} from '@ochava/contract';
 
 const MAX_RESULT_COUNT = 50;
 
@@ -25,16 +30,14 @@ function getSearchText(stop: Stop): string {
 
 /** Orders the stops by distance from `origin`, so that a search can end at its first matches. */
 export function createStopIndex(stops: readonly Stop[], origin: Point): StopIndex {
-  const longitudeScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
   return stops
     .map((stop) => ({
       stop,
       code: stop.code.toLowerCase(),
       text: getSearchText(stop),
-      squaredDistance:
-        (stop.lat - origin.lat) ** 2 + ((stop.lon - origin.lon) * longitudeScale) ** 2,
+      distanceM: calculateDistanceMeters(origin, stop),
     }))
-    .sort((left, right) => left.squaredDistance - right.squaredDistance);
+    .sort((left, right) => left.distanceM - right.distanceM);
 }
 
 /** The stop with exactly that code first, then those where every query word starts a word of the code or name. */
