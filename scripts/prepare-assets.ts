@@ -2,7 +2,7 @@
 import path from 'node:path';
 
 import { copyBasemap } from '@ochava/server/city/basemap/copy-basemap.ts';
-import { readManifest } from '@ochava/server/city/build-manifest.ts';
+import { readManifest } from '@ochava/server/core/city-build/build-manifest.ts';
 import { runCommand } from '@ochava/server/core/operator-error.ts';
 
 import { buildOcrPage } from './build-ocr-page.ts';

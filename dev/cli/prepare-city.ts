@@ -12,7 +12,8 @@ import { runScript } from './run-script.ts';
 const GENERATOR_SOURCE_PATHS = ['dev/demo-city', 'dev/seed/test-cards.ts'];
 const IMPORTER_SOURCE_PATHS = [
   'server/src/city',
-  'server/src/routing',
+  'server/src/core',
+  'engine/src',
   'contract/src',
   'package-lock.json',
 ];

@@ -1,5 +1,5 @@
 import { createApplication } from '@ochava/server/application.ts';
-import { loadCity } from '@ochava/server/city/load-city.ts';
+import { loadCity } from '@ochava/server/core/city-build/load-city.ts';
 import { readConfiguration } from '@ochava/server/core/configuration.ts';
 
 import { createAdminClient } from '../seed/admin-client.ts';

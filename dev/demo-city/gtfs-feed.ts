@@ -1,5 +1,5 @@
 import { WEEKDAYS } from '@ochava/contract';
-import { formatGtfsTime } from '@ochava/server/city/gtfs/gtfs-values.ts';
+import { formatGtfsTime } from '@ochava/engine/timetable/gtfs-values.ts';
 import { zipSync } from 'fflate';
 import Papa from 'papaparse';
 

@@ -1,7 +1,7 @@
 import { calculateBearingDegrees, createPolyline, getPointAlong } from '@ochava/contract';
+import { parseRunId } from '@ochava/engine/timetable/gtfs-values.ts';
 import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { MILLISECONDS_PER_DAY } from '@ochava/engine/timetable/timetable-calendar.ts';
-import { parseRunId } from '@ochava/server/city/gtfs/gtfs-values.ts';
 import { addHours } from 'date-fns/addHours';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import bindings, { type transit_realtime as Realtime } from 'gtfs-realtime-bindings';

@@ -1,8 +1,8 @@
 import type { BikeStation } from '@ochava/contract';
 import { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 
-import { loadCity, type LoadedCity } from './city/load-city.ts';
 import { registerAuthentication } from './core/authentication.ts';
+import { loadCity, type LoadedCity } from './core/city-build/load-city.ts';
 import type { Configuration } from './core/configuration.ts';
 import { type Database, openDatabase } from './core/database/database.ts';
 import type { FeedPoller } from './core/feed-poller.ts';

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { buildCity } from '@ochava/server/city/build-city.ts';
 import { importGtfs } from '@ochava/server/city/gtfs/import-gtfs.ts';
-import { loadCity, type LoadedCity } from '@ochava/server/city/load-city.ts';
+import { loadCity, type LoadedCity } from '@ochava/server/core/city-build/load-city.ts';
 
 function requireDirectory(directory: string | undefined): string {
   if (!directory) throw new Error('Run these tests with "npm run test:feeds -- <data_directory>"');

@@ -9,7 +9,7 @@ import {
   toCoordinate,
 } from '@ochava/contract';
 
-import type { GazetteerStreet, HouseNumber } from '../../../server/src/city/osm/gazetteer.ts';
+import type { GazetteerStreet, HouseNumber } from './gazetteer.ts';
 
 /** Known numbers further apart than this, in value or on the ground, say too little about those between. */
 const MAX_NUMBER_GAP = 600;

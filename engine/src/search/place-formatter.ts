@@ -1,11 +1,7 @@
 import { findNearest, type Place, type Point, type Stop } from '@ochava/contract';
 
-import type {
-  Gazetteer,
-  GazetteerPlace,
-  GazetteerStreet,
-} from '../../../server/src/city/osm/gazetteer.ts';
 import { getCountryLanguage } from '../common/country-language.ts';
+import type { Gazetteer, GazetteerPlace, GazetteerStreet } from './gazetteer.ts';
 
 const MAX_DISTRICT_DISTANCE_M = 2500;
 const NUMBER_FIRST_LANGUAGES = ['en', 'fr'];

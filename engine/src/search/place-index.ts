@@ -1,6 +1,6 @@
 import { type City, isInsideBounds, type Place, type Point, type Stop } from '@ochava/contract';
 
-import type { Gazetteer, GazetteerPlace } from '../../../server/src/city/osm/gazetteer.ts';
+import type { Gazetteer, GazetteerPlace } from './gazetteer.ts';
 import { NameIndex, splitIntoWords } from './name-index.ts';
 import { createPlaceFormatter, type PlaceMatch } from './place-formatter.ts';
 import { type PlaceCandidate, rankCandidates } from './place-ranking.ts';

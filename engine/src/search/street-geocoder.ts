@@ -1,11 +1,7 @@
 import { findNearest, type Point } from '@ochava/contract';
 
-import {
-  type GazetteerStreet,
-  listStreetLines,
-  type StreetLine,
-} from '../../../server/src/city/osm/gazetteer.ts';
 import { LineLocator } from '../streets/line-locator.ts';
+import { type GazetteerStreet, listStreetLines, type StreetLine } from './gazetteer.ts';
 import { findHouseNumberAt, locateHouseNumber } from './house-numbers.ts';
 import { NameIndex } from './name-index.ts';
 import type { PlaceMatch } from './place-formatter.ts';

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { formatGtfsTime } from '../../../server/src/city/gtfs/gtfs-values.ts';
 import { buildTimetable } from '../../test/build-timetable.ts';
+import { formatGtfsTime } from './gtfs-values.ts';
 
 const POSITIONS = [0, 1, 2];
 

@@ -8,9 +8,9 @@ import { DEMO_CITY } from '../../../dev/demo-city/city-profile.ts';
 import { encodeOsmPbf } from '../../../dev/demo-city/osm-pbf.ts';
 import { type GtfsFiles, MINIMAL_FEED, writeGtfsArchive } from '../../test/gtfs-files.ts';
 import { createTemporaryDirectory } from '../../test/temporary-directory.ts';
+import { MANIFEST_FILE_NAME } from '../core/city-build/build-manifest.ts';
+import { loadCity } from '../core/city-build/load-city.ts';
 import { buildCity } from './build-city.ts';
-import { MANIFEST_FILE_NAME } from './build-manifest.ts';
-import { loadCity } from './load-city.ts';
 
 const { center } = DEMO_CITY;
 const SETTINGS = {

@@ -1,12 +1,13 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { getTimetableWarning } from '@ochava/engine/city/timetable-expiry.ts';
 import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
 
+import { BUILD_FILE_NAMES, writeManifest } from '../core/city-build/build-manifest.ts';
 import { writeArrayFile } from './array-file.ts';
 import { buildBasemap } from './basemap/build-basemap.ts';
-import { BUILD_FILE_NAMES, writeManifest } from './build-manifest.ts';
 import { type BuildContext, type BuildStepResult, formatCounts } from './build-step.ts';
 import { calculateCityBounds } from './city-bounds.ts';
 import { CityInputError } from './city-input-error.ts';
@@ -17,7 +18,6 @@ import { importOsm } from './osm/import-osm.ts';
 import { buildPoints } from './points/city-points.ts';
 import { replaceBuildDirectory } from './replace-directory.ts';
 import { getCoverageWarning } from './street-coverage.ts';
-import { getTimetableWarning } from './timetable-expiry.ts';
 
 export const GTFS_FILE_NAME = 'gtfs.zip';
 const OSM_FILE_NAME = 'city.osm.pbf';

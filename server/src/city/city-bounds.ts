@@ -4,9 +4,12 @@ import {
   calculateDistanceMeters,
   type Point,
 } from '@ochava/contract';
+import {
+  IMPLAUSIBLE_POSITION_PROBLEM,
+  MAX_PLAUSIBLE_DISTANCE_METERS,
+} from '@ochava/engine/city/city-distance.ts';
 import type { TimetableStop } from '@ochava/engine/timetable/timetable-data.ts';
 
-import { IMPLAUSIBLE_POSITION_PROBLEM, MAX_PLAUSIBLE_DISTANCE_METERS } from './city-distance.ts';
 import { CityInputError } from './city-input-error.ts';
 import { SETTINGS_FILE_NAME } from './city-settings.ts';
 

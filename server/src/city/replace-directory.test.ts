@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 
 import { createTemporaryDirectory } from '../../test/temporary-directory.ts';
-import { MANIFEST_FILE_NAME } from './build-manifest.ts';
+import { MANIFEST_FILE_NAME } from '../core/city-build/build-manifest.ts';
 import { replaceBuildDirectory } from './replace-directory.ts';
 
 function writeBuild(outputDirectory: string, content: string) {

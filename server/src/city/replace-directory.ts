@@ -2,8 +2,8 @@ import { existsSync, lstatSync, readdirSync, readlinkSync, renameSync, statSync 
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
 
+import { MANIFEST_FILE_NAME } from '../core/city-build/build-manifest.ts';
 import { OperatorError } from '../core/operator-error.ts';
-import { MANIFEST_FILE_NAME } from './build-manifest.ts';
 
 /** The subdirectories of a work directory. */
 const STAGING_NAME = 'next';

@@ -1,6 +1,7 @@
 import { calculateDistanceMeters, type DirectionId, type Point } from '@ochava/contract';
 import { getItem } from '@ochava/engine/common/get-item.ts';
 import { memoizeLast } from '@ochava/engine/common/memoize-last.ts';
+import { formatRunId } from '@ochava/engine/timetable/gtfs-values.ts';
 import { matchShape } from '@ochava/engine/timetable/match-shape.ts';
 import type { Service } from '@ochava/engine/timetable/timetable-calendar.ts';
 import type {
@@ -16,7 +17,6 @@ import {
 } from '@ochava/engine/timetable/timetable-data.ts';
 
 import type { FaultLog } from './fault-log.ts';
-import { formatRunId } from './gtfs-values.ts';
 import { IndexedSet } from './indexed-set.ts';
 import { hashRows } from './integer-list.ts';
 import { formatName } from './name-case.ts';

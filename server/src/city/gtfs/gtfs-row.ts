@@ -1,7 +1,8 @@
+import { parseGtfsDate, parseGtfsTime } from '@ochava/engine/timetable/gtfs-values.ts';
+
 import type { InputFault } from '../../core/input-fault.ts';
 import { CityInputError } from '../city-input-error.ts';
 import type { FaultLog } from './fault-log.ts';
-import { parseGtfsDate, parseGtfsTime } from './gtfs-values.ts';
 
 const MAX_INT32 = 2 ** 31 - 1;
 /** The API's limit of 255, less the suffix of a frequency-based run. */

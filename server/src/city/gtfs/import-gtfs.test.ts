@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import { formatGtfsTime } from '@ochava/engine/timetable/gtfs-values.ts';
 import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { parseServiceDate } from '@ochava/engine/timetable/timetable-calendar.ts';
 
 import { importTestFeed, MINIMAL_FEED, STOP_TIMES_HEADER } from '../../../test/gtfs-files.ts';
-import { formatGtfsTime } from './gtfs-values.ts';
 
 function formatTrip(timetable: Timetable, tripIndex = 0) {
   return timetable

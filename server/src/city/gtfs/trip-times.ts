@@ -1,10 +1,10 @@
 import { getItem } from '@ochava/engine/common/get-item.ts';
+import { formatGtfsTime } from '@ochava/engine/timetable/gtfs-values.ts';
 import { SECONDS_PER_DAY } from '@ochava/engine/timetable/timetable-calendar.ts';
 import type { TripSource } from '@ochava/engine/timetable/timetable-compiler.ts';
 
 import type { InputFault } from '../../core/input-fault.ts';
 import type { FaultLog } from './fault-log.ts';
-import { formatGtfsTime } from './gtfs-values.ts';
 import { BLANK_TIME, STOP_TIMES_FILE_NAME, type StopTimeTable } from './read-stop-times.ts';
 
 /** A time that precedes the one before it by at most this much is raised to that one. */

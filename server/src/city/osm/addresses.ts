@@ -1,7 +1,7 @@
 import { createPolyline, getPointAlong } from '@ochava/contract';
+import type { HouseNumber } from '@ochava/engine/search/gazetteer.ts';
 
 import { getElementCenter } from './element-center.ts';
-import type { HouseNumber } from './gazetteer.ts';
 import {
   getWayCoordinates,
   type OsmExtract,

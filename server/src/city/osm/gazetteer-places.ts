@@ -5,9 +5,10 @@ import {
   type Point,
   toPoint,
 } from '@ochava/contract';
+import { type GazetteerPlace } from '@ochava/engine/search/gazetteer.ts';
 
 import { calculateCenter, getElementCoordinates } from './element-center.ts';
-import { type GazetteerPlace, listAliases } from './gazetteer.ts';
+import { listAliases } from './name-aliases.ts';
 import type { OsmElement, OsmExtract, OsmTags } from './osm-elements.ts';
 import { getPlaceCategory, isPlace } from './place-categories.ts';
 

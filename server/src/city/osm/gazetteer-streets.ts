@@ -8,17 +8,17 @@ import {
   type Point,
   toPoint,
 } from '@ochava/contract';
+import {
+  type GazetteerStreet,
+  type HouseNumber,
+  listStreetLines,
+  type StreetCrossing,
+} from '@ochava/engine/search/gazetteer.ts';
 import { LineLocator } from '@ochava/engine/streets/line-locator.ts';
 
 import type { OsmAddress } from './addresses.ts';
 import { calculateCenter } from './element-center.ts';
-import {
-  type GazetteerStreet,
-  type HouseNumber,
-  listAliases,
-  listStreetLines,
-  type StreetCrossing,
-} from './gazetteer.ts';
+import { listAliases } from './name-aliases.ts';
 import type { StreetWay } from './street-ways.ts';
 
 /** A street continues across a park or a rail yard; a namesake beyond this gap is another street. */

@@ -1,6 +1,7 @@
 import { basename } from 'node:path';
 
 import type { BikePath } from '@ochava/contract';
+import type { Gazetteer } from '@ochava/engine/search/gazetteer.ts';
 import { buildStreetGraph } from '@ochava/engine/streets/build-street-graph.ts';
 import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 
@@ -8,7 +9,6 @@ import { CityInputError } from '../city-input-error.ts';
 import { isAddress, listAddresses } from './addresses.ts';
 import { buildBikePaths } from './bike-paths.ts';
 import { getDrivingSide } from './driving-side.ts';
-import type { Gazetteer } from './gazetteer.ts';
 import { buildGazetteerPlaces } from './gazetteer-places.ts';
 import { buildGazetteerStreets } from './gazetteer-streets.ts';
 import type { OsmExtract } from './osm-elements.ts';

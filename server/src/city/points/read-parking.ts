@@ -8,12 +8,15 @@ import {
   pointSchema,
   toCoordinate,
 } from '@ochava/contract';
+import {
+  IMPLAUSIBLE_POSITION_PROBLEM,
+  isPlausiblePosition,
+} from '@ochava/engine/city/city-distance.ts';
 import { z } from 'zod';
 
 import { InvalidValueError } from '../../core/csv/csv-row.ts';
 import { parseAmount } from '../../core/csv/parse-number.ts';
 import type { InputFault } from '../../core/input-fault.ts';
-import { IMPLAUSIBLE_POSITION_PROBLEM, isPlausiblePosition } from '../city-distance.ts';
 import { CityInputError } from '../city-input-error.ts';
 import { parseJsonFile } from '../parse-json-file.ts';
 import { parseWeeklyIntervals } from './weekly-intervals.ts';

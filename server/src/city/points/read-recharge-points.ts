@@ -1,9 +1,12 @@
 import { type City, type OpeningHours, pointSchema, type RechargePoint } from '@ochava/contract';
+import {
+  IMPLAUSIBLE_POSITION_PROBLEM,
+  isPlausiblePosition,
+} from '@ochava/engine/city/city-distance.ts';
 
 import { CsvError, type CsvRow } from '../../core/csv/csv-row.ts';
 import { parseDecimal } from '../../core/csv/parse-number.ts';
 import { readCsvBatches } from '../../core/csv/read-csv.ts';
-import { IMPLAUSIBLE_POSITION_PROBLEM, isPlausiblePosition } from '../city-distance.ts';
 import { CityInputError } from '../city-input-error.ts';
 import { parseWeeklyIntervals } from './weekly-intervals.ts';
 

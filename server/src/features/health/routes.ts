@@ -1,9 +1,9 @@
 import { serviceDateSchema } from '@ochava/contract';
+import { getTimetableWarning } from '@ochava/engine/city/timetable-expiry.ts';
 import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
-import { getTimetableWarning } from '../../city/timetable-expiry.ts';
 import type { Queryable } from '../../core/database/database.ts';
 import { type FeedPoller, feedStatusSchema } from '../../core/feed-poller.ts';
 import type { HttpServer } from '../../core/http-server.ts';

@@ -1,3 +1,4 @@
+import { parseGtfsDate, parseGtfsTime, parseRunId } from '@ochava/engine/timetable/gtfs-values.ts';
 import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import {
   MILLISECONDS_PER_DAY,
@@ -5,8 +6,6 @@ import {
   type ServiceDay,
 } from '@ochava/engine/timetable/timetable-calendar.ts';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
-
-import { parseGtfsDate, parseGtfsTime, parseRunId } from '../../city/gtfs/gtfs-values.ts';
 
 type TripDescriptor = transit_realtime.ITripDescriptor;
 

@@ -1,7 +1,7 @@
 import { type City, type TaxiOrder, taxiOrderSchema, taxiRequestSchema } from '@ochava/contract';
+import { calculateDistanceToCityMeters } from '@ochava/engine/city/city-distance.ts';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 
-import { calculateDistanceToCityMeters } from '../../city/city-distance.ts';
 import type { Database } from '../../core/database/database.ts';
 import { createFieldError, HttpError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';

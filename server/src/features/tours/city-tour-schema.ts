@@ -6,8 +6,10 @@ import {
   type TourDraft,
   tourDraftSchema,
 } from '@ochava/contract';
-
-import { IMPLAUSIBLE_POSITION_PROBLEM, isPlausiblePosition } from '../../city/city-distance.ts';
+import {
+  IMPLAUSIBLE_POSITION_PROBLEM,
+  isPlausiblePosition,
+} from '@ochava/engine/city/city-distance.ts';
 
 function createExampleDraft(stops: readonly Stop[]): TourDraft {
   const exampleStops = stops.slice(0, 3);

@@ -1,7 +1,4 @@
-import {
-  formatServiceDate,
-  parseServiceDate,
-} from '@ochava/engine/timetable/timetable-calendar.ts';
+import { formatServiceDate, parseServiceDate } from './timetable-calendar.ts';
 
 const DATE_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)$/;
 const ZERO_CHARACTER_CODE = 48;

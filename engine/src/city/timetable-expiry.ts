@@ -1,9 +1,7 @@
 import { toWallClock } from '@ochava/contract';
-import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
-import {
-  MILLISECONDS_PER_DAY,
-  parseServiceDate,
-} from '@ochava/engine/timetable/timetable-calendar.ts';
+
+import type { Timetable } from '../timetable/timetable.ts';
+import { MILLISECONDS_PER_DAY, parseServiceDate } from '../timetable/timetable-calendar.ts';
 
 const EXPIRY_WARNING_DAYS = 14;
 const SERVICE_GAP_WARNING_DAYS = 7;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { importTestFeed } from '../../test/gtfs-files.ts';
+import { importTestFeed } from '../../../server/test/gtfs-files.ts';
 import { getExpiryWarning, getTimetableWarning } from './timetable-expiry.ts';
 
 for (const [name, localTime, expectedWarning] of [

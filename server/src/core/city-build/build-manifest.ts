@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { citySchema, fareSchema, serviceDateSchema } from '@ochava/contract';
 import { z } from 'zod';
 
-import { OperatorError } from '../core/operator-error.ts';
+import { OperatorError } from '../operator-error.ts';
 
 /** Increment this whenever the content of any file of a build changes its format. */
 const BUILD_FORMAT_VERSION = 1;

@@ -1,7 +1,5 @@
 import type { Coordinate, Place, Point } from '@ochava/contract';
 
-import type { OsmTags } from './osm-elements.ts';
-
 interface GazetteerEntry extends Point {
   readonly id: string;
   readonly name: string;
@@ -37,15 +35,6 @@ export interface GazetteerStreet extends GazetteerEntry {
 export interface Gazetteer {
   readonly places: readonly GazetteerPlace[];
   readonly streets: readonly GazetteerStreet[];
-}
-
-const ALIAS_KEYS = ['short_name', 'alt_name', 'loc_name', 'official_name', 'name:en', 'name:es'];
-
-export function listAliases(tags: OsmTags): string[] {
-  const aliases = ALIAS_KEYS.flatMap((key) => tags[key]?.split(';') ?? []).map((alias) =>
-    alias.trim(),
-  );
-  return [...new Set(aliases)].filter((alias) => alias !== '' && alias !== tags.name);
 }
 
 export interface StreetLine<Street = GazetteerStreet> {

@@ -6,11 +6,11 @@ import { listStops } from '@ochava/engine/timetable/stop-catalog.ts';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import type { FootpathData } from '@ochava/engine/transit/footpaths.ts';
 
-import { readArrayFile } from './array-file.ts';
+import { readArrayFile } from '../../city/array-file.ts';
+import { loadFootpaths } from '../../city/footpaths.ts';
+import type { OsmImport } from '../../city/osm/import-osm.ts';
+import { type CityPoints, loadPoints } from '../../city/points/city-points.ts';
 import { BUILD_FILE_NAMES, type BuildManifest, readManifest } from './build-manifest.ts';
-import { loadFootpaths } from './footpaths.ts';
-import type { OsmImport } from './osm/import-osm.ts';
-import { type CityPoints, loadPoints } from './points/city-points.ts';
 
 export interface LoadedCity extends BuildManifest, OsmImport, CityPoints {
   readonly timetable: Timetable;
