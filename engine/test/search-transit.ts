@@ -104,11 +104,8 @@ export function searchTransit(
       to: network.getStop(getAlightingStop(ride)).id,
       arrivalTime: getAlightingTime(ride),
     }));
-  const { journeys, oppositeLimits: alightingLimits } = findJourneys(network, query);
-  return journeys
-    .map((journey) =>
-      search.isRefined ? refineJourney(network, journey, { ...query, alightingLimits }) : journey,
-    )
+  return findJourneys(network, query)
+    .map((journey) => (search.isRefined ? refineJourney(network, journey, query) : journey))
     .map(describeJourney);
 }
 

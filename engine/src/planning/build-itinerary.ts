@@ -1,5 +1,3 @@
-import { hash } from 'node:crypto';
-
 import type { Itinerary, Leg } from '@ochava/contract';
 
 import type { StreetRouter } from '../streets/street-router.ts';
@@ -11,7 +9,6 @@ import { calculateFare, type Tariff } from './fare.ts';
 
 const LATER_DEPARTURE_COUNT = 3;
 const LATER_DEPARTURE_RANGE_MS = 2 * 3_600_000;
-const ID_LENGTH = 16;
 
 interface ItineraryContext {
   readonly timetable: Timetable;
@@ -19,7 +16,7 @@ interface ItineraryContext {
   readonly tariff: Tariff;
 }
 
-/** Ignores times and walks, so it survives a realtime update and a rider who moves. */
+/** The id omits times and walks, so it stays equal after a realtime update or a move of the origin. */
 function createItineraryId(legs: readonly Leg[]): string {
   const parts = legs
     .filter(({ mode }) => mode !== 'walk')
@@ -29,7 +26,7 @@ function createItineraryId(legs: readonly Leg[]): string {
       leg.tripId,
       leg.serviceDate,
     ]);
-  return hash('sha256', JSON.stringify(parts)).slice(0, ID_LENGTH);
+  return parts.length === 0 ? 'walk' : parts.map((part) => part.join(':')).join('|');
 }
 
 function listLaterDepartures({ stages }: Candidate): string[] {

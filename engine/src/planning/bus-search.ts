@@ -7,6 +7,7 @@ import {
   type Candidate,
   createCandidate,
   type RequestedTime,
+  sortByCost,
   type Waypoint,
 } from './candidate.ts';
 import { listJourneyStages } from './journey-stages.ts';
@@ -69,7 +70,7 @@ function findMainLineIndex({ stages }: Candidate): number {
 }
 
 function findCheapest(candidates: readonly Candidate[]): Candidate | undefined {
-  return candidates.toSorted((left, right) => left.costS - right.costS)[0];
+  return sortByCost(candidates)[0];
 }
 
 /** For results that are shown beside the cheapest of `candidates`. */
@@ -193,9 +194,8 @@ export class BusSearch {
       excludedLineIndexes: options.excludedLineIndexes,
       avoidsCuts: options.avoidsCuts,
     };
-    const { journeys, oppositeLimits: alightingLimits } = findJourneys(network, query);
-    return journeys
-      .map((journey) => refineJourney(network, journey, { ...query, alightingLimits }))
+    return findJourneys(network, query)
+      .map((journey) => refineJourney(network, journey, query))
       .map((journey) =>
         listJourneyStages({ timetable, alerts, network, sources, targets }, journey),
       )

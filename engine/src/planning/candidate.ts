@@ -88,6 +88,11 @@ export function calculateMaxSpanS(costS: number, vehicleCount: number): number {
   return Math.ceil((costS - calculateVehiclePenaltyS(vehicleCount)) / IDLE_WEIGHT);
 }
 
+/** Returns a copy of `candidates` in order of ascending cost. */
+export function sortByCost(candidates: readonly Candidate[]): Candidate[] {
+  return [...candidates].sort((left, right) => left.costS - right.costS);
+}
+
 export function hasMode({ stages }: Candidate, mode: Stage['mode']): boolean {
   return stages.some((stage) => stage.mode === mode);
 }

@@ -1,4 +1,5 @@
 import type { Alert } from '@ochava/contract';
+import QuickLRU from 'quick-lru';
 
 import { MILLISECONDS_PER_DAY } from '../timetable/timetable-calendar.ts';
 import { isFresh, type RealtimeSnapshot } from '../timetable/timetable-realtime.ts';
@@ -7,7 +8,8 @@ import { NetworkBuilder, type NetworkSource } from '../transit/network-builder.t
 
 /** How far a search can look from the requested time, in either direction. */
 export const SEARCH_HORIZON_S = 5 * 3600;
-const MAX_DAY_COUNT = 4;
+/** QuickLRU keeps at least this many recently used days, and at most twice as many. */
+const CACHED_DAY_COUNT = 4;
 
 export interface NetworkInputs extends Omit<NetworkSource, 'fromMs' | 'toMs'> {
   readonly realtime: RealtimeSnapshot;
@@ -21,7 +23,7 @@ interface CachedDay {
 
 /** Per UTC day: a builder until the alerts change, and its network until the fresh updates do. */
 export class NetworkCache {
-  readonly #daysByNumber = new Map<number, CachedDay>();
+  readonly #daysByNumber = new QuickLRU<number, CachedDay>({ maxSize: CACHED_DAY_COUNT });
   #alerts: readonly Alert[] | undefined;
   #realtime: RealtimeSnapshot | undefined;
   #freshUpdateCount = 0;
@@ -42,13 +44,7 @@ export class NetworkCache {
         toMs: (dayNumber + 1) * MILLISECONDS_PER_DAY + SEARCH_HORIZON_S * 1000,
       }),
     };
-
-    // A Map iterates in insertion order, so reinserting leaves the least recently used day first.
-    this.#daysByNumber.delete(dayNumber);
     this.#daysByNumber.set(dayNumber, day);
-    for (const oldDayNumber of [...this.#daysByNumber.keys()].slice(0, -MAX_DAY_COUNT)) {
-      this.#daysByNumber.delete(oldDayNumber);
-    }
     return day;
   }
 

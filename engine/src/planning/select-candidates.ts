@@ -1,4 +1,4 @@
-import { calculateSpanS, type Candidate, hasMode } from './candidate.ts';
+import { calculateSpanS, type Candidate, hasMode, sortByCost } from './candidate.ts';
 
 const MAX_ITINERARY_COUNT = 3;
 const MAX_COST_RATIO = 1.3;
@@ -35,7 +35,7 @@ export function isEasierThanWalking(candidate: Candidate, walk: Candidate | unde
 function selectBest(candidates: readonly Candidate[], maxCount: number): Candidate[] {
   const walk = candidates.find(({ vehicles }) => vehicles.length === 0);
   const distinct: Candidate[] = [];
-  for (const candidate of candidates.toSorted((left, right) => left.costS - right.costS)) {
+  for (const candidate of sortByCost(candidates)) {
     if (candidate !== walk && !isEasierThanWalking(candidate, walk)) continue;
     if (!distinct.some((cheaper) => isDominatedBy(candidate, cheaper))) distinct.push(candidate);
   }

@@ -1,8 +1,7 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { Alert, BikeStation, Point } from '@ochava/contract';
+import { dequal } from 'dequal';
+import { memoizeOne } from 'memoize-one';
 
-import { memoizeLast } from '../common/memoize-last.ts';
 import type { StreetGraph } from '../streets/street-graph.ts';
 import { StreetRouter } from '../streets/street-router.ts';
 import { Timetable } from '../timetable/timetable.ts';
@@ -49,16 +48,14 @@ export function createTripPlanner(data: PlannerData): TripPlanner {
   const streetRouter = new StreetRouter(data.streetGraph);
   const usualStopGraph = { stops: timetable.stops, footpaths: new Footpaths(data.footpaths) };
   const networkCache = new NetworkCache();
-  const getRealtime = memoizeLast(
-    (updates: readonly TripUpdate[]) => new RealtimeSnapshot(updates),
-  );
-  const getStopGraph = memoizeLast(
+  const getRealtime = memoizeOne((updates: readonly TripUpdate[]) => new RealtimeSnapshot(updates));
+  const getStopGraph = memoizeOne(
     (stops: readonly NetworkStop[]) => addTemporaryStops(streetRouter, usualStopGraph, stops),
-    isDeepStrictEqual,
+    dequal,
   );
-  const getStationRouter = memoizeLast(
+  const getStationRouter = memoizeOne(
     (positions: readonly Point[]) => new StationRouter(streetRouter, positions),
-    isDeepStrictEqual,
+    dequal,
   );
 
   return (request, { nowMs, tripUpdates, alerts, bikeStations }) => {
@@ -73,7 +70,7 @@ export function createTripPlanner(data: PlannerData): TripPlanner {
       stopGraph,
       stations: bikeStations,
       stationRouter: getStationRouter(bikeStations.map(({ lat, lon }) => ({ lat, lon }))),
-      getNetwork: memoizeLast((timeMs: number) => networkCache.getNetwork(inputs, timeMs)),
+      getNetwork: memoizeOne((timeMs: number) => networkCache.getNetwork(inputs, timeMs)),
     });
   };
 }

@@ -1,6 +1,6 @@
 import type { TransitNetwork } from './network.ts';
-import { type RaptorQuery, type RaptorResult, runRaptor } from './raptor.ts';
-import { mirrorRide } from './ride.ts';
+import { type RaptorQuery, runRaptor } from './raptor.ts';
+import { type Journey, mirrorRide } from './ride.ts';
 
 export interface JourneyQuery extends RaptorQuery {
   /** If true, `time` is the latest arrival at the destination. */
@@ -8,11 +8,11 @@ export interface JourneyQuery extends RaptorQuery {
 }
 
 /** The best journey for each ride count: the earliest arrival, or with `isArriveBy` the latest departure. */
-export function findJourneys(network: TransitNetwork, query: JourneyQuery): RaptorResult {
+export function findJourneys(network: TransitNetwork, query: JourneyQuery): Journey[] {
   if (!query.isArriveBy) return runRaptor(network, query);
 
   const { sources, targets, time } = query;
   const mirroredQuery = { ...query, sources: targets, targets: sources, time: -time };
-  const { journeys, oppositeLimits } = runRaptor(network.getMirror(), mirroredQuery);
-  return { journeys: journeys.map((journey) => journey.map(mirrorRide).reverse()), oppositeLimits };
+  const journeys = runRaptor(network.getMirror(), mirroredQuery);
+  return journeys.map((journey) => journey.map(mirrorRide).reverse());
 }

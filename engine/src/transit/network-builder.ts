@@ -78,7 +78,7 @@ function buildVariantRoutes(source: NetworkSource, variantTrips: readonly Trip[]
   const alertRestrictions = listAlertRestrictions(source, patternIndex);
 
   const tripsByRestrictions = Map.groupBy(
-    variantTrips.toSorted((left, right) => left.getDepartureTime(0) - right.getDepartureTime(0)),
+    [...variantTrips].sort((left, right) => left.getDepartureTime(0) - right.getDepartureTime(0)),
     (trip) => JSON.stringify(listTripRestrictions(trip, alertRestrictions)),
   );
   return [...tripsByRestrictions.values()].flatMap((group) => {

@@ -40,7 +40,7 @@ function removeWaiting(network: TransitNetwork, journey: Journey, query: Journey
   const farEnd = query.isArriveBy
     ? { time: startTime, sources: new Map([[getBoardingStop(firstRide), { durationS: accessS }]]) }
     : { time: endTime, targets: new Map([[getAlightingStop(lastRide), { durationS: egressS }]]) };
-  const { journeys: oppositeJourneys } = findJourneys(network, {
+  const oppositeJourneys = findJourneys(network, {
     ...query,
     ...farEnd,
     isArriveBy: !query.isArriveBy,
@@ -112,11 +112,7 @@ function chooseTransferStops({ footpaths }: TransitNetwork, from: Ride, to: Ride
   return bestRides;
 }
 
-/**
- * Turns a journey that is optimal only in time into the one that a rider would take.
- *
- * @param query - The journey's own query. Its `alightingLimits` apply to the opposite search.
- */
+/** Reduces the waiting and walking of `journey`, which RAPTOR found for `query` by time alone. */
 export function refineJourney(
   network: TransitNetwork,
   journey: Journey,

@@ -92,7 +92,7 @@ export class Route {
       this.#mirror = new Route({
         patternIndex: this.patternIndex,
         lineIndex: this.lineIndex,
-        stopIndexes: this.#stopIndexes.toReversed(),
+        stopIndexes: this.#stopIndexes.slice().reverse(),
         flags: this.#flags.map(mirrorFlags).reverse(),
         trips: this.trips.map((trip) => trip.getMirror(this.stopCount)).reverse(),
       });

@@ -16,9 +16,8 @@ export class StopLabels {
   readonly #labels: (Label | undefined)[];
   readonly #marks: Uint8Array;
 
-  /** @param timeLimits - By stop index: only an earlier time counts as an improvement. */
-  constructor(stopCount: number, timeLimits?: Int32Array) {
-    this.#times = timeLimits?.slice() ?? new Int32Array(stopCount).fill(UNREACHED);
+  constructor(stopCount: number) {
+    this.#times = new Int32Array(stopCount).fill(UNREACHED);
     this.#labels = new Array<Label | undefined>(stopCount);
     this.#marks = new Uint8Array(stopCount);
   }
@@ -44,11 +43,8 @@ export class StopLabels {
     this.markedStops.push(stop);
   }
 
-  /** The limits that keep a search of the mirrored network to the times that these labels reach. */
-  createMirroredLimits(): Int32Array {
-    const limits = new Int32Array(this.#times.length);
-    for (let stop = 0; stop < limits.length; stop++) limits[stop] = 1 - this.getTime(stop);
-    return limits;
+  hasMarkedStops(): boolean {
+    return this.markedStops.length > 0;
   }
 
   clearMarks(): void {

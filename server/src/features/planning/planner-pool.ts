@@ -8,9 +8,6 @@ const QUEUE_SIZE_PER_WORKER = 32;
 /** On Linux, lowers the workers' priority, so that saturated planning does not delay other requests. */
 const WORKER_NICE_INCREMENT = 5;
 
-/** V8 sizes its heaps by these limits; its defaults let each worker hold hundreds of MB of garbage. */
-const WORKER_HEAP_LIMITS = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 512 };
-
 export type PlannerPool = Piscina<PlanTask, PlanTaskResult>;
 
 /** Worker threads that share the typed arrays of `data`. Piscina replaces a worker that crashes. */
@@ -21,7 +18,6 @@ export function createPlannerPool(data: PlannerData, workerCount: number): Plann
     minThreads: workerCount,
     maxThreads: workerCount,
     maxQueue: workerCount * QUEUE_SIZE_PER_WORKER,
-    resourceLimits: WORKER_HEAP_LIMITS,
     stricterFIFO: true,
     niceIncrement: WORKER_NICE_INCREMENT,
   });

@@ -68,10 +68,7 @@ export function registerPlanningRoutes(
       if ('errorCode' in result) {
         throw new HttpError(422, result.errorCode, ERROR_MESSAGES[result.errorCode]);
       }
-      const { json } = result;
-      // Releases the string: Piscina keeps `result` reachable until the next major garbage collection.
-      result.json = '';
-      return sendJson(reply, json);
+      return sendJson(reply, result.json);
     },
   );
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deserialize, serialize } from 'node:v8';
 
-import { memoizeLast } from '@ochava/engine/common/memoize-last.ts';
+import { memoizeOne } from 'memoize-one';
 
 /** A serialized value in shared memory: sending it to a worker thread copies only `id`. */
 export interface SharedValue {
@@ -11,7 +11,7 @@ export interface SharedValue {
 
 /** The encoder serializes again only when it receives another object. */
 export function createValueEncoder(): (value: unknown) => SharedValue {
-  return memoizeLast((value) => {
+  return memoizeOne((value: unknown) => {
     const serialized = serialize(value);
     const bytes = new Uint8Array(new SharedArrayBuffer(serialized.length));
     bytes.set(serialized);
@@ -21,8 +21,8 @@ export function createValueEncoder(): (value: unknown) => SharedValue {
 
 /** The decoder returns the same object until it receives another `id`. */
 export function createValueDecoder<Value>(): (shared: SharedValue) => Value {
-  return memoizeLast<SharedValue, Value>(
-    ({ bytes }) => deserialize(bytes),
-    (left, right) => left.id === right.id,
+  return memoizeOne(
+    ({ bytes }: SharedValue): Value => deserialize(bytes),
+    ([left], [right]) => left.id === right.id,
   );
 }
