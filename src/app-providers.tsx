@@ -6,16 +6,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import type { AppRuntime } from './app-runtime';
-import { AppCoreContext } from './core/app-core';
+import { AppCoreContext, useAppCore } from './core/app-core';
 import { InteractionPreferencesContext } from './core/components/interaction-preferences';
 import { ThemeContext, THEMES } from './core/theme/theme';
 import { FavoriteStopStoreContext } from './features/arrivals/data/favorite-stop-store';
 import { BikeStoreContext } from './features/bikes/data/bike-store';
 import { CardStoreContext } from './features/cards/data/card-store';
-import { TripRuntimeProvider } from './features/guidance/presentation/trip-runtime-provider';
 import { PlanningStoreContext } from './features/planning/data/planning-store';
-import { SettingsStoreContext, useSettingsStore } from './features/settings/data/settings-store';
 import { TaxiStoreContext } from './features/taxi/data/taxi-store';
+import { TripRuntimeProvider } from './features/trip-monitor/presentation/trip-runtime-provider';
 import { VoiceProvider } from './features/voice/presentation/voice-provider';
 
 interface AppProvidersProps extends PropsWithChildren {
@@ -23,7 +22,7 @@ interface AppProvidersProps extends PropsWithChildren {
 }
 
 function PreferenceProviders({ children }: PropsWithChildren): ReactNode {
-  const { theme, accessibilityHints, vibrate } = useStore(useSettingsStore());
+  const { theme, accessibilityHints, vibrate } = useStore(useAppCore().settingsStore);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const preferences = useMemo(
     () => ({ hasAccessibilityHints: accessibilityHints, hasHapticFeedback: vibrate }),
@@ -42,21 +41,19 @@ function FeatureProviders({
   children,
 }: AppProvidersProps): ReactNode {
   return (
-    <SettingsStoreContext value={stores.settingsStore}>
-      <CardStoreContext value={stores.cardStore}>
-        <FavoriteStopStoreContext value={stores.favoriteStopStore}>
-          <PlanningStoreContext value={stores.planningStore}>
-            <BikeStoreContext value={stores.bikeStore}>
-              <TripRuntimeProvider runtime={trips}>
-                <TaxiStoreContext value={stores.taxiStore}>
-                  <VoiceProvider runtime={voice}>{children}</VoiceProvider>
-                </TaxiStoreContext>
-              </TripRuntimeProvider>
-            </BikeStoreContext>
-          </PlanningStoreContext>
-        </FavoriteStopStoreContext>
-      </CardStoreContext>
-    </SettingsStoreContext>
+    <CardStoreContext value={stores.cardStore}>
+      <FavoriteStopStoreContext value={stores.favoriteStopStore}>
+        <PlanningStoreContext value={stores.planningStore}>
+          <BikeStoreContext value={stores.bikeStore}>
+            <TripRuntimeProvider runtime={trips}>
+              <TaxiStoreContext value={stores.taxiStore}>
+                <VoiceProvider runtime={voice}>{children}</VoiceProvider>
+              </TaxiStoreContext>
+            </TripRuntimeProvider>
+          </BikeStoreContext>
+        </PlanningStoreContext>
+      </FavoriteStopStoreContext>
+    </CardStoreContext>
   );
 }
 

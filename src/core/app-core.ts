@@ -6,8 +6,10 @@ import { addClockSynchronization, createServerClock, type ServerClock } from './
 import type { AppServices } from './app-services';
 import { createLocationStore, type LocationStore } from './device/location-store';
 import { createI18n } from './i18n/create-i18n';
+import { getDeviceLanguage } from './i18n/device-language';
 import { createOverlayStore, type OverlayActions, type OverlayStore } from './overlay-store';
 import { createRequiredContext } from './required-context';
+import { createSettingsStore, type SettingsStore } from './settings/settings-store';
 import { type CacheStorage, createCacheStorage } from './storage/cache-storage';
 
 /** The services and the objects built on them that every feature shares. It needs no React tree. */
@@ -16,17 +18,33 @@ export interface AppCore extends AppServices, OverlayActions {
   readonly queryClient: QueryClient;
   readonly serverClock: ServerClock;
   readonly i18n: I18n;
+  readonly settingsStore: SettingsStore;
   readonly locationStore: LocationStore;
   readonly overlayStore: OverlayStore;
   readonly reportSaveError: () => void;
 }
 
+function followLanguageSetting(i18n: I18n, settingsStore: SettingsStore): void {
+  function applyLanguage(): void {
+    const setting = settingsStore.getState().language;
+    const language = setting === 'system' ? getDeviceLanguage() : setting;
+    if (language !== i18n.language) void i18n.changeLanguage(language);
+  }
+  applyLanguage();
+  settingsStore.subscribe(applyLanguage);
+}
+
 export function createAppCore(services: AppServices): AppCore {
-  const cacheStorage = createCacheStorage(services.keyValueStorage);
-  const serverClock = createServerClock(services.keyValueStorage);
+  const { keyValueStorage } = services;
+  const cacheStorage = createCacheStorage(keyValueStorage);
+  const serverClock = createServerClock(keyValueStorage);
   const i18n = createI18n();
   const overlayStore = createOverlayStore();
   const { showToast, requestConfirmation } = overlayStore.getState();
+  const reportSaveError = (): void =>
+    showToast({ kind: 'error', message: i18n.t('errors.saveFailed') });
+  const settingsStore = createSettingsStore({ keyValueStorage, cacheStorage, reportSaveError });
+  followLanguageSetting(i18n, settingsStore);
 
   return {
     ...services,
@@ -35,11 +53,12 @@ export function createAppCore(services: AppServices): AppCore {
     queryClient: createQueryClient(cacheStorage),
     serverClock,
     i18n,
+    settingsStore,
     locationStore: createLocationStore(services.locationService),
     overlayStore,
     showToast,
     requestConfirmation,
-    reportSaveError: () => showToast({ kind: 'error', message: i18n.t('errors.saveFailed') }),
+    reportSaveError,
   };
 }
 

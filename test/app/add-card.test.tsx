@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { CardReading } from '@/core/device/card-scanner';
 import { ApiError } from '@/core/errors/api-error';
+import { DEFAULT_SETTINGS } from '@/core/settings/settings';
 import { CAPTURES_PER_SCAN } from '@/features/cards/domain/scan-progress';
-import { DEFAULT_SETTINGS } from '@/features/settings/domain/settings';
 
 import { TEST_CARDS, TEST_ID_NUMBERS, UNKNOWN_CARD_NUMBER } from '../../dev/seed/test-cards';
 import { buildCard, buildUnrelatedCards } from '../support/build-card';

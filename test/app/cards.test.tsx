@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { DEFAULT_SETTINGS } from '@/features/settings/domain/settings';
+import { DEFAULT_SETTINGS } from '@/core/settings/settings';
 
 import type { NetworkMode } from '../../dev/fakes/fake-network';
 import { TEST_CARDS, UNKNOWN_CARD_NUMBER } from '../../dev/seed/test-cards';

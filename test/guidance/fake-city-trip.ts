@@ -1,7 +1,7 @@
 import { METERS_PER_LATITUDE_DEGREE, type Point } from '@ochava/contract';
 
+import { DEFAULT_SETTINGS, type Settings } from '@/core/settings/settings';
 import { type Alarm, type AlarmTarget, createProximityAlarm } from '@/features/alarms/domain/alarm';
-import { DEFAULT_SETTINGS, type Settings } from '@/features/settings/domain/settings';
 
 import { FAKE_STOPS } from '../../dev/fakes/fake-city';
 import { seedStore, type TestServices } from '../support/test-services';

@@ -5,9 +5,10 @@ import type { AlarmEvent } from '@/features/alarms/domain/alarm-triggers';
 import { createGuidance } from '@/features/guidance/domain/advance-guidance';
 import type { Announcement, GuidanceUpdate } from '@/features/guidance/domain/announcement';
 import { applyServiceData, type ServiceData } from '@/features/guidance/domain/disruptions';
-import { evaluateAlarms, evaluateGuidance } from '@/features/guidance/domain/evaluate-trip';
+import { evaluateGuidance } from '@/features/guidance/domain/evaluate-guidance';
 import { createDefaultGuidanceAlarms } from '@/features/guidance/domain/guidance-alarms';
 import type { GuidanceState } from '@/features/guidance/domain/guidance-state';
+import { evaluateAlarms } from '@/features/trip-monitor/domain/evaluate-alarms';
 
 import { BUS_ITINERARY, type GridPosition, START_MS, toGridPoint } from './grid-itinerary';
 

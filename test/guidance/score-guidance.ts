@@ -1,7 +1,7 @@
 import type { Itinerary } from '@ochava/contract';
 
 import { createGuidance } from '@/features/guidance/domain/advance-guidance';
-import { evaluateGuidance } from '@/features/guidance/domain/evaluate-trip';
+import { evaluateGuidance } from '@/features/guidance/domain/evaluate-guidance';
 import { hasArrived } from '@/features/guidance/domain/guidance-state';
 import type { GuidedLeg } from '@/features/guidance/domain/guided-leg';
 

@@ -7,11 +7,11 @@ import {
 } from '@ochava/contract';
 import type { Page } from '@playwright/test';
 
+import { DEFAULT_SETTINGS, type Settings } from '@/core/settings/settings';
 import { createGuidance } from '@/features/guidance/domain/advance-guidance';
 import { createDefaultGuidanceAlarms } from '@/features/guidance/domain/guidance-alarms';
 import { getLeg, type GuidanceState } from '@/features/guidance/domain/guidance-state';
 import { getFinalApproachStartM, type GuidedLeg } from '@/features/guidance/domain/guided-leg';
-import { DEFAULT_SETTINGS, type Settings } from '@/features/settings/domain/settings';
 
 import { DEMO_CITY } from '../../dev/demo-city/city-profile.ts';
 import { expect, waitForMapIdle } from '../browser/support/fixtures.ts';

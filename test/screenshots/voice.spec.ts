@@ -1,5 +1,5 @@
 import { TEST_CARDS } from '../../dev/seed/test-cards.ts';
-import { DEFAULT_SETTINGS } from '../../src/features/settings/domain/settings.ts';
+import { DEFAULT_SETTINGS } from '../../src/core/settings/settings.ts';
 import { expect } from '../browser/support/fixtures.ts';
 import { buildCard } from '../support/build-card.ts';
 import { buildFavorite } from '../support/build-favorite.ts';

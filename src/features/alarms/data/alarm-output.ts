@@ -1,7 +1,8 @@
 import { AppState } from 'react-native';
 
+import type { AppCore } from '@/core/app-core';
 import type { LocationFix } from '@/core/device/location-service';
-import { speakText, type SpeechDependencies } from '@/features/settings/data/speak-text';
+import { speakText } from '@/core/speech/speak-text';
 
 import { type Alarm, getVehicleAlarmTimeMs } from '../domain/alarm';
 import type { AlarmEvent } from '../domain/alarm-triggers';
@@ -12,16 +13,15 @@ import { type AlarmMessage, createSpeechFormatters, formatAlarmMessage } from '.
  * because Android ends a background task after 15 s.
  */
 export async function playAlarm(
-  dependencies: SpeechDependencies,
+  core: AppCore,
   message: AlarmMessage,
   notificationId: string | null,
 ): Promise<void> {
-  const { core, settingsStore } = dependencies;
-  const { vibrate, voiceOn } = settingsStore.getState();
+  const { vibrate, voiceOn } = core.settingsStore.getState();
   const text = `${message.title}. ${message.body}`;
 
   if (vibrate) core.hapticsService.playAlarm();
-  void speakText(dependencies, text, 'alarm');
+  void speakText(core, text, 'alarm');
   if (notificationId !== null) {
     await core.notificationService.showNotification({
       ...message,
@@ -37,11 +37,11 @@ export async function playAlarm(
 }
 
 export async function announceAlarmEvent(
-  dependencies: SpeechDependencies,
+  core: AppCore,
   event: AlarmEvent,
   fix: LocationFix | null,
 ): Promise<void> {
-  const { i18n, notificationService, serverClock } = dependencies.core;
+  const { i18n, notificationService, serverClock } = core;
   const { id, hasFallbackNotification } = event.alarm;
   const isFallbackDelivered =
     hasFallbackNotification && !(await notificationService.cancelScheduledNotification(id));
@@ -53,14 +53,11 @@ export async function announceAlarmEvent(
     now: serverClock.getNow(),
     formatters: createSpeechFormatters(i18n),
   });
-  await playAlarm(dependencies, message, shouldNotify ? id : null);
+  await playAlarm(core, message, shouldNotify ? id : null);
 }
 
 /** Schedules or moves the notification that stands in for a vehicle alarm while the app is suspended. */
-export async function scheduleFallbackNotification(
-  { core, settingsStore }: SpeechDependencies,
-  alarm: Alarm,
-): Promise<void> {
+export async function scheduleFallbackNotification(core: AppCore, alarm: Alarm): Promise<void> {
   if (!alarm.arrival) return;
   const alarmTime = new Date(getVehicleAlarmTimeMs(alarm.arrival));
   const delayMs = alarmTime.getTime() - core.serverClock.getNow().getTime();
@@ -71,7 +68,7 @@ export async function scheduleFallbackNotification(
     { fix: null, now: alarmTime, formatters: createSpeechFormatters(core.i18n) },
   );
   await core.notificationService.scheduleNotification(
-    { ...message, id: alarm.id, shouldVibrate: settingsStore.getState().vibrate },
+    { ...message, id: alarm.id, shouldVibrate: core.settingsStore.getState().vibrate },
     new Date(Date.now() + delayMs),
   );
 }

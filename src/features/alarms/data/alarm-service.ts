@@ -1,8 +1,8 @@
 import type { Arrival } from '@ochava/contract';
 
+import type { AppCore } from '@/core/app-core';
 import type { PermissionStatus } from '@/core/device/permission-status';
 import { createRequiredContext } from '@/core/required-context';
-import type { SpeechDependencies } from '@/features/settings/data/speak-text';
 
 import {
   addAlarm,
@@ -44,8 +44,7 @@ export interface AlarmService {
   readonly playTestAlarm: () => Promise<void>;
 }
 
-export function createAlarmService(dependencies: SpeechDependencies): AlarmService {
-  const { core, settingsStore } = dependencies;
+export function createAlarmService(core: AppCore): AlarmService {
   const { i18n, notificationService } = core;
   const store = createAlarmStore(core);
   const permissions = createAlarmPermissions(core);
@@ -68,7 +67,7 @@ export function createAlarmService(dependencies: SpeechDependencies): AlarmServi
   }
 
   function getAlarmOptions(): AlarmOptions {
-    return { radiusM: settingsStore.getState().alarmRadiusM, now: core.serverClock.getNow() };
+    return { radiusM: core.settingsStore.getState().alarmRadiusM, now: core.serverClock.getNow() };
   }
 
   async function preparePermissions(): Promise<PermissionStatus> {
@@ -100,7 +99,7 @@ export function createAlarmService(dependencies: SpeechDependencies): AlarmServi
 
     const [outcome] = await Promise.all([
       saveAlarms(result.value, formatConfirmation(alarm)),
-      scheduleFallbackNotification(dependencies, alarm),
+      scheduleFallbackNotification(core, alarm),
     ]);
     return outcome;
   }
@@ -117,7 +116,7 @@ export function createAlarmService(dependencies: SpeechDependencies): AlarmServi
   async function playTestAlarm(): Promise<void> {
     await preparePermissions();
     const message = { title: i18n.t('alarms.event.testTitle'), body: i18n.t('alarms.event.test') };
-    await playAlarm(dependencies, message, TEST_NOTIFICATION_ID);
+    await playAlarm(core, message, TEST_NOTIFICATION_ID);
   }
 
   return {

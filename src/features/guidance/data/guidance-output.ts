@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 
 import type { AppCore } from '@/core/app-core';
+import { announceText } from '@/core/speech/speak-text';
 import { createSpeechFormatters } from '@/features/alarms/data/alarm-messages';
-import { announceText, type SpeechDependencies } from '@/features/settings/data/speak-text';
 
 import type { Announcement, GuidanceUpdate } from '../domain/announcement';
 import { formatAnnouncements } from './announcement-text';
@@ -19,32 +19,31 @@ export function formatUpdate(core: AppCore, { state, announcements }: GuidanceUp
 }
 
 async function isNotificationNeeded(
-  { core, settingsStore }: SpeechDependencies,
+  core: AppCore,
   { announcements }: GuidanceUpdate,
   isMuted: boolean,
 ): Promise<boolean> {
   if (AppState.currentState !== 'background') return false;
   if (announcements.some(({ kind }) => PROBLEM_KINDS.includes(kind))) return true;
   // A screen reader may ignore the announcement of a background app, but it reads a notification.
-  return !isMuted && !settingsStore.getState().voiceOn && core.screenReader.isEnabled();
+  return !isMuted && !core.settingsStore.getState().voiceOn && core.screenReader.isEnabled();
 }
 
 /** Speaks the update unless `isMuted`, and notifies of what a rider with a locked phone could miss. */
 export async function announceUpdate(
-  dependencies: SpeechDependencies,
+  core: AppCore,
   update: GuidanceUpdate,
   isMuted: boolean,
 ): Promise<void> {
-  const { core, settingsStore } = dependencies;
   const text = formatUpdate(core, update);
-  if (!isMuted) announceText(dependencies, text, 'guidance');
+  if (!isMuted) announceText(core, text, 'guidance');
 
-  if (await isNotificationNeeded(dependencies, update, isMuted)) {
+  if (await isNotificationNeeded(core, update, isMuted)) {
     await core.notificationService.showNotification({
       id: NOTIFICATION_ID,
       title: update.state.destinationName,
       body: text,
-      shouldVibrate: settingsStore.getState().vibrate,
+      shouldVibrate: core.settingsStore.getState().vibrate,
     });
   }
 }

@@ -1,10 +1,11 @@
 import type { Itinerary } from '@ochava/contract';
 
+import type { AppCore } from '@/core/app-core';
 import { createRequiredContext } from '@/core/required-context';
+import { announceText } from '@/core/speech/speak-text';
 import { findMissingPermission } from '@/features/alarms/data/alarm-permissions';
 import type { AlarmOutcome, AlarmService } from '@/features/alarms/data/alarm-service';
 import type { GuidanceAlarmRole } from '@/features/alarms/domain/alarm';
-import { announceText, type SpeechDependencies } from '@/features/settings/data/speak-text';
 
 import { createGuidance } from '../domain/advance-guidance';
 import { type GuidanceUpdate, listStatusAnnouncements } from '../domain/announcement';
@@ -25,19 +26,22 @@ export interface GuidanceService {
   readonly applyUpdate: (update: GuidanceUpdate) => Promise<void>;
 }
 
-interface GuidanceDependencies extends SpeechDependencies {
+interface GuidanceDependencies {
+  readonly core: AppCore;
   readonly alarmService: AlarmService;
 }
 
-export function createGuidanceService(dependencies: GuidanceDependencies): GuidanceService {
-  const { core, alarmService } = dependencies;
+export function createGuidanceService({
+  core,
+  alarmService,
+}: GuidanceDependencies): GuidanceService {
   const store = createGuidanceStore(core);
 
   async function applyUpdate(update: GuidanceUpdate): Promise<void> {
     if (update.announcements.length === 0) return store.updateProgress(update.state);
 
     await store.saveState({ guidance: update.state });
-    await announceUpdate(dependencies, update, store.getState().isMuted);
+    await announceUpdate(core, update, store.getState().isMuted);
   }
 
   /** A rider who locks the phone at once never sees the screen's notice. */
@@ -46,7 +50,7 @@ export function createGuidanceService(dependencies: GuidanceDependencies): Guida
     const name = statuses && findMissingPermission(statuses);
     if (!name || name === 'notifications') return;
     const text = core.i18n.t(`guidance.spoken.missingPermission.${name}`);
-    announceText(dependencies, text, 'guidance');
+    announceText(core, text, 'guidance');
   }
 
   async function endGuidance(): Promise<void> {
@@ -86,7 +90,7 @@ export function createGuidanceService(dependencies: GuidanceDependencies): Guida
     if (!state) return;
     void core.voice.stopSpeaking();
     announceText(
-      dependencies,
+      core,
       formatUpdate(core, { state, announcements: listStatusAnnouncements(state) }),
       'reply',
     );

@@ -6,12 +6,12 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { useAppCore } from '@/core/app-core';
 import { Banner } from '@/core/components/banner';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getPlanHref } from '@/core/navigation/hrefs';
 import { usePermissionNotice } from '@/features/alarms/data/use-permission-notice';
-import { useSettingsStore } from '@/features/settings/data/settings-store';
 
 import { formatDisruption } from '../data/announcement-text';
 import { getDestination, type GuidanceState } from '../domain/guidance-state';
@@ -22,7 +22,7 @@ export function GuidanceNotices({ state }: { readonly state: GuidanceState }): R
   const router = useRouter();
   const permissionNotice = usePermissionNotice();
   const { permission } = useCurrentLocation();
-  const settingsStore = useSettingsStore();
+  const { settingsStore } = useAppCore();
   const { voiceOn } = useStore(settingsStore);
 
   const newPlanProps = {

@@ -8,11 +8,11 @@ import { Button } from '@/core/components/button';
 import { ListGroup } from '@/core/components/list-group';
 import { SectionHeading } from '@/core/components/section-heading';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { ALARM_RADII_M } from '@/core/settings/settings';
 import { SPACING } from '@/core/theme/tokens';
 import { useAlarmService } from '@/features/alarms/data/alarm-service';
 import { usePermissionNotice } from '@/features/alarms/data/use-permission-notice';
 
-import { ALARM_RADII_M } from '../domain/settings';
 import { StepperRow } from './_stepper-row';
 import { SwitchRow } from './_switch-row';
 import { useSetting } from './use-setting';

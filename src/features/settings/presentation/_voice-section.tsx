@@ -8,10 +8,10 @@ import { Button } from '@/core/components/button';
 import { ListGroup } from '@/core/components/list-group';
 import { SectionHeading } from '@/core/components/section-heading';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { SPEECH_RATES } from '@/core/settings/settings';
+import { useAnnounceText } from '@/core/speech/use-announce-text';
 import { SPACING } from '@/core/theme/tokens';
 
-import { useAnnounceText } from '../data/use-announce-text';
-import { SPEECH_RATES } from '../domain/settings';
 import { StepperRow } from './_stepper-row';
 import { SwitchRow } from './_switch-row';
 import { useSetting } from './use-setting';

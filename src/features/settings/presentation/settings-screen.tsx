@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 
+import { useAppCore } from '@/core/app-core';
 import { ListGroup } from '@/core/components/list-group';
 import { ListRow } from '@/core/components/list-row';
 import { Panel } from '@/core/components/panel';
@@ -13,9 +14,8 @@ import { Screen } from '@/core/components/screen';
 import { SectionHeading } from '@/core/components/section-heading';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { settingsSchema } from '@/core/settings/settings';
 
-import { useSettingsStore } from '../data/settings-store';
-import { settingsSchema } from '../domain/settings';
 import { AlarmSection } from './_alarm-section';
 import { SwitchRow } from './_switch-row';
 import { VoiceSection } from './_voice-section';
@@ -80,7 +80,7 @@ function SettingsFields(): ReactNode {
 
 export function SettingsScreen(): ReactNode {
   const { t } = useFormatters();
-  const settings = useStore(useSettingsStore());
+  const settings = useStore(useAppCore().settingsStore);
   const form = useForm({ resolver: zodResolver(settingsSchema), values: settings });
 
   return (

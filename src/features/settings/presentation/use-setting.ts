@@ -1,7 +1,7 @@
 import { type FieldPathValue, useController, useFormContext } from 'react-hook-form';
 
-import { useSettingsStore } from '../data/settings-store';
-import type { Settings } from '../domain/settings';
+import { useAppCore } from '@/core/app-core';
+import type { Settings } from '@/core/settings/settings';
 
 interface SettingField<Value> {
   readonly value: Value;
@@ -12,10 +12,10 @@ interface SettingField<Value> {
 export function useSetting<Name extends keyof Settings>(
   name: Name,
 ): SettingField<FieldPathValue<Settings, Name>> {
-  const store = useSettingsStore();
+  const { settingsStore } = useAppCore();
   const { handleSubmit } = useFormContext<Settings>();
   const { field } = useController<Settings, Name>({ name });
-  const saveSettings = handleSubmit((settings) => store.saveState(settings));
+  const saveSettings = handleSubmit((settings) => settingsStore.saveState(settings));
   return {
     value: field.value,
     onChange: (value) => {

@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { useAppCore } from '@/core/app-core';
 import type { RefreshableQuery } from '@/core/components/connection-banner';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import { useSettingsStore } from '@/features/settings/data/settings-store';
 
 import { describeTaxiStatus } from './taxi-messages';
 import { failTimedOutRequest, refreshTaxiRequest } from './taxi-requests';
@@ -17,14 +16,13 @@ const POLL_INTERVAL_MS = 10_000;
 export function useTaxiPolling(): RefreshableQuery {
   const core = useAppCore();
   const formatters = useFormatters();
-  const settingsStore = useSettingsStore();
   const taxiStore = useTaxiStore();
   const { request: storedRequest, unansweredOrder } = useStore(taxiStore);
   const id = (storedRequest ?? unansweredOrder)?.id;
 
   function announceStatus(request: TaxiRequest): void {
     core.showToast({ kind: 'alarm', message: describeTaxiStatus(request, formatters) });
-    if (!settingsStore.getState().vibrate) return;
+    if (!core.settingsStore.getState().vibrate) return;
     if (request.status === 'arrived') core.hapticsService.playAlarm();
     else if (request.status === 'assigned') core.hapticsService.playSuccess();
     else core.hapticsService.playError();

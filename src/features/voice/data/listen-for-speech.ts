@@ -10,11 +10,11 @@ type ListeningOptions = Pick<
 
 /** Records one sentence in the app's language, with a vibration at its start and at its end. */
 export async function listenForSpeech(
-  { core, settingsStore, favoriteStopStore, planningStore }: VoiceDependencies,
+  { core, favoriteStopStore, planningStore }: VoiceDependencies,
   options: ListeningOptions,
 ): Promise<RecognitionResult> {
   const { voice, hapticsService, i18n } = core;
-  const { vibrate } = settingsStore.getState();
+  const { vibrate } = core.settingsStore.getState();
 
   await voice.stopSpeaking('reply');
   const result = await voice.recognizeSpeech({

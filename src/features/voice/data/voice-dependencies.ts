@@ -1,13 +1,14 @@
+import type { AppCore } from '@/core/app-core';
 import type { FavoriteStopStore } from '@/features/arrivals/data/favorite-stop-store';
 import type { CardStore } from '@/features/cards/data/card-store';
-import type { TripRuntime } from '@/features/guidance/data/trip-runtime';
 import type { PlanningStore } from '@/features/planning/data/planning-store';
-import type { SpeechDependencies } from '@/features/settings/data/speak-text';
 import type { TaxiStore } from '@/features/taxi/data/taxi-store';
+import type { TripRuntime } from '@/features/trip-monitor/data/trip-runtime';
 
 import type { VoiceStore } from './voice-store';
 
-export interface VoiceDependencies extends SpeechDependencies {
+export interface VoiceDependencies {
+  readonly core: AppCore;
   readonly trips: TripRuntime;
   readonly cardStore: CardStore;
   readonly favoriteStopStore: FavoriteStopStore;

@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getLanguage } from '@/core/i18n/create-i18n';
 import { createRequiredContext } from '@/core/required-context';
+import { speakText } from '@/core/speech/speak-text';
 import { waitForDuration } from '@/core/wait-for-duration';
-import { speakText } from '@/features/settings/data/speak-text';
 
 import { listenForSpeech } from './listen-for-speech';
 import { replyToTranscripts } from './replies/reply-to-transcripts';
@@ -61,7 +61,7 @@ export interface VoiceDialogue {
 }
 
 export function createVoiceDialogue(dependencies: VoiceDependencies): VoiceDialogue {
-  const { core, settingsStore, voiceStore } = dependencies;
+  const { core, voiceStore } = dependencies;
   const { voice, i18n, screenReader } = core;
   const store = createStore(() => INITIAL_STATE);
   let turnController = new AbortController();
@@ -82,7 +82,7 @@ export function createVoiceDialogue(dependencies: VoiceDependencies): VoiceDialo
   /** A screen reader reports no end of an announcement, so its duration is estimated. */
   async function readAloud(text: string): Promise<void> {
     if (text === '') return;
-    if (settingsStore.getState().voiceOn) return speakText(dependencies, text, 'reply');
+    if (core.settingsStore.getState().voiceOn) return speakText(core, text, 'reply');
     screenReader.announceText(text);
     await waitForDuration(text.length * READING_TIME_PER_CHARACTER_MS);
   }

@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 
 import { Screen } from '@/core/components/screen';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import { useAnnounceText } from '@/features/settings/data/use-announce-text';
+import { useAnnounceText } from '@/core/speech/use-announce-text';
 
 import { spellDigits } from '../../domain/number-format';
 import { ScanProblem, type ScanProblemKind } from './_scan-problem';

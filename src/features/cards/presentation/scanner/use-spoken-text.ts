@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useAppCore } from '@/core/app-core';
-import { useAnnounceText } from '@/features/settings/data/use-announce-text';
+import { useAnnounceText } from '@/core/speech/use-announce-text';
 
 /** Speaks `text` unless it is empty, and stops as soon as it is replaced. */
 export function useSpokenText(text: string): void {

@@ -2,8 +2,8 @@ import { focusManager } from '@tanstack/react-query';
 
 import type { LocationFix } from '@/core/device/location-service';
 import { listActiveAlarms } from '@/features/alarms/domain/alarm';
+import { hasArrived } from '@/features/guidance/domain/guidance-state';
 
-import { hasArrived } from '../domain/guidance-state';
 import { createTrackingSwitch } from './background-tracking';
 import { createTripEvaluator, type TripDependencies } from './trip-evaluator';
 

@@ -1,8 +1,7 @@
 import type { TransitApi } from '@/core/api/transit-api';
 import { type Alarm, listActiveAlarms } from '@/features/alarms/domain/alarm';
-
-import type { ServiceData } from '../domain/disruptions';
-import type { GuidanceState } from '../domain/guidance-state';
+import type { ServiceData } from '@/features/guidance/domain/disruptions';
+import type { GuidanceState } from '@/features/guidance/domain/guidance-state';
 
 /**
  * Fetches what the remaining legs and the vehicle alarms depend on. It bypasses react-query, which

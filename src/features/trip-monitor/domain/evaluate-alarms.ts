@@ -1,48 +1,16 @@
-import type { LocationFix } from '@/core/device/location-service';
 import { type Alarm, endAlarm, listActiveAlarms } from '@/features/alarms/domain/alarm';
 import { type AlarmEvent, evaluateAlarm } from '@/features/alarms/domain/alarm-triggers';
-
-import { advanceGuidance } from './advance-guidance';
-import type { Announcement, GuidanceUpdate } from './announcement';
-import { checkArrivingVehicle, checkDepartures } from './disruptions';
-import { createSuccessorAlarm, isAlarmObsolete, isAlightingAlarmDue } from './guidance-alarms';
-import { type GuidanceState, hasArrived } from './guidance-state';
-import { checkLocationTimeout, estimateFinalApproach } from './signal-loss';
-
-interface Observation {
-  /** Null when only time has passed. */
-  readonly fix: LocationFix | null;
-  /** The server's clock, which departures are compared with. */
-  readonly now: Date;
-  /** The device's clock, which fixes are compared with. */
-  readonly deviceNowMs: number;
-}
+import type { Observation } from '@/features/guidance/domain/evaluate-guidance';
+import {
+  createSuccessorAlarm,
+  isAlarmObsolete,
+  isAlightingAlarmDue,
+} from '@/features/guidance/domain/guidance-alarms';
+import type { GuidanceState } from '@/features/guidance/domain/guidance-state';
 
 interface AlarmsUpdate {
   readonly alarms: readonly Alarm[];
   readonly events: readonly AlarmEvent[];
-}
-
-/** Applies the fix, then every rule that depends on time. */
-export function evaluateGuidance(
-  initialState: GuidanceState,
-  { fix, now, deviceNowMs }: Observation,
-): GuidanceUpdate {
-  let state = initialState;
-  const announcements: Announcement[] = [];
-
-  function applyUpdate(update: GuidanceUpdate): void {
-    state = update.state;
-    announcements.push(...update.announcements);
-  }
-
-  if (hasArrived(state)) return { state, announcements };
-  if (fix) applyUpdate(advanceGuidance(state, fix));
-  applyUpdate(checkLocationTimeout(state, deviceNowMs));
-  applyUpdate(estimateFinalApproach(state, deviceNowMs));
-  applyUpdate(checkDepartures(state, now));
-  applyUpdate(checkArrivingVehicle(state, now));
-  return { state, announcements };
 }
 
 function findAlarmEvent(

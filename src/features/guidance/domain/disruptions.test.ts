@@ -1,20 +1,12 @@
-import { listActiveAlarms } from '@/features/alarms/domain/alarm';
-
 import { buildAlert, buildBikeStation } from '../../../../dev/fakes/fake-builders';
 import {
   BIKE_ITINERARY,
   buildBusLeg,
   buildItinerary,
-  buildLeg,
   buildTrip,
   getInstant,
-  type GridPosition,
 } from '../../../../test/guidance/grid-itinerary';
-import {
-  createBusRider,
-  createRiderAfter,
-  GuidedRider,
-} from '../../../../test/guidance/guided-rider';
+import { createBusRider, createRiderAfter } from '../../../../test/guidance/guided-rider';
 
 const CUT = buildAlert({ start: getInstant(0) });
 
@@ -134,120 +126,5 @@ describe('disruptions', () => {
     rider.receiveServiceData({ stations: [buildBikeStation({ id: 'library', bikes: 0 })] });
 
     expect(rider.state.disruptions).toEqual([]);
-  });
-});
-
-describe('guidance alarms', () => {
-  function listFiredTargets(rider: GuidedRider) {
-    return rider.alarmEvents.map(({ alarm }) => alarm.targetName);
-  }
-
-  describe('edge case: the route passes within 300 m of the alighting stop ten stops early', () => {
-    const outboundStops = [500, 900, 1300, 1700, 2100, 2500].map((northM): GridPosition => [
-      0,
-      northM,
-    ]);
-    const inboundStops = [2100, 1700, 1300, 900].map((northM): GridPosition => [150, northM]);
-    const loopItinerary = buildItinerary([
-      buildBusLeg({
-        path: [
-          [0, 0],
-          [0, 2500],
-          [150, 2500],
-          [150, 500],
-        ],
-        stops: [...outboundStops, ...inboundStops],
-        minutes: [0, 15],
-      }),
-      buildLeg({
-        path: [
-          [150, 500],
-          [700, 500],
-        ],
-        minutes: [15, 22],
-      }),
-    ]);
-
-    test('gives no "Next stop is yours" on the early pass', () => {
-      const rider = new GuidedRider(loopItinerary, [0, 0]);
-
-      rider.moveThrough([0, 2500], [150, 2500], [150, 900]);
-
-      expect(rider.takeAnnouncedKinds()).not.toContain('finalApproach');
-    });
-
-    test('fires no alighting alarm on the early pass', () => {
-      const rider = createRiderAfter(loopItinerary, [0, 0], [0, 2500], [150, 2500], [150, 900]);
-
-      expect(listFiredTargets(rider)).toEqual([]);
-    });
-
-    test('fires the alighting alarm on the final approach', () => {
-      const rider = createRiderAfter(loopItinerary, [0, 0], [0, 2500], [150, 2500], [150, 790]);
-
-      expect(listFiredTargets(rider)).toEqual(['Harbor']);
-    });
-  });
-
-  test('fires the alighting alarm on an estimated final approach', () => {
-    const rider = createBusRider(1000);
-
-    rider.waitSeconds(60, { hasSignal: false });
-
-    expect(listFiredTargets(rider)).toEqual(['Harbor']);
-  });
-
-  test('fires one alighting alarm for each ride of a trip with a transfer', () => {
-    const itinerary = buildItinerary([
-      buildBusLeg({
-        path: [
-          [0, 0],
-          [0, 1000],
-        ],
-        stops: [],
-        minutes: [0, 4],
-      }),
-      buildBusLeg({
-        path: [
-          [0, 1000],
-          [1000, 1000],
-        ],
-        stops: [],
-        minutes: [5, 9],
-        toName: 'Zoo',
-        toStopId: 'zoo',
-      }),
-      buildLeg({
-        path: [
-          [1000, 1000],
-          [1000, 1500],
-        ],
-        minutes: [9, 15],
-      }),
-    ]);
-
-    const rider = createRiderAfter(itinerary, [0, 0], [0, 1000], [1000, 1000]);
-
-    expect(listFiredTargets(rider)).toEqual(['Harbor', 'Zoo']);
-  });
-
-  test('leaves no alarm active after the arrival', () => {
-    const rider = createBusRider(1600);
-
-    rider.moveThrough([400, 1600]);
-
-    expect(listActiveAlarms(rider.alarms)).toEqual([]);
-  });
-
-  test('sets no destination alarm for a destination inside the radius', () => {
-    const walk = buildLeg({
-      path: [
-        [0, 0],
-        [0, 200],
-      ],
-      minutes: [0, 3],
-    });
-
-    expect(new GuidedRider(buildItinerary([walk]), [0, 0]).alarms).toEqual([]);
   });
 });

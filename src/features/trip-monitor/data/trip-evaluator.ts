@@ -1,4 +1,5 @@
 import { LIVE_REFRESH_INTERVAL_MS } from '@/core/api/query-client';
+import type { AppCore } from '@/core/app-core';
 import type { LocationFix } from '@/core/device/location-service';
 import {
   announceAlarmEvent,
@@ -7,15 +8,16 @@ import {
 import type { AlarmService } from '@/features/alarms/data/alarm-service';
 import { listActiveAlarms } from '@/features/alarms/domain/alarm';
 import { applyTripsToAlarm } from '@/features/alarms/domain/alarm-triggers';
-import type { SpeechDependencies } from '@/features/settings/data/speak-text';
+import type { GuidanceService } from '@/features/guidance/data/guidance-service';
+import { applyServiceData } from '@/features/guidance/domain/disruptions';
+import { evaluateGuidance } from '@/features/guidance/domain/evaluate-guidance';
+import { isGuidanceExpired } from '@/features/guidance/domain/trip-estimate';
 
-import { applyServiceData } from '../domain/disruptions';
-import { evaluateAlarms, evaluateGuidance } from '../domain/evaluate-trip';
-import { isGuidanceExpired } from '../domain/trip-estimate';
+import { evaluateAlarms } from '../domain/evaluate-alarms';
 import { fetchServiceData } from './fetch-service-data';
-import type { GuidanceService } from './guidance-service';
 
-export interface TripDependencies extends SpeechDependencies {
+export interface TripDependencies {
+  readonly core: AppCore;
   readonly alarmService: AlarmService;
   readonly guidanceService: GuidanceService;
 }
@@ -46,7 +48,7 @@ async function evaluateTrip(
     alarms !== previousAlarms && alarmService.store.saveState({ alarms }),
     update && guidanceService.applyUpdate(update),
   ]);
-  await Promise.all(events.map((event) => announceAlarmEvent(dependencies, event, fix)));
+  await Promise.all(events.map((event) => announceAlarmEvent(core, event, fix)));
 }
 
 async function pollServiceData(dependencies: TripDependencies): Promise<void> {
@@ -67,7 +69,7 @@ async function pollServiceData(dependencies: TripDependencies): Promise<void> {
     guidance &&
       guidanceService.applyUpdate(applyServiceData(guidance, data, core.serverClock.getNow())),
     vehicleAlarms.length > 0 && alarmService.store.saveState({ alarms }),
-    ...vehicleAlarms.map((alarm) => scheduleFallbackNotification(dependencies, alarm)),
+    ...vehicleAlarms.map((alarm) => scheduleFallbackNotification(core, alarm)),
   ]);
 }
 

@@ -1,11 +1,9 @@
-import { createRequiredContext } from '@/core/required-context';
 import {
   createPersistedStore,
   type PersistedStore,
   type StoreDependencies,
-} from '@/core/storage/persisted-store';
-
-import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../domain/settings';
+} from '../storage/persisted-store';
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from './settings';
 
 export type SettingsStore = PersistedStore<Settings>;
 
@@ -16,6 +14,3 @@ export function createSettingsStore(dependencies: StoreDependencies): SettingsSt
     initialState: DEFAULT_SETTINGS,
   });
 }
-
-export const [SettingsStoreContext, useSettingsStore] =
-  createRequiredContext<SettingsStore>('SettingsStoreContext');

@@ -1,7 +1,10 @@
+import type { AppCore } from '@/core/app-core';
 import { type AlarmService, createAlarmService } from '@/features/alarms/data/alarm-service';
-import type { SpeechDependencies } from '@/features/settings/data/speak-text';
+import {
+  createGuidanceService,
+  type GuidanceService,
+} from '@/features/guidance/data/guidance-service';
 
-import { createGuidanceService, type GuidanceService } from './guidance-service';
 import { createTripMonitor, type TripMonitor } from './trip-monitor';
 
 /** Alarms and guidance without React, for both the screens and the background task. */
@@ -12,18 +15,13 @@ export interface TripRuntime {
   readonly hydration: Promise<unknown>;
 }
 
-export function createTripRuntime(dependencies: SpeechDependencies): TripRuntime {
-  const alarmService = createAlarmService(dependencies);
-  const guidanceService = createGuidanceService({ ...dependencies, alarmService });
-  const stores = [
-    dependencies.core.serverClock,
-    dependencies.settingsStore,
-    alarmService.store,
-    guidanceService.store,
-  ];
+export function createTripRuntime(core: AppCore): TripRuntime {
+  const alarmService = createAlarmService(core);
+  const guidanceService = createGuidanceService({ core, alarmService });
+  const stores = [core.serverClock, core.settingsStore, alarmService.store, guidanceService.store];
   const hydration = Promise.all(stores.map((store) => store.hydration));
   const tripMonitor = createTripMonitor({
-    ...dependencies,
+    core,
     alarmService,
     guidanceService,
     hydration,

@@ -1,8 +1,8 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
 import { AlarmServiceContext } from '@/features/alarms/data/alarm-service';
+import { GuidanceServiceContext } from '@/features/guidance/data/guidance-service';
 
-import { GuidanceServiceContext } from '../data/guidance-service';
 import type { TripRuntime } from '../data/trip-runtime';
 
 /** Provides the alarm and guidance services, and runs them while the app is mounted. */

@@ -1,0 +1,38 @@
+import type { LocationFix } from '@/core/device/location-service';
+
+import { advanceGuidance } from './advance-guidance';
+import type { Announcement, GuidanceUpdate } from './announcement';
+import { checkArrivingVehicle, checkDepartures } from './disruptions';
+import { type GuidanceState, hasArrived } from './guidance-state';
+import { checkLocationTimeout, estimateFinalApproach } from './signal-loss';
+
+export interface Observation {
+  /** Null when only time has passed. */
+  readonly fix: LocationFix | null;
+  /** The server's clock, which departures are compared with. */
+  readonly now: Date;
+  /** The device's clock, which fixes are compared with. */
+  readonly deviceNowMs: number;
+}
+
+/** Applies the fix, then every rule that depends on time. */
+export function evaluateGuidance(
+  initialState: GuidanceState,
+  { fix, now, deviceNowMs }: Observation,
+): GuidanceUpdate {
+  let state = initialState;
+  const announcements: Announcement[] = [];
+
+  function applyUpdate(update: GuidanceUpdate): void {
+    state = update.state;
+    announcements.push(...update.announcements);
+  }
+
+  if (hasArrived(state)) return { state, announcements };
+  if (fix) applyUpdate(advanceGuidance(state, fix));
+  applyUpdate(checkLocationTimeout(state, deviceNowMs));
+  applyUpdate(estimateFinalApproach(state, deviceNowMs));
+  applyUpdate(checkDepartures(state, now));
+  applyUpdate(checkArrivingVehicle(state, now));
+  return { state, announcements };
+}
