@@ -43,9 +43,11 @@ export const TEST_TARIFF: Tariff = {
 
 interface TestCity {
   readonly lines: Parameters<typeof buildTimetable>[0];
-  /** Added to the default stops: A to G, 1 km apart along Street 0 from east 0. */
+  /** These stops are added to the default stops A to G, which are 1 km apart on Street 0. */
   readonly stops?: Readonly<Record<string, Point>>;
-  /** A grid of 200 m blocks by default, from east -200 to 7,000 and from north 0 to 2,000. */
+  /**
+   * The default is a grid of 200 m blocks, from -200 to 7,000 m east and from 0 to 2,000 m north.
+   */
   readonly streets?: readonly TestElement[];
 }
 
@@ -101,7 +103,9 @@ export function buildStation(
   return { id, name: id, ...point, ...counts, updatedAt: toInstant('08:00'), ...overrides };
 }
 
-/** By default it is 08:00, and the trip leads from 200 m north of stop A to 200 m north of stop E. */
+/**
+ * By default it is 08:00, and the trip leads from 200 m north of stop A to 200 m north of stop E.
+ */
 export function createTestPlanner(
   city: TestCity,
 ): (request?: Partial<PlanRequest>, liveData?: Partial<LiveData>) => PlanResponse {
@@ -126,7 +130,7 @@ function formatItinerary({ legs, hasCut }: Itinerary): string {
   return legTexts.join(', ') + (hasCut ? ' (cut)' : '');
 }
 
-/** Each itinerary as `walk, A 08:05 120 E, walk`. */
+/** Formats each itinerary as `walk, A 08:05 120 E, walk`. */
 export function formatItineraries({ itineraries }: PlanResponse): string[] {
   return itineraries.map(formatItinerary);
 }

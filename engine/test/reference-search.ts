@@ -34,7 +34,7 @@ interface ReferenceScenario {
   readonly maxRideCount: number;
 }
 
-/** Door to door. */
+/** The times of a journey include the walks from the origin and to the destination. */
 interface ReferenceJourney {
   readonly rideCount: number;
   readonly startTime: number;
@@ -87,7 +87,7 @@ export function canTransfer(
   return first.arrivalTime + walkS + TRANSFER_TIME_S <= second.departureTime;
 }
 
-/** For each ride count and each possible last ride, the journey that leaves the origin latest. */
+/** Returns the journey with the latest start for each ride count and each possible last ride. */
 export function listReferenceJourneys(scenario: ReferenceScenario): ReferenceJourney[] {
   const journeys: ReferenceJourney[] = [];
   let prefixes = listAllowedRides(scenario).map((ride) => ({

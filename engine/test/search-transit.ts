@@ -33,7 +33,9 @@ export interface SearchDescription {
   /** A stop id, or the walking seconds by stop id. */
   readonly from: string | Readonly<Record<string, number>>;
   readonly to: string | Readonly<Record<string, number>>;
-  /** `HH:MM`. Also the time at which the freshness of `tripUpdates` is judged. */
+  /**
+   * The requested time as `HH:MM`. The freshness of `tripUpdates` is evaluated at the same time.
+   */
   readonly time: string;
   readonly isArriveBy?: boolean;
   readonly footpaths?: readonly (readonly [from: string, to: string, durationS: number])[];
@@ -109,7 +111,7 @@ export function searchTransit(
     .map(describeJourney);
 }
 
-/** Each journey as `A 08:00 120-1 B 08:10, B 08:15 130-1 C 08:30`. */
+/** Formats each journey as `A 08:00 120-1 B 08:10, B 08:15 130-1 C 08:30`. */
 export function listJourneys(timetable: Timetable, search: SearchDescription): string[] {
   const formatTime = (time: number): string => toClockTime(new Date(EPOCH_MS + time * 1000));
   const formatRide = ({ tripId, from, departureTime, to, arrivalTime }: RideDescription): string =>

@@ -28,26 +28,29 @@ const RETURN_DURATION_S = 30;
 const LAST_UNIT_PENALTY_S = 420;
 const MAX_RIDE_DURATION_S = 3600;
 const MIN_FEEDER_RIDE_M = 600;
-/** How many stations at each end of the trip are compared. */
+/** The number of stations that are compared at each endpoint of the trip. */
 const STATION_OPTION_COUNT = 3;
 
 type StationRole = 'pickup' | 'dropOff';
 
-/** A usable station near one end of the trip. */
+/** A usable station near the origin or the destination. */
 interface StationOption {
   readonly stationIndex: number;
   readonly waypoint: Waypoint;
-  /** From that end of the trip to the station. */
+  /** The stages from the origin or destination to the station. */
   readonly walkStages: readonly StreetStage[];
   readonly costS: number;
 }
 
 export interface BikeOptions {
-  /** Walk, bike and walk; undefined if an end of the trip has no usable station. */
+  /**
+   * The walk, bike and walk stages without a bus. It is undefined if no pair of usable stations is
+   * in range.
+   */
   readonly directStages: readonly StreetStage[] | undefined;
-  /** From the origin to stops, by bike. */
+  /** The bike accesses from the origin to stops. */
   readonly sources: StopAccesses;
-  /** From stops to the destination, by bike. */
+  /** The bike accesses from stops to the destination. */
   readonly targets: StopAccesses;
 }
 
@@ -55,7 +58,7 @@ function toStationWaypoint({ id, name, lat, lon }: BikeStation): Waypoint {
   return { stationId: id, name, lat, lon };
 }
 
-/** Infinity if the station cannot serve in `role`. */
+/** Returns Infinity if `station` cannot be used in `role`. */
 function calculateStationPenaltyS(station: BikeStation, role: StationRole): number {
   const isUsable = role === 'pickup' ? canRentBike(station) : canReturnBike(station);
   if (!isUsable) return Infinity;
@@ -128,14 +131,17 @@ function keepCheaperAccess(accesses: Map<number, Access>, key: number, access: A
   if (access.costS < (accesses.get(key)?.costS ?? Infinity)) accesses.set(key, access);
 }
 
-/** By station index: the cheapest walk and ride to each station that can serve in `farRole`. */
+/**
+ * Returns, by station index, the cheapest walk and ride to each station that is usable in
+ * `transferRole`.
+ */
 function findStationAccesses(
   { stationRouter, stations }: PlanContext,
   options: readonly StationOption[],
-  farRole: StationRole,
+  transferRole: StationRole,
 ): Map<number, Access> {
   const accesses = new Map<number, Access>();
-  const direction = farRole === 'dropOff' ? 'forward' : 'backward';
+  const direction = transferRole === 'dropOff' ? 'forward' : 'backward';
   for (const option of options) {
     for (const reached of stationRouter.findFeederRides(option.stationIndex, direction)) {
       if (reached.distanceM < MIN_FEEDER_RIDE_M) continue;
@@ -144,22 +150,27 @@ function findStationAccesses(
       keepCheaperAccess(accesses, reached.targetIndex, {
         ...createAccess([...option.walkStages, ride]),
         costS:
-          option.costS + sumWeightedDurationsS([ride]) + calculateStationPenaltyS(station, farRole),
+          option.costS +
+          sumWeightedDurationsS([ride]) +
+          calculateStationPenaltyS(station, transferRole),
       });
     }
   }
   return accesses;
 }
 
-/** From one end of the trip to the stops around the far stations. The stages lead away from that end. */
+/**
+ * Returns the accesses to the stops around the stations that are usable in `transferRole`. Their stages
+ * start at the endpoint of `options`.
+ */
 function findBikeAccesses(
   context: PlanContext,
   options: readonly StationOption[],
-  farRole: StationRole,
+  transferRole: StationRole,
 ): StopAccesses {
   const { stations, stationRouter, stopGraph } = context;
   const accesses = new Map<number, Access>();
-  for (const [stationIndex, ride] of findStationAccesses(context, options, farRole)) {
+  for (const [stationIndex, ride] of findStationAccesses(context, options, transferRole)) {
     const station = toStationWaypoint(getItem(stations, stationIndex));
     const walks = stationRouter.findStopWalks(stationIndex, stopGraph.stopFinder);
     for (const { targetIndex: stop, durationS } of walks) {

@@ -22,16 +22,19 @@ import {
 } from './stop-access.ts';
 
 export const MAX_RIDE_COUNT = 4;
-const USUAL_WALK_LIMIT_M = 1000;
-/** Applies only if every candidate within the usual limit waits longer than `LONG_WAIT_S` in all. */
+const DEFAULT_WALK_LIMIT_M = 1000;
+/**
+ * This limit applies only if the total wait of every candidate within `DEFAULT_WALK_LIMIT_M`
+ * exceeds `LONG_WAIT_S`.
+ */
 export const EXTENDED_WALK_LIMIT_M = 2500;
 const LONG_WAIT_S = 30 * 60;
 /** A short walk takes at most this much longer than the walk to the nearest stop. */
 const SHORT_WALK_TOLERANCE_S = 240;
-const USUAL_WALK_SEARCH_COUNT = 3;
+const DEFAULT_WALK_SEARCH_COUNT = 3;
 const SHORT_WALK_SEARCH_COUNT = 2;
 const EXTENDED_WALK_SEARCH_COUNT = 2;
-/** Limits the time before the departure, and separately the total wait at transfers. */
+/** This limit applies to a candidate's `idleS` and, separately, to its `waitS`. */
 const MAX_WAIT_S = 90 * 60;
 const NEXT_DEPARTURE_RANGE_MS = 3 * MILLISECONDS_PER_DAY;
 
@@ -61,7 +64,7 @@ interface SearchOptions extends Accesses, SearchLimits {
   readonly excludedLineIndexes: ReadonlySet<number>;
 }
 
-/** The line on which the rider spends the most time. */
+/** Returns the index of the line of the candidate's longest bus stage. */
 function findMainLineIndex({ stages }: Candidate): number {
   return stages
     .filter((stage) => stage.mode === 'bus')
@@ -69,26 +72,26 @@ function findMainLineIndex({ stages }: Candidate): number {
     .lineIndex;
 }
 
-function findCheapest(candidates: readonly Candidate[]): Candidate | undefined {
+function findCheapestCandidate(candidates: readonly Candidate[]): Candidate | undefined {
   return sortByCost(candidates)[0];
 }
 
-/** For results that are shown beside the cheapest of `candidates`. */
+/** Returns the limits of a search for alternatives to the cheapest of `candidates`. */
 function getAlternativeLimits(candidates: readonly Candidate[]): SearchLimits {
-  const cheapest = findCheapest(candidates);
+  const cheapest = findCheapestCandidate(candidates);
   if (!cheapest) return NO_LIMITS;
   return {
     maxCostS: calculateCostLimitS(cheapest.costS),
-    // The first search has shown how many vehicles save time; one transfer is always tried.
+    // A search may use as many vehicles as any previous result, and at least two.
     maxVehicleCount: Math.max(2, ...candidates.map(({ vehicles }) => vehicles.length)),
   };
 }
 
-/** For results that are worth showing only if they cost less than all of `candidates`. */
+/** Returns the limits of a search for results that cost less than all of `candidates`. */
 function getImprovementLimits(candidates: readonly Candidate[]): SearchLimits {
   return {
     ...getAlternativeLimits(candidates),
-    maxCostS: findCheapest(candidates)?.costS ?? Infinity,
+    maxCostS: findCheapestCandidate(candidates)?.costS ?? Infinity,
   };
 }
 
@@ -103,7 +106,10 @@ export class BusSearch {
     this.#request = request;
   }
 
-  /** Varied candidates with at least one bus, near the requested time; some may be equal. */
+  /**
+   * Returns candidates with at least one bus near the requested time. The result can contain
+   * duplicates.
+   */
   findCandidates({ avoidsCuts }: { readonly avoidsCuts: boolean }): Candidate[] {
     const { time, bikeOptions } = this.#request;
     const candidates: Candidate[] = [];
@@ -123,15 +129,15 @@ export class BusSearch {
           avoidsCuts,
           excludedLineIndexes,
         };
-        const found = this.#runSearch(options).filter(({ idleS }) => idleS <= MAX_WAIT_S);
-        if (found.length === 0) return;
-        candidates.push(...found.filter(({ costS }) => costS < options.maxCostS));
-        for (const candidate of found) excludedLineIndexes.add(findMainLineIndex(candidate));
+        const results = this.#runSearch(options).filter(({ idleS }) => idleS <= MAX_WAIT_S);
+        if (results.length === 0) return;
+        candidates.push(...results.filter(({ costS }) => costS < options.maxCostS));
+        for (const candidate of results) excludedLineIndexes.add(findMainLineIndex(candidate));
       }
     };
 
-    const walks = this.#getWalks(USUAL_WALK_LIMIT_M);
-    addCandidates(walks, USUAL_WALK_SEARCH_COUNT);
+    const walks = this.#getWalks(DEFAULT_WALK_LIMIT_M);
+    addCandidates(walks, DEFAULT_WALK_SEARCH_COUNT);
     const shortWalks = {
       sources: filterNearestAccesses(walks.sources, SHORT_WALK_TOLERANCE_S),
       targets: filterNearestAccesses(walks.targets, SHORT_WALK_TOLERANCE_S),
@@ -149,7 +155,7 @@ export class BusSearch {
     return candidates;
   }
 
-  /** The first bus candidate after the requested time, however long the wait for it. */
+  /** Returns the first bus candidate within `NEXT_DEPARTURE_RANGE_MS` after the requested time. */
   findNextCandidate(): Candidate | undefined {
     const firstTimeMs = this.#request.time.timeMs;
     const stepMs = (SEARCH_HORIZON_S * 1000) / 2;
@@ -161,7 +167,7 @@ export class BusSearch {
         avoidsCuts: true,
         excludedLineIndexes: new Set(),
       });
-      if (candidates.length > 0) return findCheapest(candidates);
+      if (candidates.length > 0) return findCheapestCandidate(candidates);
     }
     return undefined;
   }

@@ -5,14 +5,17 @@ import type { TransitNetwork } from '../transit/network.ts';
 import type { Ride } from '../transit/ride.ts';
 import type { WalkEndpoint } from '../transit/walks.ts';
 
-/** What a second in each mode costs, against a second on a bus or at a transfer stop. */
+/** The cost of one second in each mode, relative to one second on a bus or at a transfer stop. */
 const MODE_WEIGHTS = { walk: 1.8, bike: 1.5, bus: 1 } as const;
-/** What a second costs that the rider spends at the origin, or early at the destination. */
+/** The cost of one second of waiting at the origin, or of arriving early at the destination. */
 const IDLE_WEIGHT = 0.8;
 const VEHICLE_PENALTY_S = 300;
-/** Added for each vehicle after the first, which the rider can miss. */
+/** This penalty is added for each vehicle after the first, because a transfer can be missed. */
 const TRANSFER_PENALTY_S = 180;
-/** How early the rider reaches the first stop, if the requested time allows it. */
+/**
+ * The time between reaching the first stop and the bus's departure, if the requested time allows
+ * it.
+ */
 const BOARDING_MARGIN_MS = 60_000;
 
 export interface RequestedTime {
@@ -31,7 +34,10 @@ export interface StreetStage {
   readonly from: Waypoint;
   readonly to: Waypoint;
   readonly durationS: number;
-  /** Set if it is known already. Other stages are routed only if their candidate is selected. */
+  /**
+   * The route is set if it has been computed already. Other stages are routed only if their
+   * candidate is selected.
+   */
   readonly route?: StreetRoute;
 }
 
@@ -44,22 +50,25 @@ export interface BusStage {
   readonly evaluation: RideEvaluation;
 }
 
-/** A leg before its geometry, steps and stops are worked out. */
+/** A stage is a leg whose geometry, steps and intermediate stops have not been computed yet. */
 export type Stage = StreetStage | BusStage;
 
-/** A possible itinerary, with the figures that rank it. */
+/** A possible itinerary, with the metrics by which it is ranked. */
 export interface Candidate {
   readonly stages: readonly Stage[];
   readonly startMs: number;
   readonly endMs: number;
-  /** Between the requested time and the departure or, for an arrive-by request, the arrival. */
+  /**
+   * The time between the requested time and the departure or, for an arrive-by request, the
+   * arrival.
+   */
   readonly idleS: number;
-  /** Spent at stops. */
+  /** The total waiting time at stops. */
   readonly waitS: number;
   readonly walkS: number;
   /** The weighted duration, with a penalty for each vehicle. */
   readonly effortS: number;
-  /** `effortS` plus the weighted `idleS`. */
+  /** The sum of `effortS` and the weighted `idleS`. */
   readonly costS: number;
   /** The line index of each bus, and `'bike'` for a bike, in travel order. */
   readonly vehicles: readonly (number | 'bike')[];
@@ -78,12 +87,18 @@ function calculateVehiclePenaltyS(vehicleCount: number): number {
   return vehicleCount * VEHICLE_PENALTY_S + Math.max(0, vehicleCount - 1) * TRANSFER_PENALTY_S;
 }
 
-/** From the requested time to the arrival or, for an arrive-by request, back to the departure. */
+/**
+ * Returns the time from the requested time to the arrival or, for an arrive-by request, from the
+ * departure to the requested time.
+ */
 export function calculateSpanS({ idleS, startMs, endMs }: Candidate): number {
   return idleS + (endMs - startMs) / 1000;
 }
 
-/** The longest span of a candidate that has `vehicleCount` vehicles and costs at most `costS`. */
+/**
+ * Returns the longest span of a candidate that has `vehicleCount` vehicles and costs at most
+ * `costS`.
+ */
 export function calculateMaxSpanS(costS: number, vehicleCount: number): number {
   return Math.ceil((costS - calculateVehiclePenaltyS(vehicleCount)) / IDLE_WEIGHT);
 }

@@ -10,23 +10,23 @@ function calculateBusFare(...boardingTimes) {
   return calculateFare(legs, TEST_TARIFF);
 }
 
-test('a transfer inside the window is free', () => {
+test('calculateFare charges one fare for a transfer inside the transfer window', () => {
   assert.equal(calculateBusFare('08:00', '09:00'), 2.2);
 });
 
-test('a transfer after the window is paid', () => {
+test('calculateFare charges two fares for a transfer after the transfer window', () => {
   assert.equal(calculateBusFare('08:00', '09:01'), 4.4);
 });
 
-test('a transfer beyond freeTransferCount is paid', () => {
+test('calculateFare charges a second fare for a transfer beyond freeTransferCount', () => {
   assert.equal(calculateBusFare('08:00', '08:10', '08:20'), 4.4);
 });
 
-test('a second paid boarding opens a new window', () => {
+test('calculateFare starts a new transfer window at the second paid boarding', () => {
   assert.equal(calculateBusFare('08:00', '09:10', '10:00'), 4.4);
 });
 
-test('a bike and a bus add up without a floating-point error', () => {
+test('calculateFare sums a bike fare and a bus fare without a floating-point error', () => {
   const legs = ['bike', 'bus'].map((mode) => ({ mode, start: toInstant('08:00') }));
 
   assert.equal(calculateFare(legs, TEST_TARIFF), 3.3);

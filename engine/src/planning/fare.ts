@@ -6,28 +6,30 @@ export interface Tariff {
   readonly fareRules: FareRules;
 }
 
-type FaredLeg = Pick<Leg, 'mode' | 'start'>;
+type FareLeg = Pick<Leg, 'mode' | 'start'>;
 
-function countPaidBoardings(legs: readonly FaredLeg[], rules: FareRules): number {
+function countPaidBoardings(legs: readonly FareLeg[], rules: FareRules): number {
   let paidCount = 0;
   let windowEndMs = -Infinity;
-  let freeTransfersLeft = 0;
+  let remainingFreeTransferCount = 0;
   for (const { start } of legs.filter(({ mode }) => mode === 'bus')) {
     const boardingMs = Date.parse(start);
-    if (freeTransfersLeft > 0 && boardingMs <= windowEndMs) {
-      freeTransfersLeft--;
+    if (remainingFreeTransferCount > 0 && boardingMs <= windowEndMs) {
+      remainingFreeTransferCount--;
     } else {
       paidCount++;
       windowEndMs = boardingMs + rules.transferWindowMin * 60_000;
-      freeTransfersLeft = rules.freeTransferCount;
+      remainingFreeTransferCount = rules.freeTransferCount;
     }
   }
   return paidCount;
 }
 
-/** The total in major units. Bikes are free in a city without `bikeFareId`. */
+/**
+ * Returns the total fare in major currency units. Bikes are free in a city without `bikeFareId`.
+ */
 export function calculateFare(
-  legs: readonly FaredLeg[],
+  legs: readonly FareLeg[],
   { currency, fares, fareRules }: Tariff,
 ): number {
   const getMinorUnits = (fareId: string | undefined): number =>

@@ -54,7 +54,7 @@ function createTransferStages(network: TransitNetwork, from: Ride, to: Ride): St
   ];
 }
 
-/** The door-to-door stages of a journey. */
+/** Returns the stages of `journey`, including its access, transfers and egress. */
 export function listJourneyStages(context: JourneyContext, journey: Journey): Stage[] {
   const { network, sources, targets } = context;
   const access = sources.get(getBoardingStop(getItem(journey, 0)));

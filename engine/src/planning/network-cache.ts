@@ -6,7 +6,7 @@ import { isFresh, type RealtimeSnapshot } from '../timetable/timetable-realtime.
 import type { TransitNetwork } from '../transit/network.ts';
 import { NetworkBuilder, type NetworkSource } from '../transit/network-builder.ts';
 
-/** How far a search can look from the requested time, in either direction. */
+/** The maximum time span of a search before or after the requested time. */
 export const SEARCH_HORIZON_S = 5 * 3600;
 /** QuickLRU keeps at least this many recently used days, and at most twice as many. */
 const CACHED_DAY_COUNT = 4;
@@ -21,14 +21,17 @@ interface CachedDay {
   network?: TransitNetwork;
 }
 
-/** Per UTC day: a builder until the alerts change, and its network until the fresh updates do. */
+/**
+ * Caches a builder and a network for each UTC day. New alerts invalidate both, and a change in the
+ * fresh trip updates invalidates the network.
+ */
 export class NetworkCache {
   readonly #daysByNumber = new QuickLRU<number, CachedDay>({ maxSize: CACHED_DAY_COUNT });
   #alerts: readonly Alert[] | undefined;
   #realtime: RealtimeSnapshot | undefined;
   #freshUpdateCount = 0;
 
-  /** A network that covers the search horizon on both sides of `timeMs`. */
+  /** Returns a network that covers `SEARCH_HORIZON_S` before and after `timeMs`. */
   getNetwork(inputs: NetworkInputs, timeMs: number): TransitNetwork {
     this.#dropOutdatedEntries(inputs);
     const { realtime, nowMs, ...source } = inputs;

@@ -9,7 +9,7 @@ describe('cuts', () => {
   const cut = buildDisruption('cut', { lineId: '120' });
   const otherLines = { 130: 'A 08:06, E 08:22', 140: 'A 08:07, E 08:23', 150: 'A 08:08, E 08:24' };
 
-  test('acceptance check 8: an itinerary on a cut line is marked and listed last', () => {
+  test('an itinerary on a cut line has hasCut and is listed last', () => {
     const planTrip = createTestPlanner({ lines: { 120: 'A 08:05, E 08:19', ...otherLines } });
 
     const response = planTrip({}, { alerts: [cut] });
@@ -19,10 +19,17 @@ describe('cuts', () => {
       'walk, A 08:07 140 E, walk',
       'walk, A 08:05 120 E, walk (cut)',
     ]);
-    assert.deepEqual(response.itineraries[2].alertIds, [cut.id]);
   });
 
-  test('a cut line that is not among the best three is left out', () => {
+  test('an itinerary on a cut line has the id of the alert', () => {
+    const planTrip = createTestPlanner({ lines: { 120: 'A 08:05, E 08:19', ...otherLines } });
+
+    const { itineraries } = planTrip({}, { alerts: [cut] });
+
+    assert.deepEqual(itineraries[2].alertIds, [cut.id]);
+  });
+
+  test('a cut line that is not among the three best candidates is omitted', () => {
     const planTrip = createTestPlanner({ lines: { 120: 'A 08:09, E 08:25', ...otherLines } });
 
     const { itineraries } = planTrip({}, { alerts: [cut] });
@@ -54,7 +61,7 @@ describe('cuts', () => {
     ]);
   });
 
-  test('cut daily 09:00 to 11:00; at 08:30, plans for 09:10 and 12:00: only the first is marked', () => {
+  test('a cut from 09:00 to 11:00 sets hasCut for a 09:10 departure but not for a 12:00 departure', () => {
     const planTrip = createTestPlanner({
       lines: { 120: ['A 09:15, E 09:29', 'A 12:05, E 12:19'] },
     });
@@ -131,7 +138,7 @@ describe("line 120's detour skips stop C", () => {
     assert.deepEqual(formatItineraries(response), ['walk, A 08:05 120 T, walk, X 08:22 130 Y']);
   });
 
-  test('the usual stop is used again once the alert is gone', () => {
+  test('the scheduled stop is used again after the alert is removed', () => {
     planTrip(fromClosedStop, { alerts: temporaryStopAlerts });
 
     assert.deepEqual(formatItineraries(planTrip(fromClosedStop)), ['walk, C 08:15 120 G']);

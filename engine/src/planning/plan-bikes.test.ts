@@ -12,7 +12,7 @@ import {
 
 const LINES = { 120: 'A 08:05, E 08:19' };
 
-describe('walk, bike, walk', () => {
+describe('a direct bike itinerary', () => {
   const planTrip = createTestPlanner({ lines: LINES });
   const STATION_EAST_M = { west: 100, west2: 400, east2: 3600, east: 3900 };
 
@@ -43,32 +43,28 @@ describe('walk, bike, walk', () => {
     assert.equal(legs.at(-1).end, toInstant('09:00'));
   });
 
-  test('nearest station has 0 bikes, the one nearest the destination 0 docks: the next usable stations', () => {
-    const response = planBikeTrip({ west: { bikes: 0 }, east: { docks: 0 } });
+  for (const [overridesById, expectedItinerary] of [
+    [{ west: { bikes: 0 } }, 'walk, west2 bike east, walk'],
+    [{ west: { isRenting: false } }, 'walk, west2 bike east, walk'],
+    [{ east: { docks: 0 } }, 'walk, west bike east2, walk'],
+    [{ east: { docks: 30, isReturning: false } }, 'walk, west bike east2, walk'],
+  ]) {
+    test(`skips the nearest station for ${JSON.stringify(overridesById)}`, () => {
+      assert.deepEqual(formatItineraries(planBikeTrip(overridesById)), [expectedItinerary]);
+    });
+  }
 
-    assert.deepEqual(formatItineraries(response), ['walk, west2 bike east2, walk']);
-  });
-
-  test('no station within reach has a bike: no bike itinerary', () => {
+  test('returns no itinerary if no station within walking distance has a bike', () => {
     assert.deepEqual(planBikeTrip({ west: { bikes: 0 }, west2: { bikes: 0 } }).itineraries, []);
   });
 
-  test('5 bikes with is_renting false, 30 docks with is_returning false: no pickup and no return there', () => {
-    const response = planBikeTrip({
-      west: { isRenting: false },
-      east: { docks: 30, isReturning: false },
-    });
-
-    assert.deepEqual(formatItineraries(response), ['walk, west2 bike east2, walk']);
-  });
-
-  test('prefers a station with more than one bike to spare', () => {
+  test('prefers a station with several bikes to a nearer station with one bike', () => {
     const response = planBikeTrip({ west: { bikes: 1 } });
 
     assert.deepEqual(formatItineraries(response), ['walk, west2 bike east, walk']);
   });
 
-  test('takes the last bike if there is no other', () => {
+  test('uses a station with one bike if no other station has a bike', () => {
     const response = planBikeTrip({ west: { bikes: 1 }, west2: { bikes: 0 } });
 
     assert.deepEqual(formatItineraries(response), ['walk, west bike east, walk']);
@@ -88,7 +84,7 @@ describe('walk, bike, walk', () => {
   });
 });
 
-describe('bike and bus', () => {
+describe('an itinerary with a bike and a bus', () => {
   const home = createPoint(0, 2000);
   const work = createPoint(6000, 200);
   const bikeStations = [
@@ -122,7 +118,7 @@ describe('bike and bus', () => {
   });
 });
 
-test('shortest path runs against oneway=yes: the bike leg takes a legal route', () => {
+test('a bike leg detours around a street with an opposing oneway=yes', () => {
   const streets = [
     createTestElement('4000,0 0,0', { highway: 'residential', oneway: 'yes' }),
     createTestElement('0,0 0,200 4000,200 4000,0', { highway: 'residential' }),

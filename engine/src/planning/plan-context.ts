@@ -15,7 +15,7 @@ export interface PlanContext {
   readonly tariff: Tariff;
   readonly alerts: readonly Alert[];
   readonly stopGraph: WalkableStopGraph;
-  /** In the order of `stationRouter`'s positions. */
+  /** The stations are in the same order as the positions in `stationRouter`. */
   readonly stations: readonly BikeStation[];
   readonly stationRouter: StationRouter;
   readonly getNetwork: (timeMs: number) => TransitNetwork;

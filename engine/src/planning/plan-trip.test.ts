@@ -8,12 +8,16 @@ import { createPoint, createTestPlanner, formatItineraries } from '../../test/pl
 const LINE_120 = {
   120: ['A 08:05, B 08:09, C 08:12, E 08:19', 'A 08:35, B 08:39, C 08:42, E 08:49'],
 };
+const FREQUENT_LINES = {
+  120: [5, 10, 15, 20, 25].map((minute) => `A 08:${minute}, E 08:${minute + 14}`),
+  130: 'A 08:05, E 08:22',
+};
 
 describe('an itinerary', () => {
   const planTrip = createTestPlanner({ lines: LINE_120 });
 
-  test('leaves in time to reach the stop a minute before the bus', () => {
-    const [{ legs, durationMin }] = planTrip().itineraries;
+  test('starts so that the first walk ends 60 s before the bus departs', () => {
+    const [{ legs }] = planTrip().itineraries;
 
     assert.deepEqual(
       legs.map(({ start, end }) => [start, end]),
@@ -23,16 +27,19 @@ describe('an itinerary', () => {
         ['08:19', '08:21:34'],
       ].map((times) => times.map(toInstant)),
     );
-    assert.equal(durationMin, 20);
   });
 
-  test('never leaves before the requested time', () => {
+  test('has a durationMin of 20 from 08:01:26 to 08:21:34', () => {
+    assert.equal(planTrip().itineraries[0].durationMin, 20);
+  });
+
+  test('does not start before departAt', () => {
     const [{ legs }] = planTrip({ departAt: toInstant('08:02') }).itineraries;
 
     assert.deepEqual([legs[0].start, legs[1].start], ['08:02', '08:05'].map(toInstant));
   });
 
-  test('describes the bus leg', () => {
+  test('has a bus leg with its trip, endpoints, distance and intermediate stops', () => {
     const leg = planTrip().itineraries[0].legs[1];
 
     assert.partialDeepStrictEqual(leg, {
@@ -51,7 +58,7 @@ describe('an itinerary', () => {
     });
   });
 
-  test('walks along streets, with steps', () => {
+  test('has a walk leg with one step per street', () => {
     const [walk] = planTrip({ origin: createPoint(50, 200) }).itineraries[0].legs;
 
     assert.deepEqual(
@@ -69,12 +76,18 @@ describe('an itinerary', () => {
     assert.deepEqual(formatItineraries(response), ['A 08:05 120 E, walk']);
   });
 
-  test('keeps its id while the rider walks to the stop', () => {
+  test('keeps its id when the origin moves toward the boarding stop', () => {
     const ids = [200, 100, 0].map(
       (northM) => planTrip({ origin: createPoint(0, northM) }).itineraries[0].id,
     );
 
     assert.equal(new Set(ids).size, 1);
+  });
+
+  test('has a different id for a different trip of the same line', () => {
+    const laterResponse = planTrip({ departAt: toInstant('08:30') });
+
+    assert.notEqual(laterResponse.itineraries[0].id, planTrip().itineraries[0].id);
   });
 
   test('arrive-by takes the last bus that leaves time for the final walk', () => {
@@ -107,7 +120,7 @@ describe('realtime', () => {
     assert.partialDeepStrictEqual(leg, { start: toInstant('08:05'), realtime: false });
   });
 
-  test('an arrive-by plan takes a delay that was reported after an earlier plan', () => {
+  test('an arrive-by plan applies a delay that was reported after an earlier plan', () => {
     const request = { arriveBy: toInstant('08:30') };
     planTrip(request);
 
@@ -133,7 +146,7 @@ describe('realtime', () => {
 });
 
 describe('the choice of itineraries', () => {
-  test('14 min direct and 34 min with a transfer, same departure: the dominated one is removed', () => {
+  test('omits a 34 min itinerary with a transfer when a 14 min direct one departs at the same time', () => {
     const lines = { 120: 'A 08:05, E 08:19', 130: 'A 08:05, C 08:15', 140: 'C 08:20, E 08:39' };
 
     const response = createTestPlanner({ lines })();
@@ -149,7 +162,7 @@ describe('the choice of itineraries', () => {
     assert.deepEqual(formatItineraries(response), ['walk, A 08:05 120 E, walk']);
   });
 
-  test('a transfer that saves a quarter of an hour comes before the direct bus', () => {
+  test('a transfer that saves 15 min ranks before the direct bus', () => {
     const lines = { 120: 'A 08:05, C 08:12, E 08:40', 130: 'X 08:17, E 08:25' };
 
     const response = createTestPlanner({ lines, stops: { X: createPoint(2000, 100) } })();
@@ -160,7 +173,7 @@ describe('the choice of itineraries', () => {
     ]);
   });
 
-  test('destination 200 m away: one walk, fare 0', () => {
+  test('a destination 200 m away yields only a walk', () => {
     const city = { lines: { 120: 'A 08:00, X 08:01' }, stops: { X: createPoint(200, 0) } };
 
     const response = createTestPlanner(city)({
@@ -169,23 +182,30 @@ describe('the choice of itineraries', () => {
     });
 
     assert.deepEqual(formatItineraries(response), ['walk']);
+  });
+
+  test('a walk has a fare of 0', () => {
+    const response = createTestPlanner({ lines: LINE_120 })({ destination: createPoint(200, 200) });
+
     assert.equal(response.itineraries[0].fare, 0);
   });
 
-  test('line 120 every 5 min, line 130 slightly slower: one itinerary per line, with later departures', () => {
-    const trips120 = [5, 10, 15, 20, 25].map((minute) => `A 08:${minute}, E 08:${minute + 14}`);
-
-    const response = createTestPlanner({ lines: { 120: trips120, 130: 'A 08:05, E 08:22' } })();
+  test('returns one itinerary per line when a line has several trips', () => {
+    const response = createTestPlanner({ lines: FREQUENT_LINES })();
 
     assert.deepEqual(formatItineraries(response), [
       'walk, A 08:05 120 E, walk',
       'walk, A 08:05 130 E, walk',
     ]);
-    const { laterDepartures } = response.itineraries[0];
+  });
+
+  test('laterDepartures has the next three departures of the same line', () => {
+    const [{ laterDepartures }] = createTestPlanner({ lines: FREQUENT_LINES })().itineraries;
+
     assert.deepEqual(laterDepartures.map(toClockTime), ['08:10', '08:15', '08:20']);
   });
 
-  test('later departures leave out a trip that ends before the alighting stop', () => {
+  test('laterDepartures omits a trip that ends before the alighting stop', () => {
     const lines = { 120: ['A 08:05, E 08:19', 'A 08:10, C 08:17', 'A 08:15, E 08:29'] };
 
     const [{ laterDepartures }] = createTestPlanner({ lines })().itineraries;
@@ -193,7 +213,7 @@ describe('the choice of itineraries', () => {
     assert.deepEqual(laterDepartures.map(toClockTime), ['08:15']);
   });
 
-  test('a bus at the door comes before four faster ones that are 800 m away', () => {
+  test('a bus 200 m from the origin ranks before four faster buses 800 m from it', () => {
     const distantLines = Object.fromEntries([1, 2, 3, 4].map((id) => [id, 'X 08:12, E 08:20']));
     const lines = { ...distantLines, 120: 'A 08:07, E 08:22' };
 
@@ -202,7 +222,7 @@ describe('the choice of itineraries', () => {
     assert.equal(formatItineraries(response)[0], 'walk, A 08:07 120 E, walk');
   });
 
-  test('a rider far from every stop gets a longer walk', () => {
+  test('an origin over 1 km from every stop uses the extended walk limit', () => {
     const response = createTestPlanner({ lines: LINE_120 })({ origin: createPoint(-200, 1400) });
 
     assert.deepEqual(formatItineraries(response), ['walk, A 08:35 120 E, walk']);
@@ -216,7 +236,7 @@ describe('the choice of itineraries', () => {
     assert.equal(formatItineraries(response)[0], 'walk, X 08:20 130 E, walk');
   });
 
-  test('arrive-by leaves out a bus that has left when another can still be caught', () => {
+  test('arrive-by omits a bus that has departed if a later one is reachable', () => {
     const lines = { 120: 'A 08:05, E 08:19', 130: 'A 07:59, E 08:19' };
 
     const response = createTestPlanner({ lines })({ arriveBy: toInstant('08:25') });
@@ -224,7 +244,7 @@ describe('the choice of itineraries', () => {
     assert.deepEqual(formatItineraries(response), ['walk, A 08:05 120 E, walk']);
   });
 
-  test('a request without modes gets a walk of any length', () => {
+  test('a request with empty modes returns a walk beyond the direct walk limit', () => {
     const response = createTestPlanner({ lines: LINE_120 })({ modes: [] });
 
     assert.deepEqual(formatItineraries(response), ['walk']);
@@ -234,13 +254,13 @@ describe('the choice of itineraries', () => {
 describe('nextDepartureAt', () => {
   const planTrip = createTestPlanner({ lines: LINE_120 });
 
-  test('no service at that hour: offers the next departure', () => {
+  test('is the start of the first itinerary if no bus runs near departAt', () => {
     const response = planTrip({ departAt: toInstant('03:00') });
 
     assert.deepEqual(response, { itineraries: [], nextDepartureAt: toInstant('08:01:26') });
   });
 
-  test('is a departAt that has a bus itinerary', () => {
+  test('yields a bus itinerary when it is used as departAt', () => {
     const { nextDepartureAt } = planTrip({ departAt: toInstant('22:00') });
 
     const response = planTrip({ departAt: nextDepartureAt });
@@ -248,7 +268,7 @@ describe('nextDepartureAt', () => {
     assert.deepEqual(formatItineraries(response), ['walk, A 08:05 120 E, walk']);
   });
 
-  test('reaches from Friday evening to a line that runs on Monday', () => {
+  test('is on Monday for a Friday evening request if the line runs only on Mondays', () => {
     const lines = { 120: [{ stopTimes: 'A 08:05, E 08:19', weekdays: ['monday'] }] };
 
     const { nextDepartureAt } = createTestPlanner({ lines })({ departAt: toInstant('19:00') });
@@ -256,11 +276,11 @@ describe('nextDepartureAt', () => {
     assert.equal(nextDepartureAt, '2027-01-18T08:01:26.000Z');
   });
 
-  test('is null while buses run', () => {
+  test('is null if the response has a bus itinerary', () => {
     assert.equal(planTrip().nextDepartureAt, null);
   });
 
-  test('is null if no line ever makes the trip', () => {
+  test('is null if no line connects the origin to the destination', () => {
     const response = planTrip({ origin: createPoint(6000, 0), destination: createPoint(0, 0) });
 
     assert.deepEqual(response, { itineraries: [], nextDepartureAt: null });

@@ -13,12 +13,12 @@ import { buildItinerary } from './build-itinerary.ts';
 import { BusSearch, EXTENDED_WALK_LIMIT_M } from './bus-search.ts';
 import { type Candidate, createCandidate, type RequestedTime } from './candidate.ts';
 import type { PlanContext } from './plan-context.ts';
-import { isEasierThanWalking, selectCandidates } from './select-candidates.ts';
+import { hasLessEffortThanWalk, selectCandidates } from './select-candidates.ts';
 import { SAME_LOCATION_RADIUS_M } from './stop-access.ts';
 
-/** A walk up to this long is the only itinerary. */
+/** If the direct walk takes at most this duration, it is the only itinerary. */
 const WALK_ONLY_DURATION_S = 360;
-/** Does not apply to a request whose only mode is walking. */
+/** The maximum length of a direct walk. It does not apply to a request with empty `modes`. */
 const MAX_DIRECT_WALK_M = 3500;
 
 export type ParsedPlanRequest = z.output<typeof planRequestSchema>;
@@ -28,13 +28,19 @@ interface TimedRequest extends ParsedPlanRequest {
   readonly time: RequestedTime;
 }
 
-interface Selection {
+interface RankedCandidates {
   readonly candidates: readonly Candidate[];
-  /** Set if no bus runs near the requested time, and one does later. */
+  /**
+   * This candidate is set if the first available bus is too far from the requested time to be
+   * listed.
+   */
   readonly nextBusCandidate?: Candidate;
 }
 
-/** Rounded to a whole second, on the side that satisfies the request. */
+/**
+ * Returns the requested time in whole seconds: `arriveBy` is rounded down, and `departAt` is
+ * rounded up.
+ */
 function getRequestedTime({ departAt, arriveBy }: ParsedPlanRequest, nowMs: number): RequestedTime {
   if (arriveBy) return { timeMs: Math.floor(Date.parse(arriveBy) / 1000) * 1000, isArriveBy: true };
   const departAtMs = departAt ? Date.parse(departAt) : nowMs;
@@ -59,13 +65,19 @@ function findWalkCandidate(
   return createCandidate([{ mode: 'walk', from: origin, to: destination, durationS, route }], time);
 }
 
-/** An arrive-by request can yield itineraries that have left; those remain only if all have. */
-function preferUpcoming(candidates: readonly Candidate[], nowMs: number): readonly Candidate[] {
+/**
+ * Removes the candidates that start before `nowMs`, unless all of them do. Only an arrive-by
+ * request yields such candidates.
+ */
+function filterUpcomingCandidates(
+  candidates: readonly Candidate[],
+  nowMs: number,
+): readonly Candidate[] {
   const upcoming = candidates.filter(({ startMs }) => startMs >= nowMs);
   return upcoming.length > 0 ? upcoming : candidates;
 }
 
-function selectItineraries(context: PlanContext, request: TimedRequest): Selection {
+function findRankedCandidates(context: PlanContext, request: TimedRequest): RankedCandidates {
   const { origin, destination, modes, time } = request;
   const walk = findWalkCandidate(context.streetRouter, request);
   if (walk && walk.walkS <= WALK_ONLY_DURATION_S) return { candidates: [walk] };
@@ -80,13 +92,13 @@ function selectItineraries(context: PlanContext, request: TimedRequest): Selecti
   const busCandidates = busSearch.findCandidates({ avoidsCuts: false });
   const allCandidates = [...streetCandidates, ...busCandidates];
   const candidates = selectCandidates(
-    time.isArriveBy ? preferUpcoming(allCandidates, context.nowMs) : allCandidates,
+    time.isArriveBy ? filterUpcomingCandidates(allCandidates, context.nowMs) : allCandidates,
     () => busSearch.findCandidates({ avoidsCuts: true }),
   );
   if (busCandidates.length > 0) return { candidates };
 
   const next = busSearch.findNextCandidate();
-  return next && isEasierThanWalking(next, walk)
+  return next && hasLessEffortThanWalk(next, walk)
     ? { candidates, nextBusCandidate: next }
     : { candidates };
 }
@@ -101,7 +113,7 @@ export function planTrip(request: ParsedPlanRequest, context: PlanContext): Plan
   }
 
   const time = getRequestedTime(request, context.nowMs);
-  const { candidates, nextBusCandidate } = selectItineraries(context, { ...request, time });
+  const { candidates, nextBusCandidate } = findRankedCandidates(context, { ...request, time });
   return {
     itineraries: candidates.map((candidate) => buildItinerary(context, candidate)),
     nextDepartureAt: nextBusCandidate ? new Date(nextBusCandidate.startMs).toISOString() : null,

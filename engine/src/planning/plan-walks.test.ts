@@ -6,7 +6,7 @@ import { createPoint, createTestPlanner, formatItineraries } from '../../test/pl
 
 const createStreet = (positions) => createTestElement(positions, { highway: 'residential' });
 
-describe('stop 100 m away across a river', () => {
+describe('a stop 100 m away across a river', () => {
   const banks = ['0,100 300,100 2000,100 4000,100 6000,100', '0,0 300,0 2000,0'].map(createStreet);
   const bridge = createStreet('300,0 300,100');
   const stops = { X: createPoint(0, 100), Y: createPoint(2000, 100), Z: createPoint(6000, 100) };
@@ -19,7 +19,7 @@ describe('stop 100 m away across a river', () => {
     assert.equal(planTrip(request).itineraries[0].legs[0].distanceM, 700);
   });
 
-  test('without a bridge that stop is not used', () => {
+  test('the stop is not used if no bridge exists', () => {
     const planTrip = createTestPlanner({ lines, stops, streets: banks });
 
     assert.deepEqual(planTrip(request).itineraries, []);
@@ -46,7 +46,7 @@ describe('outside the street graph', () => {
   const lines = { 120: 'A 08:05, X 08:40', 130: 'Y 08:45, Z 09:00' };
   const planTrip = createTestPlanner({ lines, stops });
 
-  test('a walk is a straight line, lengthened as streets would lengthen it', () => {
+  test('a walk is a straight line whose distance is multiplied by STREET_DETOUR_FACTOR', () => {
     const walk = planTrip({ destination: createPoint(20_300, 0) }).itineraries[0].legs.at(-1);
 
     assert.deepEqual([walk.geometry.length, walk.distanceM], [2, 381]);

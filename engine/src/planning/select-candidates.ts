@@ -3,17 +3,20 @@ import { calculateSpanS, type Candidate, hasMode, sortByCost } from './candidate
 const MAX_ITINERARY_COUNT = 3;
 const MAX_COST_RATIO = 1.3;
 const COST_TOLERANCE_S = 900;
-/** One more vehicle must save this much time or walking. */
+/** Each additional vehicle must save this much travel time or walking time. */
 export const MIN_VEHICLE_GAIN_S = 180;
 
-/** The highest cost at which an alternative to a candidate of `costS` is still worth showing. */
+/** Returns the maximum cost of an alternative to a candidate that costs `costS`. */
 export function calculateCostLimitS(costS: number): number {
   return costS * MAX_COST_RATIO + COST_TOLERANCE_S;
 }
 
-/** Whether a rider who sees `cheaper` has no reason to take `other`, which costs at least as much. */
+/**
+ * Returns whether `cheaper` makes `other` redundant. `other` must cost at least as much as
+ * `cheaper`.
+ */
 function isDominatedBy(other: Candidate, cheaper: Candidate): boolean {
-  // Not every rider can cycle or walk far, so those itineraries displace no bus.
+  // A walk or bike candidate never dominates a bus-only one, since not every rider can use it.
   if (cheaper.vehicles.length === 0) return false;
   if (hasMode(cheaper, 'bike') && !hasMode(other, 'bike') && hasMode(other, 'bus')) return false;
 
@@ -27,16 +30,19 @@ function isDominatedBy(other: Candidate, cheaper: Candidate): boolean {
   );
 }
 
-export function isEasierThanWalking(candidate: Candidate, walk: Candidate | undefined): boolean {
+export function hasLessEffortThanWalk(candidate: Candidate, walk: Candidate | undefined): boolean {
   return walk === undefined || candidate.effortS < walk.effortS;
 }
 
-/** The cheapest distinct candidates, cheapest first. The best one by bus and by bike get a slot each. */
-function selectBest(candidates: readonly Candidate[], maxCount: number): Candidate[] {
+/**
+ * Returns up to `maxCount` non-dominated candidates in order of cost. The best bus candidate and
+ * the best bike candidate are selected first.
+ */
+function selectBestCandidates(candidates: readonly Candidate[], maxCount: number): Candidate[] {
   const walk = candidates.find(({ vehicles }) => vehicles.length === 0);
   const distinct: Candidate[] = [];
   for (const candidate of sortByCost(candidates)) {
-    if (candidate !== walk && !isEasierThanWalking(candidate, walk)) continue;
+    if (candidate !== walk && !hasLessEffortThanWalk(candidate, walk)) continue;
     if (!distinct.some((cheaper) => isDominatedBy(candidate, cheaper))) distinct.push(candidate);
   }
 
@@ -50,17 +56,17 @@ function selectBest(candidates: readonly Candidate[], maxCount: number): Candida
 }
 
 /**
- * The itineraries of a response, in order. If the best ones include a cut, the best cut one takes
- * the last slot, because riders look for their usual line, and the other slots avoid every cut.
+ * Returns the candidates of a response, in order. If the best candidates include one with a cut,
+ * it is listed last, because riders look for their usual line, and the others avoid every cut.
  */
 export function selectCandidates(
   candidates: readonly Candidate[],
   findCandidatesAvoidingCuts: () => readonly Candidate[],
 ): Candidate[] {
-  const best = selectBest(candidates, MAX_ITINERARY_COUNT);
+  const best = selectBestCandidates(candidates, MAX_ITINERARY_COUNT);
   const cutCandidate = best.find(({ hasCut }) => hasCut);
   if (!cutCandidate) return best;
 
   const usable = [...candidates, ...findCandidatesAvoidingCuts()].filter(({ hasCut }) => !hasCut);
-  return [...selectBest(usable, MAX_ITINERARY_COUNT - 1), cutCandidate];
+  return [...selectBestCandidates(usable, MAX_ITINERARY_COUNT - 1), cutCandidate];
 }

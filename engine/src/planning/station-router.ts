@@ -8,7 +8,7 @@ import type { StopFinder } from '../transit/walks.ts';
 const MAX_STATION_OFFSET_M = 200;
 const MAX_STATION_WALK_M = 1200;
 const MAX_STOP_WALK_M = 250;
-/** The longest bike ride before or after a bus. */
+/** The maximum length of a bike ride before or after a bus. */
 const MAX_FEEDER_RIDE_M = 4000;
 
 /** Memoized street searches over a fixed list of bike station positions. */
@@ -27,7 +27,7 @@ export class StationRouter {
     this.#bikeTargets = router.indexTargets(stations, 'bike', MAX_STATION_OFFSET_M);
   }
 
-  /** The stations within walking distance of `point` that are on the bike network. */
+  /** Returns the stations within walking distance of `point` that are on the bike network. */
   findWalks(point: Point): ReachedTarget[] {
     const origin = this.#router.snapPoint(point, 'walk');
     if (!origin) return [];
@@ -40,7 +40,7 @@ export class StationRouter {
       .filter(({ targetIndex }) => this.#bikeTargets.locations[targetIndex]);
   }
 
-  /** The rides from a station or, if `direction` is `backward`, to it. */
+  /** Returns the rides from a station or, if `direction` is `backward`, to it. */
   findFeederRides(stationIndex: number, direction: SearchDirection): ReachedTarget[] {
     const origin = this.#bikeTargets.locations[stationIndex];
     if (!origin) return [];
@@ -53,7 +53,7 @@ export class StationRouter {
     return (this.#rides[direction][stationIndex] ??= this.#router.findReachableTargets(query));
   }
 
-  /** The walks between a station and the stops around it; here `targetIndex` is a stop index. */
+  /** Returns the walks between a station and nearby stops. `targetIndex` is a stop index. */
   findStopWalks(stationIndex: number, stopFinder: StopFinder): ReachedTarget[] {
     const walksByStation = this.#stopWalksByFinder.get(stopFinder) ?? [];
     this.#stopWalksByFinder.set(stopFinder, walksByStation);

@@ -10,17 +10,17 @@ import {
   type Waypoint,
 } from './candidate.ts';
 
-/** Two points this near each other need no walk between them. */
+/** Two points within this distance are treated as one location, with no walk between them. */
 export const SAME_LOCATION_RADIUS_M = 10;
 
-/** The way from the request's origin to a stop, or from a stop to its destination. */
+/** The stages from the request's origin to a stop, or from a stop to the request's destination. */
 export interface Access {
   readonly stages: readonly StreetStage[];
   readonly durationS: number;
   readonly costS: number;
 }
 
-/** By stop index. */
+/** Maps a stop index to the access of that stop. */
 export type StopAccesses = ReadonlyMap<number, Access>;
 
 export function toStopWaypoint({ id, name, lat, lon }: NetworkStop): Waypoint {
@@ -31,13 +31,13 @@ export function createAccess(stages: readonly StreetStage[]): Access {
   return { stages, durationS: sumDurationsS(stages), costS: sumWeightedDurationsS(stages) };
 }
 
-/** One walk, or none if `from` and `to` are the same location. */
+/** Returns one walk stage, or none if `from` and `to` are the same location. */
 export function createWalkStages(from: Waypoint, to: Waypoint, durationS: number): StreetStage[] {
   const isSameLocation = calculateDistanceMeters(from, to) <= SAME_LOCATION_RADIUS_M;
   return isSameLocation ? [] : [{ mode: 'walk', from, to, durationS }];
 }
 
-/** The walks from `endpoint` to the stops around it. */
+/** Returns the walks from `endpoint` to the stops within `maxDistanceM`. */
 export function findWalkAccesses(
   { stops, stopFinder }: WalkableStopGraph,
   endpoint: Waypoint,
@@ -65,7 +65,7 @@ export function reverseAccesses(accesses: StopAccesses): StopAccesses {
   );
 }
 
-/** The accesses that take at most `toleranceS` longer than the shortest one. */
+/** Returns the accesses that take at most `toleranceS` longer than the shortest one. */
 export function filterNearestAccesses(accesses: StopAccesses, toleranceS: number): StopAccesses {
   const shortestS = Math.min(...accesses.values().map(({ durationS }) => durationS));
   return new Map([...accesses].filter(([, { durationS }]) => durationS <= shortestS + toleranceS));

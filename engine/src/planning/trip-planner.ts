@@ -15,7 +15,7 @@ import { NetworkCache } from './network-cache.ts';
 import { type ParsedPlanRequest, type PlanResult, planTrip } from './plan-trip.ts';
 import { StationRouter } from './station-router.ts';
 
-/** The immutable city data. A structured clone shares its typed arrays. */
+/** The immutable city data that a planner reads. */
 export interface PlannerData {
   readonly timetable: TimetableData;
   readonly streetGraph: StreetGraph;
@@ -42,15 +42,17 @@ function listTemporaryStops(alerts: readonly Alert[]): NetworkStop[] {
   return [...new Map(entries).values()];
 }
 
-/** A planner for one thread. It keeps what it derives from the live data until that changes. */
+/**
+ * Creates a planner that caches the structures derived from the live data until that data changes.
+ */
 export function createTripPlanner(data: PlannerData): TripPlanner {
   const timetable = new Timetable(data.timetable);
   const streetRouter = new StreetRouter(data.streetGraph);
-  const usualStopGraph = { stops: timetable.stops, footpaths: new Footpaths(data.footpaths) };
+  const scheduledStopGraph = { stops: timetable.stops, footpaths: new Footpaths(data.footpaths) };
   const networkCache = new NetworkCache();
   const getRealtime = memoizeOne((updates: readonly TripUpdate[]) => new RealtimeSnapshot(updates));
   const getStopGraph = memoizeOne(
-    (stops: readonly NetworkStop[]) => addTemporaryStops(streetRouter, usualStopGraph, stops),
+    (stops: readonly NetworkStop[]) => addTemporaryStops(streetRouter, scheduledStopGraph, stops),
     dequal,
   );
   const getStationRouter = memoizeOne(

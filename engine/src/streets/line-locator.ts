@@ -3,13 +3,13 @@ import {
   calculateBounds,
   type Coordinate,
   createPolyline,
+  getMetersPerLongitudeDegree,
   getPointAlong,
   METERS_PER_LATITUDE_DEGREE,
   type Point,
   type Polyline,
   type PolylineProjection,
   projectOntoPolyline,
-  RADIANS_PER_DEGREE,
   toPoint,
 } from '@ochava/contract';
 import Flatbush from 'flatbush';
@@ -23,7 +23,7 @@ interface LineMatch<Item> extends PolylineProjection {
   readonly polyline: Polyline;
 }
 
-/** `lines` must not be empty. */
+/** Builds a spatial index of the bounding boxes of `lines`, which must not be empty. */
 export function indexLineBounds(lines: readonly Line[]): Flatbush {
   const index = new Flatbush(lines.length);
   for (const { coordinates } of lines) {
@@ -34,10 +34,13 @@ export function indexLineBounds(lines: readonly Line[]): Flatbush {
   return index;
 }
 
-/** The lines whose bounds touch the square of `radiusM` around a point. */
+/**
+ * Returns the indexes of the items whose bounds intersect the square that extends `radiusM` from a
+ * point.
+ */
 export function searchAroundPoint(index: Flatbush, { lat, lon }: Point, radiusM: number): number[] {
   const latitudeRadius = radiusM / METERS_PER_LATITUDE_DEGREE;
-  const longitudeRadius = latitudeRadius / Math.cos(lat * RADIANS_PER_DEGREE);
+  const longitudeRadius = radiusM / getMetersPerLongitudeDegree(lat);
   return index.search(
     lon - longitudeRadius,
     lat - latitudeRadius,
@@ -63,7 +66,7 @@ export class LineLocator<Item extends Line> {
     this.#index = lines.length > 0 ? indexLineBounds(lines) : undefined;
   }
 
-  /** Nearest first. */
+  /** Returns the lines within `radiusM` of `point`, in order of distance. */
   findLinesNear(point: Point, radiusM: number): LineMatch<Item>[] {
     if (!this.#index) return [];
     return searchAroundPoint(this.#index, point, radiusM)

@@ -28,7 +28,7 @@ function findReachableNodes(
   return reachedNodes;
 }
 
-/** The largest strongly connected component, by the forward-backward algorithm. */
+/** Returns the largest strongly connected component, found with the forward-backward algorithm. */
 function findMainComponent(topology: StreetTopology, penalties: Uint8Array): Set<number> {
   const isAllowed = (arc: number): boolean => getArcPenalty(penalties, arc) !== FORBIDDEN;
   const unassignedNodes = new Set(topology.arcHeadNodes.filter((_, arc) => isAllowed(arc)));
@@ -52,7 +52,10 @@ function findMainComponent(topology: StreetTopology, penalties: Uint8Array): Set
   return mainComponent;
 }
 
-/** A copy of `penalties` that forbids islands, and one-way streets cut off by the extract's edge. */
+/**
+ * Returns a copy of `penalties` that forbids all arcs outside the main component, such as one-way
+ * streets that leave the OSM extract.
+ */
 export function restrictToMainComponent(
   topology: StreetTopology,
   penalties: Uint8Array,

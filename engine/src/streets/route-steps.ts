@@ -2,7 +2,10 @@ import type { Point, Step } from '@ochava/contract';
 
 import { calculateTurnDegrees } from './street-graph.ts';
 
-/** A shorter section, such as a crosswalk or the jog of an offset junction, gets no step. */
+/**
+ * A section below this length, such as a crosswalk or the link of a staggered junction, gets no
+ * step.
+ */
 const MIN_STEP_DISTANCE_M = 20;
 const MAX_STRAIGHT_DEGREES = 25;
 const MAX_SLIGHT_TURN_DEGREES = 55;

@@ -63,7 +63,7 @@ export class SearchLabels {
     return this.#parentArcs[node] ?? 0;
   }
 
-  /** `NO_NODE` for a node that was reached straight from the origin. */
+  /** Returns `NO_NODE` for a node that was reached directly from the origin. */
   getParentNode(node: number): number {
     return this.#parentNodes[node] ?? NO_NODE;
   }

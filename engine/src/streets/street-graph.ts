@@ -16,7 +16,9 @@ export const NO_NAME_INDEX = -1;
 export type StreetGraph = {
   /** Latitude and longitude of each node, interleaved. */
   readonly nodeCoordinates: Float64Array;
-  /** Node `n` has the slots from `nodeArcOffsets[n]` to `nodeArcOffsets[n + 1]` in `outgoingArcs`. */
+  /**
+   * Node `n` has the slots from `nodeArcOffsets[n]` to `nodeArcOffsets[n + 1]` in `outgoingArcs`.
+   */
   readonly nodeArcOffsets: Uint32Array;
   readonly outgoingArcs: Uint32Array;
   readonly arcHeadNodes: Uint32Array;
@@ -28,7 +30,10 @@ export type StreetGraph = {
   readonly busPenalties: Uint8Array;
   readonly edgeLengthsM: Float64Array;
   readonly edgeNameIndexes: Int32Array;
-  /** Edge `e` has the values from `edgeGeometryOffsets[e]` to `edgeGeometryOffsets[e + 1]` in `edgeGeometry`. */
+  /**
+   * Edge `e` has the values from `edgeGeometryOffsets[e]` to `edgeGeometryOffsets[e + 1]` in
+   * `edgeGeometry`.
+   */
   readonly edgeGeometryOffsets: Uint32Array;
   /** Latitudes and longitudes, interleaved. */
   readonly edgeGeometry: Float64Array;
@@ -98,7 +103,7 @@ export function getEndBearing(graph: StreetGraph, arc: number): number {
   return (getStartBearing(graph, getReverseArc(arc)) + 180) % 360;
 }
 
-/** Degrees in [-180, 180); positive is a right turn. */
+/** Returns the turn angle in [-180, 180) degrees. A positive angle is a right turn. */
 export function calculateTurnDegrees(fromBearing: number, toBearing: number): number {
   return ((toBearing - fromBearing + 540) % 360) - 180;
 }
@@ -121,7 +126,7 @@ export function isBikePathArc(graph: StreetGraph, arc: number): boolean {
   return graph.arcBikePathFlags[arc] === 1;
 }
 
-/** In the direction of travel. */
+/** Returns the coordinates of `arc` in the direction of travel. */
 export function getArcCoordinates(graph: StreetGraph, arc: number): Coordinate[] {
   const edge = getArcEdge(arc);
   const endOffset = graph.edgeGeometryOffsets[edge + 1] ?? 0;

@@ -4,7 +4,10 @@ export type StreetProfile = 'walk' | 'bike' | 'bus';
 
 interface ProfileSettings {
   readonly speedMetersPerSecond: number;
-  /** Extra distance that is worth covering to avoid one turn; stops zigzags across a grid. */
+  /**
+   * The cost of one turn, expressed as a distance. It prevents routes with many turns in a street
+   * grid.
+   */
   readonly turnCostM: number;
 }
 

@@ -48,7 +48,7 @@ interface ArcSection extends RouteSection {
   readonly isBikePath: boolean;
 }
 
-/** A person walks between a point and its street, with or without a bike; a bus stays on the street. */
+/** Returns the distance walked between a point and its street. It is 0 for the bus profile. */
 function getWalkedOffsetM({ profile, offsetM }: StreetLocation): number {
   return profile === 'bus' || offsetM < NEGLIGIBLE_DISTANCE_M ? 0 : offsetM;
 }
@@ -95,7 +95,7 @@ function sumDistances(sections: readonly RouteSection[]): number {
   return sections.reduce((totalM, { distanceM }) => totalM + distanceM, 0);
 }
 
-/** `arcs` runs from the edge of `from` to the edge of `to`. */
+/** Builds the route along `arcs`, which lead from the edge of `from` to the edge of `to`. */
 export function buildStreetRoute(
   graph: StreetGraph,
   { from, to }: RouteEndpoints,

@@ -31,7 +31,7 @@ function getNodeCoordinate(node: number) {
   );
 }
 
-/** Breadth-first search over the raw links, sharing no code with the router. */
+/** Runs a breadth-first search over `LINKS` that shares no code with the router. */
 function findReferenceDistanceM(grid: { oneway: string }[], fromNode: number, toNode: number) {
   const distancesM = new Map([[fromNode, 0]]);
   for (const [node, distanceM] of distancesM) {
@@ -47,7 +47,7 @@ function findReferenceDistanceM(grid: { oneway: string }[], fromNode: number, to
   return distancesM.get(toNode);
 }
 
-function checkRandomTrips(checkTrip) {
+function assertForRandomTrips(assertTrip) {
   const property = fc.property(gridArbitrary, nodeArbitrary, nodeArbitrary, (grid, ...nodes) => {
     const router = new StreetRouter(
       buildTestStreetGraph(
@@ -61,19 +61,19 @@ function checkRandomTrips(checkTrip) {
       router.snapPoint(toPoint(getNodeCoordinate(node)), 'bike', 1),
     );
     fc.pre(from !== null && to !== null);
-    checkTrip({ router, from, to, shortestM: findReferenceDistanceM(grid, ...nodes) });
+    assertTrip({ router, from, to, shortestM: findReferenceDistanceM(grid, ...nodes) });
   });
   fc.assert(property, { seed: 3, numRuns: 150 });
 }
 
-test('the shortest route is as long as that of a reference search', () => {
-  checkRandomTrips(({ router, from, to, shortestM }) => {
+test('findShortestRoute returns the same distance as a reference search', () => {
+  assertForRandomTrips(({ router, from, to, shortestM }) => {
     assert.equal(router.findShortestRoute({ from, to }).distanceM, shortestM);
   });
 });
 
-test('a path is within a distance only if that of a reference search is', () => {
-  checkRandomTrips(({ router, from, to, shortestM }) => {
+test('hasPathWithin is true only if the reference distance is within maxDistanceM', () => {
+  assertForRandomTrips(({ router, from, to, shortestM }) => {
     const results = [-1, 1].map((marginM) =>
       router.hasPathWithin({ from, to }, shortestM + marginM),
     );
@@ -82,16 +82,22 @@ test('a path is within a distance only if that of a reference search is', () => 
 });
 
 test('the preferred route is at most 25% longer than that of a reference search', () => {
-  checkRandomTrips(({ router, from, to, shortestM }) => {
+  assertForRandomTrips(({ router, from, to, shortestM }) => {
     const { distanceM } = router.findRoute({ from, to });
     assert.ok(distanceM >= shortestM && distanceM <= shortestM * 1.25);
   });
 });
 
-test("a route's geometry and steps add up to its distance", () => {
-  checkRandomTrips(({ router, from, to }) => {
-    const { distanceM, geometry, steps } = router.findRoute({ from, to });
+test("a route's geometry has the length distanceM", () => {
+  assertForRandomTrips(({ router, from, to }) => {
+    const { distanceM, geometry } = router.findRoute({ from, to });
     assert.equal(Math.round(createPolyline(geometry).lengthM), distanceM);
+  });
+});
+
+test("a route's step distances sum to distanceM", () => {
+  assertForRandomTrips(({ router, from, to }) => {
+    const { distanceM, steps } = router.findRoute({ from, to });
     assert.equal(
       steps.reduce((totalM, step) => totalM + step.distanceM, 0),
       distanceM,

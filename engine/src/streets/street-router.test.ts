@@ -17,7 +17,7 @@ function createStreet(name: string, positions: string, tags = {}) {
   return createTestElement(positions, { highway: 'residential', name, ...tags });
 }
 
-/** A block of 1,000 by 100 m, with its south-west corner at 0,0. */
+/** Creates a block of 1,000 by 100 m whose south-west corner is at 0,0. */
 function createBlock(tagsByName: Record<string, Record<string, string>> = {}) {
   return [
     createStreet('South', '0,0 1000,0', tagsByName.South),
@@ -46,19 +46,19 @@ function formatSteps({ steps }: StreetRoute) {
 const AROUND_THE_BLOCK_WESTWARD = 'depart East 100, left North 1000, left West 100';
 const AROUND_THE_BLOCK_EASTWARD = 'depart West 100, right North 1000, right East 100';
 
-test('shortest path runs against oneway=yes: a bike takes a legal route', () => {
+test('a bike route detours around a street with an opposing oneway=yes', () => {
   const route = findRoute(createBlock({ South: { oneway: 'yes' } }), 'bike', '1000,0', '0,0');
 
   assert.equal(formatSteps(route), AROUND_THE_BLOCK_WESTWARD);
 });
 
-test('shortest path runs against oneway=yes: oneway:bicycle=no allows it', () => {
+test('a bike route runs against oneway=yes if the street has oneway:bicycle=no', () => {
   const block = createBlock({ South: { oneway: 'yes', 'oneway:bicycle': 'no' } });
 
   assert.equal(formatSteps(findRoute(block, 'bike', '1000,0', '0,0')), 'depart South 1000');
 });
 
-test('shortest path runs against oneway=yes: a two-way cycleway allows it', () => {
+test('a bike route runs against oneway=yes if the street has a two-way cycleway', () => {
   const block = createBlock({
     South: { oneway: 'yes', 'cycleway:left': 'track', 'cycleway:left:oneway': 'no' },
   });
@@ -156,7 +156,7 @@ test('a route between equal points has no steps', () => {
   assert.deepEqual([route.distanceM, route.steps], [0, []]);
 });
 
-test('the jog of an offset junction gets no step', () => {
+test('a 10 m section of a staggered junction produces no step', () => {
   const streets = [
     createStreet('Main', '0,0 200,0'),
     createStreet('Cross', '200,0 200,10'),
@@ -175,7 +175,7 @@ test('a step on an unnamed sidewalk names the road beside it', () => {
   assert.equal(formatSteps(findRoute(streets, 'walk', '0,10', '300,10')), 'depart Main 300');
 });
 
-test('a point snaps past a nearer island to the main component', () => {
+test('snapPoint ignores a nearer street that is disconnected from the main component', () => {
   const island = createStreet('Island', '400,-60 600,-60');
   const router = new StreetRouter(buildTestStreetGraph([island, ...createBlock()]));
 

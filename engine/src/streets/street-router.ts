@@ -23,9 +23,9 @@ const REDUCED_PREFERENCE_WEIGHTS = [0.5, 0.25];
 
 /** A fixed list of points, such as stops or bike stations, snapped once for many searches. */
 export interface StreetTargets {
-  /** One entry per point; null if no usable street is near it. */
+  /** This array has one entry per point, which is null if no usable street is in range. */
   readonly locations: readonly (StreetLocation | null)[];
-  /** The targets on the edges that meet at a node. */
+  /** Maps a node to the targets on its incident edges. */
   readonly targetIndexesByNode: ReadonlyMap<number, readonly number[]>;
 }
 
@@ -59,7 +59,7 @@ export class StreetRouter {
     this.#labels = new SearchLabels(graph);
   }
 
-  /** Null if no edge that `profile` may use is within `maxOffsetM`. */
+  /** Returns null if no edge that `profile` may use is within `maxOffsetM`. */
   snapPoint(
     { lat, lon }: Point,
     profile: StreetProfile,
@@ -90,7 +90,9 @@ export class StreetRouter {
     return { locations, targetIndexesByNode };
   }
 
-  /** The targets within `maxDistanceM` of travel, offsets included, nearest first. */
+  /**
+   * Returns the targets within `maxDistanceM` of travel, including offsets, in order of distance.
+   */
   findReachableTargets({ origin, targets, maxDistanceM, direction }: ReachQuery): ReachedTarget[] {
     const search = new StreetSearch(this.#graph, this.#labels, {
       origin,
@@ -118,19 +120,25 @@ export class StreetRouter {
     return reachedTargets.sort((left, right) => left.distanceM - right.distanceM);
   }
 
-  /** The route that the endpoints' profile prefers, at most 25% longer than the shortest one. */
+  /**
+   * Returns the route that the endpoints' profile prefers, which is at most 25% longer than the
+   * shortest one.
+   */
   findRoute(endpoints: RouteEndpoints): StreetRoute | null {
     const path = this.#findPreferredPath(endpoints);
     return path && buildStreetRoute(this.#graph, endpoints, path.arcs);
   }
 
-  /** The shortest route that obeys access and one-way rules. */
+  /** Returns the shortest route that obeys access and one-way rules. */
   findShortestRoute(endpoints: RouteEndpoints): StreetRoute | null {
     const path = this.#findPath(endpoints, 0);
     return path && buildStreetRoute(this.#graph, endpoints, path.arcs);
   }
 
-  /** Whether a legal path of at most `maxDistanceM` along streets exists; it searches no further. */
+  /**
+   * Returns whether a legal path of at most `maxDistanceM` exists. The search ends at that
+   * distance.
+   */
   hasPathWithin(endpoints: RouteEndpoints, maxDistanceM: number): boolean {
     const path = this.#findPath(endpoints, 0, maxDistanceM);
     return path !== null && path.distanceM <= maxDistanceM;

@@ -1,4 +1,8 @@
-import { METERS_PER_LATITUDE_DEGREE, type Point, RADIANS_PER_DEGREE } from '@ochava/contract';
+import {
+  getMetersPerLongitudeDegree,
+  METERS_PER_LATITUDE_DEGREE,
+  type Point,
+} from '@ochava/contract';
 
 import { NO_NODE, type SearchLabels } from './search-labels.ts';
 import {
@@ -33,13 +37,16 @@ interface SearchOptions {
   /** `backward` finds the paths that end at `origin`. */
   readonly direction?: SearchDirection;
   readonly maxDistanceM?: number;
-  /** Scales penalties and turn costs: 1 applies them in full, 0 finds the shortest legal path. */
+  /**
+   * This weight scales penalties and turn costs: 1 applies them in full, and 0 finds the shortest
+   * legal path.
+   */
   readonly preferenceWeight?: number;
-  /** Turns Dijkstra's algorithm into A*. */
+  /** With a goal the search is A*, and without one it is Dijkstra's algorithm. */
   readonly goal?: Point;
 }
 
-/** How a search arrives at a location in the middle of an edge. */
+/** The last arc of a path to a location on an edge, with the cost and distance of that path. */
 interface Approach {
   readonly arc: number;
   /** The last junction before the location, or `NO_NODE` if the path stays on the origin's edge. */
@@ -48,7 +55,7 @@ interface Approach {
   readonly distanceM: number;
 }
 
-/** One search from one origin. It is valid until the next search takes over `labels`. */
+/** A shortest-path search from one origin. It is valid until another search reuses `labels`. */
 export class StreetSearch {
   readonly #graph: StreetGraph;
   readonly #labels: SearchLabels;
@@ -72,8 +79,7 @@ export class StreetSearch {
     this.#costPerPenaltyPoint = preferenceWeight / 100;
     this.#turnCost = PROFILE_SETTINGS[origin.profile].turnCostM * preferenceWeight;
     this.#goal = goal;
-    this.#metersPerLongitudeDegree =
-      METERS_PER_LATITUDE_DEGREE * Math.cos(origin.point.lat * RADIANS_PER_DEGREE);
+    this.#metersPerLongitudeDegree = getMetersPerLongitudeDegree(origin.point.lat);
 
     labels.clearLabels();
     for (const arc of getEdgeArcs(origin.edge)) {
@@ -82,7 +88,7 @@ export class StreetSearch {
     }
   }
 
-  /** A lower bound on the cost of any path that the search has not completed yet. */
+  /** Returns a lower bound on the cost of any path that the search has not completed yet. */
   getFrontierCost(): number {
     return this.#labels.queue.peekValue() ?? Infinity;
   }
@@ -104,7 +110,7 @@ export class StreetSearch {
     return node;
   }
 
-  /** The cheapest approach to `target` over the nodes settled so far. */
+  /** Returns the cheapest approach to `target` from the nodes settled so far. */
   findApproach(target: StreetLocation): Approach | undefined {
     let best: Approach | undefined;
     const considerApproach = (lastNode: number, arc: number, lengthM: number): void => {
@@ -125,7 +131,10 @@ export class StreetSearch {
     return best;
   }
 
-  /** The arcs from the origin to the approached location; the first and last are partly used. */
+  /**
+   * Returns the arcs from the origin to the approached location. The first and last arc are partly
+   * traversed.
+   */
   traceArcs({ arc, lastNode }: Approach): number[] {
     const arcs = [arc];
     for (let node = lastNode; node !== NO_NODE; node = this.#labels.getParentNode(node)) {
@@ -151,7 +160,7 @@ export class StreetSearch {
     return node === NO_NODE ? 0 : this.#labels.getDistanceM(node);
   }
 
-  /** The cost from the origin, through `fromNode`, to `lengthM` further along `arc`. */
+  /** Returns the cost from the origin, through `fromNode`, to `lengthM` further along `arc`. */
   #calculateCost(fromNode: number, arc: number, lengthM: number): number {
     const graph = this.#graph;
     const startCost = fromNode === NO_NODE ? 0 : this.#labels.getCost(fromNode);

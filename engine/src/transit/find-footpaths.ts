@@ -9,7 +9,7 @@ export interface WalkableStopGraph extends StopGraph {
   readonly stopFinder: StopFinder;
 }
 
-/** The footpaths from one stop to the stops with a lower index. */
+/** Returns the footpaths from `fromStop` to stops with a lower index, so each pair occurs once. */
 function listStopFootpaths(finder: StopFinder, stop: NetworkStop, fromStop: number): Footpath[] {
   return finder
     .findWalks({ lat: stop.lat, lon: stop.lon, stopId: stop.id }, MAX_FOOTPATH_DISTANCE_M)

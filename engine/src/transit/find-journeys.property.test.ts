@@ -176,7 +176,10 @@ function toReferenceScenario(scenario) {
   };
 }
 
-/** Seconds from the requested time to the journey's far end; Infinity if it misses that time. */
+/**
+ * Returns the seconds from the requested time to the arrival (or departure, for arrive-by), or
+ * Infinity if the journey violates the requested time.
+ */
 function measureSpanS(scenario, { startTime, endTime }) {
   const time = toSeconds(getRequestedMinute(scenario));
   if (scenario.isArriveBy) return endTime <= time ? time - startTime : Infinity;

@@ -35,7 +35,7 @@ describe('schedule', () => {
     assert.deepEqual(listJourneys(timetable, A_TO_B), []);
   });
 
-  test('a later trip overtakes an earlier one on the same line: the earliest arrival is found', () => {
+  test('finds the earliest arrival when a later trip overtakes an earlier trip of its line', () => {
     const timetable = buildTimetable({ X: ['A 08:00, B 08:40', 'A 08:05, B 08:20'] });
 
     assert.deepEqual(listJourneys(timetable, A_TO_B), ['A 08:05 X-2 B 08:20']);
@@ -54,7 +54,7 @@ describe('schedule', () => {
     ]);
   });
 
-  test('a transfer takes the footpath and one more minute', () => {
+  test('a transfer requires the footpath duration plus 60 s', () => {
     const timetable = buildTimetable({
       X: 'A 08:00, B 08:10',
       Y: ['D 08:12:59, C 08:20', 'D 08:13, C 08:21'],
@@ -83,7 +83,7 @@ describe('schedule', () => {
     assert.deepEqual(journeys, ['A 08:00 X-1 B 08:10, B 08:15 Y-1 D 08:20, E 08:25 Z-1 C 08:30']);
   });
 
-  test('obeys pickup and drop-off types', () => {
+  test('skips trips with no pickup at the source or no drop-off at the target', () => {
     const timetable = buildTimetable({
       X: ['A 08:00 no-pickup, B 08:10', 'A 08:01, B 08:11 no-drop-off', 'A 08:02, B 08:12'],
     });
@@ -112,7 +112,7 @@ describe('realtime', () => {
     return listJourneys(TWO_TRIPS, { ...search, tripUpdates });
   }
 
-  test('catches a delayed trip after its scheduled departure', () => {
+  test('boards a delayed trip after its scheduled departure', () => {
     const journeys = listUpdatedJourneys({ delaySeconds: 300 }, { ...A_TO_C, time: '08:03' });
 
     assert.deepEqual(journeys, ['A 08:05 X-1 C 08:25']);
@@ -126,7 +126,7 @@ describe('realtime', () => {
     assert.deepEqual(journeys, ['A 08:15 X-2 C 08:35']);
   });
 
-  test('trip is CANCELED: not used', () => {
+  test('does not board a cancelled trip', () => {
     assert.deepEqual(listUpdatedJourneys({ isCancelled: true }), ['A 08:15 X-2 C 08:35']);
   });
 
@@ -155,7 +155,7 @@ describe('realtime', () => {
     assert.deepEqual(journeys, ['A 08:12 X-1 B 08:12']);
   });
 
-  test('prediction observed 121 s ago: the scheduled time applies', () => {
+  test('uses the scheduled time if the prediction is 121 s old', () => {
     const observedAtMs = Date.parse(toInstant('07:57:59'));
 
     const journeys = listUpdatedJourneys({ delaySeconds: 300, observedAtMs });
@@ -180,17 +180,17 @@ describe('alerts', () => {
     assert.deepEqual(listJourneys(TWO_TRIPS, { ...A_TO_C, alerts }), ['A 08:15 X-2 C 08:35']);
   });
 
-  test('rides through a cut unless it is avoided', () => {
+  test('rides through a cut if avoidsCuts is false', () => {
     const journeys = listJourneys(TWO_TRIPS, { ...A_TO_C, alerts: [cut] });
 
     assert.deepEqual(journeys, ['A 08:00 X-1 C 08:20']);
   });
 
-  test('does not ride through an avoided cut', () => {
+  test('does not ride through a cut if avoidsCuts is true', () => {
     assert.deepEqual(listJourneys(TWO_TRIPS, { ...A_TO_C, alerts: [cut], avoidsCuts: true }), []);
   });
 
-  test('rides up to an avoided cut', () => {
+  test('rides to the stop before a cut if avoidsCuts is true', () => {
     const journeys = listJourneys(TWO_TRIPS, { ...A_TO_B, alerts: [cut], avoidsCuts: true });
 
     assert.deepEqual(journeys, ['A 08:00 X-1 B 08:10']);

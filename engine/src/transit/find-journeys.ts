@@ -7,7 +7,10 @@ export interface JourneyQuery extends RaptorQuery {
   readonly isArriveBy: boolean;
 }
 
-/** The best journey for each ride count: the earliest arrival, or with `isArriveBy` the latest departure. */
+/**
+ * Returns the best journey for each ride count: the one with the earliest arrival or, with
+ * `isArriveBy`, the latest departure.
+ */
 export function findJourneys(network: TransitNetwork, query: JourneyQuery): Journey[] {
   if (!query.isArriveBy) return runRaptor(network, query);
 

@@ -1,4 +1,7 @@
-/** The stored form of `Footpaths`. Entries `i` and `i + 1` of `starts` delimit the rows of stop `i`. */
+/**
+ * The serializable form of `Footpaths`. The rows of stop `i` run from `starts[i]` to `starts[i +
+ * 1]`.
+ */
 export interface FootpathData {
   readonly starts: Int32Array;
   readonly targetStops: Int32Array;
@@ -11,7 +14,10 @@ export interface Footpath {
   readonly durationS: number;
 }
 
-/** The walks between stops, shortest first at each stop. A walk takes equally long both ways. */
+/**
+ * The walks between stops, sorted by duration at each stop. A walk has the same duration in both
+ * directions.
+ */
 export class Footpaths {
   readonly data: FootpathData;
 
@@ -19,7 +25,7 @@ export class Footpaths {
     this.data = data;
   }
 
-  /** @param footpaths - Each pair of stops once, in either direction. */
+  /** @param footpaths - Contains each pair of stops once, in either direction. */
   static fromPairs(stopCount: number, footpaths: readonly Footpath[]): Footpaths {
     const rowsByStop = Array.from({ length: stopCount }, (): Omit<Footpath, 'fromStop'>[] => []);
     for (const { fromStop, toStop, durationS } of footpaths) {
@@ -53,7 +59,7 @@ export class Footpaths {
     return this.data.durationsS[row] ?? 0;
   }
 
-  /** The walking time to each stop that a rider can transfer to, `stop` itself included. */
+  /** Returns the walking time to each transfer stop of `stop`, including `stop` itself. */
   mapDurationsFrom(stop: number): Map<number, number> {
     const durations = new Map([[stop, 0]]);
     for (let row = this.getRowStart(stop); row < this.getRowEnd(stop); row++) {
@@ -62,7 +68,7 @@ export class Footpaths {
     return durations;
   }
 
-  /** Each pair of stops once. */
+  /** Returns one footpath for each connected pair of stops. */
   listPairs(): Footpath[] {
     return [...this.data.starts.keys()].flatMap((fromStop) =>
       [...this.mapDurationsFrom(fromStop)]

@@ -10,7 +10,10 @@ function canRideToStop(route: Route, boardingPosition: number, stop: number): bo
   return false;
 }
 
-/** The next `maxCount` times at which the ride's line makes the same ride without a cut. */
+/**
+ * Returns the next `maxCount` departure times of the line of `ride` that connect the same two stops
+ * without a cut.
+ */
 export function findLaterDepartures(
   network: TransitNetwork,
   ride: Ride,

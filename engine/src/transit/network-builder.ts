@@ -12,18 +12,21 @@ import { createTrip, type Trip } from './trip.ts';
 export interface NetworkSource extends StopGraph {
   readonly timetable: Timetable;
   readonly alerts: readonly Alert[];
-  /** The window's start, in whole seconds. It becomes the network's epoch. */
+  /** The start of the time window, which must be a whole second. It becomes the network's epoch. */
   readonly fromMs: number;
   readonly toMs: number;
 }
 
 interface ScheduledVariant {
   readonly trips: readonly Trip[];
-  /** The routes of `trips`, once a network has needed them. */
+  /** The routes of `trips` without realtime updates. They are built on first use. */
   routes?: readonly Route[];
 }
 
-/** The trips of all service days that are scheduled inside the window; no delay adds another. */
+/**
+ * Returns the trips of all service days whose scheduled times overlap the time window. Delays are
+ * not considered.
+ */
 function listScheduledTrips({ timetable, fromMs, toMs }: NetworkSource): Trip[] {
   const windowEnd = (toMs - fromMs) / 1000;
   const trips: Trip[] = [];
@@ -48,7 +51,7 @@ function listScheduledTrips({ timetable, fromMs, toMs }: NetworkSource): Trip[] 
   return trips;
 }
 
-function getUsualStops(timetable: Timetable, patternIndex: number): RouteStops {
+function getScheduledStops(timetable: Timetable, patternIndex: number): RouteStops {
   const { patternFirstVisits, visitStopIndexes, visitFlags } = timetable.data;
   const start = getItem(patternFirstVisits, patternIndex);
   const end = start + timetable.getPatternStopCount(patternIndex);
@@ -58,7 +61,7 @@ function getUsualStops(timetable: Timetable, patternIndex: number): RouteStops {
   };
 }
 
-function canFollow(earlier: Trip, later: Trip, stopCount: number): boolean {
+function preservesTripOrder(earlier: Trip, later: Trip, stopCount: number): boolean {
   for (let position = 0; position < stopCount; position++) {
     if (later.getArrivalTime(position) < earlier.getArrivalTime(position)) return false;
     if (later.getDepartureTime(position) < earlier.getDepartureTime(position)) return false;
@@ -83,10 +86,10 @@ function buildVariantRoutes(source: NetworkSource, variantTrips: readonly Trip[]
   );
   return [...tripsByRestrictions.values()].flatMap((group) => {
     const restrictions = listTripRestrictions(getItem(group, 0), alertRestrictions);
-    const stops = applyRestrictions(getUsualStops(timetable, patternIndex), restrictions);
-    return splitIntoChains(group, (earlier, later) => canFollow(earlier, later, stopCount)).map(
-      (trips) => new Route({ patternIndex, lineIndex, trips, ...stops }),
-    );
+    const stops = applyRestrictions(getScheduledStops(timetable, patternIndex), restrictions);
+    return splitIntoChains(group, (earlier, later) =>
+      preservesTripOrder(earlier, later, stopCount),
+    ).map((trips) => new Route({ patternIndex, lineIndex, trips, ...stops }));
   });
 }
 

@@ -16,7 +16,7 @@ export interface StopGraph {
 }
 
 /**
- * What RAPTOR searches: the routes of a time window, with realtime updates and alerts applied.
+ * The input of RAPTOR: the routes of a time window, with realtime updates and alerts applied.
  *
  * Times are seconds since `epochMs`. A *call* is a (route, position) pair at a stop.
  */
@@ -80,7 +80,10 @@ export class TransitNetwork implements StopGraph {
     return new Date(this.epochMs + time * 1000);
   }
 
-  /** The network in reversed time: an earliest arrival there is a latest departure here. */
+  /**
+   * Returns the network in reversed time, in which an earliest arrival corresponds to a latest
+   * departure in this network.
+   */
   getMirror(): TransitNetwork {
     this.#mirror ??= new TransitNetwork(
       this,

@@ -4,12 +4,12 @@ import type { Route } from './route.ts';
 import { type Label, StopLabels } from './stop-labels.ts';
 import type { Trip } from './trip.ts';
 
-/** The time between the end of a transfer's walk and the next departure. */
+/** The minimum time between the end of a transfer's walk and the next departure. */
 export const TRANSFER_SLACK_S = 60;
 /** This value is greater than any position in a route. */
 const NO_POSITION = 2 ** 30;
 
-/** By stop index: the travel time between that stop and the journey's origin or destination. */
+/** Maps a stop index to the travel time between that stop and the origin or destination. */
 export type StopDurations = ReadonlyMap<number, { readonly durationS: number }>;
 
 export interface RaptorQuery {
@@ -17,16 +17,19 @@ export interface RaptorQuery {
   readonly targets: StopDurations;
   /** The departure time at the origin. */
   readonly time: number;
-  /** Counted from `time`, so it includes the wait for the first ride. */
+  /** The maximum duration is measured from `time`, so it includes the wait for the first ride. */
   readonly maxDurationS: number;
   readonly maxRideCount: number;
-  /** A journey with more rides than an earlier result must arrive more than this much sooner. */
+  /**
+   * A journey with more rides than a previous result must arrive more than this many seconds
+   * earlier.
+   */
   readonly minRideGainS: number;
   readonly excludedLineIndexes: ReadonlySet<number>;
   readonly avoidsCuts: boolean;
 }
 
-/** By route: the position of its first marked stop, at which the scan of that route starts. */
+/** Maps a route to the position of its first marked stop, at which its scan starts. */
 type RouteQueue = ReadonlyMap<Route, number>;
 
 function traceJourney({ previous, ...ride }: Label): Journey {
@@ -45,7 +48,9 @@ class RaptorSearch {
   readonly #alightings: StopLabels;
   readonly #boardings: StopLabels;
   readonly #journeys: Journey[] = [];
-  /** Target pruning: a label at this time or later cannot improve the arrival at the destination. */
+  /**
+   * Target pruning: a label at this time or later cannot improve the arrival at the destination.
+   */
   #timeLimit: number;
 
   constructor(network: TransitNetwork, query: RaptorQuery) {
@@ -104,13 +109,17 @@ class RaptorSearch {
     this.#timeLimit -= this.#query.minRideGainS;
   }
 
-  /** Marks the stops at which this round's alightings allow an earlier boarding in the next round. */
+  /**
+   * Marks the stops at which this round's alightings allow an earlier boarding in the next round.
+   */
   #relaxTransfers(): void {
     for (const stop of this.#alightings.markedStops) this.#relaxFootpaths(stop);
     this.#alightings.clearMarks();
   }
 
-  /** Returns the routes that serve any of `stops`, in the network's order, without excluded lines. */
+  /**
+   * Returns the routes that serve any of `stops`, in the network's order, without excluded lines.
+   */
   #collectRoutes(stops: Iterable<number>): RouteQueue {
     const network = this.#network;
     const firstPositions = new Int32Array(network.routes.length).fill(NO_POSITION);
@@ -132,7 +141,10 @@ class RaptorSearch {
     return queue;
   }
 
-  /** Rides the earliest trip that can be caught, and changes to an earlier one where possible. */
+  /**
+   * Improves the alighting labels along `route`, using the earliest trip that can be boarded at a
+   * preceding marked stop.
+   */
   #scanRoute(route: Route, firstPosition: number): void {
     const alightings = this.#alightings;
     const boardings = this.#boardings;
@@ -192,7 +204,9 @@ class RaptorSearch {
   }
 }
 
-/** Returns the Pareto set: each journey has more rides and arrives earlier than the one before it. */
+/**
+ * Returns the Pareto set: each journey has more rides and arrives earlier than the one before it.
+ */
 export function runRaptor(network: TransitNetwork, query: RaptorQuery): Journey[] {
   return new RaptorSearch(network, query).findJourneys();
 }

@@ -12,10 +12,13 @@ import {
   type Ride,
 } from './ride.ts';
 
-/** Seconds of walking that are worth one more second of spare time at a transfer. */
+/** The walking time in seconds that is equivalent to one second of spare time at a transfer. */
 const SPARE_TIME_WEIGHT = 0.15;
 
-/** By stop index. `costS` is `durationS` weighted against time on a vehicle. */
+/**
+ * Maps a stop index to its access time. `costS` is `durationS`, weighted relative to in-vehicle
+ * time.
+ */
 type StopCosts = ReadonlyMap<number, { readonly durationS: number; readonly costS: number }>;
 
 export interface WeightedQuery extends JourneyQuery {
@@ -27,7 +30,11 @@ export interface WeightedQuery extends JourneyQuery {
  * RAPTOR boards as early as it can and then waits at a transfer. A search in the opposite
  * direction, from the time that the journey achieves, moves that wait to before the departure.
  */
-function removeWaiting(network: TransitNetwork, journey: Journey, query: JourneyQuery): Journey {
+function minimizeTransferWait(
+  network: TransitNetwork,
+  journey: Journey,
+  query: JourneyQuery,
+): Journey {
   if (journey.length === 1) return journey;
 
   const firstRide = getItem(journey, 0);
@@ -36,13 +43,13 @@ function removeWaiting(network: TransitNetwork, journey: Journey, query: Journey
   const egressS = query.targets.get(getAlightingStop(lastRide))?.durationS ?? 0;
   const startTime = getBoardingTime(firstRide) - accessS;
   const endTime = getAlightingTime(lastRide) + egressS;
-  // Starting from the journey's own far stop keeps the search small.
-  const farEnd = query.isArriveBy
+  // The opposite search has a single source: the stop at which the original search ended.
+  const oppositeStart = query.isArriveBy
     ? { time: startTime, sources: new Map([[getBoardingStop(firstRide), { durationS: accessS }]]) }
     : { time: endTime, targets: new Map([[getAlightingStop(lastRide), { durationS: egressS }]]) };
   const oppositeJourneys = findJourneys(network, {
     ...query,
-    ...farEnd,
+    ...oppositeStart,
     isArriveBy: !query.isArriveBy,
     maxDurationS: endTime - startTime,
     maxRideCount: journey.length,
@@ -50,7 +57,10 @@ function removeWaiting(network: TransitNetwork, journey: Journey, query: Journey
   return oppositeJourneys.at(-1) ?? journey;
 }
 
-/** Boards the same trip at the source with the lowest cost, leaving the origin no sooner than `earliestTime`. */
+/**
+ * Moves the boarding of `ride` to the source with the lowest cost for which the departure from the
+ * origin is not before `earliestTime`.
+ */
 function chooseBoardingStop(ride: Ride, sources: StopCosts, earliestTime: number): Ride {
   const { route, trip } = ride;
   let { boardingPosition } = ride;
@@ -74,7 +84,7 @@ function chooseAlightingStop(ride: Ride, targets: StopCosts, latestTime: number)
   return mirrorRide(chooseBoardingStop(mirrorRide(ride), targets, -latestTime));
 }
 
-/** The positions at which the ride could end instead, without passing a further cut. */
+/** Returns the positions at which the ride can end without crossing an additional cut. */
 function listAlightingPositions({ route, boardingPosition, alightingPosition }: Ride): number[] {
   const positions: number[] = [];
   for (let position = boardingPosition + 1; position < route.stopCount; position++) {
@@ -84,7 +94,10 @@ function listAlightingPositions({ route, boardingPosition, alightingPosition }: 
   return positions;
 }
 
-/** Changes between the same two trips where the walk is shortest. */
+/**
+ * Moves the transfer between the trips of `from` and `to` to the pair of stops with the lowest
+ * walking cost.
+ */
 function chooseTransferStops({ footpaths }: TransitNetwork, from: Ride, to: Ride): [Ride, Ride] {
   const boardingPositionsByStop = Map.groupBy(
     listAlightingPositions(mirrorRide(to)).map((position) => to.route.stopCount - 1 - position),
@@ -119,7 +132,7 @@ export function refineJourney(
   query: WeightedQuery,
 ): Journey {
   const { sources, targets, time, isArriveBy } = query;
-  const rides = [...removeWaiting(network, journey, query)];
+  const rides = [...minimizeTransferWait(network, journey, query)];
   const lastIndex = rides.length - 1;
   rides[0] = chooseBoardingStop(getItem(rides, 0), sources, isArriveBy ? -Infinity : time);
   rides[lastIndex] = chooseAlightingStop(

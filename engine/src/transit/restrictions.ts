@@ -19,7 +19,7 @@ export type Restriction =
   | { readonly kind: 'cut' | 'closed'; readonly position: number }
   | { readonly kind: 'moved'; readonly position: number; readonly temporaryStop: number };
 
-/** In seconds since the network's epoch; `end` is exclusive. */
+/** A time interval in seconds since the network's epoch. `end` is exclusive. */
 interface Period {
   readonly start: number;
   readonly end: number;
@@ -52,7 +52,10 @@ function listPeriods(alert: Alert, { fromMs, toMs }: AlertScope): Period[] {
   return periods;
 }
 
-/** A temporary stop that replaces several closed stops is served once, at the nearest one's times. */
+/**
+ * Returns the temporary stop that replaces `closedStopId`. One that replaces several closed stops
+ * is served only at the position of the nearest.
+ */
 function findTemporaryStopId(segment: AffectedSegment, closedStopId: string): string | undefined {
   const temporaryStops = segment.replacementStops
     .filter(({ code }) => code === null)
@@ -87,7 +90,7 @@ function listEffectRestrictions(
   return restrictions;
 }
 
-/** What each alert does to the trips of a pattern, and when. */
+/** Returns the restrictions and active periods of each alert that affects the pattern. */
 export function listAlertRestrictions(
   scope: AlertScope,
   patternIndex: number,
@@ -110,7 +113,10 @@ function isActiveDuring(periods: readonly Period[], fromTime: number, toTime: nu
   return periods.some(({ start, end }) => start <= toTime && fromTime < end);
 }
 
-/** The trip's skipped stops, and the restrictions that are active when it reaches their position. */
+/**
+ * Returns the skipped stops of `trip`, and the alert restrictions that are active when it reaches
+ * their position.
+ */
 export function listTripRestrictions(
   trip: Trip,
   alertRestrictions: readonly AlertRestrictions[],
@@ -136,13 +142,13 @@ export function listTripRestrictions(
 }
 
 export function applyRestrictions(
-  usualStops: RouteStops,
+  scheduledStops: RouteStops,
   restrictions: readonly Restriction[],
 ): RouteStops {
-  if (restrictions.length === 0) return usualStops;
+  if (restrictions.length === 0) return scheduledStops;
 
-  const stopIndexes = usualStops.stopIndexes.slice();
-  const flags = usualStops.flags.slice();
+  const stopIndexes = scheduledStops.stopIndexes.slice();
+  const flags = scheduledStops.flags.slice();
   for (const restriction of restrictions) {
     const { position } = restriction;
     if (restriction.kind === 'moved') {

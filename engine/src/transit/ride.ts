@@ -9,7 +9,9 @@ export interface Ride {
   readonly alightingPosition: number;
 }
 
-/** At least one ride, in travel order. Consecutive rides share a stop or one footpath. */
+/**
+ * A journey has at least one ride, in travel order. Consecutive rides share a stop or one footpath.
+ */
 export type Journey = readonly Ride[];
 
 export function getBoardingStop({ route, boardingPosition }: Ride): number {

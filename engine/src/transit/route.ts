@@ -1,11 +1,14 @@
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/timetable-data.ts';
 import type { Trip } from './trip.ts';
 
-/** Bits of `RouteStops.flags`, beside the timetable's: an alert cuts the hop to or from the stop. */
+/**
+ * These bits of `RouteStops.flags` extend the timetable's flags. They mark that an alert cuts the
+ * hop to or from the stop.
+ */
 export const CUT_BEFORE = 4;
 export const CUT_AFTER = 8;
 
-/** One entry per position of the timetable's pattern. */
+/** Each array has one entry per position of the timetable's pattern. */
 export interface RouteStops {
   readonly stopIndexes: Int32Array;
   readonly flags: Uint8Array;
@@ -28,11 +31,11 @@ function mirrorFlags(flags: number): number {
 
 /** A route in RAPTOR's sense: trips with equal stops and restrictions that never overtake. */
 export class Route {
-  /** Any timetable pattern with this route's line, shape and usual stops. */
+  /** The index of any timetable pattern that has this route's line, shape and scheduled stops. */
   readonly patternIndex: number;
   readonly lineIndex: number;
   readonly stopCount: number;
-  /** Sorted by time at every position. */
+  /** The trips are sorted by time at every position. */
   readonly trips: readonly Trip[];
 
   readonly #stopIndexes: Int32Array;
@@ -71,22 +74,25 @@ export class Route {
     return false;
   }
 
-  /** The index of the first trip below `endIndex` that departs at or after `time`, else `endIndex`. */
+  /**
+   * Returns the index of the first trip below `endIndex` that departs at or after `time`, or
+   * `endIndex` if there is none.
+   */
   findEarliestTrip(position: number, time: number, endIndex = this.trips.length): number {
     // Most calls of a route scan find no earlier trip, which the first comparison proves.
-    if (endIndex === 0 || !this.#canCatchTrip(endIndex - 1, position, time)) return endIndex;
+    if (endIndex === 0 || !this.#departsAtOrAfter(endIndex - 1, position, time)) return endIndex;
 
     let low = 0;
     let high = endIndex - 1;
     while (low < high) {
       const middle = (low + high) >> 1;
-      if (this.#canCatchTrip(middle, position, time)) high = middle;
+      if (this.#departsAtOrAfter(middle, position, time)) high = middle;
       else low = middle + 1;
     }
     return low;
   }
 
-  /** The same route with its stops reversed and its times negated. */
+  /** Returns this route with its stops reversed and its times negated. */
   getMirror(): Route {
     if (!this.#mirror) {
       this.#mirror = new Route({
@@ -105,7 +111,7 @@ export class Route {
     return ((this.#flags[position] ?? 0) & flag) !== 0;
   }
 
-  #canCatchTrip(index: number, position: number, time: number): boolean {
+  #departsAtOrAfter(index: number, position: number, time: number): boolean {
     const trip = this.trips[index];
     return trip !== undefined && trip.getDepartureTime(position) >= time;
   }

@@ -1,6 +1,6 @@
 import type { Ride } from './ride.ts';
 
-/** Later than any time, and small enough that adding a duration stays a 32-bit integer. */
+/** This value exceeds any time, and remains a 32-bit integer when a duration is added. */
 const UNREACHED = 2 ** 29;
 
 /** The last ride of the best known journey to a stop, linked to the rides before it. */
@@ -26,7 +26,7 @@ export class StopLabels {
     return this.#times[stop] ?? UNREACHED;
   }
 
-  /** Undefined at a stop that is reached without a ride. */
+  /** Returns undefined if `stop` is unreached or is reached without a ride. */
   getLabel(stop: number): Label | undefined {
     return this.#labels[stop];
   }

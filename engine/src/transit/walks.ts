@@ -15,10 +15,15 @@ import type { ReachedTarget, StreetRouter, StreetTargets } from '../streets/stre
 
 /** A point with no walkable street within this distance is *uncovered*. */
 const COVERAGE_RADIUS_M = 75;
-/** A rider in a park or a car park can be this far from a street. */
+/**
+ * The maximum distance between a rider's position, for example in a park, and the nearest street.
+ */
 const MAX_RIDER_OFFSET_M = 500;
 
-/** One end of a walk. A stop joins the streets only if it is covered, so never from across a river. */
+/**
+ * An endpoint of a walk. A stop snaps to a street only within `COVERAGE_RADIUS_M`, which prevents
+ * snapping across a river.
+ */
 export interface WalkEndpoint extends Readonly<Point> {
   readonly stopId?: string;
 }
@@ -39,7 +44,10 @@ function estimateTravel(from: Point, to: Point): Travel {
   };
 }
 
-/** The walk along streets or, between two uncovered points that have none, a straight line. */
+/**
+ * Returns the walk along streets. If an endpoint cannot be snapped, it returns a straight line
+ * between two uncovered points, and otherwise null.
+ */
 export function findWalkRoute(
   router: StreetRouter,
   from: WalkEndpoint,
@@ -80,7 +88,7 @@ export class StopFinder {
     this.#spatialIndex.finish();
   }
 
-  /** The stops within `maxDistanceM` of walking. `targetIndex` is the stop index. */
+  /** Returns the stops within `maxDistanceM` of walking. `targetIndex` is the stop index. */
   findWalks(endpoint: WalkEndpoint, maxDistanceM: number): ReachedTarget[] {
     const origin = this.#router.snapPoint(endpoint, 'walk', getMaxOffsetM(endpoint));
     const streetWalks = origin

@@ -15,7 +15,9 @@ export interface PlanTask {
   readonly bikeStations: SharedValue;
 }
 
-/** The worker validates and serializes the response, which would otherwise block the main thread. */
+/**
+ * The worker validates and serializes the response, which would otherwise block the main thread.
+ */
 export type PlanTaskResult = { json: string } | { readonly errorCode: PlanErrorCode };
 
 function createTaskHandler(): (task: PlanTask) => PlanTaskResult {

@@ -3,9 +3,11 @@ import {
   type BikeStation,
   errorResponseSchema,
   type PlanErrorCode,
+  type PlanRequest,
   planRequestSchema,
   planResponseSchema,
 } from '@ochava/contract';
+import { EXTENDED_WALK_LIMIT_M } from '@ochava/engine/planning/bus-search.ts';
 import type { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
 import type { FastifyReply } from 'fastify';
 
@@ -14,18 +16,20 @@ import type { HttpServer } from '../../core/http-server.ts';
 import type { PlannerPool } from './planner-pool.ts';
 import { createValueEncoder } from './shared-value.ts';
 
-const ERROR_MESSAGES: Readonly<Record<PlanErrorCode, string>> = {
-  origin_outside_city: 'origin has no stop within walking distance',
-  destination_outside_city: 'destination has no stop within walking distance',
-};
-
 /** Each getter returns the same object until its content changes. */
 interface PlanningDependencies {
-  /** Closed with the server. */
+  /** The pool is closed when the server closes. */
   readonly pool: PlannerPool;
   readonly getRealtime: () => RealtimeSnapshot;
   readonly getAlerts: () => readonly Alert[];
   readonly getBikeStations: () => readonly BikeStation[];
+}
+
+function createOutsideCityError(code: PlanErrorCode, request: PlanRequest): HttpError {
+  const field = code === 'origin_outside_city' ? 'origin' : 'destination';
+  const { lat, lon } = request[field];
+  const message = `${field} (${lat}, ${lon}) has no stop within ${EXTENDED_WALK_LIMIT_M} m`;
+  return new HttpError(422, code, message);
 }
 
 /** Fastify sends a string as it is, without the route's response serializer. */
@@ -65,9 +69,7 @@ export function registerPlanningRoutes(
         alerts: encodeAlerts(getAlerts()),
         bikeStations: encodeBikeStations(getBikeStations()),
       });
-      if ('errorCode' in result) {
-        throw new HttpError(422, result.errorCode, ERROR_MESSAGES[result.errorCode]);
-      }
+      if ('errorCode' in result) throw createOutsideCityError(result.errorCode, request.body);
       return sendJson(reply, result.json);
     },
   );
