@@ -5,7 +5,7 @@ import {
   getPointAlong,
 } from '@ochava/contract';
 
-import { indexLineBounds } from './line-locator.ts';
+import { indexEdgeBounds } from './edge-spatial-index.ts';
 import { restrictToMainComponent, type StreetTopology } from './main-component.ts';
 import {
   getEdgeArcs,
@@ -92,6 +92,10 @@ export function buildStreetGraph(edges: readonly StreetEdge[]): StreetGraph {
   const edgeNameIndexes = Int32Array.from(edges, ({ name }) =>
     name === null ? NO_NAME_INDEX : assignIndex(nameIndexes, name),
   );
+  const geometry = {
+    edgeGeometryOffsets: calculateOffsets(edges.map(({ coordinates }) => coordinates.length * 2)),
+    edgeGeometry: Float64Array.from(edges.flatMap(({ coordinates }) => coordinates.flat())),
+  };
 
   return {
     ...topology,
@@ -104,9 +108,8 @@ export function buildStreetGraph(edges: readonly StreetEdge[]): StreetGraph {
       edges.flatMap(({ hasBikePath }) => hasBikePath),
       Number,
     ),
-    edgeGeometryOffsets: calculateOffsets(edges.map(({ coordinates }) => coordinates.length * 2)),
-    edgeGeometry: Float64Array.from(edges.flatMap(({ coordinates }) => coordinates.flat())),
-    edgeSpatialIndex: new Uint8Array(indexLineBounds(edges).data),
+    ...geometry,
+    edgeSpatialIndex: indexEdgeBounds(geometry),
     streetNames: [...nameIndexes.keys()],
   };
 }

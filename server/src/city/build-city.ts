@@ -1,18 +1,22 @@
 import { existsSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import type { Bounds } from '@ochava/contract';
+import type { CityData } from '@ochava/engine/city/city-data.ts';
+import { encodeCityFile } from '@ochava/engine/city/city-file.ts';
 import { getTimetableWarning } from '@ochava/engine/city/timetable-expiry.ts';
 import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
+import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import { findFootpaths } from '@ochava/engine/transit/find-footpaths.ts';
 
-import { BUILD_FILE_NAMES, writeManifest } from '../core/city-build/build-manifest.ts';
-import { writeArrayFile } from './array-file.ts';
+import { CITY_FILE_NAME, writeManifest } from '../core/city-build/build-manifest.ts';
 import { buildBasemap } from './basemap/build-basemap.ts';
-import { type BuildContext, type BuildStepResult, formatCounts } from './build-step.ts';
+import { type BuildStepResult, formatCounts } from './build-step.ts';
 import { calculateCityBounds } from './city-bounds.ts';
 import { CityInputError } from './city-input-error.ts';
 import { readCitySettings, SETTINGS_FILE_NAME } from './city-settings.ts';
-import { buildFootpaths } from './footpaths.ts';
 import { importGtfs } from './gtfs/import-gtfs.ts';
 import { importOsm } from './osm/import-osm.ts';
 import { buildPoints } from './points/city-points.ts';
@@ -22,17 +26,16 @@ import { getCoverageWarning } from './street-coverage.ts';
 export const GTFS_FILE_NAME = 'gtfs.zip';
 const OSM_FILE_NAME = 'city.osm.pbf';
 
-type BuildDirectories = Pick<BuildContext, 'cityDirectory' | 'outputDirectory'>;
-
-interface BuildCityOptions extends BuildDirectories {
+interface BuildCityOptions {
+  readonly cityDirectory: string;
+  readonly outputDirectory: string;
   /** Receives one line when a step starts, and its summary when it ends. */
   readonly onProgress?: (line: string) => void;
 }
 
 async function buildTimetable(
-  directories: BuildDirectories,
-): Promise<BuildStepResult & { readonly context: BuildContext }> {
-  const { cityDirectory, outputDirectory } = directories;
+  cityDirectory: string,
+): Promise<BuildStepResult<'city' | 'fares' | 'lastServiceDate' | 'timetable'>> {
   const { fares, ...settings } = await readCitySettings(cityDirectory);
   const { timetableData, lastServiceDate, ...report } = await importGtfs(
     join(cityDirectory, GTFS_FILE_NAME),
@@ -40,9 +43,6 @@ async function buildTimetable(
   const timetable = new Timetable(timetableData);
   const { bounds, warnings: stopWarnings } = calculateCityBounds(timetable.stops, settings.center);
   const city = { ...settings, timeZone: timetable.timeZone, bounds };
-
-  await writeArrayFile(join(outputDirectory, BUILD_FILE_NAMES.timetable), timetableData);
-  await writeManifest(outputDirectory, { city, fares, lastServiceDate });
 
   const counts = formatCounts({
     stops: timetable.stops.length,
@@ -52,7 +52,7 @@ async function buildTimetable(
     'invalid rows skipped': report.skippedRowCount,
   });
   return {
-    context: { ...directories, city, timetable },
+    sections: { city, fares, lastServiceDate, timetable: timetableData },
     summary: `${counts}, service until ${lastServiceDate}`,
     warnings: report.warnings.concat(
       stopWarnings,
@@ -61,21 +61,17 @@ async function buildTimetable(
   };
 }
 
-async function buildStreets({
-  cityDirectory,
-  outputDirectory,
-  city,
-  timetable,
-}: BuildContext): Promise<BuildStepResult & { readonly streetGraph: StreetGraph }> {
+async function buildStreets(
+  cityDirectory: string,
+  { city, timetable }: Pick<CityData, 'city' | 'timetable'>,
+): Promise<BuildStepResult<'streetGraph' | 'bikePaths' | 'gazetteer'>> {
   const { streetGraph, bikePaths, gazetteer } = await importOsm(
     join(cityDirectory, OSM_FILE_NAME),
     city.countryCode,
   );
-  await writeArrayFile(join(outputDirectory, BUILD_FILE_NAMES.streetGraph), streetGraph);
-  await writeArrayFile(join(outputDirectory, BUILD_FILE_NAMES.places), { bikePaths, gazetteer });
   const coverageWarning = getCoverageWarning(streetGraph, timetable.stops);
   return {
-    streetGraph,
+    sections: { streetGraph, bikePaths, gazetteer },
     warnings: coverageWarning ? [coverageWarning] : [],
     summary: formatCounts({
       'street edges': streetGraph.edgeLengthsM.length,
@@ -86,17 +82,37 @@ async function buildStreets({
   };
 }
 
-async function buildTiles({
-  cityDirectory,
-  outputDirectory,
-  city,
-}: BuildContext): Promise<BuildStepResult> {
+function buildFootpaths(
+  streetGraph: StreetGraph,
+  { stops }: CityData['timetable'],
+): BuildStepResult<'footpaths'> {
+  const { data: footpaths } = findFootpaths(new StreetRouter(streetGraph), stops);
+  return {
+    sections: { footpaths },
+    summary: formatCounts({ 'footpaths between stops': footpaths.targetStops.length / 2 }),
+  };
+}
+
+async function writeCityFile(directory: string, data: CityData): Promise<BuildStepResult<never>> {
+  const bytes = encodeCityFile(data);
+  await writeFile(join(directory, CITY_FILE_NAME), bytes);
+  await writeManifest(directory, { city: { name: data.city.name } });
+  return { sections: {}, summary: formatCounts({ kB: Math.ceil(bytes.length / 1000) }) };
+}
+
+async function buildTiles(
+  { cityDirectory, outputDirectory }: BuildCityOptions,
+  stopBounds: Bounds,
+): Promise<BuildStepResult<never>> {
   const { tileCount, byteCount } = await buildBasemap({
     osmFilePath: join(cityDirectory, OSM_FILE_NAME),
     outputDirectory,
-    stopBounds: city.bounds,
+    stopBounds,
   });
-  return { summary: formatCounts({ tiles: tileCount, kB: Math.ceil(byteCount / 1000) }) };
+  return {
+    sections: {},
+    summary: formatCounts({ tiles: tileCount, kB: Math.ceil(byteCount / 1000) }),
+  };
 }
 
 /** Compiles a city directory. Throws `CityInputError` for an unusable input, leaving the previous build intact. */
@@ -111,26 +127,35 @@ export async function buildCity({
   }
 
   const warnings: string[] = [];
-  async function runStep<Result extends BuildStepResult>(
+  async function runStep<SectionName extends keyof CityData>(
     name: string,
-    buildStep: () => Promise<Result>,
-  ): Promise<Result> {
+    buildStep: () => BuildStepResult<SectionName> | Promise<BuildStepResult<SectionName>>,
+  ): Promise<Pick<CityData, SectionName>> {
     onProgress?.(`Building ${name}…`);
     const startMs = performance.now();
     const result = await buildStep();
     onProgress?.(`  ${result.summary} (${((performance.now() - startMs) / 1000).toFixed(1)} s)`);
     warnings.push(...(result.warnings ?? []));
-    return result;
+    return result.sections;
   }
 
   await replaceBuildDirectory(outputDirectory, async (stagingDirectory) => {
-    const { context } = await runStep('timetable', () =>
-      buildTimetable({ cityDirectory, outputDirectory: stagingDirectory }),
+    const schedule = await runStep('timetable', () => buildTimetable(cityDirectory));
+    const points = await runStep('recharge points and parking', () =>
+      buildPoints(cityDirectory, schedule.city),
     );
-    await runStep('recharge points and parking', () => buildPoints(context));
-    const { streetGraph } = await runStep('streets and places', () => buildStreets(context));
-    await runStep('footpaths', () => buildFootpaths(context, streetGraph));
-    await runStep('basemap', () => buildTiles(context));
+    const streets = await runStep('streets and places', () =>
+      buildStreets(cityDirectory, schedule),
+    );
+    const { footpaths } = await runStep('footpaths', () =>
+      buildFootpaths(streets.streetGraph, schedule.timetable),
+    );
+    await runStep('city file', () =>
+      writeCityFile(stagingDirectory, { ...schedule, ...points, ...streets, footpaths }),
+    );
+    await runStep('basemap', () =>
+      buildTiles({ cityDirectory, outputDirectory: stagingDirectory }, schedule.city.bounds),
+    );
   });
   return { warnings };
 }

@@ -1,16 +1,8 @@
-import type { City } from '@ochava/contract';
-import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import type { CityData } from '@ochava/engine/city/city-data.ts';
 
-/** The input of each step that `build:city` runs after the GTFS import. */
-export interface BuildContext {
-  readonly cityDirectory: string;
-  /** A staging directory that holds the files of the earlier steps. */
-  readonly outputDirectory: string;
-  readonly city: City;
-  readonly timetable: Timetable;
-}
-
-export interface BuildStepResult {
+export interface BuildStepResult<SectionName extends keyof CityData> {
+  /** The sections of the city file that the step compiled. */
+  readonly sections: Pick<CityData, SectionName>;
   /** One line for the build summary, such as `1,040 recharge points`. */
   readonly summary: string;
   readonly warnings?: readonly string[];

@@ -1,4 +1,5 @@
-import { type City, type OpeningHours, pointSchema, type RechargePoint } from '@ochava/contract';
+import { type City, type OpeningHours, pointSchema } from '@ochava/contract';
+import type { StoredRechargePoint } from '@ochava/engine/city/city-data.ts';
 import {
   IMPLAUSIBLE_POSITION_PROBLEM,
   isPlausiblePosition,
@@ -15,7 +16,6 @@ export const RECHARGE_POINTS_FILE_NAME = 'recharge-points.csv';
 const COLUMNS = { required: ['id', 'name', 'lat', 'lon', 'hours'], optional: [] } as const;
 
 type RechargePointRow = CsvRow<'id' | 'name' | 'lat' | 'lon' | 'hours'>;
-export type StoredRechargePoint = Omit<RechargePoint, 'openNow'>;
 
 function getRequiredText(row: RechargePointRow, column: 'id' | 'name'): string {
   const text = row.getText(column);

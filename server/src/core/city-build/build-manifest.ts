@@ -1,35 +1,24 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { citySchema, fareSchema, serviceDateSchema } from '@ochava/contract';
+import { citySchema } from '@ochava/contract';
+import { CITY_FORMAT_VERSION } from '@ochava/engine/city/city-file.ts';
 import { z } from 'zod';
 
 import { OperatorError } from '../operator-error.ts';
 
-/** Increment this whenever the content of any file of a build changes its format. */
-const BUILD_FORMAT_VERSION = 1;
-
+export const CITY_FILE_NAME = 'city.bin';
+/** The manifest marks a directory as a city build, and says which city and format it holds. */
 export const MANIFEST_FILE_NAME = 'ochava-build.json';
 
-/** The files of a build that `buildCity` writes with `writeArrayFile`. */
-export const BUILD_FILE_NAMES = {
-  timetable: 'timetable.bin',
-  streetGraph: 'street-graph.bin',
-  places: 'places.bin',
-};
-
-const manifestSchema = z.object({
-  city: citySchema,
-  fares: z.array(fareSchema),
-  lastServiceDate: serviceDateSchema,
-});
-export type BuildManifest = Readonly<z.infer<typeof manifestSchema>>;
+const manifestSchema = z.object({ city: citySchema.pick({ name: true }) });
+type BuildManifest = Readonly<z.infer<typeof manifestSchema>>;
 
 export async function writeManifest(
   buildDirectory: string,
   manifest: BuildManifest,
 ): Promise<void> {
-  const json = JSON.stringify({ formatVersion: BUILD_FORMAT_VERSION, ...manifest }, null, 2);
+  const json = JSON.stringify({ formatVersion: CITY_FORMAT_VERSION, ...manifest }, null, 2);
   await writeFile(join(buildDirectory, MANIFEST_FILE_NAME), json);
 }
 
@@ -42,9 +31,9 @@ export async function readManifest(buildDirectory: string): Promise<BuildManifes
         { cause },
       );
     });
-  if (json.formatVersion !== BUILD_FORMAT_VERSION) {
+  if (json.formatVersion !== CITY_FORMAT_VERSION) {
     throw new OperatorError(
-      `${buildDirectory} has format version ${json.formatVersion}, expected ${BUILD_FORMAT_VERSION}; run "npm run build:city" again`,
+      `${buildDirectory} has format version ${json.formatVersion}, expected ${CITY_FORMAT_VERSION}; run "npm run build:city" again`,
     );
   }
   return manifestSchema.parse(json);

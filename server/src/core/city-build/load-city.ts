@@ -1,42 +1,53 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Line, Stop } from '@ochava/contract';
+import type { CityData } from '@ochava/engine/city/city-data.ts';
+import { type CityFile, openCityFile } from '@ochava/engine/city/city-file.ts';
 import { listLines } from '@ochava/engine/timetable/line-catalog.ts';
 import { listStops } from '@ochava/engine/timetable/stop-catalog.ts';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
-import type { FootpathData } from '@ochava/engine/transit/footpaths.ts';
 
-import { readArrayFile } from '../../city/array-file.ts';
-import { loadFootpaths } from '../../city/footpaths.ts';
-import type { OsmImport } from '../../city/osm/import-osm.ts';
-import { type CityPoints, loadPoints } from '../../city/points/city-points.ts';
-import { BUILD_FILE_NAMES, type BuildManifest, readManifest } from './build-manifest.ts';
+import { OperatorError } from '../operator-error.ts';
+import { CITY_FILE_NAME, readManifest } from './build-manifest.ts';
+import { shareArrays } from './share-arrays.ts';
 
-export interface LoadedCity extends BuildManifest, OsmImport, CityPoints {
+export interface LoadedCity extends Omit<CityData, 'timetable'> {
   readonly timetable: Timetable;
   /** In the order of the timetable's stop indexes. */
   readonly stops: readonly Stop[];
   readonly lines: readonly Line[];
-  readonly footpaths: FootpathData;
+}
+
+function readCityFile(filePath: string): Promise<CityFile> {
+  return readFile(filePath)
+    .then(openCityFile)
+    .catch((cause: Error) => {
+      throw new OperatorError(`${filePath}: ${cause.message}; run "npm run build:city" again`, {
+        cause,
+      });
+    });
 }
 
 /** Reads the output of `buildCity` into memory. */
 export async function loadCity(buildDirectory: string): Promise<LoadedCity> {
-  const manifest = await readManifest(buildDirectory);
-  const timetable = new Timetable(
-    await readArrayFile(join(buildDirectory, BUILD_FILE_NAMES.timetable)),
-  );
+  // This refuses a build of an earlier format version, which may have no city file.
+  await readManifest(buildDirectory);
+  const { readSection, readStreetGraph } = await readCityFile(join(buildDirectory, CITY_FILE_NAME));
+  const timetable = new Timetable(shareArrays(readSection('timetable')));
   const lines = listLines(timetable);
   return {
-    ...manifest,
+    city: readSection('city'),
+    fares: readSection('fares'),
+    lastServiceDate: readSection('lastServiceDate'),
     timetable,
     lines,
     stops: listStops(timetable, lines),
-    footpaths: await loadFootpaths(buildDirectory),
-    streetGraph: await readArrayFile(join(buildDirectory, BUILD_FILE_NAMES.streetGraph)),
-    ...(await readArrayFile<Omit<OsmImport, 'streetGraph'>>(
-      join(buildDirectory, BUILD_FILE_NAMES.places),
-    )),
-    ...(await loadPoints(buildDirectory)),
+    streetGraph: shareArrays(readStreetGraph()),
+    footpaths: shareArrays(readSection('footpaths')),
+    gazetteer: readSection('gazetteer'),
+    bikePaths: readSection('bikePaths'),
+    rechargePoints: readSection('rechargePoints'),
+    parking: readSection('parking'),
   };
 }

@@ -1,7 +1,4 @@
 import assert from 'node:assert/strict';
-import { mkdtempDisposable } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { test } from 'node:test';
 
 import { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
@@ -13,7 +10,7 @@ import {
   formatItineraries,
 } from '../../../../engine/test/plan-test-trip.ts';
 import { createTestHttpServer } from '../../../test/test-http-server.ts';
-import { readArrayFile, writeArrayFile } from '../../city/array-file.ts';
+import { shareArrays } from '../../core/city-build/share-arrays.ts';
 import { createPlannerPool } from './planner-pool.ts';
 import { registerPlanningRoutes } from './routes.ts';
 
@@ -24,15 +21,8 @@ const REQUEST = {
 };
 const DISTANT_POINT = createPoint(50_000, 0);
 
-async function loadAsBuilt(record) {
-  await using directory = await mkdtempDisposable(join(tmpdir(), 'ochava-test-'));
-  const filePath = join(directory.path, 'record.bin');
-  await writeArrayFile(filePath, record);
-  return await readArrayFile(filePath);
-}
-
 const data = buildPlannerData({ lines: { 120: 'A 08:05, E 08:19' } });
-const timetable = await loadAsBuilt(data.timetable);
+const timetable = shareArrays(data.timetable);
 const pool = createPlannerPool({ ...data, timetable }, 1);
 const liveData = { realtime: new RealtimeSnapshot(), alerts: [], bikeStations: [] };
 const server = await createTestHttpServer({ logLevel: 'silent' });

@@ -4,9 +4,9 @@ import {
   isOpenAtMinute,
   rechargePointsResponseSchema,
 } from '@ochava/contract';
+import type { StoredRechargePoint } from '@ochava/engine/city/city-data.ts';
 import type { z } from 'zod';
 
-import type { StoredRechargePoint } from '../../city/points/read-recharge-points.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import { registerReferenceRoute } from '../../core/reference-route.ts';
 

@@ -1,0 +1,15 @@
+import { isTypedArray } from 'node:util/types';
+
+function copyToSharedMemory(array: NodeJS.TypedArray): NodeJS.TypedArray {
+  const buffer = new SharedArrayBuffer(array.byteLength);
+  new Uint8Array(buffer).set(new Uint8Array(array.buffer, array.byteOffset, array.byteLength));
+  return Reflect.construct(array.constructor, [buffer]);
+}
+
+/** Backs the top-level typed arrays with shared memory, so that workers receive them without a copy. */
+export function shareArrays<Data extends object>(data: Data): Data {
+  const sharedEntries = Object.entries(data)
+    .filter(([, value]) => isTypedArray(value))
+    .map(([key, array]) => [key, copyToSharedMemory(array)]);
+  return { ...data, ...Object.fromEntries(sharedEntries) };
+}
