@@ -1,38 +1,49 @@
-import { readdirSync } from 'node:fs';
-
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import prettierConfig from 'eslint-config-prettier';
 import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', '{engine,server}/test/**'];
-const FEATURE_NAMES = readdirSync(new URL('src/features', import.meta.url));
+import { createImportZones } from './scripts/lint/import-zones.ts';
 
-/** Each zone forbids files in `target` to import from `from`. */
-const IMPORT_ZONES = [
-  { target: ['./src', './index.tsx', './server', './contract'], from: ['./dev', './test'] },
-  { target: ['./src', './index.tsx', './contract'], from: './server' },
-  { target: ['./server', './contract'], from: './src' },
-  { target: './src/core', from: './src', except: ['./core'] },
-  { target: './src/features', from: './src', except: ['./core', './features'] },
-  ...FEATURE_NAMES.flatMap((name) => [
-    {
-      target: `./src/features/${name}`,
-      from: FEATURE_NAMES.filter((other) => other !== name).map(
-        (other) => `./src/features/${other}/presentation`,
-      ),
-    },
-    {
-      target: [`./src/features/${name}/domain`, `./src/features/${name}/data`],
-      from: `./src/features/${name}/presentation`,
-    },
-    {
-      target: `./src/features/${name}/domain`,
-      from: FEATURE_NAMES.map((other) => `./src/features/${other}/data`),
-    },
-  ]),
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', '{engine,server}/test/**'];
+const UI_PACKAGES = ['react', 'react-*', 'expo', 'expo-*', '@tanstack/*', 'zustand'];
+const HTTP_PACKAGES = ['fastify', 'fastify-*', '@fastify/*', 'undici'];
+
+const HERMES_MESSAGE = 'Hermes, the JavaScript engine of the app, lacks it.';
+const GLOBALS_MISSING_IN_HERMES = ['Atomics', 'SharedArrayBuffer', 'WebAssembly'].map((name) => ({
+  name,
+  message: HERMES_MESSAGE,
+}));
+const PROPERTIES_MISSING_IN_HERMES = [
+  { property: 'toSorted', message: `${HERMES_MESSAGE} Use .slice().sort().` },
+  // Without type information, the rule cannot distinguish an array from a typed array.
+  { property: 'toReversed', message: 'Hermes lacks it on typed arrays. Use .slice().reverse().' },
+  {
+    property: 'with',
+    message: 'Hermes lacks it on typed arrays. Copy with .slice(), then assign.',
+  },
+  { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
+  {
+    object: 'Intl',
+    // Hermes has Collator and DateTimeFormat, and src/core/i18n/intl-polyfills.ts adds the others.
+    allowProperties: [
+      'Collator',
+      'DateTimeFormat',
+      'getCanonicalLocales',
+      'Locale',
+      'NumberFormat',
+      'PluralRules',
+    ],
+    message: HERMES_MESSAGE,
+  },
 ];
+const PLATFORM_GLOBALS = ['Buffer', 'fetch', 'process', 'require', 'XMLHttpRequest'].map(
+  (name) => ({
+    name,
+    message: 'The engine and the contract run on both Node and Hermes, and perform no I/O.',
+  }),
+);
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'assets', 'build', 'dev/public', 'ios', 'android']),
@@ -68,7 +79,7 @@ export default defineConfig([
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      'import/no-restricted-paths': ['error', { zones: createImportZones() }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
@@ -92,10 +103,24 @@ export default defineConfig([
     files: ['src/features/*/domain/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': [
-        'error',
-        { patterns: ['react', 'react-*', 'expo', 'expo-*', '@tanstack/*', 'zustand'] },
-      ],
+      'no-restricted-imports': ['error', { patterns: UI_PACKAGES }],
+    },
+  },
+  {
+    files: ['index.tsx', '{src,engine,contract}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+    },
+  },
+  {
+    files: ['{engine,contract}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES, ...PLATFORM_GLOBALS],
+      'no-restricted-imports': ['error', { patterns: [...UI_PACKAGES, ...HTTP_PACKAGES] }],
     },
   },
 ]);
