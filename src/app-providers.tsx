@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import type { AppRuntime } from './app-runtime';
@@ -60,15 +61,17 @@ function FeatureProviders({
 export function AppProviders({ runtime, children }: AppProvidersProps): ReactNode {
   return (
     <GestureHandlerRootView>
-      <AppCoreContext value={runtime.core}>
-        <QueryClientProvider client={runtime.core.queryClient}>
-          <I18nextProvider i18n={runtime.core.i18n}>
-            <FeatureProviders runtime={runtime}>
-              <PreferenceProviders>{children}</PreferenceProviders>
-            </FeatureProviders>
-          </I18nextProvider>
-        </QueryClientProvider>
-      </AppCoreContext>
+      <KeyboardProvider>
+        <AppCoreContext value={runtime.core}>
+          <QueryClientProvider client={runtime.core.queryClient}>
+            <I18nextProvider i18n={runtime.core.i18n}>
+              <FeatureProviders runtime={runtime}>
+                <PreferenceProviders>{children}</PreferenceProviders>
+              </FeatureProviders>
+            </I18nextProvider>
+          </QueryClientProvider>
+        </AppCoreContext>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { buildArrival } from '../../dev/fakes/fake-builders';
 import { FAKE_LINES } from '../../dev/fakes/fake-city';
@@ -142,12 +143,11 @@ describe('navigation', () => {
 
 describe('the sheet', () => {
   test('expands while the keyboard is open', async () => {
-    await renderApp('/arrivals');
-    const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+    const openKeyboard = (selector) => selector({ height: 300, isVisible: true });
 
-    await act(() =>
-      DeviceEventEmitter.emit(eventName, { endCoordinates: { height: 300, screenY: 544 } }),
-    );
+    await jest.mocked(useKeyboardState).withImplementation(openKeyboard, async () => {
+      await renderApp('/arrivals');
+    });
 
     expect(screen.getByRole('button', { name: 'Collapse panel' })).toBeOnTheScreen();
   });

@@ -10,5 +10,9 @@ jest.mock(
   () => jest.requireActual('react-native').View,
 );
 
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
 // React captures a stack for each element that it creates; Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 10;

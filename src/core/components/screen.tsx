@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RefreshControl, ScrollView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { useDisplayMetrics, useIsLargeText } from '../device/display-metrics';
 import { useTheme } from '../theme/theme';
@@ -14,9 +15,9 @@ interface ScreenProps extends PropsWithChildren {
   readonly leading?: ReactNode;
   /** Icon buttons at the end of the header. */
   readonly actions?: ReactNode;
-  /** Stays at the bottom, above the keyboard. */
+  /** Content fixed at the bottom of the screen, above the keyboard. */
   readonly footer?: ReactNode;
-  /** False if the children bring their own list; they then fill the screen without padding. */
+  /** False if the children render their own list. They then fill the screen without padding. */
   readonly isScrollable?: boolean;
   /** Enables pull to refresh. Also offer a button, for screen readers. */
   readonly onRefresh?: () => Promise<unknown>;

@@ -3,17 +3,17 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useAppCore } from '../app-core';
 import { useDisplayMetrics } from '../device/display-metrics';
-import { useKeyboardHeight } from '../device/use-keyboard-height';
 import { useTheme } from '../theme/theme';
 import { ICON_SIZES, RADII, SHADOWS, SPACING, TRANSITION_DURATION_MS } from '../theme/tokens';
 import { AppText } from './app-text';
 
-/** Room for a screen's main button. */
+/** Vertical space, in points, that the toast leaves for a screen's main button. */
 const FOOTER_CLEARANCE = 80;
 
 const TOAST_KINDS = {
@@ -27,7 +27,8 @@ export function ToastHost(): ReactNode {
   const { overlayStore, screenReader } = useAppCore();
   const { colors } = useTheme();
   const { insets } = useDisplayMetrics();
-  const bottom = Math.max(insets.bottom, useKeyboardHeight()) + FOOTER_CLEARANCE;
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const bottom = Math.max(insets.bottom, keyboardHeight) + FOOTER_CLEARANCE;
   const toast = useStore(overlayStore, (state) => state.toast);
 
   useEffect(() => {

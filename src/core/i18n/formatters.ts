@@ -1,3 +1,4 @@
+import { memoize } from '@formatjs/fast-memoize';
 import type { City, Language } from '@ochava/contract';
 import type { i18n as I18n, TFunction } from 'i18next';
 
@@ -25,15 +26,10 @@ export interface Formatters extends TimeFormatters {
 type UnitStyle = 'short' | 'spoken';
 type CityFormats = Pick<City, 'timeZone' | 'currency' | 'countryCode'>;
 
-/** Constructing a format costs far more than using one. */
-const numberFormats = new Map<string, Intl.NumberFormat>();
-
-function formatNumber(value: number, locale: string, options: Intl.NumberFormatOptions): string {
-  const cacheKey = locale + JSON.stringify(options);
-  const numberFormat = numberFormats.get(cacheKey) ?? new Intl.NumberFormat(locale, options);
-  numberFormats.set(cacheKey, numberFormat);
-  return numberFormat.format(value);
-}
+/** The result is memoized, because constructing an `Intl.NumberFormat` is much slower than using one. */
+const getNumberFormat = memoize(
+  (locale: string, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
+);
 
 export function createFormatters(
   i18n: I18n,
@@ -45,19 +41,22 @@ export function createFormatters(
 
   function formatAbsoluteAmount(amount: number, currencyDisplay: 'narrowSymbol' | 'name'): string {
     const fractionOptions = Number.isInteger(amount) ? { minimumFractionDigits: 0 } : {};
-    return formatNumber(Math.abs(amount), locale, {
+    return getNumberFormat(locale, {
       style: 'currency',
       currency: city.currency,
       currencyDisplay,
       ...fractionOptions,
-    });
+    }).format(Math.abs(amount));
   }
 
   function formatDistance(distanceM: number, style: UnitStyle): string {
     const meters = Math.max(10, Math.round(distanceM / 10) * 10);
     if (meters < 1000) return t(`units.${style}.meters`, { count: meters });
     const count = Math.round(distanceM / 100) / 10;
-    return t(`units.${style}.kilometers`, { count, value: formatNumber(count, locale, {}) });
+    return t(`units.${style}.kilometers`, {
+      count,
+      value: getNumberFormat(locale, {}).format(count),
+    });
   }
 
   function formatDuration(totalMinutes: number, style: UnitStyle): string {

@@ -1,11 +1,11 @@
 import { type Point, toCoordinate } from '@ochava/contract';
 import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useAppCore } from '../../app-core';
 import { useDisplayMetrics, useIsLargeText } from '../../device/display-metrics';
 import { useCurrentLocation } from '../../device/use-current-location';
-import { useKeyboardHeight } from '../../device/use-keyboard-height';
 import type { MapCanvasProps, MapFocus } from '../../map/map-canvas-props';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
@@ -23,29 +23,38 @@ const LARGE_TEXT_SHEET_RATIO = 0.62;
 interface MapScreenProps extends PropsWithChildren {
   /** The rider's location is added to the scene unless it sets `userLocation`. */
   readonly map: Omit<MapCanvasProps, 'padding'>;
-  /** The top of the sheet, which drags it: usually a `SheetHeader`. */
+  /** The sheet's header, usually a `SheetHeader`. Dragging it moves the sheet. */
   readonly header: ReactNode;
-  /** Stays at the bottom of the sheet. */
+  /** The main actions. They stay visible at every detent and text size. */
   readonly footer?: ReactNode;
-  /** The sheet's resting height as a share of the window. It rests lower if its content is shorter. */
+  /**
+   * Maximum resting height as a fraction of the window height. Shorter content reduces the resting
+   * height.
+   */
   readonly sheetRatio?: number;
-  /** False if the children bring their own list, on `SheetScrollView`; they then fill the sheet without padding. */
+  /**
+   * False if the children render their own list on `SheetScrollView`. They then fill the sheet
+   * without padding.
+   */
   readonly isScrollable?: boolean;
   /** Raises the sheet to full height, for example when it starts to show search results. */
   readonly isExpanded?: boolean;
   /** The sheet returns to its resting height when this changes. Defaults to `map.focus.key`. */
   readonly sheetKey?: string;
-  /** Replaces what the back button, and Android's, do. */
+  /** Replaces the default action of the on-screen back button and of Android's back button. */
   readonly onBack?: () => void;
-  /** Floats between the back button and the actions. */
+  /** A floating control between the back button and `actions`. */
   readonly topControl?: ReactNode;
   /** Floating icon buttons, stacked above the location button. */
   readonly actions?: ReactNode;
   /** Replaces the whole row of floating buttons. */
   readonly topBar?: ReactNode;
-  /** Floats just above the sheet: usually a `MapLegend`. */
+  /** Floating content directly above the sheet, usually a `MapLegend`. */
   readonly legend?: ReactNode;
-  /** Drawn at the centre of the map's visible area, where `onCameraIdle` reports. */
+  /**
+   * Content drawn at the centre of the map's visible area, which is the point that `onCameraIdle`
+   * reports.
+   */
   readonly centerOverlay?: ReactNode;
   /** Called when the location button centres the map on the rider. */
   readonly onLocate?: (location: Point) => void;
@@ -58,7 +67,7 @@ export function MapScreen(props: MapScreenProps): ReactNode {
   const { colors } = useTheme();
   const { height: windowHeight, insets } = useDisplayMetrics();
   const isLargeText = useIsLargeText();
-  const keyboardHeight = useKeyboardHeight();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   const { location } = useCurrentLocation();
   const [topBarHeight, setTopBarHeight] = useState(ICON_BUTTON_SIZE);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -82,8 +91,7 @@ export function MapScreen(props: MapScreenProps): ReactNode {
   const resting = Math.round(Math.min(expanded, maxRestingHeight, fittingHeight));
   const collapsed = Math.min(resting, headerHeight + Math.max(footerHeight, bottomInset));
   const detent = keyboardHeight > 0 ? 'expanded' : chosenDetent;
-  const isAllScrolling = isScrollable && isLargeText;
-  const hasFixedFooter = Boolean(footer) && !isAllScrolling;
+  const isHeaderScrolling = isScrollable && isLargeText;
   const isLegendVisible = detent === 'collapsed' || (detent === 'resting' && !isLargeText);
 
   const bottom = resting + (props.legend && !isLargeText ? legendHeight : 0);
@@ -129,54 +137,55 @@ export function MapScreen(props: MapScreenProps): ReactNode {
         )}
       </View>
 
-      <View style={styles.legendRow}>
-        {isLegendVisible && (
-          <View
-            onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
-            style={styles.legend}
-          >
-            {props.legend}
-          </View>
-        )}
-        <MapCredit />
-      </View>
       <Sheet
         heights={{ collapsed, resting, expanded }}
         detent={detent}
         onDetentChange={changeDetent}
-        header={!isAllScrolling && header}
+        expandedTop={windowHeight - expanded}
+        accessory={
+          <View style={styles.legendRow}>
+            {isLegendVisible && (
+              <View
+                onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
+                style={styles.legend}
+              >
+                {props.legend}
+              </View>
+            )}
+            <MapCredit />
+          </View>
+        }
+        header={!isHeaderScrolling && header}
+        footer={
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={{ marginBottom: Math.max(0, keyboardHeight - bottomInset + SPACING.sm) }}
+          >
+            {footer && (
+              <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+            )}
+          </View>
+        }
         onHeaderLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
       >
         {isScrollable ? (
           <SheetScrollView
             onContentSizeChange={(_width, height) => setContentHeight(height)}
-            contentContainerStyle={[
-              styles.content,
-              !hasFixedFooter && { paddingBottom: bottomInset },
-            ]}
+            contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomInset }]}
           >
-            {isAllScrolling && header}
+            {isHeaderScrolling && header}
             {children}
-            {isAllScrolling && footer}
           </SheetScrollView>
         ) : (
           <View style={styles.list}>{children}</View>
         )}
-        <View
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={{ marginBottom: Math.max(0, keyboardHeight - bottomInset + SPACING.sm) }}
-        >
-          {hasFixedFooter && (
-            <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
-          )}
-        </View>
       </Sheet>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  screen: { flex: 1 },
   centerOverlay: {
     position: 'absolute',
     left: 0,

@@ -19,7 +19,8 @@ export interface SheetPosition {
 
 /** The state of a sheet, and the callbacks of a pan gesture that moves it. */
 interface SheetDrag extends Pick<PanGestureConfig, 'onUpdate' | 'onDeactivate'> {
-  readonly height: SharedValue<number>;
+  /** Distance from the top of the sheet to the bottom of the screen. */
+  readonly visibleHeight: SharedValue<number>;
   readonly isExpanded: boolean;
 }
 
@@ -28,21 +29,26 @@ export const [SheetDragContext, useEnclosingSheetDrag] =
 
 export function useSheetDrag({ heights, detent, onDetentChange }: SheetPosition): SheetDrag {
   const targetHeight = heights[detent];
-  const height = useSharedValue(targetHeight);
+  const visibleHeight = useSharedValue(targetHeight);
 
-  useEffect(() => height.set(withSpring(targetHeight, SPRING)), [height, targetHeight]);
+  useEffect(
+    () => visibleHeight.set(withSpring(targetHeight, SPRING)),
+    [visibleHeight, targetHeight],
+  );
 
   return {
-    height,
+    visibleHeight,
     isExpanded: detent === 'expanded',
     onUpdate: ({ changeY }) => {
       'worklet';
-      height.set(Math.min(heights.expanded, Math.max(heights.collapsed, height.get() - changeY)));
+      visibleHeight.set(
+        Math.min(heights.expanded, Math.max(heights.collapsed, visibleHeight.get() - changeY)),
+      );
     },
     onDeactivate: ({ velocityY }) => {
       'worklet';
-      const releaseDetent = findReleaseDetent(heights, height.get(), velocityY);
-      height.set(withSpring(heights[releaseDetent], SPRING));
+      const releaseDetent = findReleaseDetent(heights, visibleHeight.get(), velocityY);
+      visibleHeight.set(withSpring(heights[releaseDetent], SPRING));
       scheduleOnRN(onDetentChange, releaseDetent);
     },
   };
