@@ -124,7 +124,7 @@ describe('tours', () => {
     expect(getSearchParams()).toMatchObject({ toName: 'Market Square', toLat: '41.5' });
   });
 
-  test('a served stop opens its arrivals', async () => {
+  test('pressing a stop of the tour opens its arrivals', async () => {
     const { getPathname } = await renderApp('/tours/old-port');
     await pressControl(/Stop 4516/);
     expect(getPathname()).toBe('/stops/4516');
@@ -138,7 +138,7 @@ describe('tours', () => {
     expect(screen.getAllByRole('button', { name: /Stop \d+/ })).toHaveLength(1);
   });
 
-  test('markup in a description stays text', async () => {
+  test('markup in a description is rendered literally', async () => {
     const services = createTestServices();
     const { records } = services.transitApi;
     records.tours = records.tours.map((tour) => ({ ...tour, description: MARKUP }));
@@ -146,7 +146,7 @@ describe('tours', () => {
     expect(screen.getByText(MARKUP)).toBeOnTheScreen();
   });
 
-  test('an unknown tour leads to the list', async () => {
+  test('an unknown tour id shows a link to the tour list', async () => {
     const { getPathname } = await renderApp('/tours/removed');
     await pressControl('See all tours');
     expect(getPathname()).toBe('/tours');
@@ -177,7 +177,7 @@ describe('news', () => {
     expect(getPathname()).toBe('/news/night-service');
   });
 
-  test('markup in a body stays text', async () => {
+  test('markup in a body is rendered literally', async () => {
     await renderApp('/news/item-0', createServicesWithNews(1, `Introduction\r\n\r\n${MARKUP}`));
     expect(screen.getByText(MARKUP)).toBeOnTheScreen();
   });
@@ -199,7 +199,7 @@ describe('news', () => {
     expect(screen.getByRole('button', { name: 'Item 0, Today' })).toBeOnTheScreen();
   });
 
-  test('an item that was removed after the list loaded says so', async () => {
+  test('an item removed after the list loaded shows "Story not found"', async () => {
     const { services } = await renderApp('/news');
     services.transitApi.records.news = [];
     await pressControl(/^Night service/);

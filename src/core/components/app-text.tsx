@@ -10,7 +10,10 @@ import {
   type TextVariant,
 } from '../theme/typography';
 
-/** iOS scales text up to 3.57 times; beyond this size one word no longer fits a phone's width. */
+/**
+ * Maximum scaled font size. iOS scales text up to 3.57 times, and above this size a single word
+ * overflows a phone's width.
+ */
 const MAX_SCALED_FONT_SIZE = 52;
 
 const IsInsideTextContext = createContext(false);

@@ -6,7 +6,10 @@ import { useGoBack } from '../navigation/use-go-back';
 import { useHardwareBack } from '../navigation/use-hardware-back';
 import { IconButton } from './icon-button';
 
-/** Without `onPress` it leaves the screen. Android's back button does the same as this one. */
+/**
+ * A back button that calls `onPress`, or navigates back if it is omitted. Android's back button has
+ * the same effect.
+ */
 export function BackButton({ onPress }: { readonly onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();

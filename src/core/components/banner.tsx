@@ -15,15 +15,15 @@ interface BannerProps {
   readonly tone: Tone;
   readonly icon: LucideIcon;
   readonly title: string;
-  /** Continues the title's line in regular weight. */
+  /** Text appended to the title on the same line, in regular weight. */
   readonly suffix?: string;
   /** A second, smaller line. */
   readonly message?: string;
-  /** What a screen reader reads. Defaults to the visible texts. */
+  /** The accessibility label. Defaults to the visible texts. */
   readonly label?: string;
   /** Makes the whole banner a button. */
   readonly onPress?: () => void;
-  /** Names what `onPress` does, in place of the chevron. */
+  /** The visible title of the `onPress` action. It replaces the chevron. */
   readonly actionTitle?: string;
 }
 

@@ -22,7 +22,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children' | 'label'> {
   readonly title: string;
   /** Defaults to `title`. */
   readonly label?: string;
-  /** Left out when text is large, unless `size` is `'large'`. */
+  /** The icon is hidden when text is large, unless `size` is `'large'`. */
   readonly icon?: LucideIcon;
   readonly variant?: keyof typeof VARIANT_COLORS;
   readonly size?: keyof typeof MIN_HEIGHTS;

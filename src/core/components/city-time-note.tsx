@@ -6,7 +6,10 @@ import { useNow } from '../api/use-now';
 import { useFormatters } from '../i18n/use-formatters';
 import { AppText } from './app-text';
 
-/** Says that clock times are the city's, when the device is set to another UTC offset. */
+/**
+ * A note that clock times are in the city's time zone. It renders only if the device has a
+ * different UTC offset.
+ */
 export function CityTimeNote(): ReactNode {
   const { t } = useFormatters();
   const city = useCity();

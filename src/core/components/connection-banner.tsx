@@ -11,7 +11,7 @@ import { Banner } from './banner';
 /** The part of a react-query result that reports a failed refresh. */
 export interface RefreshableQuery {
   readonly error: ApiError | null;
-  /** 0 if the data has never loaded. */
+  /** Time of the last successful fetch in epoch milliseconds, or 0 if the data has never loaded. */
   readonly dataUpdatedAt: number;
   readonly refetch: () => unknown;
 }

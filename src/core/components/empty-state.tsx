@@ -9,7 +9,7 @@ import { AppText } from './app-text';
 import { Button } from './button';
 import { Illustration } from './illustration';
 
-/** In a shorter window, the full illustration would push the action off screen. */
+/** Minimum window height at which the full illustration and the action both fit on screen. */
 const MIN_WINDOW_HEIGHT_FOR_FULL_ILLUSTRATION = 750;
 
 interface EmptyStateProps {
@@ -22,7 +22,7 @@ interface EmptyStateProps {
     readonly icon?: LucideIcon;
     readonly onPress: () => void;
   };
-  /** For a sheet or a section; otherwise it fills the screen. */
+  /** True inside a sheet or a section. Otherwise the empty state fills the screen. */
   readonly isCompact?: boolean;
 }
 

@@ -14,7 +14,7 @@ interface ErrorStateProps {
   readonly isCompact?: boolean;
 }
 
-/** A failed request with nothing cached to show in its place. */
+/** The state of a request that failed and has no cached data. */
 export function ErrorState({ error, onRetry, message, isCompact }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = error.kind === 'offline';

@@ -38,7 +38,7 @@ export function IconButton({
         styles.button,
         { backgroundColor: colors[background] },
         variant === 'floating' && styles.floating,
-        // A shadow does not show on the dark map.
+        // A shadow is invisible on the dark map.
         variant === 'floating' &&
           colorScheme === 'dark' && { borderWidth: 1, borderColor: colors.divider },
         style,

@@ -20,7 +20,7 @@ interface ListGroupCellProps extends PropsWithChildren {
   readonly rowCount: number;
 }
 
-/** Gives one row of a FlashList the look that it would have inside a {@link ListGroup}. */
+/** Styles one FlashList row like a row of a {@link ListGroup}. */
 export function ListGroupCell({ index, rowCount, children }: ListGroupCellProps): ReactNode {
   const { colors } = useTheme();
   return (

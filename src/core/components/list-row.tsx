@@ -16,7 +16,7 @@ interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'style'
   readonly title: string;
   /** Text, or nested `AppText` elements; with elements, also pass `label`. */
   readonly subtitle?: ReactNode;
-  /** Drawn in a tinted circle, and left out when text is large. */
+  /** The icon is drawn in a tinted circle, and is hidden when text is large. */
   readonly icon?: LucideIcon;
   readonly tone?: Tone;
   /** Replaces the icon, for example with a line badge. */

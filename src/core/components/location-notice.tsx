@@ -8,7 +8,10 @@ import { useCurrentLocation } from '../device/use-current-location';
 import { Banner } from './banner';
 
 interface LocationNoticeProps {
-  /** What still works on this screen without the location. */
+  /**
+   * Message that tells the rider which functions remain available when the location permission is
+   * denied.
+   */
   readonly deniedMessage?: string;
 }
 

@@ -13,12 +13,15 @@ interface QueryContentProps<Data> {
   readonly query: LoadableQuery<Data>;
   /** `SkeletonBlock`s in the shape of the final layout. Defaults to list rows. */
   readonly skeleton?: ReactNode;
-  /** For the limited height of a sheet. */
+  /** True inside a sheet, where the error state uses its compact layout. */
   readonly isCompact?: boolean;
   readonly children: (data: Data) => ReactNode;
 }
 
-/** The states of server data: first load, failed first load, and the data with a banner if it is not current. */
+/**
+ * Renders a query's loading state, error state or data. A banner appears above data that could not
+ * be refreshed.
+ */
 export function QueryContent<Data>({
   query,
   skeleton,

@@ -5,7 +5,10 @@ import type { TextInstance } from 'react-native';
 import { useAppCore } from '../app-core';
 import { AppText, type AppTextProps } from './app-text';
 
-/** The system moves the screen reader's focus itself when the push animation ends. */
+/**
+ * Delay before focusing the title. The system moves the screen reader's focus when the push
+ * animation ends, which would override an earlier focus.
+ */
 const FOCUS_DELAY_MS = 500;
 
 /** The main heading of a screen. It takes the screen reader's focus when the screen appears. */

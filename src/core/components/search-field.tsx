@@ -21,7 +21,10 @@ interface SearchFieldProps extends Omit<
   readonly onChangeText: (text: string) => void;
 }
 
-/** `label` is the default placeholder. An empty field has a microphone, a filled one a clear button. */
+/**
+ * A search input whose placeholder defaults to `label`. It shows a microphone button while empty
+ * and a clear button otherwise.
+ */
 export function SearchField(inputProps: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -43,7 +46,7 @@ export function SearchField(inputProps: SearchFieldProps): ReactNode {
         icon={Mic}
         variant={isListening ? 'primary' : 'muted'}
         label={t('voice.search.label')}
-        // A screen reader would read a hint into the microphone.
+        // The hint is empty, because the microphone would record the screen reader speaking it.
         hint=""
         onPress={toggleListening}
       />

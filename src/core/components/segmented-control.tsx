@@ -13,7 +13,10 @@ interface SegmentedControlProps<Value> {
   readonly options: readonly { readonly value: Value; readonly title: string }[];
   readonly value: Value;
   readonly onChange: (value: Value) => void;
-  /** For a control over a map. Otherwise it fills its row, and stacks when text is large. */
+  /**
+   * True for a control over a map. Otherwise the control fills its row, and stacks its options when
+   * text is large.
+   */
   readonly isFloating?: boolean;
 }
 

@@ -7,7 +7,7 @@ import { InputBox, type InputBoxProps } from './input-box';
 
 interface TextFieldProps extends Omit<InputBoxProps, 'hasError' | 'isRound'> {
   readonly error?: string;
-  /** Shown under the field while it has no error. */
+  /** Text shown under the field while it has no error. */
   readonly helperText?: string;
 }
 

@@ -22,7 +22,10 @@ export interface TouchableProps extends Omit<
 > {
   /** The sentence that a screen reader reads for the whole control. */
   readonly label: string;
-  /** Names the result of a press; the screen reader names the gesture. Each role has a default. */
+  /**
+   * The accessibility hint. It describes the result of a press, not the gesture, and has a default
+   * for each role.
+   */
   readonly hint?: string;
   readonly role?: keyof typeof DEFAULT_HINT_KEYS;
   readonly onPress: () => void;

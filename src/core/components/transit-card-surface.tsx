@@ -28,7 +28,8 @@ export function TransitCardSurface({
 
   return (
     <View
-      // A flattened view is no stacking context, so its background would go behind its ancestors'.
+      // View flattening would remove this stacking context and draw the background behind those of
+      // its ancestors.
       collapsable={false}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       {...viewProps}

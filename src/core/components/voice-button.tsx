@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './icon-button';
 
-/** Opens Voice from a screen where the rider has a next thing to say. */
+/** An icon button that opens the Voice screen. */
 export function VoiceButton(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();

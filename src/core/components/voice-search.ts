@@ -5,7 +5,10 @@ import { Keyboard } from 'react-native';
 import type { RecognitionRequest } from '../device/voice';
 import { createRequiredContext } from '../required-context';
 
-/** Listens once. Resolves to the spoken query, or to null after it has reported any problem. */
+/**
+ * Records one utterance. Resolves to the recognized query, or to null after reporting the failure
+ * to the rider.
+ */
 export type VoiceSearch = (
   options: Pick<RecognitionRequest, 'signal' | 'onPartialTranscript'>,
 ) => Promise<string | null>;
@@ -15,12 +18,12 @@ const [VoiceSearchContext, useListenForQuery] =
 export { VoiceSearchContext };
 
 interface VoiceSearchControl {
-  /** What has been heard so far; null while the microphone is off. */
+  /** The interim recognition result, or null while the microphone is off. */
   readonly partialTranscript: string | null;
   readonly toggleListening: () => void;
 }
 
-/** Leaving the screen turns the microphone off. */
+/** Controls voice input for a search field. Recognition stops when the rider leaves the screen. */
 export function useVoiceSearch(onQuery: (query: string) => void): VoiceSearchControl {
   const listenForQuery = useListenForQuery();
   const [partialTranscript, setPartialTranscript] = useState<string | null>(null);

@@ -9,7 +9,7 @@ function createInterval(dayIndex: number, startHour: number, endHour: number) {
   };
 }
 
-/** Each row as "first day-last day: ranges in hours". */
+/** Formats each row as "<first day index>-<last day index>: <ranges in hours>". */
 function formatRows(...intervals: ReturnType<typeof createInterval>[]) {
   return buildWeeklyHoursRows(intervals).map(({ firstDayIndex, lastDayIndex, ranges }) => {
     const hours = ranges.map(([start, end]) => `${start / 60}-${end / 60}`).join(' ');
@@ -46,7 +46,7 @@ test('lists a Sunday night under Sunday', () => {
   ]);
 });
 
-test('cuts an interval of several days at each midnight', () => {
+test('splits an interval of several days at each midnight', () => {
   expect(formatRows(createInterval(MONDAY, 6, 82))).toEqual([
     '0-0: 6-24',
     '1-2: 0-24',

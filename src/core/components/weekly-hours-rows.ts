@@ -11,7 +11,7 @@ export interface WeeklyHoursRow {
   readonly ranges: readonly TimeRange[];
 }
 
-/** Rejoins a night that the contract splits at Monday 00:00. */
+/** Merges the two parts of a Sunday night interval, which the contract splits at Monday 00:00. */
 function joinSundayNight(intervals: readonly WeeklyInterval[]): readonly WeeklyInterval[] {
   const monday = intervals.find(({ startMinute }) => startMinute === 0);
   const sunday = intervals.find(({ endMinute }) => endMinute === MINUTES_PER_WEEK);
@@ -21,7 +21,10 @@ function joinSundayNight(intervals: readonly WeeklyInterval[]): readonly WeeklyI
   return [...intervals.filter((interval) => interval !== monday && interval !== sunday), night];
 }
 
-/** An interval shorter than a day belongs to the day it starts; a longer one is cut at midnights. */
+/**
+ * Returns the ranges of one day. An interval shorter than a day belongs to its start day, and a
+ * longer one is split at each midnight.
+ */
 function getDayRanges(intervals: readonly WeeklyInterval[], dayIndex: number): TimeRange[] {
   return intervals.flatMap(({ startMinute, endMinute }): TimeRange[] => {
     const start = startMinute - dayIndex * minutesInDay;

@@ -21,7 +21,7 @@ function formatDays(t: TFunction, { firstDayIndex, lastDayIndex }: WeeklyHoursRo
   return firstDayIndex === lastDayIndex ? firstDay : t('hours.dayRange', { firstDay, lastDay });
 }
 
-/** The end of the day reads "24:00". */
+/** Formats a minute of the day as a clock time. The end of the day is "24:00". */
 function formatMinute(minute: number): string {
   const minuteOfDay = minute > minutesInDay ? minute - minutesInDay : minute;
   return `${Math.floor(minuteOfDay / 60)}:${String(minuteOfDay % 60).padStart(2, '0')}`;
@@ -41,7 +41,7 @@ function formatRange(t: TFunction, range: TimeRange): { text: string; spokenText
 
 interface WeeklyHoursProps {
   readonly intervals: readonly WeeklyInterval[];
-  /** What a day without hours reads. Defaults to "Closed". */
+  /** Text for a day that has no interval. Defaults to "Closed". */
   readonly closedText?: string;
 }
 

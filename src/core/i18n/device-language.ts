@@ -1,7 +1,9 @@
 import { type Language, languageSchema } from '@ochava/contract';
 import { getLocales } from 'expo-localization';
 
-/** The first of the device's preferred languages that the app speaks, otherwise English. */
+/**
+ * Returns the device's first preferred language that the app supports, or English if there is none.
+ */
 export function getDeviceLanguage(): Language {
   const languages = getLocales().map(
     ({ languageCode }) => languageSchema.safeParse(languageCode).data,

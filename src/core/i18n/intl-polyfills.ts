@@ -9,7 +9,8 @@ import '@formatjs/intl-pluralrules/locale-data/es.js';
 import '@formatjs/intl-numberformat/polyfill.js';
 import '@formatjs/intl-numberformat/locale-data/en.js';
 import '@formatjs/intl-numberformat/locale-data/es.js';
-// `es` has the formats of Spain. These are Latin America's, and those of each country that differs.
+// The `es` locale has Spain's formats. These imports add Latin America's, and those of each country
+// that differs from them.
 import '@formatjs/intl-numberformat/locale-data/es-419.js';
 import '@formatjs/intl-numberformat/locale-data/es-AR.js';
 import '@formatjs/intl-numberformat/locale-data/es-BO.js';

@@ -18,7 +18,10 @@ const STREET_LAYOUT: SymbolLayerSpecification['layout'] = {
   'text-padding': 8,
 };
 
-/** Labels in rising priority: where two collide, the later layer is shown. */
+/**
+ * Returns the label layers in ascending priority. If two labels collide, the one in the later layer
+ * is shown.
+ */
 export function createBasemapLabelLayers(palette: MapPalette): SymbolLayerSpecification[] {
   const halo = { 'text-halo-color': palette.land, 'text-halo-width': 1.2 };
   const pointLayout: SymbolLayerSpecification['layout'] = {

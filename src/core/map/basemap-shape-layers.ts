@@ -63,7 +63,7 @@ function createRoadCasingLayer(kind: BasemapKinds['road'], color: string): LineL
   return { ...createLineLayer('road', kind, { color, widths }), id: `road-${kind}-casing` };
 }
 
-/** Land, water, buildings and roads, from bottom to top. */
+/** Returns the land, water, building and road layers, from bottom to top. */
 export function createBasemapShapeLayers(palette: MapPalette): LayerSpecification[] {
   return [
     { id: 'land', type: 'background', paint: { 'background-color': palette.land } },

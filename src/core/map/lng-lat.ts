@@ -1,6 +1,6 @@
 import type { Coordinate } from '@ochava/contract';
 
-/** The order that GeoJSON and MapLibre use. */
+/** A coordinate in the axis order of GeoJSON and MapLibre. */
 export type LngLat = [lon: number, lat: number];
 
 export function toLngLat([lat, lon]: Coordinate): LngLat {

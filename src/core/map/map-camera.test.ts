@@ -27,7 +27,7 @@ test('close coordinates are fitted at no more than the given zoom', () => {
   );
 });
 
-test('a sheet that covers the whole map still gives a city-level zoom', () => {
+test('a sheet that covers the whole map does not reduce the zoom below city level', () => {
   const { zoom } = fitCamera({ coordinates: [NORTH, SOUTH] }, { ...VIEWPORT, bottom: 844 });
 
   expect(Math.round(zoom)).toBe(9);

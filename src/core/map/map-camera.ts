@@ -17,10 +17,15 @@ const DEFAULT_ZOOM = 15.5;
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 /** Keeps a marker at the edge of the fitted content fully visible. */
 const FIT_MARGIN = 36;
-/** Under a fully open sheet the content is fitted as if this height were still visible. */
+/**
+ * Minimum height into which content is fitted, even if the sheet leaves less of the map visible.
+ */
 const MIN_VISIBLE_HEIGHT = 160;
 
-/** `center` is the centre of the whole view, whatever covers it. */
+/**
+ * A camera position. `center` is the centre of the whole view, including the parts that the header
+ * and the sheet cover.
+ */
 export interface MapCamera {
   readonly center: Coordinate;
   readonly zoom: number;

@@ -86,7 +86,7 @@ export interface MapScene {
 export interface MapFocus {
   /** The camera moves when this changes, so refreshed `coordinates` never interrupt a gesture. */
   readonly key: string;
-  /** One coordinate is centred; several are fitted. */
+  /** The camera centres on a single coordinate, and fits the bounds of several. */
   readonly coordinates: readonly Coordinate[];
   /** The zoom for one coordinate, and the upper limit for several. Defaults to 15.5 (a few blocks). */
   readonly zoom?: number;
@@ -102,7 +102,10 @@ export interface MapPadding {
 export interface MapCanvasProps {
   readonly scene: MapScene;
   readonly focus: MapFocus;
-  /** A change fits `focus` again, unless the user has moved the map since `focus.key` changed. */
+  /**
+   * When the padding changes, the camera fits `focus` again, unless the user has moved the map
+   * since `focus.key` changed.
+   */
   readonly padding?: MapPadding;
   /** False disables every gesture, for a map inside a scrolling page. Defaults to true. */
   readonly isInteractive?: boolean;

@@ -10,7 +10,7 @@ import { MAP_PALETTES, type MapPalette } from './map-palette';
 import { type MapController, useMapController } from './use-map-controller';
 import { type SceneSource, useSceneSources } from './use-scene-sources';
 
-/** What a map engine draws and reports. */
+/** The props of a map engine's view: the data to draw and the event callbacks. */
 export interface MapViewProps {
   readonly basemap: BasemapLocation;
   readonly palette: MapPalette;
@@ -25,7 +25,7 @@ export interface MapViewProps {
 
 interface MapFrameProps extends MapCanvasProps {
   readonly MapView: ComponentType<MapViewProps>;
-  /** Called once per launch. */
+  /** Resolves to the location of the basemap files. It is called once per launch. */
   readonly loadBasemap: () => Promise<BasemapLocation>;
 }
 

@@ -24,7 +24,7 @@ const LIGHT_PALETTE = {
   casing: '#FFFFFF',
   detour: '#D96A00',
   cut: '#C2261C',
-  /** A path that is travelled or out of service. */
+  /** The colour of a path that is already travelled or is out of service. */
   inactive: '#A7B2AB',
   userLocation: '#0B5FD0',
 };

@@ -19,7 +19,10 @@ function toPressTarget({ geometry, properties }: Feature): PressTarget | undefin
   return pressablePropertiesSchema.safeParse(properties).data;
 }
 
-/** Of the features under a finger: the nearest point, else the first pressable line or polygon. */
+/**
+ * Returns the nearest point among the pressed features, or the first pressable line or polygon if
+ * there is no point.
+ */
 export function findPressTarget(
   features: readonly Feature[],
   coordinate: Coordinate,

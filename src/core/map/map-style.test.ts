@@ -21,7 +21,7 @@ describe.each(['light', 'dark'] as const)('the %s style', (colorScheme) => {
     expect(validateStyleMin(await createStyle())).toEqual([]);
   });
 
-  test('names no remote address', async () => {
+  test('contains no remote URL', async () => {
     expect(JSON.stringify(await createStyle()).match(/[^"]*\/\/[^"]*/g)).toEqual([
       'file:///glyphs/{fontstack}/{range}.pbf',
       'pmtiles://file:///basemap.pmtiles',

@@ -128,7 +128,7 @@ describe('the scene', () => {
     expect(geometry.coordinates.flat()).toEqual([-90.5, 41.5, -91, 42]);
   });
 
-  test('leaves out a line of one coordinate', async () => {
+  test('omits a line of one coordinate', async () => {
     await renderMap({ scene: { lines: [{ id: 'l', color: '#000000', coordinates: [CENTER] }] } });
 
     expect(JSON.parse(getNativeView('id', 'lines').props.data).features).toEqual([]);
@@ -146,7 +146,7 @@ describe('the camera', () => {
     ]);
   });
 
-  test('stays when only the coordinates change', async () => {
+  test('does not move when only the coordinates change', async () => {
     const changeProps = await renderMap();
 
     await changeProps({ focus: { key: 'a', coordinates: [[42, -91]] } });

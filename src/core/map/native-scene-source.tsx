@@ -3,7 +3,10 @@ import { memo, type ReactElement } from 'react';
 
 import { CLUSTER_OPTIONS, type SceneSource } from './use-scene-sources';
 
-/** A source reports the features under a press only if it has a handler; the map's handler gets them. */
+/**
+ * An empty handler. A source adds its features to a press event only if it has a handler, and the
+ * event then bubbles to the map.
+ */
 function allowPressToBubble(): void {}
 
 export const NativeSceneSource = memo(function NativeSceneSource({

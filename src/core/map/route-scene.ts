@@ -33,7 +33,10 @@ interface RouteSceneInput extends AlertSceneInput {
   readonly color: string;
 }
 
-/** One direction of a line: each detour dashed in place of its segment, and each cut dotted. */
+/**
+ * Returns the map lines of one direction of a line. A dashed detour replaces its segment, and a cut
+ * segment is dotted.
+ */
 export function createRouteLines(input: RouteSceneInput): MapLine[] {
   const { id, shape, color, effects, getStop, palette } = input;
   const sections = spliceDetours(shape, listDetourShapes(effects)).map(
@@ -71,7 +74,10 @@ function subtractLine(line: MapLine, other: MapLine): MapLine[] {
     .map((range) => ({ ...line, coordinates: slicePolyline(path, range) }));
 }
 
-/** Draws a street that consecutive dashed or dotted lines share only once: together they look solid. */
+/**
+ * Removes the overlap between consecutive dashed or dotted lines, because overlapping patterns look
+ * like a solid line.
+ */
 export function removeRepeatedPatterns(lines: readonly MapLine[]): MapLine[] {
   const patterned = lines.filter(({ pattern }) => pattern);
   return [
@@ -83,7 +89,7 @@ export function removeRepeatedPatterns(lines: readonly MapLine[]): MapLine[] {
   ];
 }
 
-/** The stops along each cut segment. A point's id is its stop's. */
+/** Returns a point for each stop of each cut segment. A point's id is the stop id. */
 export function createCutStopPoints({ effects, getStop, palette }: AlertSceneInput): MapPoint[] {
   return effects
     .filter(isServiceCut)
@@ -96,7 +102,9 @@ export function createCutStopPoints({ effects, getStop, palette }: AlertSceneInp
     }));
 }
 
-/** A cross on each closed stop and a sign on each replacement. A marker's id is its stop's. */
+/**
+ * Returns a marker for each closed stop and each replacement stop. A marker's id is the stop id.
+ */
 export function createClosureMarkers({ effects, getStop, palette }: AlertSceneInput): MapMarker[] {
   const iconColor = palette.casing;
   const closedStopMarkers = effects

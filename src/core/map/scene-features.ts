@@ -57,7 +57,10 @@ function convertLine(line: MapLine): Feature {
   };
 }
 
-/** Leaves out a line of fewer than 2 coordinates, for which MapLibre Native rejects the source. */
+/**
+ * Converts lines to GeoJSON. A line with fewer than 2 coordinates is omitted, because MapLibre
+ * Native would reject the whole source.
+ */
 export function convertLines(lines: readonly MapLine[] = []): FeatureCollection {
   return createCollection(lines.filter((line) => line.coordinates.length > 1).map(convertLine));
 }
@@ -80,7 +83,8 @@ export function convertPoints(
         radius: getPointRadius(point),
         label: point.label ?? '',
         labelColor: point.labelColor ?? MAP_WHITE,
-        // Of two overlapping labels, the one with the lower sort key is shown: the upper circle's.
+        // MapLibre shows the overlapping label with the lower sort key, so the topmost circle gets
+        // the lowest key.
         labelSortKey: -index,
         minZoom: point.minZoom ?? 0,
       }),

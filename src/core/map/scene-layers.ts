@@ -22,10 +22,16 @@ export type SceneLayer =
 const BOLD_FONT = [BASEMAP_FONTS.bold];
 const SHADOW_COLOR = '#000000';
 
-/** In multiples of the line's width. A dash of almost no length with round caps is a dot. */
+/**
+ * Dash and gap lengths in multiples of the line width. A near-zero dash with round caps renders as
+ * a dot.
+ */
 const DASH_ARRAYS = { dashed: [1.8, 1.1], dotted: [0.01, 1.7] };
 
-/** The feature's size `property` at street zoom, shrinking toward the zoom of a whole city. */
+/**
+ * Returns an expression that equals the feature's `property` at street zoom and decreases at lower
+ * zoom levels.
+ */
 function scaleWithZoom(property: string, factor = 1): ZoomDependentSize {
   // prettier-ignore
   return [
@@ -78,7 +84,10 @@ export function createPolygonLayers(palette: MapPalette, selectedId: string): Sc
   ];
 }
 
-/** One layer per pattern, because MapLibre Native cannot read `line-dasharray` from a feature. */
+/**
+ * Creates the layer of one pattern. Each pattern needs a layer, because MapLibre Native cannot read
+ * `line-dasharray` from a feature.
+ */
 function createStrokeLayer(pattern: MapLinePattern): SceneLineLayer {
   return {
     id: `line-${pattern}`,

@@ -18,7 +18,10 @@ interface CameraState {
 }
 
 export interface MapController {
-  /** The engine moves to each new object. Undefined until the view is measured. */
+  /**
+   * The map engine moves its camera whenever this object's identity changes. It is undefined until
+   * the view is measured.
+   */
   readonly camera: MapCamera | undefined;
   readonly handleLayout: (event: LayoutChangeEvent) => void;
   readonly handleMoveEnd: (camera: MapCamera, isGesture: boolean) => void;

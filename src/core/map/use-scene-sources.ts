@@ -30,7 +30,7 @@ export interface SceneSource {
   readonly data: FeatureCollection;
   readonly layers: readonly SceneLayer[];
   readonly isClustered?: boolean;
-  /** How far from a press, in points, a feature counts as pressed. Omitted if none can be. */
+  /** Hit-test radius in points. It is omitted if the source has no pressable features. */
   readonly pressRadius?: number;
 }
 

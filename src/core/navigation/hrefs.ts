@@ -13,7 +13,10 @@ interface PlanLink {
   readonly mode?: 'walk' | 'bus' | 'bike';
 }
 
-/** The route takes a stop's code, which is printed on its sign and outlives its id. */
+/**
+ * Returns the route of a stop. It uses the stop code, which is printed on the sign and stays the
+ * same when a new feed changes the id.
+ */
 export function getStopHref(
   stop: { readonly code: string; readonly id?: string } | { readonly id: string },
 ): Href {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useAppCore } from '../app-core';
 
 /**
- * Asks before the back button or gesture discards what the rider typed.
+ * Requests confirmation before the back button or gesture discards unsaved input.
  *
- * @returns A function that lifts the guard; call it before navigating away after a save.
+ * @returns A function that disables the guard; call it before navigating away after a save.
  */
 export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
   const { t } = useTranslation();

@@ -26,7 +26,7 @@ test('text has AA contrast on every card gradient', () => {
   expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
 });
 
-test("a yellow line keeps the feed's colour and takes black text", () => {
+test("a yellow line keeps the feed's colour and gets black text", () => {
   expect(getLineColors('#F9A825', 'light')).toEqual({ fill: '#F9A825', onFill: '#000000' });
 });
 

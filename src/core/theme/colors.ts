@@ -47,10 +47,13 @@ export const DARK_COLORS: ThemeColors = {
   scrim: '#000000A6',
 };
 
-/** A colour that has a matching `<tone>Tint` background. */
+/** The name of a colour that has a matching `<tone>Tint` background. */
 export type Tone = 'primary' | 'accent' | 'bike' | 'warning' | 'danger' | 'neutral';
 
-/** Start and end colours of a transit card, the same in both themes. White text reads on all. */
+/**
+ * Start and end colours of a transit card, the same in both themes. White text has AA contrast on
+ * all of them.
+ */
 export const CARD_GRADIENTS = {
   green: ['#0A7D48', '#0A4A33'],
   blue: ['#1B5FC9', '#1C2B6E'],

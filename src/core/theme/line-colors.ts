@@ -14,7 +14,7 @@ const BLEND_STEP = 0.08;
 
 export interface LineColors {
   readonly fill: string;
-  /** Black or white, whichever reads better on `fill`. */
+  /** The text colour: black or white, whichever has the higher contrast with `fill`. */
   readonly onFill: string;
 }
 
@@ -26,8 +26,8 @@ function blendTowardGray(color: string, grayLevel: number): string {
 }
 
 /**
- * A feed's line colour, adjusted only as far as needed: a mid tone darkens until white text reads on
- * it, and a colour that would vanish on the theme's surface moves away from it.
+ * Returns a feed's line colour, minimally adjusted for contrast. A mid tone is darkened until white
+ * text is legible on it, and a colour too close to the theme's surface is lightened or darkened.
  */
 export function getLineColors(feedColor: string, colorScheme: ColorScheme): LineColors {
   const isDark = colorScheme === 'dark';

@@ -4,7 +4,10 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import type { TextStyle } from 'react-native';
 
-/** One family per weight, because Android ignores `fontWeight` for a font loaded at run time. */
+/**
+ * Each weight is a separate font family, because Android ignores `fontWeight` for a font loaded at
+ * run time.
+ */
 export const FONT_FAMILIES = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',

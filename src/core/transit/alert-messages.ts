@@ -3,7 +3,7 @@ import { millisecondsInWeek } from 'date-fns/constants';
 
 import type { Formatters } from '../i18n/formatters';
 
-/** "Cut", "Detour", or "Stop closed" for an alert that changes no route. */
+/** Returns "Cut" or "Detour", or "Stop closed" for a cut that affects only single stops. */
 export function describeAlertKind({ t }: Formatters, { kind, affectedSegments }: Alert): string {
   const isStopClosure =
     kind === 'cut' &&
@@ -17,7 +17,10 @@ export interface PeriodOptions {
   readonly style?: 'short' | 'spoken';
 }
 
-/** "Today 7:00 – Friday 18:00". A start more than a week ago is left out. */
+/**
+ * Formats an occurrence, as in "Today 7:00 – Friday 18:00". A start more than a week ago is
+ * omitted.
+ */
 export function describeOccurrence(
   { t, formatDay, formatClockTime, formatDayAndTime, formatTimestamp }: Formatters,
   { start, end }: AlertOccurrence,
@@ -37,7 +40,7 @@ export function describeOccurrence(
   });
 }
 
-/** The current or next occurrence of `alert`. */
+/** Formats the current or next occurrence of `alert`. */
 export function describeAlertPeriod(
   formatters: Formatters,
   alert: Alert,

@@ -17,20 +17,23 @@ export interface RunningArrival {
   readonly display: RunningDisplay;
 }
 
-/** The coming arrivals of one line toward one destination: one row on screen. */
+/** The upcoming arrivals of one line toward one destination. Each group is one row on screen. */
 export interface ArrivalGroup {
-  /** Stable across refreshes. */
+  /** Identifies the group, and stays the same across refreshes. */
   readonly key: string;
   readonly line: LineSummary;
   readonly directionId: DirectionId;
   readonly headsign: string;
-  /** Soonest first. */
+  /** The vehicles that will serve the stop, in order of expected time. */
   readonly running: readonly RunningArrival[];
   /** The soonest scheduled vehicle that is cancelled or passes without stopping. */
   readonly missing: MissingDisplay | null;
-  /** Set if an alert closes this stop for the next vehicle. */
+  /** The closure of this stop for the next vehicle, or null if no alert closes it. */
   readonly closure: StopClosure | null;
-  /** The line's active cuts and detours, the most important first. A closure of another stop is neither. */
+  /**
+   * The line's active cuts and detours, most important first. An alert that only closes another
+   * stop is excluded.
+   */
   readonly alerts: readonly Alert[];
 }
 
@@ -38,7 +41,7 @@ function getGroupKey({ lineId, headsign }: Arrival): string {
   return `${lineId} ${headsign}`;
 }
 
-function buildGroup(
+function buildArrivalGroup(
   [next, ...later]: readonly [Arrival, ...Arrival[]],
   alerts: readonly Alert[],
   now: Date,
@@ -73,21 +76,22 @@ export function groupArrivals(
   alerts: readonly Alert[],
   now: Date,
 ): ArrivalGroup[] {
-  const getTimeMs = (arrival: Arrival | undefined): number =>
+  const getExpectedTimeMs = (arrival: Arrival | undefined): number =>
     arrival ? getExpectedTime(arrival, now).time.getTime() : Number.MAX_SAFE_INTEGER;
-  const comingArrivals = arrivals
+  const upcomingArrivals = arrivals
     .filter((arrival) => getArrivalDisplay(arrival, now).kind !== 'departed')
-    .sort((left, right) => getTimeMs(left) - getTimeMs(right));
+    .sort((left, right) => getExpectedTimeMs(left) - getExpectedTimeMs(right));
 
   const arrivalsByKey = new Map<string, [Arrival, ...Arrival[]]>();
-  for (const arrival of comingArrivals) {
+  for (const arrival of upcomingArrivals) {
     const earlierArrivals = arrivalsByKey.get(getGroupKey(arrival));
     if (earlierArrivals) earlierArrivals.push(arrival);
     else arrivalsByKey.set(getGroupKey(arrival), [arrival]);
   }
   return [...arrivalsByKey.values()]
-    .map((groupedArrivals) => buildGroup(groupedArrivals, alerts, now))
+    .map((groupedArrivals) => buildArrivalGroup(groupedArrivals, alerts, now))
     .sort(
-      (left, right) => getTimeMs(left.running[0]?.arrival) - getTimeMs(right.running[0]?.arrival),
+      (left, right) =>
+        getExpectedTimeMs(left.running[0]?.arrival) - getExpectedTimeMs(right.running[0]?.arrival),
     );
 }

@@ -5,7 +5,7 @@ import { capitalizeText } from '../i18n/time-formatters';
 import type { RunningDisplay } from './arrival-display';
 import type { ArrivalGroup } from './arrival-groups';
 
-/** "in 3 minutes" */
+/** Returns the spoken time of an arrival, as in "in 3 minutes". */
 export function describeArrivalTime(
   { t, formatSpokenDuration, formatClockTime }: Formatters,
   display: RunningDisplay,
@@ -20,7 +20,10 @@ export function describeArrivalTime(
   }
 }
 
-/** "use stop 4498, 180 m away", or null if the alert names no other stop. */
+/**
+ * Returns a phrase such as "use stop 4498, 180 m away", or null if the closure has no replacement
+ * stop.
+ */
 export function describeReplacementStop(
   { t }: Formatters,
   { replacement }: StopClosure,
@@ -35,7 +38,7 @@ export function describeReplacementStop(
   });
 }
 
-function listSentences(formatters: Formatters, group: ArrivalGroup): (string | null)[] {
+function listSpokenSentences(formatters: Formatters, group: ArrivalGroup): (string | null)[] {
   const { t, formatClockTime, formatList, formatSpokenDistance } = formatters;
   const {
     line,
@@ -75,9 +78,12 @@ function listSentences(formatters: Formatters, group: ArrivalGroup): (string | n
   ];
 }
 
-/** "Line 120 to South Terminal, in 3 minutes, realtime. Then in 14 minutes." */
+/**
+ * Returns the spoken text of a row, as in "Line 120 to South Terminal, in 3 minutes, realtime. Then
+ * in 14 minutes."
+ */
 export function describeArrivalGroup(formatters: Formatters, group: ArrivalGroup): string {
-  return listSentences(formatters, group)
+  return listSpokenSentences(formatters, group)
     .flatMap((sentence) => (sentence ? `${capitalizeText(sentence)}.` : []))
     .join(' ');
 }

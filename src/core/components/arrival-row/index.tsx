@@ -14,7 +14,10 @@ import { Touchable, type TouchableProps } from '../touchable';
 import { ArrivalTags } from './_arrival-tags';
 import { ArrivalTime } from './arrival-time';
 
-/** Window widths, divided by the font scale, below which the badge and then the time leave the destination's line. */
+/**
+ * Minimum values of window width divided by font scale at which the badge and the time stay on the
+ * destination's line.
+ */
 const MIN_WIDTH_FOR_INLINE_BADGE = 350;
 const MIN_WIDTH_FOR_INLINE_TIME = 260;
 

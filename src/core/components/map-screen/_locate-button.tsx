@@ -7,7 +7,9 @@ import { useAppCore } from '../../app-core';
 import { useCurrentLocation } from '../../device/use-current-location';
 import { IconButton } from '../icon-button';
 
-/** Hidden once the location permission is denied. */
+/**
+ * A button that centres the map on the rider. It is hidden when the location permission is denied.
+ */
 export function LocateButton({
   onLocate,
 }: {

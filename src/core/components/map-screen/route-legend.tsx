@@ -13,7 +13,10 @@ interface RouteLegendProps {
   readonly lineColor?: string;
 }
 
-/** Explains the lines of `createRouteLines`. A route with no detour or cut needs no legend. */
+/**
+ * The legend for the lines of `createRouteLines`. It renders nothing if `effects` has no detour or
+ * cut.
+ */
 export function RouteLegend({ effects, lineColor }: RouteLegendProps): ReactNode {
   const { t } = useTranslation();
   const { colorScheme } = useTheme();

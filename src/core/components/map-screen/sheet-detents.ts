@@ -2,7 +2,7 @@ export type SheetDetent = 'collapsed' | 'resting' | 'expanded';
 
 export type SheetHeights = Readonly<Record<SheetDetent, number>>;
 
-/** A release continues at its velocity for this long before the nearest detent is chosen. */
+/** Duration for which the release velocity is extrapolated before the nearest detent is chosen. */
 const MOMENTUM_SECONDS = 0.2;
 
 /** @param velocityY - Points per second; positive while the sheet moves down. */

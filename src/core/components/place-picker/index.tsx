@@ -37,7 +37,7 @@ export function SuggestedPlaces({ onSelect }: Pick<PlacePickerProps, 'onSelect'>
 interface PlacePickerProps extends PropsWithChildren {
   readonly title: string;
   readonly onSelect: (place: Place) => void;
-  /** Offered unless the location permission is denied. */
+  /** If set, a current-location row is shown, unless the location permission is denied. */
   readonly onSelectCurrentLocation?: () => void;
   readonly onCancel: () => void;
 }

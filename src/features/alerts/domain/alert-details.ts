@@ -53,13 +53,13 @@ function listReplacements({ affectedSegments }: Alert, closedStopId: string): Li
   return [...replacementsById.values()];
 }
 
-/** Each closed stop once, with the distinct stops that replace it for its lines. */
+/** Lists the distinct closed stops of `alert`, each with its distinct replacement stops. */
 export function listClosedStops(alert: Alert): ClosedStop[] {
   const stopIds = new Set(alert.affectedSegments.flatMap(({ closedStopIds }) => closedStopIds));
   return [...stopIds].map((stopId) => ({ stopId, replacements: listReplacements(alert, stopId) }));
 }
 
-/** The stop that replaces every closed one; undefined if there are none or several. */
+/** Returns the replacement stop if the alert has exactly one, otherwise undefined. */
 export function findOnlyReplacement({ affectedSegments }: Alert): ReplacementStop | undefined {
   const [first, ...others] = affectedSegments.flatMap(({ replacementStops }) => replacementStops);
   return others.every(({ stopId }) => stopId === first?.stopId) ? first : undefined;

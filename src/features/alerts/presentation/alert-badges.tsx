@@ -19,7 +19,7 @@ interface AlertBadgesProps {
   readonly lines: readonly Line[];
 }
 
-/** "Detour, Lines 120 and 134" */
+/** Returns the spoken text of an alert's badges, as in "Detour, Lines 120 and 134". */
 export function describeAlertBadges(
   formatters: Formatters,
   { alert, lines }: AlertBadgesProps,

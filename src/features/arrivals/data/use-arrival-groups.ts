@@ -12,11 +12,11 @@ import { getArrivalsQuery } from './arrivals-queries';
 interface ArrivalGroups {
   readonly query: UseQueryResult<ArrivalsResponse>;
   readonly groups: readonly ArrivalGroup[];
-  /** True if every cached arrival has departed, which says nothing about the coming ones. */
+  /** True if every cached arrival has departed, so the upcoming arrivals are unknown. */
   readonly isExpired: boolean;
 }
 
-/** The rows of a stop, counting down between the refreshes. */
+/** Returns a stop's arrival groups, recomputed as time passes between refetches. */
 export function useArrivalGroups(stopId: string): ArrivalGroups {
   const query = useApiQuery((transitApi) => getArrivalsQuery(transitApi, stopId));
   const alerts = useApiQuery(getAlertsQuery).data;

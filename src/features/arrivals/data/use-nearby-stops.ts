@@ -6,7 +6,10 @@ import { getStopsQuery } from '@/core/api/city-queries';
 import { unwrapResult } from '@/core/api/query-client';
 import { useApiQuery } from '@/core/api/use-api-query';
 
-/** Computed on the device from the cached stops; the server answers until those have loaded. Undefined meanwhile. */
+/**
+ * Returns the stops near `origin` from the cached stop list, or from the server until that list has
+ * loaded. It is undefined while both are loading.
+ */
 export function useNearbyStops(origin: Point | null): readonly NearbyStop[] | undefined {
   const stops = useApiQuery(getStopsQuery).data;
   const serverStops = useApiQuery((transitApi) => ({

@@ -7,13 +7,16 @@ export const favoriteStopSchema = z.object({
   id: z.string(),
   stopId: z.string(),
   stopCode: z.string(),
-  /** The stop's name until the rider changes it. */
+  /** The label defaults to the stop's name, and the rider can edit it. */
   label: z.string(),
   createdAt: instantSchema,
 });
 export type FavoriteStop = Readonly<z.infer<typeof favoriteStopSchema>>;
 
-/** A new timetable can renumber stop ids, so the code decides; the id only picks among stops that share a code. */
+/**
+ * Finds a stop by `code`, because a new timetable can renumber stop ids. `preferredId` selects
+ * among stops that share the code.
+ */
 export function findStopByCode(
   stops: readonly Stop[],
   code: string,
@@ -23,7 +26,7 @@ export function findStopByCode(
   return stopsWithCode.find(({ id }) => id === preferredId) ?? stopsWithCode[0];
 }
 
-/** Undefined if the timetable no longer has the stop. */
+/** The favorite's stop, or undefined if the timetable no longer has it. */
 export function resolveFavoriteStop(
   { stopCode, stopId }: FavoriteStop,
   stops: readonly Stop[],

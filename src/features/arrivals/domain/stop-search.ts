@@ -7,7 +7,10 @@ import {
 
 const MAX_RESULT_COUNT = 50;
 
-/** Words that join two street names; feeds and riders disagree on which one to use. */
+/**
+ * Words that join two street names. The search ignores them, because feeds and riders use different
+ * ones.
+ */
 const JOINING_WORDS = new Set(['and', 'at', 'y', 'e', 'con', 'esquina']);
 
 interface StopIndexEntry {
@@ -19,7 +22,9 @@ interface StopIndexEntry {
 
 export type StopIndex = readonly StopIndexEntry[];
 
-/** Normalizing costs far more than sorting, so every index shares the results. */
+/**
+ * Cache of normalized texts, shared by all indexes because normalizing is much slower than sorting.
+ */
 const searchTexts = new WeakMap<Stop, string>();
 
 function getSearchText(stop: Stop): string {
@@ -40,7 +45,10 @@ export function createStopIndex(stops: readonly Stop[], origin: Point): StopInde
     .sort((left, right) => left.distanceM - right.distanceM);
 }
 
-/** The stop with exactly that code first, then those where every query word starts a word of the code or name. */
+/**
+ * Returns the stops whose code equals `query`, then those in which each query word is a prefix of a
+ * word of the code or name.
+ */
 export function searchStops(index: StopIndex, query: string): Stop[] {
   const words = normalizeSearchText(query).split(' ').filter(Boolean);
   if (words.length === 0) return [];

@@ -8,7 +8,10 @@ import {
 
 import type { MeasuredPath } from './measured-path';
 
-/** A shorter path is a crossing or a connector: the map shows it, and the list does not. */
+/**
+ * Minimum length of a listed path. Shorter paths are crossings or connectors, which appear only on
+ * the map.
+ */
 const MIN_LISTED_PATH_LENGTH_M = 50;
 
 export type BikeListName = 'stations' | 'paths';
@@ -33,7 +36,7 @@ interface PathEntry extends ListEntry {
 export type BikeListItem =
   StationEntry | PathEntry | { readonly kind: 'heading'; readonly key: SectionName };
 
-/** Nearest first. */
+/** Lists the stations in order of distance from `origin`. */
 export function listStationEntries(
   stations: readonly BikeStation[],
   origin: Point,
@@ -47,7 +50,7 @@ export function listStationEntries(
   }));
 }
 
-/** Nearest first, by the nearest point of each path. */
+/** Lists the paths in order of the distance from `origin` to each path's nearest point. */
 export function listPathEntries(paths: readonly MeasuredPath[], origin: Point): PathEntry[] {
   return paths
     .filter(({ polyline }) => polyline.lengthM >= MIN_LISTED_PATH_LENGTH_M)
@@ -82,10 +85,10 @@ export function searchBikeList(
   query: string,
 ): BikeListItem[] {
   const words = normalizeSearchText(query).split(' ');
-  const isMatch = ({ searchText }: ListEntry): boolean =>
+  const matchesQuery = ({ searchText }: ListEntry): boolean =>
     words.every((word) => searchText.includes(word));
   return [
-    ...createSection('stations', stationEntries.filter(isMatch)),
-    ...createSection('paths', pathEntries.filter(isMatch)),
+    ...createSection('stations', stationEntries.filter(matchesQuery)),
+    ...createSection('paths', pathEntries.filter(matchesQuery)),
   ];
 }

@@ -8,7 +8,10 @@ import {
 } from '@ochava/contract';
 
 const MAX_LOW_COUNT = 2;
-/** Stations of a healthy feed report at least every few minutes. */
+/**
+ * Age after which a station's counts are stale. A working feed updates each station every few
+ * minutes.
+ */
 const STALE_AFTER_MS = 300_000;
 
 /** What the rider needs from a station: a bike to take, or a free dock to return one. */
@@ -39,7 +42,7 @@ export function getStationAvailability(
   return { level: count <= MAX_LOW_COUNT ? 'low' : 'good', count, isStale };
 }
 
-/** Why a rider cannot get `resource` at the station, or null if they can. */
+/** Returns the reason why `resource` is unavailable at `station`, or null if it is available. */
 export function getStationProblem(
   station: BikeStation,
   resource: StationResource,

@@ -14,7 +14,10 @@ import { StationRow } from './_station-row';
 
 interface BikeListProps {
   readonly items: readonly BikeListItem[];
-  /** A change scrolls to the top. A refresh of the same rows does not change it. */
+  /**
+   * The list scrolls to the top when this key changes. It must stay the same when the same rows are
+   * refreshed.
+   */
   readonly contentKey: string;
   readonly resource: StationResource;
   readonly now: Date;

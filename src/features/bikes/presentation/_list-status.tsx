@@ -12,7 +12,7 @@ import { LocationNotice } from '@/core/components/location-notice';
 
 import type { BikeListState } from './use-bike-list';
 
-/** What the loaded list says above its rows, or in place of them. */
+/** Renders the notices above the rows of a loaded list, or its empty state. */
 export function ListStatus({ list }: { readonly list: BikeListState }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();

@@ -13,7 +13,7 @@ const LEGEND_ENTRIES = [
   { kind: 'shared', swatch: 'dotted' },
 ] as const;
 
-/** Explains the kinds that occur in `paths`. */
+/** A legend of the path kinds that occur in `paths`. */
 export function PathLegend({ paths }: { readonly paths: readonly BikePath[] }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();

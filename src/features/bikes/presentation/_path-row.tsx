@@ -10,7 +10,7 @@ import { PATH_KIND_ICONS } from './bike-styles';
 
 interface PathRowProps {
   readonly path: MeasuredPath;
-  /** From the rider; null if their location is unknown. */
+  /** Distance from the rider, or null if the rider's location is unknown. */
   readonly distanceM: number | null;
   readonly onPress: () => void;
 }
@@ -19,8 +19,11 @@ export function PathRow({ path, distanceM, onPress }: PathRowProps): ReactNode {
   const formatters = useFormatters();
   const { t, formatDistance, formatSpokenDistance } = formatters;
   const name = getPathName(path, formatters);
-  const traits = [t(`bikes.path.kinds.${path.kind}`), describePathDirection(path, formatters)];
-  const listDistances = (formatValue: (valueM: number) => string): string[] => [
+  const attributeTexts = [
+    t(`bikes.path.kinds.${path.kind}`),
+    describePathDirection(path, formatters),
+  ];
+  const listDistanceTexts = (formatValue: (valueM: number) => string): string[] => [
     t('bikes.path.length', { distance: formatValue(path.polyline.lengthM) }),
     ...(distanceM === null ? [] : [t('bikes.distanceAway', { distance: formatValue(distanceM) })]),
   ];
@@ -30,11 +33,11 @@ export function PathRow({ path, distanceM, onPress }: PathRowProps): ReactNode {
       icon={PATH_KIND_ICONS[path.kind]}
       tone="bike"
       title={name}
-      subtitle={traits.join(' · ')}
-      label={[name, ...traits, ...listDistances(formatSpokenDistance)].join(', ')}
+      subtitle={attributeTexts.join(' · ')}
+      label={[name, ...attributeTexts, ...listDistanceTexts(formatSpokenDistance)].join(', ')}
       onPress={onPress}
     >
-      <Tag text={listDistances(formatDistance).join(' · ')} />
+      <Tag text={listDistanceTexts(formatDistance).join(' · ')} />
     </ListRow>
   );
 }

@@ -14,7 +14,10 @@ import { SPACING } from '@/core/theme/tokens';
 import { getStationAvailability, type StationResource } from '../domain/station-availability';
 import { describeCount } from './bike-messages';
 
-/** A larger station is drawn to scale, with more than one dock per segment. */
+/**
+ * Maximum number of segments in the bar. For a station with more docks, one segment represents
+ * several docks.
+ */
 const MAX_SEGMENT_COUNT = 30;
 
 const RESOURCE_STYLES = {
@@ -27,7 +30,10 @@ interface StationCountsProps {
   readonly now: Date;
 }
 
-/** A count that is stale, or that the station does not honour, is drawn in gray. */
+/**
+ * Returns false if the count is stale or the station is closed for `resource`. Such a count is
+ * drawn in gray.
+ */
 function isCountReliable({ station, now }: StationCountsProps, resource: StationResource): boolean {
   const { level, isStale } = getStationAvailability(station, resource, now);
   return level !== 'closed' && !isStale;

@@ -102,7 +102,10 @@ export function StationDetail({ now, resource, ...bannerProps }: StationDetailPr
   );
 }
 
-/** From a station with no bike, the planned ride begins with a walk to one that has a bike. */
+/**
+ * Buttons that plan a ride from, or a walk to, `station`. If it has no bike, the ride starts with a
+ * walk to a station that has one.
+ */
 export function StationActions({ station }: { readonly station: BikeStation }): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();

@@ -20,7 +20,9 @@ interface StationProblemBannerProps {
   readonly onSelectStation: (stationId: string) => void;
 }
 
-/** Says why `resource` is not available here, and leads to the nearest station that has it. */
+/**
+ * A banner that states why `resource` is unavailable and links to the nearest station that has it.
+ */
 export function StationProblemBanner({
   station,
   stations,

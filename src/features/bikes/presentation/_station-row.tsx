@@ -61,7 +61,7 @@ function ProximityTag({ distanceM }: { readonly distanceM: number }): ReactNode 
 
 interface StationRowProps {
   readonly station: BikeStation;
-  /** From the rider; null if their location is unknown. */
+  /** Distance from the rider, or null if the rider's location is unknown. */
   readonly distanceM: number | null;
   readonly resource: StationResource;
   readonly now: Date;

@@ -30,7 +30,10 @@ export function ResourceSwitch(props: ResourceSwitchProps): ReactNode {
   return <SegmentedControl label={t('bikes.resourceSwitch')} options={options} {...props} />;
 }
 
-/** A search spans both lists, so neither is selected during one. */
+/**
+ * Selects the station list or the path list. Neither is selected during a search, which covers
+ * both.
+ */
 export function ListSwitch({ list }: { readonly list: BikeListState }): ReactNode {
   const { t } = useTranslation();
   if (!list.hasBikeService) return null;

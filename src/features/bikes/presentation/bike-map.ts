@@ -28,7 +28,7 @@ import type { BikeSelection } from './use-bike-selection';
 const OVERVIEW_STATION_COUNT = 8;
 const OVERVIEW_ZOOM = 14;
 const SELECTION_ZOOM = 14.5;
-/** The camera includes a rider who is this near to the selected station. */
+/** Maximum distance from the selected station at which the camera also includes the rider. */
 const NEARBY_RIDER_DISTANCE_M = 800;
 /** A cluster hides the availability of its stations, so only a very large system clusters. */
 const MIN_CLUSTERED_STATION_COUNT = 300;

@@ -5,14 +5,14 @@ import type { Formatters } from '@/core/i18n/formatters';
 import type { MeasuredPath } from '../domain/measured-path';
 import { getStationProblem, type StationResource } from '../domain/station-availability';
 
-/** Beyond this, a distance says more than a walking time. */
+/** Maximum walking time to display. For a longer walk, the distance is displayed instead. */
 const MAX_WALKING_MINUTES = 30;
 
 export function isWalkable(distanceM: number): boolean {
   return estimateWalkingMinutes(distanceM) <= MAX_WALKING_MINUTES;
 }
 
-/** "4 min walk" or "5.2 km away" */
+/** Returns a walking time or a distance, as in "4 min walk" or "5.2 km away". */
 export function describeProximity(distanceM: number, formatters: Formatters): string {
   const { t, formatDuration, formatDistance } = formatters;
   return isWalkable(distanceM)
@@ -28,7 +28,7 @@ export function describeSpokenProximity(distanceM: number, formatters: Formatter
     : t('bikes.distanceAway', { distance: formatSpokenDistance(distanceM) });
 }
 
-/** "7 bikes" or "1 free dock" */
+/** Returns a count with its unit, as in "7 bikes" or "1 free dock". */
 export function describeCount(
   station: BikeStation,
   resource: StationResource,
@@ -37,7 +37,7 @@ export function describeCount(
   return t(`bikes.station.${resource}`, { count: station[resource] });
 }
 
-/** What the station refuses whatever its counts are, or null if it is fully open. */
+/** Returns a message if the station is not renting or not accepting returns, otherwise null. */
 export function describeClosure(station: BikeStation, { t }: Formatters): string | null {
   if (station.isRenting && station.isReturning) return null;
   const problem = getStationProblem(station, station.isRenting ? 'docks' : 'bikes');

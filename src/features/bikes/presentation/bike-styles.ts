@@ -9,7 +9,10 @@ import { LIGHT_COLORS, type ThemeColors } from '@/core/theme/colors';
 
 import type { StationAvailability } from '../domain/station-availability';
 
-/** Lighter than `colors.bike` in the light theme, and darker in the dark one. */
+/**
+ * Colour of an unprotected path. It is lighter than `colors.bike` in the light theme and darker in
+ * the dark theme.
+ */
 const UNPROTECTED_PATH_COLOR = '#9676E6';
 
 export const PATH_KIND_ICONS: Readonly<Record<BikePathKind, LucideIcon>> = {
@@ -25,7 +28,10 @@ interface StationMarkerStyle {
   readonly strokeColor?: string;
 }
 
-/** Shared by the map and the list. The label alone tells every state apart, without its colour. */
+/**
+ * Returns a station's style for both the map and the list. Each state has a distinct label, so none
+ * depends on colour alone.
+ */
 export function getStationMarkerStyle(
   { level, count, isStale }: StationAvailability,
   colors: ThemeColors,

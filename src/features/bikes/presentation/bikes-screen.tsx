@@ -27,7 +27,7 @@ import { useBikeSelection } from './use-bike-selection';
 
 const LIST_SHEET_RATIO = 0.45;
 const DETAIL_SHEET_RATIO = 0.68;
-/** In a shorter window, the legend would cover the selected station. */
+/** Minimum window height at which the legend does not cover the selected station. */
 const MIN_WINDOW_HEIGHT_FOR_LEGEND = 750;
 
 export function BikesScreen(): ReactNode {

@@ -18,7 +18,7 @@ export interface BikeListState {
   /** False once the server has answered that the city has no stations. */
   readonly hasBikeService: boolean;
   readonly listName: BikeListName;
-  /** Also ends a search, which spans both lists. */
+  /** Shows the list `listName` and clears the search text. */
   readonly showList: (listName: BikeListName) => void;
   readonly searchText: string;
   readonly setSearchText: (text: string) => void;

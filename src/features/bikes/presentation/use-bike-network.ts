@@ -14,10 +14,10 @@ const NO_STATIONS: readonly BikeStation[] = [];
 export interface BikeNetwork {
   readonly stationsQuery: UseQueryResult<BikeStation[]>;
   readonly pathsQuery: UseQueryResult<BikePath[]>;
-  /** Empty until loaded. */
+  /** The stations, or an empty array until they have loaded. */
   readonly stations: readonly BikeStation[];
   readonly paths: readonly MeasuredPath[];
-  /** The time against which counts become stale. */
+  /** The current time, used to decide whether counts are stale. */
   readonly now: Date;
 }
 

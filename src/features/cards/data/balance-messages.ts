@@ -22,7 +22,7 @@ export function getSpokenCardName(t: TFunction, { alias, lastFourDigits }: Card)
   return alias || t('cards.endingIn', { digits: spellDigits(lastFourDigits) });
 }
 
-/** What the balance means for the rider: "About 5 rides". */
+/** Returns the status line of a balance, as in "About 5 rides". */
 export function formatBalanceStatus(t: TFunction, display: BalanceDisplay): string {
   switch (display.kind) {
     case 'unknown':
@@ -38,7 +38,9 @@ export function formatBalanceStatus(t: TFunction, display: BalanceDisplay): stri
   }
 }
 
-/** "Work: 24.50 US dollars. About 10 rides. Updated 9:38." */
+/**
+ * Returns the spoken text of a card, as in "Work: 24.50 US dollars. About 10 rides. Updated 9:38."
+ */
 export function formatSpokenBalance(
   card: Card,
   { formatters, rideFare, now, isOutdated }: BalanceContext,
@@ -56,7 +58,7 @@ export function formatSpokenBalance(
   });
 }
 
-/** The reply to "my balance". */
+/** Returns the reply to the voice command "my balance". */
 export function formatSpokenBalances(cards: readonly Card[], context: BalanceContext): string {
   if (cards.length === 0) return context.formatters.t('cards.balance.spokenNoCards');
   return cards.map((card) => formatSpokenBalance(card, context)).join(' ');

@@ -16,7 +16,7 @@ interface LinkDependencies extends Pick<AppCore, 'transitApi' | 'generateId' | '
 }
 
 /**
- * Asks the server first, to catch a mistyped number and a card that is already linked by ID number.
+ * Queries the server first, to detect a mistyped number and a card that is already linked by ID number.
  * If the server does not answer, the card is linked without a balance.
  *
  * @returns Whether the card was written to storage.

@@ -12,7 +12,7 @@ interface RefreshDependencies {
   readonly cardStore: CardStore;
 }
 
-/** Yields null if the server has no such card. */
+/** Fetches a card's balance. The result is null if the server has no such card. */
 export function fetchBalance(
   transitApi: TransitApi,
   request: CardBalanceRequest,
@@ -31,7 +31,10 @@ export function saveBalance(
   return cardStore.saveState(({ cards }) => ({ cards: applyBalance(cards, cardId, balance) }));
 }
 
-/** On an error the card keeps its last balance. Yields whether the new one was written to storage. */
+/**
+ * Fetches and stores a card's balance, and yields whether the write succeeded. After an error the
+ * card keeps its last balance.
+ */
 export function refreshBalance(
   { transitApi, cardStore }: RefreshDependencies,
   card: Card,

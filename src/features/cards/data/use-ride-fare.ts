@@ -4,7 +4,7 @@ import { useApiQuery } from '@/core/api/use-api-query';
 
 import { findRideFare, type RideFare } from '../domain/balance-display';
 
-/** Null until the fares have loaded. */
+/** Returns the bus fare, or null until the fares have loaded. */
 export function useRideFare(): RideFare | null {
   return findRideFare(useCity(), useApiQuery(getFaresQuery).data ?? []);
 }

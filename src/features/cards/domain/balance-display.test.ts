@@ -2,7 +2,7 @@ import { TEST_CARDS } from '../../../../dev/seed/test-cards';
 import { buildCard } from '../../../../test/support/build-card';
 import { findCardCoveringFare, getBalanceDisplay } from './balance-display';
 
-function getDisplay(lastBalance: number, fareAmount: number) {
+function getDisplayForBalance(lastBalance: number, fareAmount: number) {
   return getBalanceDisplay(buildCard(TEST_CARDS.healthy, { lastBalance }), {
     amount: fareAmount,
     currency: 'USD',
@@ -17,18 +17,18 @@ test.each([
   [6.74, 'low'],
   [6.75, 'sufficient'],
 ])('a balance of %d at a fare of 2.25 is %s', (balance, expectedKind) => {
-  expect(getDisplay(balance, 2.25).kind).toBe(expectedKind);
+  expect(getDisplayForBalance(balance, 2.25).kind).toBe(expectedKind);
 });
 
 test('counts rides without a floating-point error', () => {
-  expect(getDisplay(3.3, 1.1)).toMatchObject({ rideCount: 3 });
+  expect(getDisplayForBalance(3.3, 1.1)).toMatchObject({ rideCount: 3 });
 });
 
-test('counts no rides where rides are free', () => {
-  expect(getDisplay(0, 0)).toMatchObject({ kind: 'sufficient', rideCount: null });
+test('rideCount is null when the fare is 0', () => {
+  expect(getDisplayForBalance(0, 0)).toMatchObject({ kind: 'sufficient', rideCount: null });
 });
 
-test('a blocked card covers no fare', () => {
+test('findCardCoveringFare skips a blocked card', () => {
   const healthyCard = buildCard(TEST_CARDS.healthy);
 
   expect(findCardCoveringFare([buildCard(TEST_CARDS.blocked), healthyCard], 2.25)).toBe(

@@ -2,7 +2,10 @@ import { type City, type Fare, toMinorUnits } from '@ochava/contract';
 
 import type { Card } from './card';
 
-/** A balance that pays for at most this many rides is low: one round trip. */
+/**
+ * Maximum number of affordable rides at which a balance counts as low. Two rides are one round
+ * trip.
+ */
 const LOW_BALANCE_RIDE_COUNT = 2;
 
 export interface RideFare {

@@ -10,7 +10,7 @@ const USABLE_CARD_GRADIENTS: readonly CardGradientName[] = [
   'teal',
 ];
 
-/** Gray is reserved for a card that cannot be used. */
+/** Returns a card's gradient. Gray is reserved for blocked and unknown cards. */
 export function getCardGradient({
   status,
   colorIndex,

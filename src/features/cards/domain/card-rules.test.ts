@@ -10,27 +10,27 @@ const BALANCE = {
   status: 'active',
 } as const;
 
-test('links a tenth card', () => {
+test('appendCard accepts a tenth card', () => {
   expect(appendCard(buildUnrelatedCards(9), buildCard())._unsafeUnwrap()).toHaveLength(10);
 });
 
-test('refuses an eleventh card', () => {
+test('appendCard returns limit-reached for an eleventh card', () => {
   expect(appendCard(buildUnrelatedCards(10), buildCard())._unsafeUnwrapErr()).toBe('limit-reached');
 });
 
-test('does not take two cards without numbers for duplicates', () => {
+test('appendCard accepts two cards with null numbers and different tokens', () => {
   const first = buildCard(TEST_CARDS.healthy, { number: null, cardToken: 'first' });
 
   expect(appendCard([first], { ...first, cardToken: 'second' }).isOk()).toBe(true);
 });
 
-test('gives a new card the colour that an unlinked card freed', () => {
+test('appendCard assigns the lowest unused colorIndex', () => {
   const cards = buildUnrelatedCards(3).filter((card) => card.colorIndex !== 1);
 
   expect(appendCard(cards, buildCard())._unsafeUnwrap().at(-1)?.colorIndex).toBe(1);
 });
 
-test('merges a number typed offline into the same card linked by ID', () => {
+test('applyBalance merges a number typed offline into the same card linked by ID', () => {
   const linkedById = buildCard(TEST_CARDS.healthy, {
     id: 'older',
     number: null,
@@ -50,6 +50,6 @@ test('merges a number typed offline into the same card linked by ID', () => {
   ]);
 });
 
-test('does not restore a card that was unlinked during its refresh', () => {
+test('applyBalance does not restore a card that was unlinked during its refresh', () => {
   expect(applyBalance([], 'unlinked', BALANCE)).toEqual([]);
 });

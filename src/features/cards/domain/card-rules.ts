@@ -42,7 +42,10 @@ export function appendCard(
   ]);
 }
 
-/** Prefers the number, which stays valid if the server's database is rebuilt. */
+/**
+ * Builds a balance request. It uses the card number if known, because a token becomes invalid if
+ * the server's database is rebuilt.
+ */
 export function getBalanceRequest({ number, cardToken }: CardIdentity): CardBalanceRequest | null {
   if (number !== null) return { number };
   return cardToken === null ? null : { cardToken };

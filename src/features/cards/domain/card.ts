@@ -12,14 +12,16 @@ export const cardSchema = z
     /** Null until the server has recognized the card. */
     cardToken: z.string().nullable(),
     lastFourDigits: z.string(),
-    /** Empty if the rider gave none. */
+    /** The rider's name for the card, or an empty string. */
     alias: z.string().max(MAX_ALIAS_LENGTH),
     ownerIdNumber: z.string().nullable(),
     /** `unknown`: the server has no such card. `unchecked`: it has not answered yet. */
     status: z.enum([...cardStatusSchema.options, 'unknown', 'unchecked']),
     lastBalance: z.number().nullable(),
     balanceAt: instantSchema.nullable(),
-    /** Stored, so that a card keeps its colour when another one is unlinked. */
+    /**
+     * The colour index is stored, so that a card keeps its colour when another card is unlinked.
+     */
     colorIndex: z.int().nonnegative(),
     createdAt: instantSchema,
   })

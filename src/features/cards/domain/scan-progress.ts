@@ -1,6 +1,6 @@
 import type { CardReading } from '@/core/device/card-scanner';
 
-/** A scan is a series of captures. It fails if they confirm no number. */
+/** Number of photos in one scan. The scan fails if they confirm no number. */
 export const CAPTURES_PER_SCAN = 4;
 export const MAX_FAILED_SCAN_COUNT = 3;
 
@@ -18,8 +18,11 @@ function findConfirmedNumber(readings: readonly CardReading[]): string | undefin
     .find((number, index, numbers) => numbers.indexOf(number) < index);
 }
 
-/** Advice changes once per scan, so that there is time to speak it. */
-function getHint(readings: readonly CardReading[], scanStartIndex: number): ScanHint {
+/**
+ * Returns the hint to show. A failure hint changes only once per scan, so that speech output can
+ * finish it.
+ */
+function getScanHint(readings: readonly CardReading[], scanStartIndex: number): ScanHint {
   const statuses = readings.map((reading) => reading.status);
   const previousStatus = statuses[scanStartIndex - 1] ?? 'aim';
   return previousStatus === 'recognized' || statuses.includes('recognized', scanStartIndex)
@@ -32,6 +35,6 @@ export function getScanProgress(readings: readonly CardReading[]): ScanProgress 
   if (number !== undefined) return { status: 'confirmed', number };
   const failedScanCount = Math.floor(readings.length / CAPTURES_PER_SCAN);
   if (failedScanCount >= MAX_FAILED_SCAN_COUNT) return { status: 'failed' };
-  const hint = getHint(readings, failedScanCount * CAPTURES_PER_SCAN);
+  const hint = getScanHint(readings, failedScanCount * CAPTURES_PER_SCAN);
   return { status: 'scanning', failedScanCount, hint };
 }

@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     marginRight: SPACING.xl,
   },
   name: { fontSize: 21, lineHeight: 26 },
-  // Starts below the card's cut corner.
+  // The margin places the name below the card's cut corner.
   fullWidthName: { marginTop: SPACING.xs },
 });

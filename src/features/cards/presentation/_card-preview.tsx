@@ -9,7 +9,10 @@ import { SPACING } from '@/core/theme/tokens';
 import { groupCardDigits } from '../domain/number-format';
 import { CardText, CardTitle } from './_card-face';
 
-/** A shorter window needs its height for the fields above the keyboard. */
+/**
+ * Minimum window height for the preview. In a shorter window it would push the fields under the
+ * keyboard.
+ */
 const MIN_WINDOW_HEIGHT = 760;
 
 interface CardPreviewProps {

@@ -32,7 +32,7 @@ export function FoundCards({ references, idNumber, onBack }: FoundCardsProps): R
   const isLargeText = useIsLargeText();
   const cardStore = useCardStore();
   const returnToCards = useReturnToCards();
-  // A snapshot, so that the rows do not change while the screen slides away.
+  // The cards are read once, so that the rows do not change during the exit animation.
   const [{ cards }] = useState(cardStore.getState);
   const freeSlotCount = countFreeSlots(cards);
   const unlinkedReferences = references.filter(

@@ -12,7 +12,7 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { getRechargePointsQuery } from '@/features/recharge/data/recharge-queries';
 import { findNearestOpenPoint } from '@/features/recharge/domain/nearby-points';
 
-/** Leads to the nearest open recharge point, or to all of them if there is no such point. */
+/** A link to the nearest open recharge point, or to the list of points if none is open. */
 export function RechargeLink({ now }: { readonly now: Date }): ReactNode {
   const { t, formatDistance, formatSpokenDistance } = useFormatters();
   const router = useRouter();

@@ -86,7 +86,8 @@ export function EditCardScreen(): ReactNode {
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const cardStore = useCardStore();
-  // A snapshot, so that an unlinked card stays drawn while its screen slides away.
+  // The card is read once, so that it stays rendered during the exit animation after it is
+  // unlinked.
   const [card] = useState(() =>
     cardStore.getState().cards.find((linkedCard) => linkedCard.id === id),
   );

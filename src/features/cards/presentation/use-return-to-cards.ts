@@ -5,7 +5,7 @@ import { useAppCore } from '@/core/app-core';
 import { useDiscardConfirmation } from '@/core/navigation/use-discard-confirmation';
 
 interface FormOutcome {
-  /** False if the write failed, which the store has already told the rider. */
+  /** False if the storage write failed. The store has then already shown an error to the rider. */
   readonly isSaved: boolean;
   readonly message: string;
 }

@@ -18,7 +18,10 @@ import { type FavoriteStop, resolveFavoriteStop } from '@/features/arrivals/doma
 
 import { NextArrivals } from './_next-arrivals';
 
-/** The first favorite that is still in service, under its label. */
+/**
+ * Returns the first favorite whose stop is still in the timetable, together with the favorite's
+ * label.
+ */
 function findFirstFavoriteStop(
   favorites: readonly FavoriteStop[],
   stops: readonly Stop[],

@@ -4,7 +4,7 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 import { unwrapResult } from '@/core/api/query-client';
 import type { TransitApi } from '@/core/api/transit-api';
 
-/** The first page, newest item first. */
+/** Returns the query for the first page of news, which is sorted newest first. */
 export function getLatestNewsQuery(transitApi: TransitApi): UseQueryOptions<NewsPage> {
   return { queryKey: ['live', 'news'], queryFn: () => unwrapResult(transitApi.getNews(null)) };
 }

@@ -17,7 +17,7 @@ interface NewsList {
   readonly hasOlderItems: boolean;
   /** The first page, which is stored on the device. */
   readonly latestQuery: UseQueryResult<NewsPage>;
-  /** The pages after it. Each loads on `fetchNextPage` and stays in memory only. */
+  /** The query for the later pages. Each loads on `fetchNextPage` and is not persisted. */
   readonly olderQuery: UseInfiniteQueryResult;
 }
 

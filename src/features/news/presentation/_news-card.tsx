@@ -18,7 +18,7 @@ const EXCERPT_MAX_LENGTH = 300;
 
 interface NewsCardProps {
   readonly item: NewsItem;
-  /** Larger and tinted, for the newest item. */
+  /** True for the newest item, whose card is larger and tinted. */
   readonly isFeatured?: boolean;
 }
 

@@ -24,7 +24,7 @@ import { useNewsList } from '../data/use-news-list';
 import { NewsCard } from './_news-card';
 
 const OTHER_ITEM_COUNT = 2;
-/** The server's answers to a malformed id and to an unknown one. */
+/** HTTP statuses for a malformed id (400) and an unknown id (404). */
 const MISSING_ITEM_STATUSES = [400, 404];
 
 function Article({ item }: { readonly item: NewsItem }): ReactNode {

@@ -6,14 +6,14 @@ import type { Formatters } from '@/core/i18n/formatters';
 import type { Tone } from '@/core/theme/colors';
 
 const CLOSING_SOON_MS = millisecondsInHour / 2;
-/** Within this time a clock time is clear without its day: "Closes at 2:00". */
+/** Maximum time until a change for which the text omits the day, as in "Closes at 2:00". */
 const CLOCK_TIME_LIMIT_MS = 12 * millisecondsInHour;
 
 export interface OpeningSummary {
   readonly tone: Tone;
-  /** "Open" */
+  /** The current status, such as "Open". */
   readonly status: string;
-  /** "Closes at 20:00" */
+  /** The next change of status, such as "Closes at 20:00". */
   readonly nextChange?: string;
 }
 
@@ -23,7 +23,7 @@ interface SummaryContext {
   readonly timeZone: string;
 }
 
-function formatChange(
+function formatStatusChange(
   change: 'opens' | 'closes',
   changeTime: Date,
   { formatters: { t, formatClockTime, formatTimestamp }, now, timeZone }: SummaryContext,
@@ -52,7 +52,7 @@ export function getOpeningSummary(
   }
 
   const remainingMs = changeTime.getTime() - now.getTime();
-  const nextChange = formatChange(isOpen ? 'closes' : 'opens', changeTime, context);
+  const nextChange = formatStatusChange(isOpen ? 'closes' : 'opens', changeTime, context);
 
   if (!isOpen) return { tone: 'danger', status: t('hours.closed'), nextChange };
   return remainingMs <= CLOSING_SOON_MS

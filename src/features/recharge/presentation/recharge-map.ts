@@ -45,14 +45,16 @@ export function useRechargeScene({ points, selectedPoint, minuteOfWeek }: SceneI
 }
 
 interface FocusInput {
-  /** Nearest first. */
+  /** The points of the list, in order of distance. */
   readonly listedPoints: readonly RechargePoint[];
   readonly selectedPoint: RechargePoint | undefined;
   readonly origin: Point;
   readonly hasLocation: boolean;
 }
 
-/** The selected point, otherwise `origin` with the points nearest to it. */
+/**
+ * Returns a focus on the selected point, or on `origin` and its nearest points if none is selected.
+ */
 export function getRechargeFocus({
   listedPoints,
   selectedPoint,

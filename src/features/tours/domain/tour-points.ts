@@ -1,16 +1,19 @@
 import type { Coordinate, Tour } from '@ochava/contract';
 
-/** More points than this without names trace a path, and are not places to visit. */
+/**
+ * Maximum number of unnamed points that count as places to visit. A longer list is treated as a
+ * traced path.
+ */
 const MAX_UNNAMED_POINT_COUNT = 25;
 
 export interface TourPoint {
-  /** Starts at 1. */
+  /** The displayed number, starting at 1. */
   readonly number: number;
   readonly coordinate: Coordinate;
   readonly name: string | undefined;
 }
 
-/** The points to number: all of them, or only the two ends of a traced path. */
+/** Returns the points that get a number: all points, or only the two ends of a traced path. */
 export function getNumberedPoints({ points, pointNames }: Tour): TourPoint[] {
   const isTracedPath = pointNames.length === 0 && points.length > MAX_UNNAMED_POINT_COUNT;
   const coordinates = isTracedPath ? [...points.slice(0, 1), ...points.slice(-1)] : points;

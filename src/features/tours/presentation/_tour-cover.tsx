@@ -28,7 +28,7 @@ import type { TourGradient } from './tour-colors';
 const WIDTH = 360;
 const HEIGHT = 180;
 const MARGIN = 26;
-/** More numbers than this would hide the route. */
+/** Maximum number of numbered points on a cover. More would hide the route. */
 const MAX_NUMBER_COUNT = 12;
 
 /** SVG path of a square grid that covers the drawing at any rotation. */

@@ -4,7 +4,7 @@ const GRADIENT_NAMES = ['violet', 'teal', 'amber', 'green', 'blue'] as const;
 
 export type TourGradient = readonly [startColor: string, endColor: string];
 
-/** By index in the list, so that neighbouring covers differ. */
+/** Returns the gradient for `tourIndex`. Adjacent tours get different gradients. */
 export function getTourGradient(tourIndex: number): TourGradient {
   return CARD_GRADIENTS[GRADIENT_NAMES[tourIndex % GRADIENT_NAMES.length] ?? 'violet'];
 }

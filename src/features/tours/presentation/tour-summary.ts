@@ -5,7 +5,7 @@ import type { Formatters } from '@/core/i18n/formatters';
 import { getNumberedPoints } from '../domain/tour-points';
 
 interface TourSummary {
-  /** "6 places · about 2.3 km" */
+  /** The visible summary, such as "6 places · about 2.3 km". */
   readonly text: string;
   readonly spokenText: string;
 }

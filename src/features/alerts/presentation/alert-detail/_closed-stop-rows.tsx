@@ -16,7 +16,10 @@ import { getPlanHref, getStopHref } from '@/core/navigation/hrefs';
 
 import type { LineReplacement } from '../../domain/alert-details';
 
-/** The arrivals of a regular stop; a walk to a temporary one, which has no page of its own. */
+/**
+ * Returns the arrivals route for a regular stop, or a walking plan for a temporary stop, which has
+ * no arrivals screen.
+ */
 export function getReplacementHref(stop: ReplacementStop): Href {
   return stop.code === null
     ? getPlanHref({ destination: stop, mode: 'walk' })
@@ -25,7 +28,7 @@ export function getReplacementHref(stop: ReplacementStop): Href {
 
 interface ReplacementRowProps {
   readonly stop: ReplacementStop;
-  /** Empty if every affected line uses this stop. */
+  /** The lines that use this replacement stop, or an empty array if every affected line does. */
   readonly lines: readonly Line[];
 }
 
@@ -63,7 +66,7 @@ interface ClosedStopRowsProps {
   readonly lines: readonly Line[];
 }
 
-/** A closed stop, followed by where to board instead. */
+/** Renders a row for a closed stop, followed by a row for each replacement stop. */
 export function ClosedStopRows({ stop, replacements, lines }: ClosedStopRowsProps): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();

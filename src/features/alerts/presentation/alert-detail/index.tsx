@@ -23,7 +23,8 @@ export function AlertDetailScreen(): ReactNode {
   const { refetch } = query;
   const alert = query.data?.find((candidate) => candidate.id === id);
 
-  // An alert that the cached list lacks may be newer than the list, so only a fresh list decides.
+  // An alert that is absent from the cached list may be newer than the cache, so it counts as ended
+  // only after a refetch.
   const isUndecided = query.data !== undefined && !alert && query.dataUpdatedAt < openedAtMs;
   useEffect(() => {
     if (isUndecided) void refetch();

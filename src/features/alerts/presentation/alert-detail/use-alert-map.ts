@@ -28,7 +28,10 @@ function listAffectedCoordinates(
   ]);
 }
 
-/** The affected lines as they run during the alert, with the camera on what changes. */
+/**
+ * Returns the scene of the affected lines with the alert applied, and a focus on the affected
+ * segments.
+ */
 export function useAlertMap(
   alert: Alert,
   affectedDirections: readonly AffectedDirection[],

@@ -56,11 +56,11 @@ export function AlertSections({ alerts }: { readonly alerts: readonly Alert[] })
 
   const selectedLine = lines.find(({ id }) => id === lineId);
   const affectedLineIds = new Set(alerts.flatMap(({ lineIds }) => lineIds));
-  const getPriority = ({ id }: Line): number =>
+  const getFilterPriority = ({ id }: Line): number =>
     id === initialLineId ? 2 : Number(favoriteLineIds.has(id));
   const filterLines = lines
     .filter(({ id }) => affectedLineIds.has(id) || id === lineId)
-    .sort((left, right) => getPriority(right) - getPriority(left));
+    .sort((left, right) => getFilterPriority(right) - getFilterPriority(left));
   const shownAlerts = alerts.filter(
     ({ lineIds }) => !selectedLine || lineIds.includes(selectedLine.id),
   );

@@ -22,7 +22,10 @@ import { useVehicleAlarmToggle } from '@/features/alarms/data/use-alarm-toggles'
 
 interface VehicleAlarmSwitchProps extends RunningArrival {
   readonly stop: Stop;
-  /** Names the vehicle's time, to tell it from the line's other vehicles. */
+  /**
+   * Shows the arrival time as a title, which distinguishes the vehicle from the line's other
+   * vehicles.
+   */
   readonly hasTitle?: boolean;
 }
 

@@ -28,7 +28,7 @@ import { useStopScene } from './use-stop-scene';
 
 const MAX_WALKING_DISTANCE_M = 2000;
 
-/** The camera includes the next vehicle without being asked only while it is this close. */
+/** Maximum distance from the stop at which the camera includes the next vehicle automatically. */
 const APPROACH_DISTANCE_M = 900;
 
 function formatProximity(

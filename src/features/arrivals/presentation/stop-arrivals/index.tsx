@@ -22,7 +22,7 @@ export function StopArrivalsScreen(): ReactNode {
   const stop = useMemo(() => {
     if (!stops) return undefined;
     const stopWithId = stops.find((candidate) => candidate.id === id);
-    // A link that knows only the id repeats it as the code.
+    // A link built from a stop id alone passes that id as `code` too.
     return code === id && stopWithId ? stopWithId : findStopByCode(stops, code, id);
   }, [stops, code, id]);
   if (stop) return <StopArrivals key={stop.id} stop={stop} />;

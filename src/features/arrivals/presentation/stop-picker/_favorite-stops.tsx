@@ -19,7 +19,7 @@ import { FavoriteDialog } from './_favorite-dialog';
 
 interface FavoriteRowProps {
   readonly favorite: FavoriteStop;
-  /** Undefined if the timetable no longer has the stop. */
+  /** The favorite's stop, or undefined if the timetable no longer has it. */
   readonly stop: Stop | undefined;
   readonly onEdit: () => void;
 }

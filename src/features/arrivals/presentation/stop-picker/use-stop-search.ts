@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { createStopIndex, searchStops } from '../../domain/stop-search';
 
-/** About 1 km: the index is rebuilt only after the rider has moved that far. */
+/** Rounds to 0.01 degrees (about 1 km), so that small location changes do not rebuild the index. */
 function roundDegrees(degrees: number): number {
   return Math.round(degrees * 100) / 100;
 }

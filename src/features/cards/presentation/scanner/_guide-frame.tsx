@@ -6,7 +6,7 @@ import type { Size } from '@/core/device/card-scanner';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SPACING } from '@/core/theme/tokens';
 
-/** Width to height of an ID-1 card. */
+/** Ratio of width to height of an ISO/IEC 7810 ID-1 card. */
 const CARD_ASPECT_RATIO = 1.586;
 
 function buildFramePath(previewSize: Size): string {

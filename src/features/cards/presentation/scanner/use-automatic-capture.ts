@@ -5,7 +5,7 @@ import type { CaptureOptions, CardReading } from '@/core/device/card-scanner';
 
 import { getScanProgress, type ScanProgress } from '../../domain/scan-progress';
 
-/** Lets the camera refocus, and the rider act on a hint. */
+/** Delay between captures, which lets the camera refocus and the rider follow a hint. */
 const CAPTURE_DELAY_MS = 800;
 
 interface AutomaticCaptureOptions extends Partial<CaptureOptions> {

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useAppCore } from '@/core/app-core';
 import type { PermissionStatus } from '@/core/device/permission-status';
 
-/** Asks once, and notices a grant that the rider makes in the system settings afterwards. */
+/** Requests the camera permission once, and detects a later grant in the system settings. */
 export function useCameraPermission(): PermissionStatus {
   const { cardScanner } = useAppCore();
   const [permission, setPermission] = useState<PermissionStatus>('undetermined');
