@@ -1,4 +1,11 @@
 import { z } from 'zod';
 
-/** The body of every 4xx and 5xx response. `code` is snake_case and stable; `message` is for developers. */
-export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });
+/** The body of every 4xx and 5xx response. */
+export const errorResponseSchema = z.object({
+  code: z.string().describe('Stable snake_case identifier of the error'),
+  message: z.string().describe('Description of the error for developers'),
+  field: z
+    .string()
+    .optional()
+    .describe('Dot-separated path of the first invalid input field, such as `stopIds.1`'),
+});

@@ -41,14 +41,15 @@ const stepSchema = z.object({
 });
 export type Step = z.infer<typeof stepSchema>;
 
-const legEndpointSchema = pointSchema.extend({
+const streetEndpointSchema = pointSchema.extend({
   name: z
     .string()
     .nullable()
     .describe("Stop or station name; null at the request's origin and destination"),
-  stopSequence: z.int().nullable().describe('Set on bus legs'),
+  stopSequence: z.null(),
 });
-export type LegEndpoint = z.infer<typeof legEndpointSchema>;
+const stationEndpointSchema = streetEndpointSchema.extend({ name: z.string() });
+const stopEndpointSchema = pointSchema.extend({ name: z.string(), stopSequence: z.int() });
 
 const intermediateStopSchema = pointSchema.extend({
   stopId: idSchema,
@@ -57,33 +58,70 @@ const intermediateStopSchema = pointSchema.extend({
 });
 export type IntermediateStop = z.infer<typeof intermediateStopSchema>;
 
-export const legSchema = z.object({
-  mode: z.enum(['walk', 'bus', 'bike']),
-  from: legEndpointSchema,
-  to: legEndpointSchema,
+/** Every leg has every field. A field that does not apply to the mode is null, 0, false or empty. */
+const baseLegSchema = z.object({
   start: instantSchema,
   end: instantSchema,
   geometry: z.array(coordinateSchema).min(1),
   distanceM: z.number(),
   steps: z.array(stepSchema).describe('Turn-by-turn steps of a walk or bike leg'),
-  fromStopId: idSchema.nullable(),
-  toStopId: idSchema.nullable(),
-  lineId: idSchema.nullable(),
-  line: lineSummarySchema.nullable(),
-  directionId: directionIdSchema.nullable(),
-  tripId: idSchema.nullable(),
-  serviceDate: serviceDateSchema.nullable(),
-  headsign: z.string().nullable(),
+  fromStopId: z.null(),
+  toStopId: z.null(),
+  lineId: z.null(),
+  line: z.null(),
+  directionId: z.null(),
+  tripId: z.null(),
+  serviceDate: z.null(),
+  headsign: z.null(),
   realtime: z.boolean(),
   stopCount: z
     .int()
     .describe('Stops after boarding, the alighting stop included; 0 unless `mode` is `bus`'),
   intermediateStops: z.array(intermediateStopSchema),
   alertIds: z.array(idSchema),
+  fromStationId: z.null(),
+  toStationId: z.null(),
+  bikePathRatio: z.null(),
+});
+
+export const walkLegSchema = baseLegSchema.extend({
+  mode: z.literal('walk'),
+  from: streetEndpointSchema,
+  to: streetEndpointSchema,
+  fromStopId: idSchema.nullable(),
+  toStopId: idSchema.nullable(),
   fromStationId: idSchema.nullable(),
   toStationId: idSchema.nullable(),
-  bikePathRatio: z.number().min(0).max(1).nullable(),
 });
+export type WalkLeg = z.infer<typeof walkLegSchema>;
+
+export const bikeLegSchema = baseLegSchema.extend({
+  mode: z.literal('bike'),
+  from: stationEndpointSchema,
+  to: stationEndpointSchema,
+  fromStationId: idSchema,
+  toStationId: idSchema,
+  bikePathRatio: z.number().min(0).max(1),
+});
+export type BikeLeg = z.infer<typeof bikeLegSchema>;
+
+/** A ride on a scheduled vehicle of any type; `line.vehicleType` distinguishes a tram from a bus. */
+export const busLegSchema = baseLegSchema.extend({
+  mode: z.literal('bus'),
+  from: stopEndpointSchema,
+  to: stopEndpointSchema,
+  fromStopId: idSchema,
+  toStopId: idSchema,
+  lineId: idSchema,
+  line: lineSummarySchema,
+  directionId: directionIdSchema,
+  tripId: idSchema,
+  serviceDate: serviceDateSchema,
+  headsign: z.string(),
+});
+export type BusLeg = z.infer<typeof busLegSchema>;
+
+const legSchema = z.discriminatedUnion('mode', [walkLegSchema, bikeLegSchema, busLegSchema]);
 export type Leg = z.infer<typeof legSchema>;
 
 export const itinerarySchema = z.object({

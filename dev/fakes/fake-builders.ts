@@ -2,15 +2,16 @@ import {
   type Alert,
   type Arrival,
   type BikeStation,
+  type BusLeg,
   calculateBearingDegrees,
   createPolyline,
   type Itinerary,
-  type Leg,
   type Line,
   lineSummarySchema,
   type Point,
   type Stop,
   toCoordinate,
+  type WalkLeg,
 } from '@ochava/contract';
 
 import { DEMO_BUS_FARE } from '../seed/test-cards.ts';
@@ -57,7 +58,7 @@ export function buildWalkLeg(
   from: Waypoint,
   to: Waypoint,
   [startMinute, endMinute]: MinuteRange,
-): Leg {
+): WalkLeg {
   const geometry = [from, to].map(toCoordinate);
   const distanceM = Math.round(createPolyline(geometry).lengthM);
   return {
@@ -97,7 +98,7 @@ export function buildWalkLeg(
 }
 
 /** A ride from stop 4512 to Independence Park on the trip of `buildArrival(line, startMinute)`. */
-function buildBusLeg(line: Line, minutes: MinuteRange): Leg {
+function buildBusLeg(line: Line, minutes: MinuteRange): BusLeg {
   const { market, harbor, park } = FAKE_STOPS;
   const walkLeg = buildWalkLeg(market, park, minutes);
   const arrival = buildArrival(line, minutes[0]);
@@ -105,9 +106,13 @@ function buildBusLeg(line: Line, minutes: MinuteRange): Leg {
   return {
     ...walkLeg,
     mode: 'bus',
-    from: { ...walkLeg.from, stopSequence: arrival.stopSequence },
-    to: { ...walkLeg.to, stopSequence: arrival.stopSequence + 2 },
+    from: { ...walkLeg.from, name: market.name, stopSequence: arrival.stopSequence },
+    to: { ...walkLeg.to, name: park.name, stopSequence: arrival.stopSequence + 2 },
     steps: [],
+    fromStopId: market.id,
+    toStopId: park.id,
+    fromStationId: null,
+    toStationId: null,
     lineId: line.id,
     line: arrival.line,
     directionId: arrival.directionId,

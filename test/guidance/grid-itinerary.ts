@@ -185,6 +185,7 @@ export const BIKE_ITINERARY = buildItinerary([
     toName: 'Stadium',
     fromStationId: 'library',
     toStationId: 'stadium',
+    bikePathRatio: 0.5,
     steps: [
       buildStep('depart', 'Main Street', [
         [0, 0],

@@ -1,11 +1,13 @@
 import {
+  type BikeLeg,
   buildDetouredGeometry,
+  type BusLeg,
   type Coordinate,
   createPolyline,
   type IntermediateStop,
   type Leg,
-  type LegEndpoint,
   slicePolyline,
+  type WalkLeg,
 } from '@ochava/contract';
 
 import type { StreetRouter } from '../streets/street-router.ts';
@@ -15,39 +17,74 @@ import { findWalkRoute } from '../transit/walks.ts';
 import { findBikeRoute } from './bike-share.ts';
 import type { BusStage, StreetStage, Waypoint } from './candidate.ts';
 
-type UntimedLeg = Omit<Leg, 'start' | 'end'>;
+type Untimed<ModeLeg extends Leg> = Omit<ModeLeg, 'start' | 'end'>;
 
-function toLegEndpoint({ lat, lon, name }: Waypoint): LegEndpoint {
+/** The values of the fields that apply only to bus legs. */
+const EMPTY_BUS_FIELDS = {
+  lineId: null,
+  line: null,
+  directionId: null,
+  tripId: null,
+  serviceDate: null,
+  headsign: null,
+  realtime: false,
+  stopCount: 0,
+} as const;
+
+function toStreetEndpoint({ lat, lon, name }: Waypoint): WalkLeg['from'] {
   return { lat, lon, name: name ?? null, stopSequence: null };
 }
 
-export function buildStreetLeg(router: StreetRouter, stage: StreetStage): UntimedLeg {
+function getStation({ stationId, name, lat, lon }: Waypoint): { id: string; name: string } {
+  if (stationId === undefined || name === undefined) {
+    throw new Error(`The waypoint at ${lat},${lon} of a bike stage is not a bike station`);
+  }
+  return { id: stationId, name };
+}
+
+export function buildStreetLeg(
+  router: StreetRouter,
+  stage: StreetStage,
+): Untimed<WalkLeg> | Untimed<BikeLeg> {
   const { mode, from, to } = stage;
   const findRoute = mode === 'walk' ? findWalkRoute : findBikeRoute;
   const route = stage.route ?? findRoute(router, from, to);
   if (!route) throw new Error(`A ${mode} stage of ${stage.durationS} s has no street route`);
-  return {
-    mode,
-    from: toLegEndpoint(from),
-    to: toLegEndpoint(to),
+
+  const streetFields = {
+    ...EMPTY_BUS_FIELDS,
     geometry: route.geometry,
     distanceM: route.distanceM,
     steps: route.steps,
-    fromStopId: from.stopId ?? null,
-    toStopId: to.stopId ?? null,
-    lineId: null,
-    line: null,
-    directionId: null,
-    tripId: null,
-    serviceDate: null,
-    headsign: null,
-    realtime: false,
-    stopCount: 0,
     intermediateStops: [],
     alertIds: [],
-    fromStationId: from.stationId ?? null,
-    toStationId: to.stationId ?? null,
-    bikePathRatio: mode === 'bike' ? route.bikePathRatio : null,
+  };
+  if (mode === 'walk') {
+    return {
+      ...streetFields,
+      mode,
+      from: toStreetEndpoint(from),
+      to: toStreetEndpoint(to),
+      fromStopId: from.stopId ?? null,
+      toStopId: to.stopId ?? null,
+      fromStationId: from.stationId ?? null,
+      toStationId: to.stationId ?? null,
+      bikePathRatio: null,
+    };
+  }
+
+  const pickupStation = getStation(from);
+  const returnStation = getStation(to);
+  return {
+    ...streetFields,
+    mode,
+    from: { ...toStreetEndpoint(from), name: pickupStation.name },
+    to: { ...toStreetEndpoint(to), name: returnStation.name },
+    fromStopId: null,
+    toStopId: null,
+    fromStationId: pickupStation.id,
+    toStationId: returnStation.id,
+    bikePathRatio: route.bikePathRatio,
   };
 }
 
@@ -72,7 +109,7 @@ function buildRideGeometry(timetable: Timetable, stage: BusStage): Coordinate[] 
   });
 }
 
-/** The stops at which the vehicle halts between boarding and alighting. */
+/** Lists the stops that the vehicle serves between boarding and alighting. */
 function listIntermediateStops(stage: BusStage): IntermediateStop[] {
   const { route, trip, boardingPosition, alightingPosition } = stage.ride;
   const stops: IntermediateStop[] = [];
@@ -85,14 +122,14 @@ function listIntermediateStops(stage: BusStage): IntermediateStop[] {
   return stops;
 }
 
-export function buildBusLeg(timetable: Timetable, stage: BusStage): UntimedLeg {
+export function buildBusLeg(timetable: Timetable, stage: BusStage): Untimed<BusLeg> {
   const { route, trip, boardingPosition, alightingPosition } = stage.ride;
   const { patternIndex } = route;
   const { tripIndex, serviceDay, update } = trip.instance;
-  const buildEndpoint = (position: number): LegEndpoint => ({
-    ...toLegEndpoint(getStageStop(stage, position)),
-    stopSequence: timetable.getStopSequence(patternIndex, position),
-  });
+  const buildEndpoint = (position: number): BusLeg['from'] => {
+    const { lat, lon, name } = getStageStop(stage, position);
+    return { lat, lon, name, stopSequence: timetable.getStopSequence(patternIndex, position) };
+  };
   const line = timetable.getPatternLine(patternIndex).summary;
   const geometry = buildRideGeometry(timetable, stage);
   const intermediateStops = listIntermediateStops(stage);

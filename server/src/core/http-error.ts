@@ -17,12 +17,23 @@ export class HttpError extends Error {
   }
 }
 
-/** A 400 in the format of a schema violation, for a rule that a schema cannot check. */
-export function createFieldError(fieldPath: string, problem: string): HttpError {
-  return new HttpError(400, 'invalid_request', `${fieldPath}: ${problem}`);
+/** A 400 error whose response body also names the invalid input field. */
+export class InvalidFieldError extends HttpError {
+  /** The dot-separated path of the field, such as `stopIds.1`. */
+  readonly field: string;
+
+  constructor(field: string, message: string) {
+    super(400, 'invalid_request', message);
+    this.field = field;
+  }
 }
 
-/** A 413. `limit` includes its unit, as in `1024 bytes`. */
+/** Creates an error in the format of a schema violation, for a rule that a schema cannot check. */
+export function createFieldError(fieldPath: string, problem: string): HttpError {
+  return new InvalidFieldError(fieldPath, `${fieldPath}: ${problem}`);
+}
+
+/** Creates a 413 error. `limit` includes its unit, as in `1024 bytes`. */
 export function createSizeError(limit: string): HttpError {
   return new HttpError(413, 'payload_too_large', `body: exceeds the limit of ${limit}`);
 }

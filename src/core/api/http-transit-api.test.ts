@@ -71,6 +71,11 @@ test.each([
     respondWith(404, '{"code":"not_found","message":"x"}'),
     { kind: 'refused', status: 404, code: 'not_found' },
   ],
+  [
+    'an error body with a field',
+    respondWith(400, '{"code":"invalid_request","message":"x","field":"phone"}'),
+    { kind: 'refused', field: 'phone' },
+  ],
   ["a proxy's HTML error page", respondWith(502, '<html>'), { kind: 'refused', status: 502 }],
   ['a rate limit', respondWith(429, '{}'), { messageKey: 'errors.rateLimited' }],
   ["a captive portal's page", respondWith(200, '<html>'), { kind: 'invalidResponse' }],

@@ -9,7 +9,7 @@ import { type ColorScheme, THEMES } from '../theme/theme';
 import { VEHICLE_ICONS } from './vehicle-icons';
 
 export function getLegIcon({ mode, line }: Leg): LucideIcon {
-  if (line) return VEHICLE_ICONS[line.vehicleType];
+  if (mode === 'bus') return VEHICLE_ICONS[line.vehicleType];
   return mode === 'bike' ? Bike : Footprints;
 }
 
@@ -18,6 +18,6 @@ export function getLegLineStyle(
   colorScheme: ColorScheme,
 ): Pick<MapLine, 'color' | 'pattern'> {
   const { colors } = THEMES[colorScheme];
-  if (line) return { color: getLineColors(line.color, colorScheme).fill };
+  if (mode === 'bus') return { color: getLineColors(line.color, colorScheme).fill };
   return mode === 'bike' ? { color: colors.bike } : { color: colors.accent, pattern: 'dotted' };
 }

@@ -10,24 +10,28 @@ interface ApiErrorDetails {
   readonly message: string;
   readonly status?: number;
   readonly code?: string;
+  readonly field?: string;
 }
 
 const TOO_MANY_REQUESTS_STATUS = 429;
 
 export class ApiError extends Error {
   readonly kind: ApiErrorKind;
-  /** HTTP status of a `refused` call. */
+  /** The HTTP status of a `refused` call. */
   readonly status: number | undefined;
-  /** `code` from the error body of a `refused` call. */
+  /** The `code` from the error body of a `refused` call. */
   readonly code: string | undefined;
+  /** The path of the invalid input field, if the error body of a `refused` call names one. */
+  readonly field: string | undefined;
   readonly messageKey: `errors.${ApiErrorKind | 'rateLimited'}`;
 
-  constructor(kind: ApiErrorKind, { message, status, code }: ApiErrorDetails) {
+  constructor(kind: ApiErrorKind, { message, status, code, field }: ApiErrorDetails) {
     super(message);
     this.name = 'ApiError';
     this.kind = kind;
     this.status = status;
     this.code = code;
+    this.field = field;
     this.messageKey = status === TOO_MANY_REQUESTS_STATUS ? 'errors.rateLimited' : `errors.${kind}`;
   }
 }

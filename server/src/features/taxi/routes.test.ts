@@ -102,6 +102,14 @@ describe('taxi routes', () => {
     assert.match((await orderTaxi({ phone: '12345' })).json().message, /^phone: /);
   });
 
+  test('names the field of an invalid phone', async () => {
+    assert.equal((await orderTaxi({ phone: '12345' })).json().field, 'phone');
+  });
+
+  test('names the field that violates the schema', async () => {
+    assert.equal((await orderTaxi({ pickupLat: 91 })).json().field, 'pickupLat');
+  });
+
   test('refuses a note of 141 characters', async () => {
     assert.match((await orderTaxi({ note: 'x'.repeat(141) })).json().message, /^note: /);
   });

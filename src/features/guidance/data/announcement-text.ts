@@ -4,7 +4,7 @@ import type { SpeechFormatters } from '@/features/alarms/data/alarm-messages';
 
 import type { Announcement } from '../domain/announcement';
 import { type Disruption, getLeg, type GuidanceState } from '../domain/guidance-state';
-import type { GuidedLeg } from '../domain/guided-leg';
+import type { GuidedBusLeg, GuidedLeg } from '../domain/guided-leg';
 import { getDepartureCountdown } from '../domain/trip-estimate';
 
 interface AnnouncementContext {
@@ -17,8 +17,8 @@ export function getLegTargetName(leg: GuidedLeg, state: GuidanceState): string {
   return leg.to.name ?? state.destinationName;
 }
 
-export function getLineValues(leg: GuidedLeg): { line: string; headsign: string } {
-  return { line: leg.line?.shortName ?? '', headsign: leg.headsign ?? '' };
+export function getLineValues(leg: GuidedBusLeg): { line: string; headsign: string } {
+  return { line: leg.line.shortName, headsign: leg.headsign };
 }
 
 export function formatDisruption(
@@ -28,8 +28,10 @@ export function formatDisruption(
 ): string {
   const leg = getLeg(state, legIndex);
   return t(`guidance.disruptions.${kind}`, {
-    ...getLineValues(leg),
-    vehicle: t(`transit.vehicles.${leg.line?.vehicleType ?? 'bus'}`),
+    ...(leg.mode === 'bus' && {
+      ...getLineValues(leg),
+      vehicle: t(`transit.vehicles.${leg.line.vehicleType}`),
+    }),
     from: leg.from.name,
     to: leg.to.name,
   });
@@ -49,7 +51,7 @@ function listHeadingSentences({ steps: [firstStep] }: GuidedLeg, t: TFunction): 
 }
 
 function listDepartureSentences(
-  leg: GuidedLeg,
+  leg: GuidedBusLeg,
   { now, formatters }: AnnouncementContext,
 ): string[] {
   const { t, formatSpokenDuration } = formatters;
@@ -68,7 +70,7 @@ function listLegSentences(
   const { t, formatSpokenDistance } = context.formatters;
   const { leg } = announcement;
   const values = {
-    ...getLineValues(leg),
+    ...(leg.mode === 'bus' && getLineValues(leg)),
     origin: leg.from.name,
     target: getLegTargetName(leg, context.state),
     distance: formatSpokenDistance(
@@ -97,7 +99,7 @@ function listLegSentences(
     case 'boardNext':
       return [
         t(`guidance.spoken.${announcement.kind}`, values),
-        ...listDepartureSentences(leg, context),
+        ...listDepartureSentences(announcement.leg, context),
       ];
     case 'ride':
       return [t('guidance.spoken.ride', { ...values, count: announcement.stopCount })];

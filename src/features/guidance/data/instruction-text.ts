@@ -3,7 +3,7 @@ import type { Step } from '@ochava/contract';
 import type { Formatters } from '@/core/i18n/formatters';
 
 import type { GuidanceState } from '../domain/guidance-state';
-import { getRemainingDurationMs, type GuidedLeg } from '../domain/guided-leg';
+import { getRemainingDurationMs, type GuidedBusLeg, type GuidedLeg } from '../domain/guided-leg';
 import { getInstruction } from '../domain/instruction';
 import { getDepartureCountdown } from '../domain/trip-estimate';
 import { getLegTargetName, getLineValues } from './announcement-text';
@@ -30,14 +30,14 @@ export function formatLegTitle(leg: GuidedLeg, state: GuidanceState, { t }: Form
 }
 
 function formatBoarding(
-  leg: GuidedLeg,
+  leg: GuidedBusLeg,
   now: Date,
   { t, formatDuration }: Formatters,
 ): Omit<InstructionText, 'heading'> {
   const { minutes, isRealtime } = getDepartureCountdown(leg, now);
-  const stopName = leg.from.name ?? '';
+  const stopName = leg.from.name;
   if (minutes === null) {
-    const vehicle = t(`transit.vehicles.${leg.line?.vehicleType ?? 'bus'}`);
+    const vehicle = t(`transit.vehicles.${leg.line.vehicleType}`);
     return { title: t('guidance.instruction.wait', { vehicle }), detail: stopName };
   }
   return {
@@ -91,7 +91,7 @@ export function formatInstruction(
         detail: t('guidance.instruction.remainingTime', { duration }),
       };
     case 'board':
-      return { heading, ...formatBoarding(leg, now, formatters) };
+      return { heading, ...formatBoarding(instruction.leg, now, formatters) };
     case 'ride':
       return {
         heading,

@@ -1,5 +1,11 @@
 import { type Disruption, getCurrentLeg, type GuidanceState } from './guidance-state';
-import { type GuidedLeg, listRemainingTurns } from './guided-leg';
+import {
+  type GuidedBikeLeg,
+  type GuidedBusLeg,
+  type GuidedLeg,
+  type GuidedStreetLeg,
+  listRemainingTurns,
+} from './guided-leg';
 import { getInstruction, type Instruction } from './instruction';
 
 const TURN_NOTICE_DISTANCE_M = { walk: 35, bike: 80 };
@@ -9,11 +15,11 @@ const STOP_COUNT_INTERVAL = 5;
 
 export type Announcement =
   | Instruction
-  | { readonly kind: 'depart'; readonly leg: GuidedLeg }
-  | { readonly kind: 'boardNext'; readonly leg: GuidedLeg }
-  | { readonly kind: 'vehicleArriving'; readonly leg: GuidedLeg }
-  | { readonly kind: 'alight'; readonly leg: GuidedLeg }
-  | { readonly kind: 'dock'; readonly leg: GuidedLeg }
+  | { readonly kind: 'depart'; readonly leg: GuidedStreetLeg }
+  | { readonly kind: 'boardNext'; readonly leg: GuidedBusLeg }
+  | { readonly kind: 'vehicleArriving'; readonly leg: GuidedBusLeg }
+  | { readonly kind: 'alight'; readonly leg: GuidedBusLeg }
+  | { readonly kind: 'dock'; readonly leg: GuidedBikeLeg }
   | { readonly kind: 'locationUncertain' }
   | { readonly kind: 'offRoute' }
   | { readonly kind: 'backOnRoute' }
@@ -27,11 +33,10 @@ export interface GuidanceUpdate {
 
 /** The turns whose notice distance the rider has reached since `previousAlongM`. */
 function listTurnAnnouncements(
-  leg: GuidedLeg,
+  leg: GuidedStreetLeg,
   previousAlongM: number,
   alongM: number,
 ): Announcement[] {
-  if (leg.mode === 'bus') return [];
   const noticeM = TURN_NOTICE_DISTANCE_M[leg.mode];
   return listRemainingTurns(leg, Math.max(alongM, previousAlongM + noticeM))
     .filter((turn) => turn.alongM <= alongM + noticeM)
@@ -53,7 +58,7 @@ export function listLegStartAnnouncements(state: GuidanceState): Announcement[] 
 
 function listLegEndAnnouncements(leg: GuidedLeg): Announcement[] {
   if (leg.mode === 'walk') return [];
-  return [{ kind: leg.mode === 'bus' ? 'alight' : 'dock', leg }];
+  return [leg.mode === 'bus' ? { kind: 'alight', leg } : { kind: 'dock', leg }];
 }
 
 function listRideAnnouncements(previousState: GuidanceState, state: GuidanceState): Announcement[] {

@@ -22,6 +22,8 @@ import {
   countRemainingStops,
   getDepartureMs,
   getRemainingDurationMs,
+  type GuidedBikeLeg,
+  type GuidedBusLeg,
   type GuidedLeg,
   hasBoarded,
 } from './guided-leg';
@@ -66,11 +68,12 @@ function updateDisruptions(
   };
 }
 
-function findTrip(leg: GuidedLeg, { trips }: ServiceData): TripResponse | undefined {
+function findTrip(leg: GuidedBusLeg, { trips }: ServiceData): TripResponse | undefined {
   return trips.find((trip) => trip.tripId === leg.tripId && trip.serviceDate === leg.serviceDate);
 }
 
 function updateBoardingStopTime(leg: GuidedLeg, data: ServiceData): GuidedLeg {
+  if (leg.mode !== 'bus') return leg;
   const boardingStopTime = findTrip(leg, data)?.stopTimes.find(
     ({ stopSequence }) => stopSequence === leg.from.stopSequence,
   );
@@ -79,18 +82,16 @@ function updateBoardingStopTime(leg: GuidedLeg, data: ServiceData): GuidedLeg {
 
 /** A cut on the remaining part of the ride that the plan did not show. */
 function hasNewCut(
-  leg: GuidedLeg,
+  leg: GuidedBusLeg,
   { travelledM, alerts, now }: { travelledM: number; alerts: readonly Alert[]; now: Date },
 ): boolean {
-  if (leg.lineId === null || leg.directionId === null) return false;
-
   const isOnBoard = hasBoarded(leg, travelledM);
   const startMs = isOnBoard ? now.getTime() : Math.max(now.getTime(), getDepartureMs(leg));
   const stopIds = [
     leg.fromStopId,
     ...leg.intermediateStops.map(({ stopId }) => stopId),
     leg.toStopId,
-  ].filter((stopId) => stopId !== null);
+  ];
   const { cut } = evaluateRide(
     alerts.filter(({ id }) => !leg.alertIds.includes(id)),
     {
@@ -105,7 +106,7 @@ function hasNewCut(
 }
 
 /** Compares ids too: a temporary stop has the sequence number of the skipped stop that it replaces. */
-function isAnyStopSkipped(leg: GuidedLeg, trip: TripResponse, isOnBoard: boolean): boolean {
+function isAnyStopSkipped(leg: GuidedBusLeg, trip: TripResponse, isOnBoard: boolean): boolean {
   return trip.stopTimes.some(({ status, stopId, stopSequence }) => {
     const isBoardingStop = stopId === leg.fromStopId && stopSequence === leg.from.stopSequence;
     const isAlightingStop = stopId === leg.toStopId && stopSequence === leg.to.stopSequence;
@@ -114,11 +115,10 @@ function isAnyStopSkipped(leg: GuidedLeg, trip: TripResponse, isOnBoard: boolean
 }
 
 function inspectBikeLeg(
-  state: GuidanceState,
-  legIndex: number,
+  leg: GuidedBikeLeg,
+  { state, legIndex }: { state: GuidanceState; legIndex: number },
   { stations }: ServiceData,
 ): DisruptionFindings {
-  const leg = getLeg(state, legIndex);
   const pickupStation = stations?.find(({ id }) => id === leg.fromStationId);
   const returnStation = stations?.find(({ id }) => id === leg.toStationId);
   const isNearReturnStation = leg.lengthM - getTravelledM(state, legIndex) <= STATION_VICINITY_M;
@@ -140,7 +140,7 @@ export function applyServiceData(
   return updateDisruptions(nextState, (legIndex) => {
     const leg = getLeg(nextState, legIndex);
     if (leg.mode === 'walk') return {};
-    if (leg.mode === 'bike') return inspectBikeLeg(nextState, legIndex, data);
+    if (leg.mode === 'bike') return inspectBikeLeg(leg, { state: nextState, legIndex }, data);
 
     const travelledM = getTravelledM(nextState, legIndex);
     const isOnBoard = hasBoarded(leg, travelledM);
@@ -153,7 +153,7 @@ export function applyServiceData(
   });
 }
 
-function isDepartureOverdue(leg: GuidedLeg, now: Date): boolean {
+function isDepartureOverdue(leg: GuidedBusLeg, now: Date): boolean {
   if (leg.boardingStopTime?.status === 'cancelled') return false;
   const delayMs = leg.boardingStopTime?.realtime
     ? MISSED_REALTIME_DEPARTURE_DELAY_MS
@@ -183,7 +183,8 @@ export function checkDepartures(state: GuidanceState, now: Date): GuidanceUpdate
 export function checkArrivingVehicle(state: GuidanceState, now: Date): GuidanceUpdate {
   const leg = getCurrentLeg(state);
   const { legIndex } = state.position;
-  if (leg?.boardingStopTime?.status !== 'normal') return { state, announcements: [] };
+  if (leg?.mode !== 'bus' || leg.boardingStopTime?.status !== 'normal')
+    return { state, announcements: [] };
 
   const { time, isRealtime } = getExpectedTime(leg.boardingStopTime, now);
   const remainingMs = time.getTime() - now.getTime();

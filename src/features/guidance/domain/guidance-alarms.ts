@@ -1,4 +1,4 @@
-import { calculateDistanceMeters } from '@ochava/contract';
+import { calculateDistanceMeters, type Point } from '@ochava/contract';
 
 import type { LocationFix } from '@/core/device/location-service';
 import {
@@ -24,6 +24,24 @@ function findTargetLegIndex(
   });
 }
 
+function getAlarmTarget(
+  state: GuidanceState,
+  role: GuidanceAlarmRole,
+  legIndex: number,
+): Point & { readonly id: string; readonly name: string } {
+  if (role === 'destination') return { ...getDestination(state), id: 'destination' };
+
+  const leg = getLeg(state, legIndex);
+  if (leg.mode !== 'bus') {
+    throw new RangeError(
+      `role ${role} requires a bus leg, but leg ${legIndex} has mode ${leg.mode}`,
+    );
+  }
+  return role === 'boarding'
+    ? { ...leg.from, id: leg.fromStopId }
+    : { ...leg.to, id: leg.toStopId };
+}
+
 export function hasAlarmTarget(state: GuidanceState, role: GuidanceAlarmRole): boolean {
   return findTargetLegIndex(state, role, 0) !== -1;
 }
@@ -37,12 +55,7 @@ export function createGuidanceAlarm(
   const legIndex = findTargetLegIndex(state, role, minLegIndex);
   if (legIndex === -1) return null;
 
-  const leg = getLeg(state, legIndex);
-  const target = {
-    boarding: { ...leg.from, id: leg.fromStopId ?? '', name: leg.from.name ?? '' },
-    alighting: { ...leg.to, id: leg.toStopId ?? '', name: leg.to.name ?? '' },
-    destination: { ...getDestination(state), id: 'destination' },
-  }[role];
+  const target = getAlarmTarget(state, role, legIndex);
   const alarm = createProximityAlarm(
     role === 'destination' ? 'destination' : 'stop',
     target,

@@ -1,12 +1,14 @@
 import {
+  bikeLegSchema,
+  busLegSchema,
   createPolyline,
   type IntermediateStop,
   type Leg,
-  legSchema,
   type Point,
   type Polyline,
   type Step,
   stopTimeSchema,
+  walkLegSchema,
 } from '@ochava/contract';
 import { z } from 'zod';
 
@@ -20,7 +22,7 @@ const STOP_DEPARTURE_DISTANCE_M = 20;
 const MIN_FINAL_APPROACH_M = 100;
 const LEG_END_DISTANCE_M = { walk: 20, bike: 25, bus: 20 };
 
-export const guidedLegSchema = legSchema.extend({
+const guidanceFields = {
   /** Length of `geometry`, the scale of every distance along the leg. */
   lengthM: z.number(),
   /** Distance along the leg of each of `intermediateStops`. */
@@ -29,8 +31,17 @@ export const guidedLegSchema = legSchema.extend({
   stepDistancesM: z.array(z.number()),
   /** The latest data for the boarding stop; null until the trip has been fetched. */
   boardingStopTime: stopTimeSchema.nullable(),
-});
+};
+
+export const guidedLegSchema = z.discriminatedUnion('mode', [
+  walkLegSchema.extend(guidanceFields),
+  bikeLegSchema.extend(guidanceFields),
+  busLegSchema.extend(guidanceFields),
+]);
 export type GuidedLeg = Readonly<z.infer<typeof guidedLegSchema>>;
+export type GuidedBusLeg = Extract<GuidedLeg, { mode: 'bus' }>;
+export type GuidedBikeLeg = Extract<GuidedLeg, { mode: 'bike' }>;
+export type GuidedStreetLeg = Exclude<GuidedLeg, GuidedBusLeg>;
 
 export interface Turn {
   readonly step: Step;

@@ -1,20 +1,26 @@
 import type { Step } from '@ochava/contract';
 
 import { getCurrentLeg, type GuidanceState } from './guidance-state';
-import { countRemainingStops, type GuidedLeg, hasBoarded, listRemainingTurns } from './guided-leg';
+import {
+  countRemainingStops,
+  type GuidedBusLeg,
+  type GuidedStreetLeg,
+  hasBoarded,
+  listRemainingTurns,
+} from './guided-leg';
 
 /** What the rider has to do next. The screen, Home's banner and Repeat all render it. */
 export type Instruction =
   | {
       readonly kind: 'turn';
-      readonly leg: GuidedLeg;
+      readonly leg: GuidedStreetLeg;
       readonly step: Step;
       readonly distanceM: number;
     }
-  | { readonly kind: 'proceed'; readonly leg: GuidedLeg; readonly distanceM: number }
-  | { readonly kind: 'board'; readonly leg: GuidedLeg }
-  | { readonly kind: 'ride'; readonly leg: GuidedLeg; readonly stopCount: number }
-  | { readonly kind: 'finalApproach'; readonly leg: GuidedLeg; readonly isEstimated: boolean }
+  | { readonly kind: 'proceed'; readonly leg: GuidedStreetLeg; readonly distanceM: number }
+  | { readonly kind: 'board'; readonly leg: GuidedBusLeg }
+  | { readonly kind: 'ride'; readonly leg: GuidedBusLeg; readonly stopCount: number }
+  | { readonly kind: 'finalApproach'; readonly leg: GuidedBusLeg; readonly isEstimated: boolean }
   | { readonly kind: 'arrived' };
 
 export function getInstruction(state: GuidanceState): Instruction {

@@ -2,7 +2,7 @@ import { getExpectedTime } from '@ochava/contract';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { getLeg, getTravelledM, type GuidanceState, isBoardingPending } from './guidance-state';
-import { getDepartureMs, getRemainingDurationMs, type GuidedLeg } from './guided-leg';
+import { getDepartureMs, getRemainingDurationMs, type GuidedBusLeg } from './guided-leg';
 
 /** A trip that is this far past its planned end was abandoned without pressing End. */
 const EXPIRY_DELAY_MS = 3 * 60 * 60_000;
@@ -14,7 +14,7 @@ interface DepartureCountdown {
 }
 
 export function getDepartureCountdown(
-  { boardingStopTime, start, realtime }: GuidedLeg,
+  { boardingStopTime, start, realtime }: GuidedBusLeg,
   now: Date,
 ): DepartureCountdown {
   const { time, isRealtime } = boardingStopTime

@@ -24,7 +24,7 @@ function listRemainingDetails(
   formatters: Formatters,
 ): string[] {
   if (leg.mode === 'bus')
-    return [...listRemainingStops(leg, travelledM), leg.to].map(({ name }) => name ?? '');
+    return [...listRemainingStops(leg, travelledM), leg.to].map(({ name }) => name);
   return listRemainingTurns(leg, travelledM).map(({ step }) => formatTurn(step, formatters));
 }
 

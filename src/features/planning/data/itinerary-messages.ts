@@ -1,4 +1,4 @@
-import type { Itinerary, Leg } from '@ochava/contract';
+import type { BikeLeg, Itinerary, Leg } from '@ochava/contract';
 
 import type { Formatters } from '@/core/i18n/formatters';
 
@@ -13,8 +13,8 @@ export function formatFare({ t, formatMoney }: Formatters, fare: number): string
   return fare === 0 ? t('planning.free') : formatMoney(fare);
 }
 
-export function formatBikePathShare({ t }: Formatters, { bikePathRatio }: Leg): string {
-  return t('planning.bikePathShare', { percent: Math.round((bikePathRatio ?? 0) * 100) });
+export function formatBikePathShare({ t }: Formatters, { bikePathRatio }: BikeLeg): string {
+  return t('planning.bikePathShare', { percent: Math.round(bikePathRatio * 100) });
 }
 
 export function describeLeg(formatters: Formatters, leg: Leg): string {
@@ -36,7 +36,7 @@ export function describeLeg(formatters: Formatters, leg: Leg): string {
       return t('planning.spoken.bus', {
         ...values,
         count: leg.stopCount,
-        line: leg.line?.shortName,
+        line: leg.line.shortName,
         headsign: leg.headsign,
         time: formatClockTime(leg.start),
         source: t(leg.realtime ? 'transit.spoken.realtime' : 'transit.spoken.scheduled'),

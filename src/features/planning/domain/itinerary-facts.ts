@@ -1,4 +1,10 @@
-import { type Alert, findNextOccurrence, type Itinerary, type Leg } from '@ochava/contract';
+import {
+  type Alert,
+  type BusLeg,
+  findNextOccurrence,
+  type Itinerary,
+  type Leg,
+} from '@ochava/contract';
 
 export interface LegAlert {
   readonly alert: Alert;
@@ -22,12 +28,12 @@ export function getLegMinutes({ start, end }: Leg): number {
 }
 
 /** The alerts that the server attached to `leg`, cuts first. */
-export function findLegAlerts(leg: Leg, alerts: readonly Alert[]): LegAlert[] {
+export function findLegAlerts(leg: BusLeg, alerts: readonly Alert[]): LegAlert[] {
   return leg.alertIds
     .flatMap((alertId) => alerts.filter(({ id }) => id === alertId))
     .map((alert) => ({
       alert,
-      lineName: leg.line?.shortName ?? '',
+      lineName: leg.line.shortName,
       end: findNextOccurrence(alert, new Date(leg.start))?.end ?? null,
     }));
 }
@@ -39,6 +45,7 @@ export function findMainAlert(
 ): LegAlert | undefined {
   const kind = itinerary.hasCut ? 'cut' : 'detour';
   return itinerary.legs
+    .filter((leg) => leg.mode === 'bus')
     .flatMap((leg) => findLegAlerts(leg, alerts))
     .find(({ alert }) => alert.kind === kind);
 }

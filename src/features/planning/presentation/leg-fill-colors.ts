@@ -5,7 +5,7 @@ import { type ColorScheme, THEMES } from '@/core/theme/theme';
 
 export function getLegFillColors({ mode, line }: Leg, colorScheme: ColorScheme): LineColors {
   const { colors } = THEMES[colorScheme];
-  if (line) return getLineColors(line.color, colorScheme);
+  if (mode === 'bus') return getLineColors(line.color, colorScheme);
   return mode === 'bike'
     ? { fill: colors.bike, onFill: colors.surface }
     : { fill: colors.neutralTint, onFill: colors.neutral };

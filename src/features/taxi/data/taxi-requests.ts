@@ -49,11 +49,11 @@ function hasEndedWithoutTaxi(request: TaxiRequest, now: Date): boolean {
 }
 
 /** Undefined if `error` leaves open whether the server accepted the order. */
-function findRejectionReason({ code, message, messageKey }: ApiError): TaxiError | undefined {
+function findRejectionReason({ code, field, messageKey }: ApiError): TaxiError | undefined {
   if (code === 'taxi_request_open') return 'phoneInUse';
   if (code === 'pickup_outside_city') return 'outsideCity';
   if (messageKey === 'errors.rateLimited') return 'rateLimited';
-  return message.startsWith('phone:') ? 'invalidPhone' : undefined;
+  return field === 'phone' ? 'invalidPhone' : undefined;
 }
 
 async function saveRequest(

@@ -14,13 +14,14 @@ export async function fetchServiceData(
 ): Promise<ServiceData> {
   const legs = guidance?.legs.slice(guidance.position.legIndex) ?? [];
   const arrivals = listActiveAlarms(alarms).flatMap(({ arrival }) => arrival ?? []);
-  const tripRequests = [...legs, ...arrivals].flatMap(({ tripId, serviceDate }) =>
-    tripId && serviceDate ? transitApi.getTrip(tripId, serviceDate).unwrapOr(null) : [],
+  const busLegs = legs.filter((leg) => leg.mode === 'bus');
+  const tripRequests = [...busLegs, ...arrivals].map(({ tripId, serviceDate }) =>
+    transitApi.getTrip(tripId, serviceDate).unwrapOr(null),
   );
 
   const [trips, alerts, stations] = await Promise.all([
     Promise.all(tripRequests),
-    legs.some(({ mode }) => mode === 'bus') ? transitApi.getAlerts().unwrapOr(null) : null,
+    busLegs.length > 0 ? transitApi.getAlerts().unwrapOr(null) : null,
     legs.some(({ mode }) => mode === 'bike') ? transitApi.getBikeStations().unwrapOr(null) : null,
   ]);
   return { trips: trips.filter((trip) => trip !== null), alerts, stations };

@@ -1,4 +1,10 @@
-import { canRentBike, canReturnBike, type Leg } from '@ochava/contract';
+import {
+  type BikeLeg,
+  type BusLeg,
+  canRentBike,
+  canReturnBike,
+  type WalkLeg,
+} from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import Bike from 'lucide-react-native/icons/bike';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -26,7 +32,7 @@ import { LegAlertBanner } from '../leg-alert-banner';
 import { Disclosure } from './_disclosure';
 
 interface StationAvailabilityProps {
-  readonly stationId: string | null;
+  readonly stationId: string;
   readonly resource: 'bikes' | 'docks';
 }
 
@@ -61,7 +67,7 @@ export function StationAvailability({ stationId, resource }: StationAvailability
   );
 }
 
-export function StreetLegDetails({ leg }: { readonly leg: Leg }): ReactNode {
+export function StreetLegDetails({ leg }: { readonly leg: WalkLeg | BikeLeg }): ReactNode {
   const formatters = useFormatters();
   const { t, formatDistance, formatDuration } = formatters;
   const duration = formatDuration(getLegMinutes(leg));
@@ -90,7 +96,7 @@ export function StreetLegDetails({ leg }: { readonly leg: Leg }): ReactNode {
 }
 
 interface BusLegDetailsProps {
-  readonly leg: Leg;
+  readonly leg: BusLeg;
   readonly laterDepartures: readonly string[];
   readonly hasCut: boolean;
 }
@@ -107,7 +113,6 @@ export function BusLegDetails({ leg, laterDepartures, hasCut }: BusLegDetailsPro
     ({ alert }) => hasCut || alert.kind !== 'cut',
   );
   const { line, headsign } = leg;
-  if (!line) return null;
 
   return (
     <>
@@ -116,9 +121,7 @@ export function BusLegDetails({ leg, laterDepartures, hasCut }: BusLegDetailsPro
         hint={boardingStop && t('arrivals.openStopHint')}
         onPress={() =>
           router.navigate(
-            boardingStop
-              ? getStopHref(boardingStop)
-              : getLineHref(line.id, leg.directionId ?? undefined),
+            boardingStop ? getStopHref(boardingStop) : getLineHref(line.id, leg.directionId),
           )
         }
         style={isLargeText ? styles.stackedLine : styles.line}

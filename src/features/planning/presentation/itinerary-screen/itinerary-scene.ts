@@ -28,7 +28,7 @@ export function buildItineraryScene({ legs }: Itinerary, colorScheme: ColorSchem
         color: fill,
         iconColor: onFill,
         size: 'small',
-        label: leg.line?.shortName,
+        label: leg.mode === 'bus' ? leg.line.shortName : undefined,
       });
       points.push({ id, coordinate: toCoordinate(leg.to), ...ring });
     }

@@ -1,4 +1,4 @@
-import type { Itinerary, Leg } from '@ochava/contract';
+import type { BikeLeg, BusLeg, Itinerary } from '@ochava/contract';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import Radio from 'lucide-react-native/icons/radio';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -24,7 +24,7 @@ function SummaryText({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-function BusDeparture({ leg }: { readonly leg: Leg }): ReactNode {
+function BusDeparture({ leg }: { readonly leg: BusLeg }): ReactNode {
   const { t, formatDuration, formatClockTime } = useFormatters();
   const { colors } = useTheme();
   const lineHeight = TEXT_VARIANTS.secondary.lineHeight * useDisplayMetrics().fontScale;
@@ -50,7 +50,7 @@ function BusDeparture({ leg }: { readonly leg: Leg }): ReactNode {
   );
 }
 
-function BikeDeparture({ leg }: { readonly leg: Leg }): ReactNode {
+function BikeDeparture({ leg }: { readonly leg: BikeLeg }): ReactNode {
   const formatters = useFormatters();
   const station = useApiQuery(getBikeStationsQuery).data?.find(
     ({ id }) => id === leg.fromStationId,
@@ -70,9 +70,9 @@ export function DepartureSummary({
   readonly itinerary: Itinerary;
 }): ReactNode {
   const { t, formatDistance } = useFormatters();
-  const busLeg = legs.find(({ mode }) => mode === 'bus');
+  const busLeg = legs.find((leg) => leg.mode === 'bus');
   if (busLeg) return <BusDeparture leg={busLeg} />;
-  const bikeLeg = legs.find(({ mode }) => mode === 'bike');
+  const bikeLeg = legs.find((leg) => leg.mode === 'bike');
   if (bikeLeg) return <BikeDeparture leg={bikeLeg} />;
 
   const distanceM = legs.reduce((totalM, leg) => totalM + leg.distanceM, 0);

@@ -26,7 +26,7 @@ export function LegBar({ legs }: { readonly legs: readonly Leg[] }): ReactNode {
           >
             <Icon size={ICON_SIZES.inline} color={onFill} />
             <AppText variant="secondary" weight="bold" style={[styles.label, { color: onFill }]}>
-              {leg.line?.shortName ?? minutes}
+              {leg.mode === 'bus' ? leg.line.shortName : minutes}
             </AppText>
           </View>
         );

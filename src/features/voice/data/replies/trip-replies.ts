@@ -36,7 +36,7 @@ function createItineraryRow(
   const timeRange = `${formatClockTime(start)} – ${formatClockTime(end)}`;
   return {
     topic: itinerary.legs.some(({ mode }) => mode === 'bike') ? 'bike' : 'trip',
-    line: itinerary.legs.find(({ line }) => line)?.line ?? undefined,
+    line: itinerary.legs.find((leg) => leg.mode === 'bus')?.line,
     title: destinationName,
     subtitle: `${timeRange} · ${formatFare(formatters, itinerary.fare)}`,
     value: formatDuration(itinerary.durationMin),
