@@ -5,11 +5,11 @@ import {
   importTestElements,
   offsetCoordinate,
 } from '../../server/test/osm-fixtures.ts';
-import { TransitNetwork } from '../src/alerts/transit-network.ts';
+import { LineNetwork } from '../src/alerts/line-network.ts';
 import { PlaceIndex } from '../src/search/place-index.ts';
 import { StreetRouter } from '../src/streets/street-router.ts';
 
-/** From west to east, 100 m apart, starting at 0. */
+/** The avenues are listed from west to east and are 100 m apart, starting at longitude 0. */
 const AVENUE_NAMES = [
   'Ash',
   'Birch',
@@ -25,7 +25,7 @@ const AVENUE_NAMES = [
 const STREETS = [
   { northM: 100, tags: { name: 'Hill Street' } },
   { northM: 0, tags: { name: 'Main Street' } },
-  // One-way toward the west.
+  // Mill Street is one-way toward the west.
   { northM: -100, tags: { name: 'Mill Street', oneway: '-1' } },
   { northM: -200, tags: { name: 'Canal Street' } },
 ];
@@ -97,11 +97,11 @@ const city = {
 };
 const placeIndex = new PlaceIndex({ gazetteer, stops, city });
 
-/** A street grid. Line 120 runs both ways on Main Street, and line L loops out and back on it. */
+/** In this street grid, line 120 runs both ways on Main Street, and line L loops out and back on it. */
 export const ALERT_CITY = { city, lines, stops, streetGraph, placeIndex };
 
 export const ALERT_GEOGRAPHY = {
-  network: new TransitNetwork(ALERT_CITY),
+  network: new LineNetwork(ALERT_CITY),
   streetRouter: new StreetRouter(streetGraph),
   placeIndex,
 };

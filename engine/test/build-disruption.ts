@@ -1,6 +1,6 @@
 import { type AffectedSegment, type Alert, createWholeDirectionSegment } from '@ochava/contract';
 
-/** A Friday. */
+/** This date is a Friday. */
 export const TEST_DATE = '2027-01-15';
 
 /** `clockTime` is `HH:MM` or `HH:MM:SS` in UTC on `TEST_DATE`; the hours may exceed 23. */
@@ -15,7 +15,7 @@ export function toClockTime(instant: string | Date): string {
   return new Date(instant).toISOString().slice(11, 16);
 }
 
-/** An alert on direction 0 of one line, active from the start of `TEST_DATE`. Its id is its kind. */
+/** Builds an alert with id `kind` on direction 0 of one line, active from the start of `TEST_DATE`. */
 export function buildDisruption(
   kind: Alert['kind'],
   segment: Partial<AffectedSegment> & Pick<AffectedSegment, 'lineId'>,

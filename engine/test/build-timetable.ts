@@ -9,6 +9,7 @@ import {
 } from '@ochava/contract';
 
 import { getItem } from '../src/common/get-item.ts';
+import { createTripUpdate } from '../src/timetable/predicted-times.ts';
 import { Timetable } from '../src/timetable/timetable.ts';
 import { parseServiceDate, type Service } from '../src/timetable/timetable-calendar.ts';
 import {
@@ -17,10 +18,10 @@ import {
   type VariantSource,
 } from '../src/timetable/timetable-compiler.ts';
 import type { TimetableLine, TimetableStop } from '../src/timetable/timetable-data.ts';
-import type { TripUpdate } from '../src/timetable/timetable-realtime.ts';
+import type { TripDeviation, TripUpdate } from '../src/timetable/timetable-realtime.ts';
 
 interface TripDescription {
-  /** For example `A 08:00, B 08:10-08:12 no-pickup, C 08:20:30 no-drop-off, D 08:30`. */
+  /** The stops and their times, such as `A 08:00, B 08:10-08:12 no-pickup, C 08:20:30 no-drop-off, D 08:30`. */
   readonly stopTimes: string;
   readonly directionId?: DirectionId;
   readonly weekdays?: readonly Weekday[];
@@ -29,9 +30,9 @@ interface TripDescription {
 type LineDescriptions = Record<string, string | readonly (string | TripDescription)[]>;
 
 interface TimetableOptions {
-  /** UTC by default. */
+  /** The default is UTC. */
   readonly timeZone?: string;
-  /** By stop id. Other stops lie on the equator about 1.1 km apart, in order of appearance. */
+  /** The coordinates by stop id. Other stops lie on the equator about 1.1 km apart, in order of appearance. */
   readonly stopPoints?: Readonly<Record<string, Point>>;
 }
 
@@ -160,11 +161,11 @@ export function buildTimetable(
   );
 }
 
-interface TripUpdateDescription extends Partial<TripUpdate> {
+interface TripUpdateDescription extends Partial<TripDeviation> {
   readonly tripId: string;
   readonly serviceDate: string;
   readonly observedAtMs: number;
-  /** Applies to every stop of the trip. */
+  /** This delay applies to every stop of the trip. */
   readonly delaySeconds?: number;
 }
 
@@ -176,7 +177,7 @@ export function buildTripUpdate(
   if (tripIndex === undefined) throw new RangeError(`tripId "${tripId}" is not in the timetable`);
   const length = timetable.getPatternStopCount(timetable.getTripPattern(tripIndex));
   const delays = Array.from({ length }, () => delaySeconds);
-  return {
+  return createTripUpdate(timetable, {
     tripIndex,
     dayNumber: parseServiceDate(serviceDate),
     vehicleId: null,
@@ -186,5 +187,5 @@ export function buildTripUpdate(
     skippedPositions: [],
     passedStopCount: 0,
     ...overrides,
-  };
+  });
 }

@@ -20,7 +20,7 @@ interface ArrivalsClient {
   readonly getArrivals: (stopId: string, startTime?: string) => Promise<Arrival[]>;
 }
 
-/** The arrival routes on the production HTTP stack, with fixed live data. */
+/** Registers the arrival routes on the production HTTP stack, with fixed live data. */
 export async function createArrivalsClient(
   timetable: Timetable,
   { realtime = new RealtimeSnapshot(), alerts = [] }: LiveData = {},
@@ -43,7 +43,7 @@ export async function createArrivalsClient(
   };
 }
 
-/** A client for `lines` that run on Fridays, with `entities` polled at `FRIDAY_08_00_MS`. */
+/** Creates a client for `lines` that run on Fridays, with `entities` polled at `FRIDAY_08_00_MS`. */
 export function createFridayClient(
   lines: Parameters<typeof buildTimetable>[0],
   entities: FeedEntity[] = [],

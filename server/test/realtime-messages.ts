@@ -3,7 +3,7 @@ import { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
 import { decodeFeedMessage } from '../src/features/realtime/decode-feed-message.ts';
-import { TripMatcher } from '../src/features/realtime/trip-matcher.ts';
+import { TripMatcher } from '@ochava/engine/timetable/trip-matcher.ts';
 import { resolveTripUpdates } from '../src/features/realtime/trip-updates.ts';
 import { resolveVehiclePositions } from '../src/features/realtime/vehicle-positions.ts';
 
@@ -19,7 +19,7 @@ export function encodeTestMessage(
   }).finish();
 }
 
-/** What the server holds after it has polled a feed with `entities` at `nowMs`. */
+/** Returns the snapshot that results from polling a feed with `entities` at `nowMs`. */
 export function resolveTestMessage(
   timetable: Timetable,
   entities: readonly FeedEntity[],

@@ -11,7 +11,7 @@ import {
   toPoint,
 } from '@ochava/contract';
 import { prepareAlert } from '@ochava/engine/alerts/prepare-alert.ts';
-import { TransitNetwork } from '@ochava/engine/alerts/transit-network.ts';
+import { LineNetwork } from '@ochava/engine/alerts/line-network.ts';
 import { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
 import { listLines } from '@ochava/engine/timetable/line-catalog.ts';
@@ -25,7 +25,7 @@ import { getDataPath, importRealTimetable, loadRealCity } from './real-data.ts';
 
 describe('Rosario: a detour of line 120 through Catamarca', async () => {
   const city = await loadRealCity('rosario');
-  const network = new TransitNetwork(city);
+  const network = new LineNetwork(city);
   const geography = {
     network,
     streetRouter: new StreetRouter(city.streetGraph),
@@ -82,7 +82,7 @@ describe("Halifax's alerts feed", async () => {
   const message = decodeFeedMessage(await readFile(getDataPath('gtfs-realtime/halifax/alerts.pb')));
   const alerts = convertFeedAlerts(
     message,
-    new TransitNetwork({ lines, stops: listStops(timetable, lines) }),
+    new LineNetwork({ lines, stops: listStops(timetable, lines) }),
   );
 
   test('has 11 detours among its 46 alerts', () => {

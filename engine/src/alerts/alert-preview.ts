@@ -7,7 +7,7 @@ import {
 } from '@ochava/contract';
 import { z } from 'zod';
 
-import type { TransitNetwork } from './transit-network.ts';
+import type { LineNetwork } from './line-network.ts';
 
 const positionSchema = z.tuple([z.number(), z.number()]).describe('[lon, lat]');
 
@@ -29,7 +29,7 @@ export const alertPreviewSchema = z.object({
   affectedSegments: alertSchema.shape.affectedSegments,
 });
 
-/** simplestyle colours, which GeoJSON viewers apply. */
+/** GeoJSON viewers apply these colors through the simplestyle `stroke` and `marker-color` properties. */
 const OPEN_COLOR = '#D96A00';
 const CLOSED_COLOR = '#B8241B';
 
@@ -45,29 +45,31 @@ function createPointFeature({ lat, lon }: Point, properties: Feature['properties
   return { type: 'Feature', geometry: { type: 'Point', coordinates: [lon, lat] }, properties };
 }
 
-function convertSegment(segment: AffectedSegment, network: TransitNetwork): Feature[] {
+function convertSegment(segment: AffectedSegment, network: LineNetwork): Feature[] {
   const { lineId, directionId, fromStopId, toStopId, shape } = segment;
   const [direction] = network.listDirections(lineId, directionId);
   if (!direction) return [];
 
-  const common = { lineId, directionId, headsign: direction.headsign };
+  const lineProperties = { lineId, directionId, headsign: direction.headsign };
   const affectedPaths = findAffectedPaths(direction.shape, segment, (id) => network.getStop(id));
   const closedStops = segment.closedStopIds.flatMap((stopId) => network.getStop(stopId) ?? []);
   return [
     ...affectedPaths.map((path) =>
       createLineFeature(path, {
         role: 'affectedSegment',
-        ...common,
+        ...lineProperties,
         fromStopId,
         toStopId,
         stroke: CLOSED_COLOR,
       }),
     ),
-    ...(shape ? [createLineFeature(shape, { role: 'detour', ...common, stroke: OPEN_COLOR })] : []),
+    ...(shape
+      ? [createLineFeature(shape, { role: 'detour', ...lineProperties, stroke: OPEN_COLOR })]
+      : []),
     ...closedStops.map(({ id, code, name, ...point }) =>
       createPointFeature(point, {
         role: 'closedStop',
-        ...common,
+        ...lineProperties,
         stopId: id,
         code,
         name,
@@ -77,7 +79,7 @@ function convertSegment(segment: AffectedSegment, network: TransitNetwork): Feat
     ...segment.replacementStops.map(({ lat, lon, ...stop }) =>
       createPointFeature(
         { lat, lon },
-        { role: 'replacementStop', ...common, ...stop, 'marker-color': OPEN_COLOR },
+        { role: 'replacementStop', ...lineProperties, ...stop, 'marker-color': OPEN_COLOR },
       ),
     ),
   ];
@@ -85,7 +87,7 @@ function convertSegment(segment: AffectedSegment, network: TransitNetwork): Feat
 
 export function createAlertPreview(
   affectedSegments: AffectedSegment[],
-  network: TransitNetwork,
+  network: LineNetwork,
 ): z.infer<typeof alertPreviewSchema> {
   const features = affectedSegments.flatMap((segment) => convertSegment(segment, network));
   return { type: 'FeatureCollection', features, affectedSegments };

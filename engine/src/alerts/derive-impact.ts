@@ -1,11 +1,13 @@
-import { type AffectedSegment, createWholeDirectionSegment, type Line } from '@ochava/contract';
+import {
+  type AffectedSegment,
+  createWholeDirectionSegment,
+  type Line,
+  type Stop,
+} from '@ochava/contract';
 
-import { createFieldError } from '../../../server/src/core/http-error.ts';
-import type {
-  AlertGeography,
-  AlertImpact,
-  StoredDraft,
-} from '../../../server/src/features/alerts/alert-record.ts';
+import { getItem } from '../common/get-item.ts';
+import type { AlertGeography, AlertImpact, StoredDraft } from './alert-content.ts';
+import { AlertDraftError } from './alert-draft-error.ts';
 import { deriveDetourSegments, MAX_WAYPOINT_LINE_OFFSET_M } from './detour-segments.ts';
 import { type DraftReferences, resolveReferences } from './draft-references.ts';
 import { addReplacementStops, MAX_TEMPORARY_STOP_OFFSET_M } from './replacement-stops.ts';
@@ -18,23 +20,30 @@ const DETOUR_HINTS = {
 
 interface Derivation extends AlertGeography, DraftReferences, Pick<StoredDraft, 'directionId'> {}
 
+function describeSegmentEnd(stop: Stop | null, openEndText: string): string {
+  return stop ? `stop ${stop.code}` : openEndText;
+}
+
 function derivePathSegments(line: Line, derivation: Derivation): AffectedSegment[] {
   const { network, directionId, detour, from, to } = derivation;
   const directions = network.listDirections(line.id, directionId);
   if (directions.length === 0) {
-    throw createFieldError('directionId', `line ${line.shortName} has no direction ${directionId}`);
+    throw new AlertDraftError(
+      'directionId',
+      `line ${line.shortName} has no direction ${directionId}`,
+    );
   }
   if (detour) {
     const segments = deriveDetourSegments(directions, detour, derivation.streetRouter);
     if (segments.length > 0) return segments;
     const problem = `the detour does not leave and rejoin line ${line.shortName}`;
-    throw createFieldError(detour.field, `${problem}; ${DETOUR_HINTS[detour.field]}`);
+    throw new AlertDraftError(detour.field, `${problem}; ${DETOUR_HINTS[detour.field]}`);
   }
   if (from || to) {
     const segments = deriveStopRangeSegments(directions, { from, to });
     if (segments.length > 0) return segments;
-    const problem = `line ${line.shortName} does not run from fromStopId to toStopId`;
-    throw createFieldError(from ? 'fromStopId' : 'toStopId', problem);
+    const problem = `line ${line.shortName} does not run from ${describeSegmentEnd(from, 'its start')} to ${describeSegmentEnd(to, 'its end')}`;
+    throw new AlertDraftError(from ? 'fromStopId' : 'toStopId', problem);
   }
   return derivation.closedStops.length > 0 ? [] : directions.map(createWholeDirectionSegment);
 }
@@ -51,15 +60,19 @@ function deriveLineSegments(line: Line, derivation: Derivation): AffectedSegment
   const segments = [...pathSegments, ...stopSegments];
   if (segments.length > 0) return segments;
   const directionText = directionId === null ? '' : ` in direction ${directionId}`;
-  throw createFieldError('closedStopIds', `line ${line.shortName} serves none${directionText}`);
+  const stopCodes = closedStops.map(({ code }) => code).join(', ');
+  throw new AlertDraftError(
+    'closedStopIds',
+    `line ${line.shortName} serves none of the stops ${stopCodes}${directionText}`,
+  );
 }
 
-/** Refuses a closed or temporary stop that would silently have no effect. */
+/** Throws if a closed or temporary stop of the draft has no effect on `segments`. */
 function assertStopsAreUsed(references: DraftReferences, segments: AffectedSegment[]): void {
   const closedStopIds = segments.flatMap((segment) => segment.closedStopIds);
   const unservedStop = references.closedStops.find(({ id }) => !closedStopIds.includes(id));
   if (unservedStop) {
-    throw createFieldError('closedStopIds', `no affected line serves stop ${unservedStop.code}`);
+    throw new AlertDraftError('closedStopIds', `no affected line serves stop ${unservedStop.code}`);
   }
 
   const replacementStops = segments.flatMap((segment) => segment.replacementStops);
@@ -67,14 +80,18 @@ function assertStopsAreUsed(references: DraftReferences, segments: AffectedSegme
     replacementStops.every(({ stopId }) => stopId !== id),
   );
   if (unusedIndex !== -1) {
-    throw createFieldError(
+    throw new AlertDraftError(
       `temporaryStops.${unusedIndex}`,
-      `must be within ${MAX_TEMPORARY_STOP_OFFSET_M} m of the bus's path and have a closed stop of its own to replace`,
+      `"${getItem(references.temporaryStops, unusedIndex).name}" must be within ${MAX_TEMPORARY_STOP_OFFSET_M} m of the bus's path and have a closed stop of its own to replace`,
     );
   }
 }
 
-/** What `draft` does to each line and direction. Throws a 400 that names the field at fault. */
+/**
+ * Calculates the effects of `draft` on each line and direction.
+ *
+ * @throws {AlertDraftError} If `draft` does not fit the city's lines, stops or streets.
+ */
 export function deriveImpact(draft: StoredDraft, geography: AlertGeography): AlertImpact {
   const references = resolveReferences(draft, geography);
   const { lines, temporaryStops } = references;

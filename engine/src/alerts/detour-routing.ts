@@ -2,11 +2,10 @@ import {
   calculateBearingDegrees,
   calculateDistanceMeters,
   getPointAlong,
-  METERS_PER_LATITUDE_DEGREE,
+  offsetPoint,
   type Point,
   type Polyline,
   type PolylineRange,
-  RADIANS_PER_DEGREE,
   toPoint,
 } from '@ochava/contract';
 
@@ -21,7 +20,7 @@ const PATH_SAMPLE_INTERVAL_M = 40;
 const WAYPOINT_RADIUS_M = 20;
 const MIN_U_TURN_DEGREES = 175;
 const MIN_POINT_SPACING_M = 2;
-/** A leg's `distanceM` is rounded, and its lower bounds are not. */
+/** This margin compensates for a leg's `distanceM` being rounded while `minDistanceM` is not. */
 const ROUNDING_MARGIN_M = 1;
 
 interface DetourQuery {
@@ -39,9 +38,9 @@ interface PartialRoute {
 interface RoutePair {
   readonly route: PartialRoute;
   readonly end: StreetLocation;
-  /** `route`, continued to `end` in a straight line. */
+  /** The length of `route` plus the straight-line distance to `end`, which is a lower bound. */
   readonly minDistanceM: number;
-  /** `route`, continued to `end` along streets; unset if the pair was pruned. */
+  /** The continuation of `route` to `end` along streets. It is unset if the pair was pruned. */
   extension?: PartialRoute;
 }
 
@@ -52,19 +51,18 @@ function samplePath(path: Polyline, { fromM, toM }: PolylineRange): Point[] {
   );
 }
 
-function sampleAround({ lat, lon }: Point): Point[] {
-  const latitudeOffset = WAYPOINT_RADIUS_M / METERS_PER_LATITUDE_DEGREE;
-  const longitudeOffset = latitudeOffset / Math.cos(lat * RADIANS_PER_DEGREE);
+/** Returns `waypoint` and the points `WAYPOINT_RADIUS_M` to its north, south, east and west. */
+function sampleWaypointArea(waypoint: Point): Point[] {
   return [
-    { lat, lon },
-    { lat: lat + latitudeOffset, lon },
-    { lat: lat - latitudeOffset, lon },
-    { lat, lon: lon + longitudeOffset },
-    { lat, lon: lon - longitudeOffset },
-  ];
+    { northM: 0, eastM: 0 },
+    { northM: WAYPOINT_RADIUS_M, eastM: 0 },
+    { northM: -WAYPOINT_RADIUS_M, eastM: 0 },
+    { northM: 0, eastM: WAYPOINT_RADIUS_M },
+    { northM: 0, eastM: -WAYPOINT_RADIUS_M },
+  ].map((offset) => offsetPoint(waypoint, offset));
 }
 
-/** The shortest way to continue one of `routes` to one of `ends`; the earliest pair wins a tie. */
+/** Finds the shortest continuation of one of `routes` to one of `ends`. Ties keep the input order. */
 function findShortestExtension(
   router: StreetRouter,
   routes: readonly PartialRoute[],
@@ -79,7 +77,7 @@ function findShortestExtension(
 
   // Branch and bound: a pair is routed only if it can be as short as the best one so far.
   let limitM = Infinity;
-  for (const pair of pairs.toSorted((left, right) => left.minDistanceM - right.minDistanceM)) {
+  for (const pair of [...pairs].sort((left, right) => left.minDistanceM - right.minDistanceM)) {
     const { route, end, minDistanceM } = pair;
     if (minDistanceM > limitM) break;
 
@@ -97,29 +95,31 @@ function findShortestExtension(
     .at(0);
 }
 
-function isUTurn([before, at]: readonly Point[], after: Point): boolean {
-  if (!before || !at || calculateDistanceMeters(at, after) < MIN_POINT_SPACING_M) return false;
+function isUTurn([before, vertex]: readonly Point[], after: Point): boolean {
+  if (!before || !vertex || calculateDistanceMeters(vertex, after) < MIN_POINT_SPACING_M)
+    return false;
   const turnDegrees = calculateTurnDegrees(
-    calculateBearingDegrees(before, at),
-    calculateBearingDegrees(at, after),
+    calculateBearingDegrees(before, vertex),
+    calculateBearingDegrees(vertex, after),
   );
   return Math.abs(turnDegrees) >= MIN_U_TURN_DEGREES;
 }
 
-/** Removes each drive to a waypoint that lies past its corner and straight back. */
+/** Removes the out-and-back spurs that result from waypoints placed beyond their intersection. */
 function removeUTurns(points: readonly Point[]): Point[] {
-  const kept: Point[] = [];
+  const keptPoints: Point[] = [];
   for (const point of points) {
-    if (isUTurn(kept.slice(-2), point)) kept.pop();
-    const last = kept.at(-1);
-    if (!last || calculateDistanceMeters(last, point) >= MIN_POINT_SPACING_M) kept.push(point);
+    if (isUTurn(keptPoints.slice(-2), point)) keptPoints.pop();
+    const lastPoint = keptPoints.at(-1);
+    if (!lastPoint || calculateDistanceMeters(lastPoint, point) >= MIN_POINT_SPACING_M)
+      keptPoints.push(point);
   }
-  return kept;
+  return keptPoints;
 }
 
 /**
- * The shortest legal drive from anywhere on the path before the waypoints, through each of them,
- * to anywhere on the path after them.
+ * Finds the shortest bus route that leaves `query.path` before the waypoints, passes each of them
+ * and rejoins the path after them.
  */
 export function routeDetour(
   router: StreetRouter,
@@ -131,7 +131,7 @@ export function routeDetour(
   const [exits = [], entries = [], ...waypointLocations] = [
     samplePath(path, { fromM: fromM - JUNCTION_SEARCH_DISTANCE_M, toM: fromM + inwardM }),
     samplePath(path, { fromM: toM - inwardM, toM: toM + JUNCTION_SEARCH_DISTANCE_M }),
-    ...waypoints.map(sampleAround),
+    ...waypoints.map(sampleWaypointArea),
   ].map((points) =>
     points.flatMap((point) => router.snapPoint(point, 'bus', MAX_WAYPOINT_STREET_OFFSET_M) ?? []),
   );

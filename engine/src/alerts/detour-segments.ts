@@ -17,12 +17,12 @@ import { simplifyShape } from '../timetable/shape-geometry.ts';
 import { routeDetour } from './detour-routing.ts';
 import { trimToDetour } from './detour-shape.ts';
 import { createRangeSegment } from './stop-segments.ts';
-import { measurePath, type NetworkDirection } from './transit-network.ts';
+import { measurePath, type NetworkDirection } from './line-network.ts';
 
 export const MAX_WAYPOINT_LINE_OFFSET_M = 1500;
 
 export interface DetourInput {
-  /** A `detourShape` is followed as drawn; `waypoints` are joined over streets. */
+  /** The points of a `detourShape` are used as drawn, and `waypoints` are routed over streets. */
   readonly field: 'detourShape' | 'waypoints';
   readonly points: readonly Point[];
 }
@@ -83,7 +83,7 @@ export function deriveDetourSegments(
   const forwardSegments = directions.flatMap((direction) =>
     deriveDirectionSegments(direction, input, router),
   );
-  const reversedInput = { ...input, points: input.points.toReversed() };
+  const reversedInput = { ...input, points: input.points.slice().reverse() };
   const reverseSegments = directions
     .filter((direction) =>
       forwardSegments.every((segment) => isOppositeDirection(direction, segment)),
@@ -94,5 +94,7 @@ export function deriveDetourSegments(
 
 function isOppositeDirection(direction: NetworkDirection, segment: AffectedSegment): boolean {
   if (direction.directionId === segment.directionId || !segment.shape) return false;
-  return findReplacedRanges(createPolyline(direction.shape), segment.shape.toReversed()).length > 0;
+  return (
+    findReplacedRanges(createPolyline(direction.shape), segment.shape.slice().reverse()).length > 0
+  );
 }

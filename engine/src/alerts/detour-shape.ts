@@ -9,12 +9,12 @@ import {
   toCoordinate,
 } from '@ochava/contract';
 
-/** A drawn shape may end this far from the line and still meet it. */
+/** The maximum distance between an end of a drawn shape and the line's path. */
 const MAX_END_OFFSET_M = 60;
 /** A bus may leave or rejoin its path this far from the point beside the first or last waypoint. */
 export const JUNCTION_SEARCH_DISTANCE_M = 400;
 
-/** The index of the last point before `points` first leaves the path; -1 if it never does. */
+/** Returns the index of the last point before `points` first leaves the path, or -1 if it never does. */
 function findDepartureIndex(points: readonly Point[], isOnPath: (point: Point) => boolean): number {
   return points.findIndex((point, index) => {
     const next = points[index + 1];
@@ -25,15 +25,15 @@ function findDepartureIndex(points: readonly Point[], isOnPath: (point: Point) =
 }
 
 /**
- * The part of `points` from where it leaves `path` to where it rejoins it, with both ends exactly
- * on the path. Null if it never leaves, does not come back, or comes back further upstream.
+ * Returns the part of `points` between leaving and rejoining `path`, with both ends exactly on the
+ * path. Returns null if `points` never leaves the path, never rejoins it, or rejoins it upstream.
  */
 export function trimToDetour(
   path: Polyline,
   points: readonly Point[],
   bypassedRange: PolylineRange,
 ): Coordinate[] | null {
-  // Only this part of the path counts, so that a detour may use another part of the same loop.
+  // Projection is limited to this range, so that a detour may use another part of the same loop.
   const range = {
     fromM: bypassedRange.fromM - JUNCTION_SEARCH_DISTANCE_M,
     toM: bypassedRange.toM + JUNCTION_SEARCH_DISTANCE_M,
@@ -41,7 +41,7 @@ export function trimToDetour(
   const isOnPath = (point: Point): boolean =>
     projectOntoPolyline(path, point, range).offsetM <= PATH_TOLERANCE_M;
   const startIndex = findDepartureIndex(points, isOnPath);
-  const endIndex = points.length - 1 - findDepartureIndex(points.toReversed(), isOnPath);
+  const endIndex = points.length - 1 - findDepartureIndex(points.slice().reverse(), isOnPath);
   const [start, end] = [points[startIndex], points[endIndex]].map(
     (point) => point && projectOntoPolyline(path, point, range),
   );

@@ -7,16 +7,13 @@ import {
   toPoint,
 } from '@ochava/contract';
 
-import { createFieldError } from '../../../server/src/core/http-error.ts';
-import type {
-  AlertGeography,
-  StoredDraft,
-} from '../../../server/src/features/alerts/alert-record.ts';
+import type { AlertGeography, StoredDraft } from './alert-content.ts';
+import { AlertDraftError } from './alert-draft-error.ts';
 import { MAX_WAYPOINT_STREET_OFFSET_M } from './detour-routing.ts';
 import type { DetourInput } from './detour-segments.ts';
-import type { TransitNetwork } from './transit-network.ts';
+import type { LineNetwork } from './line-network.ts';
 
-/** What the names, ids and coordinates of a draft stand for. */
+/** The lines, stops and points to which the names, ids and coordinates of a draft resolve. */
 export interface DraftReferences {
   readonly lines: readonly Line[];
   readonly from: Stop | null;
@@ -32,17 +29,17 @@ function requireOneMatch<Match extends Line | Stop>(
   description: string,
 ): Match {
   const [match] = matches;
-  if (!match) throw createFieldError(fieldPath, `unknown ${description}`);
+  if (!match) throw new AlertDraftError(fieldPath, `unknown ${description}`);
   if (matches.length === 1) return match;
   const ids = matches.map(({ id }) => `"${id}"`).join(', ');
-  throw createFieldError(fieldPath, `${description} is ambiguous; use one of the ids ${ids}`);
+  throw new AlertDraftError(fieldPath, `${description} is ambiguous; use one of the ids ${ids}`);
 }
 
-function resolveLine(network: TransitNetwork, reference: string, fieldPath: string): Line {
+function resolveLine(network: LineNetwork, reference: string, fieldPath: string): Line {
   return requireOneMatch(network.findLines(reference), fieldPath, `line "${reference}"`);
 }
 
-function resolveStop(network: TransitNetwork, reference: string, fieldPath: string): Stop {
+function resolveStop(network: LineNetwork, reference: string, fieldPath: string): Stop {
   return requireOneMatch(network.findStops(reference), fieldPath, `stop "${reference}"`);
 }
 
@@ -52,7 +49,7 @@ function resolveIntersection(
   fieldPath: string,
 ): Place {
   const intersection = placeIndex.findIntersection(text);
-  if (!intersection) throw createFieldError(fieldPath, `unknown intersection "${text}"`);
+  if (!intersection) throw new AlertDraftError(fieldPath, `unknown intersection "${text}"`);
   return intersection;
 }
 
@@ -64,7 +61,7 @@ function resolveWaypoints({ waypoints }: StoredDraft, geography: AlertGeography)
         ? resolveIntersection(geography, waypoint, fieldPath)
         : toPoint(waypoint);
     if (geography.streetRouter.snapPoint(point, 'bus', MAX_WAYPOINT_STREET_OFFSET_M)) return point;
-    throw createFieldError(
+    throw new AlertDraftError(
       fieldPath,
       `no street that a bus may drive is within ${MAX_WAYPOINT_STREET_OFFSET_M} m of latitude ${point.lat}, longitude ${point.lon}`,
     );
@@ -87,7 +84,7 @@ function resolveTemporaryStops(draft: StoredDraft, geography: AlertGeography): T
   });
 }
 
-/** Throws a 400 that names the field of the first reference that the city does not have. */
+/** @throws {AlertDraftError} For the first reference of `draft` that is unknown or ambiguous. */
 export function resolveReferences(draft: StoredDraft, geography: AlertGeography): DraftReferences {
   const { network } = geography;
   const { fromStopId, toStopId } = draft;

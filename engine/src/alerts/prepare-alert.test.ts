@@ -35,21 +35,21 @@ function formatStops({ lineId, directionId, stopIds }: AffectedSegment) {
 
 const HILL_DETOUR = { directionId: 0 as const, waypoints: ['Hill & Elm', 'Hill & Fir'] };
 
-describe('the scope of an alert', () => {
-  test('a line covers both directions', () => {
+describe('prepareAlert derives the affected segments', () => {
+  test('lineIds without directionId covers both directions', () => {
     assert.deepEqual(deriveSegments({ kind: 'cut' }).map(formatStops), [
       'route-120 0',
       'route-120 1',
     ]);
   });
 
-  test('directionId limits it to one direction', () => {
+  test('directionId limits the alert to one direction', () => {
     assert.deepEqual(deriveSegments({ kind: 'cut', directionId: 1 }).map(formatStops), [
       'route-120 1',
     ]);
   });
 
-  test('a segment also covers the stops across the street', () => {
+  test('a stop range also covers the nearest stops of the opposite direction', () => {
     const segments = deriveSegments({ kind: 'cut', fromStopId: 'E250', toStopId: 'E650' });
 
     assert.deepEqual(segments.map(formatStops), [
@@ -64,7 +64,7 @@ describe('the scope of an alert', () => {
     ]);
   });
 
-  test('a cut closes no stop by itself', () => {
+  test('a cut without closedStopIds closes no stop', () => {
     const segments = deriveSegments({ kind: 'cut', fromStopId: 'E250', toStopId: 'E650' });
 
     assert.deepEqual(
@@ -73,13 +73,13 @@ describe('the scope of an alert', () => {
     );
   });
 
-  test('a stop, given by its number, closes for every line that serves it', () => {
+  test('a stop code in closedStopIds closes the stop for every line that serves it', () => {
     const segments = deriveSegments({ kind: 'cut', lineIds: [], closedStopIds: ['1450'] });
 
     assert.deepEqual(segments.map(formatStops), ['route-120 0 E450', 'route-L 0 E450']);
   });
 
-  test('a detour with neither shape nor waypoints keeps the usual path', () => {
+  test('a detour with neither shape nor waypoints has no shape', () => {
     assert.deepEqual(
       deriveSegments({}).map(({ shape }) => shape),
       [null, null],
@@ -98,7 +98,7 @@ describe('a detour through waypoints', () => {
     assert.partialDeepStrictEqual(deriveSegments(HILL_DETOUR), expected);
   });
 
-  test('does not drive against a one-way street', () => {
+  test('obeys one-way streets', () => {
     const segments = deriveSegments({ directionId: 0, waypoints: ['Mill & Elm', 'Canal & Fir'] });
 
     assert.deepEqual(segments.map(formatShape), ['400,0 400,-200 500,-200 500,0']);
@@ -119,7 +119,7 @@ describe('a detour through waypoints', () => {
     ]);
   });
 
-  test('on a loop affects only the pass in the order of its waypoints', () => {
+  test('affects only the pass of a loop line that matches the order of the waypoints', () => {
     const segments = deriveSegments({ lineIds: ['L'], waypoints: ['Hill & Fir', 'Hill & Elm'] });
 
     assert.deepEqual(segments.map(formatStops), ['route-L 0 W650 W450 W250']);
@@ -153,7 +153,7 @@ describe('the replacement of a closed stop', () => {
   });
 });
 
-describe('a 400 names the field', () => {
+describe('prepareAlert throws an AlertDraftError that names the field', () => {
   const cases: [description: string, fields: Partial<AlertDraft>, expectedField: string][] = [
     ['an unknown line', { lineIds: ['120', '999'] }, 'lineIds.1'],
     ['no line and no stop', { lineIds: [] }, 'lineIds'],
@@ -163,17 +163,17 @@ describe('a 400 names the field', () => {
       'end',
     ],
     [
-      'a reversed period',
+      'an active period that ends before its start',
       { activePeriods: [{ start: '2030-01-02T00:00:00Z', end: '2030-01-01T00:00:00Z' }] },
       'activePeriods.0.end',
     ],
     [
-      'a shape that never meets the line',
+      'a shape that does not touch the line',
       { detourShape: parsePath('400,300 500,300') },
       'detourShape',
     ],
     [
-      'a shape that does not come back',
+      'a shape that does not rejoin the line',
       { detourShape: parsePath('400,0 400,100 500,100') },
       'detourShape',
     ],
@@ -197,8 +197,8 @@ describe('a 400 names the field', () => {
   for (const [description, fields, expectedField] of cases) {
     test(`for ${description}`, () => {
       assert.throws(() => deriveSegments(fields), {
-        statusCode: 400,
-        message: new RegExp(`^${expectedField}: `),
+        name: 'AlertDraftError',
+        field: expectedField,
       });
     });
   }

@@ -1,47 +1,51 @@
 import type { ActivePeriod, alertDraftSchema } from '@ochava/contract';
 import type { z } from 'zod';
 
-import { createFieldError } from '../../../server/src/core/http-error.ts';
-import type {
-  AlertContent,
-  AlertGeography,
-  StoredDraft,
-} from '../../../server/src/features/alerts/alert-record.ts';
+import type { AlertContent, AlertGeography, StoredDraft } from './alert-content.ts';
+import { AlertDraftError } from './alert-draft-error.ts';
 import { deriveImpact } from './derive-impact.ts';
 
-function assertOrdered({ start, end }: ActivePeriod, fieldPath: string): void {
+function assertEndFollowsStart({ start, end }: ActivePeriod, fieldPath: string): void {
   if (end !== null && Date.parse(end) < Date.parse(start)) {
-    throw createFieldError(fieldPath, `${end} is before start ${start}`);
+    throw new AlertDraftError(fieldPath, `${end} is before start ${start}`);
   }
 }
 
 function assertConsistentScope(draft: StoredDraft): void {
   const { kind, detourShape, waypoints, fromStopId, toStopId } = draft;
   if (draft.lineIds.length === 0 && draft.closedStopIds.length === 0) {
-    throw createFieldError('lineIds', 'must name a line unless closedStopIds names a stop');
+    throw new AlertDraftError('lineIds', 'must name a line unless closedStopIds names a stop');
   }
   if (!detourShape && waypoints.length === 0) return;
 
   const pathField = detourShape ? 'detourShape' : 'waypoints';
-  if (kind !== 'detour') throw createFieldError(pathField, 'requires kind "detour"');
+  if (kind !== 'detour')
+    throw new AlertDraftError(pathField, `requires kind "detour", but kind is "${kind}"`);
   if (detourShape && waypoints.length > 0) {
-    throw createFieldError('waypoints', 'detourShape and waypoints are mutually exclusive');
+    throw new AlertDraftError('waypoints', 'detourShape and waypoints are mutually exclusive');
   }
   if (fromStopId || toStopId) {
     const stopField = fromStopId ? 'fromStopId' : 'toStopId';
-    throw createFieldError(stopField, `must be omitted, because it is derived from ${pathField}`);
+    throw new AlertDraftError(
+      stopField,
+      `must be omitted, because it is derived from ${pathField}`,
+    );
   }
 }
 
-/** Validates a request body and derives its impact. Throws a 400 that names the field at fault. */
+/**
+ * Validates an editor's draft and derives its impact. An omitted `start` becomes the current time.
+ *
+ * @throws {AlertDraftError} If the draft violates a rule.
+ */
 export function prepareAlert(
-  body: z.output<typeof alertDraftSchema>,
+  input: z.output<typeof alertDraftSchema>,
   geography: AlertGeography,
 ): AlertContent {
-  const draft = { ...body, start: body.start ?? new Date().toISOString() };
-  assertOrdered(draft, 'end');
+  const draft = { ...input, start: input.start ?? new Date().toISOString() };
+  assertEndFollowsStart(draft, 'end');
   draft.activePeriods.forEach((period, index) =>
-    assertOrdered(period, `activePeriods.${index}.end`),
+    assertEndFollowsStart(period, `activePeriods.${index}.end`),
   );
   assertConsistentScope(draft);
   return { draft, impact: deriveImpact(draft, geography) };

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { expandRecurrence } from './recurrence.ts';
 
-test('a weekly period keeps its local time across a change of offset', () => {
+test('expandRecurrence keeps the local time across a UTC offset change', () => {
   const recurrence = { weekdays: ['sunday' as const], startTime: '09:00', endTime: '11:00' };
 
   const [first, second] = expandRecurrence(
@@ -18,7 +18,7 @@ test('a weekly period keeps its local time across a change of offset', () => {
   );
 });
 
-test('a period that began yesterday and ends after midnight is included', () => {
+test('expandRecurrence includes a period that started on the previous day and ends after midnight', () => {
   const recurrence = { weekdays: ['friday' as const], startTime: '22:00', endTime: '5:00' };
 
   const [first] = expandRecurrence(recurrence, new Date('2026-03-07T01:00:00Z'), 'UTC');

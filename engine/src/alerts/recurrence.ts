@@ -14,7 +14,7 @@ function parseClockTimeMs(text: string): number {
   return Number(hours) * millisecondsInHour + Number(minutes) * millisecondsInMinute;
 }
 
-/** The periods of `recurrence` in the six weeks that start the day before `from`. */
+/** Lists the periods of `recurrence` in the six weeks that start the day before `from`. */
 export function expandRecurrence(
   { weekdays, startTime, endTime }: AlertRecurrence,
   from: Date,
@@ -29,7 +29,7 @@ export function expandRecurrence(
 
   return Array.from(
     { length: EXPANDED_DAY_COUNT },
-    (_, day) => firstMidnightMs + day * millisecondsInDay,
+    (_, dayIndex) => firstMidnightMs + dayIndex * millisecondsInDay,
   )
     .filter((midnightMs) => {
       const weekday = WEEKDAYS[new Date(midnightMs).getUTCDay()];

@@ -10,16 +10,16 @@ import {
   type TemporaryStop,
 } from '@ochava/contract';
 
-import type { NetworkDirection, TransitNetwork } from './transit-network.ts';
+import type { NetworkDirection, LineNetwork } from './line-network.ts';
 
 /** A bus serves a temporary stop that is within this distance of its path. */
 export const MAX_TEMPORARY_STOP_OFFSET_M = 60;
 const MAX_REPLACEMENT_DISTANCE_M = 2000;
 
 interface ReplacementSources {
-  readonly network: TransitNetwork;
+  readonly network: LineNetwork;
   readonly temporaryStops: readonly TemporaryStop[];
-  /** The segments in force at the same time, whose closed stops replace no other. */
+  /** The segments that are active at the same time. A stop that they close cannot be a replacement. */
   readonly concurrentSegments: readonly AffectedSegment[];
 }
 
@@ -34,7 +34,7 @@ function listOpenStops(direction: NetworkDirection, sources: ReplacementSources)
     .filter(({ lineId }) => lineId === direction.lineId)
     .filter(({ directionId }) => directionId === direction.directionId)
     .flatMap((segment) => segment.closedStopIds);
-  // Nobody can board at the last stop.
+  // The last stop is excluded, because it does not allow boarding.
   return direction.stops.slice(0, -1).filter(({ id }) => !closedStopIds.includes(id));
 }
 
@@ -58,13 +58,17 @@ export function addReplacementStops(
   const candidates = [...temporaryStops, ...listOpenStops(direction, sources)];
 
   const replacementStops = closedStops.flatMap((closedStop): ReplacementStop[] => {
-    const ownStops = temporaryStops.filter(
+    const assignedTemporaryStops = temporaryStops.filter(
       (stop) => findNearest(closedStops, stop).at(0)?.id === closedStop.id,
     );
-    return findNearest(ownStops.length > 0 ? ownStops : candidates, closedStop, {
-      maxCount: 1,
-      radiusM: MAX_REPLACEMENT_DISTANCE_M,
-    }).map(({ id, code, name, lat, lon, distanceM }) => {
+    return findNearest(
+      assignedTemporaryStops.length > 0 ? assignedTemporaryStops : candidates,
+      closedStop,
+      {
+        maxCount: 1,
+        radiusM: MAX_REPLACEMENT_DISTANCE_M,
+      },
+    ).map(({ id, code, name, lat, lon, distanceM }) => {
       return { closedStopId: closedStop.id, stopId: id, code, name, lat, lon, distanceM };
     });
   });
@@ -76,7 +80,7 @@ function startsBeforeEnd({ start }: Alert, { end }: Alert): boolean {
 }
 
 /** Chooses the replacement stops of all alerts so that none is closed by another at the same time. */
-export function assignReplacementStops(alerts: readonly Alert[], network: TransitNetwork): Alert[] {
+export function assignReplacementStops(alerts: readonly Alert[], network: LineNetwork): Alert[] {
   return alerts.map((alert) => {
     const concurrentAlerts = alerts.filter(
       (other) => startsBeforeEnd(alert, other) && startsBeforeEnd(other, alert),

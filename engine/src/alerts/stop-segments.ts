@@ -5,9 +5,9 @@ import {
   type Stop,
 } from '@ochava/contract';
 
-import type { NetworkDirection } from './transit-network.ts';
+import type { NetworkDirection } from './line-network.ts';
 
-/** A stop of another line or direction within this distance stands for the one that is named. */
+/** A direction that does not serve a named stop uses its nearest stop within this distance. */
 const MAX_COUNTERPART_DISTANCE_M = 400;
 
 interface SegmentEnds {
@@ -15,7 +15,7 @@ interface SegmentEnds {
   readonly to: Stop | null;
 }
 
-/** Indexes into a direction's stops; null for the start or the end of the line. */
+/** A range of indexes into a direction's stops, where null means the start or the end of the line. */
 interface StopIndexRange {
   readonly fromIndex: number | null;
   readonly toIndex: number | null;
@@ -35,7 +35,7 @@ export function createRangeSegment(
   };
 }
 
-/** The visits to `stop`, else to its counterpart in this direction. */
+/** Returns the indexes at which `direction` visits `stop` or, if it never does, its nearest stop. */
 function findVisitIndexes(direction: NetworkDirection, stop: Stop): number[] {
   const stopId = direction.stopIds.includes(stop.id)
     ? stop.id
@@ -61,13 +61,13 @@ function findStopRange(
     const toIndexes = findVisitIndexes(direction, to);
     return findShortestRange(fromIndexes, toIndexes) ?? findShortestRange(toIndexes, fromIndexes);
   }
-  // An open end means something else in the opposite direction, so the stop must match exactly.
+  // An open-ended range would cover other streets in the opposite direction, so the id must match.
   const fromIndex = from && direction.stopIds.indexOf(from.id);
   const toIndex = to && direction.stopIds.lastIndexOf(to.id);
   return fromIndex === -1 || toIndex === -1 ? undefined : { fromIndex, toIndex };
 }
 
-/** The part of each direction between two stops, whichever of them it reaches first. */
+/** Returns the segment of each direction between the two stops of `ends`, in either order. */
 export function deriveStopRangeSegments(
   directions: readonly NetworkDirection[],
   ends: SegmentEnds,

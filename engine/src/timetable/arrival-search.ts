@@ -1,7 +1,7 @@
-import type { Arrival } from '@ochava/contract';
+import type { ArrivalsResponse } from '@ochava/contract';
 
 import {
-  describeVisit,
+  toArrival,
   type ExpectedVisit,
   findExpectedVisit,
   type ServiceState,
@@ -15,7 +15,14 @@ const SEARCH_WINDOW_MS = MILLISECONDS_PER_DAY;
 /** The indexes of the calls at one stop that allow boarding and share a line and a headsign. */
 type CallGroup = readonly number[];
 
-interface Search {
+interface ArrivalsQuery {
+  /** The id of a stop or of a parent station. */
+  readonly stopId: string;
+  /** An ISO 8601 instant. The default is `ServiceState.nowMs`. */
+  readonly startTime?: string;
+}
+
+interface VisitSearch {
   readonly state: ServiceState;
   readonly startMs: number;
   readonly serviceDays: readonly ServiceDay[];
@@ -35,29 +42,23 @@ function groupCalls(timetable: Timetable, stopIndexes: readonly number[]): CallG
   return [...groups.values()];
 }
 
-/** The call groups by stop id. A parent station has those of all its platforms. */
-export function indexCallGroups(timetable: Timetable): ReadonlyMap<string, readonly CallGroup[]> {
-  const groupsById = new Map<string, CallGroup[]>();
-  const platformsByStation = Map.groupBy(
-    timetable.stops.keys(),
-    (index) => timetable.getStop(index).parentStationId,
+/** Returns the index of the stop with id `stopId`, or otherwise those of that station's platforms. */
+function findStopIndexes(timetable: Timetable, stopId: string): number[] {
+  const stopIndex = timetable.findStopIndex(stopId);
+  if (stopIndex !== undefined) return [stopIndex];
+  return timetable.stops.flatMap(({ parentStationId }, index) =>
+    parentStationId === stopId ? index : [],
   );
-  for (const [stationId, stopIndexes] of platformsByStation) {
-    if (stationId !== null) groupsById.set(stationId, groupCalls(timetable, stopIndexes));
-  }
-  timetable.stops.forEach(({ id }, index) => groupsById.set(id, groupCalls(timetable, [index])));
-  return groupsById;
 }
 
 function insertByTime(visits: ExpectedVisit[], visit: ExpectedVisit): void {
   const index = visits.findLastIndex(({ expectedMs }) => expectedMs <= visit.expectedMs) + 1;
-  if (index === visits.length) visits.push(visit);
-  else visits.splice(index, 0, visit);
+  visits.splice(index, 0, visit);
 }
 
 function findNextVisits(
   calls: CallGroup,
-  { state, startMs, serviceDays }: Search,
+  { state, startMs, serviceDays }: VisitSearch,
 ): ExpectedVisit[] {
   const { timetable, realtime } = state;
   const visits: ExpectedVisit[] = [];
@@ -90,22 +91,26 @@ function findNextVisits(
   return visits;
 }
 
-/** The next 3 arrivals of each group within 24 hours of `startMs`, in time order. */
+/**
+ * Lists the next 3 arrivals per line and headsign within 24 hours of `startTime`, in time order.
+ * Returns undefined if no stop or station has the id `stopId`.
+ */
 export function findArrivals(
   state: ServiceState,
-  groups: readonly CallGroup[],
-  startMs: number,
-): Arrival[] {
-  const { timetable, realtime } = state;
+  { stopId, startTime }: ArrivalsQuery,
+): ArrivalsResponse | undefined {
+  const { timetable, realtime, nowMs } = state;
+  const stopIndexes = findStopIndexes(timetable, stopId);
+  if (stopIndexes.length === 0) return undefined;
+
+  const startMs = startTime ? Date.parse(startTime) : nowMs;
   const serviceDays = timetable.listServiceDays(
     startMs - realtime.maxDelay * 1000,
     startMs + SEARCH_WINDOW_MS,
   );
-  const visits: ExpectedVisit[] = [];
-  for (const calls of groups) {
-    visits.push(...findNextVisits(calls, { state, startMs, serviceDays }));
-  }
-  return visits
+  const arrivals = groupCalls(timetable, stopIndexes)
+    .flatMap((calls) => findNextVisits(calls, { state, startMs, serviceDays }))
     .sort((left, right) => left.expectedMs - right.expectedMs)
-    .map((visit) => describeVisit(state, visit));
+    .map((visit) => toArrival(state, visit));
+  return { arrivals, serverTime: new Date(nowMs).toISOString() };
 }

@@ -20,7 +20,7 @@ function compactShape(shape: readonly Coordinate[]): Coordinate[] {
   ]);
 }
 
-/** A pattern of the variant with the most stop times, so neither a short turn nor a rare extension. */
+/** Returns a pattern of the variant with the most stop times, which excludes short turns and rare trips. */
 function findMainPattern(timetable: Timetable, patternIndexes: readonly number[]): number {
   const countStopTimes = (patterns: readonly number[]): number =>
     patterns.reduce((count, pattern) => {
@@ -52,14 +52,19 @@ function listDirections(timetable: Timetable, patternIndexes: readonly number[])
     .sort((left, right) => left.directionId - right.directionId);
 }
 
-/** The lines in the order of their names, where "9" precedes "10". */
+/** Lists the lines in natural order of their short names, where "9" precedes "10". */
 export function listLines(timetable: Timetable): Line[] {
   const patternIndexes = Array.from({ length: timetable.patternCount }, (_, index) => index);
   return [...Map.groupBy(patternIndexes, (pattern) => timetable.getPatternLine(pattern))]
     .map(([{ summary, longName }, patterns]) => {
       const directions = listDirections(timetable, patterns);
       const { shape, stopIds } = getItem(directions, 0);
-      const headsigns = new Set(directions.toReversed().map(({ headsign }) => headsign));
+      const headsigns = new Set(
+        directions
+          .slice()
+          .reverse()
+          .map(({ headsign }) => headsign),
+      );
       return {
         ...summary,
         longName: longName || [...headsigns].join(' – '),

@@ -18,14 +18,14 @@ function getStopDistances({ stops, shape }: { stops: string; shape: string }) {
   return matchShape(parsePoints(stops), parsePoints(shape)).stopDistancesM.map(Math.round);
 }
 
-test('measures from the first stop along the shape', () => {
+test('matchShape measures from the first stop along the shape', () => {
   assert.deepEqual(
     getStopDistances({ stops: '100,10 1000,500', shape: '0,0 1000,0 1000,900' }),
     [0, 1400],
   );
 });
 
-test('keeps a stop on the outbound pass although the return pass is nearer', () => {
+test('matchShape keeps a stop on the outbound pass although the return pass is nearer', () => {
   const distances = getStopDistances({
     stops: '0,0 500,8 1000,5 400,2 0,10',
     shape: '0,0 1000,0 1000,10 0,10',
@@ -33,7 +33,7 @@ test('keeps a stop on the outbound pass although the return pass is nearer', () 
   assert.deepEqual(distances, [0, 500, 1005, 1610, 2010]);
 });
 
-test('ends a loop at the end of the shape', () => {
+test('matchShape ends a loop at the end of the shape', () => {
   const distances = getStopDistances({
     stops: '0,0 500,500 0,0',
     shape: '0,0 500,0 500,500 0,500 0,0',
@@ -41,34 +41,34 @@ test('ends a loop at the end of the shape', () => {
   assert.deepEqual(distances, [0, 1000, 2000]);
 });
 
-test('reverses a shape that was drawn backwards', () => {
+test('matchShape reverses a shape that was drawn backwards', () => {
   const distances = getStopDistances({ stops: '0,0 500,0 1000,900', shape: '1000,900 1000,0 0,0' });
   assert.deepEqual(distances, [0, 500, 1900]);
 });
 
-test('extends a shape that ends before the last stop', () => {
+test('matchShape extends a shape that ends before the last stop', () => {
   assert.deepEqual(
     getStopDistances({ stops: '0,0 500,0 2000,0', shape: '0,0 600,0' }),
     [0, 500, 2000],
   );
 });
 
-test('ignores the shape of another route', () => {
+test('matchShape uses straight lines if the shape is far from the stops', () => {
   assert.deepEqual(
     getStopDistances({ stops: '0,0 500,0', shape: '0,5000 250,9000 500,5000' }),
     [0, 500],
   );
 });
 
-test('stop distances never decrease and end at the length of the path', () => {
+test('matchShape returns stop distances that never decrease and end at the length of the path', () => {
   const degrees = fc.nat(30).map((step) => step / 10_000);
   const point = fc.record({ lat: degrees, lon: degrees });
-  fc.assert(
+  return fc.assert(
     fc.property(fc.array(point, { minLength: 2 }), fc.array(point), (stops, shapePoints) => {
       const { shape, stopDistancesM } = matchShape(stops, shapePoints);
       assert.deepEqual(
         stopDistancesM,
-        stopDistancesM.toSorted((left, right) => left - right),
+        stopDistancesM.slice().sort((left, right) => left - right),
       );
       assert.equal(stopDistancesM[stops.length - 1], createPolyline(shape).lengthM);
       assert.ok(stopDistancesM.every(Number.isFinite));

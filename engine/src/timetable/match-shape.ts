@@ -8,7 +8,7 @@ import {
 import { getItem } from '../common/get-item.ts';
 import { type PlanarPoint, projectToPlane } from './shape-geometry.ts';
 
-/** A stop farther than this from the shape is not on it. */
+/** The maximum distance between a stop and the shape at which the stop is matched to the shape. */
 const MAX_STOP_OFFSET_M = 200;
 
 interface VariantPath {
@@ -19,12 +19,16 @@ interface VariantPath {
 
 interface StopMatch {
   readonly segmentIndex: number;
-  /** On the segment, or the stop itself if that is too far from it. */
+  /** The stop's projection onto the segment, or the stop's own position if `isOnShape` is false. */
   readonly point: Point;
   readonly isOnShape: boolean;
 }
 
-function calculateFraction(stop: PlanarPoint, from: PlanarPoint, to: PlanarPoint): number {
+function calculateProjectionFraction(
+  stop: PlanarPoint,
+  from: PlanarPoint,
+  to: PlanarPoint,
+): number {
   const deltaX = to.x - from.x;
   const deltaY = to.y - from.y;
   const dotProduct = (stop.x - from.x) * deltaX + (stop.y - from.y) * deltaY;
@@ -41,7 +45,8 @@ function calculateLength(deltaX: number, deltaY: number): number {
  */
 function assignSegments(stops: readonly PlanarPoint[], shape: readonly PlanarPoint[]): number[] {
   const segmentCount = shape.length - 1;
-  // Per segment: the least total offset with the latest stop on it, and how far along it that stop is.
+  // For each segment, `costs` holds the least total offset with the previous stop assigned to that
+  // segment, and `fractions` holds the position of that stop along the segment.
   const costs = new Float64Array(segmentCount);
   const fractions = new Float64Array(segmentCount);
   const predecessors = new Int32Array(stops.length * segmentCount);
@@ -54,7 +59,7 @@ function assignSegments(stops: readonly PlanarPoint[], shape: readonly PlanarPoi
       const to = shape[segment + 1] ?? from;
       const deltaX = to.x - from.x;
       const deltaY = to.y - from.y;
-      const fraction = calculateFraction(stop, from, to);
+      const fraction = calculateProjectionFraction(stop, from, to);
       const offsetM = calculateLength(
         from.x + deltaX * fraction - stop.x,
         from.y + deltaY * fraction - stop.y,
@@ -93,7 +98,10 @@ function matchStops(stops: readonly Point[], shape: readonly Point[]): StopMatch
     const stop = getItem(planarStops, stopIndex);
     const from = getItem(planarShape, segmentIndex);
     const to = getItem(planarShape, segmentIndex + 1);
-    shapePosition = Math.max(shapePosition, segmentIndex + calculateFraction(stop, from, to));
+    shapePosition = Math.max(
+      shapePosition,
+      segmentIndex + calculateProjectionFraction(stop, from, to),
+    );
     const fraction = shapePosition - segmentIndex;
     const point = {
       lat: from.lat + (to.lat - from.lat) * fraction,
@@ -121,11 +129,11 @@ function buildPath(matches: readonly StopMatch[], shape: readonly Point[]): Vari
 }
 
 /**
- * The part of `shape` from the first stop to the last. A shape that was drawn backwards is
- * reversed; one that is absent or misses most stops is replaced by straight lines between them.
+ * Returns the part of `shape` from the first stop to the last. A shape that was drawn backwards is
+ * reversed. A shape that is empty or misses most stops is replaced by straight lines between them.
  */
 export function matchShape(stops: readonly Point[], shape: readonly Point[]): VariantPath {
-  const candidates = shape.length < 2 ? [] : [shape, shape.toReversed()];
+  const candidates = shape.length < 2 ? [] : [shape, shape.slice().reverse()];
   for (const candidate of candidates) {
     const matches = matchStops(stops, candidate);
     const matchedStopCount = matches.filter(({ isOnShape }) => isOnShape).length;

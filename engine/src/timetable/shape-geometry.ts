@@ -1,4 +1,8 @@
-import { METERS_PER_LATITUDE_DEGREE, type Point, RADIANS_PER_DEGREE } from '@ochava/contract';
+import {
+  getMetersPerLongitudeDegree,
+  METERS_PER_LATITUDE_DEGREE,
+  type Point,
+} from '@ochava/contract';
 import simplify from 'simplify-js';
 
 const SIMPLIFY_TOLERANCE_M = 2;
@@ -10,8 +14,7 @@ export interface PlanarPoint extends Readonly<Point> {
 }
 
 export function projectToPlane(points: readonly Point[], referenceLatitude: number): PlanarPoint[] {
-  const metersPerLongitudeDegree =
-    METERS_PER_LATITUDE_DEGREE * Math.cos(referenceLatitude * RADIANS_PER_DEGREE);
+  const metersPerLongitudeDegree = getMetersPerLongitudeDegree(referenceLatitude);
   return points.map(({ lat, lon }) => ({
     lat,
     lon,

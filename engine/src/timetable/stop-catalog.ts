@@ -2,7 +2,7 @@ import type { Line, Stop } from '@ochava/contract';
 
 import type { Timetable } from './timetable.ts';
 
-/** The stops in timetable order, each with its `lineIds` in the order of `lines`. */
+/** Lists the stops in timetable order, each with its `lineIds` in the order of `lines`. */
 export function listStops(timetable: Timetable, lines: readonly Line[]): Stop[] {
   const lineRanks = new Map(lines.map(({ id }, rank) => [id, rank]));
   const getRank = (lineId: string): number => lineRanks.get(lineId) ?? 0;

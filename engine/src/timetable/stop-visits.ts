@@ -1,17 +1,15 @@
 import { type Alert, type Arrival, evaluateStopVisit } from '@ochava/contract';
 
-import { toVehiclePosition } from '../../../server/src/features/realtime/vehicle-positions.ts';
-import { formatInstant } from './format-instant.ts';
 import type { Timetable } from './timetable.ts';
 import type { ServiceDay } from './timetable-calendar.ts';
-import type { RealtimeSnapshot, TripUpdate } from './timetable-realtime.ts';
+import { formatObservedAt, type RealtimeSnapshot, type TripUpdate } from './timetable-realtime.ts';
+import { toVehiclePosition } from './vehicles.ts';
 
-/** Everything that is known about the service at `nowMs`. */
+/** The schedule, realtime data and alerts from which arrivals are calculated at `nowMs`. */
 export interface ServiceState {
   readonly timetable: Timetable;
   readonly realtime: RealtimeSnapshot;
-  /** A line without alerts has no entry. */
-  readonly alertsByLineId: ReadonlyMap<string, readonly Alert[]>;
+  readonly alerts: readonly Alert[];
   readonly nowMs: number;
 }
 
@@ -29,8 +27,8 @@ export interface ExpectedVisit extends TripVisit {
 }
 
 /**
- * When the vehicle reaches the stop or, if it is already waiting there at `fromMs`, when it leaves.
- * Undefined if it has left by then.
+ * Returns the vehicle's arrival at the stop, or its departure if it has arrived before `fromMs`.
+ * Returns undefined if it has also departed before `fromMs`.
  */
 export function findExpectedVisit(
   { timetable, realtime, nowMs }: ServiceState,
@@ -40,32 +38,36 @@ export function findExpectedVisit(
   const update = realtime.findTripUpdate(tripIndex, serviceDay.dayNumber, nowMs);
   if (update && position < update.passedStopCount) return undefined;
 
-  let scheduledMs = serviceDay.startMs + timetable.getArrivalTime(tripIndex, position) * 1000;
-  let delay = update?.arrivalDelays[position] ?? null;
-  if (scheduledMs + (delay ?? 0) * 1000 < fromMs) {
-    scheduledMs = serviceDay.startMs + timetable.getDepartureTime(tripIndex, position) * 1000;
-    delay = update?.departureDelays[position] ?? null;
-  }
-  const expectedMs = scheduledMs + (delay ?? 0) * 1000;
-  if (expectedMs < fromMs) return undefined;
-  return {
-    tripIndex,
-    serviceDay,
-    position,
-    scheduledMs,
-    expectedMs,
-    isRealtime: delay !== null,
-    update,
+  const arrival = {
+    scheduledTime: timetable.getArrivalTime(tripIndex, position),
+    predictedTime: update?.arrivalTimes[position],
+    delay: update?.arrivalDelays[position],
   };
+  const departure = {
+    scheduledTime: timetable.getDepartureTime(tripIndex, position),
+    predictedTime: update?.departureTimes[position],
+    delay: update?.departureDelays[position],
+  };
+  for (const { scheduledTime, predictedTime = scheduledTime, delay } of [arrival, departure]) {
+    const expectedMs = serviceDay.startMs + predictedTime * 1000;
+    if (expectedMs < fromMs) continue;
+    const scheduledMs = serviceDay.startMs + scheduledTime * 1000;
+    const isRealtime = typeof delay === 'number';
+    return { tripIndex, serviceDay, position, scheduledMs, expectedMs, isRealtime, update };
+  }
+  return undefined;
 }
 
-function getStatus({ update, position }: ExpectedVisit, isStopClosed: boolean): Arrival['status'] {
+function getArrivalStatus(
+  { update, position }: ExpectedVisit,
+  isStopClosed: boolean,
+): Arrival['status'] {
   if (update?.isCancelled) return 'cancelled';
   return isStopClosed || update?.skippedPositions.includes(position) ? 'skipped' : 'normal';
 }
 
-export function describeVisit(
-  { timetable, realtime, alertsByLineId, nowMs }: ServiceState,
+export function toArrival(
+  { timetable, realtime, alerts, nowMs }: ServiceState,
   visit: ExpectedVisit,
 ): Arrival {
   const { tripIndex, serviceDay, position, update } = visit;
@@ -74,24 +76,21 @@ export function describeVisit(
   const directionId = timetable.getPatternDirection(pattern);
   const stopId = timetable.getStop(timetable.getPatternStop(pattern, position)).id;
   const vehicle = realtime.findVehicle(tripIndex, serviceDay.dayNumber, nowMs);
-  const alerts = alertsByLineId.get(line.id);
-  const evaluation =
-    alerts &&
-    evaluateStopVisit(alerts, {
-      lineId: line.id,
-      directionId,
-      stopId,
-      time: new Date(visit.expectedMs),
-    });
+  const evaluation = evaluateStopVisit(alerts, {
+    lineId: line.id,
+    directionId,
+    stopId,
+    time: new Date(visit.expectedMs),
+  });
 
   return {
     stopId,
     stopSequence: timetable.getStopSequence(pattern, position),
-    arrivalTime: formatInstant(visit.expectedMs),
-    scheduledTime: formatInstant(visit.scheduledMs),
+    arrivalTime: new Date(visit.expectedMs).toISOString(),
+    scheduledTime: new Date(visit.scheduledMs).toISOString(),
     realtime: visit.isRealtime,
-    observedAt: update && visit.isRealtime ? formatInstant(update.observedAtMs) : null,
-    status: getStatus(visit, Boolean(evaluation?.closure)),
+    observedAt: update && visit.isRealtime ? formatObservedAt(update) : null,
+    status: getArrivalStatus(visit, Boolean(evaluation.closure)),
     tripId: timetable.getTripId(tripIndex),
     serviceDate: serviceDay.date,
     lineId: line.id,
@@ -100,6 +99,6 @@ export function describeVisit(
     headsign: timetable.getHeadsign(pattern, position),
     vehicleId: vehicle?.vehicleId ?? update?.vehicleId ?? null,
     vehiclePosition: vehicle ? toVehiclePosition(vehicle) : null,
-    alertIds: evaluation?.alerts.map(({ id }) => id) ?? [],
+    alertIds: evaluation.alerts.map(({ id }) => id),
   };
 }

@@ -15,15 +15,15 @@ export interface Service {
 
 export interface ServiceDay {
   readonly dayNumber: number;
-  /** `YYYY-MM-DD`. */
+  /** The date in the format `YYYY-MM-DD`. */
   readonly date: string;
   /** The instant of timetable time 0: noon minus 12 hours, which is not midnight on a DST change. */
   readonly startMs: number;
-  /** 1 at the index of each service that runs. */
+  /** The value at a service's index is 1 if the service runs on this day, and otherwise 0. */
   readonly activeServices: Uint8Array;
 }
 
-/** @param date - `YYYY-MM-DD`. */
+/** Converts a `YYYY-MM-DD` date to its day number. */
 export function parseServiceDate(date: string): number {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
 }

@@ -16,7 +16,7 @@ export interface VisitSource {
   readonly canBoard: boolean;
   readonly canAlight: boolean;
   readonly distanceM: number;
-  /** Null if the variant's headsign applies. */
+  /** This is null if the variant's headsign applies. */
   readonly headsign: string | null;
 }
 
@@ -24,7 +24,7 @@ export interface TripSource {
   readonly id: string;
   readonly serviceIndex: number;
   readonly startTime: number;
-  /** Seconds after `startTime`, one per visit. */
+  /** The offsets are in seconds after `startTime`, one per visit. */
   readonly arrivalOffsets: Int32Array;
   readonly departureOffsets: Int32Array;
 }
@@ -52,23 +52,23 @@ type Columns<Prefix extends string> = Pick<
   keyof TimetableData & `${Prefix}${string}`
 >;
 
-function calculateStarts(counts: readonly number[]): Int32Array {
+function calculateRowStarts(counts: readonly number[]): Int32Array {
   let total = 0;
   return Int32Array.from([0, ...counts], (count) => (total += count));
 }
 
-function isAtMost(left: Int32Array, right: Int32Array, margin: number): boolean {
+function areOffsetsAtMost(left: Int32Array, right: Int32Array, margin: number): boolean {
   for (let index = 0; index < left.length; index++) {
     if ((left[index] ?? 0) > (right[index] ?? 0) + margin) return false;
   }
   return true;
 }
 
-/** True if `later`, started `headway` seconds after `earlier`, is never ahead of it. */
+/** Returns true if `later`, started `headway` seconds after `earlier`, is never ahead of it. */
 function canFollow(earlier: TripSource, later: TripSource, headway: number): boolean {
   return (
-    isAtMost(earlier.arrivalOffsets, later.arrivalOffsets, headway) &&
-    isAtMost(earlier.departureOffsets, later.departureOffsets, headway)
+    areOffsetsAtMost(earlier.arrivalOffsets, later.arrivalOffsets, headway) &&
+    areOffsetsAtMost(earlier.departureOffsets, later.departureOffsets, headway)
   );
 }
 
@@ -78,7 +78,7 @@ function haveEqualOffsets(left: TripSource, right: TripSource): boolean {
 
 function splitOvertakingTrips(trips: readonly TripSource[]): TripSource[][] {
   return splitIntoChains(
-    trips.toSorted((left, right) => left.startTime - right.startTime),
+    [...trips].sort((left, right) => left.startTime - right.startTime),
     (earlier, later) => canFollow(earlier, later, later.startTime - earlier.startTime),
   );
 }
@@ -98,7 +98,7 @@ function listPatterns({ visits, trips }: VariantSource, variantIndex: number): P
 function packShapes(variants: readonly VariantSource[]): Columns<'variantShape' | 'shape'> {
   const coordinates = variants.flatMap(({ shape }) => shape);
   return {
-    variantShapeStarts: calculateStarts(variants.map(({ shape }) => shape.length)),
+    variantShapeStarts: calculateRowStarts(variants.map(({ shape }) => shape.length)),
     shapeLatitudes: new Int32Array(
       coordinates.map(([lat]) => Math.round(lat * SHAPE_UNITS_PER_DEGREE)),
     ),
@@ -135,14 +135,14 @@ function packPatterns(
   patterns: readonly Pattern[],
   variants: readonly VariantSource[],
 ): Columns<'pattern'> {
-  const visitStarts = calculateStarts(variants.map(({ visits }) => visits.length));
+  const visitStarts = calculateRowStarts(variants.map(({ visits }) => visits.length));
   const patternVariantIndexes = Int32Array.from(patterns, ({ variantIndex }) => variantIndex);
   return {
     patternVariantIndexes,
     patternServiceIndexes: Int32Array.from(patterns, ({ serviceIndex }) => serviceIndex),
     patternFirstVisits: patternVariantIndexes.map((index) => getItem(visitStarts, index)),
     patternStopCounts: Int32Array.from(patterns, ({ visits }) => visits.length),
-    patternTripStarts: calculateStarts(patterns.map(({ trips }) => trips.length)),
+    patternTripStarts: calculateRowStarts(patterns.map(({ trips }) => trips.length)),
   };
 }
 
@@ -193,7 +193,7 @@ function packCalls(patterns: readonly Pattern[], stopCount: number): Columns<'st
     });
   });
   return {
-    stopCallStarts: calculateStarts(positionsByStop.map(({ length }) => length)),
+    stopCallStarts: calculateRowStarts(positionsByStop.map(({ length }) => length)),
     callPatternIndexes: new Int32Array(patternIndexesByStop.flat()),
     callPositions: new Int32Array(positionsByStop.flat()),
   };

@@ -1,6 +1,7 @@
 import { type Point, REALTIME_MAX_AGE_MS } from '@ochava/contract';
+import { startOfSecond } from 'date-fns/startOfSecond';
 
-/** What a realtime feed reported about one trip on one service day. */
+/** The fields that all realtime data about one trip on one service day has in common. */
 interface TripObservation {
   readonly tripIndex: number;
   readonly dayNumber: number;
@@ -8,14 +9,22 @@ interface TripObservation {
   readonly vehicleId: string | null;
 }
 
-export interface TripUpdate extends TripObservation {
+/** The delays, skipped stops and cancellation of one trip. */
+export interface TripDeviation extends TripObservation {
   readonly isCancelled: boolean;
-  /** Seconds at each position, or null without a prediction. Predicted times never decrease. */
+  /** The delay in seconds at each position, or null where the feed gives no prediction. */
   readonly arrivalDelays: readonly (number | null)[];
   readonly departureDelays: readonly (number | null)[];
   readonly skippedPositions: readonly number[];
-  /** The vehicle has left every position below this one, whatever the schedule says. */
+  /** The vehicle has left every position below this one, regardless of the scheduled times. */
   readonly passedStopCount: number;
+}
+
+/** A deviation with the times that result from it. Create it with `createTripUpdate`. */
+export interface TripUpdate extends TripDeviation {
+  /** The expected time at each position, in seconds since the start of the service day. */
+  readonly arrivalTimes: readonly number[];
+  readonly departureTimes: readonly number[];
 }
 
 export interface VehicleObservation extends TripObservation, Readonly<Point> {
@@ -26,7 +35,12 @@ export function isFresh({ observedAtMs }: TripObservation, nowMs: number): boole
   return nowMs - observedAtMs <= REALTIME_MAX_AGE_MS;
 }
 
-function findFresh<Observation extends TripObservation>(
+/** Formats the time of an observation as an ISO 8601 instant in whole seconds. */
+export function formatObservedAt({ observedAtMs }: TripObservation): string {
+  return startOfSecond(observedAtMs).toISOString();
+}
+
+function findFreshObservation<Observation extends TripObservation>(
   observations: readonly Observation[] | undefined,
   dayNumber: number,
   nowMs: number,
@@ -36,10 +50,10 @@ function findFresh<Observation extends TripObservation>(
 
 /** The immutable content of the latest GTFS-Realtime messages, resolved against a timetable. */
 export class RealtimeSnapshot {
-  /** Includes stale entries; filter them with `isFresh`. */
+  /** Both lists include stale entries, which `isFresh` detects. */
   readonly tripUpdates: readonly TripUpdate[];
   readonly vehicles: readonly VehicleObservation[];
-  /** The range of all delays in seconds, including 0. */
+  /** These bounds, in seconds, enclose 0 and the delay at every stop that a vehicle has yet to leave. */
   readonly minDelay: number = 0;
   readonly maxDelay: number = 0;
 
@@ -62,12 +76,12 @@ export class RealtimeSnapshot {
     }
   }
 
-  /** Undefined if the trip has no update that is fresh at `nowMs`. */
+  /** Returns undefined if the trip has no update that is fresh at `nowMs`. */
   findTripUpdate(tripIndex: number, dayNumber: number, nowMs: number): TripUpdate | undefined {
-    return findFresh(this.#updatesByTrip.get(tripIndex), dayNumber, nowMs);
+    return findFreshObservation(this.#updatesByTrip.get(tripIndex), dayNumber, nowMs);
   }
 
   findVehicle(tripIndex: number, dayNumber: number, nowMs: number): VehicleObservation | undefined {
-    return findFresh(this.#vehiclesByTrip.get(tripIndex), dayNumber, nowMs);
+    return findFreshObservation(this.#vehiclesByTrip.get(tripIndex), dayNumber, nowMs);
   }
 }

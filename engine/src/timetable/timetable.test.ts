@@ -8,7 +8,7 @@ import { formatGtfsTime } from './gtfs-values.ts';
 
 const POSITIONS = [0, 1, 2];
 
-/** Trips of one line as their times at three stops. */
+/** Generates the trips of one line, each as its times at three stops. */
 const randomTrips = fc.array(
   fc
     .tuple(fc.nat(20), fc.nat(5), fc.nat(5))
@@ -22,8 +22,8 @@ function buildLine(trips: readonly number[][]) {
   });
 }
 
-test('every trip keeps its times', () => {
-  fc.assert(
+test('getArrivalTime returns the source times of every compiled trip', () => {
+  return fc.assert(
     fc.property(randomTrips, (trips) => {
       const timetable = buildLine(trips);
       const storedTrips = trips.map((_, index) =>
@@ -38,7 +38,7 @@ test('every trip keeps its times', () => {
 });
 
 test('no trip overtakes another trip of its pattern', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(randomTrips, (trips) => {
       const timetable = buildLine(trips);
       for (let trip = 1; trip < timetable.tripCount; trip++) {
@@ -59,7 +59,7 @@ for (const [timeZone, instant] of [
   ['Pacific/Kiritimati', '2026-06-06T01:00+14:00'],
   ['Pacific/Pago_Pago', '2026-06-06T01:00-11:00'],
 ]) {
-  test(`lists the previous service day while its trips still run in ${timeZone}`, () => {
+  test(`listServiceDays includes the previous service day while its trips still run in ${timeZone}`, () => {
     const timetable = buildTimetable({ N1: 'A 25:30, B 25:50' }, undefined, { timeZone });
 
     const serviceDays = timetable.listServiceDays(Date.parse(instant), Date.parse(instant));

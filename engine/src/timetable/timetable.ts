@@ -1,4 +1,5 @@
 import type { Coordinate, DirectionId } from '@ochava/contract';
+import QuickLRU from 'quick-lru';
 
 import { getItem } from '../common/get-item.ts';
 import { createServiceDay, MILLISECONDS_PER_DAY, type ServiceDay } from './timetable-calendar.ts';
@@ -25,7 +26,7 @@ function indexIds(ids: readonly string[]): Map<string, number> {
  * stop. Times are seconds since `ServiceDay.startMs` and may exceed 24 hours. `…End` is exclusive.
  */
 export class Timetable {
-  /** Send this to a worker thread and wrap it again there: the typed arrays are shared. */
+  /** A worker thread receives this value and constructs its own `Timetable` from it. */
   readonly data: TimetableData;
   readonly timeZone: string;
   readonly stops: readonly TimetableStop[];
@@ -33,7 +34,7 @@ export class Timetable {
   readonly patternCount: number;
   readonly tripCount: number;
 
-  readonly #serviceDays = new Map<number, ServiceDay>();
+  readonly #serviceDays = new QuickLRU<number, ServiceDay>({ maxSize: MAX_CACHED_SERVICE_DAYS });
   #stopIndexes?: Map<string, number>;
   #lineIndexes?: Map<string, number>;
   #tripIndexes?: Map<string, number>;
@@ -50,14 +51,13 @@ export class Timetable {
   getServiceDay(dayNumber: number): ServiceDay {
     let serviceDay = this.#serviceDays.get(dayNumber);
     if (!serviceDay) {
-      if (this.#serviceDays.size >= MAX_CACHED_SERVICE_DAYS) this.#serviceDays.clear();
       serviceDay = createServiceDay(dayNumber, this.data);
       this.#serviceDays.set(dayNumber, serviceDay);
     }
     return serviceDay;
   }
 
-  /** The service days, in order, that may have a scheduled time inside [fromMs, toMs]. */
+  /** Lists the service days, in order, that may have a scheduled time inside [fromMs, toMs]. */
   listServiceDays(fromMs: number, toMs: number): ServiceDay[] {
     const earliestStartMs = fromMs - this.data.maxTime * 1000;
     const firstDayNumber = Math.floor(earliestStartMs / MILLISECONDS_PER_DAY);
@@ -134,7 +134,7 @@ export class Timetable {
     return this.#getVariantHeader(patternIndex).directionId;
   }
 
-  /** Runs from the first stop to the last. Allocates a new array. */
+  /** Returns the path from the first stop to the last, as a new array. */
   getPatternShape(patternIndex: number): Coordinate[] {
     const { variantShapeStarts, shapeLatitudes, shapeLongitudes } = this.data;
     const variantIndex = this.getPatternVariant(patternIndex);
@@ -160,22 +160,22 @@ export class Timetable {
     );
   }
 
-  /** False at the last stop and where `pickup_type` is 1. */
+  /** Returns false at the last stop and where `pickup_type` is 1. */
   canBoard(patternIndex: number, position: number): boolean {
     return (this.#getVisitFlags(patternIndex, position) & CAN_BOARD) !== 0;
   }
 
-  /** False at the first stop and where `drop_off_type` is 1. */
+  /** Returns false at the first stop and where `drop_off_type` is 1. */
   canAlight(patternIndex: number, position: number): boolean {
     return (this.#getVisitFlags(patternIndex, position) & CAN_ALIGHT) !== 0;
   }
 
-  /** The GTFS `stop_sequence`. */
+  /** Returns the GTFS `stop_sequence`. */
   getStopSequence(patternIndex: number, position: number): number {
     return this.data.visitStopSequences[this.#getVisitIndex(patternIndex, position)] ?? 0;
   }
 
-  /** Distance along `createPolyline(getPatternShape(patternIndex))`; it never decreases. */
+  /** Returns the stop's distance along `getPatternShape`, which never decreases with `position`. */
   getStopDistanceM(patternIndex: number, position: number): number {
     return this.data.visitDistancesM[this.#getVisitIndex(patternIndex, position)] ?? 0;
   }
@@ -196,7 +196,7 @@ export class Timetable {
     return this.getPatternTripStart(patternIndex + 1);
   }
 
-  /** The pattern's first trip that departs at or after `time`, or `getPatternTripEnd` if none does. */
+  /** Returns the first trip that departs at or after `time`, or `getPatternTripEnd` if none does. */
   findFirstTrip(patternIndex: number, position: number, time: number): number {
     let low = this.getPatternTripStart(patternIndex);
     let high = this.getPatternTripEnd(patternIndex);
@@ -208,7 +208,7 @@ export class Timetable {
     return low;
   }
 
-  /** The GTFS `trip_id`. Each run of a frequency-based trip has the id `trip_id@HH:MM:SS`. */
+  /** Returns the GTFS `trip_id`. Each run of a frequency-based trip has the id `trip_id@HH:MM:SS`. */
   getTripId(tripIndex: number): string {
     return getItem(this.data.tripIds, tripIndex);
   }

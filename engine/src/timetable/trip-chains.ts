@@ -1,4 +1,4 @@
-/** Splits `sortedTrips` into chains in which no trip overtakes another; each joins the first that fits. */
+/** Splits `sortedTrips` into chains in which no trip overtakes another, by first-fit assignment. */
 export function splitIntoChains<Trip>(
   sortedTrips: readonly Trip[],
   canFollow: (earlier: Trip, later: Trip) => boolean,

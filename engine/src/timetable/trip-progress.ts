@@ -1,10 +1,10 @@
 import type { Arrival, TripResponse } from '@ochava/contract';
 
-import { toVehiclePosition } from '../../../server/src/features/realtime/vehicle-positions.ts';
-import { describeVisit, findExpectedVisit, type ServiceState } from './stop-visits.ts';
+import { toArrival, findExpectedVisit, type ServiceState } from './stop-visits.ts';
 import { parseServiceDate } from './timetable-calendar.ts';
+import { toVehiclePosition } from './vehicles.ts';
 
-/** A trip's vehicle and remaining visits; undefined if no such trip runs on `serviceDate`. */
+/** Returns a trip's vehicle and remaining stop times, or undefined if it does not run on `serviceDate`. */
 export function findTripProgress(
   state: ServiceState,
   tripId: string,
@@ -17,12 +17,10 @@ export function findTripProgress(
   const serviceDay = timetable.getServiceDay(parseServiceDate(serviceDate));
   if (!timetable.isPatternActive(pattern, serviceDay)) return undefined;
 
-  // Once one visit lies ahead, all later ones do, even where only an earlier scheduled time is known.
   const stopTimes: Arrival[] = [];
   for (let position = 0; position < timetable.getPatternStopCount(pattern); position++) {
-    const fromMs = stopTimes.length === 0 ? nowMs : -Infinity;
-    const visit = findExpectedVisit(state, { tripIndex, serviceDay, position }, fromMs);
-    if (visit) stopTimes.push(describeVisit(state, visit));
+    const visit = findExpectedVisit(state, { tripIndex, serviceDay, position }, nowMs);
+    if (visit) stopTimes.push(toArrival(state, visit));
   }
 
   const line = timetable.getPatternLine(pattern).summary;

@@ -46,7 +46,7 @@ export class Trip {
     return this.#getTime(this.#departureOffsets, position);
   }
 
-  /** The same trip with its stops reversed and its times negated. */
+  /** Returns the same trip with its stops reversed and its times negated. */
   getMirror(stopCount: number): Trip {
     this.#mirror ??= new Trip(this.instance, {
       baseTime: 0 - this.#baseTime,
@@ -60,37 +60,10 @@ export class Trip {
   }
 
   #getTime(offsets: Int32Array, position: number): number {
-    // Unlike `*`, Math.imul never yields -0, which would move this hot path to floating point.
+    // Unlike `*`, Math.imul never returns -0, so the result is always an integer.
     const offset = offsets[this.#firstIndex + Math.imul(this.#sign, position)] ?? 0;
     return this.#baseTime + Math.imul(this.#sign, offset);
   }
-}
-
-/** Alternating arrival and departure times since the start of the service day; they never decrease. */
-function listPredictedTimes(
-  timetable: Timetable,
-  update: TripUpdate,
-  serviceDay: ServiceDay,
-): number[] {
-  const { tripIndex, arrivalDelays, departureDelays, passedStopCount, observedAtMs } = update;
-  const latestPassedTime = Math.floor((observedAtMs - serviceDay.startMs) / 1000) - 1;
-  const times: number[] = [];
-  function addTime(scheduledTime: number, delay: number | null, position: number): void {
-    const time =
-      delay === null ? Math.max(scheduledTime, times.at(-1) ?? 0) : scheduledTime + delay;
-    times.push(position < passedStopCount ? Math.min(time, latestPassedTime) : time);
-  }
-  arrivalDelays.forEach((arrivalDelay, position) => {
-    const departureDelay = departureDelays[position] ?? null;
-    addTime(timetable.getArrivalTime(tripIndex, position), arrivalDelay, position);
-    addTime(timetable.getDepartureTime(tripIndex, position), departureDelay, position);
-  });
-
-  // A vehicle that is predicted early at one stop is also early at the preceding stops.
-  for (let index = times.length - 2; index >= 0; index--) {
-    times[index] = Math.min(times[index] ?? 0, times[index + 1] ?? 0);
-  }
-  return times;
 }
 
 /** @param epochMs - The instant of time 0 in the result. */
@@ -108,11 +81,10 @@ export function createTrip(timetable: Timetable, instance: TripInstance, epochMs
     });
   }
 
-  const times = listPredictedTimes(timetable, update, serviceDay);
   return new Trip(instance, {
     baseTime: dayStartTime,
-    arrivalOffsets: new Int32Array(times.filter((_, index) => index % 2 === 0)),
-    departureOffsets: new Int32Array(times.filter((_, index) => index % 2 === 1)),
+    arrivalOffsets: new Int32Array(update.arrivalTimes),
+    departureOffsets: new Int32Array(update.departureTimes),
     firstIndex: 0,
     sign: 1,
   });

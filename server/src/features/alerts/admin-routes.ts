@@ -1,15 +1,23 @@
 import {
   alertDraftSchema,
   alertUpdateSchema,
+  type EditableAlert,
   editableAlertSchema,
   editableAlertsResponseSchema,
 } from '@ochava/contract';
+import type {
+  AlertContent,
+  AlertGeography,
+  StoredAlert,
+} from '@ochava/engine/alerts/alert-content.ts';
+import { AlertDraftError } from '@ochava/engine/alerts/alert-draft-error.ts';
 import { alertPreviewSchema, createAlertPreview } from '@ochava/engine/alerts/alert-preview.ts';
 import { prepareAlert } from '@ochava/engine/alerts/prepare-alert.ts';
 import type { FastifyRequest } from 'fastify';
 
 import { runAuditedWrite } from '../../core/audit-log.ts';
 import type { Queryable } from '../../core/database/database.ts';
+import { createFieldError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import { noContentResponse, uuidParamsSchema } from '../../core/route-schemas.ts';
 import {
@@ -20,8 +28,6 @@ import {
   readAlert,
   updateAlert,
 } from './alert-queries.ts';
-import type { AlertGeography } from './alert-record.ts';
-import { toEditableAlert } from './alert-views.ts';
 import { createExampleDrafts } from './example-drafts.ts';
 
 export const ALERTS_TAG = 'Alerts';
@@ -32,8 +38,21 @@ const oneAlertSchema = { tags, params: uuidParamsSchema, response: { 200: editab
 interface AdminDependencies {
   readonly database: Queryable;
   readonly geography: AlertGeography;
-  /** Awaited after each committed write. */
+  /** The routes await this callback after each committed write. */
   readonly onWrite: () => Promise<void>;
+}
+
+function toEditableAlert({ id, version, draft, impact }: StoredAlert): EditableAlert {
+  return { id, version, ...draft, affectedSegments: impact.affectedSegments };
+}
+
+/** Calls `prepareAlert` and converts an `AlertDraftError` to a 400 response. */
+function prepareRequestAlert(...parameters: Parameters<typeof prepareAlert>): AlertContent {
+  try {
+    return prepareAlert(...parameters);
+  } catch (error) {
+    throw error instanceof AlertDraftError ? createFieldError(error.field, error.problem) : error;
+  }
 }
 
 async function commitWrite<Result extends { readonly id: string }>(
@@ -76,7 +95,7 @@ function registerDraftRoutes(server: HttpServer, dependencies: AdminDependencies
       schema: { tags, summary: previewSummary, body, response: { 200: alertPreviewSchema } },
     },
     (request) => {
-      const { impact } = prepareAlert(request.body, geography);
+      const { impact } = prepareRequestAlert(request.body, geography);
       return createAlertPreview(impact.affectedSegments, geography.network);
     },
   );
@@ -88,7 +107,7 @@ function registerDraftRoutes(server: HttpServer, dependencies: AdminDependencies
       schema: { tags, summary: 'Publish an alert', body, response: { 201: editableAlertSchema } },
     },
     async (request, reply) => {
-      const content = prepareAlert(request.body, geography);
+      const content = prepareRequestAlert(request.body, geography);
       const record = await commitWrite(dependencies, request, (transaction) =>
         insertAlert(transaction, content),
       );
@@ -101,7 +120,7 @@ function registerDraftRoutes(server: HttpServer, dependencies: AdminDependencies
     { config, schema: { ...oneAlertSchema, summary: 'Replace an alert', body: updateBody } },
     async (request) => {
       const { id: _id, affectedSegments: _segments, version, ...draft } = request.body;
-      const content = prepareAlert(draft, geography);
+      const content = prepareRequestAlert(draft, geography);
       const record = await commitWrite(dependencies, request, (transaction) =>
         updateAlert(transaction, { id: request.params.id, version }, content),
       );

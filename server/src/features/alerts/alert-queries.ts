@@ -1,10 +1,10 @@
+import type { AlertContent, StoredAlert } from '@ochava/engine/alerts/alert-content.ts';
 import { min } from 'date-fns/min';
 import { type Insertable, sql } from 'kysely';
 
 import type { Queryable } from '../../core/database/database.ts';
 import type { Tables } from '../../core/database/tables.ts';
 import { HttpError } from '../../core/http-error.ts';
-import type { AlertContent, AlertRecord } from './alert-record.ts';
 
 const MAX_LISTED_ALERT_COUNT = 500;
 
@@ -17,11 +17,11 @@ function toColumns({ draft, impact }: AlertContent): Insertable<Tables['alerts']
 }
 
 function createNotFoundError(id: string): HttpError {
-  return new HttpError(404, 'alert_not_found', `No alert has the id ${id}`);
+  return new HttpError(404, 'alert_not_found', `No alert has id "${id}"`);
 }
 
-/** The alerts that end last come first, so current ones precede ended ones. */
-export function listAlerts(database: Queryable): Promise<AlertRecord[]> {
+/** Lists the alerts by descending end time, so that current alerts precede ended ones. */
+export function listAlerts(database: Queryable): Promise<StoredAlert[]> {
   return database
     .selectFrom('alerts')
     .selectAll()
@@ -31,8 +31,8 @@ export function listAlerts(database: Queryable): Promise<AlertRecord[]> {
     .execute();
 }
 
-/** The active and upcoming alerts, newest first. */
-export function listCurrentAlerts(database: Queryable): Promise<AlertRecord[]> {
+/** Lists the active and upcoming alerts, newest first. */
+export function listCurrentAlerts(database: Queryable): Promise<StoredAlert[]> {
   return database
     .selectFrom('alerts')
     .selectAll()
@@ -42,7 +42,7 @@ export function listCurrentAlerts(database: Queryable): Promise<AlertRecord[]> {
 }
 
 /** Locks the row, so inside a transaction other writers wait until it ends. */
-export function readAlert(database: Queryable, id: string): Promise<AlertRecord> {
+export function readAlert(database: Queryable, id: string): Promise<StoredAlert> {
   return database
     .selectFrom('alerts')
     .selectAll()
@@ -51,7 +51,7 @@ export function readAlert(database: Queryable, id: string): Promise<AlertRecord>
     .executeTakeFirstOrThrow(() => createNotFoundError(id));
 }
 
-export function insertAlert(database: Queryable, content: AlertContent): Promise<AlertRecord> {
+export function insertAlert(database: Queryable, content: AlertContent): Promise<StoredAlert> {
   return database
     .insertInto('alerts')
     .values(toColumns(content))
@@ -63,7 +63,7 @@ function writeNextVersion(
   transaction: Queryable,
   id: string,
   content: AlertContent,
-): Promise<AlertRecord> {
+): Promise<StoredAlert> {
   return transaction
     .updateTable('alerts')
     .set({ ...toColumns(content), version: sql`version + 1` })
@@ -72,12 +72,12 @@ function writeNextVersion(
     .executeTakeFirstOrThrow();
 }
 
-/** Throws a 409 unless `version` is the stored one. */
+/** Throws an `HttpError` with status 409 unless `version` equals the stored version. */
 export async function updateAlert(
   transaction: Queryable,
-  { id, version }: Pick<AlertRecord, 'id' | 'version'>,
+  { id, version }: Pick<StoredAlert, 'id' | 'version'>,
   content: AlertContent,
-): Promise<AlertRecord> {
+): Promise<StoredAlert> {
   const stored = await readAlert(transaction, id);
   if (stored.version === version) return writeNextVersion(transaction, id, content);
   throw new HttpError(
@@ -87,7 +87,7 @@ export async function updateAlert(
   );
 }
 
-export async function endAlert(transaction: Queryable, id: string): Promise<AlertRecord> {
+export async function endAlert(transaction: Queryable, id: string): Promise<StoredAlert> {
   const { draft, impact } = await readAlert(transaction, id);
   const now = new Date();
   const start = min([draft.start, now]).toISOString();

@@ -1,15 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { type Alert, findNextOccurrence } from '@ochava/contract';
-import { deriveImpact } from '@ochava/engine/alerts/derive-impact.ts';
+import type { AlertGeography, StoredAlert } from '@ochava/engine/alerts/alert-content.ts';
 import { assignReplacementStops } from '@ochava/engine/alerts/replacement-stops.ts';
+import { createRiderAlert } from '@ochava/engine/alerts/rider-alert.ts';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Queryable } from '../../core/database/database.ts';
-import { HttpError } from '../../core/http-error.ts';
 import { listCurrentAlerts } from './alert-queries.ts';
-import type { AlertGeography, AlertImpact, AlertRecord } from './alert-record.ts';
-import { toRiderAlert } from './alert-views.ts';
 
 interface AlertStoreOptions {
   readonly database: Queryable;
@@ -17,20 +15,7 @@ interface AlertStoreOptions {
   readonly timeZone: string;
 }
 
-/** Derived again, since the timetable may have changed; if that fails, the saved impact is used. */
-function deriveCurrentImpact(
-  { draft, impact }: AlertRecord,
-  geography: AlertGeography,
-): AlertImpact {
-  try {
-    return deriveImpact(draft, geography);
-  } catch (error) {
-    if (error instanceof HttpError) return impact;
-    throw error;
-  }
-}
-
-/** The editors' and the feed's alerts in memory, so that reading them needs no database. */
+/** Holds the editors' and the feed's alerts in memory, so that a read needs no database query. */
 export class AlertStore {
   readonly #options: AlertStoreOptions;
   #editorAlertsByRevision = new Map<string, Alert>();
@@ -44,7 +29,7 @@ export class AlertStore {
     this.#options = options;
   }
 
-  /** The active and upcoming alerts: the same object until one of them changes. */
+  /** Returns the active and upcoming alerts, as the same object until one of them changes. */
   getResponse(): { alerts: Alert[] } {
     return this.#response;
   }
@@ -54,7 +39,7 @@ export class AlertStore {
     this.#updateResponse();
   }
 
-  /** If the database is unavailable, this rejects and the loaded alerts stay. */
+  /** Rejects if the database is unavailable, and then keeps the previously loaded alerts. */
   async loadEditorAlerts(): Promise<void> {
     const loadNumber = ++this.#startedLoadCount;
     const records = await listCurrentAlerts(this.#options.database);
@@ -76,9 +61,9 @@ export class AlertStore {
     this.#updateResponse();
   }
 
-  #convertRecord(record: AlertRecord): Alert {
+  #convertRecord(record: StoredAlert): Alert {
     const { geography, timeZone } = this.#options;
-    return toRiderAlert({ ...record, impact: deriveCurrentImpact(record, geography) }, timeZone);
+    return createRiderAlert(record, { geography, timeZone, now: new Date() });
   }
 
   #updateResponse(): void {

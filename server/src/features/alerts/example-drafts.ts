@@ -3,27 +3,25 @@ import {
   alertDraftSchema,
   calculateBearingDegrees,
   type Coordinate,
-  METERS_PER_LATITUDE_DEGREE,
+  offsetPoint,
   type Point,
   RADIANS_PER_DEGREE,
 } from '@ochava/contract';
+import type { AlertGeography } from '@ochava/engine/alerts/alert-content.ts';
+import { AlertDraftError } from '@ochava/engine/alerts/alert-draft-error.ts';
 import { prepareAlert } from '@ochava/engine/alerts/prepare-alert.ts';
-import type { NetworkDirection } from '@ochava/engine/alerts/transit-network.ts';
-
-import { HttpError } from '../../core/http-error.ts';
-import type { AlertGeography } from './alert-record.ts';
+import type { NetworkDirection } from '@ochava/engine/alerts/line-network.ts';
 
 const BLOCK_LENGTH_M = 120;
 
-/** Two waypoints that are `offsetM` to the right of `from` and `to`; to the left if negative. */
+/** Returns two waypoints `offsetM` to the right of `from` and `to`, or to the left if it is negative. */
 export function createParallelWaypoints(from: Point, to: Point, offsetM: number): Coordinate[] {
   const radians = (calculateBearingDegrees(from, to) + 90) * RADIANS_PER_DEGREE;
-  const offsetDegrees = offsetM / METERS_PER_LATITUDE_DEGREE;
+  const offset = { northM: offsetM * Math.cos(radians), eastM: offsetM * Math.sin(radians) };
   const roundDegrees = (degrees: number): number => Number(degrees.toFixed(5));
-  return [from, to].map(({ lat, lon }) => [
-    roundDegrees(lat + offsetDegrees * Math.cos(radians)),
-    roundDegrees(lon + (offsetDegrees * Math.sin(radians)) / Math.cos(lat * RADIANS_PER_DEGREE)),
-  ]);
+  return [from, to]
+    .map((point) => offsetPoint(point, offset))
+    .map(({ lat, lon }) => [roundDegrees(lat), roundDegrees(lon)]);
 }
 
 function createDirectionDrafts({ lineId, directionId, stops }: NetworkDirection): AlertDraft[] {
@@ -60,12 +58,12 @@ function isPublishable(draft: AlertDraft, geography: AlertGeography): boolean {
     prepareAlert(alertDraftSchema.parse(draft), geography);
     return true;
   } catch (error) {
-    if (error instanceof HttpError) return false;
+    if (error instanceof AlertDraftError) return false;
     throw error;
   }
 }
 
-/** The examples of the `/docs` page: one of each kind, all valid in this city. */
+/** Creates the request examples of the `/docs` page, each of which is valid in this city. */
 export function createExampleDrafts(geography: AlertGeography): AlertDraft[] {
   const { network } = geography;
   const candidates = network.lines

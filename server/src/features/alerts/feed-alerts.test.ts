@@ -21,7 +21,7 @@ for (const [effect, expectedKind] of [
   ['STOP_MOVED', 'detour'],
   ['SIGNIFICANT_DELAYS', undefined],
 ]) {
-  test(`${effect} is ${expectedKind ? `a ${expectedKind}` : 'ignored'}`, () => {
+  test(`an alert with effect ${effect} is ${expectedKind ? `converted to a ${expectedKind}` : 'ignored'}`, () => {
     assert.equal(convertAlert({ effect })?.kind, expectedKind);
   });
 }
@@ -68,11 +68,11 @@ test('an alert for a whole agency is listed with no line', () => {
   assert.deepEqual(convertAlert({ informedEntity: [{ agencyId: 'transit' }] })?.lineIds, []);
 });
 
-test('an end in the year 3000 is no end', () => {
+test('an end time in the year 3000 is converted to null', () => {
   assert.equal(convertAlert({ activePeriod: [{ start: 1, end: 32_503_694_400 }] })?.end, null);
 });
 
-test('several periods span from the first start to the last end', () => {
+test('an alert with several periods spans from the earliest start to the latest end', () => {
   const alert = convertAlert({
     activePeriod: [
       { start: 300, end: 360 },

@@ -8,7 +8,7 @@ import {
   languageSchema,
 } from '@ochava/contract';
 import { deriveClosedStopSegments } from '@ochava/engine/alerts/stop-segments.ts';
-import type { TransitNetwork } from '@ochava/engine/alerts/transit-network.ts';
+import type { LineNetwork } from '@ochava/engine/alerts/line-network.ts';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
 import { getOptionalNumber } from '../realtime/decode-feed-message.ts';
@@ -21,15 +21,15 @@ const KINDS_BY_EFFECT = new Map<transit_realtime.IAlert['effect'], Alert['kind']
   [Effect.STOP_MOVED, 'detour'],
 ]);
 
-/** Feeds write "no end" as a date such as the year 3000. */
-const LATEST_REAL_TIME_MS = Date.UTC(2100, 0);
+/** Feeds encode an open end as a date after this one, such as the year 3000. */
+const MAX_PERIOD_TIME_MS = Date.UTC(2100, 0);
 const MAX_ID_LENGTH = 255;
 
 type FeedText = transit_realtime.IAlert['headerText'];
 
 function convertTime(seconds: transit_realtime.ITimeRange['start']): string | null {
   const timeMs = Number(seconds) * 1000;
-  return timeMs > 0 && timeMs < LATEST_REAL_TIME_MS ? new Date(timeMs).toISOString() : null;
+  return timeMs > 0 && timeMs < MAX_PERIOD_TIME_MS ? new Date(timeMs).toISOString() : null;
 }
 
 function convertPeriod({ start, end }: transit_realtime.ITimeRange): ActivePeriod {
@@ -75,7 +75,7 @@ function convertTexts(
 
 function convertSelector(
   selector: transit_realtime.IEntitySelector,
-  network: TransitNetwork,
+  network: LineNetwork,
 ): AffectedSegment[] {
   const { stopId, trip } = selector;
   const routeId = selector.routeId || trip?.routeId;
@@ -93,10 +93,10 @@ function convertSelector(
 
 function convertEntity(
   { id, alert, isDeleted }: transit_realtime.IFeedEntity,
-  network: TransitNetwork,
+  network: LineNetwork,
 ): Alert[] {
   const kind = KINDS_BY_EFFECT.get(alert?.effect);
-  // One cancelled trip is no cut of its line; trip updates report it.
+  // A selector for a single trip does not cut its line. The trip updates feed reports that trip.
   const selectors = (alert?.informedEntity ?? []).filter(({ trip }) => !trip?.tripId);
   if (!alert || !kind || isDeleted || selectors.length === 0) return [];
 
@@ -117,10 +117,10 @@ function convertEntity(
   ];
 }
 
-/** The cuts and detours of a GTFS-Realtime feed. One that names no known line or stop is only text. */
+/** Converts the cuts and detours of `message`. An alert with no known line or stop has no segments. */
 export function convertFeedAlerts(
   message: transit_realtime.FeedMessage,
-  network: TransitNetwork,
+  network: LineNetwork,
 ): Alert[] {
   return message.entity.flatMap((entity) => convertEntity(entity, network));
 }

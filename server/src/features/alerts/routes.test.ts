@@ -47,7 +47,7 @@ describe('alert routes', () => {
     }
   });
 
-  test("the specification's fields without id publish an alert", async () => {
+  test('POST /admin/alerts publishes the submitted fields unchanged', async () => {
     const draft = {
       ...CUT,
       lineIds: ['route-120'],
@@ -68,7 +68,7 @@ describe('alert routes', () => {
     assert.equal((await listRiderAlerts()).length, 1);
   });
 
-  test('a recurrence reaches riders as periods', async () => {
+  test('GET /alerts expands a weekly recurrence to 6 active periods', async () => {
     await publishAlert({
       ...CUT,
       recurrence: { weekdays: ['sunday'], startTime: '09:00', endTime: '11:00' },
@@ -77,7 +77,7 @@ describe('alert routes', () => {
     assert.equal((await listRiderAlerts())[0].activePeriods.length, 6);
   });
 
-  test('an alert that was read can be sent back with a change', async () => {
+  test('PUT accepts the GET response with changed waypoints and derives the new impact', async () => {
     const { id } = await publishAlert(DETOUR);
     const alert = (await sendRequest('GET', `/${id}`)).json();
 
@@ -88,7 +88,7 @@ describe('alert routes', () => {
     ]);
   });
 
-  test('of two simultaneous edits of one version, one gets 409', async () => {
+  test('one of two concurrent updates of the same version gets 409', async () => {
     const alert = await publishAlert(CUT);
 
     const responses = await Promise.all(
@@ -98,13 +98,22 @@ describe('alert routes', () => {
     assert.deepEqual(responses.map(({ statusCode }) => statusCode).sort(), [200, 409]);
   });
 
-  test('an edit without a version is refused', async () => {
+  test('an edit without a version is rejected', async () => {
     const { id } = await publishAlert(CUT);
 
     assert.match((await sendRequest('PUT', `/${id}`, CUT)).json().message, /^version: /);
   });
 
-  test('a start whose recurrence would pass the year 9999 is refused', async () => {
+  test('a draft that violates an alert rule gets a 400 that names the field', async () => {
+    const response = await sendRequest('POST', '', { ...CUT, lineIds: ['120', '999'] });
+
+    assert.partialDeepStrictEqual(
+      { statusCode: response.statusCode, ...response.json() },
+      { statusCode: 400, code: 'invalid_request', message: 'lineIds.1: unknown line "999"' },
+    );
+  });
+
+  test('a start whose recurrence would pass the year 9999 is rejected', async () => {
     const draft = {
       ...CUT,
       start: '9999-12-31T00:00:00Z',
@@ -114,11 +123,11 @@ describe('alert routes', () => {
     assert.match((await sendRequest('POST', '', draft)).json().message, /^start: /);
   });
 
-  test('half of a surrogate pair becomes the replacement character', async () => {
+  test('a lone surrogate in the title is replaced with U+FFFD', async () => {
     assert.equal((await publishAlert({ ...CUT, title: 'Storm \ud83c' })).title, 'Storm \ufffd');
   });
 
-  test('a misspelled field is refused by name', async () => {
+  test('a misspelled field is rejected with an error that names it', async () => {
     assert.match(
       (await sendRequest('POST', '', { ...CUT, stopIds: ['E450'] })).json().message,
       /stopIds/,
@@ -138,14 +147,14 @@ describe('alert routes', () => {
     });
   }
 
-  test('an edit made before an alert was ended cannot revive it', async () => {
+  test('an update of the version before an alert was ended gets 409', async () => {
     const alert = await publishAlert(CUT);
     await sendRequest('POST', `/${alert.id}/end`);
 
     assert.equal((await sendRequest('PUT', `/${alert.id}`, alert)).statusCode, 409);
   });
 
-  test('a deleted alert is not found', async () => {
+  test('GET of a deleted alert returns alert_not_found', async () => {
     const { id } = await publishAlert(CUT);
     await sendRequest('DELETE', `/${id}`);
 
@@ -172,7 +181,7 @@ describe('alert routes', () => {
     assert.deepEqual((await sendRequest('GET', '')).json().alerts, []);
   });
 
-  test('with two detours on one line, neither sends riders to the stop that the other closes', async () => {
+  test('a replacement stop is not one that a concurrent detour closes', async () => {
     await publishAlert(DETOUR);
     await publishAlert({ ...DETOUR, waypoints: ['Hill & Ginkgo', 'Hill & Hazel'] });
 
@@ -193,13 +202,13 @@ describe('alert routes', () => {
     assert.equal((await listRiderAlerts()).length, 4);
   });
 
-  test('an alert survives a restart', async () => {
+  test('a new replica loads the stored alerts', async () => {
     await publishAlert(DETOUR);
 
     assert.deepEqual((await startReplica()).getAlerts(), getAlerts());
   });
 
-  test('after a new timetable, a closed stop follows its number to the new id', async () => {
+  test('a closed stop code resolves to its new id after a timetable change', async () => {
     await publishAlert({ ...CUT, closedStopIds: ['1450'] });
     const renumberedCity = JSON.parse(
       JSON.stringify({ lines: ALERT_CITY.lines, stops: ALERT_CITY.stops }).replaceAll(
@@ -213,13 +222,13 @@ describe('alert routes', () => {
     assert.deepEqual(alert.affectedSegments[0].closedStopIds, ['new-id']);
   });
 
-  test('an alert whose line a new timetable lacks stays listed', async () => {
+  test('an alert stays listed after a timetable change removes its line', async () => {
     await publishAlert(CUT);
 
     assert.equal((await startReplica({ lines: [] })).getAlerts().length, 1);
   });
 
-  test("the feed's alerts join the editors' alerts", async () => {
+  test("getAlerts lists the feed's alerts after the editors' alerts", async () => {
     const { FeedMessage } = bindings.transit_realtime;
     const entity = [
       { id: '7', alert: { effect: 'DETOUR', informedEntity: [{ routeId: 'route-L' }] } },

@@ -5,7 +5,7 @@ import {
   type Line,
   type Stop,
 } from '@ochava/contract';
-import { TransitNetwork } from '@ochava/engine/alerts/transit-network.ts';
+import { LineNetwork } from '@ochava/engine/alerts/line-network.ts';
 import type { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
@@ -21,7 +21,7 @@ import { ALERTS_TAG, registerAlertAdminRoutes } from './admin-routes.ts';
 import { AlertStore } from './alert-store.ts';
 import { convertFeedAlerts } from './feed-alerts.ts';
 
-/** How soon a replica learns of a change that another one has written. */
+/** This interval bounds the time until a replica serves a change that another replica wrote. */
 const DATABASE_POLL_INTERVAL_MS = 2000;
 const FEED_POLL_INTERVAL_MS = 20_000;
 
@@ -32,21 +32,21 @@ interface AlertDependencies {
   readonly stops: readonly Stop[];
   readonly streetGraph: StreetGraph;
   readonly placeIndex: PlaceIndex;
-  /** The GTFS-Realtime alerts feed. */
+  /** The URL of the GTFS-Realtime alerts feed. */
   readonly feedUrl?: string;
   readonly feedHeaders?: FeedHeaders;
 }
 
 interface AlertService {
-  /** The active and upcoming alerts: the same array until one of them changes. */
+  /** Returns the active and upcoming alerts, as the same array until one of them changes. */
   readonly getAlerts: () => readonly Alert[];
-  /** The caller stops it. */
+  /** The caller must stop this poller. It is undefined without `feedUrl`. */
   readonly alertFeed: FeedPoller<Alert[]> | undefined;
 }
 
 function startAlertFeed(
   { url, headers }: { readonly url: string; readonly headers?: FeedHeaders },
-  network: TransitNetwork,
+  network: LineNetwork,
   store: AlertStore,
 ): FeedPoller<Alert[]> {
   return startFeedPoller({
@@ -64,7 +64,7 @@ export async function registerAlertRoutes(
   dependencies: AlertDependencies,
 ): Promise<AlertService> {
   const { database, city, streetGraph, placeIndex, feedUrl, feedHeaders } = dependencies;
-  const network = new TransitNetwork(dependencies);
+  const network = new LineNetwork(dependencies);
   const geography = { network, streetRouter: new StreetRouter(streetGraph), placeIndex };
   const store = new AlertStore({ database, geography, timeZone: city.timeZone });
   await store.loadEditorAlerts();

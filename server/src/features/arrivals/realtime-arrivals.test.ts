@@ -10,21 +10,37 @@ import {
 
 const CANCELED = 3;
 const SKIPPED = 1;
+const NO_DATA = 2;
 
 describe('GET /arrivals with realtime', () => {
   beforeEach(() => mock.timers.enable({ apis: ['Date'], now: FRIDAY_08_00_MS }));
   afterEach(() => mock.timers.reset());
 
-  test('a delay for stop 3 applies to later stops', async () => {
+  for (const [description, stopId, expectedTime] of [
+    ['does not apply to an earlier stop', 'B', '08:10'],
+    ['applies to a later stop', 'D', '08:24 realtime'],
+  ]) {
+    test(`a delay at stop sequence 3 ${description}`, async () => {
+      const { getArrivals } = await createFridayClient(
+        { 120: 'A 08:05, B 08:10, C 08:15, D 08:20, E 08:25' },
+        [createDelay('120-1', 3, 4)],
+      );
+
+      assert.deepEqual(listTimes(await getArrivals(stopId)), [expectedTime]);
+    });
+  }
+
+  test('a NO_DATA stop after a 15-minute delay has the time of the delayed stop', async () => {
+    const stopTimeUpdate = [
+      { stopId: 'B', arrival: { delay: 900 } },
+      { stopId: 'C', scheduleRelationship: NO_DATA },
+    ];
     const { getArrivals } = await createFridayClient(
-      { 120: 'A 08:05, B 08:10, C 08:15, D 08:20, E 08:25' },
-      [createDelay('120-1', 3, 4)],
+      { 120: 'A 08:00, B 08:05, C 08:10, D 08:30' },
+      [{ tripUpdate: { trip: { tripId: '120-1' }, stopTimeUpdate } }],
     );
 
-    assert.deepEqual(listTimes([...(await getArrivals('B')), ...(await getArrivals('D'))]), [
-      '08:10',
-      '08:24 realtime',
-    ]);
+    assert.deepEqual(listTimes(await getArrivals('C')), ['08:20']);
   });
 
   test('a delay for sequence 18 of a loop leaves sequence 3 at the same stop unchanged', async () => {
@@ -39,7 +55,7 @@ describe('GET /arrivals with realtime', () => {
     assert.deepEqual(listTimes(await getArrivals('X')), ['08:13', '08:33 realtime']);
   });
 
-  test('a prediction observed 121 s ago gives the scheduled time', async () => {
+  test('a prediction observed 121 s ago is replaced by the scheduled time', async () => {
     const { getArrivals } = await createFridayClient({ 120: 'A 08:10, B 08:20' }, [
       createDelay('120-1', 1, 4),
     ]);
@@ -73,7 +89,7 @@ describe('GET /arrivals with realtime', () => {
     assert.deepEqual(await getArrivals('A'), []);
   });
 
-  test('a CANCELED trip is shown as cancelled', async () => {
+  test('a CANCELED trip has the status cancelled', async () => {
     const { getArrivals } = await createFridayClient({ 120: 'A 08:10, B 08:20' }, [
       { tripUpdate: { trip: { tripId: '120-1', scheduleRelationship: CANCELED } } },
     ]);
@@ -81,7 +97,7 @@ describe('GET /arrivals with realtime', () => {
     assert.partialDeepStrictEqual(await getArrivals('A'), [{ status: 'cancelled' }]);
   });
 
-  test('marks a stop that the trip skips', async () => {
+  test('a SKIPPED stop has the status skipped', async () => {
     const { getArrivals } = await createFridayClient({ 120: 'A 08:10, B 08:20, C 08:30' }, [
       {
         tripUpdate: {

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, describe, mock, test } from 'node:test';
 
-import { type Alert, createWholeDirectionSegment } from '@ochava/contract';
-
+import { buildDisruption } from '../../../../engine/test/build-disruption.ts';
 import { buildTimetable } from '../../../../engine/test/build-timetable.ts';
 import {
   createArrivalsClient,
@@ -18,7 +17,7 @@ describe('arrival routes', () => {
   afterEach(() => mock.timers.reset());
 
   describe('GET /arrivals from the schedule', () => {
-    test('lists the next 3 per line and headsign in time order', async () => {
+    test('lists the next 3 arrivals per line and headsign in time order', async () => {
       const { getArrivals } = await createFridayClient({
         120: [
           'A 07:59, C 09:00',
@@ -104,40 +103,29 @@ describe('arrival routes', () => {
     });
   });
 
-  test("line 120's detour skips stop 4512 during its period; other lines are unchanged", async () => {
-    const detour: Alert = {
-      id: 'detour',
-      kind: 'detour',
-      lineIds: ['120'],
-      title: 'Roadworks',
-      body: '',
-      translations: {},
-      start: '2026-06-05T07:00:00Z',
-      end: '2026-06-05T09:00:00Z',
-      activePeriods: [],
-      detourShape: null,
-      waypoints: [],
-      temporaryStops: [],
-      affectedSegments: [
-        {
-          ...createWholeDirectionSegment({ lineId: '120', directionId: 0 }),
-          closedStopIds: ['4512'],
-        },
-      ],
-      version: 1,
-    };
-    const { getArrivals } = await createFridayClient(
-      { 120: ['4512 08:10, B 08:20', '4512 09:10, B 09:20'], 130: '4512 08:15, B 08:25' },
-      [],
-      [detour],
+  describe('GET /arrivals at a stop that a detour of line 120 closes until 09:00', () => {
+    const detour = buildDisruption(
+      'detour',
+      { lineId: '120', closedStopIds: ['A'] },
+      { start: '2026-06-05T07:00:00Z', end: '2026-06-05T09:00:00Z' },
     );
 
-    const arrivals = await getArrivals('4512');
+    for (const [description, lines, expectedArrival] of [
+      ['skips a trip during the detour', { 120: 'A 08:10, B 08:20' }, 'skipped detour'],
+      ['does not affect a trip after the detour', { 120: 'A 09:10, B 09:20' }, 'normal'],
+      ['does not affect another line', { 130: 'A 08:15, B 08:25' }, 'normal'],
+    ] as const) {
+      test(description, async () => {
+        const { getArrivals } = await createFridayClient(lines, [], [detour]);
 
-    assert.deepEqual(
-      arrivals.map(({ tripId, status, alertIds }) => [tripId, status, ...alertIds].join(' ')),
-      ['120-1 skipped detour', '130-1 normal', '120-2 normal'],
-    );
+        const arrivals = await getArrivals('A');
+
+        assert.deepEqual(
+          arrivals.map(({ status, alertIds }) => [status, ...alertIds].join(' ')),
+          [expectedArrival],
+        );
+      });
+    }
   });
 
   describe('GET /trips/:id', () => {
@@ -167,7 +155,7 @@ describe('arrival routes', () => {
     ['/trips/unknown?serviceDate=2026-06-05', 404, 'trip_not_found'],
     ['/trips/120-1?serviceDate=2026-06-06', 404, 'trip_not_found'],
   ] as const) {
-    test(`GET ${url} answers ${expectedStatus}`, async () => {
+    test(`GET ${url} returns ${expectedStatus}`, async () => {
       const { server } = await createFridayClient({ 120: 'A 08:10, B 08:20' });
 
       const response = await server.inject(url);

@@ -6,8 +6,7 @@ import {
   tripQuerySchema,
   tripResponseSchema,
 } from '@ochava/contract';
-import { memoizeLast } from '@ochava/engine/common/memoize-last.ts';
-import { findArrivals, indexCallGroups } from '@ochava/engine/timetable/arrival-search.ts';
+import { findArrivals } from '@ochava/engine/timetable/arrival-search.ts';
 import type { ServiceState } from '@ochava/engine/timetable/stop-visits.ts';
 import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import type { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
@@ -22,26 +21,12 @@ interface ArrivalDependencies {
   readonly getAlerts: () => readonly Alert[];
 }
 
-function indexAlertsByLineId(alerts: readonly Alert[]): ServiceState['alertsByLineId'] {
-  const alertsByLineId = new Map<string, Alert[]>();
-  for (const alert of alerts) {
-    for (const lineId of alert.lineIds) {
-      alertsByLineId.set(lineId, [...(alertsByLineId.get(lineId) ?? []), alert]);
-    }
-  }
-  return alertsByLineId;
-}
-
 export function registerArrivalRoutes(
   server: HttpServer,
   { timetable, getRealtime, getAlerts }: ArrivalDependencies,
 ): void {
-  const callGroupsByStopId = indexCallGroups(timetable);
-  const getAlertsByLineId = memoizeLast(indexAlertsByLineId);
-
   function getServiceState(): ServiceState {
-    const alertsByLineId = getAlertsByLineId(getAlerts());
-    return { timetable, realtime: getRealtime(), alertsByLineId, nowMs: Date.now() };
+    return { timetable, realtime: getRealtime(), alerts: getAlerts(), nowMs: Date.now() };
   }
 
   server.get(
@@ -54,14 +39,10 @@ export function registerArrivalRoutes(
         response: { 200: arrivalsResponseSchema },
       },
     },
-    ({ query: { stopId, startTime } }) => {
-      const groups = callGroupsByStopId.get(stopId);
-      if (!groups) throw new HttpError(404, 'stop_not_found', `No stop has id "${stopId}"`);
-      const state = getServiceState();
-      return {
-        arrivals: findArrivals(state, groups, startTime ? Date.parse(startTime) : state.nowMs),
-        serverTime: new Date(state.nowMs).toISOString(),
-      };
+    ({ query }) => {
+      const response = findArrivals(getServiceState(), query);
+      if (!response) throw new HttpError(404, 'stop_not_found', `No stop has id "${query.stopId}"`);
+      return response;
     },
   );
 

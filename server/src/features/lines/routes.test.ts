@@ -29,7 +29,7 @@ async function requestLines(url: string, entities: FeedEntity[] = []) {
   return (await server.inject(url)).json();
 }
 
-test('GET /lines sorts names by their numbers', async () => {
+test('GET /lines sorts short names in numeric order', async () => {
   const { lines } = await requestLines('/lines');
 
   assert.deepEqual(
@@ -47,27 +47,32 @@ test('GET /lines describes each direction by its main variant', async () => {
   ]);
 });
 
-test('GET /lines/:id/vehicles lists only the fresh, located vehicles of that line', async () => {
-  const position = { latitude: 1, longitude: 2 };
+const position = { latitude: 1, longitude: 2 };
+const staleTimestamp = Math.floor(Date.now() / 1000) - 121;
 
-  const { vehicles } = await requestLines('/lines/L10/vehicles', [
-    {
-      vehicle: {
-        trip: { tripId: 'L10-1' },
-        position,
-        timestamp: Math.floor(Date.now() / 1000) - 121,
-      },
-    },
-    { vehicle: { trip: { tripId: 'L10-2' }, position: { latitude: 0, longitude: 0 } } },
-    { vehicle: { trip: { tripId: 'L10-3' }, position } },
-    { vehicle: { trip: { tripId: 'L9-1' }, position } },
-  ]);
+for (const [description, vehicle, expectedTripIds] of [
+  ['lists a fresh vehicle of the line', { trip: { tripId: 'L10-1' }, position }, ['L10-1']],
+  [
+    'omits a vehicle observed 121 s ago',
+    { trip: { tripId: 'L10-1' }, position, timestamp: staleTimestamp },
+    [],
+  ],
+  [
+    'omits a vehicle at latitude 0 and longitude 0',
+    { trip: { tripId: 'L10-1' }, position: { latitude: 0, longitude: 0 } },
+    [],
+  ],
+  ['omits a vehicle of another line', { trip: { tripId: 'L9-1' }, position }, []],
+] as const) {
+  test(`GET /lines/:id/vehicles ${description}`, async () => {
+    const { vehicles } = await requestLines('/lines/L10/vehicles', [{ vehicle }]);
 
-  assert.deepEqual(
-    vehicles.map(({ tripId }: Vehicle) => tripId),
-    ['L10-3'],
-  );
-});
+    assert.deepEqual(
+      vehicles.map(({ tripId }: Vehicle) => tripId),
+      expectedTripIds,
+    );
+  });
+}
 
 test('GET /lines/:id/vehicles rejects an unknown line', async () => {
   assert.equal((await requestLines('/lines/L1/vehicles')).code, 'line_not_found');

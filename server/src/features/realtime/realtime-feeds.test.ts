@@ -11,10 +11,10 @@ const ENTITIES = [
   { tripUpdate: { trip, delay: 60 } },
   { vehicle: { trip, position: { latitude: 1, longitude: 2 } } },
 ];
-/** Field 2 of `FeedMessage`, with length 0. */
+/** These bytes encode field 2 (`entity`) of `FeedMessage` with length 0. */
 const ENTITY_WITHOUT_ID = Uint8Array.of(0x12, 0);
 
-/** Polls a healthy vehicle feed and a trip update feed that answers `tripUpdatesBody`. */
+/** Polls a healthy vehicle feed and a trip update feed that responds with `tripUpdatesBody`. */
 async function pollFeeds(tripUpdatesBody: Uint8Array | string) {
   const url = await startFeedServer((request, response) => {
     response.end(
@@ -32,22 +32,22 @@ async function pollFeeds(tripUpdatesBody: Uint8Array | string) {
   return { counts: [tripUpdates.length, vehicles.length], error: pollers[0].getStatus().error };
 }
 
-test('merges both feeds into one snapshot', async () => {
+test('startRealtimeFeeds merges both feeds into one snapshot', async () => {
   assert.deepEqual(await pollFeeds(encodeTestMessage(ENTITIES, Date.now())), {
     counts: [1, 1],
     error: null,
   });
 });
 
-test('finds the one matching trip of a large feed', async () => {
+test('startRealtimeFeeds finds the one matching trip of a large feed', async () => {
   const unknownTrips = Array(500).fill({ tripUpdate: { trip: { tripId: 'unknown' } } });
   const body = encodeTestMessage([...unknownTrips, ...ENTITIES, ...unknownTrips], Date.now());
 
   assert.deepEqual(await pollFeeds(body), { counts: [1, 1], error: null });
 });
 
-for (const [name, body, expectedError] of [
-  ['garbage', '<html>Maintenance</html>', /not a GTFS-Realtime message/],
+for (const [description, body, expectedError] of [
+  ['an HTML body', '<html>Maintenance</html>', /not a GTFS-Realtime message/],
   ['an empty body', '', /not a GTFS-Realtime message/],
   [
     'trips of another timetable',
@@ -62,7 +62,7 @@ for (const [name, body, expectedError] of [
     /not a GTFS-Realtime message/,
   ],
 ] as const) {
-  test(`reports ${name} and keeps the other feed`, async () => {
+  test(`startRealtimeFeeds reports ${description} and keeps the other feed`, async () => {
     const { counts, error } = await pollFeeds(body);
 
     assert.deepEqual(counts, [0, 1]);

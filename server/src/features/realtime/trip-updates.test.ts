@@ -20,6 +20,17 @@ const timetable = buildTimetable({
   N1: 'A 25:30, B 25:50',
 });
 
+const randomEvent = fc.option(fc.record({ delay: fc.integer({ min: -3000, max: 3000 }) }));
+const randomStopTimeUpdates = fc.array(
+  fc.record({
+    stopSequence: fc.option(fc.nat(5)),
+    stopId: fc.option(fc.constantFrom('A', 'B', 'C', 'D', 'Z')),
+    arrival: randomEvent,
+    departure: randomEvent,
+    scheduleRelationship: fc.nat(2),
+  }),
+);
+
 function resolveUpdate(report: Partial<transit_realtime.ITripUpdate>) {
   return resolveTestMessage(
     timetable,
@@ -38,7 +49,7 @@ function listMatches(trip: transit_realtime.ITripDescriptor, source: Timetable =
   );
 }
 
-describe('delays', () => {
+describe('resolveTripUpdates calculates delays', () => {
   test('a delay applies to later stops until the next update', () => {
     const delays = resolveDelays(
       { stopSequence: 2, arrival: { delay: 60 } },
@@ -79,7 +90,7 @@ describe('delays', () => {
     assert.deepEqual(delays, [null, 20, 30, 30]);
   });
 
-  test('ignores a time on another day', () => {
+  test('ignores an absolute time that is 24 hours late', () => {
     assert.deepEqual(resolveDelays({ stopId: 'A', departure: { time: NOW_MS / 1000 + 86_400 } }), [
       null,
       null,
@@ -92,7 +103,7 @@ describe('delays', () => {
     assert.deepEqual(resolveUpdate({ delay: 45 }).arrivalDelays, [45, 45, 45, 45]);
   });
 
-  test('drops an old prediction inside a fresh feed', () => {
+  test('discards a stale prediction in a fresh feed', () => {
     assert.deepEqual(resolveUpdate({ delay: 45, timestamp: NOW_MS / 1000 - 121 }).arrivalDelays, [
       null,
       null,
@@ -101,7 +112,7 @@ describe('delays', () => {
     ]);
   });
 
-  test('keeps an old cancellation inside a fresh feed', () => {
+  test('keeps a cancellation with a stale timestamp in a fresh feed', () => {
     const update = resolveUpdate({
       trip: { tripId: '120-1', scheduleRelationship: CANCELED },
       timestamp: NOW_MS / 1000 - 3600,
@@ -109,17 +120,23 @@ describe('delays', () => {
     assert.partialDeepStrictEqual(update, { isCancelled: true, observedAtMs: NOW_MS });
   });
 
-  test('predicted times never decrease, whatever the feed states', () => {
-    const event = fc.option(fc.record({ delay: fc.integer({ min: -3000, max: 3000 }) }));
-    const stopTimeUpdate = fc.record({
-      stopSequence: fc.option(fc.nat(5)),
-      stopId: fc.option(fc.constantFrom('A', 'B', 'C', 'D', 'Z')),
-      arrival: event,
-      departure: event,
-      scheduleRelationship: fc.nat(2),
-    });
-    fc.assert(
-      fc.property(fc.array(stopTimeUpdate), (updates) => {
+  test('arrivalTimes and departureTimes never decrease for arbitrary stop time updates', () => {
+    return fc.assert(
+      fc.property(randomStopTimeUpdates, (stopTimeUpdate) => {
+        const { arrivalTimes, departureTimes } = resolveUpdate({ stopTimeUpdate });
+        const times = arrivalTimes.flatMap((time, position) => [time, departureTimes[position]]);
+        assert.deepEqual(
+          times,
+          times.toSorted((left, right) => left - right),
+        );
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+
+  test('delayed times never decrease for arbitrary stop time updates', () => {
+    return fc.assert(
+      fc.property(randomStopTimeUpdates, (updates) => {
         const { arrivalDelays, departureDelays } = resolveUpdate({ stopTimeUpdate: updates });
         const times = arrivalDelays.flatMap((arrivalDelay, position) =>
           [arrivalDelay, departureDelays[position]]
@@ -136,8 +153,8 @@ describe('delays', () => {
   });
 });
 
-describe('trip matching', () => {
-  test('uses start_date', () => {
+describe('resolveTripUpdates matches trips', () => {
+  test('uses start_date as the service day', () => {
     assert.deepEqual(listMatches({ tripId: '120-1', startDate: '20260606' }), ['120-1 2026-06-06']);
   });
 

@@ -13,7 +13,7 @@ const timetable = buildTimetable({ L10: 'A 08:00, B 08:10, C 08:20', L9: 'A 08:0
 const server = await createTestHttpServer();
 registerStopRoutes(server, { stops: listStops(timetable, listLines(timetable)) });
 
-test('GET /stops gives each stop its lines in name order', async () => {
+test('GET /stops lists the lineIds of a stop in numeric name order', async () => {
   const { stops } = (await server.inject('/stops')).json();
 
   assert.deepEqual(stops[0], {

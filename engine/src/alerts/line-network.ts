@@ -21,8 +21,8 @@ export interface MeasuredPath {
   readonly stops: readonly (Stop & { readonly alongM: number })[];
 }
 
-/** The lines and stops that alerts refer to. */
-export class TransitNetwork {
+/** Looks up the lines and stops that alerts refer to. */
+export class LineNetwork {
   readonly lines: readonly Line[];
   readonly #stops: readonly Stop[];
   readonly #linesById: ReadonlyMap<string, Line>;
@@ -43,7 +43,7 @@ export class TransitNetwork {
     return this.#stopsById.get(stopId);
   }
 
-  /** The line with this id, else the lines with this short name. */
+  /** Returns the line whose id is `reference`, or otherwise the lines with that short name. */
   findLines(reference: string): Line[] {
     const line = this.getLine(reference);
     if (line) return [line];
@@ -51,7 +51,7 @@ export class TransitNetwork {
     return this.lines.filter(({ shortName }) => normalizeSearchText(shortName) === name);
   }
 
-  /** The stop with this id, else the stops with this code. */
+  /** Returns the stop whose id is `reference`, or otherwise the stops with that code. */
   findStops(reference: string): Stop[] {
     const stop = this.getStop(reference);
     return stop ? [stop] : this.#stops.filter(({ code }) => code === reference);

@@ -1,22 +1,16 @@
-import { parseGtfsDate, parseGtfsTime, parseRunId } from '@ochava/engine/timetable/gtfs-values.ts';
-import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
-import {
-  MILLISECONDS_PER_DAY,
-  SECONDS_PER_DAY,
-  type ServiceDay,
-} from '@ochava/engine/timetable/timetable-calendar.ts';
-import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+import { parseRunId } from './gtfs-values.ts';
+import type { Timetable } from './timetable.ts';
+import { MILLISECONDS_PER_DAY, SECONDS_PER_DAY, type ServiceDay } from './timetable-calendar.ts';
 
-type TripDescriptor = transit_realtime.ITripDescriptor;
-
-const { ScheduleRelationship } = bindings.transit_realtime.TripDescriptor;
-
-/** These describe an extra trip, even if they name a scheduled one. */
-const EXTRA_TRIP_RELATIONSHIPS = new Set([
-  ScheduleRelationship.ADDED,
-  ScheduleRelationship.DUPLICATED,
-  ScheduleRelationship.NEW,
-]);
+/** The fields with which a realtime feed identifies a trip. Each one is undefined if it is absent. */
+export interface TripReference {
+  readonly tripId: string | undefined;
+  readonly lineId: string | undefined;
+  readonly directionId: number | undefined;
+  /** The departure time at the first stop, in seconds since the start of the day `dayNumber`. */
+  readonly startTime: number | undefined;
+  readonly dayNumber: number | undefined;
+}
 
 export interface MatchedTrip {
   readonly tripIndex: number;
@@ -31,12 +25,12 @@ function findMinimum<Item>(
   return items[values.indexOf(Math.min(...values))];
 }
 
-/** Finds the scheduled trip and the service day that a GTFS-Realtime `TripDescriptor` refers to. */
+/** Finds the scheduled trip and the service day that a realtime feed refers to. */
 export class TripMatcher {
   readonly timetable: Timetable;
-  /** The runs of each frequency-based trip, by `trip_id`. */
+  /** The trip indexes of the runs of each frequency-based trip, by `trip_id`. */
   readonly #runsByTripId: ReadonlyMap<string | undefined, readonly number[]>;
-  readonly #tripsByLineId: ReadonlyMap<string, readonly number[]>;
+  readonly #tripsByLineId: ReadonlyMap<string | undefined, readonly number[]>;
 
   constructor(timetable: Timetable) {
     const trips = Array.from({ length: timetable.tripCount }, (_, index) => index);
@@ -51,18 +45,11 @@ export class TripMatcher {
     );
   }
 
-  matchTrip(descriptor: TripDescriptor, feedTimeMs: number): MatchedTrip | undefined {
-    if (
-      EXTRA_TRIP_RELATIONSHIPS.has(
-        descriptor.scheduleRelationship ?? ScheduleRelationship.SCHEDULED,
-      )
-    ) {
-      return undefined;
-    }
-
+  /** Returns the trip that fits `reference` and starts nearest to `feedTimeMs`, if any fits. */
+  matchTrip(reference: TripReference, feedTimeMs: number): MatchedTrip | undefined {
     const { timetable } = this;
-    const candidates = this.#listTrips(descriptor).flatMap((tripIndex) =>
-      this.#listServiceDays(descriptor, tripIndex, feedTimeMs)
+    const candidates = this.#listTrips(reference).flatMap((tripIndex) =>
+      this.#listServiceDays(reference, tripIndex, feedTimeMs)
         .filter((day) => timetable.isPatternActive(timetable.getTripPattern(tripIndex), day))
         .map((serviceDay) => ({ tripIndex, serviceDay })),
     );
@@ -71,12 +58,11 @@ export class TripMatcher {
     );
   }
 
-  #listTrips({ tripId, routeId, directionId, startTime: startTimeText }: TripDescriptor): number[] {
+  #listTrips({ tripId, lineId, directionId, startTime }: TripReference): number[] {
     const { timetable } = this;
     const tripIndex = tripId ? timetable.findTripIndex(tripId) : undefined;
     if (tripIndex !== undefined) return [tripIndex];
 
-    const startTime = parseGtfsTime(startTimeText ?? '');
     if (startTime === undefined) return [];
     if (tripId) {
       // A run that keeps a headway rather than exact times starts near a scheduled run.
@@ -84,7 +70,7 @@ export class TripMatcher {
       const nearestRun = findMinimum(runs, (run) => Math.abs(this.#getStartTime(run) - startTime));
       return nearestRun === undefined ? [] : [nearestRun];
     }
-    return (this.#tripsByLineId.get(routeId ?? '') ?? []).filter(
+    return (this.#tripsByLineId.get(lineId) ?? []).filter(
       (trip) =>
         this.#getStartTime(trip) === startTime &&
         timetable.getPatternDirection(timetable.getTripPattern(trip)) === directionId,
@@ -92,18 +78,16 @@ export class TripMatcher {
   }
 
   #listServiceDays(
-    descriptor: TripDescriptor,
+    { dayNumber, startTime }: TripReference,
     tripIndex: number,
     feedTimeMs: number,
   ): ServiceDay[] {
-    const dayNumber = parseGtfsDate(descriptor.startDate ?? '');
     if (dayNumber === undefined) {
       const marginMs = MILLISECONDS_PER_DAY / 2;
       return this.timetable.listServiceDays(feedTimeMs - marginMs, feedTimeMs + marginMs);
     }
     // Some feeds write Saturday 01:30 for the trip that the schedule has on Friday at 25:30.
-    const isCalendarDate =
-      parseGtfsTime(descriptor.startTime ?? '') === this.#getStartTime(tripIndex) - SECONDS_PER_DAY;
+    const isCalendarDate = startTime === this.#getStartTime(tripIndex) - SECONDS_PER_DAY;
     return [this.timetable.getServiceDay(isCalendarDate ? dayNumber - 1 : dayNumber)];
   }
 

@@ -1,0 +1,13 @@
+/** Thrown when a draft violates an alert rule or refers to something that the city does not have. */
+export class AlertDraftError extends Error {
+  /** The path of the invalid field in the draft, such as `waypoints.1`. */
+  readonly field: string;
+  readonly problem: string;
+
+  constructor(field: string, problem: string) {
+    super(`${field}: ${problem}`);
+    this.name = 'AlertDraftError';
+    this.field = field;
+    this.problem = problem;
+  }
+}
