@@ -1,31 +1,14 @@
 import { formatServiceDate, parseServiceDate } from './timetable-calendar.ts';
 
 const DATE_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)$/;
-const ZERO_CHARACTER_CODE = 48;
-
-/** NaN if the character is not a digit. */
-function readDigit(text: string, index: number): number {
-  const digit = text.charCodeAt(index) - ZERO_CHARACTER_CODE;
-  return digit >= 0 && digit <= 9 ? digit : NaN;
-}
-
-/** The value of `:00` to `:59` at `index`; otherwise NaN. */
-function readClockField(text: string, index: number): number {
-  const value = readDigit(text, index + 1) * 10 + readDigit(text, index + 2);
-  return text[index] === ':' && value < 60 ? value : NaN;
-}
+const TIME_PATTERN = /^(\d{1,2}):([0-5]\d)(?::([0-5]\d))?$/;
 
 /** Seconds for `HH:MM:SS`, `H:MM:SS` or `HH:MM`, where hours may exceed 23; otherwise undefined. */
 export function parseGtfsTime(text: string): number | undefined {
-  const hourLength = text[1] === ':' ? 1 : 2;
-  const hasSeconds = text.length === hourLength + 6;
-  if (!hasSeconds && text.length !== hourLength + 3) return undefined;
-
-  const hours =
-    hourLength === 1 ? readDigit(text, 0) : readDigit(text, 0) * 10 + readDigit(text, 1);
-  const seconds = hasSeconds ? readClockField(text, hourLength + 3) : 0;
-  const time = hours * 3600 + readClockField(text, hourLength) * 60 + seconds;
-  return Number.isNaN(time) ? undefined : time;
+  const match = TIME_PATTERN.exec(text);
+  if (!match) return undefined;
+  const [, hours, minutes, seconds = 0] = match;
+  return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
 }
 
 export function formatGtfsTime(seconds: number): string {

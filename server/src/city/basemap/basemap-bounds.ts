@@ -1,6 +1,10 @@
-import { type Bounds, METERS_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE } from '@ochava/contract';
+import {
+  type Bounds,
+  getMetersPerLongitudeDegree,
+  METERS_PER_LATITUDE_DEGREE,
+} from '@ochava/contract';
 
-/** Fills the screen around a line that runs along the edge of the network. */
+/** The margin lets the map fill the screen around a line at the edge of the network. */
 const MARGIN_M = 8000;
 
 /**
@@ -18,7 +22,7 @@ export function calculateBasemapBounds(stopBounds: Bounds, streetBounds: Bounds)
   const { south, west, north, east } = isEmpty ? streetBounds : intersection;
 
   const latitudeMargin = MARGIN_M / METERS_PER_LATITUDE_DEGREE;
-  const longitudeMargin = latitudeMargin / Math.cos(north * RADIANS_PER_DEGREE);
+  const longitudeMargin = MARGIN_M / getMetersPerLongitudeDegree(north);
   return {
     south: south - latitudeMargin,
     west: west - longitudeMargin,

@@ -1,6 +1,5 @@
 import { calculateDistanceMeters, type DirectionId, type Point } from '@ochava/contract';
 import { getItem } from '@ochava/engine/common/get-item.ts';
-import { memoizeLast } from '@ochava/engine/common/memoize-last.ts';
 import { formatRunId } from '@ochava/engine/timetable/gtfs-values.ts';
 import { matchShape } from '@ochava/engine/timetable/match-shape.ts';
 import type { Service } from '@ochava/engine/timetable/timetable-calendar.ts';
@@ -15,12 +14,12 @@ import {
   type TimetableLine,
   type TimetableStop,
 } from '@ochava/engine/timetable/timetable-data.ts';
+import { memoizeOne } from 'memoize-one';
 
 import type { FaultLog } from './fault-log.ts';
 import { IndexedSet } from './indexed-set.ts';
 import { hashRows } from './integer-list.ts';
 import { formatName } from './name-case.ts';
-import { type PackedShape, unpackShape } from './read-shapes.ts';
 import { STOP_TIMES_FILE_NAME, type StopTimeTable } from './read-stop-times.ts';
 import type { GtfsTrip } from './read-trips.ts';
 import {
@@ -33,7 +32,7 @@ import {
 interface VariantInput {
   readonly trips: ReadonlyMap<string, GtfsTrip>;
   readonly table: StopTimeTable;
-  readonly shapes: ReadonlyMap<string, PackedShape>;
+  readonly shapes: ReadonlyMap<string, readonly Point[]>;
   readonly faultLog: FaultLog;
 }
 
@@ -93,11 +92,11 @@ function groupTrips(input: VariantInput): TripGroup[] {
   const { table, shapes } = input;
   const visitColumns = [table.stopIndexes, table.stopSequences, table.flags, table.headsignIndexes];
   // Consecutive trips usually have equal visits, and a comparison is cheaper than a hash.
-  const hashVisits = memoizeLast(
+  const hashVisits = memoizeOne(
     (rows: readonly number[]) => hashRows(visitColumns, rows),
-    (left, right) => visitColumns.every((column) => column.hasEqualValues(left, right)),
+    ([left], [right]) => visitColumns.every((column) => column.hasEqualValues(left, right)),
   );
-  const distinctShapes = new IndexedSet<PackedShape | undefined>();
+  const distinctShapes = new IndexedSet<readonly Point[] | undefined>();
   const tripsByKey = Map.groupBy(listValidTrips(input), ({ trip, rows }) =>
     JSON.stringify([
       trip.line.summary.id,
@@ -159,7 +158,7 @@ export function buildVariants(input: VariantInput): BuiltVariants {
     { firstTrip, rows, stops, members }: TripGroup,
     lineReference: TripGroup,
   ): VariantSource {
-    const { shape, stopDistancesM } = matchShape(stops, unpackShape(shapes.get(firstTrip.shapeId)));
+    const { shape, stopDistancesM } = matchShape(stops, shapes.get(firstTrip.shapeId) ?? []);
     for (const { times } of members) interpolateBlankTimes(times, stopDistancesM);
     return {
       lineIndex: lines.add(firstTrip.line),

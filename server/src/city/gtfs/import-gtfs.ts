@@ -8,10 +8,10 @@ import { FaultLog } from './fault-log.ts';
 import { openGtfsArchive } from './gtfs-archive.ts';
 import { findLastActiveDay, readServices, readTimeZone } from './read-calendar.ts';
 import { readLines } from './read-lines.ts';
+import { readShapes } from './read-shapes.ts';
 import { readStopTimes, STOP_TIMES_FILE_NAME } from './read-stop-times.ts';
 import { readStops } from './read-stops.ts';
 import { readTrips } from './read-trips.ts';
-import { startShapeTask } from './shape-task.ts';
 
 export interface GtfsImport {
   readonly timetableData: TimetableData;
@@ -26,7 +26,6 @@ export interface GtfsImport {
 /** Imports all service days of a GTFS Schedule archive. Throws `CityInputError` if it is unusable. */
 export async function importGtfs(archivePath: string): Promise<GtfsImport> {
   using archive = await openGtfsArchive(archivePath);
-  await using shapeTask = startShapeTask(archive, archivePath);
   const faultLog = new FaultLog();
   const feed = { archive, faultLog };
 
@@ -36,13 +35,12 @@ export async function importGtfs(archivePath: string): Promise<GtfsImport> {
     services: await readServices(feed),
   });
   const table = await readStopTimes(feed, trips, await readStops(feed));
-  const shapeResult = await shapeTask.result;
-  if ('fault' in shapeResult) throw new CityInputError(shapeResult.fault);
+  const shapes = await readShapes(feed);
 
   const { variants, lines, services } = buildVariants({
     trips,
     table,
-    shapes: shapeResult.shapes,
+    shapes,
     faultLog,
   });
   if (variants.length === 0) {
@@ -65,7 +63,7 @@ export async function importGtfs(archivePath: string): Promise<GtfsImport> {
     timetableData: compileTimetable({ timeZone, stops: table.stops, lines, services, variants }),
     lastServiceDate: formatServiceDate(lastDayNumber),
     stopTimeCount: table.stopIndexes.length,
-    skippedRowCount: faultLog.skippedRowCount + shapeResult.skippedRowCount,
-    warnings: [...faultLog.listWarnings(), ...shapeResult.warnings],
+    skippedRowCount: faultLog.skippedRowCount,
+    warnings: faultLog.listWarnings(),
   };
 }

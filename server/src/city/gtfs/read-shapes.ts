@@ -1,37 +1,18 @@
 import type { Point } from '@ochava/contract';
-import { getItem } from '@ochava/engine/common/get-item.ts';
 import { simplifyShape } from '@ochava/engine/timetable/shape-geometry.ts';
 import { SHAPE_UNITS_PER_DEGREE } from '@ochava/engine/timetable/timetable-data.ts';
 
 import { hashRows, IntegerList } from './integer-list.ts';
 import { type GtfsFeed, readTable } from './read-table.ts';
 
-export const SHAPES_FILE_NAME = 'shapes.txt';
-
 const SHAPES_TABLE = {
-  fileName: SHAPES_FILE_NAME,
+  fileName: 'shapes.txt',
   isOptional: true,
   requiredColumns: ['shape_id', 'shape_pt_lat', 'shape_pt_lon', 'shape_pt_sequence'],
 } as const;
 
-/** Points in a form that is cheap to send between threads. */
-export interface PackedShape {
-  readonly latitudes: readonly number[];
-  readonly longitudes: readonly number[];
-}
-
-function packShape(points: readonly Point[]): PackedShape {
-  return { latitudes: points.map(({ lat }) => lat), longitudes: points.map(({ lon }) => lon) };
-}
-
-export function unpackShape(shape: PackedShape | undefined): Point[] {
-  return (
-    shape?.latitudes.map((lat, index) => ({ lat, lon: getItem(shape.longitudes, index) })) ?? []
-  );
-}
-
 /** The simplified shapes by `shape_id`. Ids with equal points share one array. */
-export async function readShapes(feed: GtfsFeed): Promise<ReadonlyMap<string, PackedShape>> {
+export async function readShapes(feed: GtfsFeed): Promise<ReadonlyMap<string, readonly Point[]>> {
   const rowIndexesByShape = new Map<string, number[]>();
   const latitudes = new IntegerList();
   const longitudes = new IntegerList();
@@ -61,11 +42,11 @@ export async function readShapes(feed: GtfsFeed): Promise<ReadonlyMap<string, Pa
     };
   }
 
-  const shapesByContent = new Map<string, PackedShape>();
-  function buildShape(rowIndexes: readonly number[]): PackedShape {
+  const shapesByContent = new Map<string, readonly Point[]>();
+  function buildShape(rowIndexes: readonly number[]): readonly Point[] {
     const rows = sequences.sortIndexes(rowIndexes);
     const key = hashRows([latitudes, longitudes], rows);
-    const points = shapesByContent.get(key) ?? packShape(simplifyShape(rows.map(getPoint)));
+    const points = shapesByContent.get(key) ?? simplifyShape(rows.map(getPoint));
     shapesByContent.set(key, points);
     return points;
   }

@@ -1,11 +1,15 @@
+import { type CsvLayout, type CsvRecord, readCsvRecords } from '../../core/csv/csv-records.ts';
+import { CsvError } from '../../core/csv/csv-row.ts';
 import { CityInputError } from '../city-input-error.ts';
-import { parseRecords } from './csv-records.ts';
 import type { FaultLog } from './fault-log.ts';
 import type { GtfsArchive } from './gtfs-archive.ts';
 import { GtfsRow } from './gtfs-row.ts';
 
-/** A file with this many faults is checked at once, without reading the rest. */
+/** From this fault count on, a file can be refused before the rest of it is read. */
 const EARLY_CHECK_FAULT_COUNT = 50_000;
+const MAX_ROW_LENGTH = 1_000_000;
+/** Captures the character that follows the first column name. */
+const DELIMITER_PATTERN = /_[a-z]+"? *([,;\t|])/i;
 
 export interface GtfsFeed {
   readonly archive: GtfsArchive;
@@ -24,6 +28,32 @@ interface TableDefinition<Name extends string> {
 export type Columns<Table extends TableDefinition<string>> = Readonly<
   Record<Table['requiredColumns'][number] | NonNullable<Table['optionalColumns']>[number], number>
 >;
+
+function detectLayout(headText: string): CsvLayout {
+  return { delimiter: DELIMITER_PATTERN.exec(headText)?.[1] ?? ',', skippedLineCount: 0 };
+}
+
+async function* readRecordBatches(
+  archive: GtfsArchive,
+  fileName: string,
+): AsyncGenerator<{ readonly records: readonly CsvRecord[] }> {
+  try {
+    const options = { maxRecordLength: MAX_ROW_LENGTH, detectLayout };
+    yield* readCsvRecords(archive.readFile(fileName), options);
+  } catch (error) {
+    throw error instanceof CsvError ? new CityInputError({ fileName, ...error.fault }) : error;
+  }
+}
+
+/** A misplaced quote is tolerated, unless it merged the following rows into one cell. */
+function assertNoMergedRows(
+  { cells, lineNumber, hasQuoteError }: CsvRecord,
+  fileName: string,
+): void {
+  const value = hasQuoteError ? cells.find((cell) => cell.includes('\n')) : undefined;
+  if (value === undefined) return;
+  throw new CityInputError({ fileName, lineNumber, value, problem: 'has an unbalanced quote' });
+}
 
 function isBlank(cell: string): boolean {
   return cell.trim() === '';
@@ -73,7 +103,9 @@ export async function readTable<const Name extends string>(
       unit: 'rows',
     });
 
-  await parseRecords(archive.readFile(fileName), fileName, (cells, lineNumber) => {
+  function handleRecord(record: CsvRecord): void {
+    assertNoMergedRows(record, fileName);
+    const { cells, lineNumber } = record;
     if (cells.every(isBlank)) return;
     row.cells = cells;
     row.lineNumber = lineNumber;
@@ -89,7 +121,11 @@ export async function readTable<const Name extends string>(
       faultLog.addSkippedRow(error.fault);
       if (faultLog.getFaultCount(fileName) >= EARLY_CHECK_FAULT_COUNT) assertUsable();
     }
-  });
+  }
+
+  for await (const { records } of readRecordBatches(archive, fileName)) {
+    records.forEach(handleRecord);
+  }
 
   if (!columns && row.cells.length > 0) {
     throw new CityInputError({

@@ -1,18 +1,17 @@
 import Papa from 'papaparse';
 
+import type { CsvLayout } from './csv-records.ts';
 import { CsvError } from './csv-row.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-export const MAX_HEADER_LINE_NUMBER = 20;
+const MAX_HEADER_LINE_NUMBER = 20;
 
 export interface CsvColumns<Column extends string> {
   readonly required: readonly Column[];
   readonly optional: readonly Column[];
 }
 
-export interface CsvHeader<Column extends string> {
-  readonly lineNumber: number;
-  readonly delimiter: string;
+export interface CsvHeader<Column extends string> extends CsvLayout {
   readonly cellCount: number;
   readonly columnIndexes: ReadonlyMap<Column, number>;
 }
@@ -26,11 +25,12 @@ function parseColumnNames(line: string, delimiter: string): string[] {
   return (Papa.parse<string[]>(line, { delimiter }).data[0] ?? []).map(normalizeColumnName);
 }
 
-/** Finds the first of `lines` that names every required column, and with it the delimiter. */
+/** Finds the first line of `headText` that names every required column, and with it the delimiter. */
 export function findCsvHeader<Column extends string>(
-  lines: readonly string[],
+  headText: string,
   { required, optional }: CsvColumns<Column>,
 ): CsvHeader<Column> {
+  const lines = headText.split('\n', MAX_HEADER_LINE_NUMBER);
   const candidates = lines.flatMap((line, lineIndex) =>
     DELIMITERS.map((delimiter) => {
       const names = parseColumnNames(line, delimiter);
@@ -53,5 +53,5 @@ export function findCsvHeader<Column extends string>(
     }
     if (names.includes(name)) columnIndexes.set(column, names.indexOf(name));
   }
-  return { lineNumber, delimiter, cellCount: names.length, columnIndexes };
+  return { skippedLineCount: lineNumber, delimiter, cellCount: names.length, columnIndexes };
 }
