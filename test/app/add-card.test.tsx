@@ -15,7 +15,7 @@ import { createTestServices, seedStore } from '../support/test-services';
 const CARD_NUMBER = TEST_CARDS.healthy.number;
 
 describe('typing', () => {
-  test('acceptance check 1: a typed card appears with a balance and a timestamp', async () => {
+  test('a typed card appears with a balance and a timestamp', async () => {
     await renderCards();
 
     await submitNumber(CARD_NUMBER, 'Work');
@@ -25,7 +25,7 @@ describe('typing', () => {
     expect(screen.getByText('•••• 3456 · Updated 9:38', { hidden: true })).toBeOnTheScreen();
   });
 
-  test('acceptance check 2: 15 digits show an error and save nothing', async () => {
+  test('15 digits show an error and save nothing', async () => {
     const { services } = await renderCards();
 
     await submitNumber(CARD_NUMBER.slice(0, 15));
@@ -34,7 +34,7 @@ describe('typing', () => {
     expect(readStoredCards(services)).toEqual([]);
   });
 
-  test('acceptance check 3: a linked number is refused with "Card already added"', async () => {
+  test('a linked number is rejected with "Card already added"', async () => {
     const { services } = await renderCards([buildCard()]);
 
     await submitNumber(CARD_NUMBER);
@@ -43,7 +43,7 @@ describe('typing', () => {
     expect(readStoredCards(services)).toHaveLength(1);
   });
 
-  test('17 digits are refused, not cut to 16', async () => {
+  test('17 digits are rejected instead of truncated to 16', async () => {
     await renderCards();
 
     await submitNumber(`${CARD_NUMBER}7`);
@@ -79,7 +79,7 @@ describe('typing', () => {
     expect(screen.getByText('$24.50')).toBeVisible();
   });
 
-  test('a failed write is reported, not confirmed', async () => {
+  test('a failed storage write announces an error and no success', async () => {
     const { services } = await renderCards();
     services.keyValueStorage.failingKeyPattern = /^store\/cards/;
 
@@ -91,7 +91,7 @@ describe('typing', () => {
     expect(services.screenReader.announcements).not.toContain('Card added');
   });
 
-  test('going back asks before discarding typed digits', async () => {
+  test('navigating back requests confirmation before discarding typed digits', async () => {
     await renderCards();
     await chooseMethod(/^Type the number/);
     await typeText('Card number', '1234');
@@ -110,15 +110,23 @@ describe('scanning', () => {
     for (let index = 0; index < captureCount; index++) await advanceTime(1000);
   }
 
-  test('acceptance check 4: a scanned number prefills the field and passes validation', async () => {
+  test('a scanned number prefills the field without saving the card', async () => {
     const { services } = await renderCards();
     services.cardScanner.readings = [RECOGNIZED, RECOGNIZED];
 
     await scanCard(2);
+
     expect(screen.getByLabelText('Card number')).toHaveDisplayValue('1234 5678 9012 3456');
     expect(readStoredCards(services)).toEqual([]);
+  });
+
+  test('"Save card" stores a scanned number', async () => {
+    const { services } = await renderCards();
+    services.cardScanner.readings = [RECOGNIZED, RECOGNIZED];
+    await scanCard(2);
 
     await pressControl('Save card');
+
     expect(readStoredCards(services)).toMatchObject([{ number: CARD_NUMBER }]);
   });
 
@@ -136,7 +144,7 @@ describe('scanning', () => {
     expect(screen.getByLabelText('Card number')).toHaveDisplayValue('1234 5678 9012 3456');
   });
 
-  test('a scanned card that is already linked is marked at once', async () => {
+  test('a scanned card that is already linked shows "Card already added" before saving', async () => {
     const { services } = await renderCards([buildCard()]);
     services.cardScanner.readings = [RECOGNIZED, RECOGNIZED];
 
@@ -177,7 +185,7 @@ describe('scanning', () => {
     expect(screen.getByText('Hold still')).toBeVisible();
   });
 
-  test('a scan in the dark ends with one spoken hint', async () => {
+  test('a scan of too-dark captures speaks the lighting hint once', async () => {
     const { services } = await renderCards();
     services.cardScanner.readings = Array(CAPTURES_PER_SCAN).fill({ status: 'too-dark' });
 
@@ -257,7 +265,7 @@ describe('finding by ID', () => {
     expect(screen.getByRole('alert', { name: 'Card already added' })).toBeVisible();
   });
 
-  test('the selection stops at the limit of 10 cards', async () => {
+  test('further checkboxes are disabled at the limit of 10 cards', async () => {
     await renderCards(buildUnrelatedCards(9));
 
     await findCards(TEST_ID_NUMBERS.withTwoCards);
@@ -278,7 +286,7 @@ describe('finding by ID', () => {
     expect(screen.getByRole('alert', { name: expectedMessage })).toBeVisible();
   });
 
-  test('a rate-limited lookup says to try later', async () => {
+  test('a lookup that returns HTTP 429 shows "Too many attempts"', async () => {
     const { services } = await renderCards();
     services.transitApi.errors.findCardsByIdNumber = new ApiError('refused', {
       status: 429,

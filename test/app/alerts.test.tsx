@@ -29,7 +29,7 @@ function listCardLabels() {
 }
 
 describe('the list of alerts', () => {
-  test('reads each alert as one sentence with its lines and times', async () => {
+  test('labels each alert with its kind, lines, title and period', async () => {
     const buildAlerts = () => [
       buildDetour({ lineIds: ['120', '107'], end: getInstantIn(2 * MINUTES_PER_DAY) }),
     ];
@@ -58,7 +58,7 @@ describe('the list of alerts', () => {
     ]);
   });
 
-  test('lists upcoming alerts apart', async () => {
+  test('lists upcoming alerts in a separate section', async () => {
     await renderApp(
       '/alerts',
       createServices(() => [buildDetour({ start: getInstantIn(60) }), buildAlert()]),
@@ -85,7 +85,7 @@ describe('the list of alerts', () => {
     expect(listCardLabels()).toEqual([expect.stringContaining('Line 107')]);
   });
 
-  test('explains that there are no alerts', async () => {
+  test('shows the empty state when there are no alerts', async () => {
     await renderApp('/alerts');
 
     expect(screen.getByText(/Every line is running its usual route/)).toBeOnTheScreen();
@@ -100,7 +100,7 @@ describe('the list of alerts', () => {
     expect(listCardLabels()).toHaveLength(1);
   });
 
-  test('names a closure of single stops as such', async () => {
+  test('labels a cut of single stops "Stop closed"', async () => {
     const segment = {
       ...createWholeDirectionSegment({ lineId: '120', directionId: 0 }),
       stopIds: ['4512'],
@@ -116,7 +116,7 @@ describe('the list of alerts', () => {
   });
 });
 
-describe('one alert with no end; another ended 1 s ago', () => {
+describe('an offline restart with one open-ended alert and one ended alert in the cache', () => {
   async function restartOffline(path: string) {
     const services = createServices(() => [buildAlert(), buildDetour({ end: getInstantIn(1) })]);
     const { unmount } = await renderApp('/alerts', services);
@@ -126,13 +126,13 @@ describe('one alert with no end; another ended 1 s ago', () => {
     await renderApp(path, services);
   }
 
-  test('the active count is 1, also from the cache', async () => {
+  test('Home counts 1 active alert', async () => {
     await restartOffline('/');
 
     expect(screen.getByRole('button', { name: /^1 active alert/ })).toBeOnTheScreen();
   });
 
-  test('the cached list holds only the first', async () => {
+  test('the list contains only the open-ended alert', async () => {
     await restartOffline('/alerts');
 
     expect(listCardLabels()).toEqual([expect.stringContaining('Until further notice')]);
@@ -153,7 +153,7 @@ describe("an alert's detail", () => {
     ]);
   });
 
-  test('names the closed stop and where to board instead', async () => {
+  test('lists the closed stop and its replacement stop', async () => {
     await renderApp(
       '/alerts/detour',
       createServices(() => [buildDetour()]),
@@ -228,7 +228,7 @@ describe("an alert's detail", () => {
     ).toBeOnTheScreen();
   });
 
-  test('says so when the editor ends the alert', async () => {
+  test('shows "This alert has ended" after the server stops listing the alert', async () => {
     const { services } = await renderApp(
       '/alerts/alert-1',
       createServices(() => [buildAlert()]),
@@ -240,7 +240,7 @@ describe("an alert's detail", () => {
     expect(screen.getByText('This alert has ended')).toBeOnTheScreen();
   });
 
-  test('does not claim offline that an alert missing from the cache has ended', async () => {
+  test('shows a connection error, not the ended state, for an uncached alert while offline', async () => {
     const { services, unmount } = await renderApp('/alerts');
     await setNetworkMode(services, 'unreachable');
     await unmount();

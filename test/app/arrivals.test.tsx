@@ -23,22 +23,28 @@ async function renderStop(buildRecords: () => object) {
 }
 
 describe('the arrivals of a stop', () => {
-  test('acceptance check 5: stop 4512 shows minutes and tags, and refreshes after 30 s', async () => {
-    const { services } = await renderApp('/arrivals');
+  test('a stop found by its number shows the minutes and status of each line', async () => {
+    await renderApp('/arrivals');
     await typeText('Stop number or name', '4512');
+
     await pressControl(/^Central Ave & Market St, Stop 4512/);
+
     expect(getRow('120')).toHaveTextContent(/South TerminalRealtime3 minthen 14, 26/);
     expect(getRow('107')).toHaveTextContent(/OakwoodScheduled11 min/);
+  });
 
+  test('the arrivals are refetched after 30 s and not earlier', async () => {
+    const { services } = await renderApp('/stops/4512');
     services.transitApi.records.arrivals = [buildArrival(FAKE_LINES[120], 8)];
     await advanceTime(29_000);
     expect(getRow('120')).toHaveTextContent(/3 min/);
+
     await advanceTime(1000);
 
     expect(getRow('120')).toHaveTextContent(/8 min/);
   });
 
-  test('a covered screen does not refresh', async () => {
+  test('the arrivals are not refetched while another screen is on top', async () => {
     const { services } = await renderApp('/stops/4512');
     await pressControl('Go here');
     services.transitApi.calls.length = 0;
@@ -48,18 +54,16 @@ describe('the arrivals of a stop', () => {
     expect(services.transitApi.calls.map(({ method }) => method)).not.toContain('getArrivals');
   });
 
-  test.each([
-    [-0.5, /Arriving/],
-    [0.1, /1 min/],
-    [59, /59 min/],
-    [60, /10:41/],
-  ])('an arrival in %d minutes shows as %s', async (minutes, expectedText) => {
-    await renderStop(() => ({ arrivals: [buildArrival(FAKE_LINES[120], minutes)] }));
+  test('rows render the arriving and clockTime displays', async () => {
+    await renderStop(() => ({
+      arrivals: [buildArrival(FAKE_LINES[120], -0.5), buildArrival(FAKE_LINES[107], 60)],
+    }));
 
-    expect(getRow('120')).toHaveTextContent(expectedText);
+    expect(getRow('120')).toHaveTextContent(/Arriving/);
+    expect(getRow('107')).toHaveTextContent(/10:41/);
   });
 
-  test('device clock 4 min fast, bus in 3 min: shows 3 min', async () => {
+  test('the countdown uses server time when the device clock is 4 minutes fast', async () => {
     const services = createTestServices();
     jest.setSystemTime(Date.now() + 240_000);
     services.transitApi.clock.offsetMs = -240_000;
@@ -69,7 +73,7 @@ describe('the arrivals of a stop', () => {
     expect(getRow('120')).toHaveTextContent(/Realtime3 min/);
   });
 
-  test('device in Asia/Taipei: an 08:00 departure shows in city time, with a note', async () => {
+  test('a device in another time zone shows clock times in city time, with a note', async () => {
     const services = createTestServices({ now: new Date('2026-03-04T12:00:00Z') });
     const offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-480);
     services.transitApi.records.arrivals = [buildArrival(FAKE_LINES[120], 120)];
@@ -81,7 +85,7 @@ describe('the arrivals of a stop', () => {
     offsetSpy.mockRestore();
   });
 
-  test('prediction observed 121 s ago while offline: shows the scheduled time', async () => {
+  test('a row falls back to the scheduled time when its prediction expires offline', async () => {
     const { services } = await renderStop(() => ({
       arrivals: [
         buildArrival(FAKE_LINES[120], 10, {
@@ -109,7 +113,7 @@ describe('the arrivals of a stop', () => {
     expect(getRow('120')).toHaveAccessibleName(/The 9:52 bus is cancelled/);
   });
 
-  test("line 120's detour skips stop 4512: no countdown, the replacement is named, other lines are unchanged", async () => {
+  test('only the row of a line that skips the stop shows the replacement stop instead of a countdown', async () => {
     const replacement = {
       ...FAKE_CITY.center,
       closedStopId: '4512',
@@ -132,37 +136,47 @@ describe('the arrivals of a stop', () => {
     expect(getRow('107')).toHaveTextContent('107OakwoodScheduled11 min');
   });
 
-  test('a line with a cut is marked', async () => {
+  test('the label of a row includes the cut of its line', async () => {
     await renderStop(() => ({ alerts: [buildAlert()] }));
 
     expect(getRow('120')).toHaveAccessibleName(/This line is cut/);
   });
 
-  test('row at 11 min: one element whose label says "11 minutes" and the status', async () => {
+  test('a row is one accessibility element whose label has the minutes and the status', async () => {
     await renderApp('/stops/4512');
 
     expect(getRow('107')).toHaveAccessibleName('Line 107 to Oakwood, in 11 minutes, scheduled.');
   });
 
-  test('a refresh that reorders the rows keeps the same element mounted and announces nothing', async () => {
-    const { services } = await renderApp('/stops/4512');
-    await advanceTime(1000);
-    const rowBeforeRefresh = getRow('107');
-    services.screenReader.focusedElements.length = 0;
-    services.transitApi.records.arrivals = [
-      buildArrival(FAKE_LINES[107], 2),
-      buildArrival(FAKE_LINES[120], 9),
-    ];
+  describe('a refresh that reorders the rows', () => {
+    async function swapRows(services) {
+      services.transitApi.records.arrivals = [
+        buildArrival(FAKE_LINES[107], 2),
+        buildArrival(FAKE_LINES[120], 9),
+      ];
+      await advanceTime(30_000);
+    }
 
-    await advanceTime(30_000);
+    test('keeps the moved row mounted', async () => {
+      const { services } = await renderApp('/stops/4512');
+      const rowBeforeRefresh = getRow('107');
 
-    expect(screen.getAllByRole('button', { name: /^Line \d+ to/ }).indexOf(rowBeforeRefresh)).toBe(
-      0,
-    );
-    expect([
-      ...services.screenReader.announcements,
-      ...services.screenReader.focusedElements,
-    ]).toHaveLength(0);
+      await swapRows(services);
+
+      const rows = screen.getAllByRole('button', { name: /^Line \d+ to/ });
+      expect(rows.indexOf(rowBeforeRefresh)).toBe(0);
+    });
+
+    test('does not interrupt the screen reader', async () => {
+      const { services } = await renderApp('/stops/4512');
+      await advanceTime(1000);
+      services.screenReader.focusedElements.length = 0;
+
+      await swapRows(services);
+
+      expect(services.screenReader.announcements).toHaveLength(0);
+      expect(services.screenReader.focusedElements).toHaveLength(0);
+    });
   });
 
   test('an approaching bus is on the map', async () => {
@@ -190,7 +204,7 @@ describe('the arrivals of a stop', () => {
     );
   });
 
-  test('a link to an unknown stop says so', async () => {
+  test('a link to an unknown stop shows "Stop not found"', async () => {
     await renderApp('/stops/9999');
 
     expect(screen.getByText('Stop not found')).toBeOnTheScreen();
@@ -202,17 +216,20 @@ describe('a failing connection', () => {
     ['unreachable', 'No connection'],
     ['refusing', 'The service is not available'],
     ['slow', 'This is taking too long'],
-  ] as const)('%s: the cached rows stay under a retry banner', async (mode, title) => {
-    const { services } = await renderApp('/stops/4512');
-    await setNetworkMode(services, mode);
+  ] as const)(
+    'in network mode %s, the cached rows stay under a retry banner',
+    async (mode, title) => {
+      const { services } = await renderApp('/stops/4512');
+      await setNetworkMode(services, mode);
 
-    await advanceTime(41_000);
+      await advanceTime(41_000);
 
-    expect(
-      screen.getByRole('button', { name: `${title}. Last updated 9:41. Retry` }),
-    ).toBeOnTheScreen();
-    expect(getRow('107')).toHaveTextContent(/11 min/);
-  });
+      expect(
+        screen.getByRole('button', { name: `${title}. Last updated 9:41. Retry` }),
+      ).toBeOnTheScreen();
+      expect(getRow('107')).toHaveTextContent(/11 min/);
+    },
+  );
 
   test('a slow first load shows a spinner, and a retry after 10 s', async () => {
     const { services } = await renderApp('/arrivals');

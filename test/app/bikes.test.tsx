@@ -60,7 +60,7 @@ function getMarkerLabel(stationId: string) {
   return getMapProps().scene.points?.find(({ id }) => id === stationId)?.label;
 }
 
-test('lists stations nearest first, each as one sentence', async () => {
+test('lists stations nearest first, labelled with counts and walking time', async () => {
   await renderApp('/bikes', createServices());
 
   expect(listStationLabels()).toEqual([
@@ -69,7 +69,7 @@ test('lists stations nearest first, each as one sentence', async () => {
   ]);
 });
 
-test('the Docks switch numbers the markers by free docks', async () => {
+test('the Docks switch labels the markers with their free dock counts', async () => {
   await renderApp('/bikes', createServices());
   expect(getMarkerLabel('plaza')).toBe('7');
 
@@ -99,7 +99,7 @@ test('marks counts that are over 5 minutes old, on the map and in the list', asy
   expect(listStationLabels()[0]).toContain('As of 9:35');
 });
 
-test('5 bikes with is_renting false; 30 docks with is_returning false: both are labelled', async () => {
+test('a station that is not renting or not returning is labelled as such despite positive counts', async () => {
   await renderApp(
     '/bikes',
     createServices({ bikes: 5, isRenting: false }, { docks: 30, isReturning: false }),
@@ -141,7 +141,7 @@ test.each([
     'Station closed. Nearest: Museum\n4 bikes, 5 min walk',
   ],
 ])(
-  'a station that is %s leads to the nearest usable one',
+  'a station that is %s links to the nearest usable station',
   async (_state, change, expectedLabel) => {
     await renderApp('/bikes?stationId=plaza', createServices(change));
 
@@ -151,7 +151,7 @@ test.each([
   },
 );
 
-test('an empty station says so when no other one has a bike', async () => {
+test('an empty station shows a notice when no other station has a bike', async () => {
   await renderApp('/bikes?stationId=plaza', createServices({ bikes: 0 }, { isRenting: false }));
 
   expect(screen.getByText('No other station has a bike right now.')).toBeOnTheScreen();
@@ -190,7 +190,7 @@ test('search ignores accents and case', async () => {
   expect(listStationLabels()).toEqual([expect.stringMatching(/^Plaza López/)]);
 });
 
-test('search finds paths too', async () => {
+test('search matches path names', async () => {
   await renderApp('/bikes', createServices());
 
   await typeText('Station or bike path', 'harb');
@@ -254,7 +254,7 @@ test("with location denied, the list follows the map's center and gives no dista
   await renderApp('/bikes', services);
 
   await act(() => getMapProps().onCameraIdle?.([41.495, -90.5]));
-  // FlashList reorders mounted rows by layout only, so the tree has the new order after a refill.
+  // FlashList reorders mounted rows by layout only, so the tree has the new order after the list is remounted.
   await pressControl('Paths', 'radio');
   await pressControl('Stations', 'radio');
 

@@ -20,7 +20,7 @@ const SCHOOL_CARD = buildCard(TEST_CARDS.low, { alias: 'School' });
 const UNKNOWN_CARD = buildCard({ ...TEST_CARDS.healthy, number: UNKNOWN_CARD_NUMBER });
 
 describe('balances', () => {
-  test('a card is one element that reads as a sentence', async () => {
+  test('a card is one accessibility element labelled with its balance, rides and update time', async () => {
     await renderCards([WORK_CARD]);
 
     expect(
@@ -38,7 +38,7 @@ describe('balances', () => {
     ['zero', buildCard(TEST_CARDS.zero), '$0', /: 0 US dollars\. Not enough for a ride/],
     ['unknown', UNKNOWN_CARD, 'Balance unknown', /: balance unknown\. Card not found/],
   ])(
-    'edge case: a balance is shown and spoken as %s',
+    'a card shows and speaks its balance when it is %s',
     async (_kind, card, expectedText, expectedLabel) => {
       await renderCards([card]);
 
@@ -47,19 +47,19 @@ describe('balances', () => {
     },
   );
 
-  test('a low balance says how many rides are left', async () => {
+  test('a low balance shows the number of rides left', async () => {
     await renderCards([SCHOOL_CARD]);
 
     expect(screen.getByText('Low balance: 1 ride left')).toBeVisible();
   });
 
-  test('a blocked card says so', async () => {
+  test('a card that the server reports as blocked shows "This card is blocked"', async () => {
     await renderCards([buildCard(TEST_CARDS.blocked, { status: 'active' })]);
 
     expect(screen.getByText('This card is blocked')).toBeVisible();
   });
 
-  test('a card reads in Spanish', async () => {
+  test('a card shows Spanish text when the language is es', async () => {
     const services = createTestServices();
     seedStore(services, 'settings', { ...DEFAULT_SETTINGS, language: 'es' });
 
@@ -85,7 +85,7 @@ describe('refreshing', () => {
     ];
   }
 
-  test('acceptance check 10: offline, a cached balance shows "as of" with its time', async () => {
+  test('offline, a cached balance shows "as of" with its time', async () => {
     await restartWithNetworkMode('unreachable');
 
     expect(screen.getByText('No connection')).toBeVisible();
@@ -102,7 +102,7 @@ describe('refreshing', () => {
     expect(screen.getByText('$24.50')).toBeVisible();
   });
 
-  test('balances refresh silently when the connection returns', async () => {
+  test('balances refresh without an announcement when the connection returns', async () => {
     const { services } = await restartWithNetworkMode('unreachable');
     uploadBalance(services, 50);
 
@@ -125,7 +125,7 @@ describe('refreshing', () => {
     expect(screen.getByText('$50')).toBeVisible();
   });
 
-  test('the refresh button confirms to the screen reader', async () => {
+  test('the refresh button announces success to the screen reader', async () => {
     const { services } = await renderCards([WORK_CARD]);
 
     await pressControl('Refresh balances');
@@ -145,7 +145,7 @@ describe('refreshing', () => {
     ).toHaveLength(1);
   });
 
-  test('no query key holds a card number', async () => {
+  test('no query key contains a card number', async () => {
     const { runtime } = await renderCards([WORK_CARD]);
 
     const queryHashes = runtime.core.queryClient
@@ -168,7 +168,7 @@ describe('editing', () => {
     expect(screen.getByLabelText(/^Office: 24.50/)).toBeVisible();
   });
 
-  test('an alias of 31 characters is refused', async () => {
+  test('an alias of 31 characters is rejected', async () => {
     const { services } = await renderCards([WORK_CARD]);
 
     await pressControl('Edit Work');
@@ -179,7 +179,7 @@ describe('editing', () => {
     expect(readStoredCards(services)).toMatchObject([{ alias: 'Work' }]);
   });
 
-  test('acceptance check 12: an unlinked card disappears from the list', async () => {
+  test('an unlinked card disappears from the list', async () => {
     const { services } = await renderCards([WORK_CARD, SCHOOL_CARD]);
 
     await pressControl('Edit Work');

@@ -49,7 +49,7 @@ describe('favorites', () => {
     expect(screen.getByText('No favorites yet')).toBeOnTheScreen();
   });
 
-  test('new feed keeps code 4512 under another stop_id: the favorite follows the code', async () => {
+  test('a favorite resolves by stop code after a new feed changes the stop_id', async () => {
     const services = createServicesWithFavorite('4512');
     services.transitApi.records.stops = [{ ...FAKE_STOPS.market, id: 'renumbered' }];
     services.transitApi.records.arrivals = [
@@ -62,7 +62,7 @@ describe('favorites', () => {
     expect(screen.getByRole('button', LINE_120_ROW)).toHaveTextContent(/5 min/);
   });
 
-  test('a favorite whose stop was removed says so', async () => {
+  test('a favorite whose stop was removed shows "no longer in service"', async () => {
     await renderApp('/arrivals', createServicesWithFavorite('1111'));
 
     expect(screen.getByText('Stop 1111 is no longer in service')).toBeOnTheScreen();
@@ -119,7 +119,7 @@ describe('a taxi request on Home', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('the label spells the plate', async () => {
+  test('the label spells the plate character by character', async () => {
     await renderRequest({ status: 'arrived', plate: 'AB 12' });
 
     expect(screen.getByRole('button', { name: /Plate A B 1 2/ })).toBeOnTheScreen();
@@ -152,7 +152,7 @@ describe('Home after a restart', () => {
     expect(screen.getByText('$24.50')).toBeOnTheScreen();
   });
 
-  test('fetches again what a corrupt cache entry held', async () => {
+  test('refetches a query whose cache entry is corrupt', async () => {
     const services = await createServicesWithCache();
     const { items } = services.keyValueStorage;
     [...items.keys()]

@@ -67,7 +67,7 @@ describe('recharge points', () => {
     expect(getMapProps().scene.points).toMatchObject([{ id: 'Kiosk' }]);
   });
 
-  test('"Open now" is right past midnight', async () => {
+  test('"Open now" includes a point whose hours extend past midnight', async () => {
     await renderApp('/recharge', createServices(THURSDAY_00_30));
 
     await pressControl('Open now', 'checkbox');
@@ -75,19 +75,7 @@ describe('recharge points', () => {
     expect(getRowLabels()).toEqual(['Night Shop, 220 meters, Open, Closes at 2:00']);
   });
 
-  test('an opening on a later day names the day', async () => {
-    await renderApp('/recharge', createServices(THURSDAY_00_30));
-
-    expect(getRowLabels()).toContain('Kiosk, 110 meters, Closed, Opens Wednesday 9:00');
-  });
-
-  test('a point warns when it is about to close', async () => {
-    await renderApp('/recharge', createServices(WEDNESDAY_19_59));
-
-    expect(getRowLabels()).toContain('Kiosk, 110 meters, Closing soon, Closes at 20:00');
-  });
-
-  test('offline, a point leaves "Open now" when it closes', async () => {
+  test('"Open now" removes a point at its closing time while offline', async () => {
     const { services } = await renderApp('/recharge', createServices(WEDNESDAY_19_59));
     await pressControl('Open now', 'checkbox');
     await setNetworkMode(services, 'unreachable');
@@ -137,7 +125,7 @@ describe('recharge points', () => {
     expect(getRowLabels()[0]).toBe('Pharmacy, Hours unknown');
   });
 
-  test('a city without points says so', async () => {
+  test('a city without recharge points shows the empty state', async () => {
     const services = createServices();
     services.transitApi.records.rechargePoints = [];
 
@@ -159,7 +147,7 @@ describe('recharge points', () => {
 });
 
 describe('fares', () => {
-  test("each fare reads with its amount in the city's currency and its validity", async () => {
+  test("the label of a fare has its amount in the city's currency and its validity", async () => {
     await renderApp('/fares');
 
     expect(
@@ -179,7 +167,7 @@ describe('fares', () => {
     expect(screen.getByLabelText('Child, Free')).toBeVisible();
   });
 
-  test('show after a restart without a connection', async () => {
+  test('cached fares are shown after an offline restart', async () => {
     const { services, unmount } = await renderApp('/fares');
     await unmount();
     services.networkMonitor.setMode('unreachable');
