@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { z } from 'zod';
 
-/** `API_BASE_URL` at build time; see app.config.ts. */
+/** Returns the value that `API_BASE_URL` had at build time; see app.config.ts. */
 export function getApiBaseUrl(): string {
   return z.object({ apiBaseUrl: z.url() }).parse(Constants.expoConfig?.extra).apiBaseUrl;
 }

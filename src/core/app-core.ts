@@ -12,7 +12,7 @@ import { createRequiredContext } from './required-context';
 import { createSettingsStore, type SettingsStore } from './settings/settings-store';
 import { type CacheStorage, createCacheStorage } from './storage/cache-storage';
 
-/** The services and the objects built on them that every feature shares. It needs no React tree. */
+/** The services and shared objects that every feature uses, with or without a React tree. */
 export interface AppCore extends AppServices, OverlayActions {
   readonly cacheStorage: CacheStorage;
   readonly queryClient: QueryClient;

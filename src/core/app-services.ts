@@ -11,7 +11,7 @@ import type { Voice } from './device/voice';
 import type { MapCanvasProps } from './map/map-canvas-props';
 import type { KeyValueStorage } from './storage/key-value-storage';
 
-/** Everything outside the app. The entry point supplies the implementations. */
+/** The app's interfaces to the server and the device. The entry point implements them. */
 export interface AppServices {
   readonly transitApi: TransitApi;
   readonly voice: Voice;

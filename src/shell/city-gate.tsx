@@ -27,7 +27,10 @@ function CityProviders({ city, children }: PropsWithChildren<{ readonly city: Ci
   );
 }
 
-/** Holds the screens back until the city's time zone and currency are known; only the first start waits for the network. */
+/**
+ * Renders `children` once the city's time zone and currency are loaded. Only the first start needs
+ * the network for them.
+ */
 export function CityGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();

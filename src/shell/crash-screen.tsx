@@ -11,7 +11,10 @@ import { EmptyState } from '@/core/components/empty-state';
 import { CenteredPage } from './centered-page';
 import { SystemChrome } from './system-chrome';
 
-/** Shown when a screen throws. While online, a retry drops the cached server data, a possible cause, and keeps the rider's own. */
+/**
+ * The error boundary's screen. While online, a retry clears the cached server data, which may have
+ * caused the error, and keeps the persisted stores.
+ */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   const { cacheStorage, queryClient, DisplayMetricsProvider } = useAppCore();

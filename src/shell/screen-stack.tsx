@@ -9,7 +9,7 @@ export function ScreenStack(): ReactNode {
   const router = useRouter();
 
   return (
-    // The navigator's theme colours what shows behind the screens during a transition.
+    // The navigator's theme sets the background colour during a transition.
     <ThemeProvider value={colorScheme === 'dark' ? DarkTheme : DefaultTheme}>
       <View
         collapsable={false}

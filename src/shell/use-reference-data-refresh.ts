@@ -9,7 +9,9 @@ import { getParkingQuery } from '@/features/parking/data/parking-queries';
 import { getRechargePointsQuery } from '@/features/recharge/data/recharge-queries';
 import { getToursQuery } from '@/features/tours/data/tour-queries';
 
-/** Parsing the large datasets blocks the JavaScript thread, so the first screen goes first. */
+/**
+ * Delay that lets the first screen render before parsing the datasets blocks the JavaScript thread.
+ */
 const START_DELAY_MS = 1500;
 
 async function prefetchReferenceData({ queryClient, transitApi }: AppCore): Promise<void> {
@@ -23,7 +25,9 @@ async function prefetchReferenceData({ queryClient, transitApi }: AppCore): Prom
   await queryClient.prefetchQuery(getSuggestedPlacesQuery(transitApi));
 }
 
-/** Keeps every reference dataset on the device, so a screen works offline before its first visit. */
+/**
+ * Keeps every reference dataset on the device, so a screen works offline before its first visit.
+ */
 export function useReferenceDataRefresh(): void {
   const core = useAppCore();
 

@@ -1,3 +1,4 @@
+import type { Point } from '@ochava/contract';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildArrival } from '../../dev/fakes/fake-builders';
@@ -11,7 +12,7 @@ import {
   STOPS_AT_ALARM_LIMIT,
 } from '../guidance/fake-city-trip';
 import { advanceTime, pressControl, renderApp } from '../support/render-app';
-import { createTestServices } from '../support/test-services';
+import { createTestServices, type TestServices } from '../support/test-services';
 
 const { park } = FAKE_STOPS;
 
@@ -27,22 +28,33 @@ async function renderAlarmsWithParkAlarm(services = createTestServices()) {
   return services;
 }
 
+async function moveToPoint({ locationService }: TestServices, point: Point) {
+  await act(async () => locationService.setLocation(point));
+  await advanceTime(0);
+}
+
 describe('setting an alarm', () => {
-  test('acceptance check 6: a stop alarm with a 300 m radius fires 250 m from the stop', async () => {
+  test('a stop alarm speaks, vibrates and notifies 250 m from the stop', async () => {
     const services = await setAlarmAtPark();
 
-    await act(async () => services.locationService.setLocation(getPointNorthOf(park, 250)));
-    await advanceTime(0);
+    await moveToPoint(services, getPointNorthOf(park, 250));
 
     expect(getAlarmOutput(services)).toEqual({
       spokenTexts: ['Your stop is near. Independence Park is 250 meters away.'],
       vibrationCount: 1,
       notificationCount: 1,
     });
+  });
+
+  test('a stop alarm with the default radius of 300 m is stored as fired 250 m from the stop', async () => {
+    const services = await setAlarmAtPark();
+
+    await moveToPoint(services, getPointNorthOf(park, 250));
+
     expect(readStoredAlarms(services)).toMatchObject([{ radiusM: 300, status: 'fired' }]);
   });
 
-  test('acceptance check 7: a sixth alarm is refused with a message', async () => {
+  test('a sixth alarm is rejected with a message', async () => {
     const services = createTestServices();
     seedStopAlarms(services, STOPS_AT_ALARM_LIMIT);
 
@@ -54,7 +66,7 @@ describe('setting an alarm', () => {
     expect(readStoredAlarms(services)).toHaveLength(5);
   });
 
-  test('edge case: a cancelled trip is not used by a new alarm', async () => {
+  test('setVehicleAlarm returns an error for a cancelled trip', async () => {
     const { runtime } = await renderApp('/alarms');
     const arrival = buildArrival(FAKE_LINES[120], 10, { status: 'cancelled' });
 
@@ -85,21 +97,32 @@ describe('permissions', () => {
     return services;
   }
 
-  test('are each explained before they are requested', async () => {
+  async function setAlarmWithUndeterminedPermissions() {
     const services = createServicesWithBackgroundLocation('undetermined');
     services.notificationService.setPermission('undetermined');
+    return setAlarmAtPark(services);
+  }
 
-    await setAlarmAtPark(services);
+  test('requests notifications only after their explanation is confirmed', async () => {
+    const services = await setAlarmWithUndeterminedPermissions();
     expect(await services.notificationService.getPermission()).toBe('undetermined');
-    await pressControl('Continue');
-    expect(await services.notificationService.getPermission()).toBe('granted');
 
-    expect(await services.locationService.getBackgroundPermission()).toBe('undetermined');
     await pressControl('Continue');
+
+    expect(await services.notificationService.getPermission()).toBe('granted');
+  });
+
+  test('requests background location only after its own explanation is confirmed', async () => {
+    const services = await setAlarmWithUndeterminedPermissions();
+    await pressControl('Continue');
+    expect(await services.locationService.getBackgroundPermission()).toBe('undetermined');
+
+    await pressControl('Continue');
+
     expect(await services.locationService.getBackgroundPermission()).toBe('granted');
   });
 
-  test('are not requested again after "Not now"', async () => {
+  test('requests no permission again after "Not now"', async () => {
     await setAlarmAtPark(createServicesWithBackgroundLocation('undetermined'));
     await pressControl('Not now');
 
@@ -119,17 +142,21 @@ describe('permissions', () => {
     expect(services.openSystemSettings).toHaveBeenCalled();
   });
 
+  test('with background location denied, an alarm starts no background tracking', async () => {
+    const services = await setAlarmAtPark(createServicesWithBackgroundLocation('denied'));
+
+    expect(services.locationService.isBackgroundTracking).toBe(false);
+  });
+
   test('with background location denied, an alarm fires while the app is open', async () => {
     const services = await setAlarmAtPark(createServicesWithBackgroundLocation('denied'));
-    expect(services.locationService.isBackgroundTracking).toBe(false);
 
-    await act(async () => services.locationService.setLocation(park));
-    await advanceTime(0);
+    await moveToPoint(services, park);
 
     expect(readStoredAlarms(services)).toMatchObject([{ status: 'fired' }]);
   });
 
-  test('with only the approximate location, a notice says so', async () => {
+  test('with only the approximate location, shows the precise location notice', async () => {
     const services = createTestServices();
     services.locationService.isPrecise = false;
 
@@ -138,7 +165,7 @@ describe('permissions', () => {
     expect(screen.getByText('Precise location is off')).toBeOnTheScreen();
   });
 
-  test('with location denied, a stop alarm is refused with a message', async () => {
+  test('with location denied, a stop alarm is rejected with a message', async () => {
     const services = createTestServices();
     services.locationService.setPermission('location', 'denied');
 
@@ -186,10 +213,9 @@ describe('Alarms screen', () => {
     expect(locationService.isBackgroundTracking).toBe(false);
   });
 
-  test('a fired alarm leads to the arrivals at its stop', async () => {
+  test('pressing a fired alarm opens the arrivals at its stop', async () => {
     const services = await renderAlarmsWithParkAlarm();
-    await act(async () => services.locationService.setLocation(park));
-    await advanceTime(0);
+    await moveToPoint(services, park);
 
     await pressControl(/^Independence Park.*Rang/);
 
@@ -255,7 +281,7 @@ describe('Settings screen', () => {
     expect(screen.getByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
   });
 
-  test('leads to About, which credits OpenStreetMap', async () => {
+  test('opens About, which credits OpenStreetMap', async () => {
     await renderApp('/settings');
 
     await pressControl(/^About Ochava/);

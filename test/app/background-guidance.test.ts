@@ -51,7 +51,7 @@ test('speaks the final approach and the alighting alarm while a screen reader is
   ]);
 });
 
-test('with the voice off, gives a screen reader the instructions as notifications', async () => {
+test('with the voice off, sends the instructions as notifications while a screen reader is on', async () => {
   const services = await createServicesWithTrip();
   seedSettings(services, { voiceOn: false });
   services.screenReader.isRunning = true;
@@ -63,7 +63,7 @@ test('with the voice off, gives a screen reader the instructions as notification
   });
 });
 
-test('with the voice off and no screen reader, notifies of no instruction', async () => {
+test('with the voice off and no screen reader, sends no notification', async () => {
   const services = await createServicesWithTrip();
   seedSettings(services, { voiceOn: false });
 
@@ -72,7 +72,7 @@ test('with the voice off and no screen reader, notifies of no instruction', asyn
   expect(services.notificationService.shownNotifications).toEqual([]);
 });
 
-test('notifies a rider with a locked phone of a cancelled bus', async () => {
+test('sends a notification for a cancelled bus while the app is in the background', async () => {
   const services = await createServicesWithTrip();
   services.transitApi.records.arrivals = [
     buildArrival(FAKE_LINES[120], 3, { status: 'cancelled' }),

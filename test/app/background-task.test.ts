@@ -135,33 +135,51 @@ describe('vehicle alarm', () => {
     );
   }
 
-  test('edge case: with the phone locked and the rider standing still, fires once by minute 8', async () => {
-    const { services } = await createServicesWithAlarm();
-    const { standStill } = startBackgroundTask(services);
-    const expectedOutput = {
-      spokenTexts: [
-        'Your bus is near. Line 120 to South Terminal reaches Central Ave & Market St in 2 minutes.',
-      ],
-      vibrationCount: 1,
-      notificationCount: 1,
-    };
+  const FIRED_ALARM_OUTPUT = {
+    spokenTexts: [
+      'Your bus is near. Line 120 to South Terminal reaches Central Ave & Market St in 2 minutes.',
+    ],
+    vibrationCount: 1,
+    notificationCount: 1,
+  };
 
-    await standStill(8);
-    expect(getAlarmOutput(services)).toEqual(expectedOutput);
-    await standStill(4);
-    expect(getAlarmOutput(services)).toEqual(expectedOutput);
+  test('fires 2 minutes before the arrival on a stationary device', async () => {
+    const { services } = await createServicesWithAlarm();
+
+    await startBackgroundTask(services).standStill(8);
+
+    expect(getAlarmOutput(services)).toEqual(FIRED_ALARM_OUTPUT);
   });
 
-  test('edge case: a prediction that moves from 8:10 to 8:04 moves the alarm from 8:08 to 8:02', async () => {
-    const { services, updateArrival } = await createServicesWithAlarm();
-    const { standStill } = startBackgroundTask(services);
+  test('does not fire again after the arrival', async () => {
+    const { services } = await createServicesWithAlarm();
+
+    await startBackgroundTask(services).standStill(12);
+
+    expect(getAlarmOutput(services)).toEqual(FIRED_ALARM_OUTPUT);
+  });
+
+  test('schedules a notification at 8:08 for an arrival at 8:10', async () => {
+    const { services } = await createServicesWithAlarm();
+
     expect(listScheduledTimes(services)).toEqual(['2026-03-04T14:08:00.000Z']);
+  });
 
+  test('reschedules the notification to 8:02 when the prediction changes to 8:04', async () => {
+    const { services, updateArrival } = await createServicesWithAlarm();
     updateArrival({ arrivalTime: getInstantIn(4) });
-    await standStill(1);
-    expect(listScheduledTimes(services)).toEqual(['2026-03-04T14:02:00.000Z']);
 
-    await standStill(2);
+    await startBackgroundTask(services).standStill(1);
+
+    expect(listScheduledTimes(services)).toEqual(['2026-03-04T14:02:00.000Z']);
+  });
+
+  test('fires at 8:02 when the prediction changes to 8:04', async () => {
+    const { services, updateArrival } = await createServicesWithAlarm();
+    updateArrival({ arrivalTime: getInstantIn(4) });
+
+    await startBackgroundTask(services).standStill(3);
+
     expect(readStoredAlarms(services)).toMatchObject([
       { status: 'fired', endedAt: '2026-03-04T14:02:00.000Z' },
     ]);
@@ -203,7 +221,7 @@ describe('vehicle alarm', () => {
     expect(readStoredAlarms(services)).toMatchObject([{ status: 'fired' }]);
   });
 
-  test('tells the rider that the vehicle was cancelled, and does not ring later', async () => {
+  test('announces only the cancellation for a cancelled vehicle', async () => {
     const { services, updateArrival } = await createServicesWithAlarm();
     updateArrival({ status: 'cancelled' });
 
@@ -215,7 +233,7 @@ describe('vehicle alarm', () => {
     });
   });
 
-  test('adds nothing to the delivered notification when the app resumes after the departure', async () => {
+  test('produces no output after the delivered notification when the app resumes after the departure', async () => {
     const { services } = await createServicesWithAlarm();
     jest.advanceTimersByTime(30 * 60_000);
 

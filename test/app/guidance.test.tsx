@@ -37,7 +37,7 @@ async function renderGuidance(services = createTestServices()) {
   return app;
 }
 
-/** Reports all fixes at once, which saves a render per fix. */
+/** Reports all fixes in one `act` call, which avoids a render per fix. */
 async function travelAlong({ locationService }: TestServices, path: readonly Point[]) {
   const polyline = createPolyline(path.map(toCoordinate));
   await act(async () => {
@@ -48,7 +48,7 @@ async function travelAlong({ locationService }: TestServices, path: readonly Poi
   await advanceTime(0);
 }
 
-test('speaks a whole trip', async () => {
+test('speaks every instruction from the origin to the destination', async () => {
   const { services } = await renderGuidance();
 
   await travelAlong(services, PATH_TO_DESTINATION);
@@ -64,7 +64,7 @@ test('speaks a whole trip', async () => {
   ]);
 });
 
-test('rings the alighting alarm, then the destination alarm', async () => {
+test('fires the alighting alarm, then the destination alarm', async () => {
   const { services } = await renderGuidance();
 
   await travelAlong(services, PATH_TO_DESTINATION);
@@ -98,7 +98,7 @@ test('splits the current leg on the map into a travelled and a remaining part', 
   ]);
 });
 
-test('follows the realtime departure', async () => {
+test('updates the boarding countdown from a realtime prediction', async () => {
   const { services } = await renderGuidance();
   await travelAlong(services, PATH_TO_STOP);
 
@@ -122,7 +122,7 @@ test('Repeat speaks the current instruction, also while muted', async () => {
   ]);
 });
 
-test('Mute leaves the alarms audible', async () => {
+test('Mute does not suppress the speech of alarms', async () => {
   const { services } = await renderGuidance();
 
   await pressControl('Mute', 'switch');
@@ -150,14 +150,17 @@ test('with the voice off, instructions go to the screen reader instead', async (
 test.each([
   ['location', 'Location is off, so guidance cannot follow you.'],
   ['backgroundLocation', 'Keep the app open. Guidance and alarms stop when the screen locks.'],
-] as const)('warns aloud at the start when %s is denied', async (permissionName, expectedText) => {
-  const services = createTestServices();
-  services.locationService.setPermission(permissionName, 'denied');
+] as const)(
+  'speaks a warning at the start when %s is denied',
+  async (permissionName, expectedText) => {
+    const services = createTestServices();
+    services.locationService.setPermission(permissionName, 'denied');
 
-  await renderGuidance(services);
+    await renderGuidance(services);
 
-  expect(services.voice.getSpokenTexts().at(-1)).toBe(expectedText);
-});
+    expect(services.voice.getSpokenTexts().at(-1)).toBe(expectedText);
+  },
+);
 
 test('shows "Location uncertain" for an inaccurate fix', async () => {
   const { services } = await renderGuidance();
@@ -179,7 +182,7 @@ test('offers a new plan to the same destination after a new cut', async () => {
   expect([app.getPathname(), app.getSearchParams().toName]).toEqual(['/plan', 'Maritime Museum']);
 });
 
-test('a toggle removes its alarm', async () => {
+test('turning off the My stop switch deletes the alighting alarm', async () => {
   const { services } = await renderGuidance();
 
   await pressControl('My stop alarm', 'switch');
@@ -187,7 +190,7 @@ test('a toggle removes its alarm', async () => {
   expect(readStoredAlarms(services)).toMatchObject([{ type: 'destination' }]);
 });
 
-test('its alarms count toward the limit of 5', async () => {
+test('guidance alarms count toward the limit of 5', async () => {
   const services = createTestServices();
   seedStopAlarms(services, STOPS_AT_ALARM_LIMIT.slice(1));
 
@@ -198,7 +201,7 @@ test('its alarms count toward the limit of 5', async () => {
   expect(screen.getByText(/up to 5 active alarms/)).toBeOnTheScreen();
 });
 
-test('survives an app restart, and Home leads back to it', async () => {
+test('Home links to the running trip after an app restart', async () => {
   const { services, unmount } = await renderGuidance();
   await travelAlong(services, PATH_TO_MID_RIDE);
   await unmount();
@@ -209,20 +212,26 @@ test('survives an app restart, and Home leads back to it', async () => {
   expect(getPathname()).toBe('/guidance');
 });
 
-test("End removes the trip's alarms and stops the background updates", async () => {
+test('End deletes the guidance alarms', async () => {
+  const { services } = await renderGuidance();
+
+  await pressControl('End');
+  await pressControl('End guidance');
+
+  expect(readStoredAlarms(services)).toEqual([]);
+});
+
+test('End stops the background updates', async () => {
   const { services } = await renderGuidance();
   expect(services.locationService.isBackgroundTracking).toBe(true);
 
   await pressControl('End');
   await pressControl('End guidance');
 
-  expect([readStoredAlarms(services), services.locationService.isBackgroundTracking]).toEqual([
-    [],
-    false,
-  ]);
+  expect(services.locationService.isBackgroundTracking).toBe(false);
 });
 
-test('the arrival stops the background updates', async () => {
+test('arriving at the destination stops the background updates', async () => {
   const { services } = await renderGuidance();
 
   await travelAlong(services, PATH_TO_DESTINATION);
@@ -230,7 +239,7 @@ test('the arrival stops the background updates', async () => {
   expect(services.locationService.isBackgroundTracking).toBe(false);
 });
 
-test('without a trip, offers to plan one', async () => {
+test('without a running trip, the Plan trip button opens the planner', async () => {
   const { getPathname } = await renderApp('/guidance');
 
   await pressControl('Plan trip');

@@ -8,7 +8,7 @@ import { advanceTime } from '../support/render-app';
 
 const DEEP_LINK = 'ochava://stops/4512';
 
-// Metro's part: the route list, the bundled basemap and the build's configuration.
+// These mocks replace what Metro supplies: the route list, the basemap and the configuration.
 jest.mock('@/route-context', () => ({
   routeContext: jest.requireActual('expo-router/testing-library').getMockContext('./src/app'),
 }));
@@ -20,7 +20,7 @@ jest.mock('@/core/map/install-basemap', () => ({
 }));
 jest.mock('@/core/app-config', () => ({ getApiBaseUrl: () => 'https://transit.example' }));
 
-// Native modules that jest-expo does not mock.
+// jest-expo does not mock these native modules.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -11,7 +11,7 @@ import { advanceTime, pressControl, renderApp, setNetworkMode } from '../support
 import { createTestServices, seedStore } from '../support/test-services';
 
 describe('navigation', () => {
-  test('an unknown route leads back to Home', async () => {
+  test('the not-found screen links to Home', async () => {
     const app = await renderApp('/no-such-screen');
 
     await pressControl('Go to Home');
@@ -19,7 +19,7 @@ describe('navigation', () => {
     expect(app.getPathname()).toBe('/');
   });
 
-  test('going back from a linked stop leads to Home', async () => {
+  test('Back on a deep-linked stop opens Home', async () => {
     const app = await renderApp('/stops/4512');
 
     await pressControl('Back');

@@ -35,17 +35,24 @@ async function askByVoice(services: TestServices, transcript: string) {
   await saySentence(services, transcript);
 }
 
-test('acceptance check 9: "my balance" speaks the balance of each card', async () => {
-  const { services, getPathname } = await renderApp('/', createServicesWithCards());
+test('"my balance" speaks the balance of each card', async () => {
+  const { services } = await renderApp('/', createServicesWithCards());
 
   await askByVoice(services, 'my balance');
 
   expect(services.voice.getSpokenTexts()).toEqual([BALANCES]);
+});
+
+test('"my balance" opens My cards', async () => {
+  const { services, getPathname } = await renderApp('/', createServicesWithCards());
+
+  await askByVoice(services, 'my balance');
+
   expect(getPathname()).toBe('/cards');
 });
 
 test.each(['my balance', 'repeat'])(
-  'acceptance check 12: an unlinked card is not in the answer to "%s"',
+  'an unlinked card is not in the answer to "%s"',
   async (transcript) => {
     const { services } = await renderApp('/', createServicesWithCards());
     await askByVoice(services, 'my balance');
@@ -71,7 +78,7 @@ test('saying "start guidance" again does not restart the running trip', async ()
   expect(startSpy).toHaveBeenCalledTimes(1);
 });
 
-test('a whole trip by voice alone', async () => {
+test('voice commands plan and start a trip that is guided to the destination', async () => {
   const { services } = await renderApp('/');
   const path = [FAKE_CITY.center, FAKE_STOPS.market, FAKE_STOPS.park, FAKE_DESTINATION];
   const polyline = createPolyline(path.map(toCoordinate));
@@ -139,19 +146,22 @@ test('with the voice off, only the screen reader gets the reply', async () => {
 test.each([
   ['denied', 'Microphone access is off'],
   ['failed', 'Speech recognition is not available'],
-] as const)('when recognition is %s, it says so and takes typed commands', async (kind, reason) => {
-  const services = createServicesWithCards();
-  services.voice.submitResult({ kind });
-  await renderApp('/voice', services);
+] as const)(
+  'when recognition is %s, speaks the reason and accepts a typed command',
+  async (kind, reason) => {
+    const services = createServicesWithCards();
+    services.voice.submitResult({ kind });
+    await renderApp('/voice', services);
 
-  await typeText('Type a command', 'my balance');
-  await pressControl('Send');
+    await typeText('Type a command', 'my balance');
+    await pressControl('Send');
 
-  expect(services.voice.getSpokenTexts()).toEqual([
-    `${reason}. Type your command in the text field.`,
-    BALANCES,
-  ]);
-});
+    expect(services.voice.getSpokenTexts()).toEqual([
+      `${reason}. Type your command in the text field.`,
+      BALANCES,
+    ]);
+  },
+);
 
 describe('on a phone without on-device recognition', () => {
   function renderWithoutModel(path: string) {
@@ -164,7 +174,7 @@ describe('on a phone without on-device recognition', () => {
     [/^Download English/, [{ isOnlineAllowed: false }]],
     [/^Use online recognition/, [{ isOnlineAllowed: true }]],
     [/^I prefer to type/, []],
-  ])('the choice %s leads to the recordings %j', async (choice, expectedRequests) => {
+  ])('the choice %s starts the recognition requests %j', async (choice, expectedRequests) => {
     const { services } = await renderWithoutModel('/voice');
 
     await pressControl(choice);
@@ -172,7 +182,7 @@ describe('on a phone without on-device recognition', () => {
     expect(services.voice.recognitionRequests).toMatchObject(expectedRequests);
   });
 
-  test('the consent can be withdrawn', async () => {
+  test('does not listen after the consent to online recognition is withdrawn', async () => {
     const { services } = await renderWithoutModel('/voice');
     await pressControl(/^Use online recognition/);
 

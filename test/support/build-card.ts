@@ -2,7 +2,7 @@ import type { Card } from '@/features/cards/domain/card';
 
 import { TEST_CARDS, type TestCard } from '../../dev/seed/test-cards.ts';
 
-/** A test card as the device stores it after linking it by number. */
+/** Builds a test card as the device stores it after linking it by number. */
 export function buildCard(
   testCard: TestCard = TEST_CARDS.healthy,
   overrides: Partial<Card> = {},
@@ -24,7 +24,7 @@ export function buildCard(
   };
 }
 
-/** Cards that only occupy slots: no server knows them. */
+/** Builds `count` cards that count toward the card limit and have no server record. */
 export function buildUnrelatedCards(count: number): Card[] {
   return Array.from({ length: count }, (_, index) =>
     buildCard({ ...TEST_CARDS.healthy, number: `555500000000000${index}` }, { colorIndex: index }),

@@ -1,6 +1,6 @@
 import type { TaxiRequest } from '@ochava/contract';
 
-/** The state of the taxi store after an order that the server has just accepted. */
+/** Builds the state of the taxi store after an order that the server has just accepted. */
 export function buildTaxiState(fields: Partial<TaxiRequest>) {
   const request: TaxiRequest = {
     id: '3f0c7a52-8d1e-4b6a-9c44-5e2f1a7b9d10',

@@ -1,6 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 
-// Hermes lacks these. The production entry polyfills PluralRules; no code may use the other two.
+// Hermes lacks these two constructors, and the production entry does not polyfill them.
 Reflect.deleteProperty(Intl, 'RelativeTimeFormat');
 Reflect.deleteProperty(Intl, 'ListFormat');
 

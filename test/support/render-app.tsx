@@ -8,7 +8,9 @@ import type { MapCanvasProps } from '@/core/map/map-canvas-props';
 import type { NetworkMode } from '../../dev/fakes/fake-network';
 import { createTestServices, type TestServices } from './test-services';
 
-/** A render can start a query whose result causes the next render; this many rounds cover the longest chain. */
+/**
+ * Length of the longest chain in which a render starts a query whose result causes another render.
+ */
 const SETTLE_ROUND_COUNT = 5;
 
 /** Advances the fake timers, then lets the requests and renders that follow finish. */
@@ -18,7 +20,10 @@ export async function advanceTime(durationMs: number) {
     await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
-/** Starts the whole app on fakes and opens `path`. Unmount it and pass the same services to restart it. */
+/**
+ * Starts the whole app on fakes and opens `path`. Unmount it and pass the same services to restart
+ * it.
+ */
 export async function renderApp(path = '/', services = createTestServices()) {
   const runtime = createAppRuntime(services);
   await runtime.hydration;
@@ -45,7 +50,7 @@ export async function setNetworkMode(services: TestServices, mode: NetworkMode) 
   await advanceTime(0);
 }
 
-/** The props of the visible map. */
+/** Returns the props of the visible map. */
 export function getMapProps() {
   return screen.getByTestId('map').props as MapCanvasProps;
 }

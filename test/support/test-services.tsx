@@ -17,7 +17,7 @@ import { FakeVoice } from '../../dev/fakes/fake-voice';
 import { FakeCameraPreview, FakeCardScanner, FakeOcrHost } from '../fakes/fake-card-scanner';
 import { MemoryStorage } from '../fakes/memory-storage';
 
-/** Wednesday 9:41 in the fake city. */
+/** The default test time, which is Wednesday 9:41 in the fake city. */
 export const TEST_NOW = new Date('2026-03-04T15:41:00Z');
 
 const DISPLAY_METRICS = {
@@ -35,7 +35,10 @@ function FakeMapCanvas(props: MapCanvasProps) {
   return <View testID="map" {...props} />;
 }
 
-/** Fakes for every service. It also turns on fake timers at `now`, to which the fake records are relative. */
+/**
+ * Creates a fake of every service. It also enables fake timers at `now`, to which the fake records
+ * are relative.
+ */
 export function createTestServices({ now = TEST_NOW, keyValueStorage = new MemoryStorage() } = {}) {
   jest.useFakeTimers({ now });
   const networkMonitor = new FakeNetwork();

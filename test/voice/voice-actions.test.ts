@@ -12,12 +12,18 @@ describe('trips', () => {
     const { saySentence } = await createVoiceRider();
 
     expect(await saySentence('plan a trip')).toBe('Where to?');
+  });
+
+  test('plans to the place that answers "Where to?"', async () => {
+    const { saySentence } = await createVoiceRider();
+    await saySentence('plan a trip');
+
     expect(await saySentence('the museum')).toMatch(/^To Maritime Museum\..* take line 120/);
   });
 
-  test('offers the places that share a name', async () => {
-    const { saySentence, services } = await createVoiceRider();
-    services.transitApi.records.places.push({
+  async function createRiderWithTwoMuseums() {
+    const rider = await createVoiceRider();
+    rider.services.transitApi.records.places.push({
       ...FAKE_DESTINATION,
       id: 'art',
       name: 'Art Museum',
@@ -25,14 +31,25 @@ describe('trips', () => {
       category: 'culture',
       detail: null,
     });
+    return rider;
+  }
+
+  test('lists the places that match an ambiguous name', async () => {
+    const { saySentence } = await createRiderWithTwoMuseums();
 
     expect(await saySentence('take me to the museum')).toBe(
       'Option 1: Maritime Museum, Riverside Drive. Option 2: Art Museum. Which one?',
     );
+  });
+
+  test('plans to the option that the answer names', async () => {
+    const { saySentence } = await createRiderWithTwoMuseums();
+    await saySentence('take me to the museum');
+
     expect(await saySentence('the art one')).toMatch(/^To Art Museum\./);
   });
 
-  test('"home" is the favorite stop with that label', async () => {
+  test('"home" resolves to the favorite stop with that label', async () => {
     const services = createTestServices();
     seedStore(services, 'favorite-stops', { favorites: [buildFavorite('7020', 'Home')] });
     const { saySentence } = await createVoiceRider(services);
@@ -45,6 +62,13 @@ describe('trips', () => {
     services.locationService.setPermission('location', 'denied');
 
     expect(await saySentence('take me to the museum')).toMatch(/^Location is off.* From where\?$/);
+  });
+
+  test('plans from the place that answers "From where?"', async () => {
+    const { saySentence, services } = await createVoiceRider();
+    services.locationService.setPermission('location', 'denied');
+    await saySentence('take me to the museum');
+
     expect(await saySentence('100 Market Street')).toMatch(/^To Maritime Museum\./);
   });
 
@@ -71,7 +95,7 @@ describe('trips', () => {
     expect(await saySentence('new plan')).toBe('Where to?');
   });
 
-  test('"where am I" returns to the running trip', async () => {
+  test('"where am I" opens Guidance during a trip', async () => {
     const { saySentence, openedHrefs } = await createVoiceRider();
     await saySentence('take me to the museum');
     await saySentence('start guidance');
@@ -81,12 +105,20 @@ describe('trips', () => {
     expect(openedHrefs).toEqual(['/plan/itinerary', '/guidance', '/guidance']);
   });
 
-  test('ends guidance after a confirmation', async () => {
-    const { saySentence, runtime } = await createVoiceRider();
+  test('asks for a confirmation before it ends guidance', async () => {
+    const { saySentence } = await createVoiceRider();
     await saySentence('take me to the museum');
     await saySentence('start guidance');
 
     expect(await saySentence('stop guiding me')).toBe('End guidance? Say yes or no.');
+  });
+
+  test('ends guidance after a confirmation', async () => {
+    const { saySentence, runtime } = await createVoiceRider();
+    await saySentence('take me to the museum');
+    await saySentence('start guidance');
+    await saySentence('stop guiding me');
+
     expect(await saySentence('yes')).toBe('Guidance ended.');
     expect(runtime.trips.guidanceService.store.getState().guidance).toBeNull();
   });
@@ -103,10 +135,16 @@ describe('alarms', () => {
     const { saySentence } = await createVoiceRider();
 
     expect(await saySentence('set alarm')).toBe('Which stop?');
+  });
+
+  test('sets an alarm on the stop that answers "Which stop?"', async () => {
+    const { saySentence } = await createVoiceRider();
+    await saySentence('set alarm');
+
     expect(await saySentence('Independence Park')).toBe('Alarm set for Independence Park.');
   });
 
-  test('an alarm for a line follows its next vehicle', async () => {
+  test('an alarm for a line targets its next vehicle', async () => {
     const { saySentence, services } = await createVoiceRider();
 
     await saySentence('warn me when the 107 is near stop 4512');
@@ -114,7 +152,7 @@ describe('alarms', () => {
     expect(readStoredAlarms(services)).toMatchObject([{ type: 'vehicle', targetId: '107-11' }]);
   });
 
-  test('refuses a sixth alarm aloud', async () => {
+  test('rejects a sixth alarm with a spoken message', async () => {
     const { saySentence } = await createRiderWithAlarms(STOPS_AT_ALARM_LIMIT);
 
     expect(await saySentence('wake me at Independence Park')).toMatch('up to 5 active alarms');
@@ -188,7 +226,7 @@ describe('taxi', () => {
     expect(services.transitApi.records.taxiRequests).toEqual([]);
   });
 
-  test('the first order takes the phone number by voice', async () => {
+  test('the first order uses a dictated phone number', async () => {
     const { saySentence, services } = await createVoiceRider();
 
     await saySentence('order a taxi');
@@ -200,7 +238,7 @@ describe('taxi', () => {
 });
 
 describe('listening', () => {
-  test('vibrates at its start and end', async () => {
+  test('vibrates when listening starts and when it ends', async () => {
     const { saySentence, services } = await createVoiceRider();
 
     await saySentence('help');

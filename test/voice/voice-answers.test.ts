@@ -8,12 +8,19 @@ import { createTestServices, seedStore } from '../support/test-services';
 import { createVoiceRider } from './voice-rider';
 
 describe('arrivals', () => {
-  test('reads one line at a stop, then opens the stop', async () => {
-    const { saySentence, openedHrefs } = await createVoiceRider();
+  test('reads the next arrivals of one line at a stop', async () => {
+    const { saySentence } = await createVoiceRider();
 
     expect(await saySentence('when does line 120 reach stop 4512')).toBe(
       'Central Ave & Market St. Line 120 to South Terminal, in 3 minutes, realtime. Then in 14 minutes and in 26 minutes.',
     );
+  });
+
+  test('opens the stop after the reply', async () => {
+    const { saySentence, openedHrefs } = await createVoiceRider();
+
+    await saySentence('when does line 120 reach stop 4512');
+
     expect(openedHrefs).toMatchObject([{ pathname: '/stops/[code]', params: { code: '4512' } }]);
   });
 
@@ -112,7 +119,7 @@ test.each([
   expect(await saySentence(`any alerts on line ${line}`)).toMatch(expectedReply);
 });
 
-test('says that a nearby answer needs the location permission', async () => {
+test('"nearest bike" reports a denied location permission', async () => {
   const { saySentence, services } = await createVoiceRider();
   services.locationService.setPermission('location', 'denied');
 
@@ -164,7 +171,7 @@ describe('offline', () => {
     );
   });
 
-  test('says so when nothing is cached', async () => {
+  test('reports the connection error when nothing is cached', async () => {
     const { saySentence, services } = await createVoiceRider();
     await saySentence('help');
 
@@ -193,7 +200,7 @@ describe('questions', () => {
     expect(services.voice.isListening).toBe(true);
   });
 
-  test('tells stops with similar names apart by number and destination', async () => {
+  test('distinguishes stops with similar names by code and headsign', async () => {
     const { saySentence } = await createVoiceRider();
 
     expect(await saySentence('next 120 at Central Avenue')).toBe(
@@ -208,13 +215,13 @@ describe('questions', () => {
     expect(await saySentence('when is the next bus at stop 4512')).toMatch('in 3 minutes');
   });
 
-  test('repeats back a sentence that it does not understand', async () => {
+  test('quotes an unrecognized transcript in the reply', async () => {
     const { saySentence } = await createVoiceRider();
 
     expect(await saySentence('purple elephants')).toBe('I heard “purple elephants”. Try again.');
   });
 
-  test('stops listening after two misses in a row', async () => {
+  test('stops listening after two consecutive unrecognized transcripts', async () => {
     const { saySentence, services } = await createVoiceRider();
 
     await saySentence('purple elephants');
@@ -223,7 +230,7 @@ describe('questions', () => {
     expect(services.voice.isListening).toBe(false);
   });
 
-  test('"repeat" gives the current minutes, not the earlier ones', async () => {
+  test('"repeat" recalculates the minutes to the arrival', async () => {
     const { saySentence } = await createVoiceRider();
     await saySentence('next 107 at stop 4512');
     await jest.advanceTimersByTimeAsync(60_000);

@@ -4,7 +4,7 @@ import { createAppRuntime } from '@/app-runtime';
 
 import { createTestServices } from '../support/test-services';
 
-/** Covers a reply and the navigation after it. */
+/** Fake time that suffices for one reply and the navigation after it. */
 export const TURN_DURATION_MS = 1000;
 
 /** Runs the app's voice dialogue on fakes, with no React tree. */
@@ -22,7 +22,7 @@ export async function createVoiceRider(services = createTestServices()) {
     await jest.advanceTimersByTimeAsync(0);
   }
 
-  /** Resolves to everything that the app says in return. */
+  /** Submits `transcripts` and resolves to the concatenated utterances of the reply. */
   async function saySentence(...transcripts: string[]) {
     const utteranceCount = services.voice.utterances.length;
     if (!dialogue.isOpen()) await openVoice();

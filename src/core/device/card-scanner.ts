@@ -20,7 +20,9 @@ export interface CameraPreviewProps {
   readonly onError: () => void;
 }
 
-/** What one image shows. `partial` is a row of digits that is cut off or unreadable. */
+/**
+ * The recognition result for one image. `partial` is a row of digits that is cut off or unreadable.
+ */
 export type CardReading =
   | { readonly status: 'recognized'; readonly number: string }
   | { readonly status: 'partial' | 'too-dark' | 'no-number' };
@@ -29,7 +31,7 @@ export interface CardRecognizer {
   readonly recognizeImage: (imageDataUrl: string) => Promise<CardReading>;
 }
 
-/** The host runs the recognition page and draws nothing. */
+/** The OCR host runs the recognition page and has no visible output. */
 export interface OcrHostProps {
   readonly onReady: (recognizer: CardRecognizer) => void;
   readonly onError: () => void;
@@ -38,7 +40,10 @@ export interface OcrHostProps {
 export interface CaptureOptions {
   readonly camera: Camera;
   readonly recognizer: CardRecognizer;
-  /** In points. The guide frame is centred in the preview and spans its shorter side. */
+  /**
+   * Size of the camera preview in points. The guide frame is centred in the preview and spans its
+   * shorter side.
+   */
   readonly previewSize: Size;
 }
 

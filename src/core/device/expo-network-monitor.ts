@@ -6,7 +6,7 @@ import type { NetworkMonitor } from './network-monitor';
 export function createExpoNetworkMonitor(): NetworkMonitor {
   return {
     watchConnection: (listener) => {
-      // An unknown state counts as online: a failed request reports the truth.
+      // An unknown state counts as online, because a failed request still reports its own error.
       const reportState = ({ isConnected }: NetworkState): void => listener(isConnected !== false);
       const readState = (): void => void getNetworkStateAsync().then(reportState, console.warn);
       readState();

@@ -11,7 +11,7 @@ export function toPermissionStatus({ granted, canAskAgain }: PermissionResponse)
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** The rider's answer to a prompt. */
+/** Converts the response to a permission prompt into `granted` or `denied`. */
 export function toPermissionDecision({ granted }: PermissionResponse): PermissionStatus {
   return granted ? 'granted' : 'denied';
 }

@@ -6,7 +6,7 @@ import type { SpeechOutput, Utterance } from './speech-output';
 import { createSpeechQueue } from './speech-queue';
 
 const ENGINE_START_TIMEOUT_MS = 5000;
-/** About twice the time that a character takes at rate 1. */
+/** Timeout per character, which is about twice the time to speak one at rate 1. */
 const TIMEOUT_PER_CHARACTER_MS = 150;
 
 /** expo-speech sets no iOS audio category, and the silent switch mutes the default one. */

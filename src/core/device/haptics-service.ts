@@ -2,6 +2,6 @@ export interface HapticsService {
   playTap(): void;
   playSuccess(): void;
   playError(): void;
-  /** A pattern of several seconds that is felt through a pocket. */
+  /** Plays a vibration pattern of several seconds, long enough to notice in a pocket. */
   playAlarm(): void;
 }

@@ -3,9 +3,9 @@ import type { Point } from '@ochava/contract';
 import type { PermissionStatus } from './permission-status';
 
 export interface LocationFix extends Readonly<Point> {
-  /** Radius of uncertainty. */
+  /** Radius of the position's uncertainty, in meters. */
   readonly accuracyM: number;
-  /** Device clock at the measurement. */
+  /** Time of the measurement on the device clock. */
   readonly timestampMs: number;
 }
 
@@ -23,9 +23,9 @@ export interface LocationService {
   /** False if the rider granted only the approximate location. */
   isPreciseLocationGranted(): Promise<boolean>;
   getBackgroundPermission(): Promise<PermissionStatus>;
-  /** Needs the foreground permission. Opens the system settings on Android 11 and later. */
+  /** Requires the foreground permission. Opens the system settings on Android 11 and later. */
   requestBackgroundPermission(): Promise<PermissionStatus>;
-  /** Null without permission, with location services off, or if no fix arrives in time. */
+  /** Resolves to null without permission, with location services off, or after a timeout. */
   getCurrentLocation(): Promise<LocationFix | null>;
   /**
    * Reports fixes while the app is open. Call it once the foreground permission is granted.

@@ -4,13 +4,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocationService } from './location-service';
 import type { PermissionStatus } from './permission-status';
 
-/** Smaller moves are GPS noise and would only re-sort lists. */
+/** Minimum movement that updates `location`. GPS noise below it would re-sort lists. */
 const MIN_MOVEMENT_M = 10;
 
 export interface LocationState {
-  /** Null until the system has answered. */
+  /** The permission status, or null until the first status request resolves. */
   readonly permission: PermissionStatus | null;
-  /** Null without permission or before the first fix. */
+  /** The rider's position, or null without permission or before the first fix. */
   readonly location: Point | null;
   readonly refreshPermission: () => Promise<void>;
   readonly requestPermission: () => Promise<PermissionStatus>;

@@ -20,7 +20,10 @@ export interface NotificationService {
   registerChannels(channelNames: NotificationChannelNames): Promise<void>;
   requestPermission(): Promise<PermissionStatus>;
   showNotification(notification: LocalNotification): Promise<void>;
-  /** The system delivers it at `deliveryTime` (device clock), even if the app is suspended. */
+  /**
+   * The system delivers `notification` at `deliveryTime` (device clock), even if the app is
+   * suspended.
+   */
   scheduleNotification(notification: LocalNotification, deliveryTime: Date): Promise<void>;
   /** @returns False if no notification with this id was awaiting delivery. */
   cancelScheduledNotification(id: string): Promise<boolean>;

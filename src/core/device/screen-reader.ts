@@ -1,6 +1,9 @@
 import type { HostInstance } from 'react-native';
 
-/** VoiceOver or TalkBack. Announcing and moving focus do nothing while it is off. */
+/**
+ * The interface to VoiceOver or TalkBack. Announcements and focus changes are no-ops while it is
+ * off.
+ */
 export interface ScreenReader {
   isEnabled(): Promise<boolean>;
   announceText(text: string): void;

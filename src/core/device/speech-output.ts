@@ -1,6 +1,6 @@
 import type { Language } from '@ochava/contract';
 
-/** From most to least urgent. A `reply` answers something that the rider just did or asked. */
+/** Speech priorities in descending order. A `reply` responds to the rider's last action. */
 export const SPEECH_PRIORITIES = ['alarm', 'reply', 'guidance'] as const;
 export type SpeechPriority = (typeof SPEECH_PRIORITIES)[number];
 

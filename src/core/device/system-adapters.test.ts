@@ -27,7 +27,7 @@ test('the network monitor reports the current state, then each change', async ()
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });
 
-test('an announcement waits for what the screen reader is saying', () => {
+test('an announcement is queued behind the current screen reader speech', () => {
   createNativeScreenReader().announceText('Card added');
 
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Card added', {

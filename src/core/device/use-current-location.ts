@@ -6,10 +6,10 @@ import { useStore } from 'zustand';
 import { useAppCore } from '../app-core';
 import type { LocationState } from './location-store';
 
-/** After this long in the background, the rider may be in another part of the city. */
+/** Time in the background after which the last location is discarded as stale. */
 const MAX_ABSENCE_MS = 300_000;
 
-/** The rider's position and location permission. It never prompts by itself. */
+/** Returns the rider's position and the location permission, without prompting for it. */
 export function useCurrentLocation(): LocationState {
   const state = useStore(useAppCore().locationStore);
   const { refreshPermission } = state;
@@ -17,7 +17,7 @@ export function useCurrentLocation(): LocationState {
   return state;
 }
 
-/** Feeds the location store while the app is open. Mount it once. */
+/** Updates the location store while the app is open. Mount it once. */
 export function useLocationUpdates(): void {
   const { locationService, locationStore } = useAppCore();
   const permission = useStore(locationStore, (state) => state.permission);

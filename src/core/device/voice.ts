@@ -11,7 +11,7 @@ export type RecognitionSupport = 'onDevice' | 'downloadable' | 'onlineOnly' | 'n
 
 export interface RecognitionRequest {
   readonly language: Language;
-  /** True only with the rider's consent. */
+  /** Whether the rider has consented to online recognition. */
   readonly isOnlineAllowed: boolean;
   /** Words that the recognizer should prefer, such as the labels of favorites. */
   readonly expectedPhrases: readonly string[];
@@ -24,12 +24,14 @@ export interface RecognitionRequest {
 export type RecognitionResult =
   /** `transcripts` has at least one entry, the most likely first. */
   | { readonly kind: 'recognized'; readonly transcripts: readonly string[] }
-  /** Another attempt can succeed after `noSpeech`; after `denied` or `failed` it probably cannot. */
+  /**
+   * Another attempt can succeed after `noSpeech`; after `denied` or `failed` it probably cannot.
+   */
   | { readonly kind: 'noSpeech' | 'denied' | 'failed' }
   | { readonly kind: 'aborted' };
 
 export interface Voice extends SpeechOutput {
-  /** Never rejects. */
+  /** Resolves to the device's recognition support for `language`. Never rejects. */
   getRecognitionSupport(language: Language): Promise<RecognitionSupport>;
   /** Resolves to whether the system accepted the request; the download may finish later. */
   downloadRecognitionModel(language: Language): Promise<boolean>;

@@ -2,10 +2,16 @@ import type { KeyValueStorage } from './key-value-storage';
 
 const KEY_PREFIX = 'cache/';
 
-/** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a row stays under 1 MB. Android cannot read a row over about 2 MB. */
+/**
+ * A UTF-16 code unit takes at most 3 bytes in UTF-8, so a row stays under 1 MB. Android cannot read
+ * a row over about 2 MB.
+ */
 export const MAX_ROW_LENGTH = 330_000;
 
-/** Storage for server data, which can always be fetched again. A value of any size is split into rows. */
+/**
+ * Storage for server data, which can always be fetched again. A value of any size is split into
+ * rows.
+ */
 export interface CacheStorage {
   readonly getItem: (key: string) => Promise<string | null>;
   readonly setItem: (key: string, value: string) => Promise<void>;
@@ -56,7 +62,7 @@ export function createCacheStorage(storage: KeyValueStorage): CacheStorage {
       try {
         await storage.multiSet([...rows, [KEY_PREFIX + key, String(rows.length)]]);
       } catch (error) {
-        // Where `multiSet` is not a transaction, the rows that it did write would only take up space.
+        // Where `multiSet` is not a transaction, a failed call leaves rows that must be removed.
         await storage.multiRemove([
           KEY_PREFIX + key,
           ...previousRowKeys,

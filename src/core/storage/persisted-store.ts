@@ -20,7 +20,7 @@ export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'>
 
 export interface StoreDependencies {
   readonly keyValueStorage: KeyValueStorage;
-  /** Cleared to make room when a write fails. */
+  /** The cache that is cleared to free space when a write fails. */
   readonly cacheStorage?: CacheStorage;
   readonly reportSaveError?: () => void;
 }

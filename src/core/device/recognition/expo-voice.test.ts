@@ -109,7 +109,7 @@ test('recognizes on the device, in the locale of the device', async () => {
   ]);
 });
 
-test('gives an online recognizer none of the expected phrases', async () => {
+test('passes no expected phrases to an online recognizer', async () => {
   await startRecognition({ isOnlineAllowed: true });
 
   expect(nativeModule.start.mock.calls).toMatchObject([
@@ -159,7 +159,7 @@ test.each([
   ['not-allowed', 'denied'],
   ['network', 'failed'],
   ['interrupted', 'noSpeech'],
-])('the error "%s" discards a partial result and gives "%s"', async (error, kind) => {
+])('the error "%s" discards a partial result and returns "%s"', async (error, kind) => {
   const { result } = await startRecognition();
 
   emitResult(false, 'cancela la alarma');

@@ -14,7 +14,7 @@ interface Recording {
 }
 
 /**
- * On iOS only the online recognizer needs the second, speech recognition permission. On Android a
+ * On iOS only the online recognizer needs the speech recognition permission. On Android a
  * request pauses the app even if the permission is granted, so the status is read first.
  */
 async function requestPermission(isOnlineAllowed: boolean): Promise<boolean> {
@@ -38,7 +38,7 @@ async function downloadRecognitionModel(language: Language): Promise<boolean> {
 }
 
 /**
- * Speech and recording take turns: the microphone would capture the speech, and on iOS both set the
+ * Speech and recording never overlap: the microphone would capture the speech, and on iOS both set the
  * audio category. An alarm aborts a recording; any other utterance waits for its end.
  */
 export function createExpoVoice(): Voice {

@@ -6,7 +6,7 @@ import { waitForDuration } from '../../wait-for-duration';
 import { activateAudioSession } from '../expo-speech-output';
 
 const TONE_ASSETS = { start: startTone, end: endTone };
-/** A tone lasts 180 ms; the rest covers loading it. */
+/** Time to wait for a tone: its duration of 180 ms plus the time to load it. */
 const PLAYBACK_DURATION_MS = 300;
 
 type ToneName = keyof typeof TONE_ASSETS;

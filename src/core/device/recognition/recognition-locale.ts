@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import type { RecognitionSupport } from '../voice';
 
-/** For a device whose own region the recognizer lacks. Both platforms have these. */
+/** Fallback locales for a device region that the recognizer lacks. Both platforms support them. */
 const DEFAULT_LOCALES: Readonly<Record<Language, string>> = { en: 'en-US', es: 'es-US' };
 
 interface RecognitionLocale {

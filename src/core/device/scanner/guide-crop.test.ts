@@ -8,7 +8,7 @@ test('spans the width of a photo that iOS has cropped to the preview', () => {
   expect(crop).toEqual({ originX: 0, originY: 1000, width: 2000, height: 2000 });
 });
 
-test('leaves out the sides of an Android photo that the preview does not show', () => {
+test('excludes the sides of an Android photo that the preview does not show', () => {
   const crop = calculateGuideCrop({ width: 3000, height: 4000 }, PREVIEW_SIZE);
 
   expect(crop).toEqual({ originX: 500, originY: 1000, width: 2000, height: 2000 });

@@ -22,7 +22,7 @@ async function renderPreview(isTorchOn = false) {
   return handlers;
 }
 
-test('offers no camera before the native view is ready', async () => {
+test('provides no camera before the native view is ready', async () => {
   const { onReady } = await renderPreview();
 
   expect(onReady).not.toHaveBeenCalled();

@@ -48,11 +48,11 @@ beforeEach(() => {
   mockFileUris.clear();
 });
 
-test('reads the permission without asking', async () => {
+test('reads the permission without prompting', async () => {
   expect(await createNativeCardScanner().getPermission()).toBe('undetermined');
 });
 
-test("returns the rider's answer to the permission request", async () => {
+test('returns the result of the permission request', async () => {
   expect(await createNativeCardScanner().requestPermission()).toBe('denied');
 });
 

@@ -24,7 +24,7 @@ async function cropToDataUrl(photo: Photo, previewSize: Size): Promise<string> {
     new File(uri).delete();
     return `data:image/jpeg;base64,${base64}`;
   } finally {
-    // Each holds a native bitmap of tens of megabytes, and a scan takes a photo every second.
+    // Each object holds a native bitmap of tens of megabytes, and a scan takes a photo every second.
     image?.release();
     context.release();
   }

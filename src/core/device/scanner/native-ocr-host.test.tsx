@@ -37,7 +37,7 @@ test('loads the bundled page and allows no remote origin', async () => {
   });
 });
 
-test('exchanges an image for a reading once the page has loaded', async () => {
+test('sends an image and returns its reading once the page has loaded', async () => {
   const { onReady, webViewProps } = await renderHost();
   mockPostMessage.mockImplementation((message: string) => {
     const response = { requestId: JSON.parse(message).requestId, reading: { status: 'partial' } };

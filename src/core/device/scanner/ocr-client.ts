@@ -1,7 +1,7 @@
 import type { CardReading, CardRecognizer } from '../card-scanner';
 import { type OcrRequest, type OcrResponse, ocrResponseSchema } from './ocr-messages';
 
-/** Includes the start of the OCR engine, which the first request waits for. */
+/** Timeout of a request, including the OCR engine's start-up during the first one. */
 const RESPONSE_TIMEOUT_MS = 20_000;
 
 export interface OcrClient extends CardRecognizer {

@@ -1,7 +1,7 @@
 import { cardNumberSchema } from '@ochava/contract';
 import { z } from 'zod';
 
-/** Sent to the recognition page as JSON. */
+/** The message that the app sends to the recognition page as JSON. */
 export interface OcrRequest {
   readonly requestId: number;
   readonly imageDataUrl: string;

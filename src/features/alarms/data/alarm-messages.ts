@@ -7,7 +7,7 @@ import { createFormatters, type Formatters } from '@/core/i18n/formatters';
 import { type Alarm, getAlarmPoint, getMinutesToArrival } from '../domain/alarm';
 import { type AlarmEvent, isInsideAlarmRadius } from '../domain/alarm-triggers';
 
-/** UTC, "no currency" and "world". */
+/** City-independent values: UTC, the ISO code for no currency and the UN code for the world. */
 const NEUTRAL_CITY_FORMATS = { timeZone: 'UTC', currency: 'XXX', countryCode: '001' };
 
 /** The formats that need no city data, which the background task does not load. */
@@ -25,7 +25,7 @@ export interface AlarmMessage {
   readonly body: string;
 }
 
-/** "Line 120 to South Terminal", or the name of the stop or destination. */
+/** Returns "Line 120 to South Terminal" for a vehicle alarm, and otherwise the target's name. */
 export function formatAlarmTarget({ arrival, targetName }: Alarm, t: TFunction): string {
   if (!arrival) return targetName;
   return t('transit.lineToHeadsign', { line: arrival.line.shortName, headsign: arrival.headsign });

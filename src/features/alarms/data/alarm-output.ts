@@ -56,7 +56,7 @@ export async function announceAlarmEvent(
   await playAlarm(core, message, shouldNotify ? id : null);
 }
 
-/** Schedules or moves the notification that stands in for a vehicle alarm while the app is suspended. */
+/** Schedules or moves the notification that replaces a vehicle alarm while the app is suspended. */
 export async function scheduleFallbackNotification(core: AppCore, alarm: Alarm): Promise<void> {
   if (!alarm.arrival) return;
   const alarmTime = new Date(getVehicleAlarmTimeMs(alarm.arrival));

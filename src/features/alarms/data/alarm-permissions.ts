@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppCore } from '@/core/app-core';
 import type { PermissionStatus } from '@/core/device/permission-status';
 
-/** In order of importance. */
+/** The permissions that alarms use, in descending order of importance. */
 const ALARM_PERMISSION_NAMES = [
   'location',
   'preciseLocation',
@@ -15,14 +15,14 @@ type AlarmPermissionName = (typeof ALARM_PERMISSION_NAMES)[number];
 type AlarmPermissionStatuses = Readonly<Record<AlarmPermissionName, PermissionStatus>>;
 
 export interface AlarmPermissions {
-  /** `statuses` is null until the system has answered. */
+  /** `statuses` is null until the first `refreshStatuses` call resolves. */
   readonly store: StoreApi<{ readonly statuses: AlarmPermissionStatuses | null }>;
   readonly refreshStatuses: () => Promise<AlarmPermissionStatuses>;
   /** Explains, then requests, each permission that the system still prompts for. */
   readonly requestMissingPermissions: () => Promise<AlarmPermissionStatuses>;
 }
 
-/** The most important permission that is not granted. */
+/** Returns the most important permission that is not granted. */
 export function findMissingPermission(
   statuses: AlarmPermissionStatuses,
 ): AlarmPermissionName | undefined {

@@ -19,7 +19,7 @@ const NOTICE_ICONS = {
   notifications: BellOff,
 };
 
-/** The banner for the most important permission that alarms lack, or null. */
+/** Returns the banner props for the most important missing permission, or null. */
 export function usePermissionNotice(): ComponentProps<typeof Banner> | null {
   const { t } = useFormatters();
   const { openSystemSettings } = useAppCore();

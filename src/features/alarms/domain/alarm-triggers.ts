@@ -24,7 +24,7 @@ function isVehicleInsideRadius(alarm: Alarm, now: Date): boolean {
   return calculateDistanceMeters(position, getAlarmPoint(alarm)) <= alarm.radiusM;
 }
 
-/** The event that ends an active alarm now, if any. */
+/** Returns the event that ends the active `alarm` at `now`, or null. */
 export function evaluateAlarm(alarm: Alarm, fix: LocationFix | null, now: Date): AlarmEvent | null {
   const { arrival } = alarm;
   if (!arrival) return isInsideAlarmRadius(alarm, fix) ? { kind: 'fired', alarm } : null;

@@ -24,9 +24,9 @@ export const alarmSchema = z.object({
   endedAt: instantSchema.nullable(),
   /** The latest data of a vehicle alarm's arrival. */
   arrival: arrivalSchema.nullable(),
-  /** A notification was scheduled to stand in for this vehicle alarm while the app is suspended. */
+  /** A notification was scheduled to replace this vehicle alarm while the app is suspended. */
   hasFallbackNotification: z.boolean(),
-  /** Set on an alarm that belongs to the running trip. */
+  /** The alarm's role and leg in the running trip, or null for a standalone alarm. */
   guidance: z.object({ role: z.enum(GUIDANCE_ALARM_ROLES), legIndex: z.int() }).nullable(),
 });
 export type Alarm = Readonly<z.infer<typeof alarmSchema>>;
@@ -65,7 +65,9 @@ export function createProximityAlarm(
   };
 }
 
-/** Uses the last prediction even if it is stale: the schedule would be late for an early vehicle. */
+/**
+ * Uses the last prediction even if it is stale: the schedule would be late for an early vehicle.
+ */
 export function getVehicleAlarmTimeMs(arrival: Arrival): number {
   return Date.parse(arrival.arrivalTime) - VEHICLE_ALARM_LEAD_MINUTES * 60_000;
 }
@@ -94,12 +96,12 @@ export function listActiveAlarms(alarms: readonly Alarm[]): Alarm[] {
   return alarms.filter(({ status }) => status === 'active');
 }
 
-/** Most recent first. */
+/** Lists the fired and cancelled alarms, most recent first. */
 export function listEndedAlarms(alarms: readonly Alarm[]): Alarm[] {
   return alarms.filter(({ status }) => status !== 'active');
 }
 
-/** The active alarm that the rider set on a stop, outside guidance. */
+/** Returns the active alarm on `stopId` that does not belong to the running trip. */
 export function findStopAlarm(alarms: readonly Alarm[], stopId: string): Alarm | undefined {
   return listActiveAlarms(alarms).find(
     ({ type, targetId, guidance }) => type === 'stop' && targetId === stopId && !guidance,
@@ -139,7 +141,9 @@ export function addAlarm(alarms: readonly Alarm[], alarm: Alarm): Result<Alarm[]
   return ok([...alarms, alarm]);
 }
 
-/** Also drops the oldest ended alarms. */
+/**
+ * Ends the alarm `alarmId` with `status`, and keeps at most `MAX_ENDED_ALARM_COUNT` ended alarms.
+ */
 export function endAlarm(
   alarms: readonly Alarm[],
   alarmId: string,

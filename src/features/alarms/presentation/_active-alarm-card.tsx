@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'center',
-    // Inset, so that its colour does not show at the card's antialiased corners.
+    // The margin keeps this background colour from showing at the card's antialiased corners.
     margin: 1,
     paddingHorizontal: SPACING.xl,
     borderRadius: RADII.card,

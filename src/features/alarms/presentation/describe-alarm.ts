@@ -10,9 +10,9 @@ import {
 } from '../domain/alarm';
 
 interface AlarmDescription {
-  /** How far the target is: "Arrives in 6 min" or "1.2 km away". Null without a location. */
+  /** The time or distance to the target, such as "1.2 km away", or null without a location. */
   readonly status: string | null;
-  /** When the alarm rings. */
+  /** The description of the condition that fires the alarm. */
   readonly trigger: string;
 }
 

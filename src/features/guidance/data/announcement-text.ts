@@ -134,7 +134,7 @@ function listSentences(announcement: Announcement, context: AnnouncementContext)
   }
 }
 
-/** The text of one utterance. */
+/** Joins the sentences of all announcements into the text of one utterance. */
 export function formatAnnouncements(
   announcements: readonly Announcement[],
   context: AnnouncementContext,

@@ -29,7 +29,9 @@ async function isNotificationNeeded(
   return !isMuted && !core.settingsStore.getState().voiceOn && core.screenReader.isEnabled();
 }
 
-/** Speaks the update unless `isMuted`, and notifies of what a rider with a locked phone could miss. */
+/**
+ * Speaks the update unless `isMuted`, and shows a notification if speech may not reach the rider.
+ */
 export async function announceUpdate(
   core: AppCore,
   update: GuidanceUpdate,

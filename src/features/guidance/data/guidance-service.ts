@@ -44,7 +44,9 @@ export function createGuidanceService({
     await announceUpdate(core, update, store.getState().isMuted);
   }
 
-  /** A rider who locks the phone at once never sees the screen's notice. */
+  /**
+   * Speaks the missing permission, because the rider may lock the phone before seeing the banner.
+   */
   function announceMissingPermission(): void {
     const { statuses } = alarmService.permissions.store.getState();
     const name = statuses && findMissingPermission(statuses);

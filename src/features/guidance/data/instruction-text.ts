@@ -13,7 +13,7 @@ interface InstructionText {
   readonly heading: string;
   readonly title: string;
   readonly detail: string;
-  /** Set where `title` is incomplete without `detail`. */
+  /** A self-contained form of the instruction, set if `title` is incomplete without `detail`. */
   readonly summary?: string;
 }
 

@@ -10,7 +10,7 @@ import { formatInstruction } from './instruction-text';
 
 interface RunningTrip {
   readonly destinationName: string;
-  /** "Get off in 2 stops" */
+  /** The current instruction, such as "Get off in 2 stops". */
   readonly instructionText: string;
 }
 

@@ -7,7 +7,7 @@ import { type GuidanceState, hasArrived } from './guidance-state';
 import { checkLocationTimeout, estimateFinalApproach } from './signal-loss';
 
 export interface Observation {
-  /** Null when only time has passed. */
+  /** The new fix, or null for a timer-driven evaluation. */
   readonly fix: LocationFix | null;
   /** The server's clock, which departures are compared with. */
   readonly now: Date;

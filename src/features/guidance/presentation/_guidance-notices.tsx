@@ -16,7 +16,7 @@ import { usePermissionNotice } from '@/features/alarms/data/use-permission-notic
 import { formatDisruption } from '../data/announcement-text';
 import { getDestination, type GuidanceState } from '../domain/guidance-state';
 
-/** Shows the trip's problems or, without any, the one other notice that matters most. */
+/** Shows the trip's disruptions or, if there are none, the notice with the highest priority. */
 export function GuidanceNotices({ state }: { readonly state: GuidanceState }): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();
@@ -28,7 +28,7 @@ export function GuidanceNotices({ state }: { readonly state: GuidanceState }): R
   const newPlanProps = {
     actionTitle: t('guidance.newPlan'),
     onPress: () => {
-      // The running trip stays until another one starts, and Home leads back to it.
+      // The running trip continues until another one starts, and Home links to it.
       router.dismissTo('/');
       router.navigate(getPlanHref({ destination: getDestination(state) }));
     },

@@ -25,7 +25,7 @@ import type { GuidanceState } from '../domain/guidance-state';
 import { getInstruction } from '../domain/instruction';
 
 const MANEUVER_ICON_SIZE = 48;
-/** In a narrower window, the usual titles wrap at full size. */
+/** Minimum window width at which typical titles fit on one line at full font size. */
 const MIN_FULL_TITLE_WIDTH = 360;
 
 const MANEUVER_ICONS: Readonly<Record<Step['maneuver'], LucideIcon>> = {
@@ -38,7 +38,10 @@ const MANEUVER_ICONS: Readonly<Record<Step['maneuver'], LucideIcon>> = {
   uTurn: Undo2,
 };
 
-/** The title takes the focus, and TalkBack reads each change of a focused label, so its label is constant. */
+/**
+ * The title takes the focus, and TalkBack reads each change of a focused label, so its label is
+ * constant.
+ */
 export function InstructionCard({
   state,
   now,

@@ -17,7 +17,7 @@ import { formatLegTitle, formatTurn } from '../data/instruction-text';
 import { getLeg, getTravelledM, type GuidanceState } from '../domain/guidance-state';
 import { type GuidedLeg, listRemainingStops, listRemainingTurns } from '../domain/guided-leg';
 
-/** The stops or turns that the map shows ahead of the rider. */
+/** Lists the remaining stops or turns of a leg. */
 function listRemainingDetails(
   leg: GuidedLeg,
   travelledM: number,

@@ -14,7 +14,7 @@ import { getTravelledM, type GuidanceState, hasArrived } from '../domain/guidanc
 import { getLegDurationMs, getTravelledRatio } from '../domain/guided-leg';
 import { estimateArrivalTime } from '../domain/trip-estimate';
 
-/** One segment per leg, in proportion to its duration. */
+/** Renders one segment per leg, with a width proportional to the leg's duration. */
 function ProgressBar({ state }: { readonly state: GuidanceState }): ReactNode {
   const { colors } = useTheme();
   return (

@@ -22,9 +22,9 @@ import { TripSummary } from './_trip-summary';
 import { useGuidanceMap } from './use-guidance-map';
 import { useKeepAwakeWhileFocused } from './use-keep-awake-while-focused';
 
-/** For the instruction card, the route ahead and the map buttons. */
+/** Height reserved above the sheet for the instruction card, the route and the map buttons. */
 const HEIGHT_ABOVE_SHEET = 390;
-/** Fits the trip summary, one notice and the controls on a small phone; the alarms then scroll. */
+/** Sheet height that fits the trip summary, one notice and the controls on a small phone. */
 const MIN_SHEET_HEIGHT = 305;
 
 function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNode {

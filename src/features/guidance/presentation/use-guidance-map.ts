@@ -23,7 +23,7 @@ import {
 import type { GuidedLeg } from '../domain/guided-leg';
 
 const TRAVELLED_COLORS = { light: '#A9B5AE', dark: '#56635C' };
-/** How much of the leg ahead of the rider the camera shows. */
+/** Distance ahead of the rider that the camera includes, by leg mode. */
 const LOOKAHEAD_M = { walk: 250, bike: 450, bus: 700 };
 const CAMERA_MOVES_PER_LOOKAHEAD = 5;
 const MAX_ZOOM = 16.5;
@@ -71,7 +71,7 @@ function buildStopPoints(legs: readonly GuidedLeg[], colorScheme: ColorScheme): 
   );
 }
 
-/** A marker with the next leg's icon at each change of leg, and a flag at the destination. */
+/** Builds a marker with the next leg's icon at each leg boundary, and a flag at the destination. */
 function buildLegEndMarkers(legs: readonly GuidedLeg[], colorScheme: ColorScheme): MapMarker[] {
   const { colors } = THEMES[colorScheme];
   return legs.map((leg, legIndex) => {
@@ -112,7 +112,7 @@ function getRouteFocus(state: GuidanceState, riderCoordinate: Coordinate | null)
 
 interface GuidanceMap {
   readonly map: Omit<MapCanvasProps, 'padding'>;
-  /** Null while the camera follows the trip. */
+  /** Resumes following the trip. It is null while the camera already follows it. */
   readonly recenterMap: (() => void) | null;
 }
 

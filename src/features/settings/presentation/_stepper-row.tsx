@@ -15,7 +15,7 @@ interface StepperRowProps {
   readonly icon: LucideIcon;
   readonly title: string;
   readonly subtitle?: string;
-  /** In ascending order. */
+  /** The selectable values, in ascending order. */
   readonly options: readonly number[];
   readonly value: number;
   readonly formatValue: (value: number) => string;

@@ -11,7 +11,10 @@ const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 20;
 const TRACK_INSET = 4;
 
-/** Only a picture: the row is the control, and a native switch would nest a second one in it. */
+/**
+ * Draws a non-interactive switch. The row is the control, and a native switch would nest a second
+ * one.
+ */
 function SwitchIndicator({ isOn }: { readonly isOn: boolean }): ReactNode {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({

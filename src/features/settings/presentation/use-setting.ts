@@ -8,7 +8,10 @@ interface SettingField<Value> {
   readonly onChange: (value: Value) => void;
 }
 
-/** The props of one field of the settings form, which is validated and saved on every change. */
+/**
+ * Returns the props of one field of the settings form, which is validated and saved on every
+ * change.
+ */
 export function useSetting<Name extends keyof Settings>(
   name: Name,
 ): SettingField<FieldPathValue<Settings, Name>> {

@@ -5,7 +5,7 @@ export function createTrackingSwitch({
   i18n,
   locationService,
 }: AppCore): (shouldTrack: boolean) => Promise<void> {
-  // Unknown at first, because the updates outlive the process.
+  // The initial state is unknown, because background updates continue after the process exits.
   let isTracking: boolean | null = null;
   let lastChange = Promise.resolve();
 

@@ -93,7 +93,7 @@ export function createTripEvaluator(
     // While the app is open, its watcher and the background task report the same measurement.
     const newFixes = fixes.filter((fix) => !isSameFix(fix, lastFix));
     lastFix = fixes.at(-1) ?? lastFix;
-    // A satellite timestamp differs from a device clock that is set wrong.
+    // A fix's timestamp can be GPS time, which differs from an incorrectly set device clock.
     const clockOffsetMs = Date.now() - (lastFix?.timestampMs ?? 0);
 
     for (const fix of newFixes) {

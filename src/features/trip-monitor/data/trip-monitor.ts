@@ -11,9 +11,9 @@ const EVALUATION_INTERVAL_MS = 5000;
 
 /** Runs guidance and alarms, and keeps location updates on only while one of them is active. */
 export interface TripMonitor {
-  /** The body of the background task. It needs nothing but the stored state. */
+  /** The handler of the background task. It depends only on the persisted stores. */
   readonly handleBackgroundFixes: (fixes: readonly LocationFix[]) => Promise<void>;
-  /** Call it while the app is mounted. Returns the function that stops it. */
+  /** Starts monitoring for the mounted app, and returns the function that stops it. */
   readonly startForegroundMonitoring: () => () => void;
 }
 

@@ -7,7 +7,9 @@ import {
 
 import { createTripMonitor, type TripMonitor } from './trip-monitor';
 
-/** Alarms and guidance without React, for both the screens and the background task. */
+/**
+ * The alarm and guidance services and their monitor, shared by the screens and the background task.
+ */
 export interface TripRuntime {
   readonly alarmService: AlarmService;
   readonly guidanceService: GuidanceService;

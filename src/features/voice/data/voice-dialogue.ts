@@ -12,12 +12,15 @@ import { runReplyAction } from './replies/run-reply-action';
 import type { ReplyAction, VoiceReply } from './replies/voice-reply';
 import type { VoiceDependencies } from './voice-dependencies';
 
-/** A screen reader first reads the title, which the microphone would capture. */
+/**
+ * Delay before listening, so that the microphone does not capture a screen reader reading the
+ * title.
+ */
 const SCREEN_READER_DELAY_MS = 2000;
 const READING_TIME_PER_CHARACTER_MS = 70;
 const NAVIGATION_DELAY_MS = 600;
-/** After this many misses in a row, the microphone stays off until the rider presses it. */
-const MAX_MISS_COUNT = 2;
+/** Number of consecutive rejected inputs after which listening no longer restarts automatically. */
+const MAX_REJECTED_INPUT_COUNT = 2;
 
 export type ListeningProblem = 'noSpeech' | 'denied' | 'failed' | 'downloading';
 type RecognitionChoice = 'download' | 'online' | 'keyboard';
@@ -25,12 +28,12 @@ type RecognitionChoice = 'download' | 'online' | 'keyboard';
 export interface DialogueState {
   readonly status: 'idle' | 'choosing' | 'listening' | 'working' | 'replying';
   readonly isTyping: boolean;
-  /** What the rider said last, or is saying. */
+  /** The latest final or partial transcript. */
   readonly transcript: string;
   readonly reply: VoiceReply | null;
   readonly problem: ListeningProblem | null;
   readonly canDownloadModel: boolean;
-  /** The system's online recognizer is in use. */
+  /** Whether the system's online recognizer is in use. */
   readonly isOnline: boolean;
 }
 
@@ -68,19 +71,19 @@ export function createVoiceDialogue(dependencies: VoiceDependencies): VoiceDialo
   let navigateTo: ((href: Href) => void) | null = null;
   let lastReply: VoiceReply | null = null;
   let isLastReplyRecent = false;
-  let missCount = 0;
+  let rejectedInputCount = 0;
 
   function startTurn(change: Partial<DialogueState>): AbortSignal {
     turnController.abort();
     turnController = new AbortController();
-    missCount = 0;
+    rejectedInputCount = 0;
     void voice.stopSpeaking('reply');
     store.setState({ status: 'idle', problem: null, ...change });
     return turnController.signal;
   }
 
   /** A screen reader reports no end of an announcement, so its duration is estimated. */
-  async function readAloud(text: string): Promise<void> {
+  async function speakReplyText(text: string): Promise<void> {
     if (text === '') return;
     if (core.settingsStore.getState().voiceOn) return speakText(core, text, 'reply');
     screenReader.announceText(text);
@@ -90,31 +93,32 @@ export function createVoiceDialogue(dependencies: VoiceDependencies): VoiceDialo
   function reportProblem(problem: ListeningProblem): Promise<void> {
     store.setState({ status: 'idle', problem, isTyping: problem !== 'noSpeech' });
     const { title, message } = i18n.t(`voice.problems.${problem}`, { returnObjects: true });
-    return readAloud(`${title}. ${message}`);
+    return speakReplyText(`${title}. ${message}`);
   }
 
   async function deliverReply(action: ReplyAction, signal: AbortSignal): Promise<void> {
     store.setState({ status: 'working', reply: null });
     const reply = await runReplyAction(dependencies, action);
     if (signal.aborted) return;
-    missCount = reply.isMiss ? missCount + 1 : 0;
-    if (reply.question || !reply.isMiss) {
+    rejectedInputCount = reply.isInputRejected ? rejectedInputCount + 1 : 0;
+    if (reply.question || !reply.isInputRejected) {
       lastReply = reply;
       isLastReplyRecent = true;
     }
 
     store.setState({ status: 'replying', reply });
-    await readAloud(reply.speech);
+    await speakReplyText(reply.speech);
     if (reply.href) await waitForDuration(NAVIGATION_DELAY_MS);
     if (signal.aborted) return;
 
     store.setState({ status: 'idle' });
-    const expectsAnswer = (reply.question || reply.isMiss) && missCount < MAX_MISS_COUNT;
+    const expectsAnswer =
+      (reply.question || reply.isInputRejected) && rejectedInputCount < MAX_REJECTED_INPUT_COUNT;
     if (reply.href) navigateTo?.(reply.href);
     else if (expectsAnswer && !store.getState().isTyping) await listenAndReply(signal);
   }
 
-  function replyTo(transcripts: readonly string[], signal: AbortSignal): Promise<void> {
+  function replyToInput(transcripts: readonly string[], signal: AbortSignal): Promise<void> {
     const history = { question: store.getState().reply?.question, lastReply, isLastReplyRecent };
     store.setState({ transcript: transcripts[0] });
     return deliverReply((context) => replyToTranscripts(context, transcripts, history), signal);
@@ -127,7 +131,7 @@ export function createVoiceDialogue(dependencies: VoiceDependencies): VoiceDialo
     const isOnlineAllowed = support !== 'onDevice';
     if (isOnlineAllowed && voiceStore.getState().onlineRecognition !== 'allowed') {
       store.setState({ status: 'choosing', canDownloadModel: support === 'downloadable' });
-      return readAloud(`${i18n.t('voice.choice.message')} ${i18n.t('voice.choice.prompt')}`);
+      return speakReplyText(`${i18n.t('voice.choice.message')} ${i18n.t('voice.choice.prompt')}`);
     }
 
     store.setState({ status: 'listening', isOnline: isOnlineAllowed });
@@ -137,7 +141,7 @@ export function createVoiceDialogue(dependencies: VoiceDependencies): VoiceDialo
       onPartialTranscript: (transcript) => store.setState({ transcript }),
     });
     if (signal.aborted) return;
-    if (result.kind === 'recognized') await replyTo(result.transcripts, signal);
+    if (result.kind === 'recognized') await replyToInput(result.transcripts, signal);
     else if (result.kind === 'aborted') store.setState({ status: 'idle' });
     else await reportProblem(result.kind);
   }
@@ -184,14 +188,14 @@ export function createVoiceDialogue(dependencies: VoiceDependencies): VoiceDialo
     closeDialogue: () => {
       navigateTo = null;
       isLastReplyRecent = false;
-      // "Repeat" on a later visit must not bring back an old confirmation.
+      // "Repeat" in a later dialogue must not reopen this question.
       if (lastReply?.question) lastReply = null;
       startTurn(INITIAL_STATE);
     },
     startListening,
     stopListening: () => void startTurn({}),
     startTyping: () => void startTurn({ isTyping: true }),
-    submitText: (text) => void replyTo([text], startTurn({})),
+    submitText: (text) => void replyToInput([text], startTurn({})),
     submitAction: (transcript, action) => void deliverReply(action, startTurn({ transcript })),
     chooseRecognition,
   };

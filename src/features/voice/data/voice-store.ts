@@ -7,7 +7,7 @@ import {
 } from '@/core/storage/persisted-store';
 
 const voiceStateSchema = z.object({
-  /** The rider's answer, on a phone that cannot recognize speech by itself. */
+  /** The rider's consent to online recognition, on a device without on-device recognition. */
   onlineRecognition: z.enum(['undecided', 'allowed', 'declined']),
 });
 

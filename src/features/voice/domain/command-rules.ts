@@ -18,10 +18,10 @@ function matchShortAnswer({ text, coreText, intents, values }: Sentence): VoiceC
   if (intents.depart.isEqualTo(coreText) || consistsOf(intents.depart))
     return { kind: 'startGuidance' };
   if (consistsOf(intents.yes)) return { kind: 'yes' };
-  return consistsOf(intents.pardon) ? { kind: 'repeat' } : null;
+  return consistsOf(intents.standaloneRepeat) ? { kind: 'repeat' } : null;
 }
 
-/** "Open", then nothing but a screen's name; or a name together with the word "screen". */
+/** Matches "open" followed only by a screen name, or a screen name with the word "screen". */
 function matchOpenScreen(sentence: Sentence): VoiceCommand | null {
   const { text, intents, screens, values, hasIntent } = sentence;
   if (screens.addCard.isFoundIn(text) && !hasIntent('recharge'))
@@ -68,7 +68,7 @@ function matchTaxi(sentence: Sentence): VoiceCommand | null {
   return { kind: hasIntent('taxiStatus') ? 'taxiStatus' : 'orderTaxi' };
 }
 
-function matchTripAfter(phrases: PhraseSet, sentence: Sentence): VoiceCommand | null {
+function matchTripAfterPhrase(phrases: PhraseSet, sentence: Sentence): VoiceCommand | null {
   const [, ...laterParts] = phrases.splitText(sentence.text);
   if (laterParts.length === 0) return null;
   const trips = laterParts.map((part) => extractTrip(part, sentence)).reverse();
@@ -76,7 +76,10 @@ function matchTripAfter(phrases: PhraseSet, sentence: Sentence): VoiceCommand | 
   return trip ? { kind: 'planTrip', ...trip } : null;
 }
 
-/** With a line or a destination, the sentence is about a detour or another trip. */
+/**
+ * Does not match a sentence with a line or a destination, which asks about a detour or another
+ * trip.
+ */
 function matchReplan({ text, intents, values }: Sentence): VoiceCommand | null {
   const textAfterPhrase = intents.replan.getTextAfter(text);
   if (textAfterPhrase === null || /\d/.test(text)) return null;
@@ -106,10 +109,10 @@ function findNearestTarget({ text, hasIntent, values }: Sentence): NearestTarget
 
 function matchTrip(sentence: Sentence): VoiceCommand | null {
   const isToNearest = sentence.hasIntent('superlative') && findNearestTarget(sentence) !== null;
-  return isToNearest ? null : matchTripAfter(sentence.intents.trip, sentence);
+  return isToNearest ? null : matchTripAfterPhrase(sentence.intents.trip, sentence);
 }
 
-function matchNearest(sentence: Sentence): VoiceCommand | null {
+function matchNearestTarget(sentence: Sentence): VoiceCommand | null {
   const { text, intents } = sentence;
   const target = findNearestTarget(sentence);
   const isAboutArrivals =
@@ -128,7 +131,7 @@ function matchTopic(sentence: Sentence): VoiceCommand | null {
   if (hasIntent('alerts')) return { kind: 'alerts', line };
   if (hasIntent('news')) return line ? { kind: 'alerts', line } : { kind: 'news' };
   if (hasIntent('fares')) return { kind: 'fares' };
-  if (hasIntent('weakBalance')) return { kind: 'balance' };
+  if (hasIntent('ambiguousBalance')) return { kind: 'balance' };
   return line && stop?.kind !== 'code' && hasIntent('lineRoute')
     ? { kind: 'lineRoute', line }
     : null;
@@ -145,28 +148,32 @@ function matchArrivals(sentence: Sentence): VoiceCommand | null {
 
   const isArrivalRequest = hasIntent('arrival')
     ? line !== null || stop !== null || hasTransitWord || isBareQuestion
-    : !hasIntent('weakTrip') && hasTransitWord && (stop !== null || line !== null || hasVehicle);
+    : !hasIntent('ambiguousTrip') &&
+      hasTransitWord &&
+      (stop !== null || line !== null || hasVehicle);
   return isArrivalRequest ? { kind: 'arrivals', line, stop } : null;
 }
 
-function matchAssistance({ hasIntent }: Sentence): VoiceCommand | null {
+function matchDialogueCommand({ hasIntent }: Sentence): VoiceCommand | null {
   if (hasIntent('whereAmI')) return { kind: 'whereAmI' };
   if (hasIntent('repeat')) return { kind: 'repeat' };
   return hasIntent('help') ? { kind: 'help' } : null;
 }
 
-function matchWeakTrip(sentence: Sentence): VoiceCommand | null {
+function matchAmbiguousTrip(sentence: Sentence): VoiceCommand | null {
   const { coreText, intents, values } = sentence;
-  const startsWithPreposition = [values.weakFrom, values.to].some(
+  const startsWithPreposition = [values.ambiguousFrom, values.to].some(
     (phrases) => phrases.trimStart(coreText) !== coreText,
   );
   return startsWithPreposition && values.to.isFoundIn(coreText) && !sentence.hasIntent('question')
     ? { kind: 'planTrip', ...extractTrip(coreText, sentence) }
-    : matchTripAfter(intents.weakTrip, sentence);
+    : matchTripAfterPhrase(intents.ambiguousTrip, sentence);
 }
 
-/** A line or a stop with no request that is understood: "has the 120 gone by", "4512". */
-function matchBareValues(sentence: Sentence): VoiceCommand | null {
+/**
+ * Matches a line or a stop without a recognized intent, such as "has the 120 gone by" or "4512".
+ */
+function matchValuesWithoutIntent(sentence: Sentence): VoiceCommand | null {
   const { article, lineWord } = sentence.values;
   const { line, stop } = extractLineAndStop(sentence);
   const valuePattern = new RegExp(`(?:^|(?:${article.source}|${lineWord.source}) )[a-z]?\\d`);
@@ -174,7 +181,7 @@ function matchBareValues(sentence: Sentence): VoiceCommand | null {
   return hasValue ? { kind: 'arrivals', line, stop } : null;
 }
 
-/** The screens that no other command opens. */
+/** Matches a sentence that mentions a screen and that no earlier rule matched. */
 function matchMentionedScreen({ text, coreText, screens }: Sentence): VoiceCommand | null {
   const screen =
     (['tours', 'settings', 'cards', 'lines', 'plan', 'arrivals', 'bikes'] as const).find((name) =>
@@ -183,11 +190,11 @@ function matchMentionedScreen({ text, coreText, screens }: Sentence): VoiceComma
   return screen ? { kind: 'openScreen', screen } : null;
 }
 
-function matchAgain({ hasIntent }: Sentence): VoiceCommand | null {
+function matchAmbiguousRepeat({ hasIntent }: Sentence): VoiceCommand | null {
   return hasIntent('again') ? { kind: 'repeat' } : null;
 }
 
-/** The first rule that matches decides, so the rules with the most specific phrases come first. */
+/** The first matching rule determines the command, so the most specific rules come first. */
 export const COMMAND_RULES: readonly CommandRule[] = [
   matchShortAnswer,
   matchOpenScreen,
@@ -196,12 +203,12 @@ export const COMMAND_RULES: readonly CommandRule[] = [
   matchReplan,
   matchGuidance,
   matchTrip,
-  matchNearest,
+  matchNearestTarget,
   matchTopic,
   matchArrivals,
-  matchAssistance,
-  matchWeakTrip,
-  matchBareValues,
+  matchDialogueCommand,
+  matchAmbiguousTrip,
+  matchValuesWithoutIntent,
   matchMentionedScreen,
-  matchAgain,
+  matchAmbiguousRepeat,
 ];

@@ -13,7 +13,7 @@ function findFirstMatch(text: string, patterns: readonly string[]): RegExpExecAr
   return patterns.map((pattern) => new RegExp(pattern).exec(text)).find((match) => match !== null);
 }
 
-/** A number after "stop", or any number of four digits or more. */
+/** Extracts a number after "stop", or any number of four or more digits. */
 function extractStopCode({ text, values }: Sentence): Extraction {
   const { stopWord, numberWord, unit, month } = values;
   const match = findFirstMatch(text, [
@@ -49,7 +49,7 @@ function extractLine(text: string, { values }: Sentence): Extraction {
   return { value: line.trim().toUpperCase(), remainingText: text.replace(matchedText, SEPARATOR) };
 }
 
-/** The parts of `text` between the values and the phrases of a command. */
+/** Splits `text` at the values and the phrases of a command. */
 function splitIntoClauses(text: string, { intents, values }: Sentence): string[] {
   const { arrival, alarm, notify, tellWhen, cancel, implicitCancel } = intents;
   return [
@@ -71,13 +71,16 @@ export function trimName(text: string, { values: { functionWord, closer } }: Sen
   return functionWord.trimEnd(functionWord.trimStart(closer.trimEnd(text)));
 }
 
-/** The words after a preposition or, in a request such as "Market Street arrivals", beside the noun. */
+/**
+ * Extracts the words after a preposition or, in a request such as "Market Street arrivals", beside
+ * the noun.
+ */
 function extractStopName(text: string, sentence: Sentence): string | undefined {
-  const { stopPreposition, weakStopPreposition, namedNoun, opener } = sentence.values;
+  const { stopPreposition, ambiguousStopPreposition, namedNoun, opener } = sentence.values;
   const clauses = splitIntoClauses(opener.trimStart(text), sentence).reverse();
   return [
     ...clauses.map(stopPreposition.getTextAfter),
-    ...clauses.map(weakStopPreposition.getTextAfter),
+    ...clauses.map(ambiguousStopPreposition.getTextAfter),
     ...(namedNoun.isFoundIn(text) ? clauses : []),
   ]
     .map((candidate) => trimName(candidate ?? '', sentence))

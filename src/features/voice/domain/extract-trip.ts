@@ -13,8 +13,8 @@ function cleanPlaceName(text: string, { values, restoreSpelling }: Sentence): st
 
 /** Reads "from A to B", "to B from A" and "I'm at A, take me to B". */
 function splitEndpoints(placesText: string, { text, values, intents }: Sentence): EndpointTexts {
-  const { from, weakFrom, to } = values;
-  const textAfterFrom = weakFrom.trimStart(placesText);
+  const { from, ambiguousFrom, to } = values;
+  const textAfterFrom = ambiguousFrom.trimStart(placesText);
   if (textAfterFrom !== placesText) {
     const [originText = ''] = to.splitText(textAfterFrom);
     return { originText, destinationText: to.getTextAfter(textAfterFrom) ?? '' };

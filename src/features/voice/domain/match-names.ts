@@ -15,7 +15,7 @@ export function containsAllWords(name: string, query: string): boolean {
     .every((word) => nameWords.includes(word));
 }
 
-/** The line with exactly that name, or else its branches: "107" names both 107 R and 107 N. */
+/** Returns the line with exactly that name, or else its branches: "107" matches 107 R and 107 N. */
 export function matchLines<Line extends LineSummary>(
   lines: readonly Line[],
   spokenName: string,
@@ -27,9 +27,9 @@ export function matchLines<Line extends LineSummary>(
 }
 
 /**
- * The search results that `query` can equally mean. More than one calls for a question.
+ * Returns the search results that match `query` equally well. Several results are ambiguous.
  *
- * @param places - Best result first.
+ * @param places - The search results, in descending order of rank.
  */
 export function matchPlaces(places: readonly Place[], query: string): Place[] {
   const [bestPlace] = places;

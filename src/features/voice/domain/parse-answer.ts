@@ -7,9 +7,9 @@ import { createSentence } from './sentence';
 import type { LineAndStop, VoiceCommand } from './voice-command';
 
 /**
- * Reads the answer to "Which stop?", where a bare number is a stop and not a line. An answer with any
+ * Parses the answer to "Which stop?", where a bare number is a stop and not a line. An answer with any
  * word besides a line, a stop number, "here" or "my stop" is read as a name, so that another command
- * does not pass for one.
+ * is not parsed as a stop reference.
  */
 export function parseStopAnswer(transcript: string, language: Language): LineAndStop | null {
   const sentence = createSentence(transcript, language);
@@ -30,20 +30,20 @@ export function parseStopAnswer(transcript: string, language: Language): LineAnd
   return (values.line ?? values.stop) ? values : null;
 }
 
-/** Reads the answer to "Where to?". */
+/** Parses the answer to "Where to?". */
 export function parsePlaceAnswer(transcript: string, language: Language): string | null {
   const sentence = createSentence(transcript, language);
   return extractTrip(sentence.coreText, sentence).destination;
 }
 
-/** "Stop 4512" and "to the museum" are commands by themselves, but answers after "Where to?". */
-export function isBarePlace(transcript: string, language: Language): boolean {
+/** Returns whether `transcript` only names a place, as "stop 4512" and "to the museum" do. */
+export function isPlaceNameOnly(transcript: string, language: Language): boolean {
   const { coreText, values } = createSentence(transcript, language);
   const startsWithPreposition = values.to.trimStart(coreText) !== coreText;
   return startsWithPreposition || parseStopAnswer(transcript, language)?.stop?.kind === 'code';
 }
 
-/** "Home" and "work" mean a favorite, never a business with that word in its name. */
+/** Returns whether `name`, such as "home" or "work", can refer only to a favorite. */
 export function isPersonalPlace(name: string, language: Language): boolean {
   const { text, values } = createSentence(name, language);
   return values.personalPlace.isEqualTo(text);
@@ -53,7 +53,7 @@ export function parseDigits(transcript: string, language: Language): string {
   return createSentence(transcript, language).text.replace(/\D/g, '');
 }
 
-/** The text for a search field: "stop forty-five twelve" gives "4512". */
+/** Converts `transcript` to a search query: "stop forty-five twelve" becomes "4512". */
 export function parseSearchQuery(transcript: string, language: Language): string {
   const { text, values, restoreSpelling } = createSentence(transcript, language);
   const { article, stopWord, lineWord } = values;
@@ -66,7 +66,9 @@ export function removeStreetWords(name: string, language: Language): string {
   return values.streetWord.removeFrom(text);
 }
 
-/** "No" ends any question, although it also starts the name of North Station. */
+/**
+ * Returns whether `transcript` declines a question. "No" does, although it is also a prefix of "North Station".
+ */
 export function isRefusal(transcript: string, language: Language): boolean {
   const { kind } = parseVoiceCommand([transcript], language);
   return kind === 'no' && !createSentence(transcript, language).hasIntent('yes');
@@ -91,7 +93,9 @@ export function isConfirmation(
   return kind === confirmedKind || (isEnding && confirmedKind !== 'orderTaxi');
 }
 
-/** The index of the one option that `transcript` names by its words or its position, or -1. */
+/**
+ * Returns the index of the only option that `transcript` names by its words or its position, or -1.
+ */
 export function findOptionIndex(
   transcript: string,
   language: Language,

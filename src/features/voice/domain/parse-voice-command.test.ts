@@ -14,7 +14,7 @@ test.each([
   ['es', 'el 120 en la parada 4.512'],
   ['es', 'línea ciento veinte en la parada cuarenta y cinco doce'],
   ['es', 'el ciento veinte en el paradero cuatro mil quinientos doce'],
-] as const)('reads the numbers of %s "%s"', (language, transcript) => {
+] as const)('parses the numbers of %s "%s"', (language, transcript) => {
   expect(parseVoiceCommand([transcript], language)).toEqual({
     kind: 'arrivals',
     line: '120',
@@ -31,7 +31,7 @@ test.each([
   ['es', 'cuándo pasa la K', 'K'],
   ['es', 'cuándo llega el 120 a la parada 4512', '120'],
   ['es', 'qué viene por 27 de Febrero', null],
-] as const)('reads the line of %s "%s"', (language, transcript, line) => {
+] as const)('parses the line of %s "%s"', (language, transcript, line) => {
   expect(parseVoiceCommand([transcript], language)).toMatchObject({ kind: 'arrivals', line });
 });
 
@@ -42,12 +42,12 @@ test.each([
   ['es', 'che, llevame al Monumento a la Bandera', { destination: 'Monumento a la Bandera' }],
   ['es', 'quiero ir a pie a Córdoba mil doscientos', { destination: 'Córdoba 1200', mode: 'walk' }],
   ['es', 'como llego al puerto desde la terminal', { origin: 'terminal', destination: 'puerto' }],
-] as const)('reads the trip of %s "%s"', (language, transcript, values) => {
+] as const)('parses the trip of %s "%s"', (language, transcript, values) => {
   expect(parseVoiceCommand([transcript], language)).toMatchObject({ kind: 'planTrip', ...values });
 });
 
 test.each(['el colectivo', 'el bondi', 'la micro', 'el camion', 'la guagua', 'el ómnibus'])(
-  'knows "%s" as a bus',
+  'parses "%s" as a word for a bus',
   (vehicle) => {
     expect(parseVoiceCommand([`ya viene ${vehicle}`], 'es').kind).toBe('arrivals');
   },
@@ -67,9 +67,12 @@ test.each([
   ['es', 'cuánto tengo que esperar el autobús', { kind: 'arrivals' }],
   ['es', 'cuánto cuesta el pasaje con tarjeta', { kind: 'fares' }],
   ['es', 'dónde estaciono la bici', { kind: 'nearest', target: 'dock' }],
-] as const)('tells %s "%s" from a similar command', (language, transcript, expectedCommand) => {
-  expect(parseVoiceCommand([transcript], language)).toMatchObject(expectedCommand);
-});
+] as const)(
+  'distinguishes %s "%s" from a similar command',
+  (language, transcript, expectedCommand) => {
+    expect(parseVoiceCommand([transcript], language)).toMatchObject(expectedCommand);
+  },
+);
 
 test.each([
   ['en', 'how many rides can I still pay for', 'balance'],
@@ -83,7 +86,7 @@ test.each([
   ['es', 'cuánto queda de viaje', 'tripStatus'],
   ['es', 'dónde puedo tomar un colectivo', 'nearest'],
   ['es', 'perdón me lo decís de nuevo', 'repeat'],
-] as const)('reads the indirect request %s "%s" as %s', (language, transcript, expectedKind) => {
+] as const)('parses the indirect request %s "%s" as %s', (language, transcript, expectedKind) => {
   expect(parseVoiceCommand([transcript], language).kind).toBe(expectedKind);
 });
 
@@ -111,7 +114,7 @@ test('prefers the transcript with more values', () => {
 test.each([
   ['en', englishMessages],
   ['es', spanishMessages],
-] as const)('understands every %s suggestion and example', (language, { suggestions, help }) => {
+] as const)('parses every %s suggestion and example', (language, { suggestions, help }) => {
   const kinds = [...suggestions, ...Object.values(help.examples)].map(
     (text) => parseVoiceCommand([text], language).kind,
   );

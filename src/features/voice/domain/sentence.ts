@@ -7,12 +7,12 @@ export const TRANSCRIPT_MAX_LENGTH = 200;
 
 /** A transcript, prepared for matching against the phrase table of its language. */
 export interface Sentence extends PhraseTable {
-  /** Normalized, without fillers, and with numbers as digits. */
+  /** The normalized transcript, without fillers and with numbers as digits. */
   readonly text: string;
-  /** `text` without its opening and closing courtesies. */
+  /** `text` without leading `opener` and trailing `closer` phrases. */
   readonly coreText: string;
   readonly hasIntent: (intentName: keyof PhraseTable['intents']) => boolean;
-  /** Gives a part of `text` the capitals and accents that it had in the transcript. */
+  /** Restores the letter case and accents that `part` had in the transcript. */
   readonly restoreSpelling: (part: string) => string;
 }
 

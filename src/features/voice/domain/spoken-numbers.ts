@@ -7,13 +7,15 @@ function getWordValue(word: string, { smallNumbers, tens, hundreds }: NumberWord
   return tens.includes(word) ? (tens.indexOf(word) + 2) * 10 : smallNumbers.indexOf(word);
 }
 
-/** Whether `addend` fits in the trailing zeros of `value`, as 5 does in 40. Ten takes no addend. */
-function canAdd(value: number, addend: number): boolean {
+/**
+ * Returns whether `addend` fits in the trailing zeros of `value`, as 5 does in 40; never for 10.
+ */
+function canAppendAddend(value: number, addend: number): boolean {
   const magnitude = 10 ** String(addend).length;
   return value > 0 && addend > 0 && value % magnitude === 0 && value % 100 !== 10;
 }
 
-/** "forty five twelve" and "four thousand five hundred twelve" both give "4512". */
+/** Converts both "forty five twelve" and "four thousand five hundred twelve" to "4512". */
 function convertToDigits(words: readonly string[], numberWords: NumberWords): string {
   const groups: number[] = [];
   for (const word of words) {
@@ -24,7 +26,7 @@ function convertToDigits(words: readonly string[], numberWords: NumberWords): st
       groups.push(group - factor + factor * multiplier);
     } else {
       const value = getWordValue(word, numberWords);
-      groups.push(canAdd(groups.at(-1) ?? 0, value) ? (groups.pop() ?? 0) + value : value);
+      groups.push(canAppendAddend(groups.at(-1) ?? 0, value) ? (groups.pop() ?? 0) + value : value);
     }
   }
   return groups.join('');

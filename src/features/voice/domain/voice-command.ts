@@ -36,14 +36,14 @@ export type StopReference =
 
 /** A value that the rider did not say is null. */
 export interface LineAndStop {
-  /** As on the badge: "120", "107 R", "D6". */
+  /** The line's short name, such as "120", "107 R" or "D6". */
   readonly line: string | null;
   readonly stop: StopReference | null;
 }
 
 export interface TripValues {
   readonly destination: string | null;
-  /** Null for the current location. */
+  /** The origin's name, or null for the current location. */
   readonly origin: string | null;
   readonly mode: TravelMode | null;
 }
@@ -51,9 +51,9 @@ export interface TripValues {
 type PlainCommandKind =
   | 'startGuidance'
   | 'endGuidance'
-  /** "How many stops are left?" */
+  /** Requests the progress of the running trip, as in "How many stops are left?" */
   | 'tripStatus'
-  /** "New plan": the running trip's destination, from the current location. */
+  /** Plans from the current location to the running trip's destination, as in "New plan". */
   | 'replanTrip'
   | 'balance'
   | 'listAlarms'
@@ -67,7 +67,10 @@ type PlainCommandKind =
   | 'repeat'
   | 'help'
   | 'yes'
-  /** Also "never mind", and a negated command such as "don't cancel my taxi". */
+  /**
+   * Declines a question. It also covers "never mind" and a negated command such as "don't cancel my
+   * taxi".
+   */
   | 'no'
   | 'unknown';
 
@@ -76,7 +79,7 @@ export type VoiceCommand =
   | ({ readonly kind: 'cancelAlarm'; readonly isAll: boolean } & LineAndStop)
   | ({ readonly kind: 'planTrip' } & TripValues)
   | { readonly kind: 'alerts'; readonly line: string | null }
-  /** "Where does the 120 go?" */
+  /** Requests a line's route, as in "Where does the 120 go?" */
   | { readonly kind: 'lineRoute'; readonly line: string }
   | { readonly kind: 'nearest'; readonly target: NearestTarget }
   /** "Open the news" only opens the screen; "show me the news" is the `news` command. */

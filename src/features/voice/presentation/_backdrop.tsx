@@ -6,7 +6,9 @@ import { ThemeContext, THEMES } from '@/core/theme/theme';
 
 const GLOW_COLOR = '#12603A';
 
-/** Dark in both themes, with translucent surfaces that let the glow through. */
+/**
+ * The Voice screen's theme, which is always dark and has translucent surfaces over the gradient.
+ */
 const VOICE_THEME = {
   ...THEMES.dark,
   colors: {

@@ -53,7 +53,9 @@ function getStatusName({
   return isTyping ? 'typing' : 'ready';
 }
 
-/** With large text it shrinks, to leave room for the reply or the problem. */
+/**
+ * Renders the transcript, in a smaller style with large text so that the reply or the error fits.
+ */
 function Transcript({ state }: { readonly state: DialogueState }): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();

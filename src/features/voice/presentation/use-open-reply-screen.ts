@@ -1,7 +1,9 @@
 import { type Href, useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-/** Replaces Voice with a screen. One without parameters is reused if it is already in the stack. */
+/**
+ * Returns a function that replaces Voice with `href`, reusing a stacked screen without parameters.
+ */
 export function useOpenReplyScreen(): (href: Href) => void {
   const router = useRouter();
   return useCallback(

@@ -26,8 +26,11 @@ function createAlarmRow({ t }: ReplyContext, alarm: Alarm): ReplyRow {
   return { topic: 'alarm', title: formatAlarmTarget(alarm, t), subtitle };
 }
 
-/** With a line, the alarm is for its next vehicle; without one, for getting near the stop. */
-async function setAlarmAt(context: ReplyContext, resolvedStop: ResolvedStop): Promise<VoiceReply> {
+/** Sets a vehicle alarm if `resolvedStop` has a line, and otherwise a stop alarm. */
+async function setAlarmAtStop(
+  context: ReplyContext,
+  resolvedStop: ResolvedStop,
+): Promise<VoiceReply> {
   const { t, formatters, trips } = context;
   const { stop, lines } = resolvedStop;
   if (lines.length === 0) return replyWithOutcome(await trips.alarmService.setStopAlarm(stop));
@@ -51,10 +54,10 @@ async function setAlarmAt(context: ReplyContext, resolvedStop: ResolvedStop): Pr
 
 export async function setAlarm(context: ReplyContext, values: LineAndStop): Promise<VoiceReply> {
   const { line, stop } = values;
-  // During a trip, "my stop" is where the rider gets off.
+  // During a trip, "my stop" refers to the alighting stop.
   if (!line && stop?.kind === 'favorite' && findRunningGuidance(context))
     return replyWithOutcome(await context.trips.guidanceService.setGuidanceAlarm('alighting'));
-  return resolveStop(context, { line, stop, continueWithStop: setAlarmAt });
+  return resolveStop(context, { line, stop, continueWithStop: setAlarmAtStop });
 }
 
 export function replyWithAlarms(context: ReplyContext): VoiceReply {

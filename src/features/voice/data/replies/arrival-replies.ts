@@ -27,7 +27,7 @@ export async function loadStopArrivals(
   return { groups, outdatedNotice };
 }
 
-/** The arrivals in sentences, or the reason why there are none. */
+/** Returns the sentences that describe the arrivals, or the reason why there are none. */
 export function describeStopArrivals(
   { t, formatters }: ReplyContext,
   { stop, lines }: ResolvedStop,

@@ -104,7 +104,7 @@ function buildReply(
   }
 }
 
-/** Yields null for a command that has no meaning without the dialogue before it. */
+/** Resolves to null for a command that depends on the previous turn of the dialogue. */
 export async function executeCommand(
   context: ReplyContext,
   command: VoiceCommand,

@@ -40,7 +40,7 @@ function findNamedStops(context: ReplyContext, stops: readonly Stop[], name: str
 }
 
 /**
- * The stops that `reference` can mean, nearest first; null if that takes an unavailable location.
+ * Returns the stops that match `reference`, nearest first, or null if a required location is missing.
  *
  * @param lines - If not empty, only their stops match, unless `reference` is a code.
  */
@@ -69,7 +69,7 @@ export async function findStops(
   }
 }
 
-/** The destination tells apart the two stops of one corner, which share a name. */
+/** The row includes the headsign, which distinguishes two stops with the same name. */
 export function createStopRow({ t }: ReplyContext, stop: Stop, lines: readonly Line[]): ReplyRow {
   const [headsign] = listStopHeadsigns(stop, lines);
   const details = [

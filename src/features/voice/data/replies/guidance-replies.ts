@@ -41,7 +41,10 @@ export function replanTrip(context: ReplyContext): Promise<VoiceReply> {
   });
 }
 
-/** Its first bus has left or, without a bus, its arrival time has passed. */
+/**
+ * Returns whether the first bus of `itinerary` has departed or, without a bus, its arrival time has
+ * passed.
+ */
 function isItineraryExpired(itinerary: Itinerary, now: Date): boolean {
   const busLeg = itinerary.legs.find(({ mode }) => mode === 'bus');
   return (busLeg ? new Date(busLeg.start) : getItineraryTimes(itinerary).end) < now;

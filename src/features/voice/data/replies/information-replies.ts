@@ -27,7 +27,7 @@ interface SpokenList {
   readonly href: Href;
 }
 
-/** Reads the first items, and says how many more the screen has. */
+/** Builds a reply with the first items and the count of the remaining ones. */
 function replyWithList(
   { t }: ReplyContext,
   { introduction, items, emptySpeech, href }: SpokenList,

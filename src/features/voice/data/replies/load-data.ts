@@ -12,7 +12,7 @@ interface CurrentData<Data> extends Pick<VoiceReply, 'outdatedNotice'> {
   readonly data: Data;
 }
 
-/** The device's copy at any age; the server is asked only if there is none. */
+/** Returns the cached data regardless of its age, and fetches only on a cache miss. */
 export function loadCachedData<Data>(
   { core }: Pick<ReplyContext, 'core'>,
   getQuery: QueryFactory<Data>,
@@ -20,7 +20,7 @@ export function loadCachedData<Data>(
   return core.queryClient.query({ ...getQuery(core.transitApi), staleTime: 'static' });
 }
 
-/** The server's data or, if the call fails, the device's copy with a notice. Rejects if neither exists. */
+/** Fetches the data, and falls back to the cached data with a notice. Rejects if both fail. */
 export async function loadCurrentData<Data>(
   { core, t, formatters, getNow }: ReplyContext,
   getQuery: QueryFactory<Data>,
@@ -44,7 +44,7 @@ export async function loadCurrentData<Data>(
   }
 }
 
-/** Makes `reply` begin with the age of its data, if that is outdated. */
+/** Prefixes `reply` with the age of its data if the data is outdated. */
 export function addOutdatedNotice(
   { outdatedNotice }: Pick<VoiceReply, 'outdatedNotice'>,
   reply: VoiceReply,
@@ -54,7 +54,7 @@ export function addOutdatedNotice(
   return { ...reply, caption: getReplyCaption(reply), speech, outdatedNotice };
 }
 
-/** Asks for the permission on its first use. Null without the permission or a fix. */
+/** Requests the permission on first use. Resolves to null without the permission or a fix. */
 export async function findLocation({ core }: ReplyContext): Promise<Point | null> {
   const { locationStore, locationService } = core;
   if (locationStore.getState().permission !== 'granted')

@@ -27,8 +27,8 @@ import {
 import { joinSentences } from './questions';
 import type { Continuation, ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
 
-/** Null also if the server cannot be reached. */
-export function findPlaceAt(context: ReplyContext, location: Point): Promise<Place | null> {
+/** Resolves to the place at `location`, or to null if there is none or the request fails. */
+export function findPlaceAtLocation(context: ReplyContext, location: Point): Promise<Place | null> {
   return loadCachedData(context, (api) => getPlaceAtQuery(api, location)).catch(() => null);
 }
 
@@ -118,10 +118,10 @@ async function replyWithParkingRate(context: ReplyContext, location: Point): Pro
   });
 }
 
-/** Offline, the nearest stop alone says where the rider is. */
+/** Describes `location` by its place and its nearest stop; while offline, by the stop only. */
 async function replyWithPosition(context: ReplyContext, location: Point): Promise<VoiceReply> {
   const [place, { speech, rows = [] }] = await Promise.all([
-    findPlaceAt(context, location),
+    findPlaceAtLocation(context, location),
     replyWithNearestStop(context, location),
   ]);
   const href = findRunningGuidance(context) ? '/guidance' : '/arrivals';

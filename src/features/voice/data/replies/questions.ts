@@ -8,7 +8,7 @@ import type {
   VoiceReply,
 } from './voice-reply';
 
-/** A listener cannot keep more in mind. */
+/** Maximum number of items in a spoken list, so that the rider can remember them. */
 export const MAX_SPOKEN_ITEM_COUNT = 3;
 
 export function joinSentences(...sentences: readonly (string | false | undefined)[]): string {
@@ -19,10 +19,10 @@ function describeRow({ title, subtitle }: ReplyRow): string {
   return subtitle ? `${title}, ${subtitle.replaceAll(' · ', ', ')}` : title;
 }
 
-/** @param explanation - What went wrong; it comes before the prompt. */
+/** @param explanation - Why the previous input was rejected. It precedes the prompt. */
 export function askQuestion(question: Question, explanation?: string): VoiceReply {
   const speech = joinSentences(explanation, question.prompt);
-  return { speech, caption: explanation, question, isMiss: explanation !== undefined };
+  return { speech, caption: explanation, question, isInputRejected: explanation !== undefined };
 }
 
 /** Reads the options by number. The rider answers with a number, or with words of one option. */

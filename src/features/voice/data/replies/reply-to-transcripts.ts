@@ -13,7 +13,7 @@ interface DialogueHistory {
   readonly isLastReplyRecent: boolean;
 }
 
-/** During a trip, the last thing that the rider heard before opening the dialogue was an instruction. */
+/** Repeats the last reply or, during a trip with no recent reply, the current instruction. */
 function repeatReply(
   context: ReplyContext,
   { lastReply, isLastReplyRecent }: DialogueHistory,
@@ -32,11 +32,11 @@ function replyNotUnderstood(
     speech: joinSentences(t('voice.notUnderstood.speech', { transcript }), question?.prompt),
     caption: t('voice.notUnderstood.caption'),
     question,
-    isMiss: true,
+    isInputRejected: true,
   };
 }
 
-/** Reads `transcripts` as the answer to the open question or, if they are none, as a new command. */
+/** Parses `transcripts` as the answer to the open question or, failing that, as a new command. */
 export async function replyToTranscripts(
   context: ReplyContext,
   transcripts: readonly string[],

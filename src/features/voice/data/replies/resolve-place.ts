@@ -5,7 +5,7 @@ import { getPlaceSearchQuery } from '@/core/api/place-queries';
 
 import { isSameName, matchPlaces } from '../../domain/match-names';
 import {
-  isBarePlace,
+  isPlaceNameOnly,
   isPersonalPlace,
   parsePlaceAnswer,
   parseSearchQuery,
@@ -20,7 +20,7 @@ export interface PlaceRequest {
   readonly continueWithPlace: Continuation<Place>;
 }
 
-/** Lets "take me home" mean the favorite stop that is labelled "Home". */
+/** Returns the favorite stops with `label` as places, such as "Home" for "take me home". */
 async function findFavoritePlaces(context: ReplyContext, label: string): Promise<Place[]> {
   const stops = await loadCachedData(context, getStopsQuery);
   return findFavoriteStops(context, stops, label).map(({ id, name, code, lat, lon }) => ({
@@ -58,7 +58,10 @@ function createPlaceOptions(
   }));
 }
 
-/** An answer that is also a command, such as "Bike Museum", counts only if a place has that very name. */
+/**
+ * An answer that is also a command, such as "Bike Museum", is accepted only on an exact match with
+ * a place name.
+ */
 async function resolvePlaceAnswer(
   context: ReplyContext,
   request: PlaceRequest,
@@ -68,7 +71,7 @@ async function resolvePlaceAnswer(
   if (!name) return null;
   const isAnswer =
     command.kind === 'unknown' ||
-    isBarePlace(transcript, context.formatters.language) ||
+    isPlaceNameOnly(transcript, context.formatters.language) ||
     (await findFavoritePlaces(context, name)).length > 0 ||
     (await searchPlaces(context, name).catch(() => [])).some((place) =>
       isSameName(place.name, name),
@@ -91,7 +94,9 @@ export function askForPlace(
   );
 }
 
-/** Finds the place called `name`, asking the rider as often as that takes, then continues. */
+/**
+ * Resolves `name` to one place, with follow-up questions if needed, then calls the continuation.
+ */
 export async function resolvePlace(
   context: ReplyContext,
   request: PlaceRequest,

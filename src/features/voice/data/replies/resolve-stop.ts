@@ -19,7 +19,7 @@ import type {
 
 export interface ResolvedStop {
   readonly stop: Stop;
-  /** Empty if the rider named no line. */
+  /** The lines that the rider named, which may be none. */
   readonly lines: readonly Line[];
 }
 
@@ -28,7 +28,7 @@ interface StopRequest extends LineAndStop {
 }
 
 export function replyUnknownLine({ t }: ReplyContext, line: string): VoiceReply {
-  return { speech: t('voice.unknownLine', { line }), isMiss: true };
+  return { speech: t('voice.unknownLine', { line }), isInputRejected: true };
 }
 
 /** Uses the first transcript that names an existing stop. */
@@ -83,7 +83,10 @@ function askForStop(context: ReplyContext, request: StopRequest, explanation?: s
   );
 }
 
-/** Finds the line and the stop of `request`, asking the rider as often as that takes, then continues. */
+/**
+ * Resolves the line and stop of `request`, with follow-up questions if needed, then calls the
+ * continuation.
+ */
 export async function resolveStop(
   context: ReplyContext,
   request: StopRequest,

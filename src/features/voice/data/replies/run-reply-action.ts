@@ -6,7 +6,7 @@ import type { VoiceDependencies } from '../voice-dependencies';
 import { loadCachedData } from './load-data';
 import type { ReplyAction, VoiceReply } from './voice-reply';
 
-/** Never rejects: an error becomes a spoken reply too. */
+/** Runs a reply action and converts any error into a spoken reply. Never rejects. */
 export async function runReplyAction(
   dependencies: VoiceDependencies,
   action: ReplyAction,

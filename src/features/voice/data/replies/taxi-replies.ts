@@ -15,7 +15,7 @@ import { createTaxiFormSchema, formatPhone } from '@/features/taxi/domain/taxi-f
 
 import { parseDigits } from '../../domain/parse-answer';
 import { describeMissingLocation, findLocation } from './load-data';
-import { findPlaceAt } from './nearby-replies';
+import { findPlaceAtLocation } from './nearby-replies';
 import { askConfirmation, askQuestion, joinSentences } from './questions';
 import { askForPlace } from './resolve-place';
 import type { Question, ReplyContext, VoiceReply } from './voice-reply';
@@ -111,7 +111,7 @@ export async function requestTaxiOrder(context: ReplyContext): Promise<VoiceRepl
     const request = { prompt: t('voice.taxi.pickupPrompt'), continueWithPlace: continueWithPickup };
     return askForPlace(context, request, describeMissingLocation(context));
   }
-  const place = await findPlaceAt(context, location);
+  const place = await findPlaceAtLocation(context, location);
   return continueWithPickup(context, { ...location, name: place?.name });
 }
 

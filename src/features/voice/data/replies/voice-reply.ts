@@ -16,7 +16,7 @@ export interface ReplyContext extends VoiceDependencies {
 
 export type ReplyAction = (context: ReplyContext) => VoiceReply | Promise<VoiceReply>;
 
-/** The rest of a command, once a missing value is known. */
+/** The callback that completes a command once its missing `value` is resolved. */
 export type Continuation<Value> = (context: ReplyContext, value: Value) => ReturnType<ReplyAction>;
 
 /** Selects a row's icon and colour. */
@@ -54,7 +54,7 @@ export interface ReplyOption extends ReplyRow {
 
 export interface Answer {
   readonly transcripts: readonly string[];
-  /** What the transcripts would mean without the question. */
+  /** The transcripts parsed as a standalone command. */
   readonly command: VoiceCommand;
 }
 
@@ -62,28 +62,28 @@ export interface Question {
   readonly prompt: string;
   /** The answers that the screen offers as buttons. */
   readonly options: readonly ReplyOption[];
-  /** Yields null if `answer` does not answer this question. */
+  /** Resolves to null if `answer` does not answer this question. */
   readonly resolveAnswer: (context: ReplyContext, answer: Answer) => Promise<VoiceReply | null>;
 }
 
 export interface VoiceReply {
   readonly speech: string;
-  /** Shown above the rows. */
+  /** The text that the screen shows above the rows. */
   readonly caption?: string;
   readonly rows?: readonly ReplyRow[];
   readonly arrivalGroups?: readonly ArrivalGroup[];
-  /** Why the data is old, and its age. */
+  /** The cause (`title`) and the age (`message`) of outdated data. */
   readonly outdatedNotice?: { readonly title: string; readonly message: string };
   readonly question?: Question;
   /** The screen that opens after the speech. */
   readonly href?: Href;
-  /** What the rider said could not be used. */
-  readonly isMiss?: boolean;
+  /** Whether the rider's input was not understood or had an unknown value. */
+  readonly isInputRejected?: boolean;
   /** Builds the reply again from current data, for "repeat". */
   readonly refreshReply?: ReplyAction;
 }
 
-/** A reply with nothing else to show shows its speech. */
+/** Returns `caption`, or `speech` if the reply has no other visible content. */
 export function getReplyCaption({
   caption,
   rows,

@@ -12,7 +12,7 @@ export const ENGLISH_INTENTS = {
     cancel that, scratch that, thats wrong, thats not right, hold on, maybe later,
     i changed my mind, not that`),
   negation: definePhrases(`dont, do not, not, never, didnt, shouldnt, wont, no need`),
-  /** Negative phrases that ask for an action. */
+  /** Phrases that contain a negation but request an action. */
   falseNegation: definePhrases(`dont let me, do not let me, so i dont, dont want to miss,
     dont forget, never mind, not to miss, make sure i dont`),
   howTo: definePhrases(`how do i, how do you, how can i, how to, how does, how do … work,
@@ -37,8 +37,8 @@ export const ENGLISH_INTENTS = {
     did not hear, did not catch, couldnt hear, missed that, that again, it again, tell me again,
     say that$, last thing, read … back, go over that, what you said, didnt quite`),
   again: definePhrases(`again`),
-  /** Asks for a repetition only as the whole sentence. */
-  pardon: definePhrases(`what, huh, sorry, say what`),
+  /** Phrases that request a repetition only if they are the whole sentence. */
+  standaloneRepeat: definePhrases(`what, huh, sorry, say what`),
   whereAmI: definePhrases(`where am i, where are we, where i am, where we are, where … am i,
     my location, current location, my position, current position, what street, which street,
     what corner, what intersection, what address, im lost, i am lost, locate me,
@@ -60,7 +60,7 @@ export const ENGLISH_INTENTS = {
     give me a shout, give me a buzz, give me a nudge, let me know before, flag me, ring me,
     beep me, signal me, shout when, make sure i, send me a notification, notification when,
     an alert when, an alert for`),
-  /** A request for an alarm only together with `approach`. */
+  /** Phrases that request an alarm only together with an `approach` phrase. */
   tellWhen: definePhrases(`tell me when, let me know when, let me know once, let me know as`),
   approach: definePhrases(`close, near, nearby, nearly, nearing, almost, about to, approach*, away,
     i get, we get, i reach, we reach, i arrive, we arrive, im at, were at`),
@@ -98,8 +98,8 @@ export const ENGLISH_INTENTS = {
     how much do i have (left), how much have i, left on my, whats on my card*, rides … left,
     trips … left, have enough, check my card*, card … empty, card … low, how many rides,
     how many trips, can i afford, enough on, enough left, running low`),
-  /** A request for the balance only if the sentence names no fare. */
-  weakBalance: definePhrases(
+  /** Phrases that request the balance only if the sentence has no `fares` phrase. */
+  ambiguousBalance: definePhrases(
     `how much* … card*, on my … card*, on the card*, how much … left, card* … left`,
   ),
   recharge: definePhrases(`recharg*, top up, topup, top … up, reload*, refill*, add money,
@@ -146,7 +146,7 @@ export const ENGLISH_INTENTS = {
     how much longer, how many minutes, what time does, what time will, what time is (the),
     time is (line), times, depart*, schedule*, timetable, wait*, leave,
     leaves, leaving, show up, showing up, pull* in, upcoming`),
-  /** What follows is a destination, whatever words it contains. */
+  /** Phrases after which the remaining text is always parsed as a destination. */
   trip: definePhrases(`take me, get me to, get me (home), get me (from), bring me, guide me,
     lead me, walk me, route me, direct me, navigate, navigation to, guidance to, directions,
     i get to, we get to, i get (from), i get (home), i get back, i get over, i get down to,
@@ -162,12 +162,12 @@ export const ENGLISH_INTENTS = {
     im off to, drop me at, i need to reach, want to visit, bus goes to, line goes to,
     bus that goes to, have to be at, gotta be at, got to be at, should be at, must get to,
     must go to`),
-  /** Introduces a destination only if no other command matches. */
-  weakTrip:
+  /** Phrases that introduce a destination only if no other command matches. */
+  ambiguousTrip:
     definePhrases(`go to, goes to, going to, get to, head to, heading to, travel to, walk to,
     bike to, cycle to, ride to, bus to, how do i get, how can i get, need to get, want to get,
     lets go, visit, plan`),
-  /** The rider's home, not the Home screen. */
+  /** Phrases in which "home" is a destination and not the Home screen. */
   tripHome: definePhrases(
     `to go home, wanna go home, gotta go home, i go home, my home, lets go home`,
   ),

@@ -2,21 +2,21 @@ import { definePhrases } from './phrase-set';
 
 /** The phrases that mark, surround or spell a command's values. */
 export const ENGLISH_VALUES = {
-  /** Removed wherever it stands. */
+  /** Phrases that are removed at any position. */
   filler: definePhrases(`please, pls, um, umm, uh, uhh, er, erm, hmm, ochava, thanks, thank you,
     kindly, just, actually, really, for me, roughly, approximately, do me a favor`),
-  /** Removed from the start of a sentence. */
+  /** Phrases that are removed from the start of a sentence. */
   opener:
     definePhrases(`hey, hi, hello, yo, ok, okay, alright, all right, so, well, yeah, yes, and, now,
     oh, right, good morning, excuse me, can you, could you, would you, will you, can i, i want to,
     id like to, i would like to, i need to, im ready, im, i am`),
-  /** Removed from the end of a sentence. */
+  /** Phrases that are removed from the end of a sentence. */
   closer: definePhrases(`now, right now, today, then, asap, quickly, real quick, mate, man, cheers,
     if you can, if possible, as soon as possible, will you, would you, ok, okay, again`),
   article: definePhrases(`the, a, an, my, our`),
   screenPadding: definePhrases(`up, the, my, me, all, of, list, map, table, app, show, see, view,
     display, let, to, change`),
-  /** Never the first or last word of a stop's name. */
+  /** Words that are trimmed from both ends of a stop name. */
   functionWord: definePhrases(`the, a, an, my, me, i, im, we, were, it, its, is, are, am, be,
     will, does, do, to, at, for, of, on, in, by, from, and, that, this, there, get, gets, getting,
     go, going, gonna, reach*, near, nearly, close, almost, about, approach*, stop, stops,
@@ -33,11 +33,11 @@ export const ENGLISH_VALUES = {
   unit: definePhrases(
     `minute*, min, mins, meter*, metre*, blocks, stops before, am, pm, oclock, buses`,
   ),
-  /** Makes the number before it part of a street's name. */
+  /** Phrases that mark the preceding number as part of a street name. */
   month: definePhrases(`of may, of july`),
-  /** A stop's name can stand beside these without a preposition. */
+  /** Nouns that can be adjacent to a stop name without a preposition. */
   namedNoun: definePhrases(`arrivals, departures, the … alarm`),
-  /** Timetables abbreviate or omit these. */
+  /** Street types, which stop names often abbreviate or omit. */
   streetWord: definePhrases(`street, avenue, road, boulevard, drive, lane, place, square, highway,
     parkway, terrace, northwest, northeast, southwest, southeast, st, ave`),
   ordinals: [
@@ -49,7 +49,7 @@ export const ENGLISH_VALUES = {
   ].map(definePhrases),
   optionWord: definePhrases(`the, number, option, one`),
   stopPreposition: definePhrases(`at`),
-  weakStopPreposition: definePhrases(`to, for, reach*, near, nearing, approach*, on, from, by,
+  ambiguousStopPreposition: definePhrases(`to, for, reach*, near, nearing, approach*, on, from, by,
     before, in, into, my, stop, favorite, favourite, hit, hits, past, miss`),
   here: definePhrases(`here, this stop, this bus stop, this corner, near me, nearby, around me,
     close to me, where i am, my location, current location, my current location, nearest, closest,
@@ -59,8 +59,8 @@ export const ENGLISH_VALUES = {
   ),
   personalPlace: definePhrases(`home, house, place, work, office`),
   from: definePhrases(`from, starting at, starting from, im at, i am at`),
-  /** Introduces an origin only directly after a trip phrase. */
-  weakFrom: definePhrases(`from`),
+  /** Phrases that introduce an origin only directly after a trip phrase. */
+  ambiguousFrom: definePhrases(`from`),
   to: definePhrases(`to, toward, towards`),
   destinationPrefix: definePhrases(`to, toward, towards, over, back, get, go, me, reach, walk to,
     bike to, cycle to, the, a, an, my, nearest, closest, there`),
@@ -80,9 +80,9 @@ export const ENGLISH_VALUES = {
     smallNumbers:
       `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
       fifteen sixteen seventeen eighteen nineteen`.split(/\s+/),
-    /** From 20, in steps of 10. */
+    /** The words for 20 to 90, in steps of 10. */
     tens: 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' '),
-    /** From 100, in steps of 100. */
+    /** The words for the multiples of 100, in ascending order. */
     hundreds: new Array<string>(),
     multipliers: new Map(Object.entries({ hundred: 100, thousand: 1000 })),
     /** Spoken forms, and the plain words that replace them. */

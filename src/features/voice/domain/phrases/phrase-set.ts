@@ -6,7 +6,7 @@ export interface PhraseSet {
   readonly isEqualTo: (text: string) => boolean;
   /** The parts of `text` between the phrases. */
   readonly splitText: (text: string) => string[];
-  /** Null if `text` has none of the phrases. */
+  /** Returns the text after a matching phrase, or null if `text` has none. */
   readonly getTextAfter: (text: string) => string | null;
   readonly removeFrom: (text: string) => string;
   readonly trimStart: (text: string) => string;

@@ -43,13 +43,15 @@ export const SPANISH_VALUES: typeof ENGLISH_VALUES = {
   ].map(definePhrases),
   optionWord: definePhrases(`el, la, numero, opcion`),
   stopPreposition: definePhrases(`en`),
-  weakStopPreposition: definePhrases(`a, al, por, de, del, para, parada, paradero, mi, favorit*`),
+  ambiguousStopPreposition: definePhrases(
+    `a, al, por, de, del, para, parada, paradero, mi, favorit*`,
+  ),
   here: definePhrases(`aqui, aca, esta parada, este paradero, esta esquina, cerca de mi$,
     cerca mio, donde estoy, mi ubicacion, mi ubicacion actual, mas cercan*, cercan*`),
   favorite: definePhrases(`favorit*, mi parada, mi paradero, de siempre, habitual, guardada`),
   personalPlace: definePhrases(`casa, trabajo, laburo, chamba, pega, oficina`),
   from: definePhrases(`desde, saliendo de, saliendo desde, partiendo de, estoy en`),
-  weakFrom: definePhrases(`desde, de, del`),
+  ambiguousFrom: definePhrases(`desde, de, del`),
   to: definePhrases(`a, al, hasta, hacia, para, pa, pal`),
   destinationPrefix:
     definePhrases(`a, al, hasta, hacia, para, pa, pal, ir, llegar, el, la, los, las, un,
