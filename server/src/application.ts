@@ -38,7 +38,7 @@ interface ApplicationContext {
   readonly database: Database;
 }
 
-/** The features that answer riders from memory, and so stay available during a database outage. */
+/** Registers the features that answer from memory, and so stay available during a database outage. */
 async function registerTransitFeatures(
   server: HttpServer,
   { configuration, loadedCity, database }: ApplicationContext,
@@ -102,7 +102,7 @@ function registerDatabaseFeatures(
 }
 
 /**
- * Loads the city, migrates the database and wires every feature. The result is not listening yet,
+ * Loads the city, migrates the database and registers every feature. The result is not listening yet,
  * and its `close()` stops everything that this started.
  */
 export async function createApplication(configuration: Configuration): Promise<HttpServer> {

@@ -21,7 +21,7 @@ export function getExpiryWarning(
     : null;
 }
 
-/** Agencies publish a feed before its first day, and one special service can outlast all others. */
+/** Detects a feed whose first day is in the future, or whose regular services have all ended. */
 function getServiceGapWarning(timetable: Timetable, now: Date): string | null {
   const endMs = now.getTime() + SERVICE_GAP_WARNING_DAYS * MILLISECONDS_PER_DAY;
   const hasService = timetable
@@ -32,7 +32,7 @@ function getServiceGapWarning(timetable: Timetable, now: Date): string | null {
     : `the timetable has no trip in the next ${SERVICE_GAP_WARNING_DAYS} days`;
 }
 
-/** Why riders get no arrivals at `now`, or soon will get none; otherwise null. */
+/** Returns a warning if the timetable has no service at `now` or ends soon; otherwise null. */
 export function getTimetableWarning(
   {
     timetable,

@@ -3,7 +3,7 @@ import type { Coordinate, Place, Point } from '@ochava/contract';
 interface GazetteerEntry extends Point {
   readonly id: string;
   readonly name: string;
-  /** Other names that people search for. */
+  /** Alternative names, such as an abbreviation or a translation. */
   readonly aliases: readonly string[];
   /** From 0, for a corner shop or an alley, to 1, for a national monument or the main avenue. */
   readonly prominence: number;
@@ -25,13 +25,18 @@ export interface StreetCrossing extends Point {
 
 /** Connected or nearby ways of one name. Its point is near the middle of the street. */
 export interface GazetteerStreet extends GazetteerEntry {
+  /**
+   * The text between another street's name and this one in the name of an intersection, such as
+   * " & ", " y " or " e ". The importer computes it, because Hermes has no `Intl.ListFormat`.
+   */
+  readonly conjunction: string;
   readonly lines: readonly (readonly Coordinate[])[];
-  /** In ascending order. */
+  /** Sorted by ascending `number`. */
   readonly houseNumbers: readonly HouseNumber[];
   readonly crossings: readonly StreetCrossing[];
 }
 
-/** What place search knows about a city, apart from its stops. */
+/** The named places and streets that place search indexes. Stops come from the timetable. */
 export interface Gazetteer {
   readonly places: readonly GazetteerPlace[];
   readonly streets: readonly GazetteerStreet[];

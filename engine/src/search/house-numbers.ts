@@ -11,13 +11,13 @@ import {
 
 import type { GazetteerStreet, HouseNumber } from './gazetteer.ts';
 
-/** Known numbers further apart than this, in value or on the ground, say too little about those between. */
+/** No number is interpolated between known numbers that exceed either of these two gaps. */
 const MAX_NUMBER_GAP = 600;
 const MAX_SPAN_M = 900;
 const NEIGHBOR_COUNT = 8;
-/** A neighbor across the street counts as this many numbers further away. */
+/** Penalty, in house numbers, for a known number on the opposite side of the street. */
 const OPPOSITE_SIDE_GAP = 100;
-/** A number this close to the last known one is placed there. */
+/** A number within this gap of a known number can take that number's position. */
 const MAX_EXTRAPOLATED_GAP = 20;
 const SAME_BUILDING_RADIUS_M = 15;
 const REVERSE_SEARCH_RADIUS_M = 150;
@@ -49,15 +49,15 @@ function interpolateNumber(
   const upperNumbers = houseNumbers
     .filter((known) => known.number > number)
     .slice(0, NEIGHBOR_COUNT);
-  const measureGap = (known: HouseNumber): number =>
+  const calculateNumberGap = (known: HouseNumber): number =>
     Math.abs(known.number - number) + (isSameSide(known.number, number) ? 0 : OPPOSITE_SIDE_GAP);
-  const measureSpan = ({ lower, upper, polyline }: NumberSpan): number =>
-    measureGap(lower) + measureGap(upper) + polyline.lengthM;
+  const calculateSpanCost = ({ lower, upper, polyline }: NumberSpan): number =>
+    calculateNumberGap(lower) + calculateNumberGap(upper) + polyline.lengthM;
 
   const [span] = lowerNumbers
     .flatMap((lower) => upperNumbers.map((upper) => createSpan(lower, upper)))
     .filter(isPlausibleSpan)
-    .sort((left, right) => measureSpan(left) - measureSpan(right));
+    .sort((left, right) => calculateSpanCost(left) - calculateSpanCost(right));
   if (!span) return undefined;
   const fraction = (number - span.lower.number) / (span.upper.number - span.lower.number);
   return getPointAlong(span.polyline, span.polyline.lengthM * fraction);

@@ -11,7 +11,7 @@ const MIN_LENGTH_FOR_ONE_TYPO = 4;
 /** Swapping two letters counts as two typos. */
 const MIN_LENGTH_FOR_TWO_TYPOS = 6;
 const MINOR_WORD_WEIGHT = 0.2;
-/** How much of a score depends on the query covering the whole name. */
+/** The fraction of a score that depends on how many of the name's words the query matches. */
 const COVERAGE_WEIGHT = 0.3;
 
 interface IndexedName<Item> {
@@ -37,7 +37,7 @@ function getWordWeight(word: string): number {
   return isMinorWord(word) ? MINOR_WORD_WEIGHT : 1;
 }
 
-/** True for the letters of "J. M. Gutiérrez", and false for that of "K Street Northwest". */
+/** Returns true for the letters of "J. M. Gutiérrez", and false for that of "K Street Northwest". */
 function isInitialAt(queryWords: readonly string[], index: number): boolean {
   const isSurname = (word: string): boolean =>
     /^\D{3,}$/.test(word) && !isMinorWord(word) && listSynonyms(word).length === 0;
@@ -49,13 +49,13 @@ function canBePrefix(queryWords: readonly string[], index: number): boolean {
   return queryWords[index]?.length !== 1 || (index > 0 && index === queryWords.length - 1);
 }
 
-/** A word that is in the index is probably spelled correctly, so it gets one typo fewer. */
+/** A word that is in the index is probably spelled correctly, so it allows one typo fewer. */
 function getMaxTypoCount(word: string, isIndexed: boolean): number {
   if (word.length < MIN_LENGTH_FOR_ONE_TYPO || /\d/.test(word)) return 0;
   return (word.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2) - Number(isIndexed);
 }
 
-/** 0 if a required term is missing from the name. */
+/** Returns 0 if a required term is missing from the name. */
 function scoreName(name: IndexedName<unknown>, terms: readonly QueryTerm[]): number {
   let queryWeight = 0;
   let matchedWeight = 0;
@@ -87,7 +87,7 @@ export class NameIndex<Item> {
     }
   }
 
-  /** Each matching item with a score above 0. The score is 1 if `words` is one of its names. */
+  /** Returns each matching item with a score above 0. The score is 1 if `words` is one of its names. */
   findMatches(words: readonly string[]): Map<Item, number> {
     const queryWords = [...new Set(words)];
     const hasOnlyMinorWords = queryWords.every(isMinorWord);

@@ -12,17 +12,16 @@ export type PlaceMatch = { readonly point: Point } & (
   | { readonly kind: 'place'; readonly place: GazetteerPlace }
   | { readonly kind: 'street'; readonly street: GazetteerStreet }
   | { readonly kind: 'address'; readonly street: GazetteerStreet; readonly number: number }
-  | { readonly kind: 'intersection'; readonly streets: readonly GazetteerStreet[] }
+  | { readonly kind: 'intersection'; readonly streets: readonly [GazetteerStreet, GazetteerStreet] }
 );
 
-/** Formats addresses and intersections as the city's residents write them. */
+/** Formats addresses and intersections in the conventions of the country's language. */
 export function createPlaceFormatter(
   gazetteer: Gazetteer,
   countryCode: string,
 ): (match: PlaceMatch) => Place {
   const language = getCountryLanguage(countryCode);
   const isNumberFirst = NUMBER_FIRST_LANGUAGES.includes(language);
-  const listFormat = new Intl.ListFormat(language, { style: 'short' });
   const districts = gazetteer.places.filter(({ category }) => category === 'district');
 
   function getIdentity(match: PlaceMatch): Pick<Place, 'id' | 'name'> {
@@ -38,11 +37,13 @@ export function createPlaceFormatter(
         const name = isNumberFirst ? `${number} ${street.name}` : `${street.name} ${number}`;
         return { id: `${street.id}/${number}`, name };
       }
-      case 'intersection':
+      case 'intersection': {
+        const [first, second] = match.streets;
         return {
           id: `intersection/${match.point.lat.toFixed(5)},${match.point.lon.toFixed(5)}`,
-          name: listFormat.format(match.streets.map(({ name }) => name)),
+          name: `${first.name}${second.conjunction}${second.name}`,
         };
+      }
     }
   }
 

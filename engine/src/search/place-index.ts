@@ -22,7 +22,7 @@ function createPlaceCandidate(place: GazetteerPlace, textScore: number): PlaceCa
   return { match: { kind: 'place', place, point: place }, textScore, prominence: place.prominence };
 }
 
-/** Prominent and central places that transit can reach, of mixed categories. */
+/** Selects prominent and central places inside the city's bounds, from several categories. */
 function selectBestKnownPlaces({ gazetteer, city }: PlaceSources): PlaceMatch[] {
   const destinations = gazetteer.places.filter(
     (place) =>
@@ -57,7 +57,7 @@ export class PlaceIndex {
     this.#bestKnownPlaces = selectBestKnownPlaces(sources).map(this.#formatMatch);
   }
 
-  /** Best first. A blank `query` gives the city's best-known places. */
+  /** Returns matches by descending score. A blank `query` returns the city's best-known places. */
   searchPlaces(query: string, near: Point = this.#city.center): Place[] {
     if (query.trim() === '') return [...this.#bestKnownPlaces];
 
@@ -75,13 +75,13 @@ export class PlaceIndex {
     return match ? this.#formatMatch(match) : null;
   }
 
-  /** Null if no named street is near `point`. */
+  /** Returns null if no named street is near `point`. */
   findPlaceAt(point: Point): Place | null {
     const match = this.#streetGeocoder.findMatchAt(point);
     return match ? this.#formatMatch(match) : null;
   }
 
-  /** The whole query, then without the city or region that a pasted address ends with. */
+  /** Returns the query's words, then variants without the city or region of a pasted address. */
   #listQueryVariants(query: string): string[][] {
     const words = splitIntoWords(query).slice(0, MAX_QUERY_WORD_COUNT);
     const cityWords = splitIntoWords(this.#city.name);

@@ -6,7 +6,7 @@ const PROMINENCE_WEIGHT = 0.3;
 const PROXIMITY_WEIGHT = 0.2;
 /** The distance at which a place gets half of `PROXIMITY_WEIGHT`. */
 const HALF_PROXIMITY_M = 4000;
-/** Hides typo matches when the query matches something well. */
+/** Candidates below this fraction of the best text score, typically typo matches, are dropped. */
 const MIN_RELATIVE_TEXT_SCORE = 0.72;
 
 export interface PlaceCandidate {
@@ -17,7 +17,7 @@ export interface PlaceCandidate {
   readonly prominence: number;
 }
 
-/** Best first. Among equal names of equal prominence, the one nearest to `near` wins. */
+/** Sorts by descending score, which combines text score, prominence and proximity to `near`. */
 export function rankCandidates(candidates: readonly PlaceCandidate[], near: Point): PlaceMatch[] {
   const bestTextScore = candidates.reduce((best, { textScore }) => Math.max(best, textScore), 0);
   return candidates

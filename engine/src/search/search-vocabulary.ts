@@ -1,4 +1,4 @@
-/** Normalized words that stand for each other. */
+/** Groups of normalized words that match each other. */
 const SYNONYM_GROUPS = [
   'avenida av avda',
   'avenue ave av',

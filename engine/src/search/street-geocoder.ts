@@ -15,11 +15,11 @@ const MAX_UNCONNECTED_WORD_COUNT = 5;
 /** A whole street ranks below a landmark of the same name. */
 const STREET_PROMINENCE_FACTOR = 0.7;
 /** Applies to a street that lacks the requested number, and to two names with no connector word. */
-const GUESS_SCORE_FACTOR = 0.75;
+const INEXACT_SCORE_FACTOR = 0.75;
 const MAX_REVERSE_DISTANCE_M = 150;
 const AT_INTERSECTION_RADIUS_M = 20;
 
-/** A query in the form of an address or intersection most likely means one, even on a short street. */
+/** Ranks an address or intersection above a place of similar name, even on a short street. */
 function boostProminence(prominence: number): number {
   return (1 + prominence) / 2;
 }
@@ -50,7 +50,11 @@ export class StreetGeocoder {
     const candidates = [0, words.length - 1].flatMap((numberIndex) => {
       const digits = /^(\d{1,6})[a-z]?$/.exec(words[numberIndex] ?? '')?.[1];
       if (digits === undefined) return [];
-      return this.#locateAddresses(words.toSpliced(numberIndex, 1), Number(digits), near);
+      return this.#locateAddresses(
+        words.filter((_, index) => index !== numberIndex),
+        Number(digits),
+        near,
+      );
     });
     const addresses = candidates.filter(({ match }) => match.kind === 'address');
     return addresses.length > 0 ? addresses : candidates;
@@ -64,7 +68,7 @@ export class StreetGeocoder {
       if (index === 0 || hasConnector !== isConnectorWord(word)) return [];
       return hasConnector
         ? this.#findCrossings(words.slice(0, index), words.slice(index + 1), 1)
-        : this.#findCrossings(words.slice(0, index), words.slice(index), GUESS_SCORE_FACTOR);
+        : this.#findCrossings(words.slice(0, index), words.slice(index), INEXACT_SCORE_FACTOR);
     });
   }
 
@@ -93,7 +97,7 @@ export class StreetGeocoder {
         }
         return {
           match: { kind: 'street', street, point: street },
-          textScore: textScore * GUESS_SCORE_FACTOR,
+          textScore: textScore * INEXACT_SCORE_FACTOR,
           prominence: street.prominence * STREET_PROMINENCE_FACTOR,
         };
       });

@@ -14,8 +14,8 @@ import {
 const SEEDED = { seed: 1, numRuns: 500 };
 const gtfsTime = fc.nat(100 * 3600 - 1);
 
-test('parseGtfsTime inverts formatGtfsTime, with or without the leading zero', () => {
-  fc.assert(
+test('parseGtfsTime inverts formatGtfsTime, with or without the leading zero', async () => {
+  await fc.assert(
     fc.property(gtfsTime, (seconds) => {
       assert.equal(parseGtfsTime(formatGtfsTime(seconds)), seconds);
       assert.equal(parseGtfsTime(formatGtfsTime(seconds).replace(/^0/, '')), seconds);
@@ -32,8 +32,8 @@ test('parseGtfsTime rejects text that is not a time', () => {
   );
 });
 
-test('parseGtfsDate accepts exactly the dates that exist', () => {
-  fc.assert(
+test('parseGtfsDate accepts exactly the dates that exist', async () => {
+  await fc.assert(
     fc.property(
       fc.integer({ min: 1970, max: 2100 }),
       fc.nat(13),
@@ -49,8 +49,8 @@ test('parseGtfsDate accepts exactly the dates that exist', () => {
   );
 });
 
-test('parseRunId inverts formatRunId', () => {
-  fc.assert(
+test('parseRunId inverts formatRunId', async () => {
+  await fc.assert(
     fc.property(fc.string({ minLength: 1 }), gtfsTime, (tripId, seconds) => {
       assert.deepEqual(parseRunId(formatRunId(tripId, seconds)), {
         tripId,

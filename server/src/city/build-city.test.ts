@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
@@ -11,6 +11,7 @@ import { createTemporaryDirectory } from '../../test/temporary-directory.ts';
 import { MANIFEST_FILE_NAME } from '../core/city-build/build-manifest.ts';
 import { loadCity } from '../core/city-build/load-city.ts';
 import { buildCity } from './build-city.ts';
+import { importOsm } from './osm/import-osm.ts';
 
 const { center } = DEMO_CITY;
 const SETTINGS = {
@@ -53,53 +54,78 @@ function writePreviousBuild(outputDirectory: string) {
   writeFileSync(join(outputDirectory, MANIFEST_FILE_NAME), '{ "formatVersion": 0 }');
 }
 
-test('replaces the previous build with one that loads into shared memory', async () => {
+function runBuildCommand(files: GtfsFiles) {
+  const { cityDirectory, outputDirectory } = writeCity({}, files);
+  const scriptPath = join(import.meta.dirname, '../cli/build-city.ts');
+  return String(execFileSync(process.execPath, [scriptPath, cityDirectory, outputDirectory]));
+}
+
+async function buildAndLoadCity(directories = writeCity()) {
+  await buildCity(directories);
+  return loadCity(directories.outputDirectory);
+}
+
+test('replaces a previous build', async () => {
   const directories = writeCity();
   writePreviousBuild(directories.outputDirectory);
 
-  await buildCity(directories);
+  const { lines } = await buildAndLoadCity(directories);
 
-  const { timetable, lines } = await loadCity(directories.outputDirectory);
   assert.deepEqual(lines[0].stopIds, ['A', 'B', 'C']);
-  assert.ok(timetable.data.arrivalOffsets.buffer instanceof SharedArrayBuffer);
 });
 
-test('the command reports skipped rows and an expired timetable', () => {
-  const { cityDirectory, outputDirectory } = writeCity(
-    {},
-    {
-      'stop_times.txt': `${MINIMAL_FEED['stop_times.txt']}\nT,8.30,8.30,A,4`,
-      'calendar.txt': MINIMAL_FEED['calendar.txt'].replaceAll('2026', '2020'),
-    },
-  );
+test('the arrays that planner workers receive load into shared memory', async () => {
+  const { timetable, streetGraph, footpaths } = await buildAndLoadCity();
 
-  const { stdout } = spawnSync(
-    process.execPath,
-    [join(import.meta.dirname, '../cli/build-city.ts'), cityDirectory, outputDirectory],
-    { encoding: 'utf8' },
-  );
-
-  assert.match(stdout, /1 invalid rows skipped/);
-  assert.match(stdout, /Warning: stop_times.txt line 5: arrival_time "8.30" is not HH:MM:SS/);
-  assert.match(stdout, /Warning: the timetable expired on 2020-12-31/);
+  const arrays = [timetable.data.arrivalOffsets, streetGraph.edgeSpatialIndex, footpaths.starts];
+  assert.ok(arrays.every(({ buffer }) => buffer instanceof SharedArrayBuffer));
 });
 
-test('a misplaced stop is reported and does not widen the bounds', async () => {
-  const stopRows = [
+test('the loaded street graph equals the imported one, with its spatial index', async () => {
+  const directories = writeCity();
+  const imported = await importOsm(join(directories.cityDirectory, 'city.osm.pbf'), 'US');
+
+  const { streetGraph } = await buildAndLoadCity(directories);
+
+  assert.deepEqual(streetGraph, imported.streetGraph);
+});
+
+test('the command reports skipped rows', () => {
+  const output = runBuildCommand({
+    'stop_times.txt': `${MINIMAL_FEED['stop_times.txt']}\nT,8.30,8.30,A,4`,
+  });
+
+  assert.match(output, /1 invalid rows skipped/);
+  assert.match(output, /Warning: stop_times.txt line 5: arrival_time "8.30" is not HH:MM:SS/);
+});
+
+test('the command reports an expired timetable', () => {
+  const output = runBuildCommand({
+    'calendar.txt': MINIMAL_FEED['calendar.txt'].replaceAll('2026', '2020'),
+  });
+
+  assert.match(output, /Warning: the timetable expired on 2020-12-31/);
+});
+
+const MISPLACED_STOP_FILES = {
+  'stops.txt': [
+    'stop_id,stop_lat,stop_lon',
     `A,${center.lat},${center.lon}`,
     `B,${center.lat + 0.001},${center.lon}`,
     `C,${-center.lat},${center.lon}`,
-  ];
-  const directories = writeCity(
-    {},
-    { 'stops.txt': ['stop_id,stop_lat,stop_lon', ...stopRows].join('\n') },
-  );
+  ].join('\n'),
+};
 
-  const { warnings } = await buildCity(directories);
+test('reports a stop that is far from the center', async () => {
+  const { warnings } = await buildCity(writeCity({}, MISPLACED_STOP_FILES));
 
-  const { bounds } = (await loadCity(directories.outputDirectory)).city;
   assert.match(warnings.join(), /check stop_lat and stop_lon of "C"/);
-  assert.deepEqual([bounds.south, bounds.north], [center.lat, center.lat + 0.001]);
+});
+
+test('a stop that is far from the center does not widen the bounds', async () => {
+  const { city } = await buildAndLoadCity(writeCity({}, MISPLACED_STOP_FILES));
+
+  assert.deepEqual([city.bounds.south, city.bounds.north], [center.lat, center.lat + 0.001]);
 });
 
 test('reports an OSM extract of another area', async () => {

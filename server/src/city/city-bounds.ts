@@ -20,7 +20,7 @@ function describeDistantStops(stops: readonly TimetableStop[]): string {
   return `stops.txt: ${stops.length} stops are more than ${MAX_PLAUSIBLE_DISTANCE_METERS / 1000} km from the center; check stop_lat and stop_lon of ${ids.join(', ')}`;
 }
 
-/** The box around the stops near `center`. One stop with a wrong sign would make it span the globe. */
+/** The box around the stops near `center`. Distant stops, such as one with a wrong sign, are excluded. */
 export function calculateCityBounds(
   stops: readonly TimetableStop[],
   center: Point,

@@ -32,7 +32,7 @@ async function removeWorkDirectory(workDirectory: string, target: string): Promi
   await rm(workDirectory, { recursive: true, force: true });
 }
 
-/** Replaces those of earlier runs. It is beside `target`, since a rename cannot cross file systems. */
+/** Removes earlier work directories and creates one beside `target`, on the same file system. */
 async function createWorkDirectory(target: string): Promise<string> {
   const parentDirectory = dirname(target);
   const namePrefix = `.${basename(target)}.ochava-work-`;

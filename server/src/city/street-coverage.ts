@@ -3,7 +3,7 @@ import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
 
 const MAX_STREET_DISTANCE_M = 300;
-/** An extract usually omits the outer ends of a few lines. */
+/** Some stops may lack streets, because an extract usually omits the outer ends of a few lines. */
 const MAX_UNCOVERED_RATIO = 0.2;
 
 /** A warning if the OSM extract is too small for `stops`, or is of another area; otherwise null. */

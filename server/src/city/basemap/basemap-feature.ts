@@ -1,7 +1,7 @@
 import type { BasemapKinds, BasemapLayerName, Coordinate } from '@ochava/contract';
 import type { Geometry, Position } from 'geojson';
 
-/** Clients scale the tiles of this zoom level for every closer view. */
+/** Clients scale the tiles of this zoom level for all higher zoom levels. */
 export const MAX_TILE_ZOOM = 14;
 
 export type BasemapClass = {

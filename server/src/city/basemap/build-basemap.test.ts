@@ -50,19 +50,19 @@ test("the header's bounds contain the stops and their surroundings", () => {
   assert.ok(isInsideBounds(toGeographicPoint([-5000, 5000]), bounds));
 });
 
-test("the header's bounds leave out a way that runs far beyond the stops", () => {
+test("the header's bounds exclude a way that runs far beyond the stops", () => {
   assert.ok(!isInsideBounds(toGeographicPoint([20_000, 0]), bounds));
 });
 
-test("the header's centre is the city's", () => {
+test("the header's centre is the centre of the stops", () => {
   assert.deepEqual([header.centerLat, header.centerLon], [CENTER.lat, CENTER.lon]);
 });
 
-test('the closest tiles hold street names', async () => {
+test('tiles of the maximum zoom contain street names', async () => {
   assert.match(await readCenterTileText(header.maxZoom), /Улица Мира/);
 });
 
-test('only the closest tiles hold buildings', async () => {
+test('only tiles of the maximum zoom contain buildings', async () => {
   assert.match(await readCenterTileText(header.maxZoom), /building/);
   assert.doesNotMatch(await readCenterTileText(header.maxZoom - 1), /building/);
 });

@@ -87,7 +87,7 @@ const LABEL_RULES: readonly Rule[] = [
   ],
 ];
 
-/** Ways that would clutter the map: underground, beside a street, or inside a car park or yard. */
+/** These ways are not drawn: those underground, beside a street, or inside a car park or yard. */
 const HIDDEN_LINE_PATTERN: TagPattern = {
   tunnel: ['yes', 'culvert'],
   indoor: ['yes'],

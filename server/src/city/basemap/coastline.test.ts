@@ -30,7 +30,7 @@ test('ways are joined in any order', () => {
   assert.deepEqual(closeCoastlines('5,5 5,11', '5,-1 5,5'), closeCoastlines('5,-1 5,5 5,11'));
 });
 
-test('a coastline that the extract cuts short continues to the nearest edge', () => {
+test('a coastline that the extract clipped extends to the nearest edge', () => {
   assert.deepEqual(closeCoastlines('5,2 5,8'), ['sea 5,0 5,2 5,8 5,10 10,10 10,0']);
 });
 

@@ -11,7 +11,7 @@ interface EdgePoint {
   readonly offset: number;
 }
 
-/** A stretch of coast from one point on the edge of the bounds to another. */
+/** A section of coastline from one point on the edge of the bounds to another. */
 interface Crossing {
   readonly entry: EdgePoint;
   readonly path: Path;
@@ -57,7 +57,7 @@ function projectOntoEdge(coordinate: Coordinate, bounds: Bounds): EdgePoint {
   return { coordinate: [lat, west], offset: 4 - southFraction };
 }
 
-/** The parts of `chain` inside `bounds`. An end that the extract cut short goes to the nearest edge. */
+/** The parts of `chain` inside `bounds`. An end that the extract clipped extends to the nearest edge. */
 function findCrossings(chain: Path, bounds: Bounds): Crossing[] {
   const isOutside = (coordinate: Coordinate): boolean =>
     !isInsideBounds(toPoint(coordinate), bounds);
@@ -92,7 +92,7 @@ function listCorners({ south, west, north, east }: Bounds): Coordinate[] {
   ];
 }
 
-function measureClockwise(from: EdgePoint, to: EdgePoint): number {
+function getClockwiseDistance(from: EdgePoint, to: EdgePoint): number {
   return (to.offset - from.offset + EDGE_COUNT) % EDGE_COUNT;
 }
 
@@ -107,11 +107,11 @@ function closeCrossings(crossings: readonly Crossing[], bounds: Bounds): Path[] 
     while (unvisited.delete(current)) {
       const { entry, path, exit } = current;
       current = crossings.reduce((nearest, other) =>
-        measureClockwise(exit, other.entry) < measureClockwise(exit, nearest.entry)
+        getClockwiseDistance(exit, other.entry) < getClockwiseDistance(exit, nearest.entry)
           ? other
           : nearest,
       );
-      const endOffset = exit.offset + measureClockwise(exit, current.entry);
+      const endOffset = exit.offset + getClockwiseDistance(exit, current.entry);
       const corners = cornerCycle.slice(Math.floor(exit.offset) + 1, Math.floor(endOffset) + 1);
       parts.push([entry.coordinate], path, [exit.coordinate], corners);
     }

@@ -38,14 +38,14 @@ interface VariantInput {
 
 interface BuiltVariants {
   readonly variants: readonly VariantSource[];
-  /** Only those that have a valid trip. */
+  /** Only the lines and services that have a valid trip are included. */
   readonly lines: readonly TimetableLine[];
   readonly services: readonly Service[];
 }
 
 interface TimedTrip {
   readonly trip: GtfsTrip;
-  /** Its valid rows, in order. */
+  /** The indexes of the trip's valid rows, ordered by `stop_sequence`. */
   readonly rows: readonly number[];
   readonly times: TripTimes;
 }
@@ -78,7 +78,7 @@ function listValidTrips(input: VariantInput): TimedTrip[] {
     if (times) validTrips.push({ trip, rows, times });
   }
 
-  // Extracts and on-demand services list trips without stop times; no service is lost with them.
+  // Partial feeds and on-demand services list trips without stop times, which are not faults.
   const totalCount = [...trips.values()].filter(({ rowIndexes }) => rowIndexes.length >= 2).length;
   faultLog.assertUsable(STOP_TIMES_FILE_NAME, {
     faultCount: totalCount - validTrips.length,
@@ -113,7 +113,7 @@ function groupTrips(input: VariantInput): TripGroup[] {
   });
 }
 
-/** For a trip without `direction_id`: 1 if it runs against `referenceStops`. */
+/** Infers a missing `direction_id`: 1 if the trip runs opposite to `referenceStops`, otherwise 0. */
 function inferDirection(stops: readonly Point[], referenceStops: readonly Point[]): DirectionId {
   const first = getItem(stops, 0);
   const last = getItem(stops, stops.length - 1);
@@ -136,7 +136,7 @@ function listRuns({ trip, times }: TimedTrip, serviceIndex: number): TripSource[
   }));
 }
 
-/** Groups the trips by their stops, and gives each group its path and each trip all its times. */
+/** Groups trips into variants by their stops, matches each shape and interpolates blank times. */
 export function buildVariants(input: VariantInput): BuiltVariants {
   const { table, shapes } = input;
   const stopHeadsigns = table.headsigns.map(formatName);

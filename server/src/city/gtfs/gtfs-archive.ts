@@ -57,7 +57,9 @@ function inflateStream(source: Readable): Readable {
 async function* readEntry(zipFile: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
   try {
     if (!entry.canDecodeFileData()) {
-      throw new Error('it is encrypted, or compressed without deflate');
+      throw new Error(
+        `it is encrypted, or its compression method ${entry.compressionMethod} is not deflate`,
+      );
     }
     const storedBytes = await zipFile.openReadStreamPromise(entry, { decodeFileData: false });
     const chunks = entry.compressionMethod === 0 ? storedBytes : inflateStream(storedBytes);
@@ -65,11 +67,13 @@ async function* readEntry(zipFile: ZipFile, entry: Entry): AsyncGenerator<Buffer
     let checksum = 0;
     for await (const chunk of chunks) {
       byteCount += chunk.length;
-      if (byteCount > entry.uncompressedSize) throw new Error('it exceeds its declared size');
+      if (byteCount > entry.uncompressedSize)
+        throw new Error(`it exceeds its declared size of ${entry.uncompressedSize} bytes`);
       checksum = crc32(chunk, checksum);
       yield chunk;
     }
-    if (checksum !== entry.crc32) throw new Error('its checksum does not match');
+    if (checksum !== entry.crc32)
+      throw new Error(`its CRC-32 checksum is ${checksum}, expected ${entry.crc32}`);
   } catch (cause) {
     throw createUnreadableFileError(entry.fileName, cause);
   }

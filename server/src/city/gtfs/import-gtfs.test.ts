@@ -70,15 +70,22 @@ describe('stop times', () => {
     );
   });
 
-  test('reads pickup and drop-off types', async () => {
-    const { timetable } = await importTestFeed({
-      'stop_times.txt': `${STOP_TIMES_HEADER},pickup_type,drop_off_type\nT,8:00,8:00,A,1,1,0\nT,8:10,8:10,B,2,3,1\nT,8:20,8:20,C,3,,`,
-    });
+  const BOARDING_FILES = {
+    'stop_times.txt': `${STOP_TIMES_HEADER},pickup_type,drop_off_type\nT,8:00,8:00,A,1,1,0\nT,8:10,8:10,B,2,3,1\nT,8:20,8:20,C,3,,`,
+  };
+
+  test('pickup_type 1 forbids boarding, and 3 allows it', async () => {
+    const { timetable } = await importTestFeed(BOARDING_FILES);
 
     assert.deepEqual(
       [0, 1, 2].filter((position) => timetable.canBoard(0, position)),
       [1],
     );
+  });
+
+  test('drop_off_type 1 forbids alighting, and a blank value allows it', async () => {
+    const { timetable } = await importTestFeed(BOARDING_FILES);
+
     assert.deepEqual(
       [0, 1, 2].filter((position) => timetable.canAlight(0, position)),
       [2],
@@ -126,7 +133,7 @@ describe('trips', () => {
     assert.equal(timetable.getPatternShape(0).join(' '), '10,20 10.01,20 10.02,20.01 10.04,20');
   });
 
-  test('joins the stops when the shape is missing', async () => {
+  test('uses straight lines between the stops when the shape is missing', async () => {
     const { timetable } = await importTestFeed();
 
     assert.equal(timetable.getPatternShape(0).join(' '), '10,20 10.01,20 10.04,20');

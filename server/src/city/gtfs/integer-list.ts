@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-/** Large, because copying is slow and the unused pages of an array take no memory. */
+/** A large factor means few copies, and the unused pages of an array take no memory. */
 const GROWTH_FACTOR = 4;
 
 /** A growable `Int32Array`: millions of rows take 4 bytes a value and no garbage collection. */
@@ -31,7 +31,7 @@ export class IntegerList {
     );
   }
 
-  /** `indexes` in the order of their values, which they usually have already. */
+  /** Sorts `indexes` by their values, without a copy if they are already sorted. */
   sortIndexes(indexes: readonly number[]): readonly number[] {
     const isSorted = indexes.every(
       (index, position) => this.get(index) <= this.get(indexes.at(position + 1) ?? index),

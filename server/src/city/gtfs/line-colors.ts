@@ -7,7 +7,7 @@ const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 const MIN_TEXT_CONTRAST = 4.5;
 
-/** Distinct hues that carry white text and stay visible on a light and a dark map. */
+/** These colours have enough contrast with white text, and with the light and the dark map. */
 const DEFAULT_PALETTE = [
   '#1D6FD1',
   '#D1352B',

@@ -33,9 +33,9 @@ test('keeps the acronyms of a mixed-case name', () => {
   assert.equal(formatName('Blue USF Health'), 'Blue USF Health');
 });
 
-test('changes nothing but the case', () => {
+test('formatName changes only the case of a name', async () => {
   const capitals = fc.string({ unit: fc.constantFrom(..."ADELMCSTXYÑÉ19 .'-(&)"), maxLength: 30 });
-  fc.assert(
+  await fc.assert(
     fc.property(capitals, (name) => formatName(name).toUpperCase() === name),
     { seed: 1, numRuns: 500 },
   );

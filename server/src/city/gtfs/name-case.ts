@@ -5,10 +5,10 @@ function createWordSet(words: string): ReadonlySet<string> {
 /** Spanish, Portuguese and English words that join two names. */
 const CONNECTORS = createWordSet('y and at to via');
 const PARTICLES = createWordSet('de del al en da das do dos of the on in');
-/** Lower case only after "de": "Paseo de la Costa", but "Avenida La Plata". */
+/** These articles are lower case only after "de": "Paseo de la Costa", but "Avenida La Plata". */
 const ARTICLES = createWordSet('el la las los');
 
-/** A word without a vowel is taken for an acronym, except these. */
+/** These words have no vowel, but are not acronyms. */
 const ABBREVIATIONS = createWordSet(
   'bldg blvd bv ct ctr dr ft hgts hts jr ln mkt mr mrs mt pk pl plz pt rd rt sq sr st tpk trl',
 );

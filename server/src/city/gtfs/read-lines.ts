@@ -17,7 +17,7 @@ const ROUTES_TABLE = {
   ],
 } as const;
 
-/** Basic `route_type` values, and the hundreds of the extended ones. Any other is a bus. */
+/** Maps basic `route_type` values, and extended ones by their hundred. Other values are buses. */
 const VEHICLE_TYPES: Readonly<Record<number, VehicleType>> = {
   0: 'tram',
   1: 'subway',

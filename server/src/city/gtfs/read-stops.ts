@@ -13,7 +13,7 @@ const STOPS_TABLE = {
 
 const STOP_TYPE = 0;
 const STATION_TYPE = 1;
-/** Entrances, generic nodes and boarding areas. */
+/** The `location_type` values of entrances, generic nodes and boarding areas. */
 const IGNORED_LOCATION_TYPES = new Set([2, 3, 4]);
 
 export interface GtfsStops {

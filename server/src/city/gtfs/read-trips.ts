@@ -31,9 +31,9 @@ export interface GtfsTrip {
   readonly directionId: DirectionId | undefined;
   readonly headsign: string;
   readonly shapeId: string;
-  /** Its rows of the `StopTimeTable`, in file order. */
+  /** The indexes of the trip's rows in the `StopTimeTable`, in file order. */
   readonly rowIndexes: number[];
-  /** When each run of a frequency-based trip starts; empty for any other trip. */
+  /** The start time of each run of a frequency-based trip; empty for any other trip. */
   readonly runStartTimes: number[];
 }
 

@@ -7,9 +7,9 @@ import type { InputFault } from '../../core/input-fault.ts';
 import type { FaultLog } from './fault-log.ts';
 import { BLANK_TIME, STOP_TIMES_FILE_NAME, type StopTimeTable } from './read-stop-times.ts';
 
-/** A time that precedes the one before it by at most this much is raised to that one. */
+/** A time that precedes the previous departure by at most this duration is raised to it. */
 const MAX_TIME_REVERSAL_SECONDS = 600;
-/** Of a city bus, stops included. */
+/** Average speed of a city bus, including dwell time at stops. */
 const TYPICAL_SPEED_METERS_PER_SECOND = 5;
 
 export type TripTimes = Pick<TripSource, 'startTime' | 'arrivalOffsets' | 'departureOffsets'>;

@@ -21,7 +21,7 @@ function listPaths(elements: TestElement[], countryCode?: string) {
   });
 }
 
-test('joins two-way pieces in any order and orientation', () => {
+test('joins two-way ways in any order and orientation', () => {
   const paths = listPaths([
     createTestElement('100,0 200,0', GREENWAY),
     createTestElement('300,0 200,0', GREENWAY),
@@ -40,7 +40,7 @@ test('the geometry of a one-way path follows the direction of travel', () => {
   assert.deepEqual(paths, ['Main lane one-way 0,0 100,0 200,0']);
 });
 
-test('does not join one-way pieces that meet head on', () => {
+test('does not join one-way ways that end at the same node', () => {
   const paths = listPaths([
     createTestElement('0,0 100,0', ONE_WAY_LANE),
     createTestElement('200,0 100,0', ONE_WAY_LANE),
@@ -58,7 +58,7 @@ test('starts a new path where the kind changes', () => {
   assert.deepEqual(paths, ['Main lane one-way 0,0 100,0', 'Main protected one-way 100,0 200,0']);
 });
 
-test('continues straight on at a fork', () => {
+test('joins the straightest way at a fork', () => {
   const paths = listPaths([
     createTestElement('0,0 100,0', GREENWAY),
     createTestElement('100,0 100,100', GREENWAY),

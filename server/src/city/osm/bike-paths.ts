@@ -10,8 +10,8 @@ function reversePath(path: BikePath): BikePath {
   return { ...path, geometry: path.geometry.toReversed() };
 }
 
-/** One piece, or two one-way pieces if the kind differs by direction. */
-function listWayPieces(way: StreetWay, resolveStreetName: ResolveStreetName): BikePath[] {
+/** Returns one section, or two one-way sections if the kind differs by direction. */
+function listWaySections(way: StreetWay, resolveStreetName: ResolveStreetName): BikePath[] {
   const { tags, bikeFacilities } = way;
   const { forward, backward } = bikeFacilities;
   if (!forward && !backward) return [];
@@ -23,14 +23,14 @@ function listWayPieces(way: StreetWay, resolveStreetName: ResolveStreetName): Bi
     tags['cycleway:left:name'] ??
     tags['cycleway:right:name'] ??
     resolveStreetName(tags, geometry);
-  const pieces: BikePath[] = [];
-  if (forward) pieces.push({ id, name, kind: forward, isOneWay: forward !== backward, geometry });
+  const sections: BikePath[] = [];
+  if (forward) sections.push({ id, name, kind: forward, isOneWay: forward !== backward, geometry });
   if (backward && backward !== forward) {
-    pieces.push(
+    sections.push(
       reversePath({ id: `${id}-backward`, name, kind: backward, isOneWay: true, geometry }),
     );
   }
-  return pieces;
+  return sections;
 }
 
 function getStartKey({ geometry }: BikePath): string {
@@ -41,56 +41,56 @@ function getSegmentBearing([from, to]: readonly Coordinate[]): number {
   return from && to ? calculateBearingDegrees(toPoint(from), toPoint(to)) : 0;
 }
 
-/** Appends the straightest unused piece that starts at the path's end, until there is none. */
+/** Appends the straightest unused section that starts at the path's end, until there is none. */
 function extendPath(
   path: BikePath,
-  piecesByStart: ReadonlyMap<string, readonly BikePath[]>,
+  sectionsByStart: ReadonlyMap<string, readonly BikePath[]>,
   usedIds: Set<string>,
 ): BikePath {
   const geometry = [...path.geometry];
-  const findNextPiece = (): BikePath | undefined => {
+  const findStraightestSuccessor = (): BikePath | undefined => {
     const endBearing = getSegmentBearing(geometry.slice(-2));
-    const measureTurn = (piece: BikePath): number =>
-      Math.abs(calculateTurnDegrees(endBearing, getSegmentBearing(piece.geometry)));
-    return (piecesByStart.get(String(geometry.at(-1))) ?? [])
-      .filter((piece) => !usedIds.has(piece.id) && measureTurn(piece) <= MAX_JOIN_DEGREES)
-      .sort((left, right) => measureTurn(left) - measureTurn(right))[0];
+    const getTurnDegrees = (section: BikePath): number =>
+      Math.abs(calculateTurnDegrees(endBearing, getSegmentBearing(section.geometry)));
+    return (sectionsByStart.get(String(geometry.at(-1))) ?? [])
+      .filter((section) => !usedIds.has(section.id) && getTurnDegrees(section) <= MAX_JOIN_DEGREES)
+      .sort((left, right) => getTurnDegrees(left) - getTurnDegrees(right))[0];
   };
 
-  for (let piece = findNextPiece(); piece; piece = findNextPiece()) {
-    usedIds.add(piece.id);
-    geometry.push(...piece.geometry.slice(1));
+  for (let section = findStraightestSuccessor(); section; section = findStraightestSuccessor()) {
+    usedIds.add(section.id);
+    geometry.push(...section.geometry.slice(1));
   }
   return { ...path, geometry };
 }
 
-/** `pieces` share one name, kind and value of `isOneWay`. */
-function joinPieces(pieces: readonly BikePath[]): BikePath[] {
-  const orientedPieces = pieces.flatMap((piece) =>
-    piece.isOneWay ? [piece] : [piece, reversePath(piece)],
+/** `sections` share one name, kind and value of `isOneWay`. */
+function joinSections(sections: readonly BikePath[]): BikePath[] {
+  const orientedSections = sections.flatMap((section) =>
+    section.isOneWay ? [section] : [section, reversePath(section)],
   );
-  const successorsByStart = Map.groupBy(orientedPieces, getStartKey);
-  const predecessorsByEnd = Map.groupBy(orientedPieces.map(reversePath), getStartKey);
+  const successorsByStart = Map.groupBy(orientedSections, getStartKey);
+  const predecessorsByEnd = Map.groupBy(orientedSections.map(reversePath), getStartKey);
   const usedIds = new Set<string>();
   const paths: BikePath[] = [];
 
-  for (const piece of pieces) {
-    if (usedIds.has(piece.id)) continue;
-    usedIds.add(piece.id);
-    const extendedPath = extendPath(piece, successorsByStart, usedIds);
+  for (const section of sections) {
+    if (usedIds.has(section.id)) continue;
+    usedIds.add(section.id);
+    const extendedPath = extendPath(section, successorsByStart, usedIds);
     paths.push(reversePath(extendPath(reversePath(extendedPath), predecessorsByEnd, usedIds)));
   }
   return paths;
 }
 
-/** OSM splits a path at every change of tags; this joins the pieces that a rider sees as one. */
+/** OSM splits a path at every change of tags; this joins the sections that a rider sees as one. */
 export function buildBikePaths(
   ways: readonly StreetWay[],
   resolveStreetName: ResolveStreetName,
 ): BikePath[] {
-  const pieces = ways
+  const sections = ways
     .filter(({ tags }) => tags.area !== 'yes')
-    .flatMap((way) => listWayPieces(way, resolveStreetName));
-  const groups = Map.groupBy(pieces, ({ name, kind, isOneWay }) => `${kind} ${isOneWay} ${name}`);
-  return [...groups.values()].flatMap(joinPieces);
+    .flatMap((way) => listWaySections(way, resolveStreetName));
+  const groups = Map.groupBy(sections, ({ name, kind, isOneWay }) => `${kind} ${isOneWay} ${name}`);
+  return [...groups.values()].flatMap(joinSections);
 }

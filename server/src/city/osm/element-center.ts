@@ -19,7 +19,7 @@ export function calculateCenter(points: readonly Point[]): Point {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
-/** Undefined if all of the element's nodes were clipped from the file. */
+/** Returns undefined if all of the element's nodes were clipped from the file. */
 export function getElementCenter(extract: OsmExtract, element: OsmElement): Point | undefined {
   const points = getElementCoordinates(extract, element).map(toPoint);
   return points.length > 0 ? calculateCenter(points) : undefined;

@@ -52,9 +52,11 @@ function createPlace(extract: OsmExtract, element: OsmElement): GazetteerPlace |
   };
 }
 
-function removeDuplicates(namesakes: readonly GazetteerPlace[]): GazetteerPlace[] {
+function removeDuplicates(sameNamePlaces: readonly GazetteerPlace[]): GazetteerPlace[] {
   const keptPlaces: GazetteerPlace[] = [];
-  for (const place of namesakes.toSorted((left, right) => right.prominence - left.prominence)) {
+  for (const place of sameNamePlaces.toSorted(
+    (left, right) => right.prominence - left.prominence,
+  )) {
     const isDuplicate = keptPlaces.some(
       (keptPlace) => calculateDistanceMeters(keptPlace, place) <= DUPLICATE_RADIUS_M,
     );

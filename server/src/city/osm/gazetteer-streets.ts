@@ -8,6 +8,7 @@ import {
   type Point,
   toPoint,
 } from '@ochava/contract';
+import { getCountryLanguage } from '@ochava/engine/common/country-language.ts';
 import {
   type GazetteerStreet,
   type HouseNumber,
@@ -21,7 +22,7 @@ import { calculateCenter } from './element-center.ts';
 import { listAliases } from './name-aliases.ts';
 import type { StreetWay } from './street-ways.ts';
 
-/** A street continues across a park or a rail yard; a namesake beyond this gap is another street. */
+/** Ways of one name within this gap, such as that of a park, belong to the same street. */
 const MAX_STREET_GAP_M = 1000;
 const LONG_STREET_LENGTH_M = 10_000;
 /** Junctions of two streets within this distance are one crossing of divided carriageways. */
@@ -63,7 +64,17 @@ function clusterItems<Item>(
   return clusters;
 }
 
-function createStreetDraft(name: string, ways: readonly StreetWay[]): StreetDraft {
+function getConjunction(name: string, listFormat: Intl.ListFormat): string {
+  return (
+    listFormat.formatToParts([name, name]).find(({ type }) => type === 'literal')?.value ?? ' '
+  );
+}
+
+function createStreetDraft(
+  name: string,
+  ways: readonly StreetWay[],
+  listFormat: Intl.ListFormat,
+): StreetDraft {
   const lines = ways.map(({ coordinates }) => coordinates);
   const points = lines.flat().map(toPoint);
   const center = calculateCenter(points);
@@ -76,6 +87,7 @@ function createStreetDraft(name: string, ways: readonly StreetWay[]): StreetDraf
     prominence: Math.min(1, Math.sqrt(lengthM / LONG_STREET_LENGTH_M)),
     lat,
     lon,
+    conjunction: getConjunction(name, listFormat),
     lines,
     houseNumbers: [],
     crossings: [],
@@ -84,17 +96,20 @@ function createStreetDraft(name: string, ways: readonly StreetWay[]): StreetDraf
   };
 }
 
-function groupWaysIntoStreets(ways: readonly StreetWay[]): StreetDraft[] {
-  return [...Map.groupBy(ways, ({ tags }) => tags.name)].flatMap(([name, namesakes]) => {
+function groupWaysIntoStreets(
+  ways: readonly StreetWay[],
+  listFormat: Intl.ListFormat,
+): StreetDraft[] {
+  return [...Map.groupBy(ways, ({ tags }) => tags.name)].flatMap(([name, sameNameWays]) => {
     if (!name) return [];
-    const boundedWays = namesakes.map((way) => ({
+    const boundedWays = sameNameWays.map((way) => ({
       ...way,
       bounds: calculateBounds(way.coordinates.map(toPoint)),
     }));
     return clusterItems(
       boundedWays,
       (left, right) => calculateGapM(left.bounds, right.bounds) <= MAX_STREET_GAP_M,
-    ).map((cluster) => createStreetDraft(name, cluster));
+    ).map((cluster) => createStreetDraft(name, cluster, listFormat));
   });
 }
 
@@ -125,7 +140,7 @@ function mergeCrossings(crossings: readonly StreetCrossing[]): StreetCrossing[] 
   );
 }
 
-/** True for "Av. Pellegrini" and "Avenida Carlos Pellegrini". */
+/** Returns true for "Av. Pellegrini" and "Avenida Carlos Pellegrini". */
 function isShortenedName(shortName: string, fullName: string): boolean {
   const fullWords = normalizeSearchText(fullName).split(' ');
   return normalizeSearchText(shortName)
@@ -167,8 +182,10 @@ function addHouseNumbers(streets: readonly StreetDraft[], addresses: readonly Os
 export function buildGazetteerStreets(
   streetWays: readonly StreetWay[],
   addresses: readonly OsmAddress[],
+  countryCode: string,
 ): GazetteerStreet[] {
-  const streets = groupWaysIntoStreets(streetWays);
+  const listFormat = new Intl.ListFormat(getCountryLanguage(countryCode), { style: 'short' });
+  const streets = groupWaysIntoStreets(streetWays, listFormat);
   addCrossings(streets);
   addHouseNumbers(streets, addresses);
   return streets.map(({ ways, bounds, ...street }) => ({

@@ -24,7 +24,7 @@ export interface OsmImport {
   readonly gazetteer: Gazetteer;
 }
 
-/** `countryCode` decides which direction a bike lane on one side of a two-way street serves. */
+/** `countryCode` determines the driving side, for bike lanes, and the language of intersection names. */
 export function compileOsmExtract(
   extract: OsmExtract,
   { fileName, countryCode }: { readonly fileName: string; readonly countryCode: string },
@@ -41,7 +41,7 @@ export function compileOsmExtract(
     bikePaths: buildBikePaths(streetWays, resolveStreetName),
     gazetteer: {
       places: buildGazetteerPlaces(extract),
-      streets: buildGazetteerStreets(streetWays, listAddresses(extract)),
+      streets: buildGazetteerStreets(streetWays, listAddresses(extract), countryCode),
     },
   };
 }

@@ -39,7 +39,7 @@ export interface OsmExtract {
   readonly relations: readonly OsmRelation[];
   /** The member ways of `relations` by id. One that did not match the filter has empty tags. */
   readonly memberWays: ReadonlyMap<number, OsmWay>;
-  /** Undefined for a node that was clipped from the file. */
+  /** Returns undefined for a node that was clipped from the file. */
   readonly getNodeCoordinate: (nodeId: number) => Coordinate | undefined;
 }
 

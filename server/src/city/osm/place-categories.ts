@@ -78,7 +78,7 @@ export function getPlaceCategory(tags: OsmTags): PlaceCategory | null {
   return rule?.[0] ?? null;
 }
 
-/** A named destination. Streets are listed apart, and stops come from the timetable. */
+/** Returns true for a named destination other than a street or a transit stop. */
 export function isPlace(tags: OsmTags): boolean {
   if (!tags.name || tags.type === 'route') return false;
   if (getPlaceCategory(tags) !== null) return true;

@@ -15,7 +15,7 @@ export interface StreetWay {
   readonly id: number;
   readonly tags: OsmTags;
   readonly nodeIds: readonly number[];
-  /** One per entry of `nodeIds`, and at least 2. */
+  /** The coordinate of each entry of `nodeIds`. There are at least 2. */
   readonly coordinates: readonly Coordinate[];
   readonly bikeFacilities: BikeFacilities;
 }

@@ -70,7 +70,7 @@ for (const [tags, forward, backward] of [
   });
 }
 
-test('for any tags, a bike may ride in each direction that has a bike path', () => {
+test('for any tags, a bike may ride in each direction that has a bike path', async () => {
   const onewayArbitrary = fc.constantFrom('yes', 'no', '-1', 'reversible', 'constructor');
   const cyclewayArbitrary = fc.constantFrom('lane', 'track', 'opposite_lane', 'no', '');
   const accessArbitrary = fc.constantFrom('yes', 'no', 'designated', 'destination', 'unknown');
@@ -94,5 +94,5 @@ test('for any tags, a bike may ride in each direction that has a bike path', () 
     assert.ok(!facilities.forward || forwardPenalty < FORBIDDEN);
     assert.ok(!facilities.backward || backwardPenalty < FORBIDDEN);
   });
-  fc.assert(property, { seed: 3, numRuns: 2000 });
+  await fc.assert(property, { seed: 3, numRuns: 2000 });
 });

@@ -5,7 +5,7 @@ import type { OsmTags } from './osm-elements.ts';
 /** `restricted` is legal for reaching a destination, but not as a through route. */
 type WayAccess = 'allowed' | 'restricted' | 'denied';
 
-/** Relative to the order of a way's nodes. */
+/** Directions are relative to the order of a way's nodes. */
 export interface WayDirections {
   readonly forward: boolean;
   readonly backward: boolean;
@@ -20,7 +20,7 @@ export const ROAD_HIGHWAYS: ReadonlySet<string> = new Set([
   ...['unclassified', 'residential', 'living_street', 'road', 'service'],
 ]);
 
-/** Besides roads, which every profile may use. */
+/** The `highway` values that each profile may use in addition to roads. */
 const DEFAULT_HIGHWAYS: Readonly<Record<StreetProfile, readonly string[]>> = {
   walk: ['pedestrian', 'footway', 'path', 'steps', 'cycleway', 'track', 'bridleway', 'platform'],
   bike: ['cycleway', 'path', 'track'],
@@ -28,7 +28,7 @@ const DEFAULT_HIGHWAYS: Readonly<Record<StreetProfile, readonly string[]>> = {
 };
 const ROUTABLE_HIGHWAYS = new Set([...ROAD_HIGHWAYS, ...Object.values(DEFAULT_HIGHWAYS).flat()]);
 
-/** Most specific first. An own key can open any highway; a general key can only close one. */
+/** Access keys, most specific first. A profile's own key can allow any highway; a general key can only forbid one. */
 const ACCESS_KEYS: Readonly<Record<StreetProfile, { own: string[]; general: string[] }>> = {
   walk: { own: ['foot'], general: ['access'] },
   bike: { own: ['bicycle'], general: ['vehicle', 'access'] },
@@ -67,7 +67,7 @@ function readAccess(
   for (const key of keys) {
     const value = tags[key] ?? '';
     if (ALLOWED_VALUES.has(value) || ACCESS_KEYS[profile].own.includes(value)) return 'allowed';
-    // A separately mapped sidewalk often lacks its crossings, so the road stays as a last resort.
+    // A separately mapped sidewalk often lacks its crossings, so the road stays usable with a penalty.
     if (RESTRICTED_VALUES.has(value) || (key === 'foot' && value === 'use_sidepath')) {
       return 'restricted';
     }

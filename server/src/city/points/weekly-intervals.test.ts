@@ -3,14 +3,14 @@ import { test } from 'node:test';
 
 import { parseWeeklyIntervals } from './weekly-intervals.ts';
 
-/** As hours since Monday 00:00. */
+/** Returns the intervals of `hours` in hours since Monday 00:00. */
 function parseHourRanges(hours: string) {
   return parseWeeklyIntervals(hours)?.map(
     ({ startMinute, endMinute }) => `${startMinute / 60}-${endMinute / 60}`,
   );
 }
 
-test('splits a day at its break', () => {
+test('a day with two time ranges gives two intervals', () => {
   assert.deepEqual(parseHourRanges('Tu 08:00-13:00,16:30-21:00'), ['32-37', '40.5-45']);
 });
 
@@ -46,7 +46,7 @@ for (const hours of [
   'PH,Su 09:00-13:00',
   'Su 09:00-13:00, PH 10:00-12:00',
 ]) {
-  test(`leaves the holidays out of ${hours}`, () => {
+  test(`ignores the holiday rules of ${hours}`, () => {
     assert.deepEqual(parseHourRanges(hours), ['153-157']);
   });
 }

@@ -6,7 +6,7 @@ import OpeningHours from 'opening_hours';
 
 import { InvalidValueError } from '../../core/csv/csv-row.ts';
 
-/** Enough weeks for the usual one to outnumber those with a rule such as `Dec 25 off`. */
+/** This many weeks are sampled, so that regular weeks outnumber those with a rule like `Dec 25 off`. */
 const SAMPLED_WEEK_COUNT = 7;
 
 /** Drops `PH` and `SH` from weekday lists, and the rules that concern only those holidays. */

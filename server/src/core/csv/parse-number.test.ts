@@ -48,9 +48,9 @@ test('a coordinate with three decimals is not ambiguous', () => {
   assert.equal(parseDecimal('-32,943'), -32.943);
 });
 
-test('reads back any amount that a locale formats with two decimals', () => {
+test('reads back any amount that a locale formats with two decimals', async () => {
   const localeArbitrary = fc.constantFrom('en-US', 'es-AR', 'fr-FR', 'de-CH', 'sv-SE');
-  fc.assert(
+  await fc.assert(
     fc.property(fc.integer(), localeArbitrary, (cents, locale) => {
       const text = (cents / 100).toLocaleString(locale, { minimumFractionDigits: 2 });
       assert.equal(parseAmount(text), cents / 100);

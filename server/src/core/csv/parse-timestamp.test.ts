@@ -55,13 +55,13 @@ for (const text of ['', '46053.77', '2026-02-30', '2026-01-31 25:00', 'yesterday
   });
 }
 
-test('reads back any ISO 8601 instant', () => {
+test('reads back any ISO 8601 instant', async () => {
   const dateArbitrary = fc.date({
     min: new Date('2000'),
     max: new Date('2100'),
     noInvalidDate: true,
   });
-  fc.assert(
+  await fc.assert(
     fc.property(dateArbitrary, (date) => {
       assert.deepEqual(parseTimestamp(date.toISOString(), { timeZone }), date);
     }),
