@@ -50,7 +50,7 @@ const SERVER_FEATURE_DEPENDENCIES: DependencyTable = {
   cards: [],
   city: [],
   health: [],
-  lines: ['realtime'],
+  lines: [],
   news: [],
   parking: [],
   places: [],

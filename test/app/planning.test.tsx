@@ -140,7 +140,7 @@ describe('the results', () => {
     );
   });
 
-  test('acceptance check 8: the itinerary on cut line 120 is marked and listed last', async () => {
+  test('the itinerary on cut line 120 is marked and listed last', async () => {
     const services = createTestServices();
     const alert = buildAlert({ end: '2026-03-04T20:00:00Z' });
     const cutItinerary = buildBusItinerary(FAKE_LINES[120], 3, {

@@ -176,7 +176,7 @@ describe('taxi request that timed out offline', () => {
 });
 
 describe('taxi status', () => {
-  test('acceptance check 11: a request fails after 10 minutes, and a new one is allowed', async () => {
+  test('a request fails after 10 minutes, and a new one is allowed', async () => {
     const { services } = await renderOpenRequest();
     await advanceTime(TAXI_SEARCH_TIMEOUT_MS - 1000);
     expectHeading('Finding your taxi');
