@@ -16,17 +16,18 @@ interface ItineraryContext {
   readonly tariff: Tariff;
 }
 
-/** The id omits times and walks, so it stays equal after a realtime update or a move of the origin. */
+/**
+ * The id omits times and walks, so it stays equal after a realtime update or a move of the origin.
+ */
 function createItineraryId(legs: readonly Leg[]): string {
-  const parts = legs
-    .filter(({ mode }) => mode !== 'walk')
-    .map((leg) => [
-      leg.fromStopId ?? leg.fromStationId,
-      leg.toStopId ?? leg.toStationId,
-      leg.tripId,
-      leg.serviceDate,
-    ]);
-  return parts.length === 0 ? 'walk' : parts.map((part) => part.join(':')).join('|');
+  const rideIds = legs
+    .filter((leg) => leg.mode !== 'walk')
+    .map((leg) =>
+      leg.mode === 'bus'
+        ? `bus:${leg.serviceDate}:${leg.tripId}:${leg.fromStopId}:${leg.toStopId}`
+        : `bike:${leg.fromStationId}:${leg.toStationId}`,
+    );
+  return rideIds.length === 0 ? 'walk' : rideIds.join('|');
 }
 
 function listLaterDepartures({ stages }: Candidate): string[] {
@@ -55,7 +56,7 @@ export function buildItinerary(
   );
   return {
     id: createItineraryId(legs),
-    // The difference of the two clock times, which riders see without their seconds.
+    // The duration is the difference of the displayed start and end times, which omit seconds.
     durationMin: Math.max(
       1,
       Math.floor(candidate.endMs / 60_000) - Math.floor(candidate.startMs / 60_000),

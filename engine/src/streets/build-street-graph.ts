@@ -80,7 +80,7 @@ function measureEdges(
   return { edgeLengthsM, arcBearings, nodeCoordinates };
 }
 
-/** `edges` must not be empty. */
+/** Builds the graph of `edges`, which must not be empty. */
 export function buildStreetGraph(edges: readonly StreetEdge[]): StreetGraph {
   const topology = buildTopology(edges);
   const buildPenalties = (profile: StreetProfile): Uint8Array =>

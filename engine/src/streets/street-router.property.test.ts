@@ -47,7 +47,7 @@ function findReferenceDistanceM(grid: { oneway: string }[], fromNode: number, to
   return distancesM.get(toNode);
 }
 
-function assertForRandomTrips(assertTrip) {
+async function assertForRandomTrips(assertTrip) {
   const property = fc.property(gridArbitrary, nodeArbitrary, nodeArbitrary, (grid, ...nodes) => {
     const router = new StreetRouter(
       buildTestStreetGraph(
@@ -63,17 +63,17 @@ function assertForRandomTrips(assertTrip) {
     fc.pre(from !== null && to !== null);
     assertTrip({ router, from, to, shortestM: findReferenceDistanceM(grid, ...nodes) });
   });
-  fc.assert(property, { seed: 3, numRuns: 150 });
+  await fc.assert(property, { seed: 3, numRuns: 150 });
 }
 
-test('findShortestRoute returns the same distance as a reference search', () => {
-  assertForRandomTrips(({ router, from, to, shortestM }) => {
+test('findShortestRoute returns the same distance as a reference search', async () => {
+  await assertForRandomTrips(({ router, from, to, shortestM }) => {
     assert.equal(router.findShortestRoute({ from, to }).distanceM, shortestM);
   });
 });
 
-test('hasPathWithin is true only if the reference distance is within maxDistanceM', () => {
-  assertForRandomTrips(({ router, from, to, shortestM }) => {
+test('hasPathWithin is true only if the reference distance is within maxDistanceM', async () => {
+  await assertForRandomTrips(({ router, from, to, shortestM }) => {
     const results = [-1, 1].map((marginM) =>
       router.hasPathWithin({ from, to }, shortestM + marginM),
     );
@@ -81,22 +81,22 @@ test('hasPathWithin is true only if the reference distance is within maxDistance
   });
 });
 
-test('the preferred route is at most 25% longer than that of a reference search', () => {
-  assertForRandomTrips(({ router, from, to, shortestM }) => {
+test('the preferred route is at most 25% longer than that of a reference search', async () => {
+  await assertForRandomTrips(({ router, from, to, shortestM }) => {
     const { distanceM } = router.findRoute({ from, to });
     assert.ok(distanceM >= shortestM && distanceM <= shortestM * 1.25);
   });
 });
 
-test("a route's geometry has the length distanceM", () => {
-  assertForRandomTrips(({ router, from, to }) => {
+test("a route's geometry has the length distanceM", async () => {
+  await assertForRandomTrips(({ router, from, to }) => {
     const { distanceM, geometry } = router.findRoute({ from, to });
     assert.equal(Math.round(createPolyline(geometry).lengthM), distanceM);
   });
 });
 
-test("a route's step distances sum to distanceM", () => {
-  assertForRandomTrips(({ router, from, to }) => {
+test("a route's step distances sum to distanceM", async () => {
+  await assertForRandomTrips(({ router, from, to }) => {
     const { distanceM, steps } = router.findRoute({ from, to });
     assert.equal(
       steps.reduce((totalM, step) => totalM + step.distanceM, 0),

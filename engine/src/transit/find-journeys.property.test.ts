@@ -203,7 +203,7 @@ function findReferenceParetoSet(scenario) {
   return [...spansByRideCount];
 }
 
-test('finds the same best time for each ride count as an exhaustive reference search', () => {
+test('finds the same best time for each ride count as an exhaustive reference search', async () => {
   const rideCounts = new Set();
 
   const property = fc.property(scenarios, (scenario) => {
@@ -214,11 +214,11 @@ test('finds the same best time for each ride count as an exhaustive reference se
     assert.deepEqual(paretoSet, findReferenceParetoSet(scenario));
   });
 
-  fc.assert(property, RUN_PARAMETERS);
+  await fc.assert(property, RUN_PARAMETERS);
   assert.ok(rideCounts.has(3), 'no scenario needs 2 transfers');
 });
 
-test('a refined journey has only rides and transfers that the reference allows', () => {
+test('a refined journey has only rides and transfers that the reference allows', async () => {
   const property = fc.property(scenarios, (scenario) => {
     const reference = toReferenceScenario(scenario);
     const allowedRides = listAllowedRides(reference);
@@ -230,5 +230,5 @@ test('a refined journey has only rides and transfers that the reference allows',
     }
   });
 
-  fc.assert(property, RUN_PARAMETERS);
+  await fc.assert(property, RUN_PARAMETERS);
 });

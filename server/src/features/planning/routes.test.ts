@@ -37,7 +37,7 @@ function postPlan(overrides = {}) {
   return server.inject({ method: 'POST', url: '/plan', body: { ...REQUEST, ...overrides } });
 }
 
-test('answers with itineraries as JSON', async () => {
+test('POST /plan returns the itineraries as JSON', async () => {
   const response = await postPlan();
 
   assert.match(response.headers['content-type'], /^application\/json/);
@@ -45,20 +45,20 @@ test('answers with itineraries as JSON', async () => {
 });
 
 for (const field of ['origin', 'destination']) {
-  test(`${field} outside the city: 422 with its own code`, async () => {
+  test(`POST /plan returns 422 ${field}_outside_city for a distant ${field}`, async () => {
     const response = await postPlan({ [field]: DISTANT_POINT });
 
     assert.deepEqual([response.statusCode, response.json().code], [422, `${field}_outside_city`]);
   });
 }
 
-test('refuses departAt together with arriveBy', async () => {
+test('POST /plan returns 400 for departAt together with arriveBy', async () => {
   const response = await postPlan({ arriveBy: toInstant('09:00') });
 
   assert.equal(response.statusCode, 400);
 });
 
-test('refuses a time whose itineraries would end after the year 9999', async () => {
+test('POST /plan returns 400 for a departAt whose itineraries would end after the year 9999', async () => {
   const response = await postPlan({ departAt: '9999-12-31T23:59:59Z', modes: [] });
 
   assert.equal(response.statusCode, 400);
@@ -83,7 +83,7 @@ test("a worker reads the main thread's timetable memory, not a copy", async (con
   assert.equal(response.json().itineraries[0].legs[1].from.stopSequence, 41);
 });
 
-test('a full planner queue answers 503 at once', async () => {
+test('POST /plan returns 503 with retry-after when the planner queue is full', async () => {
   // Nothing leaves the queue while the only worker is being replaced.
   await pool.threads[0].terminate();
   const requests = Array.from({ length: pool.options.maxQueue + 5 }, () => postPlan());
