@@ -1,9 +1,11 @@
+import type { Page } from '@playwright/test';
+
 import { TEST_CARDS, TEST_ID_NUMBERS } from '../../dev/seed/test-cards.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const SCAN_TIMEOUT_MS = 45_000;
 
-test('a typed card shows the balance from the server, and keeps it offline', async ({ page }) => {
+async function addTypedCard(page: Page) {
   await page.goto('/cards');
   await page.getByRole('button', { name: 'Type the number' }).click();
   await page
@@ -11,9 +13,19 @@ test('a typed card shows the balance from the server, and keeps it offline', asy
     .pressSequentially(TEST_CARDS.healthy.number);
   await page.getByRole('textbox', { name: 'Alias' }).fill('Work');
   await page.getByRole('button', { name: 'Save card' }).click();
+}
+
+test('a typed card shows the balance from the server', async ({ page }) => {
+  await addTypedCard(page);
+
   await expect(
     page.getByRole('group', { name: 'Work: 24.50 US dollars. About 10 rides. Updated' }),
   ).toBeVisible();
+});
+
+test('a card shows its last balance after an offline restart', async ({ page }) => {
+  await addTypedCard(page);
+  await expect(page.getByRole('group', { name: 'Work: 24.50 US dollars' })).toBeVisible();
 
   await page.goto('/cards?network=unreachable');
 
