@@ -2,7 +2,10 @@ import { GLYPH_HEIGHT } from './glyphs.ts';
 import type { Raster } from './raster.ts';
 import type { TextRow } from './text-rows.ts';
 
-/** In character sizes, beyond each end of a row: room for digits that the row search missed. */
+/**
+ * The margin at each end of a row, in character sizes. It includes digits that the row search
+ * missed.
+ */
 const ROW_END_MARGIN = 4;
 const TARGET_DIGIT_WIDTH = 0.75 * GLYPH_HEIGHT;
 const MAX_STRETCH_FACTOR = 2;
@@ -27,7 +30,9 @@ export function renderImage(image: HTMLImageElement): ImageData {
   return readPixels(context);
 }
 
-/** The strip of `image` around `row`, levelled and scaled to `GLYPH_HEIGHT`. */
+/**
+ * Returns the strip of `image` around `row`, rotated to horizontal and scaled to `GLYPH_HEIGHT`.
+ */
 export function renderRow(image: HTMLImageElement, row: TextRow): ImageData {
   const scale = GLYPH_HEIGHT / row.characterSize;
   const width = Math.round(row.length * scale + 2 * ROW_END_MARGIN * GLYPH_HEIGHT);

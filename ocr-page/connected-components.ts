@@ -38,7 +38,7 @@ function extractComponent({ values, width, height }: Raster, startIndex: number)
   return { left, top, width: right - left + 1, height: bottom - top + 1, pixelIndexes };
 }
 
-/** The 4-connected regions of value 1. */
+/** Returns the 4-connected regions of `mask` that have the value 1. */
 export function findComponents(mask: Raster): Component[] {
   const unvisited = { ...mask, values: mask.values.slice() };
   const components: Component[] = [];

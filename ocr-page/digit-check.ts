@@ -1,17 +1,17 @@
 import { findHoles, measureRows, measureWaist } from './glyph-shape.ts';
 import type { Raster } from './raster.ts';
 
-// Fractions of a glyph's height.
+// These limits are fractions of a glyph's height.
 const MIN_ZERO_HOLE_HEIGHT = 0.55;
 const MAX_ONE_STEM_WIDTH = 0.36;
 const MAX_ONE_SLANT = 0.11;
-// Fractions of a glyph's width.
+// These limits are fractions of a glyph's width.
 const MIN_EIGHT_WAIST = 0.12;
 const MAX_FIVE_STEM_LEFT = 0.3;
 const MAX_FIVE_STEM_RIGHT = 0.65;
 const MIN_SEVEN_SLANT = 0.2;
 
-/** The digits that have the holes of `glyph` in any ordinary typeface. A 4 may be open or closed. */
+/** Returns the digits whose holes match those of `glyph`. A 4 may have one hole or none. */
 function getDigitsByHoles(glyph: Raster): string {
   const [hole, secondHole] = findHoles(glyph);
   if (hole === undefined) return '123457';
@@ -24,7 +24,7 @@ function measureRightEdges(glyph: Raster, topRatio: number, bottomRatio: number)
   return measureRows(glyph, topRatio, bottomRatio).map(({ right }) => right);
 }
 
-/** Pixels by which the right edge moves left from the top of the glyph to its foot. */
+/** Returns the pixels by which the right edge moves left from the top of `glyph` to its bottom. */
 function measureSlant(glyph: Raster): number {
   const topEdge = Math.max(...measureRightEdges(glyph, 0, 0.2));
   return (topEdge - Math.min(...measureRightEdges(glyph, 0.75, 0.95))) * glyph.width;
@@ -44,7 +44,7 @@ function hasUpperLeftStem(glyph: Raster): boolean {
   );
 }
 
-/** Tells apart the digits that have the same holes and are easily confused. */
+/** Distinguishes digits that have the same holes by the outline of `glyph`. */
 function hasOutlineOf(digit: string, glyph: Raster): boolean {
   switch (digit) {
     case '1':
@@ -63,8 +63,8 @@ function hasOutlineOf(digit: string, glyph: Raster): boolean {
 }
 
 /**
- * Tesseract is often confident of a wrong digit, and repeats the mistake in the next photo.
- * A glyph's holes and outline are independent evidence against it.
+ * Tesseract often gives a wrong digit a high confidence, and repeats the error in the next photo.
+ * This function checks each digit of `text` independently, against its glyph's holes and outline.
  */
 export function isPlausibleReading(text: string, glyphs: readonly Raster[]): boolean {
   return (

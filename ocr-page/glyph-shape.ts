@@ -9,7 +9,7 @@ interface RowExtent {
   readonly right: number;
 }
 
-/** From top to bottom. */
+/** Returns the enclosed background regions of `glyph`, from top to bottom. */
 export function findHoles(glyph: Raster): Component[] {
   const background = createRaster(glyph, (index) => 1 - getValue(glyph, index));
   return findComponents(background).filter(
@@ -17,7 +17,7 @@ export function findHoles(glyph: Raster): Component[] {
   );
 }
 
-/** The rows between two fractions of the glyph's height. */
+/** Returns the ink extent of each pixel row between two fractions of the glyph's height. */
 export function measureRows(
   { values, width, height }: Raster,
   topRatio: number,
@@ -31,7 +31,10 @@ export function measureRows(
   return extents;
 }
 
-/** How much the outline narrows around the middle, as a fraction of the width. At most 0 for an oval. */
+/**
+ * Returns how much the outline narrows at mid-height, as a fraction of the width; at most 0 for an
+ * oval.
+ */
 export function measureWaist(glyph: Raster): number {
   const measureWidths = (topRatio: number, bottomRatio: number): number[] =>
     measureRows(glyph, topRatio, bottomRatio).map(({ left, right }) => right - left);

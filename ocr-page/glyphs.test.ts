@@ -35,7 +35,7 @@ test('erases the slash of a slashed zero', () => {
   assert.deepEqual(extractGlyphs(SLASHED_ZERO).map(hasInkAtCenter), [false]);
 });
 
-test('leaves the outline of a slashed zero in one piece', () => {
+test('keeps the outline of a slashed zero as one connected component', () => {
   assert.equal(extractGlyphs(SLASHED_ZERO).flatMap(findComponents).length, 1);
 });
 
@@ -45,7 +45,7 @@ test('drops the dot of a dotted zero', () => {
   assert.deepEqual(extractGlyphs(row).map(hasInkAtCenter), [false]);
 });
 
-test('keeps the waist of an 8', () => {
+test('keeps the center stroke of an 8', () => {
   const row = drawRow((x, y) => Math.abs(Math.hypot(x, Math.abs(y) - 13) - 12) < 3);
 
   assert.deepEqual(extractGlyphs(row).map(hasInkAtCenter), [true]);

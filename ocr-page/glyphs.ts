@@ -2,10 +2,10 @@ import { type Box, type Component, findComponents } from './connected-components
 import { findHoles, measureWaist } from './glyph-shape.ts';
 import { createRaster, getValue, type Raster } from './raster.ts';
 
-/** Pixels to which a row is scaled before its glyphs are cut out. */
+/** The character height, in pixels, to which a row is scaled before its glyphs are extracted. */
 export const GLYPH_HEIGHT = 56;
 const GLYPH_HEIGHT_TOLERANCE = 0.25 * GLYPH_HEIGHT;
-/** Two holes inside an outline with less of a waist than this belong to a zero, not an 8. */
+/** A glyph with two holes is a zero, not an 8, if `measureWaist` returns at most this value. */
 const MAX_ZERO_WAIST = 0.075;
 
 function cropComponent(component: Component, mask: Raster): Raster {

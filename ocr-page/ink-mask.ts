@@ -15,10 +15,10 @@ const SAMPLE_STEP = 3;
 const NOISE_DEVIATION = 8;
 const ARTWORK_DEVIATION_RATIO = 0.9;
 
-/** 1 for light ink on a dark card, -1 for dark ink on a light card. */
+/** The polarity is 1 for light ink on a dark card, and -1 for dark ink on a light card. */
 export type Polarity = 1 | -1;
 
-/** Each pixel's distance from the mean of its surroundings, in standard deviations. */
+/** Returns each pixel's difference from the local mean, in standard deviations. */
 export function calculateLocalContrast(luminance: Raster, windowRadius: number): Raster {
   const denoised = applyBoxBlur(luminance, 1);
   const samples = subsampleRaster(denoised, SAMPLE_STEP);

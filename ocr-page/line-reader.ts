@@ -7,9 +7,9 @@ import wasmBinary from '../node_modules/tesseract-wasm/dist/tesseract-core.wasm'
 const SINGLE_LINE_SEGMENTATION_MODE = '7';
 
 interface LineText {
-  /** Without spaces. */
+  /** The recognized text, without spaces. */
   readonly text: string;
-  /** Of the least certain word, from 0 to 1. */
+  /** The lowest confidence of any word, from 0 to 1. */
   readonly confidence: number;
 }
 

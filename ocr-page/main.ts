@@ -5,7 +5,7 @@ import { recognizeCard } from './recognize-card.ts';
 
 declare global {
   interface Window {
-    /** Injected by react-native-webview. */
+    /** react-native-webview injects this message bridge. */
     ReactNativeWebView: { postMessage: (message: string) => void };
   }
 }

@@ -24,7 +24,7 @@ interface InkRow extends TextRow {
   readonly polarity: Polarity;
 }
 
-/** The rows most likely to be the number, which is long and set large, each in both directions. */
+/** Returns the longest rows with the largest characters, each in both reading directions. */
 function findCandidateRows(luminance: Raster): InkRow[] {
   const contrast = calculateLocalContrast(luminance, CONTRAST_WINDOW_RADIUS);
   const calculateScore = (row: TextRow): number =>

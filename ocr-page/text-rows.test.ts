@@ -40,12 +40,12 @@ test('ends a row at a wide gap', () => {
   assert.deepEqual(getCharacterCounts(boxes), [16]);
 });
 
-test('leaves smaller print on the same line out of a row', () => {
+test('excludes smaller characters on the same line from a row', () => {
   const boxes = [...createBoxes({}), ...createBoxes({ count: 3, left: 480, top: 510, height: 20 })];
 
   assert.deepEqual(getCharacterCounts(boxes), [16]);
 });
 
-test('finds no row in a short word', () => {
+test('finds no row in a run of 4 characters', () => {
   assert.deepEqual(getCharacterCounts(createBoxes({ count: 4 })), []);
 });

@@ -23,7 +23,7 @@ export interface TextRow {
   readonly centerY: number;
   /** Clockwise radians from the x axis, within a quarter turn. The text may be upside down. */
   readonly angle: number;
-  /** Between the centres of the first and the last character. */
+  /** Distance in pixels between the centres of the first and the last character. */
   readonly length: number;
   readonly characterSize: number;
   readonly characterCount: number;
@@ -33,7 +33,10 @@ function calculateDistance(from: Character, to: Character): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
-/** The `candidates` on the segment from `first` to `last`, in order, up to the first wide gap. */
+/**
+ * Returns the `candidates` on the segment from `first` to `last`, in order, up to the first wide
+ * gap.
+ */
 function collectRun(
   candidates: readonly Character[],
   first: Character,
@@ -68,7 +71,7 @@ function findLongestRun(characters: readonly Character[], first: Character): Cha
     .reduce((longest, run) => (run.length > longest.length ? run : longest), []);
 }
 
-function describeRun(run: readonly Character[], first: Character): TextRow {
+function createTextRow(run: readonly Character[], first: Character): TextRow {
   const last = run[run.length - 1] ?? first;
   return {
     centerX: (first.x + last.x) / 2,
@@ -101,7 +104,7 @@ export function findTextRows(boxes: readonly Box[]): TextRow[] {
   for (const { first, run } of runs) {
     if (run.some((character) => assigned.has(character))) continue;
     for (const character of run) assigned.add(character);
-    rows.push(describeRun(run, first));
+    rows.push(createTextRow(run, first));
   }
   return rows;
 }

@@ -17,7 +17,7 @@ export async function buildOcrPage(outputDirectory: string): Promise<void> {
     minify: true,
     write: false,
     format: 'iife',
-    // The first versions with WebAssembly SIMD.
+    // These are the first browser versions with WebAssembly SIMD.
     target: ['safari16.4', 'chrome91'],
     loader: { '.wasm': 'binary', '.gz': 'binary' },
     define: { 'import.meta.url': 'location.href' },

@@ -1,4 +1,4 @@
-// Plain JavaScript, because the Node.js versions that it refuses cannot run TypeScript.
+// This script is JavaScript, because the Node.js versions that it rejects cannot run TypeScript.
 import { readFileSync } from 'node:fs';
 
 const requiredMajorVersion = parseInt(

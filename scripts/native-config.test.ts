@@ -139,11 +139,14 @@ describe('expo prebuild', () => {
     );
   });
 
-  test('both platforms open ochava:// links', () => {
+  test('Android opens ochava:// links', () => {
     assert.match(
       readProjectFile('android/app/src/main/AndroidManifest.xml'),
       /android:scheme="ochava"/,
     );
+  });
+
+  test('iOS opens ochava:// links', () => {
     assert.match(
       readProjectFile('ios/Ochava/Info.plist'),
       /CFBundleURLSchemes<\/key>\s*<array>\s*<string>ochava</,
@@ -162,7 +165,7 @@ describe('expo prebuild', () => {
     );
   });
 
-  test("the cap of Android's storage database is raised", () => {
+  test('the AsyncStorage database on Android is limited to 64 MB', () => {
     assert.match(readProjectFile('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=64$/m);
   });
 });

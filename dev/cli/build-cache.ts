@@ -4,7 +4,7 @@ import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 interface CachedBuild {
-  /** Files or directories. */
+  /** The files and directories whose content determines the output. */
   readonly inputPaths: readonly string[];
   readonly outputDirectory: string;
   readonly writeOutput: () => Promise<void>;

@@ -13,7 +13,7 @@ export interface DevelopmentCity {
 /** Keeps the database name within PostgreSQL's limit of 63 bytes. */
 const MAX_SLUG_LENGTH = 32;
 
-/** The city in `cityDirectory`, or else the demo city. Each has its own build and database. */
+/** Returns the city in `cityDirectory`, or the demo city. Each has its own build and database. */
 export function getDevelopmentCity(cityDirectory?: string): DevelopmentCity {
   const absoluteDirectory = path.resolve(cityDirectory || resolveRepositoryPath('build/demo-city'));
   const cityId = cityDirectory ? createCityId(absoluteDirectory) : 'demo';

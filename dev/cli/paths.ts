@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-/** The absolute path of a file or directory of the repository. */
+/** Returns the absolute path of a file or directory of the repository. */
 export function resolveRepositoryPath(relativePath: string): string {
   return path.resolve(import.meta.dirname, '../..', relativePath);
 }

@@ -5,7 +5,7 @@ import { OperatorError } from '@ochava/server/core/operator-error.ts';
 
 import { resolveRepositoryPath } from './paths.ts';
 
-/** Runs the Expo CLI on the preview's project. `signal` stops it, which is no failure. */
+/** Runs the Expo CLI on the preview's project. Resolves normally if `signal` stops the process. */
 export function runExpo(commandArguments: readonly string[], signal: AbortSignal): Promise<void> {
   return runScript('node_modules/expo/bin/cli', commandArguments, signal);
 }

@@ -1,4 +1,4 @@
-/** Aborts on Ctrl-C, SIGTERM or a closed terminal, none of which then ends the process by itself. */
+/** Returns a signal that aborts on SIGINT, SIGTERM or SIGHUP, replacing their default exit. */
 export function createShutdownSignal(): AbortSignal {
   const controller = new AbortController();
   for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {

@@ -16,9 +16,9 @@ interface Backend extends AsyncDisposable {
 const CARD_HASH_SECRET = 'development-only-card-hash-secret';
 
 /**
- * Starts the API of a built city between a simulated set of feeds and a simulated taxi dispatcher.
+ * Starts the API of a built city, with simulated feeds and a simulated taxi dispatcher.
  *
- * @param environment - Variables for the API, `DATABASE_URL` among them.
+ * @param environment - The API's environment variables, which must include `DATABASE_URL`.
  */
 export async function startBackend(
   city: DevelopmentCity,

@@ -1,4 +1,4 @@
-// `npm run dev`
+// This file is the entry point of `npm run dev`.
 import { OperatorError, runCommand } from '@ochava/server/core/operator-error.ts';
 import getPort from 'get-port';
 import { z } from 'zod';

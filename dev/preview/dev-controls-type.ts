@@ -6,7 +6,7 @@ export interface DevControls {
     name: 'location' | 'backgroundLocation' | 'notifications' | 'camera' | 'microphone',
     status: 'granted' | 'denied' | 'undetermined',
   ): void;
-  /** What the microphone hears. If nothing starts listening within a second, Voice opens to hear it. */
+  /** Submits `text` as recognized speech. Opens Voice if no recording starts within one second. */
   submitTranscript(text: string): void;
   /** Ends the current or next recording without a transcript. */
   submitSilence(): void;

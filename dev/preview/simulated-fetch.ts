@@ -9,7 +9,7 @@ function waitForDelay(delayMs: number, signal: AbortSignal | null | undefined): 
   });
 }
 
-/** The real `fetch`, behind the conditions of `network`. */
+/** Wraps `fetch` so that it fails or is delayed according to `network.mode`. */
 export function createSimulatedFetch(network: FakeNetwork): HttpClientOptions['fetchResponse'] {
   return async (url, init) => {
     if (network.mode === 'unreachable') throw new TypeError('network mode is "unreachable"');

@@ -24,14 +24,17 @@ interface SampleDetour {
   readonly scope: Omit<AlertDraft, 'title'>;
 }
 
-/** One block to either side, then two: in a one-way grid, every second street runs the same way. */
+/**
+ * The offsets reach one and two blocks to either side, because one-way streets alternate in
+ * direction.
+ */
 const SIDE_OFFSETS_M = [120, -120, 250, -250];
-/** Off the line, along the next street and back, with one bend. */
+/** A simple detour leaves the line, follows the next street with at most one bend, and returns. */
 const MAX_COORDINATE_COUNT = 5;
 const MIDPOINT_OFFSETS_M = [0, -20, 20, -40, 40, -60, 60, -80, 80];
 const previewSchema = editableAlertSchema.pick({ affectedSegments: true });
 
-/** Undefined if the server refuses the waypoints, as it does where the block has no street. */
+/** Returns the affected segment, or undefined if the server rejects the waypoints of `scope`. */
 export async function previewSegment(
   editor: AdminClient,
   scope: SampleDetour['scope'],
@@ -42,7 +45,9 @@ export async function previewSegment(
   return previewSchema.safeParse(preview).data?.affectedSegments.at(0);
 }
 
-/** At the intersection nearest to the middle of the detour; none if no intersection is near. */
+/**
+ * Returns one stop at the intersection nearest to the middle of `shape`, or none if it has none.
+ */
 async function findTemporaryStops(
   editor: AdminClient,
   shape: readonly Coordinate[],
@@ -57,14 +62,16 @@ async function findTemporaryStops(
   return [];
 }
 
-/** Waypoints beside `stop`, halfway to the stop before it and to the one after it. */
+/** Returns candidate waypoint pairs beside `stop`, halfway to `previous` and halfway to `next`. */
 function listWaypointOptions(previous: Stop, stop: Stop, next: Stop): AlertDraft['waypoints'][] {
   const from = { lat: (previous.lat + stop.lat) / 2, lon: (previous.lon + stop.lon) / 2 };
   const to = { lat: (next.lat + stop.lat) / 2, lon: (next.lon + stop.lon) / 2 };
   return SIDE_OFFSETS_M.map((offsetM) => createParallelWaypoints(from, to, offsetM));
 }
 
-/** The first simple detour around one of the sequence's inner stops, with a temporary stop. */
+/**
+ * Returns the first simple detour around one of the sequence's inner stops, with a temporary stop.
+ */
 export async function findSampleDetour(
   editor: AdminClient,
   { lineId, directionId, stops }: StopSequence,

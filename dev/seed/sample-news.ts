@@ -4,7 +4,7 @@ export interface SampleNewsItem {
   readonly paragraphs: readonly string[];
 }
 
-/** Names no place, line or amount, so it suits any city. */
+/** These items name no place, line or amount, so they can be published in any city. */
 export const GENERIC_NEWS: readonly SampleNewsItem[] = [
   {
     ageHours: 74,

@@ -13,20 +13,20 @@ import { findSampleDetour, type StopSequence } from './sample-detour.ts';
 
 const COLLECTION_PATH = '/admin/alerts';
 const HOUR_MS = 3_600_000;
-/** A line that ends in the centre contributes its last stops. */
+/** If fewer stops than this follow the city centre, the sequence starts before the centre. */
 const MIN_SEQUENCE_LENGTH = 12;
 
 interface CentralSequence extends StopSequence {
   readonly headsign: string;
 }
 
-/** The full hour that is `hourCount` hours from the current one. */
-function formatHour(hourCount: number): string {
+/** Returns the ISO 8601 instant `hourCount` hours after the start of the current hour. */
+function getInstantInHours(hourCount: number): string {
   return new Date((Math.floor(Date.now() / HOUR_MS) + hourCount) * HOUR_MS).toISOString();
 }
 
 /**
- * For each line, its stops onward from the city's centre; the most central line first. The line
+ * Returns each line's stops onward from the city's centre, the most central line first. The line
  * that the documentation's examples use stays free of alerts.
  */
 async function listCentralSequences(editor: AdminClient): Promise<CentralSequence[]> {
@@ -67,8 +67,8 @@ async function createRoadworksDetour(
         body: `Los autobuses hacia ${headsign} circulan por una calle paralela mientras se repavimenta la cuadra.`,
       },
     },
-    start: formatHour(-3),
-    end: formatHour(78),
+    start: getInstantInHours(-3),
+    end: getInstantInHours(78),
   };
 }
 
@@ -90,7 +90,7 @@ async function createRepairDetour(
         body: `Los autobuses hacia ${headsign} rodean la calle cortada. El viaje demora 5 minutos más.`,
       },
     },
-    start: formatHour(-20),
+    start: getInstantInHours(-20),
   };
 }
 
@@ -114,8 +114,8 @@ function createStormCut(sequence: CentralSequence): AlertDraft {
         body: 'No hay servicio en este tramo mientras se retiran árboles y cables caídos. El resto de la línea funciona con normalidad.',
       },
     },
-    start: formatHour(-1),
-    end: formatHour(26),
+    start: getInstantInHours(-1),
+    end: getInstantInHours(26),
   };
 }
 
@@ -130,8 +130,8 @@ function createUpcomingCut(sequence: CentralSequence): AlertDraft {
         body: 'Las calles del centro se cierran por la carrera. El servicio se reanuda cuando pasen los últimos corredores.',
       },
     },
-    start: formatHour(46),
-    end: formatHour(52),
+    start: getInstantInHours(46),
+    end: getInstantInHours(52),
   };
 }
 

@@ -1,9 +1,11 @@
 export interface TestCard {
   readonly description: string;
   readonly number: string;
-  /** Null for a card that is registered to nobody. */
+  /** The owner's ID number, or null for an unregistered card. */
   readonly idNumber: string | null;
-  /** In the demo city's currency; the seed scales it to the bus fare of any other city. */
+  /**
+   * The balance in the demo city's currency. The seed scales it to the bus fare of any other city.
+   */
   readonly balance: number;
   readonly status: 'active' | 'blocked';
 }
@@ -55,5 +57,5 @@ export const TEST_CARDS = {
   },
 } as const satisfies Record<string, TestCard>;
 
-/** Well-formed, but never uploaded by the fare system. */
+/** This number is well-formed, but the seed never uploads it. */
 export const UNKNOWN_CARD_NUMBER = '9999888877776666';

@@ -19,7 +19,7 @@ test('some stations are closed', () => {
   assert.ok(statuses.some((status) => !status.is_renting && !status.is_returning));
 });
 
-test('counts change within 30 s', () => {
+test('bike counts change within 30 s', () => {
   const laterStatuses = simulateStationStatuses(stations, NOW_MS + 30_000);
 
   assert.notDeepEqual(

@@ -32,7 +32,7 @@ interface StationStatus {
   readonly last_reported: number;
 }
 
-/** The stations in gbfs/station_information.json, or none if the city has no such file. */
+/** Returns the stations in gbfs/station_information.json, or none if the city has no such file. */
 export async function readStations(cityDirectory: string): Promise<StationInformation[]> {
   const filePath = path.join(cityDirectory, 'gbfs', 'station_information.json');
   if (!existsSync(filePath)) return [];

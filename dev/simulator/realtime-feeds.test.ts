@@ -40,17 +40,17 @@ function readVehicles(nowMs: number) {
   );
 }
 
-test('a trip after midnight carries the date of its service day', () => {
+test('a trip after midnight has the start date of the previous service day', () => {
   assert.equal(readTripUpdates(SATURDAY_01_30)[0]?.trip.startDate, '20260306');
 });
 
-test('most trips report, but not all', () => {
+test('between 75% and 95% of the trips have a trip update', () => {
   const reportingRatio = readTripUpdates(SATURDAY_01_30).length / TRIP_COUNT;
 
   assert.ok(reportingRatio > 0.75 && reportingRatio < 0.95, `ratio ${reportingRatio}`);
 });
 
-test('a few trips are cancelled', () => {
+test('some trips, fewer than 5%, are cancelled', () => {
   const cancellations = readTripUpdates(SATURDAY_01_30).filter(
     ({ trip }) => trip.scheduleRelationship === CANCELED,
   );
@@ -68,7 +68,7 @@ test('a delay changes by less than 10 s in a minute', () => {
   assert.ok(changes.length > 0 && changes.every((change) => change < 10));
 });
 
-test('a vehicle is where its delay puts it on the shape', () => {
+test('a vehicle position equals the scheduled position shifted by the delay', () => {
   const [vehicle] = readVehicles(SATURDAY_01_30);
   const delaySeconds = Number(readDelaysByTripId(SATURDAY_01_30).get(vehicle?.trip?.tripId));
   const expectedLongitude = (0.06 * (1800 - delaySeconds)) / 3600;

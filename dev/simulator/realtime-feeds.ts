@@ -17,11 +17,11 @@ export function encodeTripUpdates(timetable: Timetable, nowMs: number): Uint8Arr
   const entities = simulateTrips(timetable, nowMs).map((trip) => ({
     id: getEntityId(trip),
     tripUpdate: {
-      trip: describeTrip(timetable, trip),
+      trip: createTripDescriptor(timetable, trip),
       timestamp: getUnixTime(nowMs),
       ...(!trip.isCancelled && {
-        vehicle: describeVehicle(trip),
-        stopTimeUpdate: [describeDelay(timetable, trip)],
+        vehicle: createVehicleDescriptor(trip),
+        stopTimeUpdate: [createStopTimeUpdate(timetable, trip)],
       }),
     },
   }));
@@ -34,8 +34,8 @@ export function encodeVehiclePositions(timetable: Timetable, nowMs: number): Uin
     .map((trip) => ({
       id: getEntityId(trip),
       vehicle: {
-        trip: describeTrip(timetable, trip),
-        vehicle: describeVehicle(trip),
+        trip: createTripDescriptor(timetable, trip),
+        vehicle: createVehicleDescriptor(trip),
         position: locateVehicle(timetable, trip),
         timestamp: getUnixTime(nowMs),
       },
@@ -43,7 +43,9 @@ export function encodeVehiclePositions(timetable: Timetable, nowMs: number): Uin
   return encodeFeed(entities, nowMs);
 }
 
-/** One stop closure that is always still to come, so it changes no arrival of today. */
+/**
+ * Encodes one stop closure that starts three days after `nowMs`, so it changes no current arrival.
+ */
 export function encodeAlerts(timetable: Timetable, nowMs: number): Uint8Array {
   const stop = timetable.getStop(Math.floor(timetable.stops.length / 2));
   const { startMs } = timetable.getServiceDay(Math.floor(nowMs / MILLISECONDS_PER_DAY) + 3);
@@ -81,7 +83,7 @@ function getEntityId({ serviceDay, tripIndex }: SimulatedTrip): string {
   return `${serviceDay.date}/${tripIndex}`;
 }
 
-function describeTrip(timetable: Timetable, trip: SimulatedTrip): Realtime.ITripDescriptor {
+function createTripDescriptor(timetable: Timetable, trip: SimulatedTrip): Realtime.ITripDescriptor {
   const { CANCELED, SCHEDULED } = TripDescriptor.ScheduleRelationship;
   const tripId = timetable.getTripId(trip.tripIndex);
   return {
@@ -91,12 +93,14 @@ function describeTrip(timetable: Timetable, trip: SimulatedTrip): Realtime.ITrip
   };
 }
 
-function describeVehicle({ tripIndex }: SimulatedTrip): Realtime.IVehicleDescriptor {
+function createVehicleDescriptor({ tripIndex }: SimulatedTrip): Realtime.IVehicleDescriptor {
   return { id: String(FIRST_VEHICLE_NUMBER + tripIndex) };
 }
 
-/** The delay at the last stop that the vehicle left. Consumers apply it to all later stops. */
-function describeDelay(
+/**
+ * Returns the delay at the last stop that the vehicle left. Consumers apply it to all later stops.
+ */
+function createStopTimeUpdate(
   timetable: Timetable,
   trip: SimulatedTrip,
 ): Realtime.TripUpdate.IStopTimeUpdate {

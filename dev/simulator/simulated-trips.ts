@@ -25,7 +25,9 @@ const DRIFT_AMPLITUDE_SECONDS = 25;
 const DRIFT_PERIOD_MS = 20 * 60_000;
 const MAX_DELAY_MS = (MAX_BASE_DELAY_SECONDS + DRIFT_AMPLITUDE_SECONDS) * 1000;
 
-/** The trips that report at `nowMs`. The result depends only on the arguments, so it survives a restart. */
+/**
+ * Returns the tracked trips at `nowMs`. The function is pure, so a restart does not change them.
+ */
 export function simulateTrips(timetable: Timetable, nowMs: number): SimulatedTrip[] {
   return listTripRuns(timetable, nowMs - MAX_DELAY_MS, nowMs + PREDICTION_HORIZON_MS)
     .map((run) => simulateTrip(timetable, run, nowMs))
@@ -33,7 +35,7 @@ export function simulateTrips(timetable: Timetable, nowMs: number): SimulatedTri
     .toArray();
 }
 
-/** The trips whose schedule overlaps [fromMs, toMs]. */
+/** Yields the trips whose schedule overlaps [fromMs, toMs]. */
 function* listTripRuns(timetable: Timetable, fromMs: number, toMs: number): Generator<TripRun> {
   for (const serviceDay of timetable.listServiceDays(fromMs, toMs)) {
     const fromTime = (fromMs - serviceDay.startMs) / 1000;
@@ -50,17 +52,17 @@ function* listTripRuns(timetable: Timetable, fromMs: number, toMs: number): Gene
   }
 }
 
-/** Null for a trip that has ended, or whose vehicle reports nothing. */
+/** Returns null if the trip has ended or its vehicle is untracked. */
 function simulateTrip(timetable: Timetable, run: TripRun, nowMs: number): SimulatedTrip | null {
   const { tripIndex, patternIndex, serviceDay } = run;
-  const getTrait = (name: string): number =>
+  const getTripFraction = (name: string): number =>
     getStableFraction(`${name} ${serviceDay.date} ${timetable.getTripId(tripIndex)}`);
-  if (getTrait('tracking') < UNTRACKED_RATIO) return null;
+  if (getTripFraction('tracking') < UNTRACKED_RATIO) return null;
 
-  const driftAngle = 2 * Math.PI * (nowMs / DRIFT_PERIOD_MS + getTrait('phase'));
+  const driftAngle = 2 * Math.PI * (nowMs / DRIFT_PERIOD_MS + getTripFraction('phase'));
   // Squaring makes short delays the most common.
   const delaySeconds = Math.round(
-    MAX_BASE_DELAY_SECONDS * getTrait('delay') ** 2 +
+    MAX_BASE_DELAY_SECONDS * getTripFraction('delay') ** 2 +
       DRIFT_AMPLITUDE_SECONDS * Math.sin(driftAngle),
   );
   const progressTime = (nowMs - serviceDay.startMs) / 1000 - delaySeconds;
@@ -72,6 +74,6 @@ function simulateTrip(timetable: Timetable, run: TripRun, nowMs: number): Simula
     departedPosition++;
   }
 
-  const isCancelled = getTrait('cancellation') < CANCELLED_RATIO;
+  const isCancelled = getTripFraction('cancellation') < CANCELLED_RATIO;
   return { ...run, isCancelled, delaySeconds, progressTime, departedPosition };
 }

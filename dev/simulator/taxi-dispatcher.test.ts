@@ -24,7 +24,7 @@ function getUpdateAfter(ageSeconds: number, overrides: Partial<TaxiRequest> = {}
   );
 }
 
-test('a new request keeps searching', () => {
+test('a request younger than 15 s gets no update', () => {
   assert.equal(getUpdateAfter(14), null);
 });
 
@@ -32,11 +32,11 @@ test('a request is assigned after 15 s', () => {
   assert.partialDeepStrictEqual(getUpdateAfter(15), { status: 'assigned', etaMin: 3 });
 });
 
-test('the ETA counts down', () => {
+test('the ETA of an assigned request decreases with its age', () => {
   assert.deepEqual(getUpdateAfter(40, { status: 'assigned', etaMin: 3 }), { etaMin: 2 });
 });
 
-test('the taxi arrives when its ETA runs out', () => {
+test('an assigned request becomes arrived when its ETA reaches 0', () => {
   assert.deepEqual(getUpdateAfter(150, { status: 'assigned', etaMin: 1 }), { status: 'arrived' });
 });
 

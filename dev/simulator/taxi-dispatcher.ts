@@ -7,7 +7,7 @@ import { getStableFraction } from './stable-fraction.ts';
 const POLL_INTERVAL_MS = 3000;
 const ASSIGNMENT_AGE_MS = 15_000;
 const ARRIVAL_AGE_MS = 150_000;
-/** A request from such a phone is never assigned, so it times out or is dispatched manually. */
+/** A request whose phone ends in this suffix is never assigned, so a test can dispatch it. */
 const IGNORED_PHONE_SUFFIX = '99';
 
 export function startTaxiDispatcher(dispatcher: AdminClient): PeriodicTask {
@@ -29,7 +29,7 @@ async function dispatchOpenRequests(dispatcher: AdminClient): Promise<void> {
   }
 }
 
-/** The change that an open request is due at `nowMs`, or null. */
+/** Returns the update to apply to the open `request` at `nowMs`, or null if it needs none. */
 export function getTaxiUpdate(request: TaxiRequest, nowMs: number): TaxiUpdate | null {
   const ageMs = nowMs - Date.parse(request.createdAt);
   if (request.phone.endsWith(IGNORED_PHONE_SUFFIX) || ageMs < ASSIGNMENT_AGE_MS) return null;

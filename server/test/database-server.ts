@@ -13,7 +13,10 @@ import { OperatorError } from '../src/core/operator-error.ts';
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const DUPLICATE_DATABASE_SQLSTATE = '42P04';
 
-/** `DATABASE_URL`, or the local server as the current user, by socket since that needs no password. */
+/**
+ * Returns `DATABASE_URL`, or else the local server's URL. A Unix socket is preferred, since it
+ * needs no password.
+ */
 function getDatabaseServerUrl(): string {
   if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
   const url = new URL('postgres://localhost:5432/postgres');

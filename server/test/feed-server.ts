@@ -7,7 +7,8 @@ import { after } from 'node:test';
 export async function listenOnLoopback(server: Server): Promise<number> {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const address = server.address();
-  if (address === null || typeof address === 'string') throw new Error('server has no TCP port');
+  if (address === null || typeof address === 'string')
+    throw new Error(`server.address() is ${address}; expected a TCP address`);
   return address.port;
 }
 

@@ -4,13 +4,16 @@ import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 import { compileOsmExtract, type OsmImport } from '../src/city/osm/import-osm.ts';
 import type { OsmNode, OsmRelation, OsmTags, OsmWay } from '../src/city/osm/osm-elements.ts';
 
-/** A node if it has one coordinate, otherwise a way. Equal coordinates are one node. */
+/**
+ * An element is a node if it has one coordinate, and otherwise a way. Equal coordinates share a
+ * node.
+ */
 export interface TestElement {
   readonly tags: OsmTags;
   readonly coordinates: readonly Coordinate[];
 }
 
-/** The coordinate that lies the given distances from latitude 0, longitude 0. */
+/** Returns the coordinate that lies `eastM` and `northM` from latitude 0, longitude 0. */
 export function offsetCoordinate(eastM: number, northM: number): Coordinate {
   return [northM / METERS_PER_LATITUDE_DEGREE, eastM / METERS_PER_LATITUDE_DEGREE];
 }

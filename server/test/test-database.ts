@@ -13,7 +13,7 @@ export function createEmptyTestDatabase(): Promise<string> {
   return createDatabase(name);
 }
 
-/** A migrated database. Call it once, at the top level of a test file. */
+/** Creates a migrated database. Call it once, at the top level of a test file. */
 export async function createTestDatabase(): Promise<Database> {
   const database = await openDatabase(await createEmptyTestDatabase());
   after(() => database.destroy());

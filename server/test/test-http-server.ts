@@ -13,7 +13,7 @@ interface TestHttpServerOptions extends Partial<HttpServerOptions> {
   readonly database?: Database;
 }
 
-/** The production HTTP stack with no feature, closed after the current test or file. */
+/** Creates the production HTTP stack with no feature. It closes after the current test or file. */
 export async function createTestHttpServer({
   database,
   ...options

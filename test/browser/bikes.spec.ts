@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.ts';
 
-test('a rider goes from Home to a bike itinerary', async ({ page }) => {
+test('"Ride from here" on a station leads to a bike itinerary', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Bikes', exact: true }).click();
   await page

@@ -8,7 +8,10 @@ import { expect, test } from './support/fixtures.ts';
 const MARKUP = '<img src=x> <b>bold</b> **stars**';
 const TAXI_POLL_INTERVAL_MS = 10_000;
 
-test('a taxi request goes from searching to arrived', async ({ page, admin }) => {
+test('the taxi screen follows the status from searching through assigned to arrived', async ({
+  page,
+  admin,
+}) => {
   await page.clock.install();
   await page.goto('/taxi');
   // The simulated dispatcher ignores a phone that ends in 99.

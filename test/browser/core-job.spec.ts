@@ -1,6 +1,8 @@
 import { expect, test, waitForMapIdle } from './support/fixtures.ts';
 
-test('a rider finds stop 4512 and sees when line 120 comes', async ({ page }) => {
+test('searching for stop 4512 opens its arrivals with the next time of line 120', async ({
+  page,
+}) => {
   await page.goto('/');
   await page.getByRole('button', { name: /^Arrivals/ }).click();
   await page.getByRole('textbox', { name: 'Stop number or name' }).fill('4512');

@@ -19,7 +19,10 @@ async function listPublishedTitles(editor: AdminClient) {
   return [...alerts, ...news, ...tours].map(({ title }) => title).sort();
 }
 
-test('seeding again publishes no copies', async ({ admin, apiBaseUrl }) => {
+test('a second seed creates no duplicate alert, news item or tour', async ({
+  admin,
+  apiBaseUrl,
+}) => {
   const expectedTitles = await listPublishedTitles(admin.editor);
 
   await seedCity(apiBaseUrl);

@@ -6,7 +6,9 @@ import { sampleBusItineraries } from '../guidance/sample-itineraries.ts';
 import { formatScore, scoreGuidance } from '../guidance/score-guidance.ts';
 import { expect, test } from './support/fixtures.ts';
 
-/** Morning of next week's Wednesday in the demo city, which no realtime prediction reaches. */
+/**
+ * Returns 07:00 on next week's Wednesday in the demo city, which is beyond any realtime prediction.
+ */
 function getScheduledMorningMs() {
   const now = new Date();
   return Date.UTC(

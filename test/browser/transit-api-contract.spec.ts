@@ -27,7 +27,7 @@ for (const [implementationName, createApi] of Object.entries(IMPLEMENTATIONS)) {
       );
     });
 
-    test('line 120 and stop 4512 name each other', async ({ api }) => {
+    test('line 120 and stop 4512 reference each other by id', async ({ api }) => {
       const stop = (await unwrapResult(api.getStops())).find(({ code }) => code === '4512');
       const line = (await unwrapResult(api.getLines())).find(
         ({ shortName }) => shortName === '120',
@@ -52,7 +52,9 @@ for (const [implementationName, createApi] of Object.entries(IMPLEMENTATIONS)) {
       expect(times).toEqual(times.toSorted((left, right) => left - right));
     });
 
-    test("an arrival's trip still has to visit that stop", async ({ api }) => {
+    test("the remaining stop times of an arrival's trip include the arrival's stop", async ({
+      api,
+    }) => {
       const [{ tripId, serviceDate, stopId, stopSequence }] = (
         await unwrapResult(api.getArrivals('4512'))
       ).arrivals.slice(-1);
@@ -118,7 +120,7 @@ for (const [implementationName, createApi] of Object.entries(IMPLEMENTATIONS)) {
       ]);
     });
 
-    test('repeating a cancelled taxi order does not order again', async ({ api }) => {
+    test('repeating a cancelled taxi order returns the cancelled request', async ({ api }) => {
       const order = {
         id: randomUUID(),
         pickupLat: 41.5,

@@ -56,7 +56,7 @@ describe('Rosario: a detour of line 120 through Catamarca', async () => {
       (tags) => tags.oneway === 'yes' && tags.highway !== 'cycleway',
     );
 
-    // How far the detour advances along each piece of a one-way street that lies on it.
+    // Each value is the distance that the detour advances along one segment of a one-way street.
     const advancesM = extract.ways.flatMap((way) => {
       const points = getWayCoordinates(extract, way).map(toPoint);
       return points.slice(1).flatMap((point, index) => {
@@ -68,7 +68,7 @@ describe('Rosario: a detour of line 120 through Catamarca', async () => {
       });
     });
 
-    assert.ok(advancesM.length >= 6, `only ${advancesM.length} one-way pieces lie on the detour`);
+    assert.ok(advancesM.length >= 6, `only ${advancesM.length} one-way segments lie on the detour`);
     assert.deepEqual(
       advancesM.filter((advanceM) => advanceM < 0),
       [],

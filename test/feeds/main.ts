@@ -23,7 +23,7 @@ await runCommand(async () => {
 
   await using temporaryDirectory = await mkdtempDisposable(join(tmpdir(), 'ochava-feeds-'));
   const testFiles = join(import.meta.dirname, `${values.only}.test.ts`);
-  // One file at a time, so that the first test that needs a city builds it for all the others.
+  // Files run sequentially, so that the first test that needs a city builds it for all the others.
   const { status } = spawnSync(
     process.execPath,
     ['--import', 'tsx', '--test', '--test-concurrency=1', testFiles],

@@ -10,10 +10,10 @@ type Row = Record<string, string>;
 interface NaiveVisit {
   readonly stopId: string;
   readonly stopSequence: number;
-  /** Line and headsign. */
+  /** The line id and the headsign, by which arrivals are grouped. */
   readonly group: string;
   readonly canBoard: boolean;
-  /** NaN if the time is blank. */
+  /** The arrival time, or NaN if it is blank in the feed. */
   readonly arrivalMs: number;
   readonly departureMs: number;
 }
@@ -75,7 +75,7 @@ function listServiceIds(archive: Uint8Array, date: string): Set<string> {
   return serviceIds;
 }
 
-/** What to add to a trip's stop times for each of its runs. */
+/** Returns the offset to add to a trip's stop times for each of its runs. */
 function listShiftsMs(frequencies: readonly Row[] | undefined, firstStopTime: Row): Set<number> {
   const shifts = new Set(frequencies ? [] : [0]);
   for (const { start_time, end_time, headway_secs } of frequencies ?? []) {
@@ -90,7 +90,10 @@ function listShiftsMs(frequencies: readonly Row[] | undefined, firstStopTime: Ro
   return shifts;
 }
 
-/** The runs that call at one of `stopIds`, from the day before `serviceDate` to two days after it. */
+/**
+ * Returns the runs that serve one of `stopIds`, from the day before `serviceDate` to two days
+ * after.
+ */
 export function readNaiveRuns(
   archivePath: string,
   serviceDate: string,
@@ -146,7 +149,10 @@ export function readNaiveRuns(
   });
 }
 
-/** Sorted `<time> <lineId>` entries: the next 3 per line and headsign within 24 hours. */
+/**
+ * Returns sorted `<time> <lineId>` entries for the next 3 arrivals per line and headsign in 24
+ * hours.
+ */
 export function listNaiveArrivals(
   runs: readonly NaiveRun[],
   stopId: string,

@@ -16,7 +16,7 @@ function calculateDistanceToStopM(point: Point, stopNamePattern: RegExp) {
 }
 
 for (const query of ['cordoba y corrientes', 'corrientes y cordoba']) {
-  test(`${query} is the intersection of Córdoba and Corrientes`, () => {
+  test(`"${query}" finds the intersection of Córdoba and Corrientes first`, () => {
     const [first] = placeIndex.searchPlaces(query);
 
     assert.equal(first.kind, 'intersection');
@@ -24,21 +24,21 @@ for (const query of ['cordoba y corrientes', 'corrientes y cordoba']) {
   });
 }
 
-test('monumento a la bandera is the monument, an OSM relation', () => {
+test('"monumento a la bandera" finds the monument, an OSM relation, first', () => {
   const [first] = placeIndex.searchPlaces('monumento a la bandera');
 
   assert.equal(first.name, 'Monumento Histórico Nacional a la Bandera');
   assert.match(first.id, /^relation\//);
 });
 
-test('pellegrini 1250 is the address between Mitre and Entre Ríos', () => {
+test('"pellegrini 1250" finds the address between Mitre and Entre Ríos first', () => {
   const [first] = placeIndex.searchPlaces('pellegrini 1250');
 
   assert.equal(first.name, 'Avenida Carlos Pellegrini 1250');
   assert.ok(calculateDistanceToStopM(first, /(?=.*PELLEGRINI).*(MITRE|ENTRE RIOS)/i) < 120);
 });
 
-test('parque independencia is the park', () => {
+test('"parque independencia" finds the park first', () => {
   assert.equal(
     placeIndex.searchPlaces('parque independencia')[0].name,
     'Parque de la Independencia',

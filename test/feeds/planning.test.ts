@@ -26,7 +26,10 @@ async function loadPlanner(cityName) {
   return { stops, planTrip };
 }
 
-/** Between points near random stops, at any time of the day, half of them arrive-by. */
+/**
+ * Plans trips between points near random stops, at random times. Half of the requests use
+ * `arriveBy`.
+ */
 function planRandomTrips({ stops, planTrip }, dayStart) {
   const random = createRandom(7);
   const generatePoint = () => {
@@ -80,7 +83,7 @@ for (const [cityName, plans] of Object.entries(seededPlans)) {
       assert.ok(answered.length >= REQUEST_COUNT * 0.95, `${answered.length} are answered`);
     });
 
-    test('legs follow each other in time, on the right side of the requested time', () => {
+    test('leg times are ordered, not before departAt and not after arriveBy', () => {
       for (const { request, legs } of itineraries) {
         const legTimes = legs.flatMap(({ start, end }) => [start, end]);
         const times = [request.departAt, ...legTimes, request.arriveBy].filter(Boolean);
@@ -89,7 +92,7 @@ for (const [cityName, plans] of Object.entries(seededPlans)) {
       }
     });
 
-    test('geometries join up from the origin to the destination', () => {
+    test('leg geometries are continuous from the origin to the destination', () => {
       for (const { request, legs } of itineraries) {
         const ends = [request.origin, ...legs.map(({ geometry }) => toPoint(geometry.at(-1)))];
         const starts = [...legs.map(({ geometry }) => toPoint(geometry[0])), request.destination];

@@ -29,7 +29,10 @@ async function loadCapture(name: string, fileName: string) {
   };
 }
 
-/** The future times that the feed states by `<tripId> <stopId>`, for fresh trips whose times never decrease. */
+/**
+ * Returns the feed's future times by `<tripId> <stopId>`, for fresh trips whose times never
+ * decrease.
+ */
 function readStatedTimes(
   message: transit_realtime.FeedMessage,
   nowMs: number,
@@ -85,7 +88,7 @@ for (const { name, matchCount } of CAPTURES) {
   });
 }
 
-test('halifax: the vehicles run scheduled trips inside the city', async () => {
+test('halifax: every vehicle on a scheduled trip has a position inside the bounds of the stops', async () => {
   const { timetable, message, matcher, nowMs } = await loadCapture(
     'halifax',
     'vehicle_positions.pb',

@@ -33,7 +33,9 @@ const SERVICE_DATES: Record<string, string> = {
   'gtfs-realtime/halifax/gtfs.zip': '2025-11-06',
 };
 
-/** The stops at which some run has no usable time, so that the importer must estimate one. */
+/**
+ * Returns the stops at which some run has no usable time, so that the importer must estimate one.
+ */
 function findEstimatedStops(runs: readonly NaiveRun[]): Set<string> {
   const estimatedVisits = runs.flatMap(({ visits }) =>
     visits.filter(
@@ -55,7 +57,7 @@ function getTimepointRange({ visits }: NaiveRun, stopSequence: number) {
 }
 
 for (const relativePath of globSync('**/*.zip', { cwd: getDataPath('.') }).sort()) {
-  test(relativePath, async (context) => {
+  test(`the import of ${relativePath}`, async (context) => {
     const { timetableData, lastServiceDate, skippedRowCount, stopTimeCount } = await importGtfs(
       getDataPath(relativePath),
     );

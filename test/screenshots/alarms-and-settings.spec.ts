@@ -7,7 +7,9 @@ import { captureState } from './support/capture-state.ts';
 
 const { market, park, oakwood, southTerminal } = FAKE_STOPS;
 
-/** Five alarms, of which the last two have ended if `hasEndedAlarms` is set. */
+/**
+ * Returns a store with five alarms, of which the last two have ended if `hasEndedAlarms` is set.
+ */
 function buildAlarmState({ hasEndedAlarms = false } = {}) {
   const options = { radiusM: 300, now: new Date() };
   const firedAlarm = createProximityAlarm('stop', oakwood, options);

@@ -73,11 +73,11 @@ for (const kind of ['detour', 'cut'] as const) {
 captureState('alerts-recurring-stop-closure', async ({ page, admin, apiBaseUrl, selectText }) => {
   const response = await admin.editor.getResource('/alerts', alertsResponseSchema);
   const feedAlert = response.alerts.find(({ id }) => id.startsWith('feed-'));
-  const formatHour = (hourCount: number) =>
+  const getInstantInHours = (hourCount: number) =>
     new Date(Date.parse(feedAlert?.start ?? '') + hourCount * HOUR_MS).toISOString();
   const activePeriods = [0, 24, 48].map((hour) => ({
-    start: formatHour(hour),
-    end: formatHour(hour + 2),
+    start: getInstantInHours(hour),
+    end: getInstantInHours(hour + 2),
   }));
   const alerts = [{ ...feedAlert, id: 'recurring', end: null, activePeriods }];
   await page.route(`${apiBaseUrl}/alerts`, (route) => route.fulfill({ json: { alerts } }));

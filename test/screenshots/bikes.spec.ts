@@ -15,7 +15,7 @@ function getStationRow(page: Page): Locator {
   return page.getByRole('button', { name: /free dock|anclajes? libre/ }).first();
 }
 
-async function changeStations(page: Page, change: Partial<BikeStation>) {
+async function overrideStationFields(page: Page, change: Partial<BikeStation>) {
   await page.route(STATIONS_URL, async (route) => {
     const { stations } = bikeStationsResponseSchema.parse(await (await route.fetch()).json());
     await route.fulfill({
@@ -25,7 +25,9 @@ async function changeStations(page: Page, change: Partial<BikeStation>) {
 }
 
 async function makeStationsStale(page: Page) {
-  await changeStations(page, { updatedAt: new Date(Date.now() - STALE_AGE_MS).toISOString() });
+  await overrideStationFields(page, {
+    updatedAt: new Date(Date.now() - STALE_AGE_MS).toISOString(),
+  });
 }
 
 /** Replaces the stations by a jittered grid of 400 around the first one, 400 m apart. */
@@ -91,7 +93,7 @@ for (const [state, stationId] of Object.entries(STATION_IDS)) {
 }
 
 captureState('bikes-station-not-renting', async ({ page }) => {
-  await changeStations(page, { isRenting: false });
+  await overrideStationFields(page, { isRenting: false });
   await page.goto(`/bikes?stationId=${STATION_IDS.usable}`);
   await expect(page.getByText(/Not renting bikes|No entrega bicis/)).toBeVisible();
 });

@@ -29,7 +29,7 @@ interface Scene {
   readonly isMuted?: boolean;
   readonly settings?: Partial<Settings>;
   readonly isMapDragged?: boolean;
-  /** English and Spanish. */
+  /** The English and the Spanish name of a button to press before the screenshot. */
   readonly buttonNames?: readonly [string, string];
   readonly expectedTexts: readonly [RegExp, RegExp];
 }

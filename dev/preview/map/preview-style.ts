@@ -2,7 +2,10 @@ import type { StyleSpecification } from '@maplibre/maplibre-react-native';
 
 import { CLUSTER_OPTIONS, type SceneSource } from '@/core/map/use-scene-sources';
 
-/** One style document with the scene above the basemap; MapLibre GL JS applies only its changes. */
+/**
+ * Returns one style with the scene's layers above the basemap's. MapLibre GL JS applies it as a
+ * diff.
+ */
 export function addSceneToStyle(
   basemapStyle: StyleSpecification,
   sources: readonly SceneSource[],

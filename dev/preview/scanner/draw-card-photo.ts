@@ -6,7 +6,7 @@ const CARD_HEIGHT = 540;
 const CARD_MARGIN = 56;
 
 export interface CardDesign {
-  /** As printed, with any separators. */
+  /** The card number as printed, with any separators. */
   readonly printedNumber: string;
   /** A CSS `font` value. */
   readonly numberFont: string;
@@ -22,12 +22,12 @@ export interface Shot {
   readonly rotationDegrees: number;
   /** Horizontal shear, which approximates a tilted phone. */
   readonly shear: number;
-  /** Of the card's centre from the photo's, in pixels. */
+  /** Offset of the card's centre from the photo's centre, in pixels. */
   readonly offset: readonly [number, number];
   readonly blurRadius: number;
   readonly brightness: number;
   readonly glareOpacity: number;
-  /** As fractions of the photo's width and height. */
+  /** Position of the glare, as fractions of the photo's width and height. */
   readonly glareCenter: readonly [number, number];
 }
 

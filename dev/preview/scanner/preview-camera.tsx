@@ -35,7 +35,7 @@ function drawSamplePhoto(isTorchOn: boolean): Photo {
   return { ...PHOTO_SIZE, uri: canvas.toDataURL('image/jpeg') };
 }
 
-/** A camera that always points at the first test card. */
+/** A simulated camera that always returns a photo of `TEST_CARDS.healthy`. */
 export function PreviewCamera({ isTorchOn, onReady }: CameraPreviewProps): ReactElement {
   const photo = useMemo(() => drawSamplePhoto(isTorchOn), [isTorchOn]);
 

@@ -50,7 +50,7 @@ test('failed logins are limited per address', async () => {
   assert.equal(response.statusCode, 429);
 });
 
-test('failed logins do not lock out a valid token at the same address', async () => {
+test('a valid token is accepted from an address over the failed-login limit', async () => {
   const remoteAddress = '192.0.2.2';
   await exhaustLoginAttempts(remoteAddress);
 

@@ -34,7 +34,11 @@ export function registerAuthentication(server: HttpServer, database: Database): 
       });
     }
     if (accessToken.role !== role) {
-      throw new HttpError(403, 'forbidden', `This route requires a token with the role ${role}`);
+      throw new HttpError(
+        403,
+        'forbidden',
+        `The token has the role ${accessToken.role}; this route requires the role ${role}`,
+      );
     }
     request.accessToken = accessToken;
   }

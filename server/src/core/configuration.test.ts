@@ -27,19 +27,19 @@ test('an empty variable counts as unset', () => {
   assert.equal(readConfiguration({ ...REQUIRED_VARIABLES, PORT: '' }).port, 3000);
 });
 
-test('splits a list at commas', () => {
+test('splits TRUSTED_PROXIES at commas', () => {
   const environment = { ...REQUIRED_VARIABLES, TRUSTED_PROXIES: '10.0.0.0/8, ::1' };
 
   assert.deepEqual(readConfiguration(environment).trustedProxies, ['10.0.0.0/8', '::1']);
 });
 
-test('refuses to trust every proxy', () => {
+test('rejects TRUSTED_PROXIES=true', () => {
   const environment = { ...REQUIRED_VARIABLES, TRUSTED_PROXIES: 'true' };
 
   assert.throws(() => readConfiguration(environment), /TRUSTED_PROXIES: must list IP addresses/);
 });
 
-test('refuses a short hash secret', () => {
+test('rejects a CARD_HASH_SECRET under 32 characters', () => {
   const environment = { ...REQUIRED_VARIABLES, CARD_HASH_SECRET: 'short' };
 
   assert.throws(() => readConfiguration(environment), /CARD_HASH_SECRET: must have at least 32/);

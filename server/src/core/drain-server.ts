@@ -1,6 +1,6 @@
 import type { HttpServer } from './http-server.ts';
 
-/** Shorter than the 30 s after which process managers usually send SIGKILL. */
+/** This timeout is shorter than the 30 s after which process managers usually send SIGKILL. */
 const DRAIN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 

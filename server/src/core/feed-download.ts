@@ -5,9 +5,9 @@ export type FeedHeaders = Readonly<Record<string, string>>;
 
 export interface DownloadOptions {
   readonly headers?: FeedHeaders;
-  /** Covers the whole download, body included. */
+  /** The timeout for the whole download, including the body. */
   readonly timeoutMs?: number;
-  /** Counted after decompression. */
+  /** The maximum size of the body after decompression. */
   readonly maxByteCount?: number;
 }
 

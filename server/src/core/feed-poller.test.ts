@@ -26,7 +26,7 @@ async function pollFeed(
   return poller;
 }
 
-test('a successful poll provides the value', async () => {
+test('getValue returns the decoded body after a successful poll', async () => {
   const poller = await pollFeed((_request, response) => response.end('{"bikes":3}'));
 
   assert.deepEqual([poller.getValue(), poller.getStatus().error], [{ bikes: 3 }, null]);
@@ -61,7 +61,7 @@ test('a connection error does not reveal the URL', async () => {
   assert.match(String(poller.getStatus().error), /^connection failed \(\w+\)$/);
 });
 
-test('the last good value is kept after a failed poll', async () => {
+test('getValue returns the previous value after a failed poll', async () => {
   let statusCode = 200;
   const poller = await pollFeed((_request, response) => response.writeHead(statusCode).end('1'));
 

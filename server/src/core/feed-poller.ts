@@ -8,7 +8,10 @@ const MAX_ERROR_LENGTH = 200;
 
 export const feedStatusSchema = z.object({
   name: z.string(),
-  ageSeconds: z.int().nullable().describe('Since the last successful poll; null before the first'),
+  ageSeconds: z
+    .int()
+    .nullable()
+    .describe('Seconds since the last successful poll; null before the first'),
   error: z.string().nullable().describe('Why the last poll failed; null if it succeeded'),
 });
 export type FeedStatus = z.infer<typeof feedStatusSchema>;
@@ -16,10 +19,10 @@ export type FeedStatus = z.infer<typeof feedStatusSchema>;
 export type DownloadFeed = (url: string) => Promise<Buffer>;
 
 interface FeedPollerOptions<Value> extends DownloadOptions {
-  /** Shown by `/health`. */
+  /** The name under which `/health` lists the feed. */
   readonly name: string;
   readonly intervalMs: number;
-  /** Downloads and decodes the feed. If it throws, the last good value stays. */
+  /** Downloads and decodes the feed. If it throws, the poller keeps its previous value. */
   readonly load: (download: DownloadFeed) => Promise<Value>;
   /** The feed's own time to live. It can lengthen `intervalMs`, up to 5 minutes. */
   readonly getTtlMs?: (value: Value) => number;
@@ -29,7 +32,7 @@ interface FeedPollerOptions<Value> extends DownloadOptions {
 export interface FeedPoller<Value> extends PeriodicTask {
   /** Resolves when the first poll has succeeded or failed. */
   readonly firstPoll: Promise<void>;
-  /** The last good value, however old. */
+  /** Returns the value of the last successful poll, regardless of its age. */
   getValue(): Value | undefined;
   getStatus(): FeedStatus;
 }

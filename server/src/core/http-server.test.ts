@@ -28,7 +28,7 @@ test('a 400 names the invalid field', async () => {
   assert.match(response.json().message, /^origin\.lat: /);
 });
 
-test('malformed JSON gets a 400', async () => {
+test('malformed JSON returns 400', async () => {
   const server = await createEchoServer();
 
   const response = await server
@@ -74,7 +74,7 @@ test('an empty query parameter counts as absent', async () => {
   assert.deepEqual(response.json(), { query: 'San Martín' });
 });
 
-test('a malformed URL gets a 400 in the common error format', async () => {
+test('a malformed URL returns 400 in the common error format', async () => {
   const server = await createEchoServer();
 
   const response = await server.inject().post('/echo/%E0%A4');
@@ -94,7 +94,7 @@ test('an oversized body is refused with the limit', async () => {
   assert.equal(response.json().message, 'body: exceeds the limit of 262144 bytes');
 });
 
-test('an unknown route gets a 404 in the common error format', async () => {
+test('an unknown route returns 404 in the common error format', async () => {
   const server = await createEchoServer();
 
   const response = await server.inject('/unknown');
@@ -102,7 +102,7 @@ test('an unknown route gets a 404 in the common error format', async () => {
   assert.deepEqual([response.statusCode, response.json().code], [404, 'route_not_found']);
 });
 
-test('an unexpected error does not reach the client', async () => {
+test('an unexpected error returns internal_error without its message', async () => {
   const server = await createEchoServer();
   server.get('/failure', () => Promise.reject(new Error('internal detail')));
 
@@ -111,7 +111,7 @@ test('an unexpected error does not reach the client', async () => {
   assert.deepEqual(response.json(), { code: 'internal_error', message: 'Internal server error' });
 });
 
-test('a response loses the fields that its schema does not declare', async () => {
+test('a response omits the fields that its schema does not declare', async () => {
   const server = await createEchoServer();
   const body = { origin: { lat: 1 }, secret: 'hidden' };
   server.get('/point', { schema: { response: { 200: pointSchema } } }, () => body);
@@ -185,7 +185,7 @@ async function getStatusCodes(
   return statusCodes;
 }
 
-test('a request over the rate limit says when to retry', async () => {
+test('a request over the rate limit returns 429 with Retry-After', async () => {
   const server = await createEchoServer({ rateLimitPerMinute: 1 });
   await server.inject('/ping');
 

@@ -1,6 +1,6 @@
 export interface InputFault {
   readonly fileName: string;
-  /** Counted from 1. */
+  /** The 1-based line number in the file. */
   readonly lineNumber?: number;
   readonly field?: string;
   readonly value?: unknown;
@@ -10,7 +10,7 @@ export interface InputFault {
 
 const MAX_VALUE_LENGTH = 80;
 
-/** For example `stop_times.txt line 812: arrival_time "8.30" is not HH:MM:SS`. */
+/** Returns a message such as `stop_times.txt line 812: arrival_time "8.30" is not HH:MM:SS`. */
 export function formatInputFault({
   fileName,
   lineNumber,

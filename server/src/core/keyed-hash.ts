@@ -1,6 +1,9 @@
 import { createHmac, createSecretKey } from 'node:crypto';
 
-/** The hexadecimal HMAC of a value too short for a plain hash: a card, ID or phone number. */
+/**
+ * Returns the hexadecimal HMAC of a card, ID or phone number, whose unkeyed hash could be
+ * brute-forced.
+ */
 export type KeyedHasher = (value: string) => string;
 
 export function createKeyedHasher(secret: string): KeyedHasher {

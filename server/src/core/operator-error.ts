@@ -1,4 +1,4 @@
-/** A failure that whoever runs a command can fix. `message` states the cause and the fix. */
+/** An error that the operator of a command can fix. `message` states the cause and the fix. */
 export class OperatorError extends Error {}
 
 function isUsageError(error: unknown): error is Error {

@@ -22,7 +22,9 @@ export interface SharedRateLimiter {
   refundAttempt(key: string): Promise<void>;
 }
 
-/** The client's IPv4 address, or its IPv6 /64, since one subscriber holds a whole prefix. */
+/**
+ * Returns the client's IPv4 address, or its IPv6 /64, since one subscriber holds a whole prefix.
+ */
 export function getClientKey({ ip }: FastifyRequest): string {
   if (!ip.includes(':') || !ipaddr.isValid(ip)) return ip;
   const address = ipaddr.process(ip);
@@ -32,7 +34,7 @@ export function getClientKey({ ip }: FastifyRequest): string {
 }
 
 /** rate-limiter-flexible rejects with its result over the limit, and with an error otherwise. */
-function throwRejection(rejection: unknown): never {
+function throwRateLimitError(rejection: unknown): never {
   if (!(rejection instanceof RateLimiterRes)) throw rejection;
   const retryAfterSeconds = Math.max(1, Math.ceil(rejection.msBeforeNext / 1000));
   throw new HttpError(429, 'rate_limited', `Too many requests; retry in ${retryAfterSeconds} s`, {
@@ -40,16 +42,16 @@ function throwRejection(rejection: unknown): never {
   });
 }
 
-/** The generous per-address limit on all routes, counted in each replica's memory. */
+/** Creates the hook that limits all routes per address, counted in each replica's memory. */
 export function createGeneralRateLimitHook(
   requestsPerMinute: number,
 ): (request: FastifyRequest) => Promise<unknown> {
   // Without a prefix, the limiter builds no new key string for each request.
   const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60, keyPrefix: '' });
-  return (request) => limiter.consume(getClientKey(request)).catch(throwRejection);
+  return (request) => limiter.consume(getClientKey(request)).catch(throwRateLimitError);
 }
 
-/** A strict limit, counted in PostgreSQL so that all replicas share it. */
+/** Creates a limiter that counts in PostgreSQL, so that all replicas share its counts. */
 export function createSharedRateLimiter(database: Database, limit: RateLimit): SharedRateLimiter {
   const limiter = new RateLimiterPostgres({
     storeClient: database.pool,
@@ -62,11 +64,11 @@ export function createSharedRateLimiter(database: Database, limit: RateLimit): S
   });
   return {
     async consumeAttempt(key) {
-      await limiter.consume(key).catch(throwRejection);
+      await limiter.consume(key).catch(throwRateLimitError);
     },
     async assertAttemptLeft(key) {
       const usage = await limiter.get(key);
-      if (usage?.remainingPoints === 0) throwRejection(usage);
+      if (usage?.remainingPoints === 0) throwRateLimitError(usage);
     },
     async refundAttempt(key) {
       await limiter.reward(key);

@@ -31,7 +31,7 @@ test('sends gzip to a client that accepts it', async () => {
   assert.equal(gunzipSync(response.rawPayload).toString(), '{"name":"Córdoba"}');
 });
 
-test('answers 304 to the current ETag', async () => {
+test('returns 304 when If-None-Match holds the current ETag', async () => {
   const server = await createReferenceServer(() => ({ name: 'first' }));
   const { etag } = (await server.inject('/data')).headers;
 
@@ -40,7 +40,7 @@ test('answers 304 to the current ETag', async () => {
   assert.deepEqual([response.statusCode, response.body], [304, '']);
 });
 
-test('sends the new body to an outdated ETag', async () => {
+test('returns the new body when If-None-Match holds an outdated ETag', async () => {
   let body = { name: 'first' };
   const server = await createReferenceServer(() => body);
   const { etag } = (await server.inject('/data')).headers;

@@ -14,7 +14,7 @@ interface ReferenceRoute<Body extends object> {
   readonly tag: string;
   readonly summary: string;
   readonly schema: z.ZodType<Body>;
-  /** Called per request. The body is encoded again only when this returns another object. */
+  /** Runs on each request. The body is encoded again only when this returns a different object. */
   readonly getBody: () => NoInfer<Body> | Promise<NoInfer<Body>>;
 }
 

@@ -53,13 +53,19 @@ test('the OpenAPI document has admin routes for every role', () => {
 });
 
 for (const [index, { name, request, role }] of adminOperations.entries()) {
-  test(`${name} refuses a missing, revoked or wrong-role token`, async () => {
-    // An address per route keeps these attempts under the limit on failed logins.
-    const getStatusCode = async (headers: Record<string, string>) =>
-      (await server.inject({ ...request, headers, remoteAddress: `192.0.2.${index}` })).statusCode;
+  // An address per route keeps these attempts under the limit on failed logins.
+  const getStatusCode = async (headers: Record<string, string>) =>
+    (await server.inject({ ...request, headers, remoteAddress: `192.0.2.${index}` })).statusCode;
 
+  test(`${name} returns 401 without a token`, async () => {
     assert.equal(await getStatusCode({}), 401);
+  });
+
+  test(`${name} returns 401 for a revoked token`, async () => {
     assert.equal(await getStatusCode({ authorization: `Bearer ${revokedToken}` }), 401);
+  });
+
+  test(`${name} returns 403 for a token of another role`, async () => {
     for (const otherRole of ROLES.filter((candidate) => candidate !== role)) {
       assert.equal(await getStatusCode(await createAuthorizationHeaders(database, otherRole)), 403);
     }
@@ -94,7 +100,7 @@ test('/health is ok with a database and a current timetable', async () => {
   });
 });
 
-test('an array over its limit is refused by name', async () => {
+test('the error for an oversized array names the field and the limit', async () => {
   const headers = await createAuthorizationHeaders(database, 'fare-system');
   const cards = Array.from({ length: 500_000 }, () => ({}));
 

@@ -30,23 +30,23 @@ async function restoreDatabase() {
 describe('during a database outage', () => {
   beforeEach(() => proxy.setState('disconnected'));
 
-  test('arrivals continue', async () => {
+  test('GET /arrivals still returns arrivals', async () => {
     assert.equal((await server.inject(ARRIVALS_URL)).json().arrivals[0].tripId, 'T');
   });
 
-  test('plans continue', async () => {
+  test('POST /plan still returns itineraries', async () => {
     const response = await server.inject().post('/plan').body(PLAN_REQUEST);
 
     assert.partialDeepStrictEqual(response.json().itineraries, [{ legs: [{ tripId: 'T' }] }]);
   });
 
-  test('the last alerts stay', async () => {
+  test('GET /alerts returns the alerts loaded before the outage', async () => {
     assert.partialDeepStrictEqual((await server.inject('/alerts')).json().alerts, [
       { id: alert.id },
     ]);
   });
 
-  test('calls that need the database get a 503', async () => {
+  test('routes that query the database return 503', async () => {
     const responses = await Promise.all([
       server.inject().get('/news'),
       server.inject().get('/tours'),
@@ -67,7 +67,7 @@ describe('during a database outage', () => {
     assert.partialDeepStrictEqual(health, { status: 'degraded', database: 'down' });
   });
 
-  test('the server recovers by itself', async () => {
+  test('the server reconnects without a restart', async () => {
     assert.equal((await server.inject('/news')).statusCode, 503);
 
     await restoreDatabase();
@@ -75,7 +75,7 @@ describe('during a database outage', () => {
     assert.equal((await server.inject('/news')).statusCode, 200);
   });
 
-  test('a database that stops answering times out into a 503', async () => {
+  test('requests to a stalled database time out with 503', async () => {
     await restoreDatabase();
     proxy.setState('stalled');
 
@@ -85,7 +85,7 @@ describe('during a database outage', () => {
     assert.deepEqual(new Set(responses.map(({ statusCode }) => statusCode)), new Set([503]));
   });
 
-  test('an outage during an upload gets a 503 and stores nothing', async () => {
+  test('an outage during an upload returns 503 and stores nothing', async () => {
     await restoreDatabase();
     const headers = {
       ...(await createAuthorizationHeaders(database, 'fare-system')),

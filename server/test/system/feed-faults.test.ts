@@ -32,7 +32,7 @@ test('/health names a feed that returns 500', async () => {
   assert.equal(await waitForFeedError('vehicle-positions'), 'HTTP status 500');
 });
 
-test('/health names a feed that returns garbage', async () => {
+test('/health names a feed whose body is not GTFS-Realtime', async () => {
   assert.match(await waitForFeedError('alerts'), /GTFS-Realtime/);
 });
 
@@ -52,7 +52,7 @@ test('plans come from the schedule while every feed fails', async () => {
   assert.partialDeepStrictEqual(itineraries, [{ legs: [{ tripId: 'T', realtime: false }] }]);
 });
 
-test('/health names a feed that hangs', async () => {
+test('/health names a feed that times out', async () => {
   assert.match(await waitForFeedError('trip-updates'), /^timeout after/);
 });
 

@@ -27,7 +27,7 @@ test('a taxi ordered on one replica can be cancelled on the other', async () => 
   assert.equal((await first.inject(`/taxi/${id}`)).json().status, 'cancelled');
 });
 
-test('one phone ordering on both replicas at once gets one taxi', async () => {
+test('concurrent orders from one phone on two replicas create one request', async () => {
   const responses = await Promise.all(
     [first, second].map((replica) =>
       replica.inject().post('/taxi').body(createTaxiOrder('+12025550101')),
@@ -37,7 +37,7 @@ test('one phone ordering on both replicas at once gets one taxi', async () => {
   assert.deepEqual(responses.map(({ statusCode }) => statusCode).toSorted(), [201, 409]);
 });
 
-test('replicas share a strict limit, whatever X-Forwarded-For says', async () => {
+test('replicas share the ID lookup limit, regardless of X-Forwarded-For', async () => {
   const lookup = { method: 'POST', url: '/cards/lookup', body: { idNumber: '1234567' } } as const;
   for (let count = 0; count < ID_LOOKUP_LIMIT.maxCount; count++) await first.inject(lookup);
 

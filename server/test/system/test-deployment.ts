@@ -30,7 +30,7 @@ export function createTaxiOrder(phone = '+12025550100') {
   return { id: crypto.randomUUID(), pickupLat: center.lat, pickupLon: center.lon, phone };
 }
 
-/** One street that runs north from the center, and one line along it. */
+/** Builds a city with one street that runs north from the center, and one line along it. */
 async function buildOneLineCity() {
   const cityDirectory = createTemporaryDirectory();
   const stopRows = ['A', 'B', 'C'].map(
@@ -60,7 +60,7 @@ async function buildOneLineCity() {
   return outputDirectory;
 }
 
-/** A database and a built city, on which a test file starts whole servers. */
+/** Creates a database and a city build, on which a test file starts complete servers. */
 export async function createTestDeployment() {
   const database = await createTestDatabase();
   const environment = {

@@ -10,7 +10,10 @@ const EXECUTABLE_NAMES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
-/** Options for `chromium.launch` that select the system's browser and keep it off the network. */
+/**
+ * Returns `chromium.launch` options that select the system's browser and disable background
+ * requests.
+ */
 export function getChromiumLaunchOptions(): { executablePath: string; args: string[] } {
   const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : EXECUTABLE_NAMES;
   const executablePath = candidates

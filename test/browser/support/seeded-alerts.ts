@@ -2,7 +2,7 @@ import { type Alert, alertsResponseSchema, isAlertActive } from '@ochava/contrac
 
 import type { AdminClient } from '../../../dev/seed/admin-client.ts';
 
-/** The oldest active alert of `kind` that has an end: the seed's, whatever was published later. */
+/** Returns the seeded alert of `kind`, which is the oldest active one that has an end. */
 export async function findSeededAlert(editor: AdminClient, kind: Alert['kind']): Promise<Alert> {
   const { alerts } = await editor.getResource('/alerts', alertsResponseSchema);
   const alert = alerts.findLast(

@@ -14,14 +14,14 @@ const CONTROL_ROLES = [
   'textbox',
 ] as const;
 const DISABLED_AXE_RULES = [
-  // About scrolling with a desktop keyboard, which has no counterpart on a phone.
+  // This rule covers scrolling with a desktop keyboard, which does not apply to a phone.
   'scrollable-region-focusable',
   // Requires the visible text verbatim in a label, but a row that shows "3 min" reads "in 3 minutes".
   'label-content-name-mismatch',
 ];
 const MAX_HTML_LENGTH = 240;
 
-/** One line for each serious or critical axe finding, and for each control without a name. */
+/** Returns one message for each serious or critical axe violation, and for each unnamed control. */
 export async function findAccessibilityProblems(page: Page): Promise<string[]> {
   return [...(await findAxeViolations(page)), ...(await findUnnamedControls(page))];
 }

@@ -9,7 +9,10 @@ export interface Variant {
   readonly fontScale: number;
 }
 
-/** Every pair of theme, language and width, with 200% text where there is least room for it. */
+/**
+ * The defaults cover every pair of theme, language and width, with 200% text in Spanish at 320
+ * wide.
+ */
 const DEFAULT_VARIANT_NAMES = 'light-en-390,dark-es-390,dark-en-320,light-es-320-200';
 
 const VIEWPORTS = { '390': { width: 390, height: 844 }, '320': { width: 320, height: 693 } };
@@ -21,7 +24,7 @@ const namePartsSchema = z.tuple([
   z.literal('200').optional(),
 ]);
 
-/** The variants that `SCREENSHOT_VARIANTS` lists, separated by commas, or the default ones. */
+/** Returns the comma-separated variants of `SCREENSHOT_VARIANTS`, or the default ones. */
 export function readVariants(): Variant[] {
   return (process.env.SCREENSHOT_VARIANTS || DEFAULT_VARIANT_NAMES).split(',').map(parseVariant);
 }

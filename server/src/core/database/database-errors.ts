@@ -2,7 +2,9 @@ import pg from 'pg';
 
 import { OperatorError } from '../operator-error.ts';
 
-/** Connection exception, too many connections, server shutdown or start. */
+/**
+ * Matches the SQLSTATEs of a connection exception, too many connections, and shutdown or startup.
+ */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53300|57P0)/;
 const LOGIN_SQLSTATE_CLASS = '28';
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';

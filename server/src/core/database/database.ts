@@ -41,7 +41,7 @@ export class Database extends Kysely<Tables> {
 
 /** Kysely holds an advisory lock while it migrates, so replicas may start at the same time. */
 async function migrateDatabase(databaseUrl: string): Promise<void> {
-  // A pool of its own, without the query timeout: a migration may take long.
+  // Migrations use a separate pool without the query timeout, which a large table could exceed.
   await using database = new Database({ connectionString: databaseUrl });
   const migrationFolder = path.join(import.meta.dirname, 'migrations');
   const provider = new FileMigrationProvider({ fs, path, migrationFolder });

@@ -66,9 +66,9 @@ interface ToursTable {
 interface AlertsTable {
   readonly id: Generated<string>;
   readonly version: Generated<number>;
-  /** What the editor wrote. */
+  /** The alert as the editor submitted it. */
   readonly draft: JSONColumnType<Omit<EditableAlert, 'id' | 'version' | 'affectedSegments'>>;
-  /** What the server derived from `draft` when it was saved. */
+  /** The effects that the server derived from `draft` when it was saved. */
   readonly impact: JSONColumnType<Pick<Alert, 'lineIds' | 'temporaryStops' | 'affectedSegments'>>;
   readonly endsAt: Date | null;
   readonly createdAt: Generated<Date>;

@@ -4,7 +4,7 @@ import { getCountryLanguage } from '@ochava/engine/common/country-language.ts';
 import { type FeedPoller, startFeedPoller } from '../../core/feed-poller.ts';
 import { createGbfsLoader, type GbfsSnapshot } from './gbfs-client.ts';
 
-/** Applies when the feed's `ttl` is shorter, and after a failed poll. */
+/** This interval applies when the feed's `ttl` is shorter, and after a failed poll. */
 const MIN_POLL_INTERVAL_MS = 10_000;
 
 export type BikeFeed = FeedPoller<GbfsSnapshot>;

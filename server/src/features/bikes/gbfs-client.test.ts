@@ -83,13 +83,13 @@ for (const [title, informationChange, statusChange, expectedChange] of [
     {},
   ],
   [
-    '5 bikes with is_renting false: keeps the count and the flag',
+    'keeps the bike count of a station with is_renting false',
     {},
     { is_renting: false },
     { isRenting: false },
   ],
   [
-    'docks with is_returning false: keeps the count and the flag',
+    'keeps the dock count of a station with is_returning false',
     {},
     { is_returning: false },
     { isReturning: false },
@@ -121,7 +121,7 @@ for (const [title, informationChange, statusChange, expectedChange] of [
     { docks: 15, capacity: 20 },
   ],
   [
-    'dates a station by its last report',
+    'sets updatedAt from last_reported',
     {},
     { last_reported: PUBLISHED_AT_S - 3600 },
     { updatedAt: '2025-03-01T11:00:00.000Z' },
@@ -132,8 +132,18 @@ for (const [title, informationChange, statusChange, expectedChange] of [
     { last_reported: '2025-03-01 08:00:00-0300' },
     { updatedAt: '2025-03-01T11:00:00.000Z' },
   ],
-  ['dates a station that never reported by the file', {}, { last_reported: 86400 }, {}],
-  ['dates a report from the future by the file', {}, { last_reported: PUBLISHED_AT_S + 3600 }, {}],
+  [
+    "sets updatedAt from the file's last_updated if the station never reported",
+    {},
+    { last_reported: 86400 },
+    {},
+  ],
+  [
+    "sets updatedAt from the file's last_updated if last_reported is later",
+    {},
+    { last_reported: PUBLISHED_AT_S + 3600 },
+    {},
+  ],
 ] as const) {
   test(title, async () => {
     const feed = createFeed(

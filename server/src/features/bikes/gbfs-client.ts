@@ -26,7 +26,7 @@ export interface GbfsSnapshot {
 
 interface FileRequest {
   readonly name: string;
-  /** Undefined if the discovery file does not list `name`. */
+  /** The file's URL, or undefined if the discovery file does not list `name`. */
   readonly url: string | undefined;
   readonly download: DownloadFeed;
 }
@@ -43,7 +43,7 @@ async function loadFile<File>(
   }
 }
 
-/** Keeps a file for its `ttl`, and for longer while it cannot be refreshed. */
+/** Returns a loader that caches a file for its `ttl`, and for longer while downloads fail. */
 function createCachedFileLoader<File extends { readonly ttl: number }>(
   schema: z.ZodType<File>,
 ): (request: FileRequest) => Promise<File> {

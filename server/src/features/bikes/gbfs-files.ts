@@ -1,7 +1,7 @@
 import { idSchema, latitudeSchema, longitudeSchema } from '@ochava/contract';
 import { z } from 'zod';
 
-/** Feeds use 0, 1 or 86400 for "never". */
+/** Earlier timestamps are invalid: feeds send 0, 1 or 86400 for a station that never reported. */
 const MIN_TIMESTAMP_MS = Date.UTC(2000, 0);
 /** Without an offset, the time would depend on the server's zone. */
 const DATE_TIME_WITH_OFFSET = /^\d{4}\D\d\d\D\d\d[T ].+(Z|[+-]\d\d:?\d\d)$/i;
@@ -10,7 +10,7 @@ const numberSchema = z.union([z.number(), z.string().trim().min(1).pipe(z.coerce
 const countSchema = numberSchema.pipe(z.int()).transform((count) => Math.max(0, count));
 const feedIdSchema = z.union([z.string(), z.number().transform(String)]).pipe(idSchema);
 
-/** GBFS 1.x has 0 and 1. */
+/** GBFS 1.x encodes a boolean as 0 or 1. */
 const flagSchema = z.union([z.boolean(), z.literal([0, 1]).transform(Boolean), z.stringbool()]);
 
 /** Milliseconds since the epoch, from POSIX time (up to 2.3) or RFC 3339 (3.0). */
@@ -42,7 +42,7 @@ const feedListSchema = z.object({
   feeds: createLenientListSchema(z.object({ name: z.string(), url: z.string() })),
 });
 
-/** `gbfs.json`. Up to 2.3 it has one feed list per language. */
+/** The schema of `gbfs.json`, which has one feed list per language up to GBFS 2.3. */
 export const discoveryFileSchema = fileSchema.extend({
   data: z.union([
     feedListSchema.transform(({ feeds }) => [{ language: '', feeds }]),
@@ -103,7 +103,7 @@ export const vehicleTypesFileSchema = fileSchema.extend({
   data: z.object({ vehicle_types: createLenientListSchema(vehicleTypeSchema) }),
 });
 
-/** The entry in `language`, or else the first one. */
+/** Returns the entry in `language`, or else the first entry. */
 export function pickByLanguage<Entry extends { readonly language: string }>(
   entries: readonly Entry[],
   language: string,

@@ -7,7 +7,9 @@ import {
   type VehicleType,
 } from './gbfs-files.ts';
 
-/** Stands for the free docks of a virtual or valet station, which accepts any number of bikes. */
+/**
+ * The free dock count reported for a virtual or valet station, which accepts any number of bikes.
+ */
 const UNLIMITED_DOCK_COUNT = 99;
 
 interface StationSources {

@@ -58,7 +58,7 @@ test('GET /bikes/stations waits for the first poll', async () => {
   assert.partialDeepStrictEqual(stations, [{ name: 'Plaza', bikes: 5, docks: 7 }]);
 });
 
-test('keeps the last counts with their true age when the feed fails', async () => {
+test('GET /bikes/stations keeps the last counts and updatedAt when the feed fails', async () => {
   let isFailing = false;
   const load = createGbfsLoader({
     discoveryUrl: await startGbfsServer(() => isFailing),
@@ -82,9 +82,14 @@ test('GET /bikes/stations is 503 until a poll has succeeded', async () => {
   assert.equal((await server.inject('/bikes/stations')).statusCode, 503);
 });
 
-test('a city with no GBFS feed has paths and no stations', async () => {
+test('GET /bikes/stations is empty in a city with no GBFS feed', async () => {
   const server = await createServer();
 
   assert.deepEqual((await server.inject('/bikes/stations')).json(), { stations: [] });
+});
+
+test('GET /bikes/paths lists the paths in a city with no GBFS feed', async () => {
+  const server = await createServer();
+
   assert.deepEqual((await server.inject('/bikes/paths')).json(), { paths: [BIKE_PATH] });
 });

@@ -11,7 +11,7 @@ import type { BikeFeed } from './bike-feed.ts';
 
 interface BikeDependencies {
   readonly bikePaths: readonly BikePath[];
-  /** Undefined in a city with no GBFS feed. */
+  /** The GBFS poller, or undefined in a city with no GBFS feed. */
   readonly bikeFeed: BikeFeed | undefined;
 }
 

@@ -7,7 +7,7 @@ import type { Tables } from '../../core/database/tables.ts';
 import type { KeyedHasher } from '../../core/keyed-hash.ts';
 
 const ID_NUMBER_LENGTH = 8;
-/** Bounds the answer for a placeholder ID that a fare system gives to many cards. */
+/** Limits the response for a placeholder ID number that a fare system assigns to many cards. */
 const MAX_CARDS_PER_ID_NUMBER = 50;
 
 const cardTokenSchema = z.uuid();
@@ -17,7 +17,7 @@ export interface CardStore {
   readonly hashValue: KeyedHasher;
 }
 
-/** `7123456` and `07123456` are the same ID. */
+/** Pads `idNumber` before hashing, so that `7123456` and `07123456` have the same hash. */
 export function hashIdNumber(hashValue: KeyedHasher, idNumber: string): string {
   return hashValue(idNumber.padStart(ID_NUMBER_LENGTH, '0'));
 }
@@ -36,7 +36,7 @@ export async function findCard(
   return cards.where('cardToken', '=', key.cardToken).executeTakeFirst();
 }
 
-/** Most recently used first. */
+/** Returns the cards registered to `idNumber`, the one with the latest `balanceAt` first. */
 export function listCardsOfIdNumber(
   { database, hashValue }: CardStore,
   idNumber: string,

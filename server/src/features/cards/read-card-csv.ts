@@ -9,9 +9,9 @@ const COLUMNS = {
   optional: ['status'],
 } as const;
 
-/** `="0123"` and `'0123`, which stop a spreadsheet from reading digits as a number. */
+/** Matches `="0123"` and `'0123`, which stop a spreadsheet from reading digits as a number. */
 const TEXT_MARKER_PATTERN = /^="(.*)"$|^'/;
-/** What SQL exports write for a missing value. */
+/** SQL exports write these markers for a missing value. */
 const NULL_MARKERS = ['NULL', '\\N'];
 
 export interface CardCsvFormat extends TimestampFormat {

@@ -21,7 +21,7 @@ async function exhaustUnknownCardLimit() {
   }
 }
 
-/** Every row of every table, with binary values in hexadecimal as `pg_dump` writes them. */
+/** Returns every row of every table, with binary values in hexadecimal as `pg_dump` writes them. */
 function dumpDatabase() {
   return database.transaction().execute(async (transaction) => {
     await sql`SET LOCAL xmlbinary = hex`.execute(transaction);
@@ -59,17 +59,17 @@ describe('card routes', () => {
     assert.partialDeepStrictEqual(response.json(), { balance: -1.5, status: 'blocked' });
   });
 
-  test('an unknown number gets a 404', async () => {
+  test('an unknown number returns 404', async () => {
     const response = await queryBalance({ number: UNKNOWN_NUMBER });
 
     assert.deepEqual([response.statusCode, response.json().code], [404, 'card_not_found']);
   });
 
-  test('an unknown token gets a 404', async () => {
+  test('an unknown token returns 404', async () => {
     assert.equal((await queryBalance({ cardToken: 'unknown' })).statusCode, 404);
   });
 
-  test('a number of 15 digits gets a 400 that names the field', async () => {
+  test('a number of 15 digits returns a 400 that names the field', async () => {
     const response = await queryBalance({ number: number.slice(1) });
 
     assert.equal(response.json().message, 'number: must have exactly 16 digits');
@@ -106,7 +106,7 @@ describe('card routes', () => {
     assert.equal((await lookUpCards(idNumber)).statusCode, 429);
   });
 
-  test('queries for a known card do not count against the strict limit', async () => {
+  test('queries for a known card do not count against the unknown-card limit', async () => {
     for (let count = 0; count < UNKNOWN_CARD_LIMIT.maxCount; count++) {
       await queryBalance({ number });
     }

@@ -38,7 +38,9 @@ export function registerCardRoutes(server: HttpServer, dependencies: CardDepende
       const card = await findCard(dependencies, request.body);
       if (!card) {
         await unknownCardLimiter.consumeAttempt(getClientKey(request));
-        throw new HttpError(404, 'card_not_found', 'The fare system has uploaded no such card');
+        // The message omits the value, so that no card number is copied into a client's log.
+        const keyName = 'number' in request.body ? 'number' : 'cardToken';
+        throw new HttpError(404, 'card_not_found', `No card has the given ${keyName}`);
       }
       // Past the limit a known number is refused too, or the status code would still reveal it.
       if ('number' in request.body) {

@@ -33,7 +33,10 @@ async function acquireUploadLock(transaction: Queryable, timeoutMs: number): Pro
   }
 }
 
-/** Returns the number of rows written. Of a card's rows the newest wins, and on a tie the last. */
+/**
+ * Returns the number of rows written. A card keeps the row with the latest `balanceAt`, or the last
+ * one on a tie.
+ */
 async function upsertBatch(
   transaction: Queryable,
   cards: readonly UploadedCard[],

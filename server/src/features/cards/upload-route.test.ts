@@ -81,13 +81,13 @@ describe('PUT /admin/cards', () => {
     assert.equal((await getStoredCard()).balance, TEST_CARD.balance);
   });
 
-  test("the newest of a card's rows in one upload wins", async () => {
+  test('an upload with two rows for a card stores the one with the later balanceAt', async () => {
     await uploadCards(TEST_CARD, { ...TEST_CARD, balance: 1, balanceAt: '2026-01-14T08:30:00Z' });
 
     assert.equal((await getStoredCard()).balance, TEST_CARD.balance);
   });
 
-  test('a card that changes owner leaves the previous ID', async () => {
+  test('a card uploaded with a new ID number is no longer found by the previous one', async () => {
     await uploadCards(TEST_CARD);
 
     await uploadCards({ ...TEST_CARD, idNumber: '7123456' });
@@ -95,7 +95,7 @@ describe('PUT /admin/cards', () => {
     assert.deepEqual((await lookUpCards(idNumber)).json(), { cards: [] });
   });
 
-  test('an invalid last row stores nothing', async () => {
+  test('an upload whose last row is invalid stores no card', async () => {
     const response = await uploadCsv(`${createCardCsv(5000)}123,,1,2026-01-15`);
 
     assert.equal(
@@ -163,7 +163,7 @@ describe('PUT /admin/cards', () => {
     assert.deepEqual(appliedRowCounts.toSorted(), [0, 100]);
   });
 
-  test('an upload gets a 409 if another one holds the lock past the timeout', async () => {
+  test('an upload returns 409 if another one holds the lock past the timeout', async () => {
     const otherReplica = await createCardTestServer(database, { lockTimeoutMs: 1 });
     const openBody = new PassThrough();
     openBody.write(createCardCsv(5000));

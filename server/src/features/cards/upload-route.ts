@@ -8,7 +8,7 @@ import { acceptCsvStreams, readCsvBody } from './csv-body.ts';
 import type { CardDependencies } from './routes.ts';
 import { storeCards } from './store-cards.ts';
 import { UPLOAD_LIMITS, type UploadLimits } from './upload-limits.ts';
-import { csvFormatSchema, documentBothMediaTypes, jsonUploadSchema } from './upload-schemas.ts';
+import { csvFormatSchema, documentJsonAndCsvBodies, jsonUploadSchema } from './upload-schemas.ts';
 
 function registerPutRoute(
   server: HttpServer,
@@ -20,12 +20,13 @@ function registerPutRoute(
   server.put(
     '/admin/cards',
     {
-      config: { role: 'fare-system', swaggerTransform: documentBothMediaTypes },
+      config: { role: 'fare-system', swaggerTransform: documentJsonAndCsvBodies },
       bodyLimit: limits.maxJsonByteCount,
       schema: {
         tags: ['Cards'],
         summary: 'Upload balances',
-        description: 'All or nothing. A row never replaces a balance with a later `balanceAt`.',
+        description:
+          'An upload is atomic. A row never replaces a balance with a later `balanceAt`.',
         querystring: csvFormatSchema,
         body: jsonUploadSchema,
         response: { 200: cardUploadResultSchema },

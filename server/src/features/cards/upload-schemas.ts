@@ -15,7 +15,9 @@ const EXAMPLE_CARD = {
 };
 const EXAMPLE_CSV = `${Object.keys(EXAMPLE_CARD).join()}\n${Object.values(EXAMPLE_CARD).join()}\n`;
 
-/** Checked first, because zod would otherwise report on every item of an oversized array. */
+/**
+ * Runs before item validation, because zod would otherwise report every item of an oversized array.
+ */
 function checkCardCount(cards: unknown, context: z.RefinementCtx): unknown {
   if (Array.isArray(cards) && cards.length > MAX_JSON_CARD_COUNT) {
     context.addIssue(`must have at most ${MAX_JSON_CARD_COUNT} items; send more as text/csv`);
@@ -35,7 +37,7 @@ export const csvFormatSchema = z.object({
   decimalMark: z.enum(['point', 'comma']).optional().describe('For CSV amounts such as 1.234'),
 });
 
-export const documentBothMediaTypes: SwaggerTransform = (route) => {
+export const documentJsonAndCsvBodies: SwaggerTransform = (route) => {
   const { schema, url } = transformRouteSchema(route);
   const content = {
     'application/json': { schema: { allOf: [schema.body], examples: [{ cards: [EXAMPLE_CARD] }] } },

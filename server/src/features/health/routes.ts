@@ -19,7 +19,7 @@ const healthSchema = z.object({
     warning: z
       .string()
       .nullable()
-      .describe('Set if it ends within 14 days or has no trip in the next 7'),
+      .describe('Set if the timetable ends within 14 days or has no trip in the next 7'),
   }),
 });
 type Health = z.infer<typeof healthSchema>;

@@ -15,8 +15,8 @@ interface NewsFilter {
   readonly includesScheduled: boolean;
 }
 
-function createNotFoundError(): HttpError {
-  return new HttpError(404, 'news_item_not_found', 'No news item has this id');
+function createNotFoundError(id: string): HttpError {
+  return new HttpError(404, 'news_item_not_found', `No news item has id "${id}"`);
 }
 
 function toNewsItem(row: Selectable<Tables['news']>): NewsItem {
@@ -35,7 +35,7 @@ function decodeCursor(cursor: string): { publishedAt: Date; id: string } {
   return { publishedAt: new Date(publishedAt), id };
 }
 
-/** Newest first. */
+/** Returns one page of news items, newest first. */
 export async function listNews(
   database: Queryable,
   { cursor, includesScheduled }: NewsFilter,
@@ -65,7 +65,7 @@ export async function getPublishedNewsItem(database: Queryable, id: string): Pro
     .selectAll()
     .where('id', '=', id)
     .where('publishedAt', '<=', new Date())
-    .executeTakeFirstOrThrow(createNotFoundError);
+    .executeTakeFirstOrThrow(() => createNotFoundError(id));
   return toNewsItem(row);
 }
 
@@ -91,7 +91,7 @@ export async function updateNewsItem(
     .set({ title, body, publishedAt: publishedAt ? new Date(publishedAt) : undefined })
     .where('id', '=', id)
     .returningAll()
-    .executeTakeFirstOrThrow(createNotFoundError);
+    .executeTakeFirstOrThrow(() => createNotFoundError(id));
   return toNewsItem(row);
 }
 
@@ -100,5 +100,5 @@ export function deleteNewsItem(database: Queryable, id: string): Promise<{ id: s
     .deleteFrom('news')
     .where('id', '=', id)
     .returning('id')
-    .executeTakeFirstOrThrow(createNotFoundError);
+    .executeTakeFirstOrThrow(() => createNotFoundError(id));
 }

@@ -33,7 +33,7 @@ describe('news routes', () => {
     assert.deepEqual(await getPage(), { news: [newer, older], nextCursor: null });
   });
 
-  test('pages hold each item once, with equal dates and a publication in between', async () => {
+  test('pagination lists each item once, despite equal dates and a concurrent publication', async () => {
     const itemCount = NEWS_PAGE_SIZE + 3;
     const items = await Array.fromAsync({ length: itemCount }, () =>
       publishNews({ publishedAt: '2020-01-01T00:00:00Z' }),
@@ -69,7 +69,7 @@ describe('news routes', () => {
     assert.equal((await server.inject(`/news/${id}`)).json().code, 'news_item_not_found');
   });
 
-  test('editors see a future item', async () => {
+  test('GET /admin/news lists a future item', async () => {
     const item = await publishNews({ publishedAt: '2999-01-01T00:00:00Z' });
 
     assert.deepEqual((await getPage('/admin/news')).news, [item]);
@@ -91,14 +91,14 @@ describe('news routes', () => {
     assert.deepEqual((await getPage()).news, [body]);
   });
 
-  test('markup stays text', async () => {
+  test('markup in a body is returned unchanged', async () => {
     const body = '<b>Fares</b> & **passes**\n<script>alert(1)</script>';
     await publishNews({ body });
 
     assert.equal((await getPage()).news[0]?.body, body);
   });
 
-  test('text with a NUL character gets a 400', async () => {
+  test('text with a NUL character returns 400', async () => {
     assert.equal((await publishNews({ body: 'a\0b' })).code, 'invalid_request');
   });
 
@@ -111,7 +111,7 @@ describe('news routes', () => {
     assert.deepEqual((await getPage()).news, [{ ...item, ...body }]);
   });
 
-  test('a deleted item disappears', async () => {
+  test('GET /news omits a deleted item', async () => {
     const { id } = await publishNews();
 
     const response = await server.inject({ method: 'DELETE', url: `/admin/news/${id}`, headers });
@@ -120,13 +120,13 @@ describe('news routes', () => {
     assert.deepEqual((await getPage()).news, []);
   });
 
-  test('deleting an unknown item gets a 404', async () => {
+  test('deleting an unknown item returns 404', async () => {
     const response = await server.inject().delete(`/admin/news/${randomUUID()}`).headers(headers);
 
     assert.equal(response.json().code, 'news_item_not_found');
   });
 
-  test('an invalid cursor gets a 400 that names it', async () => {
+  test('an invalid cursor returns a 400 that names it', async () => {
     assert.match((await server.inject('/news?cursor=abc')).json().message, /^cursor: /);
   });
 });

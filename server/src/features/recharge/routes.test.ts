@@ -15,7 +15,7 @@ const kiosk = {
 };
 registerRechargeRoutes(server, { city: TEST_CITY, rechargePoints: [kiosk] });
 
-test("openNow follows the city's clock", async (context) => {
+test("openNow changes at the closing time in the city's time zone", async (context) => {
   context.mock.timers.enable({ apis: ['Date'], now: new Date('2026-01-06T01:59:00-03:00') });
   const beforeClosing = await server.inject('/recharge-points');
   context.mock.timers.tick(60_000);

@@ -83,14 +83,14 @@ describe('taxi routes', () => {
     });
   });
 
-  test('repeating an id orders one taxi', async () => {
+  test('concurrent orders with the same id create one request', async () => {
     const responses = await Promise.all([orderTaxi(), orderTaxi(), orderTaxi()]);
 
     assert.deepEqual(responses.map(({ statusCode }) => statusCode).toSorted(), [200, 200, 201]);
     assert.equal((await listOpenRequests()).length, 1);
   });
 
-  test('a phone has one open request, however it is spelled', async () => {
+  test('a second order from the same phone in another format returns 409', async () => {
     await orderTaxi();
 
     const response = await orderTaxi({ id: randomUUID(), phone: '+54 341 4802222' });
@@ -126,7 +126,7 @@ describe('taxi routes', () => {
     assert.equal((await orderTaxi()).statusCode, 429);
   });
 
-  test('the rider sees the plate and the latest ETA', async () => {
+  test('GET /taxi/:id returns the plate and the latest ETA', async () => {
     await orderTaxi();
     await dispatchUpdate(ASSIGNMENT);
 
@@ -135,7 +135,7 @@ describe('taxi routes', () => {
     assert.partialDeepStrictEqual(await getTaxiRequest(), { ...ASSIGNMENT, etaMin: 2 });
   });
 
-  test('an assignment needs a plate', async () => {
+  test('an assignment without a plate is rejected', async () => {
     await orderTaxi();
 
     assert.match(
@@ -144,7 +144,7 @@ describe('taxi routes', () => {
     );
   });
 
-  test('a taxi cannot arrive before it is assigned', async () => {
+  test('changing a searching request to arrived returns 409', async () => {
     await orderTaxi();
 
     assert.equal((await dispatchUpdate({ status: 'arrived' })).statusCode, 409);
@@ -173,11 +173,11 @@ describe('taxi routes', () => {
     assert.equal((await cancelTaxi()).statusCode, 200);
   });
 
-  test('an unknown id gets a 404', async () => {
+  test('an unknown id returns 404', async () => {
     assert.equal((await getTaxiRequest()).code, 'taxi_request_not_found');
   });
 
-  test('of several dispatchers at once, one wins', async () => {
+  test('exactly one of several concurrent assignments succeeds', async () => {
     await orderTaxi();
 
     const responses = await Promise.all(
@@ -213,14 +213,14 @@ describe('taxi routes', () => {
     assert.equal((await dispatchUpdate(ASSIGNMENT)).statusCode, 409);
   });
 
-  test('a timed-out request allows a new one', async () => {
+  test('a phone can order again after its request times out', async () => {
     await orderTaxi();
     mock.timers.tick(TAXI_SEARCH_TIMEOUT_MS);
 
     assert.equal((await orderTaxi({ id: randomUUID() })).statusCode, 201);
   });
 
-  test('phone, note and pickup are erased a day after the request ends', async () => {
+  test('phone, note and pickup are kept for 23 hours after the request ends', async () => {
     await orderTaxi();
     await cancelTaxi();
 
@@ -230,10 +230,16 @@ describe('taxi routes', () => {
       -32.95,
       -60.65,
     ]);
-    assert.deepEqual(await getPersonalDataAfter(HOUR_MS), [null, null, null, null]);
   });
 
-  test('an assignment that dispatch never closes is erased too', async () => {
+  test('phone, note and pickup are erased 24 hours after the request ends', async () => {
+    await orderTaxi();
+    await cancelTaxi();
+
+    assert.deepEqual(await getPersonalDataAfter(24 * HOUR_MS), [null, null, null, null]);
+  });
+
+  test('phone, note and pickup are erased a day after an assignment times out', async () => {
     await orderTaxi();
     await dispatchUpdate(ASSIGNMENT);
 

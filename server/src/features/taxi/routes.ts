@@ -34,7 +34,11 @@ function validateOrder(order: TaxiOrder, city: City): TaxiOrder {
   }
   const pickup = { lat: order.pickupLat, lon: order.pickupLon };
   if (calculateDistanceToCityMeters(pickup, city) > MAX_PICKUP_DISTANCE_METERS) {
-    throw new HttpError(422, 'pickup_outside_city', `The pickup is outside ${city.name}`);
+    throw new HttpError(
+      422,
+      'pickup_outside_city',
+      `pickupLat, pickupLon: the point is over ${MAX_PICKUP_DISTANCE_METERS} m outside ${city.name}`,
+    );
   }
   return { ...order, phone: phone.number };
 }
@@ -45,7 +49,7 @@ function createExampleOrder({ center }: City): TaxiOrder {
     pickupLat: center.lat,
     pickupLon: center.lon,
     note: 'By the main entrance',
-    // From the range that North America reserves for fiction.
+    // This number is in the range that North America reserves for fictional use.
     phone: '+12025550123',
   };
 }
@@ -96,7 +100,7 @@ export function registerTaxiRoutes(server: HttpServer, dependencies: TaxiDepende
     '/taxi/:id',
     { schema: { ...schema, summary: 'Get the status of a taxi request' } },
     async ({ params }) =>
-      (await findTaxiRequest(database, params.id)) ?? throwTaxiRequestNotFound(),
+      (await findTaxiRequest(database, params.id)) ?? throwTaxiRequestNotFound(params.id),
   );
 
   server.delete(

@@ -13,14 +13,17 @@ import type { Tables } from '../../core/database/tables.ts';
 import { HttpError } from '../../core/http-error.ts';
 import { applyTaxiUpdate } from './taxi-transitions.ts';
 
-/** Ends a request that dispatch never closed, which would block its phone and never be erased. */
+/**
+ * An assigned request fails after this time; otherwise it would block its phone and never be
+ * erased.
+ */
 const ASSIGNMENT_TIMEOUT_MS = 4 * 3_600_000;
 const RETENTION_MS = 24 * 3_600_000;
 
 type TaxiRequestRow = Omit<TaxiRequest, 'createdAt'> & { createdAt: Date; endedAt: Date | null };
 
-export function throwTaxiRequestNotFound(): never {
-  throw new HttpError(404, 'taxi_request_not_found', 'No taxi request has this id');
+export function throwTaxiRequestNotFound(id: string): never {
+  throw new HttpError(404, 'taxi_request_not_found', `No taxi request has id "${id}"`);
 }
 
 /** Selects the requests that have not been erased. */
@@ -67,7 +70,7 @@ export async function findTaxiRequest(
   return row && toTaxiRequest(row);
 }
 
-/** Oldest first. */
+/** Returns the searching and assigned requests, oldest first. */
 export async function listOpenTaxiRequests(database: Queryable): Promise<TaxiRequest[]> {
   await failTimedOutRequests(database);
   const rows = await selectRequests(database)
@@ -95,7 +98,7 @@ export async function updateTaxiRequest(
   update: TaxiUpdate,
 ): Promise<TaxiRequest> {
   const row = await selectRequests(transaction).where('id', '=', id).forUpdate().executeTakeFirst();
-  if (!row) throwTaxiRequestNotFound();
+  if (!row) throwTaxiRequestNotFound(id);
 
   const now = new Date();
   const current = toTaxiRequest(row);

@@ -19,7 +19,9 @@ function assignTaxi(current: TaxiState, { plate, etaMin }: TaxiUpdate): TaxiStat
   return { status: 'assigned', plate, etaMin };
 }
 
-/** The state after `update`, or a 409. Repeating an update succeeds, so a client can retry it. */
+/**
+ * Returns the state after `update`, or throws a 409. Updates are idempotent, so a client can retry.
+ */
 export function applyTaxiUpdate(current: TaxiState, update: TaxiUpdate): TaxiState {
   const { status, plate = current.plate, etaMin = current.etaMin } = update;
   if (status === 'assigned') return assignTaxi(current, update);

@@ -22,7 +22,9 @@ function createExampleDraft(stops: readonly Stop[]): TourDraft {
   };
 }
 
-/** `tourDraftSchema` with the checks that need the city, and an example that passes them. */
+/**
+ * Extends `tourDraftSchema` with the checks that need the city, and an example that passes them.
+ */
 export function createCityTourSchema(city: City, stops: readonly Stop[]): typeof tourDraftSchema {
   const knownStopIds = new Set(stops.map(({ id }) => id));
   return tourDraftSchema

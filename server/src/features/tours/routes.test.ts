@@ -41,7 +41,7 @@ async function listTours() {
 describe('tour routes', () => {
   beforeEach(() => database.deleteFrom('tours').execute());
 
-  test('riders get a published tour as it was typed', async () => {
+  test('GET /tours returns a published tour unchanged', async () => {
     const { id } = await publishTour();
 
     assert.deepEqual(await listTours(), [{ ...DRAFT, id, pointNames: [] }]);
@@ -56,11 +56,18 @@ describe('tour routes', () => {
     assert.deepEqual(await listTours(), [{ ...editedDraft, id }]);
   });
 
-  test('editing an unknown tour gets a 404', async () => {
-    assert.equal((await replaceTour(randomUUID(), DRAFT)).json().code, 'tour_not_found');
+  test('editing an unknown tour returns tour_not_found with the id', async () => {
+    const id = randomUUID();
+
+    const response = await replaceTour(id, DRAFT);
+
+    assert.deepEqual(response.json(), {
+      code: 'tour_not_found',
+      message: `No tour has id "${id}"`,
+    });
   });
 
-  test('a deleted tour disappears', async () => {
+  test('GET /tours omits a deleted tour', async () => {
     const { id } = await publishTour();
 
     await server.inject({ method: 'DELETE', url: `/admin/tours/${id}`, headers });
@@ -76,20 +83,20 @@ describe('tour routes', () => {
     assert.deepEqual(await listTours(), [original, copy]);
   });
 
-  test('a misspelled field is named', async () => {
+  test('the error for an unknown field names the field', async () => {
     const { id } = await publishTour();
     const body = { ...DRAFT, stops: ['A'] };
 
     assert.equal((await replaceTour(id, body)).json().message, 'body: Unrecognized key: "stops"');
   });
 
-  test('an unknown stop is named', async () => {
+  test('the error for an unknown stop names its index and id', async () => {
     const { message } = await publishTour({ stopIds: ['A', 'Z'] });
 
     assert.equal(message, 'stopIds.1: no stop has the id "Z"');
   });
 
-  test('a point in [lon, lat] order is named', async () => {
+  test('the error for a point in [lon, lat] order names its index and the order', async () => {
     const { message } = await publishTour({ points: [[-60.65, -32.95]] });
 
     assert.match(message, /^points\.0: .* order of latitude and longitude$/);

@@ -9,8 +9,8 @@ const TOUR_COLUMNS = ['id', 'title', 'description', 'points', 'pointNames', 'sto
 
 type TourFields = Omit<Tour, 'id'>;
 
-function createNotFoundError(): HttpError {
-  return new HttpError(404, 'tour_not_found', 'No tour has this id');
+function createNotFoundError(id: string): HttpError {
+  return new HttpError(404, 'tour_not_found', `No tour has id "${id}"`);
 }
 
 function toTourRow({
@@ -23,7 +23,7 @@ function toTourRow({
   return { title, description, points: JSON.stringify(points), pointNames, stopIds };
 }
 
-/** In order of publication. */
+/** Returns all tours in order of publication. */
 export function listTours(database: Queryable): Promise<Tour[]> {
   return database.selectFrom('tours').select(TOUR_COLUMNS).orderBy('createdAt').execute();
 }
@@ -42,7 +42,7 @@ export function updateTour(database: Queryable, id: string, fields: TourFields):
     .set(toTourRow(fields))
     .where('id', '=', id)
     .returning(TOUR_COLUMNS)
-    .executeTakeFirstOrThrow(createNotFoundError);
+    .executeTakeFirstOrThrow(() => createNotFoundError(id));
 }
 
 export function deleteTour(database: Queryable, id: string): Promise<{ id: string }> {
@@ -50,5 +50,5 @@ export function deleteTour(database: Queryable, id: string): Promise<{ id: strin
     .deleteFrom('tours')
     .where('id', '=', id)
     .returning('id')
-    .executeTakeFirstOrThrow(createNotFoundError);
+    .executeTakeFirstOrThrow(() => createNotFoundError(id));
 }
