@@ -1,9 +1,9 @@
 import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
+import { TripMatcher } from '@ochava/engine/timetable/trip-matcher.ts';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
 import { decodeFeedMessage } from '../src/features/realtime/decode-feed-message.ts';
-import { TripMatcher } from '@ochava/engine/timetable/trip-matcher.ts';
 import { resolveTripUpdates } from '../src/features/realtime/trip-updates.ts';
 import { resolveVehiclePositions } from '../src/features/realtime/vehicle-positions.ts';
 

@@ -10,8 +10,8 @@ import {
   projectOntoPolyline,
   toPoint,
 } from '@ochava/contract';
-import { prepareAlert } from '@ochava/engine/alerts/prepare-alert.ts';
 import { LineNetwork } from '@ochava/engine/alerts/line-network.ts';
+import { prepareAlert } from '@ochava/engine/alerts/prepare-alert.ts';
 import { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
 import { listLines } from '@ochava/engine/timetable/line-catalog.ts';

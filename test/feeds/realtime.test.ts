@@ -4,8 +4,8 @@ import { test } from 'node:test';
 
 import { calculateBounds, isInsideBounds } from '@ochava/contract';
 import { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
-import { decodeFeedMessage } from '@ochava/server/features/realtime/decode-feed-message.ts';
 import { TripMatcher } from '@ochava/engine/timetable/trip-matcher.ts';
+import { decodeFeedMessage } from '@ochava/server/features/realtime/decode-feed-message.ts';
 import { resolveTripUpdates } from '@ochava/server/features/realtime/trip-updates.ts';
 import { resolveVehiclePositions } from '@ochava/server/features/realtime/vehicle-positions.ts';
 import type { transit_realtime } from 'gtfs-realtime-bindings';

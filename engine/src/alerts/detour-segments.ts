@@ -16,8 +16,8 @@ import type { StreetRouter } from '../streets/street-router.ts';
 import { simplifyShape } from '../timetable/shape-geometry.ts';
 import { routeDetour } from './detour-routing.ts';
 import { trimToDetour } from './detour-shape.ts';
-import { createRangeSegment } from './stop-segments.ts';
 import { measurePath, type NetworkDirection } from './line-network.ts';
+import { createRangeSegment } from './stop-segments.ts';
 
 export const MAX_WAYPOINT_LINE_OFFSET_M = 1500;
 

@@ -1,10 +1,10 @@
 import type { ArrivalsResponse } from '@ochava/contract';
 
 import {
-  toArrival,
   type ExpectedVisit,
   findExpectedVisit,
   type ServiceState,
+  toArrival,
 } from './stop-visits.ts';
 import type { Timetable } from './timetable.ts';
 import { MILLISECONDS_PER_DAY, type ServiceDay } from './timetable-calendar.ts';

@@ -1,6 +1,6 @@
 import type { Arrival, TripResponse } from '@ochava/contract';
 
-import { toArrival, findExpectedVisit, type ServiceState } from './stop-visits.ts';
+import { findExpectedVisit, type ServiceState,toArrival } from './stop-visits.ts';
 import { parseServiceDate } from './timetable-calendar.ts';
 import { toVehiclePosition } from './vehicles.ts';
 

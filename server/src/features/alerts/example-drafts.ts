@@ -9,8 +9,8 @@ import {
 } from '@ochava/contract';
 import type { AlertGeography } from '@ochava/engine/alerts/alert-content.ts';
 import { AlertDraftError } from '@ochava/engine/alerts/alert-draft-error.ts';
-import { prepareAlert } from '@ochava/engine/alerts/prepare-alert.ts';
 import type { NetworkDirection } from '@ochava/engine/alerts/line-network.ts';
+import { prepareAlert } from '@ochava/engine/alerts/prepare-alert.ts';
 
 const BLOCK_LENGTH_M = 120;
 

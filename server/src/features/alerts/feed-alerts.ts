@@ -7,8 +7,8 @@ import {
   type Language,
   languageSchema,
 } from '@ochava/contract';
-import { deriveClosedStopSegments } from '@ochava/engine/alerts/stop-segments.ts';
 import type { LineNetwork } from '@ochava/engine/alerts/line-network.ts';
+import { deriveClosedStopSegments } from '@ochava/engine/alerts/stop-segments.ts';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
 import { getOptionalNumber } from '../realtime/decode-feed-message.ts';

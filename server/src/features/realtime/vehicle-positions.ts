@@ -1,10 +1,10 @@
 import { pointSchema } from '@ochava/contract';
 import type { VehicleObservation } from '@ochava/engine/timetable/timetable-realtime.ts';
+import type { TripMatcher } from '@ochava/engine/timetable/trip-matcher.ts';
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 
 import { getOptionalNumber, getTimestampMs } from './decode-feed-message.ts';
 import { matchTripDescriptor } from './trip-descriptor.ts';
-import type { TripMatcher } from '@ochava/engine/timetable/trip-matcher.ts';
 
 /** Rounds `value` to the precision of the 32-bit float from which it was decoded. */
 function roundFloat(value: number): number {
