@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { encodeSections, openSections } from './section-file.ts';
+import { CityFileError, encodeSections, openSections } from './section-file.ts';
 
 const VERSION = 7;
 
@@ -81,7 +81,7 @@ test('names the path and the type of a value that cannot be stored', () => {
 });
 
 test('refuses bytes without the signature', () => {
-  assert.throws(() => decodeValue(new Uint8Array(100)), /is not a city file/);
+  assert.throws(() => decodeValue(new Uint8Array(100)), new CityFileError('is not a city file'));
 });
 
 test('refuses another format version', () => {

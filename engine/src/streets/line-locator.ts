@@ -24,7 +24,7 @@ interface LineMatch<Item> extends PolylineProjection {
 }
 
 /** Builds a spatial index of the bounding boxes of `lines`, which must not be empty. */
-export function indexLineBounds(lines: readonly Line[]): Flatbush {
+function indexLineBounds(lines: readonly Line[]): Flatbush {
   const index = new Flatbush(lines.length);
   for (const { coordinates } of lines) {
     const { west, south, east, north } = calculateBounds(coordinates.map(toPoint));
