@@ -5,8 +5,8 @@ import { getPlaceSearchQuery } from '@/core/api/place-queries';
 
 import { isSameName, matchPlaces } from '../../domain/match-names';
 import {
-  isPlaceNameOnly,
   isPersonalPlace,
+  isPlaceNameOnly,
   parsePlaceAnswer,
   parseSearchQuery,
 } from '../../domain/parse-answer';
