@@ -65,7 +65,11 @@ export function Sheet(props: SheetProps): ReactNode {
   return (
     <SheetDragContext value={drag}>
       <View style={[styles.clipArea, { paddingTop: expandedTop }]}>
-        <Animated.View style={[styles.accessoryArea, accessoryBounds, offsetStyle]}>
+        {/* Reanimated inlines its styles, and react-native-web ignores an inline `box-none`. */}
+        <Animated.View
+          pointerEvents="box-none"
+          style={[styles.accessoryArea, accessoryBounds, offsetStyle]}
+        >
           {props.accessory}
         </Animated.View>
         <Animated.View testID="sheet" style={[styles.panel, sizeStyle, offsetStyle]}>
@@ -102,7 +106,6 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
   },
   surface: {
     flex: 1,
