@@ -14,7 +14,7 @@ function findNearestPasses(path: Polyline, point: Point): PolylineProjection[] {
   return findPathPasses(path, point, projectOntoPolyline(path, point).offsetM + PATH_TOLERANCE_M);
 }
 
-/** The shortest part of `path` that passes beside each of `points` in order. */
+/** Finds the shortest range of `path` that passes each of `points` in order. */
 export function findRangeBeside(
   path: Polyline,
   points: readonly Point[],
@@ -30,7 +30,10 @@ export function findRangeBeside(
   return ranges.sort((left, right) => left.toM - left.fromM - (right.toM - right.fromM)).at(0);
 }
 
-/** The parts of a direction's usual `shape` that `segment` covers; none for a single stop. */
+/**
+ * Returns the parts of a direction's usual `shape` that `segment` covers. A single stop covers
+ * none.
+ */
 export function findAffectedPaths(
   shape: readonly Coordinate[],
   segment: AffectedSegment,

@@ -5,7 +5,9 @@ import { coordinateSchema, pointSchema } from './geo.ts';
 import { directionIdSchema } from './lines.ts';
 import { editorInstantSchema, idSchema, languageSchema, WEEKDAYS } from './primitives.ts';
 
-/** Half of a surrogate pair, which a truncated paste leaves, is not valid in PostgreSQL's JSON. */
+/**
+ * Replaces lone surrogates, which truncated text can contain and PostgreSQL's JSON types reject.
+ */
 const textSchema = z
   .string()
   .trim()
@@ -30,7 +32,9 @@ const recurrenceSchema = z.strictObject({
 });
 export type AlertRecurrence = z.infer<typeof recurrenceSchema>;
 
-/** Unknown fields are refused: a misspelled restriction would otherwise affect the whole line. */
+/**
+ * Rejects unknown fields, because a misspelled restriction would apply the alert to the whole line.
+ */
 export const alertDraftSchema = z.strictObject({
   kind: alertSchema.shape.kind,
   ...alertTextSchema.shape,
@@ -67,7 +71,7 @@ export const alertDraftSchema = z.strictObject({
 });
 export type AlertDraft = z.input<typeof alertDraftSchema>;
 
-/** What the editor wrote, with the derived segments. */
+/** A stored alert draft with the segments that the server derived from it. */
 export const editableAlertSchema = z.object({
   id: idSchema,
   version: z.int(),

@@ -79,7 +79,7 @@ describe('a visit to a closed stop', () => {
   const detour = buildAlert('detour', CLOSED_C);
   const visit = { ...OUTBOUND, stopId: 'C', time: NOW };
 
-  test('names the replacement', () => {
+  test('has the replacement stop in its closure', () => {
     assert.deepEqual(evaluateStopVisit([detour], visit).closure?.replacement, REPLACEMENT);
   });
 
@@ -104,7 +104,7 @@ describe('a visit to a closed stop', () => {
   });
 });
 
-test('the text falls back to the untranslated one', () => {
+test('getAlertText returns the untranslated text for a language without a translation', () => {
   const alert = buildAlert('cut');
 
   assert.deepEqual(

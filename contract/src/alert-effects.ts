@@ -9,7 +9,7 @@ export interface LineDirectionReference {
   readonly directionId: DirectionId;
 }
 
-/** What one alert does to one part of a line's direction. */
+/** The effect of one alert on one segment of a line's direction. */
 export interface AlertEffect {
   readonly alert: Alert;
   readonly segment: AffectedSegment;
@@ -22,12 +22,17 @@ export interface StopVisit extends LineDirectionReference {
 
 export interface StopClosure {
   readonly alert: Alert;
-  /** Where to board instead. A temporary stop is served at the closed stop's times. */
+  /**
+   * The stop that replaces the closed one. A temporary stop is served at the closed stop's times.
+   */
   readonly replacement: ReplacementStop | null;
 }
 
 export interface StopVisitEvaluation {
-  /** The active alerts of the line's direction: the one that closes the stop, then cuts, then the rest. */
+  /**
+   * The active alerts of the line's direction: the one that closes the stop, then cuts, then the
+   * rest.
+   */
   readonly alerts: readonly Alert[];
   readonly closure: StopClosure | null;
 }
@@ -63,7 +68,9 @@ export function createWholeDirectionSegment({
   };
 }
 
-/** The effects of `alerts` on one direction of a line, whatever their periods. */
+/**
+ * Returns the effects of `alerts` on one direction of a line, regardless of their active periods.
+ */
 export function findAlertEffects(
   alerts: readonly Alert[],
   direction: LineDirectionReference,
@@ -79,12 +86,17 @@ export function findAlertEffects(
     });
 }
 
-/** Whether no vehicle runs along the segment. A segment of one stop closes only that stop. */
+/**
+ * Returns true if no vehicle runs along the segment. A segment of one stop closes only that stop.
+ */
 export function isServiceCut({ alert, segment }: AlertEffect): boolean {
   return alert.kind === 'cut' && segment.stopIds.length !== 1;
 }
 
-/** Whether a vehicle that calls at the consecutive `stopIds` travels along a part of `segment`. */
+/**
+ * Returns true if a vehicle that serves the consecutive `stopIds` travels along a part of
+ * `segment`.
+ */
 export function isSegmentTraversed(segment: AffectedSegment, stopIds: readonly string[]): boolean {
   if (segment.stopIds.length === 0) return true;
 
@@ -109,7 +121,7 @@ export function findStopClosure(
   return { alert: effect.alert, replacement: replacement ?? null };
 }
 
-/** The distinct alerts behind `effects`, cuts first. */
+/** Lists the distinct alerts of `effects`, with service cuts first. */
 function listEffectAlerts(effects: readonly AlertEffect[]): Alert[] {
   return [...new Set([...effects.filter(isServiceCut), ...effects].map(({ alert }) => alert))];
 }
@@ -150,7 +162,7 @@ export function evaluateRide(alerts: readonly Alert[], ride: Ride): RideEvaluati
   };
 }
 
-/** The translation for `language`, else the text that the editor wrote first. */
+/** Returns the translation for `language`, or the untranslated text if there is none. */
 export function getAlertText(alert: Alert, language: Language): Pick<Alert, 'title' | 'body'> {
   return alert.translations[language] ?? { title: alert.title, body: alert.body };
 }

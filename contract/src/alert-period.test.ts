@@ -32,7 +32,7 @@ test('a recurring alert is not active between its periods', () => {
   assert.equal(isAlertActive(TWICE, parseTime('12:00')), false);
 });
 
-test('the next occurrence is the earliest one, in any order of periods', () => {
+test('findNextOccurrence returns the earliest occurrence of unsorted periods', () => {
   assert.deepEqual(findNextOccurrence(TWICE, parseTime('08:00'))?.start, parseTime('09:00'));
 });
 
@@ -40,6 +40,6 @@ test("the alert's end shortens its last period", () => {
   assert.deepEqual(findNextOccurrence(TWICE, parseTime('12:00'))?.end, parseTime('18:00'));
 });
 
-test('an alert that starts during a range is active between its ends', () => {
+test('isAlertActiveBetween returns true for an alert that starts inside the range', () => {
   assert.equal(isAlertActiveBetween(MORNING, parseTime('08:50'), parseTime('09:10')), true);
 });

@@ -2,7 +2,10 @@ import type { ActivePeriod, Alert } from './alerts.ts';
 
 export type AlertSchedule = Readonly<Pick<Alert, 'start' | 'end' | 'activePeriods'>>;
 
-/** One span in which an alert applies. `start` is inclusive, `end` exclusive and null if open. */
+/**
+ * An interval in which an alert applies. `start` is inclusive. `end` is exclusive, or null if
+ * unbounded.
+ */
 export interface AlertOccurrence {
   readonly start: Date;
   readonly end: Date | null;
@@ -13,14 +16,14 @@ interface TimeSpan {
   readonly endMs: number;
 }
 
-/** An alert is evaluated for every arrival and ride, and a recurring one has dozens of periods. */
+/** Caches parsed periods, because each alert is evaluated for every arrival and ride. */
 const parsedSchedules = new WeakMap<AlertSchedule, readonly TimeSpan[]>();
 
 function parseEndMs({ end }: ActivePeriod): number {
   return end === null ? Infinity : Date.parse(end);
 }
 
-/** The alert's periods in order of start, each clipped to the alert's own start and end. */
+/** Returns the alert's periods in order of start, each clipped to the alert's own start and end. */
 function parseSchedule(alert: AlertSchedule): readonly TimeSpan[] {
   const periods = alert.activePeriods.length > 0 ? alert.activePeriods : [alert];
   return periods
@@ -32,7 +35,7 @@ function parseSchedule(alert: AlertSchedule): readonly TimeSpan[] {
     .sort((left, right) => left.startMs - right.startMs);
 }
 
-/** The occurrence that contains `time`, else the next one; null if the alert has ended. */
+/** Finds the occurrence that contains or follows `time`. Returns null if the alert has ended. */
 export function findNextOccurrence(alert: AlertSchedule, time: Date): AlertOccurrence | null {
   const spans = parsedSchedules.get(alert) ?? parseSchedule(alert);
   parsedSchedules.set(alert, spans);
@@ -44,7 +47,7 @@ export function findNextOccurrence(alert: AlertSchedule, time: Date): AlertOccur
   };
 }
 
-/** Whether the alert applies at any instant from `start` to `end`, both inclusive. */
+/** Returns true if the alert applies at any instant from `start` to `end`, both inclusive. */
 export function isAlertActiveBetween(alert: AlertSchedule, start: Date, end: Date): boolean {
   const occurrence = findNextOccurrence(alert, start);
   return occurrence !== null && occurrence.start <= end;

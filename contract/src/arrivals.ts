@@ -63,7 +63,7 @@ export function isObservationFresh(observedAt: string | null, now: Date): boolea
   return observedAt !== null && now.getTime() - Date.parse(observedAt) <= REALTIME_MAX_AGE_MS;
 }
 
-/** The prediction while it is fresh at `now`, otherwise the scheduled time. */
+/** Returns the prediction if it is fresh at `now`, and otherwise the scheduled time. */
 export function getExpectedTime(stopTime: StopTime, now: Date): ExpectedTime {
   const isRealtime = stopTime.realtime && isObservationFresh(stopTime.observedAt, now);
   return { time: new Date(isRealtime ? stopTime.arrivalTime : stopTime.scheduledTime), isRealtime };

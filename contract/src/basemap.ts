@@ -16,7 +16,7 @@ export type BasemapLayerName = keyof BasemapKinds;
 export const BASEMAP_MIN_ZOOM = 8;
 export const BASEMAP_TILES_FILE_NAME = 'basemap.pmtiles';
 
-/** Holds `<font>/<range>.pbf` for each of `BASEMAP_FONTS`. */
+/** The directory that contains `<font>/<range>.pbf` for each of `BASEMAP_FONTS`. */
 export const BASEMAP_GLYPHS_DIRECTORY_NAME = 'glyphs';
 export const BASEMAP_FONTS = { medium: 'Inter-Medium', bold: 'Inter-Bold' } as const;
 

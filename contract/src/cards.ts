@@ -4,14 +4,14 @@ import { instantSchema } from './primitives.ts';
 
 export const CARD_NUMBER_LENGTH = 16;
 
-/** Accepts spaces and hyphens; yields the digits. */
+/** Parses a card number to its digits, removing spaces and hyphens. */
 export const cardNumberSchema = z
   .string()
   .max(64)
   .overwrite((text) => text.replace(/[\s-]/g, ''))
   .regex(/^\d{16}$/, 'must have exactly 16 digits');
 
-/** Accepts dots and spaces; yields the digits. */
+/** Parses a national ID number to its digits, removing dots and spaces. */
 const idNumberSchema = z
   .string()
   .max(32)
@@ -39,7 +39,7 @@ const cardReferenceSchema = z.object({
 });
 export type CardReference = z.infer<typeof cardReferenceSchema>;
 
-/** An unknown card gets 404 with code `card_not_found`. */
+/** The balance response. A request for an unknown card fails with 404 and `card_not_found`. */
 export const cardBalanceSchema = cardReferenceSchema.extend({
   balance: z.number(),
   balanceAt: instantSchema.describe("The fare system's timestamp"),

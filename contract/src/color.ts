@@ -6,7 +6,7 @@ function calculateLuminance(color: string): number {
   return 0.2126 * getLinearChannel(1) + 0.7152 * getLinearChannel(3) + 0.0722 * getLinearChannel(5);
 }
 
-/** The WCAG contrast ratio of two `#RRGGBB` colours, from 1 to 21. */
+/** Returns the WCAG contrast ratio of two `#RRGGBB` colours, from 1 to 21. */
 export function calculateContrastRatio(first: string, second: string): number {
   const ratio = (calculateLuminance(first) + 0.05) / (calculateLuminance(second) + 0.05);
   return Math.max(ratio, 1 / ratio);

@@ -48,19 +48,19 @@ describe('spliceDetours', () => {
     assert.deepEqual(sections, ['0,0 1000,0 400,0', 'detour', '200,0 0,0']);
   });
 
-  test('a loop that drives a street twice is detoured both times', () => {
+  test('a detour replaces both passes of a loop that uses its street twice', () => {
     const sections = listSections('0,0 500,0 500,-300 100,-300 100,0 1000,0', [FIRST_DETOUR]);
 
     assert.equal(sections.filter((section) => section === 'detour').length, 2);
   });
 
-  test('a detour that overlaps an earlier one is left out', () => {
+  test('a detour that overlaps an earlier one is omitted', () => {
     const sections = listSections(STRAIGHT_PATH, [FIRST_DETOUR, '300,0 300,-100 500,-100 500,0']);
 
     assert.deepEqual(sections, ['0,0 200,0', 'detour', '400,0 1000,0']);
   });
 
-  test('a detour that does not meet the path is left out', () => {
+  test('a detour that does not meet the path is omitted', () => {
     assert.deepEqual(listSections(STRAIGHT_PATH, ['200,500 400,500']), [STRAIGHT_PATH]);
   });
 });

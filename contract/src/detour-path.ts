@@ -8,7 +8,10 @@ import {
   slicePolyline,
 } from './polyline.ts';
 
-/** A point within this distance of a path is on it: feed shapes and street centre lines differ. */
+/**
+ * The maximum offset of a point on a path. It allows for the difference between feed shapes and
+ * streets.
+ */
 export const PATH_TOLERANCE_M = 25;
 
 export interface PathSection {
@@ -26,7 +29,10 @@ interface DetouredRide {
   readonly temporaryTo?: Point | null;
 }
 
-/** The nearest position of each separate pass of `path` by `point`; a loop can have several. */
+/**
+ * Projects `point` onto each separate pass of `path` within `toleranceM`. A loop can have several
+ * passes.
+ */
 export function findPathPasses(
   path: Polyline,
   point: Point,
@@ -45,8 +51,8 @@ export function findPathPasses(
 }
 
 /**
- * The parts of `path` that a detour replaces: the shortest run from its first coordinate to its
- * last, once for each time that a loop makes that run. Empty if either end is off the path.
+ * Finds the parts of `path` that a detour replaces: the shortest range from its first coordinate to its
+ * last, once for each pass of a loop. The result is empty if either end is off the path.
  */
 export function findReplacedRanges(path: Polyline, shape: readonly Coordinate[]): PolylineRange[] {
   const first = shape.at(0);
@@ -64,7 +70,7 @@ export function findReplacedRanges(path: Polyline, shape: readonly Coordinate[])
 
 /**
  * Splits `path` into usual and detoured sections, in travel order. A detour that does not meet
- * the path, or that overlaps an earlier one, is left out.
+ * the path, or that overlaps an earlier one, is omitted.
  */
 export function spliceDetours(
   path: readonly Coordinate[],
@@ -104,7 +110,7 @@ function findNearestShape(
   return nearest?.shape ?? [];
 }
 
-/** The path that the vehicle takes on a ride, which may start or end in the middle of a detour. */
+/** Builds the vehicle's path for a ride, which may start or end inside a detour. */
 export function buildDetouredGeometry(ride: DetouredRide): Coordinate[] {
   const { geometry, detourShapes, temporaryFrom, temporaryTo } = ride;
   if (detourShapes.length === 0) return [...geometry];

@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
-/** `[lat, lon]`: the reverse of GeoJSON order. */
+/** A `[lat, lon]` pair, which is the reverse of GeoJSON order. */
 export const coordinateSchema = z.tuple([latitudeSchema, longitudeSchema]);
 export type Coordinate = z.infer<typeof coordinateSchema>;
 
@@ -42,7 +42,9 @@ export function toCoordinate({ lat, lon }: Point): Coordinate {
   return [lat, lon];
 }
 
-/** Returns the length of one degree of longitude at `latitude`, on the haversine formula's sphere. */
+/**
+ * Returns the length of one degree of longitude at `latitude`, on the haversine formula's sphere.
+ */
 export function getMetersPerLongitudeDegree(latitude: number): number {
   return METERS_PER_LATITUDE_DEGREE * Math.cos(latitude * RADIANS_PER_DEGREE);
 }
@@ -65,14 +67,16 @@ export function calculateDistanceMeters(from: Point, to: Point): number {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-/** Clockwise degrees from north in [0, 360), accurate over the extent of a city. */
+/**
+ * Returns the bearing in degrees clockwise from north, in [0, 360). It is accurate within a city.
+ */
 export function calculateBearingDegrees(from: Point, to: Point): number {
   const eastM = (to.lon - from.lon) * getMetersPerLongitudeDegree(from.lat);
   const northM = (to.lat - from.lat) * METERS_PER_LATITUDE_DEGREE;
   return (Math.atan2(eastM, northM) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
-/** The smallest box around `points`, which must not be empty. */
+/** Returns the bounding box of `points`, which must not be empty. */
 export function calculateBounds(points: Iterable<Point>): Bounds {
   const bounds = { south: 90, west: 180, north: -90, east: -180 };
   for (const { lat, lon } of points) {

@@ -17,7 +17,10 @@ export type VehicleType = z.infer<typeof vehicleTypeSchema>;
 export const directionIdSchema = z.literal([0, 1]);
 export type DirectionId = z.infer<typeof directionIdSchema>;
 
-/** What a badge or a spoken sentence needs, so arrivals and legs render without the `/lines` dataset. */
+/**
+ * The fields of a line that arrivals and legs embed, so that they render without the `/lines`
+ * dataset.
+ */
 export const lineSummarySchema = z.object({
   id: idSchema,
   shortName: z.string(),

@@ -1,6 +1,6 @@
 const minorUnitFactors = new Map<string, number>();
 
-/** Minor units in one major unit of an ISO 4217 `currency`: 100 for USD, 1 for CLP. */
+/** Returns the minor units per major unit of an ISO 4217 `currency`: 100 for USD, 1 for CLP. */
 function getMinorUnitFactor(currency: string): number {
   let factor = minorUnitFactors.get(currency);
   if (factor === undefined) {

@@ -7,7 +7,7 @@ interface NearestOptions {
   readonly radiusM?: number;
 }
 
-/** The items within `radiusM` of `origin`, nearest first. */
+/** Returns the items within `radiusM` of `origin`, nearest first. */
 export function findNearest<Item extends Point>(
   items: readonly Item[],
   origin: Point,

@@ -18,7 +18,10 @@ export const newsPageSchema = z.object({
 });
 export type NewsPage = z.infer<typeof newsPageSchema>;
 
-/** Unknown fields are refused: a misspelled `publishedAt` would publish a scheduled item now. */
+/**
+ * Rejects unknown fields, because a misspelled `publishedAt` would publish a scheduled item
+ * immediately.
+ */
 export const newsDraftSchema = z.strictObject({
   id: idSchema.optional().describe('Ignored, so that a listed item is a valid body'),
   title: z.string().trim().min(1).max(200),

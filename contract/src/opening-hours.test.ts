@@ -16,25 +16,25 @@ function getStatusAt(intervals: WeeklyInterval[], instant: string) {
   return getOpeningStatus(intervals, new Date(instant), 'America/Chicago');
 }
 
-test('is open from the first second of an interval', () => {
+test('getOpeningStatus returns open at the first second of an interval', () => {
   const status = getStatusAt([createInterval(MONDAY, 9, 20)], '2026-01-05T09:00:00-06:00');
 
   assert.deepEqual(status, { isOpen: true, nextChange: new Date('2026-01-05T20:00:00-06:00') });
 });
 
-test('is closed from the closing minute until the next week', () => {
+test('getOpeningStatus returns closed at the end of an interval, until the next week', () => {
   const status = getStatusAt([createInterval(MONDAY, 9, 20)], '2026-01-05T20:00:30-06:00');
 
   assert.deepEqual(status, { isOpen: false, nextChange: new Date('2026-01-12T09:00:00-06:00') });
 });
 
-test('stays open past midnight', () => {
+test('getOpeningStatus returns open after midnight for an overnight interval', () => {
   const status = getStatusAt([createInterval(FRIDAY, 20, 26)], '2026-01-10T00:01:00-06:00');
 
   assert.deepEqual(status, { isOpen: true, nextChange: new Date('2026-01-10T02:00:00-06:00') });
 });
 
-test("stays open across the week's end", () => {
+test('getOpeningStatus joins the intervals of Sunday night and Monday morning', () => {
   const intervals = [createInterval(MONDAY, 0, 2), createInterval(SUNDAY, 20, 24)];
 
   const status = getStatusAt(intervals, '2026-01-11T23:30:00-06:00');
@@ -42,24 +42,24 @@ test("stays open across the week's end", () => {
   assert.deepEqual(status, { isOpen: true, nextChange: new Date('2026-01-12T02:00:00-06:00') });
 });
 
-test('opens at the same wall-clock time after daylight saving starts', () => {
+test('nextChange keeps its wall-clock time after daylight saving starts', () => {
   const { nextChange } = getStatusAt([createInterval(MONDAY, 9, 20)], '2026-03-07T12:00:00-06:00');
 
   assert.deepEqual(nextChange, new Date('2026-03-09T09:00:00-05:00'));
 });
 
-test('opens at the same wall-clock time after daylight saving ends', () => {
+test('nextChange keeps its wall-clock time after daylight saving ends', () => {
   const { nextChange } = getStatusAt([createInterval(MONDAY, 9, 20)], '2026-10-31T12:00:00-05:00');
 
   assert.deepEqual(nextChange, new Date('2026-11-02T09:00:00-06:00'));
 });
 
-test('has no next change when open all week', () => {
+test('nextChange is null for an interval that covers the whole week', () => {
   const status = getStatusAt([createInterval(MONDAY, 0, 168)], '2026-01-11T23:59:00-06:00');
 
   assert.deepEqual(status, { isOpen: true, nextChange: null });
 });
 
-test('has no next change when never open', () => {
+test('nextChange is null for an empty list of intervals', () => {
   assert.deepEqual(getStatusAt([], '2026-01-05T09:00:00Z'), { isOpen: false, nextChange: null });
 });

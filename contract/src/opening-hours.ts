@@ -22,18 +22,20 @@ export type OpeningHours = z.infer<typeof openingHoursSchema>;
 
 export interface OpeningStatus {
   readonly isOpen: boolean;
-  /** When `isOpen` next changes; null if it never does. */
+  /** The instant at which `isOpen` next changes, or null if it never changes. */
   readonly nextChange: Date | null;
 }
 
-/** The wall-clock time of `instant` in `timeZone`, as minutes since Monday 00:00. */
+/** Returns the wall-clock time of `instant` in `timeZone`, as minutes since Monday 00:00. */
 export function getMinuteOfWeek(instant: Date, timeZone: string): number {
   const wallClock = toWallClock(instant, timeZone);
   const daysSinceMonday = (wallClock.getUTCDay() + 6) % 7;
   return (daysSinceMonday * 24 + wallClock.getUTCHours()) * 60 + wallClock.getUTCMinutes();
 }
 
-/** To filter a list, call `getMinuteOfWeek` once and this per item: time zone lookups are slow. */
+/**
+ * Takes `minuteOfWeek` instead of an instant, so that filtering a list needs one time zone lookup.
+ */
 export function isOpenAtMinute(
   intervals: readonly WeeklyInterval[],
   minuteOfWeek: number,
@@ -56,7 +58,8 @@ export function getOpeningStatus(
     .map((boundary) => (boundary - currentMinute + MINUTES_PER_WEEK) % MINUTES_PER_WEEK);
   if (minutesToChanges.length === 0) return { isOpen, nextChange: null };
 
-  // Wall-clock arithmetic, so the result is right across a daylight saving change.
+  // The minutes are added in wall-clock time, so the result is correct across a daylight saving
+  // change.
   const wallClock = toWallClock(now, timeZone);
   wallClock.setUTCMinutes(wallClock.getUTCMinutes() + Math.min(...minutesToChanges), 0, 0);
   return { isOpen, nextChange: fromWallClock(wallClock, timeZone) };

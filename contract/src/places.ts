@@ -43,5 +43,8 @@ export const placesQuerySchema = pointQuerySchema.partial().extend({
 
 export const placesResponseSchema = z.object({ places: z.array(placeSchema) });
 
-/** `GET /places/reverse`: the address or intersection at a point, or null if no street is near. */
+/**
+ * The response of `GET /places/reverse`. `place` is an address or intersection, or null if no
+ * street is near.
+ */
 export const reversePlaceResponseSchema = z.object({ place: placeSchema.nullable() });

@@ -58,7 +58,9 @@ const intermediateStopSchema = pointSchema.extend({
 });
 export type IntermediateStop = z.infer<typeof intermediateStopSchema>;
 
-/** Every leg has every field. A field that does not apply to the mode is null, 0, false or empty. */
+/**
+ * Every leg has every field. A field that does not apply to the mode is null, 0, false or empty.
+ */
 const baseLegSchema = z.object({
   start: instantSchema,
   end: instantSchema,
@@ -105,7 +107,9 @@ export const bikeLegSchema = baseLegSchema.extend({
 });
 export type BikeLeg = z.infer<typeof bikeLegSchema>;
 
-/** A ride on a scheduled vehicle of any type; `line.vehicleType` distinguishes a tram from a bus. */
+/**
+ * A ride on a scheduled vehicle of any type; `line.vehicleType` distinguishes a tram from a bus.
+ */
 export const busLegSchema = baseLegSchema.extend({
   mode: z.literal('bus'),
   from: stopEndpointSchema,
@@ -149,5 +153,5 @@ export const planResponseSchema = z.object({
 });
 export type PlanResponse = z.infer<typeof planResponseSchema>;
 
-/** `code` of a 422 response to `POST /plan`. */
+/** The `code` of a 422 response to `POST /plan`. */
 export type PlanErrorCode = 'origin_outside_city' | 'destination_outside_city';

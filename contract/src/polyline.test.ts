@@ -20,13 +20,13 @@ test('the haversine distance from Paris to London is 344 km', () => {
   assert.equal(Math.round(distanceM / 1000), 344);
 });
 
-test('a projection gives the distance along the path and the offset from it', () => {
+test('projectOntoPolyline returns the distance along the path and the offset from it', () => {
   const { alongM, offsetM } = projectOntoPolyline(OUT_AND_BACK, { lat: 0.005, lon: 0.001 });
 
   assert.deepEqual([alongM, offsetM].map(Math.round), [556, 111]);
 });
 
-test('a range selects the later pass of a path that doubles back', () => {
+test('projectOntoPolyline selects the return pass of an out-and-back path for a later range', () => {
   const { alongM } = projectOntoPolyline(
     OUT_AND_BACK,
     { lat: 0.005, lon: 0 },
@@ -36,7 +36,7 @@ test('a range selects the later pass of a path that doubles back', () => {
   assert.equal(Math.round(alongM), 1668);
 });
 
-test('a slice keeps the corner inside its range', () => {
+test('slicePolyline keeps a vertex that is inside the range', () => {
   const slice = slicePolyline(OUT_AND_BACK, { fromM: 1000, toM: 1300 });
 
   assert.deepEqual(slice[1], [0.01, 0]);

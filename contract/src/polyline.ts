@@ -52,7 +52,7 @@ export function createPolyline(coordinates: readonly Coordinate[]): Polyline {
   return { start, segments, lengthM: startM };
 }
 
-/** The point at `alongM`, clamped to the polyline's ends. */
+/** Returns the point at `alongM`, clamped to the polyline's ends. */
 export function getPointAlong(polyline: Polyline, alongM: number): Point {
   const segment = polyline.segments.findLast(({ startM }) => startM <= alongM);
   if (!segment) return polyline.start;
@@ -104,7 +104,7 @@ export function projectOntoPolyline(
   return { alongM, offsetM: calculateDistanceMeters(point, getPointAlong(polyline, alongM)) };
 }
 
-/** The part of the polyline inside `range`, with interpolated end points. */
+/** Returns the part of the polyline inside `range`, with interpolated end points. */
 export function slicePolyline(polyline: Polyline, { fromM, toM }: PolylineRange): Coordinate[] {
   const innerPoints = polyline.segments
     .filter(({ startM }) => startM > fromM && startM < toM)

@@ -7,7 +7,7 @@ export const instantSchema = z.iso.datetime({
     'must be an ISO 8601 instant with seconds and an offset, such as 2027-03-01T06:00:00-03:00',
 });
 
-/** An instant that an editor types, where a year such as 0027 is a mistake. */
+/** An instant entered by an editor. The year range rejects typing errors such as 0027. */
 export const editorInstantSchema = instantSchema.refine(
   (instant) => /^(19|2)/.test(instant),
   'must have a year from 1900 to 2999',
@@ -16,7 +16,7 @@ export const editorInstantSchema = instantSchema.refine(
 /** A GTFS service day as `YYYY-MM-DD`. */
 export const serviceDateSchema = z.iso.date();
 
-/** In the order of `Date.getUTCDay`. */
+/** The weekday names, indexed by the result of `Date.getUTCDay`. */
 export const WEEKDAYS = [
   'sunday',
   'monday',

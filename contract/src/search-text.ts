@@ -1,4 +1,4 @@
-/** Lower case without diacritics or punctuation, with one space between words. */
+/** Converts `text` to lower case, removes diacritics and punctuation, and collapses whitespace. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')

@@ -22,7 +22,7 @@ export type NearbyStop = z.infer<typeof nearbyStopSchema>;
 
 export const nearbyStopsResponseSchema = z.object({ stops: z.array(nearbyStopSchema) });
 
-/** The rule behind `GET /stops/nearby` and the app's offline list. */
+/** Selects the stops for both `GET /stops/nearby` and the app's offline list. */
 export function findNearbyStops(stops: readonly Stop[], origin: Point): NearbyStop[] {
   return findNearest(stops, origin, { maxCount: 20, radiusM: 1000 });
 }

@@ -17,7 +17,7 @@ export const toursResponseSchema = z.object({ tours: z.array(tourSchema) });
 
 const MAX_TOUR_POINT_COUNT = 500;
 
-/** Unknown fields are refused: a misspelled optional one would otherwise be lost. */
+/** Rejects unknown fields, because the value of a misspelled optional field would be discarded. */
 export const tourDraftSchema = z
   .strictObject({
     id: idSchema.optional().describe('Ignored, so that a listed tour is a valid body'),

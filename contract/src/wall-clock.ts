@@ -18,12 +18,15 @@ function getUtcOffsetMs(timeMs: number, timeZone: string): number {
   return offsetMs;
 }
 
-/** A date whose UTC fields (`getUTCHours`, `getUTCDay`) read as a clock in `timeZone` at `instant`. */
+/**
+ * Returns a date whose UTC fields, such as `getUTCHours`, equal the local time of `instant` in
+ * `timeZone`.
+ */
 export function toWallClock(instant: Date, timeZone: string): Date {
   return new Date(instant.getTime() + getUtcOffsetMs(instant.getTime(), timeZone));
 }
 
-/** The inverse of {@link toWallClock}. */
+/** Converts a result of {@link toWallClock} back to its instant. */
 export function fromWallClock(wallClock: Date, timeZone: string): Date {
   const estimateMs = wallClock.getTime() - getUtcOffsetMs(wallClock.getTime(), timeZone);
   return new Date(wallClock.getTime() - getUtcOffsetMs(estimateMs, timeZone));

@@ -17,12 +17,12 @@ import {
 import { DEMO_BUS_FARE } from '../seed/test-cards.ts';
 import { FAKE_LINES, FAKE_STOPS } from './fake-city';
 
-/** The instant `minutes` from the current time. */
+/** Returns the ISO instant that is `minutes` after the current time. */
 export function getInstantIn(minutes: number): string {
   return new Date(Date.now() + minutes * 60_000).toISOString();
 }
 
-/** A realtime arrival at stop 4512 in `minutes`, on time. */
+/** Builds an undelayed realtime arrival at stop 4512 in `minutes`. */
 export function buildArrival(
   line: Line,
   minutes: number,
@@ -51,7 +51,7 @@ export function buildArrival(
 
 type Waypoint = Point & Partial<Pick<Stop, 'id' | 'name'>>;
 
-/** Minutes from the current time. */
+/** A start and an end, in minutes after the current time. */
 type MinuteRange = readonly [start: number, end: number];
 
 export function buildWalkLeg(
@@ -97,7 +97,10 @@ export function buildWalkLeg(
   };
 }
 
-/** A ride from stop 4512 to Independence Park on the trip of `buildArrival(line, startMinute)`. */
+/**
+ * Builds a ride from stop 4512 to Independence Park on the trip of `buildArrival(line,
+ * startMinute)`.
+ */
 function buildBusLeg(line: Line, minutes: MinuteRange): BusLeg {
   const { market, harbor, park } = FAKE_STOPS;
   const walkLeg = buildWalkLeg(market, park, minutes);
@@ -129,7 +132,10 @@ function buildBusLeg(line: Line, minutes: MinuteRange): BusLeg {
 
 export const FAKE_DESTINATION = { name: 'Maritime Museum', lat: 41.4905, lon: -90.497 };
 
-/** A 1 min walk from the centre to stop 4512, a 6 min ride on `line`, and a 3 min walk to the Maritime Museum. */
+/**
+ * Builds a 1 min walk to stop 4512, a 6 min ride on `line`, and a 3 min walk to the Maritime
+ * Museum.
+ */
 export function buildBusItinerary(
   line: Line,
   boardingMinute: number,
@@ -155,7 +161,7 @@ export function buildBusItinerary(
   };
 }
 
-/** A cut of the whole of line 120 that began an hour ago and has no end. */
+/** Builds a cut of all of line 120 that began an hour ago and has no end. */
 export function buildAlert(overrides: Partial<Alert> = {}): Alert {
   return {
     id: 'alert-1',

@@ -16,7 +16,10 @@ function createStop(
   return { id: code, code, name, lat, lon, lineIds };
 }
 
-/** In the order that line 120 serves them toward South Terminal, about 550 m apart; then line 107's terminus. */
+/**
+ * The stops of line 120 toward South Terminal, about 550 m apart, followed by the terminus of line
+ * 107.
+ */
 export const FAKE_STOPS = {
   northHills: createStop('4510', 'North Hills', [41.5055, -90.5], ['120']),
   market: createStop('4512', 'Central Ave & Market St', [41.5005, -90.5], ['120', '107']),

@@ -36,7 +36,9 @@ export class FakeLocationService implements LocationService {
     this.permissions[name] = status;
   }
 
-  /** Moves the device and reports the fix to every watcher. Null means no GPS signal. */
+  /**
+   * Moves the device and reports the fix to every watcher. A null `location` simulates signal loss.
+   */
   setLocation(location: FakeLocation | null): void {
     this.location = location;
     this.emitFix();

@@ -5,7 +5,9 @@ interface ScheduledNotification extends LocalNotification {
   readonly deliveryTime: Date;
 }
 
-/** Records notifications. The permission starts as granted; a request grants an undetermined one. */
+/**
+ * Records notifications. The permission starts as granted; a request grants an undetermined one.
+ */
 export class FakeNotificationService implements NotificationService {
   readonly shownNotifications: LocalNotification[] = [];
   readonly scheduledNotifications = new Map<string, ScheduledNotification>();
@@ -38,7 +40,7 @@ export class FakeNotificationService implements NotificationService {
     return this.scheduledNotifications.delete(id);
   }
 
-  /** Shows the scheduled notifications whose time has come, as the system would. */
+  /** Shows the scheduled notifications that are due, which simulates delivery by the system. */
   deliverDueNotifications(): void {
     for (const { deliveryTime, ...notification } of this.scheduledNotifications.values()) {
       if (deliveryTime.getTime() > Date.now()) continue;

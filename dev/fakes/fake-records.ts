@@ -26,7 +26,9 @@ import {
 } from './fake-builders';
 import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from './fake-city';
 
-/** What `FakeTransitApi` serves. A test replaces any field, before or after it renders. */
+/**
+ * The data that `FakeTransitApi` serves. A test can replace any field, before or after rendering.
+ */
 export interface FakeRecords {
   city: City;
   stops: Stop[];
@@ -36,7 +38,7 @@ export interface FakeRecords {
   tours: Tour[];
   bikePaths: BikePath[];
   parking: ParkingResponse;
-  /** Also the source of `getTrip` and `getVehicles`. */
+  /** `getTrip` and `getVehicles` also derive their responses from these arrivals. */
   arrivals: Arrival[];
   places: Place[];
   plan: PlanResponse;
@@ -57,7 +59,7 @@ const WEEKDAY_HOURS = {
   })),
 };
 
-/** Times are relative to the moment of the call. */
+/** Creates the default records, whose times are relative to the current time. */
 export function createFakeRecords(): FakeRecords {
   return {
     city: FAKE_CITY,

@@ -1,8 +1,8 @@
 import type { SpeechOutput, Utterance } from '@/core/device/speech-output';
 
-/** Records each utterance and ends it at once. */
+/** Records each utterance and completes it immediately. */
 export class FakeSpeechOutput implements SpeechOutput {
-  /** Replaced on every change, so it serves as a `useSyncExternalStore` snapshot. */
+  /** The array is replaced on every change, so it serves as a `useSyncExternalStore` snapshot. */
   utterances: readonly Utterance[] = [];
   private readonly utteranceListeners = new Set<() => void>();
 

@@ -21,7 +21,7 @@ const NEWS_PAGE_SIZE = 20;
 export interface FakeTransitApi extends TransitApi {
   readonly records: FakeRecords;
   readonly network: FakeNetwork;
-  /** Every call in order, whether or not it was answered. */
+  /** Records every call in order, including failed ones. */
   readonly calls: { readonly method: keyof TransitApi; readonly parameters: readonly unknown[] }[];
   /** A method that is listed here fails with the given error. */
   readonly errors: Partial<Record<keyof TransitApi, ApiError>>;

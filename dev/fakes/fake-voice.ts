@@ -8,7 +8,9 @@ import type {
 
 import { FakeSpeechOutput } from './fake-speech-output';
 
-/** Listens until a result is submitted. A result that is submitted earlier answers the next request. */
+/**
+ * Listens until a result is submitted. A result that is submitted earlier answers the next request.
+ */
 export class FakeVoice extends FakeSpeechOutput implements Voice {
   microphonePermission: PermissionStatus = 'granted';
   recognitionSupport: RecognitionSupport = 'onDevice';

@@ -21,7 +21,7 @@ function renderWithRecords(path: string, buildRecords: () => Partial<FakeRecords
   return renderApp(path, services);
 }
 
-/** The first group of `pattern` in the label of each button that matches it. */
+/** Returns the first capture group of `pattern` for each button whose label matches it. */
 function listMatches(pattern: RegExp) {
   return screen
     .queryAllByRole('button', { name: pattern })
@@ -175,7 +175,7 @@ describe("a line's detail", () => {
     expect(listMatches(/, Stop (\d+)/)).toEqual(FAKE_LINES[107].stopIds);
   });
 
-  test('explains an unknown line', async () => {
+  test('shows a not-found message for an unknown line id', async () => {
     await renderApp('/lines/999');
 
     expect(screen.getByText('This line is not in the timetable')).toBeOnTheScreen();

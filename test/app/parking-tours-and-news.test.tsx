@@ -13,7 +13,7 @@ import { createTestServices, TEST_NOW } from '../support/test-services';
 const SATURDAY_NOON = new Date('2026-03-07T12:00:00-06:00');
 const MARKUP = '<b>Bold</b> &amp; **stars** {{count}}';
 
-/** A square around the rider, whose hours are unknown. */
+/** Builds a square zone with unknown hours around the current location. */
 function buildZone(id: string, ratePerHour: number, halfSideDegrees = 0.001): ParkingZone {
   const [south, north] = [41.5 - halfSideDegrees, 41.5 + halfSideDegrees];
   const [west, east] = [-90.5 - halfSideDegrees, -90.5 + halfSideDegrees];
@@ -49,14 +49,14 @@ describe('parking', () => {
     expect(screen.getByText('Free until Monday 9:00')).toBeOnTheScreen();
   });
 
-  test('does not call a zone with unknown hours free', async () => {
+  test('shows the unknown-hours message for a zone without intervals', async () => {
     const services = createTestServices();
     services.transitApi.records.parking.zones = [buildZone('Harbor', 3)];
     await renderApp('/parking', services);
     expect(screen.getByText('Check the signs for paid hours')).toBeOnTheScreen();
   });
 
-  test('of nested zones, preselects the inner one', async () => {
+  test('preselects the innermost of nested zones', async () => {
     const services = createTestServices();
     services.transitApi.records.parking.zones = [
       buildZone('Outer', 1, 0.01),
@@ -98,14 +98,14 @@ describe('parking', () => {
     ]);
   });
 
-  test('a meter pressed on the map leads to a walk there', async () => {
+  test('pressing the row of a selected meter plans a walk to it', async () => {
     const { getSearchParams } = await renderApp('/parking');
     await act(() => getMapProps().onFeaturePress?.({ kind: 'point', id: 'meter-1' }));
     await pressControl(/^Parking meter/);
     expect(getSearchParams()).toMatchObject({ toLat: '41.5002', mode: 'walk' });
   });
 
-  test('works offline before its first visit', async () => {
+  test('opens offline from prefetched data', async () => {
     await restartOffline('/', '/parking');
     expect(screen.getByText('Pay until 20:00')).toBeOnTheScreen();
   });
@@ -152,7 +152,7 @@ describe('tours', () => {
     expect(getPathname()).toBe('/tours');
   });
 
-  test('works offline before its first visit', async () => {
+  test('opens offline from prefetched data', async () => {
     await restartOffline('/', '/tours');
     await pressControl(/^The old port/);
     expect(screen.getByRole('button', { name: /Stop 4516/ })).toBeOnTheScreen();

@@ -24,7 +24,7 @@ function getLastPlanRequest({ transitApi }: TestServices) {
   return transitApi.calls.findLast(({ method }) => method === 'planTrip')?.parameters[0];
 }
 
-describe('stating a trip', () => {
+describe('the trip form', () => {
   test('plans from the current location to a searched place', async () => {
     const { services } = await renderApp('/plan');
     await pressControl('Destination: Where to?');
@@ -82,7 +82,7 @@ describe('stating a trip', () => {
     });
   });
 
-  test('turns a mode off', async () => {
+  test('a deselected mode is omitted from the plan request', async () => {
     const { services } = await renderApp(PLAN_PATH);
 
     await pressControl('Public bike', 'checkbox');
@@ -90,7 +90,7 @@ describe('stating a trip', () => {
     expect(getLastPlanRequest(services)).toMatchObject({ modes: ['bus'] });
   });
 
-  test('departs at a chosen time of the city', async () => {
+  test("a chosen departure time is sent as departAt, in the city's time zone", async () => {
     const { services } = await renderApp(PLAN_PATH);
     await pressControl('Leave now');
     await pressControl('One hour later');
@@ -100,7 +100,7 @@ describe('stating a trip', () => {
     expect(getLastPlanRequest(services)).toMatchObject({ departAt: '2026-03-04T16:45:00.000Z' });
   });
 
-  test('arrives by a time on another day', async () => {
+  test('a chosen arrival time on the next day is sent as arriveBy', async () => {
     const { services } = await renderApp(PLAN_PATH);
     await pressControl('Leave now');
     await pressControl('Arrive by', 'radio');
@@ -111,7 +111,7 @@ describe('stating a trip', () => {
     expect(getLastPlanRequest(services)).toMatchObject({ arriveBy: '2026-03-05T15:45:00.000Z' });
   });
 
-  test('with location denied it plans from a chosen origin', async () => {
+  test('plans from a chosen origin when the location permission is denied', async () => {
     const services = createTestServices();
     services.locationService.setPermission('location', 'denied');
     await renderApp(PLAN_PATH, services);
@@ -165,7 +165,7 @@ describe('the results', () => {
   test.each([
     ['healthy', 'Your card Work covers any of these trips'],
     ['zero', 'Your balance is not enough. Recharge before you travel'],
-  ] as const)('says whether a %s card covers the fare', async (cardName, expectedText) => {
+  ] as const)('shows the fare coverage of a %s card', async (cardName, expectedText) => {
     const services = createTestServices();
     seedStore(services, 'cards', { cards: [buildCard(TEST_CARDS[cardName], { alias: 'Work' })] });
 
@@ -174,7 +174,7 @@ describe('the results', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('origin outside the city: has its own message', async () => {
+  test('an origin_outside_city error shows a specific message', async () => {
     const services = createTestServices();
     services.transitApi.errors.planTrip = new ApiError('refused', {
       status: 422,
@@ -187,7 +187,7 @@ describe('the results', () => {
     expect(screen.getByText('Your start is outside the city')).toBeOnTheScreen();
   });
 
-  test('no service at that hour: offers the next departure', async () => {
+  test('an empty plan with nextDepartureAt offers to plan for that time', async () => {
     const services = createTestServices();
     const nextDepartureAt = getInstantIn(300);
     services.transitApi.records.plan = { itineraries: [], nextDepartureAt };
@@ -222,7 +222,7 @@ describe('an itinerary', () => {
     expect(screen.getByText('Central Ave & Harbor Ave')).toBeOnTheScreen();
   });
 
-  test('by bike shows the live counts of both stations and the share on bike paths', async () => {
+  test('by bike shows the live counts of both stations', async () => {
     const services = createTestServices();
     const [from, to] = services.transitApi.records.bikeStations;
     const leg = {

@@ -95,7 +95,7 @@ describe('taxi form', () => {
     [422, 'pickup_outside_city', /do not serve this pickup/],
     [429, 'rate_limited', /Too many taxi requests/],
     [503, 'service_unavailable', /was not sent/],
-  ])('explains the response %i %s', async (status, code, name) => {
+  ])('shows the error message for the response %i %s', async (status, code, name) => {
     const services = createTestServices();
     services.transitApi.errors.orderTaxi = new ApiError('refused', { status, code, message: code });
     await renderOpenRequest(services);
@@ -114,7 +114,7 @@ describe('unanswered taxi order', () => {
     expect(screen.getByRole('alert', { name: /was not sent/ })).toBeOnTheScreen();
   });
 
-  test('an order that did arrive is shown once the server answers', async () => {
+  test('an order whose response was lost is shown after the next successful poll', async () => {
     const services = createTestServices();
     dropResponses(services);
     await renderOpenRequest(services);
@@ -151,14 +151,14 @@ describe('taxi request that timed out offline', () => {
     expectHeading('Your taxi is on its way');
   });
 
-  test('shows that taxi also after the rider dismissed the request', async () => {
+  test('shows the assigned taxi even after the rider dismissed the request', async () => {
     const services = await renderTimedOutRequest(ASSIGNMENT);
     await pressControl('Request again');
     await setNetworkMode(services, 'online');
     expectHeading('Your taxi is on its way');
   });
 
-  test('does not replace the form with the same failure', async () => {
+  test('keeps the order form when the server confirms the failure', async () => {
     const services = await renderTimedOutRequest({ status: 'failed' });
     await pressControl('Request again');
     await setNetworkMode(services, 'online');
@@ -218,7 +218,7 @@ describe('taxi status', () => {
     expect(screen.getByLabelText('It arrives in 4 minutes. Plate A B 1 2.')).toBeOnTheScreen();
   });
 
-  test('an erased request leaves the form with the remembered phone', async () => {
+  test('a request that the server erased is replaced by the form, with the stored phone', async () => {
     const { services, unmount } = await renderOpenRequest();
     await unmount();
     services.transitApi.records.taxiRequests = [];
@@ -226,7 +226,7 @@ describe('taxi status', () => {
     expect(screen.getByLabelText('Contact phone')).toHaveDisplayValue('(312) 555-0142');
   });
 
-  test('a status without a connection states its age', async () => {
+  test('shows the time of the last update while offline', async () => {
     const { services } = await renderOpenRequest();
     await setNetworkMode(services, 'unreachable');
     await advanceTime(12 * POLL_INTERVAL_MS);
@@ -239,7 +239,7 @@ describe('taxi status', () => {
     expectHeading('Taxi cancelled');
   });
 
-  test('a cancellation without a connection keeps the request and says so', async () => {
+  test('an offline cancellation keeps the request open and shows an error', async () => {
     const { services } = await renderOpenRequest();
     await setNetworkMode(services, 'unreachable');
     await cancelRequest();
@@ -247,7 +247,7 @@ describe('taxi status', () => {
     expect(screen.getByText(/could not be cancelled/)).toBeOnTheScreen();
   });
 
-  test('a cancellation that loses to the arrival shows the arrival', async () => {
+  test('a cancellation after the taxi has arrived shows the arrived status', async () => {
     const { services } = await renderOpenRequest();
     updateRequest(services, { status: 'arrived', plate: 'AB 12' });
     const conflict = { status: 409, code: 'taxi_status_conflict', message: 'status: arrived' };

@@ -5,7 +5,10 @@ import { createAppRuntime } from '@/app-runtime';
 import { FAKE_CITY } from '../../dev/fakes/fake-city';
 import type { TestServices } from '../support/test-services';
 
-/** A headless start: a new runtime that has only the storage, and no React tree. */
+/**
+ * Simulates a headless start, with a new runtime that shares only the storage and has no React
+ * tree.
+ */
 export function startBackgroundTask(services: TestServices) {
   const { handleBackgroundFixes } = createAppRuntime(services).trips.tripMonitor;
   const deliverFix = (point: Point, accuracyM = 10) =>

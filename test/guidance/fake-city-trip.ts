@@ -36,7 +36,7 @@ export function readStoredAlarms(services: TestServices): Alarm[] {
   return JSON.parse(services.keyValueStorage.items.get('store/alarms') ?? '').state.alarms;
 }
 
-/** Everything that alarms have made the phone do. */
+/** Returns the speech, vibrations and notifications that alarms have produced. */
 export function getAlarmOutput({ voice, hapticsService, notificationService }: TestServices) {
   return {
     spokenTexts: voice.utterances

@@ -12,7 +12,7 @@ import type { LocationFix } from '@/core/device/location-service';
 import { getLegDurationMs, type GuidedLeg } from '@/features/guidance/domain/guided-leg';
 
 const FIX_INTERVAL_SECONDS = 5;
-/** Standard deviation on each axis. */
+/** The standard deviation of the GPS error on each axis. */
 const NOISE_M = 15;
 /** Half of the outliers report a normal accuracy. */
 const OUTLIER = { probability: 0.03, minM: 100, maxM: 500 };
@@ -24,9 +24,9 @@ const MOVING_TIME_RATIO = { min: 0.5, max: 1 };
 const MAX_BUS_SPEED_METERS_PER_SECOND = 17;
 const FINAL_WAIT_SECONDS = 120;
 
-type DrawNumber = (min: number, max: number) => number;
+type GenerateNumber = (min: number, max: number) => number;
 
-/** Where the rider really is. */
+/** The rider's position without measurement error. */
 interface TruePosition {
   readonly legIndex: number;
   readonly alongM: number;
@@ -35,44 +35,44 @@ interface TruePosition {
 
 export interface TraceSample extends TruePosition {
   readonly timeMs: number;
-  /** Null during a gap. */
+  /** The measured fix, or null during a signal gap. */
   readonly fix: LocationFix | null;
 }
 
-/** One distance per second, for a movement at constant speed. */
+/** Returns one distance per second for a movement at constant speed. */
 function interpolateDistances(fromM: number, toM: number, seconds: number): number[] {
   const length = Math.max(1, Math.round(seconds));
   return Array.from({ length }, (_value, index) => fromM + ((toM - fromM) * (index + 1)) / length);
 }
 
-function simulateHalt(alongM: number, halt: typeof STOP_DWELL, drawNumber: DrawNumber): number[] {
-  if (drawNumber(0, 1) >= halt.probability) return [];
-  return interpolateDistances(alongM, alongM, drawNumber(halt.minSeconds, halt.maxSeconds));
+function simulateHalt(alongM: number, halt: typeof STOP_DWELL, generateNumber: GenerateNumber): number[] {
+  if (generateNumber(0, 1) >= halt.probability) return [];
+  return interpolateDistances(alongM, alongM, generateNumber(halt.minSeconds, halt.maxSeconds));
 }
 
-function simulateRide(leg: GuidedLeg, drawNumber: DrawNumber): number[] {
+function simulateRide(leg: GuidedLeg, generateNumber: GenerateNumber): number[] {
   const scheduledSpeed = leg.lengthM / (getLegDurationMs(leg) / 1000);
   return [...leg.stopDistancesM, leg.lengthM].flatMap((toM, index) => {
     const fromM = leg.stopDistancesM[index - 1] ?? 0;
-    const lightM = drawNumber(fromM, toM);
+    const lightM = generateNumber(fromM, toM);
     const speed = Math.min(
       MAX_BUS_SPEED_METERS_PER_SECOND,
-      scheduledSpeed / drawNumber(MOVING_TIME_RATIO.min, MOVING_TIME_RATIO.max),
+      scheduledSpeed / generateNumber(MOVING_TIME_RATIO.min, MOVING_TIME_RATIO.max),
     );
     return [
       ...interpolateDistances(fromM, lightM, (lightM - fromM) / speed),
-      ...simulateHalt(lightM, TRAFFIC_LIGHT, drawNumber),
+      ...simulateHalt(lightM, TRAFFIC_LIGHT, generateNumber),
       ...interpolateDistances(lightM, toM, (toM - lightM) / speed),
-      ...simulateHalt(toM, STOP_DWELL, drawNumber),
+      ...simulateHalt(toM, STOP_DWELL, generateNumber),
     ];
   });
 }
 
-/** One position per second. */
+/** Returns the rider's true position for each second of the trip. */
 function simulateRider(
   legs: readonly GuidedLeg[],
   startMs: number,
-  drawNumber: DrawNumber,
+  generateNumber: GenerateNumber,
 ): TruePosition[] {
   let positions: TruePosition[] = [];
   for (const [legIndex, leg] of legs.entries()) {
@@ -80,7 +80,7 @@ function simulateRider(
     const distancesM = [
       ...interpolateDistances(0, 0, waitSeconds),
       ...(leg.mode === 'bus'
-        ? simulateRide(leg, drawNumber)
+        ? simulateRide(leg, generateNumber)
         : interpolateDistances(0, leg.lengthM, getLegDurationMs(leg) / 1000)),
       ...interpolateDistances(
         leg.lengthM,
@@ -96,45 +96,47 @@ function simulateRider(
   return positions;
 }
 
-function measurePoint(
+function simulateFix(
   { lat, lon }: Point,
   timestampMs: number,
-  drawNumber: DrawNumber,
+  generateNumber: GenerateNumber,
 ): LocationFix {
-  const isOutlier = drawNumber(0, 1) < OUTLIER.probability;
+  const isOutlier = generateNumber(0, 1) < OUTLIER.probability;
   // The Rayleigh distribution is the length of a two-dimensional Gaussian error.
   const errorM = isOutlier
-    ? drawNumber(OUTLIER.minM, OUTLIER.maxM)
-    : NOISE_M * Math.sqrt(-2 * Math.log(1 - drawNumber(0, 1)));
+    ? generateNumber(OUTLIER.minM, OUTLIER.maxM)
+    : NOISE_M * Math.sqrt(-2 * Math.log(1 - generateNumber(0, 1)));
   const errorDegrees = errorM / METERS_PER_LATITUDE_DEGREE;
-  const angle = drawNumber(0, 2 * Math.PI);
+  const angle = generateNumber(0, 2 * Math.PI);
   return {
     lat: lat + errorDegrees * Math.cos(angle),
     lon: lon + (errorDegrees * Math.sin(angle)) / Math.cos(lat * RADIANS_PER_DEGREE),
-    accuracyM: isOutlier && drawNumber(0, 1) < 0.5 ? errorM : NOISE_M,
+    accuracyM: isOutlier && generateNumber(0, 1) < 0.5 ? errorM : NOISE_M,
     timestampMs,
   };
 }
 
-/** A phone's fixes along `legs`, with noise, outliers and gaps, on buses that deviate from the schedule. */
+/**
+ * Generates fixes along `legs` with noise, outliers and gaps. The buses deviate from the schedule.
+ */
 export function generateGpsTrace(
   legs: readonly GuidedLeg[],
   startMs: number,
   seed: number,
 ): TraceSample[] {
   const generator = mersenne(seed);
-  const drawNumber: DrawNumber = (min, max) => min + uniformFloat64(generator) * (max - min);
+  const generateNumber: GenerateNumber = (min, max) => min + uniformFloat64(generator) * (max - min);
 
   const samples: TraceSample[] = [];
   let gapEndSecond = 0;
-  for (const [second, position] of simulateRider(legs, startMs, drawNumber).entries()) {
+  for (const [second, position] of simulateRider(legs, startMs, generateNumber).entries()) {
     if (second % FIX_INTERVAL_SECONDS !== 0) continue;
     const isGapStart =
-      second > gapEndSecond && drawNumber(0, GAP.meanIntervalSeconds) < FIX_INTERVAL_SECONDS;
+      second > gapEndSecond && generateNumber(0, GAP.meanIntervalSeconds) < FIX_INTERVAL_SECONDS;
     if (isGapStart) gapEndSecond = second + GAP.durationSeconds;
 
     const timeMs = startMs + second * 1000;
-    const fix = second < gapEndSecond ? null : measurePoint(position.point, timeMs, drawNumber);
+    const fix = second < gapEndSecond ? null : simulateFix(position.point, timeMs, generateNumber);
     samples.push({ ...position, timeMs, fix });
   }
   return samples;

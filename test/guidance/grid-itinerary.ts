@@ -13,7 +13,7 @@ import {
 
 import { buildWalkLeg } from '../../dev/fakes/fake-builders';
 
-/** Metres east and north of latitude 0, longitude 0. */
+/** A position in meters east and north of latitude 0, longitude 0. */
 export type GridPosition = readonly [eastM: number, northM: number];
 
 export const START_MS = Date.parse('2027-01-11T14:00:00Z');
@@ -115,7 +115,10 @@ export function buildItinerary(legs: Leg[]): Itinerary {
   };
 }
 
-/** 200 m east, 100 m north, line 120 for 1600 m north with a stop every 400 m, then 400 m east. */
+/**
+ * The rider walks 200 m east and 100 m north, rides line 120 for 1600 m north with a stop every
+ * 400 m, and walks 400 m east.
+ */
 export const BUS_ITINERARY = buildItinerary([
   buildLeg({
     path: [
@@ -163,7 +166,7 @@ export const BUS_ITINERARY = buildItinerary([
   }),
 ]);
 
-/** 100 m east on foot, 1000 m north and 500 m east by bike, then 100 m north on foot. */
+/** The rider walks 100 m east, cycles 1000 m north and 500 m east, and walks 100 m north. */
 export const BIKE_ITINERARY = buildItinerary([
   buildLeg({
     path: [
@@ -206,7 +209,7 @@ export const BIKE_ITINERARY = buildItinerary([
   }),
 ]);
 
-/** The trip of {@link BUS_ITINERARY}, with its visit to the boarding stop. */
+/** Builds the trip of {@link BUS_ITINERARY}, with its visit to the boarding stop. */
 export function buildTrip(
   boarding: Partial<StopTime> = {},
   serverTime = getInstant(0),

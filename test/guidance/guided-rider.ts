@@ -71,7 +71,7 @@ export class GuidedRider {
     );
   }
 
-  /** The kinds announced since the previous call; a disruption appears as its own kind. */
+  /** Returns and clears the announced kinds; a disruption appears as its own kind. */
   takeAnnouncedKinds() {
     return this.announcements
       .splice(0)
@@ -96,7 +96,7 @@ export class GuidedRider {
   }
 }
 
-/** A rider who has travelled along `path`, with the announcements so far discarded. */
+/** Creates a rider who has travelled along `path`, and discards the announcements made so far. */
 export function createRiderAfter(
   itinerary: Itinerary,
   start: GridPosition,
@@ -108,7 +108,9 @@ export function createRiderAfter(
   return rider;
 }
 
-/** A rider of {@link BUS_ITINERARY} who is `northM` along the ride; 0 is the boarding stop. */
+/**
+ * Creates a rider of {@link BUS_ITINERARY} who is `northM` along the ride; 0 is the boarding stop.
+ */
 export function createBusRider(northM: number) {
   return createRiderAfter(BUS_ITINERARY, [-200, -100], [0, -100], [0, northM]);
 }

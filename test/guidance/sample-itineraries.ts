@@ -26,7 +26,9 @@ export async function sampleBusItineraries({
   planTrip,
 }: SampleOptions) {
   const random = createRandom(seed);
-  /** Up to about 150 m from one of `points`, so that trips begin and end with a walk. */
+  /**
+   * Picks a point within about 150 m of one of `points`, so that trips begin and end with a walk.
+   */
   const pickPoint = (): Point => {
     const { lat, lon } = random.pickItem(points);
     return {

@@ -10,16 +10,22 @@ import { generateGpsTrace, type TraceSample } from './gps-trace';
 interface GuidanceScore {
   readonly itineraryCount: number;
   readonly arrivedCount: number;
-  /** Itineraries with an off-route announcement, which is always wrong on these traces. */
+  /**
+   * The count of itineraries with an off-route announcement, which is a false positive on these
+   * traces.
+   */
   readonly offRouteCount: number;
   readonly busLegCount: number;
-  /** Bus legs with exactly one "Next stop is yours", given on board and before the stop. */
+  /**
+   * The count of bus legs with exactly one "Next stop is yours", given on board and before the
+   * stop.
+   */
   readonly timelyCount: number;
-  /** Of those, the legs where it came before the bus had reached the previous stop. */
+  /** The count of timely legs whose announcement came before the bus reached the previous stop. */
   readonly earlyCount: number;
 }
 
-/** Feeds list some corners as two stops a few metres apart. */
+/** Stops within this distance count as one, because feeds list some intersections as two stops. */
 const SAME_STOP_DISTANCE_M = 30;
 
 function isBeforePreviousStop({ stopDistancesM, lengthM }: GuidedLeg, alongM: number) {

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from '../device/network-monitor';
 
-/** Tells react-query when the network or the app returns, so that stale queries refresh. */
+/** Reports network and foreground changes to react-query, so that stale queries refresh. */
 export function useConnectivityEvents(networkMonitor: NetworkMonitor): void {
   useEffect(
     () => networkMonitor.watchConnection((isOnline) => onlineManager.setOnline(isOnline)),

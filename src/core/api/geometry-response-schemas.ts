@@ -5,7 +5,10 @@ function isCoordinate(value: unknown): boolean {
   return Array.isArray(value) && Number.isFinite(value[0]) && Number.isFinite(value[1]);
 }
 
-/** Without a JIT, the contract's tuple schema takes seconds for the coordinates of a large city. */
+/**
+ * Replaces the contract's tuple schema, which takes seconds for a large city on Hermes, which has
+ * no JIT.
+ */
 const coordinatesSchema = z.custom<Coordinate[]>(
   (value) => Array.isArray(value) && value.every(isCoordinate),
 );

@@ -5,7 +5,9 @@ import type { z } from 'zod';
 import { ApiError } from '../errors/api-error';
 import { type ApiResult, REQUEST_TIMEOUT_MS } from './transit-api';
 
-/** A large city's lines are about 1 MB compressed, which a slow mobile link cannot carry in 10 s. */
+/**
+ * The download timeout. A large city's lines are about 1 MB compressed, which can take over 10 s.
+ */
 const BODY_TIMEOUT_MS = 60_000;
 
 interface HttpRequest {

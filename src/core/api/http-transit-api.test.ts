@@ -80,7 +80,7 @@ test.each([
   ['a rate limit', respondWith(429, '{}'), { messageKey: 'errors.rateLimited' }],
   ["a captive portal's page", respondWith(200, '<html>'), { kind: 'invalidResponse' }],
   [
-    'a body that breaks the contract',
+    'a body that violates the response schema',
     respondWith(200, '{"fares":[{"id":1}]}'),
     { kind: 'invalidResponse' },
   ],

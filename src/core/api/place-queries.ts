@@ -11,7 +11,10 @@ export function getSuggestedPlacesQuery(transitApi: TransitApi): UseQueryOptions
   };
 }
 
-/** `origin` only ranks the results, so a move does not repeat the search. */
+/**
+ * The query key omits `origin`, which only ranks the results, so a location change does not
+ * refetch.
+ */
 export function getPlaceSearchQuery(
   transitApi: TransitApi,
   query: string,

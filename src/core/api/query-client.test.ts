@@ -8,7 +8,7 @@ import { createQueryClient } from './query-client';
 const fetchData = async () => 'data';
 const failRequest = () => Promise.reject(new Error('Network request failed'));
 
-/** Runs one query in a new client, as a start of the app does, and returns its settled result. */
+/** Runs one query in a new client, which simulates an app start, and returns its settled result. */
 async function runQuery(storage: MemoryStorage, cacheKind: string, queryFn) {
   const queryClient = createQueryClient(createCacheStorage(storage));
   const observer = new QueryObserver(queryClient, { queryKey: [cacheKind, 'dataset'], queryFn });
@@ -34,7 +34,7 @@ test.each(['reference', 'live'])(
   },
 );
 
-test('a failed refresh leaves the stored data in place', async () => {
+test('a failed refresh keeps the stored data', async () => {
   const storage = new MemoryStorage();
   await runQuery(storage, 'live', fetchData);
   jest.setSystemTime(Date.now() + 60_000);
@@ -45,7 +45,7 @@ test('a failed refresh leaves the stored data in place', async () => {
   expect(data).toBe('data');
 });
 
-test('a start deletes recent data that is over one day old', async () => {
+test("createQueryClient deletes 'recent' entries that are over one day old", async () => {
   const storage = new MemoryStorage();
   await runQuery(storage, 'recent', fetchData);
   expect(storage.items.size).toBeGreaterThan(0);
@@ -57,7 +57,7 @@ test('a start deletes recent data that is over one day old', async () => {
   expect(storage.items.size).toBe(0);
 });
 
-test('a query of no cached kind is not stored', async () => {
+test('a query whose key has no persisted prefix is not stored', async () => {
   const storage = new MemoryStorage();
 
   await runQuery(storage, 'taxi-status', fetchData);
@@ -65,7 +65,7 @@ test('a query of no cached kind is not stored', async () => {
   expect(storage.items.size).toBe(0);
 });
 
-test('a mutation made offline fails at once and does not wait for a reconnect', async () => {
+test('a mutation made offline fails immediately and does not wait for a reconnect', async () => {
   const queryClient = createQueryClient(createCacheStorage(new MemoryStorage()));
   const mutation = queryClient.getMutationCache().build(queryClient, { mutationFn: failRequest });
   onlineManager.setOnline(false);

@@ -15,7 +15,9 @@ declare module '@tanstack/react-query' {
 export const LIVE_REFRESH_INTERVAL_MS = 30_000;
 const LIVE_STALE_TIME_MS = 10_000;
 
-/** Increase it when the shape of a cached response changes: older entries are then fetched again. */
+/**
+ * Increment this when the schema of a cached response changes, so that older entries are refetched.
+ */
 const CACHE_FORMAT_VERSION = '1';
 
 /** Adapts a `TransitApi` call to a `queryFn`, which reports an error by throwing it. */

@@ -4,7 +4,10 @@ import type { KeyValueStorage } from '../storage/key-value-storage';
 import { createPersistedStore } from '../storage/persisted-store';
 import { type ApiResult, REQUEST_TIMEOUT_MS, type TransitApi } from './transit-api';
 
-/** A smaller difference is indistinguishable from network latency. */
+/**
+ * An offset change below this value is ignored, because it is indistinguishable from network
+ * latency.
+ */
 const OFFSET_TOLERANCE_MS = 3000;
 
 /** The device's clock, corrected by its last known offset from the server's. */
@@ -43,7 +46,7 @@ export function addClockSynchronization(
   ): ApiResult<Response> {
     const sentAtMs = Date.now();
     return result.andTee((response) => {
-      // A response that waited while the system suspended the app has an old `serverTime`.
+      // A response that was delivered after the system suspended the app has a stale `serverTime`.
       if (Date.now() - sentAtMs <= REQUEST_TIMEOUT_MS) synchronizeClock(response);
     });
   }

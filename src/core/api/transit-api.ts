@@ -33,7 +33,10 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 
 export type ApiResult<Value> = ResultAsync<Value, ApiError>;
 
-/** The app's only way to the server. A call fails unless a response starts within {@link REQUEST_TIMEOUT_MS}, and is never resent. */
+/**
+ * The app's interface to the server. A call fails unless a response starts within
+ * {@link REQUEST_TIMEOUT_MS}, and it is never retried.
+ */
 export interface TransitApi {
   getCity(): ApiResult<City>;
   getStops(): ApiResult<Stop[]>;
@@ -48,7 +51,7 @@ export interface TransitApi {
   getArrivals(stopId: string): ApiResult<ArrivalsResponse>;
   getTrip(tripId: string, serviceDate: string): ApiResult<TripResponse>;
   getVehicles(lineId: string): ApiResult<VehiclesResponse>;
-  /** An empty `query` returns the city's best-known places. */
+  /** An empty `query` returns the city's suggested places. */
   searchPlaces(query: string, origin: Point | null): ApiResult<Place[]>;
   findPlaceAt(point: Point): ApiResult<Place | null>;
   planTrip(request: PlanRequest): ApiResult<PlanResponse>;

@@ -5,7 +5,10 @@ import { getAlertsQuery } from './city-queries';
 import { useApiQuery } from './use-api-query';
 import { useNow } from './use-now';
 
-/** The alerts that apply now, also from the cache: the same array until one changes, starts or ends. */
+/**
+ * Returns the alerts that are active now, including cached ones while offline. The array keeps its
+ * identity until an alert changes, starts or ends.
+ */
 export function useActiveAlerts(): readonly Alert[] {
   const now = useNow();
   const selectActiveAlerts = useShallow((alerts: readonly Alert[]) =>

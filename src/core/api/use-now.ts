@@ -6,8 +6,8 @@ import { useAppCore } from '../app-core';
 const DEFAULT_INTERVAL_MS = 5000;
 
 /**
- * The server's current time. It is updated every `intervalMs` while the app is in the foreground,
- * when the app returns there, and when the clock offset changes.
+ * Returns the server's current time. It updates every `intervalMs` while the app is in the foreground,
+ * when the app returns to the foreground, and when the clock offset changes.
  */
 export function useNow(intervalMs = DEFAULT_INTERVAL_MS): Date {
   const { serverClock } = useAppCore();

@@ -6,7 +6,7 @@ import { useApiQuery } from './use-api-query';
 
 export type StopLookup = (stopId: string) => Stop | undefined;
 
-/** Finds no stop until the stops have loaded. */
+/** Returns a lookup by stop id, which yields undefined until the stops have loaded. */
 export function useStopLookup(): StopLookup {
   const stops = useApiQuery(getStopsQuery).data;
   return useMemo(() => {

@@ -53,7 +53,7 @@ describe('progress', () => {
     expect(rider.takeAnnouncedKinds()).toEqual(['board']);
   });
 
-  test('withholds the final approach while the bus stands at the previous stop', () => {
+  test('does not start the final approach while the bus is at the previous stop', () => {
     const rider = createBusRider(1200);
 
     rider.waitSeconds(20);
@@ -77,7 +77,7 @@ describe('progress', () => {
     expect(rider.takeAnnouncedKinds()).toEqual(['board', 'finalApproach']);
   });
 
-  test('keeps to the outbound pass of a street that the bus travels in both directions', () => {
+  test('matches the outbound pass of a street that the bus travels in both directions', () => {
     const ride = buildBusLeg({
       path: [
         [0, 0],
@@ -107,13 +107,13 @@ describe('progress', () => {
     expect(rider.state.position.alongM).toBeCloseTo(310);
   });
 
-  test('does not board a rider who walks to the stop against the direction of the bus', () => {
+  test('does not detect boarding when the rider walks to the stop against the direction of the bus', () => {
     const rider = createRiderAfter(BUS_ITINERARY, [-200, -100], [-200, 300], [0, 300], [0, 0]);
 
     expect(getInstruction(rider.state).kind).toBe('board');
   });
 
-  test('finds the rider on the bus after a signal loss that began on the walk', () => {
+  test('matches the bus leg after a signal loss that began on the walk', () => {
     const rider = createRiderAfter(BUS_ITINERARY, [-200, -100], [-100, -100]);
     rider.waitSeconds(300, { hasSignal: false });
 
@@ -204,7 +204,7 @@ describe('final approach without a signal', () => {
     expect(rider.takeAnnouncedKinds()).toEqual(['estimateCorrection', 'ride']);
   });
 
-  test('does not carry over to the next ride', () => {
+  test('is reset when the next bus leg starts', () => {
     const itinerary = buildItinerary([
       buildBusLeg({
         path: [
@@ -242,7 +242,7 @@ describe('final approach without a signal', () => {
 });
 
 describe('off the route', () => {
-  test('is announced once, and so is the return', () => {
+  test('announces offRoute and backOnRoute once each', () => {
     const rider = createRiderAfter(BUS_ITINERARY, [-200, -100], [-150, -100]);
 
     rider.moveThrough([-150, -400], [-150, -100]);
@@ -250,7 +250,7 @@ describe('off the route', () => {
     expect(rider.takeAnnouncedKinds()).toEqual(['offRoute', 'backOnRoute']);
   });
 
-  test('includes walking the route backward', () => {
+  test('announces offRoute when the rider walks the route backward', () => {
     const rider = createRiderAfter(BUS_ITINERARY, [-200, -100], [-50, -100]);
 
     rider.moveThrough([-200, -100]);
@@ -259,7 +259,7 @@ describe('off the route', () => {
     expect(rider.takeAnnouncedKinds()).toEqual(['offRoute']);
   });
 
-  test('includes staying on the bus past the stop', () => {
+  test('announces offRoute when the rider stays on the bus past the alighting stop', () => {
     const rider = createBusRider(1600);
 
     rider.moveThrough([0, 1900]);

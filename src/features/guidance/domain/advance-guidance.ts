@@ -41,7 +41,7 @@ export function createGuidance(
 }
 
 function applyAccurateFix(state: GuidanceState, fix: LocationFix): GuidanceState {
-  // Time without a signal does not count as time off the route.
+  // The duration of a signal loss does not count toward the off-route delay.
   const firstUnmatchedFixMs = isSignalInterrupted(state, fix.timestampMs)
     ? null
     : state.firstUnmatchedFixMs;

@@ -10,7 +10,7 @@ import { getInstruction, type Instruction } from './instruction';
 
 const TURN_NOTICE_DISTANCE_M = { walk: 35, bike: 80 };
 const LEG_START_DISTANCE_M = 25;
-/** Every count up to this one is spoken; above it, only its multiples. */
+/** Remaining stop counts up to this value are all announced. Above it, only its multiples are. */
 const STOP_COUNT_INTERVAL = 5;
 
 export type Announcement =
@@ -31,7 +31,7 @@ export interface GuidanceUpdate {
   readonly announcements: readonly Announcement[];
 }
 
-/** The turns whose notice distance the rider has reached since `previousAlongM`. */
+/** Lists the turns whose notice distance the rider has reached since `previousAlongM`. */
 function listTurnAnnouncements(
   leg: GuidedStreetLeg,
   previousAlongM: number,
@@ -79,7 +79,7 @@ function listRideAnnouncements(previousState: GuidanceState, state: GuidanceStat
   return previous.kind === current.kind ? [] : [current];
 }
 
-/** What to say about the progress between two states. */
+/** Lists the announcements for the progress from `previous` to `current`. */
 export function listProgressAnnouncements(
   previous: GuidanceState,
   current: GuidanceState,
@@ -88,7 +88,7 @@ export function listProgressAnnouncements(
   if (!previousLeg) return [];
 
   if (current.position.legIndex !== previous.position.legIndex) {
-    // After a signal loss, the rider can be far into the new leg already.
+    // After a signal loss the position can be far along the new leg, where "alight" would be wrong.
     const isAtLegStart = current.position.alongM === 0;
     const legEndAnnouncements = isAtLegStart ? listLegEndAnnouncements(previousLeg) : [];
     return [...legEndAnnouncements, ...listLegStartAnnouncements(current)];
@@ -98,7 +98,7 @@ export function listProgressAnnouncements(
     : listTurnAnnouncements(previousLeg, previous.position.alongM, current.position.alongM);
 }
 
-/** The current instruction, after whatever makes it doubtful. */
+/** Lists the location, off-route and disruption warnings, followed by the current instruction. */
 export function listStatusAnnouncements(state: GuidanceState): Announcement[] {
   const announcements: Announcement[] = [];
   const [disruption] = state.disruptions;
@@ -106,7 +106,7 @@ export function listStatusAnnouncements(state: GuidanceState): Announcement[] {
   if (state.isOffRoute) announcements.push({ kind: 'offRoute' });
   else if (disruption) announcements.push({ kind: 'disruption', disruption });
 
-  // Before the first step of a leg, the rider still needs its direction.
+  // Near the start of a leg, the initial heading is announced again.
   const isAtLegStart = state.position.alongM < LEG_START_DISTANCE_M;
   return [
     ...announcements,

@@ -63,7 +63,7 @@ describe('disruptions', () => {
     expect([rider.takeAnnouncedKinds(), rider.state.disruptions]).toEqual([['missed', 'ride'], []]);
   });
 
-  test('tells a waiting rider once that the bus is arriving', () => {
+  test('announces an arriving bus once before boarding', () => {
     const rider = createBusRider(0);
     rider.receiveServiceData({
       trips: [buildTrip({ arrivalTime: getInstant(2.5) }, getInstant(1))],
@@ -82,7 +82,7 @@ describe('disruptions', () => {
     expect(rider.takeAnnouncedKinds()).toEqual(['cut']);
   });
 
-  test('ignores a cut that the plan already showed', () => {
+  test("ignores a cut that is in the leg's alertIds", () => {
     const ride = buildBusLeg({
       path: [
         [0, 0],
@@ -99,7 +99,7 @@ describe('disruptions', () => {
     expect(rider.state.disruptions).toEqual([]);
   });
 
-  test('keeps a disruption through a failed poll', () => {
+  test('keeps a disruption after a failed poll', () => {
     const rider = createBusRider(300);
     rider.receiveServiceData({ alerts: [CUT] });
 

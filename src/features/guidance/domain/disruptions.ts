@@ -28,7 +28,7 @@ import {
   hasBoarded,
 } from './guided-leg';
 
-/** Time after the departure in which the rider must be seen on board. */
+/** A departure counts as missed if no fix confirms boarding within this delay. */
 const MISSED_REALTIME_DEPARTURE_DELAY_MS = 2 * 60_000;
 const MISSED_SCHEDULED_DEPARTURE_DELAY_MS = 5 * 60_000;
 const VEHICLE_ARRIVING_NOTICE_MS = 60_000;
@@ -42,7 +42,9 @@ export interface ServiceData {
   readonly stations: readonly BikeStation[] | null;
 }
 
-/** Whether each kind applies to a leg. Undefined means unknown, and keeps the previous result. */
+/**
+ * Maps each disruption kind to whether it applies to a leg. Undefined keeps the previous result.
+ */
 type DisruptionFindings = Partial<Record<Disruption['kind'], boolean>>;
 
 function hasDisruption(state: GuidanceState, { kind, legIndex }: Disruption): boolean {
@@ -80,7 +82,7 @@ function updateBoardingStopTime(leg: GuidedLeg, data: ServiceData): GuidedLeg {
   return boardingStopTime ? { ...leg, boardingStopTime } : leg;
 }
 
-/** A cut on the remaining part of the ride that the plan did not show. */
+/** Returns true if the remaining part of the ride has a cut that is not in `leg.alertIds`. */
 function hasNewCut(
   leg: GuidedBusLeg,
   { travelledM, alerts, now }: { travelledM: number; alerts: readonly Alert[]; now: Date },
@@ -105,7 +107,10 @@ function hasNewCut(
   return cut !== null;
 }
 
-/** Compares ids too: a temporary stop has the sequence number of the skipped stop that it replaces. */
+/**
+ * Compares `stopId` as well as `stopSequence`, because a temporary stop reuses the skipped stop's
+ * sequence.
+ */
 function isAnyStopSkipped(leg: GuidedBusLeg, trip: TripResponse, isOnBoard: boolean): boolean {
   return trip.stopTimes.some(({ status, stopId, stopSequence }) => {
     const isBoardingStop = stopId === leg.fromStopId && stopSequence === leg.from.stopSequence;
@@ -179,7 +184,9 @@ export function checkDepartures(state: GuidanceState, now: Date): GuidanceUpdate
   });
 }
 
-/** Tells a waiting rider, once, that a prediction has the vehicle within a minute of the stop. */
+/**
+ * Announces once per leg, before boarding, that the vehicle is predicted to arrive within a minute.
+ */
 export function checkArrivingVehicle(state: GuidanceState, now: Date): GuidanceUpdate {
   const leg = getCurrentLeg(state);
   const { legIndex } = state.position;

@@ -11,7 +11,10 @@ const PASS_SEPARATION_M = 100;
 /** Offsets that differ by less than this do not distinguish two passes. */
 const OFFSET_TOLERANCE_M = 30;
 
-/** Like `projectOntoPolyline`, but selects the first pass where the path passes `point` twice. */
+/**
+ * Projects `point` like `projectOntoPolyline`, but selects the earlier pass if the path passes it
+ * twice.
+ */
 export function projectOntoEarliestPass(
   polyline: Polyline,
   point: Point,

@@ -9,9 +9,9 @@ import { checkLocationTimeout, estimateFinalApproach } from './signal-loss';
 export interface Observation {
   /** The new fix, or null for a timer-driven evaluation. */
   readonly fix: LocationFix | null;
-  /** The server's clock, which departures are compared with. */
+  /** The server time, for comparison with departure times. */
   readonly now: Date;
-  /** The device's clock, which fixes are compared with. */
+  /** The device time, for comparison with the timestamps of fixes. */
   readonly deviceNowMs: number;
 }
 

@@ -46,7 +46,7 @@ export function hasAlarmTarget(state: GuidanceState, role: GuidanceAlarmRole): b
   return findTargetLegIndex(state, role, 0) !== -1;
 }
 
-/** The alarm for the next target of `role`, or null if the remaining trip has none. */
+/** Creates the alarm for the next target of `role`. Returns null if the remaining trip has none. */
 export function createGuidanceAlarm(
   state: GuidanceState,
   role: GuidanceAlarmRole,
@@ -64,7 +64,9 @@ export function createGuidanceAlarm(
   return { ...alarm, id: `${role}:${alarm.id}`, guidance: { role, legIndex } };
 }
 
-/** Omits a destination alarm that would fire at the start of the trip. */
+/**
+ * Creates the alighting alarm, and the destination alarm unless the origin is inside its radius.
+ */
 export function createDefaultGuidanceAlarms(state: GuidanceState, options: AlarmOptions): Alarm[] {
   const tripDistanceM = calculateDistanceMeters(getLeg(state, 0).from, getDestination(state));
   const roles: GuidanceAlarmRole[] =
@@ -72,7 +74,10 @@ export function createDefaultGuidanceAlarms(state: GuidanceState, options: Alarm
   return roles.flatMap((role) => createGuidanceAlarm(state, role, options) ?? []);
 }
 
-/** Keeps a toggle on through a transfer: the alarm of the same role for the next bus leg. */
+/**
+ * Creates an alarm with the role of `endedAlarm` for the next bus leg, so the role survives a
+ * transfer.
+ */
 export function createSuccessorAlarm(
   state: GuidanceState,
   endedAlarm: Alarm,
@@ -87,7 +92,7 @@ export function createSuccessorAlarm(
   });
 }
 
-/** Whether the trip has moved beyond the alarm's target. */
+/** Returns true if the position is beyond the alarm's target. */
 export function isAlarmObsolete(state: GuidanceState, { guidance }: Alarm): boolean {
   return (
     guidance !== null &&
@@ -95,7 +100,9 @@ export function isAlarmObsolete(state: GuidanceState, { guidance }: Alarm): bool
   );
 }
 
-/** Applies the radius only on the final approach, because a route can pass near the stop earlier. */
+/**
+ * Applies the radius only on the final approach, because a route can pass near the stop earlier.
+ */
 export function isAlightingAlarmDue(
   state: GuidanceState,
   alarm: Alarm,

@@ -9,7 +9,7 @@ export type RoutePosition = Readonly<z.infer<typeof routePositionSchema>>;
 const routeMatchSchema = routePositionSchema.extend({ timestampMs: z.number() });
 export type RouteMatch = Readonly<z.infer<typeof routeMatchSchema>>;
 
-/** In order of severity. */
+/** The disruption kinds, most severe first. */
 export const DISRUPTION_KINDS = [
   'cancelled',
   'cut',
@@ -27,19 +27,24 @@ export const guidanceStateSchema = z.object({
   itineraryId: z.string(),
   destinationName: z.string(),
   legs: z.array(guidedLegSchema).min(1),
-  /** Confirmed by two fixes. `legIndex` equals the leg count after the arrival. */
+  /** The position that two fixes confirmed. `legIndex` equals the leg count after the arrival. */
   position: routePositionSchema,
   positionTimeMs: z.number(),
-  /** Where a fix matched the route, awaiting confirmation by a later fix. */
+  /** The latest route match, which a later fix has yet to confirm. */
   pendingMatch: routeMatchSchema.nullable(),
   lastAccurateFixMs: z.number(),
-  /** The first of the consecutive accurate fixes that matched no part of the route. */
+  /**
+   * The timestamp of the first of the consecutive accurate fixes that matched no part of the route.
+   */
   firstUnmatchedFixMs: z.number().nullable(),
   isLocationUncertain: z.boolean(),
   isOffRoute: z.boolean(),
-  /** The current leg's final approach was announced from elapsed time, without a fix. */
+  /** True if the current leg's final approach was announced from elapsed time, without a fix. */
   isFinalApproachEstimated: z.boolean(),
-  /** The last bus leg with such an estimate, also after a fix has disproved it. */
+  /**
+   * The last bus leg whose final approach was estimated. It remains set after a fix corrects the
+   * estimate.
+   */
   estimatedLegIndex: z.int().nullable(),
   /** The last bus leg whose vehicle was announced as arriving. */
   arrivingVehicleLegIndex: z.int().nullable(),
@@ -47,7 +52,7 @@ export const guidanceStateSchema = z.object({
 });
 export type GuidanceState = Readonly<z.infer<typeof guidanceStateSchema>>;
 
-/** Undefined after the arrival. */
+/** Returns the leg at the current position, or undefined after the arrival. */
 export function getCurrentLeg(state: GuidanceState): GuidedLeg | undefined {
   return state.legs[state.position.legIndex];
 }
@@ -67,13 +72,13 @@ export function getDestination(state: GuidanceState): Point & { readonly name: s
   return { lat, lon, name: state.destinationName };
 }
 
-/** The distance that the rider has covered of any leg: all of a past one, none of a future one. */
+/** Returns the distance travelled on a leg: its length for a past leg, and 0 for a future leg. */
 export function getTravelledM(state: GuidanceState, legIndex: number): number {
   if (legIndex < state.position.legIndex) return getLeg(state, legIndex).lengthM;
   return legIndex === state.position.legIndex ? state.position.alongM : 0;
 }
 
-/** Whether the leg is a bus leg that the rider has not boarded yet. */
+/** Returns true if the leg is a bus leg that the rider has not boarded yet. */
 export function isBoardingPending(state: GuidanceState, legIndex: number): boolean {
   const leg = getLeg(state, legIndex);
   return leg.mode === 'bus' && !hasBoarded(leg, getTravelledM(state, legIndex));

@@ -14,16 +14,18 @@ import { z } from 'zod';
 
 import { projectOntoEarliestPass } from './earliest-pass';
 
-/** Farther than a waiting rider moves from the stop. */
+/**
+ * The distance along a bus leg that confirms boarding. A waiting rider stays closer to the stop.
+ */
 const BOARDING_DISTANCE_M = 70;
 /** A stop counts as passed once the vehicle has left it, so that nobody alights one stop early. */
 const STOP_DEPARTURE_DISTANCE_M = 20;
-/** The rider needs this distance to request the stop, however close the previous stop is. */
+/** The minimum length of the final approach, which leaves the rider time to request the stop. */
 const MIN_FINAL_APPROACH_M = 100;
 const LEG_END_DISTANCE_M = { walk: 20, bike: 25, bus: 20 };
 
 const guidanceFields = {
-  /** Length of `geometry`, the scale of every distance along the leg. */
+  /** The length of `geometry`. All distances along the leg are measured on `geometry`. */
   lengthM: z.number(),
   /** Distance along the leg of each of `intermediateStops`. */
   stopDistancesM: z.array(z.number()),
@@ -80,7 +82,7 @@ export function getRemainingDurationMs(leg: GuidedLeg, alongM: number): number {
   return getLegDurationMs(leg) * (1 - getTravelledRatio(leg, alongM));
 }
 
-/** The last known departure, however old its prediction is. */
+/** Returns the last known departure time, even if its prediction is stale. */
 export function getDepartureMs(leg: GuidedLeg): number {
   return Date.parse(leg.boardingStopTime?.arrivalTime ?? leg.start);
 }
@@ -94,13 +96,13 @@ export function isLegComplete(leg: GuidedLeg, alongM: number): boolean {
   return leg.lengthM - alongM <= LEG_END_DISTANCE_M[leg.mode];
 }
 
-/** The distance along a bus leg from which the next stop is the alighting stop. */
+/** Returns the distance along a bus leg from which the next stop is the alighting stop. */
 export function getFinalApproachStartM(leg: GuidedLeg): number {
   const previousStopM = leg.stopDistancesM.at(-1) ?? 0;
   return Math.min(previousStopM + STOP_DEPARTURE_DISTANCE_M, leg.lengthM - MIN_FINAL_APPROACH_M);
 }
 
-/** The intermediate stops that the vehicle has not left yet. */
+/** Lists the intermediate stops that the vehicle has not left yet. */
 export function listRemainingStops(leg: GuidedLeg, alongM: number): IntermediateStop[] {
   if (alongM >= getFinalApproachStartM(leg)) return [];
   return leg.intermediateStops.filter(
@@ -108,7 +110,9 @@ export function listRemainingStops(leg: GuidedLeg, alongM: number): Intermediate
   );
 }
 
-/** Includes the alighting stop, so 1 means the final approach. */
+/**
+ * Counts the remaining stops including the alighting stop, so the count is 1 on the final approach.
+ */
 export function countRemainingStops(leg: GuidedLeg, alongM: number): number {
   return listRemainingStops(leg, alongM).length + 1;
 }

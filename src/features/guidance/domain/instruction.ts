@@ -9,7 +9,9 @@ import {
   listRemainingTurns,
 } from './guided-leg';
 
-/** What the rider has to do next. The screen, Home's banner and Repeat all render it. */
+/**
+ * The rider's next action. The guidance screen, the home banner and the repeat command render it.
+ */
 export type Instruction =
   | {
       readonly kind: 'turn';

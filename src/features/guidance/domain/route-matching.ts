@@ -13,9 +13,11 @@ import {
 import { type GuidedLeg, hasBoarded, isLegComplete } from './guided-leg';
 
 const MAX_ROUTE_OFFSET_M = 50;
-/** Noise moves the confirmed position ahead of the rider by up to this distance. */
+/** GPS noise can put the confirmed position up to this distance ahead of the rider. */
 const BACKWARD_TOLERANCE_M = 30;
-/** Movement along a later leg that distinguishes travelling on it from crossing it. */
+/**
+ * The minimum movement along a later leg, which distinguishes travelling on it from crossing it.
+ */
 const LEG_SKIP_DISTANCE_M = 60;
 const PLAUSIBLE_BUS_METERS_PER_SECOND = 16;
 const OFF_ROUTE_DELAY_MS = 20_000;
@@ -31,14 +33,14 @@ export function skipCompletedLegs(
 }
 
 /**
- * Progress is monotonic, so walking the wrong way leaves the route. The exception is an off-route
+ * Progress is monotonic, so backward movement counts as off-route. The exception is an off-route
  * bus, whose position may have been confirmed too far ahead.
  */
 function getMinAlongM(state: GuidanceState): number {
   return state.isOffRoute && getCurrentLeg(state)?.mode === 'bus' ? 0 : state.position.alongM;
 }
 
-/** The first position on the remaining route that is near `fix`. */
+/** Finds the first position on the remaining route within `MAX_ROUTE_OFFSET_M` of `fix`. */
 function findRouteMatch(state: GuidanceState, fix: LocationFix): RouteMatch | null {
   let fromM = Math.max(0, getMinAlongM(state) - BACKWARD_TOLERANCE_M);
   for (let legIndex = state.position.legIndex; legIndex < state.legs.length; legIndex++) {
@@ -59,8 +61,8 @@ function applyUnmatchedFix(state: GuidanceState, { timestampMs }: LocationFix): 
 }
 
 /**
- * The lesser of two consecutive matches, so that one outlier cannot advance the position. On board,
- * that lag could span a short final approach, so a match at a plausible speed counts at once.
+ * Selects the match with the smaller `alongM`, so that one outlier cannot advance the position. On
+ * board, that lag could skip a short final approach, so `current` is selected at a plausible speed.
  */
 function selectConfirmedMatch(
   leg: GuidedLeg,
@@ -77,7 +79,7 @@ function selectConfirmedMatch(
     : previous;
 }
 
-/** Advances the position once two fixes agree on it. */
+/** Advances the position when two consecutive fixes match the same leg. */
 export function matchFixToRoute(state: GuidanceState, fix: LocationFix): GuidanceState {
   const match = findRouteMatch(state, fix);
   if (!match) return applyUnmatchedFix(state, fix);

@@ -4,9 +4,14 @@ import { getDepartureMs, getFinalApproachStartM, getLegDurationMs, hasBoarded } 
 import { getInstruction } from './instruction';
 
 const LOCATION_TIMEOUT_MS = 30_000;
-/** Shorter than the location timeout, because a final approach can take less time than that. */
+/**
+ * The time without a fix before estimation starts. A final approach can be shorter than the
+ * location timeout.
+ */
 export const ESTIMATION_DELAY_MS = 10_000;
-/** The estimate has to be this far into the final approach, since the vehicle may be slower. */
+/**
+ * The fraction of the final approach that the estimate must cover, since the vehicle may be slower.
+ */
 const ESTIMATION_MARGIN_RATIO = 0.2;
 /** An estimate farther beyond the stop than this means that the app was not running. */
 const MAX_ESTIMATE_OVERSHOOT_M = 500;

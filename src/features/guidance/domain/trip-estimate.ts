@@ -4,11 +4,11 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { getLeg, getTravelledM, type GuidanceState, isBoardingPending } from './guidance-state';
 import { getDepartureMs, getRemainingDurationMs, type GuidedBusLeg } from './guided-leg';
 
-/** A trip that is this far past its planned end was abandoned without pressing End. */
+/** Guidance that is still running this long after its planned end counts as abandoned. */
 const EXPIRY_DELAY_MS = 3 * 60 * 60_000;
 
 interface DepartureCountdown {
-  /** Null once the departure has passed, or if the vehicle will not stop. */
+  /** The minutes until the departure, or null if it has passed or the vehicle will not stop. */
   readonly minutes: number | null;
   readonly isRealtime: boolean;
 }

@@ -1,6 +1,6 @@
 import { type Line, normalizeSearchText } from '@ochava/contract';
 
-/** The long name, or the destinations if the feed has none. */
+/** Returns the line's long name, or its headsigns if the long name is empty. */
 export function getLineTitle({ longName, directions }: Line): string {
   return longName || [...new Set(directions.map(({ headsign }) => headsign))].join(' – ');
 }

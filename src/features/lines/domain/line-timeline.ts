@@ -12,20 +12,23 @@ import {
   type VehiclePosition,
 } from '@ochava/contract';
 
-/** Makes the opposite side of an out-and-back loop lose against the side that the vehicle faces. */
+/**
+ * The penalty for a hop opposite to the vehicle's bearing, which disambiguates an out-and-back
+ * loop.
+ */
 const WRONG_WAY_PENALTY_M = 150;
 
-/** How the line runs between two consecutive stops. */
+/** The service status of a hop, which is the part of a line between two consecutive stops. */
 export type HopStatus = 'usual' | 'detour' | 'cut';
 
 export interface TimelineEntry {
-  /** Unique even where a loop visits a stop twice. */
+  /** The list key, which is unique even where a loop visits a stop twice. */
   readonly key: string;
   readonly stop: Stop;
   readonly closure: StopClosure | null;
-  /** Null at the first stop. */
+  /** The status of the hop from the previous stop, or null at the first stop. */
   readonly incomingHop: HopStatus | null;
-  /** Null at the last stop. */
+  /** The status of the hop to the next stop, or null at the last stop. */
   readonly outgoingHop: HopStatus | null;
 }
 
@@ -49,14 +52,17 @@ export function buildTimeline(
   }));
 }
 
-/** Whether no vehicle reaches or leaves the stop. */
+/** Returns true if every hop at the stop is cut. */
 export function isInsideCut({ incomingHop, outgoingHop }: TimelineEntry): boolean {
   const hops = [incomingHop, outgoingHop].filter((hop) => hop !== null);
   return hops.length > 0 && hops.every((hop) => hop === 'cut');
 }
 
-/** How much longer the way from one stop to the next gets by passing through `position`. */
-function calculateExcessM(from: Point, to: Point, position: VehiclePosition): number {
+/**
+ * Returns the distance that passing through `position` adds to the straight line from `from` to
+ * `to`.
+ */
+function calculateExcessDistanceM(from: Point, to: Point, position: VehiclePosition): number {
   const excessM =
     calculateDistanceMeters(from, position) +
     calculateDistanceMeters(position, to) -
@@ -67,11 +73,11 @@ function calculateExcessM(from: Point, to: Point, position: VehiclePosition): nu
   return isWrongWay ? excessM + WRONG_WAY_PENALTY_M : excessM;
 }
 
-/** The index of the stop that a vehicle at `position` reaches next. */
+/** Finds the index of the stop that a vehicle at `position` reaches next. */
 export function findNextStopIndex(stops: readonly Point[], position: VehiclePosition): number {
-  const excessesM = stops.map((stop, index) => {
+  const excessDistancesM = stops.map((stop, index) => {
     const previous = stops[index - 1];
-    return previous ? calculateExcessM(previous, stop, position) : Infinity;
+    return previous ? calculateExcessDistanceM(previous, stop, position) : Infinity;
   });
-  return excessesM.indexOf(Math.min(...excessesM));
+  return excessDistancesM.indexOf(Math.min(...excessDistancesM));
 }

@@ -3,7 +3,9 @@ import { getOpeningStatus, type ParkingZone } from '@ochava/contract';
 import { getDayOffset } from '@/core/i18n/day-offset';
 import type { Formatters } from '@/core/i18n/formatters';
 
-/** By the number of days until the change. Spanish phrases each differently. */
+/**
+ * The message keys, indexed by the days until the change, because Spanish phrases each differently.
+ */
 const UNTIL_MESSAGE_KEYS = ['untilToday', 'untilTomorrow'] as const;
 
 export interface ParkingContext {
@@ -14,7 +16,7 @@ export interface ParkingContext {
 
 export interface PaymentStatus {
   readonly kind: 'paid' | 'free' | 'unknown';
-  /** "Pay until 20:00" or "Free until Monday 9:00" */
+  /** The display text, such as "Pay until 20:00" or "Free until Monday 9:00". */
   readonly text: string;
 }
 
@@ -34,7 +36,7 @@ export function getPaymentStatus(
   return { kind, text: t(`parking.${kind}.${messageKey}`, { time }) };
 }
 
-/** "Downtown, 2 US dollars per hour. Pay until 20:00." */
+/** Returns the spoken summary, such as "Downtown, 2 US dollars per hour. Pay until 20:00." */
 export function describeParkingZone(zone: ParkingZone, context: ParkingContext): string {
   const { t, formatSpokenMoney } = context.formatters;
   const status = getPaymentStatus(zone, context).text;

@@ -5,7 +5,7 @@ export interface RateTier {
   readonly maxRate: number;
 }
 
-/** The zones' distinct rates as at most `maxCount` ranges, cheapest first. */
+/** Groups the zones' distinct rates into at most `maxCount` ranges, cheapest first. */
 export function buildRateTiers(zones: readonly ParkingZone[], maxCount: number): RateTier[] {
   const rates = [...new Set(zones.map((zone) => zone.ratePerHour))].sort(
     (left, right) => left - right,

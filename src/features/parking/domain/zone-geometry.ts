@@ -23,7 +23,7 @@ function calculateBoundsArea({ polygon }: ParkingZone): number {
   return (north - south) * (east - west);
 }
 
-/** Of nested zones, the innermost one applies. */
+/** Finds the zone that contains `point`. If zones are nested, it returns the innermost one. */
 export function findZoneAt(zones: readonly ParkingZone[], point: Point): ParkingZone | undefined {
   return zones
     .filter((zone) => isInsideZone(point, zone))

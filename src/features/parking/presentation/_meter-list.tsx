@@ -47,7 +47,10 @@ interface MeterListProps {
   readonly selectedMeter: ParkingMeter | undefined;
 }
 
-/** The selected or the nearest meter, and the others on request, since each row looks up its address. */
+/**
+ * Shows the selected or nearest meter, and further meters in pages, because each row sends a
+ * reverse geocoding request.
+ */
 export function MeterList({ meters, selectedMeter }: MeterListProps): ReactNode {
   const { t } = useFormatters();
   const { location } = useCurrentLocation();

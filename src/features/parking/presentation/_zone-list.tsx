@@ -54,7 +54,7 @@ interface ZoneListProps extends RowProps, PropsWithChildren {
   readonly footer: ReactElement | null;
 }
 
-/** The zones, nearest first. The children scroll above the rows. */
+/** Lists the zones, nearest first. `children` is rendered as the list header. */
 export function ZoneList({ zones, footer, children, ...rowProps }: ZoneListProps): ReactNode {
   const { center } = useCity();
   const origin = useCurrentLocation().location ?? center;

@@ -7,7 +7,7 @@ interface RateStyle {
   readonly mapColor: ColorName;
 }
 
-/** One per rate tier, cheapest first. */
+/** The style of each rate tier, cheapest first. */
 export const RATE_STYLES = [
   { tone: 'accent', mapColor: 'accent' },
   { tone: 'bike', mapColor: 'bike' },

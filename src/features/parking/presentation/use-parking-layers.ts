@@ -12,7 +12,7 @@ import { getRateStyle, RATE_STYLES } from './rate-styles';
 
 const METER_RADIUS = 4;
 const METER_MIN_ZOOM = 13;
-/** A small phone fits a zone below `METER_MIN_ZOOM`. */
+/** On a small screen, the zoom that fits the selected zone can be below `METER_MIN_ZOOM`. */
 const SELECTED_ZONE_METER_MIN_ZOOM = 12;
 
 interface ParkingLayers {

@@ -8,7 +8,7 @@ import type { MapFeatureReference } from '@/core/map/map-canvas-props';
 import { findZoneAt } from '../domain/zone-geometry';
 
 interface ParkingSelection {
-  /** The zone that the driver is in. */
+  /** The zone that contains the current location. */
   readonly currentZone: ParkingZone | undefined;
   readonly selectedZone: ParkingZone | undefined;
   readonly selectedMeter: ParkingMeter | undefined;
@@ -23,7 +23,10 @@ interface ManualSelection {
   readonly meter?: ParkingMeter;
 }
 
-/** Selects the zone that the driver is in until they, or the route's `id` parameter, choose. */
+/**
+ * Selects the zone at the current location, unless the user or the route's `id` parameter selects
+ * another.
+ */
 export function useParkingSelection({ zones, meters }: ParkingResponse): ParkingSelection {
   const { location } = useCurrentLocation();
   const linkedZoneId = useLocalSearchParams<{ id?: string }>().id;

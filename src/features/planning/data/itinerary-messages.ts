@@ -44,7 +44,7 @@ export function describeLeg(formatters: Formatters, leg: Leg): string {
   }
 }
 
-/** The whole itinerary in sentences, for the screen reader and the voice reply. */
+/** Describes the whole itinerary in sentences, for the screen reader and the voice reply. */
 export function describeItinerary(formatters: Formatters, itinerary: Itinerary): string {
   const { t, formatSpokenDuration, formatSpokenMoney, formatClockTime } = formatters;
   const { start, end } = getItineraryTimes(itinerary);

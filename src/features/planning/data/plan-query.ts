@@ -6,7 +6,7 @@ import type { TransitApi } from '@/core/api/transit-api';
 
 import { buildPlanRequest, type TripRequest } from '../domain/trip-request';
 
-/** `location` is not part of the key, so a walking rider's results refresh in place. */
+/** The query key omits `location`, so the results stay visible when the location changes. */
 export function getPlanQuery(
   transitApi: TransitApi,
   trip: TripRequest,

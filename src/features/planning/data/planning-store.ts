@@ -21,7 +21,7 @@ export interface ItinerarySelection {
 export interface PlanningStore extends PersistedStore<{ readonly recentPlaces: Place[] }> {
   readonly addRecentPlace: (place: Place) => void;
   readonly clearRecentPlaces: () => void;
-  /** What `/plan/itinerary` shows. It is not persisted. */
+  /** Holds the itinerary that `/plan/itinerary` displays. It is not persisted. */
   readonly selectionStore: StoreApi<ItinerarySelection | null>;
 }
 

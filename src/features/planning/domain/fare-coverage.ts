@@ -5,7 +5,7 @@ export type FareCoverage =
   | { readonly kind: 'free' | 'noCards' | 'unknown' | 'none' }
   | { readonly kind: 'all' | 'some'; readonly card: Card; readonly highestFare: number };
 
-/** Whether a linked card pays for the given fares, by its last known balance. */
+/** Determines which of `fares` the last known balance of a linked card covers. */
 export function getFareCoverage(fares: readonly number[], cards: readonly Card[]): FareCoverage {
   const paidFares = fares.filter((fare) => fare > 0).sort((left, right) => right - left);
   if (paidFares.length === 0) return { kind: 'free' };

@@ -9,7 +9,7 @@ import {
 export interface LegAlert {
   readonly alert: Alert;
   readonly lineName: string;
-  /** End of the period that affects the leg; null if open. */
+  /** The end of the period that affects the leg, or null if the period has no end. */
   readonly end: Date | null;
 }
 
@@ -27,7 +27,7 @@ export function getLegMinutes({ start, end }: Leg): number {
   return Math.max(1, Math.round((Date.parse(end) - Date.parse(start)) / 60_000));
 }
 
-/** The alerts that the server attached to `leg`, cuts first. */
+/** Finds the alerts of `leg.alertIds`, in which the server lists cuts first. */
 export function findLegAlerts(leg: BusLeg, alerts: readonly Alert[]): LegAlert[] {
   return leg.alertIds
     .flatMap((alertId) => alerts.filter(({ id }) => id === alertId))
@@ -38,7 +38,10 @@ export function findLegAlerts(leg: BusLeg, alerts: readonly Alert[]): LegAlert[]
     }));
 }
 
-/** The one alert that an itinerary's card shows: its cut, if it has one. */
+/**
+ * Finds the alert for an itinerary's card: the first cut if `hasCut` is set, otherwise the first
+ * detour.
+ */
 export function findMainAlert(
   itinerary: Itinerary,
   alerts: readonly Alert[],

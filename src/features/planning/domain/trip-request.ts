@@ -21,7 +21,7 @@ function resolveEndpoint(endpoint: TripEndpoint, location: Point | null): Point 
   return endpoint === 'currentLocation' ? location : { lat: endpoint.lat, lon: endpoint.lon };
 }
 
-/** Null if the trip needs the current location and `location` is null. */
+/** Returns null if the trip needs the current location and `location` is null. */
 export function buildPlanRequest(trip: TripRequest, location: Point | null): PlanRequest | null {
   const origin = resolveEndpoint(trip.origin, location);
   const destination = resolveEndpoint(trip.destination, location);

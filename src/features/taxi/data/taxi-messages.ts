@@ -2,12 +2,18 @@ import type { TaxiRequest } from '@ochava/contract';
 
 import type { Formatters } from '@/core/i18n/formatters';
 
-/** Null unless a taxi is coming or has come: a cancelled request keeps its plate on the server. */
+/**
+ * Returns the plate of an assigned or arrived taxi, otherwise null. A cancelled request still has a
+ * plate.
+ */
 export function getVehiclePlate({ status, plate }: TaxiRequest): string | null {
   return status === 'assigned' || status === 'arrived' ? plate : null;
 }
 
-/** "It arrives in 4 minutes. Plate A B 1 2 3." The plate is spelled, so it is not read as a word. */
+/**
+ * Returns the spoken description, such as "It arrives in 4 minutes. Plate A B 1 2 3." The plate's
+ * characters are separated, so that speech synthesis does not read them as a word.
+ */
 export function describeVehicle(
   { plate, etaMin }: { readonly plate: string; readonly etaMin: number | null },
   { t, formatSpokenDuration }: Formatters,
@@ -19,7 +25,7 @@ export function describeVehicle(
   return `${etaText} ${plateText}`;
 }
 
-/** "Your taxi is here. Plate A B 1 2 3." */
+/** Returns the spoken status, such as "Your taxi is here. Plate A B 1 2 3." */
 export function describeTaxiStatus(request: TaxiRequest, formatters: Formatters): string {
   const { t } = formatters;
   const title = `${t(`taxi.status.${request.status}.title`)}.`;

@@ -8,7 +8,7 @@ import type { ApiError } from '@/core/errors/api-error';
 
 import { NO_TAXI_REQUEST, type Pickup, type TaxiStore } from './taxi-store';
 
-/** An order that the server does not know this long after it was sent is no longer in transit. */
+/** An order that is unknown to the server this long after it was sent counts as lost. */
 const MAX_ORDER_DELAY_MS = millisecondsInMinute;
 const ENDED_REQUEST_RETENTION_MS = 30 * millisecondsInMinute;
 
@@ -19,12 +19,12 @@ export interface TaxiDependencies {
 
 interface OrderDetails {
   readonly pickup: Pickup;
-  /** E.164 */
+  /** The contact phone in E.164 format. */
   readonly phone: string;
   readonly note?: string;
 }
 
-/** Each has a message under `taxi.errors`. */
+/** Each value is also a message key under `taxi.errors`. */
 export type TaxiError =
   | 'offline'
   | 'notSent'
@@ -48,7 +48,7 @@ function hasEndedWithoutTaxi(request: TaxiRequest, now: Date): boolean {
   return status === 'failed' || status === 'cancelled';
 }
 
-/** Undefined if `error` leaves open whether the server accepted the order. */
+/** Returns why the server rejected the order, or undefined if it may have accepted the order. */
 function findRejectionReason({ code, field, messageKey }: ApiError): TaxiError | undefined {
   if (code === 'taxi_request_open') return 'phoneInUse';
   if (code === 'pickup_outside_city') return 'outsideCity';
@@ -86,7 +86,10 @@ export async function dismissTaxiRequest(taxiStore: TaxiStore): Promise<void> {
   );
 }
 
-/** Uses `earlierId` if it is set, and a new id if that request has ended without a taxi. */
+/**
+ * Sends the order with `earlierId`. It uses a new id if that is absent or its request ended without
+ * a taxi.
+ */
 async function sendOrder(
   dependencies: TaxiDependencies,
   details: OrderDetails,
@@ -97,7 +100,8 @@ async function sendOrder(
   const { lat, lon, name } = details.pickup;
   const id = earlierId ?? core.generateId();
   const wasOnline = onlineManager.isOnline();
-  // Saved first, so the order is found again if the app is closed before the response.
+  // The order is persisted before sending, so it can be recovered if the app closes before the
+  // response.
   await taxiStore.saveState({
     ...NO_TAXI_REQUEST,
     phone,
@@ -111,7 +115,7 @@ async function sendOrder(
     if (earlierId && hasEndedWithoutTaxi(result.value, core.serverClock.getNow())) {
       return sendOrder(dependencies, details);
     }
-    // Otherwise a device clock that is ahead would shorten the search timeout.
+    // Synchronizing prevents a device clock that is ahead from shortening the search timeout.
     if (!earlierId) core.serverClock.synchronizeClock({ serverTime: result.value.createdAt });
     return ok(await saveRequest(dependencies, result.value));
   }
@@ -130,7 +134,7 @@ async function sendOrder(
 
 /**
  * Sends the order, and never resends it after an error. It reuses the id of an earlier order whose
- * end the server has not reported, so two taxis never come.
+ * end the server has not reported, so the server cannot create a duplicate request.
  */
 export async function orderTaxi(dependencies: TaxiDependencies, details: OrderDetails): TaxiResult {
   if (getOpenTaxiRequest(dependencies.taxiStore)) return err('requestOpen');
@@ -160,7 +164,7 @@ export async function refreshTaxiRequest(
   }
 
   const result = await core.transitApi.getTaxiRequest(id);
-  // An order or a cancellation in the meantime is newer than this response.
+  // An order or a cancellation during the request has made this response stale.
   if (taxiStore.getState() !== state) return ok(null);
 
   if (isRequestUnknown(result)) {
@@ -170,7 +174,8 @@ export async function refreshTaxiRequest(
     return ok(null);
   }
   if (result.isErr()) return result;
-  // The rider already expects no taxi, and may be filling in the form again.
+  // The ended request is not restored, because it would replace the form that the rider may be
+  // editing.
   if (unansweredOrder && hasEndedWithoutTaxi(result.value, core.serverClock.getNow())) {
     await taxiStore.saveState(NO_TAXI_REQUEST);
     return ok(null);

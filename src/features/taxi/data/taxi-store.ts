@@ -19,7 +19,10 @@ const taxiStateSchema = z.object({
   /** An order that may or may not have reached the server. */
   unansweredOrder: z.object({ id: z.string(), sentAtMs: z.number() }).nullable(),
   request: taxiRequestSchema.nullable(),
-  /** When the server reported the end of `request`. A timeout on the device leaves it null. */
+  /**
+   * The time at which the server reported the end of `request`. A timeout on the device leaves it
+   * null.
+   */
   endedAtMs: z.number().nullable(),
 });
 

@@ -42,7 +42,7 @@ export function useTaxiPolling(): RefreshableQuery {
     queryKey: ['taxi-status', id],
     queryFn: pollStatus,
     enabled: id !== undefined,
-    // Initial data delays the first poll by one interval, so it does not overtake a new order.
+    // Initial data delays the first poll by one interval, so that it cannot race with a new order.
     initialData: unansweredOrder ? null : undefined,
     refetchInterval: POLL_INTERVAL_MS,
   });

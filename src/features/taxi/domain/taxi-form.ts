@@ -11,7 +11,7 @@ export interface TaxiForm {
   readonly note: string;
 }
 
-/** `text` in E.164, read as a number of the first of `countryCodes` in which it is valid. */
+/** Parses `text` to E.164, as a number of the first of `countryCodes` in which it is valid. */
 function parsePhone(text: string, countryCodes: readonly string[]): string | undefined {
   for (const defaultCountry of countryCodes.filter((code) => isSupportedCountry(code))) {
     const phone = parsePhoneNumberFromString(text, { defaultCountry });
@@ -21,7 +21,10 @@ function parsePhone(text: string, countryCodes: readonly string[]): string | und
   return undefined;
 }
 
-/** An E.164 `phone` as it is dialled in `countryCode`. */
+/**
+ * Formats an E.164 `phone` in national format if it belongs to `countryCode`, otherwise in
+ * international format.
+ */
 export function formatPhone(phone: string, countryCode: string): string {
   const parsedPhone = parsePhoneNumberFromString(phone);
   return (

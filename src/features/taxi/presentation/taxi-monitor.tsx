@@ -1,6 +1,6 @@
 import { useTaxiPolling } from '../data/use-taxi-polling';
 
-/** Follows the taxi request on every screen. Mount it once, below `CityGate`. */
+/** Polls the taxi request on every screen. Mount it once, below `CityGate`. */
 export function TaxiMonitor(): null {
   useTaxiPolling();
   return null;

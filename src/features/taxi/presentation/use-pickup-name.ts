@@ -7,7 +7,7 @@ import type { Pickup } from '../data/taxi-store';
 interface PickupName {
   /** The pickup's own name, otherwise the address at its coordinates. */
   readonly name: string | undefined;
-  /** `name`, or a placeholder while it is unknown. */
+  /** Equals `name`, or a placeholder while `name` is unknown. */
   readonly displayName: string;
 }
 

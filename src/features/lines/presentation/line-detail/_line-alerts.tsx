@@ -22,7 +22,7 @@ interface LineAlertsProps {
   readonly vehiclesQuery: RefreshableQuery;
 }
 
-/** Banners for a failed refresh, the line's active alerts, and those of the coming week. */
+/** Shows banners for a failed refresh and for the line's active and upcoming alerts. */
 export function LineAlerts({ lineId, vehiclesQuery }: LineAlertsProps): ReactNode {
   const formatters = useFormatters();
   const router = useRouter();

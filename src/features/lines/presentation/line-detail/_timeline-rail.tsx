@@ -14,7 +14,10 @@ import { type HopStatus, isInsideCut, type TimelineEntry } from '../../domain/li
 
 const RAIL_WIDTH = 28;
 const STROKE_WIDTH = 5;
-/** Fixed and clipped by the row, because Android keeps an SVG's percentages when a row is recycled. */
+/**
+ * The row clips this fixed length. Android does not recompute an SVG's percentages in a recycled
+ * row.
+ */
 const STROKE_LENGTH = 400;
 const STROKE_PATTERNS = {
   usual: { y1: 0 },
@@ -53,7 +56,10 @@ interface TimelineRailProps {
   readonly hasVehicle: boolean;
 }
 
-/** The line's stroke through one row, in the patterns of the map, with the stop or a vehicle on it. */
+/**
+ * Draws the line's stroke through one row in the map's dash patterns, with a stop or vehicle
+ * symbol.
+ */
 export function TimelineRail({ line, entry, hasVehicle }: TimelineRailProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const palette = MAP_PALETTES[colorScheme];

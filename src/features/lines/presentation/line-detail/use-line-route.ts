@@ -17,7 +17,7 @@ import type { RefreshableQuery } from '@/core/components/connection-banner';
 import { getVehiclesQuery } from '../../data/vehicles-query';
 import { buildTimeline, findNextStopIndex, type TimelineEntry } from '../../domain/line-timeline';
 
-/** One direction of a line as it runs now. */
+/** One direction of a line, with its active alert effects and its vehicles. */
 export interface LineRoute {
   readonly line: Line;
   readonly direction: LineDirection;

@@ -28,7 +28,7 @@ export function LineResults({ lines, searchText, onClearSearch }: LineResultsPro
 
   return (
     <FlashList
-      // A new search starts at its best match, not at the old scroll position.
+      // The key remounts the list for each search, which resets the scroll position.
       key={searchText}
       data={matches}
       keyExtractor={({ id }) => id}

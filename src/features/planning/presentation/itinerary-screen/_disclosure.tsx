@@ -15,7 +15,7 @@ interface DisclosureProps {
   readonly items: readonly { readonly text: string; readonly value: string }[];
 }
 
-/** A leg's summary, which expands to its stops or steps. */
+/** Shows a leg's summary, which expands to its stops or steps. */
 export function Disclosure({ summary, label, items }: DisclosureProps): ReactNode {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);

@@ -36,7 +36,7 @@ interface StationAvailabilityProps {
   readonly resource: 'bikes' | 'docks';
 }
 
-/** The live count at one end of a bike ride; it opens the station. */
+/** Shows a station's available bikes or docks. Pressing it opens the station. */
 export function StationAvailability({ stationId, resource }: StationAvailabilityProps): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();

@@ -13,13 +13,16 @@ import { TEXT_VARIANTS } from '@/core/theme/typography';
 const TIME_COLUMN_WIDTH = 46;
 const NODE_SIZE = 16;
 
-/** Longer than any row, which clips it. Android keeps a percentage length when the row grows. */
+/**
+ * The row clips this fixed length. Android does not recompute a percentage length when the row
+ * grows.
+ */
 const RAIL_LENGTH = 10_000;
 
 interface TimelineRowProps extends PropsWithChildren {
   readonly time: string;
   readonly placeName: string;
-  /** The leg that leaves this place; its line runs down to the next row. */
+  /** The leg that starts at this row. Its rail extends to the next row. */
   readonly leg?: Leg;
 }
 

@@ -63,7 +63,9 @@ function BikeDeparture({ leg }: { readonly leg: BikeLeg }): ReactNode {
   return <SummaryText>{parts.filter(Boolean).join(' · ')}</SummaryText>;
 }
 
-/** When the first bus leaves; without a bus, the state of the bike ride or the length of the walk. */
+/**
+ * Shows the first bus departure, otherwise the bike availability, otherwise the walking distance.
+ */
 export function DepartureSummary({
   itinerary: { legs },
 }: {

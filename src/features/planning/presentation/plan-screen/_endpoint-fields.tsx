@@ -23,7 +23,7 @@ const FIELDS = [
 interface EndpointFieldsProps {
   readonly draft: TripDraft;
   readonly onEdit: (endpointName: EndpointName) => void;
-  /** A control beside the fields. */
+  /** The control that is rendered beside the fields. */
   readonly action: ReactNode;
 }
 

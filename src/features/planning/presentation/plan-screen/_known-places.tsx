@@ -11,7 +11,7 @@ import { SectionHeading } from '@/core/components/section-heading';
 
 import { usePlanningStore } from '../../data/planning-store';
 
-/** The rider's recent places, then the city's best-known ones. */
+/** Lists the rider's recent places, followed by the city's suggested places. */
 export function KnownPlaces({
   onSelect,
 }: {

@@ -10,7 +10,7 @@ import { ICON_SIZES, RADII, SPACING } from '@/core/theme/tokens';
 import { getLegMinutes } from '../../domain/itinerary-facts';
 import { getLegFillColors } from '../leg-fill-colors';
 
-/** One segment per leg. Each gets room for its label, and the rest of the width in proportion to its duration. */
+/** Draws one segment per leg. The width beyond the labels is divided in proportion to duration. */
 export function LegBar({ legs }: { readonly legs: readonly Leg[] }): ReactNode {
   const { colorScheme } = useTheme();
   return (

@@ -12,7 +12,7 @@ import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, RADII, SPACING } from '@/core/theme/tokens';
 
 interface PickupButtonProps {
-  /** Null while there is no pickup. */
+  /** The pickup's display name, or null if there is no pickup. */
   readonly name: string | null;
   readonly isCurrentLocation: boolean;
   readonly onPress: () => void;

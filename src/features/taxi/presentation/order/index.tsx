@@ -26,7 +26,7 @@ import { PickupButton } from './_pickup-button';
 import { useOrderForm } from './use-order-form';
 
 export interface TaxiOrderDefaults {
-  /** Null follows the current location. */
+  /** The initial pickup. If it is null, the pickup tracks the current location. */
   readonly pickup: Pickup | null;
   readonly note: string;
 }

@@ -10,7 +10,10 @@ import { RADII, SPACING } from '@/core/theme/tokens';
 
 const STEPS = ['searching', 'assigned', 'arrived'] as const;
 
-/** A progress bar. It repeats the title, so screen readers skip it. */
+/**
+ * Draws the request's progress bar. It is hidden from screen readers, because it duplicates the
+ * title.
+ */
 export function StatusSteps({ status }: { readonly status: TaxiStatus }): ReactNode {
   const { t } = useFormatters();
   const { colors } = useTheme();

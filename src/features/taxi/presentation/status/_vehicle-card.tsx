@@ -12,7 +12,7 @@ import { describeVehicle } from '../../data/taxi-messages';
 
 interface VehicleCardProps {
   readonly plate: string;
-  /** Null once the taxi has arrived. */
+  /** The minutes until the pickup, or null once the taxi has arrived. */
   readonly etaMin: number | null;
 }
 
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   centeredCard: { justifyContent: 'center' },
-  // Drawn as the physical plate, so it is the same in both themes.
+  // The plate depicts a physical object, so it uses the light colours in both themes.
   plate: {
     maxWidth: '100%',
     overflow: 'hidden',

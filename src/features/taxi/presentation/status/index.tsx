@@ -52,7 +52,7 @@ function StatusIcon({ status }: { readonly status: TaxiStatus }): ReactNode {
   );
 }
 
-/** Polling stops when the screen locks. */
+/** Keeps the screen on, because polling stops when the screen locks. */
 function KeepAwake(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
