@@ -3,7 +3,13 @@ import { availableParallelism } from 'node:os';
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
-const ES_MODULE_PACKAGES = ['@shopify/flash-list', '@maplibre', '@formatjs'];
+const ES_MODULE_PACKAGES = [
+  '@shopify/flash-list',
+  '@maplibre',
+  '@formatjs',
+  'quick-lru',
+  'robust-predicates',
+];
 
 function createProject(platform, preset) {
   const [nodeModulesPattern, ...otherPatterns] = preset.transformIgnorePatterns;

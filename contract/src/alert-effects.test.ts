@@ -104,11 +104,10 @@ describe('a visit to a closed stop', () => {
   });
 });
 
-test('getAlertText returns the untranslated text for a language without a translation', () => {
-  const alert = buildAlert('cut');
+test('getAlertText returns the translation for its language', () => {
+  assert.equal(getAlertText(buildAlert('cut'), 'es').title, 'Obras');
+});
 
-  assert.deepEqual(
-    [getAlertText(alert, 'es').title, getAlertText(alert, 'en').title],
-    ['Obras', 'Roadworks'],
-  );
+test('getAlertText returns the untranslated text for a language without a translation', () => {
+  assert.equal(getAlertText(buildAlert('cut'), 'en').title, 'Roadworks');
 });

@@ -10,36 +10,42 @@ const createPeriod = (start: string, end: string) => ({
   end: formatInstant(end),
 });
 
-const MORNING = { ...createPeriod('09:00', '11:00'), activePeriods: [] };
-const TWICE = {
+const MORNING_ALERT = { ...createPeriod('09:00', '11:00'), activePeriods: [] };
+const TWO_PERIOD_ALERT = {
   ...createPeriod('00:00', '18:00'),
   activePeriods: [createPeriod('17:00', '19:00'), createPeriod('09:00', '11:00')],
 };
 
 test('an alert is active at its start', () => {
-  assert.equal(isAlertActive(MORNING, parseTime('09:00')), true);
+  assert.equal(isAlertActive(MORNING_ALERT, parseTime('09:00')), true);
 });
 
 test('an alert is not active at its end', () => {
-  assert.equal(isAlertActive(MORNING, parseTime('11:00')), false);
+  assert.equal(isAlertActive(MORNING_ALERT, parseTime('11:00')), false);
 });
 
 test('an alert with no end stays active', () => {
-  assert.equal(isAlertActive({ ...MORNING, end: null }, new Date('2040-01-01')), true);
+  assert.equal(isAlertActive({ ...MORNING_ALERT, end: null }, new Date('2040-01-01')), true);
 });
 
 test('a recurring alert is not active between its periods', () => {
-  assert.equal(isAlertActive(TWICE, parseTime('12:00')), false);
+  assert.equal(isAlertActive(TWO_PERIOD_ALERT, parseTime('12:00')), false);
 });
 
 test('findNextOccurrence returns the earliest occurrence of unsorted periods', () => {
-  assert.deepEqual(findNextOccurrence(TWICE, parseTime('08:00'))?.start, parseTime('09:00'));
+  assert.deepEqual(
+    findNextOccurrence(TWO_PERIOD_ALERT, parseTime('08:00'))?.start,
+    parseTime('09:00'),
+  );
 });
 
 test("the alert's end shortens its last period", () => {
-  assert.deepEqual(findNextOccurrence(TWICE, parseTime('12:00'))?.end, parseTime('18:00'));
+  assert.deepEqual(
+    findNextOccurrence(TWO_PERIOD_ALERT, parseTime('12:00'))?.end,
+    parseTime('18:00'),
+  );
 });
 
 test('isAlertActiveBetween returns true for an alert that starts inside the range', () => {
-  assert.equal(isAlertActiveBetween(MORNING, parseTime('08:50'), parseTime('09:10')), true);
+  assert.equal(isAlertActiveBetween(MORNING_ALERT, parseTime('08:50'), parseTime('09:10')), true);
 });

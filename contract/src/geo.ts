@@ -1,3 +1,4 @@
+import pointInPolygon from 'point-in-polygon-hao';
 import { z } from 'zod';
 
 export const latitudeSchema = z.number().min(-90).max(90);
@@ -90,4 +91,17 @@ export function calculateBounds(points: Iterable<Point>): Bounds {
 
 export function isInsideBounds({ lat, lon }: Point, bounds: Bounds): boolean {
   return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
+}
+
+/** A position on a plane: a `Coordinate`, or any other pair of orthogonal axes. */
+type PlanarPosition = readonly [number, number];
+
+/** Returns true if `position` is inside or on the boundary of the polygon with `vertices`. */
+export function isInsidePolygon(
+  position: PlanarPosition,
+  vertices: readonly PlanarPosition[],
+): boolean {
+  const closedRing = [...vertices, ...vertices.slice(0, 1)].map(([x, y]) => [x, y]);
+  // The library returns 0 for a position on the boundary.
+  return pointInPolygon([...position], [closedRing]) !== false;
 }

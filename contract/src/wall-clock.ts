@@ -1,17 +1,16 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
+import QuickLRU from 'quick-lru';
 
 /** Every time zone changes its offset on a multiple of 15 minutes. */
 const OFFSET_INTERVAL_MS = 900_000;
-const MAX_CACHED_OFFSETS = 2000;
 
 /** `tzOffset` formats a date on each call, which is slow on Hermes with the Intl polyfills. */
-const cachedOffsetsMs = new Map<string, number>();
+const cachedOffsetsMs = new QuickLRU<string, number>({ maxSize: 2000 });
 
 function getUtcOffsetMs(timeMs: number, timeZone: string): number {
   const cacheKey = `${timeZone} ${Math.floor(timeMs / OFFSET_INTERVAL_MS)}`;
   let offsetMs = cachedOffsetsMs.get(cacheKey);
   if (offsetMs === undefined) {
-    if (cachedOffsetsMs.size >= MAX_CACHED_OFFSETS) cachedOffsetsMs.clear();
     offsetMs = tzOffset(timeZone, new Date(timeMs)) * 60_000;
     cachedOffsetsMs.set(cacheKey, offsetMs);
   }

@@ -1,3 +1,5 @@
+import { isInsidePolygon } from '@ochava/contract';
+
 import { createSmoothRing, offsetPath } from './curves.ts';
 import {
   calculateDotProduct,
@@ -15,7 +17,7 @@ import {
   WOODS,
 } from './layout.ts';
 import type { OsmFeature } from './osm-pbf.ts';
-import { calculateVertexMean, isInsidePolygon, type Polygon, toClosedPath } from './polygons.ts';
+import { calculateVertexMean, type Polygon, toClosedPath } from './polygons.ts';
 import { createRandomGenerator } from './random.ts';
 
 const RIVER_NAME = 'Alder River';

@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { isInsidePolygon } from '@ochava/contract';
+
 import { findBlocks } from './blocks.ts';
 import { createBuildingFeatures } from './buildings.ts';
 import { DEMO_CITY } from './city-profile.ts';
@@ -14,7 +16,7 @@ import {
   URBAN_OUTLINE,
 } from './layout.ts';
 import type { OsmFeature, OsmTags } from './osm-pbf.ts';
-import { isInsidePolygon, type Polygon } from './polygons.ts';
+import { type Polygon } from './polygons.ts';
 import { createProximityTest } from './segment-index.ts';
 import type { StreetNetwork } from './street-network.ts';
 

@@ -37,15 +37,6 @@ export function calculateVertexMean(polygon: Polygon): Vector {
   );
 }
 
-export function isInsidePolygon([x, y]: Vector, polygon: Polygon): boolean {
-  const crossedSides = getSides(polygon).filter(
-    ({ from, to }) =>
-      from[1] > y !== to[1] > y &&
-      x < from[0] + ((to[0] - from[0]) * (y - from[1])) / (to[1] - from[1]),
-  );
-  return crossedSides.length % 2 === 1;
-}
-
 /** The part of `polygon` on the side of `origin` that `normal` points to. */
 export function clipToHalfPlane(polygon: Polygon, origin: Vector, normal: Vector): Polygon {
   const vertices: Vector[] = [];

@@ -1,11 +1,11 @@
-import { RADIANS_PER_DEGREE } from '@ochava/contract';
+import { isInsidePolygon, RADIANS_PER_DEGREE } from '@ochava/contract';
 import type { Feature, FeatureCollection } from 'geojson';
 import Papa from 'papaparse';
 
 import { selectCornerSites } from './curbside.ts';
 import { getCyclicItem, type Vector } from './geometry.ts';
 import { DISTRICTS } from './layout.ts';
-import { isInsidePolygon, type Polygon, toClosedPath } from './polygons.ts';
+import { type Polygon, toClosedPath } from './polygons.ts';
 import { toGeographicPoint } from './projection.ts';
 import type { StreetNetwork } from './street-network.ts';
 

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@ochava/contract';
+import { isInsidePolygon, RADIANS_PER_DEGREE } from '@ochava/contract';
 
 import {
   findIntersectionFraction,
@@ -9,7 +9,7 @@ import {
   type Vector,
 } from './geometry.ts';
 import { type District, DISTRICTS, type Street, URBAN_OUTLINE } from './layout.ts';
-import { getSides, isInsidePolygon, type Polygon } from './polygons.ts';
+import { getSides, type Polygon } from './polygons.ts';
 import { getNumberedStreetName, getWordStreetName } from './street-names.ts';
 
 interface GridLine extends Segment {

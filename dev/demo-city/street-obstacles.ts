@@ -1,3 +1,5 @@
+import { isInsidePolygon } from '@ochava/contract';
+
 import {
   calculateCrossProduct,
   calculateDotProduct,
@@ -19,7 +21,6 @@ import {
   TRAIL_OFFSET_M,
   URBAN_OUTLINE,
 } from './layout.ts';
-import { isInsidePolygon } from './polygons.ts';
 import { createSegmentIndex, type SegmentIndex } from './segment-index.ts';
 
 interface StreetSegment extends Segment {

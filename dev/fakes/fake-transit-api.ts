@@ -35,7 +35,7 @@ function requireRecord<Value>(value: Value | undefined, code: string): Result<Va
     : ok(value);
 }
 
-async function passThroughNetwork({
+async function simulateNetwork({
   mode,
   slowDelayMs,
 }: FakeNetwork): Promise<Result<null, ApiError>> {
@@ -76,7 +76,7 @@ export function createFakeTransitApi(network = new FakeNetwork()): FakeTransitAp
     return (...parameters) => {
       calls.push({ method, parameters });
       const error = errors[method];
-      return new ResultAsync(passThroughNetwork(network)).andThen(() =>
+      return new ResultAsync(simulateNetwork(network)).andThen(() =>
         error ? err(error) : buildResponse(...parameters),
       );
     };

@@ -78,7 +78,7 @@ test('sends a notification for a cancelled bus while the app is in the backgroun
     buildArrival(FAKE_LINES[120], 3, { status: 'cancelled' }),
   ];
 
-  await startBackgroundTask(services).standStill(1);
+  await startBackgroundTask(services).deliverStationaryFixes(1);
 
   expect(services.notificationService.shownNotifications).toMatchObject([
     { body: 'Your line 120 bus was cancelled. You can ask for a new plan.' },

@@ -146,7 +146,7 @@ describe('vehicle alarm', () => {
   test('fires 2 minutes before the arrival on a stationary device', async () => {
     const { services } = await createServicesWithAlarm();
 
-    await startBackgroundTask(services).standStill(8);
+    await startBackgroundTask(services).deliverStationaryFixes(8);
 
     expect(getAlarmOutput(services)).toEqual(FIRED_ALARM_OUTPUT);
   });
@@ -154,7 +154,7 @@ describe('vehicle alarm', () => {
   test('does not fire again after the arrival', async () => {
     const { services } = await createServicesWithAlarm();
 
-    await startBackgroundTask(services).standStill(12);
+    await startBackgroundTask(services).deliverStationaryFixes(12);
 
     expect(getAlarmOutput(services)).toEqual(FIRED_ALARM_OUTPUT);
   });
@@ -169,7 +169,7 @@ describe('vehicle alarm', () => {
     const { services, updateArrival } = await createServicesWithAlarm();
     updateArrival({ arrivalTime: getInstantIn(4) });
 
-    await startBackgroundTask(services).standStill(1);
+    await startBackgroundTask(services).deliverStationaryFixes(1);
 
     expect(listScheduledTimes(services)).toEqual(['2026-03-04T14:02:00.000Z']);
   });
@@ -178,7 +178,7 @@ describe('vehicle alarm', () => {
     const { services, updateArrival } = await createServicesWithAlarm();
     updateArrival({ arrivalTime: getInstantIn(4) });
 
-    await startBackgroundTask(services).standStill(3);
+    await startBackgroundTask(services).deliverStationaryFixes(3);
 
     expect(readStoredAlarms(services)).toMatchObject([
       { status: 'fired', endedAt: '2026-03-04T14:02:00.000Z' },
@@ -189,7 +189,7 @@ describe('vehicle alarm', () => {
     const { services } = await createServicesWithAlarm();
     services.transitApi.clock.offsetMs = -4 * 60_000;
 
-    await startBackgroundTask(services).standStill(1);
+    await startBackgroundTask(services).deliverStationaryFixes(1);
 
     expect(listScheduledTimes(services)).toEqual(['2026-03-04T14:12:00.000Z']);
   });
@@ -204,7 +204,7 @@ describe('vehicle alarm', () => {
       },
     });
 
-    await startBackgroundTask(services).standStill(1);
+    await startBackgroundTask(services).deliverStationaryFixes(1);
 
     expect([getAlarmOutput(services).notificationCount, listScheduledTimes(services)]).toEqual([
       1,
@@ -216,7 +216,7 @@ describe('vehicle alarm', () => {
     const { services } = await createServicesWithAlarm();
     services.networkMonitor.setMode('unreachable');
 
-    await startBackgroundTask(services).standStill(8);
+    await startBackgroundTask(services).deliverStationaryFixes(8);
 
     expect(readStoredAlarms(services)).toMatchObject([{ status: 'fired' }]);
   });
@@ -225,7 +225,7 @@ describe('vehicle alarm', () => {
     const { services, updateArrival } = await createServicesWithAlarm();
     updateArrival({ status: 'cancelled' });
 
-    await startBackgroundTask(services).standStill(10);
+    await startBackgroundTask(services).deliverStationaryFixes(10);
 
     expect(getAlarmOutput(services)).toMatchObject({
       spokenTexts: ['Your bus is not coming. Line 120 to South Terminal was cancelled.'],
@@ -237,7 +237,7 @@ describe('vehicle alarm', () => {
     const { services } = await createServicesWithAlarm();
     jest.advanceTimersByTime(30 * 60_000);
 
-    await startBackgroundTask(services).standStill(1);
+    await startBackgroundTask(services).deliverStationaryFixes(1);
 
     expect(getAlarmOutput(services)).toEqual({
       spokenTexts: [],
@@ -249,7 +249,7 @@ describe('vehicle alarm', () => {
   test('polls the trip every 30 seconds', async () => {
     const { services } = await createServicesWithAlarm();
 
-    await startBackgroundTask(services).standStill(2);
+    await startBackgroundTask(services).deliverStationaryFixes(2);
 
     expect(services.transitApi.calls.filter(({ method }) => method === 'getTrip')).toHaveLength(4);
   });

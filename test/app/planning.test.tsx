@@ -140,7 +140,7 @@ describe('the results', () => {
     );
   });
 
-  test('the itinerary on cut line 120 is marked and listed last', async () => {
+  async function renderPlanWithCut() {
     const services = createTestServices();
     const alert = buildAlert({ end: '2026-03-04T20:00:00Z' });
     const cutItinerary = buildBusItinerary(FAKE_LINES[120], 3, {
@@ -153,12 +153,20 @@ describe('the results', () => {
       buildBusItinerary(FAKE_LINES[107], 11),
       cutItinerary,
     ];
-
     await renderApp(PLAN_PATH, services);
+  }
+
+  test('the itinerary on a cut line is listed last, with a warning in its label', async () => {
+    await renderPlanWithCut();
 
     expect(getItineraryCards().at(-1)).toHaveAccessibleName(
       /^Warning: a line of this trip is cut\..*take line 120/,
     );
+  });
+
+  test('the itinerary on a cut line shows the end time of the cut', async () => {
+    await renderPlanWithCut();
+
     expect(screen.getByRole('button', { name: 'Line 120 is cut until 14:00' })).toBeOnTheScreen();
   });
 
@@ -222,7 +230,7 @@ describe('an itinerary', () => {
     expect(screen.getByText('Central Ave & Harbor Ave')).toBeOnTheScreen();
   });
 
-  test('by bike shows the live counts of both stations', async () => {
+  async function openBikeItinerary() {
     const services = createTestServices();
     const [from, to] = services.transitApi.records.bikeStations;
     const leg = {
@@ -236,13 +244,21 @@ describe('an itinerary', () => {
       buildBusItinerary(FAKE_LINES[120], 1, { legs: [leg] }),
     ];
     await renderApp(PLAN_PATH, services);
-
     await pressControl(/Ride a public bike/);
+  }
+
+  test('by bike shows the live counts of both stations', async () => {
+    await openBikeItinerary();
 
     expect(screen.getByRole('button', { name: 'City Hall, 7 bikes' })).toBeOnTheScreen();
     expect(
       screen.getByRole('button', { name: 'Maritime Museum, 16 free docks' }),
     ).toBeOnTheScreen();
+  });
+
+  test('by bike shows the share of the ride on bike paths', async () => {
+    await openBikeItinerary();
+
     expect(screen.getByText(/82% on bike paths/)).toBeOnTheScreen();
   });
 

@@ -101,6 +101,14 @@ describe('taxi form', () => {
     await renderOpenRequest(services);
     expect(screen.getByRole('alert', { name })).toBeOnTheScreen();
   });
+
+  test("shows the invalid phone message for a response whose field is 'phone'", async () => {
+    const services = createTestServices();
+    const details = { status: 400, code: 'invalid_request', message: 'invalid', field: 'phone' };
+    services.transitApi.errors.orderTaxi = new ApiError('refused', details);
+    await renderOpenRequest(services);
+    expect(screen.getByRole('alert', { name: /valid phone/ })).toBeOnTheScreen();
+  });
 });
 
 describe('unanswered taxi order', () => {
@@ -176,12 +184,17 @@ describe('taxi request that timed out offline', () => {
 });
 
 describe('taxi status', () => {
-  test('a request fails after 10 minutes, and a new one is allowed', async () => {
-    const { services } = await renderOpenRequest();
+  test('a request fails after 10 minutes of searching', async () => {
+    await renderOpenRequest();
     await advanceTime(TAXI_SEARCH_TIMEOUT_MS - 1000);
     expectHeading('Finding your taxi');
     await advanceTime(2000);
     expectHeading('No taxi found');
+  });
+
+  test('a new request is allowed after the search timeout', async () => {
+    const { services } = await renderOpenRequest();
+    await advanceTime(TAXI_SEARCH_TIMEOUT_MS + 1000);
 
     await pressControl('Request again');
     await pressControl('Request taxi');

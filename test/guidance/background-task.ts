@@ -14,7 +14,7 @@ export function startBackgroundTask(services: TestServices) {
   const deliverFix = (point: Point, accuracyM = 10) =>
     handleBackgroundFixes([{ ...point, accuracyM, timestampMs: Date.now() }]);
 
-  async function standStill(minutes: number) {
+  async function deliverStationaryFixes(minutes: number) {
     for (let elapsedMs = 0; elapsedMs < minutes * 60_000; elapsedMs += 5000) {
       jest.advanceTimersByTime(5000);
       services.notificationService.deliverDueNotifications();
@@ -22,5 +22,5 @@ export function startBackgroundTask(services: TestServices) {
     }
   }
 
-  return { deliverFix, standStill };
+  return { deliverFix, deliverStationaryFixes };
 }

@@ -1,10 +1,4 @@
-import {
-  createPolyline,
-  getPointAlong,
-  METERS_PER_LATITUDE_DEGREE,
-  type Point,
-  RADIANS_PER_DEGREE,
-} from '@ochava/contract';
+import { createPolyline, getPointAlong, offsetPoint, type Point } from '@ochava/contract';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { mersenne } from 'pure-rand/generator/mersenne';
 
@@ -45,7 +39,11 @@ function interpolateDistances(fromM: number, toM: number, seconds: number): numb
   return Array.from({ length }, (_value, index) => fromM + ((toM - fromM) * (index + 1)) / length);
 }
 
-function simulateHalt(alongM: number, halt: typeof STOP_DWELL, generateNumber: GenerateNumber): number[] {
+function simulateHalt(
+  alongM: number,
+  halt: typeof STOP_DWELL,
+  generateNumber: GenerateNumber,
+): number[] {
   if (generateNumber(0, 1) >= halt.probability) return [];
   return interpolateDistances(alongM, alongM, generateNumber(halt.minSeconds, halt.maxSeconds));
 }
@@ -97,7 +95,7 @@ function simulateRider(
 }
 
 function simulateFix(
-  { lat, lon }: Point,
+  point: Point,
   timestampMs: number,
   generateNumber: GenerateNumber,
 ): LocationFix {
@@ -106,11 +104,9 @@ function simulateFix(
   const errorM = isOutlier
     ? generateNumber(OUTLIER.minM, OUTLIER.maxM)
     : NOISE_M * Math.sqrt(-2 * Math.log(1 - generateNumber(0, 1)));
-  const errorDegrees = errorM / METERS_PER_LATITUDE_DEGREE;
   const angle = generateNumber(0, 2 * Math.PI);
   return {
-    lat: lat + errorDegrees * Math.cos(angle),
-    lon: lon + (errorDegrees * Math.sin(angle)) / Math.cos(lat * RADIANS_PER_DEGREE),
+    ...offsetPoint(point, { northM: errorM * Math.cos(angle), eastM: errorM * Math.sin(angle) }),
     accuracyM: isOutlier && generateNumber(0, 1) < 0.5 ? errorM : NOISE_M,
     timestampMs,
   };
@@ -125,7 +121,8 @@ export function generateGpsTrace(
   seed: number,
 ): TraceSample[] {
   const generator = mersenne(seed);
-  const generateNumber: GenerateNumber = (min, max) => min + uniformFloat64(generator) * (max - min);
+  const generateNumber: GenerateNumber = (min, max) =>
+    min + uniformFloat64(generator) * (max - min);
 
   const samples: TraceSample[] = [];
   let gapEndSecond = 0;

@@ -1,21 +1,14 @@
 import {
   calculateBounds,
-  type Coordinate,
+  isInsidePolygon,
   type ParkingZone,
   type Point,
+  toCoordinate,
   toPoint,
 } from '@ochava/contract';
 
-/** Ray casting: a point is inside if the ray to its east crosses an odd number of edges. */
-export function isInsideZone({ lat, lon }: Point, { polygon }: ParkingZone): boolean {
-  function isEdgeCrossed([fromLat, fromLon]: Coordinate, [toLat, toLon]: Coordinate): boolean {
-    if (fromLat > lat === toLat > lat) return false;
-    return lon < fromLon + ((lat - fromLat) / (toLat - fromLat)) * (toLon - fromLon);
-  }
-  const crossedEdges = polygon.filter((vertex, index) =>
-    isEdgeCrossed(polygon.at(index - 1) ?? vertex, vertex),
-  );
-  return crossedEdges.length % 2 === 1;
+export function isInsideZone(point: Point, { polygon }: ParkingZone): boolean {
+  return isInsidePolygon(toCoordinate(point), polygon);
 }
 
 function calculateBoundsArea({ polygon }: ParkingZone): number {

@@ -16,6 +16,9 @@ test.each(['', '555', 'call me', '+1 312 555 0142'])('rejects the phone "%s"', (
   expect(parsePhone(text)).toBeUndefined();
 });
 
-test.each(['+5493415551234', '+447400123456'])('the formatted phone %s parses back to the same number', (phone) => {
-  expect(parsePhone(formatPhone(phone, 'AR'))).toBe(phone);
-});
+test.each(['+5493415551234', '+447400123456'])(
+  'the formatted phone %s parses back to the same number',
+  (phone) => {
+    expect(parsePhone(formatPhone(phone, 'AR'))).toBe(phone);
+  },
+);
