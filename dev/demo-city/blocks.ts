@@ -8,7 +8,7 @@ import {
 import { calculateSignedArea, type Polygon } from './polygons.ts';
 import type { Edge, StreetNetwork } from './street-network.ts';
 
-/** The bounded faces of the street network, each counterclockwise. */
+/** Returns the bounded faces of the street network, each with counterclockwise vertices. */
 export function findBlocks(network: StreetNetwork): Polygon[] {
   const unvisitedEdges = new Set(network.edges);
   const faces: Polygon[] = [];

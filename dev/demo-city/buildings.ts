@@ -23,7 +23,7 @@ import {
   toClosedPath,
 } from './polygons.ts';
 import { createRandomGenerator, type DrawNumber } from './random.ts';
-import { createProximityTest, createSegmentIndex } from './segment-index.ts';
+import { createProximityPredicate, createSegmentIndex } from './segment-index.ts';
 import type { Edge, StreetNetwork } from './street-network.ts';
 
 const STREET_SETBACK_M = 9;
@@ -34,14 +34,16 @@ const RAILWAY_CLEARANCE_M = 40;
 const ZERO_DENSITY_DISTANCE_M = 6500;
 const HOUSE_NUMBERS_PER_METER = 0.8;
 
-/** Building footprints with addresses, and a node in the nearest one for each named place. */
+/**
+ * Creates building footprints with addresses, and a node in the nearest one for each named place.
+ */
 export function createBuildingFeatures(
   network: StreetNetwork,
   blocks: readonly Polygon[],
 ): OsmFeature[] {
   const drawNumber = createRandomGenerator();
-  const isNearRiver = createProximityTest(RIVER_CENTER_LINE, DRIVE_OFFSET_M);
-  const isNearRailway = createProximityTest(RAILWAY, RAILWAY_CLEARANCE_M);
+  const isNearRiver = createProximityPredicate(RIVER_CENTER_LINE, DRIVE_OFFSET_M);
+  const isNearRailway = createProximityPredicate(RAILWAY, RAILWAY_CLEARANCE_M);
   const findAddress = createAddressLookup(network);
 
   const buildings = blocks
@@ -73,7 +75,7 @@ export function createBuildingFeatures(
   ];
 }
 
-/** Cuts across the longest side until every part is small enough. */
+/** Splits `polygon` across its longest side until every part is under `MAX_LOT_AREA_M2`. */
 function splitIntoLots(polygon: Polygon, drawNumber: DrawNumber): Polygon[] {
   const areaM2 = calculateSignedArea(polygon);
   if (areaM2 < MIN_FOOTPRINT_AREA_M2) return [];

@@ -33,7 +33,7 @@ function isDrivable({ street, isForward }: Edge): boolean {
   return street.tags.highway in COST_FACTORS && (isForward || street.tags.oneway !== 'yes');
 }
 
-/** The cheapest legal path from the first waypoint to the last that passes near the others in order. */
+/** Returns the cheapest drivable path that passes near all `waypoints` in order. */
 export function findBusPath(network: StreetNetwork, waypoints: readonly Vector[]): Edge[] {
   const origin = findTerminalNode(network, getCyclicItem(waypoints, 0));
   const destination = findTerminalNode(network, getCyclicItem(waypoints, -1));
@@ -65,7 +65,9 @@ export function findBusPath(network: StreetNetwork, waypoints: readonly Vector[]
   throw new Error(`no bus path passes waypoints ${JSON.stringify(waypoints)}`);
 }
 
-/** The A* heuristic: straight lines, less the most that passing beside each waypoint can save. */
+/**
+ * Returns the A* heuristic: the straight-line distance minus the diameter of each waypoint's area.
+ */
 function estimateCost(start: Vector, waypoints: readonly Vector[], destination: Vector): number {
   let cost = 0;
   let position = start;
@@ -76,7 +78,7 @@ function estimateCost(start: Vector, waypoints: readonly Vector[], destination: 
   return cost + calculateDistance(position, destination);
 }
 
-/** The nearest intersection on a main street that has room for a stop on every side. */
+/** Returns the nearest main-street intersection whose edges are all long enough for a stop. */
 function findTerminalNode(network: StreetNetwork, position: Vector): Vector {
   const candidates = network.forwardEdges.filter(({ street, from }) => {
     if (street.tags.highway === 'residential' || street.tags.highway === 'cycleway') return false;

@@ -1,6 +1,6 @@
 import { DEMO_BUS_FARE } from '../seed/test-cards.ts';
 
-/** Central time with no daylight saving, so that no night of the year has a gap in service. */
+/** This zone has no daylight saving time, so no night of the year has a gap in service. */
 export const DEMO_TIME_ZONE = 'America/Regina';
 
 /** The stop beside `center`, and a line that serves it in direction 0. */

@@ -18,7 +18,7 @@ interface CornerSite extends Point {
 const CURB_OFFSET_M = 6;
 const SITE_CORNER_DISTANCE_M = 40;
 
-/** The point on the right curb of `edge`, `alongM` from its start. */
+/** Returns the point on the right curb of `edge`, `alongM` from its start. */
 export function getCurbPoint(edge: Edge, alongM: number): Point {
   const position = translatePosition(edge.from, getDirection(edge), alongM);
   return toGeographicPoint(translatePosition(position, getLeftNormal(edge), -CURB_OFFSET_M));

@@ -2,12 +2,14 @@ import { getCyclicItem, getLeftNormal, translatePosition, type Vector } from './
 
 const SAMPLES_PER_SPAN = 12;
 
-/** A closed Catmull-Rom spline through `controlPoints`; the first point is not repeated. */
+/**
+ * Returns a closed Catmull-Rom spline through `controlPoints`, without repeating the first point.
+ */
 export function createSmoothRing(controlPoints: readonly Vector[]): Vector[] {
   return controlPoints.flatMap((_, index) => sampleSpan(controlPoints, index));
 }
 
-/** An open Catmull-Rom spline through `controlPoints`. */
+/** Returns an open Catmull-Rom spline through `controlPoints`. */
 export function createSmoothPath(controlPoints: readonly Vector[]): Vector[] {
   const lastPoint = getCyclicItem(controlPoints, -1);
   const paddedPoints = [getCyclicItem(controlPoints, 0), ...controlPoints, lastPoint];
@@ -15,7 +17,7 @@ export function createSmoothPath(controlPoints: readonly Vector[]): Vector[] {
   return [...samples, lastPoint];
 }
 
-/** A parallel of `path`. A positive offset is to the left. */
+/** Returns a path parallel to `path`. A positive offset moves it to the left. */
 export function offsetPath(
   path: readonly Vector[],
   getOffsetM: (pointIndex: number) => number,

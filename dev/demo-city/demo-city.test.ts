@@ -18,7 +18,7 @@ function isBikePath({ street }: Edge) {
   return street.tags.highway === 'cycleway' || 'cycleway' in street.tags;
 }
 
-/** The streets of `edges` that no sequence of `edges` connects to the first one. */
+/** Returns the names of the streets in `edges` that are unreachable from the first edge. */
 function findDisconnectedStreetNames(edges: readonly Edge[]) {
   const edgesByNode = Map.groupBy(edges, ({ from }) => from);
   const reachedNodes = new Set([getCyclicItem(edges, 0).from]);
@@ -72,7 +72,7 @@ test('stop 4512 is the nearest one to the center', () => {
   assert.equal(nearestStop.id, DEMO_STOP_ID);
 });
 
-test('two runs generate the same map', () => {
+test('two runs generate a byte-identical OSM file', () => {
   const firstFile = encodeOsmPbf(createOsmFeatures(network));
   const secondFile = encodeOsmPbf(createOsmFeatures(createStreetNetwork()));
 

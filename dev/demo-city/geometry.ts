@@ -28,14 +28,14 @@ export function calculateLength({ from, to }: Segment): number {
   return calculateDistance(from, to);
 }
 
-/** The unit vector along `segment`. */
+/** Returns the unit vector along `segment`. */
 export function getDirection(segment: Segment): Vector {
   const [x, y] = subtractVectors(segment.to, segment.from);
   const length = calculateLength(segment);
   return [x / length, y / length];
 }
 
-/** The unit vector that points to the left of `segment`. */
+/** Returns the unit vector that points to the left of `segment`. */
 export function getLeftNormal(segment: Segment): Vector {
   const [x, y] = getDirection(segment);
   return [-y, x];
@@ -53,7 +53,7 @@ export function toSegments(path: readonly Vector[]): Segment[] {
   return path.slice(1).map((to, index) => ({ from: getCyclicItem(path, index), to }));
 }
 
-/** The fraction of `segment` at which `other` crosses or touches it, or null. */
+/** Returns the fraction of `segment` at which `other` crosses or touches it, or null. */
 export function findIntersectionFraction(segment: Segment, other: Segment): number | null {
   const delta = subtractVectors(segment.to, segment.from);
   const otherDelta = subtractVectors(other.to, other.from);
@@ -79,14 +79,14 @@ export function calculateSegmentDistance(position: Vector, segment: Segment): nu
   return calculateDistance(position, projectOntoSegment(position, segment));
 }
 
-/** The item at `index`, which wraps around in both directions. */
+/** Returns the item at `index`, which wraps around in both directions. */
 export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
   const item = items.at(index % items.length);
-  if (item === undefined) throw new RangeError('items is empty');
+  if (item === undefined) throw new RangeError(`Cannot read index ${index}: items is empty`);
   return item;
 }
 
-/** The first item with the lowest `getCost(item)`. */
+/** Returns the first item with the lowest `getCost(item)`. */
 export function findMinimum<Item>(items: readonly Item[], getCost: (item: Item) => number): Item {
   let minimumItem = getCyclicItem(items, 0);
   let minimumCost = Infinity;

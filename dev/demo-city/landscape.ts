@@ -24,7 +24,7 @@ const RIVER_NAME = 'Alder River';
 const PARK_ENTRANCE_COUNT = 7;
 const FOOTWAY_TAGS = { highway: 'footway' };
 
-/** The river with a park on each bank, the woods and the railway. */
+/** Creates the river with a park on each bank, the woods and the railway. */
 export function createLandscapeFeatures(): OsmFeature[] {
   const westBank = offsetPath(RIVER_CENTER_LINE, (index) => -120 - 24 * Math.sin(index / 4));
   const eastBank = offsetPath(RIVER_CENTER_LINE, (index) => 125 + 26 * Math.sin(index / 5 + 2));
@@ -41,7 +41,10 @@ export function createLandscapeFeatures(): OsmFeature[] {
   ];
 }
 
-/** A park that fills `block`: a loop path, paths from the streets around it, and perhaps a lake. */
+/**
+ * Creates a park that fills `block`, with a loop path, access paths and a lake if `lakeName` is
+ * set.
+ */
 export function createParkFeatures({ name, lakeName }: Park, block: Polygon): OsmFeature[] {
   const drawNumber = createRandomGenerator();
   const center = calculateVertexMean(block);
@@ -70,7 +73,7 @@ export function createParkFeatures({ name, lakeName }: Park, block: Polygon): Os
   return features;
 }
 
-/** The vertices of `block` that lie nearest to evenly spaced bearings from `center`. */
+/** Returns the vertices of `block` that lie nearest to evenly spaced bearings from `center`. */
 function findEntrances(block: Polygon, center: Vector): Vector[] {
   const entrances = Array.from({ length: PARK_ENTRANCE_COUNT }, (_, index) => {
     const angle = (2 * Math.PI * index) / PARK_ENTRANCE_COUNT;
@@ -83,7 +86,7 @@ function findEntrances(block: Polygon, center: Vector): Vector[] {
   return [...new Set(entrances)];
 }
 
-/** The strip between a river bank and the street along it, as far as the city reaches. */
+/** Creates the park between a river bank and the street along it, inside `URBAN_OUTLINE`. */
 function createWaterfront(
   name: string,
   bank: readonly Vector[],
@@ -97,7 +100,7 @@ function createWaterfront(
   };
 }
 
-/** The closed outline of the area between two parallel paths. */
+/** Returns the closed outline of the area between two parallel paths. */
 function joinPaths(path: readonly Vector[], parallelPath: readonly Vector[]): Vector[] {
   return toClosedPath([...path, ...parallelPath.toReversed()]);
 }

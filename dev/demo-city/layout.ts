@@ -9,7 +9,7 @@ export interface Street extends OsmFeature {
 
 export interface District {
   readonly name: string;
-  /** Where two main streets of the grid cross. */
+  /** The origin of the district's grid, where two of its main streets cross. */
   readonly origin: Vector;
   readonly boundary: Polygon;
   readonly gridAngleDegrees: number;
@@ -26,7 +26,7 @@ export interface Park {
   readonly lakeName?: string;
 }
 
-/** Distances from the river's centre line. */
+/** Distances of the riverside trails and streets from the river's centre line. */
 export const TRAIL_OFFSET_M = 180;
 export const DRIVE_OFFSET_M = 245;
 
@@ -51,7 +51,7 @@ const NORTHGATE_EAST_END: Vector = [5600, 1100];
 const HARBOR_WEST_END: Vector = [-5600, -660];
 const HARBOR_EAST_END: Vector = [5600, -1000];
 
-/** From north to south. */
+/** The river's centre line, ordered from north to south. */
 export const RIVER_CENTER_LINE = createSmoothPath([
   ...UPPER_RIVER,
   RIVER_AT_MARKET,

@@ -42,15 +42,15 @@ export const WAYPOINTS = {
 export type WaypointName = keyof typeof WAYPOINTS;
 
 export interface LineDefinition {
-  /** Also the line's short name. */
+  /** The route id, which is also the line's short name. */
   readonly id: string;
   readonly color: string;
   readonly dayHeadwayMin: number;
-  /** From the first terminal to the last, in direction 0. */
+  /** The waypoints from the first terminal to the last, in direction 0. */
   readonly waypointNames: readonly WaypointName[];
 }
 
-/** Southbound on Central Avenue, past the stop beside `center`. */
+/** These waypoints lead a line south on Central Avenue, past the stop `DEMO_STOP_ID`. */
 const CENTRAL_CORRIDOR = ['Central North', 'Founders Square', 'Central South'] as const;
 
 export const LINE_DEFINITIONS: readonly LineDefinition[] = [

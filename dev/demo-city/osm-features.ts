@@ -17,7 +17,7 @@ import {
 } from './layout.ts';
 import type { OsmFeature, OsmTags } from './osm-pbf.ts';
 import { type Polygon } from './polygons.ts';
-import { createProximityTest } from './segment-index.ts';
+import { createProximityPredicate } from './segment-index.ts';
 import type { StreetNetwork } from './street-network.ts';
 
 const CITY_LABEL_POSITION: Vector = [450, 700];
@@ -51,7 +51,7 @@ function findParkBlock({ name, position }: Park, blocks: readonly Polygon[]): Po
 
 /** Joins consecutive edges with equal tags into one way. */
 function createStreetFeatures({ forwardEdges }: StreetNetwork): OsmFeature[] {
-  const isOverRiver = createProximityTest(RIVER_CENTER_LINE, TRAIL_OFFSET_M - 10);
+  const isOverRiver = createProximityPredicate(RIVER_CENTER_LINE, TRAIL_OFFSET_M - 10);
   const ways: { path: Vector[]; tags: OsmTags }[] = [];
   for (const edge of forwardEdges) {
     const midpoint = interpolateSegment(edge, 0.5);

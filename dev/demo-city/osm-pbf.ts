@@ -10,7 +10,7 @@ import { toGeographicPoint } from './projection.ts';
 
 export type OsmTags = Readonly<Record<string, string>>;
 
-/** A tagged node if `path` has one position, and otherwise a way. */
+/** A feature is encoded as a tagged node if `path` has one position, and otherwise as a way. */
 export interface OsmFeature {
   readonly path: readonly Vector[];
   readonly tags: OsmTags;

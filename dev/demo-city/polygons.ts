@@ -11,7 +11,7 @@ import {
   type Vector,
 } from './geometry.ts';
 
-/** Vertices in order; the first one is not repeated. */
+/** A polygon lists its vertices in order, without repeating the first one. */
 export type Polygon = readonly Vector[];
 
 export function toClosedPath(polygon: Polygon): Vector[] {
@@ -22,7 +22,7 @@ export function getSides(polygon: Polygon): Segment[] {
   return toSegments(toClosedPath(polygon));
 }
 
-/** Positive for a counterclockwise polygon. */
+/** Returns the area in square metres, which is positive for a counterclockwise polygon. */
 export function calculateSignedArea(polygon: Polygon): number {
   return getSides(polygon).reduce(
     (sum, side) => sum + calculateCrossProduct(side.from, side.to) / 2,
@@ -37,7 +37,7 @@ export function calculateVertexMean(polygon: Polygon): Vector {
   );
 }
 
-/** The part of `polygon` on the side of `origin` that `normal` points to. */
+/** Returns the part of `polygon` on the side of `origin` that `normal` points to. */
 export function clipToHalfPlane(polygon: Polygon, origin: Vector, normal: Vector): Polygon {
   const vertices: Vector[] = [];
   for (const side of getSides(polygon)) {

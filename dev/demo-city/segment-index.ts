@@ -12,7 +12,7 @@ import {
 const NEAREST_CANDIDATE_COUNT = 8;
 
 export interface SegmentIndex<Item extends Segment> {
-  /** The items whose bounding box overlaps that of `segment`. */
+  /** Returns the items whose bounding box overlaps that of `segment`. */
   findOverlapping(segment: Segment): Item[];
   findNearest(position: Vector): Item;
 }
@@ -34,8 +34,8 @@ export function createSegmentIndex<Item extends Segment>(
   };
 }
 
-/** Returns a test for positions within `radiusM` of `path`. */
-export function createProximityTest(
+/** Returns a predicate that is true for positions within `radiusM` of `path`. */
+export function createProximityPredicate(
   path: readonly Vector[],
   radiusM: number,
 ): (position: Vector) => boolean {

@@ -26,7 +26,7 @@ const RECHARGE_POINT_KINDS = [
 ];
 
 const PARKING_METER_SPACING_M = 150;
-/** The sides of each zone count Downtown blocks from the central intersection. */
+/** The `sides` of each zone are measured in Downtown blocks from the central intersection. */
 const PARKING_ZONES = [
   {
     id: 'A',
@@ -58,7 +58,7 @@ const PARKING_ZONES = [
   },
 ];
 
-/** The content of gbfs/station_information.json. */
+/** Returns the content of gbfs/station_information.json. */
 export function createStationInformation(network: StreetNetwork): object {
   const bikeEdges = network.forwardEdges.filter(
     ({ street }) => 'cycleway' in street.tags || street.tags.highway === 'tertiary',

@@ -10,11 +10,11 @@ import {
 } from './geometry.ts';
 import { type District, DISTRICTS, type Street, URBAN_OUTLINE } from './layout.ts';
 import { getSides, type Polygon } from './polygons.ts';
-import { getNumberedStreetName, getWordStreetName } from './street-names.ts';
+import { getEastWestStreetName, getNorthSouthStreetName } from './street-names.ts';
 
 interface GridLine extends Segment {
   readonly district: District;
-  /** Blocks between this line and the district's origin; negative on one side. */
+  /** The signed number of blocks between this line and the district's origin. */
   readonly gridIndex: number;
 }
 
@@ -23,7 +23,7 @@ const GRID_LINE_HALF_LENGTH_M = 10_000;
 /** Extends a line 2 m past its district, so that it crosses the avenue on the boundary. */
 const OVERSHOOT_FRACTION = 1 / GRID_LINE_HALF_LENGTH_M;
 
-/** Repeats across each grid. */
+/** Consecutive streets of a grid take their tags from this cycle. */
 const STREET_TAG_CYCLE: readonly ({ highway: string } & Record<string, string>)[] = [
   { highway: 'tertiary' },
   { highway: 'residential' },
@@ -39,7 +39,7 @@ const STREET_TAG_CYCLE: readonly ({ highway: string } & Record<string, string>)[
   { highway: 'residential' },
 ];
 
-/** The straight streets of every district, before the river, parks and railway interrupt them. */
+/** Creates the straight streets of every district, before obstructed segments are removed. */
 export function createGridStreets(): Street[] {
   const northboundLines = DISTRICTS.flatMap((district) =>
     createGridLines(district, district.gridAngleDegrees + 90, district.blockWidthM),
@@ -48,8 +48,8 @@ export function createGridStreets(): Street[] {
     createGridLines(district, district.gridAngleDegrees, district.blockHeightM),
   );
   return [
-    ...northboundLines.map((line, index) => toStreet(line, getWordStreetName(index))),
-    ...eastboundLines.map((line, index) => toStreet(line, getNumberedStreetName(index))),
+    ...northboundLines.map((line, index) => toStreet(line, getNorthSouthStreetName(index))),
+    ...eastboundLines.map((line, index) => toStreet(line, getEastWestStreetName(index))),
   ];
 }
 
@@ -69,7 +69,7 @@ function createGridLines(district: District, angleDegrees: number, spacingM: num
   return lines;
 }
 
-/** The parts of `line` inside `boundary`. Both ends of `line` must be outside. */
+/** Returns the parts of `line` inside `boundary`. Both ends of `line` must be outside. */
 function clipLine(line: Segment, boundary: Polygon): Segment[] {
   const fractions = getSides(boundary)
     .flatMap((side) => findIntersectionFraction(line, side) ?? [])

@@ -24,20 +24,20 @@ const ORDINAL_SUFFIXES: Partial<Record<Intl.LDMLPluralRule, string>> = {
   few: 'rd',
 };
 
-/** The name of a street that runs roughly north to south. */
-export function getWordStreetName(index: number): string {
+/** Returns the name of a street that runs roughly north to south. */
+export function getNorthSouthStreetName(index: number): string {
   const word = NAME_WORDS[index];
   if (!word) throw new RangeError(`index ${index} exceeds the ${NAME_WORDS.length} street names`);
   return `${word} Street`;
 }
 
-/** The name of a street that runs roughly east to west: "1st Street" for index 0. */
-export function getNumberedStreetName(index: number): string {
+/** Returns the name of a street that runs roughly east to west: "1st Street" for index 0. */
+export function getEastWestStreetName(index: number): string {
   const pluralRule = new Intl.PluralRules('en', { type: 'ordinal' }).select(index + 1);
   return `${index + 1}${ORDINAL_SUFFIXES[pluralRule] ?? 'th'} Street`;
 }
 
-/** "Central Ave & Market St", as a sign would show it. */
+/** Returns the abbreviated name of an intersection, such as "Central Ave & Market St". */
 export function formatCornerName(streetName: string, crossStreetName: string): string {
   return `${streetName} & ${crossStreetName}`
     .replaceAll('Street', 'St')

@@ -10,7 +10,7 @@ import { AVENUES, type Street } from './layout.ts';
 import { createSegmentIndex } from './segment-index.ts';
 import { createGridStreets } from './street-grids.ts';
 import { formatCornerName } from './street-names.ts';
-import { createObstacleTest } from './street-obstacles.ts';
+import { createObstaclePredicate } from './street-obstacles.ts';
 
 /** A street between two nodes. Edges that meet share the same `Vector` object. */
 export interface Edge extends Segment {
@@ -20,7 +20,7 @@ export interface Edge extends Segment {
 }
 
 export interface StreetNetwork {
-  /** Grouped by street, in path order. */
+  /** The edges that follow their street's path, grouped by street and in path order. */
   readonly forwardEdges: readonly Edge[];
   /** The edges of both directions. */
   readonly edges: readonly Edge[];
@@ -31,14 +31,16 @@ export interface StreetNetwork {
 const MAP_EXIT_DISTANCE_M = 5000;
 
 export function createStreetNetwork(): StreetNetwork {
-  const isObstructed = createObstacleTest();
+  const isObstructed = createObstaclePredicate();
   const forwardEdges = splitAtIntersections([...AVENUES, ...createGridStreets()]).filter(
     (edge) => AVENUES.includes(edge.street) || !isObstructed(edge),
   );
   return removeDeadEnds(toNetwork(forwardEdges));
 }
 
-/** The name of the corner at the end of `edge`, or null if no other street meets it there. */
+/**
+ * Returns the name of the intersection at the end of `edge`, or null if no street crosses there.
+ */
 export function findCornerName(network: StreetNetwork, edge: Edge): string | null {
   const crossEdge = network.getOutgoingEdges(edge.to).find(({ street }) => street !== edge.street);
   return crossEdge ? formatCornerName(edge.street.tags.name, crossEdge.street.tags.name) : null;

@@ -33,8 +33,8 @@ const MAX_PARALLEL_SINE = 0.42;
 /** The sine of 15 degrees: a bike path that meets an avenue at a shallow angle must reach it. */
 const MAX_BIKE_PATH_PARALLEL_SINE = 0.26;
 
-/** Returns a test for the parts of a street grid that are not built. */
-export function createObstacleTest(): (segment: StreetSegment) => boolean {
+/** Returns a predicate that is true for the grid segments to omit from the street network. */
+export function createObstaclePredicate(): (segment: StreetSegment) => boolean {
   const riverIndex = createSegmentIndex(toSegments(RIVER_CENTER_LINE));
   const railwayIndex = createSegmentIndex(toSegments(RAILWAY));
   const avenueSegments = AVENUES.flatMap(({ path }) => toSegments(path));
