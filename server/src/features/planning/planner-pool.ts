@@ -11,6 +11,12 @@ const QUEUE_SIZE_PER_WORKER = 32;
  */
 const WORKER_NICE_INCREMENT = 5;
 
+/**
+ * The heap limit of each worker. By default a worker may use as much as the main thread, and two
+ * saturated workers then take the server above 1 GB in a city of 3,600 stops.
+ */
+const WORKER_HEAP_LIMIT_MB = 512;
+
 export type PlannerPool = Piscina<PlanTask, PlanTaskResult>;
 
 /**
@@ -24,6 +30,7 @@ export function createPlannerPool(data: PlannerData, workerCount: number): Plann
     minThreads: workerCount,
     maxThreads: workerCount,
     maxQueue: workerCount * QUEUE_SIZE_PER_WORKER,
+    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_LIMIT_MB },
     stricterFIFO: true,
     niceIncrement: WORKER_NICE_INCREMENT,
   });

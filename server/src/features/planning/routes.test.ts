@@ -95,6 +95,10 @@ test('POST /plan returns 503 with retry-after when the planner queue is full', a
   assert.equal(firstResponse.headers['retry-after'], '1');
 });
 
+test('a planner worker has a heap limit of 512 MB', () => {
+  assert.equal(pool.threads[0].resourceLimits.maxOldGenerationSizeMb, 512);
+});
+
 test('a crashed planner worker is replaced', async () => {
   const [crashedThread] = pool.threads;
   await crashedThread.terminate();
