@@ -7,6 +7,9 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
   '@maplibre',
   '@formatjs',
+  'flatbush',
+  'flatqueue',
+  'memoize-one',
   'quick-lru',
   'robust-predicates',
 ];

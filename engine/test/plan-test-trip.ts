@@ -18,6 +18,7 @@ import {
   offsetCoordinate,
   type TestElement,
 } from '../../server/test/osm-fixtures.ts';
+import { completeSteps } from '../src/common/steps.ts';
 import type { Tariff } from '../src/planning/fare.ts';
 import {
   createTripPlanner,
@@ -115,7 +116,7 @@ export function createTestPlanner(
   const defaultLiveData = { nowMs, tripUpdates: [], alerts: [], bikeStations: [] };
   return (request, liveData) => {
     const parsedRequest = planRequestSchema.parse({ ...endpoints, ...request });
-    const result = planTrip(parsedRequest, { ...defaultLiveData, ...liveData });
+    const result = completeSteps(planTrip(parsedRequest, { ...defaultLiveData, ...liveData }));
     assert.ok('itineraries' in result, JSON.stringify(result));
     return planResponseSchema.parse(result);
   };

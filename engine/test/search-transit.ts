@@ -1,5 +1,6 @@
 import type { Alert } from '@ochava/contract';
 
+import { completeSteps } from '../src/common/steps.ts';
 import type { Timetable } from '../src/timetable/timetable.ts';
 import { MILLISECONDS_PER_DAY } from '../src/timetable/timetable-calendar.ts';
 import { RealtimeSnapshot, type TripUpdate } from '../src/timetable/timetable-realtime.ts';
@@ -67,7 +68,7 @@ function buildTestNetwork(timetable: Timetable, search: SearchDescription): Tran
     toMs: EPOCH_MS + 2 * MILLISECONDS_PER_DAY,
   });
   const nowMs = Date.parse(toInstant(search.time));
-  return builder.buildNetwork(new RealtimeSnapshot(search.tripUpdates), nowMs);
+  return completeSteps(builder.buildNetwork(new RealtimeSnapshot(search.tripUpdates), nowMs));
 }
 
 function buildQuery(timetable: Timetable, search: SearchDescription): WeightedQuery {

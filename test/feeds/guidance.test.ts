@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { completeSteps } from '@ochava/engine/common/steps.ts';
 import { createTripPlanner } from '@ochava/engine/planning/trip-planner.ts';
 
 import { sampleBusItineraries } from '../guidance/sample-itineraries.ts';
@@ -24,7 +25,7 @@ test('noisy GPS traces of 200 Rosario itineraries give one timely "Next stop is 
     points: stops,
     firstDepartureMs: FIRST_DEPARTURE_MS,
     planTrip: async (request) => {
-      const result = planTrip(request, liveData);
+      const result = completeSteps(planTrip(request, liveData));
       return 'itineraries' in result ? result.itineraries : [];
     },
   });

@@ -7,6 +7,7 @@ import {
   planResponseSchema,
   toPoint,
 } from '@ochava/contract';
+import { completeSteps } from '@ochava/engine/common/steps.ts';
 import { createTripPlanner } from '@ochava/engine/planning/trip-planner.ts';
 
 import { createRandom } from '../../benchmark/random.ts';
@@ -22,7 +23,7 @@ async function loadPlanner(cityName) {
   const planner = createTripPlanner({ timetable: timetable.data, streetGraph, footpaths, tariff });
   const liveData = { nowMs: 0, tripUpdates: [], alerts: [], bikeStations: [] };
   const planTrip = (request) =>
-    planResponseSchema.parse(planner(planRequestSchema.parse(request), liveData));
+    planResponseSchema.parse(completeSteps(planner(planRequestSchema.parse(request), liveData)));
   return { stops, planTrip };
 }
 

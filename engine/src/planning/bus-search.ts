@@ -1,3 +1,4 @@
+import type { Steps } from '../common/steps.ts';
 import { MILLISECONDS_PER_DAY } from '../timetable/timetable-calendar.ts';
 import { findJourneys } from '../transit/find-journeys.ts';
 import { refineJourney } from '../transit/refine-journey.ts';
@@ -110,16 +111,17 @@ export class BusSearch {
    * Returns candidates with at least one bus near the requested time. The result can contain
    * duplicates.
    */
-  findCandidates({ avoidsCuts }: { readonly avoidsCuts: boolean }): Candidate[] {
+  *findCandidates({ avoidsCuts }: { readonly avoidsCuts: boolean }): Steps<Candidate[]> {
     const { time, bikeOptions } = this.#request;
     const candidates: Candidate[] = [];
+    const runSearch = this.#runSearch.bind(this);
 
     // Each repeated search excludes the main lines of the results so far.
-    const addCandidates = (
+    function* addCandidates(
       accesses: Accesses,
       searchCount: number,
       getLimits = getAlternativeLimits,
-    ): void => {
+    ): Steps<void> {
       const excludedLineIndexes = new Set<number>();
       for (let count = 0; count < searchCount; count++) {
         const options = {
@@ -129,39 +131,39 @@ export class BusSearch {
           avoidsCuts,
           excludedLineIndexes,
         };
-        const results = this.#runSearch(options).filter(({ idleS }) => idleS <= MAX_WAIT_S);
+        const results = (yield* runSearch(options)).filter(({ idleS }) => idleS <= MAX_WAIT_S);
         if (results.length === 0) return;
         candidates.push(...results.filter(({ costS }) => costS < options.maxCostS));
         for (const candidate of results) excludedLineIndexes.add(findMainLineIndex(candidate));
       }
-    };
+    }
 
-    const walks = this.#getWalks(DEFAULT_WALK_LIMIT_M);
-    addCandidates(walks, DEFAULT_WALK_SEARCH_COUNT);
+    const walks = yield* this.#getWalks(DEFAULT_WALK_LIMIT_M);
+    yield* addCandidates(walks, DEFAULT_WALK_SEARCH_COUNT);
     const shortWalks = {
       sources: filterNearestAccesses(walks.sources, SHORT_WALK_TOLERANCE_S),
       targets: filterNearestAccesses(walks.targets, SHORT_WALK_TOLERANCE_S),
     };
-    addCandidates(shortWalks, SHORT_WALK_SEARCH_COUNT);
+    yield* addCandidates(shortWalks, SHORT_WALK_SEARCH_COUNT);
     if (candidates.every(({ idleS, waitS }) => idleS + waitS > LONG_WAIT_S)) {
-      const extendedWalks = this.#getWalks(EXTENDED_WALK_LIMIT_M);
-      addCandidates(extendedWalks, EXTENDED_WALK_SEARCH_COUNT, getImprovementLimits);
+      const extendedWalks = yield* this.#getWalks(EXTENDED_WALK_LIMIT_M);
+      yield* addCandidates(extendedWalks, EXTENDED_WALK_SEARCH_COUNT, getImprovementLimits);
     }
     if (bikeOptions) {
       const { sources, targets } = bikeOptions;
-      addCandidates({ ...walks, sources, bikeCount: 1 }, 1, getImprovementLimits);
-      addCandidates({ ...walks, targets, bikeCount: 1 }, 1, getImprovementLimits);
+      yield* addCandidates({ ...walks, sources, bikeCount: 1 }, 1, getImprovementLimits);
+      yield* addCandidates({ ...walks, targets, bikeCount: 1 }, 1, getImprovementLimits);
     }
     return candidates;
   }
 
   /** Returns the first bus candidate within `NEXT_DEPARTURE_RANGE_MS` after the requested time. */
-  findNextCandidate(): Candidate | undefined {
+  *findNextCandidate(): Steps<Candidate | undefined> {
     const firstTimeMs = this.#request.time.timeMs;
     const stepMs = (SEARCH_HORIZON_S * 1000) / 2;
     for (let offsetMs = 0; offsetMs < NEXT_DEPARTURE_RANGE_MS; offsetMs += stepMs) {
-      const candidates = this.#runSearch({
-        ...this.#getWalks(EXTENDED_WALK_LIMIT_M),
+      const candidates = yield* this.#runSearch({
+        ...(yield* this.#getWalks(EXTENDED_WALK_LIMIT_M)),
         ...NO_LIMITS,
         time: { timeMs: firstTimeMs + offsetMs, isArriveBy: false },
         avoidsCuts: true,
@@ -172,23 +174,27 @@ export class BusSearch {
     return undefined;
   }
 
-  #getWalks(limitM: number): Accesses {
+  *#getWalks(limitM: number): Steps<Accesses> {
+    const cachedWalks = this.#walksByLimit.get(limitM);
+    if (cachedWalks) return cachedWalks;
+
     const { stopGraph } = this.#context;
     const { origin, destination } = this.#request;
-    const walks = this.#walksByLimit.get(limitM) ?? {
-      sources: findWalkAccesses(stopGraph, origin, limitM),
-      targets: reverseAccesses(findWalkAccesses(stopGraph, destination, limitM)),
-    };
-    this.#walksByLimit.set(limitM, walks);
-    return walks;
+    yield;
+    const sources = findWalkAccesses(stopGraph, origin, limitM);
+    yield;
+    const targets = reverseAccesses(findWalkAccesses(stopGraph, destination, limitM));
+    this.#walksByLimit.set(limitM, { sources, targets });
+    return { sources, targets };
   }
 
-  #runSearch(options: SearchOptions): Candidate[] {
+  *#runSearch(options: SearchOptions): Steps<Candidate[]> {
     const { sources, targets, time, bikeCount = 0 } = options;
     if (sources.size === 0 || targets.size === 0) return [];
 
     const { timetable, alerts, getNetwork } = this.#context;
-    const network = getNetwork(time.timeMs);
+    const network = yield* getNetwork(time.timeMs);
+    yield;
     const query = {
       sources,
       targets,

@@ -1,6 +1,7 @@
 import type { Alert } from '@ochava/contract';
 import QuickLRU from 'quick-lru';
 
+import type { Steps } from '../common/steps.ts';
 import { MILLISECONDS_PER_DAY } from '../timetable/timetable-calendar.ts';
 import { isFresh, type RealtimeSnapshot } from '../timetable/timetable-realtime.ts';
 import type { TransitNetwork } from '../transit/network.ts';
@@ -32,11 +33,11 @@ export class NetworkCache {
   #freshUpdateCount = 0;
 
   /** Returns a network that covers `SEARCH_HORIZON_S` before and after `timeMs`. */
-  getNetwork(inputs: NetworkInputs, timeMs: number): TransitNetwork {
+  *getNetwork(inputs: NetworkInputs, timeMs: number): Steps<TransitNetwork> {
     this.#dropOutdatedEntries(inputs);
     const { realtime, nowMs, ...source } = inputs;
     const day = this.#getDay(source, Math.floor(timeMs / MILLISECONDS_PER_DAY));
-    return (day.network ??= day.builder.buildNetwork(realtime, nowMs));
+    return (day.network ??= yield* day.builder.buildNetwork(realtime, nowMs));
   }
 
   #getDay(source: Omit<NetworkSource, 'fromMs' | 'toMs'>, dayNumber: number): CachedDay {

@@ -1,5 +1,6 @@
 import type { Alert, BikeStation } from '@ochava/contract';
 
+import type { Steps } from '../common/steps.ts';
 import type { StreetRouter } from '../streets/street-router.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { WalkableStopGraph } from '../transit/find-footpaths.ts';
@@ -18,5 +19,5 @@ export interface PlanContext {
   /** The stations are in the same order as the positions in `stationRouter`. */
   readonly stations: readonly BikeStation[];
   readonly stationRouter: StationRouter;
-  readonly getNetwork: (timeMs: number) => TransitNetwork;
+  readonly getNetwork: (timeMs: number) => Steps<TransitNetwork>;
 }

@@ -6,6 +6,7 @@ import {
 } from '@ochava/contract';
 import type { z } from 'zod';
 
+import { mapInSteps, type Steps } from '../common/steps.ts';
 import type { StreetRouter } from '../streets/street-router.ts';
 import { createStraightRoute, findWalkRoute } from '../transit/walks.ts';
 import { findBikeOptions } from './bike-share.ts';
@@ -77,33 +78,38 @@ function filterUpcomingCandidates(
   return upcoming.length > 0 ? upcoming : candidates;
 }
 
-function findRankedCandidates(context: PlanContext, request: TimedRequest): RankedCandidates {
+function* findRankedCandidates(
+  context: PlanContext,
+  request: TimedRequest,
+): Steps<RankedCandidates> {
   const { origin, destination, modes, time } = request;
   const walk = findWalkCandidate(context.streetRouter, request);
   if (walk && walk.walkS <= WALK_ONLY_DURATION_S) return { candidates: [walk] };
+  yield;
 
   const hasBikes = modes.includes('bike') && context.stations.length > 0;
   const bikeOptions = hasBikes ? findBikeOptions(context, origin, destination) : undefined;
   const bike = bikeOptions?.directStages && createCandidate(bikeOptions.directStages, time);
   const streetCandidates = [walk, bike].filter((candidate) => candidate !== undefined);
-  if (!modes.includes('bus')) return { candidates: selectCandidates(streetCandidates, () => []) };
+  if (!modes.includes('bus')) return { candidates: yield* selectCandidates(streetCandidates) };
+  yield;
 
   const busSearch = new BusSearch(context, { origin, destination, time, bikeOptions });
-  const busCandidates = busSearch.findCandidates({ avoidsCuts: false });
+  const busCandidates = yield* busSearch.findCandidates({ avoidsCuts: false });
   const allCandidates = [...streetCandidates, ...busCandidates];
-  const candidates = selectCandidates(
+  const candidates = yield* selectCandidates(
     time.isArriveBy ? filterUpcomingCandidates(allCandidates, context.nowMs) : allCandidates,
     () => busSearch.findCandidates({ avoidsCuts: true }),
   );
   if (busCandidates.length > 0) return { candidates };
 
-  const next = busSearch.findNextCandidate();
+  const next = yield* busSearch.findNextCandidate();
   return next && hasLessEffortThanWalk(next, walk)
     ? { candidates, nextBusCandidate: next }
     : { candidates };
 }
 
-export function planTrip(request: ParsedPlanRequest, context: PlanContext): PlanResult {
+export function* planTrip(request: ParsedPlanRequest, context: PlanContext): Steps<PlanResult> {
   const { stopFinder } = context.stopGraph;
   if (!stopFinder.hasStopWithin(request.origin, EXTENDED_WALK_LIMIT_M)) {
     return { errorCode: 'origin_outside_city' };
@@ -113,9 +119,12 @@ export function planTrip(request: ParsedPlanRequest, context: PlanContext): Plan
   }
 
   const time = getRequestedTime(request, context.nowMs);
-  const { candidates, nextBusCandidate } = findRankedCandidates(context, { ...request, time });
+  const { candidates, nextBusCandidate } = yield* findRankedCandidates(context, {
+    ...request,
+    time,
+  });
   return {
-    itineraries: candidates.map((candidate) => buildItinerary(context, candidate)),
+    itineraries: yield* mapInSteps(candidates, (candidate) => buildItinerary(context, candidate)),
     nextDepartureAt: nextBusCandidate ? new Date(nextBusCandidate.startMs).toISOString() : null,
   };
 }

@@ -1,3 +1,4 @@
+import type { Steps } from '../common/steps.ts';
 import { calculateSpanS, type Candidate, hasMode, sortByCost } from './candidate.ts';
 
 const MAX_ITINERARY_COUNT = 3;
@@ -59,14 +60,15 @@ function selectBestCandidates(candidates: readonly Candidate[], maxCount: number
  * Returns the candidates of a response, in order. If the best candidates include one with a cut,
  * it is listed last, because riders look for their usual line, and the others avoid every cut.
  */
-export function selectCandidates(
+export function* selectCandidates(
   candidates: readonly Candidate[],
-  findCandidatesAvoidingCuts: () => readonly Candidate[],
-): Candidate[] {
+  findCandidatesAvoidingCuts?: () => Steps<readonly Candidate[]>,
+): Steps<Candidate[]> {
   const best = selectBestCandidates(candidates, MAX_ITINERARY_COUNT);
   const cutCandidate = best.find(({ hasCut }) => hasCut);
   if (!cutCandidate) return best;
 
-  const usable = [...candidates, ...findCandidatesAvoidingCuts()].filter(({ hasCut }) => !hasCut);
+  const alternatives = findCandidatesAvoidingCuts ? yield* findCandidatesAvoidingCuts() : [];
+  const usable = [...candidates, ...alternatives].filter(({ hasCut }) => !hasCut);
   return [...selectBestCandidates(usable, MAX_ITINERARY_COUNT - 1), cutCandidate];
 }

@@ -2,6 +2,7 @@ import type { Alert, BikeStation, Point } from '@ochava/contract';
 import { dequal } from 'dequal';
 import { memoizeOne } from 'memoize-one';
 
+import type { Steps } from '../common/steps.ts';
 import type { StreetGraph } from '../streets/street-graph.ts';
 import { StreetRouter } from '../streets/street-router.ts';
 import { Timetable } from '../timetable/timetable.ts';
@@ -31,7 +32,7 @@ export interface LiveData {
   readonly bikeStations: readonly BikeStation[];
 }
 
-export type TripPlanner = (request: ParsedPlanRequest, liveData: LiveData) => PlanResult;
+export type TripPlanner = (request: ParsedPlanRequest, liveData: LiveData) => Steps<PlanResult>;
 
 function listTemporaryStops(alerts: readonly Alert[]): NetworkStop[] {
   const entries = alerts
@@ -60,10 +61,11 @@ export function createTripPlanner(data: PlannerData): TripPlanner {
     dequal,
   );
 
-  return (request, { nowMs, tripUpdates, alerts, bikeStations }) => {
+  return function* (request, { nowMs, tripUpdates, alerts, bikeStations }) {
     const stopGraph = getStopGraph(listTemporaryStops(alerts));
+    yield;
     const inputs = { ...stopGraph, timetable, realtime: getRealtime(tripUpdates), alerts, nowMs };
-    return planTrip(request, {
+    return yield* planTrip(request, {
       nowMs,
       timetable,
       streetRouter,
@@ -72,7 +74,7 @@ export function createTripPlanner(data: PlannerData): TripPlanner {
       stopGraph,
       stations: bikeStations,
       stationRouter: getStationRouter(bikeStations.map(({ lat, lon }) => ({ lat, lon }))),
-      getNetwork: memoizeOne((timeMs: number) => networkCache.getNetwork(inputs, timeMs)),
+      getNetwork: (timeMs) => networkCache.getNetwork(inputs, timeMs),
     });
   };
 }

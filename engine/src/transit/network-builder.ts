@@ -1,6 +1,7 @@
 import type { Alert } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
+import { mapInSteps, memoizeSteps, type Steps } from '../common/steps.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { RealtimeSnapshot, TripUpdate } from '../timetable/timetable-realtime.ts';
 import { splitIntoChains } from '../timetable/trip-chains.ts';
@@ -27,7 +28,7 @@ interface ScheduledVariant {
  * Returns the trips of all service days whose scheduled times overlap the time window. Delays are
  * not considered.
  */
-function listScheduledTrips({ timetable, fromMs, toMs }: NetworkSource): Trip[] {
+function* listScheduledTrips({ timetable, fromMs, toMs }: NetworkSource): Steps<Trip[]> {
   const windowEnd = (toMs - fromMs) / 1000;
   const trips: Trip[] = [];
   for (const serviceDay of timetable.listServiceDays(fromMs, toMs)) {
@@ -46,9 +47,18 @@ function listScheduledTrips({ timetable, fromMs, toMs }: NetworkSource): Trip[] 
           trips.push(trip);
         }
       }
+      yield;
     }
   }
   return trips;
+}
+
+function* listScheduledVariants(source: NetworkSource): Steps<ScheduledVariant[]> {
+  const { timetable } = source;
+  const tripsByVariant = Map.groupBy(yield* listScheduledTrips(source), ({ instance }) =>
+    timetable.getPatternVariant(timetable.getTripPattern(instance.tripIndex)),
+  );
+  return [...tripsByVariant.values()].map((trips) => ({ trips }));
 }
 
 function getScheduledStops(timetable: Timetable, patternIndex: number): RouteStops {
@@ -96,19 +106,15 @@ function buildVariantRoutes(source: NetworkSource, variantTrips: readonly Trip[]
 /** Builds the networks of one time window, which share the trips and routes that have no update. */
 export class NetworkBuilder {
   readonly #source: NetworkSource;
-  readonly #variants: readonly ScheduledVariant[];
+  readonly #loadVariants: () => Steps<readonly ScheduledVariant[]>;
 
   constructor(source: NetworkSource) {
-    const { timetable } = source;
-    const tripsByVariant = Map.groupBy(listScheduledTrips(source), ({ instance }) =>
-      timetable.getPatternVariant(timetable.getTripPattern(instance.tripIndex)),
-    );
     this.#source = source;
-    this.#variants = [...tripsByVariant.values()].map((trips) => ({ trips }));
+    this.#loadVariants = memoizeSteps(() => listScheduledVariants(source));
   }
 
   /** Applies the updates of `realtime` that are fresh at `nowMs`. */
-  buildNetwork(realtime: RealtimeSnapshot, nowMs: number): TransitNetwork {
+  *buildNetwork(realtime: RealtimeSnapshot, nowMs: number): Steps<TransitNetwork> {
     const source = this.#source;
     const findUpdate = ({ instance }: Trip): TripUpdate | undefined =>
       realtime.findTripUpdate(instance.tripIndex, instance.serviceDay.dayNumber, nowMs);
@@ -120,7 +126,7 @@ export class NetworkBuilder {
       return createTrip(source.timetable, { tripIndex, serviceDay, update }, source.fromMs);
     }
 
-    const routes = this.#variants.flatMap((variant) => {
+    const variantRoutes = yield* mapInSteps(yield* this.#loadVariants(), (variant) => {
       if (!variant.trips.some(findUpdate)) {
         return (variant.routes ??= buildVariantRoutes(source, variant.trips));
       }
@@ -129,6 +135,6 @@ export class NetworkBuilder {
         .filter(({ instance }) => !instance.update?.isCancelled);
       return buildVariantRoutes(source, runningTrips);
     });
-    return new TransitNetwork(source, routes, source.fromMs);
+    return new TransitNetwork(source, variantRoutes.flat(), source.fromMs);
   }
 }

@@ -1,6 +1,7 @@
 import { workerData } from 'node:worker_threads';
 
 import { type PlanErrorCode, planResponseSchema } from '@ochava/contract';
+import { completeSteps } from '@ochava/engine/common/steps.ts';
 import type { ParsedPlanRequest } from '@ochava/engine/planning/plan-trip.ts';
 import { createTripPlanner, type LiveData } from '@ochava/engine/planning/trip-planner.ts';
 import { z } from 'zod';
@@ -27,12 +28,13 @@ function createTaskHandler(): (task: PlanTask) => PlanTaskResult {
   const decodeAlerts = createValueDecoder<LiveData['alerts']>();
   const decodeBikeStations = createValueDecoder<LiveData['bikeStations']>();
   return (task) => {
-    const result = planTrip(task.request, {
+    const steps = planTrip(task.request, {
       nowMs: task.nowMs,
       tripUpdates: decodeTripUpdates(task.tripUpdates),
       alerts: decodeAlerts(task.alerts),
       bikeStations: decodeBikeStations(task.bikeStations),
     });
+    const result = completeSteps(steps);
     return 'errorCode' in result ? result : { json: JSON.stringify(responseSchema.parse(result)) };
   };
 }
