@@ -3,16 +3,30 @@ import { z } from 'zod';
 import { coordinateSchema, pointSchema } from './geo.ts';
 import { idSchema, instantSchema } from './primitives.ts';
 
+const platformUrlsSchema = z.object({
+  android: z.string().optional(),
+  ios: z.string().optional(),
+  web: z.string().optional(),
+});
+export type PlatformUrls = z.infer<typeof platformUrlsSchema>;
+
 export const bikeStationSchema = z.object({
   id: idSchema,
   name: z.string(),
   ...pointSchema.shape,
   bikes: z.int().nonnegative().describe('Usable bikes'),
-  docks: z.int().nonnegative().describe('Free, usable docks'),
+  electricBikes: z
+    .int()
+    .nonnegative()
+    .optional()
+    .describe('How many of `bikes` are electric; absent if the feed does not count them'),
+  docks: z.int().nonnegative().describe('Free, usable docks that accept a bike'),
   capacity: z.int().nonnegative(),
   isRenting: z.boolean(),
   isReturning: z.boolean(),
   updatedAt: instantSchema,
+  unlockUrls: platformUrlsSchema.optional().describe("This station in the operator's app or site"),
+  signUpUrls: platformUrlsSchema.optional().describe("The operator's app or membership page"),
 });
 export type BikeStation = z.infer<typeof bikeStationSchema>;
 

@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { coordinateSchema, pointSchema } from './geo.ts';
 import { directionIdSchema, lineSummarySchema } from './lines.ts';
 import { idSchema, instantSchema, serviceDateSchema } from './primitives.ts';
+import { walkSpeedSchema } from './walking.ts';
 
-const planModeSchema = z.enum(['bus', 'bike']);
+const planModeSchema = z.enum(['bus', 'bike', 'ownBike']);
 export type PlanMode = z.infer<typeof planModeSchema>;
 
 const planTimeSchema = instantSchema.refine(
@@ -20,9 +21,15 @@ export const planRequestSchema = z
     arriveBy: planTimeSchema.optional(),
     modes: z
       .array(planModeSchema)
-      .max(2)
+      .max(3)
       .default(['bus', 'bike'])
-      .describe('Walking is always allowed'),
+      .describe('`bike` is a public bike. Walking is always allowed'),
+    stepFree: z
+      .boolean()
+      .default(false)
+      .describe('Excludes stairs, raised kerbs, steep ways, and inaccessible stops and vehicles'),
+    walkSpeed: walkSpeedSchema.default('normal'),
+    lessWalking: z.boolean().default(false).describe('Prefers a transfer or a wait to a long walk'),
   })
   .refine(({ departAt, arriveBy }) => !(departAt && arriveBy), {
     path: ['arriveBy'],
@@ -37,6 +44,10 @@ const stepSchema = z.object({
     .number()
     .describe('Direction of travel after the maneuver, in degrees clockwise from north'),
   distanceM: z.number().describe('Distance from this maneuver to the next one'),
+  hasStairs: z
+    .boolean()
+    .optional()
+    .describe('True if this step is a flight of stairs or an escalator; otherwise absent'),
   ...pointSchema.shape,
 });
 export type Step = z.infer<typeof stepSchema>;
@@ -48,7 +59,6 @@ const streetEndpointSchema = pointSchema.extend({
     .describe("Stop or station name; null at the request's origin and destination"),
   stopSequence: z.null(),
 });
-const stationEndpointSchema = streetEndpointSchema.extend({ name: z.string() });
 const stopEndpointSchema = pointSchema.extend({ name: z.string(), stopSequence: z.int() });
 
 const intermediateStopSchema = pointSchema.extend({
@@ -97,12 +107,13 @@ export const walkLegSchema = baseLegSchema.extend({
 });
 export type WalkLeg = z.infer<typeof walkLegSchema>;
 
+/** A ride between two public bike stations or, with null station ids, on the rider's own bike. */
 export const bikeLegSchema = baseLegSchema.extend({
   mode: z.literal('bike'),
-  from: stationEndpointSchema,
-  to: stationEndpointSchema,
-  fromStationId: idSchema,
-  toStationId: idSchema,
+  from: streetEndpointSchema,
+  to: streetEndpointSchema,
+  fromStationId: idSchema.nullable(),
+  toStationId: idSchema.nullable(),
   bikePathRatio: z.number().min(0).max(1),
 });
 export type BikeLeg = z.infer<typeof bikeLegSchema>;
@@ -150,6 +161,10 @@ export const planResponseSchema = z.object({
     .describe(
       'Set when no bus runs near the requested time: the next `departAt` that has a bus itinerary',
     ),
+  requiresSteps: z
+    .boolean()
+    .optional()
+    .describe('True if `stepFree` is the reason that `itineraries` is empty; otherwise absent'),
 });
 export type PlanResponse = z.infer<typeof planResponseSchema>;
 

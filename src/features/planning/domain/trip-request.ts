@@ -15,7 +15,7 @@ export interface TripRequest {
   readonly modes: readonly PlanMode[];
 }
 
-export const ALL_PLAN_MODES: readonly PlanMode[] = ['bus', 'bike'];
+export const ALL_PLAN_MODES = ['bus', 'bike'] as const satisfies readonly PlanMode[];
 
 function resolveEndpoint(endpoint: TripEndpoint, location: Point | null): Point | null {
   return endpoint === 'currentLocation' ? location : { lat: endpoint.lat, lon: endpoint.lon };

@@ -32,7 +32,7 @@ import { LegAlertBanner } from '../leg-alert-banner';
 import { Disclosure } from './_disclosure';
 
 interface StationAvailabilityProps {
-  readonly stationId: string;
+  readonly stationId: string | null;
   readonly resource: 'bikes' | 'docks';
 }
 
