@@ -1,5 +1,5 @@
 import { isAlertActive, isAlertActiveBetween } from './alert-period.ts';
-import type { AffectedSegment, Alert, ReplacementStop } from './alerts.ts';
+import type { AffectedSegment, Alert, ReplacementStop, ServiceMessage } from './alerts.ts';
 import type { Coordinate } from './geo.ts';
 import type { DirectionId } from './lines.ts';
 import type { Language } from './primitives.ts';
@@ -31,7 +31,7 @@ export interface StopClosure {
 export interface StopVisitEvaluation {
   /**
    * The active alerts of the line's direction: the one that closes the stop, then cuts, then the
-   * rest.
+   * rest. An alert that concerns only other single stops is excluded.
    */
   readonly alerts: readonly Alert[];
   readonly closure: StopClosure | null;
@@ -86,11 +86,16 @@ export function findAlertEffects(
     });
 }
 
+/** Returns true if `segment` concerns one stop and no part of the route. */
+export function isStopSegment(segment: AffectedSegment): boolean {
+  return segment.stopIds.length === 1;
+}
+
 /**
  * Returns true if no vehicle runs along the segment. A segment of one stop closes only that stop.
  */
 export function isServiceCut({ alert, segment }: AlertEffect): boolean {
-  return alert.kind === 'cut' && segment.stopIds.length !== 1;
+  return alert.kind === 'cut' && !isStopSegment(segment);
 }
 
 /**
@@ -131,8 +136,10 @@ export function listDetourShapes(effects: readonly AlertEffect[]): Coordinate[][
 }
 
 export function evaluateStopVisit(alerts: readonly Alert[], visit: StopVisit): StopVisitEvaluation {
-  const effects = findAlertEffects(alerts, visit).filter(({ alert }) =>
-    isAlertActive(alert, visit.time),
+  const effects = findAlertEffects(alerts, visit).filter(
+    ({ alert, segment }) =>
+      (!isStopSegment(segment) || segment.stopIds.includes(visit.stopId)) &&
+      isAlertActive(alert, visit.time),
   );
   const closure = findStopClosure(effects, visit.stopId);
   const otherAlerts = listEffectAlerts(effects).filter((alert) => alert !== closure?.alert);
@@ -143,8 +150,9 @@ function isRideAffected(segment: AffectedSegment, { stopIds }: Ride): boolean {
   const isAtReplacementStop = segment.replacementStops.some(
     ({ stopId }) => stopId === stopIds.at(0) || stopId === stopIds.at(-1),
   );
-  const hasClosedStop = segment.closedStopIds.some((stopId) => stopIds.includes(stopId));
-  return isAtReplacementStop || hasClosedStop || isSegmentTraversed(segment, stopIds);
+  const namedStopIds = isStopSegment(segment) ? segment.stopIds : segment.closedStopIds;
+  const hasNamedStop = namedStopIds.some((stopId) => stopIds.includes(stopId));
+  return isAtReplacementStop || hasNamedStop || isSegmentTraversed(segment, stopIds);
 }
 
 export function evaluateRide(alerts: readonly Alert[], ride: Ride): RideEvaluation {
@@ -163,6 +171,9 @@ export function evaluateRide(alerts: readonly Alert[], ride: Ride): RideEvaluati
 }
 
 /** Returns the translation for `language`, or the untranslated text if there is none. */
-export function getAlertText(alert: Alert, language: Language): Pick<Alert, 'title' | 'body'> {
+export function getAlertText(
+  alert: ServiceMessage,
+  language: Language,
+): Pick<Alert, 'title' | 'body'> {
   return alert.translations[language] ?? { title: alert.title, body: alert.body };
 }

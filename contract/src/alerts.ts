@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { coordinateSchema, pointSchema } from './geo.ts';
 import { directionIdSchema } from './lines.ts';
-import { idSchema, instantSchema, languageSchema } from './primitives.ts';
+import { idSchema, instantSchema, languageSchema, serviceDateSchema } from './primitives.ts';
 
 export const activePeriodSchema = z.object({ start: instantSchema, end: instantSchema.nullable() });
 export type ActivePeriod = z.infer<typeof activePeriodSchema>;
@@ -36,9 +36,9 @@ const affectedSegmentSchema = z.object({
 });
 export type AffectedSegment = z.infer<typeof affectedSegmentSchema>;
 
-export const alertSchema = z.object({
+/** The fields that alerts and notices have in common. */
+const messageSchema = z.object({
   id: idSchema,
-  kind: z.enum(['cut', 'detour']),
   lineIds: z.array(idSchema),
   title: z.string(),
   body: z.string(),
@@ -47,6 +47,15 @@ export const alertSchema = z.object({
   activePeriods: z
     .array(activePeriodSchema)
     .describe('If not empty, the alert applies only during these periods'),
+  url: z
+    .url({ protocol: /^https?$/ })
+    .optional()
+    .describe('A page with more information'),
+});
+export type ServiceMessage = z.infer<typeof messageSchema>;
+
+export const alertSchema = messageSchema.extend({
+  kind: z.enum(['cut', 'detour']),
   detourShape: z.array(coordinateSchema).nullable(),
   waypoints: z.array(z.union([coordinateSchema, z.string()])),
   temporaryStops: z.array(temporaryStopSchema),
@@ -57,4 +66,38 @@ export const alertSchema = z.object({
 });
 export type Alert = z.infer<typeof alertSchema>;
 
-export const alertsResponseSchema = z.object({ alerts: z.array(alertSchema) });
+export const noticeEffectSchema = z.enum([
+  'information',
+  'delays',
+  'reducedService',
+  'additionalService',
+  'modifiedService',
+  'accessibility',
+  'cancelledTrip',
+]);
+export type NoticeEffect = z.infer<typeof noticeEffectSchema>;
+
+const noticeSelectorSchema = z
+  .object({
+    lineId: idSchema.optional(),
+    directionId: directionIdSchema.optional(),
+    stopId: idSchema.optional(),
+    tripId: idSchema.optional(),
+    serviceDate: serviceDateSchema.optional(),
+  })
+  .describe('Every field that is present must match. An empty object selects the whole network.');
+export type NoticeSelector = z.infer<typeof noticeSelectorSchema>;
+
+/** A message that is neither a cut nor a detour of a line. It closes no line and no stop. */
+export const noticeSchema = messageSchema.extend({
+  effect: noticeEffectSchema,
+  lineIds: z.array(idSchema).describe('The selected lines, and those of the selected stops'),
+  selectors: z.array(noticeSelectorSchema).describe('The notice applies where any one matches'),
+});
+export type Notice = z.infer<typeof noticeSchema>;
+
+export const alertsResponseSchema = z.object({
+  alerts: z.array(alertSchema),
+  notices: z.array(noticeSchema).default([]),
+});
+export type AlertsResponse = z.infer<typeof alertsResponseSchema>;

@@ -7,6 +7,7 @@ import type {
   Fare,
   Line,
   NewsItem,
+  Notice,
   ParkingResponse,
   Place,
   PlanResponse,
@@ -43,6 +44,7 @@ export interface FakeRecords {
   places: Place[];
   plan: PlanResponse;
   alerts: Alert[];
+  notices: Notice[];
   bikeStations: BikeStation[];
   news: NewsItem[];
   cards: (TestCard & { readonly balanceAt: string })[];
@@ -154,6 +156,7 @@ export function createFakeRecords(): FakeRecords {
       nextDepartureAt: null,
     },
     alerts: [],
+    notices: [],
     bikeStations: [
       buildBikeStation(),
       buildBikeStation({

@@ -97,7 +97,9 @@ export function createFakeTransitApi(network = new FakeNetwork()): FakeTransitAp
     getTours: defineMethod('getTours', () => ok(records.tours)),
     getBikePaths: defineMethod('getBikePaths', () => ok(records.bikePaths)),
     getParking: defineMethod('getParking', () => ok(records.parking)),
-    getAlerts: defineMethod('getAlerts', () => ok(records.alerts)),
+    getAlerts: defineMethod('getAlerts', () =>
+      ok({ alerts: records.alerts, notices: records.notices }),
+    ),
     getBikeStations: defineMethod('getBikeStations', () => ok(records.bikeStations)),
     planTrip: defineMethod('planTrip', () => ok(records.plan)),
     getNearbyStops: defineMethod('getNearbyStops', (origin) =>

@@ -52,9 +52,9 @@ captureState('start-offline', async ({ page, selectText }) => {
 
 captureState('crash', async ({ page, selectText }) => {
   await page.addInitScript(() => {
-    const queryKey = ['live', 'alerts'];
+    const queryKey = ['live', 'service-messages'];
     const queryHash = JSON.stringify(queryKey);
-    const state = { data: 'not a list', dataUpdatedAt: Date.now() };
+    const state = { data: { alerts: 'not a list', notices: [] }, dataUpdatedAt: Date.now() };
     localStorage.setItem(`cache/dataset-${queryHash}`, '1');
     localStorage.setItem(
       `cache/dataset-${queryHash}#0`,

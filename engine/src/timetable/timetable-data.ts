@@ -18,6 +18,9 @@ export interface TimetableStop extends Readonly<Point> {
 export interface TimetableLine {
   readonly summary: LineSummary;
   readonly longName: string;
+  /** The GTFS `agency_id`, which may be empty in a feed with one agency, and `route_type`. */
+  readonly agencyId?: string;
+  readonly routeType?: number;
 }
 
 export interface VariantHeader {

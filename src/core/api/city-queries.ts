@@ -1,8 +1,9 @@
-import type { Alert, City, Fare, Line, Stop } from '@ochava/contract';
+import type { Alert, AlertsResponse, City, Fare, Line, Notice, Stop } from '@ochava/contract';
 import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { LIVE_REFRESH_INTERVAL_MS, unwrapResult } from './query-client';
 import type { TransitApi } from './transit-api';
+import type { SelectingQueryOptions } from './use-api-query';
 
 export function getCityQuery(transitApi: TransitApi): UseQueryOptions<City> {
   return { queryKey: ['reference', 'city'], queryFn: () => unwrapResult(transitApi.getCity()) };
@@ -20,10 +21,23 @@ export function getFaresQuery(transitApi: TransitApi): UseQueryOptions<Fare[]> {
   return { queryKey: ['reference', 'fares'], queryFn: () => unwrapResult(transitApi.getFares()) };
 }
 
-export function getAlertsQuery(transitApi: TransitApi): UseQueryOptions<Alert[]> {
+/** Loads alerts and notices with one request. */
+export function getServiceMessagesQuery(transitApi: TransitApi): UseQueryOptions<AlertsResponse> {
   return {
-    queryKey: ['live', 'alerts'],
+    queryKey: ['live', 'service-messages'],
     queryFn: () => unwrapResult(transitApi.getAlerts()),
     refetchInterval: LIVE_REFRESH_INTERVAL_MS,
   };
+}
+
+export function getAlertsQuery(
+  transitApi: TransitApi,
+): SelectingQueryOptions<AlertsResponse, Alert[]> {
+  return { ...getServiceMessagesQuery(transitApi), select: ({ alerts }) => alerts };
+}
+
+export function getNoticesQuery(
+  transitApi: TransitApi,
+): SelectingQueryOptions<AlertsResponse, Notice[]> {
+  return { ...getServiceMessagesQuery(transitApi), select: ({ notices }) => notices };
 }

@@ -53,8 +53,7 @@ export function createHttpTransitApi(options: HttpClientOptions): TransitApi {
       }).map(({ place }) => place),
     planTrip: (body) =>
       sendRequest(contract.planResponseSchema, { method: 'POST', path: '/plan', body }),
-    getAlerts: () =>
-      sendRequest(contract.alertsResponseSchema, { path: '/alerts' }).map(({ alerts }) => alerts),
+    getAlerts: () => sendRequest(contract.alertsResponseSchema, { path: '/alerts' }),
     getBikeStations: () =>
       sendRequest(contract.bikeStationsResponseSchema, { path: '/bikes/stations' }).map(
         ({ stations }) => stations,

@@ -1,5 +1,5 @@
 import type {
-  Alert,
+  AlertsResponse,
   ArrivalsResponse,
   BikePath,
   BikeStation,
@@ -55,7 +55,7 @@ export interface TransitApi {
   searchPlaces(query: string, origin: Point | null): ApiResult<Place[]>;
   findPlaceAt(point: Point): ApiResult<Place | null>;
   planTrip(request: PlanRequest): ApiResult<PlanResponse>;
-  getAlerts(): ApiResult<Alert[]>;
+  getAlerts(): ApiResult<AlertsResponse>;
   getBikeStations(): ApiResult<BikeStation[]>;
   getNews(cursor: string | null): ApiResult<NewsPage>;
   getNewsItem(id: string): ApiResult<NewsItem>;

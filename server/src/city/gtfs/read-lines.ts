@@ -9,6 +9,7 @@ const ROUTES_TABLE = {
   fileName: 'routes.txt',
   requiredColumns: ['route_id'],
   optionalColumns: [
+    'agency_id',
     'route_short_name',
     'route_long_name',
     'route_type',
@@ -16,6 +17,8 @@ const ROUTES_TABLE = {
     'route_text_color',
   ],
 } as const;
+
+const BUS_ROUTE_TYPE = 3;
 
 /** Maps basic `route_type` values, and extended ones by their hundred. Other values are buses. */
 const VEHICLE_TYPES: Readonly<Record<number, VehicleType>> = {
@@ -57,8 +60,16 @@ export async function readLines(feed: GtfsFeed): Promise<ReadonlyMap<string, Tim
       color: row.getText(columns.route_color),
       textColor: row.getText(columns.route_text_color),
     });
-    const vehicleType = getVehicleType(Number.parseInt(row.getText(columns.route_type), 10));
-    lines.set(id, { summary: { id, shortName, ...colors, vehicleType }, longName });
+    const statedRouteType = Number.parseInt(row.getText(columns.route_type), 10);
+    const routeType = Number.isNaN(statedRouteType) ? BUS_ROUTE_TYPE : statedRouteType;
+    const vehicleType = getVehicleType(routeType);
+    const agencyId = row.getText(columns.agency_id);
+    lines.set(id, {
+      summary: { id, shortName, ...colors, vehicleType },
+      longName,
+      agencyId,
+      routeType,
+    });
   });
   return lines;
 }

@@ -1,6 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type Alert, findNextOccurrence } from '@ochava/contract';
+import {
+  type Alert,
+  type AlertsResponse,
+  findNextOccurrence,
+  type ServiceMessage,
+} from '@ochava/contract';
 import type { AlertGeography, StoredAlert } from '@ochava/engine/alerts/alert-content.ts';
 import { assignReplacementStops } from '@ochava/engine/alerts/replacement-stops.ts';
 import { createRiderAlert } from '@ochava/engine/alerts/rider-alert.ts';
@@ -19,9 +24,9 @@ interface AlertStoreOptions {
 export class AlertStore {
   readonly #options: AlertStoreOptions;
   #editorAlertsByRevision = new Map<string, Alert>();
-  #feedAlerts: readonly Alert[] = [];
+  #feedMessages: AlertsResponse = { alerts: [], notices: [] };
   #sourceAlerts: readonly Alert[] = [];
-  #response: { alerts: Alert[] } = { alerts: [] };
+  #response: AlertsResponse = { alerts: [], notices: [] };
   #startedLoadCount = 0;
   #appliedLoadNumber = 0;
 
@@ -29,13 +34,13 @@ export class AlertStore {
     this.#options = options;
   }
 
-  /** Returns the active and upcoming alerts, as the same object until one of them changes. */
-  getResponse(): { alerts: Alert[] } {
+  /** Returns the active and upcoming alerts and notices, as the same object until one of them changes. */
+  getResponse(): AlertsResponse {
     return this.#response;
   }
 
-  setFeedAlerts(alerts: readonly Alert[]): void {
-    this.#feedAlerts = alerts;
+  setFeedMessages(messages: AlertsResponse): void {
+    this.#feedMessages = messages;
     this.#updateResponse();
   }
 
@@ -68,11 +73,22 @@ export class AlertStore {
 
   #updateResponse(): void {
     const now = new Date();
-    const alerts = [...this.#editorAlertsByRevision.values(), ...this.#feedAlerts].filter(
-      (alert) => findNextOccurrence(alert, now) !== null,
+    const isCurrent = (message: ServiceMessage): boolean =>
+      findNextOccurrence(message, now) !== null;
+    const alerts = [...this.#editorAlertsByRevision.values(), ...this.#feedMessages.alerts].filter(
+      isCurrent,
     );
-    if (isDeepStrictEqual(alerts, this.#sourceAlerts)) return;
-    this.#sourceAlerts = alerts;
-    this.#response = { alerts: assignReplacementStops(alerts, this.#options.geography.network) };
+    const notices = this.#feedMessages.notices.filter(isCurrent);
+
+    // `alerts` keeps its identity when only notices change, because the planner caches by it.
+    if (!isDeepStrictEqual(alerts, this.#sourceAlerts)) {
+      this.#sourceAlerts = alerts;
+      this.#response = {
+        notices,
+        alerts: assignReplacementStops(alerts, this.#options.geography.network),
+      };
+    } else if (!isDeepStrictEqual(notices, this.#response.notices)) {
+      this.#response = { ...this.#response, notices };
+    }
   }
 }

@@ -54,7 +54,7 @@ function startAlertFeed(
     headers,
     intervalMs: FEED_POLL_INTERVAL_MS,
     load: async (download) => convertFeedAlerts(decodeFeedMessage(await download(url)), network),
-    onValue: (alerts) => store.setFeedAlerts(alerts),
+    onValue: (alerts) => store.setFeedMessages({ alerts, notices: [] }),
   });
 }
 

@@ -21,7 +21,12 @@ export async function fetchServiceData(
 
   const [trips, alerts, stations] = await Promise.all([
     Promise.all(tripRequests),
-    busLegs.length > 0 ? transitApi.getAlerts().unwrapOr(null) : null,
+    busLegs.length > 0
+      ? transitApi
+          .getAlerts()
+          .map(({ alerts }) => alerts)
+          .unwrapOr(null)
+      : null,
     legs.some(({ mode }) => mode === 'bike') ? transitApi.getBikeStations().unwrapOr(null) : null,
   ]);
   return { trips: trips.filter((trip) => trip !== null), alerts, stations };

@@ -1,4 +1,4 @@
-import { getAlertsQuery } from '@/core/api/city-queries';
+import { getServiceMessagesQuery } from '@/core/api/city-queries';
 import { getStopHref } from '@/core/navigation/hrefs';
 import { type ArrivalGroup, groupArrivals } from '@/core/transit/arrival-groups';
 import { describeArrivalGroup } from '@/core/transit/arrival-messages';
@@ -17,11 +17,13 @@ export async function loadStopArrivals(
   context: ReplyContext,
   { stop, lines }: ResolvedStop,
 ): Promise<StopArrivals> {
-  const [{ data, outdatedNotice }, alerts] = await Promise.all([
+  const [{ data, outdatedNotice }, messages] = await Promise.all([
     loadCurrentData(context, (transitApi) => getArrivalsQuery(transitApi, stop.id)),
-    loadCurrentData(context, getAlertsQuery).catch(() => ({ data: [] })),
+    loadCurrentData(context, getServiceMessagesQuery).catch(() => ({
+      data: { alerts: [], notices: [] },
+    })),
   ]);
-  const groups = groupArrivals(data.arrivals, alerts.data, context.getNow()).filter(
+  const groups = groupArrivals(data.arrivals, messages.data.alerts, context.getNow()).filter(
     ({ line }) => lines.length === 0 || lines.some(({ id }) => id === line.id),
   );
   return { groups, outdatedNotice };

@@ -1,7 +1,7 @@
 import { getAlertText, isAlertActive } from '@ochava/contract';
 import type { Href } from 'expo-router';
 
-import { getAlertsQuery, getFaresQuery, getLinesQuery } from '@/core/api/city-queries';
+import { getFaresQuery, getLinesQuery, getServiceMessagesQuery } from '@/core/api/city-queries';
 import { getLineHref } from '@/core/navigation/hrefs';
 import { describeAlertKind, describeAlertPeriod } from '@/core/transit/alert-messages';
 import {
@@ -75,9 +75,9 @@ export async function replyWithAlerts(
   const lineIds = line ? matchLines(allLines, line).map(({ id }) => id) : [];
   if (line && lineIds.length === 0) return replyUnknownLine(context, line);
 
-  const alerts = await loadCurrentData(context, getAlertsQuery);
+  const messages = await loadCurrentData(context, getServiceMessagesQuery);
   const now = context.getNow();
-  const items = alerts.data
+  const items = messages.data.alerts
     .filter((alert) => isAlertActive(alert, now))
     .filter((alert) => !line || alert.lineIds.some((id) => lineIds.includes(id)))
     .map((alert) => {
@@ -101,7 +101,7 @@ export async function replyWithAlerts(
     emptySpeech: line ? t('voice.alerts.noneOnLine', { line }) : t('voice.alerts.none'),
     href: { pathname: '/alerts', params: lineIds.length === 1 ? { lineId: lineIds[0] } : {} },
   });
-  return addOutdatedNotice(alerts, reply);
+  return addOutdatedNotice(messages, reply);
 }
 
 export async function replyWithLineRoute(context: ReplyContext, name: string): Promise<VoiceReply> {
