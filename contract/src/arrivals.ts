@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { directionIdSchema, lineSummarySchema, vehiclePositionSchema } from './lines.ts';
 import { idSchema, instantSchema, serviceDateSchema } from './primitives.ts';
+import { platformCodeSchema, stopRequestSchema, wheelchairAccessSchema } from './stops.ts';
 
 /** A prediction or vehicle position that is older than this is ignored. */
 export const REALTIME_MAX_AGE_MS = 120_000;
@@ -31,7 +32,13 @@ const tripFields = {
   vehiclePosition: vehiclePositionSchema.nullable(),
 };
 
-export const arrivalSchema = stopTimeSchema.extend({ ...tripFields, alertIds: z.array(idSchema) });
+export const arrivalSchema = stopTimeSchema.extend({
+  ...tripFields,
+  alertIds: z.array(idSchema),
+  platformCode: platformCodeSchema.optional(),
+  pickupRequest: stopRequestSchema.optional().describe('Absent for a regular pickup'),
+  wheelchairAccess: wheelchairAccessSchema.optional().describe('Of the vehicle; absent if unknown'),
+});
 export type Arrival = z.infer<typeof arrivalSchema>;
 
 export const arrivalsQuerySchema = z.object({

@@ -16,6 +16,15 @@ export const faresResponseSchema = z.object({ fares: z.array(fareSchema) });
 export const fareRulesSchema = z.object({
   busFareId: idSchema,
   bikeFareId: idSchema.optional(),
+  bikeIncludedMin: z
+    .int()
+    .positive()
+    .optional()
+    .describe('Minutes of one public bike ride that its fare includes'),
+  lineFareIds: z
+    .record(idSchema, idSchema)
+    .optional()
+    .describe('The fare id by line id, for lines that do not cost `busFareId`'),
   transferWindowMin: z
     .int()
     .nonnegative()

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { coordinateSchema, pointSchema } from './geo.ts';
 import { directionIdSchema, lineSummarySchema } from './lines.ts';
 import { idSchema, instantSchema, serviceDateSchema } from './primitives.ts';
+import { platformCodeSchema, stopRequestSchema, wheelchairAccessSchema } from './stops.ts';
 import { walkSpeedSchema } from './walking.ts';
 
 const planModeSchema = z.enum(['bus', 'bike', 'ownBike']);
@@ -59,7 +60,13 @@ const streetEndpointSchema = pointSchema.extend({
     .describe("Stop or station name; null at the request's origin and destination"),
   stopSequence: z.null(),
 });
-const stopEndpointSchema = pointSchema.extend({ name: z.string(), stopSequence: z.int() });
+const stopEndpointSchema = pointSchema.extend({
+  name: z.string(),
+  stopSequence: z.int(),
+  platformCode: platformCodeSchema.optional(),
+  stopRequest: stopRequestSchema.optional().describe('Absent for a regular pickup or drop-off'),
+  wheelchairAccess: wheelchairAccessSchema.optional().describe('Of the stop; absent if unknown'),
+});
 
 const intermediateStopSchema = pointSchema.extend({
   stopId: idSchema,
@@ -69,7 +76,7 @@ const intermediateStopSchema = pointSchema.extend({
 export type IntermediateStop = z.infer<typeof intermediateStopSchema>;
 
 /**
- * Every leg has every field. A field that does not apply to the mode is null, 0, false or empty.
+ * Every leg has every field of this schema. A field that does not apply to the mode is null, 0, false or empty.
  */
 const baseLegSchema = z.object({
   start: instantSchema,
@@ -104,6 +111,15 @@ export const walkLegSchema = baseLegSchema.extend({
   toStopId: idSchema.nullable(),
   fromStationId: idSchema.nullable(),
   toStationId: idSchema.nullable(),
+  pathway: z
+    .object({
+      kind: z.enum(['enter', 'exit', 'transfer']),
+      hasStairs: z.boolean().describe('Stairs or an escalator'),
+      hasLift: z.boolean(),
+      toPlatformCode: platformCodeSchema.optional(),
+    })
+    .optional()
+    .describe('Set for a walk inside a station, which has no steps and a straight geometry'),
 });
 export type WalkLeg = z.infer<typeof walkLegSchema>;
 
@@ -133,6 +149,11 @@ export const busLegSchema = baseLegSchema.extend({
   tripId: idSchema,
   serviceDate: serviceDateSchema,
   headsign: z.string(),
+  wheelchairAccess: wheelchairAccessSchema.optional().describe('Of the vehicle; absent if unknown'),
+  staysOnBoard: z
+    .literal(true)
+    .optional()
+    .describe("Set if the previous leg's vehicle continues as this trip: no transfer and no fare"),
 });
 export type BusLeg = z.infer<typeof busLegSchema>;
 

@@ -17,7 +17,12 @@ import {
   type TripSource,
   type VariantSource,
 } from '../src/timetable/timetable-compiler.ts';
-import type { TimetableLine, TimetableStop } from '../src/timetable/timetable-data.ts';
+import {
+  CAN_ALIGHT,
+  CAN_BOARD,
+  type TimetableLine,
+  type TimetableStop,
+} from '../src/timetable/timetable-data.ts';
 import type { TripDeviation, TripUpdate } from '../src/timetable/timetable-realtime.ts';
 
 interface TripDescription {
@@ -64,6 +69,8 @@ function createLine(id: string): TimetableLine {
   return {
     summary: { id, shortName: id, color: '#1565C0', textColor: '#FFFFFF', vehicleType: 'bus' },
     longName: `Line ${id}`,
+    agencyId: 'agency',
+    routeType: 3,
   };
 }
 
@@ -94,8 +101,9 @@ function createVariant(
     return {
       stopIndex,
       stopSequence: position + 1,
-      canBoard: !flags.includes('no-pickup'),
-      canAlight: !flags.includes('no-drop-off'),
+      flags:
+        (flags.includes('no-pickup') ? 0 : CAN_BOARD) |
+        (flags.includes('no-drop-off') ? 0 : CAN_ALIGHT),
       distanceM,
       headsign: null,
     };
@@ -154,6 +162,7 @@ export function buildTimetable(
     compileTimetable({
       timeZone,
       stops,
+      stations: [],
       lines: Object.keys(lines).map(createLine),
       services,
       variants: [...tripsByVariant.values()].map((group) => createVariant(group, stops)),

@@ -127,16 +127,23 @@ export function buildBusLeg(timetable: Timetable, stage: BusStage): Untimed<BusL
   const { patternIndex } = route;
   const { tripIndex, serviceDay, update } = trip.instance;
   const buildEndpoint = (position: number): BusLeg['from'] => {
-    const { lat, lon, name } = getStageStop(stage, position);
-    return { lat, lon, name, stopSequence: timetable.getStopSequence(patternIndex, position) };
+    const { lat, lon, name, platformCode, wheelchairAccess } = getStageStop(stage, position);
+    const stopSequence = timetable.getStopSequence(patternIndex, position);
+    return { lat, lon, name, stopSequence, platformCode, wheelchairAccess };
   };
   const line = timetable.getPatternLine(patternIndex).summary;
   const geometry = buildRideGeometry(timetable, stage);
   const intermediateStops = listIntermediateStops(stage);
   return {
     mode: 'bus',
-    from: buildEndpoint(boardingPosition),
-    to: buildEndpoint(alightingPosition),
+    from: {
+      ...buildEndpoint(boardingPosition),
+      stopRequest: timetable.getPickupRequest(patternIndex, boardingPosition),
+    },
+    to: {
+      ...buildEndpoint(alightingPosition),
+      stopRequest: timetable.getDropOffRequest(patternIndex, alightingPosition),
+    },
     geometry,
     distanceM: Math.round(createPolyline(geometry).lengthM),
     steps: [],
@@ -148,6 +155,7 @@ export function buildBusLeg(timetable: Timetable, stage: BusStage): Untimed<BusL
     tripId: timetable.getTripId(tripIndex),
     serviceDate: serviceDay.date,
     headsign: timetable.getHeadsign(patternIndex, boardingPosition),
+    wheelchairAccess: timetable.getPatternWheelchairAccess(patternIndex),
     realtime: typeof update?.departureDelays[boardingPosition] === 'number',
     stopCount: intermediateStops.length + 1,
     intermediateStops,

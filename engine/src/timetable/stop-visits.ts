@@ -74,7 +74,9 @@ export function toArrival(
   const pattern = timetable.getTripPattern(tripIndex);
   const line = timetable.getPatternLine(pattern).summary;
   const directionId = timetable.getPatternDirection(pattern);
-  const stopId = timetable.getStop(timetable.getPatternStop(pattern, position)).id;
+  const { id: stopId, platformCode } = timetable.getStop(
+    timetable.getPatternStop(pattern, position),
+  );
   const vehicle = realtime.findVehicle(tripIndex, serviceDay.dayNumber, nowMs);
   const evaluation = evaluateStopVisit(alerts, {
     lineId: line.id,
@@ -99,6 +101,9 @@ export function toArrival(
     headsign: timetable.getHeadsign(pattern, position),
     vehicleId: vehicle?.vehicleId ?? update?.vehicleId ?? null,
     vehiclePosition: vehicle ? toVehiclePosition(vehicle) : null,
+    platformCode,
+    pickupRequest: timetable.getPickupRequest(pattern, position),
+    wheelchairAccess: timetable.getPatternWheelchairAccess(pattern),
     alertIds: evaluation.alerts.map(({ id }) => id),
   };
 }

@@ -13,8 +13,8 @@ import { splitIntoChains } from './trip-chains.ts';
 export interface VisitSource {
   readonly stopIndex: number;
   readonly stopSequence: number;
-  readonly canBoard: boolean;
-  readonly canAlight: boolean;
+  /** The bits of `TimetableData.visitFlags`. */
+  readonly flags: number;
   readonly distanceM: number;
   /** This is null if the variant's headsign applies. */
   readonly headsign: string | null;
@@ -35,7 +35,10 @@ export interface VariantSource extends VariantHeader {
   readonly trips: readonly TripSource[];
 }
 
-type TimetableSource = Pick<TimetableData, 'timeZone' | 'stops' | 'lines' | 'services'> & {
+type TimetableSource = Pick<
+  TimetableData,
+  'timeZone' | 'stops' | 'stations' | 'lines' | 'services'
+> & {
   readonly variants: readonly VariantSource[];
 };
 
@@ -110,9 +113,10 @@ function packShapes(variants: readonly VariantSource[]): Columns<'variantShape' 
 
 function listVisitFlags({ visits }: VariantSource): number[] {
   return visits.map(
-    ({ canBoard, canAlight }, position) =>
-      (canBoard && position < visits.length - 1 ? CAN_BOARD : 0) |
-      (canAlight && position > 0 ? CAN_ALIGHT : 0),
+    ({ flags }, position) =>
+      flags &
+      ~(position === 0 ? CAN_ALIGHT : 0) &
+      ~(position === visits.length - 1 ? CAN_BOARD : 0),
   );
 }
 
@@ -204,10 +208,11 @@ export function compileTimetable({ variants, ...source }: TimetableSource): Time
   const patterns = variants.flatMap(listPatterns);
   return {
     ...source,
-    variants: variants.map(({ lineIndex, directionId, headsign }) => ({
+    variants: variants.map(({ lineIndex, directionId, headsign, wheelchairAccess }) => ({
       lineIndex,
       directionId,
       headsign,
+      ...(wheelchairAccess && { wheelchairAccess }),
     })),
     ...packShapes(variants),
     ...packVisits(variants),

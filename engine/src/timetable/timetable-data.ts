@@ -1,32 +1,35 @@
-import type { DirectionId, LineSummary, Point } from '@ochava/contract';
+import type { DirectionId, LineSummary, Station, Stop, WheelchairAccess } from '@ochava/contract';
 
 import type { Service } from './timetable-calendar.ts';
 
-/** Bits of `TimetableData.visitFlags`. */
+/** Bits of `TimetableData.visitFlags`. The values 4 and 8 are reserved for `RouteStops.flags`. */
 export const CAN_BOARD = 1;
 export const CAN_ALIGHT = 2;
+export const PICKUP_BY_PHONE = 16;
+export const PICKUP_BY_DRIVER = 32;
+export const DROP_OFF_BY_PHONE = 64;
+export const DROP_OFF_BY_DRIVER = 128;
 
 export const SHAPE_UNITS_PER_DEGREE = 1_000_000;
 
-export interface TimetableStop extends Readonly<Point> {
-  readonly id: string;
-  readonly code: string;
-  readonly name: string;
+export interface TimetableStop extends Readonly<Station & Pick<Stop, 'platformCode'>> {
   readonly parentStationId: string | null;
 }
 
 export interface TimetableLine {
   readonly summary: LineSummary;
   readonly longName: string;
-  /** The GTFS `agency_id`, which may be empty in a feed with one agency, and `route_type`. */
-  readonly agencyId?: string;
-  readonly routeType?: number;
+  /** Empty if the feed names no agency id. */
+  readonly agencyId: string;
+  /** The GTFS `route_type`, basic or extended. */
+  readonly routeType: number;
 }
 
 export interface VariantHeader {
   readonly lineIndex: number;
   readonly directionId: DirectionId;
   readonly headsign: string;
+  readonly wheelchairAccess?: WheelchairAccess;
 }
 
 /**
@@ -40,6 +43,8 @@ export interface VariantHeader {
 export interface TimetableData {
   readonly timeZone: string;
   readonly stops: readonly TimetableStop[];
+  /** The parent stations of `stops`. A `parentStationId` need not be among them. */
+  readonly stations: readonly Station[];
   readonly lines: readonly TimetableLine[];
   readonly services: readonly Service[];
   /** The latest time of any trip, in seconds since the start of its service day. */

@@ -1,4 +1,10 @@
-import type { Coordinate, DirectionId } from '@ochava/contract';
+import type {
+  Coordinate,
+  DirectionId,
+  Station,
+  StopRequest,
+  WheelchairAccess,
+} from '@ochava/contract';
 import QuickLRU from 'quick-lru';
 
 import { getItem } from '../common/get-item.ts';
@@ -6,6 +12,10 @@ import { createServiceDay, MILLISECONDS_PER_DAY, type ServiceDay } from './timet
 import {
   CAN_ALIGHT,
   CAN_BOARD,
+  DROP_OFF_BY_DRIVER,
+  DROP_OFF_BY_PHONE,
+  PICKUP_BY_DRIVER,
+  PICKUP_BY_PHONE,
   SHAPE_UNITS_PER_DEGREE,
   type TimetableData,
   type TimetableLine,
@@ -36,6 +46,7 @@ export class Timetable {
 
   readonly #serviceDays = new QuickLRU<number, ServiceDay>({ maxSize: MAX_CACHED_SERVICE_DAYS });
   #stopIndexes?: Map<string, number>;
+  #stationsById?: Map<string, Station>;
   #lineIndexes?: Map<string, number>;
   #tripIndexes?: Map<string, number>;
 
@@ -77,6 +88,11 @@ export class Timetable {
   findStopIndex(stopId: string): number | undefined {
     this.#stopIndexes ??= indexIds(this.stops.map(({ id }) => id));
     return this.#stopIndexes.get(stopId);
+  }
+
+  findStation(stationId: string): Station | undefined {
+    this.#stationsById ??= new Map(this.data.stations.map((station) => [station.id, station]));
+    return this.#stationsById.get(stationId);
   }
 
   getLine(lineIndex: number): TimetableLine {
@@ -134,6 +150,11 @@ export class Timetable {
     return this.#getVariantHeader(patternIndex).directionId;
   }
 
+  /** Returns whether the pattern's vehicles take a wheelchair, or undefined if that is unknown. */
+  getPatternWheelchairAccess(patternIndex: number): WheelchairAccess | undefined {
+    return this.#getVariantHeader(patternIndex).wheelchairAccess;
+  }
+
   /** Returns the path from the first stop to the last, as a new array. */
   getPatternShape(patternIndex: number): Coordinate[] {
     const { variantShapeStarts, shapeLatitudes, shapeLongitudes } = this.data;
@@ -168,6 +189,18 @@ export class Timetable {
   /** Returns false at the first stop and where `drop_off_type` is 1. */
   canAlight(patternIndex: number, position: number): boolean {
     return (this.#getVisitFlags(patternIndex, position) & CAN_ALIGHT) !== 0;
+  }
+
+  getPickupRequest(patternIndex: number, position: number): StopRequest | undefined {
+    const flags = this.#getVisitFlags(patternIndex, position);
+    if (flags & PICKUP_BY_PHONE) return 'phoneAgency';
+    return flags & PICKUP_BY_DRIVER ? 'askDriver' : undefined;
+  }
+
+  getDropOffRequest(patternIndex: number, position: number): StopRequest | undefined {
+    const flags = this.#getVisitFlags(patternIndex, position);
+    if (flags & DROP_OFF_BY_PHONE) return 'phoneAgency';
+    return flags & DROP_OFF_BY_DRIVER ? 'askDriver' : undefined;
   }
 
   /** Returns the GTFS `stop_sequence`. */

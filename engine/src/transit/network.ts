@@ -1,13 +1,12 @@
-import type { Point } from '@ochava/contract';
+import type { Stop } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
 import type { Footpaths } from './footpaths.ts';
 import type { Route } from './route.ts';
 
-export interface NetworkStop extends Readonly<Point> {
-  readonly id: string;
-  readonly name: string;
-}
+export type NetworkStop = Readonly<
+  Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'platformCode' | 'wheelchairAccess'>
+>;
 
 /** The timetable's stops, at their timetable indexes, followed by the temporary stops of alerts. */
 export interface StopGraph {

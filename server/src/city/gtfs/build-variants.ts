@@ -8,12 +8,7 @@ import type {
   VariantSource,
   VisitSource,
 } from '@ochava/engine/timetable/timetable-compiler.ts';
-import {
-  CAN_ALIGHT,
-  CAN_BOARD,
-  type TimetableLine,
-  type TimetableStop,
-} from '@ochava/engine/timetable/timetable-data.ts';
+import type { TimetableLine, TimetableStop } from '@ochava/engine/timetable/timetable-data.ts';
 import { memoizeOne } from 'memoize-one';
 
 import type { FaultLog } from './fault-log.ts';
@@ -102,6 +97,7 @@ function groupTrips(input: VariantInput): TripGroup[] {
       trip.line.summary.id,
       trip.directionId,
       trip.headsign,
+      trip.wheelchairAccess,
       distinctShapes.add(shapes.get(trip.shapeId)),
       hashVisits(rows),
     ]),
@@ -147,8 +143,7 @@ export function buildVariants(input: VariantInput): BuiltVariants {
     return {
       stopIndex: table.stopIndexes.get(rowIndex),
       stopSequence: table.stopSequences.get(rowIndex),
-      canBoard: (table.flags.get(rowIndex) & CAN_BOARD) !== 0,
-      canAlight: (table.flags.get(rowIndex) & CAN_ALIGHT) !== 0,
+      flags: table.flags.get(rowIndex),
       distanceM,
       headsign: stopHeadsigns[table.headsignIndexes.get(rowIndex)] || null,
     };
@@ -164,6 +159,7 @@ export function buildVariants(input: VariantInput): BuiltVariants {
       lineIndex: lines.add(firstTrip.line),
       directionId: firstTrip.directionId ?? inferDirection(stops, lineReference.stops),
       headsign: formatName(firstTrip.headsign) || getItem(stops, stops.length - 1).name,
+      wheelchairAccess: firstTrip.wheelchairAccess,
       shape,
       visits: rows.map((rowIndex, position) =>
         buildVisit(rowIndex, getItem(stopDistancesM, position)),

@@ -1,3 +1,4 @@
+import type { WheelchairAccess } from '@ochava/contract';
 import { parseGtfsDate, parseGtfsTime } from '@ochava/engine/timetable/gtfs-values.ts';
 
 import type { InputFault } from '../../core/input-fault.ts';
@@ -7,6 +8,10 @@ import type { FaultLog } from './fault-log.ts';
 const MAX_INT32 = 2 ** 31 - 1;
 /** The API's limit of 255, less the suffix of a frequency-based run. */
 const MAX_ID_LENGTH = 246;
+const WHEELCHAIR_ACCESSES = new Map<number | undefined, WheelchairAccess>([
+  [1, 'accessible'],
+  [2, 'inaccessible'],
+]);
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /**
@@ -70,6 +75,10 @@ export class GtfsRow {
   getEnumValue(column: number): number | undefined {
     const text = this.getText(column);
     return text === '' ? undefined : Number(text);
+  }
+
+  getWheelchairAccess(column: number): WheelchairAccess | undefined {
+    return WHEELCHAIR_ACCESSES.get(this.getEnumValue(column));
   }
 
   /** Accepts a decimal point or a decimal comma. */

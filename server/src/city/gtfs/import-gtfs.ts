@@ -6,7 +6,8 @@ import { CityInputError } from '../city-input-error.ts';
 import { buildVariants } from './build-variants.ts';
 import { FaultLog } from './fault-log.ts';
 import { openGtfsArchive } from './gtfs-archive.ts';
-import { findLastActiveDay, readServices, readTimeZone } from './read-calendar.ts';
+import { readAgencies } from './read-agencies.ts';
+import { findLastActiveDay, readServices } from './read-calendar.ts';
 import { readLines } from './read-lines.ts';
 import { readShapes } from './read-shapes.ts';
 import { readStopTimes, STOP_TIMES_FILE_NAME } from './read-stop-times.ts';
@@ -29,12 +30,13 @@ export async function importGtfs(archivePath: string): Promise<GtfsImport> {
   const faultLog = new FaultLog();
   const feed = { archive, faultLog };
 
-  const timeZone = await readTimeZone(feed);
+  const { timeZone, defaultAgencyId } = await readAgencies(feed);
   const trips = await readTrips(feed, {
-    lines: await readLines(feed),
+    lines: await readLines(feed, defaultAgencyId),
     services: await readServices(feed),
   });
-  const table = await readStopTimes(feed, trips, await readStops(feed));
+  const locations = await readStops(feed);
+  const table = await readStopTimes(feed, trips, locations);
   const shapes = await readShapes(feed);
 
   const { variants, lines, services } = buildVariants({
@@ -60,7 +62,14 @@ export async function importGtfs(archivePath: string): Promise<GtfsImport> {
   }
 
   return {
-    timetableData: compileTimetable({ timeZone, stops: table.stops, lines, services, variants }),
+    timetableData: compileTimetable({
+      timeZone,
+      stops: table.stops,
+      stations: [...locations.stations.values()],
+      lines,
+      services,
+      variants,
+    }),
     lastServiceDate: formatServiceDate(lastDayNumber),
     stopTimeCount: table.stopIndexes.length,
     skippedRowCount: faultLog.skippedRowCount,

@@ -4,7 +4,6 @@ import { isServiceActive, type Service } from '@ochava/engine/timetable/timetabl
 import { CityInputError } from '../city-input-error.ts';
 import { type GtfsFeed, readTable } from './read-table.ts';
 
-const AGENCY_TABLE = { fileName: 'agency.txt', requiredColumns: ['agency_timezone'] } as const;
 const CALENDAR_TABLE = {
   fileName: 'calendar.txt',
   isOptional: true,
@@ -32,26 +31,6 @@ function createEmptyService(): MutableService {
     addedDayNumbers: new Set(),
     removedDayNumbers: new Set(),
   };
-}
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-/** The first agency's time zone; GTFS requires all agencies of a feed to have the same one. */
-export async function readTimeZone(feed: GtfsFeed): Promise<string> {
-  let timeZone = '';
-  await readTable(feed, AGENCY_TABLE, (row, columns) => {
-    const text = row.getId(columns.agency_timezone);
-    if (!isTimeZone(text)) row.rejectValue(columns.agency_timezone, 'is not an IANA time zone');
-    timeZone ||= text;
-  });
-  return timeZone;
 }
 
 /** The services of `calendar.txt` and `calendar_dates.txt`, by `service_id`. */

@@ -49,7 +49,10 @@ function getVehicleType(routeType: number): VehicleType {
 }
 
 /** The lines by `route_id`. */
-export async function readLines(feed: GtfsFeed): Promise<ReadonlyMap<string, TimetableLine>> {
+export async function readLines(
+  feed: GtfsFeed,
+  defaultAgencyId: string,
+): Promise<ReadonlyMap<string, TimetableLine>> {
   const lines = new Map<string, TimetableLine>();
   await readTable(feed, ROUTES_TABLE, (row, columns) => {
     const id = row.getUniqueId(columns.route_id, lines);
@@ -63,7 +66,7 @@ export async function readLines(feed: GtfsFeed): Promise<ReadonlyMap<string, Tim
     const statedRouteType = Number.parseInt(row.getText(columns.route_type), 10);
     const routeType = Number.isNaN(statedRouteType) ? BUS_ROUTE_TYPE : statedRouteType;
     const vehicleType = getVehicleType(routeType);
-    const agencyId = row.getText(columns.agency_id);
+    const agencyId = row.getText(columns.agency_id) || defaultAgencyId;
     lines.set(id, {
       summary: { id, shortName, ...colors, vehicleType },
       longName,

@@ -1,6 +1,11 @@
+import type { Station } from '@ochava/contract';
 import {
   CAN_ALIGHT,
   CAN_BOARD,
+  DROP_OFF_BY_DRIVER,
+  DROP_OFF_BY_PHONE,
+  PICKUP_BY_DRIVER,
+  PICKUP_BY_PHONE,
   type TimetableStop,
 } from '@ochava/engine/timetable/timetable-data.ts';
 
@@ -19,8 +24,14 @@ const STOP_TIMES_TABLE = {
   optionalColumns: ['stop_headsign', 'pickup_type', 'drop_off_type'],
 } as const;
 
-/** The `pickup_type` or `drop_off_type` that forbids it. */
-const NOT_AVAILABLE = 1;
+/** The visit flags by `pickup_type` and by `drop_off_type`. Any other value counts as 0. */
+const PICKUP_FLAGS = [CAN_BOARD, 0, CAN_BOARD | PICKUP_BY_PHONE, CAN_BOARD | PICKUP_BY_DRIVER];
+const DROP_OFF_FLAGS = [
+  CAN_ALIGHT,
+  0,
+  CAN_ALIGHT | DROP_OFF_BY_PHONE,
+  CAN_ALIGHT | DROP_OFF_BY_DRIVER,
+];
 
 /** The valid rows of `stop_times.txt`, by column. */
 export interface StopTimeTable {
@@ -57,9 +68,9 @@ export async function readStopTimes(
     lineNumbers: new IntegerList(),
   };
 
-  function addStationAsStop(station: TimetableStop): number {
+  function addStationAsStop(station: Station): number {
     stopIndexesById.set(station.id, stops.length);
-    return stops.push(station) - 1;
+    return stops.push({ ...station, parentStationId: null }) - 1;
   }
 
   let trip: GtfsTrip | undefined;
@@ -85,8 +96,8 @@ export async function readStopTimes(
     table.arrivalTimes.push(arrivalTime ?? departureTime ?? BLANK_TIME);
     table.departureTimes.push(departureTime ?? arrivalTime ?? BLANK_TIME);
     table.flags.push(
-      (row.getEnumValue(columns.pickup_type) === NOT_AVAILABLE ? 0 : CAN_BOARD) |
-        (row.getEnumValue(columns.drop_off_type) === NOT_AVAILABLE ? 0 : CAN_ALIGHT),
+      (PICKUP_FLAGS[row.getEnumValue(columns.pickup_type) ?? 0] ?? CAN_BOARD) |
+        (DROP_OFF_FLAGS[row.getEnumValue(columns.drop_off_type) ?? 0] ?? CAN_ALIGHT),
     );
     table.headsignIndexes.push(headsigns.add(row.getName(columns.stop_headsign)));
     table.lineNumbers.push(row.lineNumber);

@@ -1,4 +1,4 @@
-import type { DirectionId } from '@ochava/contract';
+import type { DirectionId, WheelchairAccess } from '@ochava/contract';
 import { SECONDS_PER_DAY, type Service } from '@ochava/engine/timetable/timetable-calendar.ts';
 import type { TimetableLine } from '@ochava/engine/timetable/timetable-data.ts';
 
@@ -8,7 +8,7 @@ import { type GtfsFeed, readTable } from './read-table.ts';
 const TRIPS_TABLE = {
   fileName: 'trips.txt',
   requiredColumns: ['route_id', 'service_id', 'trip_id'],
-  optionalColumns: ['trip_headsign', 'direction_id', 'shape_id'],
+  optionalColumns: ['trip_headsign', 'direction_id', 'shape_id', 'wheelchair_accessible'],
 } as const;
 const FREQUENCIES_TABLE = {
   fileName: 'frequencies.txt',
@@ -31,6 +31,7 @@ export interface GtfsTrip {
   readonly directionId: DirectionId | undefined;
   readonly headsign: string;
   readonly shapeId: string;
+  readonly wheelchairAccess: WheelchairAccess | undefined;
   /** The indexes of the trip's rows in the `StopTimeTable`, in file order. */
   readonly rowIndexes: number[];
   /** The start time of each run of a frequency-based trip; empty for any other trip. */
@@ -88,6 +89,7 @@ export async function readTrips(
       directionId: DIRECTION_IDS.get(row.getEnumValue(columns.direction_id)),
       headsign: row.getName(columns.trip_headsign),
       shapeId: row.getText(columns.shape_id),
+      wheelchairAccess: row.getWheelchairAccess(columns.wheelchair_accessible),
       rowIndexes: [],
       runStartTimes: [],
     });
