@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { citySchema, fareSchema } from '@ochava/contract';
+import { citySchema, fareRulesSchema, fareSchema, pointSchema } from '@ochava/contract';
 import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 
@@ -10,6 +10,7 @@ import { parseJsonFile } from './parse-json-file.ts';
 
 export const SETTINGS_FILE_NAME = 'city.json';
 
+/** Every object is strict, because a misspelled optional key would otherwise be dropped. */
 const citySettingsSchema = citySchema
   .omit({ timeZone: true, bounds: true })
   .extend({
@@ -22,8 +23,11 @@ const citySettingsSchema = citySchema
         (code) => Intl.supportedValuesOf('currency').includes(code),
         'expected an ISO 4217 code',
       ),
-    fares: z.array(fareSchema).min(1),
+    center: pointSchema.strict(),
+    fareRules: fareRulesSchema.strict(),
+    fares: z.array(fareSchema.strict()).min(1),
   })
+  .strict()
   .superRefine(({ fares, fareRules }, context) => {
     const fareIds = fares.map(({ id }) => id);
     fareIds.forEach((input, index) => {
@@ -57,6 +61,15 @@ export async function readCitySettings(cityDirectory: string): Promise<CitySetti
   const json = parseJsonFile(SETTINGS_FILE_NAME, content);
   const result = citySettingsSchema.safeParse(json, { reportInput: true });
   if (result.success) return result.data;
+
+  const unknownKeyIssue = result.error.issues.find((issue) => issue.code === 'unrecognized_keys');
+  if (unknownKeyIssue) {
+    throw new CityInputError({
+      fileName: SETTINGS_FILE_NAME,
+      field: [...unknownKeyIssue.path, unknownKeyIssue.keys[0]].join('.'),
+      problem: 'is an unknown key; check its spelling and case, or remove it',
+    });
+  }
 
   const [issue] = result.error.issues;
   throw new CityInputError({
