@@ -8,6 +8,7 @@ export * from './basemap.ts';
 export * from './bikes.ts';
 export * from './cards.ts';
 export * from './city.ts';
+export * from './city-bundle.ts';
 export * from './color.ts';
 export * from './detour-path.ts';
 export * from './errors.ts';

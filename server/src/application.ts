@@ -1,5 +1,4 @@
 import type { BikeStation } from '@ochava/contract';
-import { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 
 import { registerAuthentication } from './core/authentication.ts';
 import { loadCity, type LoadedCity } from './core/city-build/load-city.ts';
@@ -14,6 +13,7 @@ import { startBikeFeed } from './features/bikes/bike-feed.ts';
 import { registerBikeRoutes } from './features/bikes/routes.ts';
 import { registerCardRoutes } from './features/cards/routes.ts';
 import { registerCardUploadRoute } from './features/cards/upload-route.ts';
+import { registerBundleRoutes } from './features/city/bundle-routes.ts';
 import { registerCityRoutes } from './features/city/routes.ts';
 import { registerHealthRoutes } from './features/health/routes.ts';
 import { registerLineRoutes } from './features/lines/routes.ts';
@@ -43,15 +43,10 @@ async function registerTransitFeatures(
   server: HttpServer,
   { configuration, loadedCity, database }: ApplicationContext,
 ): Promise<FeedPoller<unknown>[]> {
-  const { city, fares, timetable, streetGraph, footpaths, bikePaths, lines } = loadedCity;
+  const { city, timetable, placeIndex, plannerData, bikePaths, lines } = loadedCity;
   const { tripUpdatesUrl, vehiclePositionsUrl, realtimeHeaders, gbfsUrl } = configuration;
 
-  const tariff = { currency: city.currency, fares, fareRules: city.fareRules };
-  const pool = createPlannerPool(
-    { timetable: timetable.data, streetGraph, footpaths, tariff },
-    configuration.plannerWorkerCount,
-  );
-  const placeIndex = new PlaceIndex(loadedCity);
+  const pool = createPlannerPool(plannerData, configuration.plannerWorkerCount);
   const { getRealtime, pollers } = startRealtimeFeeds({
     timetable,
     tripUpdatesUrl,
@@ -62,7 +57,6 @@ async function registerTransitFeatures(
   const { getAlerts, alertFeed } = await registerAlertRoutes(server, {
     ...loadedCity,
     database,
-    placeIndex,
     feedUrl: configuration.alertsUrl,
     feedHeaders: realtimeHeaders,
   });
@@ -76,6 +70,7 @@ async function registerTransitFeatures(
   });
   registerPlaceRoutes(server, { placeIndex });
   registerCityRoutes(server, loadedCity);
+  await registerBundleRoutes(server, loadedCity);
   registerStopRoutes(server, loadedCity);
   registerLineRoutes(server, { lines, timetable, getRealtime });
   registerBikeRoutes(server, { bikePaths, bikeFeed });

@@ -1,3 +1,4 @@
+import type { Steps } from '../common/steps.ts';
 import { indexEdgeBounds } from '../streets/edge-spatial-index.ts';
 import type { StreetGraph } from '../streets/street-graph.ts';
 import type { CityData } from './city-data.ts';
@@ -13,14 +14,9 @@ interface StoredCityData extends Omit<CityData, 'streetGraph'> {
   readonly streetGraph: StoredStreetGraph;
 }
 
-/** Each call decodes its section again, so a caller loads only what it needs and keeps the result. */
 export interface CityFile {
-  readonly readSection: SectionReader<Omit<CityData, 'streetGraph'>>;
-  readonly readStreetGraph: () => StreetGraph;
-}
-
-function addSpatialIndex(graph: StoredStreetGraph): StreetGraph {
-  return { ...graph, edgeSpatialIndex: indexEdgeBounds(graph) };
+  /** Each call decodes the section again; `CityModel` keeps the results. */
+  readonly readSection: SectionReader<CityData>;
 }
 
 export function encodeCityFile(data: CityData): Uint8Array {
@@ -31,6 +27,17 @@ export function encodeCityFile(data: CityData): Uint8Array {
 
 /** Throws `CityFileError` if `bytes` is truncated, or is not a city file of this format version. */
 export function openCityFile(bytes: Uint8Array): CityFile {
-  const readSection = openSections<StoredCityData>(bytes, CITY_FORMAT_VERSION);
-  return { readSection, readStreetGraph: () => addSpatialIndex(readSection('streetGraph')) };
+  const readStoredSection = openSections<StoredCityData>(bytes, CITY_FORMAT_VERSION);
+
+  function* readStreetGraph(): Steps<StreetGraph> {
+    const graph = yield* readStoredSection('streetGraph');
+    return { ...graph, edgeSpatialIndex: indexEdgeBounds(graph) };
+  }
+
+  function readSection<Name extends keyof CityData>(name: Name): Steps<CityData[Name]> {
+    const steps = name === 'streetGraph' ? readStreetGraph() : readStoredSection(name);
+    return steps as Steps<CityData[Name]>;
+  }
+
+  return { readSection };
 }

@@ -1,30 +1,50 @@
+import { runRangesInSteps, type Steps } from '../common/steps.ts';
 import { decodeJson } from './blocks.ts';
 import { type Column, TYPED_ARRAY_CONSTRUCTORS } from './column.ts';
-import { decodeNumbers } from './number-column.ts';
+import { decodeNumbers, type NumberColumn } from './number-column.ts';
+
+const ITEMS_PER_STEP = 10_000;
 
 type ColumnOfKind<Kind> = Extract<Column, { kind: Kind }>;
 
 /** Unlike `Array.from`, an indexed loop creates no iterator, which is slow without a JIT. */
-function mapNumbers<Item>(numbers: Float64Array, getItem: (number: number) => Item): Item[] {
+function* createItems<Item>(count: number, createItem: (index: number) => Item): Steps<Item[]> {
   const items: Item[] = [];
-  for (let index = 0; index < numbers.length; index++) items.push(getItem(numbers[index] ?? 0));
+  yield* runRangesInSteps(count, ITEMS_PER_STEP, (start, end) => {
+    for (let index = start; index < end; index++) items.push(createItem(index));
+  });
   return items;
 }
 
-function decodeRecords({ count, fields }: ColumnOfKind<'records'>, blocks: Uint8Array): object[] {
+function* mapNumbers<Item>(
+  column: NumberColumn,
+  blocks: Uint8Array,
+  getItem: (number: number) => Item,
+): Steps<Item[]> {
+  const numbers = yield* decodeNumbers(column, blocks);
+  return yield* createItems(numbers.length, (index) => getItem(numbers[index] ?? 0));
+}
+
+function* decodeRecords(
+  { count, fields }: ColumnOfKind<'records'>,
+  blocks: Uint8Array,
+): Steps<object[]> {
   const template = Object.fromEntries(Object.keys(fields).map((key) => [key, null]));
-  const records = Array.from({ length: count }, (): Record<string, unknown> => ({ ...template }));
+  const records = yield* createItems(count, (): Record<string, unknown> => ({ ...template }));
   for (const [key, column] of Object.entries(fields)) {
-    const values = decodeColumn(column, blocks);
+    const values = yield* decodeColumn(column, blocks);
     records.forEach((record, index) => (record[key] = values[index]));
   }
   return records;
 }
 
-function decodeCollections(column: ColumnOfKind<'collections'>, blocks: Uint8Array): unknown[] {
-  const items = decodeColumn(column.items, blocks);
+function* decodeCollections(
+  column: ColumnOfKind<'collections'>,
+  blocks: Uint8Array,
+): Steps<unknown[]> {
+  const items = yield* decodeColumn(column.items, blocks);
   let offset = 0;
-  const arrays = mapNumbers(decodeNumbers(column.lengths, blocks), (length) =>
+  const arrays = yield* mapNumbers(column.lengths, blocks, (length) =>
     items.slice(offset, (offset += length)),
   );
   if (column.type === 'Set') return arrays.map((array) => new Set(array));
@@ -32,43 +52,50 @@ function decodeCollections(column: ColumnOfKind<'collections'>, blocks: Uint8Arr
   return arrays;
 }
 
-function decodeTypedArrays(column: ColumnOfKind<'typedArrays'>, blocks: Uint8Array): unknown[] {
-  const items = decodeNumbers(column.items, blocks);
+function* decodeTypedArrays(
+  column: ColumnOfKind<'typedArrays'>,
+  blocks: Uint8Array,
+): Steps<unknown[]> {
+  const items = yield* decodeNumbers(column.items, blocks);
   let offset = 0;
-  return mapNumbers(decodeNumbers(column.lengths, blocks), (length) => {
+  return yield* mapNumbers(column.lengths, blocks, (length) => {
     const array = new TYPED_ARRAY_CONSTRUCTORS[column.type](length);
     array.set(items.subarray(offset, (offset += length)));
     return array;
   });
 }
 
-function decodeUnion(column: ColumnOfKind<'union'>, blocks: Uint8Array): unknown[] {
-  const iterators = column.members.map((member) => decodeColumn(member, blocks).values());
-  return mapNumbers(
-    decodeNumbers(column.memberIndexes, blocks),
+function* decodeUnion(column: ColumnOfKind<'union'>, blocks: Uint8Array): Steps<unknown[]> {
+  const iterators: Iterator<unknown>[] = [];
+  for (const member of column.members) {
+    iterators.push((yield* decodeColumn(member, blocks)).values());
+  }
+  return yield* mapNumbers(
+    column.memberIndexes,
+    blocks,
     (memberIndex) => iterators[memberIndex]?.next().value,
   );
 }
 
 /** The inverse of `encodeColumn`. The result does not refer to the memory of `blocks`. */
-export function decodeColumn(column: Column, blocks: Uint8Array): unknown[] {
+export function* decodeColumn(column: Column, blocks: Uint8Array): Steps<unknown[]> {
   switch (column.kind) {
     case 'floats':
     case 'decimals':
-      return mapNumbers(decodeNumbers(column, blocks), (number) => number);
+      return yield* mapNumbers(column, blocks, (number) => number);
     case 'dictionary': {
       const entries = decodeJson<unknown[]>(blocks.subarray(...column.entries));
-      return mapNumbers(decodeNumbers(column.indexes, blocks), (index) => entries[index]);
+      return yield* mapNumbers(column.indexes, blocks, (index) => entries[index]);
     }
     case 'undefined':
       return Array.from({ length: column.count });
     case 'records':
-      return decodeRecords(column, blocks);
+      return yield* decodeRecords(column, blocks);
     case 'collections':
-      return decodeCollections(column, blocks);
+      return yield* decodeCollections(column, blocks);
     case 'typedArrays':
-      return decodeTypedArrays(column, blocks);
+      return yield* decodeTypedArrays(column, blocks);
     case 'union':
-      return decodeUnion(column, blocks);
+      return yield* decodeUnion(column, blocks);
   }
 }

@@ -1,3 +1,4 @@
+import { runRangesInSteps, type Steps } from '../common/steps.ts';
 import type { BlockRange, BlockWriter } from './blocks.ts';
 import { decodeVarints, encodeVarints } from './varints.ts';
 
@@ -9,6 +10,7 @@ const MAX_SCALED_MAGNITUDE = 2 ** 50;
 const DELTA_LAGS = [0, 1, 2];
 /** A higher share of distinct residuals means that the values are not decimal numbers. */
 const MAX_DISTINCT_RESIDUAL_RATIO = 0.25;
+const NUMBERS_PER_STEP = 50_000;
 
 interface FloatColumn {
   readonly kind: 'floats';
@@ -80,24 +82,42 @@ export function encodeNumbers(values: Float64Array, blocks: BlockWriter): Number
   };
 }
 
-export function decodeNumbers(column: NumberColumn, blocks: Uint8Array): Float64Array {
+function sumDeltas(values: Float64Array, deltaLag: number, start: number, end: number): void {
+  for (let index = Math.max(start, deltaLag); index < end; index++) {
+    values[index] = (values[index] ?? 0) + (values[index - deltaLag] ?? 0);
+  }
+}
+
+function divideValues(values: Float64Array, scale: number, start: number, end: number): void {
+  for (let index = start; index < end; index++) values[index] = (values[index] ?? 0) / scale;
+}
+
+function addResiduals(
+  values: Float64Array,
+  residuals: Float64Array,
+  start: number,
+  end: number,
+): void {
+  for (let index = start; index < end; index++) {
+    values[index] = (values[index] ?? 0) + (residuals[index] ?? 0);
+  }
+}
+
+export function* decodeNumbers(column: NumberColumn, blocks: Uint8Array): Steps<Float64Array> {
   if (column.kind === 'floats') return decodeFloats(blocks.subarray(...column.floats));
 
   const { count, scale, deltaLag } = column;
-  const values = decodeVarints(blocks.subarray(...column.deltas), count);
-  if (deltaLag > 0) {
-    for (let index = deltaLag; index < count; index++) {
-      values[index] = (values[index] ?? 0) + (values[index - deltaLag] ?? 0);
-    }
-  }
-  if (scale > 1) {
-    for (let index = 0; index < count; index++) values[index] = (values[index] ?? 0) / scale;
-  }
-  if (column.residuals) {
-    const residuals = decodeFloats(blocks.subarray(...column.residuals));
-    for (let index = 0; index < count; index++) {
-      values[index] = (values[index] ?? 0) + (residuals[index] ?? 0);
-    }
-  }
+  const values = new Float64Array(count);
+  let [offset] = column.deltas;
+  yield* runRangesInSteps(count, NUMBERS_PER_STEP, (start, end) => {
+    offset = decodeVarints(blocks, offset, values.subarray(start, end));
+    if (deltaLag > 0) sumDeltas(values, deltaLag, start, end);
+  });
+
+  const residuals = column.residuals && decodeFloats(blocks.subarray(...column.residuals));
+  yield* runRangesInSteps(count, NUMBERS_PER_STEP, (start, end) => {
+    if (scale > 1) divideValues(values, scale, start, end);
+    if (residuals) addResiduals(values, residuals, start, end);
+  });
   return values;
 }

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
+import { completeSteps } from '../common/steps.ts';
 import { CityFileError, encodeSections, openSections } from './section-file.ts';
 
 const VERSION = 7;
@@ -12,7 +13,7 @@ function encodeValue(value) {
 }
 
 function decodeValue(bytes) {
-  return openSections<{ value: unknown }>(bytes, VERSION)('value');
+  return completeSteps(openSections<{ value: unknown }>(bytes, VERSION)('value'));
 }
 
 function assertRoundTrip(arbitrary) {
@@ -59,6 +60,12 @@ test('restores records with optional and nullable fields', () => {
   const fields = { id: fc.string({ unit: 'binary' }), lat: fc.option(decimalArbitrary) };
 
   return assertRoundTrip(fc.array(fc.record(fields, { requiredKeys: [], noNullPrototype: true })));
+});
+
+test('restores a column that is decoded in several steps', () => {
+  const values = Array.from({ length: 120_001 }, (_, index) => (400_000_000 + index * 3) / 1e7);
+
+  assert.deepEqual(decodeValue(encodeValue(values)), values);
 });
 
 test('stores a coordinate of a densely sampled path in about 3 bytes', () => {

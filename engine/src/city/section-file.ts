@@ -1,5 +1,6 @@
 // Layout: the signature, three little-endian 32-bit integers (format version, byte count of the
 // directory, byte count of the file), the directory as JSON, and the blocks that it refers to.
+import type { Steps } from '../common/steps.ts';
 import { BlockWriter, decodeJson, encodeJson } from './blocks.ts';
 import type { Column } from './column.ts';
 import { decodeColumn } from './decode-column.ts';
@@ -17,7 +18,9 @@ export class CityFileError extends Error {
   override readonly name = 'CityFileError';
 }
 
-export type SectionReader<Sections> = <Name extends keyof Sections>(name: Name) => Sections[Name];
+export type SectionReader<Sections> = <Name extends keyof Sections>(
+  name: Name,
+) => Steps<Sections[Name]>;
 
 /** Stores each property of `sections` so that it can be decoded without the others. */
 export function encodeSections(sections: object, formatVersion: number): Uint8Array {
@@ -62,5 +65,8 @@ export function openSections<Sections>(
     bytes.subarray(HEADER_SIZE, blocksOffset),
   );
   const blocks = bytes.subarray(blocksOffset);
-  return (name) => decodeColumn(directory[name], blocks)[0] as Sections[typeof name];
+  return function* (name) {
+    const [value] = yield* decodeColumn(directory[name], blocks);
+    return value as Sections[typeof name];
+  };
 }

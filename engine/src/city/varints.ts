@@ -20,10 +20,17 @@ export function encodeVarints(integers: Float64Array): Uint8Array {
   return Uint8Array.from(bytes);
 }
 
-/** The loop has no function call, because it runs millions of times on a VM without a JIT. */
-export function decodeVarints(bytes: Uint8Array, count: number): Float64Array {
-  const integers = new Float64Array(count);
-  let offset = 0;
+/**
+ * Fills `integers` from the varints that start at `startOffset`, and returns the offset after them.
+ * The loop has no function call, because it runs millions of times on a VM without a JIT.
+ */
+export function decodeVarints(
+  bytes: Uint8Array,
+  startOffset: number,
+  integers: Float64Array,
+): number {
+  const count = integers.length;
+  let offset = startOffset;
   for (let index = 0; index < count; index++) {
     let byte = bytes[offset++] ?? 0;
     let zigzag = byte & 0x7f;
@@ -33,5 +40,5 @@ export function decodeVarints(bytes: Uint8Array, count: number): Float64Array {
     }
     integers[index] = zigzag & 1 ? -(zigzag + 1) / 2 : zigzag / 2;
   }
-  return integers;
+  return offset;
 }

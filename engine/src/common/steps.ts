@@ -12,6 +12,18 @@ export function completeSteps<Value>(steps: Steps<Value>): Value {
   }
 }
 
+/** Calls `runRange` for consecutive index ranges that cover 0 to `count`, one in each step. */
+export function* runRangesInSteps(
+  count: number,
+  countPerStep: number,
+  runRange: (start: number, end: number) => void,
+): Steps<void> {
+  for (let start = 0; start < count; start += countPerStep) {
+    runRange(start, Math.min(start + countPerStep, count));
+    yield;
+  }
+}
+
 /** Like `items.map(mapItem)`, with `itemsPerStep` items in each step. */
 export function* mapInSteps<Item, Value>(
   items: readonly Item[],
@@ -19,10 +31,9 @@ export function* mapInSteps<Item, Value>(
   itemsPerStep = 1,
 ): Steps<Value[]> {
   const values: Value[] = [];
-  for (let start = 0; start < items.length; start += itemsPerStep) {
-    values.push(...items.slice(start, start + itemsPerStep).map((item) => mapItem(item)));
-    yield;
-  }
+  yield* runRangesInSteps(items.length, itemsPerStep, (start, end) =>
+    values.push(...items.slice(start, end).map((item) => mapItem(item))),
+  );
   return values;
 }
 

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
 import { negotiate } from '@fastify/accept-negotiator';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import type { HttpServer } from './http-server.ts';
@@ -19,15 +20,39 @@ interface ReferenceRoute<Body extends object> {
 }
 
 interface EncodedBody {
-  readonly json: Buffer;
-  readonly gzippedJson: Buffer;
+  readonly contentType: string;
+  readonly bytes: Buffer;
+  readonly gzippedBytes: Buffer;
   readonly entityTag: string;
 }
 
-async function encodeBody(body: unknown): Promise<EncodedBody> {
-  const json = Buffer.from(JSON.stringify(body));
-  const entityTag = `"${hash('sha1', json, 'base64url')}"`;
-  return { json, gzippedJson: await compressWithGzip(json), entityTag };
+export async function encodeBody(bytes: Buffer, contentType: string): Promise<EncodedBody> {
+  const entityTag = `"${hash('sha1', bytes, 'base64url')}"`;
+  return { contentType, bytes, gzippedBytes: await compressWithGzip(bytes), entityTag };
+}
+
+function encodeJsonBody(body: unknown): Promise<EncodedBody> {
+  return encodeBody(Buffer.from(JSON.stringify(body)), 'application/json; charset=utf-8');
+}
+
+/** Sends status 304 if the client has this body, and otherwise gzip if the client accepts it. */
+export function sendEncodedBody(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  { contentType, bytes, gzippedBytes, entityTag }: EncodedBody,
+): FastifyReply {
+  reply.headers({
+    etag: `W/${entityTag}`,
+    'cache-control': 'no-cache',
+    vary: 'Origin, Accept-Encoding',
+  });
+  if (request.headers['if-none-match']?.includes(entityTag)) return reply.code(304).send();
+
+  reply.type(contentType);
+  const acceptsGzip = negotiate(request.headers['accept-encoding'] ?? '', ['gzip']) === 'gzip';
+  return acceptsGzip
+    ? reply.header('content-encoding', 'gzip').send(gzippedBytes)
+    : reply.send(bytes);
 }
 
 /** Registers a GET route for data that rarely changes: validated and compressed once, with an ETag. */
@@ -40,22 +65,12 @@ export function registerReferenceRoute<Body extends object>(
   const response: Record<number, z.ZodType> = { 200: schema };
 
   function getEncodedBody(body: Body): Promise<EncodedBody> {
-    const encodedBody = encodedBodies.get(body) ?? encodeBody(compiledSchema.parse(body));
+    const encodedBody = encodedBodies.get(body) ?? encodeJsonBody(compiledSchema.parse(body));
     encodedBodies.set(body, encodedBody);
     return encodedBody;
   }
 
-  server.get(url, { schema: { tags: [tag], summary, response } }, async (request, reply) => {
-    const { json, gzippedJson, entityTag } = await getEncodedBody(await getBody());
-    reply.headers({
-      etag: `W/${entityTag}`,
-      'cache-control': 'no-cache',
-      vary: 'Origin, Accept-Encoding',
-    });
-    if (request.headers['if-none-match']?.includes(entityTag)) return reply.code(304).send();
-
-    reply.type('application/json; charset=utf-8');
-    const acceptsGzip = negotiate(request.headers['accept-encoding'] ?? '', ['gzip']) === 'gzip';
-    return acceptsGzip ? reply.header('content-encoding', 'gzip').send(gzippedJson) : json;
-  });
+  server.get(url, { schema: { tags: [tag], summary, response } }, async (request, reply) =>
+    sendEncodedBody(request, reply, await getEncodedBody(await getBody())),
+  );
 }

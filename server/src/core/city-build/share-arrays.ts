@@ -7,9 +7,9 @@ function copyToSharedMemory(array: NodeJS.TypedArray): NodeJS.TypedArray {
 }
 
 /** Backs the top-level typed arrays with shared memory, so that workers receive them without a copy. */
-export function shareArrays<Data extends object>(data: Data): Data {
-  const sharedEntries = Object.entries(data)
+export function shareArrays<Data>(data: Data): Data {
+  const sharedEntries = Object.entries(data ?? {})
     .filter(([, value]) => isTypedArray(value))
     .map(([key, array]) => [key, copyToSharedMemory(array)]);
-  return { ...data, ...Object.fromEntries(sharedEntries) };
+  return sharedEntries.length > 0 ? { ...data, ...Object.fromEntries(sharedEntries) } : data;
 }
