@@ -1,7 +1,16 @@
 import { z } from 'zod';
 
+import {
+  evaluateStopVisit,
+  findAlertEffects,
+  isServiceCut,
+  type StopClosure,
+  type StopVisit,
+} from './alert-effects.ts';
+import type { Alert } from './alerts.ts';
 import { directionIdSchema, lineSummarySchema, vehiclePositionSchema } from './lines.ts';
 import { idSchema, instantSchema, serviceDateSchema } from './primitives.ts';
+import { stopReferenceSchema } from './references.ts';
 import { platformCodeSchema, stopRequestSchema, wheelchairAccessSchema } from './stops.ts';
 
 /** A prediction or vehicle position that is older than this is ignored. */
@@ -46,11 +55,44 @@ export const arrivalsQuerySchema = z.object({
   startTime: instantSchema.optional(),
 });
 
-export const arrivalsResponseSchema = z.object({
+const stopArrivalsSchema = z.object({
+  stop: stopReferenceSchema.describe('The stop that the requested id means in this timetable'),
   arrivals: z.array(arrivalSchema),
+  arrivalsAfterClosure: z
+    .array(arrivalSchema)
+    .describe(
+      'The first arrival that can be boarded, for each line whose `arrivals` an alert closes or cuts',
+    ),
+  isDropOffOnly: z.boolean().describe('True if vehicles stop here, but none can be boarded'),
+  boardingStop: stopReferenceSchema
+    .nullable()
+    .describe('Where to board the lines of a drop-off stop'),
+});
+export type StopArrivals = z.infer<typeof stopArrivalsSchema>;
+
+export const arrivalsResponseSchema = stopArrivalsSchema.extend({ serverTime: instantSchema });
+export type ArrivalsResponse = z.infer<typeof arrivalsResponseSchema>;
+
+export const MAX_BATCH_STOP_COUNT = 40;
+
+/** Joins ids with commas. A comma or percent sign inside an id is percent-encoded. */
+export function joinStopIds(stopIds: readonly string[]): string {
+  return stopIds.map((id) => id.replace(/[%,]/g, encodeURIComponent)).join(',');
+}
+
+export const arrivalsBatchQuerySchema = z.object({
+  stopIds: z
+    .string()
+    .transform((text) => text.split(',').map((id) => id.replace(/%2[5C]/g, decodeURIComponent)))
+    .pipe(z.array(idSchema).max(MAX_BATCH_STOP_COUNT))
+    .describe('Comma-separated ids. Inside an id, write `,` as `%2C` and `%` as `%25`'),
+});
+
+export const arrivalsBatchSchema = z.object({
+  stops: z.array(stopArrivalsSchema).describe('In request order, without the unknown ids'),
   serverTime: instantSchema,
 });
-export type ArrivalsResponse = z.infer<typeof arrivalsResponseSchema>;
+export type ArrivalsBatch = z.infer<typeof arrivalsBatchSchema>;
 
 export const tripQuerySchema = z.object({ serviceDate: serviceDateSchema });
 
@@ -74,4 +116,24 @@ export function isObservationFresh(observedAt: string | null, now: Date): boolea
 export function getExpectedTime(stopTime: StopTime, now: Date): ExpectedTime {
   const isRealtime = stopTime.realtime && isObservationFresh(stopTime.observedAt, now);
   return { time: new Date(isRealtime ? stopTime.arrivalTime : stopTime.scheduledTime), isRealtime };
+}
+
+/**
+ * Returns the closure that prevents boarding at `visit`: the stop is closed, or the line is cut
+ * from this stop onward. Service resumes at the last stop of a cut segment.
+ */
+export function findBoardingClosure(
+  alerts: readonly Alert[],
+  visit: StopVisit,
+): StopClosure | null {
+  const evaluation = evaluateStopVisit(alerts, visit);
+  if (evaluation.closure) return evaluation.closure;
+
+  const cut = findAlertEffects(evaluation.alerts, visit)
+    .filter(isServiceCut)
+    .find(
+      ({ segment: { stopIds } }) =>
+        stopIds.length === 0 || stopIds.slice(0, -1).includes(visit.stopId),
+    );
+  return cut ? { alert: cut.alert, replacement: null } : null;
 }

@@ -3,6 +3,7 @@ import {
   findNearbyStops,
   findNearest,
   normalizeSearchText,
+  type Stop,
   stopTimeSchema,
   type TaxiRequest,
   tripResponseSchema,
@@ -14,6 +15,7 @@ import { ApiError } from '@/core/errors/api-error';
 
 import { FakeNetwork, REFUSAL } from './fake-network';
 import { createFakeRecords, type FakeRecords } from './fake-records';
+import { getStopArrivals, getStopTimetable } from './fake-stop-service';
 
 const NEWS_PAGE_SIZE = 20;
 
@@ -63,6 +65,11 @@ export function createFakeTransitApi(network = new FakeNetwork()): FakeTransitAp
   const clock = { offsetMs: 0 };
 
   const getServerTime = (): string => new Date(Date.now() + clock.offsetMs).toISOString();
+  const findStop = (stopId: string): Result<Stop, ApiError> =>
+    requireRecord(
+      records.stops.find(({ id }) => id === stopId),
+      'stop_not_found',
+    );
   const findTaxiRequest = (id: string): Result<TaxiRequest, ApiError> =>
     requireRecord(
       records.taxiRequests.find((request) => request.id === id),
@@ -107,13 +114,21 @@ export function createFakeTransitApi(network = new FakeNetwork()): FakeTransitAp
     ),
 
     getArrivals: defineMethod('getArrivals', (stopId) =>
-      requireRecord(
-        records.stops.find(({ id }) => id === stopId),
-        'stop_not_found',
-      ).map(() => ({
-        arrivals: records.arrivals.filter((arrival) => arrival.stopId === stopId),
+      findStop(stopId).map((stop) => ({
+        ...getStopArrivals(records, stop),
         serverTime: getServerTime(),
       })),
+    ),
+    getArrivalsBatch: defineMethod('getArrivalsBatch', (stopIds) =>
+      ok({
+        stops: stopIds
+          .flatMap((stopId) => records.stops.filter(({ id }) => id === stopId))
+          .map((stop) => getStopArrivals(records, stop)),
+        serverTime: getServerTime(),
+      }),
+    ),
+    getStopTimetable: defineMethod('getStopTimetable', (stopId, serviceDate) =>
+      findStop(stopId).map((stop) => getStopTimetable(records, stop, serviceDate)),
     ),
     getTrip: defineMethod('getTrip', (tripId) => {
       const visits = records.arrivals.filter((arrival) => arrival.tripId === tripId);

@@ -1,5 +1,13 @@
-import type { ArrivalsResponse } from '@ochava/contract';
+import {
+  type Arrival,
+  type ArrivalsBatch,
+  type ArrivalsResponse,
+  findBoardingClosure,
+  findNextOccurrence,
+  type StopArrivals,
+} from '@ochava/contract';
 
+import { findBoardingStop, findStopCalls } from './stop-calls.ts';
 import {
   type ExpectedVisit,
   findExpectedVisit,
@@ -10,6 +18,7 @@ import type { Timetable } from './timetable.ts';
 import { MILLISECONDS_PER_DAY, type ServiceDay } from './timetable-calendar.ts';
 
 const ARRIVALS_PER_GROUP = 3;
+const BATCH_ARRIVALS_PER_GROUP = 2;
 const SEARCH_WINDOW_MS = MILLISECONDS_PER_DAY;
 
 /** The indexes of the calls at one stop that allow boarding and share a line and a headsign. */
@@ -26,29 +35,16 @@ interface VisitSearch {
   readonly state: ServiceState;
   readonly startMs: number;
   readonly serviceDays: readonly ServiceDay[];
+  readonly maxCount: number;
 }
 
-function groupCalls(timetable: Timetable, stopIndexes: readonly number[]): CallGroup[] {
-  const calls = stopIndexes
-    .flatMap((stopIndex) => timetable.listStopCalls(stopIndex))
-    .filter((call) =>
-      timetable.canBoard(timetable.getCallPattern(call), timetable.getCallPosition(call)),
-    );
+function groupCalls(timetable: Timetable, calls: readonly number[]): CallGroup[] {
   const groups = Map.groupBy(calls, (call) => {
     const pattern = timetable.getCallPattern(call);
     const headsign = timetable.getHeadsign(pattern, timetable.getCallPosition(call));
     return `${timetable.getPatternLineIndex(pattern)} ${headsign}`;
   });
   return [...groups.values()];
-}
-
-/** Returns the index of the stop with id `stopId`, or otherwise those of that station's platforms. */
-function findStopIndexes(timetable: Timetable, stopId: string): number[] {
-  const stopIndex = timetable.findStopIndex(stopId);
-  if (stopIndex !== undefined) return [stopIndex];
-  return timetable.stops.flatMap(({ parentStationId }, index) =>
-    parentStationId === stopId ? index : [],
-  );
 }
 
 function insertByTime(visits: ExpectedVisit[], visit: ExpectedVisit): void {
@@ -58,7 +54,7 @@ function insertByTime(visits: ExpectedVisit[], visit: ExpectedVisit): void {
 
 function findNextVisits(
   calls: CallGroup,
-  { state, startMs, serviceDays }: VisitSearch,
+  { state, startMs, serviceDays, maxCount }: VisitSearch,
 ): ExpectedVisit[] {
   const { timetable, realtime } = state;
   const visits: ExpectedVisit[] = [];
@@ -83,12 +79,72 @@ function findNextVisits(
         const visit = findExpectedVisit(state, { tripIndex, serviceDay, position }, startMs);
         if (!visit || visit.expectedMs > limitMs) continue;
         insertByTime(visits, visit);
-        if (visits.length > ARRIVALS_PER_GROUP) visits.pop();
-        limitMs = visits[ARRIVALS_PER_GROUP - 1]?.expectedMs ?? limitMs;
+        if (visits.length > maxCount) visits.pop();
+        limitMs = visits[maxCount - 1]?.expectedMs ?? limitMs;
       }
     }
   }
   return visits;
+}
+
+function createVisitSearch(state: ServiceState, startMs: number, maxCount: number): VisitSearch {
+  const serviceDays = state.timetable.listServiceDays(
+    startMs - state.realtime.maxDelay * 1000,
+    startMs + SEARCH_WINDOW_MS,
+  );
+  return { state, startMs, serviceDays, maxCount };
+}
+
+function findNextArrivals(calls: CallGroup, search: VisitSearch): Arrival[] {
+  return findNextVisits(calls, search).map((visit) => toArrival(search.state, visit));
+}
+
+/** Returns the end of the closure that prevents boarding `arrival`: Infinity if it has none, and null without a closure. */
+function findClosureEndMs({ alerts }: ServiceState, arrival: Arrival): number | null {
+  const time = new Date(arrival.arrivalTime);
+  const closure = findBoardingClosure(alerts, { ...arrival, time });
+  return closure && (findNextOccurrence(closure.alert, time)?.end?.getTime() ?? Infinity);
+}
+
+/** If alerts close all of a group's `arrivals`, finds the first later one that is not closed. */
+function findArrivalAfterClosure(
+  calls: CallGroup,
+  arrivals: readonly Arrival[],
+  { state, startMs }: VisitSearch,
+): Arrival | undefined {
+  if (arrivals.some((arrival) => findClosureEndMs(state, arrival) === null)) return undefined;
+
+  let arrival = arrivals.at(-1);
+  while (arrival) {
+    const endMs = findClosureEndMs(state, arrival);
+    if (endMs === null) return arrival;
+    if (endMs > startMs + SEARCH_WINDOW_MS) return undefined;
+    [arrival] = findNextArrivals(calls, createVisitSearch(state, endMs, 1));
+  }
+  return undefined;
+}
+
+function findStopArrivals(stopId: string, search: VisitSearch): StopArrivals | undefined {
+  const { timetable } = search.state;
+  const stopCalls = findStopCalls(timetable, stopId);
+  if (!stopCalls) return undefined;
+
+  const groups = groupCalls(timetable, stopCalls.boardingCalls).map((calls) => ({
+    calls,
+    arrivals: findNextArrivals(calls, search),
+  }));
+  const isDropOffOnly = stopCalls.calls.length > 0 && groups.length === 0;
+  return {
+    stop: stopCalls.stop,
+    arrivals: groups
+      .flatMap(({ arrivals }) => arrivals)
+      .sort((left, right) => Date.parse(left.arrivalTime) - Date.parse(right.arrivalTime)),
+    arrivalsAfterClosure: groups.flatMap(
+      ({ calls, arrivals }) => findArrivalAfterClosure(calls, arrivals, search) ?? [],
+    ),
+    isDropOffOnly,
+    boardingStop: isDropOffOnly ? findBoardingStop(timetable, stopCalls) : null,
+  };
 }
 
 /**
@@ -99,18 +155,16 @@ export function findArrivals(
   state: ServiceState,
   { stopId, startTime }: ArrivalsQuery,
 ): ArrivalsResponse | undefined {
-  const { timetable, realtime, nowMs } = state;
-  const stopIndexes = findStopIndexes(timetable, stopId);
-  if (stopIndexes.length === 0) return undefined;
+  const startMs = startTime ? Date.parse(startTime) : state.nowMs;
+  const result = findStopArrivals(stopId, createVisitSearch(state, startMs, ARRIVALS_PER_GROUP));
+  return result && { ...result, serverTime: new Date(state.nowMs).toISOString() };
+}
 
-  const startMs = startTime ? Date.parse(startTime) : nowMs;
-  const serviceDays = timetable.listServiceDays(
-    startMs - realtime.maxDelay * 1000,
-    startMs + SEARCH_WINDOW_MS,
-  );
-  const arrivals = groupCalls(timetable, stopIndexes)
-    .flatMap((calls) => findNextVisits(calls, { state, startMs, serviceDays }))
-    .sort((left, right) => left.expectedMs - right.expectedMs)
-    .map((visit) => toArrival(state, visit));
-  return { arrivals, serverTime: new Date(nowMs).toISOString() };
+/** Lists the next 2 arrivals per line and headsign at each of `stopIds`, and omits unknown ids. */
+export function findArrivalsBatch(state: ServiceState, stopIds: readonly string[]): ArrivalsBatch {
+  const search = createVisitSearch(state, state.nowMs, BATCH_ARRIVALS_PER_GROUP);
+  return {
+    stops: [...new Set(stopIds)].flatMap((stopId) => findStopArrivals(stopId, search) ?? []),
+    serverTime: new Date(state.nowMs).toISOString(),
+  };
 }

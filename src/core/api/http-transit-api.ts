@@ -32,6 +32,16 @@ export function createHttpTransitApi(options: HttpClientOptions): TransitApi {
       }).map(({ stops }) => stops),
     getArrivals: (stopId) =>
       sendRequest(contract.arrivalsResponseSchema, { path: '/arrivals', query: { stopId } }),
+    getArrivalsBatch: (stopIds) =>
+      sendRequest(contract.arrivalsBatchSchema, {
+        path: '/arrivals/batch',
+        query: { stopIds: contract.joinStopIds(stopIds) },
+      }),
+    getStopTimetable: (stopId, serviceDate) =>
+      sendRequest(contract.stopTimetableSchema, {
+        path: `/stops/${encodeURIComponent(stopId)}/timetable`,
+        query: { serviceDate },
+      }),
     getTrip: (tripId, serviceDate) =>
       sendRequest(contract.tripResponseSchema, {
         path: `/trips/${encodeURIComponent(tripId)}`,

@@ -54,6 +54,7 @@ export function addClockSynchronization(
   return {
     ...transitApi,
     getArrivals: (stopId) => observeResponse(transitApi.getArrivals(stopId)),
+    getArrivalsBatch: (stopIds) => observeResponse(transitApi.getArrivalsBatch(stopIds)),
     getTrip: (tripId, serviceDate) => observeResponse(transitApi.getTrip(tripId, serviceDate)),
     getVehicles: (lineId) => observeResponse(transitApi.getVehicles(lineId)),
   };

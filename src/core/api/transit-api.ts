@@ -1,5 +1,6 @@
 import type {
   AlertsResponse,
+  ArrivalsBatch,
   ArrivalsResponse,
   BikePath,
   BikeStation,
@@ -19,6 +20,7 @@ import type {
   Point,
   RechargePoint,
   Stop,
+  StopTimetable,
   TaxiOrder,
   TaxiRequest,
   Tour,
@@ -49,6 +51,9 @@ export interface TransitApi {
 
   getNearbyStops(origin: Point): ApiResult<NearbyStop[]>;
   getArrivals(stopId: string): ApiResult<ArrivalsResponse>;
+  /** `stopIds` has 1 to `MAX_BATCH_STOP_COUNT` entries. */
+  getArrivalsBatch(stopIds: readonly string[]): ApiResult<ArrivalsBatch>;
+  getStopTimetable(stopId: string, serviceDate: string): ApiResult<StopTimetable>;
   getTrip(tripId: string, serviceDate: string): ApiResult<TripResponse>;
   getVehicles(lineId: string): ApiResult<VehiclesResponse>;
   /** An empty `query` returns the city's suggested places. */

@@ -1,12 +1,17 @@
 import {
   type Alert,
+  arrivalsBatchQuerySchema,
+  arrivalsBatchSchema,
   arrivalsQuerySchema,
   arrivalsResponseSchema,
   idParamsSchema,
+  stopTimetableQuerySchema,
+  stopTimetableSchema,
   tripQuerySchema,
   tripResponseSchema,
 } from '@ochava/contract';
-import { findArrivals } from '@ochava/engine/timetable/arrival-search.ts';
+import { findArrivals, findArrivalsBatch } from '@ochava/engine/timetable/arrival-search.ts';
+import { findStopTimetable } from '@ochava/engine/timetable/stop-timetable.ts';
 import type { ServiceState } from '@ochava/engine/timetable/stop-visits.ts';
 import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import type { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
@@ -19,6 +24,11 @@ interface ArrivalDependencies {
   readonly timetable: Timetable;
   readonly getRealtime: () => RealtimeSnapshot;
   readonly getAlerts: () => readonly Alert[];
+}
+
+function requireStop<Response>(response: Response | undefined, stopId: string): Response {
+  if (!response) throw new HttpError(404, 'stop_not_found', `No stop has id "${stopId}"`);
+  return response;
 }
 
 export function registerArrivalRoutes(
@@ -39,11 +49,35 @@ export function registerArrivalRoutes(
         response: { 200: arrivalsResponseSchema },
       },
     },
-    ({ query }) => {
-      const response = findArrivals(getServiceState(), query);
-      if (!response) throw new HttpError(404, 'stop_not_found', `No stop has id "${query.stopId}"`);
-      return response;
+    ({ query }) => requireStop(findArrivals(getServiceState(), query), query.stopId),
+  );
+
+  server.get(
+    '/arrivals/batch',
+    {
+      schema: {
+        tags: ['Arrivals'],
+        summary: 'List the next 2 arrivals per line and headsign at several stops',
+        querystring: arrivalsBatchQuerySchema,
+        response: { 200: arrivalsBatchSchema },
+      },
     },
+    ({ query }) => findArrivalsBatch(getServiceState(), query.stopIds),
+  );
+
+  server.get(
+    '/stops/:id/timetable',
+    {
+      schema: {
+        tags: ['Arrivals'],
+        summary: "List a stop's scheduled departures on one service day",
+        params: idParamsSchema,
+        querystring: stopTimetableQuerySchema,
+        response: { 200: stopTimetableSchema },
+      },
+    },
+    ({ params: { id: stopId }, query }) =>
+      requireStop(findStopTimetable(getServiceState(), { stopId, ...query }), stopId),
   );
 
   server.get(
