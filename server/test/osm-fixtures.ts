@@ -11,6 +11,8 @@ import type { OsmNode, OsmRelation, OsmTags, OsmWay } from '../src/city/osm/osm-
 export interface TestElement {
   readonly tags: OsmTags;
   readonly coordinates: readonly Coordinate[];
+  /** The `name` tags of a turn restriction's from, via and to ways. A coordinate is a via node. */
+  readonly wayNames?: readonly string[];
 }
 
 /** Returns the coordinate that lies `eastM` and `northM` from latitude 0, longitude 0. */
@@ -44,10 +46,18 @@ export function importTestElements(
   const relations: OsmRelation[] = [];
   const memberWays = new Map<number, OsmWay>();
 
-  elements.forEach(({ tags, coordinates }, id) => {
+  elements.forEach(({ tags, coordinates, wayNames }, id) => {
     const [first, second] = coordinates;
     const refs = coordinates.map(getNodeId);
-    if (first && !second) {
+    if (wayNames) {
+      const wayMembers = wayNames.map((name, index) => ({
+        type: 'way' as const,
+        ref: elements.findIndex((element) => element.tags.name === name),
+        role: { 0: 'from', [wayNames.length - 1]: 'to' }[index] ?? 'via',
+      }));
+      const nodeMembers = refs.map((ref) => ({ type: 'node' as const, ref, role: 'via' }));
+      relations.push({ type: 'relation', id, members: [...wayMembers, ...nodeMembers], tags });
+    } else if (first && !second) {
       nodes.push({ type: 'node', id: getNodeId(first), lat: first[0], lon: first[1], tags });
     } else if (tags.type === 'multipolygon') {
       memberWays.set(id, { type: 'way', id, refs, tags: {} });

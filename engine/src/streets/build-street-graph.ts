@@ -8,13 +8,15 @@ import {
 import { indexEdgeBounds } from './edge-spatial-index.ts';
 import { restrictToMainComponent, type StreetTopology } from './main-component.ts';
 import {
+  FORBIDDEN,
+  getArcPenalty,
   getEdgeArcs,
   getNodeCount,
   getTailNode,
   NO_NAME_INDEX,
   type StreetGraph,
 } from './street-graph.ts';
-import type { StreetProfile } from './street-profiles.ts';
+import type { StreetProfile, VehicleProfile } from './street-profiles.ts';
 
 /** Bearings are measured over this distance, which ignores the kink of a curb ramp. */
 const BEARING_SAMPLE_M = 15;
@@ -22,10 +24,11 @@ const BEARING_SAMPLE_M = 15;
 export type DirectedPenalties = readonly [forward: number, backward: number];
 
 export interface StreetEdge {
-  readonly fromNodeId: number;
-  readonly toNodeId: number;
+  readonly fromNodeId: number | string;
+  readonly toNodeId: number | string;
   readonly coordinates: readonly Coordinate[];
   readonly name: string | null;
+  readonly hasStairs: boolean;
   readonly hasBikePath: readonly [forward: boolean, backward: boolean];
   readonly penalties: Readonly<Record<StreetProfile, DirectedPenalties>>;
 }
@@ -42,7 +45,7 @@ function calculateOffsets(lengths: readonly number[]): Uint32Array {
 }
 
 function buildTopology(edges: readonly StreetEdge[]): StreetTopology {
-  const nodesById = new Map<number, number>();
+  const nodesById = new Map<number | string, number>();
   const arcHeadNodes = Uint32Array.from(
     edges.flatMap(({ fromNodeId, toNodeId }) => [toNodeId, fromNodeId]),
     (nodeId) => assignIndex(nodesById, nodeId),
@@ -81,12 +84,19 @@ function measureEdges(
 }
 
 /** Builds the graph of `edges`, which must not be empty. */
-export function buildStreetGraph(edges: readonly StreetEdge[]): StreetGraph {
+export function buildStreetGraph(
+  edges: readonly StreetEdge[],
+  forbiddenTurns: StreetGraph['forbiddenTurns'],
+): StreetGraph {
   const topology = buildTopology(edges);
-  const buildPenalties = (profile: StreetProfile): Uint8Array =>
-    restrictToMainComponent(
-      topology,
-      Uint8Array.from(edges.flatMap(({ penalties }) => penalties[profile])),
+  const listPenalties = (profile: StreetProfile): Uint8Array =>
+    Uint8Array.from(edges.flatMap(({ penalties }) => penalties[profile]));
+  const walkPenalties = restrictToMainComponent(topology, listPenalties('walk'));
+  const bikePenalties = restrictToMainComponent(topology, listPenalties('bike'));
+  const busPenalties = restrictToMainComponent(topology, listPenalties('bus'));
+  const listUsableTurns = (profile: VehicleProfile, penalties: Uint8Array): (readonly number[])[] =>
+    forbiddenTurns[profile].filter((arcs) =>
+      arcs.every((arc) => getArcPenalty(penalties, arc) !== FORBIDDEN),
     );
   const nameIndexes = new Map<string, number>();
   const edgeNameIndexes = Int32Array.from(edges, ({ name }) =>
@@ -100,9 +110,17 @@ export function buildStreetGraph(edges: readonly StreetEdge[]): StreetGraph {
   return {
     ...topology,
     ...measureEdges(edges, topology),
-    walkPenalties: buildPenalties('walk'),
-    bikePenalties: buildPenalties('bike'),
-    busPenalties: buildPenalties('bus'),
+    walkPenalties,
+    stepFreePenalties: listPenalties('stepFree').map((penalty, arc) =>
+      Math.max(penalty, getArcPenalty(walkPenalties, arc)),
+    ),
+    bikePenalties,
+    busPenalties,
+    forbiddenTurns: {
+      bike: listUsableTurns('bike', bikePenalties),
+      bus: listUsableTurns('bus', busPenalties),
+    },
+    edgeStairsFlags: Uint8Array.from(edges, ({ hasStairs }) => Number(hasStairs)),
     edgeNameIndexes,
     arcBikePathFlags: Uint8Array.from(
       edges.flatMap(({ hasBikePath }) => hasBikePath),

@@ -4,7 +4,7 @@ import { calculateTurnDegrees } from './street-graph.ts';
 
 /**
  * A section below this length, such as a crosswalk or the link of a staggered junction, gets no
- * step.
+ * step. Stairs always get one.
  */
 const MIN_STEP_DISTANCE_M = 20;
 const MAX_STRAIGHT_DEGREES = 25;
@@ -18,6 +18,7 @@ export interface RouteSection {
   readonly startBearing: number;
   readonly endBearing: number;
   readonly distanceM: number;
+  readonly hasStairs: boolean;
 }
 
 function getManeuver(previous: RouteSection | undefined, next: RouteSection): Step['maneuver'] {
@@ -33,6 +34,7 @@ function getManeuver(previous: RouteSection | undefined, next: RouteSection): St
 }
 
 function isContinuation(previous: RouteSection, next: RouteSection): boolean {
+  if (previous.hasStairs !== next.hasStairs) return false;
   const turnDegrees = Math.abs(calculateTurnDegrees(previous.endBearing, next.startBearing));
   if (next.streetName === previous.streetName) return turnDegrees <= MAX_SLIGHT_TURN_DEGREES;
   return next.streetName === null && turnDegrees <= MAX_STRAIGHT_DEGREES;
@@ -52,12 +54,17 @@ function joinContinuations(sections: readonly RouteSection[]): RouteSection[] {
   return joinedSections;
 }
 
+function canAbsorb(previous: RouteSection, next: RouteSection): boolean {
+  if (previous.hasStairs !== next.hasStairs) return false;
+  return Math.min(previous.distanceM, next.distanceM) < MIN_STEP_DISTANCE_M;
+}
+
 /** A short section joins the one before it or, at the start of the route, the one after it. */
 function absorbShortSections(sections: readonly RouteSection[]): RouteSection[] {
   const keptSections: RouteSection[] = [];
   for (const section of sections) {
     const previous = keptSections.at(-1);
-    if (!previous || Math.min(previous.distanceM, section.distanceM) >= MIN_STEP_DISTANCE_M) {
+    if (!previous || !canAbsorb(previous, section)) {
       keptSections.push(section);
       continue;
     }
@@ -84,6 +91,7 @@ export function buildSteps(
       streetName: section.streetName,
       bearing: section.startBearing,
       distanceM: Math.round(startOffsetM + section.distanceM + endOffsetM),
+      ...(section.hasStairs && { hasStairs: true }),
       lat,
       lon,
     };

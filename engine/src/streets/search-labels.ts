@@ -1,70 +1,71 @@
 import FlatQueue from 'flatqueue';
 
-import { getNodeCount, type StreetGraph } from './street-graph.ts';
+import { getMaxStateCount } from './search-states.ts';
+import type { StreetGraph } from './street-graph.ts';
 
-export const NO_NODE = -1;
+/** The parent of the states that a search reaches along its origin's edge. */
+export const ORIGIN_STATE = -2;
 
-/** Per-node state that successive searches on one thread reuse, so that a search allocates none. */
+/** Per-state labels that successive searches on one thread reuse, so that a search allocates none. */
 export class SearchLabels {
   readonly queue = new FlatQueue<number>();
   readonly #costs: Float64Array;
   readonly #distancesM: Float64Array;
   readonly #parentArcs: Uint32Array;
-  readonly #parentNodes: Int32Array;
+  readonly #parentStates: Int32Array;
   readonly #settledFlags: Uint8Array;
-  #labelledNodes: number[] = [];
+  #labelledStates: number[] = [];
 
   constructor(graph: StreetGraph) {
-    const nodeCount = getNodeCount(graph);
-    this.#costs = new Float64Array(nodeCount).fill(Infinity);
-    this.#distancesM = new Float64Array(nodeCount);
-    this.#parentArcs = new Uint32Array(nodeCount);
-    this.#parentNodes = new Int32Array(nodeCount);
-    this.#settledFlags = new Uint8Array(nodeCount);
+    const stateCount = getMaxStateCount(graph);
+    this.#costs = new Float64Array(stateCount).fill(Infinity);
+    this.#distancesM = new Float64Array(stateCount);
+    this.#parentArcs = new Uint32Array(stateCount);
+    this.#parentStates = new Int32Array(stateCount);
+    this.#settledFlags = new Uint8Array(stateCount);
   }
 
   clearLabels(): void {
-    for (const node of this.#labelledNodes) {
-      this.#costs[node] = Infinity;
-      this.#settledFlags[node] = 0;
+    for (const state of this.#labelledStates) {
+      this.#costs[state] = Infinity;
+      this.#settledFlags[state] = 0;
     }
-    this.#labelledNodes = [];
+    this.#labelledStates = [];
     this.queue.clear();
   }
 
-  setCost(node: number, cost: number, distanceM: number): void {
-    if (this.getCost(node) === Infinity) this.#labelledNodes.push(node);
-    this.#costs[node] = cost;
-    this.#distancesM[node] = distanceM;
+  setCost(state: number, cost: number, distanceM: number): void {
+    if (this.getCost(state) === Infinity) this.#labelledStates.push(state);
+    this.#costs[state] = cost;
+    this.#distancesM[state] = distanceM;
   }
 
-  setParent(node: number, parentNode: number, parentArc: number): void {
-    this.#parentNodes[node] = parentNode;
-    this.#parentArcs[node] = parentArc;
+  setParent(state: number, parentState: number, parentArc: number): void {
+    this.#parentStates[state] = parentState;
+    this.#parentArcs[state] = parentArc;
   }
 
-  markSettled(node: number): void {
-    this.#settledFlags[node] = 1;
+  markSettled(state: number): void {
+    this.#settledFlags[state] = 1;
   }
 
-  isSettled(node: number): boolean {
-    return this.#settledFlags[node] === 1;
+  isSettled(state: number): boolean {
+    return this.#settledFlags[state] === 1;
   }
 
-  getCost(node: number): number {
-    return this.#costs[node] ?? Infinity;
+  getCost(state: number): number {
+    return this.#costs[state] ?? Infinity;
   }
 
-  getDistanceM(node: number): number {
-    return this.#distancesM[node] ?? Infinity;
+  getDistanceM(state: number): number {
+    return this.#distancesM[state] ?? Infinity;
   }
 
-  getParentArc(node: number): number {
-    return this.#parentArcs[node] ?? 0;
+  getParentArc(state: number): number {
+    return this.#parentArcs[state] ?? 0;
   }
 
-  /** Returns `NO_NODE` for a node that was reached directly from the origin. */
-  getParentNode(node: number): number {
-    return this.#parentNodes[node] ?? NO_NODE;
+  getParentState(state: number): number {
+    return this.#parentStates[state] ?? ORIGIN_STATE;
   }
 }

@@ -1,6 +1,6 @@
 import type { Coordinate } from '@ochava/contract';
 
-import type { StreetProfile } from './street-profiles.ts';
+import type { StreetProfile, VehicleProfile } from './street-profiles.ts';
 
 /** The penalty of an arc that a profile may not use. */
 export const FORBIDDEN = 255;
@@ -11,7 +11,8 @@ export const NO_NAME_INDEX = -1;
  * direction: arc `2e` follows the geometry of edge `e`, and arc `2e + 1` runs against it.
  *
  * A penalty is the percentage that a profile adds to an arc's length, or `FORBIDDEN`. Arcs outside
- * a profile's main component are forbidden, so any two usable edges are connected.
+ * a profile's main component are forbidden, so any two usable edges are connected. `stepFree` has
+ * the main component of `walk`, so that a place which only stairs reach stays disconnected.
  */
 export type StreetGraph = {
   /** Latitude and longitude of each node, interleaved. */
@@ -26,8 +27,12 @@ export type StreetGraph = {
   readonly arcBearings: Uint16Array;
   readonly arcBikePathFlags: Uint8Array;
   readonly walkPenalties: Uint8Array;
+  readonly stepFreePenalties: Uint8Array;
   readonly bikePenalties: Uint8Array;
   readonly busPenalties: Uint8Array;
+  /** The sequences of two or more arcs that turn restrictions forbid. */
+  readonly forbiddenTurns: Readonly<Record<VehicleProfile, readonly (readonly number[])[]>>;
+  readonly edgeStairsFlags: Uint8Array;
   readonly edgeLengthsM: Float64Array;
   readonly edgeNameIndexes: Int32Array;
   /**
@@ -109,8 +114,7 @@ export function calculateTurnDegrees(fromBearing: number, toBearing: number): nu
 }
 
 export function getPenalties(graph: StreetGraph, profile: StreetProfile): Uint8Array {
-  if (profile === 'walk') return graph.walkPenalties;
-  return profile === 'bike' ? graph.bikePenalties : graph.busPenalties;
+  return graph[`${profile}Penalties`];
 }
 
 export function getArcPenalty(penalties: Uint8Array, arc: number): number {
@@ -124,6 +128,10 @@ export function getEdgeName(graph: StreetGraph, edge: number): string | null {
 
 export function isBikePathArc(graph: StreetGraph, arc: number): boolean {
   return graph.arcBikePathFlags[arc] === 1;
+}
+
+export function isStairsArc(graph: StreetGraph, arc: number): boolean {
+  return graph.edgeStairsFlags[getArcEdge(arc)] === 1;
 }
 
 /** Returns the coordinates of `arc` in the direction of travel. */

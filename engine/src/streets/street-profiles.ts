@@ -1,6 +1,9 @@
 import { WALKING_SPEED_METERS_PER_SECOND } from '@ochava/contract';
 
-export type StreetProfile = 'walk' | 'bike' | 'bus';
+export type VehicleProfile = 'bike' | 'bus';
+/** `stepFree` uses a subset of the arcs of `walk`. */
+export type WalkProfile = 'walk' | 'stepFree';
+export type StreetProfile = WalkProfile | VehicleProfile;
 
 interface ProfileSettings {
   readonly speedMetersPerSecond: number;
@@ -9,10 +12,19 @@ interface ProfileSettings {
    * grid.
    */
   readonly turnCostM: number;
+  /** The cost of turning back along an edge, which would otherwise evade any turn restriction. */
+  readonly uTurnCostM: number;
 }
 
+const WALK_SETTINGS = {
+  speedMetersPerSecond: WALKING_SPEED_METERS_PER_SECOND,
+  turnCostM: 6,
+  uTurnCostM: 0,
+};
+
 export const PROFILE_SETTINGS: Readonly<Record<StreetProfile, ProfileSettings>> = {
-  walk: { speedMetersPerSecond: WALKING_SPEED_METERS_PER_SECOND, turnCostM: 6 },
-  bike: { speedMetersPerSecond: 4, turnCostM: 25 },
-  bus: { speedMetersPerSecond: 5.5, turnCostM: 40 },
+  walk: WALK_SETTINGS,
+  stepFree: WALK_SETTINGS,
+  bike: { speedMetersPerSecond: 4, turnCostM: 25, uTurnCostM: 400 },
+  bus: { speedMetersPerSecond: 5.5, turnCostM: 40, uTurnCostM: 5000 },
 };

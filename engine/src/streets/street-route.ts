@@ -18,6 +18,7 @@ import {
   getEndBearing,
   getStartBearing,
   isBikePathArc,
+  isStairsArc,
   type StreetGraph,
 } from './street-graph.ts';
 import { getDistanceAlongArcM, type StreetLocation } from './street-location.ts';
@@ -87,6 +88,7 @@ function buildArcSection(
     endBearing: getEndBearing(graph, arc),
     distanceM,
     coordinates,
+    hasStairs: isStairsArc(graph, arc),
     isBikePath: isBikePathArc(graph, arc),
   };
 }

@@ -9,13 +9,9 @@ import {
   offsetCoordinate,
   type TestElement,
 } from '../../../server/test/osm-fixtures.ts';
-import type { StreetProfile } from './street-profiles.ts';
+import { createStreet, findRoute, parsePoint } from '../../test/find-test-route.ts';
 import type { StreetRoute } from './street-route.ts';
 import { StreetRouter } from './street-router.ts';
-
-function createStreet(name: string, positions: string, tags = {}) {
-  return createTestElement(positions, { highway: 'residential', name, ...tags });
-}
 
 /** Creates a block of 1,000 by 100 m whose south-west corner is at 0,0. */
 function createBlock(tagsByName: Record<string, Record<string, string>> = {}) {
@@ -25,18 +21,6 @@ function createBlock(tagsByName: Record<string, Record<string, string>> = {}) {
     createStreet('West', '0,0 0,100', tagsByName.West),
     createStreet('East', '1000,0 1000,100', tagsByName.East),
   ];
-}
-
-function parsePoint(position: string) {
-  return toPoint(createTestElement(position, {}).coordinates[0]);
-}
-
-function findRoute(streets: TestElement[], profile: StreetProfile, from: string, to: string) {
-  const router = new StreetRouter(buildTestStreetGraph(streets));
-  return router.findRoute({
-    from: router.snapPoint(parsePoint(from), profile),
-    to: router.snapPoint(parsePoint(to), profile),
-  });
 }
 
 function formatSteps({ steps }: StreetRoute) {

@@ -2,6 +2,7 @@ import { calculateDistanceMeters, type Point } from '@ochava/contract';
 import Flatbush from 'flatbush';
 
 import { SearchLabels } from './search-labels.ts';
+import { reverseArcSequence, SearchStates } from './search-states.ts';
 import { getEdgeArcs, getTailNode, type StreetGraph } from './street-graph.ts';
 import { findNearestLocation, type StreetLocation } from './street-location.ts';
 import type { StreetProfile } from './street-profiles.ts';
@@ -17,6 +18,11 @@ import { type SearchDirection, StreetSearch } from './street-search.ts';
 const DEFAULT_MAX_OFFSET_M = 500;
 const FIRST_SNAP_RADIUS_M = 20;
 const SNAP_RADIUS_GROWTH = 3;
+/**
+ * A step-free edge may be this much further from a point than the nearest walkable one. Across a
+ * longer distance, the straight line to it could be the stairs that the profile excludes.
+ */
+const STEP_FREE_SNAP_TOLERANCE_M = 10;
 /** Preferences never make a route longer than this multiple of the shortest legal one. */
 const MAX_DETOUR_RATIO = 1.25;
 const REDUCED_PREFERENCE_WEIGHTS = [0.5, 0.25];
@@ -51,6 +57,7 @@ export class StreetRouter {
   readonly #graph: StreetGraph;
   readonly #edgeIndex: Flatbush;
   readonly #labels: SearchLabels;
+  readonly #statesByKey = new Map<string, SearchStates>();
 
   constructor(graph: StreetGraph) {
     const { buffer, byteOffset } = graph.edgeSpatialIndex;
@@ -65,6 +72,7 @@ export class StreetRouter {
     profile: StreetProfile,
     maxOffsetM = DEFAULT_MAX_OFFSET_M,
   ): StreetLocation | null {
+    if (profile === 'stepFree') return this.#snapStepFreePoint({ lat, lon }, maxOffsetM);
     for (let radiusM = FIRST_SNAP_RADIUS_M; ; radiusM *= SNAP_RADIUS_GROWTH) {
       const location = findNearestLocation(this.#graph, this.#edgeIndex, {
         point: { lat, lon },
@@ -96,6 +104,7 @@ export class StreetRouter {
   findReachableTargets({ origin, targets, maxDistanceM, direction }: ReachQuery): ReachedTarget[] {
     const search = new StreetSearch(this.#graph, this.#labels, {
       origin,
+      states: this.#getStates(origin.profile, direction),
       direction,
       maxDistanceM: maxDistanceM - origin.offsetM,
     });
@@ -129,7 +138,7 @@ export class StreetRouter {
     return path && buildStreetRoute(this.#graph, endpoints, path.arcs);
   }
 
-  /** Returns the shortest route that obeys access and one-way rules. */
+  /** Returns the shortest route that obeys access, one-way and turn rules. */
   findShortestRoute(endpoints: RouteEndpoints): StreetRoute | null {
     const path = this.#findPath(endpoints, 0);
     return path && buildStreetRoute(this.#graph, endpoints, path.arcs);
@@ -142,6 +151,30 @@ export class StreetRouter {
   hasPathWithin(endpoints: RouteEndpoints, maxDistanceM: number): boolean {
     const path = this.#findPath(endpoints, 0, maxDistanceM);
     return path !== null && path.distanceM <= maxDistanceM;
+  }
+
+  #snapStepFreePoint(point: Point, maxOffsetM: number): StreetLocation | null {
+    const nearest = this.snapPoint(point, 'walk', maxOffsetM);
+    if (!nearest) return null;
+    const radiusM = nearest.offsetM + STEP_FREE_SNAP_TOLERANCE_M;
+    return findNearestLocation(this.#graph, this.#edgeIndex, {
+      point,
+      profile: 'stepFree',
+      radiusM,
+    });
+  }
+
+  #getStates(profile: StreetProfile, direction: SearchDirection = 'forward'): SearchStates {
+    const key = `${profile} ${direction}`;
+    let states = this.#statesByKey.get(key);
+    if (!states) {
+      const turns =
+        profile === 'bike' || profile === 'bus' ? this.#graph.forbiddenTurns[profile] : [];
+      const sequences = direction === 'forward' ? turns : turns.map(reverseArcSequence);
+      states = new SearchStates(this.#graph, sequences);
+      this.#statesByKey.set(key, states);
+    }
+    return states;
   }
 
   #findPreferredPath(endpoints: RouteEndpoints): StreetPath | null {
@@ -168,6 +201,7 @@ export class StreetRouter {
   ): StreetPath | null {
     const search = new StreetSearch(this.#graph, this.#labels, {
       origin: from,
+      states: this.#getStates(from.profile),
       goal: to.streetPoint,
       preferenceWeight,
     });

@@ -4,7 +4,8 @@ import {
   type Point,
 } from '@ochava/contract';
 
-import { NO_NODE, type SearchLabels } from './search-labels.ts';
+import { ORIGIN_STATE, type SearchLabels } from './search-labels.ts';
+import { NO_STATE, type SearchStates } from './search-states.ts';
 import {
   calculateTurnDegrees,
   FORBIDDEN,
@@ -34,6 +35,8 @@ export type SearchDirection = 'forward' | 'backward';
 
 interface SearchOptions {
   readonly origin: StreetLocation;
+  /** The states of the origin's profile in `direction`. */
+  readonly states: SearchStates;
   /** `backward` finds the paths that end at `origin`. */
   readonly direction?: SearchDirection;
   readonly maxDistanceM?: number;
@@ -49,8 +52,8 @@ interface SearchOptions {
 /** The last arc of a path to a location on an edge, with the cost and distance of that path. */
 interface Approach {
   readonly arc: number;
-  /** The last junction before the location, or `NO_NODE` if the path stays on the origin's edge. */
-  readonly lastNode: number;
+  /** The last state before the location, or `ORIGIN_STATE` if the path stays on the origin's edge. */
+  readonly lastState: number;
   readonly cost: number;
   readonly distanceM: number;
 }
@@ -59,12 +62,14 @@ interface Approach {
 export class StreetSearch {
   readonly #graph: StreetGraph;
   readonly #labels: SearchLabels;
+  readonly #states: SearchStates;
   readonly #origin: StreetLocation;
   readonly #penalties: Uint8Array;
   readonly #isBackward: boolean;
   readonly #maxDistanceM: number;
   readonly #costPerPenaltyPoint: number;
   readonly #turnCost: number;
+  readonly #uTurnCost: number;
   readonly #goal: Point | undefined;
   readonly #metersPerLongitudeDegree: number;
 
@@ -72,19 +77,21 @@ export class StreetSearch {
     const { origin, direction, maxDistanceM = Infinity, preferenceWeight = 1, goal } = options;
     this.#graph = graph;
     this.#labels = labels;
+    this.#states = options.states;
     this.#origin = origin;
     this.#penalties = getPenalties(graph, origin.profile);
     this.#isBackward = direction === 'backward';
     this.#maxDistanceM = maxDistanceM;
     this.#costPerPenaltyPoint = preferenceWeight / 100;
     this.#turnCost = PROFILE_SETTINGS[origin.profile].turnCostM * preferenceWeight;
+    this.#uTurnCost = PROFILE_SETTINGS[origin.profile].uTurnCostM;
     this.#goal = goal;
     this.#metersPerLongitudeDegree = getMetersPerLongitudeDegree(origin.point.lat);
 
     labels.clearLabels();
     for (const arc of getEdgeArcs(origin.edge)) {
       const remainingM = getArcLengthM(graph, arc) - getDistanceAlongArcM(graph, arc, origin);
-      this.#relaxArc(NO_NODE, arc, remainingM);
+      this.#relaxArc(ORIGIN_STATE, arc, remainingM);
     }
   }
 
@@ -93,19 +100,20 @@ export class StreetSearch {
     return this.#labels.queue.peekValue() ?? Infinity;
   }
 
-  /** Returns the next node in order of cost, or undefined when none is left within range. */
+  /** Settles the cheapest state and returns its node, or undefined when none is left in range. */
   settleNextNode(): number | undefined {
     const graph = this.#graph;
     const labels = this.#labels;
-    let node = labels.queue.pop();
-    while (node !== undefined && labels.isSettled(node)) node = labels.queue.pop();
-    if (node === undefined) return undefined;
+    let state = labels.queue.pop();
+    while (state !== undefined && labels.isSettled(state)) state = labels.queue.pop();
+    if (state === undefined) return undefined;
 
-    labels.markSettled(node);
+    labels.markSettled(state);
+    const node = this.#states.getNode(state);
     const endSlot = getFirstArcSlot(graph, node + 1);
     for (let slot = getFirstArcSlot(graph, node); slot < endSlot; slot++) {
       const arc = getOutgoingArc(graph, slot);
-      this.#relaxArc(node, arc, getArcLengthM(graph, arc));
+      this.#relaxArc(state, arc, getArcLengthM(graph, arc));
     }
     return node;
   }
@@ -113,10 +121,10 @@ export class StreetSearch {
   /** Returns the cheapest approach to `target` from the nodes settled so far. */
   findApproach(target: StreetLocation): Approach | undefined {
     let best: Approach | undefined;
-    const considerApproach = (lastNode: number, arc: number, lengthM: number): void => {
-      const cost = this.#calculateCost(lastNode, arc, lengthM);
+    const considerApproach = (lastState: number, arc: number, lengthM: number): void => {
+      const cost = this.#calculateCost(lastState, arc, lengthM);
       if (cost >= (best?.cost ?? Infinity)) return;
-      best = { arc, lastNode, cost, distanceM: this.#getDistanceM(lastNode) + lengthM };
+      best = { arc, lastState, cost, distanceM: this.#getDistanceM(lastState) + lengthM };
     };
 
     for (const arc of getEdgeArcs(target.edge)) {
@@ -124,9 +132,14 @@ export class StreetSearch {
       const tailNode = getTailNode(this.#graph, arc);
       if (target.edge === this.#origin.edge) {
         const gapM = alongM - getDistanceAlongArcM(this.#graph, arc, this.#origin);
-        if (gapM >= 0) considerApproach(NO_NODE, arc, gapM);
+        if (gapM >= 0) considerApproach(ORIGIN_STATE, arc, gapM);
       }
-      if (this.#labels.isSettled(tailNode)) considerApproach(tailNode, arc, alongM);
+      for (const state of this.#states.listStates(tailNode)) {
+        if (!this.#labels.isSettled(state)) continue;
+        const isAllowed =
+          alongM < JUNCTION_RADIUS_M || this.#states.getNextState(state, arc) !== NO_STATE;
+        if (isAllowed) considerApproach(state, arc, alongM);
+      }
     }
     return best;
   }
@@ -135,45 +148,55 @@ export class StreetSearch {
    * Returns the arcs from the origin to the approached location. The first and last arc are partly
    * traversed.
    */
-  traceArcs({ arc, lastNode }: Approach): number[] {
+  traceArcs({ arc, lastState }: Approach): number[] {
     const arcs = [arc];
-    for (let node = lastNode; node !== NO_NODE; node = this.#labels.getParentNode(node)) {
-      arcs.push(this.#labels.getParentArc(node));
+    for (
+      let state = lastState;
+      state !== ORIGIN_STATE;
+      state = this.#labels.getParentState(state)
+    ) {
+      arcs.push(this.#labels.getParentArc(state));
     }
     return arcs.reverse();
   }
 
-  #relaxArc(fromNode: number, arc: number, lengthM: number): void {
+  #relaxArc(fromState: number, arc: number, lengthM: number): void {
     const labels = this.#labels;
     const headNode = getHeadNode(this.#graph, arc);
-    const distanceM = this.#getDistanceM(fromNode) + lengthM;
-    if (labels.isSettled(headNode) || distanceM > this.#maxDistanceM) return;
+    // A path that starts at a junction has not arrived along any arc, so no restriction applies.
+    const isStart = fromState === ORIGIN_STATE && lengthM < JUNCTION_RADIUS_M;
+    const state = isStart ? headNode : this.#states.getNextState(fromState, arc);
+    if (state === NO_STATE || labels.isSettled(state)) return;
+    const distanceM = this.#getDistanceM(fromState) + lengthM;
+    if (distanceM > this.#maxDistanceM) return;
 
-    const cost = this.#calculateCost(fromNode, arc, lengthM);
-    if (cost >= labels.getCost(headNode)) return;
-    labels.setCost(headNode, cost, distanceM);
-    labels.setParent(headNode, fromNode, arc);
-    labels.queue.push(headNode, cost + this.#estimateRemainingCost(headNode));
+    const cost = this.#calculateCost(fromState, arc, lengthM);
+    if (cost >= labels.getCost(state)) return;
+    labels.setCost(state, cost, distanceM);
+    labels.setParent(state, fromState, arc);
+    labels.queue.push(state, cost + this.#estimateRemainingCost(headNode));
   }
 
-  #getDistanceM(node: number): number {
-    return node === NO_NODE ? 0 : this.#labels.getDistanceM(node);
+  #getDistanceM(state: number): number {
+    return state === ORIGIN_STATE ? 0 : this.#labels.getDistanceM(state);
   }
 
-  /** Returns the cost from the origin, through `fromNode`, to `lengthM` further along `arc`. */
-  #calculateCost(fromNode: number, arc: number, lengthM: number): number {
+  /** Returns the cost from the origin, through `fromState`, to `lengthM` further along `arc`. */
+  #calculateCost(fromState: number, arc: number, lengthM: number): number {
     const graph = this.#graph;
-    const startCost = fromNode === NO_NODE ? 0 : this.#labels.getCost(fromNode);
+    const startCost = fromState === ORIGIN_STATE ? 0 : this.#labels.getCost(fromState);
     const isAtJunction = lengthM < JUNCTION_RADIUS_M && lengthM < getArcLengthM(graph, arc);
     if (isAtJunction) return startCost + lengthM;
 
     const penalty = getArcPenalty(this.#penalties, this.#isBackward ? getReverseArc(arc) : arc);
     if (penalty === FORBIDDEN) return Infinity;
     const cost = startCost + lengthM * (1 + penalty * this.#costPerPenaltyPoint);
-    if (this.#getDistanceM(fromNode) < JUNCTION_RADIUS_M) return cost;
+    if (this.#getDistanceM(fromState) < JUNCTION_RADIUS_M) return cost;
 
+    const parentArc = this.#labels.getParentArc(fromState);
+    if (arc === getReverseArc(parentArc)) return cost + this.#uTurnCost;
     const turnDegrees = calculateTurnDegrees(
-      getEndBearing(graph, this.#labels.getParentArc(fromNode)),
+      getEndBearing(graph, parentArc),
       getStartBearing(graph, arc),
     );
     return Math.abs(turnDegrees) < MIN_TURN_DEGREES ? cost : cost + this.#turnCost;

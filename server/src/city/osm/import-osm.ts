@@ -7,15 +7,18 @@ import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 
 import { CityInputError } from '../city-input-error.ts';
 import { isAddress, listAddresses } from './addresses.ts';
+import { createBarrierLookup, isObstacleNode } from './barriers.ts';
 import { buildBikePaths } from './bike-paths.ts';
 import { getDrivingSide } from './driving-side.ts';
 import { buildGazetteerPlaces } from './gazetteer-places.ts';
 import { buildGazetteerStreets } from './gazetteer-streets.ts';
-import type { OsmExtract } from './osm-elements.ts';
+import type { OsmElementType, OsmExtract, OsmTags } from './osm-elements.ts';
+import { isPedestrianArea, listPedestrianAreaWays } from './pedestrian-areas.ts';
 import { isPlace } from './place-categories.ts';
 import { readOsmExtract } from './read-osm-extract.ts';
 import { buildStreetEdges } from './street-edges.ts';
 import { createStreetNameResolver, listStreetWays } from './street-ways.ts';
+import { isTurnRestriction, listForbiddenTurns } from './turn-restrictions.ts';
 import { isRoutableHighway } from './way-access.ts';
 
 export interface OsmImport {
@@ -31,13 +34,17 @@ export function compileOsmExtract(
 ): OsmImport {
   const streetWays = listStreetWays(extract, getDrivingSide(countryCode));
   const resolveStreetName = createStreetNameResolver(streetWays);
-  const edges = buildStreetEdges(streetWays, resolveStreetName);
+  const edges = buildStreetEdges(
+    [...streetWays, ...listPedestrianAreaWays(extract, streetWays)],
+    resolveStreetName,
+    createBarrierLookup(extract.nodes, streetWays),
+  );
   if (edges.length === 0) {
     throw new CityInputError({ fileName, problem: 'has no usable way with a highway tag' });
   }
 
   return {
-    streetGraph: buildStreetGraph(edges),
+    streetGraph: buildStreetGraph(edges, listForbiddenTurns(extract.relations, edges)),
     bikePaths: buildBikePaths(streetWays, resolveStreetName),
     gazetteer: {
       places: buildGazetteerPlaces(extract),
@@ -46,10 +53,17 @@ export function compileOsmExtract(
   };
 }
 
+function isStreetElement(tags: OsmTags, type: OsmElementType): boolean {
+  if (type === 'node') return isObstacleNode(tags);
+  return type === 'way'
+    ? isRoutableHighway(tags)
+    : isTurnRestriction(tags) || isPedestrianArea(tags);
+}
+
 export async function importOsm(filePath: string, countryCode: string): Promise<OsmImport> {
   const extract = await readOsmExtract(
     filePath,
-    (tags, type) => (type === 'way' && isRoutableHighway(tags)) || isAddress(tags) || isPlace(tags),
+    (tags, type) => isStreetElement(tags, type) || isAddress(tags) || isPlace(tags),
   );
   return compileOsmExtract(extract, { fileName: basename(filePath), countryCode });
 }

@@ -5,7 +5,7 @@ import { calculateTurnDegrees } from '@ochava/engine/streets/street-graph.ts';
 import { type BikeFacilities, getBikeFacilities } from './bike-facilities.ts';
 import type { RoadSide } from './driving-side.ts';
 import type { OsmExtract, OsmTags, OsmWay } from './osm-elements.ts';
-import { isRoutableHighway, ROAD_HIGHWAYS } from './way-access.ts';
+import { isRoad, isRoutableHighway } from './way-access.ts';
 
 const MAX_SIDEPATH_OFFSET_M = 25;
 const MAX_PARALLEL_DEGREES = 20;
@@ -31,7 +31,7 @@ interface WayPart {
   readonly coordinates: Coordinate[];
 }
 
-function splitAtMissingNodes(extract: OsmExtract, way: OsmWay): WayPart[] {
+export function splitAtMissingNodes(extract: OsmExtract, way: OsmWay): WayPart[] {
   let part: WayPart = { nodeIds: [], coordinates: [] };
   const parts = [part];
   for (const nodeId of way.refs) {
@@ -64,7 +64,6 @@ export function listStreetWays(extract: OsmExtract, drivingSide: RoadSide): Stre
 
 /** An unnamed sidewalk or cycleway takes the name of the road that it runs beside. */
 export function createStreetNameResolver(ways: readonly StreetWay[]): ResolveStreetName {
-  const isRoad = (tags: OsmTags): boolean => ROAD_HIGHWAYS.has(tags.highway ?? '');
   const roadLocator = new LineLocator(ways.filter(({ tags }) => tags.name && isRoad(tags)));
 
   return (tags, coordinates) => {

@@ -1,6 +1,7 @@
 import type { StreetProfile } from '@ochava/engine/streets/street-profiles.ts';
 
 import type { OsmTags } from './osm-elements.ts';
+import { isStepFreeWay } from './step-free-access.ts';
 
 /** `restricted` is legal for reaching a destination, but not as a through route. */
 type WayAccess = 'allowed' | 'restricted' | 'denied';
@@ -20,9 +21,22 @@ export const ROAD_HIGHWAYS: ReadonlySet<string> = new Set([
   ...['unclassified', 'residential', 'living_street', 'road', 'service'],
 ]);
 
+const WALK_HIGHWAYS = [
+  'pedestrian',
+  'footway',
+  'path',
+  'steps',
+  'cycleway',
+  'track',
+  'bridleway',
+  'platform',
+  'elevator',
+];
+
 /** The `highway` values that each profile may use in addition to roads. */
 const DEFAULT_HIGHWAYS: Readonly<Record<StreetProfile, readonly string[]>> = {
-  walk: ['pedestrian', 'footway', 'path', 'steps', 'cycleway', 'track', 'bridleway', 'platform'],
+  walk: WALK_HIGHWAYS,
+  stepFree: WALK_HIGHWAYS,
   bike: ['cycleway', 'path', 'track'],
   bus: ['motorway', 'motorway_link', 'busway', 'bus_guideway'],
 };
@@ -31,6 +45,7 @@ const ROUTABLE_HIGHWAYS = new Set([...ROAD_HIGHWAYS, ...Object.values(DEFAULT_HI
 /** Access keys, most specific first. A profile's own key can allow any highway; a general key can only forbid one. */
 const ACCESS_KEYS: Readonly<Record<StreetProfile, { own: string[]; general: string[] }>> = {
   walk: { own: ['foot'], general: ['access'] },
+  stepFree: { own: ['foot'], general: ['access'] },
   bike: { own: ['bicycle'], general: ['vehicle', 'access'] },
   bus: { own: ['bus', 'psv'], general: ['motor_vehicle', 'vehicle', 'access'] },
 };
@@ -80,14 +95,28 @@ export function isRoutableHighway(tags: OsmTags): boolean {
   return ROUTABLE_HIGHWAYS.has(tags.highway ?? '');
 }
 
+export function isRoad(tags: OsmTags): boolean {
+  return ROAD_HIGHWAYS.has(tags.highway ?? '');
+}
+
+/** Returns what the profile's own access keys say, and what the general ones say. */
+export function getTaggedAccess(
+  tags: OsmTags,
+  profile: StreetProfile,
+): Record<'own' | 'general', WayAccess | undefined> {
+  const { own, general } = ACCESS_KEYS[profile];
+  return { own: readAccess(tags, own, profile), general: readAccess(tags, general, profile) };
+}
+
 export function getWayAccess(tags: OsmTags, profile: StreetProfile): WayAccess {
   if (!isRoutableHighway(tags)) return 'denied';
-  const ownAccess = readAccess(tags, ACCESS_KEYS[profile].own, profile);
-  if (ownAccess) return ownAccess;
+  if (profile === 'stepFree' && !isStepFreeWay(tags, isRoad(tags))) return 'denied';
+  const { own, general } = getTaggedAccess(tags, profile);
+  if (own) return own;
 
   const highway = tags.motorroad === 'yes' ? 'motorway' : (tags.highway ?? '');
   if (!ROAD_HIGHWAYS.has(highway) && !DEFAULT_HIGHWAYS[profile].includes(highway)) return 'denied';
-  return readAccess(tags, ACCESS_KEYS[profile].general, profile) ?? 'allowed';
+  return general ?? 'allowed';
 }
 
 export function parseOnewayValue(value: string | undefined): WayDirections | undefined {
@@ -110,7 +139,7 @@ function hasContraflowLane(tags: OsmTags, laneKey: 'cycleway' | 'busway'): boole
 }
 
 export function getWayDirections(tags: OsmTags, profile: StreetProfile): WayDirections {
-  if (profile === 'walk') return BOTH_DIRECTIONS;
+  if (profile === 'walk' || profile === 'stepFree') return BOTH_DIRECTIONS;
   const ownOneway =
     profile === 'bike' ? tags['oneway:bicycle'] : (tags['oneway:bus'] ?? tags['oneway:psv']);
   const ownDirections = parseOnewayValue(ownOneway);

@@ -12,9 +12,12 @@ interface HighwayPenalties {
   readonly default: number;
 }
 
+const WALK_PENALTIES = { default: 0, cycleway: 10, service: 10, track: 20, steps: 50, trunk: 50 };
+
 /** Percent added to a way's length. A `_link` counts as its parent class. */
 const HIGHWAY_PENALTIES: Readonly<Record<StreetProfile, HighwayPenalties>> = {
-  walk: { default: 0, cycleway: 10, service: 10, track: 20, steps: 50, trunk: 50 },
+  walk: WALK_PENALTIES,
+  stepFree: WALK_PENALTIES,
   bike: {
     default: 60,
     tertiary: 75,
