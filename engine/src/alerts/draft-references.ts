@@ -35,8 +35,12 @@ function requireOneMatch<Match extends Line | Stop>(
   throw new AlertDraftError(fieldPath, `${description} is ambiguous; use one of the ids ${ids}`);
 }
 
-function resolveLine(network: LineNetwork, reference: string, fieldPath: string): Line {
-  return requireOneMatch(network.findLines(reference), fieldPath, `line "${reference}"`);
+/** A number selects each of its branches, as "103" does "103 N" and "103 R". */
+function resolveLines(network: LineNetwork, reference: string, fieldPath: string): Line[] {
+  const lines = network.findLines(reference);
+  const shortNames = new Set(lines.map(({ shortName }) => shortName));
+  const areBranches = lines.length > 1 && shortNames.size === lines.length && /\d/.test(reference);
+  return areBranches ? lines : [requireOneMatch(lines, fieldPath, `line "${reference}"`)];
 }
 
 function resolveStop(network: LineNetwork, reference: string, fieldPath: string): Stop {
@@ -93,8 +97,8 @@ export function resolveReferences(draft: StoredDraft, geography: AlertGeography)
   );
   const lineReferences =
     draft.lineIds.length > 0 ? draft.lineIds : closedStops.flatMap(({ lineIds }) => lineIds);
-  const lines = lineReferences.map((reference, index) =>
-    resolveLine(network, reference, `lineIds.${index}`),
+  const lines = lineReferences.flatMap((reference, index) =>
+    resolveLines(network, reference, `lineIds.${index}`),
   );
   return {
     lines: [...new Set(lines)],

@@ -2,12 +2,13 @@ import {
   createPolyline,
   type Line,
   type LineDirection,
-  normalizeSearchText,
   type Polyline,
   type Stop,
   toPoint,
 } from '@ochava/contract';
 
+import { matchLines } from '../search/line-search.ts';
+import { matchStops } from '../search/stop-search.ts';
 import { matchShape } from '../timetable/match-shape.ts';
 
 /** One direction of a line with its stops in travel order. */
@@ -43,18 +44,16 @@ export class LineNetwork {
     return this.#stopsById.get(stopId);
   }
 
-  /** Returns the line whose id is `reference`, or otherwise the lines with that short name. */
+  /** Returns the line whose id is `reference`, or otherwise the lines that it names. */
   findLines(reference: string): Line[] {
     const line = this.getLine(reference);
-    if (line) return [line];
-    const name = normalizeSearchText(reference);
-    return this.lines.filter(({ shortName }) => normalizeSearchText(shortName) === name);
+    return line ? [line] : matchLines(this.lines, reference);
   }
 
-  /** Returns the stop whose id is `reference`, or otherwise the stops with that code. */
+  /** Returns the stop whose id is `reference`, or otherwise the stops with that code or name. */
   findStops(reference: string): Stop[] {
     const stop = this.getStop(reference);
-    return stop ? [stop] : this.#stops.filter(({ code }) => code === reference);
+    return stop ? [stop] : matchStops(this.#stops, reference);
   }
 
   /** @param directionId - Null selects both directions. */

@@ -1,13 +1,14 @@
 import { type City, isInsideBounds, type Place, type Point, type Stop } from '@ochava/contract';
 
 import type { Gazetteer, GazetteerPlace } from './gazetteer.ts';
-import { NameIndex, splitIntoWords } from './name-index.ts';
+import { NameIndex } from './name-index.ts';
 import { createPlaceFormatter, type PlaceMatch } from './place-formatter.ts';
 import { type PlaceCandidate, rankCandidates } from './place-ranking.ts';
+import { splitIntoWords, splitQuery } from './search-words.ts';
+import { getStopIndex, type StopIndex } from './stop-search.ts';
 import { StreetGeocoder } from './street-geocoder.ts';
 
 const MAX_RESULT_COUNT = 10;
-const MAX_QUERY_WORD_COUNT = 12;
 const MAX_SUGGESTION_COUNT = 8;
 const MAX_SUGGESTIONS_PER_CATEGORY = 2;
 const STOP_PROMINENCE = 0.1;
@@ -42,7 +43,7 @@ function selectBestKnownPlaces({ gazetteer, city }: PlaceSources): PlaceMatch[] 
 export class PlaceIndex {
   readonly #city: PlaceSources['city'];
   readonly #placeNames: NameIndex<GazetteerPlace>;
-  readonly #stopNames: NameIndex<Stop>;
+  readonly #stopIndex: StopIndex;
   readonly #streetGeocoder: StreetGeocoder;
   readonly #formatMatch: (match: PlaceMatch) => Place;
   readonly #bestKnownPlaces: readonly Place[];
@@ -51,7 +52,7 @@ export class PlaceIndex {
     const { gazetteer, stops, city } = sources;
     this.#city = city;
     this.#placeNames = new NameIndex(gazetteer.places, ({ name, aliases }) => [name, ...aliases]);
-    this.#stopNames = new NameIndex(stops, ({ name, code }) => [name, code]);
+    this.#stopIndex = getStopIndex(stops);
     this.#streetGeocoder = new StreetGeocoder(gazetteer.streets);
     this.#formatMatch = createPlaceFormatter(gazetteer, city.countryCode);
     this.#bestKnownPlaces = selectBestKnownPlaces(sources).map(this.#formatMatch);
@@ -70,7 +71,7 @@ export class PlaceIndex {
 
   /** The intersection that `text` names, such as "Main Street & 5th Avenue". */
   findIntersection(text: string, near: Point = this.#city.center): Place | null {
-    const words = splitIntoWords(text).slice(0, MAX_QUERY_WORD_COUNT);
+    const words = splitQuery(text);
     const [match] = rankCandidates(this.#streetGeocoder.findIntersections(words), near);
     return match ? this.#formatMatch(match) : null;
   }
@@ -83,7 +84,7 @@ export class PlaceIndex {
 
   /** Returns the query's words, then variants without the city or region of a pasted address. */
   #listQueryVariants(query: string): string[][] {
-    const words = splitIntoWords(query).slice(0, MAX_QUERY_WORD_COUNT);
+    const words = splitQuery(query);
     const cityWords = splitIntoWords(this.#city.name);
     const shorterVariants = [
       splitIntoWords(query.replace(/,.*/s, '')),
@@ -93,11 +94,11 @@ export class PlaceIndex {
   }
 
   #findCandidates(words: readonly string[], near: Point): PlaceCandidate[] {
-    const places = [...this.#placeNames.findMatches(words)].map(([place, textScore]) =>
+    const places = [...this.#placeNames.findMatches(words)].map(([place, { score: textScore }]) =>
       createPlaceCandidate(place, textScore),
     );
-    const stops = [...this.#stopNames.findMatches(words)].map(
-      ([stop, textScore]): PlaceCandidate => ({
+    const stops = [...this.#stopIndex.findMatches(words)].map(
+      ([stop, { score: textScore }]): PlaceCandidate => ({
         match: { kind: 'stop', stop, point: stop },
         textScore,
         prominence: STOP_PROMINENCE,

@@ -1,3 +1,5 @@
+import { listNumberSynonymGroups } from './number-words.ts';
+
 /** Groups of normalized words that match each other. */
 const SYNONYM_GROUPS = [
   'avenida av avda',
@@ -34,8 +36,27 @@ const SYNONYM_GROUPS = [
   'northeast ne',
   'southwest sw',
   'southeast se',
-  ...['first 1st', 'second 2nd', 'third 3rd', 'fourth 4th', 'fifth 5th'],
-  ...['sixth 6th', 'seventh 7th', 'eighth 8th', 'ninth 9th', 'tenth 10th'],
+  'y and con at esq esquina',
+].map((group) => group.split(' '));
+
+/** Riders translate the words that distinguish the branches of a line, and change their gender. */
+const LINE_SYNONYM_GROUPS = [
+  'negro negra black',
+  'rojo roja red',
+  'verde green',
+  'azul blue',
+  'amarillo amarilla yellow',
+  'blanco blanca white',
+  'naranja orange',
+  'gris gray grey',
+  'violeta morado morada purple',
+  'marron brown',
+  'aeropuerto airport',
+  'norte north',
+  'sur south',
+  'este east',
+  'oeste west',
+  'expreso express',
 ].map((group) => group.split(' '));
 
 /** Words that join the two streets of an intersection. */
@@ -49,8 +70,49 @@ const MINOR_WORDS = new Set([
   ...['street', 'st', 'avenue', 'ave', 'boulevard', 'blvd', 'road', 'rd', 'stop', 'corner'],
 ]);
 
-export function listSynonyms(word: string): string[] {
-  return SYNONYM_GROUPS.filter((group) => group.includes(word)).flat();
+/** Words that introduce a stop's code or name. */
+const STOP_LABEL_WORDS = new Set(
+  'stop bus parada number numero no nro n code codigo the la de'.split(' '),
+);
+
+/** Words that introduce a line's name. */
+const LINE_LABEL_WORDS = new Set([
+  ...['line', 'route', 'bus', 'number', 'the'],
+  ...['linea', 'ruta', 'colectivo', 'bondi', 'omnibus', 'autobus', 'micro', 'numero', 'nro'],
+  ...['bandera', 'ramal', 'el', 'la', 'de', 'del', 'al', 'and'],
+]);
+
+function indexSynonyms(groups: readonly (readonly string[])[]): Map<string, readonly string[]> {
+  const synonymsByWord = new Map<string, readonly string[]>();
+  for (const group of groups) {
+    for (const word of group) {
+      synonymsByWord.set(word, [...(synonymsByWord.get(word) ?? []), ...group]);
+    }
+  }
+  return synonymsByWord;
+}
+
+const SYNONYMS_BY_WORD = indexSynonyms([...SYNONYM_GROUPS, ...listNumberSynonymGroups()]);
+const LINE_SYNONYMS_BY_WORD = indexSynonyms(LINE_SYNONYM_GROUPS);
+
+export function listSynonyms(word: string): readonly string[] {
+  return SYNONYMS_BY_WORD.get(word) ?? [];
+}
+
+export function listLineSynonyms(word: string): readonly string[] {
+  return LINE_SYNONYMS_BY_WORD.get(word) ?? [];
+}
+
+export function isStopLabelWord(word: string): boolean {
+  return STOP_LABEL_WORDS.has(word);
+}
+
+export function isLineLabelWord(word: string): boolean {
+  return LINE_LABEL_WORDS.has(word);
+}
+
+export function isMinorWordPrefix(prefix: string): boolean {
+  return [...MINOR_WORDS].some((word) => word.startsWith(prefix));
 }
 
 export function isConnectorWord(word: string): boolean {

@@ -37,7 +37,7 @@ export class StreetGeocoder {
   }
 
   findStreets(words: readonly string[]): PlaceCandidate[] {
-    return [...this.#nameIndex.findMatches(words)].map(([street, textScore]) => ({
+    return [...this.#nameIndex.findMatches(words)].map(([street, { score: textScore }]) => ({
       match: { kind: 'street', street, point: street },
       textScore,
       prominence: street.prominence * STREET_PROMINENCE_FACTOR,
@@ -87,9 +87,9 @@ export class StreetGeocoder {
 
   #locateAddresses(streetWords: readonly string[], number: number, near: Point): PlaceCandidate[] {
     return [...this.#nameIndex.findMatches(streetWords)]
-      .sort(([, leftScore], [, rightScore]) => rightScore - leftScore)
+      .sort(([, left], [, right]) => right.score - left.score)
       .slice(0, MAX_ADDRESS_STREET_COUNT)
-      .map(([street, textScore]): PlaceCandidate => {
+      .map(([street, { score: textScore }]): PlaceCandidate => {
         const point = locateHouseNumber(street, number, near);
         if (point) {
           const prominence = boostProminence(street.prominence);
@@ -113,10 +113,10 @@ export class StreetGeocoder {
     const secondScores = this.#nameIndex.findMatches(secondWords);
 
     const candidates: PlaceCandidate[] = [];
-    for (const [first, firstScore] of firstScores) {
+    for (const [first, { score: firstScore }] of firstScores) {
       for (const crossing of first.crossings) {
         const second = this.#streetsById.get(crossing.streetId);
-        const secondScore = second && secondScores.get(second);
+        const secondScore = second && secondScores.get(second)?.score;
         if (!secondScore) continue;
         candidates.push({
           match: { kind: 'intersection', streets: [first, second], point: crossing },

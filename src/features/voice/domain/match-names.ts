@@ -1,4 +1,4 @@
-import { type LineSummary, normalizeSearchText, type Place } from '@ochava/contract';
+import { normalizeSearchText, type Place } from '@ochava/contract';
 
 function compactName(name: string): string {
   return normalizeSearchText(name).replaceAll(' ', '');
@@ -13,17 +13,6 @@ export function containsAllWords(name: string, query: string): boolean {
   return normalizeSearchText(query)
     .split(' ')
     .every((word) => nameWords.includes(word));
-}
-
-/** Returns the line with exactly that name, or else its branches: "107" matches 107 R and 107 N. */
-export function matchLines<Line extends LineSummary>(
-  lines: readonly Line[],
-  spokenName: string,
-): Line[] {
-  const exactMatches = lines.filter(({ shortName }) => isSameName(shortName, spokenName));
-  if (exactMatches.length > 0) return exactMatches;
-  const branchPattern = new RegExp(`^${compactName(spokenName)}[a-z]`);
-  return lines.filter(({ shortName }) => branchPattern.test(compactName(shortName)));
 }
 
 /**

@@ -61,11 +61,6 @@ export function parseSearchQuery(transcript: string, language: Language): string
   return restoreSpelling(/^\d/.test(number) ? number : text);
 }
 
-export function removeStreetWords(name: string, language: Language): string {
-  const { text, values } = createSentence(name, language);
-  return values.streetWord.removeFrom(text);
-}
-
 /**
  * Returns whether `transcript` declines a question. "No" does, although it is also a prefix of "North Station".
  */

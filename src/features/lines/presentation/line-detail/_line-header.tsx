@@ -11,7 +11,7 @@ import { Tag } from '@/core/components/tag';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { SPACING } from '@/core/theme/tokens';
 
-import { getLineTitle } from '../../domain/line-search';
+import { getLineTitle } from '../../domain/line-title';
 import type { LineRoute } from './use-line-route';
 
 interface LineHeaderProps {

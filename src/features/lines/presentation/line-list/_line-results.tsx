@@ -1,4 +1,5 @@
 import type { Line } from '@ochava/contract';
+import { searchLines } from '@ochava/engine/search/line-search.ts';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useMemo } from 'react';
@@ -10,7 +11,6 @@ import { ListGroupCell } from '@/core/components/list-group';
 import { useDisplayMetrics } from '@/core/device/display-metrics';
 import { SPACING } from '@/core/theme/tokens';
 
-import { createLineSearch } from '../../domain/line-search';
 import { LineRow } from './_line-row';
 
 interface LineResultsProps {
@@ -23,8 +23,7 @@ export function LineResults({ lines, searchText, onClearSearch }: LineResultsPro
   const { t } = useTranslation();
   const { insets } = useDisplayMetrics();
   const activeAlerts = useActiveAlerts();
-  const searchLines = useMemo(() => createLineSearch(lines), [lines]);
-  const matches = useMemo(() => searchLines(searchText), [searchLines, searchText]);
+  const matches = useMemo(() => searchLines(lines, searchText), [lines, searchText]);
 
   return (
     <FlashList

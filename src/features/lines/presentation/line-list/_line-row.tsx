@@ -13,7 +13,7 @@ import { getLineHref } from '@/core/navigation/hrefs';
 import { SPACING } from '@/core/theme/tokens';
 import { describeAlertKind } from '@/core/transit/alert-messages';
 
-import { getLineTitle } from '../../domain/line-search';
+import { getLineTitle } from '../../domain/line-title';
 
 interface LineRowProps {
   readonly line: Line;

@@ -1,9 +1,11 @@
+import { matchLines } from '@ochava/engine/search/line-search.ts';
+
 import { describeArrivalTime } from '@/core/transit/arrival-messages';
 import { formatAlarmTarget } from '@/features/alarms/data/alarm-messages';
 import type { AlarmOutcome } from '@/features/alarms/data/alarm-service';
 import { type Alarm, listActiveAlarms } from '@/features/alarms/domain/alarm';
 
-import { containsAllWords, matchLines } from '../../domain/match-names';
+import { containsAllWords } from '../../domain/match-names';
 import type { LineAndStop } from '../../domain/voice-command';
 import { describeStopArrivals, loadStopArrivals } from './arrival-replies';
 import { findStops } from './find-stops';

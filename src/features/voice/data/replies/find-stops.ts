@@ -1,12 +1,12 @@
 import { findNearbyStops, type Line, type Stop } from '@ochava/contract';
+import { matchStops } from '@ochava/engine/search/stop-search.ts';
 
 import { getStopsQuery } from '@/core/api/city-queries';
 import { listStopHeadsigns } from '@/core/transit/stop-headsigns';
 import { resolveFavoriteStop } from '@/features/arrivals/domain/favorite-stop';
-import { createStopIndex, searchStops } from '@/features/arrivals/domain/stop-search';
 
 import { isSameName } from '../../domain/match-names';
-import { parsePlaceAnswer, removeStreetWords } from '../../domain/parse-answer';
+import { parsePlaceAnswer } from '../../domain/parse-answer';
 import type { StopReference } from '../../domain/voice-command';
 import { findLocation, loadCachedData } from './load-data';
 import type { ReplyContext, ReplyRow } from './voice-reply';
@@ -27,16 +27,17 @@ export function findFavoriteStops(
     .flatMap((favorite) => resolveFavoriteStop(favorite, stops) ?? []);
 }
 
-function findNamedStops(context: ReplyContext, stops: readonly Stop[], name: string): Stop[] {
-  const favoriteStops = findFavoriteStops(context, stops, name);
+function findNamedStops(
+  context: ReplyContext,
+  stops: readonly Stop[],
+  name: string,
+  isCandidate: (stop: Stop) => boolean,
+): Stop[] {
+  const favoriteStops = findFavoriteStops(context, stops.filter(isCandidate), name);
   if (favoriteStops.length > 0) return favoriteStops;
 
-  const origin = context.core.locationStore.getState().location ?? context.city.center;
-  const stopIndex = createStopIndex(stops, origin);
-  const matches = searchStops(stopIndex, name);
-  const exactMatches = matches.filter((stop) => isSameName(stop.name, name));
-  if (matches.length > 0) return exactMatches.length > 0 ? exactMatches : matches;
-  return searchStops(stopIndex, removeStreetWords(name, context.formatters.language));
+  const near = context.core.locationStore.getState().location ?? context.city.center;
+  return matchStops(stops, name, { near, isCandidate });
 }
 
 /**
@@ -50,16 +51,15 @@ export async function findStops(
   lines: readonly Line[],
 ): Promise<Stop[] | null> {
   const allStops = await loadCachedData(context, getStopsQuery);
-  const stops =
-    lines.length === 0
-      ? allStops
-      : allStops.filter(({ lineIds }) => lines.some(({ id }) => lineIds.includes(id)));
+  const isCandidate = ({ lineIds }: Stop): boolean =>
+    lines.length === 0 || lines.some(({ id }) => lineIds.includes(id));
+  const stops = allStops.filter(isCandidate);
 
   switch (reference.kind) {
     case 'code':
       return allStops.filter(({ code }) => Number(code) === Number(reference.code));
     case 'name':
-      return findNamedStops(context, stops, reference.name);
+      return findNamedStops(context, allStops, reference.name, isCandidate);
     case 'favorite':
       return findFavoriteStops(context, stops);
     case 'here': {

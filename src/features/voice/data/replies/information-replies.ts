@@ -1,4 +1,5 @@
 import { getAlertText, isAlertActive } from '@ochava/contract';
+import { matchLines } from '@ochava/engine/search/line-search.ts';
 import type { Href } from 'expo-router';
 
 import { getFaresQuery, getLinesQuery, getServiceMessagesQuery } from '@/core/api/city-queries';
@@ -11,10 +12,9 @@ import {
 } from '@/features/cards/data/balance-messages';
 import { refreshBalances } from '@/features/cards/data/refresh-balances';
 import { findRideFare, getBalanceDisplay } from '@/features/cards/domain/balance-display';
-import { getLineTitle } from '@/features/lines/domain/line-search';
+import { getLineTitle } from '@/features/lines/domain/line-title';
 import { getLatestNewsQuery } from '@/features/news/data/news-queries';
 
-import { matchLines } from '../../domain/match-names';
 import { addOutdatedNotice, loadCachedData, loadCurrentData } from './load-data';
 import { askChoice, joinSentences, MAX_SPOKEN_ITEM_COUNT } from './questions';
 import { replyUnknownLine } from './resolve-stop';

@@ -1,8 +1,8 @@
 import type { Line, Stop } from '@ochava/contract';
+import { matchLines } from '@ochava/engine/search/line-search.ts';
 
 import { getLinesQuery } from '@/core/api/city-queries';
 
-import { matchLines } from '../../domain/match-names';
 import { parseStopAnswer } from '../../domain/parse-answer';
 import type { LineAndStop, StopReference } from '../../domain/voice-command';
 import { createStopRow, findStops } from './find-stops';

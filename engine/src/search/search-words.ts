@@ -1,0 +1,22 @@
+import { normalizeSearchText } from '@ochava/contract';
+
+import { joinNumberWords } from './number-words.ts';
+
+/** Bounds the work of one query. */
+const MAX_QUERY_WORD_COUNT = 16;
+const ORDINAL_SUFFIX_PATTERN = /\b(\d+)(?:st|nd|rd|th|ro|ra|er|do|da|to|ta)\b/g;
+const THOUSANDS_SEPARATOR_PATTERN = /\b(\d{1,2})[.,](\d{3})\b/g;
+
+/** Returns the normalized words of a name. "14th", "1°", "1.250" and "twenty two" become digits. */
+export function splitIntoWords(text: string): string[] {
+  const plainText = text
+    .replace(THOUSANDS_SEPARATOR_PATTERN, '$1$2')
+    .replace(/[°ºª]/g, ' ')
+    .replace(/[&/@+]/g, ' and ');
+  const normalizedText = normalizeSearchText(plainText).replace(ORDINAL_SUFFIX_PATTERN, '$1');
+  return normalizedText === '' ? [] : joinNumberWords(normalizedText.split(' '));
+}
+
+export function splitQuery(query: string): string[] {
+  return splitIntoWords(query).slice(0, MAX_QUERY_WORD_COUNT);
+}
