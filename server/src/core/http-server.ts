@@ -6,6 +6,7 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { registerBodyLimits } from './body-limits.ts';
 import type { Configuration } from './configuration.ts';
 import { handleError } from './error-handler.ts';
 import { HttpError } from './http-error.ts';
@@ -15,7 +16,7 @@ import { parseQueryString, registerBodyParser } from './request-parsers.ts';
 import { RouteLogController } from './route-log-controller.ts';
 
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
-/** The timeout is long enough to receive the largest balance upload. */
+/** Fits the largest balance upload. `registerBodyLimits` gives other routes a shorter timeout. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
 /** The limit fits a percent-encoded id of 255 characters. */
 const MAX_PARAMETER_LENGTH = 255 * 9;
@@ -62,6 +63,7 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
   }).withTypeProvider<ZodTypeProvider>();
 
   registerBodyParser(server);
+  registerBodyLimits(server);
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);

@@ -6,6 +6,11 @@ import { OperatorError } from '../operator-error.ts';
  * Matches the SQLSTATEs of a connection exception, too many connections, and shutdown or startup.
  */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53300|57P0)/;
+/**
+ * A read-only database, a full disk, and the idle-transaction, lock and statement timeouts. The
+ * server is reachable, and the same request can succeed later.
+ */
+const TRANSIENT_SQLSTATES = ['25006', '53100', '25P03', '55P03', '57014'];
 const LOGIN_SQLSTATE_CLASS = '28';
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 export const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
@@ -29,7 +34,7 @@ export function getSqlState(error: unknown): string {
   return error instanceof pg.DatabaseError ? (error.code ?? '') : '';
 }
 
-export function isDatabaseUnavailable(error: unknown): boolean {
+function isDatabaseUnreachable(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   return (
     UNAVAILABLE_SQLSTATE_PATTERN.test(getSqlState(error)) ||
@@ -39,13 +44,17 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   );
 }
 
+export function isDatabaseUnavailable(error: unknown): boolean {
+  return isDatabaseUnreachable(error) || TRANSIENT_SQLSTATES.includes(getSqlState(error));
+}
+
 /** Turns a setup failure into a one-line `OperatorError` with its fix; returns any other as it is. */
 export function explainDatabaseError(error: unknown, databaseUrl: string): unknown {
   const { host, port, user, database } = new pg.Client(databaseUrl);
   const sqlState = getSqlState(error);
   const isPasswordMissing = error instanceof Error && error.message.startsWith('SASL:');
 
-  if (isDatabaseUnavailable(error)) {
+  if (isDatabaseUnreachable(error)) {
     return new OperatorError(
       `PostgreSQL accepts no connection at ${host}:${port}; start it, or set DATABASE_URL to a running server`,
     );

@@ -20,7 +20,11 @@ function registerPutRoute(
   server.put(
     '/admin/cards',
     {
-      config: { role: 'fare-system', swaggerTransform: documentJsonAndCsvBodies },
+      config: {
+        role: 'fare-system',
+        allowsSlowBody: true,
+        swaggerTransform: documentJsonAndCsvBodies,
+      },
       bodyLimit: limits.maxJsonByteCount,
       schema: {
         tags: ['Cards'],

@@ -12,7 +12,7 @@ const DATABASE_CHECK_TIMEOUT_MS = 2000;
 
 const healthSchema = z.object({
   status: z.enum(['ok', 'degraded']),
-  database: z.enum(['up', 'down']),
+  database: z.enum(['up', 'read-only', 'down']),
   feeds: z.array(feedStatusSchema),
   timetable: z.object({
     lastServiceDate: serviceDateSchema,
@@ -33,10 +33,12 @@ interface HealthDependencies {
 
 async function checkDatabase(database: Queryable): Promise<Health['database']> {
   try {
-    await sql`SELECT 1`.execute(database, {
+    const { rows } = await sql<{ isReadOnly: boolean }>`
+      SELECT current_setting('transaction_read_only')::boolean AS is_read_only
+    `.execute(database, {
       signal: AbortSignal.timeout(DATABASE_CHECK_TIMEOUT_MS),
     });
-    return 'up';
+    return rows[0]?.isReadOnly ? 'read-only' : 'up';
   } catch {
     return 'down';
   }

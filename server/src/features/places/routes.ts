@@ -6,12 +6,24 @@ import {
 } from '@ochava/contract';
 import type { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 
+import { FairQueue } from '../../core/fair-queue.ts';
 import type { HttpServer } from '../../core/http-server.ts';
+import { getClientKey } from '../../core/rate-limits.ts';
+
+/** Searches run on the main thread, most of whose time must remain for arrivals. */
+const SEARCH_QUEUE_OPTIONS = {
+  concurrency: 1,
+  maxUtilization: 0.25,
+  maxWaitingCount: 64,
+  busyErrorCode: 'search_busy',
+};
 
 export function registerPlaceRoutes(
   server: HttpServer,
   { placeIndex }: { readonly placeIndex: PlaceIndex },
 ): void {
+  const queue = new FairQueue(SEARCH_QUEUE_OPTIONS);
+
   server.get(
     '/places',
     {
@@ -25,7 +37,9 @@ export function registerPlaceRoutes(
     (request) => {
       const { query, lat, lon } = request.query;
       const near = lat === undefined || lon === undefined ? undefined : { lat, lon };
-      return { places: placeIndex.searchPlaces(query, near) };
+      return queue.runTask(getClientKey(request), () => ({
+        places: placeIndex.searchPlaces(query, near),
+      }));
     },
   );
 

@@ -3,8 +3,6 @@ import { Piscina } from 'piscina';
 
 import type { PlanTask, PlanTaskResult } from './planner-worker.ts';
 
-/** A full queue takes about 3 s in a large city, which is below the app's 10 s request timeout. */
-const QUEUE_SIZE_PER_WORKER = 32;
 /**
  * On Linux, this lowers the workers' priority, so that saturated planning does not delay other
  * requests.
@@ -29,9 +27,7 @@ export function createPlannerPool(data: PlannerData, workerCount: number): Plann
     workerData: data,
     minThreads: workerCount,
     maxThreads: workerCount,
-    maxQueue: workerCount * QUEUE_SIZE_PER_WORKER,
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_LIMIT_MB },
-    stricterFIFO: true,
     niceIncrement: WORKER_NICE_INCREMENT,
   });
 }

@@ -12,7 +12,7 @@ import {
 import { createTestHttpServer } from '../../../test/test-http-server.ts';
 import { shareArrays } from '../../core/city-build/share-arrays.ts';
 import { createPlannerPool } from './planner-pool.ts';
-import { registerPlanningRoutes } from './routes.ts';
+import { QUEUE_SIZE_PER_WORKER, registerPlanningRoutes } from './routes.ts';
 
 const REQUEST = {
   origin: createPoint(0, 200),
@@ -86,13 +86,29 @@ test("a worker reads the main thread's timetable memory, not a copy", async (con
 test('POST /plan returns 503 with retry-after when the planner queue is full', async () => {
   // Nothing leaves the queue while the only worker is being replaced.
   await pool.threads[0].terminate();
-  const requests = Array.from({ length: pool.options.maxQueue + 5 }, () => postPlan());
+  const requests = Array.from({ length: QUEUE_SIZE_PER_WORKER + 5 }, () => postPlan());
 
   const firstResponse = await Promise.race(requests);
   await Promise.all(requests);
 
   assert.deepEqual([firstResponse.statusCode, firstResponse.json().code], [503, 'planner_busy']);
   assert.equal(firstResponse.headers['retry-after'], '1');
+});
+
+test('POST /plan serves another address while one address fills the queue', async () => {
+  await pool.threads[0].terminate();
+  const requests = Array.from({ length: QUEUE_SIZE_PER_WORKER + 5 }, () => postPlan());
+  await Promise.race(requests);
+
+  const response = await server.inject({
+    method: 'POST',
+    url: '/plan',
+    body: REQUEST,
+    remoteAddress: '192.0.2.1',
+  });
+  await Promise.all(requests);
+
+  assert.equal(response.statusCode, 200);
 });
 
 test('a planner worker has a heap limit of 512 MB', () => {

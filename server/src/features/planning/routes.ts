@@ -11,10 +11,15 @@ import { EXTENDED_WALK_LIMIT_M } from '@ochava/engine/planning/bus-search.ts';
 import type { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
 import type { FastifyReply } from 'fastify';
 
+import { FairQueue } from '../../core/fair-queue.ts';
 import { HttpError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
+import { getClientKey } from '../../core/rate-limits.ts';
 import type { PlannerPool } from './planner-pool.ts';
 import { createValueEncoder } from './shared-value.ts';
+
+/** A full queue takes about 3 s in a large city, which is below the app's 10 s request timeout. */
+export const QUEUE_SIZE_PER_WORKER = 32;
 
 /** Each getter returns the same object until its content changes. */
 interface PlanningDependencies {
@@ -44,6 +49,11 @@ export function registerPlanningRoutes(
   const encodeTripUpdates = createValueEncoder();
   const encodeAlerts = createValueEncoder();
   const encodeBikeStations = createValueEncoder();
+  const queue = new FairQueue({
+    concurrency: pool.maxThreads,
+    maxWaitingCount: pool.maxThreads * QUEUE_SIZE_PER_WORKER,
+    busyErrorCode: 'planner_busy',
+  });
   pool.on('error', (error) => server.log.error(error, 'An idle planner worker crashed'));
   server.addHook('onClose', () => pool.close());
 
@@ -58,17 +68,15 @@ export function registerPlanningRoutes(
       },
     },
     async (request, reply) => {
-      if (pool.queueSize >= pool.options.maxQueue) {
-        const message = `The planner queue is at its limit of ${pool.options.maxQueue} requests`;
-        throw new HttpError(503, 'planner_busy', message, { 'retry-after': '1' });
-      }
-      const result = await pool.run({
-        request: request.body,
-        nowMs: Date.now(),
-        tripUpdates: encodeTripUpdates(getRealtime().tripUpdates),
-        alerts: encodeAlerts(getAlerts()),
-        bikeStations: encodeBikeStations(getBikeStations()),
-      });
+      const result = await queue.runTask(getClientKey(request), () =>
+        pool.run({
+          request: request.body,
+          nowMs: Date.now(),
+          tripUpdates: encodeTripUpdates(getRealtime().tripUpdates),
+          alerts: encodeAlerts(getAlerts()),
+          bikeStations: encodeBikeStations(getBikeStations()),
+        }),
+      );
       if ('errorCode' in result) throw createOutsideCityError(result.errorCode, request.body);
       return sendJson(reply, result.json);
     },

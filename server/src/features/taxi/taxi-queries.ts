@@ -20,6 +20,10 @@ import { applyTaxiUpdate } from './taxi-transitions.ts';
 const ASSIGNMENT_TIMEOUT_MS = 4 * 3_600_000;
 const RETENTION_MS = 24 * 3_600_000;
 
+const REQUEST_DEADLINE = sql<Date>`created_at + interval '1 millisecond' * CASE status
+  WHEN 'searching' THEN ${sql.lit(TAXI_SEARCH_TIMEOUT_MS)} ELSE ${sql.lit(ASSIGNMENT_TIMEOUT_MS)}
+END`;
+
 type TaxiRequestRow = Omit<TaxiRequest, 'createdAt'> & { createdAt: Date; endedAt: Date | null };
 
 export function throwTaxiRequestNotFound(id: string): never {
@@ -43,21 +47,25 @@ function toTaxiRequest({ endedAt, ...row }: TaxiRequestRow): TaxiRequest {
 
 /**
  * Stores the failure of the timed-out requests that match `filter`. Every read does this first, so
- * no replica can assign a request that a rider has seen fail.
+ * no replica can assign a request that a rider has seen fail. A locked row is left to the
+ * transaction that holds it, so that a read never waits.
  */
 export async function failTimedOutRequests(
   database: Queryable,
   filter: { id?: string; phone?: string } = {},
 ): Promise<void> {
-  const deadline = sql<Date>`created_at + interval '1 millisecond' * CASE status
-    WHEN 'searching' THEN ${sql.lit(TAXI_SEARCH_TIMEOUT_MS)} ELSE ${sql.lit(ASSIGNMENT_TIMEOUT_MS)}
-  END`;
+  const timedOutIds = database
+    .selectFrom('taxiRequests')
+    .select('id')
+    .where('endedAt', 'is', null)
+    .where(REQUEST_DEADLINE, '<=', new Date())
+    .where((expression) => expression.and(filter))
+    .forUpdate()
+    .skipLocked();
   await database
     .updateTable('taxiRequests')
-    .set({ status: 'failed', etaMin: null, endedAt: deadline })
-    .where('endedAt', 'is', null)
-    .where(deadline, '<=', new Date())
-    .where((expression) => expression.and(filter))
+    .set({ status: 'failed', etaMin: null, endedAt: REQUEST_DEADLINE })
+    .where('id', 'in', timedOutIds)
     .execute();
 }
 
@@ -75,6 +83,7 @@ export async function listOpenTaxiRequests(database: Queryable): Promise<TaxiReq
   await failTimedOutRequests(database);
   const rows = await selectRequests(database)
     .where('endedAt', 'is', null)
+    .where(REQUEST_DEADLINE, '>', new Date())
     .orderBy('createdAt')
     .execute();
   return rows.map(toTaxiRequest);
