@@ -2,7 +2,7 @@ import type { Point } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
 import type { ReachedTarget, StreetRouter, StreetTargets } from '../streets/street-router.ts';
-import type { SearchDirection } from '../streets/street-search.ts';
+import type { SearchDirection } from '../streets/search-states.ts';
 import type { StopFinder } from '../transit/walks.ts';
 
 const MAX_STATION_OFFSET_M = 200;

@@ -1,13 +1,11 @@
 import FlatQueue from 'flatqueue';
 
-import { getMaxStateCount } from './search-states.ts';
-import type { StreetGraph } from './street-graph.ts';
-
 /** The parent of the states that a search reaches along its origin's edge. */
 export const ORIGIN_STATE = -2;
 
 /** Per-state labels that successive searches on one thread reuse, so that a search allocates none. */
 export class SearchLabels {
+  readonly stateCount: number;
   readonly queue = new FlatQueue<number>();
   readonly #costs: Float64Array;
   readonly #distancesM: Float64Array;
@@ -16,8 +14,8 @@ export class SearchLabels {
   readonly #settledFlags: Uint8Array;
   #labelledStates: number[] = [];
 
-  constructor(graph: StreetGraph) {
-    const stateCount = getMaxStateCount(graph);
+  constructor(stateCount: number) {
+    this.stateCount = stateCount;
     this.#costs = new Float64Array(stateCount).fill(Infinity);
     this.#distancesM = new Float64Array(stateCount);
     this.#parentArcs = new Uint32Array(stateCount);

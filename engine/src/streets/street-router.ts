@@ -2,7 +2,7 @@ import { calculateDistanceMeters, type Point } from '@ochava/contract';
 import Flatbush from 'flatbush';
 
 import { SearchLabels } from './search-labels.ts';
-import { reverseArcSequence, SearchStates } from './search-states.ts';
+import { type SearchDirection, SearchStates } from './search-states.ts';
 import { getEdgeArcs, getTailNode, type StreetGraph } from './street-graph.ts';
 import { findNearestLocation, type StreetLocation } from './street-location.ts';
 import type { StreetProfile } from './street-profiles.ts';
@@ -13,7 +13,7 @@ import {
   type StreetRoute,
   type Travel,
 } from './street-route.ts';
-import { type SearchDirection, StreetSearch } from './street-search.ts';
+import { type SearchOptions, StreetSearch } from './street-search.ts';
 
 const DEFAULT_MAX_OFFSET_M = 500;
 const FIRST_SNAP_RADIUS_M = 20;
@@ -56,14 +56,13 @@ interface StreetPath {
 export class StreetRouter {
   readonly #graph: StreetGraph;
   readonly #edgeIndex: Flatbush;
-  readonly #labels: SearchLabels;
   readonly #statesByKey = new Map<string, SearchStates>();
+  #labels = new SearchLabels(0);
 
   constructor(graph: StreetGraph) {
     const { buffer, byteOffset } = graph.edgeSpatialIndex;
     this.#graph = graph;
     this.#edgeIndex = Flatbush.from(buffer, byteOffset);
-    this.#labels = new SearchLabels(graph);
   }
 
   /** Returns null if no edge that `profile` may use is within `maxOffsetM`. */
@@ -102,9 +101,8 @@ export class StreetRouter {
    * Returns the targets within `maxDistanceM` of travel, including offsets, in order of distance.
    */
   findReachableTargets({ origin, targets, maxDistanceM, direction }: ReachQuery): ReachedTarget[] {
-    const search = new StreetSearch(this.#graph, this.#labels, {
+    const search = this.#startSearch({
       origin,
-      states: this.#getStates(origin.profile, direction),
       direction,
       maxDistanceM: maxDistanceM - origin.offsetM,
     });
@@ -164,17 +162,15 @@ export class StreetRouter {
     });
   }
 
-  #getStates(profile: StreetProfile, direction: SearchDirection = 'forward'): SearchStates {
-    const key = `${profile} ${direction}`;
-    let states = this.#statesByKey.get(key);
-    if (!states) {
-      const turns =
-        profile === 'bike' || profile === 'bus' ? this.#graph.forbiddenTurns[profile] : [];
-      const sequences = direction === 'forward' ? turns : turns.map(reverseArcSequence);
-      states = new SearchStates(this.#graph, sequences);
-      this.#statesByKey.set(key, states);
-    }
-    return states;
+  #startSearch(options: SearchOptions): StreetSearch {
+    const { origin, direction = 'forward' } = options;
+    const key = `${origin.profile} ${direction}`;
+    const states =
+      this.#statesByKey.get(key) ?? new SearchStates(this.#graph, origin.profile, direction);
+    this.#statesByKey.set(key, states);
+    if (this.#labels.stateCount < states.stateCount)
+      this.#labels = new SearchLabels(states.stateCount);
+    return new StreetSearch(this.#graph, { states, labels: this.#labels }, options);
   }
 
   #findPreferredPath(endpoints: RouteEndpoints): StreetPath | null {
@@ -199,9 +195,8 @@ export class StreetRouter {
     preferenceWeight: number,
     maxCost = Infinity,
   ): StreetPath | null {
-    const search = new StreetSearch(this.#graph, this.#labels, {
+    const search = this.#startSearch({
       origin: from,
-      states: this.#getStates(from.profile),
       goal: to.streetPoint,
       preferenceWeight,
     });

@@ -5,7 +5,7 @@ import {
 } from '@ochava/contract';
 
 import { ORIGIN_STATE, type SearchLabels } from './search-labels.ts';
-import { NO_STATE, type SearchStates } from './search-states.ts';
+import { NO_STATE, type SearchDirection, type SearchStates } from './search-states.ts';
 import {
   calculateTurnDegrees,
   FORBIDDEN,
@@ -31,13 +31,8 @@ const MIN_TURN_DEGREES = 50;
 /** A location this close to a junction is at the junction, so one-way rules do not apply yet. */
 const JUNCTION_RADIUS_M = 1;
 
-export type SearchDirection = 'forward' | 'backward';
-
-interface SearchOptions {
+export interface SearchOptions {
   readonly origin: StreetLocation;
-  /** The states of the origin's profile in `direction`. */
-  readonly states: SearchStates;
-  /** `backward` finds the paths that end at `origin`. */
   readonly direction?: SearchDirection;
   readonly maxDistanceM?: number;
   /**
@@ -73,11 +68,15 @@ export class StreetSearch {
   readonly #goal: Point | undefined;
   readonly #metersPerLongitudeDegree: number;
 
-  constructor(graph: StreetGraph, labels: SearchLabels, options: SearchOptions) {
+  constructor(
+    graph: StreetGraph,
+    { states, labels }: { states: SearchStates; labels: SearchLabels },
+    options: SearchOptions,
+  ) {
     const { origin, direction, maxDistanceM = Infinity, preferenceWeight = 1, goal } = options;
     this.#graph = graph;
     this.#labels = labels;
-    this.#states = options.states;
+    this.#states = states;
     this.#origin = origin;
     this.#penalties = getPenalties(graph, origin.profile);
     this.#isBackward = direction === 'backward';

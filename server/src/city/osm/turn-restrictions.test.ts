@@ -15,6 +15,7 @@ const CROSSROADS = [
   createStreet('Block', '0,80 80,80 80,0'),
 ];
 const DIRECT_M = 100;
+const U_TURN_AT_NEXT_JUNCTION_M = 260;
 const AROUND_THE_BLOCK_M = 420;
 
 function restrictCrossroads(wayNames: string[], tags) {
@@ -27,7 +28,7 @@ function measureLeftTurn(elements, profile) {
 }
 
 for (const [tags, profile, expectedM] of [
-  [{ restriction: 'no_left_turn' }, 'bike', AROUND_THE_BLOCK_M],
+  [{ restriction: 'no_left_turn' }, 'bike', U_TURN_AT_NEXT_JUNCTION_M],
   [{ restriction: 'no_left_turn' }, 'bus', AROUND_THE_BLOCK_M],
   [{ restriction: 'no_left_turn' }, 'walk', DIRECT_M],
   [{ restriction: 'no_left_turn', except: 'psv;bicycle' }, 'bike', DIRECT_M],
@@ -66,7 +67,7 @@ test('a backward search obeys a restriction', () => {
     direction: 'backward',
   });
 
-  assert.equal(reached.distanceM, AROUND_THE_BLOCK_M);
+  assert.equal(reached.distanceM, U_TURN_AT_NEXT_JUNCTION_M);
 });
 
 const VIA_WAY_RESTRICTION = {
