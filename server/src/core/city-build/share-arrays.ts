@@ -8,8 +8,8 @@ function copyToSharedMemory(array: NodeJS.TypedArray): NodeJS.TypedArray {
 
 /** Backs the top-level typed arrays with shared memory, so that workers receive them without a copy. */
 export function shareArrays<Data>(data: Data): Data {
-  const sharedEntries = Object.entries(data ?? {})
-    .filter(([, value]) => isTypedArray(value))
-    .map(([key, array]) => [key, copyToSharedMemory(array)]);
+  const sharedEntries = Object.entries(data ?? {}).flatMap(([key, value]) =>
+    isTypedArray(value) ? [[key, copyToSharedMemory(value)]] : [],
+  );
   return sharedEntries.length > 0 ? { ...data, ...Object.fromEntries(sharedEntries) } : data;
 }
