@@ -16,6 +16,7 @@ import {
   getBoardingTime,
   type Journey,
 } from '../src/transit/ride.ts';
+import { TransferTable } from '../src/transit/transfer-table.ts';
 import { TEST_DATE, toClockTime, toInstant } from './build-disruption.ts';
 
 const EPOCH_MS = Date.parse(TEST_DATE);
@@ -44,6 +45,7 @@ export interface SearchDescription {
   readonly alerts?: readonly Alert[];
   readonly avoidsCuts?: boolean;
   readonly maxRideCount?: number;
+  readonly isStepFree?: boolean;
   readonly isRefined?: boolean;
 }
 
@@ -53,16 +55,25 @@ function getStopIndex(timetable: Timetable, stopId: string): number {
   return stopIndex;
 }
 
-function buildTestNetwork(timetable: Timetable, search: SearchDescription): TransitNetwork {
+function buildTransfers(timetable: Timetable, search: SearchDescription): TransferTable {
   const pairs = (search.footpaths ?? []).map(([from, to, durationS]) => ({
     fromStop: getStopIndex(timetable, from),
     toStop: getStopIndex(timetable, to),
     durationS,
   }));
-  const builder = new NetworkBuilder({
+  return new TransferTable({
     timetable,
     stops: timetable.stops,
     footpaths: Footpaths.fromPairs(timetable.stops.length, pairs),
+    isStepFree: search.isStepFree ?? false,
+    walkSpeed: 'normal',
+  });
+}
+
+function buildTestNetwork(timetable: Timetable, search: SearchDescription): TransitNetwork {
+  const builder = new NetworkBuilder({
+    timetable,
+    stops: timetable.stops,
     alerts: search.alerts ?? [],
     fromMs: EPOCH_MS,
     toMs: EPOCH_MS + 2 * MILLISECONDS_PER_DAY,
@@ -82,6 +93,7 @@ function buildQuery(timetable: Timetable, search: SearchDescription): WeightedQu
   return {
     sources: mapWalks(search.from),
     targets: mapWalks(search.to),
+    transfers: buildTransfers(timetable, search),
     time: (Date.parse(toInstant(search.time)) - EPOCH_MS) / 1000,
     isArriveBy: search.isArriveBy ?? false,
     maxDurationS: 12 * 3600,

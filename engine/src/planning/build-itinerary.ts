@@ -3,6 +3,7 @@ import type { Itinerary, Leg } from '@ochava/contract';
 import type { StreetRouter } from '../streets/street-router.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import { findLaterDepartures } from '../transit/later-departures.ts';
+import type { TransferTable } from '../transit/transfer-table.ts';
 import { buildBusLeg, buildStreetLeg } from './build-legs.ts';
 import { type Candidate, scheduleStages } from './candidate.ts';
 import { calculateFare, type Tariff } from './fare.ts';
@@ -14,6 +15,7 @@ interface ItineraryContext {
   readonly timetable: Timetable;
   readonly streetRouter: StreetRouter;
   readonly tariff: Tariff;
+  readonly transfers: TransferTable;
 }
 
 /**
@@ -30,19 +32,19 @@ function createItineraryId(legs: readonly Leg[]): string {
   return rideIds.length === 0 ? 'walk' : rideIds.join('|');
 }
 
-function listLaterDepartures({ stages }: Candidate): string[] {
+function listLaterDepartures({ stages }: Candidate, { isStepFree }: TransferTable): string[] {
   const firstBus = stages.find((stage) => stage.mode === 'bus');
   if (!firstBus) return [];
 
   const { network, ride, startMs } = firstBus;
-  return findLaterDepartures(network, ride, LATER_DEPARTURE_COUNT)
+  return findLaterDepartures(network, ride, { maxCount: LATER_DEPARTURE_COUNT, isStepFree })
     .map((time) => network.toDate(time))
     .filter((date) => date.getTime() - startMs <= LATER_DEPARTURE_RANGE_MS)
     .map((date) => date.toISOString());
 }
 
 export function buildItinerary(
-  { timetable, streetRouter, tariff }: ItineraryContext,
+  { timetable, streetRouter, tariff, transfers }: ItineraryContext,
   candidate: Candidate,
 ): Itinerary {
   const legs = scheduleStages(candidate.stages, candidate.startMs).map(
@@ -65,6 +67,6 @@ export function buildItinerary(
     legs,
     hasCut: candidate.hasCut,
     alertIds: [...new Set(legs.flatMap(({ alertIds }) => alertIds))],
-    laterDepartures: listLaterDepartures(candidate),
+    laterDepartures: listLaterDepartures(candidate, transfers),
   };
 }

@@ -69,6 +69,7 @@ export function buildStreetLeg(
       toStopId: to.stopId ?? null,
       fromStationId: from.stationId ?? null,
       toStationId: to.stationId ?? null,
+      pathway: stage.pathway,
       bikePathRatio: null,
     };
   }
@@ -156,6 +157,7 @@ export function buildBusLeg(timetable: Timetable, stage: BusStage): Untimed<BusL
     serviceDate: serviceDay.date,
     headsign: timetable.getHeadsign(patternIndex, boardingPosition),
     wheelchairAccess: timetable.getPatternWheelchairAccess(patternIndex),
+    staysOnBoard: stage.ride.staysOnBoard || undefined,
     realtime: typeof update?.departureDelays[boardingPosition] === 'number',
     stopCount: intermediateStops.length + 1,
     intermediateStops,

@@ -15,6 +15,7 @@ import { listJourneyStages } from './journey-stages.ts';
 import { SEARCH_HORIZON_S } from './network-cache.ts';
 import type { PlanContext } from './plan-context.ts';
 import { calculateCostLimitS, MIN_VEHICLE_GAIN_S } from './select-candidates.ts';
+import { extendToPlatforms } from './station-access.ts';
 import {
   filterNearestAccesses,
   findWalkAccesses,
@@ -150,7 +151,7 @@ export class BusSearch {
       yield* addCandidates(extendedWalks, EXTENDED_WALK_SEARCH_COUNT, getImprovementLimits);
     }
     if (bikeOptions) {
-      const { sources, targets } = bikeOptions;
+      const { sources, targets } = this.#extendToPlatforms(bikeOptions);
       yield* addCandidates({ ...walks, sources, bikeCount: 1 }, 1, getImprovementLimits);
       yield* addCandidates({ ...walks, targets, bikeCount: 1 }, 1, getImprovementLimits);
     }
@@ -184,20 +185,30 @@ export class BusSearch {
     const sources = findWalkAccesses(stopGraph, origin, limitM);
     yield;
     const targets = reverseAccesses(findWalkAccesses(stopGraph, destination, limitM));
-    this.#walksByLimit.set(limitM, { sources, targets });
-    return { sources, targets };
+    const walks = this.#extendToPlatforms({ sources, targets });
+    this.#walksByLimit.set(limitM, walks);
+    return walks;
+  }
+
+  #extendToPlatforms({ sources, targets }: Accesses): Accesses {
+    const { transfers } = this.#context;
+    return {
+      sources: extendToPlatforms(transfers, sources, 'origin'),
+      targets: extendToPlatforms(transfers, targets, 'destination'),
+    };
   }
 
   *#runSearch(options: SearchOptions): Steps<Candidate[]> {
     const { sources, targets, time, bikeCount = 0 } = options;
     if (sources.size === 0 || targets.size === 0) return [];
 
-    const { timetable, alerts, getNetwork } = this.#context;
+    const { timetable, alerts, transfers, getNetwork } = this.#context;
     const network = yield* getNetwork(time.timeMs);
     yield;
     const query = {
       sources,
       targets,
+      transfers,
       time: Math.round((time.timeMs - network.epochMs) / 1000),
       isArriveBy: time.isArriveBy,
       maxDurationS: Math.min(SEARCH_HORIZON_S, calculateMaxSpanS(options.maxCostS, 1 + bikeCount)),
@@ -209,7 +220,7 @@ export class BusSearch {
     return findJourneys(network, query)
       .map((journey) => refineJourney(network, journey, query))
       .map((journey) =>
-        listJourneyStages({ timetable, alerts, network, sources, targets }, journey),
+        listJourneyStages({ timetable, alerts, network, transfers, sources, targets }, journey),
       )
       .map((stages) => createCandidate(stages, time))
       .filter(({ waitS }) => waitS <= MAX_WAIT_S);

@@ -1,4 +1,4 @@
-import type { RideEvaluation } from '@ochava/contract';
+import type { RideEvaluation, WalkLeg } from '@ochava/contract';
 
 import type { StreetRoute } from '../streets/street-route.ts';
 import type { TransitNetwork } from '../transit/network.ts';
@@ -39,6 +39,7 @@ export interface StreetStage {
    * candidate is selected.
    */
   readonly route?: StreetRoute;
+  readonly pathway?: WalkLeg['pathway'];
 }
 
 export interface BusStage {
@@ -70,7 +71,7 @@ export interface Candidate {
   readonly effortS: number;
   /** The sum of `effortS` and the weighted `idleS`. */
   readonly costS: number;
-  /** The line index of each bus, and `'bike'` for a bike, in travel order. */
+  /** The line index of each boarded bus, and `'bike'` for a bike, in travel order. */
   readonly vehicles: readonly (number | 'bike')[];
   readonly hasCut: boolean;
 }
@@ -142,7 +143,7 @@ export function createCandidate(stages: readonly Stage[], time: RequestedTime): 
   const idleS = (time.isArriveBy ? time.timeMs - endMs : startMs - time.timeMs) / 1000;
   const waitS = (endMs - startMs) / 1000 - sumDurationsS(stages);
   const vehicles = stages
-    .filter(({ mode }) => mode !== 'walk')
+    .filter((stage) => (stage.mode === 'bus' ? !stage.ride.staysOnBoard : stage.mode === 'bike'))
     .map((stage) => (stage.mode === 'bus' ? stage.ride.route.lineIndex : 'bike'));
   const effortS = sumWeightedDurationsS(stages) + waitS + calculateVehiclePenaltyS(vehicles.length);
   return {

@@ -1,4 +1,11 @@
-import { type Fare, type FareRules, type Leg, toMajorUnits, toMinorUnits } from '@ochava/contract';
+import {
+  type BusLeg,
+  type Fare,
+  type FareRules,
+  type Leg,
+  toMajorUnits,
+  toMinorUnits,
+} from '@ochava/contract';
 
 export interface Tariff {
   readonly currency: string;
@@ -6,13 +13,13 @@ export interface Tariff {
   readonly fareRules: FareRules;
 }
 
-type FareLeg = Pick<Leg, 'mode' | 'start'>;
+type FareLeg = Pick<Leg, 'mode' | 'start' | 'lineId'> & Pick<BusLeg, 'staysOnBoard'>;
 
-function countPaidBoardings(legs: readonly FareLeg[], rules: FareRules): number {
+function countPaidBoardings(boardings: readonly FareLeg[], rules: FareRules): number {
   let paidCount = 0;
   let windowEndMs = -Infinity;
   let remainingFreeTransferCount = 0;
-  for (const { start } of legs.filter(({ mode }) => mode === 'bus')) {
+  for (const { start } of boardings) {
     const boardingMs = Date.parse(start);
     if (remainingFreeTransferCount > 0 && boardingMs <= windowEndMs) {
       remainingFreeTransferCount--;
@@ -23,6 +30,18 @@ function countPaidBoardings(legs: readonly FareLeg[], rules: FareRules): number 
     }
   }
   return paidCount;
+}
+
+/** Lists the fare id of each paid boarding. A transfer is free only between lines of one fare. */
+function listPaidFareIds(legs: readonly FareLeg[], rules: FareRules): string[] {
+  const fareIdsByLineId = new Map<string | null, string>(Object.entries(rules.lineFareIds ?? {}));
+  const boardingsByFareId = Map.groupBy(
+    legs.filter(({ mode, staysOnBoard }) => mode === 'bus' && !staysOnBoard),
+    ({ lineId }) => fareIdsByLineId.get(lineId) ?? rules.busFareId,
+  );
+  return [...boardingsByFareId].flatMap(([fareId, boardings]) =>
+    Array<string>(countPaidBoardings(boardings, rules)).fill(fareId),
+  );
 }
 
 /**
@@ -36,7 +55,7 @@ export function calculateFare(
     toMinorUnits(fares.find(({ id }) => id === fareId)?.amount ?? 0, currency);
   const rentalCount = legs.filter(({ mode }) => mode === 'bike').length;
   const total =
-    countPaidBoardings(legs, fareRules) * getMinorUnits(fareRules.busFareId) +
+    listPaidFareIds(legs, fareRules).reduce((sum, fareId) => sum + getMinorUnits(fareId), 0) +
     rentalCount * getMinorUnits(fareRules.bikeFareId);
   return toMajorUnits(total, currency);
 }

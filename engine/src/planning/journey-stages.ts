@@ -11,13 +11,16 @@ import {
   type Journey,
   type Ride,
 } from '../transit/ride.ts';
+import type { TransferTable } from '../transit/transfer-table.ts';
 import type { BusStage, Stage, StreetStage } from './candidate.ts';
-import { type StopAccesses, toStopWaypoint } from './stop-access.ts';
+import { createSegmentStage } from './station-access.ts';
+import type { StopAccesses } from './stop-access.ts';
 
 interface JourneyContext {
   readonly timetable: Timetable;
   readonly alerts: readonly Alert[];
   readonly network: TransitNetwork;
+  readonly transfers: TransferTable;
   readonly sources: StopAccesses;
   readonly targets: StopAccesses;
 }
@@ -39,29 +42,25 @@ function createBusStage({ timetable, alerts, network }: JourneyContext, ride: Ri
   return { mode: 'bus', network, ride, startMs: start.getTime(), durationS, evaluation };
 }
 
-function createTransferStages(network: TransitNetwork, from: Ride, to: Ride): StreetStage[] {
-  const fromStop = getAlightingStop(from);
-  const toStop = getBoardingStop(to);
-  const durationS = network.footpaths.mapDurationsFrom(fromStop).get(toStop) ?? 0;
-  if (durationS === 0) return [];
-  return [
-    {
-      mode: 'walk',
-      from: toStopWaypoint(network.getStop(fromStop)),
-      to: toStopWaypoint(network.getStop(toStop)),
-      durationS,
-    },
-  ];
+function createTransferStages(transfers: TransferTable, from: Ride, to: Ride): StreetStage[] {
+  if (to.staysOnBoard) return [];
+  const boardingNode = to.route.getNode(to.boardingPosition);
+  const transfer = transfers
+    .listTransfers(from.route.getNode(from.alightingPosition))
+    .find(({ toNode }) => toNode === boardingNode);
+  return (transfer?.segments ?? [])
+    .filter(({ durationS }) => durationS > 0)
+    .map((segment) => createSegmentStage(transfers, segment));
 }
 
 /** Returns the stages of `journey`, including its access, transfers and egress. */
 export function listJourneyStages(context: JourneyContext, journey: Journey): Stage[] {
-  const { network, sources, targets } = context;
+  const { transfers, sources, targets } = context;
   const access = sources.get(getBoardingStop(getItem(journey, 0)));
   const egress = targets.get(getAlightingStop(getItem(journey, journey.length - 1)));
   const transitStages = journey.flatMap((ride, index) => {
     const previousRide = journey[index - 1];
-    const transferStages = previousRide ? createTransferStages(network, previousRide, ride) : [];
+    const transferStages = previousRide ? createTransferStages(transfers, previousRide, ride) : [];
     return [...transferStages, createBusStage(context, ride)];
   });
   return [...(access?.stages ?? []), ...transitStages, ...(egress?.stages ?? [])];

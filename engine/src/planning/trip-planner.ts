@@ -6,11 +6,12 @@ import type { Steps } from '../common/steps.ts';
 import type { StreetGraph } from '../streets/street-graph.ts';
 import { StreetRouter } from '../streets/street-router.ts';
 import { Timetable } from '../timetable/timetable.ts';
-import type { TimetableData } from '../timetable/timetable-data.ts';
+import { listWalkPoints, type TimetableData } from '../timetable/timetable-data.ts';
 import { RealtimeSnapshot, type TripUpdate } from '../timetable/timetable-realtime.ts';
 import { addTemporaryStops } from '../transit/find-footpaths.ts';
 import { type FootpathData, Footpaths } from '../transit/footpaths.ts';
-import type { NetworkStop } from '../transit/network.ts';
+import type { NetworkStop, StopGraph } from '../transit/network.ts';
+import { TransferTable } from '../transit/transfer-table.ts';
 import type { Tariff } from './fare.ts';
 import { NetworkCache } from './network-cache.ts';
 import { type ParsedPlanRequest, type PlanResult, planTrip } from './plan-trip.ts';
@@ -49,12 +50,19 @@ function listTemporaryStops(alerts: readonly Alert[]): NetworkStop[] {
 export function createTripPlanner(data: PlannerData): TripPlanner {
   const timetable = new Timetable(data.timetable);
   const streetRouter = new StreetRouter(data.streetGraph);
-  const scheduledStopGraph = { stops: timetable.stops, footpaths: new Footpaths(data.footpaths) };
+  const scheduledStopGraph = {
+    stops: listWalkPoints(data.timetable),
+    footpaths: new Footpaths(data.footpaths),
+  };
   const networkCache = new NetworkCache();
   const getRealtime = memoizeOne((updates: readonly TripUpdate[]) => new RealtimeSnapshot(updates));
   const getStopGraph = memoizeOne(
     (stops: readonly NetworkStop[]) => addTemporaryStops(streetRouter, scheduledStopGraph, stops),
     dequal,
+  );
+  const getTransfers = memoizeOne(
+    (stopGraph: StopGraph) =>
+      new TransferTable({ ...stopGraph, timetable, isStepFree: false, walkSpeed: 'normal' }),
   );
   const getStationRouter = memoizeOne(
     (positions: readonly Point[]) => new StationRouter(streetRouter, positions),
@@ -64,7 +72,13 @@ export function createTripPlanner(data: PlannerData): TripPlanner {
   return function* (request, { nowMs, tripUpdates, alerts, bikeStations }) {
     const stopGraph = getStopGraph(listTemporaryStops(alerts));
     yield;
-    const inputs = { ...stopGraph, timetable, realtime: getRealtime(tripUpdates), alerts, nowMs };
+    const inputs = {
+      stops: stopGraph.stops,
+      timetable,
+      realtime: getRealtime(tripUpdates),
+      alerts,
+      nowMs,
+    };
     return yield* planTrip(request, {
       nowMs,
       timetable,
@@ -72,6 +86,7 @@ export function createTripPlanner(data: PlannerData): TripPlanner {
       tariff: data.tariff,
       alerts,
       stopGraph,
+      transfers: getTransfers(stopGraph),
       stations: bikeStations,
       stationRouter: getStationRouter(bikeStations.map(({ lat, lon }) => ({ lat, lon }))),
       getNetwork: (timeMs) => networkCache.getNetwork(inputs, timeMs),

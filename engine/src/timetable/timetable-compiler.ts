@@ -8,6 +8,7 @@ import {
   type TimetableData,
   type VariantHeader,
 } from './timetable-data.ts';
+import { NO_TRANSFER_DATA } from './transfer-data.ts';
 import { splitIntoChains } from './trip-chains.ts';
 
 export interface VisitSource {
@@ -22,6 +23,7 @@ export interface VisitSource {
 
 export interface TripSource {
   readonly id: string;
+  readonly blockId?: string;
   readonly serviceIndex: number;
   readonly startTime: number;
   /** The offsets are in seconds after `startTime`, one per visit. */
@@ -150,9 +152,21 @@ function packPatterns(
   };
 }
 
+function linkBlockTrips(trips: readonly TripSource[]): Int32Array {
+  const getStartTime = (tripIndex: number): number => getItem(trips, tripIndex).startTime;
+  const blockTrips = [...trips.keys()]
+    .filter((tripIndex) => getItem(trips, tripIndex).blockId)
+    .sort((left, right) => getStartTime(left) - getStartTime(right));
+  const nextBlockTrips = new Int32Array(blockTrips.length > 0 ? trips.length : 0).fill(-1);
+  for (const block of Map.groupBy(blockTrips, (index) => getItem(trips, index).blockId).values()) {
+    block.forEach((tripIndex, rank) => (nextBlockTrips[tripIndex] = block[rank + 1] ?? -1));
+  }
+  return nextBlockTrips;
+}
+
 function packTrips(
   patterns: readonly Pattern[],
-): Columns<'trip' | 'arrival' | 'departure' | 'maxTime'> {
+): Omit<Columns<'trip' | 'arrival' | 'departure' | 'maxTime' | 'nextBlock'>, 'tripLinks'> {
   const trips = patterns.flatMap((pattern) => pattern.trips);
   const tripFirstOffsets = new Int32Array(trips.length);
   let offsetCount = 0;
@@ -182,6 +196,7 @@ function packTrips(
     ),
     tripStartTimes: new Int32Array(trips.map(({ startTime }) => startTime)),
     tripFirstOffsets,
+    nextBlockTrips: linkBlockTrips(trips),
     arrivalOffsets,
     departureOffsets,
   };
@@ -208,6 +223,7 @@ export function compileTimetable({ variants, ...source }: TimetableSource): Time
   const patterns = variants.flatMap(listPatterns);
   return {
     ...source,
+    ...NO_TRANSFER_DATA,
     variants: variants.map(({ lineIndex, directionId, headsign, wheelchairAccess }) => ({
       lineIndex,
       directionId,

@@ -1,6 +1,7 @@
 import type { DirectionId, LineSummary, Station, Stop, WheelchairAccess } from '@ochava/contract';
 
 import type { Service } from './timetable-calendar.ts';
+import type { TransferData } from './transfer-data.ts';
 
 /** Bits of `TimetableData.visitFlags`. The values 4 and 8 are reserved for `RouteStops.flags`. */
 export const CAN_BOARD = 1;
@@ -40,7 +41,7 @@ export interface VariantHeader {
  *
  * Entries `i` and `i + 1` of a `…Starts` array delimit the rows that belong to item `i`.
  */
-export interface TimetableData {
+export interface TimetableData extends TransferData {
   readonly timeZone: string;
   readonly stops: readonly TimetableStop[];
   /** The parent stations of `stops`. A `parentStationId` need not be among them. */
@@ -76,7 +77,18 @@ export interface TimetableData {
   readonly arrivalOffsets: Int32Array;
   readonly departureOffsets: Int32Array;
 
+  /**
+   * The index of the trip of the same `block_id` that starts next, on any service day, or -1. The array is
+   * empty if no trip has one.
+   */
+  readonly nextBlockTrips: Int32Array;
+
   readonly stopCallStarts: Int32Array;
   readonly callPatternIndexes: Int32Array;
   readonly callPositions: Int32Array;
+}
+
+/** Lists the points between which footpaths run: the stops, followed by the station entrances. */
+export function listWalkPoints({ stops, stationLayout }: TimetableData): Station[] {
+  return [...stops, ...stationLayout.entrances];
 }

@@ -255,6 +255,17 @@ export class Timetable {
     return this.data.tripPatternIndexes[tripIndex] ?? 0;
   }
 
+  /** Returns whether any trip belongs to a block or is linked to another by `transfers.txt`. */
+  hasContinuingTrips(): boolean {
+    return this.data.nextBlockTrips.length > 0 || this.data.tripLinks.size > 0;
+  }
+
+  /** Returns the trip of the same block that starts next, whatever its service days. */
+  findNextBlockTrip(tripIndex: number): number | undefined {
+    const next = this.data.nextBlockTrips[tripIndex] ?? -1;
+    return next === -1 ? undefined : next;
+  }
+
   getArrivalTime(tripIndex: number, position: number): number {
     return this.#getTime(this.data.arrivalOffsets, tripIndex, position);
   }

@@ -1,6 +1,6 @@
 import type { TransitNetwork } from './network.ts';
 import { type RaptorQuery, runRaptor } from './raptor.ts';
-import { type Journey, mirrorRide } from './ride.ts';
+import { type Journey, mirrorJourney } from './ride.ts';
 
 export interface JourneyQuery extends RaptorQuery {
   /** If true, `time` is the latest arrival at the destination. */
@@ -14,8 +14,14 @@ export interface JourneyQuery extends RaptorQuery {
 export function findJourneys(network: TransitNetwork, query: JourneyQuery): Journey[] {
   if (!query.isArriveBy) return runRaptor(network, query);
 
-  const { sources, targets, time } = query;
-  const mirroredQuery = { ...query, sources: targets, targets: sources, time: -time };
+  const { sources, targets, time, transfers } = query;
+  const mirroredQuery = {
+    ...query,
+    sources: targets,
+    targets: sources,
+    time: -time,
+    transfers: transfers.getMirror(),
+  };
   const journeys = runRaptor(network.getMirror(), mirroredQuery);
-  return journeys.map((journey) => journey.map(mirrorRide).reverse());
+  return journeys.map(mirrorJourney);
 }

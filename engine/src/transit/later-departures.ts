@@ -17,7 +17,7 @@ function canRideToStop(route: Route, boardingPosition: number, stop: number): bo
 export function findLaterDepartures(
   network: TransitNetwork,
   ride: Ride,
-  maxCount: number,
+  { maxCount, isStepFree }: { readonly maxCount: number; readonly isStepFree: boolean },
 ): number[] {
   const stop = getBoardingStop(ride);
   const times = new Set<number>();
@@ -25,6 +25,7 @@ export function findLaterDepartures(
     const route = network.getRoute(network.getCallRouteIndex(call));
     const position = network.getCallPosition(call);
     if (route.lineIndex !== ride.route.lineIndex || !route.canBoard(position)) continue;
+    if (isStepFree && route.isInaccessible) continue;
     if (!canRideToStop(route, position, getAlightingStop(ride))) continue;
 
     const firstIndex = route.findEarliestTrip(position, getBoardingTime(ride) + 1);

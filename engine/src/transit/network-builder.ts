@@ -2,15 +2,19 @@ import type { Alert } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
 import { mapInSteps, memoizeSteps, type Steps } from '../common/steps.ts';
+import { parseRunId } from '../timetable/gtfs-values.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { RealtimeSnapshot, TripUpdate } from '../timetable/timetable-realtime.ts';
 import { splitIntoChains } from '../timetable/trip-chains.ts';
-import { type StopGraph, TransitNetwork } from './network.ts';
+import { listContinuations } from './continuations.ts';
+import { type NetworkStop, TransitNetwork } from './network.ts';
 import { applyRestrictions, listAlertRestrictions, listTripRestrictions } from './restrictions.ts';
 import { Route, type RouteStops } from './route.ts';
+import { TransferNodes } from './transfer-nodes.ts';
 import { createTrip, type Trip } from './trip.ts';
 
-export interface NetworkSource extends StopGraph {
+export interface NetworkSource {
+  readonly stops: readonly NetworkStop[];
   readonly timetable: Timetable;
   readonly alerts: readonly Alert[];
   /** The start of the time window, which must be a whole second. It becomes the network's epoch. */
@@ -79,8 +83,27 @@ function preservesTripOrder(earlier: Trip, later: Trip, stopCount: number): bool
   return true;
 }
 
-/** Groups the trips of one variant by their restrictions, then separates those that overtake. */
-function buildVariantRoutes(source: NetworkSource, variantTrips: readonly Trip[]): Route[] {
+/** Returns the trip's GTFS `trip_id` if a transfer rule names it. */
+function findNamedTripId(
+  timetable: Timetable,
+  nodes: TransferNodes,
+  { instance }: Trip,
+): string | undefined {
+  if (!nodes.hasNamedTrips()) return undefined;
+  const id = timetable.getTripId(instance.tripIndex);
+  const tripId = parseRunId(id)?.tripId ?? id;
+  return nodes.isTripNamed(tripId) ? tripId : undefined;
+}
+
+/**
+ * Groups the trips of one variant by their restrictions and transfer rules, then separates those
+ * that overtake.
+ */
+function buildVariantRoutes(
+  source: NetworkSource,
+  nodes: TransferNodes,
+  variantTrips: readonly Trip[],
+): Route[] {
   const [firstTrip] = variantTrips;
   if (!firstTrip) return [];
 
@@ -88,28 +111,38 @@ function buildVariantRoutes(source: NetworkSource, variantTrips: readonly Trip[]
   const patternIndex = timetable.getTripPattern(firstTrip.instance.tripIndex);
   const lineIndex = timetable.getPatternLineIndex(patternIndex);
   const stopCount = timetable.getPatternStopCount(patternIndex);
+  const isInaccessible = timetable.getPatternWheelchairAccess(patternIndex) === 'inaccessible';
   const alertRestrictions = listAlertRestrictions(source, patternIndex);
 
   const tripsByRestrictions = Map.groupBy(
     [...variantTrips].sort((left, right) => left.getDepartureTime(0) - right.getDepartureTime(0)),
-    (trip) => JSON.stringify(listTripRestrictions(trip, alertRestrictions)),
+    (trip) =>
+      JSON.stringify(listTripRestrictions(trip, alertRestrictions)) +
+      (findNamedTripId(timetable, nodes, trip) ?? ''),
   );
   return [...tripsByRestrictions.values()].flatMap((group) => {
     const restrictions = listTripRestrictions(getItem(group, 0), alertRestrictions);
     const stops = applyRestrictions(getScheduledStops(timetable, patternIndex), restrictions);
+    const tripId = findNamedTripId(timetable, nodes, getItem(group, 0));
+    const nodeIndexes = nodes.mapStops(stops.stopIndexes, { lineIndex, tripId });
     return splitIntoChains(group, (earlier, later) =>
       preservesTripOrder(earlier, later, stopCount),
-    ).map((trips) => new Route({ patternIndex, lineIndex, trips, ...stops }));
+    ).map(
+      (trips) =>
+        new Route({ patternIndex, lineIndex, trips, nodeIndexes, isInaccessible, ...stops }),
+    );
   });
 }
 
 /** Builds the networks of one time window, which share the trips and routes that have no update. */
 export class NetworkBuilder {
   readonly #source: NetworkSource;
+  readonly #nodes: TransferNodes;
   readonly #loadVariants: () => Steps<readonly ScheduledVariant[]>;
 
   constructor(source: NetworkSource) {
     this.#source = source;
+    this.#nodes = new TransferNodes(source.timetable.data.transferRules, source.stops.length);
     this.#loadVariants = memoizeSteps(() => listScheduledVariants(source));
   }
 
@@ -128,13 +161,20 @@ export class NetworkBuilder {
 
     const variantRoutes = yield* mapInSteps(yield* this.#loadVariants(), (variant) => {
       if (!variant.trips.some(findUpdate)) {
-        return (variant.routes ??= buildVariantRoutes(source, variant.trips));
+        return (variant.routes ??= buildVariantRoutes(source, this.#nodes, variant.trips));
       }
       const runningTrips = variant.trips
         .map(applyUpdate)
         .filter(({ instance }) => !instance.update?.isCancelled);
-      return buildVariantRoutes(source, runningTrips);
+      return buildVariantRoutes(source, this.#nodes, runningTrips);
     });
-    return new TransitNetwork(source, variantRoutes.flat(), source.fromMs);
+    const routes = variantRoutes.flat();
+    const continuations = listContinuations(source.timetable, routes);
+    return new TransitNetwork({
+      stops: source.stops,
+      routes,
+      continuations,
+      epochMs: source.fromMs,
+    });
   }
 }

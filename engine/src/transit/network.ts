@@ -1,6 +1,7 @@
 import type { Stop } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
+import { type Continuation, mirrorContinuation } from './continuations.ts';
 import type { Footpaths } from './footpaths.ts';
 import type { Route } from './route.ts';
 
@@ -8,10 +9,17 @@ export type NetworkStop = Readonly<
   Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'platformCode' | 'wheelchairAccess'>
 >;
 
-/** The timetable's stops, at their timetable indexes, followed by the temporary stops of alerts. */
+/** The points of `listWalkPoints`, at the same indexes, followed by the temporary stops of alerts. */
 export interface StopGraph {
   readonly stops: readonly NetworkStop[];
   readonly footpaths: Footpaths;
+}
+
+interface NetworkDefinition {
+  readonly stops: readonly NetworkStop[];
+  readonly routes: readonly Route[];
+  readonly continuations: readonly Continuation[];
+  readonly epochMs: number;
 }
 
 /**
@@ -19,22 +27,26 @@ export interface StopGraph {
  *
  * Times are seconds since `epochMs`. A *call* is a (route, position) pair at a stop.
  */
-export class TransitNetwork implements StopGraph {
+export class TransitNetwork {
   readonly stops: readonly NetworkStop[];
-  readonly footpaths: Footpaths;
   readonly routes: readonly Route[];
   readonly epochMs: number;
+  /** The continuations of each route that has any, in the order of its trips. */
+  readonly continuationsByRoute: ReadonlyMap<Route, readonly Continuation[]>;
 
   readonly #callStarts: Int32Array;
   readonly #callRouteIndexes: Int32Array;
   readonly #callPositions: Int32Array;
   #mirror: TransitNetwork | undefined;
 
-  constructor({ stops, footpaths }: StopGraph, routes: readonly Route[], epochMs: number) {
+  constructor({ stops, routes, continuations, epochMs }: NetworkDefinition) {
     this.stops = stops;
-    this.footpaths = footpaths;
     this.routes = routes;
     this.epochMs = epochMs;
+    this.continuationsByRoute = Map.groupBy(
+      [...continuations].sort((left, right) => left.from.tripIndex - right.from.tripIndex),
+      ({ from }) => from.route,
+    );
 
     // Counting sort by stop: each entry counts down from the end of its stop's calls to their start.
     const callCounts = new Int32Array(stops.length + 1);
@@ -84,11 +96,12 @@ export class TransitNetwork implements StopGraph {
    * departure in this network.
    */
   getMirror(): TransitNetwork {
-    this.#mirror ??= new TransitNetwork(
-      this,
-      this.routes.map((route) => route.getMirror()),
-      this.epochMs,
-    );
+    this.#mirror ??= new TransitNetwork({
+      stops: this.stops,
+      routes: this.routes.map((route) => route.getMirror()),
+      continuations: [...this.continuationsByRoute.values()].flat().map(mirrorContinuation),
+      epochMs: this.epochMs,
+    });
     return this.#mirror;
   }
 

@@ -1,11 +1,12 @@
+import { getItem } from '../common/get-item.ts';
+import type { RouteTrip } from './continuations.ts';
 import type { TransitNetwork } from './network.ts';
 import type { Journey } from './ride.ts';
 import type { Route } from './route.ts';
 import { type Label, StopLabels } from './stop-labels.ts';
+import { TRANSFER_SLACK_S, type TransferTable } from './transfer-table.ts';
 import type { Trip } from './trip.ts';
 
-/** The minimum time between the end of a transfer's walk and the next departure. */
-export const TRANSFER_SLACK_S = 60;
 /** This value is greater than any position in a route. */
 const NO_POSITION = 2 ** 30;
 
@@ -15,10 +16,12 @@ export type StopDurations = ReadonlyMap<number, { readonly durationS: number }>;
 export interface RaptorQuery {
   readonly sources: StopDurations;
   readonly targets: StopDurations;
+  readonly transfers: TransferTable;
   /** The departure time at the origin. */
   readonly time: number;
   /** The maximum duration is measured from `time`, so it includes the wait for the first ride. */
   readonly maxDurationS: number;
+  /** A ride on which the rider stays on board does not count. */
   readonly maxRideCount: number;
   /**
    * A journey with more rides than a previous result must arrive more than this many seconds
@@ -40,14 +43,19 @@ function traceJourney({ previous, ...ride }: Label): Journey {
  * One run of RAPTOR (Delling, Pajor and Werneck: Round-Based Public Transit Routing, 2012).
  *
  * The paper needs transitively closed footpaths. These are not, so a stop has two labels, one for
- * alighting and one for boarding, and a transfer takes at most one footpath between them.
+ * alighting and one for boarding, and a transfer takes at most one footpath between them. Labels
+ * belong to the nodes of `TransferNodes`, which are the stops unless a rule names a line or a trip.
  */
 class RaptorSearch {
   readonly #network: TransitNetwork;
   readonly #query: RaptorQuery;
   readonly #alightings: StopLabels;
   readonly #boardings: StopLabels;
+  readonly #targetNodes: StopDurations;
   readonly #journeys: Journey[] = [];
+  /** The trips that have been reached by staying on board, and the lowest index of each route's. */
+  readonly #continuedTrips = new Set<Trip>();
+  readonly #firstContinuedTripIndexes = new Map<Route, number>();
   /**
    * Target pruning: a label at this time or later cannot improve the arrival at the destination.
    */
@@ -56,14 +64,23 @@ class RaptorSearch {
   constructor(network: TransitNetwork, query: RaptorQuery) {
     this.#network = network;
     this.#query = query;
-    this.#alightings = new StopLabels(network.stops.length);
-    this.#boardings = new StopLabels(network.stops.length);
+    const { nodes } = query.transfers;
+    this.#alightings = new StopLabels(nodes.nodeCount);
+    this.#boardings = new StopLabels(nodes.nodeCount);
+    this.#targetNodes = nodes.expandToNodes(query.targets);
     this.#timeLimit = query.time + query.maxDurationS + 1;
   }
 
   findJourneys(): Journey[] {
     const { targets, maxRideCount } = this.#query;
-    const targetRoutes = new Set(this.#collectRoutes(targets.keys()).keys());
+    // A route can also reach a target through the trips that its vehicles continue as.
+    const continuingRoutes = [...this.#network.continuationsByRoute.keys()].filter((route) =>
+      this.#isAllowed(route),
+    );
+    const targetRoutes = new Set([
+      ...this.#collectRoutes(targets.keys()).keys(),
+      ...continuingRoutes,
+    ]);
 
     this.#markSources();
     for (let round = 1; round <= maxRideCount && this.#boardings.hasMarkedStops(); round++) {
@@ -79,9 +96,9 @@ class RaptorSearch {
   }
 
   #markSources(): void {
-    const { sources, time } = this.#query;
-    for (const [stop, { durationS }] of sources) {
-      this.#boardings.setLabel(stop, time + durationS, undefined);
+    const { sources, time, transfers } = this.#query;
+    for (const [node, { durationS }] of transfers.nodes.expandToNodes(sources)) {
+      this.#boardings.setLabel(node, time + durationS, undefined);
     }
   }
 
@@ -96,11 +113,11 @@ class RaptorSearch {
   /** Adds a journey to the result if this round has improved the arrival at the destination. */
   #recordArrivalAtTarget(): void {
     let bestLabel: Label | undefined;
-    for (const [stop, { durationS }] of this.#query.targets) {
-      const arrivalTime = this.#alightings.getTime(stop) + durationS;
+    for (const [node, { durationS }] of this.#targetNodes) {
+      const arrivalTime = this.#alightings.getTime(node) + durationS;
       if (arrivalTime < this.#timeLimit) {
         this.#timeLimit = arrivalTime;
-        bestLabel = this.#alightings.getLabel(stop);
+        bestLabel = this.#alightings.getLabel(node);
       }
     }
     if (!bestLabel) return;
@@ -113,17 +130,27 @@ class RaptorSearch {
    * Marks the stops at which this round's alightings allow an earlier boarding in the next round.
    */
   #relaxTransfers(): void {
-    for (const stop of this.#alightings.markedStops) this.#relaxFootpaths(stop);
+    for (const node of this.#alightings.markedStops) {
+      if (this.#query.transfers.isRegular(node)) this.#relaxFootpaths(node);
+      else this.#relaxListedTransfers(node);
+    }
     this.#alightings.clearMarks();
   }
 
-  /**
-   * Returns the routes that serve any of `stops`, in the network's order, without excluded lines.
-   */
-  #collectRoutes(stops: Iterable<number>): RouteQueue {
+  #isAllowed(route: Route): boolean {
+    const { excludedLineIndexes, transfers } = this.#query;
+    return (
+      !excludedLineIndexes.has(route.lineIndex) && !(transfers.isStepFree && route.isInaccessible)
+    );
+  }
+
+  /** Returns the allowed routes that serve the stop of any of `nodes`, in the network's order. */
+  #collectRoutes(nodes: Iterable<number>): RouteQueue {
+    const transferNodes = this.#query.transfers.nodes;
     const network = this.#network;
     const firstPositions = new Int32Array(network.routes.length).fill(NO_POSITION);
-    for (const stop of stops) {
+    for (const node of nodes) {
+      const stop = transferNodes.getStop(node);
       const callEnd = network.getCallEnd(stop);
       for (let call = network.getCallStart(stop); call < callEnd; call++) {
         const routeIndex = network.getCallRouteIndex(call);
@@ -135,8 +162,7 @@ class RaptorSearch {
     const queue = new Map<Route, number>();
     network.routes.forEach((route, routeIndex) => {
       const position = firstPositions[routeIndex] ?? NO_POSITION;
-      if (position === NO_POSITION || this.#query.excludedLineIndexes.has(route.lineIndex)) return;
-      queue.set(route, position);
+      if (position !== NO_POSITION && this.#isAllowed(route)) queue.set(route, position);
     });
     return queue;
   }
@@ -161,33 +187,109 @@ class RaptorSearch {
         tripIndex = route.trips.length;
       }
 
-      const stop = route.getStop(position);
+      const node = route.getNode(position);
       if (trip) {
         const arrivalTime = trip.getArrivalTime(position);
-        const isImprovement = arrivalTime < timeLimit && arrivalTime < alightings.getTime(stop);
+        const isImprovement = arrivalTime < timeLimit && arrivalTime < alightings.getTime(node);
         if (isImprovement && route.canAlight(position)) {
-          const label = { route, trip, boardingPosition, alightingPosition: position, previous };
-          alightings.setLabel(stop, arrivalTime, label);
+          const label = {
+            route,
+            trip,
+            boardingPosition,
+            alightingPosition: position,
+            staysOnBoard: false,
+            previous,
+          };
+          alightings.setLabel(node, arrivalTime, label);
         }
         // From here on only a trip before `tripIndex` can improve a label.
         if (arrivalTime >= timeLimit) trip = undefined;
       }
 
-      if (!boardings.isMarked(stop) || !route.canBoard(position)) continue;
-      const readyTime = boardings.getTime(stop);
+      if (!boardings.isMarked(node) || !route.canBoard(position)) continue;
+      const readyTime = boardings.getTime(node);
       if (readyTime >= timeLimit || (trip && trip.getDepartureTime(position) < readyTime)) continue;
       const earliestTripIndex = route.findEarliestTrip(position, readyTime, tripIndex);
       if (earliestTripIndex < tripIndex) {
         tripIndex = earliestTripIndex;
         trip = route.trips[tripIndex];
         boardingPosition = position;
-        previous = boardings.getLabel(stop);
+        previous = boardings.getLabel(node);
       }
+    }
+    if (trip) this.#scanContinuations({ route, tripIndex }, boardingPosition, previous);
+  }
+
+  /** Follows the vehicle of the boarded trip and of each later one, which could be boarded instead. */
+  #scanContinuations(
+    { route, tripIndex }: RouteTrip,
+    boardingPosition: number,
+    previous: Label | undefined,
+  ): void {
+    const alightingPosition = route.stopCount - 1;
+    for (const { from, to } of this.#network.continuationsByRoute.get(route) ?? []) {
+      if (from.tripIndex < tripIndex) continue;
+      const trip = getItem(route.trips, from.tripIndex);
+      if (trip.getArrivalTime(alightingPosition) >= this.#timeLimit) return;
+      this.#stayOnBoard(to, {
+        route,
+        trip,
+        boardingPosition,
+        alightingPosition,
+        staysOnBoard: false,
+        previous,
+      });
+    }
+  }
+
+  /** Improves the alighting labels along the trip that the vehicle of `previous` continues as. */
+  #stayOnBoard({ route, tripIndex }: RouteTrip, previous: Label): void {
+    const trip = getItem(route.trips, tripIndex);
+    if (this.#continuedTrips.has(trip) || !this.#isAllowed(route)) return;
+    this.#continuedTrips.add(trip);
+
+    const lastPosition = route.stopCount - 1;
+    const createLabel = (alightingPosition: number): Label => ({
+      route,
+      trip,
+      boardingPosition: 0,
+      alightingPosition,
+      staysOnBoard: true,
+      previous,
+    });
+    const { avoidsCuts } = this.#query;
+    // An earlier trip of the same route has already set labels that this one cannot improve.
+    if (tripIndex < (this.#firstContinuedTripIndexes.get(route) ?? Infinity)) {
+      this.#firstContinuedTripIndexes.set(route, tripIndex);
+      for (let position = 1; position <= lastPosition; position++) {
+        const arrivalTime = trip.getArrivalTime(position);
+        if (arrivalTime >= this.#timeLimit || (avoidsCuts && route.isCutBefore(position))) return;
+        const node = route.getNode(position);
+        if (arrivalTime < this.#alightings.getTime(node) && route.canAlight(position)) {
+          this.#alightings.setLabel(node, arrivalTime, createLabel(position));
+        }
+      }
+    }
+
+    if (trip.getArrivalTime(lastPosition) >= this.#timeLimit) return;
+    if (avoidsCuts && route.hasCutBetween(0, lastPosition)) return;
+    for (const { from, to } of this.#network.continuationsByRoute.get(route) ?? []) {
+      if (from.tripIndex === tripIndex) this.#stayOnBoard(to, createLabel(lastPosition));
+    }
+  }
+
+  #relaxListedTransfers(node: number): void {
+    const label = this.#alightings.getLabel(node);
+    const arrivalTime = this.#alightings.getTime(node);
+    for (const { toNode, minTimeS } of this.#query.transfers.listTransfers(node)) {
+      const time = arrivalTime + minTimeS;
+      if (time < Math.min(this.#timeLimit, this.#boardings.getTime(toNode)))
+        this.#boardings.setLabel(toNode, time, label);
     }
   }
 
   #relaxFootpaths(stop: number): void {
-    const { footpaths } = this.#network;
+    const { footpaths } = this.#query.transfers;
     const boardings = this.#boardings;
     const label = this.#alightings.getLabel(stop);
     const readyTime = this.#alightings.getTime(stop) + TRANSFER_SLACK_S;

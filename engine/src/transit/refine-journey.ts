@@ -1,8 +1,8 @@
 import { getItem } from '../common/get-item.ts';
 import { findJourneys, type JourneyQuery } from './find-journeys.ts';
 import type { TransitNetwork } from './network.ts';
-import { TRANSFER_SLACK_S } from './raptor.ts';
 import {
+  countBoardings,
   getAlightingStop,
   getAlightingTime,
   getBoardingStop,
@@ -11,9 +11,12 @@ import {
   mirrorRide,
   type Ride,
 } from './ride.ts';
+import type { TransferTable } from './transfer-table.ts';
 
 /** The walking time in seconds that is equivalent to one second of spare time at a transfer. */
 const SPARE_TIME_WEIGHT = 0.15;
+/** The walking time in seconds that a transfer which the feed recommends or times is worth. */
+const PREFERRED_TRANSFER_BONUS_S = 120;
 
 /**
  * Maps a stop index to its access time. `costS` is `durationS`, weighted relative to in-vehicle
@@ -35,7 +38,8 @@ function minimizeTransferWait(
   journey: Journey,
   query: JourneyQuery,
 ): Journey {
-  if (journey.length === 1) return journey;
+  const boardingCount = countBoardings(journey);
+  if (boardingCount === 1) return journey;
 
   const firstRide = getItem(journey, 0);
   const lastRide = getItem(journey, journey.length - 1);
@@ -52,7 +56,7 @@ function minimizeTransferWait(
     ...oppositeStart,
     isArriveBy: !query.isArriveBy,
     maxDurationS: endTime - startTime,
-    maxRideCount: journey.length,
+    maxRideCount: boardingCount,
   });
   return oppositeJourneys.at(-1) ?? journey;
 }
@@ -81,7 +85,10 @@ function chooseBoardingStop(ride: Ride, sources: StopCosts, earliestTime: number
 }
 
 function chooseAlightingStop(ride: Ride, targets: StopCosts, latestTime: number): Ride {
-  return mirrorRide(chooseBoardingStop(mirrorRide(ride), targets, -latestTime));
+  const { alightingPosition } = mirrorRide(
+    chooseBoardingStop(mirrorRide(ride), targets, -latestTime),
+  );
+  return { ...ride, alightingPosition };
 }
 
 /** Returns the positions at which the ride can end without crossing an additional cut. */
@@ -98,21 +105,22 @@ function listAlightingPositions({ route, boardingPosition, alightingPosition }: 
  * Moves the transfer between the trips of `from` and `to` to the pair of stops with the lowest
  * walking cost.
  */
-function chooseTransferStops({ footpaths }: TransitNetwork, from: Ride, to: Ride): [Ride, Ride] {
-  const boardingPositionsByStop = Map.groupBy(
+function chooseTransferStops(transfers: TransferTable, from: Ride, to: Ride): [Ride, Ride] {
+  const boardingPositionsByNode = Map.groupBy(
     listAlightingPositions(mirrorRide(to)).map((position) => to.route.stopCount - 1 - position),
-    (position) => to.route.getStop(position),
+    (position) => to.route.getNode(position),
   );
   let bestRides: [Ride, Ride] = [from, to];
   let lowestCost = Infinity;
   for (const alightingPosition of listAlightingPositions(from)) {
-    const readyTime = from.trip.getArrivalTime(alightingPosition) + TRANSFER_SLACK_S;
-    if (readyTime > getAlightingTime(to)) break;
+    const arrivalTime = from.trip.getArrivalTime(alightingPosition);
+    if (arrivalTime > getAlightingTime(to)) break;
 
-    for (const [stop, walkS] of footpaths.mapDurationsFrom(from.route.getStop(alightingPosition))) {
-      for (const boardingPosition of boardingPositionsByStop.get(stop) ?? []) {
-        const spareS = to.trip.getDepartureTime(boardingPosition) - readyTime - walkS;
-        const cost = walkS - spareS * SPARE_TIME_WEIGHT;
+    for (const transfer of transfers.listTransfers(from.route.getNode(alightingPosition))) {
+      for (const boardingPosition of boardingPositionsByNode.get(transfer.toNode) ?? []) {
+        const spareS = to.trip.getDepartureTime(boardingPosition) - arrivalTime - transfer.minTimeS;
+        const bonusS = transfer.isPreferred ? PREFERRED_TRANSFER_BONUS_S : 0;
+        const cost = transfer.walkS - bonusS - spareS * SPARE_TIME_WEIGHT;
         if (spareS < 0 || cost >= lowestCost) continue;
         lowestCost = cost;
         bestRides = [
@@ -131,7 +139,7 @@ export function refineJourney(
   journey: Journey,
   query: WeightedQuery,
 ): Journey {
-  const { sources, targets, time, isArriveBy } = query;
+  const { sources, targets, time, isArriveBy, transfers } = query;
   const rides = [...minimizeTransferWait(network, journey, query)];
   const lastIndex = rides.length - 1;
   rides[0] = chooseBoardingStop(getItem(rides, 0), sources, isArriveBy ? -Infinity : time);
@@ -141,7 +149,8 @@ export function refineJourney(
     isArriveBy ? time : Infinity,
   );
   for (let index = 0; index < lastIndex; index++) {
-    const pair = chooseTransferStops(network, getItem(rides, index), getItem(rides, index + 1));
+    if (getItem(rides, index + 1).staysOnBoard) continue;
+    const pair = chooseTransferStops(transfers, getItem(rides, index), getItem(rides, index + 1));
     rides.splice(index, 2, ...pair);
   }
   return rides;

@@ -18,6 +18,9 @@ interface RouteDefinition extends RouteStops {
   readonly patternIndex: number;
   readonly lineIndex: number;
   readonly trips: readonly Trip[];
+  /** The index in `TransferNodes` of each stop. */
+  readonly nodeIndexes: Int32Array;
+  readonly isInaccessible: boolean;
 }
 
 function mirrorFlags(flags: number): number {
@@ -35,24 +38,34 @@ export class Route {
   readonly patternIndex: number;
   readonly lineIndex: number;
   readonly stopCount: number;
+  /** Whether the feed says that the vehicles take no wheelchair. */
+  readonly isInaccessible: boolean;
   /** The trips are sorted by time at every position. */
   readonly trips: readonly Trip[];
 
   readonly #stopIndexes: Int32Array;
+  readonly #nodeIndexes: Int32Array;
   readonly #flags: Uint8Array;
   #mirror: Route | undefined;
 
-  constructor({ patternIndex, lineIndex, stopIndexes, flags, trips }: RouteDefinition) {
+  constructor(definition: RouteDefinition) {
+    const { patternIndex, lineIndex, stopIndexes, nodeIndexes, flags, trips } = definition;
     this.patternIndex = patternIndex;
     this.lineIndex = lineIndex;
     this.stopCount = stopIndexes.length;
+    this.isInaccessible = definition.isInaccessible;
     this.trips = trips;
+    this.#nodeIndexes = nodeIndexes;
     this.#stopIndexes = stopIndexes;
     this.#flags = flags;
   }
 
   getStop(position: number): number {
     return this.#stopIndexes[position] ?? 0;
+  }
+
+  getNode(position: number): number {
+    return this.#nodeIndexes[position] ?? 0;
   }
 
   canBoard(position: number): boolean {
@@ -99,6 +112,8 @@ export class Route {
         patternIndex: this.patternIndex,
         lineIndex: this.lineIndex,
         stopIndexes: this.#stopIndexes.slice().reverse(),
+        nodeIndexes: this.#nodeIndexes.slice().reverse(),
+        isInaccessible: this.isInaccessible,
         flags: this.#flags.map(mirrorFlags).reverse(),
         trips: this.trips.map((trip) => trip.getMirror(this.stopCount)).reverse(),
       });

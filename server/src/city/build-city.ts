@@ -2,13 +2,14 @@ import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { Bounds } from '@ochava/contract';
+import type { Bounds, FareRules } from '@ochava/contract';
 import type { CityData } from '@ochava/engine/city/city-data.ts';
 import { encodeCityFile } from '@ochava/engine/city/city-file.ts';
 import { getTimetableWarning } from '@ochava/engine/city/timetable-expiry.ts';
 import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import { listWalkPoints } from '@ochava/engine/timetable/timetable-data.ts';
 import { findFootpaths } from '@ochava/engine/transit/find-footpaths.ts';
 
 import { CITY_FILE_NAME, writeManifest } from '../core/city-build/build-manifest.ts';
@@ -33,6 +34,17 @@ interface BuildCityOptions {
   readonly onProgress?: (line: string) => void;
 }
 
+function assertFareLinesExist({ lineFareIds = {} }: FareRules, timetable: Timetable): void {
+  const lineId = Object.keys(lineFareIds).find((id) => timetable.findLineIndex(id) === undefined);
+  if (lineId === undefined) return;
+  throw new CityInputError({
+    fileName: SETTINGS_FILE_NAME,
+    field: 'fareRules.lineFareIds',
+    value: lineId,
+    problem: `is not the route_id of a line with trips in ${GTFS_FILE_NAME}`,
+  });
+}
+
 async function buildTimetable(
   cityDirectory: string,
 ): Promise<BuildStepResult<'city' | 'fares' | 'lastServiceDate' | 'timetable'>> {
@@ -41,6 +53,7 @@ async function buildTimetable(
     join(cityDirectory, GTFS_FILE_NAME),
   );
   const timetable = new Timetable(timetableData);
+  assertFareLinesExist(settings.fareRules, timetable);
   const { bounds, warnings: stopWarnings } = calculateCityBounds(timetable.stops, settings.center);
   const city = { ...settings, timeZone: timetable.timeZone, bounds };
 
@@ -84,9 +97,12 @@ async function buildStreets(
 
 function buildFootpaths(
   streetGraph: StreetGraph,
-  { stops }: CityData['timetable'],
+  timetable: CityData['timetable'],
 ): BuildStepResult<'footpaths'> {
-  const { data: footpaths } = findFootpaths(new StreetRouter(streetGraph), stops);
+  const { data: footpaths } = findFootpaths(
+    new StreetRouter(streetGraph),
+    listWalkPoints(timetable),
+  );
   return {
     sections: { footpaths },
     summary: formatCounts({ 'footpaths between stops': footpaths.targetStops.length / 2 }),

@@ -39,12 +39,19 @@ const citySettingsSchema = citySchema
         message: 'expected a unique id',
       });
     });
-    for (const key of ['busFareId', 'bikeFareId'] as const) {
-      const input = fareRules[key];
+    const fareReferences = [
+      { path: ['busFareId'], input: fareRules.busFareId },
+      { path: ['bikeFareId'], input: fareRules.bikeFareId },
+      ...Object.entries(fareRules.lineFareIds ?? {}).map(([lineId, input]) => ({
+        path: ['lineFareIds', lineId],
+        input,
+      })),
+    ];
+    for (const { path, input } of fareReferences) {
       if (input === undefined || fareIds.includes(input)) continue;
       context.addIssue({
         code: 'custom',
-        path: ['fareRules', key],
+        path: ['fareRules', ...path],
         input,
         message: 'expected the id of a fare',
       });

@@ -123,7 +123,8 @@ function inferDirection(stops: readonly Point[], referenceStops: readonly Point[
 }
 
 function listRuns({ trip, times }: TimedTrip, serviceIndex: number): TripSource[] {
-  if (trip.runStartTimes.length === 0) return [{ id: trip.id, serviceIndex, ...times }];
+  if (trip.runStartTimes.length === 0)
+    return [{ id: trip.id, blockId: trip.blockId, serviceIndex, ...times }];
   return [...new Set(trip.runStartTimes)].map((startTime) => ({
     id: formatRunId(trip.id, startTime),
     serviceIndex,

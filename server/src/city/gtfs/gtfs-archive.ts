@@ -2,9 +2,10 @@ import { basename, posix } from 'node:path';
 import { pipeline, type Readable } from 'node:stream';
 import { crc32, createInflateRaw } from 'node:zlib';
 
-import { type Entry, openPromise, type ZipFile } from 'yauzl';
+import type { Entry, ZipFile } from 'yauzl';
 
 import { CityInputError, createUnreadableFileError } from '../city-input-error.ts';
+import { openZipFile } from './open-zip-file.ts';
 
 const MAX_ENTRY_COUNT = 1000;
 const MAX_UNCOMPRESSED_BYTES = 2_000_000_000;
@@ -83,9 +84,7 @@ export async function openGtfsArchive(archivePath: string): Promise<GtfsArchive>
   const archiveName = basename(archivePath);
   using cleanup = new DisposableStack();
   try {
-    const zipFile = cleanup.adopt(await openPromise(archivePath, { autoClose: false }), (file) =>
-      file.close(),
-    );
+    const zipFile = cleanup.adopt(await openZipFile(archivePath), (file) => file.close());
     const entries = selectFeedEntries(await listEntries(zipFile));
     cleanup.move();
     return {

@@ -8,6 +8,8 @@ import type { FaultLog } from './fault-log.ts';
 const MAX_INT32 = 2 ** 31 - 1;
 /** The API's limit of 255, less the suffix of a frequency-based run. */
 const MAX_ID_LENGTH = 246;
+/** This exceeds any pathway's length in metres and its duration in seconds. */
+const MAX_MAGNITUDE = 10_000;
 const WHEELCHAIR_ACCESSES = new Map<number | undefined, WheelchairAccess>([
   [1, 'accessible'],
   [2, 'inaccessible'],
@@ -75,6 +77,13 @@ export class GtfsRow {
   getEnumValue(column: number): number | undefined {
     const text = this.getText(column);
     return text === '' ? undefined : Number(text);
+  }
+
+  /** The absolute value of an optional number; 0 if it is empty. */
+  getMagnitude(column: number): number {
+    const magnitude = Math.abs(Number(this.getText(column).replace(',', '.')));
+    if (magnitude <= MAX_MAGNITUDE) return magnitude;
+    return this.rejectValue(column, `is not a number from -${MAX_MAGNITUDE} to ${MAX_MAGNITUDE}`);
   }
 
   getWheelchairAccess(column: number): WheelchairAccess | undefined {

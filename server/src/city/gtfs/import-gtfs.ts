@@ -1,17 +1,21 @@
+import { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { formatServiceDate } from '@ochava/engine/timetable/timetable-calendar.ts';
 import { compileTimetable } from '@ochava/engine/timetable/timetable-compiler.ts';
 import type { TimetableData } from '@ochava/engine/timetable/timetable-data.ts';
 
 import { CityInputError } from '../city-input-error.ts';
+import { buildStationLayout } from './build-station-layout.ts';
 import { buildVariants } from './build-variants.ts';
 import { FaultLog } from './fault-log.ts';
 import { openGtfsArchive } from './gtfs-archive.ts';
 import { readAgencies } from './read-agencies.ts';
 import { findLastActiveDay, readServices } from './read-calendar.ts';
 import { readLines } from './read-lines.ts';
+import { readPathways } from './read-pathways.ts';
 import { readShapes } from './read-shapes.ts';
 import { readStopTimes, STOP_TIMES_FILE_NAME } from './read-stop-times.ts';
 import { readStops } from './read-stops.ts';
+import { readTransfers } from './read-transfers.ts';
 import { readTrips } from './read-trips.ts';
 
 export interface GtfsImport {
@@ -61,15 +65,24 @@ export async function importGtfs(archivePath: string): Promise<GtfsImport> {
     });
   }
 
+  const stations = [...locations.stations.values()];
+  const schedule = compileTimetable({
+    timeZone,
+    stops: table.stops,
+    stations,
+    lines,
+    services,
+    variants,
+  });
+  const transfers = await readTransfers(feed, new Timetable(schedule));
+  const stationLayout = buildStationLayout(
+    table.stops,
+    locations,
+    await readPathways(feed, locations),
+  );
+
   return {
-    timetableData: compileTimetable({
-      timeZone,
-      stops: table.stops,
-      stations: [...locations.stations.values()],
-      lines,
-      services,
-      variants,
-    }),
+    timetableData: { ...schedule, ...transfers, stationLayout },
     lastServiceDate: formatServiceDate(lastDayNumber),
     stopTimeCount: table.stopIndexes.length,
     skippedRowCount: faultLog.skippedRowCount,

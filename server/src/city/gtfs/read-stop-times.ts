@@ -21,7 +21,12 @@ export const BLANK_TIME = -1;
 const STOP_TIMES_TABLE = {
   fileName: STOP_TIMES_FILE_NAME,
   requiredColumns: ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'],
-  optionalColumns: ['stop_headsign', 'pickup_type', 'drop_off_type'],
+  optionalColumns: [
+    'stop_headsign',
+    'pickup_type',
+    'drop_off_type',
+    'start_pickup_drop_off_window',
+  ],
 } as const;
 
 /** The visit flags by `pickup_type` and by `drop_off_type`. Any other value counts as 0. */
@@ -75,6 +80,9 @@ export async function readStopTimes(
 
   let trip: GtfsTrip | undefined;
   await readTable(feed, STOP_TIMES_TABLE, (row, columns) => {
+    // A GTFS-Flex row is a time window for on-demand service, which has no departure to list.
+    if (row.getText(columns.start_pickup_drop_off_window) !== '') return;
+
     // The rows of a trip are usually adjacent, and a comparison is cheaper than a lookup.
     if (trip?.id !== row.getText(columns.trip_id)) {
       trip = row.getReference(columns.trip_id, trips, 'trips.txt');

@@ -8,7 +8,13 @@ import { type GtfsFeed, readTable } from './read-table.ts';
 const TRIPS_TABLE = {
   fileName: 'trips.txt',
   requiredColumns: ['route_id', 'service_id', 'trip_id'],
-  optionalColumns: ['trip_headsign', 'direction_id', 'shape_id', 'wheelchair_accessible'],
+  optionalColumns: [
+    'trip_headsign',
+    'direction_id',
+    'shape_id',
+    'block_id',
+    'wheelchair_accessible',
+  ],
 } as const;
 const FREQUENCIES_TABLE = {
   fileName: 'frequencies.txt',
@@ -31,6 +37,7 @@ export interface GtfsTrip {
   readonly directionId: DirectionId | undefined;
   readonly headsign: string;
   readonly shapeId: string;
+  readonly blockId: string;
   readonly wheelchairAccess: WheelchairAccess | undefined;
   /** The indexes of the trip's rows in the `StopTimeTable`, in file order. */
   readonly rowIndexes: number[];
@@ -54,12 +61,16 @@ async function readFrequencies(
   trips: ReadonlyMap<string, GtfsTrip>,
 ): Promise<void> {
   let runCount = 0;
+  let shortestHeadway = { value: Infinity, lineNumber: 0 };
   await readTable(feed, FREQUENCIES_TABLE, (row, columns) => {
     const trip = row.getReference(columns.trip_id, trips, TRIPS_TABLE.fileName);
     const startTime = row.getTime(columns.start_time);
     const endTime = unwrapEndTime(row.getTime(columns.end_time), startTime);
     const headway = row.getInteger(columns.headway_secs, 1);
     if (endTime < startTime) row.rejectValue(columns.end_time, 'is before start_time');
+
+    if (headway < shortestHeadway.value)
+      shortestHeadway = { value: headway, lineNumber: row.lineNumber };
 
     const rowRunCount = Math.max(1, Math.ceil((endTime - startTime) / headway));
     runCount += rowRunCount;
@@ -69,8 +80,13 @@ async function readFrequencies(
     }
   });
   if (runCount > MAX_FREQUENCY_RUN_COUNT) {
-    const problem = `expands to ${runCount} trips; the limit is ${MAX_FREQUENCY_RUN_COUNT}`;
-    throw new CityInputError({ fileName: FREQUENCIES_TABLE.fileName, problem });
+    const problem = `is the shortest headway of a file that expands to ${runCount} trips; the limit is ${MAX_FREQUENCY_RUN_COUNT}`;
+    throw new CityInputError({
+      fileName: FREQUENCIES_TABLE.fileName,
+      field: 'headway_secs',
+      ...shortestHeadway,
+      problem,
+    });
   }
 }
 
@@ -89,6 +105,7 @@ export async function readTrips(
       directionId: DIRECTION_IDS.get(row.getEnumValue(columns.direction_id)),
       headsign: row.getName(columns.trip_headsign),
       shapeId: row.getText(columns.shape_id),
+      blockId: row.getText(columns.block_id),
       wheelchairAccess: row.getWheelchairAccess(columns.wheelchair_accessible),
       rowIndexes: [],
       runStartTimes: [],

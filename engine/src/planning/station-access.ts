@@ -1,0 +1,72 @@
+import { toCoordinate } from '@ochava/contract';
+
+import type { WalkSegment } from '../transit/station-walks.ts';
+import type { TransferTable } from '../transit/transfer-table.ts';
+import type { StreetStage } from './candidate.ts';
+import { type Access, createAccess, type StopAccesses, toStopWaypoint } from './stop-access.ts';
+
+function getPathwayKind(
+  transfers: TransferTable,
+  { from, to }: WalkSegment,
+): 'enter' | 'exit' | 'transfer' {
+  if (transfers.isEntrance(from)) return 'enter';
+  return transfers.isEntrance(to) ? 'exit' : 'transfer';
+}
+
+export function createSegmentStage(transfers: TransferTable, segment: WalkSegment): StreetStage {
+  const from = transfers.getPoint(segment.from);
+  const to = transfers.getPoint(segment.to);
+  const { durationS } = segment;
+  const stage = {
+    mode: 'walk',
+    from: toStopWaypoint(from),
+    to: toStopWaypoint(to),
+    durationS,
+  } as const;
+  if (!('hasStairs' in segment)) return stage;
+
+  const { distanceM, hasStairs, hasLift } = segment;
+  const geometry = [toCoordinate(from), toCoordinate(to)];
+  return {
+    ...stage,
+    route: { distanceM, durationS, geometry, steps: [], bikePathRatio: 0 },
+    pathway: {
+      kind: getPathwayKind(transfers, segment),
+      hasStairs,
+      hasLift,
+      toPlatformCode: to.platformCode,
+    },
+  };
+}
+
+/**
+ * Turns accesses to any point of the stop graph into accesses to the stops that the rider can use:
+ * one that ends at an entrance continues to each of its platforms.
+ */
+export function extendToPlatforms(
+  transfers: TransferTable,
+  accesses: StopAccesses,
+  side: 'origin' | 'destination',
+): StopAccesses {
+  const platformAccesses = new Map<number, Access>();
+  function addAccess(stop: number, access: Access): void {
+    const isFaster = access.durationS < (platformAccesses.get(stop)?.durationS ?? Infinity);
+    if (isFaster && transfers.canUseStop(stop)) platformAccesses.set(stop, access);
+  }
+
+  for (const [point, access] of accesses) {
+    if (!transfers.isEntrance(point)) {
+      if (!transfers.isEnclosed(point)) addAccess(point, access);
+    } else if (side === 'origin') {
+      for (const path of transfers.listPathsFrom(point)) {
+        addAccess(path.to, createAccess([...access.stages, createSegmentStage(transfers, path)]));
+      }
+    } else {
+      for (const reversedPath of transfers.getMirror().listPathsFrom(point)) {
+        const path = { ...reversedPath, from: reversedPath.to, to: point };
+        addAccess(path.from, createAccess([createSegmentStage(transfers, path), ...access.stages]));
+      }
+    }
+  }
+  return platformAccesses;
+}
