@@ -57,12 +57,15 @@ export const cardRecordSchema = z.object({
   idNumber: idNumberSchema.nullish().describe('Absent or null for an unregistered card'),
   balance: z.number().min(-MAX_CARD_BALANCE).max(MAX_CARD_BALANCE),
   balanceAt: instantSchema,
-  status: cardStatusSchema.default('active'),
+  status: cardStatusSchema
+    .optional()
+    .describe('If absent, a stored card keeps its status and a new card is active'),
 });
 export type CardRecord = z.input<typeof cardRecordSchema>;
 
 export const cardUploadResultSchema = z.object({
   rowCount: z.int().describe('Rows received'),
   appliedRowCount: z.int().describe('Rows that added or changed a card'),
+  ignoredColumns: z.array(z.string()).describe('CSV columns or JSON keys that were not read'),
 });
 export type CardUploadResult = z.infer<typeof cardUploadResultSchema>;

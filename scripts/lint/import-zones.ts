@@ -49,7 +49,7 @@ const SERVER_FEATURE_DEPENDENCIES: DependencyTable = {
   bikes: [],
   cards: [],
   city: [],
-  health: [],
+  health: ['cards'],
   lines: [],
   news: [],
   parking: [],

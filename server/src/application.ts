@@ -6,11 +6,12 @@ import type { Configuration } from './core/configuration.ts';
 import { type Database, openDatabase } from './core/database/database.ts';
 import type { FeedPoller } from './core/feed-poller.ts';
 import { createHttpServer, type HttpServer } from './core/http-server.ts';
-import { createKeyedHasher } from './core/keyed-hash.ts';
+import type { KeyedHasher } from './core/keyed-hash.ts';
 import { registerAlertRoutes } from './features/alerts/routes.ts';
 import { registerArrivalRoutes } from './features/arrivals/routes.ts';
 import { startBikeFeed } from './features/bikes/bike-feed.ts';
 import { registerBikeRoutes } from './features/bikes/routes.ts';
+import { loadCardHasher } from './features/cards/card-secret.ts';
 import { registerCardRoutes } from './features/cards/routes.ts';
 import { registerCardUploadRoute } from './features/cards/upload-route.ts';
 import { registerBundleRoutes } from './features/city/bundle-routes.ts';
@@ -36,6 +37,7 @@ interface ApplicationContext {
   readonly configuration: Configuration;
   readonly loadedCity: LoadedCity;
   readonly database: Database;
+  readonly hashValue: KeyedHasher;
 }
 
 /** Registers the features that answer from memory, and so stay available during a database outage. */
@@ -82,9 +84,8 @@ async function registerTransitFeatures(
 
 function registerDatabaseFeatures(
   server: HttpServer,
-  { configuration, loadedCity: { city, stops }, database }: ApplicationContext,
+  { loadedCity: { city, stops }, database, hashValue }: ApplicationContext,
 ): void {
-  const hashValue = createKeyedHasher(configuration.cardHashSecret);
   registerCardRoutes(server, { database, city, hashValue });
   registerCardUploadRoute(server, { database, city, hashValue });
   registerTaxiRoutes(server, { database, city, hashValue });
@@ -103,16 +104,22 @@ function registerDatabaseFeatures(
 export async function createApplication(configuration: Configuration): Promise<HttpServer> {
   const loadedCity = await loadCity(configuration.cityBuildDirectory);
   const database = await openDatabase(configuration.databaseUrl);
-  const context = { configuration, loadedCity, database };
 
   const server = await createHttpServer(configuration);
   // `onClose` hooks run in reverse order, so the database closes last.
   server.addHook('onClose', () => database.destroy());
+  const hashValue = await loadCardHasher(database, configuration.cardHashSecret, server.log).catch(
+    async (error: unknown) => {
+      await server.close();
+      throw error;
+    },
+  );
+  const context = { configuration, loadedCity, database, hashValue };
   registerAuthentication(server, database);
 
   const pollers = await registerTransitFeatures(server, context);
   for (const poller of pollers) server.addHook('onClose', () => poller.stop());
   registerDatabaseFeatures(server, context);
-  registerHealthRoutes(server, { ...loadedCity, database, pollers });
+  registerHealthRoutes(server, { ...loadedCity, database, hashValue, pollers });
   return server;
 }

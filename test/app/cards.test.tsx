@@ -145,6 +145,26 @@ describe('refreshing', () => {
     ).toHaveLength(1);
   });
 
+  test('a card refreshes by its token once it has one', async () => {
+    const { services } = await renderCards([WORK_CARD]);
+    const { cardToken } = readStoredCards(services)[0];
+
+    await pressControl('Refresh balances');
+
+    const lastCall = services.transitApi.calls.findLast(
+      ({ method }) => method === 'getCardBalance',
+    );
+    expect(lastCall.parameters).toEqual([{ cardToken }]);
+  });
+
+  test('a card with a stale token refreshes by its number and stores the new token', async () => {
+    const { services } = await renderCards([{ ...WORK_CARD, cardToken: 'stale' }]);
+
+    const [card] = readStoredCards(services);
+    expect(card.lastBalance).toBe(TEST_CARDS.healthy.balance);
+    expect(card.cardToken).not.toBe('stale');
+  });
+
   test('no query key contains a card number', async () => {
     const { runtime } = await renderCards([WORK_CARD]);
 

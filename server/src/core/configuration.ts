@@ -18,6 +18,11 @@ const databaseUrlSchema = requiredTextSchema.regex(
   'must have the form postgres://user:password@host:5432/database',
 );
 
+const secretSchema = requiredTextSchema.min(
+  32,
+  'must have at least 32 characters; generate one with `openssl rand -hex 32`',
+);
+
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'must list IP addresses or CIDR ranges',
 });
@@ -38,10 +43,7 @@ const configurationSchema = z
   .object({
     DATABASE_URL: databaseUrlSchema,
     CITY_BUILD_DIRECTORY: requiredTextSchema,
-    CARD_HASH_SECRET: requiredTextSchema.min(
-      32,
-      'must have at least 32 characters; generate one with `openssl rand -hex 32`',
-    ),
+    CARD_HASH_SECRET: secretSchema,
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     TRUSTED_PROXIES: createListSchema(proxyAddressSchema),
@@ -94,4 +96,8 @@ export function readConfiguration(environment: NodeJS.Dict<string>): Configurati
 
 export function readDatabaseUrl(environment: NodeJS.Dict<string>): string {
   return parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema }), environment).DATABASE_URL;
+}
+
+export function readSecret(environment: NodeJS.Dict<string>, name: string): string {
+  return String(parseEnvironment(z.object({ [name]: secretSchema }), environment)[name]);
 }

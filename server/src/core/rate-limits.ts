@@ -16,6 +16,8 @@ interface RateLimit {
 export interface SharedRateLimiter {
   /** Counts one attempt for `key`, and throws a 429 if it exceeds the limit. */
   consumeAttempt(key: string): Promise<void>;
+  /** Like `consumeAttempt`, but a `value` that `key` repeats within the window counts once. */
+  consumeDistinctAttempt(key: string, value: string): Promise<void>;
   /** Throws a 429 if `key` has no attempt left, without counting one. */
   assertAttemptLeft(key: string): Promise<void>;
   /** Decrements the count of `key`, for an attempt that had no effect. */
@@ -65,6 +67,10 @@ export function createSharedRateLimiter(database: Database, limit: RateLimit): S
   return {
     async consumeAttempt(key) {
       await limiter.consume(key).catch(throwRateLimitError);
+    },
+    async consumeDistinctAttempt(key, value) {
+      const { consumedPoints } = await limiter.penalty(`${key} ${value}`);
+      if (consumedPoints === 1) await limiter.consume(key).catch(throwRateLimitError);
     },
     async assertAttemptLeft(key) {
       const usage = await limiter.get(key);

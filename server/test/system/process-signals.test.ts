@@ -78,7 +78,7 @@ describe('process signals', () => {
     await waitUntil(() => getLog().includes('draining requests'));
     body.end();
 
-    assert.deepEqual(await outcome, { rowCount: 5000, appliedRowCount: 5000 });
+    assert.deepEqual(await outcome, { rowCount: 5000, appliedRowCount: 5000, ignoredColumns: [] });
     assert.deepEqual(await exit, [0, null]);
   });
 });

@@ -59,7 +59,10 @@ export async function readRechargePoints(
 ): Promise<StoredRechargePoint[]> {
   try {
     const batches = await Array.fromAsync(readCsvBatches([content], COLUMNS));
-    return parseRows(batches.flat(), city);
+    return parseRows(
+      batches.flatMap(({ rows }) => rows),
+      city,
+    );
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new CityInputError({ fileName: RECHARGE_POINTS_FILE_NAME, ...error.fault });

@@ -13,16 +13,20 @@ export interface CsvColumns<Column extends string> {
 
 export interface CsvHeader<Column extends string> extends CsvLayout {
   readonly cellCount: number;
+  /** The cell count up to the last column that has a name. */
+  readonly minCellCount: number;
   readonly columnIndexes: ReadonlyMap<Column, number>;
+  /** The indexes of the other columns, by their names as written. */
+  readonly ignoredColumnIndexes: ReadonlyMap<string, number>;
 }
 
 /** Makes `idNumber`, `ID number` and `id_number` equal. */
-function normalizeColumnName(name: string): string {
+export function normalizeColumnName(name: string): string {
   return name.toLowerCase().replaceAll(/[\s"_-]/g, '');
 }
 
 function parseColumnNames(line: string, delimiter: string): string[] {
-  return (Papa.parse<string[]>(line, { delimiter }).data[0] ?? []).map(normalizeColumnName);
+  return (Papa.parse<string[]>(line, { delimiter }).data[0] ?? []).map((name) => name.trim());
 }
 
 /** Finds the first line of `headText` that names every required column, and with it the delimiter. */
@@ -33,9 +37,10 @@ export function findCsvHeader<Column extends string>(
   const lines = headText.split('\n', MAX_HEADER_LINE_NUMBER);
   const candidates = lines.flatMap((line, lineIndex) =>
     DELIMITERS.map((delimiter) => {
-      const names = parseColumnNames(line, delimiter);
+      const writtenNames = parseColumnNames(line, delimiter);
+      const names = writtenNames.map(normalizeColumnName);
       const missingColumns = required.filter((name) => !names.includes(normalizeColumnName(name)));
-      return { lineNumber: lineIndex + 1, delimiter, names, missingColumns };
+      return { lineNumber: lineIndex + 1, delimiter, writtenNames, names, missingColumns };
     }),
   );
   const [header] = candidates.toSorted((a, b) => a.missingColumns.length - b.missingColumns.length);
@@ -44,7 +49,7 @@ export function findCsvHeader<Column extends string>(
     throw new CsvError({ problem: `has no header row with the columns: ${missingNames}` });
   }
 
-  const { lineNumber, delimiter, names } = header;
+  const { lineNumber, delimiter, writtenNames, names } = header;
   const columnIndexes = new Map<Column, number>();
   for (const column of [...required, ...optional]) {
     const name = normalizeColumnName(column);
@@ -53,5 +58,16 @@ export function findCsvHeader<Column extends string>(
     }
     if (names.includes(name)) columnIndexes.set(column, names.indexOf(name));
   }
-  return { skippedLineCount: lineNumber, delimiter, cellCount: names.length, columnIndexes };
+  const knownIndexes = new Set(columnIndexes.values());
+  const ignoredColumns = writtenNames
+    .map((name, index) => [name, index] as const)
+    .filter(([name, index]) => name !== '' && !knownIndexes.has(index));
+  return {
+    skippedLineCount: lineNumber,
+    delimiter,
+    cellCount: names.length,
+    minCellCount: names.findLastIndex((name) => name !== '') + 1,
+    columnIndexes,
+    ignoredColumnIndexes: new Map(ignoredColumns),
+  };
 }

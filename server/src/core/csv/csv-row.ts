@@ -28,7 +28,12 @@ export class CsvRow<Column extends string> {
   /** Trimmed, and empty if the file lacks the column. */
   getText(column: Column): string {
     const index = this.#columnIndexes.get(column);
-    return index === undefined ? '' : (this.#cells[index] ?? '').trim();
+    return index === undefined ? '' : this.getTextAt(index);
+  }
+
+  /** For a column that the reader does not know by name. */
+  getTextAt(columnIndex: number): string {
+    return (this.#cells[columnIndex] ?? '').trim();
   }
 
   parseCell<Value>(column: Column, parseText: (text: string) => Value): Value {

@@ -21,6 +21,11 @@ const TIMESTAMP_PATTERN = new RegExp(
 
 const INVALID_TIMESTAMP_PROBLEM = 'is not a timestamp such as 2026-01-31T18:30:00Z';
 
+/** `2026-02-2` is what remains of `2026-02-21` at the end of a file that is cut off. */
+const TRUNCATED_DATE_PATTERN = /^\d{4}-\d\d-\d$/;
+
+export const UTC_OFFSET_PROBLEM = 'has a UTC offset beyond 14:00';
+
 type TimestampParts = Partial<Record<string, string>>;
 
 function formatIsoDate(year: string, month: string, day: string): string {
@@ -50,10 +55,22 @@ function toIsoTime({ hour = '0', afterHour = ':00', half }: TimestampParts): str
   return String(hourOfDay).padStart(2, '0') + afterHour;
 }
 
+/** `text` is a whole timestamp with a time, or only its offset. */
+export function hasValidUtcOffset(text: string): boolean {
+  const [, hours = '00', minutes = '00'] = /[+-](\d\d):?(\d\d)?$/.exec(text) ?? [];
+  return `${hours}:${minutes}` <= '14:00';
+}
+
 /** Parses ISO 8601 and the numeric forms that spreadsheets and SQL exports write. */
 export function parseTimestamp(text: string, { timeZone, dateOrder }: TimestampFormat): Date {
   const parts = TIMESTAMP_PATTERN.exec(text)?.groups;
   if (!parts) throw new InvalidValueError(INVALID_TIMESTAMP_PROBLEM);
+  if (TRUNCATED_DATE_PATTERN.test(text)) {
+    throw new InvalidValueError(
+      'has a one-digit day, so the file may be cut off; write YYYY-MM-DD',
+    );
+  }
+  if (!hasValidUtcOffset(parts.offset ?? '')) throw new InvalidValueError(UTC_OFFSET_PROBLEM);
 
   const offset = parts.offset?.replace(/z|utc/i, 'Z');
   const date = parseISO(`${toIsoDate(parts, dateOrder)}T${toIsoTime(parts)}${offset ?? 'Z'}`);

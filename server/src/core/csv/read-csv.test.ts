@@ -13,7 +13,7 @@ async function readRows(content: string | Buffer, chunkSize = 65_536) {
   const chunks = Array.from({ length: Math.ceil(bytes.length / chunkSize) }, (_, index) =>
     bytes.subarray(index * chunkSize, (index + 1) * chunkSize),
   );
-  return (await Array.fromAsync(readCsvBatches(chunks, COLUMNS))).flat();
+  return (await Array.fromAsync(readCsvBatches(chunks, COLUMNS))).flatMap(({ rows }) => rows);
 }
 
 async function readCells(content: string, chunkSize?: number) {
@@ -73,6 +73,10 @@ test('refuses a column that appears twice', async () => {
 
 test('refuses a row with more fields than the header', async () => {
   await assert.rejects(readRows('stopId,name\n1,12,50\n'), /has 3 fields and the header 2/);
+});
+
+test('refuses a row with fewer fields than the header', async () => {
+  await assert.rejects(readRows('stopId,name,note\n1,Cór'), /has 2 fields and the header 3/);
 });
 
 test('names the line of an unclosed quote', async () => {

@@ -14,7 +14,7 @@ function assertUtf8(decodedText: string): void {
 /** Returns undefined for an empty record. */
 function createRow<Column extends string>(
   { cells, lineNumber, hasQuoteError }: CsvRecord,
-  { delimiter, cellCount, columnIndexes }: CsvHeader<Column>,
+  { delimiter, cellCount, minCellCount, columnIndexes }: CsvHeader<Column>,
 ): CsvRow<Column> | undefined {
   cells.forEach(assertUtf8);
   if (hasQuoteError)
@@ -25,7 +25,12 @@ function createRow<Column extends string>(
     const problem = `has ${usedCellCount} fields and the header ${cellCount}; quote each value that contains "${delimiter}"`;
     throw new CsvError({ lineNumber, problem });
   }
-  return usedCellCount > 0 ? new CsvRow(lineNumber, cells, columnIndexes) : undefined;
+  if (usedCellCount === 0) return undefined;
+  if (cells.length < minCellCount) {
+    const problem = `has ${cells.length} fields and the header ${minCellCount}; the file may be cut off`;
+    throw new CsvError({ lineNumber, problem });
+  }
+  return new CsvRow(lineNumber, cells, columnIndexes);
 }
 
 /**
@@ -35,7 +40,7 @@ function createRow<Column extends string>(
 export async function* readCsvBatches<Column extends string>(
   source: ByteSource,
   columns: CsvColumns<Column>,
-): AsyncGenerator<CsvRow<Column>[]> {
+): AsyncGenerator<{ readonly header: CsvHeader<Column>; readonly rows: CsvRow<Column>[] }> {
   const batches = readCsvRecords(source, {
     maxRecordLength: MAX_ROW_LENGTH,
     detectLayout: (headText) => {
@@ -44,6 +49,6 @@ export async function* readCsvBatches<Column extends string>(
     },
   });
   for await (const { layout, records } of batches) {
-    yield records.flatMap((record) => createRow(record, layout) ?? []);
+    yield { header: layout, rows: records.flatMap((record) => createRow(record, layout) ?? []) };
   }
 }

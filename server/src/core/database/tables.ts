@@ -32,6 +32,14 @@ interface CardsTable {
   readonly status: CardStatus;
 }
 
+/** Has at most one row. */
+interface CardSecretTable {
+  /** The keyed hash of a constant, by which a running replica detects a rotation. */
+  readonly fingerprint: string;
+  /** A JSON array of the rotated secrets, encrypted with the current one. */
+  readonly encryptedPreviousSecrets: Buffer;
+}
+
 /** Pickup, note and phone are null once erased. */
 interface TaxiRequestsTable {
   readonly id: string;
@@ -80,6 +88,7 @@ export interface Tables {
   readonly alerts: AlertsTable;
   readonly auditLog: AuditLogTable;
   readonly cards: CardsTable;
+  readonly cardSecret: CardSecretTable;
   readonly taxiRequests: TaxiRequestsTable;
   readonly news: NewsTable;
   readonly tours: ToursTable;

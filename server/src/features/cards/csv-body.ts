@@ -6,9 +6,12 @@ import type { z } from 'zod';
 
 import { CsvError } from '../../core/csv/csv-row.ts';
 import { createSizeError, HttpError } from '../../core/http-error.ts';
-import { formatInputFault } from '../../core/input-fault.ts';
+import { formatInputFault, type InputFault } from '../../core/input-fault.ts';
 import { type CardCsvFormat, readCardCsv } from './read-card-csv.ts';
-import type { UploadedCard } from './uploaded-card.ts';
+import type { CardBatch } from './uploaded-card.ts';
+
+/** Matches a card or ID number, with or without its separators. */
+const IDENTIFIER_PATTERN = /\d{7}|(\d{4}[ -]){3}\d|\d([. ]\d{3}){2}/;
 
 interface CsvBody {
   readonly stream: Readable;
@@ -42,14 +45,25 @@ async function* readChunks({
   }
 }
 
+/** Keeps card and ID numbers out of clients' logs, also when they are in the wrong column. */
+function maskValue({ field, value }: Pick<InputFault, 'field' | 'value'>): unknown {
+  if (typeof value !== 'string') return value;
+  const isIdentifier = field === 'number' || field === 'idNumber' || IDENTIFIER_PATTERN.test(value);
+  return isIdentifier ? value.replaceAll(/\d/g, '*') : value;
+}
+
 export async function* readCsvBody(
   body: CsvBody,
   format: CardCsvFormat,
-): AsyncGenerator<UploadedCard[]> {
+): AsyncGenerator<CardBatch> {
   try {
     yield* readCardCsv(readChunks(body), format);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new HttpError(400, 'invalid_csv', formatInputFault({ fileName: 'CSV', ...error.fault }));
+    throw new HttpError(
+      400,
+      'invalid_csv',
+      formatInputFault({ fileName: 'CSV', ...error.fault, value: maskValue(error.fault) }),
+    );
   }
 }

@@ -1,8 +1,14 @@
-import { type CsvRow, InvalidValueError } from '../../core/csv/csv-row.ts';
+import { CsvError, type CsvRow, InvalidValueError } from '../../core/csv/csv-row.ts';
 import { type DecimalMark, parseAmount } from '../../core/csv/parse-number.ts';
 import { parseTimestamp, type TimestampFormat } from '../../core/csv/parse-timestamp.ts';
 import { readCsvBatches } from '../../core/csv/read-csv.ts';
-import { type UploadedCard, uploadedCardSchema } from './uploaded-card.ts';
+import { findIntendedField, formatMisnamedProblem } from './misnamed-column.ts';
+import {
+  type CardBatch,
+  type CardFields,
+  type UploadedCard,
+  uploadedCardSchema,
+} from './uploaded-card.ts';
 
 const COLUMNS = {
   required: ['number', 'idNumber', 'balance', 'balanceAt'],
@@ -29,7 +35,7 @@ function parseIdentifier(text: string): string {
   return text.replace(TEXT_MARKER_PATTERN, '$1').replaceAll(/[.,]00?$|,/g, '');
 }
 
-function parseCardRow(row: CsvRow<keyof UploadedCard>, format: CardCsvFormat): UploadedCard {
+function parseCardRow(row: CsvRow<keyof CardFields>, format: CardCsvFormat): UploadedCard {
   const result = uploadedCardSchema.safeParse({
     number: row.parseCell('number', parseIdentifier),
     idNumber: row.parseCell('idNumber', parseIdentifier) || null,
@@ -37,19 +43,37 @@ function parseCardRow(row: CsvRow<keyof UploadedCard>, format: CardCsvFormat): U
     balanceAt: row.parseCell('balanceAt', (text) => parseTimestamp(text, format)).toISOString(),
     status: row.getText('status').toLowerCase() || undefined,
   });
-  if (result.success) return result.data;
+  if (result.success) return { ...result.data, position: row.lineNumber };
 
   const [issue] = result.error.issues;
   const column = uploadedCardSchema.keyof().parse(issue?.path[0]);
   throw row.createError(column, String(issue?.message));
 }
 
+function assertNoMisnamedColumn(
+  row: CsvRow<keyof CardFields>,
+  ignoredColumnIndexes: ReadonlyMap<string, number>,
+): void {
+  for (const [name, index] of ignoredColumnIndexes) {
+    const intendedField = findIntendedField(name, row.getTextAt(index));
+    if (!intendedField) continue;
+    const problem = formatMisnamedProblem(intendedField);
+    throw new CsvError({ lineNumber: row.lineNumber, field: `column "${name}"`, problem });
+  }
+}
+
 /** Streams a fare system's export in batches. Throws a `CsvError` at the first invalid row. */
 export async function* readCardCsv(
   source: AsyncIterable<Uint8Array>,
   format: CardCsvFormat,
-): AsyncGenerator<UploadedCard[]> {
-  for await (const rows of readCsvBatches(source, COLUMNS)) {
-    yield rows.map((row) => parseCardRow(row, format));
+): AsyncGenerator<CardBatch> {
+  for await (const { header, rows } of readCsvBatches(source, COLUMNS)) {
+    if (!header.columnIndexes.has('status')) {
+      for (const row of rows) assertNoMisnamedColumn(row, header.ignoredColumnIndexes);
+    }
+    yield {
+      cards: rows.map((row) => parseCardRow(row, format)),
+      ignoredColumns: [...header.ignoredColumnIndexes.keys()],
+    };
   }
 }

@@ -17,7 +17,7 @@ const { logLines, uploadCards, uploadCsv, queryBalance, lookUpCards } =
 
 async function exhaustUnknownCardLimit() {
   for (let count = 0; count < UNKNOWN_CARD_LIMIT.maxCount; count++) {
-    assert.equal((await queryBalance({ number: UNKNOWN_NUMBER })).statusCode, 404);
+    assert.equal((await queryBalance({ number: String(1e15 + count) })).statusCode, 404);
   }
 }
 
@@ -109,6 +109,22 @@ describe('card routes', () => {
   test('queries for a known card do not count against the unknown-card limit', async () => {
     for (let count = 0; count < UNKNOWN_CARD_LIMIT.maxCount; count++) {
       await queryBalance({ number });
+    }
+
+    assert.equal((await queryBalance({ number })).statusCode, 200);
+  });
+
+  test('a repeated unknown number counts once against the unknown-card limit', async () => {
+    for (let count = 0; count <= UNKNOWN_CARD_LIMIT.maxCount; count++) {
+      await queryBalance({ number: UNKNOWN_NUMBER });
+    }
+
+    assert.equal((await queryBalance({ number })).statusCode, 200);
+  });
+
+  test('unknown tokens do not count against the unknown-card limit', async () => {
+    for (let count = 0; count <= UNKNOWN_CARD_LIMIT.maxCount; count++) {
+      await queryBalance({ cardToken: crypto.randomUUID() });
     }
 
     assert.equal((await queryBalance({ number })).statusCode, 200);

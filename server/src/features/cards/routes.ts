@@ -11,6 +11,7 @@ import { HttpError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import { createSharedRateLimiter, getClientKey } from '../../core/rate-limits.ts';
 import { type CardStore, findCard, listCardsOfIdNumber } from './card-queries.ts';
+import { assertCurrentSecret } from './card-secret.ts';
 
 export const UNKNOWN_CARD_LIMIT = { name: 'unknown-card', maxCount: 30, windowSeconds: 900 };
 export const ID_LOOKUP_LIMIT = { name: 'id-lookup', maxCount: 20, windowSeconds: 900 };
@@ -20,9 +21,14 @@ export interface CardDependencies extends CardStore {
 }
 
 export function registerCardRoutes(server: HttpServer, dependencies: CardDependencies): void {
-  const { database, city } = dependencies;
+  const { database, city, hashValue } = dependencies;
   const unknownCardLimiter = createSharedRateLimiter(database, UNKNOWN_CARD_LIMIT);
   const idLookupLimiter = createSharedRateLimiter(database, ID_LOOKUP_LIMIT);
+
+  async function countUnknownNumber(clientKey: string, number: string): Promise<void> {
+    await assertCurrentSecret(database, hashValue);
+    await unknownCardLimiter.consumeDistinctAttempt(clientKey, hashValue(number));
+  }
 
   server.post(
     '/cards/balance',
@@ -35,16 +41,17 @@ export function registerCardRoutes(server: HttpServer, dependencies: CardDepende
       },
     },
     async (request) => {
-      const card = await findCard(dependencies, request.body);
-      if (!card) {
-        await unknownCardLimiter.consumeAttempt(getClientKey(request));
-        // The message omits the value, so that no card number is copied into a client's log.
-        const keyName = 'number' in request.body ? 'number' : 'cardToken';
-        throw new HttpError(404, 'card_not_found', `No card has the given ${keyName}`);
-      }
-      // Past the limit a known number is refused too, or the status code would still reveal it.
-      if ('number' in request.body) {
+      const { body } = request;
+      const card = await findCard(dependencies, body);
+      if ('number' in body) {
+        // Past the limit a known number is refused too, or the status code would still reveal it.
         await unknownCardLimiter.assertAttemptLeft(getClientKey(request));
+        if (!card) await countUnknownNumber(getClientKey(request), body.number);
+      }
+      if (!card) {
+        // The message omits the value, so that no card number is copied into a client's log.
+        const keyName = 'number' in body ? 'number' : 'cardToken';
+        throw new HttpError(404, 'card_not_found', `No card has the given ${keyName}`);
       }
 
       return {
@@ -69,7 +76,9 @@ export function registerCardRoutes(server: HttpServer, dependencies: CardDepende
     },
     async (request) => {
       await idLookupLimiter.consumeAttempt(getClientKey(request));
-      return { cards: await listCardsOfIdNumber(dependencies, request.body.idNumber) };
+      const cards = await listCardsOfIdNumber(dependencies, request.body.idNumber);
+      if (cards.length === 0) await assertCurrentSecret(database, hashValue);
+      return { cards };
     },
   );
 }

@@ -6,20 +6,23 @@ import { getSqlState } from '../../core/database/database-errors.ts';
 import { createSizeError, HttpError } from '../../core/http-error.ts';
 import type { KeyedHasher } from '../../core/keyed-hash.ts';
 import { hashIdNumber } from './card-queries.ts';
+import { assertCurrentSecret } from './card-secret.ts';
 import type { UploadLimits } from './upload-limits.ts';
-import type { UploadedCard } from './uploaded-card.ts';
+import type { CardBatch, UploadedCard } from './uploaded-card.ts';
+import { type RowErrorFactory, ZeroedDigitCheck } from './zeroed-digit-check.ts';
 
 const LOCK_TIMEOUT_SQLSTATE = '55P03';
 
-type CardBatches = AsyncIterable<UploadedCard[]> | Iterable<UploadedCard[]>;
+type CardBatches = AsyncIterable<CardBatch> | Iterable<CardBatch>;
 
 interface StoreOptions extends Pick<UploadLimits, 'maxRowCount' | 'lockTimeoutMs'> {
   readonly hashValue: KeyedHasher;
   readonly currency: string;
+  readonly createRowError: RowErrorFactory;
 }
 
 /** Uploads run one at a time on all replicas, since two that overlap in cards would deadlock. */
-async function acquireUploadLock(transaction: Queryable, timeoutMs: number): Promise<void> {
+export async function acquireUploadLock(transaction: Queryable, timeoutMs: number): Promise<void> {
   try {
     // The idle timeout frees the lock if the client stalls. Readers are never blocked.
     await sql`
@@ -35,7 +38,7 @@ async function acquireUploadLock(transaction: Queryable, timeoutMs: number): Pro
 
 /**
  * Returns the number of rows written. A card keeps the row with the latest `balanceAt`, or the last
- * one on a tie.
+ * one on a tie. A row without a status takes the latest one that was uploaded or stored.
  */
 async function upsertBatch(
   transaction: Queryable,
@@ -54,13 +57,19 @@ async function upsertBatch(
   const { numAffectedRows } = await sql`
     INSERT INTO cards
       (number_hash, id_number_hash, last_four_digits, balance_minor_units, balance_at, status)
-    SELECT DISTINCT ON (number_hash)
-      decode(number_hash, 'hex'), decode(id_number_hash, 'hex'), digits, balance, balance_at, status
+    SELECT DISTINCT ON (batch.number_hash)
+      decode(batch.number_hash, 'hex'), decode(batch.id_number_hash, 'hex'), digits, balance,
+      batch.balance_at, coalesce(first_value(batch.status) OVER statuses, stored.status, 'active')
     FROM json_to_recordset(${JSON.stringify(rows)}) AS batch (
       index integer, number_hash text, id_number_hash text, digits text,
       balance bigint, balance_at timestamptz, status text
     )
-    ORDER BY number_hash, balance_at DESC, index DESC
+    LEFT JOIN cards AS stored ON stored.number_hash = decode(batch.number_hash, 'hex')
+    WHERE stored.balance_at IS NULL OR batch.balance_at >= stored.balance_at
+    WINDOW statuses AS (
+      PARTITION BY batch.number_hash ORDER BY batch.status IS NULL, batch.balance_at DESC, index DESC
+    )
+    ORDER BY batch.number_hash, batch.balance_at DESC, index DESC
     ON CONFLICT (number_hash) DO UPDATE SET
       id_number_hash = excluded.id_number_hash,
       balance_minor_units = excluded.balance_minor_units,
@@ -82,12 +91,19 @@ export async function storeCards(
   options: StoreOptions,
 ): Promise<CardUploadResult> {
   await acquireUploadLock(transaction, options.lockTimeoutMs);
+  await assertCurrentSecret(transaction, options.hashValue);
+  const zeroedDigitCheck = new ZeroedDigitCheck(options.createRowError);
+  let ignoredColumns: readonly string[] = [];
   let rowCount = 0;
   let appliedRowCount = 0;
-  for await (const cards of batches) {
+  for await (const batch of batches) {
+    const { cards } = batch;
+    ignoredColumns = batch.ignoredColumns;
     rowCount += cards.length;
     if (rowCount > options.maxRowCount) throw createSizeError(`${options.maxRowCount} rows`);
+    zeroedDigitCheck.checkBatch(cards);
     if (cards.length > 0) appliedRowCount += await upsertBatch(transaction, cards, options);
   }
-  return { rowCount, appliedRowCount };
+  zeroedDigitCheck.checkWholeUpload();
+  return { rowCount, appliedRowCount, ignoredColumns: [...ignoredColumns] };
 }

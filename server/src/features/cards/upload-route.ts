@@ -3,12 +3,22 @@ import { Readable } from 'node:stream';
 import { cardUploadResultSchema } from '@ochava/contract';
 
 import { runAuditedWrite } from '../../core/audit-log.ts';
+import { createFieldError, HttpError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import { acceptCsvStreams, readCsvBody } from './csv-body.ts';
+import { readCardJson } from './read-card-json.ts';
 import type { CardDependencies } from './routes.ts';
 import { storeCards } from './store-cards.ts';
 import { UPLOAD_LIMITS, type UploadLimits } from './upload-limits.ts';
 import { csvFormatSchema, documentJsonAndCsvBodies, jsonUploadSchema } from './upload-schemas.ts';
+
+function createCsvRowError(lineNumbers: readonly number[], problem: string): HttpError {
+  return new HttpError(400, 'invalid_csv', `CSV lines ${lineNumbers.join(', ')}: ${problem}`);
+}
+
+function createJsonRowError(indexes: readonly number[], problem: string): HttpError {
+  return createFieldError('cards', `items ${indexes.join(', ')} ${problem}`);
+}
 
 function registerPutRoute(
   server: HttpServer,
@@ -45,10 +55,14 @@ function registerPutRoute(
               { stream: body, declaredByteCount, maxByteCount: limits.maxCsvByteCount },
               { ...query, timeZone: city.timeZone },
             )
-          : [body.cards];
+          : [readCardJson(body.cards)];
+      const createRowError = body instanceof Readable ? createCsvRowError : createJsonRowError;
       try {
         return await runAuditedWrite(database, request, async (transaction) => {
-          const result = await storeCards(transaction, batches, storeOptions);
+          const result = await storeCards(transaction, batches, {
+            ...storeOptions,
+            createRowError,
+          });
           return { ...result, id: `${result.rowCount} rows` };
         });
       } finally {

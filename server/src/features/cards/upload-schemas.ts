@@ -26,7 +26,7 @@ function checkCardCount(cards: unknown, context: z.RefinementCtx): unknown {
 }
 
 export const jsonUploadSchema = z.object({
-  cards: z.preprocess(checkCardCount, z.array(uploadedCardSchema)),
+  cards: z.preprocess(checkCardCount, z.array(uploadedCardSchema.loose())),
 });
 
 export const csvFormatSchema = z.object({

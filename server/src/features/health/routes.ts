@@ -7,12 +7,14 @@ import { z } from 'zod';
 import type { Queryable } from '../../core/database/database.ts';
 import { type FeedPoller, feedStatusSchema } from '../../core/feed-poller.ts';
 import type { HttpServer } from '../../core/http-server.ts';
+import type { KeyedHasher } from '../../core/keyed-hash.ts';
+import { isSecretOutdated } from '../cards/card-secret.ts';
 
 const DATABASE_CHECK_TIMEOUT_MS = 2000;
 
 const healthSchema = z.object({
   status: z.enum(['ok', 'degraded']),
-  database: z.enum(['up', 'read-only', 'down']),
+  database: z.enum(['up', 'read-only', 'secret-rotated', 'down']),
   feeds: z.array(feedStatusSchema),
   timetable: z.object({
     lastServiceDate: serviceDateSchema,
@@ -26,19 +28,24 @@ type Health = z.infer<typeof healthSchema>;
 
 interface HealthDependencies {
   readonly database: Queryable;
+  readonly hashValue: KeyedHasher;
   readonly timetable: Timetable;
   readonly lastServiceDate: string;
   readonly pollers: readonly Pick<FeedPoller<unknown>, 'getStatus'>[];
 }
 
-async function checkDatabase(database: Queryable): Promise<Health['database']> {
+async function checkDatabase({
+  database,
+  hashValue,
+}: HealthDependencies): Promise<Health['database']> {
   try {
     const { rows } = await sql<{ isReadOnly: boolean }>`
       SELECT current_setting('transaction_read_only')::boolean AS is_read_only
     `.execute(database, {
       signal: AbortSignal.timeout(DATABASE_CHECK_TIMEOUT_MS),
     });
-    return rows[0]?.isReadOnly ? 'read-only' : 'up';
+    if (rows[0]?.isReadOnly) return 'read-only';
+    return (await isSecretOutdated(database, hashValue)) ? 'secret-rotated' : 'up';
   } catch {
     return 'down';
   }
@@ -46,7 +53,7 @@ async function checkDatabase(database: Queryable): Promise<Health['database']> {
 
 async function checkHealth(dependencies: HealthDependencies): Promise<Health> {
   const { lastServiceDate, pollers } = dependencies;
-  const database = await checkDatabase(dependencies.database);
+  const database = await checkDatabase(dependencies);
   const feeds = pollers.map((poller) => poller.getStatus());
   const warning = getTimetableWarning(dependencies, new Date());
   const isHealthy = database === 'up' && !warning && feeds.every(({ error }) => error === null);

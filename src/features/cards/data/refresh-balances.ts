@@ -4,7 +4,7 @@ import { err, ok, okAsync, ResultAsync } from 'neverthrow';
 import type { ApiResult, TransitApi } from '@/core/api/transit-api';
 
 import type { Card } from '../domain/card';
-import { applyBalance, getBalanceRequest } from '../domain/card-rules';
+import { applyBalance } from '../domain/card-rules';
 import { type CardStore, updateCard } from './card-store';
 
 interface RefreshDependencies {
@@ -20,6 +20,20 @@ export function fetchBalance(
   return transitApi
     .getCardBalance(request)
     .orElse((error) => (error.code === 'card_not_found' ? ok(null) : err(error)));
+}
+
+/**
+ * Queries by token, which no rate limit counts, and then by number, since a token becomes invalid
+ * if the server's cards are deleted and uploaded again.
+ */
+function fetchLinkedCardBalance(
+  transitApi: TransitApi,
+  { cardToken, number }: Card,
+): ApiResult<CardBalance | null> {
+  const tokenResult = cardToken === null ? okAsync(null) : fetchBalance(transitApi, { cardToken });
+  return tokenResult.andThen((balance) =>
+    balance === null && number !== null ? fetchBalance(transitApi, { number }) : okAsync(balance),
+  );
 }
 
 export function saveBalance(
@@ -39,9 +53,9 @@ export function refreshBalance(
   { transitApi, cardStore }: RefreshDependencies,
   card: Card,
 ): ApiResult<boolean> {
-  const request = getBalanceRequest(card);
-  const balanceResult = request === null ? okAsync(null) : fetchBalance(transitApi, request);
-  return balanceResult.map((balance) => saveBalance(cardStore, card.id, balance));
+  return fetchLinkedCardBalance(transitApi, card).map((balance) =>
+    saveBalance(cardStore, card.id, balance),
+  );
 }
 
 /** Refreshes every linked card, and fails with the first error once all calls have settled. */

@@ -1,4 +1,4 @@
-import type { CardBalance, CardBalanceRequest } from '@ochava/contract';
+import type { CardBalance } from '@ochava/contract';
 import { err, ok, type Result } from 'neverthrow';
 
 import { type Card, MAX_CARD_COUNT } from './card';
@@ -40,15 +40,6 @@ export function appendCard(
     ...cards,
     { ...draft, colorIndex, status: 'unchecked', lastBalance: null, balanceAt: null },
   ]);
-}
-
-/**
- * Builds a balance request. It uses the card number if known, because a token becomes invalid if
- * the server's database is rebuilt.
- */
-export function getBalanceRequest({ number, cardToken }: CardIdentity): CardBalanceRequest | null {
-  if (number !== null) return { number };
-  return cardToken === null ? null : { cardToken };
 }
 
 /**
