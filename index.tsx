@@ -23,6 +23,7 @@ import { NativeCameraPreview } from '@/core/device/scanner/native-camera-preview
 import { createNativeCardScanner } from '@/core/device/scanner/native-card-scanner';
 import { NativeOcrHost } from '@/core/device/scanner/native-ocr-host';
 import { NativeMapCanvas } from '@/core/map/native-map-canvas';
+import { createExpoBundleFiles } from '@/core/offline/expo-bundle-files';
 import { OchavaApp } from '@/ochava-app';
 
 void preventAutoHideAsync();
@@ -37,6 +38,7 @@ const runtime = createAppRuntime({
   networkMonitor: createExpoNetworkMonitor(),
   screenReader: createNativeScreenReader(),
   keyValueStorage: AsyncStorage,
+  bundleFiles: createExpoBundleFiles(getApiBaseUrl()),
   generateId: randomUUID,
   openSystemSettings: () => void openSettings(),
   MapCanvas: NativeMapCanvas,

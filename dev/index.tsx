@@ -10,6 +10,7 @@ import { mountControlPanel } from './preview/control-panel';
 import { createDevControls } from './preview/dev-controls';
 import { PreviewMapCanvas } from './preview/map/preview-map-canvas';
 import { createPhoneMetricsProvider, installPhoneFrame } from './preview/phone-frame';
+import { createPreviewBundleFiles } from './preview/preview-bundle-files';
 import { createPreviewDevices } from './preview/preview-devices';
 import { readPreviewOptions } from './preview/preview-options';
 import { PreviewCamera } from './preview/scanner/preview-camera';
@@ -30,12 +31,14 @@ async function startPreview(): Promise<void> {
   devices.networkMonitor.setMode(options.network);
   devices.voice.recognitionSupport = options.recognition;
 
+  const httpOptions = {
+    baseUrl: apiBaseUrl,
+    fetchResponse: createSimulatedFetch(devices.networkMonitor),
+  };
   const runtime = createAppRuntime({
     ...devices,
-    transitApi: createHttpTransitApi({
-      baseUrl: apiBaseUrl,
-      fetchResponse: createSimulatedFetch(devices.networkMonitor),
-    }),
+    transitApi: createHttpTransitApi(httpOptions),
+    bundleFiles: createPreviewBundleFiles(httpOptions),
     cardScanner: createPreviewCardScanner(() => devices.camera.permission),
     keyValueStorage: AsyncStorage,
     generateId: () => crypto.randomUUID(),

@@ -45,7 +45,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const voice = createVoiceRuntime({ core, trips, ...stores });
 
   const hydration = Promise.allSettled(
-    [core.serverClock, core.settingsStore, trips, ...Object.values(stores)].map(
+    [core.serverClock, core.bundleStore, core.settingsStore, trips, ...Object.values(stores)].map(
       (store) => store.hydration,
     ),
   );

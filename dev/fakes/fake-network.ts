@@ -14,11 +14,16 @@ export class FakeNetwork implements NetworkMonitor {
   mode: NetworkMode = 'online';
   /** How long a response takes in the `slow` mode. The default exceeds the request timeout. */
   slowDelayMs = 15_000;
+  hasWifi = true;
   private readonly listeners = new Set<(isOnline: boolean) => void>();
 
   setMode(mode: NetworkMode): void {
     this.mode = mode;
     this.listeners.forEach((listener) => listener(mode !== 'unreachable'));
+  }
+
+  async isOnWifi(): Promise<boolean> {
+    return this.hasWifi;
   }
 
   watchConnection(listener: (isOnline: boolean) => void): () => void {

@@ -3,6 +3,7 @@ import type {
   Arrival,
   BikePath,
   BikeStation,
+  BundleManifest,
   City,
   Fare,
   Line,
@@ -32,6 +33,8 @@ import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from './fake-city';
  */
 export interface FakeRecords {
   city: City;
+  /** It is absent by default, so that the app has no bundle and shows the server's failures. */
+  bundleManifest?: BundleManifest;
   stops: Stop[];
   lines: Line[];
   fares: Fare[];

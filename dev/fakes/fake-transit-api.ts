@@ -97,6 +97,9 @@ export function createFakeTransitApi(network = new FakeNetwork()): FakeTransitAp
     clock,
 
     getCity: defineMethod('getCity', () => ok(records.city)),
+    getBundleManifest: defineMethod('getBundleManifest', () =>
+      requireRecord(records.bundleManifest, 'route_not_found'),
+    ),
     getStops: defineMethod('getStops', () => ok(records.stops)),
     getLines: defineMethod('getLines', () => ok(records.lines)),
     getFares: defineMethod('getFares', () => ok(records.fares)),

@@ -7,6 +7,10 @@ import type { AppServices } from './app-services';
 import { createLocationStore, type LocationStore } from './device/location-store';
 import { createI18n } from './i18n/create-i18n';
 import { getDeviceLanguage } from './i18n/device-language';
+import { createBundleSource } from './offline/bundle-source';
+import { type BundleStore, createBundleStore } from './offline/bundle-store';
+import { type BundleUpdater, createBundleUpdater } from './offline/bundle-updater';
+import { addOfflineFallback } from './offline/offline-fallback';
 import { createOverlayStore, type OverlayActions, type OverlayStore } from './overlay-store';
 import { createRequiredContext } from './required-context';
 import { createSettingsStore, type SettingsStore } from './settings/settings-store';
@@ -17,6 +21,8 @@ export interface AppCore extends AppServices, OverlayActions {
   readonly cacheStorage: CacheStorage;
   readonly queryClient: QueryClient;
   readonly serverClock: ServerClock;
+  readonly bundleStore: BundleStore;
+  readonly bundleUpdater: BundleUpdater;
   readonly i18n: I18n;
   readonly settingsStore: SettingsStore;
   readonly locationStore: LocationStore;
@@ -46,12 +52,16 @@ export function createAppCore(services: AppServices): AppCore {
   const settingsStore = createSettingsStore({ keyValueStorage, cacheStorage, reportSaveError });
   followLanguageSetting(i18n, settingsStore);
 
+  const queryClient = createQueryClient(cacheStorage);
+  const bundleStore = createBundleStore({ keyValueStorage, cacheStorage });
+  const dependencies = { ...services, cacheStorage, queryClient, serverClock, bundleStore };
+  // The fallback is the outer wrapper, so that a local answer never sets the clock.
+  const serverApi = addClockSynchronization(services.transitApi, serverClock);
+
   return {
-    ...services,
-    transitApi: addClockSynchronization(services.transitApi, serverClock),
-    cacheStorage,
-    queryClient: createQueryClient(cacheStorage),
-    serverClock,
+    ...dependencies,
+    transitApi: addOfflineFallback(serverApi, createBundleSource(dependencies), queryClient),
+    bundleUpdater: createBundleUpdater(dependencies),
     i18n,
     settingsStore,
     locationStore: createLocationStore(services.locationService),

@@ -9,6 +9,7 @@ import type { NotificationService } from './device/notification-service';
 import type { ScreenReader } from './device/screen-reader';
 import type { Voice } from './device/voice';
 import type { MapCanvasProps } from './map/map-canvas-props';
+import type { BundleFiles } from './offline/bundle-files';
 import type { KeyValueStorage } from './storage/key-value-storage';
 
 /** The app's interfaces to the server and the device. The entry point implements them. */
@@ -22,6 +23,7 @@ export interface AppServices {
   readonly networkMonitor: NetworkMonitor;
   readonly screenReader: ScreenReader;
   readonly keyValueStorage: KeyValueStorage;
+  readonly bundleFiles: BundleFiles;
   /** Returns a random UUID. */
   readonly generateId: () => string;
   /** Opens this app's page in the system settings. */

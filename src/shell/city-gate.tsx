@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { CityContext } from '@/core/api/city-context';
 import { getCityQuery } from '@/core/api/city-queries';
+import { useLastError, useQueryRetry } from '@/core/api/use-query-retry';
 import { useAppCore } from '@/core/app-core';
 import { ErrorState } from '@/core/components/error-state';
 import { LogoMark } from '@/core/components/logo-mark';
@@ -34,12 +35,14 @@ function CityProviders({ city, children }: PropsWithChildren<{ readonly city: Ci
 export function CityGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { data: city, error, refetch } = useQuery(getCityQuery(useAppCore().transitApi));
-  if (city) return <CityProviders city={city}>{children}</CityProviders>;
+  const query = useQuery(getCityQuery(useAppCore().transitApi));
+  const error = useLastError(query);
+  const { isRetrying, retryQuery } = useQueryRetry(query);
+  if (query.data) return <CityProviders city={query.data}>{children}</CityProviders>;
 
-  return error ? (
+  return error && !isRetrying ? (
     <CenteredPage>
-      <ErrorState error={error} message={t('errors.firstStart')} onRetry={() => void refetch()} />
+      <ErrorState error={error} message={t('errors.firstStart')} onRetry={retryQuery} />
     </CenteredPage>
   ) : (
     <CenteredPage>

@@ -10,13 +10,13 @@ import { TaxiMonitor } from '@/features/taxi/presentation/taxi-monitor';
 import { CityGate } from './city-gate';
 import { ScreenStack } from './screen-stack';
 import { SystemChrome } from './system-chrome';
-import { useReferenceDataRefresh } from './use-reference-data-refresh';
+import { useDataRefresh } from './use-data-refresh';
 
 export function RootLayout(): ReactNode {
   const { DisplayMetricsProvider, networkMonitor } = useAppCore();
   useConnectivityEvents(networkMonitor);
   useLocationUpdates();
-  useReferenceDataRefresh();
+  useDataRefresh();
 
   return (
     <DisplayMetricsProvider>

@@ -15,6 +15,7 @@ import { FakeScreenReader } from '../../dev/fakes/fake-screen-reader';
 import { createFakeTransitApi } from '../../dev/fakes/fake-transit-api';
 import { FakeVoice } from '../../dev/fakes/fake-voice';
 import { FakeCameraPreview, FakeCardScanner, FakeOcrHost } from '../fakes/fake-card-scanner';
+import { MemoryBundleFiles } from '../fakes/memory-bundle-files';
 import { MemoryStorage } from '../fakes/memory-storage';
 
 /** The default test time, which is Wednesday 9:41 in the fake city. */
@@ -52,6 +53,7 @@ export function createTestServices({ now = TEST_NOW, keyValueStorage = new Memor
     networkMonitor,
     screenReader: new FakeScreenReader(),
     keyValueStorage,
+    bundleFiles: new MemoryBundleFiles(),
     generateId: () => randomUUID(),
     openSystemSettings: jest.fn(),
     MapCanvas: FakeMapCanvas,

@@ -6,15 +6,22 @@ import { MILLISECONDS_PER_DAY, parseServiceDate } from '../timetable/timetable-c
 const EXPIRY_WARNING_DAYS = 14;
 const SERVICE_GAP_WARNING_DAYS = 7;
 
+function countRemainingDays(lastServiceDate: string, timeZone: string, now: Date): number {
+  const localTimeMs = toWallClock(now, timeZone).getTime();
+  return parseServiceDate(lastServiceDate) - Math.floor(localTimeMs / MILLISECONDS_PER_DAY);
+}
+
+export function isTimetableExpired(lastServiceDate: string, timeZone: string, now: Date): boolean {
+  return countRemainingDays(lastServiceDate, timeZone, now) < 0;
+}
+
 /** A warning if the timetable has expired at `now` or ends within 14 days; otherwise null. */
 export function getExpiryWarning(
   lastServiceDate: string,
   timeZone: string,
   now: Date,
 ): string | null {
-  const localTimeMs = toWallClock(now, timeZone).getTime();
-  const remainingDays =
-    parseServiceDate(lastServiceDate) - Math.floor(localTimeMs / MILLISECONDS_PER_DAY);
+  const remainingDays = countRemainingDays(lastServiceDate, timeZone, now);
   if (remainingDays < 0) return `the timetable expired on ${lastServiceDate}`;
   return remainingDays <= EXPIRY_WARNING_DAYS
     ? `the timetable expires on ${lastServiceDate}`

@@ -5,6 +5,9 @@ import { LIVE_REFRESH_INTERVAL_MS, unwrapResult } from './query-client';
 import type { TransitApi } from './transit-api';
 import type { SelectingQueryOptions } from './use-api-query';
 
+export const SERVICE_MESSAGES_QUERY_KEY = ['live', 'service-messages'];
+export const BIKE_STATIONS_QUERY_KEY = ['live', 'bike-stations'];
+
 export function getCityQuery(transitApi: TransitApi): UseQueryOptions<City> {
   return { queryKey: ['reference', 'city'], queryFn: () => unwrapResult(transitApi.getCity()) };
 }
@@ -24,7 +27,7 @@ export function getFaresQuery(transitApi: TransitApi): UseQueryOptions<Fare[]> {
 /** Loads alerts and notices with one request. */
 export function getServiceMessagesQuery(transitApi: TransitApi): UseQueryOptions<AlertsResponse> {
   return {
-    queryKey: ['live', 'service-messages'],
+    queryKey: SERVICE_MESSAGES_QUERY_KEY,
     queryFn: () => unwrapResult(transitApi.getAlerts()),
     refetchInterval: LIVE_REFRESH_INTERVAL_MS,
   };

@@ -32,7 +32,7 @@ type SendRequest = <Value>(schema: z.ZodType<Value>, request: HttpRequest) => Ap
 
 const parseJson = Result.fromThrowable((text: string): unknown => JSON.parse(text));
 
-function buildUrl(baseUrl: string, { path, query = {} }: HttpRequest): string {
+export function buildUrl(baseUrl: string, { path, query = {} }: HttpRequest): string {
   const searchParams = new URLSearchParams();
   for (const [name, value] of Object.entries(query)) {
     if (value !== null && value !== undefined) searchParams.append(name, String(value));

@@ -9,6 +9,8 @@ export function createHttpTransitApi(options: HttpClientOptions): TransitApi {
 
   return {
     getCity: () => sendRequest(contract.citySchema, { path: '/city' }),
+    getBundleManifest: () =>
+      sendRequest(contract.bundleManifestSchema, { path: `${contract.CITY_BUNDLE_PATH}/manifest` }),
     getStops: () =>
       sendRequest(contract.stopsResponseSchema, { path: '/stops' }).map(({ stops }) => stops),
     getLines: () =>

@@ -22,7 +22,7 @@ export function getPlaceSearchQuery(
 ): UseQueryOptions<Place[]> {
   return {
     queryKey: ['places', query],
-    queryFn: () => unwrapResult(transitApi.searchPlaces(query, origin)),
+    queryFn: ({ signal }) => unwrapResult(transitApi.searchPlaces(query, origin, signal)),
     placeholderData: keepPreviousData,
   };
 }

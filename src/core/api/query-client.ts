@@ -1,9 +1,10 @@
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { ApiError } from '../errors/api-error';
+import { ApiError } from '../errors/api-error';
 import type { CacheStorage } from '../storage/cache-storage';
+import { createReplacingQueryCache, getLocalAnswer, shareServerData } from './local-answer';
 import type { ApiResult } from './transit-api';
 
 declare module '@tanstack/react-query' {
@@ -27,6 +28,41 @@ export async function unwrapResult<Value>(apiResult: ApiResult<Value>): Promise<
   return result.value;
 }
 
+function createDatasetPersister(storage: CacheStorage): ReturnType<typeof createQueryPersister> {
+  return createQueryPersister({
+    storage,
+    buster: CACHE_FORMAT_VERSION,
+    prefix: 'dataset',
+    maxAge: Infinity,
+  });
+}
+
+/** Returns the data of a `reference` or `live` query from memory or storage, without a request. */
+export async function readCachedDataset<Data>(
+  {
+    queryClient,
+    cacheStorage,
+  }: { readonly queryClient: QueryClient; readonly cacheStorage: CacheStorage },
+  queryKey: QueryKey,
+): Promise<Data | undefined> {
+  return (
+    queryClient.getQueryData<Data>(queryKey) ??
+    createDatasetPersister(cacheStorage).retrieveQuery<Data>(hashKey(queryKey))
+  );
+}
+
+/** Refetches each query on screen that the server failed to answer, unless it is being fetched. */
+export function refetchFailedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    {
+      type: 'active',
+      predicate: ({ state: { error, data } }) =>
+        error instanceof ApiError ? error.isTransient : getLocalAnswer(data) !== undefined,
+    },
+    { cancelRefetch: false },
+  );
+}
+
 /**
  * The first element of a query key selects how the device caches the query:
  *
@@ -37,6 +73,7 @@ export async function unwrapResult<Value>(apiResult: ApiResult<Value>): Promise<
  */
 export function createQueryClient(cacheStorage: CacheStorage): QueryClient {
   const queryClient = new QueryClient({
+    queryCache: createReplacingQueryCache(),
     defaultOptions: {
       // With the default network mode, a call made offline would wait and be sent on reconnect.
       queries: {
@@ -44,17 +81,13 @@ export function createQueryClient(cacheStorage: CacheStorage): QueryClient {
         retry: false,
         refetchOnReconnect: true,
         staleTime: LIVE_STALE_TIME_MS,
+        structuralSharing: shareServerData,
       },
       mutations: { networkMode: 'always', retry: false },
     },
   });
 
-  const persisterOptions = { storage: cacheStorage, buster: CACHE_FORMAT_VERSION };
-  const { persisterFn } = createQueryPersister({
-    ...persisterOptions,
-    prefix: 'dataset',
-    maxAge: Infinity,
-  });
+  const { persisterFn } = createDatasetPersister(cacheStorage);
   queryClient.setQueryDefaults(['reference'], {
     persister: persisterFn,
     gcTime: Infinity,
@@ -64,7 +97,7 @@ export function createQueryClient(cacheStorage: CacheStorage): QueryClient {
   queryClient.setQueryDefaults(['live'], { persister: persisterFn, gcTime: Infinity });
 
   const recentPersister = createQueryPersister({
-    ...persisterOptions,
+    buster: CACHE_FORMAT_VERSION,
     storage: { ...cacheStorage, entries: () => cacheStorage.getEntries('recent') },
     prefix: 'recent',
     maxAge: millisecondsInDay,

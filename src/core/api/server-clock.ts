@@ -14,6 +14,8 @@ const OFFSET_TOLERANCE_MS = 3000;
 export interface ServerClock {
   readonly hydration: Promise<void>;
   readonly getNow: () => Date;
+  /** Converts a time that was read from the device's clock. */
+  readonly toServerTime: (deviceTimeMs: number) => Date;
   readonly synchronizeClock: (response: { readonly serverTime: string }) => void;
   readonly subscribeToOffset: (listener: () => void) => () => void;
 }
@@ -23,10 +25,13 @@ export function createServerClock(keyValueStorage: KeyValueStorage): ServerClock
     { keyValueStorage },
     { name: 'clock', schema: z.object({ offsetMs: z.number() }), initialState: { offsetMs: 0 } },
   );
+  const toServerTime = (deviceTimeMs: number): Date =>
+    new Date(deviceTimeMs + store.getState().offsetMs);
 
   return {
     hydration: store.hydration,
-    getNow: () => new Date(Date.now() + store.getState().offsetMs),
+    getNow: () => toServerTime(Date.now()),
+    toServerTime,
     synchronizeClock: ({ serverTime }) => {
       const offsetMs = Date.parse(serverTime) - Date.now();
       if (Math.abs(offsetMs - store.getState().offsetMs) > OFFSET_TOLERANCE_MS)

@@ -4,6 +4,7 @@ import type {
   ArrivalsResponse,
   BikePath,
   BikeStation,
+  BundleManifest,
   CardBalance,
   CardBalanceRequest,
   CardReference,
@@ -37,10 +38,12 @@ export type ApiResult<Value> = ResultAsync<Value, ApiError>;
 
 /**
  * The app's interface to the server. A call fails unless a response starts within
- * {@link REQUEST_TIMEOUT_MS}, and it is never retried.
+ * {@link REQUEST_TIMEOUT_MS}, and it is never retried. A `signal` cancels the work that
+ * `addOfflineFallback` does on the device.
  */
 export interface TransitApi {
   getCity(): ApiResult<City>;
+  getBundleManifest(): ApiResult<BundleManifest>;
   getStops(): ApiResult<Stop[]>;
   getLines(): ApiResult<Line[]>;
   getFares(): ApiResult<Fare[]>;
@@ -57,9 +60,9 @@ export interface TransitApi {
   getTrip(tripId: string, serviceDate: string): ApiResult<TripResponse>;
   getVehicles(lineId: string): ApiResult<VehiclesResponse>;
   /** An empty `query` returns the city's suggested places. */
-  searchPlaces(query: string, origin: Point | null): ApiResult<Place[]>;
+  searchPlaces(query: string, origin: Point | null, signal?: AbortSignal): ApiResult<Place[]>;
   findPlaceAt(point: Point): ApiResult<Place | null>;
-  planTrip(request: PlanRequest): ApiResult<PlanResponse>;
+  planTrip(request: PlanRequest, signal?: AbortSignal): ApiResult<PlanResponse>;
   getAlerts(): ApiResult<AlertsResponse>;
   getBikeStations(): ApiResult<BikeStation[]>;
   getNews(cursor: string | null): ApiResult<NewsPage>;

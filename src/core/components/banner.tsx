@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../device/display-metrics';
 import type { Tone } from '../theme/colors';
@@ -25,6 +25,8 @@ interface BannerProps {
   readonly onPress?: () => void;
   /** The visible title of the `onPress` action. It replaces the chevron. */
   readonly actionTitle?: string;
+  /** Shows a spinner in place of the action's title. */
+  readonly isBusy?: boolean;
 }
 
 /** An action title up to this length fits beside the text. */
@@ -39,6 +41,7 @@ export function Banner({
   label,
   onPress,
   actionTitle,
+  isBusy = false,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
@@ -53,7 +56,14 @@ export function Banner({
   const style = [styles.banner, { backgroundColor: colors[`${tone}Tint`] }];
   const isActionInline = !isLargeText && (actionTitle?.length ?? 0) <= MAX_INLINE_ACTION_LENGTH;
 
-  const action = actionTitle !== undefined && (
+  const spinner = (
+    <ActivityIndicator
+      aria-hidden
+      color={colors.primary}
+      style={!isActionInline && styles.stackedSpinner}
+    />
+  );
+  const actionText = actionTitle !== undefined && (
     <AppText
       variant="secondary"
       weight="semibold"
@@ -63,6 +73,7 @@ export function Banner({
       {actionTitle}
     </AppText>
   );
+  const action = isBusy ? spinner : actionText;
   const content = (
     <>
       {!isLargeText && <Icon size={ICON_SIZES.medium} color={colors[titleColor]} />}
@@ -86,7 +97,7 @@ export function Banner({
   );
 
   return onPress ? (
-    <Touchable label={spokenLabel} onPress={onPress} style={style}>
+    <Touchable label={spokenLabel} aria-busy={isBusy} onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (
@@ -107,5 +118,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.banner,
   },
   texts: { flex: 1 },
+  stackedSpinner: { alignSelf: 'flex-start', marginTop: SPACING.xs },
   stackedAction: { marginTop: SPACING.xs },
 });

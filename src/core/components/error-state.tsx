@@ -17,13 +17,12 @@ interface ErrorStateProps {
 /** The state of a request that failed and has no cached data. */
 export function ErrorState({ error, onRetry, message, isCompact }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
-  const isOffline = error.kind === 'offline';
   return (
     <EmptyState
-      icon={isOffline ? WifiOff : CloudOff}
+      icon={error.kind === 'offline' ? WifiOff : CloudOff}
       tone="neutral"
       title={t(error.messageKey)}
-      message={message ?? t(isOffline ? 'errors.checkConnection' : 'errors.tryAgainSoon')}
+      message={message ?? t(error.adviceKey)}
       action={{ title: t('common.retry'), icon: RefreshCw, onPress: onRetry }}
       isCompact={isCompact}
     />

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
+import { useLastError, useQueryRetry } from '../api/use-query-retry';
 import { ConnectionBanner, type RefreshableQuery } from './connection-banner';
 import { ErrorState } from './error-state';
 import { LoadingState } from './loading-state';
@@ -28,19 +29,8 @@ export function QueryContent<Data>({
   isCompact,
   children,
 }: QueryContentProps<Data>): ReactNode {
-  // react-query clears the error of a query without data at the start of every refetch. Keeping it
-  // stops a poll or a prefetch from replacing the error state, and its focused button, by the skeleton.
-  const [lastError, setLastError] = useState(query.error);
-  const [isRetrying, setIsRetrying] = useState(false);
-  const hasFailed = query.data === undefined && query.errorUpdateCount > 0;
-  const error = query.error ?? (hasFailed ? lastError : null);
-  if (error !== lastError) setLastError(error);
-
-  async function retryQuery(): Promise<void> {
-    setIsRetrying(true);
-    await query.refetch();
-    setIsRetrying(false);
-  }
+  const error = useLastError(query);
+  const { isRetrying, retryQuery } = useQueryRetry(query);
 
   if (query.data !== undefined) {
     return (
@@ -51,7 +41,7 @@ export function QueryContent<Data>({
     );
   }
   if (error && !isRetrying) {
-    return <ErrorState error={error} onRetry={() => void retryQuery()} isCompact={isCompact} />;
+    return <ErrorState error={error} onRetry={retryQuery} isCompact={isCompact} />;
   }
   return <LoadingState>{skeleton}</LoadingState>;
 }

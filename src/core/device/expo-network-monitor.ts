@@ -1,4 +1,9 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+  NetworkStateType,
+} from 'expo-network';
 import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from './network-monitor';
@@ -17,5 +22,10 @@ export function createExpoNetworkMonitor(): NetworkMonitor {
       ];
       return () => subscriptions.forEach((subscription) => subscription.remove());
     },
+    isOnWifi: () =>
+      getNetworkStateAsync().then(
+        ({ type }) => type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET,
+        () => false,
+      ),
   };
 }

@@ -3,6 +3,8 @@ export const errors = {
   timeout: 'This is taking too long',
   refused: 'The service is not available',
   invalidResponse: 'The service sent an unexpected answer',
+  timetableExpired: 'The saved timetable has expired',
+  connectToUpdate: 'It does not cover this day. Connect to get the current one.',
   rateLimited: 'Too many attempts. Try again later',
   saveFailed: 'Your change could not be saved. Free some space on your phone and try again.',
   lastUpdated: 'Last updated {{time}}',

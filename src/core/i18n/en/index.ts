@@ -11,6 +11,7 @@ export { home } from './home';
 export { hours } from './hours';
 export { lines } from './lines';
 export { news } from './news';
+export { offline } from './offline';
 export { parking } from './parking';
 export { places } from './places';
 export { planning } from './planning';

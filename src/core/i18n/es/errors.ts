@@ -5,6 +5,8 @@ export const errors: typeof english = {
   timeout: 'Está tardando demasiado',
   refused: 'El servicio no está disponible',
   invalidResponse: 'El servicio envió una respuesta inesperada',
+  timetableExpired: 'Los horarios guardados vencieron',
+  connectToUpdate: 'No incluyen este día. Conéctate para recibir los actuales.',
   rateLimited: 'Demasiados intentos. Prueba más tarde',
   saveFailed: 'No se pudo guardar el cambio. Libera espacio en tu teléfono e inténtalo de nuevo.',
   lastUpdated: 'Última actualización: {{time}}',

@@ -15,7 +15,9 @@ export function getPlanQuery(
   const request = buildPlanRequest(trip, location);
   return {
     queryKey: ['plan', trip],
-    queryFn: request ? () => unwrapResult(transitApi.planTrip(request)) : skipToken,
+    queryFn: request
+      ? ({ signal }) => unwrapResult(transitApi.planTrip(request, signal))
+      : skipToken,
     refetchInterval: LIVE_REFRESH_INTERVAL_MS,
   };
 }

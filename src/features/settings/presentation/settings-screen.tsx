@@ -17,6 +17,7 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { settingsSchema } from '@/core/settings/settings';
 
 import { AlarmSection } from './_alarm-section';
+import { OfflineSection } from './_offline-section';
 import { SwitchRow } from './_switch-row';
 import { VoiceSection } from './_voice-section';
 import { useSetting } from './use-setting';
@@ -40,6 +41,7 @@ function SettingsFields(): ReactNode {
     <>
       <VoiceSection />
       <AlarmSection />
+      <OfflineSection />
 
       <SectionHeading title={t('settings.accessibility.heading')} />
       <ListGroup>

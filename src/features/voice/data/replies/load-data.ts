@@ -1,6 +1,8 @@
 import type { Point } from '@ochava/contract';
 import type { UseQueryOptions } from '@tanstack/react-query';
 
+import { describeDataAge } from '@/core/api/data-age';
+import { getLocalAnswer } from '@/core/api/local-answer';
 import type { TransitApi } from '@/core/api/transit-api';
 import { waitForDuration } from '@/core/wait-for-duration';
 
@@ -20,12 +22,12 @@ export function loadCachedData<Data>(
   return core.queryClient.query({ ...getQuery(core.transitApi), staleTime: 'static' });
 }
 
-/** Fetches the data, and falls back to the cached data with a notice. Rejects if both fail. */
+/** Fetches the data, or else returns local or cached data with a notice. Rejects if all fail. */
 export async function loadCurrentData<Data>(
-  { core, t, formatters, getNow }: ReplyContext,
+  { core, t, formatters }: ReplyContext,
   getQuery: QueryFactory<Data>,
 ): Promise<CurrentData<Data>> {
-  const { queryClient, transitApi } = core;
+  const { queryClient, transitApi, serverClock } = core;
   const query = { ...getQuery(transitApi), staleTime: 0 };
   const startMs = Date.now();
   try {
@@ -34,12 +36,15 @@ export async function loadCurrentData<Data>(
     // The second call fetches only if the data is older than the first call.
     await waitForDuration(0);
     const elapsedMs = Date.now() - startMs;
-    return { data: await queryClient.query({ ...query, staleTime: elapsedMs + 1 }) };
+    const data = await queryClient.query({ ...query, staleTime: elapsedMs + 1 });
+    const serverError = getLocalAnswer(data)?.serverError;
+    if (!serverError) return { data };
+    const message = describeDataAge(formatters, serverClock, { data, dataUpdatedAt: startMs });
+    return { data, outdatedNotice: { title: t(serverError.messageKey), message } };
   } catch (error) {
     const state = queryClient.getQueryState<Data>(query.queryKey);
     if (state?.data === undefined || !state.error) throw error;
-    const time = formatters.formatTimestamp(new Date(state.dataUpdatedAt), getNow());
-    const message = t('errors.lastUpdated', { time });
+    const message = describeDataAge(formatters, serverClock, state);
     return { data: state.data, outdatedNotice: { title: t(state.error.messageKey), message } };
   }
 }

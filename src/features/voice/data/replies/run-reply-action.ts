@@ -20,8 +20,7 @@ export async function runReplyAction(
   } catch (error) {
     const apiError = error instanceof ApiError ? error : null;
     if (!apiError) console.error('Voice command failed', error);
-    const adviceKey =
-      apiError?.kind === 'offline' ? 'errors.checkConnection' : 'errors.tryAgainSoon';
+    const adviceKey = apiError?.adviceKey ?? 'errors.tryAgainSoon';
     return {
       speech: `${i18n.t(apiError?.messageKey ?? 'errors.crashTitle')}. ${i18n.t(adviceKey)}`,
     };

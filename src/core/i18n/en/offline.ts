@@ -1,0 +1,16 @@
+export const offline = {
+  heading: 'Use without a connection',
+  title: 'Timetables, streets and places',
+  saved: 'Saved {{time}} · {{size}} MB',
+  notSaved: 'Not on this phone yet',
+  validUntil: 'Valid until {{date}}',
+  expired: 'The timetable ended on {{date}}',
+  updateNow: 'Update now',
+  upToDate: 'The saved city is up to date',
+  checking: 'Checking for an update…',
+  downloading: 'Downloading… {{percent}}%',
+  waitingForWifi: 'Waiting for Wi-Fi to download {{size}} MB',
+  appOutdated: 'Update Ochava to get the latest timetable',
+  downloadFailed: 'The download did not finish. Check your connection and free space.',
+  timetableSaved: 'Timetable saved {{time}}',
+};
