@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { coordinateSchema, pointSchema } from './geo.ts';
 import { idSchema, instantSchema } from './primitives.ts';
 
+/** The age after which a station's counts are stale. GBFS allows data to be 5 minutes old. */
+export const STALE_COUNT_AGE_MS = 300_000;
+
 const platformUrlsSchema = z.object({
   android: z.string().optional(),
   ios: z.string().optional(),

@@ -3,6 +3,7 @@ import {
   calculateDistanceMeters,
   canRentBike,
   canReturnBike,
+  STALE_COUNT_AGE_MS,
   STREET_DETOUR_FACTOR,
 } from '@ochava/contract';
 
@@ -10,6 +11,7 @@ import { getItem } from '../common/get-item.ts';
 import { PROFILE_SETTINGS } from '../streets/street-profiles.ts';
 import type { StreetRoute } from '../streets/street-route.ts';
 import type { StreetRouter } from '../streets/street-router.ts';
+import type { Walker } from '../transit/walker.ts';
 import { type StreetStage, sumWeightedDurationsS, type Waypoint } from './candidate.ts';
 import type { PlanContext } from './plan-context.ts';
 import {
@@ -26,6 +28,9 @@ const UNLOCK_DURATION_S = 60;
 const RETURN_DURATION_S = 30;
 /** The cost of relying on a station's last bike or dock, which another rider may take first. */
 const LAST_UNIT_PENALTY_S = 420;
+/** The cost of relying on an outdated count grows with its age, up to `MAX_STALE_PENALTY_S`. */
+const STALE_PENALTY_PER_SECOND = 0.25;
+const MAX_STALE_PENALTY_S = 1200;
 const MAX_RIDE_DURATION_S = 3600;
 const MIN_FEEDER_RIDE_M = 600;
 /** The number of stations that are compared at each endpoint of the trip. */
@@ -59,11 +64,13 @@ function toStationWaypoint({ id, name, lat, lon }: BikeStation): Waypoint {
 }
 
 /** Returns Infinity if `station` cannot be used in `role`. */
-function calculateStationPenaltyS(station: BikeStation, role: StationRole): number {
+function calculateStationPenaltyS(station: BikeStation, role: StationRole, nowMs: number): number {
   const isUsable = role === 'pickup' ? canRentBike(station) : canReturnBike(station);
   if (!isUsable) return Infinity;
   const availableCount = role === 'pickup' ? station.bikes : station.docks;
-  return availableCount === 1 ? LAST_UNIT_PENALTY_S : 0;
+  const staleS = Math.max(0, nowMs - Date.parse(station.updatedAt) - STALE_COUNT_AGE_MS) / 1000;
+  const stalePenaltyS = Math.min(staleS * STALE_PENALTY_PER_SECOND, MAX_STALE_PENALTY_S);
+  return stalePenaltyS + (availableCount === 1 ? LAST_UNIT_PENALTY_S : 0);
 }
 
 function createBikeStage(from: Waypoint, to: Waypoint, rideS: number): StreetStage {
@@ -72,8 +79,7 @@ function createBikeStage(from: Waypoint, to: Waypoint, rideS: number): StreetSta
 
 export function findBikeRoute(
   router: StreetRouter,
-  fromPoint: Waypoint,
-  toPoint: Waypoint,
+  { from: fromPoint, to: toPoint }: Pick<StreetStage, 'from' | 'to'>,
 ): StreetRoute | null {
   const from = router.snapPoint(fromPoint, 'bike');
   const to = router.snapPoint(toPoint, 'bike');
@@ -81,17 +87,18 @@ export function findBikeRoute(
 }
 
 function findStationOptions(
-  { stationRouter, stations }: PlanContext,
+  { stationRouter, stations, walker, nowMs }: PlanContext,
   endpoint: Waypoint,
   role: StationRole,
 ): StationOption[] {
   return stationRouter
-    .findWalks(endpoint)
+    .findWalks(endpoint, walker)
     .map(({ targetIndex, durationS }) => {
       const station = getItem(stations, targetIndex);
       const waypoint = toStationWaypoint(station);
       const walkStages = createWalkStages(endpoint, waypoint, durationS);
-      const costS = sumWeightedDurationsS(walkStages) + calculateStationPenaltyS(station, role);
+      const costS =
+        sumWeightedDurationsS(walkStages, walker) + calculateStationPenaltyS(station, role, nowMs);
       return { stationIndex: targetIndex, waypoint, walkStages, costS };
     })
     .filter(({ costS }) => costS < Infinity)
@@ -99,28 +106,32 @@ function findStationOptions(
     .slice(0, STATION_OPTION_COUNT);
 }
 
-function estimatePairCostS(pickup: StationOption, dropOff: StationOption): number {
+function estimatePairCostS(pickup: StationOption, dropOff: StationOption, walker: Walker): number {
   const rideM = calculateDistanceMeters(pickup.waypoint, dropOff.waypoint) * STREET_DETOUR_FACTOR;
   const rideS = rideM / PROFILE_SETTINGS.bike.speedMetersPerSecond;
   const ride = createBikeStage(pickup.waypoint, dropOff.waypoint, rideS);
-  return pickup.costS + sumWeightedDurationsS([ride]) + dropOff.costS;
+  return pickup.costS + sumWeightedDurationsS([ride], walker) + dropOff.costS;
 }
 
 function findDirectStages(
-  router: StreetRouter,
+  { streetRouter, walker }: PlanContext,
   pickups: readonly StationOption[],
   dropOffs: readonly StationOption[],
 ): StreetStage[] | undefined {
   const [pair] = pickups
     .flatMap((pickup) =>
-      dropOffs.map((dropOff) => ({ pickup, dropOff, costS: estimatePairCostS(pickup, dropOff) })),
+      dropOffs.map((dropOff) => ({
+        pickup,
+        dropOff,
+        costS: estimatePairCostS(pickup, dropOff, walker),
+      })),
     )
     .filter(({ pickup, dropOff }) => pickup.stationIndex !== dropOff.stationIndex)
     .sort((left, right) => left.costS - right.costS);
   if (!pair) return undefined;
 
   const { pickup, dropOff } = pair;
-  const route = findBikeRoute(router, pickup.waypoint, dropOff.waypoint);
+  const route = findBikeRoute(streetRouter, { from: pickup.waypoint, to: dropOff.waypoint });
   if (!route || route.durationS > MAX_RIDE_DURATION_S) return undefined;
 
   const ride = { ...createBikeStage(pickup.waypoint, dropOff.waypoint, route.durationS), route };
@@ -136,7 +147,7 @@ function keepCheaperAccess(accesses: Map<number, Access>, key: number, access: A
  * `transferRole`.
  */
 function findStationAccesses(
-  { stationRouter, stations }: PlanContext,
+  { stationRouter, stations, walker, nowMs }: PlanContext,
   options: readonly StationOption[],
   transferRole: StationRole,
 ): Map<number, Access> {
@@ -148,11 +159,11 @@ function findStationAccesses(
       const station = getItem(stations, reached.targetIndex);
       const ride = createBikeStage(option.waypoint, toStationWaypoint(station), reached.durationS);
       keepCheaperAccess(accesses, reached.targetIndex, {
-        ...createAccess([...option.walkStages, ride]),
+        ...createAccess([...option.walkStages, ride], walker),
         costS:
           option.costS +
-          sumWeightedDurationsS([ride]) +
-          calculateStationPenaltyS(station, transferRole),
+          sumWeightedDurationsS([ride], walker) +
+          calculateStationPenaltyS(station, transferRole, nowMs),
       });
     }
   }
@@ -168,14 +179,14 @@ function findBikeAccesses(
   options: readonly StationOption[],
   transferRole: StationRole,
 ): StopAccesses {
-  const { stations, stationRouter, stopGraph } = context;
+  const { stations, stationRouter, stopGraph, walker } = context;
   const accesses = new Map<number, Access>();
   for (const [stationIndex, ride] of findStationAccesses(context, options, transferRole)) {
     const station = toStationWaypoint(getItem(stations, stationIndex));
-    const walks = stationRouter.findStopWalks(stationIndex, stopGraph.stopFinder);
+    const walks = stationRouter.findStopWalks(stationIndex, stopGraph);
     for (const { targetIndex: stop, durationS } of walks) {
       const stopWaypoint = toStopWaypoint(getItem(stopGraph.stops, stop));
-      const walk = createAccess(createWalkStages(station, stopWaypoint, durationS));
+      const walk = createAccess(createWalkStages(station, stopWaypoint, durationS), walker);
       keepCheaperAccess(accesses, stop, {
         stages: [...ride.stages, ...walk.stages],
         durationS: ride.durationS + walk.durationS,
@@ -194,7 +205,7 @@ export function findBikeOptions(
   const pickups = findStationOptions(context, origin, 'pickup');
   const dropOffs = findStationOptions(context, destination, 'dropOff');
   return {
-    directStages: findDirectStages(context.streetRouter, pickups, dropOffs),
+    directStages: findDirectStages(context, pickups, dropOffs),
     sources: findBikeAccesses(context, pickups, 'dropOff'),
     targets: reverseAccesses(findBikeAccesses(context, dropOffs, 'pickup')),
   };

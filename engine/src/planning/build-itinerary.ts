@@ -4,6 +4,7 @@ import type { StreetRouter } from '../streets/street-router.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import { findLaterDepartures } from '../transit/later-departures.ts';
 import type { TransferTable } from '../transit/transfer-table.ts';
+import type { Walker } from '../transit/walker.ts';
 import { buildBusLeg, buildStreetLeg } from './build-legs.ts';
 import { type Candidate, scheduleStages } from './candidate.ts';
 import { calculateFare, type Tariff } from './fare.ts';
@@ -14,6 +15,7 @@ const LATER_DEPARTURE_RANGE_MS = 2 * 3_600_000;
 interface ItineraryContext {
   readonly timetable: Timetable;
   readonly streetRouter: StreetRouter;
+  readonly walker: Walker;
   readonly tariff: Tariff;
   readonly transfers: TransferTable;
 }
@@ -24,11 +26,13 @@ interface ItineraryContext {
 function createItineraryId(legs: readonly Leg[]): string {
   const rideIds = legs
     .filter((leg) => leg.mode !== 'walk')
-    .map((leg) =>
-      leg.mode === 'bus'
-        ? `bus:${leg.serviceDate}:${leg.tripId}:${leg.fromStopId}:${leg.toStopId}`
-        : `bike:${leg.fromStationId}:${leg.toStationId}`,
-    );
+    .map((leg) => {
+      if (leg.mode === 'bus')
+        return `bus:${leg.serviceDate}:${leg.tripId}:${leg.fromStopId}:${leg.toStopId}`;
+      return leg.fromStationId === null
+        ? 'ownBike'
+        : `bike:${leg.fromStationId}:${leg.toStationId}`;
+    });
   return rideIds.length === 0 ? 'walk' : rideIds.join('|');
 }
 
@@ -44,14 +48,14 @@ function listLaterDepartures({ stages }: Candidate, { isStepFree }: TransferTabl
 }
 
 export function buildItinerary(
-  { timetable, streetRouter, tariff, transfers }: ItineraryContext,
+  { timetable, streetRouter, walker, tariff, transfers }: ItineraryContext,
   candidate: Candidate,
 ): Itinerary {
   const legs = scheduleStages(candidate.stages, candidate.startMs).map(
     ({ stage, startMs, endMs }) => ({
       ...(stage.mode === 'bus'
         ? buildBusLeg(timetable, stage)
-        : buildStreetLeg(streetRouter, stage)),
+        : buildStreetLeg(streetRouter, stage, walker)),
       start: new Date(startMs).toISOString(),
       end: new Date(endMs).toISOString(),
     }),

@@ -13,6 +13,7 @@ import {
 import type { StreetRouter } from '../streets/street-router.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { NetworkStop } from '../transit/network.ts';
+import type { Walker } from '../transit/walker.ts';
 import { findWalkRoute } from '../transit/walks.ts';
 import { findBikeRoute } from './bike-share.ts';
 import type { BusStage, StreetStage, Waypoint } from './candidate.ts';
@@ -35,20 +36,14 @@ function toStreetEndpoint({ lat, lon, name }: Waypoint): WalkLeg['from'] {
   return { lat, lon, name: name ?? null, stopSequence: null };
 }
 
-function getStation({ stationId, name, lat, lon }: Waypoint): { id: string; name: string } {
-  if (stationId === undefined || name === undefined) {
-    throw new Error(`The waypoint at ${lat},${lon} of a bike stage is not a bike station`);
-  }
-  return { id: stationId, name };
-}
-
 export function buildStreetLeg(
   router: StreetRouter,
   stage: StreetStage,
+  walker: Walker,
 ): Untimed<WalkLeg> | Untimed<BikeLeg> {
   const { mode, from, to } = stage;
   const findRoute = mode === 'walk' ? findWalkRoute : findBikeRoute;
-  const route = stage.route ?? findRoute(router, from, to);
+  const route = stage.route ?? findRoute(router, stage, walker);
   if (!route) throw new Error(`A ${mode} stage of ${stage.durationS} s has no street route`);
 
   const streetFields = {
@@ -58,35 +53,27 @@ export function buildStreetLeg(
     steps: route.steps,
     intermediateStops: [],
     alertIds: [],
+    from: toStreetEndpoint(from),
+    to: toStreetEndpoint(to),
+    fromStationId: from.stationId ?? null,
+    toStationId: to.stationId ?? null,
   };
-  if (mode === 'walk') {
-    return {
-      ...streetFields,
-      mode,
-      from: toStreetEndpoint(from),
-      to: toStreetEndpoint(to),
-      fromStopId: from.stopId ?? null,
-      toStopId: to.stopId ?? null,
-      fromStationId: from.stationId ?? null,
-      toStationId: to.stationId ?? null,
-      pathway: stage.pathway,
-      bikePathRatio: null,
-    };
-  }
-
-  const pickupStation = getStation(from);
-  const returnStation = getStation(to);
-  return {
-    ...streetFields,
-    mode,
-    from: { ...toStreetEndpoint(from), name: pickupStation.name },
-    to: { ...toStreetEndpoint(to), name: returnStation.name },
-    fromStopId: null,
-    toStopId: null,
-    fromStationId: pickupStation.id,
-    toStationId: returnStation.id,
-    bikePathRatio: route.bikePathRatio,
-  };
+  return mode === 'walk'
+    ? {
+        ...streetFields,
+        mode,
+        fromStopId: from.stopId ?? null,
+        toStopId: to.stopId ?? null,
+        pathway: stage.pathway,
+        bikePathRatio: null,
+      }
+    : {
+        ...streetFields,
+        mode,
+        fromStopId: null,
+        toStopId: null,
+        bikePathRatio: route.bikePathRatio,
+      };
 }
 
 function getStageStop({ network, ride }: BusStage, position: number): NetworkStop {

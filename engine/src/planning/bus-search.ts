@@ -31,10 +31,19 @@ const DEFAULT_WALK_LIMIT_M = 1000;
  */
 export const EXTENDED_WALK_LIMIT_M = 2500;
 const LONG_WAIT_S = 30 * 60;
-/** A short walk takes at most this much longer than the walk to the nearest stop. */
-const SHORT_WALK_TOLERANCE_S = 240;
-const DEFAULT_WALK_SEARCH_COUNT = 3;
-const SHORT_WALK_SEARCH_COUNT = 2;
+/**
+ * RAPTOR minimizes time alone, so some searches use only the stops whose walk takes at most
+ * `toleranceS` longer than that to the nearest stop. Earlier results limit later searches.
+ */
+const WALK_SEARCHES = [
+  { toleranceS: Infinity, searchCount: 3 },
+  { toleranceS: 240, searchCount: 2 },
+];
+const LESS_WALKING_SEARCHES = [
+  { toleranceS: 90, searchCount: 2 },
+  { toleranceS: 240, searchCount: 2 },
+  { toleranceS: Infinity, searchCount: 1 },
+];
 const EXTENDED_WALK_SEARCH_COUNT = 2;
 /** This limit applies to a candidate's `idleS` and, separately, to its `waitS`. */
 const MAX_WAIT_S = 90 * 60;
@@ -140,12 +149,14 @@ export class BusSearch {
     }
 
     const walks = yield* this.#getWalks(DEFAULT_WALK_LIMIT_M);
-    yield* addCandidates(walks, DEFAULT_WALK_SEARCH_COUNT);
-    const shortWalks = {
-      sources: filterNearestAccesses(walks.sources, SHORT_WALK_TOLERANCE_S),
-      targets: filterNearestAccesses(walks.targets, SHORT_WALK_TOLERANCE_S),
-    };
-    yield* addCandidates(shortWalks, SHORT_WALK_SEARCH_COUNT);
+    const searches = this.#context.walker.prefersLessWalking
+      ? LESS_WALKING_SEARCHES
+      : WALK_SEARCHES;
+    for (const { toleranceS, searchCount } of searches) {
+      const sources = filterNearestAccesses(walks.sources, toleranceS);
+      const targets = filterNearestAccesses(walks.targets, toleranceS);
+      yield* addCandidates({ sources, targets }, searchCount);
+    }
     if (candidates.every(({ idleS, waitS }) => idleS + waitS > LONG_WAIT_S)) {
       const extendedWalks = yield* this.#getWalks(EXTENDED_WALK_LIMIT_M);
       yield* addCandidates(extendedWalks, EXTENDED_WALK_SEARCH_COUNT, getImprovementLimits);
@@ -191,10 +202,9 @@ export class BusSearch {
   }
 
   #extendToPlatforms({ sources, targets }: Accesses): Accesses {
-    const { transfers } = this.#context;
     return {
-      sources: extendToPlatforms(transfers, sources, 'origin'),
-      targets: extendToPlatforms(transfers, targets, 'destination'),
+      sources: extendToPlatforms(this.#context, sources, 'origin'),
+      targets: extendToPlatforms(this.#context, targets, 'destination'),
     };
   }
 
@@ -222,7 +232,7 @@ export class BusSearch {
       .map((journey) =>
         listJourneyStages({ timetable, alerts, network, transfers, sources, targets }, journey),
       )
-      .map((stages) => createCandidate(stages, time))
+      .map((stages) => createCandidate(stages, time, this.#context.walker))
       .filter(({ waitS }) => waitS <= MAX_WAIT_S);
   }
 }

@@ -3,10 +3,12 @@ import type { RideEvaluation, WalkLeg } from '@ochava/contract';
 import type { StreetRoute } from '../streets/street-route.ts';
 import type { TransitNetwork } from '../transit/network.ts';
 import type { Ride } from '../transit/ride.ts';
+import type { Walker } from '../transit/walker.ts';
 import type { WalkEndpoint } from '../transit/walks.ts';
 
 /** The cost of one second in each mode, relative to one second on a bus or at a transfer stop. */
 const MODE_WEIGHTS = { walk: 1.8, bike: 1.5, bus: 1 } as const;
+const LESS_WALKING_MODE_WEIGHTS = { ...MODE_WEIGHTS, walk: 5 } as const;
 /** The cost of one second of waiting at the origin, or of arriving early at the destination. */
 const IDLE_WEIGHT = 0.8;
 const VEHICLE_PENALTY_S = 300;
@@ -80,8 +82,9 @@ export function sumDurationsS(stages: readonly Stage[]): number {
   return stages.reduce((totalS, { durationS }) => totalS + durationS, 0);
 }
 
-export function sumWeightedDurationsS(stages: readonly Stage[]): number {
-  return stages.reduce((totalS, { mode, durationS }) => totalS + durationS * MODE_WEIGHTS[mode], 0);
+export function sumWeightedDurationsS(stages: readonly Stage[], walker: Walker): number {
+  const weights = walker.prefersLessWalking ? LESS_WALKING_MODE_WEIGHTS : MODE_WEIGHTS;
+  return stages.reduce((totalS, { mode, durationS }) => totalS + durationS * weights[mode], 0);
 }
 
 function calculateVehiclePenaltyS(vehicleCount: number): number {
@@ -137,7 +140,11 @@ function calculateStartMs(stages: readonly Stage[], { timeMs, isArriveBy }: Requ
   return isArriveBy ? startMs : Math.max(startMs, timeMs);
 }
 
-export function createCandidate(stages: readonly Stage[], time: RequestedTime): Candidate {
+export function createCandidate(
+  stages: readonly Stage[],
+  time: RequestedTime,
+  walker: Walker,
+): Candidate {
   const startMs = calculateStartMs(stages, time);
   const endMs = scheduleStages(stages, startMs).at(-1)?.endMs ?? startMs;
   const idleS = (time.isArriveBy ? time.timeMs - endMs : startMs - time.timeMs) / 1000;
@@ -145,7 +152,8 @@ export function createCandidate(stages: readonly Stage[], time: RequestedTime): 
   const vehicles = stages
     .filter((stage) => (stage.mode === 'bus' ? !stage.ride.staysOnBoard : stage.mode === 'bike'))
     .map((stage) => (stage.mode === 'bus' ? stage.ride.route.lineIndex : 'bike'));
-  const effortS = sumWeightedDurationsS(stages) + waitS + calculateVehiclePenaltyS(vehicles.length);
+  const effortS =
+    sumWeightedDurationsS(stages, walker) + waitS + calculateVehiclePenaltyS(vehicles.length);
   return {
     stages,
     startMs,

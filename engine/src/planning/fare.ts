@@ -13,7 +13,8 @@ export interface Tariff {
   readonly fareRules: FareRules;
 }
 
-type FareLeg = Pick<Leg, 'mode' | 'start' | 'lineId'> & Pick<BusLeg, 'staysOnBoard'>;
+type FareLeg = Pick<Leg, 'mode' | 'start' | 'lineId' | 'fromStationId'> &
+  Pick<BusLeg, 'staysOnBoard'>;
 
 function countPaidBoardings(boardings: readonly FareLeg[], rules: FareRules): number {
   let paidCount = 0;
@@ -53,7 +54,9 @@ export function calculateFare(
 ): number {
   const getMinorUnits = (fareId: string | undefined): number =>
     toMinorUnits(fares.find(({ id }) => id === fareId)?.amount ?? 0, currency);
-  const rentalCount = legs.filter(({ mode }) => mode === 'bike').length;
+  const rentalCount = legs.filter(
+    (leg) => leg.mode === 'bike' && leg.fromStationId !== null,
+  ).length;
   const total =
     listPaidFareIds(legs, fareRules).reduce((sum, fareId) => sum + getMinorUnits(fareId), 0) +
     rentalCount * getMinorUnits(fareRules.bikeFareId);

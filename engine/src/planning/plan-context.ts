@@ -6,6 +6,7 @@ import type { Timetable } from '../timetable/timetable.ts';
 import type { WalkableStopGraph } from '../transit/find-footpaths.ts';
 import type { TransitNetwork } from '../transit/network.ts';
 import type { TransferTable } from '../transit/transfer-table.ts';
+import type { Walker } from '../transit/walker.ts';
 import type { Tariff } from './fare.ts';
 import type { StationRouter } from './station-router.ts';
 
@@ -16,6 +17,7 @@ export interface PlanContext {
   readonly streetRouter: StreetRouter;
   readonly tariff: Tariff;
   readonly alerts: readonly Alert[];
+  readonly walker: Walker;
   readonly stopGraph: WalkableStopGraph;
   readonly transfers: TransferTable;
   /** The stations are in the same order as the positions in `stationRouter`. */

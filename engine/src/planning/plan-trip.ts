@@ -1,5 +1,6 @@
 import {
   calculateDistanceMeters,
+  type Itinerary,
   type PlanErrorCode,
   type planRequestSchema,
   type PlanResponse,
@@ -7,9 +8,9 @@ import {
 import type { z } from 'zod';
 
 import { mapInSteps, type Steps } from '../common/steps.ts';
-import type { StreetRouter } from '../streets/street-router.ts';
-import { createStraightRoute, findWalkRoute } from '../transit/walks.ts';
-import { findBikeOptions } from './bike-share.ts';
+import type { Walker } from '../transit/walker.ts';
+import { createStraightRoute, findWalkRoute, hasStreetNear } from '../transit/walks.ts';
+import { findBikeOptions, findBikeRoute } from './bike-share.ts';
 import { buildItinerary } from './build-itinerary.ts';
 import { BusSearch, EXTENDED_WALK_LIMIT_M } from './bus-search.ts';
 import { type Candidate, createCandidate, type RequestedTime } from './candidate.ts';
@@ -49,7 +50,7 @@ function getRequestedTime({ departAt, arriveBy }: ParsedPlanRequest, nowMs: numb
 }
 
 function findWalkCandidate(
-  router: StreetRouter,
+  { streetRouter, walker }: PlanContext,
   { origin, destination, modes, time }: TimedRequest,
 ): Candidate | undefined {
   const maxDistanceM = modes.length === 0 ? Infinity : MAX_DIRECT_WALK_M;
@@ -57,13 +58,30 @@ function findWalkCandidate(
   if (straightM > maxDistanceM) return undefined;
 
   const route =
-    straightM <= SAME_LOCATION_RADIUS_M
+    straightM <= SAME_LOCATION_RADIUS_M && !walker.isStepFree
       ? createStraightRoute(origin, destination)
-      : findWalkRoute(router, origin, destination);
-  if (!route || route.distanceM > maxDistanceM) return undefined;
+      : findWalkRoute(streetRouter, { from: origin, to: destination }, walker, maxDistanceM);
+  if (!route) return undefined;
 
   const { durationS } = route;
-  return createCandidate([{ mode: 'walk', from: origin, to: destination, durationS, route }], time);
+  return createCandidate(
+    [{ mode: 'walk', from: origin, to: destination, durationS, route }],
+    time,
+    walker,
+  );
+}
+
+function findOwnBikeCandidate(
+  { streetRouter, walker }: PlanContext,
+  { origin: from, destination: to, time }: TimedRequest,
+): Candidate | undefined {
+  const route = findBikeRoute(streetRouter, { from, to });
+  if (!route) return undefined;
+  return createCandidate(
+    [{ mode: 'bike', from, to, durationS: route.durationS, route }],
+    time,
+    walker,
+  );
 }
 
 /**
@@ -83,14 +101,18 @@ function* findRankedCandidates(
   request: TimedRequest,
 ): Steps<RankedCandidates> {
   const { origin, destination, modes, time } = request;
-  const walk = findWalkCandidate(context.streetRouter, request);
+  const walk = findWalkCandidate(context, request);
   if (walk && walk.walkS <= WALK_ONLY_DURATION_S) return { candidates: [walk] };
   yield;
 
   const hasBikes = modes.includes('bike') && context.stations.length > 0;
   const bikeOptions = hasBikes ? findBikeOptions(context, origin, destination) : undefined;
-  const bike = bikeOptions?.directStages && createCandidate(bikeOptions.directStages, time);
-  const streetCandidates = [walk, bike].filter((candidate) => candidate !== undefined);
+  const bike =
+    bikeOptions?.directStages && createCandidate(bikeOptions.directStages, time, context.walker);
+  yield;
+
+  const ownBike = modes.includes('ownBike') ? findOwnBikeCandidate(context, request) : undefined;
+  const streetCandidates = [walk, bike, ownBike].filter((candidate) => candidate !== undefined);
   if (!modes.includes('bus')) return { candidates: yield* selectCandidates(streetCandidates) };
   yield;
 
@@ -109,22 +131,47 @@ function* findRankedCandidates(
     : { candidates };
 }
 
-export function* planTrip(request: ParsedPlanRequest, context: PlanContext): Steps<PlanResult> {
-  const { stopFinder } = context.stopGraph;
-  if (!stopFinder.hasStopWithin(request.origin, EXTENDED_WALK_LIMIT_M)) {
-    return { errorCode: 'origin_outside_city' };
-  }
-  if (!stopFinder.hasStopWithin(request.destination, EXTENDED_WALK_LIMIT_M)) {
-    return { errorCode: 'destination_outside_city' };
-  }
+/** A bike route may use stairs that are open to bikes, which a step-free trip must not. */
+function isUsableItinerary({ legs }: Itinerary, { isStepFree }: Walker): boolean {
+  return !isStepFree || legs.every(({ steps }) => steps.every(({ hasStairs }) => !hasStairs));
+}
 
-  const time = getRequestedTime(request, context.nowMs);
-  const { candidates, nextBusCandidate } = yield* findRankedCandidates(context, {
-    ...request,
-    time,
-  });
+function* planForWalker(request: ParsedPlanRequest, context: PlanContext): Steps<PlanResult> {
+  const { stopGraph, streetRouter, walker, nowMs } = context;
+  const remoteFields = (['origin', 'destination'] as const).filter(
+    (field) => !stopGraph.stopFinder.hasStopWithin(request[field], EXTENDED_WALK_LIMIT_M),
+  );
+  const unmappedField = remoteFields.find((field) => !hasStreetNear(streetRouter, request[field]));
+  if (unmappedField) return { errorCode: `${unmappedField}_outside_city` };
+
+  const timedRequest = { ...request, time: getRequestedTime(request, nowMs) };
+  const { candidates, nextBusCandidate } = yield* findRankedCandidates(context, timedRequest);
+  // Far from any stop, only a walk or a bike can connect the endpoints.
+  const [remoteField] = remoteFields;
+  if (remoteField && candidates.length === 0) return { errorCode: `${remoteField}_outside_city` };
+
+  const itineraries = yield* mapInSteps(candidates, (item) => buildItinerary(context, item));
   return {
-    itineraries: yield* mapInSteps(candidates, (candidate) => buildItinerary(context, candidate)),
+    itineraries: itineraries.filter((itinerary) => isUsableItinerary(itinerary, walker)),
     nextDepartureAt: nextBusCandidate ? new Date(nextBusCandidate.startMs).toISOString() : null,
   };
+}
+
+function hasItineraries(result: PlanResult): boolean {
+  return 'itineraries' in result && result.itineraries.length > 0;
+}
+
+export function* planTrip(
+  request: ParsedPlanRequest,
+  createContext: (walker: Walker) => PlanContext,
+): Steps<PlanResult> {
+  const { stepFree: isStepFree, walkSpeed, lessWalking: prefersLessWalking } = request;
+  const walker = { isStepFree, walkSpeed, prefersLessWalking };
+  const result = yield* planForWalker(request, createContext(walker));
+  if (!isStepFree || hasItineraries(result)) return result;
+
+  const withSteps = yield* planForWalker(request, createContext({ ...walker, isStepFree: false }));
+  if (!hasItineraries(withSteps)) return result;
+  const nextDepartureAt = 'itineraries' in result ? result.nextDepartureAt : null;
+  return { itineraries: [], nextDepartureAt, requiresSteps: true };
 }

@@ -3,6 +3,7 @@ import { toCoordinate } from '@ochava/contract';
 import type { WalkSegment } from '../transit/station-walks.ts';
 import type { TransferTable } from '../transit/transfer-table.ts';
 import type { StreetStage } from './candidate.ts';
+import type { PlanContext } from './plan-context.ts';
 import { type Access, createAccess, type StopAccesses, toStopWaypoint } from './stop-access.ts';
 
 function getPathwayKind(
@@ -44,7 +45,7 @@ export function createSegmentStage(transfers: TransferTable, segment: WalkSegmen
  * one that ends at an entrance continues to each of its platforms.
  */
 export function extendToPlatforms(
-  transfers: TransferTable,
+  { transfers, walker }: PlanContext,
   accesses: StopAccesses,
   side: 'origin' | 'destination',
 ): StopAccesses {
@@ -59,12 +60,18 @@ export function extendToPlatforms(
       if (!transfers.isEnclosed(point)) addAccess(point, access);
     } else if (side === 'origin') {
       for (const path of transfers.listPathsFrom(point)) {
-        addAccess(path.to, createAccess([...access.stages, createSegmentStage(transfers, path)]));
+        addAccess(
+          path.to,
+          createAccess([...access.stages, createSegmentStage(transfers, path)], walker),
+        );
       }
     } else {
       for (const reversedPath of transfers.getMirror().listPathsFrom(point)) {
         const path = { ...reversedPath, from: reversedPath.to, to: point };
-        addAccess(path.from, createAccess([createSegmentStage(transfers, path), ...access.stages]));
+        addAccess(
+          path.from,
+          createAccess([createSegmentStage(transfers, path), ...access.stages], walker),
+        );
       }
     }
   }

@@ -8,12 +8,14 @@ import { StreetRouter } from '../streets/street-router.ts';
 import { Timetable } from '../timetable/timetable.ts';
 import { listWalkPoints, type TimetableData } from '../timetable/timetable-data.ts';
 import { RealtimeSnapshot, type TripUpdate } from '../timetable/timetable-realtime.ts';
-import { addTemporaryStops } from '../transit/find-footpaths.ts';
+import { addTemporaryStops, type WalkableStopGraph } from '../transit/find-footpaths.ts';
 import { type FootpathData, Footpaths } from '../transit/footpaths.ts';
-import type { NetworkStop, StopGraph } from '../transit/network.ts';
+import type { NetworkStop } from '../transit/network.ts';
 import { TransferTable } from '../transit/transfer-table.ts';
+import type { Walker } from '../transit/walker.ts';
 import type { Tariff } from './fare.ts';
 import { NetworkCache } from './network-cache.ts';
+import type { PlanContext } from './plan-context.ts';
 import { type ParsedPlanRequest, type PlanResult, planTrip } from './plan-trip.ts';
 import { StationRouter } from './station-router.ts';
 
@@ -44,6 +46,27 @@ function listTemporaryStops(alerts: readonly Alert[]): NetworkStop[] {
   return [...new Map(entries).values()];
 }
 
+type WalkerNetwork = Pick<PlanContext, 'walker' | 'stopGraph' | 'transfers'>;
+
+/** Returns a function that derives each walker's footpaths and transfers once. */
+function cacheWalkerNetworks(
+  timetable: Timetable,
+  defaultGraph: WalkableStopGraph,
+): (walker: Walker) => WalkerNetwork {
+  const networksByKey = new Map<string, WalkerNetwork>();
+  return (walker) => {
+    const key = [walker.isStepFree, walker.walkSpeed, walker.prefersLessWalking].join();
+    const cachedNetwork = networksByKey.get(key);
+    if (cachedNetwork) return cachedNetwork;
+
+    const footpaths = defaultGraph.footpaths.adaptToWalker(walker);
+    const stopGraph = { ...defaultGraph, walker, footpaths };
+    const transfers = new TransferTable({ ...stopGraph, ...walker, timetable });
+    networksByKey.set(key, { walker, stopGraph, transfers });
+    return { walker, stopGraph, transfers };
+  };
+}
+
 /**
  * Creates a planner that caches the structures derived from the live data until that data changes.
  */
@@ -60,9 +83,8 @@ export function createTripPlanner(data: PlannerData): TripPlanner {
     (stops: readonly NetworkStop[]) => addTemporaryStops(streetRouter, scheduledStopGraph, stops),
     dequal,
   );
-  const getTransfers = memoizeOne(
-    (stopGraph: StopGraph) =>
-      new TransferTable({ ...stopGraph, timetable, isStepFree: false, walkSpeed: 'normal' }),
+  const getWalkerNetworks = memoizeOne((stopGraph: WalkableStopGraph) =>
+    cacheWalkerNetworks(timetable, stopGraph),
   );
   const getStationRouter = memoizeOne(
     (positions: readonly Point[]) => new StationRouter(streetRouter, positions),
@@ -79,17 +101,16 @@ export function createTripPlanner(data: PlannerData): TripPlanner {
       alerts,
       nowMs,
     };
-    return yield* planTrip(request, {
+    return yield* planTrip(request, (walker) => ({
       nowMs,
       timetable,
       streetRouter,
       tariff: data.tariff,
       alerts,
-      stopGraph,
-      transfers: getTransfers(stopGraph),
+      ...getWalkerNetworks(stopGraph)(walker),
       stations: bikeStations,
       stationRouter: getStationRouter(bikeStations.map(({ lat, lon }) => ({ lat, lon }))),
       getNetwork: (timeMs) => networkCache.getNetwork(inputs, timeMs),
-    });
+    }));
   };
 }

@@ -3,7 +3,14 @@ import Flatbush from 'flatbush';
 
 import { SearchLabels } from './search-labels.ts';
 import { type SearchDirection, SearchStates } from './search-states.ts';
-import { getEdgeArcs, getTailNode, type StreetGraph } from './street-graph.ts';
+import {
+  FORBIDDEN,
+  getArcPenalty,
+  getEdgeArcs,
+  getForwardArc,
+  getTailNode,
+  type StreetGraph,
+} from './street-graph.ts';
 import { findNearestLocation, type StreetLocation } from './street-location.ts';
 import type { StreetProfile } from './street-profiles.ts';
 import {
@@ -71,7 +78,8 @@ export class StreetRouter {
     profile: StreetProfile,
     maxOffsetM = DEFAULT_MAX_OFFSET_M,
   ): StreetLocation | null {
-    if (profile === 'stepFree') return this.#snapStepFreePoint({ lat, lon }, maxOffsetM);
+    if (profile === 'stepFree')
+      return this.#toStepFreeLocation(this.snapPoint({ lat, lon }, 'walk', maxOffsetM));
     for (let radiusM = FIRST_SNAP_RADIUS_M; ; radiusM *= SNAP_RADIUS_GROWTH) {
       const location = findNearestLocation(this.#graph, this.#edgeIndex, {
         point: { lat, lon },
@@ -87,14 +95,14 @@ export class StreetRouter {
     profile: StreetProfile,
     maxOffsetM = DEFAULT_MAX_OFFSET_M,
   ): StreetTargets {
-    const locations = points.map((point) => this.snapPoint(point, profile, maxOffsetM));
-    const targetIndexesByNode = new Map<number, number[]>();
-    locations.forEach((location, targetIndex) => {
-      for (const node of location ? this.#getEdgeNodes(location) : []) {
-        targetIndexesByNode.set(node, [...(targetIndexesByNode.get(node) ?? []), targetIndex]);
-      }
-    });
-    return { locations, targetIndexesByNode };
+    return this.#indexLocations(points.map((point) => this.snapPoint(point, profile, maxOffsetM)));
+  }
+
+  /** Equals `indexTargets` for `stepFree`, and snaps only the points that need another edge. */
+  deriveStepFreeTargets(walkTargets: StreetTargets): StreetTargets {
+    return this.#indexLocations(
+      walkTargets.locations.map((item) => this.#toStepFreeLocation(item)),
+    );
   }
 
   /**
@@ -129,10 +137,10 @@ export class StreetRouter {
 
   /**
    * Returns the route that the endpoints' profile prefers, which is at most 25% longer than the
-   * shortest one.
+   * shortest one. The search gives up at `maxCostM`, which is a distance with its penalties.
    */
-  findRoute(endpoints: RouteEndpoints): StreetRoute | null {
-    const path = this.#findPreferredPath(endpoints);
+  findRoute(endpoints: RouteEndpoints, maxCostM = Infinity): StreetRoute | null {
+    const path = this.#findPreferredPath(endpoints, maxCostM);
     return path && buildStreetRoute(this.#graph, endpoints, path.arcs);
   }
 
@@ -151,15 +159,24 @@ export class StreetRouter {
     return path !== null && path.distanceM <= maxDistanceM;
   }
 
-  #snapStepFreePoint(point: Point, maxOffsetM: number): StreetLocation | null {
-    const nearest = this.snapPoint(point, 'walk', maxOffsetM);
-    if (!nearest) return null;
-    const radiusM = nearest.offsetM + STEP_FREE_SNAP_TOLERANCE_M;
-    return findNearestLocation(this.#graph, this.#edgeIndex, {
-      point,
-      profile: 'stepFree',
-      radiusM,
+  #indexLocations(locations: StreetTargets['locations']): StreetTargets {
+    const targetIndexesByNode = new Map<number, number[]>();
+    locations.forEach((location, targetIndex) => {
+      for (const node of location ? this.#getEdgeNodes(location) : []) {
+        targetIndexesByNode.set(node, [...(targetIndexesByNode.get(node) ?? []), targetIndex]);
+      }
     });
+    return { locations, targetIndexesByNode };
+  }
+
+  #toStepFreeLocation(walkLocation: StreetLocation | null): StreetLocation | null {
+    if (!walkLocation) return null;
+    const { point, edge, offsetM } = walkLocation;
+    const profile = 'stepFree';
+    const penalty = getArcPenalty(this.#graph.stepFreePenalties, getForwardArc(edge));
+    if (penalty !== FORBIDDEN) return { ...walkLocation, profile };
+    const radiusM = offsetM + STEP_FREE_SNAP_TOLERANCE_M;
+    return findNearestLocation(this.#graph, this.#edgeIndex, { point, profile, radiusM });
   }
 
   #startSearch(options: SearchOptions): StreetSearch {
@@ -173,8 +190,8 @@ export class StreetRouter {
     return new StreetSearch(this.#graph, { states, labels: this.#labels }, options);
   }
 
-  #findPreferredPath(endpoints: RouteEndpoints): StreetPath | null {
-    const preferredPath = this.#findPath(endpoints, 1);
+  #findPreferredPath(endpoints: RouteEndpoints, maxCostM: number): StreetPath | null {
+    const preferredPath = this.#findPath(endpoints, 1, maxCostM);
     if (!preferredPath) return null;
     // No path is shorter than the straight line, so most routes need no second search.
     const straightM = calculateDistanceMeters(endpoints.from.streetPoint, endpoints.to.streetPoint);

@@ -1,3 +1,9 @@
+import { scaleWalkDurationS } from '@ochava/contract';
+
+import type { Walker } from './walker.ts';
+
+const NO_STEP_FREE_WALK = 0x7fff;
+
 /**
  * The serializable form of `Footpaths`. The rows of stop `i` run from `starts[i]` to `starts[i +
  * 1]`.
@@ -6,12 +12,16 @@ export interface FootpathData {
   readonly starts: Int32Array;
   readonly targetStops: Int32Array;
   readonly durationsS: Uint16Array;
+  /** What the step-free walk adds to each duration, or `NO_STEP_FREE_WALK`. Mostly it is 0. */
+  readonly stepFreeDelaysS: Int16Array;
 }
 
 export interface Footpath {
   readonly fromStop: number;
   readonly toStop: number;
   readonly durationS: number;
+  /** This is undefined if no step-free walk is known. */
+  readonly stepFreeDurationS?: number;
 }
 
 /**
@@ -28,9 +38,9 @@ export class Footpaths {
   /** @param footpaths - Contains each pair of stops once, in either direction. */
   static fromPairs(stopCount: number, footpaths: readonly Footpath[]): Footpaths {
     const rowsByStop = Array.from({ length: stopCount }, (): Omit<Footpath, 'fromStop'>[] => []);
-    for (const { fromStop, toStop, durationS } of footpaths) {
-      rowsByStop[fromStop]?.push({ toStop, durationS });
-      rowsByStop[toStop]?.push({ toStop: fromStop, durationS });
+    for (const { fromStop, toStop, durationS, stepFreeDurationS } of footpaths) {
+      rowsByStop[fromStop]?.push({ toStop, durationS, stepFreeDurationS });
+      rowsByStop[toStop]?.push({ toStop: fromStop, durationS, stepFreeDurationS });
     }
     const rows = rowsByStop.flatMap((stopRows) =>
       stopRows.sort((left, right) => left.durationS - right.durationS),
@@ -40,7 +50,18 @@ export class Footpaths {
       starts: Int32Array.from([[], ...rowsByStop], ({ length }) => (rowCount += length)),
       targetStops: Int32Array.from(rows, ({ toStop }) => toStop),
       durationsS: Uint16Array.from(rows, ({ durationS }) => durationS),
+      stepFreeDelaysS: Int16Array.from(rows, ({ durationS, stepFreeDurationS }) =>
+        stepFreeDurationS === undefined ? NO_STEP_FREE_WALK : stepFreeDurationS - durationS,
+      ),
     });
+  }
+
+  /** Returns the footpaths that `walker` can use, with that walker's durations. */
+  adaptToWalker({ isStepFree, walkSpeed }: Walker): Footpaths {
+    const { data } = isStepFree ? this.#selectStepFree() : this;
+    if (walkSpeed === 'normal') return new Footpaths(data);
+    const durationsS = data.durationsS.map((seconds) => scaleWalkDurationS(seconds, walkSpeed));
+    return new Footpaths({ ...data, durationsS });
   }
 
   getRowStart(stop: number): number {
@@ -70,10 +91,24 @@ export class Footpaths {
 
   /** Returns one footpath for each connected pair of stops. */
   listPairs(): Footpath[] {
-    return [...this.data.starts.keys()].flatMap((fromStop) =>
-      [...this.mapDurationsFrom(fromStop)]
-        .filter(([toStop]) => toStop > fromStop)
-        .map(([toStop, durationS]) => ({ fromStop, toStop, durationS })),
+    const pairs: Footpath[] = [];
+    for (let fromStop = 0; fromStop < this.data.starts.length - 1; fromStop++) {
+      for (let row = this.getRowStart(fromStop); row < this.getRowEnd(fromStop); row++) {
+        const toStop = this.getTargetStop(row);
+        if (toStop < fromStop) continue;
+        const durationS = this.getDurationS(row);
+        const delayS = this.data.stepFreeDelaysS[row] ?? NO_STEP_FREE_WALK;
+        const stepFreeDurationS = delayS === NO_STEP_FREE_WALK ? undefined : durationS + delayS;
+        pairs.push({ fromStop, toStop, durationS, stepFreeDurationS });
+      }
+    }
+    return pairs;
+  }
+
+  #selectStepFree(): Footpaths {
+    const pairs = this.listPairs().flatMap((pair) =>
+      pair.stepFreeDurationS === undefined ? [] : { ...pair, durationS: pair.stepFreeDurationS },
     );
+    return Footpaths.fromPairs(this.data.starts.length - 1, pairs);
   }
 }

@@ -12,6 +12,7 @@ import { getItem } from '../common/get-item.ts';
 import { searchAroundPoint } from '../streets/line-locator.ts';
 import type { StreetRoute, Travel } from '../streets/street-route.ts';
 import type { ReachedTarget, StreetRouter, StreetTargets } from '../streets/street-router.ts';
+import { applyWalkSpeed, getWalkProfile, type Walker } from './walker.ts';
 
 /** A point with no walkable street within this distance is *uncovered*. */
 const COVERAGE_RADIUS_M = 75;
@@ -19,6 +20,8 @@ const COVERAGE_RADIUS_M = 75;
  * The maximum distance between a rider's position, for example in a park, and the nearest street.
  */
 const MAX_RIDER_OFFSET_M = 500;
+/** A walk's penalties and turn costs stay below its length. */
+const MAX_COST_RATIO = 2;
 
 /**
  * An endpoint of a walk. A stop snaps to a street only within `COVERAGE_RADIUS_M`, which prevents
@@ -36,6 +39,10 @@ function isCovered(router: StreetRouter, point: Point): boolean {
   return router.snapPoint(point, 'walk', COVERAGE_RADIUS_M) !== null;
 }
 
+export function hasStreetNear(router: StreetRouter, point: Point): boolean {
+  return router.snapPoint(point, 'walk', MAX_RIDER_OFFSET_M) !== null;
+}
+
 function estimateTravel(from: Point, to: Point): Travel {
   const distanceM = calculateDistanceMeters(from, to) * STREET_DETOUR_FACTOR;
   return {
@@ -46,17 +53,24 @@ function estimateTravel(from: Point, to: Point): Travel {
 
 /**
  * Returns the walk along streets. If an endpoint cannot be snapped, it returns a straight line
- * between two uncovered points, and otherwise null.
+ * between two uncovered points, and otherwise null. A straight line is never step-free, because
+ * nothing is known about it.
  */
 export function findWalkRoute(
   router: StreetRouter,
-  from: WalkEndpoint,
-  to: WalkEndpoint,
+  { from, to }: { readonly from: WalkEndpoint; readonly to: WalkEndpoint },
+  walker: Walker,
+  maxDistanceM = Infinity,
 ): StreetRoute | null {
-  const fromLocation = router.snapPoint(from, 'walk', getMaxOffsetM(from));
-  const toLocation = router.snapPoint(to, 'walk', getMaxOffsetM(to));
-  if (fromLocation && toLocation) return router.findRoute({ from: fromLocation, to: toLocation });
-  return isCovered(router, from) || isCovered(router, to) ? null : createStraightRoute(from, to);
+  const fromLocation = router.snapPoint(from, getWalkProfile(walker), getMaxOffsetM(from));
+  const toLocation = router.snapPoint(to, getWalkProfile(walker), getMaxOffsetM(to));
+  let route: StreetRoute | null = null;
+  if (fromLocation && toLocation) {
+    route = router.findRoute({ from: fromLocation, to: toLocation }, maxDistanceM * MAX_COST_RATIO);
+  } else if (!walker.isStepFree && !isCovered(router, from) && !isCovered(router, to)) {
+    route = createStraightRoute(from, to);
+  }
+  return route && route.distanceM <= maxDistanceM ? applyWalkSpeed(route, walker) : null;
 }
 
 export function createStraightRoute(from: Point, to: Point): StreetRoute {
@@ -78,6 +92,7 @@ export class StopFinder {
   readonly #stops: readonly Point[];
   readonly #targets: StreetTargets;
   readonly #spatialIndex: Flatbush;
+  #stepFreeTargets: StreetTargets | undefined;
 
   constructor(router: StreetRouter, stops: readonly Point[]) {
     this.#router = router;
@@ -89,26 +104,32 @@ export class StopFinder {
   }
 
   /** Returns the stops within `maxDistanceM` of walking. `targetIndex` is the stop index. */
-  findWalks(endpoint: WalkEndpoint, maxDistanceM: number): ReachedTarget[] {
-    const origin = this.#router.snapPoint(endpoint, 'walk', getMaxOffsetM(endpoint));
-    const streetWalks = origin
-      ? this.#router.findReachableTargets({ origin, targets: this.#targets, maxDistanceM })
-      : [];
-    if (origin && origin.offsetM <= COVERAGE_RADIUS_M) return streetWalks;
-
-    const estimatedWalks = searchAroundPoint(this.#spatialIndex, endpoint, maxDistanceM)
-      .filter((stop) => this.#targets.locations[stop] === null)
-      .map((stop) => ({
-        targetIndex: stop,
-        ...estimateTravel(endpoint, getItem(this.#stops, stop)),
-      }))
-      .filter(({ distanceM }) => distanceM <= maxDistanceM);
-    return [...streetWalks, ...estimatedWalks];
+  findWalks(endpoint: WalkEndpoint, maxDistanceM: number, walker: Walker): ReachedTarget[] {
+    const router = this.#router;
+    const origin = router.snapPoint(endpoint, getWalkProfile(walker), getMaxOffsetM(endpoint));
+    const targets = walker.isStepFree
+      ? (this.#stepFreeTargets ??= router.deriveStepFreeTargets(this.#targets))
+      : this.#targets;
+    const walks = origin ? router.findReachableTargets({ origin, targets, maxDistanceM }) : [];
+    const isUncovered = !origin || origin.offsetM > COVERAGE_RADIUS_M;
+    if (isUncovered && !walker.isStepFree)
+      walks.push(...this.#estimateWalks(endpoint, maxDistanceM));
+    return walks.map((walk) => applyWalkSpeed(walk, walker));
   }
 
   hasStopWithin(point: Point, radiusM: number): boolean {
     return searchAroundPoint(this.#spatialIndex, point, radiusM).some(
       (stop) => calculateDistanceMeters(point, getItem(this.#stops, stop)) <= radiusM,
     );
+  }
+
+  #estimateWalks(endpoint: Point, maxDistanceM: number): ReachedTarget[] {
+    return searchAroundPoint(this.#spatialIndex, endpoint, maxDistanceM)
+      .filter((stop) => this.#targets.locations[stop] === null)
+      .map((stop) => ({
+        targetIndex: stop,
+        ...estimateTravel(endpoint, getItem(this.#stops, stop)),
+      }))
+      .filter(({ distanceM }) => distanceM <= maxDistanceM);
   }
 }

@@ -4,15 +4,11 @@ import {
   canReturnBike,
   findNearest,
   type Point,
+  STALE_COUNT_AGE_MS,
   type WithDistance,
 } from '@ochava/contract';
 
 const MAX_LOW_COUNT = 2;
-/**
- * Age after which a station's counts are stale. A working feed updates each station every few
- * minutes.
- */
-const STALE_AFTER_MS = 300_000;
 
 /** What the rider needs from a station: a bike to take, or a free dock to return one. */
 export type StationResource = 'bikes' | 'docks';
@@ -26,7 +22,7 @@ export interface StationAvailability {
 type StationProblem = 'closed' | 'notRenting' | 'notReturning' | 'empty' | 'full';
 
 export function isStationStale(station: BikeStation, now: Date): boolean {
-  return now.getTime() - Date.parse(station.updatedAt) > STALE_AFTER_MS;
+  return now.getTime() - Date.parse(station.updatedAt) > STALE_COUNT_AGE_MS;
 }
 
 export function getStationAvailability(
