@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getOpeningStatus, type WeeklyInterval } from './opening-hours.ts';
+import {
+  getComingWeek,
+  getLocalMinute,
+  getOpeningStatus,
+  type WeeklyInterval,
+} from './opening-hours.ts';
 
 const [MONDAY, FRIDAY, SUNDAY] = [0, 4, 6];
 
@@ -13,7 +18,7 @@ function createInterval(dayIndex: number, startHour: number, endHour: number) {
 }
 
 function getStatusAt(intervals: WeeklyInterval[], instant: string) {
-  return getOpeningStatus(intervals, new Date(instant), 'America/Chicago');
+  return getOpeningStatus({ weeklyIntervals: intervals }, new Date(instant), 'America/Chicago');
 }
 
 test('getOpeningStatus returns open at the first second of an interval', () => {
@@ -54,12 +59,49 @@ test('nextChange keeps its wall-clock time after daylight saving ends', () => {
   assert.deepEqual(nextChange, new Date('2026-11-02T09:00:00-06:00'));
 });
 
-test('nextChange is null for an interval that covers the whole week', () => {
+test('nextChange is never for an interval that covers the whole week', () => {
   const status = getStatusAt([createInterval(MONDAY, 0, 168)], '2026-01-11T23:59:00-06:00');
 
-  assert.deepEqual(status, { isOpen: true, nextChange: null });
+  assert.deepEqual(status, { isOpen: true, nextChange: 'never' });
 });
 
-test('nextChange is null for an empty list of intervals', () => {
-  assert.deepEqual(getStatusAt([], '2026-01-05T09:00:00Z'), { isOpen: false, nextChange: null });
+test('nextChange is never for an empty list of intervals', () => {
+  assert.deepEqual(getStatusAt([], '2026-01-05T09:00:00Z'), { isOpen: false, nextChange: 'never' });
+});
+
+const HOLIDAY_SCHEDULE = {
+  weeklyIntervals: [createInterval(MONDAY, 9, 20), createInterval(FRIDAY, 9, 20)],
+  exceptions: [{ dates: ['2026-01-19'], intervals: [] }],
+  lastKnownDate: '2026-01-31',
+};
+
+test('a holiday is closed until the next usual opening', () => {
+  const status = getOpeningStatus(HOLIDAY_SCHEDULE, new Date('2026-01-19T12:00Z'), 'UTC');
+
+  assert.deepEqual(status, { isOpen: false, nextChange: new Date('2026-01-23T09:00Z') });
+});
+
+test('nextChange skips a holiday', () => {
+  const { nextChange } = getOpeningStatus(HOLIDAY_SCHEDULE, new Date('2026-01-17T12:00Z'), 'UTC');
+
+  assert.deepEqual(nextChange, new Date('2026-01-23T09:00Z'));
+});
+
+test('nextChange is unknown if it is after lastKnownDate', () => {
+  const status = getOpeningStatus(HOLIDAY_SCHEDULE, new Date('2026-01-31T12:00Z'), 'UTC');
+
+  assert.deepEqual(status, { isOpen: false, nextChange: 'unknown' });
+});
+
+test('the status is unknown after lastKnownDate', () => {
+  assert.equal(getOpeningStatus(HOLIDAY_SCHEDULE, new Date('2026-02-02T12:00Z'), 'UTC'), null);
+});
+
+test("getComingWeek on a Saturday has the next Monday's holiday", () => {
+  const week = getComingWeek(
+    HOLIDAY_SCHEDULE,
+    getLocalMinute(new Date('2026-01-17T12:00Z'), 'UTC'),
+  );
+
+  assert.deepEqual(week, { intervals: [createInterval(FRIDAY, 9, 20)], isUnusual: true });
 });

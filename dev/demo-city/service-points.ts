@@ -18,7 +18,7 @@ const RECHARGE_POINT_KINDS = [
   { name: 'Newsstand', hours: 'Mo-Sa 06:00-20:00; Su 07:00-13:00' },
   { name: 'Pharmacy', hours: '24/7' },
   { name: 'Grocery', hours: 'Mo-Su 08:00-22:00' },
-  { name: 'Post Office', hours: 'Mo-Fr 09:00-17:00' },
+  { name: 'Post Office', hours: 'Mo-Fr 09:00-17:00; PH off' },
   { name: 'Kiosk', hours: 'Mo-Sa 08:00-13:00,16:00-20:30' },
   { name: 'Ticket Machine', hours: '24/7' },
   { name: 'Deli', hours: 'Mo-Su 11:00-02:00' },
@@ -53,7 +53,7 @@ const PARKING_ZONES = [
     id: 'D',
     name: 'Uptown',
     ratePerHour: 1.25,
-    hours: 'Mo-Fr 09:00-18:00',
+    hours: 'Mo-Fr 09:00-18:00; PH off',
     sides: { west: -2, east: 5, south: 3, north: 9 },
   },
 ];

@@ -67,6 +67,18 @@ describe('recharge points', () => {
     expect(getMapProps().scene.points).toMatchObject([{ id: 'Kiosk' }]);
   });
 
+  test('a point is closed on a holiday, until its next usual day', async () => {
+    const services = createServices();
+    Object.assign(services.transitApi.records.rechargePoints[1], {
+      exceptions: [{ dates: ['2026-03-04'], intervals: [] }],
+      lastKnownDate: '2027-12-31',
+    });
+
+    await renderApp('/recharge', services);
+
+    expect(getRowLabels()[0]).toBe('Kiosk, 110 meters, Closed, Opens March 11 9:00');
+  });
+
   test('"Open now" includes a point whose hours extend past midnight', async () => {
     await renderApp('/recharge', createServices(THURSDAY_00_30));
 

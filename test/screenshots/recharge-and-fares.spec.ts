@@ -12,6 +12,20 @@ captureState('recharge-detail', async ({ page, selectText }) => {
   await expect(page.getByText(selectText('Walk there', 'Ir a pie'))).toBeVisible();
 });
 
+captureState('recharge-detail-holiday', async ({ page, apiBaseUrl, selectText }) => {
+  await page.route(`${apiBaseUrl}/recharge-points`, async (route) => {
+    const [point] = (await (await route.fetch()).json()).rechargePoints;
+    const today = await page.evaluate(() => new Date().toISOString().slice(0, 10));
+    const holiday = {
+      exceptions: [{ dates: [today], intervals: [] }],
+      lastKnownDate: '2099-12-31',
+    };
+    await route.fulfill({ json: { rechargePoints: [{ ...point, ...holiday }] } });
+  });
+  await page.goto('/recharge?id=1');
+  await expect(page.getByText(selectText('holiday or seasonal', 'de feriado'))).toBeVisible();
+});
+
 captureState('recharge-open-now-offline', async ({ page, devControls, selectText }) => {
   await page.goto('/recharge');
   await page.getByRole('checkbox').click();

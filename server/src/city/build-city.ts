@@ -17,7 +17,7 @@ import { buildBasemap } from './basemap/build-basemap.ts';
 import { type BuildStepResult, formatCounts } from './build-step.ts';
 import { calculateCityBounds } from './city-bounds.ts';
 import { CityInputError } from './city-input-error.ts';
-import { readCitySettings, SETTINGS_FILE_NAME } from './city-settings.ts';
+import { type CitySettings, readCitySettings, SETTINGS_FILE_NAME } from './city-settings.ts';
 import { importGtfs } from './gtfs/import-gtfs.ts';
 import { importOsm } from './osm/import-osm.ts';
 import { buildPoints } from './points/city-points.ts';
@@ -47,8 +47,8 @@ function assertFareLinesExist({ lineFareIds = {} }: FareRules, timetable: Timeta
 
 async function buildTimetable(
   cityDirectory: string,
+  { fares, ...settings }: Omit<CitySettings, 'holidays'>,
 ): Promise<BuildStepResult<'city' | 'fares' | 'lastServiceDate' | 'timetable'>> {
-  const { fares, ...settings } = await readCitySettings(cityDirectory);
   const { timetableData, lastServiceDate, ...report } = await importGtfs(
     join(cityDirectory, GTFS_FILE_NAME),
   );
@@ -156,9 +156,10 @@ export async function buildCity({
   }
 
   await replaceBuildDirectory(outputDirectory, async (stagingDirectory) => {
-    const schedule = await runStep('timetable', () => buildTimetable(cityDirectory));
+    const { holidays, ...settings } = await readCitySettings(cityDirectory);
+    const schedule = await runStep('timetable', () => buildTimetable(cityDirectory, settings));
     const points = await runStep('recharge points and parking', () =>
-      buildPoints(cityDirectory, schedule.city),
+      buildPoints(cityDirectory, { ...schedule.city, holidays }),
     );
     const streets = await runStep('streets and places', () =>
       buildStreets(cityDirectory, schedule),

@@ -24,6 +24,7 @@ const citySettingsSchema = citySchema
         'expected an ISO 4217 code',
       ),
     center: pointSchema.strict(),
+    holidays: z.array(z.iso.date()).min(1).optional(),
     fareRules: fareRulesSchema.strict(),
     fares: z.array(fareSchema.strict()).min(1),
   })
@@ -57,7 +58,7 @@ const citySettingsSchema = citySchema
       });
     }
   });
-type CitySettings = z.infer<typeof citySettingsSchema>;
+export type CitySettings = z.infer<typeof citySettingsSchema>;
 
 export async function readCitySettings(cityDirectory: string): Promise<CitySettings> {
   const content = await readFile(join(cityDirectory, SETTINGS_FILE_NAME)).catch(

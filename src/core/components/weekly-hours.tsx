@@ -1,4 +1,4 @@
-import { getMinuteOfWeek, type WeeklyInterval } from '@ochava/contract';
+import { type ComingWeek, getLocalMinute, getWeekdayIndex } from '@ochava/contract';
 import { daysInWeek, minutesInDay } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -40,20 +40,20 @@ function formatRange(t: TFunction, range: TimeRange): { text: string; spokenText
 }
 
 interface WeeklyHoursProps {
-  readonly intervals: readonly WeeklyInterval[];
+  readonly week: ComingWeek;
   /** Text for a day that has no interval. Defaults to "Closed". */
   readonly closedText?: string;
 }
 
-/** A table of the week's hours, with today's row emphasized. */
-export function WeeklyHours({ intervals, closedText }: WeeklyHoursProps): ReactNode {
+/** A table of the coming week's hours, with today's row emphasized. */
+export function WeeklyHours({ week, closedText }: WeeklyHoursProps): ReactNode {
   const { t, formatList } = useFormatters();
-  const todayIndex = Math.floor(getMinuteOfWeek(useNow(60_000), useCity().timeZone) / minutesInDay);
+  const todayIndex = getWeekdayIndex(getLocalMinute(useNow(60_000), useCity().timeZone));
   const emptyDayText = closedText ?? t('hours.closed');
 
   return (
     <View style={styles.table}>
-      {buildWeeklyHoursRows(intervals).map((row) => {
+      {buildWeeklyHoursRows(week.intervals).map((row) => {
         const days = formatDays(t, row);
         const ranges = row.ranges.map((range) => formatRange(t, range));
         const spokenHours = formatList(ranges.map(({ spokenText }) => spokenText)) || emptyDayText;
@@ -76,6 +76,11 @@ export function WeeklyHours({ intervals, closedText }: WeeklyHoursProps): ReactN
           </AccessibleGroup>
         );
       })}
+      {week.isUnusual && (
+        <AppText variant="caption" color="textSecondary">
+          {t('hours.unusualWeek')}
+        </AppText>
+      )}
     </View>
   );
 }

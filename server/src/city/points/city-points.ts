@@ -5,13 +5,14 @@ import path from 'node:path';
 import type { City } from '@ochava/contract';
 
 import { type BuildStepResult, formatCounts } from '../build-step.ts';
+import type { HolidayCalendar } from './parse-hours.ts';
 import { PARKING_FILE_NAME, readParking } from './read-parking.ts';
 import { readRechargePoints, RECHARGE_POINTS_FILE_NAME } from './read-recharge-points.ts';
 
 /** The build step for the two optional inputs, recharge points and parking. */
 export async function buildPoints(
   cityDirectory: string,
-  city: City,
+  city: City & HolidayCalendar,
 ): Promise<BuildStepResult<'rechargePoints' | 'parking'>> {
   const rechargePointsPath = path.join(cityDirectory, RECHARGE_POINTS_FILE_NAME);
   const parkingPath = path.join(cityDirectory, PARKING_FILE_NAME);

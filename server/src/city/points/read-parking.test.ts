@@ -60,6 +60,18 @@ test('reads a rate that was saved as text', () => {
   assert.equal(zones[0]?.ratePerHour, 2.5);
 });
 
+test('property names are read in any case', () => {
+  const properties = { ID: 'A', Name: 'Centre', RATE_PER_HOUR: 1200, HOURS: 'Mo 09:00-10:00' };
+
+  assert.deepEqual(readFeatures({ ...ZONE, properties }), readFeatures(ZONE));
+});
+
+test('refuses two spellings of a property with different values', () => {
+  const properties = { ...ZONE.properties, HOURS: '24/7' };
+
+  assert.throws(() => readFeatures({ ...ZONE, properties }), /hours and HOURS have different/);
+});
+
 test('names the zone that has no rate', () => {
   assert.throws(() => readFeatures({ ...ZONE, properties: { id: 'B' } }), {
     message: 'parking.geojson: zone B: ratePerHour is missing',

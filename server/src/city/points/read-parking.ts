@@ -1,6 +1,7 @@
 import {
   type City,
   idSchema,
+  type OpeningHours,
   type ParkingMeter,
   type ParkingResponse,
   type ParkingZone,
@@ -14,12 +15,13 @@ import {
 } from '@ochava/engine/city/city-distance.ts';
 import { z } from 'zod';
 
+import { normalizeColumnName } from '../../core/csv/csv-header.ts';
 import { InvalidValueError } from '../../core/csv/csv-row.ts';
 import { parseAmount } from '../../core/csv/parse-number.ts';
 import type { InputFault } from '../../core/input-fault.ts';
 import { CityInputError } from '../city-input-error.ts';
 import { parseJsonFile } from '../parse-json-file.ts';
-import { parseWeeklyIntervals } from './weekly-intervals.ts';
+import { createHoursParser, type HolidayCalendar } from './parse-hours.ts';
 
 export const PARKING_FILE_NAME = 'parking.geojson';
 
@@ -31,6 +33,29 @@ const ringSchema = z.array(positionSchema).min(3);
 const outerRingSchema = z.tuple([ringSchema], ringSchema).transform(([outerRing]) => outerRing);
 const labelSchema = z.union([z.string().trim(), z.number().transform(String)]);
 
+const propertiesSchema = z.object({
+  id: labelSchema.pipe(idSchema).nullish(),
+  name: labelSchema.nullish(),
+  ratePerHour: z.union([z.number(), z.string().trim()]).nullish(),
+  hours: z.string().trim().nullish(),
+});
+
+/** Matches property names like CSV column names, since GIS tools export `HOURS` or `rate_per_hour`. */
+function selectProperties(
+  properties: Record<string, unknown>,
+  context: z.RefinementCtx,
+): Record<string, unknown> {
+  const entries = propertiesSchema.keyof().options.map((name) => {
+    const keys = Object.keys(properties).filter(
+      (key) => normalizeColumnName(key) === normalizeColumnName(name) && properties[key] !== null,
+    );
+    const values = new Set(keys.map((key) => properties[key]));
+    if (values.size > 1) context.addIssue(`${keys.join(' and ')} have different values`);
+    return [name, [...values][0]];
+  });
+  return Object.fromEntries(entries);
+}
+
 const featureSchema = z.object({
   id: labelSchema.pipe(idSchema).nullish(),
   geometry: z.discriminatedUnion('type', [
@@ -39,12 +64,9 @@ const featureSchema = z.object({
     z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(outerRingSchema) }),
   ]),
   properties: z
-    .object({
-      id: labelSchema.pipe(idSchema).nullish(),
-      name: labelSchema.nullish(),
-      ratePerHour: z.union([z.number(), z.string().trim()]).nullish(),
-      hours: z.string().trim().nullish(),
-    })
+    .record(z.string(), z.unknown())
+    .transform(selectProperties)
+    .pipe(propertiesSchema)
     .nullish(),
 });
 type Feature = z.infer<typeof featureSchema>;
@@ -89,13 +111,12 @@ function parseProperty<Input, Output>(
 function parseZoneProperties(
   id: string,
   { properties }: Feature,
+  parseHours: (hours: string) => OpeningHours,
 ): Omit<ParkingZone, 'id' | 'polygon'> {
-  const hours = properties?.hours ?? '';
   return {
     name: (properties?.name || id).normalize(),
     ratePerHour: parseProperty(`zone ${id}: ratePerHour`, properties?.ratePerHour, parseRate),
-    hours,
-    weeklyIntervals: parseProperty(`zone ${id}: hours`, hours, parseWeeklyIntervals),
+    ...parseProperty(`zone ${id}: hours`, properties?.hours ?? '', parseHours),
   };
 }
 
@@ -108,7 +129,8 @@ function assertUniqueIds(items: readonly { readonly id: string }[]): void {
 }
 
 /** Points become meters, and each polygon's outer ring a zone. A missing id is the feature's number. */
-export function readParking(content: Uint8Array, city: City): ParkingResponse {
+export function readParking(content: Uint8Array, city: City & HolidayCalendar): ParkingResponse {
+  const parseHours = createHoursParser(city);
   const zones: ParkingZone[] = [];
   const meters: ParkingMeter[] = [];
 
@@ -127,7 +149,7 @@ export function readParking(content: Uint8Array, city: City): ParkingResponse {
       meters.push({ id, ...geometry.coordinates });
       continue;
     }
-    const properties = parseZoneProperties(id, feature);
+    const properties = parseZoneProperties(id, feature, parseHours);
     const rings = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
     for (const [ringIndex, ring] of rings.entries()) {
       const zoneId = ringIndex === 0 ? id : `${id}:${ringIndex + 1}`;

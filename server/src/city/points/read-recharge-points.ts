@@ -1,4 +1,4 @@
-import { type City, type OpeningHours, pointSchema } from '@ochava/contract';
+import { type City, pointSchema } from '@ochava/contract';
 import type { StoredRechargePoint } from '@ochava/engine/city/city-data.ts';
 import {
   IMPLAUSIBLE_POSITION_PROBLEM,
@@ -9,7 +9,7 @@ import { CsvError, type CsvRow } from '../../core/csv/csv-row.ts';
 import { parseDecimal } from '../../core/csv/parse-number.ts';
 import { readCsvBatches } from '../../core/csv/read-csv.ts';
 import { CityInputError } from '../city-input-error.ts';
-import { parseWeeklyIntervals } from './weekly-intervals.ts';
+import { createHoursParser, type HolidayCalendar } from './parse-hours.ts';
 
 export const RECHARGE_POINTS_FILE_NAME = 'recharge-points.csv';
 
@@ -23,19 +23,12 @@ function getRequiredText(row: RechargePointRow, column: 'id' | 'name'): string {
   return text.normalize();
 }
 
-function parseRows(rows: readonly RechargePointRow[], city: City): StoredRechargePoint[] {
+function parseRows(
+  rows: readonly RechargePointRow[],
+  city: City & HolidayCalendar,
+): StoredRechargePoint[] {
   const pointsById = new Map<string, StoredRechargePoint>();
-  // Evaluating hours is slow, and most points share theirs with others.
-  const hoursCache = new Map<string, OpeningHours>();
-
-  function parseHours(hours: string): OpeningHours {
-    const openingHours = hoursCache.get(hours) ?? {
-      hours,
-      weeklyIntervals: parseWeeklyIntervals(hours),
-    };
-    hoursCache.set(hours, openingHours);
-    return openingHours;
-  }
+  const parseHours = createHoursParser(city);
 
   for (const row of rows) {
     const id = getRequiredText(row, 'id');
@@ -55,7 +48,7 @@ function parseRows(rows: readonly RechargePointRow[], city: City): StoredRecharg
 
 export async function readRechargePoints(
   content: Uint8Array,
-  city: City,
+  city: City & HolidayCalendar,
 ): Promise<StoredRechargePoint[]> {
   try {
     const batches = await Array.fromAsync(readCsvBatches([content], COLUMNS));

@@ -1,6 +1,6 @@
 import {
   type City,
-  getMinuteOfWeek,
+  getLocalMinute,
   isOpenAtMinute,
   rechargePointsResponseSchema,
 } from '@ochava/contract';
@@ -21,16 +21,16 @@ export function registerRechargeRoutes(
   server: HttpServer,
   { city, rechargePoints }: RechargeDependencies,
 ): void {
-  let cache: { readonly minuteOfWeek: number; readonly body: RechargePointsResponse } | undefined;
+  let cache: { readonly localMinute: number; readonly body: RechargePointsResponse } | undefined;
 
   function getCurrentBody(): RechargePointsResponse {
-    const minuteOfWeek = getMinuteOfWeek(new Date(), city.timeZone);
-    if (cache?.minuteOfWeek !== minuteOfWeek) {
+    const localMinute = getLocalMinute(new Date(), city.timeZone);
+    if (cache?.localMinute !== localMinute) {
       const points = rechargePoints.map((point) => ({
         ...point,
-        openNow: isOpenAtMinute(point.weeklyIntervals ?? [], minuteOfWeek),
+        openNow: isOpenAtMinute(point, localMinute),
       }));
-      cache = { minuteOfWeek, body: { rechargePoints: points } };
+      cache = { localMinute, body: { rechargePoints: points } };
     }
     return cache.body;
   }

@@ -12,6 +12,7 @@ export const hours = {
   opensOn: 'Opens {{dayAndTime}}',
   allDay: '24 hours',
   everyDay: 'Every day',
+  unusualWeek: 'These 7 days, from today, have holiday or seasonal hours.',
   dayRange: '{{firstDay}} to {{lastDay}}',
   spokenTimeRange: 'from {{startTime}} to {{endTime}}',
 };

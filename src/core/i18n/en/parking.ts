@@ -6,12 +6,14 @@ export const parking = {
   hourlyRate: '{{rate}}/h',
   paid: {
     always: 'Pay at all hours',
+    now: 'Pay now',
     untilToday: 'Pay until {{time}}',
     untilTomorrow: 'Pay until {{time}}',
     untilLater: 'Pay until {{time}}',
   },
   free: {
     always: 'Always free',
+    now: 'Free now',
     untilToday: 'Free until {{time}}',
     untilTomorrow: 'Free until {{time}}',
     untilLater: 'Free until {{time}}',

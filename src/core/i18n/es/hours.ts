@@ -14,6 +14,7 @@ export const hours: typeof english = {
   opensOn: 'Abre el {{dayAndTime}}',
   allDay: '24 horas',
   everyDay: 'Todos los días',
+  unusualWeek: 'Estos 7 días, desde hoy, tienen horario de feriado o de temporada.',
   dayRange: '{{firstDay}} a {{lastDay}}',
   spokenTimeRange: 'de {{startTime}} a {{endTime}}',
 };

@@ -8,12 +8,14 @@ export const parking: typeof english = {
   hourlyRate: '{{rate}}/h',
   paid: {
     always: 'Se paga a toda hora',
+    now: 'Ahora se paga',
     untilToday: 'Se paga hasta las {{time}}',
     untilTomorrow: 'Se paga hasta {{time}}',
     untilLater: 'Se paga hasta el {{time}}',
   },
   free: {
     always: 'Siempre gratis',
+    now: 'Ahora es gratis',
     untilToday: 'Gratis hasta las {{time}}',
     untilTomorrow: 'Gratis hasta {{time}}',
     untilLater: 'Gratis hasta el {{time}}',

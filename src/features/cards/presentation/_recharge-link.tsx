@@ -1,4 +1,4 @@
-import { getMinuteOfWeek } from '@ochava/contract';
+import { getLocalMinute } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useMemo } from 'react';
@@ -18,10 +18,10 @@ export function RechargeLink({ now }: { readonly now: Date }): ReactNode {
   const router = useRouter();
   const { location } = useCurrentLocation();
   const points = useApiQuery(getRechargePointsQuery).data;
-  const minuteOfWeek = getMinuteOfWeek(now, useCity().timeZone);
+  const localMinute = getLocalMinute(now, useCity().timeZone);
   const point = useMemo(
-    () => location && points && findNearestOpenPoint(points, location, minuteOfWeek),
-    [points, location, minuteOfWeek],
+    () => location && points && findNearestOpenPoint(points, location, localMinute),
+    [points, location, localMinute],
   );
 
   if (!point) {

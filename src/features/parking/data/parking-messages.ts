@@ -21,15 +21,17 @@ export interface PaymentStatus {
 }
 
 export function getPaymentStatus(
-  { weeklyIntervals, ratePerHour }: ParkingZone,
+  zone: ParkingZone,
   { formatters: { t, formatTimestamp }, now, timeZone }: ParkingContext,
 ): PaymentStatus {
-  if (ratePerHour === 0) return { kind: 'free', text: t('parking.free.always') };
-  if (weeklyIntervals === null) return { kind: 'unknown', text: t('parking.unknownHours') };
+  if (zone.ratePerHour === 0) return { kind: 'free', text: t('parking.free.always') };
+  const status = getOpeningStatus(zone, now, timeZone);
+  if (status === null) return { kind: 'unknown', text: t('parking.unknownHours') };
 
-  const { isOpen, nextChange } = getOpeningStatus(weeklyIntervals, now, timeZone);
+  const { isOpen, nextChange } = status;
   const kind = isOpen ? 'paid' : 'free';
-  if (nextChange === null) return { kind, text: t(`parking.${kind}.always`) };
+  if (nextChange === 'never') return { kind, text: t(`parking.${kind}.always`) };
+  if (nextChange === 'unknown') return { kind, text: t(`parking.${kind}.now`) };
 
   const messageKey = UNTIL_MESSAGE_KEYS.at(getDayOffset(nextChange, now, timeZone)) ?? 'untilLater';
   const time = formatTimestamp(nextChange, now);

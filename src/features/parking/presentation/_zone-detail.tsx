@@ -1,4 +1,4 @@
-import type { ParkingZone } from '@ochava/contract';
+import { getComingWeek, getLocalMinute, type ParkingZone } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import X from 'lucide-react-native/icons/x';
@@ -62,6 +62,7 @@ interface ZoneDetailProps {
 export function ZoneDetail({ zone, context }: ZoneDetailProps): ReactNode {
   const { t, formatMoney } = context.formatters;
   const { colors } = useTheme();
+  const week = getComingWeek(zone, getLocalMinute(context.now, context.timeZone));
 
   return (
     <>
@@ -72,12 +73,12 @@ export function ZoneDetail({ zone, context }: ZoneDetailProps): ReactNode {
         </AppText>
         <PaymentTag status={getPaymentStatus(zone, context)} isFilled />
       </AccessibleGroup>
-      {zone.weeklyIntervals && zone.ratePerHour > 0 && (
+      {week && zone.ratePerHour > 0 && (
         <View style={[styles.hours, { backgroundColor: colors.background }]}>
           <AppText role="heading" variant="caption" weight="semibold" color="textSecondary">
             {t('parking.paidHours')}
           </AppText>
-          <WeeklyHours intervals={zone.weeklyIntervals} closedText={t('parking.noCharge')} />
+          <WeeklyHours week={week} closedText={t('parking.noCharge')} />
           <CityTimeNote />
         </View>
       )}

@@ -7,15 +7,15 @@ import {
 } from '@ochava/contract';
 
 /** Ignores the point's `openNow`, which is as old as the cache. Unknown hours count as not open. */
-export function isPointOpen({ weeklyIntervals }: RechargePoint, minuteOfWeek: number): boolean {
-  return weeklyIntervals !== null && isOpenAtMinute(weeklyIntervals, minuteOfWeek);
+export function isPointOpen(point: RechargePoint, localMinute: number): boolean {
+  return isOpenAtMinute(point, localMinute);
 }
 
 export function findNearestOpenPoint(
   points: readonly RechargePoint[],
   origin: Point,
-  minuteOfWeek: number,
+  localMinute: number,
 ): WithDistance<RechargePoint> | undefined {
-  const openPoints = points.filter((point) => isPointOpen(point, minuteOfWeek));
+  const openPoints = points.filter((point) => isPointOpen(point, localMinute));
   return findNearest(openPoints, origin, { maxCount: 1 })[0];
 }

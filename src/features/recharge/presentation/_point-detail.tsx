@@ -1,6 +1,8 @@
 import {
   calculateDistanceMeters,
   estimateWalkingMinutes,
+  getComingWeek,
+  getLocalMinute,
   type RechargePoint,
 } from '@ochava/contract';
 import { useRouter } from 'expo-router';
@@ -52,15 +54,17 @@ export function PointHeader({
 
 export function PointHours({ point, now }: PointProps & { readonly now: Date }): ReactNode {
   const formatters = useFormatters();
-  const summary = getOpeningSummary(point, { formatters, now, timeZone: useCity().timeZone });
+  const { timeZone } = useCity();
+  const summary = getOpeningSummary(point, { formatters, now, timeZone });
+  const week = getComingWeek(point, getLocalMinute(now, timeZone));
   return (
     <>
       <OpeningText summary={summary} variant="body" />
-      {point.weeklyIntervals === null && point.hours !== '' && <AppText>{point.hours}</AppText>}
-      {point.weeklyIntervals && (
+      {week === null && point.hours !== '' && <AppText>{point.hours}</AppText>}
+      {week && (
         <>
           <Divider />
-          <WeeklyHours intervals={point.weeklyIntervals} />
+          <WeeklyHours week={week} />
           <CityTimeNote />
         </>
       )}

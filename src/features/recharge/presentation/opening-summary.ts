@@ -1,4 +1,4 @@
-import { getOpeningStatus, type RechargePoint } from '@ochava/contract';
+import { getOpeningStatus, type HoursSchedule } from '@ochava/contract';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { getDayOffset } from '@/core/i18n/day-offset';
@@ -37,17 +37,18 @@ function formatStatusChange(
 }
 
 export function getOpeningSummary(
-  { weeklyIntervals }: Pick<RechargePoint, 'weeklyIntervals'>,
+  schedule: HoursSchedule,
   context: SummaryContext,
 ): OpeningSummary {
   const { formatters, now, timeZone } = context;
   const { t } = formatters;
-  if (weeklyIntervals === null) return { tone: 'neutral', status: t('hours.unknown') };
+  const status = getOpeningStatus(schedule, now, timeZone);
+  if (status === null) return { tone: 'neutral', status: t('hours.unknown') };
 
-  const { isOpen, nextChange: changeTime } = getOpeningStatus(weeklyIntervals, now, timeZone);
-  if (changeTime === null) {
+  const { isOpen, nextChange: changeTime } = status;
+  if (typeof changeTime === 'string') {
     return isOpen
-      ? { tone: 'primary', status: t('hours.alwaysOpen') }
+      ? { tone: 'primary', status: t(changeTime === 'never' ? 'hours.alwaysOpen' : 'hours.open') }
       : { tone: 'danger', status: t('hours.closed') };
   }
 

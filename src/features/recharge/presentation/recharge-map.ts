@@ -13,10 +13,10 @@ const FOCUSED_POINT_COUNT = 5;
 interface SceneInput {
   readonly points: readonly RechargePoint[];
   readonly selectedPoint: RechargePoint | undefined;
-  readonly minuteOfWeek: number;
+  readonly localMinute: number;
 }
 
-export function useRechargeScene({ points, selectedPoint, minuteOfWeek }: SceneInput): MapScene {
+export function useRechargeScene({ points, selectedPoint, localMinute }: SceneInput): MapScene {
   const { colors } = useTheme();
   return useMemo(
     () => ({
@@ -24,7 +24,7 @@ export function useRechargeScene({ points, selectedPoint, minuteOfWeek }: SceneI
         id: point.id,
         coordinate: toCoordinate(point),
         // A point that is not open is a smaller ring, so the two differ in more than colour.
-        ...(isPointOpen(point, minuteOfWeek)
+        ...(isPointOpen(point, localMinute)
           ? { color: colors.primary, radius: OPEN_POINT_RADIUS }
           : { color: colors.surface, strokeColor: colors.neutral }),
       })),
@@ -40,7 +40,7 @@ export function useRechargeScene({ points, selectedPoint, minuteOfWeek }: SceneI
         },
       ],
     }),
-    [points, selectedPoint, minuteOfWeek, colors],
+    [points, selectedPoint, localMinute, colors],
   );
 }
 

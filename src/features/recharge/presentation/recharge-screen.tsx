@@ -1,4 +1,4 @@
-import { findNearest, getMinuteOfWeek, type RechargePoint, toPoint } from '@ochava/contract';
+import { findNearest, getLocalMinute, type RechargePoint, toPoint } from '@ochava/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
@@ -37,10 +37,10 @@ export function RechargeScreen(): ReactNode {
   const [mapCenter, setMapCenter] = useState(city.center);
 
   const allPoints = query.data ?? NO_POINTS;
-  const minuteOfWeek = getMinuteOfWeek(now, city.timeZone);
+  const localMinute = getLocalMinute(now, city.timeZone);
   const openPoints = useMemo(
-    () => allPoints.filter((point) => isPointOpen(point, minuteOfWeek)),
-    [allPoints, minuteOfWeek],
+    () => allPoints.filter((point) => isPointOpen(point, localMinute)),
+    [allPoints, localMinute],
   );
   const points = isOpenOnly ? openPoints : allPoints;
   const origin = location ?? mapCenter;
@@ -49,7 +49,7 @@ export function RechargeScreen(): ReactNode {
   const clearSelection = (): void => setSelectedId(undefined);
 
   const map: MapCanvasProps = {
-    scene: useRechargeScene({ points, selectedPoint, minuteOfWeek }),
+    scene: useRechargeScene({ points, selectedPoint, localMinute }),
     focus: getRechargeFocus({
       listedPoints,
       selectedPoint,

@@ -1,4 +1,4 @@
-import { findNearest, getMinuteOfWeek, type Place, type Point } from '@ochava/contract';
+import { findNearest, getLocalMinute, type Place, type Point } from '@ochava/contract';
 
 import { getStopsQuery } from '@/core/api/city-queries';
 import { getPlaceAtQuery } from '@/core/api/place-queries';
@@ -81,8 +81,8 @@ async function replyWithNearestStation(
 async function replyWithRechargePoint(context: ReplyContext, location: Point): Promise<VoiceReply> {
   const { t, formatters, city, getNow } = context;
   const points = await loadCurrentData(context, getRechargePointsQuery);
-  const minuteOfWeek = getMinuteOfWeek(getNow(), city.timeZone);
-  const openPoint = findNearestOpenPoint(points.data, location, minuteOfWeek);
+  const localMinute = getLocalMinute(getNow(), city.timeZone);
+  const openPoint = findNearestOpenPoint(points.data, location, localMinute);
   const point = openPoint ?? findNearest(points.data, location, { maxCount: 1 })[0];
   if (!point) return { speech: t('recharge.empty.message') };
 
