@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { OperatorError } from './operator-error.ts';
 
+export const DEFAULT_RATE_LIMIT_PER_MINUTE = 6000;
+
 const requiredTextSchema = z.string({ error: 'is required' });
 const feedUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an HTTP(S) URL' }).optional();
 
@@ -48,7 +50,11 @@ const configurationSchema = z
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     TRUSTED_PROXIES: createListSchema(proxyAddressSchema),
     CORS_ORIGINS: createListSchema(originSchema),
-    RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
+    RATE_LIMIT_PER_MINUTE: z.coerce
+      .number()
+      .int()
+      .positive()
+      .default(DEFAULT_RATE_LIMIT_PER_MINUTE),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     PLANNER_WORKER_COUNT: z.coerce.number().int().min(1).max(64).default(2),
     GTFS_RT_TRIP_UPDATES_URL: feedUrlSchema,
