@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { directionIdSchema } from './lines.ts';
+import { directionIdSchema, lineSummarySchema } from './lines.ts';
 import { idSchema, instantSchema, serviceDateSchema } from './primitives.ts';
 import { stopReferenceSchema } from './references.ts';
 
@@ -21,6 +21,7 @@ export const stopTimetableSchema = z.object({
   stop: stopReferenceSchema,
   serviceDate: serviceDateSchema,
   isPublished: z.boolean().describe("False if the date is outside the feed's calendar"),
+  lines: z.array(lineSummarySchema).describe('The lines that can be boarded here on any day'),
   departures: z.array(departureSchema),
 });
 export type StopTimetable = z.infer<typeof stopTimetableSchema>;

@@ -60,5 +60,6 @@ export function getStopTimetable(
       departureTime: time.toISOString(),
     }));
   }).flat();
-  return { stop: toStopReference(stop), serviceDate, isPublished, departures };
+  const stopLines = lines.filter(({ id }) => stop.lineIds.includes(id));
+  return { stop: toStopReference(stop), serviceDate, isPublished, lines: stopLines, departures };
 }

@@ -135,7 +135,7 @@ describe('an offline restart with one open-ended alert and one ended alert in th
   test('the list contains only the open-ended alert', async () => {
     await restartOffline('/alerts');
 
-    expect(listCardLabels()).toEqual([expect.stringContaining('Until further notice')]);
+    expect(listCardLabels()).toEqual([expect.stringContaining('Since 8:41, until further notice')]);
   });
 });
 
@@ -173,7 +173,7 @@ describe("an alert's detail", () => {
       createServices(() => [buildDetour()]),
     );
 
-    await pressControl(/^Walk to this stop/);
+    await pressControl(/^Walk to Pine St & Market St/);
 
     expect(app.getSearchParams()).toMatchObject({ toName: 'Pine St & Market St', mode: 'walk' });
   });

@@ -154,7 +154,7 @@ describe('the sheet', () => {
 
   test('can be lowered during a search, to show the matches on the map', async () => {
     await renderApp('/arrivals');
-    await typeText('Stop number or name', 'market');
+    await typeText('Stop, address or place', 'market');
 
     await pressControl('Collapse panel');
 

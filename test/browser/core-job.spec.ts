@@ -5,7 +5,7 @@ test('searching for stop 4512 opens its arrivals with the next time of line 120'
 }) => {
   await page.goto('/');
   await page.getByRole('button', { name: /^Arrivals/ }).click();
-  await page.getByRole('textbox', { name: 'Stop number or name' }).fill('4512');
+  await page.getByRole('textbox', { name: 'Stop, address or place' }).fill('4512');
   await page.getByRole('button', { name: /^Central Ave & Market St, Stop 4512/ }).click();
 
   await expect(page).toHaveURL(/\/stops\/4512/);

@@ -56,5 +56,10 @@ export function findStopTimetable(
     .flatMap((call) => listCallDepartures(timetable, call, day))
     .sort((left, right) => Date.parse(left.departureTime) - Date.parse(right.departureTime));
   const isPublished = isDayPublished(timetable, day.dayNumber);
-  return { stop: stopCalls.stop, serviceDate, isPublished, departures };
+  const lines = new Set(
+    stopCalls.boardingCalls.map(
+      (call) => timetable.getPatternLine(timetable.getCallPattern(call)).summary,
+    ),
+  );
+  return { stop: stopCalls.stop, serviceDate, isPublished, lines: [...lines], departures };
 }

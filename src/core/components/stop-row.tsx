@@ -10,6 +10,7 @@ import { useFormatters } from '../i18n/use-formatters';
 import { getStopHref } from '../navigation/hrefs';
 import { SPACING } from '../theme/tokens';
 import { listStopHeadsigns } from '../transit/stop-headsigns';
+import { listStopDetails } from '../transit/stop-messages';
 import { AppText } from './app-text';
 import { LineBadge } from './line-badge';
 import { ListRow } from './list-row';
@@ -23,19 +24,21 @@ interface StopRowProps {
 }
 
 export function StopRow({ stop, cityLines }: StopRowProps): ReactNode {
-  const { t, formatDistance, formatSpokenDistance, formatList } = useFormatters();
+  const formatters = useFormatters();
+  const { t, formatDistance, formatSpokenDistance, formatList } = formatters;
   const router = useRouter();
   const location = useStore(useAppCore().locationStore, (state) => state.location);
   const lines = cityLines?.filter(({ id }) => stop.lineIds.includes(id)) ?? [];
 
-  const codeText = t('transit.stopCode', { code: stop.code });
+  const details = listStopDetails(formatters, stop);
   const distanceM = location && calculateDistanceMeters(location, stop);
   const headsigns = listStopHeadsigns(stop, lines).slice(0, MAX_HEADSIGN_COUNT);
-  const directionText =
-    headsigns.length > 0 && t('transit.toward', { headsigns: headsigns.join(', ') });
+  const directionText = stop.hasNoBoarding
+    ? t('arrivals.dropOff.title')
+    : headsigns.length > 0 && t('transit.toward', { headsigns: headsigns.join(', ') });
   const labelParts = [
     stop.name,
-    codeText,
+    ...details,
     distanceM !== null && formatSpokenDistance(distanceM),
     lines.length > 0 &&
       t('transit.lines', {
@@ -49,7 +52,9 @@ export function StopRow({ stop, cityLines }: StopRowProps): ReactNode {
     <ListRow
       icon={Signpost}
       title={stop.name}
-      subtitle={distanceM === null ? codeText : `${codeText} · ${formatDistance(distanceM)}`}
+      subtitle={[...details, ...(distanceM === null ? [] : [formatDistance(distanceM)])].join(
+        ' · ',
+      )}
       label={labelParts.filter(Boolean).join(', ')}
       hint={t('arrivals.openStopHint')}
       onPress={() => {

@@ -31,6 +31,14 @@ export function getLineHref(lineId: string, directionId?: number): Href {
   };
 }
 
+/** Without `line`, the timetable opens on a starred line or on the most frequent one. */
+export function getTimetableHref(
+  { code, id }: { readonly code: string; readonly id: string },
+  line?: { readonly lineId: string; readonly headsign?: string; readonly direction?: number },
+): Href {
+  return { pathname: '/timetable', params: { code, id, ...line } };
+}
+
 export function getAlertHref(alertId: string): Href {
   return { pathname: '/alerts/[id]', params: { id: alertId } };
 }

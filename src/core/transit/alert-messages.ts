@@ -28,7 +28,7 @@ export function describeOccurrence(
 ): string {
   if (!end) {
     const time = formatTimestamp(start, now);
-    return start > now ? t('alerts.period.from', { time }) : t('alerts.period.untilFurtherNotice');
+    return start > now ? t('alerts.period.from', { time }) : t('alerts.period.since', { time });
   }
   if (now.getTime() - start.getTime() > millisecondsInWeek) {
     return t('alerts.period.until', { time: formatTimestamp(end, now) });

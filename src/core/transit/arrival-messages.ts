@@ -5,18 +5,65 @@ import { capitalizeText } from '../i18n/time-formatters';
 import type { RunningDisplay } from './arrival-display';
 import type { ArrivalGroup } from './arrival-groups';
 
-/** Returns the spoken time of an arrival, as in "in 3 minutes". */
-export function describeArrivalTime(
-  { t, formatSpokenDuration, formatClockTime }: Formatters,
+/** Returns the day of a clock time, as in "Tomorrow", or null if it is today or a countdown. */
+export function formatArrivalDay(
+  { formatDay }: Formatters,
   display: RunningDisplay,
-): string {
+): string | null {
+  if (display.kind !== 'clockTime') return null;
+  const day = formatDay(display.time, display.now);
+  return day === formatDay(display.now, display.now) ? null : day;
+}
+
+/** Returns "then 14, 26 min" or "then 21:01". It omits the times that would need another unit or day. */
+export function formatFollowingTimes(
+  formatters: Formatters,
+  { running }: ArrivalGroup,
+): string | null {
+  const { t, formatClockTime, formatTimestamp } = formatters;
+  const later = running.slice(1).map(({ display }) => display);
+  const [first] = later;
+  if (!first) return null;
+  if (first.kind !== 'clockTime') {
+    const minutes = later.flatMap((display) => {
+      if (display.kind === 'clockTime') return [];
+      return display.kind === 'countdown' ? display.minutes : 0;
+    });
+    return t('transit.followingTimes', {
+      times: `${minutes.join(', ')} ${t('units.minuteSymbol')}`,
+    });
+  }
+  const isSameDay =
+    running[0] &&
+    formatArrivalDay(formatters, running[0].display) === formatArrivalDay(formatters, first);
+  return t('transit.followingTimes', {
+    times: isSameDay ? formatClockTime(first.time) : formatTimestamp(first.time, first.now),
+  });
+}
+
+/** Returns the end of a group's closure, as in "Reopens 10:15". */
+export function describeReopening(
+  { t, formatTimestamp }: Formatters,
+  { reopensAt, now }: ArrivalGroup,
+): string | null {
+  return reopensAt && t('transit.reopens', { time: formatTimestamp(reopensAt, now) });
+}
+
+/** Returns the spoken time of an arrival, as in "in 3 minutes". */
+export function describeArrivalTime(formatters: Formatters, display: RunningDisplay): string {
+  const { t, formatSpokenDuration, formatClockTime } = formatters;
   switch (display.kind) {
     case 'arriving':
       return t('transit.spoken.arriving');
     case 'countdown':
       return t('transit.spoken.countdown', { duration: formatSpokenDuration(display.minutes) });
     case 'clockTime':
-      return t('transit.spoken.clockTime', { time: formatClockTime(display.time) });
+      return [
+        formatArrivalDay(formatters, display)?.toLowerCase(),
+        t('transit.spoken.clockTime', { time: formatClockTime(display.time) }),
+      ]
+        .filter(Boolean)
+        .join(' ');
   }
 }
 
@@ -38,7 +85,10 @@ export function describeReplacementStop(
   });
 }
 
-function listSpokenSentences(formatters: Formatters, group: ArrivalGroup): (string | null)[] {
+function listSpokenSentences(
+  formatters: Formatters,
+  group: ArrivalGroup,
+): (string | null | undefined)[] {
   const { t, formatClockTime, formatList, formatSpokenDistance } = formatters;
   const {
     line,
@@ -46,15 +96,26 @@ function listSpokenSentences(formatters: Formatters, group: ArrivalGroup): (stri
     running,
     missing,
     closure,
+    cutSection,
     alerts: [alert],
   } = group;
   const lineText = t('transit.lineToHeadsign', { line: line.shortName, headsign });
-  const alertSentence = alert ? t(`transit.spoken.alertKinds.${alert.kind}`) : null;
+  if (group.isExpired) return [lineText, t('arrivals.cacheExpiredTitle')];
+
+  const alertSentence = cutSection
+    ? t('transit.spoken.cutSection', cutSection)
+    : alert && t(`transit.spoken.alertKinds.${alert.kind}`);
   if (closure) {
     return [
       `${lineText} ${t('transit.spoken.skipped')}`,
       alertSentence,
       describeReplacementStop(formatters, closure, formatSpokenDistance),
+      describeReopening(formatters, group),
+      running[0] &&
+        t('transit.spoken.nextVehicle', {
+          vehicle: t(`transit.vehicles.${line.vehicleType}`),
+          time: describeArrivalTime(formatters, running[0].display),
+        }),
     ];
   }
 
@@ -85,5 +146,17 @@ function listSpokenSentences(formatters: Formatters, group: ArrivalGroup): (stri
 export function describeArrivalGroup(formatters: Formatters, group: ArrivalGroup): string {
   return listSpokenSentences(formatters, group)
     .flatMap((sentence) => (sentence ? `${capitalizeText(sentence)}.` : []))
+    .join(' ');
+}
+
+/** Returns the spoken text of compact rows, which have only each group's next vehicle. */
+export function describeNextArrivals(
+  formatters: Formatters,
+  groups: readonly ArrivalGroup[],
+): string {
+  return groups
+    .map((group) =>
+      describeArrivalGroup(formatters, { ...group, running: group.running.slice(0, 1) }),
+    )
     .join(' ');
 }

@@ -1,3 +1,4 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -5,7 +6,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { SPACING } from '../../theme/tokens';
 import type { ArrivalGroup } from '../../transit/arrival-groups';
-import { describeReplacementStop } from '../../transit/arrival-messages';
+import { describeReopening, describeReplacementStop } from '../../transit/arrival-messages';
 import { ALERT_KIND_STYLES } from '../alert-kind-styles';
 import { AppText } from '../app-text';
 import { RealtimeTag } from '../realtime-tag';
@@ -19,17 +20,21 @@ export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactN
     alerts: [alert],
     missing,
     closure,
+    cutSection,
   } = group;
+
+  if (group.isExpired) return <Tag icon={ClockAlert} text={t('arrivals.cacheExpiredTitle')} />;
 
   if (closure) {
     const { kind } = closure.alert;
     const advice =
       describeReplacementStop(formatters, closure, formatDistance) ?? t('transit.notStopping');
+    const parts = [t(`transit.alertKinds.${kind}`), advice, describeReopening(formatters, group)];
     return (
       <Tag
         icon={TriangleAlert}
         tone={ALERT_KIND_STYLES[kind].tone}
-        text={`${t(`transit.alertKinds.${kind}`)} · ${advice}`}
+        text={parts.filter(Boolean).join(' · ')}
       />
     );
   }
@@ -38,7 +43,12 @@ export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactN
     <View style={styles.tags}>
       {next && <RealtimeTag isRealtime={next.display.isRealtime} />}
       {alert && (
-        <Tag {...ALERT_KIND_STYLES[alert.kind]} text={t(`transit.alertKinds.${alert.kind}`)} />
+        <Tag
+          {...ALERT_KIND_STYLES[alert.kind]}
+          text={
+            cutSection ? t('transit.cutSection', cutSection) : t(`transit.alertKinds.${alert.kind}`)
+          }
+        />
       )}
       {missing && (
         <AppText variant="caption" weight="semibold" color="danger">

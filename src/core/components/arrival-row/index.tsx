@@ -2,77 +2,125 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDisplayMetrics } from '../../device/display-metrics';
-import type { Formatters } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/use-formatters';
 import { SPACING } from '../../theme/tokens';
-import type { RunningDisplay } from '../../transit/arrival-display';
 import type { ArrivalGroup } from '../../transit/arrival-groups';
-import { describeArrivalGroup } from '../../transit/arrival-messages';
+import { describeArrivalGroup, formatFollowingTimes } from '../../transit/arrival-messages';
 import { AppText } from '../app-text';
+import { ICON_BUTTON_SIZE } from '../icon-button';
 import { LineBadge } from '../line-badge';
 import { Touchable, type TouchableProps } from '../touchable';
 import { ArrivalTags } from './_arrival-tags';
 import { ArrivalTime } from './arrival-time';
+import { StarredMark } from './starred-mark';
 
-/**
- * Minimum values of window width divided by font scale at which the badge and the time stay on the
- * destination's line.
- */
-const MIN_WIDTH_FOR_INLINE_BADGE = 350;
+/** Minimum window width divided by font scale at which the time stays beside the tags. */
 const MIN_WIDTH_FOR_INLINE_TIME = 260;
+/** The width, in points at normal text size, that the badge, the time, the action and the margins take. */
+const RESERVED_WIDTH = 250;
+const AVERAGE_CHARACTER_WIDTH = 9;
 
 interface ArrivalRowProps extends Omit<TouchableProps, 'children' | 'label' | 'style'> {
   readonly group: ArrivalGroup;
+  readonly isStarred?: boolean;
   /** A separate control beside the row. */
   readonly action?: ReactNode;
 }
 
-function formatShortTime({ formatClockTime }: Formatters, display: RunningDisplay): string {
-  if (display.kind === 'clockTime') return formatClockTime(display.time);
-  return String(display.kind === 'countdown' ? display.minutes : 0);
-}
-
-export function ArrivalRow({ group, action, ...touchableProps }: ArrivalRowProps): ReactNode {
+/** A destination that does not fit beside the time gets the full width, above the time. */
+export function ArrivalRow({
+  group,
+  isStarred,
+  action,
+  ...touchableProps
+}: ArrivalRowProps): ReactNode {
   const formatters = useFormatters();
   const { width, fontScale } = useDisplayMetrics();
-  const isBadgeInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_BADGE;
   const isTimeInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_TIME;
-  const [next, ...later] = group.running;
-  const times = later.map(({ display }) => formatShortTime(formatters, display)).join(', ');
+  const isHeadsignInline =
+    group.headsign.length * AVERAGE_CHARACTER_WIDTH <= width / fontScale - RESERVED_WIDTH;
+  const [next] = group.running;
+  const followingTimes = formatFollowingTimes(formatters, group);
 
-  return (
-    <View style={styles.row}>
-      <Touchable
-        label={describeArrivalGroup(formatters, group)}
-        style={[styles.content, isTimeInline && styles.row]}
-        {...touchableProps}
+  const headsign = (
+    <View style={styles.headsign}>
+      <AppText
+        variant={isHeadsignInline ? 'headline' : 'secondary'}
+        weight="semibold"
+        style={styles.shrink}
       >
-        {isBadgeInline && <LineBadge line={group.line} />}
-        <View style={[styles.texts, isTimeInline && styles.fill]}>
-          {!isBadgeInline && <LineBadge line={group.line} isCompact />}
-          <AppText variant="headline">{group.headsign}</AppText>
-          <ArrivalTags group={group} />
-        </View>
-        {next && (
-          <View style={isTimeInline && styles.inlineTimes}>
-            <ArrivalTime display={next.display} />
-            {times !== '' && (
-              <AppText variant="caption" color="textSecondary">
-                {formatters.t('transit.followingTimes', { times })}
-              </AppText>
-            )}
+        {group.headsign}
+      </AppText>
+      {isStarred && <StarredMark />}
+    </View>
+  );
+  const times = next && (
+    <View style={isTimeInline && styles.inlineTimes}>
+      <ArrivalTime display={next.display} />
+      {followingTimes !== null && (
+        <AppText variant="caption" color="textSecondary">
+          {followingTimes}
+        </AppText>
+      )}
+    </View>
+  );
+  const label = describeArrivalGroup(formatters, group);
+
+  if (isHeadsignInline) {
+    return (
+      <View style={styles.row}>
+        <Touchable label={label} style={[styles.row, styles.inlineContent]} {...touchableProps}>
+          <LineBadge line={group.line} />
+          <View style={[styles.texts, styles.fill]}>
+            {headsign}
+            <ArrivalTags group={group} />
           </View>
-        )}
+          {times}
+        </Touchable>
+        {action}
+      </View>
+    );
+  }
+  return (
+    <View>
+      <Touchable label={label} style={styles.stackedContent} {...touchableProps}>
+        <View style={isTimeInline ? styles.row : styles.texts}>
+          <LineBadge line={group.line} isCompact />
+          {headsign}
+        </View>
+        <View style={[isTimeInline ? styles.row : styles.texts, styles.details]}>
+          <View style={[styles.texts, isTimeInline && styles.fill]}>
+            <ArrivalTags group={group} />
+          </View>
+          {times}
+        </View>
       </Touchable>
-      {action}
+      <View style={styles.cornerAction}>{action}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  content: { flex: 1, minHeight: 70, paddingVertical: SPACING.md },
+  inlineContent: { flex: 1, minHeight: 70, paddingVertical: SPACING.md },
+  stackedContent: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  details: { minHeight: ICON_BUTTON_SIZE, paddingRight: ICON_BUTTON_SIZE + SPACING.md },
+  cornerAction: {
+    position: 'absolute',
+    right: 0,
+    bottom: SPACING.xs,
+    justifyContent: 'center',
+    height: ICON_BUTTON_SIZE,
+  },
+  headsign: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   fill: { flex: 1 },
-  texts: { alignItems: 'flex-start', gap: 2 },
+  shrink: { flexShrink: 1 },
+  texts: { alignItems: 'flex-start', maxWidth: '100%', gap: 2 },
   inlineTimes: { alignItems: 'flex-end' },
 });

@@ -16,7 +16,7 @@ export const alerts = {
   closedStopCount_one: '1 stop is not served',
   closedStopCount_other: '{{count}} stops are not served',
   period: {
-    untilFurtherNotice: 'Until further notice',
+    since: 'Since {{time}}, until further notice',
     until: 'Until {{time}}',
     from: 'From {{time}}',
     shortRange: '{{start}} – {{end}}',
@@ -35,6 +35,7 @@ export const alerts = {
     action: 'Show all alerts',
   },
   noneActive: 'No cuts or detours right now',
+  noneActiveOnLine: 'No cuts or detours on line {{line}} right now',
   ended: {
     title: 'This alert has ended',
     message: 'It no longer affects any line.',
@@ -44,8 +45,7 @@ export const alerts = {
     notServed: 'Stop {{code}} is not served',
     useStop: 'Use stop {{code}}',
     useTemporaryStop: 'Use this temporary stop',
-    walkToStop: 'Walk to this stop',
-    walkToNamedStop: 'Walk to this stop: {{name}}',
+    walkToNamedStop: 'Walk to {{name}}',
     planTrip: 'Plan a trip',
     cutWholeRoute: 'No service on the whole route',
     cutSegment: 'No service from {{from}} to {{to}}',

@@ -1,6 +1,6 @@
 export const arrivals = {
   title: 'Arrivals',
-  searchLabel: 'Stop number or name',
+  searchLabel: 'Stop, address or place',
   searchStops: 'Search stops',
   nearby: 'Nearby stops',
   inThisArea: 'Stops in this area',
@@ -22,6 +22,16 @@ export const arrivals = {
   stopAlarmHint: 'Warns you when you get close to this stop',
   planTripHere: 'Go here',
   viewLine: 'Route',
+  nearPlace: 'Stops near {{name}}',
+  nearOtherPlaces: 'See the stops near',
+  moreLines_one: '1 more line',
+  moreLines_other: '{{count}} more lines',
+  dropOff: {
+    title: 'Drop-off only',
+    message: 'You can only get off at this stop.',
+    boardElsewhere: 'You can only get off here. Board at {{name}}.',
+    openBoardingStop: 'Boarding stop, {{distance}} away',
+  },
   favorites: {
     title: 'Favorites',
     toggle: 'Favorite stop',
@@ -33,6 +43,9 @@ export const arrivals = {
     labelHelp: 'For example, Home or Work',
     labelRequired: 'Enter a label',
     remove: 'Remove favorite',
+    position: 'Position {{position}} of {{total}}',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
     stopRemoved: 'Stop {{code}} is no longer in service',
   },
 };

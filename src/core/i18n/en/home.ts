@@ -1,5 +1,5 @@
 export const home = {
-  alarms: 'Alarms',
+  shortRecharge: 'Recharge',
   settings: 'Settings',
   askByVoice: 'Ask by voice',
   shortAskByVoice: 'Ask',
@@ -21,6 +21,7 @@ export const home = {
     parking: 'Parking',
     tours: 'Tours',
     fares: 'Fares',
+    alarms: 'Alarms',
     news: 'News',
   },
 };

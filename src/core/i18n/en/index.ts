@@ -18,6 +18,7 @@ export { planning } from './planning';
 export { recharge } from './recharge';
 export { settings } from './settings';
 export { taxi } from './taxi';
+export { timetable } from './timetable';
 export { tours } from './tours';
 export { transit } from './transit';
 export { units } from './units';

@@ -22,6 +22,11 @@ export const lines = {
   spokenConnections_one: 'Connects with line {{lines}}',
   spokenConnections_other: 'Connects with lines {{lines}}',
   connectionCount: '{{count}} other lines',
+  temporaryStop: 'Temporary stop',
+  starred: 'Starred',
+  hours: '{{first}} – {{last}} from the first stop',
+  spokenHours: 'Leaves its first stop from {{first}} to {{last}}',
+  noDeparturesToday: 'Nothing leaves its first stop today',
   notServed: 'Not served',
   alarm: 'Alarm near {{stop}}',
 };

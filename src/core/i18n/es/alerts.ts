@@ -18,7 +18,7 @@ export const alerts: typeof english = {
   closedStopCount_one: '1 parada sin servicio',
   closedStopCount_other: '{{count}} paradas sin servicio',
   period: {
-    untilFurtherNotice: 'Hasta nuevo aviso',
+    since: 'Desde {{time}}, hasta nuevo aviso',
     until: 'Hasta {{time}}',
     from: 'Desde {{time}}',
     shortRange: '{{start}} – {{end}}',
@@ -37,6 +37,7 @@ export const alerts: typeof english = {
     action: 'Ver todas las alertas',
   },
   noneActive: 'Ahora no hay cortes ni desvíos',
+  noneActiveOnLine: 'Ahora no hay cortes ni desvíos en la línea {{line}}',
   ended: {
     title: 'Esta alerta terminó',
     message: 'Ya no afecta a ninguna línea.',
@@ -46,8 +47,7 @@ export const alerts: typeof english = {
     notServed: 'Parada {{code}} sin servicio',
     useStop: 'Usa la parada {{code}}',
     useTemporaryStop: 'Usa esta parada provisional',
-    walkToStop: 'Caminar a esta parada',
-    walkToNamedStop: 'Caminar a esta parada: {{name}}',
+    walkToNamedStop: 'Caminar a {{name}}',
     planTrip: 'Planear un viaje',
     cutWholeRoute: 'Sin servicio en todo el recorrido',
     cutSegment: 'Sin servicio desde {{from}} hasta {{to}}',

@@ -2,7 +2,7 @@ import type { arrivals as english } from '../en/arrivals';
 
 export const arrivals: typeof english = {
   title: 'Llegadas',
-  searchLabel: 'Calle o n.º de parada',
+  searchLabel: 'Parada, dirección o lugar',
   searchStops: 'Buscar paradas',
   nearby: 'Paradas cercanas',
   inThisArea: 'Paradas en esta zona',
@@ -24,6 +24,16 @@ export const arrivals: typeof english = {
   stopAlarmHint: 'Te avisa cuando estés cerca de esta parada',
   planTripHere: 'Ir aquí',
   viewLine: 'Recorrido',
+  nearPlace: 'Paradas cerca de {{name}}',
+  nearOtherPlaces: 'Ver las paradas cerca de',
+  moreLines_one: '1 línea más',
+  moreLines_other: '{{count}} líneas más',
+  dropOff: {
+    title: 'Solo descenso',
+    message: 'En esta parada solo se puede bajar.',
+    boardElsewhere: 'Aquí solo se puede bajar. Sube en {{name}}.',
+    openBoardingStop: 'Parada para subir, a {{distance}}',
+  },
   favorites: {
     title: 'Favoritas',
     toggle: 'Parada favorita',
@@ -35,6 +45,9 @@ export const arrivals: typeof english = {
     labelHelp: 'Por ejemplo, Casa o Trabajo',
     labelRequired: 'Escribe un nombre',
     remove: 'Quitar de favoritas',
+    position: 'Posición {{position}} de {{total}}',
+    moveUp: 'Mover arriba',
+    moveDown: 'Mover abajo',
     stopRemoved: 'La parada {{code}} ya no está en servicio',
   },
 };

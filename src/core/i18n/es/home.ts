@@ -1,7 +1,7 @@
 import type { home as english } from '../en/home';
 
 export const home: typeof english = {
-  alarms: 'Alarmas',
+  shortRecharge: 'Recargas',
   settings: 'Ajustes',
   askByVoice: 'Preguntar por voz',
   shortAskByVoice: 'Preguntar',
@@ -23,6 +23,7 @@ export const home: typeof english = {
     parking: 'Estacionar',
     tours: 'Paseos',
     fares: 'Tarifas',
+    alarms: 'Alarmas',
     news: 'Noticias',
   },
 };

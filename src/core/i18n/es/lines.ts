@@ -24,6 +24,11 @@ export const lines: typeof english = {
   spokenConnections_one: 'Transbordo a la línea {{lines}}',
   spokenConnections_other: 'Transbordo a las líneas {{lines}}',
   connectionCount: '{{count}} líneas más',
+  temporaryStop: 'Parada provisional',
+  starred: 'Favorita',
+  hours: '{{first}} – {{last}} desde la cabecera',
+  spokenHours: 'Sale de la cabecera de {{first}} a {{last}}',
+  noDeparturesToday: 'Hoy no sale de la cabecera',
   notServed: 'No para aquí',
   alarm: 'Alarma cerca de {{stop}}',
 };

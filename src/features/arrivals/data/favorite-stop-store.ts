@@ -1,3 +1,4 @@
+import { type LineReference, lineReferenceSchema } from '@ochava/contract';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 
@@ -10,17 +11,27 @@ import {
 
 import { type FavoriteStop, favoriteStopSchema } from '../domain/favorite-stop';
 
-export interface FavoriteStopStore extends PersistedStore<{ readonly favorites: FavoriteStop[] }> {
+interface FavoriteState {
+  readonly favorites: FavoriteStop[];
+  readonly starredLines: LineReference[];
+}
+
+export interface FavoriteStopStore extends PersistedStore<FavoriteState> {
   readonly addFavorite: (favorite: FavoriteStop) => void;
   readonly renameFavorite: (id: string, label: string) => void;
+  /** Exchanges the favorite with the one `offset` positions later, if there is one. */
+  readonly moveFavorite: (id: string, offset: number) => void;
   readonly removeFavorite: (id: string) => void;
 }
 
 export function createFavoriteStopStore(dependencies: StoreDependencies): FavoriteStopStore {
   const store = createPersistedStore(dependencies, {
     name: 'favorite-stops',
-    schema: z.object({ favorites: z.array(favoriteStopSchema) }),
-    initialState: { favorites: [] },
+    schema: z.object({
+      favorites: z.array(favoriteStopSchema),
+      starredLines: z.array(lineReferenceSchema).default([]),
+    }),
+    initialState: { favorites: [], starredLines: [] },
   });
 
   function saveFavorites(updateFavorites: (favorites: FavoriteStop[]) => FavoriteStop[]): void {
@@ -34,6 +45,13 @@ export function createFavoriteStopStore(dependencies: StoreDependencies): Favori
       saveFavorites((favorites) =>
         favorites.map((favorite) => (favorite.id === id ? { ...favorite, label } : favorite)),
       ),
+    moveFavorite: (id, offset) =>
+      saveFavorites((favorites) => {
+        const index = favorites.findIndex((favorite) => favorite.id === id);
+        const [moved, neighbor] = [favorites[index], favorites[index + offset]];
+        if (!moved || !neighbor) return favorites;
+        return Object.assign([...favorites], { [index]: neighbor, [index + offset]: moved });
+      }),
     removeFavorite: (id) =>
       saveFavorites((favorites) => favorites.filter((favorite) => favorite.id !== id)),
   };

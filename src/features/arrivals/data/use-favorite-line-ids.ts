@@ -1,14 +1,18 @@
 import { useMemo } from 'react';
 
-import { getStopsQuery } from '@/core/api/city-queries';
-import { useApiQuery } from '@/core/api/use-api-query';
+import { useResolvedFavorites } from './use-resolved-favorites';
+import { useStarredLines } from './use-starred-lines';
 
-import { getFavoriteLineIds } from '../domain/favorite-stop';
-import { useFavoriteStops } from './favorite-stop-store';
-
-/** The lines that serve a favorite stop. Empty until the stops have loaded. */
+/** The starred lines and those that serve a favorite stop. Empty until they have loaded. */
 export function useFavoriteLineIds(): ReadonlySet<string> {
-  const favorites = useFavoriteStops();
-  const stops = useApiQuery(getStopsQuery).data;
-  return useMemo(() => getFavoriteLineIds(favorites, stops ?? []), [favorites, stops]);
+  const favorites = useResolvedFavorites();
+  const { starredLines } = useStarredLines();
+  return useMemo(
+    () =>
+      new Set([
+        ...starredLines.map(({ id }) => id),
+        ...favorites.flatMap(({ stop }) => stop?.lineIds ?? []),
+      ]),
+    [favorites, starredLines],
+  );
 }

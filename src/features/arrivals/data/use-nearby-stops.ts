@@ -1,4 +1,4 @@
-import { findNearbyStops, type NearbyStop, type Point } from '@ochava/contract';
+import { findNearbyStops, groupPlatforms, type NearbyStop, type Point } from '@ochava/contract';
 import { skipToken } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -17,8 +17,10 @@ export function useNearbyStops(origin: Point | null): readonly NearbyStop[] | un
     queryFn: origin && !stops ? () => unwrapResult(transitApi.getNearbyStops(origin)) : skipToken,
   })).data;
 
+  const groupedStops = useMemo(() => stops && groupPlatforms(stops), [stops]);
+
   return useMemo(
-    () => (stops && origin ? findNearbyStops(stops, origin) : serverStops),
-    [stops, origin, serverStops],
+    () => (groupedStops && origin ? findNearbyStops(groupedStops, origin) : serverStops),
+    [groupedStops, origin, serverStops],
   );
 }

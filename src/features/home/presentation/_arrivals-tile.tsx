@@ -1,74 +1,137 @@
-import type { Stop } from '@ochava/contract';
+import { calculateDistanceMeters } from '@ochava/contract';
 import { useRouter } from 'expo-router';
-import BusFront from 'lucide-react-native/icons/bus-front';
-import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getStopsQuery } from '@/core/api/city-queries';
-import { useApiQuery } from '@/core/api/use-api-query';
-import { ListRow } from '@/core/components/list-row';
+import { useIsOnline } from '@/core/api/connectivity';
+import { AppText } from '@/core/components/app-text';
+import {
+  describeStopDepartures,
+  StopDepartureRows,
+} from '@/core/components/arrival-row/stop-departures';
+import { ConnectionBanner } from '@/core/components/connection-banner';
+import { Divider } from '@/core/components/divider';
+import { LoadingState, SkeletonBlock } from '@/core/components/loading-state';
 import { LocationNotice } from '@/core/components/location-notice';
 import { Panel } from '@/core/components/panel';
+import { Touchable } from '@/core/components/touchable';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
-import { SPACING } from '@/core/theme/tokens';
-import { useFavoriteStops } from '@/features/arrivals/data/favorite-stop-store';
-import { useNearbyStops } from '@/features/arrivals/data/use-nearby-stops';
-import { type FavoriteStop, resolveFavoriteStop } from '@/features/arrivals/domain/favorite-stop';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import { getStopHref } from '@/core/navigation/hrefs';
+import { useTheme } from '@/core/theme/theme';
+import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
+import { formatProximity, listStopDetails } from '@/core/transit/stop-messages';
 
-import { NextArrivals } from './_next-arrivals';
+import { type HomeStop, useHomeArrivals } from '../data/use-home-arrivals';
 
-/**
- * Returns the first favorite whose stop is still in the timetable, together with the favorite's
- * label.
- */
-function findFirstFavoriteStop(
-  favorites: readonly FavoriteStop[],
-  stops: readonly Stop[],
-): Stop | undefined {
-  for (const favorite of favorites) {
-    const stop = resolveFavoriteStop(favorite, stops);
-    if (stop) return { ...stop, name: favorite.label };
-  }
-  return undefined;
+/** The rows of all stops together. Each further stop gets one, and the first gets the rest. */
+const TOTAL_ROW_COUNT = 3;
+
+interface StopSectionProps extends HomeStop {
+  readonly rowCount: number;
+  /** Omitted for the first stop, which the tile's heading names. */
+  readonly caption?: string;
+}
+
+function StopSection({ stop, label, departures, rowCount, caption }: StopSectionProps): ReactNode {
+  const formatters = useFormatters();
+  const router = useRouter();
+  if (!departures) return null;
+
+  const description = describeStopDepartures(formatters, departures, rowCount);
+  return (
+    <Touchable
+      label={caption === undefined ? description : `${label}. ${description}`}
+      hint={formatters.t('arrivals.openStopHint')}
+      onPress={() => router.navigate(getStopHref(stop))}
+      style={styles.section}
+    >
+      {caption !== undefined && (
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {caption}
+        </AppText>
+      )}
+      <StopDepartureRows departures={departures} rowCount={rowCount} />
+    </Touchable>
+  );
 }
 
 export function ArrivalsTile(): ReactNode {
-  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { t } = formatters;
+  const { colors } = useTheme();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const { location, permission } = useCurrentLocation();
-  const favorites = useFavoriteStops();
-  const stops = useApiQuery(getStopsQuery).data;
-  const favoriteStop = useMemo(
-    () => findFirstFavoriteStop(favorites, stops ?? []),
-    [favorites, stops],
-  );
-  const nearbyStops = useNearbyStops(favoriteStop || !stops ? null : location);
-  const stop = favoriteStop ?? nearbyStops?.[0];
+  const { query, stops } = useHomeArrivals(location);
+  const hasFailed = !useIsOnline() || query.isError;
+  const [first] = stops;
+  const isOutdated =
+    first?.departures?.groups.length === 0 && first.departures.response.arrivals.length > 0;
+  const isLoading = first !== undefined && !hasFailed && (!first.departures || isOutdated);
+
+  const formatCaption = ({ stop, label }: HomeStop): string =>
+    [
+      label,
+      location
+        ? formatProximity(formatters, calculateDistanceMeters(location, stop))
+        : listStopDetails(formatters, stop)[0],
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  const spokenSummary = first
+    ? [first.label, ...listStopDetails(formatters, first.stop)]
+    : [t('home.arrivalsPrompt')];
 
   return (
     <Panel style={styles.tile}>
-      <ListRow
-        icon={BusFront}
-        title={t('arrivals.title')}
-        subtitle={
-          stop
-            ? `${stop.name} · ${t('transit.stopCode', { code: stop.code })}`
-            : t('home.arrivalsPrompt')
-        }
+      <Touchable
+        label={[t('arrivals.title'), ...spokenSummary].join(', ')}
         hint={t('home.arrivalsHint')}
+        hitSlop={{ top: SPACING.sm }}
         onPress={() => router.navigate('/arrivals')}
-      />
-      {(stop || permission === 'undetermined') && (
-        <View style={styles.content}>
-          {stop ? <NextArrivals stop={stop} /> : <LocationNotice />}
+        style={styles.heading}
+      >
+        <View style={[styles.titles, !isLargeText && styles.inlineTitles]}>
+          <AppText variant="headline" weight="bold">
+            {t('arrivals.title')}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" style={styles.caption}>
+            {first ? formatCaption(first) : t('home.arrivalsPrompt')}
+          </AppText>
         </View>
+        <ChevronRight size={ICON_SIZES.small} color={colors.textSecondary} />
+      </Touchable>
+      {isLoading ? (
+        <LoadingState>
+          <SkeletonBlock height={30} />
+          <SkeletonBlock height={30} />
+        </LoadingState>
+      ) : (
+        stops.map((homeStop, index) => (
+          <Fragment key={homeStop.stop.id}>
+            {index > 0 && homeStop.departures && <Divider />}
+            <StopSection
+              {...homeStop}
+              rowCount={index === 0 ? TOTAL_ROW_COUNT + 1 - stops.length : 1}
+              caption={index === 0 ? undefined : formatCaption(homeStop)}
+            />
+          </Fragment>
+        ))
       )}
+      {first && <ConnectionBanner query={query} />}
+      {!first && permission === 'undetermined' && <LocationNotice />}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingVertical: 0 },
-  content: { gap: SPACING.md, paddingBottom: SPACING.lg },
+  tile: { gap: 3, paddingTop: 0, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 44 },
+  titles: { flex: 1 },
+  inlineTitles: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  caption: { flexShrink: 1 },
+  section: { justifyContent: 'center', minHeight: 44 },
 });

@@ -72,7 +72,6 @@ export function CardTile(): ReactNode {
     <Touchable
       label={`${t('home.tiles.cards')}. ${summary}`}
       onPress={() => router.navigate('/cards')}
-      style={styles.tile}
     >
       <TransitCardSurface gradient={card && getCardGradient(card)} style={styles.surface}>
         <View style={styles.row}>
@@ -94,8 +93,18 @@ export function CardTile(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
-  surface: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm, padding: 14 },
+  surface: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    minHeight: 64,
+    paddingVertical: SPACING.sm,
+    paddingLeft: 14,
+    paddingRight: SPACING.xl,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flexShrink: 1, color: ON_CARD_COLOR },
 });

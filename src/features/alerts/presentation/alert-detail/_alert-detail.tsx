@@ -47,8 +47,7 @@ function MainAction({ alert }: { readonly alert: Alert }): ReactNode {
   return (
     <Button
       icon={Footprints}
-      title={t('alerts.detail.walkToStop')}
-      label={t('alerts.detail.walkToNamedStop', { name: destination.name })}
+      title={t('alerts.detail.walkToNamedStop', { name: destination.name })}
       onPress={() => router.navigate(getPlanHref({ destination, mode: 'walk' }))}
     />
   );

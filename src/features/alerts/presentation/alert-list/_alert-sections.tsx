@@ -72,7 +72,15 @@ export function AlertSections({ alerts }: { readonly alerts: readonly Alert[] })
         <LineFilter lines={filterLines} selectedLineId={selectedLine?.id} onSelect={setLineId} />
       )}
       {sections[0]?.name === 'upcoming' && (
-        <Banner tone="primary" icon={CircleCheck} title={t('alerts.noneActive')} />
+        <Banner
+          tone="primary"
+          icon={CircleCheck}
+          title={
+            selectedLine
+              ? t('alerts.noneActiveOnLine', { line: selectedLine.shortName })
+              : t('alerts.noneActive')
+          }
+        />
       )}
       {sections.map((section) => (
         <Fragment key={section.name}>

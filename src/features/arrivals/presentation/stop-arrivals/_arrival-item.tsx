@@ -2,6 +2,7 @@ import { getAlertText, type Stop } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactNode } from 'react';
@@ -13,7 +14,7 @@ import { Banner } from '@/core/components/banner';
 import { Chip } from '@/core/components/chip';
 import { IconButton } from '@/core/components/icon-button';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import { getAlertHref, getLineHref } from '@/core/navigation/hrefs';
+import { getAlertHref, getLineHref, getTimetableHref } from '@/core/navigation/hrefs';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
 import type { ArrivalGroup, RunningArrival } from '@/core/transit/arrival-groups';
@@ -60,12 +61,19 @@ function VehicleAlarmSwitch({
 interface ArrivalItemProps {
   readonly stop: Stop;
   readonly group: ArrivalGroup;
+  readonly isStarred: boolean;
   readonly isExpanded: boolean;
   readonly onToggle: () => void;
 }
 
 /** An arrival row that expands to the line's later vehicles, its alerts and a link to its route. */
-export function ArrivalItem({ stop, group, isExpanded, onToggle }: ArrivalItemProps): ReactNode {
+export function ArrivalItem({
+  stop,
+  group,
+  isStarred,
+  isExpanded,
+  onToggle,
+}: ArrivalItemProps): ReactNode {
   const { t, language } = useFormatters();
   const { colors } = useTheme();
   const router = useRouter();
@@ -79,13 +87,21 @@ export function ArrivalItem({ stop, group, isExpanded, onToggle }: ArrivalItemPr
       {closure ? (
         <ArrivalRow
           group={group}
+          isStarred={isStarred}
           hint={t('arrivals.openAlertHint')}
           onPress={() => router.navigate(getAlertHref(closure.alert.id))}
-          action={<ChevronRight size={ICON_SIZES.small} color={colors.textSecondary} />}
+          action={
+            next ? (
+              <VehicleAlarmSwitch stop={stop} {...next} />
+            ) : (
+              <ChevronRight size={ICON_SIZES.small} color={colors.textSecondary} />
+            )
+          }
         />
       ) : (
         <ArrivalRow
           group={group}
+          isStarred={isStarred}
           hint={t('arrivals.expandHint')}
           aria-expanded={isExpanded}
           onPress={onToggle}
@@ -111,6 +127,16 @@ export function ArrivalItem({ stop, group, isExpanded, onToggle }: ArrivalItemPr
                 {...running}
               />
             ))}
+            <Chip
+              icon={CalendarClock}
+              title={t('timetable.title')}
+              label={t('timetable.openLine', { line: group.line.shortName })}
+              onPress={() =>
+                router.navigate(
+                  getTimetableHref(stop, { lineId: group.line.id, headsign: group.headsign }),
+                )
+              }
+            />
             <Chip
               icon={Waypoints}
               title={t('arrivals.viewLine')}

@@ -6,20 +6,21 @@ import { useTranslation } from 'react-i18next';
 import { useAppCore } from '@/core/app-core';
 import { IconButton } from '@/core/components/icon-button';
 
-import { useFavoriteStops, useFavoriteStopStore } from '../../data/favorite-stop-store';
+import { useFavoriteStopStore } from '../../data/favorite-stop-store';
+import { useResolvedFavorites } from '../../data/use-resolved-favorites';
+import { getFavoriteStopFields } from '../../domain/favorite-stop';
 
 export function FavoriteButton({ stop }: { readonly stop: Stop }): ReactNode {
   const { t } = useTranslation();
   const { generateId, serverClock } = useAppCore();
   const { addFavorite, removeFavorite } = useFavoriteStopStore();
-  const favorite = useFavoriteStops().find(({ stopCode }) => stopCode === stop.code);
+  const favorite = useResolvedFavorites().find((entry) => entry.stop?.id === stop.id)?.favorite;
 
   function toggleFavorite(): void {
     if (favorite) return removeFavorite(favorite.id);
     addFavorite({
       id: generateId(),
-      stopId: stop.id,
-      stopCode: stop.code,
+      ...getFavoriteStopFields(stop),
       label: stop.name,
       createdAt: serverClock.getNow().toISOString(),
     });

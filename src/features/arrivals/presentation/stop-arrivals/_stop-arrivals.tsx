@@ -1,49 +1,37 @@
-import {
-  calculateDistanceMeters,
-  estimateWalkingMinutes,
-  type Stop,
-  toCoordinate,
-} from '@ochava/contract';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import Moon from 'lucide-react-native/icons/moon';
+import { calculateDistanceMeters, type Stop, toCoordinate } from '@ochava/contract';
 import { type ReactNode, useState } from 'react';
 
+import { useApiQuery } from '@/core/api/use-api-query';
 import { CityTimeNote } from '@/core/components/city-time-note';
 import { DividedRows } from '@/core/components/divider';
-import { EmptyState } from '@/core/components/empty-state';
 import { LoadingState } from '@/core/components/loading-state';
 import { MapScreen } from '@/core/components/map-screen';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { QueryContent } from '@/core/components/query-content';
 import { RefreshButton } from '@/core/components/refresh-button';
 import { useCurrentLocation } from '@/core/device/use-current-location';
-import type { Formatters } from '@/core/i18n/formatters';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { formatProximity, listStopDetails } from '@/core/transit/stop-messages';
 
-import { useArrivalGroups } from '../../data/use-arrival-groups';
+import { getArrivalsQuery } from '../../data/arrivals-queries';
+import { useArrivalGrouping } from '../../data/use-arrival-grouping';
 import { ArrivalItem } from './_arrival-item';
 import { FavoriteButton } from './_favorite-button';
+import { NoArrivals } from './_no-arrivals';
 import { StopActions } from './_stop-actions';
 import { useStopScene } from './use-stop-scene';
-
-const MAX_WALKING_DISTANCE_M = 2000;
 
 /** Maximum distance from the stop at which the camera includes the next vehicle automatically. */
 const APPROACH_DISTANCE_M = 900;
 
-function formatProximity(
-  { t, formatDuration, formatDistance }: Formatters,
-  distanceM: number,
-): string {
-  if (distanceM > MAX_WALKING_DISTANCE_M) return formatDistance(distanceM);
-  return t('common.walkTime', { duration: formatDuration(estimateWalkingMinutes(distanceM)) });
-}
-
 export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
   const formatters = useFormatters();
-  const { t } = formatters;
   const { location } = useCurrentLocation();
-  const { query, groups, isExpired } = useArrivalGroups(stop.id);
+  const query = useApiQuery((transitApi) => getArrivalsQuery(transitApi, stop));
+  const groupStopArrivals = useArrivalGrouping();
+  const departures = query.data && groupStopArrivals(query.data);
+  const groups = departures?.groups ?? [];
+  const isAwaitingRefresh = Boolean(query.data?.arrivals.length) && !query.isError;
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
 
   const selectedGroup = groups.find(({ key }) => key === selectedKey);
@@ -58,7 +46,7 @@ export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
   };
 
   const subtitleParts = [
-    t('transit.stopCode', { code: stop.code }),
+    ...listStopDetails(formatters, stop),
     location && formatProximity(formatters, calculateDistanceMeters(location, stop)),
   ];
 
@@ -76,32 +64,17 @@ export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
       }
     >
       <QueryContent isCompact query={query}>
-        {() => (
+        {(response) => (
           <>
-            {isExpired && !query.isError && <LoadingState />}
-            {isExpired && query.isError && (
-              <EmptyState
-                isCompact
-                icon={ClockAlert}
-                tone="neutral"
-                title={t('arrivals.cacheExpiredTitle')}
-                message={t('arrivals.cacheExpiredMessage')}
-              />
-            )}
-            {!isExpired && groups.length === 0 && (
-              <EmptyState
-                isCompact
-                icon={Moon}
-                title={t('arrivals.noArrivalsTitle')}
-                message={t('arrivals.noArrivalsMessage')}
-              />
-            )}
+            {groups.length === 0 &&
+              (isAwaitingRefresh ? <LoadingState /> : <NoArrivals response={response} />)}
             <DividedRows>
               {groups.map((group) => (
                 <ArrivalItem
                   key={group.key}
                   stop={stop}
                   group={group}
+                  isStarred={departures?.isLineStarred(group.line) ?? false}
                   isExpanded={group === selectedGroup}
                   onToggle={() => setSelectedKey(group === selectedGroup ? null : group.key)}
                 />

@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getStopsQuery } from '@/core/api/city-queries';
@@ -10,21 +10,15 @@ import { EmptyState } from '@/core/components/empty-state';
 import { QueryContent } from '@/core/components/query-content';
 import { Screen } from '@/core/components/screen';
 
-import { findStopByCode } from '../../domain/favorite-stop';
+import { useLinkedStop } from '../../data/use-linked-stop';
 import { StopArrivals } from './_stop-arrivals';
 
 export function StopArrivalsScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const { code, id } = useLocalSearchParams<{ code: string; id?: string }>();
+  const { code } = useLocalSearchParams<{ code: string }>();
   const stopsQuery = useApiQuery(getStopsQuery);
-  const stops = stopsQuery.data;
-  const stop = useMemo(() => {
-    if (!stops) return undefined;
-    const stopWithId = stops.find((candidate) => candidate.id === id);
-    // A link built from a stop id alone passes that id as `code` too.
-    return code === id && stopWithId ? stopWithId : findStopByCode(stops, code, id);
-  }, [stops, code, id]);
+  const stop = useLinkedStop(stopsQuery.data);
   if (stop) return <StopArrivals key={stop.id} stop={stop} />;
 
   return (

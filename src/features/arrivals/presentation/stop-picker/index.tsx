@@ -1,68 +1,127 @@
-import { type Point, type Stop, toCoordinate, toPoint } from '@ochava/contract';
+import { type Place, type Point, type Stop, toCoordinate, toPoint } from '@ochava/contract';
 import type { FlashListRef } from '@shopify/flash-list';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useCity } from '@/core/api/city-context';
 import { getLinesQuery, getStopsQuery } from '@/core/api/city-queries';
 import { useApiQuery } from '@/core/api/use-api-query';
+import type { StopDepartures } from '@/core/components/arrival-row/stop-departures';
+import { ConnectionBanner } from '@/core/components/connection-banner';
 import { EmptyState } from '@/core/components/empty-state';
 import { LocationNotice } from '@/core/components/location-notice';
 import { MapScreen } from '@/core/components/map-screen';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { SheetList } from '@/core/components/map-screen/sheet-list';
+import { PlaceRow } from '@/core/components/place-picker/place-row';
 import { QueryContent } from '@/core/components/query-content';
 import { SearchField } from '@/core/components/search-field';
 import { SectionHeading } from '@/core/components/section-heading';
 import { StopRow } from '@/core/components/stop-row';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { getStopHref } from '@/core/navigation/hrefs';
-import { useTheme } from '@/core/theme/theme';
 
+import { findBatchEntry, getArrivalsBatchQuery } from '../../data/arrivals-queries';
+import { useArrivalGrouping } from '../../data/use-arrival-grouping';
 import { useNearbyStops } from '../../data/use-nearby-stops';
+import { useResolvedFavorites } from '../../data/use-resolved-favorites';
 import { FavoriteStops } from './_favorite-stops';
+import { StopCard } from './_stop-card';
+import { usePlaceMatches } from './use-place-matches';
+import { useStopMarkers } from './use-stop-markers';
 import { useStopSearch } from './use-stop-search';
 
 export function StopPickerScreen(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const router = useRouter();
   const { center } = useCity();
   const { location } = useCurrentLocation();
   const stopsQuery = useApiQuery(getStopsQuery);
   const cityLines = useApiQuery(getLinesQuery).data;
+  const favorites = useResolvedFavorites();
   const [query, setQuery] = useState('');
   const [mapCenter, setMapCenter] = useState<Point | null>(null);
+  const [selectedPlace, setSelectedPlace] = useState<Place | null>(null);
   const listRef = useRef<FlashListRef<Stop>>(null);
 
   const isSearching = query.trim() !== '';
-  const matchingStops = useStopSearch(stopsQuery.data, location ?? center, query);
-  const nearbyStops = useNearbyStops(mapCenter ?? location);
-  const listedStops: readonly Stop[] | undefined = isSearching ? matchingStops : nearbyStops;
-  const points = useMemo(
-    () =>
-      listedStops?.map((stop) => ({
-        id: stop.id,
-        coordinate: toCoordinate(stop),
-        color: colors.primary,
-        radius: 7,
-      })),
-    [listedStops, colors],
+  const { matchingStops, findOnlyMatch } = useStopSearch(
+    stopsQuery.data,
+    location ?? center,
+    query,
   );
+  const places = usePlaceMatches(query.trim(), location);
+  // A query that matches no stop lists the stops near its best place.
+  const searchedPlace = matchingStops.length === 0 ? places?.[0] : undefined;
+  const areaPlace = isSearching ? searchedPlace : !mapCenter && selectedPlace;
+  const isListingMatches = isSearching && !searchedPlace;
+  const nearbyStops = useNearbyStops(areaPlace || (mapCenter ?? location));
+  const listedStops: readonly Stop[] | undefined = isListingMatches ? matchingStops : nearbyStops;
+  const markers = useStopMarkers(listedStops, cityLines);
+
+  const hasFavorites = !isSearching && !areaPlace;
+  const favoriteStops = hasFavorites ? favorites.flatMap(({ stop }) => stop ?? []) : [];
+  const batchQuery = useApiQuery((transitApi) => ({
+    ...getArrivalsBatchQuery(
+      transitApi,
+      isListingMatches ? [] : [...favoriteStops, ...(nearbyStops ?? [])],
+    ),
+    placeholderData: keepPreviousData,
+  }));
+  const groupStopArrivals = useArrivalGrouping();
+
+  function getDepartures(stop: Stop): StopDepartures | undefined {
+    const response = isListingMatches ? undefined : findBatchEntry(batchQuery.data, stop);
+    return response && groupStopArrivals(response);
+  }
 
   function changeQuery(text: string): void {
     setQuery(text);
     listRef.current?.scrollToTop({ animated: false });
   }
 
+  function selectPlace(place: Place): void {
+    Keyboard.dismiss();
+    setSelectedPlace(place);
+    setMapCenter(null);
+    changeQuery('');
+  }
+
   function openStop(stop: Stop | undefined): void {
     if (stop) router.navigate(getStopHref(stop));
   }
 
-  const emptyState = isSearching ? (
+  function submitQuery(): void {
+    if (searchedPlace) selectPlace(searchedPlace);
+    else openStop(findOnlyMatch());
+  }
+
+  function showRiderArea(): void {
+    setMapCenter(null);
+    setSelectedPlace(null);
+  }
+
+  function renderStop(stop: Stop): ReactElement {
+    const departures = getDepartures(stop);
+    return departures ? (
+      <StopCard stop={stop} departures={departures} />
+    ) : (
+      <StopRow stop={stop} cityLines={cityLines} />
+    );
+  }
+
+  const otherPlaces = places?.filter((place) => place !== searchedPlace) ?? [];
+  const areaTitle = areaPlace
+    ? t('arrivals.nearPlace', {
+        name: [areaPlace.name, areaPlace.detail].filter(Boolean).join(', '),
+      })
+    : t(mapCenter ? 'arrivals.inThisArea' : 'arrivals.nearby');
+  const emptyState = isListingMatches ? (
     <EmptyState
       isCompact
       icon={Search}
@@ -81,16 +140,16 @@ export function StopPickerScreen(): ReactNode {
   return (
     <MapScreen
       map={{
-        scene: { points },
+        scene: { markers },
         focus: {
-          key: location ? 'rider' : 'city',
-          coordinates: [toCoordinate(location ?? center)],
-          zoom: location ? 14.8 : 13,
+          key: selectedPlace?.id ?? (location ? 'rider' : 'city'),
+          coordinates: [toCoordinate(selectedPlace ?? location ?? center)],
+          zoom: selectedPlace || location ? 15.2 : 13,
         },
         onFeaturePress: ({ id }) => openStop(listedStops?.find((stop) => stop.id === id)),
         onCameraIdle: (coordinate) => setMapCenter(toPoint(coordinate)),
       }}
-      onLocate={() => setMapCenter(null)}
+      onLocate={showRiderArea}
       sheetKey="stops"
       sheetRatio={0.58}
       isScrollable={false}
@@ -101,9 +160,7 @@ export function StopPickerScreen(): ReactNode {
             label={t('arrivals.searchLabel')}
             value={query}
             onChangeText={changeQuery}
-            onSubmitEditing={() =>
-              openStop(matchingStops.find(({ code }) => code === query.trim()))
-            }
+            onSubmitEditing={submitQuery}
           />
         </SheetHeader>
       }
@@ -112,16 +169,29 @@ export function StopPickerScreen(): ReactNode {
         ref={listRef}
         data={listedStops}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <StopRow stop={item} cityLines={cityLines} />}
-        ListEmptyComponent={listedStops && stopsQuery.data ? emptyState : null}
+        renderItem={({ item }) => renderStop(item)}
+        ListEmptyComponent={listedStops && places && stopsQuery.data ? emptyState : null}
+        ListFooterComponent={
+          <>
+            {otherPlaces.length > 0 && <SectionHeading title={t('arrivals.nearOtherPlaces')} />}
+            {otherPlaces.map((place) => (
+              <PlaceRow key={place.id} place={place} onSelect={selectPlace} />
+            ))}
+          </>
+        }
       >
-        <QueryContent isCompact query={stopsQuery}>
-          {(stops) => !isSearching && <FavoriteStops stops={stops} />}
-        </QueryContent>
-        {!isSearching && <LocationNotice />}
-        {!isSearching && nearbyStops && (
-          <SectionHeading title={t(mapCenter ? 'arrivals.inThisArea' : 'arrivals.nearby')} />
+        {stopsQuery.data && batchQuery.isEnabled ? (
+          <ConnectionBanner query={batchQuery} />
+        ) : (
+          <QueryContent isCompact query={stopsQuery}>
+            {() => null}
+          </QueryContent>
         )}
+        {hasFavorites && stopsQuery.data && (
+          <FavoriteStops favorites={favorites} getDepartures={getDepartures} />
+        )}
+        {hasFavorites && <LocationNotice />}
+        {!isListingMatches && nearbyStops && <SectionHeading title={areaTitle} />}
       </SheetList>
     </MapScreen>
   );

@@ -14,6 +14,7 @@ import { SPACING } from '@/core/theme/tokens';
 import type { TimelineEntry } from '../../domain/line-timeline';
 import { LineAlerts } from './_line-alerts';
 import { LineHeader } from './_line-header';
+import { LineHours } from './_line-hours';
 import { TimelineRow } from './_timeline-row';
 import { useLineRoute } from './use-line-route';
 import { useLineScene } from './use-line-scene';
@@ -77,6 +78,9 @@ export function LineDetail({ line, direction, cityLines }: LineDetailProps): Rea
           <View style={styles.listHeader}>
             {isLargeText && header}
             <LineAlerts lineId={line.id} vehiclesQuery={route.vehiclesQuery} />
+            {timeline[0] && (
+              <LineHours line={line} direction={direction} firstStop={timeline[0].stop} />
+            )}
           </View>
         }
         renderItem={({ item, index }) => (

@@ -5,13 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LineBadge } from '@/core/components/line-badge';
+import { LineStarButton } from '@/core/components/line-star-button';
 import { ScreenTitle } from '@/core/components/screen-title';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { Tag } from '@/core/components/tag';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { SPACING } from '@/core/theme/tokens';
+import { useStarredLines } from '@/features/arrivals/data/use-starred-lines';
 
-import { getLineTitle } from '../../domain/line-title';
+import { describeLine } from '../../domain/line-description';
 import type { LineRoute } from './use-line-route';
 
 interface LineHeaderProps {
@@ -23,7 +25,8 @@ export function LineHeader({ route, onDirectionChange }: LineHeaderProps): React
   const { line, direction, vehicles } = route;
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const title = getLineTitle(line);
+  const { title } = describeLine(line);
+  const { isLineStarred, toggleLineStar } = useStarredLines();
 
   return (
     <View style={styles.header}>
@@ -50,6 +53,12 @@ export function LineHeader({ route, onDirectionChange }: LineHeaderProps): React
             )}
           </View>
         </View>
+        <LineStarButton
+          line={line}
+          variant="muted"
+          isStarred={isLineStarred(line)}
+          onPress={() => toggleLineStar(line)}
+        />
       </View>
       {line.directions.length > 1 && (
         <SegmentedControl
@@ -70,6 +79,6 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stackedTitleRow: { alignItems: 'flex-start', gap: SPACING.sm },
-  texts: { flexShrink: 1, maxWidth: '100%' },
+  texts: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
 });

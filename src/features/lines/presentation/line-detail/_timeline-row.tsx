@@ -17,6 +17,7 @@ import type { Tone } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
 import { describeReplacementStop } from '@/core/transit/arrival-messages';
+import { listStopDetails } from '@/core/transit/stop-messages';
 import { useStopAlarmToggle } from '@/features/alarms/data/use-alarm-toggles';
 
 import { isInsideCut, type TimelineEntry } from '../../domain/line-timeline';
@@ -43,6 +44,7 @@ function getStopStatus(
 ): { readonly text: string; readonly tone: Tone } | null {
   const { t } = formatters;
   if (entry.closure) return { text: describeClosure(formatters, entry.closure), tone: 'warning' };
+  if (entry.temporaryAlertId) return { text: t('lines.temporaryStop'), tone: 'warning' };
   if (isInsideCut(entry)) return { text: t('alerts.noService'), tone: 'danger' };
   if (!hasVehicle) return null;
   const vehicle = t(`transit.vehicles.${line.vehicleType}`);
@@ -91,7 +93,8 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): R
   const { colors } = useTheme();
   const router = useRouter();
   const isLargeText = useIsLargeText();
-  const codeText = t('transit.stopCode', { code: stop.code });
+  const alertId = closure?.alert.id ?? entry.temporaryAlertId;
+  const [codeText] = entry.temporaryAlertId ? [] : listStopDetails(formatters, stop);
   const connections = describeConnections(formatters, props);
   const status = getStopStatus(formatters, props);
   const spokenStatus = getStopStatus(
@@ -105,10 +108,8 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): R
         label={[stop.name, codeText, spokenStatus?.text, connections?.spoken]
           .filter(Boolean)
           .join(', ')}
-        hint={t(closure ? 'arrivals.openAlertHint' : 'arrivals.openStopHint')}
-        onPress={() =>
-          router.navigate(closure ? getAlertHref(closure.alert.id) : getStopHref(stop))
-        }
+        hint={t(alertId ? 'arrivals.openAlertHint' : 'arrivals.openStopHint')}
+        onPress={() => router.navigate(alertId ? getAlertHref(alertId) : getStopHref(stop))}
         style={styles.stop}
       >
         <TimelineRail line={line} entry={entry} hasVehicle={hasVehicle} />
@@ -122,12 +123,12 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): R
             {stop.name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {connections ? `${codeText} · ${connections.short}` : codeText}
+            {[codeText, connections?.short].filter(Boolean).join(' · ')}
           </AppText>
           {status && <Tag {...status} />}
         </View>
       </Touchable>
-      {!closure && <StopAlarmSwitch stop={stop} />}
+      {!alertId && <StopAlarmSwitch stop={stop} />}
     </View>
   );
 });

@@ -44,7 +44,13 @@ export function useLineRoute(line: Line, direction: LineDirection): LineRoute {
   const vehicles = (vehiclesQuery.data?.vehicles ?? [])
     .filter((vehicle) => vehicle.directionId === directionId)
     .filter(({ position }) => isObservationFresh(position.observedAt, now))
-    .map((vehicle) => ({ ...vehicle, nextStopIndex: findNextStopIndex(stops, vehicle.position) }));
+    .map((vehicle) => ({
+      ...vehicle,
+      nextStopIndex: findNextStopIndex(
+        timeline.map(({ stop }) => stop),
+        vehicle.position,
+      ),
+    }));
 
   return { line, direction, effects, timeline, vehicles, vehiclesQuery, getStop };
 }

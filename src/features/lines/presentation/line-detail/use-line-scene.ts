@@ -1,4 +1,5 @@
 import { toCoordinate } from '@ochava/contract';
+import Signpost from 'lucide-react-native/icons/signpost';
 import { useMemo } from 'react';
 
 import { VEHICLE_ICONS } from '@/core/components/vehicle-icons';
@@ -14,10 +15,10 @@ import type { LineRoute } from './use-line-route';
 const TERMINUS_STYLE = { radius: 8, minZoom: 0 };
 const STOP_STYLE = { radius: 3, minZoom: 11 };
 
-/** A point's id is its timeline key, and a marker's id is its vehicle's trip id. */
+/** A stop's id is its timeline key, and a vehicle's id is its trip id. */
 export function useLineScene(route: LineRoute): MapScene {
   const { line, direction, effects, timeline, vehicles, getStop } = route;
-  const { colorScheme } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const palette = MAP_PALETTES[colorScheme];
   const { fill: color, onFill } = useMemo(
     () => getLineColors(line.color, colorScheme),
@@ -49,5 +50,15 @@ export function useLineScene(route: LineRoute): MapScene {
     size: 'small',
     bearing: position.bearing,
   }));
-  return { lines, points, markers };
+  const temporaryStopMarkers = timeline
+    .filter(({ temporaryAlertId }) => temporaryAlertId !== undefined)
+    .map(({ key, stop }): MapMarker => ({
+      id: key,
+      coordinate: toCoordinate(stop),
+      icon: Signpost,
+      color: colors.warning,
+      iconColor: colors.surface,
+      size: 'small',
+    }));
+  return { lines, points, markers: [...temporaryStopMarkers, ...markers] };
 }

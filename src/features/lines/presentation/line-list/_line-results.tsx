@@ -10,6 +10,7 @@ import { EmptyState } from '@/core/components/empty-state';
 import { ListGroupCell } from '@/core/components/list-group';
 import { useDisplayMetrics } from '@/core/device/display-metrics';
 import { SPACING } from '@/core/theme/tokens';
+import { useStarredLines } from '@/features/arrivals/data/use-starred-lines';
 
 import { LineRow } from './_line-row';
 
@@ -23,13 +24,14 @@ export function LineResults({ lines, searchText, onClearSearch }: LineResultsPro
   const { t } = useTranslation();
   const { insets } = useDisplayMetrics();
   const activeAlerts = useActiveAlerts();
+  const { starredLines, isLineStarred } = useStarredLines();
   const matches = useMemo(() => searchLines(lines, searchText), [lines, searchText]);
 
   return (
     <FlashList
       // The key remounts the list for each search, which resets the scroll position.
       key={searchText}
-      data={matches}
+      data={searchText.trim() === '' ? [...new Set([...starredLines, ...matches])] : matches}
       keyExtractor={({ id }) => id}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -37,7 +39,7 @@ export function LineResults({ lines, searchText, onClearSearch }: LineResultsPro
       contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
       renderItem={({ item, index }) => (
         <ListGroupCell index={index} rowCount={matches.length}>
-          <LineRow line={item} activeAlerts={activeAlerts} />
+          <LineRow line={item} isStarred={isLineStarred(item)} activeAlerts={activeAlerts} />
         </ListGroupCell>
       )}
       ListEmptyComponent={

@@ -1,5 +1,6 @@
 import type { Alert, Line } from '@ochava/contract';
 import { useRouter } from 'expo-router';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,24 +9,25 @@ import { LineBadge } from '@/core/components/line-badge';
 import { ListRow } from '@/core/components/list-row';
 import { Tag } from '@/core/components/tag';
 import { VEHICLE_ICONS } from '@/core/components/vehicle-icons';
+import { capitalizeText } from '@/core/i18n/time-formatters';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getLineHref } from '@/core/navigation/hrefs';
 import { SPACING } from '@/core/theme/tokens';
 import { describeAlertKind } from '@/core/transit/alert-messages';
 
-import { getLineTitle } from '../../domain/line-title';
+import { describeLine } from '../../domain/line-description';
 
 interface LineRowProps {
   readonly line: Line;
+  readonly isStarred: boolean;
   readonly activeAlerts: readonly Alert[];
 }
 
-export function LineRow({ line, activeAlerts }: LineRowProps): ReactNode {
+export function LineRow({ line, isStarred, activeAlerts }: LineRowProps): ReactNode {
   const formatters = useFormatters();
   const { t } = formatters;
   const router = useRouter();
-  const title = getLineTitle(line);
-  const stopCountText = t('lines.stopCount', { count: line.stopIds.length });
+  const { title, subtitle } = describeLine(line);
   const kindsByText = new Map(
     activeAlerts
       .filter(({ lineIds }) => lineIds.includes(line.id))
@@ -39,13 +41,20 @@ export function LineRow({ line, activeAlerts }: LineRowProps): ReactNode {
       label={[
         t('transit.line', { line: line.shortName }),
         title,
-        stopCountText,
+        subtitle,
+        isStarred && t('lines.starred'),
         ...kindsByText.keys(),
-      ].join(', ')}
+      ]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => router.navigate(getLineHref(line.id))}
     >
       <View style={styles.tags}>
-        <Tag icon={VEHICLE_ICONS[line.vehicleType]} text={stopCountText} />
+        {isStarred && <Tag icon={Star} tone="warning" text={t('lines.starred')} />}
+        <Tag
+          icon={VEHICLE_ICONS[line.vehicleType]}
+          text={subtitle ?? capitalizeText(t(`transit.vehicles.${line.vehicleType}`))}
+        />
         {[...kindsByText].map(([text, kind]) => (
           <Tag key={text} {...ALERT_KIND_STYLES[kind]} text={text} />
         ))}

@@ -18,14 +18,16 @@ export async function loadStopArrivals(
   { stop, lines }: ResolvedStop,
 ): Promise<StopArrivals> {
   const [{ data, outdatedNotice }, messages] = await Promise.all([
-    loadCurrentData(context, (transitApi) => getArrivalsQuery(transitApi, stop.id)),
+    loadCurrentData(context, (transitApi) => getArrivalsQuery(transitApi, stop)),
     loadCurrentData(context, getServiceMessagesQuery).catch(() => ({
       data: { alerts: [], notices: [] },
     })),
   ]);
-  const groups = groupArrivals(data.arrivals, messages.data.alerts, context.getNow()).filter(
-    ({ line }) => lines.length === 0 || lines.some(({ id }) => id === line.id),
-  );
+  const groups = groupArrivals(
+    [...data.arrivals, ...data.arrivalsAfterClosure],
+    messages.data.alerts,
+    context.getNow(),
+  ).filter(({ line }) => lines.length === 0 || lines.some(({ id }) => id === line.id));
   return { groups, outdatedNotice };
 }
 

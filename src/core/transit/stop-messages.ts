@@ -1,0 +1,34 @@
+import { estimateWalkingMinutes, type Stop, type StopArrivals } from '@ochava/contract';
+
+import type { Formatters } from '../i18n/formatters';
+
+const MAX_WALKING_DISTANCE_M = 2000;
+
+/** Returns what tells a stop from its neighbours, as in ["Stop 4512", "Southwest corner"]. */
+export function listStopDetails({ t }: Formatters, stop: Stop): string[] {
+  return [
+    ...(stop.isCodeInternal ? [] : [t('transit.stopCode', { code: stop.code })]),
+    ...(stop.description ? [stop.description] : []),
+  ];
+}
+
+/** Returns "2 min walk", or the distance if it is too long to walk. */
+export function formatProximity(
+  { t, formatDuration, formatDistance }: Formatters,
+  distanceM: number,
+): string {
+  if (distanceM > MAX_WALKING_DISTANCE_M) return formatDistance(distanceM);
+  return t('common.walkTime', { duration: formatDuration(estimateWalkingMinutes(distanceM)) });
+}
+
+/** Returns the reason why a stop has no upcoming arrival to show. */
+export function describeNoArrivals(
+  { t }: Formatters,
+  { arrivals, isDropOffOnly, boardingStop }: StopArrivals,
+): string {
+  if (arrivals.length > 0) return t('arrivals.cacheExpiredMessage');
+  if (!isDropOffOnly) return t('arrivals.noArrivalsMessage');
+  return boardingStop
+    ? t('arrivals.dropOff.boardElsewhere', { name: boardingStop.name })
+    : t('arrivals.dropOff.message');
+}
