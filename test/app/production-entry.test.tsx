@@ -58,6 +58,10 @@ beforeAll(() => {
     alerts,
     fares,
     arrivals,
+    stop: stops[1],
+    arrivalsAfterClosure: [],
+    isDropOffOnly: false,
+    boardingStop: null,
     serverTime: new Date(),
   });
   globalThis.fetch = jest.fn().mockResolvedValue({ ok: true, status: 200, text: async () => body });
