@@ -54,6 +54,15 @@ export const planning = {
   bikeFor: 'Ride {{duration}}',
   rideFor_one: '{{count}} stop · {{duration}}',
   rideFor_other: '{{count}} stops · {{duration}}',
+  staysOnBoard: 'Stay on board',
+  pathways: {
+    enter: 'Go to the platform',
+    exit: 'Leave the station',
+    transfer: 'Change platforms',
+    toPlatform: 'Go to platform {{code}}',
+    stairs: 'with stairs',
+    lift: 'by lift',
+  },
   stepOnStreet: '{{maneuver}} on {{street}}',
   laterDepartures: 'Also at {{times}}',
   startGuidance: 'Start guidance',
@@ -78,9 +87,14 @@ export const planning = {
     walk: 'Walk {{duration}}.',
     bike: 'Ride a public bike for {{duration}} from {{from}} to {{to}}, {{bikePathShare}}.',
     bus_one:
-      'At {{from}}, take line {{line}} to {{headsign}} at {{time}}, {{source}}, for {{count}} stop, to {{to}}.',
+      'At {{from}}, take {{line}} to {{headsign}} at {{time}}, {{source}}, for {{count}} stop, to {{to}}.',
     bus_other:
-      'At {{from}}, take line {{line}} to {{headsign}} at {{time}}, {{source}}, for {{count}} stops, to {{to}}.',
+      'At {{from}}, take {{line}} to {{headsign}} at {{time}}, {{source}}, for {{count}} stops, to {{to}}.',
+    staysOnBoard_one:
+      'At {{from}}, stay on board. The vehicle continues as {{line}} to {{headsign}}, for {{count}} stop, to {{to}}.',
+    staysOnBoard_other:
+      'At {{from}}, stay on board. The vehicle continues as {{line}} to {{headsign}}, for {{count}} stops, to {{to}}.',
+    stopFacts: '{{stop}}: {{facts}}.',
     fare: 'The fare is {{fare}}.',
     free: 'It is free.',
   },

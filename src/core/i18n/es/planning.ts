@@ -56,6 +56,15 @@ export const planning: typeof english = {
   bikeFor: 'Pedalea {{duration}}',
   rideFor_one: '{{count}} parada · {{duration}}',
   rideFor_other: '{{count}} paradas · {{duration}}',
+  staysOnBoard: 'Sigue a bordo',
+  pathways: {
+    enter: 'Ve al andén',
+    exit: 'Sal de la estación',
+    transfer: 'Cambia de andén',
+    toPlatform: 'Ve al andén {{code}}',
+    stairs: 'con escaleras',
+    lift: 'en ascensor',
+  },
   stepOnStreet: '{{maneuver}} por {{street}}',
   laterDepartures: 'También a las {{times}}',
   startGuidance: 'Iniciar guía',
@@ -80,9 +89,14 @@ export const planning: typeof english = {
     walk: 'Camina {{duration}}.',
     bike: 'Pedalea {{duration}} en una bici pública desde {{from}} hasta {{to}}, {{bikePathShare}}.',
     bus_one:
-      'En {{from}}, toma la línea {{line}} a {{headsign}} a las {{time}}, {{source}}, por {{count}} parada, hasta {{to}}.',
+      'En {{from}}, toma la {{line}} a {{headsign}} a las {{time}}, {{source}}, por {{count}} parada, hasta {{to}}.',
     bus_other:
-      'En {{from}}, toma la línea {{line}} a {{headsign}} a las {{time}}, {{source}}, por {{count}} paradas, hasta {{to}}.',
+      'En {{from}}, toma la {{line}} a {{headsign}} a las {{time}}, {{source}}, por {{count}} paradas, hasta {{to}}.',
+    staysOnBoard_one:
+      'En {{from}}, sigue a bordo. El vehículo continúa como {{line}} a {{headsign}}, por {{count}} parada, hasta {{to}}.',
+    staysOnBoard_other:
+      'En {{from}}, sigue a bordo. El vehículo continúa como {{line}} a {{headsign}}, por {{count}} paradas, hasta {{to}}.',
+    stopFacts: '{{stop}}: {{facts}}.',
     fare: 'Cuesta {{fare}}.',
     free: 'Es gratis.',
   },

@@ -7,6 +7,25 @@ export const transit: typeof english = {
   lineToHeadsign: 'Línea {{line}} a {{headsign}}',
   toward: 'Hacia {{headsigns}}',
   stopCode: 'Parada {{code}}',
+  stop: 'Parada',
+  station: 'Estación',
+  platform: 'Andén {{code}}',
+  busLine: 'línea {{line}}',
+  vehicleLine: 'línea {{line}} de {{vehicle}}',
+  vehicleLineToHeadsign: '{{line}} a {{headsign}}',
+  pickupRequests: {
+    phoneAgency: 'Llama a la empresa para subir',
+    askDriver: 'Para a pedido: haz señas al conductor',
+  },
+  dropOffRequests: {
+    phoneAgency: 'Llama a la empresa para bajar',
+    askDriver: 'Avisa al conductor para bajar',
+  },
+  stopAccess: {
+    accessible: 'Con acceso para silla de ruedas',
+    inaccessible: 'Sin acceso para silla de ruedas',
+  },
+  vehicleAccess: { accessible: 'Vehículo accesible', inaccessible: 'Vehículo no accesible' },
   vehicles: {
     bus: 'autobús',
     trolleybus: 'trolebús',

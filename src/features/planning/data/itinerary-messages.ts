@@ -1,6 +1,11 @@
-import type { BikeLeg, Itinerary, Leg } from '@ochava/contract';
+import type { BikeLeg, BusLeg, Itinerary, Leg, WalkLeg } from '@ochava/contract';
 
 import type { Formatters } from '@/core/i18n/formatters';
+import {
+  type BoardingFact,
+  formatVehicleLine,
+  listBoardingFacts,
+} from '@/core/transit/boarding-messages';
 
 import { getItineraryTimes, getLegMinutes } from '../domain/itinerary-facts';
 import type { TripEndpoint } from '../domain/trip-request';
@@ -17,6 +22,62 @@ export function formatBikePathShare({ t }: Formatters, { bikePathRatio }: BikeLe
   return t('planning.bikePathShare', { percent: Math.round(bikePathRatio * 100) });
 }
 
+/** Returns a phrase such as "Go to platform 2, by lift". */
+export function formatPathway(
+  { t }: Formatters,
+  { kind, toPlatformCode, hasStairs, hasLift }: NonNullable<WalkLeg['pathway']>,
+): string {
+  return [
+    toPlatformCode
+      ? t('planning.pathways.toPlatform', { code: toPlatformCode })
+      : t(`planning.pathways.${kind}`),
+    hasStairs && t('planning.pathways.stairs'),
+    hasLift && t('planning.pathways.lift'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** A rider who stays on board does not use the stop between the two legs, so it has no facts. */
+export function listRideFacts(
+  { t }: Formatters,
+  leg: BusLeg,
+  nextLeg: Leg | undefined,
+): { boarding: BoardingFact[]; alighting: BoardingFact[] } {
+  const { from, to, wheelchairAccess } = leg;
+  const boarding = {
+    platformCode: from.platformCode,
+    pickupRequest: from.stopRequest,
+    stopAccess: from.wheelchairAccess,
+    vehicleAccess: wheelchairAccess,
+  };
+  const alighting = { dropOffRequest: to.stopRequest, stopAccess: to.wheelchairAccess };
+  return {
+    boarding: leg.staysOnBoard ? [] : listBoardingFacts(t, boarding),
+    alighting:
+      nextLeg?.mode === 'bus' && nextLeg.staysOnBoard ? [] : listBoardingFacts(t, alighting),
+  };
+}
+
+function describeRideFacts(
+  formatters: Formatters,
+  leg: BusLeg,
+  nextLeg: Leg | undefined,
+): string[] {
+  const { boarding, alighting } = listRideFacts(formatters, leg, nextLeg);
+  return [
+    { stop: leg.from.name, facts: boarding },
+    { stop: leg.to.name, facts: alighting },
+  ]
+    .filter(({ facts }) => facts.length > 0)
+    .map(({ stop, facts }) =>
+      formatters.t('planning.spoken.stopFacts', {
+        stop,
+        facts: facts.map(({ text }) => text).join(', '),
+      }),
+    );
+}
+
 export function describeLeg(formatters: Formatters, leg: Leg): string {
   const { t, formatSpokenDuration, formatClockTime } = formatters;
   const values = {
@@ -26,17 +87,19 @@ export function describeLeg(formatters: Formatters, leg: Leg): string {
   };
   switch (leg.mode) {
     case 'walk':
-      return t('planning.spoken.walk', values);
+      return leg.pathway
+        ? `${formatPathway(formatters, leg.pathway)}, ${values.duration}.`
+        : t('planning.spoken.walk', values);
     case 'bike':
       return t('planning.spoken.bike', {
         ...values,
         bikePathShare: formatBikePathShare(formatters, leg),
       });
     case 'bus':
-      return t('planning.spoken.bus', {
+      return t(leg.staysOnBoard ? 'planning.spoken.staysOnBoard' : 'planning.spoken.bus', {
         ...values,
         count: leg.stopCount,
-        line: leg.line.shortName,
+        line: formatVehicleLine(t, leg.line),
         headsign: leg.headsign,
         time: formatClockTime(leg.start),
         source: t(leg.realtime ? 'transit.spoken.realtime' : 'transit.spoken.scheduled'),
@@ -55,7 +118,10 @@ export function describeItinerary(formatters: Formatters, itinerary: Itinerary):
       start: formatClockTime(start),
       end: formatClockTime(end),
     }),
-    ...itinerary.legs.map((leg) => describeLeg(formatters, leg)),
+    ...itinerary.legs.flatMap((leg, index) => [
+      describeLeg(formatters, leg),
+      ...(leg.mode === 'bus' ? describeRideFacts(formatters, leg, itinerary.legs[index + 1]) : []),
+    ]),
     itinerary.fare === 0
       ? t('planning.spoken.free')
       : t('planning.spoken.fare', { fare: formatSpokenMoney(itinerary.fare) }),

@@ -27,6 +27,20 @@ export function getLegMinutes({ start, end }: Leg): number {
   return Math.max(1, Math.round((Date.parse(end) - Date.parse(start)) / 60_000));
 }
 
+/** Merges consecutive walks, such as one to a station's entrance and one to its platform. */
+export function mergeConsecutiveWalks(legs: readonly Leg[]): Leg[] {
+  const mergedLegs: Leg[] = [];
+  for (const leg of legs) {
+    const previous = mergedLegs.at(-1);
+    if (leg.mode === 'walk' && previous?.mode === 'walk') {
+      mergedLegs.splice(-1, 1, { ...previous, end: leg.end });
+    } else {
+      mergedLegs.push(leg);
+    }
+  }
+  return mergedLegs;
+}
+
 /** Finds the alerts of `leg.alertIds`, in which the server lists cuts first. */
 export function findLegAlerts(leg: BusLeg, alerts: readonly Alert[]): LegAlert[] {
   return leg.alertIds

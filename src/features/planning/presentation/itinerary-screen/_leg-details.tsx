@@ -6,6 +6,7 @@ import {
   type WalkLeg,
 } from '@ochava/contract';
 import { useRouter } from 'expo-router';
+import Armchair from 'lucide-react-native/icons/armchair';
 import Bike from 'lucide-react-native/icons/bike';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SquareParking from 'lucide-react-native/icons/square-parking';
@@ -24,9 +25,10 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { getLineHref, getStopHref } from '@/core/navigation/hrefs';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
+import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
 
-import { describeLeg, formatBikePathShare } from '../../data/itinerary-messages';
+import { describeLeg, formatBikePathShare, formatPathway } from '../../data/itinerary-messages';
 import { findLegAlerts, getLegMinutes } from '../../domain/itinerary-facts';
 import { LegAlertBanner } from '../leg-alert-banner';
 import { Disclosure } from './_disclosure';
@@ -71,6 +73,10 @@ export function StreetLegDetails({ leg }: { readonly leg: WalkLeg | BikeLeg }): 
   const formatters = useFormatters();
   const { t, formatDistance, formatDuration } = formatters;
   const duration = formatDuration(getLegMinutes(leg));
+  const walkParts =
+    leg.mode === 'walk' && leg.pathway
+      ? [formatPathway(formatters, leg.pathway), duration]
+      : [t('planning.walkFor', { duration }), formatDistance(leg.distanceM)];
   const summaryParts =
     leg.mode === 'bike'
       ? [
@@ -78,7 +84,7 @@ export function StreetLegDetails({ leg }: { readonly leg: WalkLeg | BikeLeg }): 
           formatDistance(leg.distanceM),
           formatBikePathShare(formatters, leg),
         ]
-      : [t('planning.walkFor', { duration }), formatDistance(leg.distanceM)];
+      : walkParts;
   const steps = leg.steps.map(({ maneuver, streetName: street, distanceM }) => {
     const maneuverText = t(`guidance.maneuvers.${maneuver}`);
     return {
@@ -116,8 +122,13 @@ export function BusLegDetails({ leg, laterDepartures, hasCut }: BusLegDetailsPro
 
   return (
     <>
+      {leg.staysOnBoard && (
+        <View style={styles.station}>
+          <Tag isFilled icon={Armchair} tone="primary" text={t('planning.staysOnBoard')} />
+        </View>
+      )}
       <Touchable
-        label={t('transit.lineToHeadsign', { line: line.shortName, headsign })}
+        label={formatLineToHeadsign(t, line, headsign)}
         hint={boardingStop && t('arrivals.openStopHint')}
         onPress={() =>
           router.navigate(

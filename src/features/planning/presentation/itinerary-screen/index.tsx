@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
+import { BoardingTags } from '@/core/components/boarding-tags';
 import { Button } from '@/core/components/button';
 import { CityTimeNote } from '@/core/components/city-time-note';
 import { ConnectionBanner } from '@/core/components/connection-banner';
@@ -18,7 +19,7 @@ import { useTheme } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
 import { useGuidanceService } from '@/features/guidance/data/guidance-service';
 
-import { formatFare, getEndpointName } from '../../data/itinerary-messages';
+import { formatFare, getEndpointName, listRideFacts } from '../../data/itinerary-messages';
 import { getPlanQuery } from '../../data/plan-query';
 import { type ItinerarySelection, usePlanningStore } from '../../data/planning-store';
 import { getItineraryTimes } from '../../domain/itinerary-facts';
@@ -62,6 +63,15 @@ function ItineraryDetail({ trip, itinerary: selectedItinerary }: ItinerarySelect
     );
   }
 
+  function renderRideFacts(legIndex: number, side: 'boarding' | 'alighting'): ReactNode {
+    const leg = legs[legIndex];
+    return (
+      leg?.mode === 'bus' && (
+        <BoardingTags facts={listRideFacts(formatters, leg, legs[legIndex + 1])[side]} />
+      )
+    );
+  }
+
   return (
     <MapScreen
       map={{
@@ -95,6 +105,8 @@ function ItineraryDetail({ trip, itinerary: selectedItinerary }: ItinerarySelect
             placeName={leg.from.name ?? getEndpointName(formatters, trip.origin)}
           >
             {renderDocks(legIndex - 1)}
+            {renderRideFacts(legIndex - 1, 'alighting')}
+            {renderRideFacts(legIndex, 'boarding')}
             {leg.mode === 'bike' && (
               <StationAvailability stationId={leg.fromStationId} resource="bikes" />
             )}
@@ -111,6 +123,7 @@ function ItineraryDetail({ trip, itinerary: selectedItinerary }: ItinerarySelect
         ))}
         <TimelineRow time={formatClockTime(end)} placeName={destinationName}>
           {renderDocks(legs.length - 1)}
+          {renderRideFacts(legs.length - 1, 'alighting')}
         </TimelineRow>
       </View>
       <FareCoverageNote fares={[itinerary.fare]} />

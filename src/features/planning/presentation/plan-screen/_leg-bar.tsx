@@ -7,7 +7,7 @@ import { getLegIcon } from '@/core/components/leg-styles';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, RADII, SPACING } from '@/core/theme/tokens';
 
-import { getLegMinutes } from '../../domain/itinerary-facts';
+import { getLegMinutes, mergeConsecutiveWalks } from '../../domain/itinerary-facts';
 import { getLegFillColors } from '../leg-fill-colors';
 
 /** Draws one segment per leg. The width beyond the labels is divided in proportion to duration. */
@@ -15,7 +15,7 @@ export function LegBar({ legs }: { readonly legs: readonly Leg[] }): ReactNode {
   const { colorScheme } = useTheme();
   return (
     <View style={styles.bar}>
-      {legs.map((leg, legIndex) => {
+      {mergeConsecutiveWalks(legs).map((leg, legIndex) => {
         const Icon = getLegIcon(leg);
         const { fill, onFill } = getLegFillColors(leg, colorScheme);
         const minutes = getLegMinutes(leg);

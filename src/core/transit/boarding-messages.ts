@@ -1,0 +1,64 @@
+import type { LineSummary, StopOrStation, StopRequest, WheelchairAccess } from '@ochava/contract';
+
+import type { Formatters } from '../i18n/formatters';
+import { capitalizeText } from '../i18n/time-formatters';
+
+type Translate = Formatters['t'];
+
+export type LabeledStop = Pick<
+  StopOrStation,
+  'code' | 'isCodeInternal' | 'platformCode' | 'platforms' | 'station'
+>;
+
+/** Something that a rider should know before using a stop or a vehicle. */
+export interface BoardingFact {
+  readonly kind: 'platform' | 'request' | WheelchairAccess;
+  readonly text: string;
+}
+
+interface BoardingDetails {
+  readonly platformCode?: string;
+  readonly pickupRequest?: StopRequest;
+  readonly dropOffRequest?: StopRequest;
+  readonly stopAccess?: WheelchairAccess;
+  readonly vehicleAccess?: WheelchairAccess;
+}
+
+/** Returns "Stop 4512", "Platform 2" or "Station", and never a code that no sign shows. */
+export function formatStopLabel(t: Translate, stop: LabeledStop): string {
+  if (stop.platforms) return t('transit.station');
+  if (stop.platformCode) return t('transit.platform', { code: stop.platformCode });
+  if (!stop.isCodeInternal) return t('transit.stopCode', { code: stop.code });
+  return t(stop.station ? 'transit.station' : 'transit.stop');
+}
+
+/** Returns "line 120" for a bus, and names any other vehicle, as in "metro line M1". */
+export function formatVehicleLine(
+  t: Translate,
+  { shortName: line, vehicleType }: LineSummary,
+): string {
+  if (vehicleType === 'bus') return t('transit.busLine', { line });
+  return t('transit.vehicleLine', { line, vehicle: t(`transit.vehicles.${vehicleType}`) });
+}
+
+/** Lists the facts that the feed states. It states none for a regular stop of unknown access. */
+export function listBoardingFacts(t: Translate, details: BoardingDetails): BoardingFact[] {
+  const { platformCode, pickupRequest, dropOffRequest, stopAccess, vehicleAccess } = details;
+  const facts: (BoardingFact | undefined)[] = [
+    platformCode
+      ? { kind: 'platform', text: t('transit.platform', { code: platformCode }) }
+      : undefined,
+    pickupRequest && { kind: 'request', text: t(`transit.pickupRequests.${pickupRequest}`) },
+    dropOffRequest && { kind: 'request', text: t(`transit.dropOffRequests.${dropOffRequest}`) },
+    stopAccess && { kind: stopAccess, text: t(`transit.stopAccess.${stopAccess}`) },
+    vehicleAccess && { kind: vehicleAccess, text: t(`transit.vehicleAccess.${vehicleAccess}`) },
+  ];
+  return facts.filter((fact) => fact !== undefined);
+}
+
+/** Returns "Line 120 to Downtown" or "Metro line M1 to Airport". */
+export function formatLineToHeadsign(t: Translate, line: LineSummary, headsign: string): string {
+  return capitalizeText(
+    t('transit.vehicleLineToHeadsign', { line: formatVehicleLine(t, line), headsign }),
+  );
+}
