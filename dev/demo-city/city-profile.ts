@@ -34,11 +34,13 @@ export const DEMO_CITY = {
       amount: 72,
       validity: 'Unlimited rides for 30 days',
     },
+    { id: 'metro', name: 'Metro fare', amount: 3, validity: 'Lines M1 and M2' },
     { id: 'bike', name: 'Public bike', amount: 1.5, validity: 'One ride of up to 45 minutes' },
   ],
   fareRules: {
     busFareId: 'standard',
     bikeFareId: 'bike',
+    lineFareIds: { M1: 'metro', M2: 'metro' },
     transferWindowMin: 60,
     freeTransferCount: 1,
   },

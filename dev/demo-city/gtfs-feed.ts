@@ -13,11 +13,10 @@ import {
   translatePosition,
   type Vector,
 } from './geometry.ts';
+import { createMetroTables, type GtfsRow } from './metro-tables.ts';
 import { toGeographicPoint } from './projection.ts';
 import { createRandomGenerator } from './random.ts';
 import type { Edge } from './street-network.ts';
-
-type Row = Readonly<Record<string, string | number>>;
 
 interface Trip {
   readonly id: string;
@@ -36,13 +35,17 @@ const BUS_SPEED_METERS_PER_SECOND = 5.5;
 const ARCHIVE_TIME = '2020-01-01T12:00:00';
 
 export function encodeGtfsFeed(busNetwork: BusNetwork): Uint8Array {
-  const files = Object.entries(createTables(busNetwork)).map(
-    ([name, rows]) => [`${name}.txt`, Buffer.from(Papa.unparse(rows))] as const,
-  );
+  const busTables = createTables(busNetwork);
+  const metroTables = createMetroTables(SERVICE_ID);
+  const files = Object.keys({ ...busTables, ...metroTables }).map((name) => {
+    const rows = [busTables[name] ?? [], metroTables[name] ?? []].flat();
+    const columns = [...new Set(rows.flatMap((row) => Object.keys(row)))];
+    return [`${name}.txt`, Buffer.from(Papa.unparse(rows, { columns }))] as const;
+  });
   return zipSync(Object.fromEntries(files), { level: 1, mtime: ARCHIVE_TIME });
 }
 
-function createTables(busNetwork: BusNetwork): Record<string, Row[]> {
+function createTables(busNetwork: BusNetwork): Record<string, GtfsRow[]> {
   const { patterns, stopsByEdge } = busNetwork;
   const trips = createTrips(patterns);
   return {
@@ -95,7 +98,7 @@ function getShapeId({ line, directionId }: BusPattern): string {
   return `${line.id}-${directionId}`;
 }
 
-function toRouteRow({ line, originName, headsign }: BusPattern): Row {
+function toRouteRow({ line, originName, headsign }: BusPattern): GtfsRow {
   return {
     route_id: line.id,
     route_short_name: line.id,
@@ -105,7 +108,7 @@ function toRouteRow({ line, originName, headsign }: BusPattern): Row {
   };
 }
 
-function toTripRow({ id, pattern }: Trip): Row {
+function toTripRow({ id, pattern }: Trip): GtfsRow {
   return {
     route_id: pattern.line.id,
     service_id: SERVICE_ID,
@@ -117,7 +120,7 @@ function toTripRow({ id, pattern }: Trip): Row {
 }
 
 /** The shape runs from the first stop to the last. */
-function createShapeRows(pattern: BusPattern, { stopsByEdge }: BusNetwork): Row[] {
+function createShapeRows(pattern: BusPattern, { stopsByEdge }: BusNetwork): GtfsRow[] {
   const getStopPosition = (edge: Edge): Vector =>
     translatePosition(edge.from, getDirection(edge), stopsByEdge.get(edge)?.alongM ?? 0);
   const path = [
@@ -136,8 +139,8 @@ function createShapeRows(pattern: BusPattern, { stopsByEdge }: BusNetwork): Row[
 function createStopTimeRows(
   { id, pattern, startSeconds }: Trip,
   { stopsByEdge }: BusNetwork,
-): Row[] {
-  const rows: Row[] = [];
+): GtfsRow[] {
+  const rows: GtfsRow[] = [];
   let edgeStartM = 0;
   for (const edge of pattern.edges) {
     const stop = stopsByEdge.get(edge);
