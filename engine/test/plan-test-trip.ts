@@ -26,6 +26,8 @@ import {
   type PlannerData,
 } from '../src/planning/trip-planner.ts';
 import { StreetRouter } from '../src/streets/street-router.ts';
+import { Timetable } from '../src/timetable/timetable.ts';
+import { listWalkPoints } from '../src/timetable/timetable-data.ts';
 import { findFootpaths } from '../src/transit/find-footpaths.ts';
 import { toClockTime, toInstant } from './build-disruption.ts';
 import { buildTimetable } from './build-timetable.ts';
@@ -43,7 +45,7 @@ export const TEST_TARIFF: Tariff = {
 };
 
 interface TestCity {
-  readonly lines: Parameters<typeof buildTimetable>[0];
+  readonly lines: Parameters<typeof buildTimetable>[0] | Timetable;
   /** These stops are added to the default stops A to G, which are 1 km apart on Street 0. */
   readonly stops?: Readonly<Record<string, Point>>;
   /**
@@ -85,12 +87,13 @@ function createGridStreets(): TestElement[] {
 export function buildPlannerData({ lines, stops, streets }: TestCity): PlannerData {
   const defaultStops = [...'ABCDEFG'].map((id, index) => [id, createPoint(index * 1000, 0)]);
   const stopPoints = { ...Object.fromEntries(defaultStops), ...stops };
-  const timetable = buildTimetable(lines, WEEKDAYS, { stopPoints });
+  const timetable =
+    lines instanceof Timetable ? lines : buildTimetable(lines, WEEKDAYS, { stopPoints });
   const streetGraph = buildTestStreetGraph(streets ?? createGridStreets());
   return {
     timetable: timetable.data,
     streetGraph,
-    footpaths: findFootpaths(new StreetRouter(streetGraph), timetable.stops).data,
+    footpaths: findFootpaths(new StreetRouter(streetGraph), listWalkPoints(timetable.data)).data,
     tariff: TEST_TARIFF,
   };
 }

@@ -24,7 +24,18 @@ interface ReferenceTrip {
   readonly visits: readonly ReferenceVisit[];
 }
 
+/** The first matching rule applies. An undefined line matches every line. */
+interface ReferenceRule {
+  readonly fromStopId: string;
+  readonly toStopId: string;
+  readonly fromLineId: string | undefined;
+  readonly toLineId: string | undefined;
+  /** Infinity forbids the transfer. */
+  readonly minTimeS: number;
+}
+
 interface ReferenceScenario {
+  readonly rules: readonly ReferenceRule[];
   readonly trips: readonly ReferenceTrip[];
   readonly closure: Period & { readonly lineId: string; readonly stopId: string };
   readonly avoidedCut?: Period & { readonly lineId: string; readonly stopIds: readonly string[] };
@@ -78,13 +89,22 @@ export function listAllowedRides(scenario: ReferenceScenario): RideDescription[]
 }
 
 export function canTransfer(
-  { footpaths }: ReferenceScenario,
+  { footpaths, rules }: ReferenceScenario,
   first: RideDescription,
   second: RideDescription,
 ): boolean {
   const footpath = footpaths.find((item) => item.includes(first.to) && item.includes(second.from));
   const walkS = first.to === second.from ? 0 : (footpath?.[2] ?? Infinity);
-  return first.arrivalTime + walkS + TRANSFER_TIME_S <= second.departureTime;
+  const isOnLine = ({ tripId }: RideDescription, lineId = ''): boolean => tripId.startsWith(lineId);
+  const rule = rules.find(
+    ({ fromStopId, toStopId, fromLineId, toLineId }) =>
+      fromStopId === first.to &&
+      toStopId === second.from &&
+      isOnLine(first, fromLineId) &&
+      isOnLine(second, toLineId),
+  );
+  const minTimeS = rule ? Math.max(walkS, rule.minTimeS) : walkS + TRANSFER_TIME_S;
+  return first.arrivalTime + minTimeS <= second.departureTime;
 }
 
 /** Returns the journey with the latest start for each ride count and each possible last ride. */

@@ -31,3 +31,29 @@ test('calculateFare sums a bike fare and a bus fare without a floating-point err
 
   assert.equal(calculateFare(legs, TEST_TARIFF), 3.3);
 });
+
+test('calculateFare charges nothing for a leg on which the rider stays on board', () => {
+  const legs = [
+    { mode: 'bus', start: toInstant('08:00') },
+    { mode: 'bus', start: toInstant('09:30'), staysOnBoard: true },
+  ];
+
+  assert.equal(calculateFare(legs, TEST_TARIFF), 2.2);
+});
+
+function calculateLineFare(...lineIds) {
+  const legs = lineIds.map((lineId) => ({ mode: 'bus', start: toInstant('08:00'), lineId }));
+  return calculateFare(legs, {
+    ...TEST_TARIFF,
+    fares: [...TEST_TARIFF.fares, { id: 'express', name: 'Express', amount: 5, validity: '' }],
+    fareRules: { ...TEST_TARIFF.fareRules, lineFareIds: { E1: 'express', E2: 'express' } },
+  });
+}
+
+test("calculateFare adds a line's own fare to the bus fare", () => {
+  assert.equal(calculateLineFare('120', 'E1'), 7.2);
+});
+
+test('calculateFare allows a free transfer between two lines of one fare', () => {
+  assert.equal(calculateLineFare('E1', 'E2'), 5);
+});

@@ -12,6 +12,7 @@ import {
   listReferenceJourneys,
 } from '../../test/reference-search.ts';
 import { searchTransit } from '../../test/search-transit.ts';
+import { Timetable } from '../timetable/timetable.ts';
 
 const RUN_PARAMETERS = { seed: 4512, numRuns: 500 };
 const STOP_IDS = [...'ABCDEFGHIJKL'];
@@ -51,7 +52,19 @@ const disruption = fc.record({
   startMinute: generateInteger(0, 60),
   endMinute: generateInteger(61, 120),
 });
+const ruleLineId = fc.option(
+  generateInteger(0, LINE_COUNT - 1).map((index) => `L${index}`),
+  { nil: undefined, freq: 2 },
+);
+const rule = fc.record({
+  /** Selects a stop, or one direction of a footpath. */
+  pairIndex: generateInteger(0, 999),
+  fromLineId: ruleLineId,
+  toLineId: ruleLineId,
+  minTimeS: fc.noBias(fc.constantFrom(0, 360, 900, Infinity)),
+});
 const scenarios = fc.record({
+  rules: fc.array(rule, { maxLength: 16, size: 'max' }),
   lines: generateArray(line, LINE_COUNT),
   closure: disruption,
   cut: disruption,
@@ -123,6 +136,34 @@ function describeUpdate({ tripId, weekday, realtime, visits }) {
   };
 }
 
+function listRules({ rules, footpaths }) {
+  const pairs = [
+    ...STOP_IDS.map((id) => [id, id]),
+    ...footpaths.flatMap(([from, to]) => [
+      [from, to],
+      [to, from],
+    ]),
+  ];
+  return rules.map((item) => {
+    const [fromStopId, toStopId] = pairs[item.pairIndex % pairs.length];
+    return { ...item, fromStopId, toStopId };
+  });
+}
+
+function addTransferRules(timetable, scenario) {
+  const toSide = (id, lineId) => ({
+    stop: timetable.findStopIndex(id),
+    lineIndex: timetable.findLineIndex(lineId),
+  });
+  const transferRules = listRules(scenario).map((item) => ({
+    from: toSide(item.fromStopId, item.fromLineId),
+    to: toSide(item.toStopId, item.toLineId),
+    kind: item.minTimeS === Infinity ? 'forbidden' : 'minimumTime',
+    minTimeS: item.minTimeS,
+  }));
+  return new Timetable({ ...timetable.data, transferRules });
+}
+
 function runRouter(scenario, { isRefined }) {
   const trips = listTrips(scenario);
   const lines = [...Map.groupBy(trips, ({ lineId }) => lineId)].map(([lineId, lineTrips]) => [
@@ -149,7 +190,13 @@ function runRouter(scenario, { isRefined }) {
     ),
     buildDisruption('cut', { lineId: cut.lineId, stopIds: cut.stopIds }, cut.period),
   ];
-  return searchTransit(timetable, { ...scenario, time, tripUpdates, alerts, isRefined });
+  return searchTransit(addTransferRules(timetable, scenario), {
+    ...scenario,
+    time,
+    tripUpdates,
+    alerts,
+    isRefined,
+  });
 }
 
 function toReferenceScenario(scenario) {
@@ -171,6 +218,7 @@ function toReferenceScenario(scenario) {
   return {
     ...scenario,
     trips,
+    rules: listRules(scenario),
     closure: describeDisruption(scenario, scenario.closure),
     avoidedCut: scenario.avoidsCuts && isCutValid ? cut : undefined,
   };

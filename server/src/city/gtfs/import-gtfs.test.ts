@@ -1,11 +1,18 @@
 import assert from 'node:assert/strict';
+import { appendFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
 
 import { formatGtfsTime } from '@ochava/engine/timetable/gtfs-values.ts';
 import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { parseServiceDate } from '@ochava/engine/timetable/timetable-calendar.ts';
 
-import { importTestFeed, MINIMAL_FEED, STOP_TIMES_HEADER } from '../../../test/gtfs-files.ts';
+import {
+  importTestFeed,
+  MINIMAL_FEED,
+  STOP_TIMES_HEADER,
+  writeGtfsArchive,
+} from '../../../test/gtfs-files.ts';
+import { importGtfs } from './import-gtfs.ts';
 
 function formatTrip(timetable: Timetable, tripIndex = 0) {
   return timetable
@@ -34,6 +41,13 @@ async function importLine(row: string) {
 function isRunning(timetable: Timetable, date: string) {
   return timetable.isPatternActive(0, timetable.getServiceDay(parseServiceDate(date)));
 }
+
+test('imports an archive with 680 bytes of HTML after its end record', async () => {
+  const archivePath = writeGtfsArchive(MINIMAL_FEED);
+  appendFileSync(archivePath, '<html>'.padEnd(680));
+
+  assert.equal((await importGtfs(archivePath)).stopTimeCount, 3);
+});
 
 describe('stop times', () => {
   test('blank times between timepoints are interpolated by distance', async () => {
@@ -92,6 +106,43 @@ describe('stop times', () => {
     );
   });
 
+  test('marks pickup_type and drop_off_type 2 and 3', async () => {
+    const { timetable } = await importTestFeed({
+      'stop_times.txt': `${STOP_TIMES_HEADER},pickup_type,drop_off_type\nT,8:00,8:00,A,1,2,\nT,8:10,8:10,B,2,3,2\nT,8:20,8:20,C,3,,3`,
+    });
+
+    assert.deepEqual(
+      [0, 1, 2].map((position) => [
+        timetable.getPickupRequest(0, position),
+        timetable.getDropOffRequest(0, position),
+      ]),
+      [
+        ['phoneAgency', undefined],
+        ['askDriver', 'phoneAgency'],
+        [undefined, 'askDriver'],
+      ],
+    );
+  });
+
+  test('imports the fixed trips of a feed in which 12 of 92 rows are GTFS-Flex rows', async () => {
+    const fixedRows = Array.from(
+      { length: 80 },
+      (_, index) => `T,8:00,8:00,${'ABC'[index % 3]},${index},,`,
+    );
+    const flexRows = Array.from({ length: 12 }, (_, index) => `F,,,,${index},zone,7:00:00`);
+
+    const { timetable } = await importTestFeed({
+      'trips.txt': `${MINIMAL_FEED['trips.txt']}\nR,daily,F`,
+      'stop_times.txt': [
+        `${STOP_TIMES_HEADER},location_id,start_pickup_drop_off_window`,
+        ...fixedRows,
+        ...flexRows,
+      ].join('\n'),
+    });
+
+    assert.deepEqual(timetable.data.tripIds, ['T']);
+  });
+
   test('prefers stop_headsign to the name of the last stop', async () => {
     const { timetable } = await importTestFeed({
       'stop_times.txt': `${STOP_TIMES_HEADER},stop_headsign\nT,8:00,8:00,A,1,DOWNTOWN\nT,8:10,8:10,B,2,\nT,8:20,8:20,C,3,`,
@@ -112,6 +163,16 @@ describe('trips', () => {
 
     assert.deepEqual(timetable.data.tripIds, ['T@06:00:00', 'T@06:30:00']);
     assert.equal(formatTrip(timetable, 1), 'A 06:30:00, B 06:40:00, C 06:50:00');
+  });
+
+  test('names headway_secs when frequencies expand to too many trips', async () => {
+    const rows = 'T,0:00:00,24:00:00,1\n'.repeat(30);
+
+    const result = importTestFeed({
+      'frequencies.txt': `trip_id,start_time,end_time,headway_secs\n${rows}`,
+    });
+
+    await assert.rejects(result, /frequencies\.txt.*headway_secs/);
   });
 
   test('infers the opposite direction without direction_id', async () => {
@@ -183,6 +244,16 @@ describe('stops', () => {
     const { timetable } = await importTestFeed();
 
     assert.equal(timetable.getStop(0).code, 'A');
+  });
+
+  test('keeps stop_desc', async () => {
+    const { timetable } = await importTestFeed({
+      'stops.txt': MINIMAL_FEED['stops.txt']
+        .replace('stop_lon', 'stop_lon,stop_desc')
+        .replace('10,20', '10,20,North side'),
+    });
+
+    assert.equal(timetable.getStop(0).description, 'North side');
   });
 
   test('lists a station only if a trip calls at it', async () => {
