@@ -5,6 +5,7 @@ import { isInsidePolygon } from '@ochava/contract';
 import { findBlocks } from './blocks.ts';
 import { createBuildingFeatures } from './buildings.ts';
 import { DEMO_CITY } from './city-profile.ts';
+import { createFootbridgeFeatures } from './footbridge.ts';
 import { interpolateSegment, translatePosition, type Vector } from './geometry.ts';
 import { createLandscapeFeatures, createParkFeatures } from './landscape.ts';
 import {
@@ -36,6 +37,7 @@ export function createOsmFeatures(network: StreetNetwork): OsmFeature[] {
     ...createLandscapeFeatures(),
     ...[...parksByBlock].flatMap(([block, park]) => createParkFeatures(park, block)),
     ...createStreetFeatures(network),
+    ...createFootbridgeFeatures(network),
     ...createBuildingFeatures(
       network,
       blocks.filter((block) => !parksByBlock.has(block)),

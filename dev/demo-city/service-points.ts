@@ -67,6 +67,7 @@ export function createStationInformation(network: StreetNetwork): object {
     .slice(0, BIKE_STATION_COUNT)
     .map(({ cornerName, lat, lon }, index) => ({
       station_id: String(index + 1),
+      rental_uris: { web: `https://example.com/bikes/stations/${index + 1}` },
       name: cornerName,
       lat,
       lon,

@@ -25,6 +25,7 @@ const stationFileSchema = z.object({ data: z.object({ stations: z.array(stationS
 interface StationStatus {
   readonly station_id: string | number;
   readonly num_bikes_available: number;
+  readonly num_ebikes_available: number;
   readonly num_docks_available: number;
   readonly is_installed: boolean;
   readonly is_renting: boolean;
@@ -56,6 +57,7 @@ export function simulateStationStatuses(
     return {
       station_id,
       num_bikes_available: bikeCount,
+      num_ebikes_available: index % 2 === 0 ? Math.floor(bikeCount / 3) : 0,
       num_docks_available: capacity - bikeCount,
       is_installed: true,
       is_renting: isOpen,

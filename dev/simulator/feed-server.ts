@@ -53,6 +53,7 @@ function registerGbfsRoutes(server: FastifyInstance, { timetable, stations }: Si
       system_id: 'simulator',
       name: 'Simulated bike share',
       language: 'en',
+      purchase_url: 'https://example.com/bikes/join',
       timezone: timetable.timeZone,
     }),
     station_information: () => ({ stations }),

@@ -1,5 +1,6 @@
 import type { BikePath, BikeStation } from '@ochava/contract';
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { buildBikeStation, getInstantIn } from '../../dev/fakes/fake-builders';
 import {
@@ -262,4 +263,51 @@ test("with location denied, the list follows the map's center and gives no dista
     'Museum, 4 bikes, 16 free docks',
     'Plaza López, 7 bikes, 13 free docks',
   ]);
+});
+
+test('names the electric bikes of a station that has some', async () => {
+  await renderApp('/bikes', createServices({ electricBikes: 2 }, { electricBikes: 0 }));
+
+  expect(listStationLabels()).toEqual([
+    'Plaza López, 7 bikes, 13 free docks, 2 are electric, 4 minutes on foot',
+    'Museum, 4 bikes, 16 free docks, 9 minutes on foot',
+  ]);
+});
+
+describe("the operator's links", () => {
+  const unlockUrls = { ios: 'bikes://1', android: 'bikes://1', web: 'https://example.com/1' };
+  const openUrl = jest.spyOn(Linking, 'openURL');
+  beforeEach(() => openUrl.mockReset().mockResolvedValue(true));
+
+  test("unlocking opens the operator's app", async () => {
+    await renderApp('/bikes?stationId=plaza', createServices({ unlockUrls }));
+
+    await pressControl(/^Unlock a bike/, 'link');
+
+    expect(openUrl.mock.calls).toEqual([['bikes://1']]);
+  });
+
+  test("unlocking opens the operator's site if its app is not installed", async () => {
+    openUrl.mockRejectedValueOnce(new Error('No app handles bikes://1'));
+    await renderApp('/bikes?stationId=plaza', createServices({ unlockUrls }));
+
+    await pressControl(/^Unlock a bike/, 'link');
+
+    expect(openUrl).toHaveBeenLastCalledWith('https://example.com/1');
+  });
+
+  test('a link that no app opens shows a warning', async () => {
+    openUrl.mockRejectedValue(new Error('No app handles the URL'));
+    await renderApp('/bikes?stationId=plaza', createServices({ signUpUrls: unlockUrls }));
+
+    await pressControl(/^Sign up to ride/, 'link');
+
+    expect(screen.getByText('That link didn’t open')).toBeOnTheScreen();
+  });
+
+  test('an empty station does not offer to unlock a bike', async () => {
+    await renderApp('/bikes?stationId=plaza', createServices({ unlockUrls, bikes: 0 }));
+
+    expect(screen.queryByRole('link', { name: /^Unlock a bike/ })).toBeNull();
+  });
 });

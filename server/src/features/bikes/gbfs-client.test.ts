@@ -71,6 +71,48 @@ function createFeed(stationInformation: unknown[] = [INFORMATION], statuses: unk
 for (const [title, informationChange, statusChange, expectedChange] of [
   ['reads GBFS 2.x', {}, {}, {}],
   [
+    'counts no scooter-only dock',
+    {},
+    { num_docks_available: 4, vehicle_docks_available: [{ vehicle_type_ids: ['s'], count: 4 }] },
+    { docks: 0 },
+  ],
+  [
+    'counts a dock that accepts both a scooter and a bike',
+    {},
+    {
+      vehicle_docks_available: [
+        { vehicle_type_ids: ['s'], count: 4 },
+        { vehicle_type_ids: ['s', 'b'], count: 3 },
+      ],
+    },
+    { docks: 3 },
+  ],
+  [
+    'counts no more docks than accept a bike',
+    { vehicle_docks_capacity: [{ vehicle_type_ids: ['s'], count: 12 }] },
+    {},
+    { docks: 0 },
+  ],
+  [
+    'a full valet station accepts bikes',
+    { is_valet_station: true },
+    { num_docks_available: 0 },
+    { docks: 99 },
+  ],
+  ['reads num_ebikes_available', {}, { num_ebikes_available: 2 }, { electricBikes: 2 }],
+  [
+    'reads the unlock links',
+    { rental_uris: { ios: 'bikes://1', web: 'https://example.com/1' } },
+    {},
+    { unlockUrls: { ios: 'bikes://1', web: 'https://example.com/1' } },
+  ],
+  [
+    'drops an unlock link that is a script',
+    { rental_uris: { ios: 'JavaScript:alert(1)', web: 'javascript:alert(1)' } },
+    {},
+    {},
+  ],
+  [
     'reads the numeric flags and ids of GBFS 1.x',
     { station_id: 1 },
     { is_installed: 1, is_renting: 0 },
@@ -176,6 +218,36 @@ test("reads GBFS 3.0, with the name in the city's language", async () => {
   feed.files.gbfs = { last_updated: PUBLISHED_AT, ttl: 0, data: { feeds: FEEDS } };
 
   assert.deepEqual((await feed.pollFeed()).stations, [EXPECTED_STATION]);
+});
+
+test('counts electric bikes by propulsion_type, without scooters', async () => {
+  const feed = createFeed(
+    [INFORMATION],
+    [{ ...STATUS, vehicle_types_available: THREE_BIKES_TWO_SCOOTERS }],
+  );
+  feed.files.vehicle_types = createFile({
+    vehicle_types: [
+      { vehicle_type_id: 'b', form_factor: 'bicycle', propulsion_type: 'electric_assist' },
+      { vehicle_type_id: 's', form_factor: 'scooter', propulsion_type: 'electric' },
+    ],
+  });
+
+  assert.equal((await feed.pollFeed()).stations[0].electricBikes, 3);
+});
+
+test('reads the sign-up links from system_information', async () => {
+  const feed = createFeed();
+  const systemFeed = { name: 'system_information', url: 'http://localhost/system_information' };
+  feed.files.gbfs = createFile({ en: { feeds: [...FEEDS, systemFeed] } });
+  feed.files.system_information = createFile({
+    purchase_url: 'https://example.com/join',
+    rental_apps: { android: { store_uri: 'https://example.com/app' } },
+  });
+
+  assert.partialDeepStrictEqual((await feed.pollFeed()).stations[0].signUpUrls, {
+    android: 'https://example.com/app',
+    web: 'https://example.com/join',
+  });
 });
 
 test('reads a file that starts with a byte order mark', async () => {

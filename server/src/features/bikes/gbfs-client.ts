@@ -7,6 +7,7 @@ import {
   pickByLanguage,
   stationInformationFileSchema,
   stationStatusFileSchema,
+  systemInformationFileSchema,
   vehicleTypesFileSchema,
 } from './gbfs-files.ts';
 import { mergeStations } from './merge-stations.ts';
@@ -69,6 +70,7 @@ export function createGbfsLoader({
 }: GbfsOptions): (download: DownloadFeed) => Promise<GbfsSnapshot> {
   const loadDiscovery = createCachedFileLoader(discoveryFileSchema);
   const loadInformation = createCachedFileLoader(stationInformationFileSchema);
+  const loadSystem = createCachedFileLoader(systemInformationFileSchema);
   const loadVehicleTypes = createCachedFileLoader(vehicleTypesFileSchema);
 
   return async (download) => {
@@ -79,16 +81,19 @@ export function createGbfsLoader({
       return { name, url: feed && URL.parse(feed.url, discoveryUrl)?.href, download };
     };
 
-    const [information, status, vehicleTypes] = await Promise.all([
+    const [information, status, vehicleTypes, system] = await Promise.all([
       loadInformation(createRequest('station_information')),
       loadFile(stationStatusFileSchema, createRequest('station_status')),
       // Without this optional file, every vehicle is a bike.
       loadVehicleTypes(createRequest('vehicle_types')).catch(() => undefined),
+      // This file only supplies the sign-up links.
+      loadSystem(createRequest('system_information')).catch(() => undefined),
     ]);
     const stations = mergeStations({
       stationInformation: information.data.stations,
       stationStatuses: status.data.stations,
       vehicleTypes: vehicleTypes?.data.vehicle_types ?? [],
+      system: system?.data ?? {},
       publishedAtMs: Math.min(status.last_updated ?? Infinity, Date.now()),
       language,
     });

@@ -26,6 +26,22 @@ const timestampSchema = z
   .optional()
   .catch(undefined);
 
+/** These schemes run code or read files on the phone instead of opening an app. */
+const UNSAFE_SCHEMES = /^(javascript|data|file|content|blob|intent|about)$/;
+
+const webUrlSchema = z.httpUrl().optional().catch(undefined);
+const appUriSchema = z
+  .url()
+  .refine((uri) => !UNSAFE_SCHEMES.test(URL.parse(uri)?.protocol.slice(0, -1) ?? ''))
+  .optional()
+  .catch(undefined);
+
+/** Counts of docks by the vehicle types that they accept. */
+const dockCountsSchema = z
+  .array(z.object({ vehicle_type_ids: z.array(feedIdSchema), count: countSchema }))
+  .catch([]);
+export type DockCounts = z.infer<typeof dockCountsSchema>;
+
 /** A list that drops its invalid entries, so that one of them does not discard the rest. */
 function createLenientListSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {
   return z
@@ -64,6 +80,11 @@ const stationInformationSchema = z
     lat: numberSchema.pipe(latitudeSchema),
     lon: numberSchema.pipe(longitudeSchema),
     capacity: countSchema.optional().catch(undefined),
+    vehicle_docks_capacity: dockCountsSchema,
+    is_valet_station: flagSchema.catch(false),
+    rental_uris: z
+      .object({ android: appUriSchema, ios: appUriSchema, web: webUrlSchema })
+      .catch({}),
   })
   .refine(({ lat, lon }) => lat !== 0 || lon !== 0);
 export type StationInformation = z.infer<typeof stationInformationSchema>;
@@ -79,6 +100,9 @@ const stationStatusSchema = z
     num_vehicles_available: countSchema.optional(),
     num_bikes_disabled: countSchema.nullish(),
     num_vehicles_disabled: countSchema.nullish(),
+    /** An extension that several large operators publish without `vehicle_types.json`. */
+    num_ebikes_available: countSchema.optional().catch(undefined),
+    vehicle_docks_available: dockCountsSchema,
     num_docks_available: countSchema.nullish(),
     num_docks_disabled: countSchema.nullish(),
     vehicle_types_available: z
@@ -96,12 +120,29 @@ export const stationStatusFileSchema = fileSchema.extend({
   data: z.object({ stations: createLenientListSchema(stationStatusSchema) }),
 });
 
-const vehicleTypeSchema = z.object({ vehicle_type_id: feedIdSchema, form_factor: z.string() });
+const vehicleTypeSchema = z.object({
+  vehicle_type_id: feedIdSchema,
+  form_factor: z.string(),
+  propulsion_type: z.string().catch('human'),
+});
 export type VehicleType = z.infer<typeof vehicleTypeSchema>;
 
 export const vehicleTypesFileSchema = fileSchema.extend({
   data: z.object({ vehicle_types: createLenientListSchema(vehicleTypeSchema) }),
 });
+
+const rentalAppSchema = z.object({ store_uri: appUriSchema }).catch({});
+
+export const systemInformationFileSchema = fileSchema.extend({
+  data: z.object({
+    purchase_url: webUrlSchema,
+    rental_apps: z
+      .object({ android: rentalAppSchema, ios: rentalAppSchema })
+      .optional()
+      .catch(undefined),
+  }),
+});
+export type SystemInformation = z.infer<typeof systemInformationFileSchema>['data'];
 
 /** Returns the entry in `language`, or else the first entry. */
 export function pickByLanguage<Entry extends { readonly language: string }>(

@@ -14,6 +14,8 @@ export const bikes = {
     bikes_other: '{{count}} bikes',
     docks_one: '{{count}} free dock',
     docks_other: '{{count}} free docks',
+    electric_one: '{{count}} is electric',
+    electric_other: '{{count}} are electric',
     units: {
       bikes_one: 'bike',
       bikes_other: 'bikes',
@@ -40,6 +42,13 @@ export const bikes = {
     spokenRide: 'Ride from here',
     walk: 'Walk',
     walkTo: 'Walk to {{name}}',
+  },
+  operator: {
+    unlock: 'Unlock a bike',
+    signUp: 'Sign up to ride',
+    opensOperator: 'Opens the operator’s app or site',
+    failedTitle: 'That link didn’t open',
+    failedMessage: 'Install the operator’s app, then try again.',
   },
   distanceAway: '{{distance}} away',
   path: {

@@ -16,6 +16,8 @@ export const bikes: typeof english = {
     bikes_other: '{{count}} bicis',
     docks_one: '{{count}} anclaje libre',
     docks_other: '{{count}} anclajes libres',
+    electric_one: '{{count}} es eléctrica',
+    electric_other: '{{count}} son eléctricas',
     units: {
       bikes_one: 'bici',
       bikes_other: 'bicis',
@@ -42,6 +44,13 @@ export const bikes: typeof english = {
     spokenRide: 'Pedalear desde aquí',
     walk: 'Ir a pie',
     walkTo: 'Ir a pie hasta {{name}}',
+  },
+  operator: {
+    unlock: 'Desbloquear una bici',
+    signUp: 'Registrarte',
+    opensOperator: 'Abre la app o el sitio del operador',
+    failedTitle: 'No se pudo abrir el enlace',
+    failedMessage: 'Instala la app del operador y vuelve a intentarlo.',
   },
   distanceAway: 'a {{distance}}',
   path: {

@@ -1,18 +1,20 @@
 import type { BikeStation } from '@ochava/contract';
 import Bike from 'lucide-react-native/icons/bike';
 import SquareParking from 'lucide-react-native/icons/square-parking';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AccessibleGroup } from '@/core/components/accessible-group';
 import { AppText } from '@/core/components/app-text';
 import { IconCircle } from '@/core/components/icon-circle';
+import { Tag } from '@/core/components/tag';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
 
 import { getStationAvailability, type StationResource } from '../domain/station-availability';
-import { describeCount } from './bike-messages';
+import { describeCount, describeElectricBikes } from './bike-messages';
 
 /**
  * Maximum number of segments in the bar. For a station with more docks, one segment represents
@@ -90,13 +92,25 @@ export function StationCounts(props: StationCountsProps): ReactNode {
   const formatters = useFormatters();
   const bikeCount = describeCount(props.station, 'bikes', formatters);
   const dockCount = describeCount(props.station, 'docks', formatters);
+  const electricCount = describeElectricBikes(props.station, formatters);
+  const label = [bikeCount, electricCount, dockCount].filter(Boolean).join(', ');
   return (
-    <AccessibleGroup label={`${bikeCount}, ${dockCount}`} style={styles.container}>
+    <AccessibleGroup label={label} style={styles.container}>
       <View style={styles.counts}>
         <ResourceCount {...props} resource="bikes" />
         <ResourceCount {...props} resource="docks" />
       </View>
       <DockBar {...props} />
+      {electricCount !== null && (
+        <View style={styles.counts}>
+          <Tag
+            isFilled
+            icon={Zap}
+            tone={isCountReliable(props, 'bikes') ? 'bike' : 'neutral'}
+            text={electricCount}
+          />
+        </View>
+      )}
     </AccessibleGroup>
   );
 }

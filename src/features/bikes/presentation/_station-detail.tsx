@@ -26,6 +26,7 @@ import {
   isStationStale,
   type StationResource,
 } from '../domain/station-availability';
+import { OperatorLinks } from './_operator-links';
 import { StationCounts } from './_station-counts';
 import { StationProblemBanner } from './_station-problem-banner';
 import { describeProximity } from './bike-messages';
@@ -98,6 +99,7 @@ export function StationDetail({ now, resource, ...bannerProps }: StationDetailPr
           })}
         />
       )}
+      <OperatorLinks key={station.id} station={station} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { type BikeStation, estimateWalkingMinutes } from '@ochava/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +23,9 @@ import {
 import {
   describeClosure,
   describeCount,
+  describeElectricBikes,
   describeSpokenProximity,
+  describeStaleCounts,
   isWalkable,
 } from './bike-messages';
 import { getStationMarkerStyle } from './bike-styles';
@@ -76,7 +79,6 @@ export function StationRow({
   onPress,
 }: StationRowProps): ReactNode {
   const formatters = useFormatters();
-  const { t, formatTimestamp } = formatters;
   const isLargeText = useIsLargeText();
   const availability = getStationAvailability(station, resource, now);
   const isClosed = !station.isRenting && !station.isReturning;
@@ -84,9 +86,8 @@ export function StationRow({
     describeCount(station, countedResource, formatters),
   );
   const closure = describeClosure(station, formatters);
-  const age =
-    availability.isStale &&
-    t('bikes.station.asOf', { time: formatTimestamp(station.updatedAt, now) });
+  const electricCount = station.isRenting ? describeElectricBikes(station, formatters) : null;
+  const age = describeStaleCounts(station, now, formatters);
   const proximity = distanceM !== null && describeSpokenProximity(distanceM, formatters);
 
   return (
@@ -95,11 +96,14 @@ export function StationRow({
       title={station.name}
       subtitle={counts.join(' · ')}
       trailing={distanceM !== null && <ProximityTag distanceM={distanceM} />}
-      label={[station.name, closure, ...counts, age, proximity].filter(Boolean).join(', ')}
+      label={[station.name, closure, ...counts, electricCount, age, proximity]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
     >
       {closure !== null && <Tag icon={Ban} tone="danger" text={closure} />}
-      {age !== false && <Tag icon={Clock} tone="warning" text={age} />}
+      {electricCount !== null && <Tag icon={Zap} tone="bike" text={electricCount} />}
+      {age !== null && <Tag icon={Clock} tone="warning" text={age} />}
     </ListRow>
   );
 }

@@ -3,7 +3,11 @@ import { type BikeStation, estimateWalkingMinutes } from '@ochava/contract';
 import type { Formatters } from '@/core/i18n/formatters';
 
 import type { MeasuredPath } from '../domain/measured-path';
-import { getStationProblem, type StationResource } from '../domain/station-availability';
+import {
+  getStationProblem,
+  isStationStale,
+  type StationResource,
+} from '../domain/station-availability';
 
 /** Maximum walking time to display. For a longer walk, the distance is displayed instead. */
 const MAX_WALKING_MINUTES = 30;
@@ -35,6 +39,24 @@ export function describeCount(
   { t }: Formatters,
 ): string {
   return t(`bikes.station.${resource}`, { count: station[resource] });
+}
+
+/** Returns "2 electric", or null if the station has none or the feed does not count them. */
+export function describeElectricBikes(
+  { electricBikes }: BikeStation,
+  { t }: Formatters,
+): string | null {
+  return electricBikes ? t('bikes.station.electric', { count: electricBikes }) : null;
+}
+
+/** Returns "As of 8:05" if the station's counts are stale, otherwise null. */
+export function describeStaleCounts(
+  station: BikeStation,
+  now: Date,
+  { t, formatTimestamp }: Formatters,
+): string | null {
+  if (!isStationStale(station, now)) return null;
+  return t('bikes.station.asOf', { time: formatTimestamp(station.updatedAt, now) });
 }
 
 /** Returns a message if the station is not renting or not accepting returns, otherwise null. */

@@ -13,6 +13,7 @@ import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
 import { TEXT_VARIANTS } from '@/core/theme/typography';
 import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
+import { describeStaleCounts } from '@/features/bikes/presentation/bike-messages';
 
 import { formatBikePathShare } from '../../data/itinerary-messages';
 
@@ -52,12 +53,14 @@ function BusDeparture({ leg }: { readonly leg: BusLeg }): ReactNode {
 
 function BikeDeparture({ leg }: { readonly leg: BikeLeg }): ReactNode {
   const formatters = useFormatters();
+  const now = useNow();
   const station = useApiQuery(getBikeStationsQuery).data?.find(
     ({ id }) => id === leg.fromStationId,
   );
   const parts = [
     station &&
       formatters.t('bikes.station.bikes', { count: station.isRenting ? station.bikes : 0 }),
+    station && describeStaleCounts(station, now, formatters),
     formatBikePathShare(formatters, leg),
   ];
   return <SummaryText>{parts.filter(Boolean).join(' · ')}</SummaryText>;
