@@ -1,10 +1,23 @@
-import { type Alert, type AlertOccurrence, findNextOccurrence } from '@ochava/contract';
+import {
+  type Alert,
+  type AlertOccurrence,
+  findNextOccurrence,
+  type Notice,
+  type ServiceMessage,
+} from '@ochava/contract';
 import { millisecondsInWeek } from 'date-fns/constants';
 
 import type { Formatters } from '../i18n/formatters';
+import { describeNoticeEffect } from './notice-messages';
 
-/** Returns "Cut" or "Detour", or "Stop closed" for a cut that affects only single stops. */
-export function describeAlertKind({ t }: Formatters, { kind, affectedSegments }: Alert): string {
+/**
+ * Returns "Cut" or "Detour", "Stop closed" for a cut that affects only single stops, or the effect
+ * of a notice.
+ */
+export function describeAlertKind(formatters: Formatters, alert: Alert | Notice): string {
+  if ('effect' in alert) return describeNoticeEffect(formatters, alert);
+  const { t } = formatters;
+  const { kind, affectedSegments } = alert;
   const isStopClosure =
     kind === 'cut' &&
     affectedSegments.length > 0 &&
@@ -43,7 +56,7 @@ export function describeOccurrence(
 /** Formats the current or next occurrence of `alert`. */
 export function describeAlertPeriod(
   formatters: Formatters,
-  alert: Alert,
+  alert: ServiceMessage,
   options: PeriodOptions,
 ): string {
   const occurrence = findNextOccurrence(alert, options.now);

@@ -7,6 +7,7 @@ import {
   type Line,
   type LineDirection,
   type ReplacementStop,
+  type ServiceMessage,
 } from '@ochava/contract';
 
 const MAX_LATER_OCCURRENCE_COUNT = 2;
@@ -26,7 +27,7 @@ export interface ClosedStop {
   readonly replacements: readonly LineReplacement[];
 }
 
-export function listAlertLines(alert: Alert, lines: readonly Line[]): Line[] {
+export function listAlertLines(alert: ServiceMessage, lines: readonly Line[]): Line[] {
   return lines.filter(({ id }) => alert.lineIds.includes(id));
 }
 
@@ -66,7 +67,7 @@ export function findOnlyReplacement({ affectedSegments }: Alert): ReplacementSto
 }
 
 /** The first few occurrences of a recurring alert after its current or next one. */
-export function listLaterOccurrences(alert: Alert, now: Date): AlertOccurrence[] {
+export function listLaterOccurrences(alert: ServiceMessage, now: Date): AlertOccurrence[] {
   const occurrences: AlertOccurrence[] = [];
   let occurrence = findNextOccurrence(alert, now);
   while (occurrence?.end && occurrences.length < MAX_LATER_OCCURRENCE_COUNT) {

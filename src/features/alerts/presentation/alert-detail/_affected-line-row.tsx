@@ -1,4 +1,4 @@
-import type { AlertEffect } from '@ochava/contract';
+import { type AlertEffect, isStopSegment } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -16,8 +16,14 @@ function describeEffects(
   effects: readonly AlertEffect[],
   getStop: StopLookup,
 ): string {
-  const routeEffects = effects.filter(({ segment }) => segment.stopIds.length !== 1);
-  if (routeEffects.length === 0) return t('alerts.closedStopCount', { count: effects.length });
+  const routeEffects = effects.filter(({ segment }) => !isStopSegment(segment));
+  if (routeEffects.length === 0) {
+    const count = effects.flatMap(({ segment }) => segment.closedStopIds).length;
+    if (count > 0) return t('alerts.closedStopCount', { count });
+    const stopIds = effects.flatMap(({ segment }) => segment.stopIds);
+    const stops = stopIds.map((stopId) => getStop(stopId)?.name ?? stopId).join('; ');
+    return t('alerts.detail.affectedStops', { stops });
+  }
 
   const descriptions = routeEffects.map(({ alert: { kind }, segment: { stopIds } }) => {
     if (stopIds.length === 0) return t(`alerts.detail.${kind}WholeRoute`);

@@ -27,6 +27,7 @@ import {
 import { AffectedLineRow } from './_affected-line-row';
 import { AlertHeader } from './_alert-header';
 import { ClosedStopRows, getReplacementHref } from './_closed-stop-rows';
+import { InformationLink } from './_information-link';
 import { useAlertMap } from './use-alert-map';
 
 const SHEET_RATIO = 0.58;
@@ -93,6 +94,7 @@ export function AlertDetail({ alert, query }: AlertDetailProps): ReactNode {
     >
       <ConnectionBanner query={query} />
       {body !== '' && <AppText>{body}</AppText>}
+      {alert.url && <InformationLink url={alert.url} />}
       <DividedRows>
         {listClosedStops(alert).map(({ stopId, replacements }) => {
           const stop = getStop(stopId);

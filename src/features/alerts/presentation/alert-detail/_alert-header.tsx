@@ -1,4 +1,11 @@
-import { type Alert, getAlertText, isAlertActive, type Line } from '@ochava/contract';
+import {
+  type Alert,
+  getAlertText,
+  isAlertActive,
+  type Line,
+  type Notice,
+  type ServiceMessage,
+} from '@ochava/contract';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
@@ -28,11 +35,15 @@ import { AlertBadges, describeAlertBadges } from '../alert-badges';
 const MAX_FULL_SIZE_TITLE_LENGTH = 48;
 
 interface AlertHeaderProps {
-  readonly alert: Alert;
+  readonly alert: Alert | Notice;
   readonly lines: readonly Line[];
 }
 
-function describeSchedule(formatters: Formatters, alert: Alert, options: PeriodOptions): string {
+function describeSchedule(
+  formatters: Formatters,
+  alert: ServiceMessage,
+  options: PeriodOptions,
+): string {
   const { t, formatList } = formatters;
   const period = describeAlertPeriod(formatters, alert, options);
   const nextText = isAlertActive(alert, options.now)

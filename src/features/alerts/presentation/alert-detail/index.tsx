@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getAlertsQuery } from '@/core/api/city-queries';
+import { getServiceMessagesQuery } from '@/core/api/city-queries';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
 import { EmptyState } from '@/core/components/empty-state';
@@ -12,6 +12,7 @@ import { QueryContent } from '@/core/components/query-content';
 import { Screen } from '@/core/components/screen';
 
 import { AlertDetail } from './_alert-detail';
+import { NoticeDetail } from './_notice-detail';
 
 export function AlertDetailScreen(): ReactNode {
   const { t } = useTranslation();
@@ -19,9 +20,10 @@ export function AlertDetailScreen(): ReactNode {
   const now = useNow();
   const [openedAtMs] = useState(Date.now);
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(getAlertsQuery);
+  const query = useApiQuery(getServiceMessagesQuery);
   const { refetch } = query;
-  const alert = query.data?.find((candidate) => candidate.id === id);
+  const messages = query.data ? [...query.data.alerts, ...query.data.notices] : [];
+  const alert = messages.find((candidate) => candidate.id === id);
 
   // An alert that is absent from the cached list may be newer than the cache, so it counts as ended
   // only after a refetch.
@@ -30,7 +32,13 @@ export function AlertDetailScreen(): ReactNode {
     if (isUndecided) void refetch();
   }, [isUndecided, refetch]);
 
-  if (alert && findNextOccurrence(alert, now)) return <AlertDetail alert={alert} query={query} />;
+  if (alert && findNextOccurrence(alert, now)) {
+    return 'kind' in alert ? (
+      <AlertDetail alert={alert} query={query} />
+    ) : (
+      <NoticeDetail notice={alert} query={query} />
+    );
+  }
   return (
     <Screen title={t('alerts.title')}>
       <QueryContent query={{ ...query, data: isUndecided ? undefined : query.data }}>

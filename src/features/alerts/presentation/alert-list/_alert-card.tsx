@@ -1,4 +1,4 @@
-import { type Alert, getAlertText, type Line } from '@ochava/contract';
+import { type Alert, getAlertText, type Line, type Notice } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
@@ -19,7 +19,7 @@ import { listAlertLines, listClosedStops } from '../../domain/alert-details';
 import { AlertBadges, describeAlertBadges } from '../alert-badges';
 
 interface AlertCardProps {
-  readonly alert: Alert;
+  readonly alert: Alert | Notice;
   readonly cityLines: readonly Line[];
   readonly now: Date;
 }
@@ -30,11 +30,11 @@ export function AlertCard({ alert, cityLines, now }: AlertCardProps): ReactNode 
   const router = useRouter();
   const { title, body } = getAlertText(alert, formatters.language);
   const lines = listAlertLines(alert, cityLines);
-  const count = listClosedStops(alert).length;
+  const count = 'kind' in alert ? listClosedStops(alert).length : 0;
   const closedStopsText = count > 0 ? formatters.t('alerts.closedStopCount', { count }) : null;
   const labelParts = [
     describeAlertBadges(formatters, { alert, lines }),
-    title,
+    title || body,
     describeAlertPeriod(formatters, alert, { now, style: 'spoken' }),
     closedStopsText,
   ];
@@ -50,7 +50,11 @@ export function AlertCard({ alert, cityLines, now }: AlertCardProps): ReactNode 
         <ChevronRight size={ICON_SIZES.small} color={colors.textSecondary} />
       </View>
       <View style={styles.texts}>
-        <AppText variant="headline">{title}</AppText>
+        {title !== '' && (
+          <AppText variant="headline" weight={'kind' in alert ? 'semibold' : 'regular'}>
+            {title}
+          </AppText>
+        )}
         {body !== '' && (
           <AppText variant="secondary" color="textSecondary" numberOfLines={3}>
             {body}

@@ -1,4 +1,4 @@
-import type { Alert, Line } from '@ochava/contract';
+import type { Alert, Line, Notice } from '@ochava/contract';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Fragment, type ReactNode, useState } from 'react';
@@ -46,7 +46,11 @@ function NoAlerts({ line, onClearFilter }: NoAlertsProps): ReactNode {
 }
 
 /** The route parameter `lineId` preselects the filter. */
-export function AlertSections({ alerts }: { readonly alerts: readonly Alert[] }): ReactNode {
+export function AlertSections({
+  alerts,
+}: {
+  readonly alerts: readonly (Alert | Notice)[];
+}): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const initialLineId = useLocalSearchParams<{ lineId?: string }>().lineId;

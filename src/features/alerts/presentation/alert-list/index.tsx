@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getAlertsQuery } from '@/core/api/city-queries';
+import { getServiceMessagesQuery } from '@/core/api/city-queries';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { SkeletonBlock } from '@/core/components/loading-state';
 import { QueryContent } from '@/core/components/query-content';
@@ -22,13 +22,13 @@ const SKELETON = (
 
 export function AlertListScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useApiQuery(getAlertsQuery);
+  const query = useApiQuery(getServiceMessagesQuery);
   return (
     <Screen title={t('alerts.title')} onRefresh={query.refetch}>
       <QueryContent query={query} skeleton={SKELETON}>
-        {(alerts) => (
+        {({ alerts, notices }) => (
           <>
-            <AlertSections alerts={alerts} />
+            <AlertSections alerts={[...alerts, ...notices]} />
             <RefreshButton query={query} />
           </>
         )}
