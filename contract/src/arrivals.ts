@@ -16,6 +16,13 @@ import { platformCodeSchema, stopRequestSchema, wheelchairAccessSchema } from '.
 /** A prediction or vehicle position that is older than this is ignored. */
 export const REALTIME_MAX_AGE_MS = 120_000;
 
+const platformSchema = z.object({
+  stopId: idSchema,
+  name: z.string(),
+  platformCode: platformCodeSchema.optional(),
+});
+export type Platform = z.infer<typeof platformSchema>;
+
 /** One visit of a trip to a stop. */
 export const stopTimeSchema = z.object({
   stopId: idSchema,
@@ -27,6 +34,10 @@ export const stopTimeSchema = z.object({
   realtime: z.boolean(),
   observedAt: instantSchema.nullable().describe('When the prediction was made'),
   status: z.enum(['normal', 'cancelled', 'skipped']),
+  platformChange: z
+    .object({ from: platformSchema, to: platformSchema })
+    .optional()
+    .describe('Set if the vehicle stops at `to` instead of the scheduled stop `from`'),
 });
 export type StopTime = z.infer<typeof stopTimeSchema>;
 
@@ -44,6 +55,7 @@ const tripFields = {
 export const arrivalSchema = stopTimeSchema.extend({
   ...tripFields,
   alertIds: z.array(idSchema),
+  isAdded: z.boolean().optional().describe('True for an extra trip that the timetable lacks'),
   platformCode: platformCodeSchema.optional(),
   pickupRequest: stopRequestSchema.optional().describe('Absent for a regular pickup'),
   wheelchairAccess: wheelchairAccessSchema.optional().describe('Of the vehicle; absent if unknown'),

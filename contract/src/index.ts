@@ -1,6 +1,7 @@
 export * from './affected-path.ts';
 export * from './alert-draft.ts';
 export * from './alert-effects.ts';
+export * from './alert-notices.ts';
 export * from './alert-period.ts';
 export * from './alerts.ts';
 export * from './arrivals.ts';

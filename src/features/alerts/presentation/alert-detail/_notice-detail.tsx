@@ -17,7 +17,7 @@ import { Screen } from '@/core/components/screen';
 import { SectionHeading } from '@/core/components/section-heading';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getLineHref, getStopHref } from '@/core/navigation/hrefs';
-import { getLineTitle } from '@/features/lines/domain/line-search';
+import { getLineTitle } from '@/features/lines/domain/line-title';
 
 import { listAlertLines } from '../../domain/alert-details';
 import { AlertHeader } from './_alert-header';
