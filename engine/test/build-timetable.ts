@@ -191,6 +191,8 @@ export function buildTripUpdate(
     dayNumber: parseServiceDate(serviceDate),
     vehicleId: null,
     isCancelled: false,
+    isDeleted: false,
+    visitChanges: [],
     arrivalDelays: delays,
     departureDelays: delays,
     skippedPositions: [],

@@ -54,6 +54,7 @@ async function registerTransitFeatures(
     tripUpdatesUrl,
     vehiclePositionsUrl,
     headers: realtimeHeaders,
+    getTripClosures: () => alertFeed?.getValue()?.tripClosures,
   });
   const bikeFeed = gbfsUrl ? startBikeFeed(gbfsUrl, city) : undefined;
   const { getAlerts, alertFeed } = await registerAlertRoutes(server, {

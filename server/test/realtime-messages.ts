@@ -28,7 +28,7 @@ export function resolveTestMessage(
   const message = decodeFeedMessage(encodeTestMessage(entities, nowMs));
   const matcher = new TripMatcher(timetable);
   return new RealtimeSnapshot(
-    resolveTripUpdates(message, matcher, nowMs),
-    resolveVehiclePositions(message, matcher, nowMs),
+    resolveTripUpdates(message, matcher, nowMs).items,
+    resolveVehiclePositions(message, matcher, nowMs).items,
   );
 }

@@ -1,7 +1,6 @@
 import type { Itinerary, Leg } from '@ochava/contract';
 
 import type { StreetRouter } from '../streets/street-router.ts';
-import type { Timetable } from '../timetable/timetable.ts';
 import { findLaterDepartures } from '../transit/later-departures.ts';
 import type { TransferTable } from '../transit/transfer-table.ts';
 import type { Walker } from '../transit/walker.ts';
@@ -13,7 +12,6 @@ const LATER_DEPARTURE_COUNT = 3;
 const LATER_DEPARTURE_RANGE_MS = 2 * 3_600_000;
 
 interface ItineraryContext {
-  readonly timetable: Timetable;
   readonly streetRouter: StreetRouter;
   readonly walker: Walker;
   readonly tariff: Tariff;
@@ -48,14 +46,12 @@ function listLaterDepartures({ stages }: Candidate, { isStepFree }: TransferTabl
 }
 
 export function buildItinerary(
-  { timetable, streetRouter, walker, tariff, transfers }: ItineraryContext,
+  { streetRouter, walker, tariff, transfers }: ItineraryContext,
   candidate: Candidate,
 ): Itinerary {
   const legs = scheduleStages(candidate.stages, candidate.startMs).map(
     ({ stage, startMs, endMs }) => ({
-      ...(stage.mode === 'bus'
-        ? buildBusLeg(timetable, stage)
-        : buildStreetLeg(streetRouter, stage, walker)),
+      ...(stage.mode === 'bus' ? buildBusLeg(stage) : buildStreetLeg(streetRouter, stage, walker)),
       start: new Date(startMs).toISOString(),
       end: new Date(endMs).toISOString(),
     }),

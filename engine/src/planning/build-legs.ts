@@ -12,6 +12,7 @@ import {
 
 import type { StreetRouter } from '../streets/street-router.ts';
 import type { Timetable } from '../timetable/timetable.ts';
+import { findVisitChange } from '../timetable/timetable-realtime.ts';
 import type { NetworkStop } from '../transit/network.ts';
 import type { Walker } from '../transit/walker.ts';
 import { findWalkRoute } from '../transit/walks.ts';
@@ -110,10 +111,10 @@ function listIntermediateStops(stage: BusStage): IntermediateStop[] {
   return stops;
 }
 
-export function buildBusLeg(timetable: Timetable, stage: BusStage): Untimed<BusLeg> {
+export function buildBusLeg(stage: BusStage): Untimed<BusLeg> {
   const { route, trip, boardingPosition, alightingPosition } = stage.ride;
   const { patternIndex } = route;
-  const { tripIndex, serviceDay, update } = trip.instance;
+  const { timetable, tripIndex, serviceDay, update } = trip.instance;
   const buildEndpoint = (position: number): BusLeg['from'] => {
     const { lat, lon, name, platformCode, wheelchairAccess } = getStageStop(stage, position);
     const stopSequence = timetable.getStopSequence(patternIndex, position);
@@ -142,7 +143,9 @@ export function buildBusLeg(timetable: Timetable, stage: BusStage): Untimed<BusL
     directionId: timetable.getPatternDirection(patternIndex),
     tripId: timetable.getTripId(tripIndex),
     serviceDate: serviceDay.date,
-    headsign: timetable.getHeadsign(patternIndex, boardingPosition),
+    headsign:
+      findVisitChange(update, boardingPosition)?.headsign ??
+      timetable.getHeadsign(patternIndex, boardingPosition),
     wheelchairAccess: timetable.getPatternWheelchairAccess(patternIndex),
     staysOnBoard: stage.ride.staysOnBoard || undefined,
     realtime: typeof update?.departureDelays[boardingPosition] === 'number',

@@ -230,7 +230,7 @@ export class BusSearch {
     return findJourneys(network, query)
       .map((journey) => refineJourney(network, journey, query))
       .map((journey) =>
-        listJourneyStages({ timetable, alerts, network, transfers, sources, targets }, journey),
+        listJourneyStages({ alerts, network, transfers, sources, targets }, journey),
       )
       .map((stages) => createCandidate(stages, time, this.#context.walker))
       .filter(({ waitS }) => waitS <= MAX_WAIT_S);

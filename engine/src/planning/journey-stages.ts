@@ -1,7 +1,6 @@
 import { type Alert, evaluateRide } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
-import type { Timetable } from '../timetable/timetable.ts';
 import type { TransitNetwork } from '../transit/network.ts';
 import {
   getAlightingStop,
@@ -17,7 +16,6 @@ import { createSegmentStage } from './station-access.ts';
 import type { StopAccesses } from './stop-access.ts';
 
 interface JourneyContext {
-  readonly timetable: Timetable;
   readonly alerts: readonly Alert[];
   readonly network: TransitNetwork;
   readonly transfers: TransferTable;
@@ -25,8 +23,9 @@ interface JourneyContext {
   readonly targets: StopAccesses;
 }
 
-function createBusStage({ timetable, alerts, network }: JourneyContext, ride: Ride): BusStage {
+function createBusStage({ alerts, network }: JourneyContext, ride: Ride): BusStage {
   const { patternIndex } = ride.route;
+  const { timetable } = ride.trip.instance;
   const start = network.toDate(getBoardingTime(ride));
   const evaluation = evaluateRide(alerts, {
     lineId: timetable.getPatternLine(patternIndex).summary.id,

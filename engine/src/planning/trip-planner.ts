@@ -7,7 +7,7 @@ import type { StreetGraph } from '../streets/street-graph.ts';
 import { StreetRouter } from '../streets/street-router.ts';
 import { Timetable } from '../timetable/timetable.ts';
 import { listWalkPoints, type TimetableData } from '../timetable/timetable-data.ts';
-import { RealtimeSnapshot, type TripUpdate } from '../timetable/timetable-realtime.ts';
+import { type FeedTripUpdate, RealtimeSnapshot } from '../timetable/timetable-realtime.ts';
 import { addTemporaryStops, type WalkableStopGraph } from '../transit/find-footpaths.ts';
 import { type FootpathData, Footpaths } from '../transit/footpaths.ts';
 import type { NetworkStop } from '../transit/network.ts';
@@ -30,7 +30,7 @@ export interface PlannerData {
 /** Each array keeps its identity until its content changes; the planner's caches rely on that. */
 export interface LiveData {
   readonly nowMs: number;
-  readonly tripUpdates: readonly TripUpdate[];
+  readonly tripUpdates: readonly FeedTripUpdate[];
   readonly alerts: readonly Alert[];
   readonly bikeStations: readonly BikeStation[];
 }
@@ -78,7 +78,7 @@ export function createTripPlanner(data: PlannerData): TripPlanner {
     footpaths: new Footpaths(data.footpaths),
   };
   const networkCache = new NetworkCache();
-  const getRealtime = memoizeOne((updates: readonly TripUpdate[]) => new RealtimeSnapshot(updates));
+  const getRealtime = memoizeOne((updates: readonly FeedTripUpdate[]) => new RealtimeSnapshot(updates));
   const getStopGraph = memoizeOne(
     (stops: readonly NetworkStop[]) => addTemporaryStops(streetRouter, scheduledStopGraph, stops),
     dequal,

@@ -7,6 +7,8 @@ import {
   type StopArrivals,
 } from '@ochava/contract';
 
+import { findAddedService } from './added-service.ts';
+import { listChangedArrivals } from './changed-arrivals.ts';
 import { findBoardingStop, findStopCalls } from './stop-calls.ts';
 import {
   type ExpectedVisit,
@@ -16,6 +18,7 @@ import {
 } from './stop-visits.ts';
 import type { Timetable } from './timetable.ts';
 import { MILLISECONDS_PER_DAY, type ServiceDay } from './timetable-calendar.ts';
+import { findVisitChange } from './timetable-realtime.ts';
 
 const ARRIVALS_PER_GROUP = 3;
 const BATCH_ARRIVALS_PER_GROUP = 2;
@@ -78,6 +81,8 @@ function findNextVisits(
 
         const visit = findExpectedVisit(state, { tripIndex, serviceDay, position }, startMs);
         if (!visit || visit.expectedMs > limitMs) continue;
+        // `listChangedArrivals` lists the changed visits.
+        if (visit.update?.isDeleted || findVisitChange(visit.update, position)) continue;
         insertByTime(visits, visit);
         if (visits.length > maxCount) visits.pop();
         limitMs = visits[maxCount - 1]?.expectedMs ?? limitMs;
@@ -124,6 +129,42 @@ function findArrivalAfterClosure(
   return undefined;
 }
 
+/** Lists the arrivals that realtime data has added to a stop or changed there. */
+function listUnscheduledArrivals(
+  stopId: string,
+  stopIndexes: readonly number[],
+  { state, startMs, maxCount }: VisitSearch,
+): Arrival[] {
+  const query = { stopIndexes, startMs, endMs: startMs + SEARCH_WINDOW_MS };
+  const changedArrivals = listChangedArrivals(state, query);
+  const addedService = findAddedService(state);
+  if (!addedService) return changedArrivals;
+
+  const { timetable, trips } = addedService;
+  const search = createVisitSearch({ ...state, ...addedService }, startMs, maxCount);
+  const addedArrivals = groupCalls(timetable, findStopCalls(timetable, stopId)?.boardingCalls ?? [])
+    .flatMap((calls) => findNextArrivals(calls, search))
+    .concat(listChangedArrivals(search.state, query))
+    .map((arrival) => {
+      const trip = trips.find(({ tripId }) => tripId === arrival.tripId);
+      return trip?.replacedTripIndex === null ? { ...arrival, isAdded: true } : arrival;
+    });
+  return [...changedArrivals, ...addedArrivals];
+}
+
+/** Sorts `arrivals` by time, and keeps the first `maxCount` of each line and headsign. */
+function selectFirstArrivals(arrivals: Arrival[], maxCount: number): Arrival[] {
+  const counts = new Map<string, number>();
+  return arrivals
+    .sort((left, right) => Date.parse(left.arrivalTime) - Date.parse(right.arrivalTime))
+    .filter(({ lineId, headsign }) => {
+      const key = `${lineId} ${headsign}`;
+      const count = counts.get(key) ?? 0;
+      counts.set(key, count + 1);
+      return count < maxCount;
+    });
+}
+
 function findStopArrivals(stopId: string, search: VisitSearch): StopArrivals | undefined {
   const { timetable } = search.state;
   const stopCalls = findStopCalls(timetable, stopId);
@@ -133,14 +174,19 @@ function findStopArrivals(stopId: string, search: VisitSearch): StopArrivals | u
     calls,
     arrivals: findNextArrivals(calls, search),
   }));
-  const isDropOffOnly = stopCalls.calls.length > 0 && groups.length === 0;
+  const arrivals = selectFirstArrivals(
+    [
+      ...groups.flatMap((group) => group.arrivals),
+      ...listUnscheduledArrivals(stopId, stopCalls.stopIndexes, search),
+    ],
+    search.maxCount,
+  );
+  const isDropOffOnly = stopCalls.calls.length > 0 && groups.length === 0 && arrivals.length === 0;
   return {
     stop: stopCalls.stop,
-    arrivals: groups
-      .flatMap(({ arrivals }) => arrivals)
-      .sort((left, right) => Date.parse(left.arrivalTime) - Date.parse(right.arrivalTime)),
+    arrivals,
     arrivalsAfterClosure: groups.flatMap(
-      ({ calls, arrivals }) => findArrivalAfterClosure(calls, arrivals, search) ?? [],
+      (group) => findArrivalAfterClosure(group.calls, group.arrivals, search) ?? [],
     ),
     isDropOffOnly,
     boardingStop: isDropOffOnly ? findBoardingStop(timetable, stopCalls) : null,

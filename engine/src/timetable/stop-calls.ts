@@ -6,6 +6,7 @@ const BOARDING_STOP_RADIUS_M = 800;
 
 export interface StopCalls {
   readonly stop: StopReference;
+  readonly stopIndexes: readonly number[];
   readonly calls: readonly number[];
   readonly boardingCalls: readonly number[];
 }
@@ -27,6 +28,7 @@ export function findStopCalls(timetable: Timetable, stopId: string): StopCalls |
   const calls = stopIndexes.flatMap((stopIndex) => timetable.listStopCalls(stopIndex));
   return {
     stop: toStopReference(timetable.findStation(stopId) ?? timetable.getStop(stopIndexes[0])),
+    stopIndexes,
     calls,
     boardingCalls: calls.filter((call) =>
       timetable.canBoard(timetable.getCallPattern(call), timetable.getCallPosition(call)),

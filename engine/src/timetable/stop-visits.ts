@@ -1,8 +1,13 @@
-import { type Alert, type Arrival, evaluateStopVisit } from '@ochava/contract';
+import { type Alert, type Arrival, evaluateStopVisit, type Platform } from '@ochava/contract';
 
-import type { Timetable } from './timetable.ts';
+import { type Timetable, toPickupRequest } from './timetable.ts';
 import type { ServiceDay } from './timetable-calendar.ts';
-import { formatObservedAt, type RealtimeSnapshot, type TripUpdate } from './timetable-realtime.ts';
+import {
+  findVisitChange,
+  formatObservedAt,
+  type RealtimeSnapshot,
+  type TripUpdate,
+} from './timetable-realtime.ts';
 import { toVehiclePosition } from './vehicles.ts';
 
 /** The schedule, realtime data and alerts from which arrivals are calculated at `nowMs`. */
@@ -66,6 +71,12 @@ function getArrivalStatus(
   return isStopClosed || update?.skippedPositions.includes(position) ? 'skipped' : 'normal';
 }
 
+function toPlatform(timetable: Timetable, stopIndex: number): Platform {
+  const { id, name, platformCode } = timetable.getStop(stopIndex);
+  return { stopId: id, name, platformCode };
+}
+
+/** Describes `visit` at the stop where the vehicle calls, which an update may have reassigned. */
 export function toArrival(
   { timetable, realtime, alerts, nowMs }: ServiceState,
   visit: ExpectedVisit,
@@ -74,9 +85,11 @@ export function toArrival(
   const pattern = timetable.getTripPattern(tripIndex);
   const line = timetable.getPatternLine(pattern).summary;
   const directionId = timetable.getPatternDirection(pattern);
-  const { id: stopId, platformCode } = timetable.getStop(
-    timetable.getPatternStop(pattern, position),
-  );
+  const change = findVisitChange(update, position);
+  const scheduledStop = timetable.getPatternStop(pattern, position);
+  const platform = toPlatform(timetable, change?.stopIndex ?? scheduledStop);
+  const { stopId, platformCode } = platform;
+  const isReassigned = change !== undefined && change.stopIndex !== scheduledStop;
   const vehicle = realtime.findVehicle(tripIndex, serviceDay.dayNumber, nowMs);
   const evaluation = evaluateStopVisit(alerts, {
     lineId: line.id,
@@ -98,11 +111,14 @@ export function toArrival(
     lineId: line.id,
     line,
     directionId,
-    headsign: timetable.getHeadsign(pattern, position),
+    headsign: change?.headsign ?? timetable.getHeadsign(pattern, position),
     vehicleId: vehicle?.vehicleId ?? update?.vehicleId ?? null,
     vehiclePosition: vehicle ? toVehiclePosition(vehicle) : null,
     platformCode,
-    pickupRequest: timetable.getPickupRequest(pattern, position),
+    pickupRequest: toPickupRequest(change?.flags ?? timetable.getVisitFlags(pattern, position)),
+    ...(isReassigned && {
+      platformChange: { from: toPlatform(timetable, scheduledStop), to: platform },
+    }),
     wheelchairAccess: timetable.getPatternWheelchairAccess(pattern),
     alertIds: evaluation.alerts.map(({ id }) => id),
   };

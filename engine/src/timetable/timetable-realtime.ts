@@ -1,6 +1,8 @@
 import { type Point, REALTIME_MAX_AGE_MS } from '@ochava/contract';
 import { startOfSecond } from 'date-fns/startOfSecond';
 
+import type { AddedTrip } from './added-trips.ts';
+
 /** The fields that all realtime data about one trip on one service day has in common. */
 interface TripObservation {
   readonly tripIndex: number;
@@ -9,13 +11,25 @@ interface TripObservation {
   readonly vehicleId: string | null;
 }
 
+/** The current values of a visit that differs from the timetable in at least one of them. */
+export interface VisitChange {
+  readonly position: number;
+  readonly stopIndex: number;
+  /** The bits of `TimetableData.visitFlags`. */
+  readonly flags: number;
+  readonly headsign: string;
+}
+
 /** The delays, skipped stops and cancellation of one trip. */
 export interface TripDeviation extends TripObservation {
   readonly isCancelled: boolean;
+  /** A deleted trip is also cancelled, and arrivals omit it. */
+  readonly isDeleted: boolean;
   /** The delay in seconds at each position, or null where the feed gives no prediction. */
   readonly arrivalDelays: readonly (number | null)[];
   readonly departureDelays: readonly (number | null)[];
   readonly skippedPositions: readonly number[];
+  readonly visitChanges: readonly VisitChange[];
   /** The vehicle has left every position below this one, regardless of the scheduled times. */
   readonly passedStopCount: number;
 }
@@ -27,11 +41,35 @@ export interface TripUpdate extends TripDeviation {
   readonly departureTimes: readonly number[];
 }
 
-export interface VehicleObservation extends TripObservation, Readonly<Point> {
+/** What one entity of a trip updates feed resolves to. */
+export type FeedTripUpdate = TripUpdate | AddedTrip;
+
+/** A vehicle's position on a scheduled or an added trip. */
+export interface VehicleReport
+  extends Pick<TripObservation, 'observedAtMs' | 'vehicleId'>, Readonly<Point> {
   readonly bearing: number | null;
+  /** The id of the trip as the feed reports it, which identifies an added trip. */
+  readonly tripId: string;
 }
 
-export function isFresh({ observedAtMs }: TripObservation, nowMs: number): boolean {
+/** A report that is matched to a trip of the timetable. */
+export type VehicleObservation = VehicleReport & TripObservation;
+
+export function isAddedTrip(update: FeedTripUpdate): update is AddedTrip {
+  return 'path' in update;
+}
+
+export function findVisitChange(
+  update: TripUpdate | undefined,
+  position: number,
+): VisitChange | undefined {
+  return update?.visitChanges.find((change) => change.position === position);
+}
+
+export function isFresh(
+  { observedAtMs }: Pick<TripObservation, 'observedAtMs'>,
+  nowMs: number,
+): boolean {
   return nowMs - observedAtMs <= REALTIME_MAX_AGE_MS;
 }
 
@@ -50,8 +88,13 @@ function findFreshObservation<Observation extends TripObservation>(
 
 /** The immutable content of the latest GTFS-Realtime messages, resolved against a timetable. */
 export class RealtimeSnapshot {
-  /** Both lists include stale entries, which `isFresh` detects. */
-  readonly tripUpdates: readonly TripUpdate[];
+  /** All lists include stale entries, which `isFresh` detects. */
+  readonly tripUpdates: readonly FeedTripUpdate[];
+  readonly addedTrips: readonly AddedTrip[];
+  /** The updates that have `visitChanges`. */
+  readonly changedTrips: readonly TripUpdate[];
+  readonly vehicleReports: readonly VehicleReport[];
+  /** The reports that belong to a trip of the timetable. */
   readonly vehicles: readonly VehicleObservation[];
   /** These bounds, in seconds, enclose 0 and the delay at every stop that a vehicle has yet to leave. */
   readonly minDelay: number = 0;
@@ -61,14 +104,18 @@ export class RealtimeSnapshot {
   readonly #vehiclesByTrip: ReadonlyMap<number, readonly VehicleObservation[]>;
 
   constructor(
-    tripUpdates: readonly TripUpdate[] = [],
-    vehicles: readonly VehicleObservation[] = [],
+    tripUpdates: readonly FeedTripUpdate[] = [],
+    vehicleReports: readonly (VehicleReport | VehicleObservation)[] = [],
   ) {
+    const scheduledUpdates = tripUpdates.flatMap((update) => (isAddedTrip(update) ? [] : update));
     this.tripUpdates = tripUpdates;
-    this.vehicles = vehicles;
-    this.#updatesByTrip = Map.groupBy(tripUpdates, ({ tripIndex }) => tripIndex);
-    this.#vehiclesByTrip = Map.groupBy(vehicles, ({ tripIndex }) => tripIndex);
-    for (const { arrivalDelays, departureDelays } of tripUpdates) {
+    this.addedTrips = tripUpdates.filter(isAddedTrip);
+    this.changedTrips = scheduledUpdates.filter(({ visitChanges }) => visitChanges.length > 0);
+    this.vehicleReports = vehicleReports;
+    this.vehicles = vehicleReports.filter((vehicle) => 'tripIndex' in vehicle);
+    this.#updatesByTrip = Map.groupBy(scheduledUpdates, ({ tripIndex }) => tripIndex);
+    this.#vehiclesByTrip = Map.groupBy(this.vehicles, ({ tripIndex }) => tripIndex);
+    for (const { arrivalDelays, departureDelays } of scheduledUpdates) {
       for (const delay of arrivalDelays.concat(departureDelays)) {
         this.minDelay = Math.min(this.minDelay, delay ?? 0);
         this.maxDelay = Math.max(this.maxDelay, delay ?? 0);

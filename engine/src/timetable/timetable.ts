@@ -29,6 +29,11 @@ function indexIds(ids: readonly string[]): Map<string, number> {
   return new Map(ids.map((id, index) => [id, index]));
 }
 
+export function toPickupRequest(visitFlags: number): StopRequest | undefined {
+  if (visitFlags & PICKUP_BY_PHONE) return 'phoneAgency';
+  return visitFlags & PICKUP_BY_DRIVER ? 'askDriver' : undefined;
+}
+
 /**
  * The immutable schedule of all service days; `TimetableData` defines variants and patterns.
  *
@@ -183,22 +188,20 @@ export class Timetable {
 
   /** Returns false at the last stop and where `pickup_type` is 1. */
   canBoard(patternIndex: number, position: number): boolean {
-    return (this.#getVisitFlags(patternIndex, position) & CAN_BOARD) !== 0;
+    return (this.getVisitFlags(patternIndex, position) & CAN_BOARD) !== 0;
   }
 
   /** Returns false at the first stop and where `drop_off_type` is 1. */
   canAlight(patternIndex: number, position: number): boolean {
-    return (this.#getVisitFlags(patternIndex, position) & CAN_ALIGHT) !== 0;
+    return (this.getVisitFlags(patternIndex, position) & CAN_ALIGHT) !== 0;
   }
 
   getPickupRequest(patternIndex: number, position: number): StopRequest | undefined {
-    const flags = this.#getVisitFlags(patternIndex, position);
-    if (flags & PICKUP_BY_PHONE) return 'phoneAgency';
-    return flags & PICKUP_BY_DRIVER ? 'askDriver' : undefined;
+    return toPickupRequest(this.getVisitFlags(patternIndex, position));
   }
 
   getDropOffRequest(patternIndex: number, position: number): StopRequest | undefined {
-    const flags = this.#getVisitFlags(patternIndex, position);
+    const flags = this.getVisitFlags(patternIndex, position);
     if (flags & DROP_OFF_BY_PHONE) return 'phoneAgency';
     return flags & DROP_OFF_BY_DRIVER ? 'askDriver' : undefined;
   }
@@ -283,7 +286,8 @@ export class Timetable {
     return (this.data.patternFirstVisits[patternIndex] ?? 0) + position;
   }
 
-  #getVisitFlags(patternIndex: number, position: number): number {
+  /** Returns the bits of `TimetableData.visitFlags`. */
+  getVisitFlags(patternIndex: number, position: number): number {
     return this.data.visitFlags[this.#getVisitIndex(patternIndex, position)] ?? 0;
   }
 

@@ -1,3 +1,5 @@
+import type { DirectionId } from '@ochava/contract';
+
 import { parseRunId } from './gtfs-values.ts';
 import type { Timetable } from './timetable.ts';
 import { MILLISECONDS_PER_DAY, SECONDS_PER_DAY, type ServiceDay } from './timetable-calendar.ts';
@@ -6,7 +8,7 @@ import { MILLISECONDS_PER_DAY, SECONDS_PER_DAY, type ServiceDay } from './timeta
 export interface TripReference {
   readonly tripId: string | undefined;
   readonly lineId: string | undefined;
-  readonly directionId: number | undefined;
+  readonly directionId: DirectionId | undefined;
   /** The departure time at the first stop, in seconds since the start of the day `dayNumber`. */
   readonly startTime: number | undefined;
   readonly dayNumber: number | undefined;
@@ -73,7 +75,7 @@ export class TripMatcher {
     return (this.#tripsByLineId.get(lineId) ?? []).filter(
       (trip) =>
         this.#getStartTime(trip) === startTime &&
-        timetable.getPatternDirection(timetable.getTripPattern(trip)) === directionId,
+        timetable.getPatternDirection(timetable.getTripPattern(trip)) === (directionId ?? 0),
     );
   }
 

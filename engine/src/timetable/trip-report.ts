@@ -2,6 +2,7 @@ import { REALTIME_MAX_AGE_MS } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
 import { createTripUpdate } from './predicted-times.ts';
+import { indexReportsByPosition, listVisitChanges, type ScheduledTrip } from './stop-reports.ts';
 import type { Timetable } from './timetable.ts';
 import type { TripUpdate } from './timetable-realtime.ts';
 import type { MatchedTrip } from './trip-matcher.ts';
@@ -14,11 +15,18 @@ export interface EventReport {
   /** The time in seconds since the Unix epoch. */
   readonly time: number | null;
   readonly delay: number | null;
+  /** Only an added trip states its scheduled time, in seconds since the Unix epoch. */
+  readonly scheduledTime: number | null;
 }
 
 export interface StopReport {
   readonly stopSequence: number | null;
   readonly stopId: string | null;
+  readonly assignedStopId: string | null;
+  readonly headsign: string | null;
+  /** The GTFS `pickup_type` and `drop_off_type`, or null if the scheduled one applies. */
+  readonly pickupType: number | null;
+  readonly dropOffType: number | null;
   readonly isSkipped: boolean;
   /** This is false if the feed has no prediction from this stop on (`NO_DATA`). */
   readonly hasData: boolean;
@@ -29,7 +37,9 @@ export interface StopReport {
 /** The content of one GTFS-Realtime trip update, before it is applied to the trip's stops. */
 export interface TripReport {
   readonly isCancelled: boolean;
+  readonly isDeleted: boolean;
   readonly vehicleId: string | null;
+  readonly headsign: string | null;
   /** This delay, in seconds, applies until the first stop that has its own prediction. */
   readonly delay: number | null;
   readonly stops: readonly StopReport[];
@@ -38,47 +48,18 @@ export interface TripReport {
   readonly feedTimeMs: number;
 }
 
-interface ScheduledTrip extends MatchedTrip {
-  readonly timetable: Timetable;
-  readonly patternIndex: number;
-}
-
 interface StopEvent {
   /** The time in seconds since the Unix epoch. */
   readonly scheduledTime: number;
   readonly statedDelay: number | null;
   readonly hasData: boolean;
+  /** The seconds by which this event may precede the delay that propagates through it. */
+  readonly slack: number;
 }
 
 interface Delays {
   readonly arrivalDelays: (number | null)[];
   readonly departureDelays: (number | null)[];
-}
-
-/** Finds each report's position by `stopSequence`, unless `stopId` names another stop of the trip. */
-function indexReportsByPosition(
-  reports: readonly StopReport[],
-  { timetable, patternIndex }: ScheduledTrip,
-): Map<number, StopReport> {
-  const stopIds = timetable.listPatternStops(patternIndex).map(({ id }) => id);
-  const sequences = stopIds.map((_, position) => timetable.getStopSequence(patternIndex, position));
-  const reportsByPosition = new Map<number, StopReport>();
-  let nextPosition = 0;
-  for (const report of reports) {
-    const sequencePosition = sequences.indexOf(report.stopSequence ?? -1);
-    const position =
-      !report.stopId || report.stopId === stopIds[sequencePosition]
-        ? sequencePosition
-        : stopIds.indexOf(report.stopId, nextPosition);
-    if (position !== -1) {
-      reportsByPosition.set(position, report);
-      nextPosition = position + 1;
-    } else if (sequencePosition >= nextPosition) {
-      // `stopId` is another platform or is not in the timetable. A later exact match replaces it.
-      reportsByPosition.set(sequencePosition, report);
-    }
-  }
-  return reportsByPosition;
 }
 
 function discardImplausibleDelay(delay: number | null): number | null {
@@ -107,9 +88,12 @@ function listEvents(
     // A vehicle waits at its first stop, so only its departure matters there.
     const statedDelay =
       position === 0 ? (departureDelay ?? arrivalDelay) : (arrivalDelay ?? departureDelay);
+    // A late vehicle may leave without its scheduled wait, so riders get the earliest departure.
+    const lateness = departureDelay === null ? Math.max(0, arrivalDelay ?? 0) : 0;
+    const slack = Math.min(lateness, departureTime - arrivalTime);
     events.push(
-      { scheduledTime: arrivalTime, statedDelay, hasData },
-      { scheduledTime: departureTime, statedDelay: departureDelay, hasData },
+      { scheduledTime: arrivalTime, statedDelay, hasData, slack: 0 },
+      { scheduledTime: departureTime, statedDelay: departureDelay, hasData, slack },
     );
   }
   return events;
@@ -119,14 +103,14 @@ function listEvents(
 function propagateDelays(events: readonly StopEvent[], tripDelay: number | null): Delays {
   let delay = tripDelay;
   let statedTime = -Infinity;
-  const delays = events.map(({ scheduledTime, statedDelay, hasData }) => {
+  const delays = events.map(({ scheduledTime, statedDelay, hasData, slack }) => {
     if (!hasData) {
       delay = null;
     } else if (statedDelay !== null) {
       statedTime = Math.max(statedTime, scheduledTime + statedDelay);
       delay = statedTime - scheduledTime;
     }
-    return delay;
+    return delay === null ? null : delay - slack;
   });
 
   // A vehicle that recovers its delay reaches the stops in between no later than the next stated time.
@@ -154,8 +138,15 @@ function countPassedStops(
   observedAtMs: number,
 ): number {
   const firstPredictedPosition = arrivalDelays.findIndex((delay) => delay !== null);
-  const scheduleTime =
-    (observedAtMs - serviceDay.startMs) / 1000 - (arrivalDelays[firstPredictedPosition] ?? 0);
+  if (firstPredictedPosition === -1) return 0;
+  const delay = arrivalDelays[firstPredictedPosition] ?? 0;
+  const observedTime = (observedAtMs - serviceDay.startMs) / 1000;
+  const predictedTime = timetable.getArrivalTime(tripIndex, firstPredictedPosition) + delay;
+  // A trip that is not due yet may gain time on the way, which does not mean that it has left.
+  const startTime = timetable.getDepartureTime(tripIndex, 0);
+  if (startTime >= observedTime && predictedTime > startTime) return 0;
+
+  const scheduleTime = observedTime - delay;
   let count = 0;
   while (
     count < firstPredictedPosition &&
@@ -175,7 +166,7 @@ export function resolveTripReport(
   const { tripIndex, serviceDay } = matchedTrip;
   const { isCancelled, vehicleId, reportTimeMs, feedTimeMs } = report;
   const trip = { ...matchedTrip, timetable, patternIndex: timetable.getTripPattern(tripIndex) };
-  const stopReports = indexReportsByPosition(report.stops, trip);
+  const stopReports = indexReportsByPosition(report, trip);
 
   // Predictions expire by the report's own timestamp. A cancellation or a skipped stop stays valid
   // for as long as the feed repeats it.
@@ -190,6 +181,8 @@ export function resolveTripReport(
     observedAtMs: hasPredictions ? reportTimeMs : feedTimeMs,
     vehicleId,
     isCancelled,
+    isDeleted: report.isDeleted,
+    visitChanges: listVisitChanges(stopReports, trip, report.headsign),
     ...delays,
     skippedPositions: [...stopReports].flatMap(([position, { isSkipped }]) =>
       isSkipped ? position : [],

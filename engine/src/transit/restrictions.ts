@@ -10,6 +10,7 @@ import {
 
 import type { Timetable } from '../timetable/timetable.ts';
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/timetable-data.ts';
+import type { VisitChange } from '../timetable/timetable-realtime.ts';
 import type { NetworkStop } from './network.ts';
 import { CUT_AFTER, CUT_BEFORE, type RouteStops } from './route.ts';
 import type { Trip } from './trip.ts';
@@ -17,7 +18,8 @@ import type { Trip } from './trip.ts';
 /** A change to one position of a trip. A `cut` removes the hop from that position to the next. */
 export type Restriction =
   | { readonly kind: 'cut' | 'closed'; readonly position: number }
-  | { readonly kind: 'moved'; readonly position: number; readonly temporaryStop: number };
+  | { readonly kind: 'moved'; readonly position: number; readonly temporaryStop: number }
+  | ({ readonly kind: 'changed' } & VisitChange);
 
 /** A time interval in seconds since the network's epoch. `end` is exclusive. */
 interface Period {
@@ -28,6 +30,8 @@ interface Period {
 export interface AlertRestrictions {
   readonly periods: readonly Period[];
   readonly restrictions: readonly Restriction[];
+  /** The closed stops, including those that the pattern serves only after a platform change. */
+  readonly closedStops: readonly (number | undefined)[];
 }
 
 interface AlertScope {
@@ -105,6 +109,7 @@ export function listAlertRestrictions(
     return {
       periods: listPeriods(effect.alert, scope),
       restrictions: listEffectRestrictions(effect, stopIds, stops),
+      closedStops: effect.segment.closedStopIds.map((stopId) => timetable.findStopIndex(stopId)),
     };
   });
 }
@@ -113,23 +118,49 @@ function isActiveDuring(periods: readonly Period[], fromTime: number, toTime: nu
   return periods.some(({ start, end }) => start <= toTime && fromTime < end);
 }
 
+/** Closes each changed visit only if the alert closes the stop at which the vehicle now calls. */
+function followVisitChanges(
+  { restrictions, closedStops }: AlertRestrictions,
+  changes: readonly VisitChange[],
+): readonly Restriction[] {
+  if (changes.length === 0) return restrictions;
+  const isClosed = ({ stopIndex }: VisitChange): boolean => closedStops.includes(stopIndex);
+  const kept = restrictions.filter(
+    ({ kind, position }) =>
+      kind === 'cut' || changes.every((change) => change.position !== position || isClosed(change)),
+  );
+  const added = changes
+    .filter(
+      (change) =>
+        isClosed(change) &&
+        !kept.some(({ kind, position }) => kind !== 'cut' && position === change.position),
+    )
+    .map(({ position }): Restriction => ({ kind: 'closed', position }));
+  return [...kept, ...added];
+}
+
 /**
- * Returns the skipped stops of `trip`, and the alert restrictions that are active when it reaches
- * their position.
+ * Returns the changed and skipped stops of `trip`, and the alert restrictions that are active when
+ * it reaches their position.
  */
 export function listTripRestrictions(
   trip: Trip,
   alertRestrictions: readonly AlertRestrictions[],
 ): Restriction[] {
-  const active = alertRestrictions.flatMap(({ periods, restrictions }) =>
-    restrictions.filter(({ kind, position }) =>
+  const changes = trip.instance.update?.visitChanges ?? [];
+  const active = alertRestrictions.flatMap((alert) =>
+    followVisitChanges(alert, changes).filter(({ kind, position }) =>
       kind === 'cut'
         ? isActiveDuring(
-            periods,
+            alert.periods,
             trip.getDepartureTime(position),
             trip.getArrivalTime(position + 1),
           )
-        : isActiveDuring(periods, trip.getArrivalTime(position), trip.getDepartureTime(position)),
+        : isActiveDuring(
+            alert.periods,
+            trip.getArrivalTime(position),
+            trip.getDepartureTime(position),
+          ),
     ),
   );
   // A feed reports a moved stop as skipped, although the trip serves its temporary stop.
@@ -138,7 +169,8 @@ export function listTripRestrictions(
       (position) => !active.some((item) => item.kind === 'moved' && item.position === position),
     )
     .map((position): Restriction => ({ kind: 'closed', position }));
-  return [...active, ...skipped];
+  const changed = changes.map((change): Restriction => ({ kind: 'changed', ...change }));
+  return [...changed, ...active, ...skipped];
 }
 
 export function applyRestrictions(
@@ -151,7 +183,10 @@ export function applyRestrictions(
   const flags = scheduledStops.flags.slice();
   for (const restriction of restrictions) {
     const { position } = restriction;
-    if (restriction.kind === 'moved') {
+    if (restriction.kind === 'changed') {
+      stopIndexes[position] = restriction.stopIndex;
+      flags[position] = restriction.flags;
+    } else if (restriction.kind === 'moved') {
       stopIndexes[position] = restriction.temporaryStop;
     } else if (restriction.kind === 'closed') {
       flags[position] = (flags[position] ?? 0) & ~(CAN_BOARD | CAN_ALIGHT);

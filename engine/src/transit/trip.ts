@@ -4,6 +4,8 @@ import type { TripUpdate } from '../timetable/timetable-realtime.ts';
 
 /** One trip of the timetable on one service day. */
 export interface TripInstance {
+  /** The city's timetable, or that of the added trips. It defines the trip and pattern indexes. */
+  readonly timetable: Timetable;
   readonly tripIndex: number;
   readonly serviceDay: ServiceDay;
   readonly update: TripUpdate | undefined;
@@ -67,8 +69,12 @@ export class Trip {
 }
 
 /** @param epochMs - The instant of time 0 in the result. */
-export function createTrip(timetable: Timetable, instance: TripInstance, epochMs: number): Trip {
-  const { tripIndex, serviceDay, update } = instance;
+export function createTrip(
+  timetable: Timetable,
+  { tripIndex, serviceDay, update }: Omit<TripInstance, 'timetable'>,
+  epochMs: number,
+): Trip {
+  const instance = { timetable, tripIndex, serviceDay, update };
   const dayStartTime = Math.round((serviceDay.startMs - epochMs) / 1000);
   if (!update) {
     const { tripStartTimes, tripFirstOffsets, arrivalOffsets, departureOffsets } = timetable.data;

@@ -13,6 +13,10 @@ export const feedStatusSchema = z.object({
     .nullable()
     .describe('Seconds since the last successful poll; null before the first'),
   error: z.string().nullable().describe('Why the last poll failed; null if it succeeded'),
+  discarded: z
+    .record(z.string(), z.int())
+    .optional()
+    .describe('The entities that the last successful poll discarded, counted by reason'),
 });
 export type FeedStatus = z.infer<typeof feedStatusSchema>;
 
@@ -26,6 +30,7 @@ interface FeedPollerOptions<Value> extends DownloadOptions {
   readonly load: (download: DownloadFeed) => Promise<Value>;
   /** The feed's own time to live. It can lengthen `intervalMs`, up to 5 minutes. */
   readonly getTtlMs?: (value: Value) => number;
+  readonly getDiscardCounts?: (value: Value) => FeedStatus['discarded'];
   readonly onValue?: (value: Value) => void;
 }
 
@@ -73,6 +78,8 @@ export function startFeedPoller<Value>(options: FeedPollerOptions<Value>): FeedP
       name: options.name,
       ageSeconds: lastSuccess ? Math.round((Date.now() - lastSuccess.timeMs) / 1000) : null,
       error: lastError,
+      ...(lastSuccess &&
+        options.getDiscardCounts && { discarded: options.getDiscardCounts(lastSuccess.value) }),
     }),
   };
 }

@@ -9,6 +9,8 @@ import { LineNetwork } from '@ochava/engine/alerts/line-network.ts';
 import type { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import { TripMatcher } from '@ochava/engine/timetable/trip-matcher.ts';
 
 import type { Queryable } from '../../core/database/database.ts';
 import type { FeedHeaders } from '../../core/feed-download.ts';
@@ -19,7 +21,7 @@ import { registerReferenceRoute } from '../../core/reference-route.ts';
 import { decodeFeedMessage } from '../realtime/decode-feed-message.ts';
 import { ALERTS_TAG, registerAlertAdminRoutes } from './admin-routes.ts';
 import { AlertStore } from './alert-store.ts';
-import { convertFeedAlerts } from './feed-alerts.ts';
+import { convertFeedAlerts, type FeedAlerts } from './feed-alerts.ts';
 
 /** This interval bounds the time until a replica serves a change that another replica wrote. */
 const DATABASE_POLL_INTERVAL_MS = 2000;
@@ -30,6 +32,7 @@ interface AlertDependencies {
   readonly city: Pick<City, 'timeZone'>;
   readonly lines: readonly Line[];
   readonly stops: readonly Stop[];
+  readonly timetable: Timetable;
   readonly streetGraph: StreetGraph;
   readonly placeIndex: PlaceIndex;
   /** The URL of the GTFS-Realtime alerts feed. */
@@ -41,20 +44,26 @@ interface AlertService {
   /** Returns the active and upcoming alerts, as the same array until one of them changes. */
   readonly getAlerts: () => readonly Alert[];
   /** The caller must stop this poller. It is undefined without `feedUrl`. */
-  readonly alertFeed: FeedPoller<Alert[]> | undefined;
+  readonly alertFeed: FeedPoller<FeedAlerts> | undefined;
 }
 
 function startAlertFeed(
   { url, headers }: { readonly url: string; readonly headers?: FeedHeaders },
-  network: LineNetwork,
+  { network, timetable }: { readonly network: LineNetwork; readonly timetable: Timetable },
   store: AlertStore,
-): FeedPoller<Alert[]> {
+): FeedPoller<FeedAlerts> {
+  const matcher = new TripMatcher(timetable);
   return startFeedPoller({
     name: 'alerts',
     headers,
     intervalMs: FEED_POLL_INTERVAL_MS,
-    load: async (download) => convertFeedAlerts(decodeFeedMessage(await download(url)), network),
-    onValue: (alerts) => store.setFeedMessages({ alerts, notices: [] }),
+    load: async (download) =>
+      convertFeedAlerts(decodeFeedMessage(await download(url)), {
+        network,
+        matcher,
+        nowMs: Date.now(),
+      }),
+    onValue: ({ alerts, notices }) => store.setFeedMessages({ alerts, notices }),
   });
 }
 
@@ -63,7 +72,7 @@ export async function registerAlertRoutes(
   server: HttpServer,
   dependencies: AlertDependencies,
 ): Promise<AlertService> {
-  const { database, city, streetGraph, placeIndex, feedUrl, feedHeaders } = dependencies;
+  const { database, city, timetable, streetGraph, placeIndex, feedUrl, feedHeaders } = dependencies;
   const network = new LineNetwork(dependencies);
   const geography = { network, streetRouter: new StreetRouter(streetGraph), placeIndex };
   const store = new AlertStore({ database, geography, timeZone: city.timeZone });
@@ -81,7 +90,7 @@ export async function registerAlertRoutes(
   registerReferenceRoute(server, {
     url: '/alerts',
     tag: ALERTS_TAG,
-    summary: 'List the active and upcoming alerts',
+    summary: 'List the active and upcoming alerts and notices',
     schema: alertsResponseSchema,
     getBody: () => store.getResponse(),
   });
@@ -94,7 +103,7 @@ export async function registerAlertRoutes(
   return {
     getAlerts: () => store.getResponse().alerts,
     alertFeed: feedUrl
-      ? startAlertFeed({ url: feedUrl, headers: feedHeaders }, network, store)
+      ? startAlertFeed({ url: feedUrl, headers: feedHeaders }, { network, timetable }, store)
       : undefined,
   };
 }

@@ -1,14 +1,17 @@
 import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import {
+  type FeedTripUpdate,
   RealtimeSnapshot,
-  type TripUpdate,
-  type VehicleObservation,
+  type VehicleReport,
 } from '@ochava/engine/timetable/timetable-realtime.ts';
+import { applyTripClosures, type TripClosure } from '@ochava/engine/timetable/trip-closures.ts';
+import { memoizeOne } from 'memoize-one';
 import { Piscina } from 'piscina';
 
 import type { FeedHeaders } from '../../core/feed-download.ts';
 import { type FeedPoller, startFeedPoller } from '../../core/feed-poller.ts';
 import type * as worker from './realtime-worker.ts';
+import type { ResolvedFeed } from './resolved-feed.ts';
 
 const POLL_INTERVAL_MS = 10_000;
 /** The worker thread stays alive between polls, and exits this long after the pollers have stopped. */
@@ -19,6 +22,8 @@ interface RealtimeFeedOptions {
   readonly tripUpdatesUrl?: string;
   readonly vehiclePositionsUrl?: string;
   readonly headers?: FeedHeaders;
+  /** Returns the trips that alerts close, as the same array until the alerts feed is read again. */
+  readonly getTripClosures?: () => readonly TripClosure[] | undefined;
 }
 
 interface RealtimeFeeds {
@@ -36,6 +41,7 @@ export function startRealtimeFeeds({
   tripUpdatesUrl,
   vehiclePositionsUrl,
   headers,
+  getTripClosures,
 }: RealtimeFeedOptions): RealtimeFeeds {
   const pool = new Piscina<worker.FeedTask>({
     filename: new URL('realtime-worker.ts', import.meta.url).href,
@@ -44,15 +50,22 @@ export function startRealtimeFeeds({
     maxThreads: 1,
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
   });
-  let snapshot = new RealtimeSnapshot();
+  const getSnapshot = memoizeOne(
+    (
+      updates?: readonly FeedTripUpdate[],
+      vehicles?: readonly VehicleReport[],
+      closures?: readonly TripClosure[],
+    ) =>
+      new RealtimeSnapshot(applyTripClosures(timetable, updates ?? [], closures ?? []), vehicles),
+  );
 
   function startPoller<Item>(
     name: string,
     url: string | undefined,
     workerFunctionName: keyof typeof worker,
-  ): FeedPoller<Item[]> | undefined {
+  ): FeedPoller<ResolvedFeed<Item>> | undefined {
     if (!url) return undefined;
-    return startFeedPoller<Item[]>({
+    return startFeedPoller<ResolvedFeed<Item>>({
       name,
       headers,
       intervalMs: POLL_INTERVAL_MS,
@@ -60,20 +73,27 @@ export function startRealtimeFeeds({
         const bytes = await download(url);
         return pool.run({ bytes, nowMs: Date.now() }, { name: workerFunctionName });
       },
-      onValue: () => {
-        snapshot = new RealtimeSnapshot(updatePoller?.getValue(), vehiclePoller?.getValue());
-      },
+      getDiscardCounts: ({ discardCounts }) => discardCounts,
     });
   }
 
-  const updatePoller = startPoller<TripUpdate>('trip-updates', tripUpdatesUrl, 'readTripUpdates');
-  const vehiclePoller = startPoller<VehicleObservation>(
+  const updatePoller = startPoller<FeedTripUpdate>(
+    'trip-updates',
+    tripUpdatesUrl,
+    'readTripUpdates',
+  );
+  const vehiclePoller = startPoller<VehicleReport>(
     'vehicle-positions',
     vehiclePositionsUrl,
     'readVehiclePositions',
   );
   return {
-    getRealtime: () => snapshot,
+    getRealtime: () =>
+      getSnapshot(
+        updatePoller?.getValue()?.items,
+        vehiclePoller?.getValue()?.items,
+        getTripClosures?.(),
+      ),
     pollers: [updatePoller, vehiclePoller].filter((poller) => poller !== undefined),
   };
 }

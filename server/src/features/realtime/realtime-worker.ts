@@ -2,14 +2,12 @@ import { workerData } from 'node:worker_threads';
 
 import { REALTIME_MAX_AGE_MS } from '@ochava/contract';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
-import type {
-  TripUpdate,
-  VehicleObservation,
-} from '@ochava/engine/timetable/timetable-realtime.ts';
+import type { FeedTripUpdate, VehicleReport } from '@ochava/engine/timetable/timetable-realtime.ts';
 import { TripMatcher } from '@ochava/engine/timetable/trip-matcher.ts';
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 
 import { decodeFeedMessage, getTimestampMs } from './decode-feed-message.ts';
+import type { ResolvedFeed } from './resolved-feed.ts';
 import { resolveTripUpdates } from './trip-updates.ts';
 import { resolveVehiclePositions } from './vehicle-positions.ts';
 
@@ -31,8 +29,9 @@ function assertFresh({ header }: transit_realtime.FeedMessage, nowMs: number): v
 }
 
 /** Many agencies change all trip ids with each timetable, which would silently end predictions. */
-function assertMatchesTimetable(tripCount: number, matchCount: number): void {
-  if (matchCount === 0 && tripCount >= MIN_MISMATCH_TRIP_COUNT) {
+function assertMatchesTimetable({ items, discardCounts }: ResolvedFeed<unknown>): void {
+  const tripCount = (discardCounts.unknown_trip ?? 0) + (discardCounts.not_running ?? 0);
+  if (items.length === 0 && tripCount >= MIN_MISMATCH_TRIP_COUNT) {
     throw new Error(
       `none of its ${tripCount} trips matches the timetable; check the URL, or build the current gtfs.zip`,
     );
@@ -45,24 +44,21 @@ function readFeed<Item>(
     message: transit_realtime.FeedMessage,
     matcher: TripMatcher,
     nowMs: number,
-  ) => Item[],
-): Item[] {
+  ) => ResolvedFeed<Item>,
+): ResolvedFeed<Item> {
   const message = decodeFeedMessage(bytes);
   assertFresh(message, nowMs);
-  const items = resolveItems(message, matcher, nowMs);
-  const tripEntities = message.entity.filter(
-    ({ tripUpdate, vehicle }) => tripUpdate ?? vehicle?.trip,
-  );
-  assertMatchesTimetable(tripEntities.length, items.length);
-  return items;
+  const feed = resolveItems(message, matcher, nowMs);
+  assertMatchesTimetable(feed);
+  return feed;
 }
 
 /** @public Piscina calls this function by name. */
-export function readTripUpdates(task: FeedTask): TripUpdate[] {
+export function readTripUpdates(task: FeedTask): ResolvedFeed<FeedTripUpdate> {
   return readFeed(task, resolveTripUpdates);
 }
 
 /** @public Piscina calls this function by name. */
-export function readVehiclePositions(task: FeedTask): VehicleObservation[] {
+export function readVehiclePositions(task: FeedTask): ResolvedFeed<VehicleReport> {
   return readFeed(task, resolveVehiclePositions);
 }

@@ -1,60 +1,194 @@
-import type { TripUpdate } from '@ochava/engine/timetable/timetable-realtime.ts';
-import type { TripMatcher } from '@ochava/engine/timetable/trip-matcher.ts';
+import { REALTIME_MAX_AGE_MS } from '@ochava/contract';
 import {
-  type EventReport,
-  resolveTripReport,
-  type StopReport,
-  type TripReport,
-} from '@ochava/engine/timetable/trip-report.ts';
+  type AddedTrip,
+  copyScheduledTrip,
+  defineTrip,
+} from '@ochava/engine/timetable/added-trips.ts';
+import { parseGtfsDate, parseGtfsTime } from '@ochava/engine/timetable/gtfs-values.ts';
+import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import {
+  type FeedTripUpdate,
+  isAddedTrip,
+  type TripUpdate,
+} from '@ochava/engine/timetable/timetable-realtime.ts';
+import { createBlankUpdate } from '@ochava/engine/timetable/trip-closures.ts';
+import type { TripMatcher, TripReference } from '@ochava/engine/timetable/trip-matcher.ts';
+import { resolveTripReport, type TripReport } from '@ochava/engine/timetable/trip-report.ts';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
-import { getOptionalNumber, getTimestampMs } from './decode-feed-message.ts';
-import { matchTripDescriptor } from './trip-descriptor.ts';
-import { getVehicleId } from './vehicle-positions.ts';
+import { getTimestampMs } from './decode-feed-message.ts';
+import { collectResults, type DiscardReason, type ResolvedFeed } from './resolved-feed.ts';
+import {
+  getExtraTripId,
+  getReportedTripId,
+  isExtraTrip,
+  toTripReference,
+} from './trip-descriptor.ts';
+import { toTripReport } from './trip-report.ts';
 
-const { CANCELED, DELETED } = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
-const { NO_DATA, SKIPPED } =
-  bindings.transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
+const { ADDED, DUPLICATED, NEW, REPLACEMENT } =
+  bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
 
-function toEventReport(event: transit_realtime.TripUpdate.IStopTimeEvent): EventReport {
-  return { time: getOptionalNumber(event, 'time'), delay: getOptionalNumber(event, 'delay') };
+/** A vehicle that keeps a headway stands for the nearest scheduled run within this many seconds. */
+const MAX_RUN_OFFSET_SECONDS = 1800;
+
+interface ParsedUpdate {
+  readonly update: transit_realtime.ITripUpdate;
+  readonly reference: TripReference;
+  readonly report: TripReport;
 }
 
-function toStopReport(update: transit_realtime.TripUpdate.IStopTimeUpdate): StopReport {
-  return {
-    stopSequence: getOptionalNumber(update, 'stopSequence'),
-    stopId: update.stopId || null,
-    isSkipped: update.scheduleRelationship === SKIPPED,
-    hasData: update.scheduleRelationship !== NO_DATA,
-    arrival: toEventReport(update.arrival ?? {}),
-    departure: toEventReport(update.departure ?? {}),
-  };
+function resolveExtraTrip(
+  { update, reference, report }: ParsedUpdate,
+  timetable: Timetable,
+): AddedTrip | DiscardReason {
+  const isDuplicated = update.trip.scheduleRelationship === DUPLICATED;
+  const properties = update.tripProperties;
+  const copy = isDuplicated
+    ? {
+        ...reference,
+        tripId: properties?.tripId || reference.tripId,
+        startTime: parseGtfsTime(properties?.startTime ?? ''),
+        dayNumber: parseGtfsDate(properties?.startDate ?? ''),
+      }
+    : reference;
+  const { startTime, dayNumber } = copy;
+  const identity = { tripId: getExtraTripId(timetable, copy), replacedTripIndex: null, report };
+
+  // The deprecated `ADDED` means `DUPLICATED` if it names a scheduled trip, and otherwise `NEW`.
+  const isNew = update.trip.scheduleRelationship === NEW;
+  const tripIndex = isNew ? undefined : timetable.findTripIndex(reference.tripId ?? '');
+  if (tripIndex !== undefined && startTime !== undefined && dayNumber !== undefined) {
+    return copyScheduledTrip(timetable, { ...identity, tripIndex, startTime, dayNumber });
+  }
+  return isDuplicated ? 'unknown_trip' : defineTrip(timetable, { ...reference, ...identity });
 }
 
-function toTripReport(update: transit_realtime.ITripUpdate, feedTimeMs: number): TripReport {
-  const { scheduleRelationship } = update.trip;
-  return {
-    isCancelled: scheduleRelationship === CANCELED || scheduleRelationship === DELETED,
-    vehicleId: getVehicleId(update.vehicle),
-    delay: getOptionalNumber(update, 'delay'),
-    stops: (update.stopTimeUpdate ?? []).map(toStopReport),
-    reportTimeMs: getTimestampMs(update, feedTimeMs),
-    feedTimeMs,
-  };
+function hasEffect(update: TripUpdate): boolean {
+  return (
+    update.isCancelled ||
+    update.skippedPositions.length + update.visitChanges.length > 0 ||
+    update.departureDelays.some((delay) => delay !== null)
+  );
 }
 
-/** Resolves the trip updates of `message` that refer to a scheduled trip. */
+function resolveScheduledTrip(
+  { update, reference, report }: ParsedUpdate,
+  matcher: TripMatcher,
+): FeedTripUpdate | DiscardReason {
+  const { timetable } = matcher;
+  const trip = matcher.matchTrip(reference, report.feedTimeMs);
+  if (!trip) {
+    return timetable.findTripIndex(reference.tripId ?? '') === undefined
+      ? 'unknown_trip'
+      : 'not_running';
+  }
+  const { tripIndex } = trip;
+  const { dayNumber } = trip.serviceDay;
+  const tripId = getReportedTripId(timetable, trip, reference);
+
+  if (update.trip.scheduleRelationship === REPLACEMENT) {
+    const pattern = timetable.getTripPattern(tripIndex);
+    const lineId = timetable.getPatternLine(pattern).summary.id;
+    const directionId = timetable.getPatternDirection(pattern);
+    return defineTrip(timetable, {
+      tripId,
+      replacedTripIndex: tripIndex,
+      report,
+      dayNumber,
+      lineId,
+      directionId,
+    });
+  }
+  const { startTime } = reference;
+  if (tripId !== timetable.getTripId(tripIndex) && startTime !== undefined && !report.isCancelled) {
+    const offset = Math.abs(startTime - timetable.getDepartureTime(tripIndex, 0));
+    const replacedTripIndex = offset <= MAX_RUN_OFFSET_SECONDS ? tripIndex : null;
+    return copyScheduledTrip(timetable, {
+      tripId,
+      replacedTripIndex,
+      report,
+      tripIndex,
+      dayNumber,
+      startTime,
+    });
+  }
+
+  const tripUpdate = resolveTripReport(timetable, trip, report);
+  if (hasEffect(tripUpdate)) return tripUpdate;
+  return report.feedTimeMs - report.reportTimeMs > REALTIME_MAX_AGE_MS ? 'stale' : 'no_prediction';
+}
+
+/** A feed that migrates from `ADDED` publishes each extra trip a second time with that value. */
+function isLegacyCopy(
+  { trip }: transit_realtime.ITripUpdate,
+  updates: readonly transit_realtime.ITripUpdate[],
+): boolean {
+  return (
+    trip.scheduleRelationship === ADDED &&
+    updates.some(
+      (other) =>
+        isExtraTrip(other.trip) &&
+        other.trip.scheduleRelationship !== ADDED &&
+        [other.trip.tripId, other.tripProperties?.tripId].includes(trip.tripId),
+    )
+  );
+}
+
+function getInstanceKey(timetable: Timetable, update: FeedTripUpdate): string {
+  return `${isAddedTrip(update) ? update.tripId : timetable.getTripId(update.tripIndex)} ${update.dayNumber}`;
+}
+
+/** Deletes each scheduled trip that an added trip replaces, unless it has an update of its own. */
+function listDeletions(timetable: Timetable, updates: readonly FeedTripUpdate[]): TripUpdate[] {
+  const keys = new Set(
+    updates
+      .filter((update) => !isAddedTrip(update))
+      .map((update) => getInstanceKey(timetable, update)),
+  );
+  return updates
+    .filter(isAddedTrip)
+    .flatMap(({ replacedTripIndex: tripIndex, dayNumber, observedAtMs }) => {
+      if (tripIndex === null) return [];
+      const update = createBlankUpdate(timetable, { tripIndex, dayNumber, observedAtMs });
+      return keys.has(getInstanceKey(timetable, update))
+        ? []
+        : { ...update, isCancelled: true, isDeleted: true };
+    });
+}
+
+/** Resolves the trip updates of `message` into changes to scheduled trips and added trips. */
 export function resolveTripUpdates(
   message: transit_realtime.FeedMessage,
   matcher: TripMatcher,
   nowMs: number,
-): TripUpdate[] {
+): ResolvedFeed<FeedTripUpdate> {
+  const { timetable } = matcher;
   const feedTimeMs = getTimestampMs(message.header, nowMs);
-  return message.entity.flatMap(({ tripUpdate, isDeleted }) => {
-    if (isDeleted || !tripUpdate) return [];
-    const trip = matchTripDescriptor(tripUpdate.trip, matcher, feedTimeMs);
-    return trip
-      ? resolveTripReport(matcher.timetable, trip, toTripReport(tripUpdate, feedTimeMs))
-      : [];
-  });
+  const updates = message.entity.flatMap(({ tripUpdate, isDeleted }) =>
+    tripUpdate && !isDeleted ? tripUpdate : [],
+  );
+  const seenKeys = new Set<string>();
+
+  function resolveUpdate(update: transit_realtime.ITripUpdate): FeedTripUpdate | DiscardReason {
+    if (update.trip.modifiedTrip) return 'modified_trip';
+    if (isLegacyCopy(update, updates)) return 'duplicate';
+    const parsed = {
+      update,
+      reference: toTripReference(update.trip),
+      report: toTripReport(update, feedTimeMs),
+    };
+    const result = isExtraTrip(update.trip)
+      ? resolveExtraTrip(parsed, timetable)
+      : resolveScheduledTrip(parsed, matcher);
+    if (typeof result === 'string') return result;
+
+    const key = getInstanceKey(timetable, result);
+    if (seenKeys.has(key)) return 'duplicate';
+    seenKeys.add(key);
+    return result;
+  }
+
+  const { items, discardCounts } = collectResults(updates.map(resolveUpdate));
+  return { items: [...items, ...listDeletions(timetable, items)], discardCounts };
 }

@@ -1,0 +1,81 @@
+import type { DirectionId } from '@ochava/contract';
+
+import type { Timetable } from './timetable.ts';
+
+interface TemplateQuery {
+  readonly stopIndexes: readonly number[];
+  readonly lineId: string | undefined;
+  readonly directionId: DirectionId | undefined;
+}
+
+/** A scheduled pattern that supplies what a feed omits about an added trip. */
+interface TemplatePattern {
+  readonly patternIndex: number;
+  readonly lineIndex: number;
+  readonly directionId: DirectionId;
+  /** The distance of each stop along the pattern's shape, or null if the pattern lacks a stop. */
+  readonly distancesM: readonly number[] | null;
+  /** This is null unless the pattern ends at the same stop as the trip. */
+  readonly headsign: string | null;
+  /** A higher score means more stops in common, then the same last stop, then the same first stop. */
+  readonly score: number;
+}
+
+function comparePattern(
+  timetable: Timetable,
+  patternIndex: number,
+  stopIndexes: readonly number[],
+): TemplatePattern {
+  const stops = timetable.listPatternStops(patternIndex);
+  const positions: number[] = [];
+  for (const stopIndex of stopIndexes) {
+    const position = stops.indexOf(timetable.getStop(stopIndex), (positions.at(-1) ?? -1) + 1);
+    if (position !== -1) positions.push(position);
+  }
+  const hasSameEnd =
+    timetable.getPatternStop(patternIndex, stops.length - 1) === stopIndexes.at(-1);
+  const hasSameStart = timetable.getPatternStop(patternIndex, 0) === stopIndexes[0];
+  return {
+    patternIndex,
+    lineIndex: timetable.getPatternLineIndex(patternIndex),
+    directionId: timetable.getPatternDirection(patternIndex),
+    distancesM:
+      positions.length === stopIndexes.length
+        ? positions.map((position) => timetable.getStopDistanceM(patternIndex, position))
+        : null,
+    headsign: hasSameEnd ? timetable.getHeadsign(patternIndex, positions[0] ?? 0) : null,
+    score: positions.length * 4 + Number(hasSameEnd) * 2 + Number(hasSameStart),
+  };
+}
+
+/**
+ * Finds the pattern that is most similar to a trip. Without `lineId`, the result must contain all
+ * stops of the trip and fit better than any pattern of another line, so that no line is guessed.
+ */
+export function findTemplatePattern(
+  timetable: Timetable,
+  { stopIndexes, lineId, directionId }: TemplateQuery,
+): TemplatePattern | undefined {
+  const patternsByVariant = new Map(
+    stopIndexes
+      .flatMap((stopIndex) => timetable.listStopCalls(stopIndex))
+      .map((call) => timetable.getCallPattern(call))
+      .map((pattern) => [timetable.getPatternVariant(pattern), pattern]),
+  );
+  const [best, ...others] = [...patternsByVariant.values()]
+    .filter(
+      (pattern) => lineId === undefined || timetable.getPatternLine(pattern).summary.id === lineId,
+    )
+    .filter(
+      (pattern) =>
+        directionId === undefined || timetable.getPatternDirection(pattern) === directionId,
+    )
+    .map((pattern) => comparePattern(timetable, pattern, stopIndexes))
+    .sort((left, right) => right.score - left.score);
+  if (!best || lineId !== undefined) return best;
+
+  const isAmbiguous = others.some(
+    ({ score, lineIndex }) => score === best.score && lineIndex !== best.lineIndex,
+  );
+  return best.distancesM && !isAmbiguous ? best : undefined;
+}
