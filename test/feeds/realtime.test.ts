@@ -14,8 +14,8 @@ import { createArrivalsClient } from '../../server/test/arrivals-client.ts';
 import { getDataPath, importRealTimetable } from './real-data.ts';
 
 const CAPTURES = [
-  { name: 'halifax', matchCount: 505 },
-  { name: 'bart', matchCount: 65 },
+  { name: 'halifax', matchCount: 510 },
+  { name: 'bart', matchCount: 73 },
 ];
 
 async function loadCapture(name: string, fileName: string) {
@@ -58,9 +58,9 @@ function readStatedTimes(
 
 for (const { name, matchCount } of CAPTURES) {
   const { timetable, message, matcher, nowMs } = await loadCapture(name, 'trip_updates.pb');
-  const tripUpdates = resolveTripUpdates(message, matcher, nowMs);
+  const tripUpdates = resolveTripUpdates(message, matcher, nowMs).items;
 
-  test(`${name}: ${matchCount} trip updates match the timetable`, () => {
+  test(`${name}: ${matchCount} trip updates are scheduled or added trips`, () => {
     assert.equal(tripUpdates.length, matchCount);
   });
 
@@ -98,7 +98,9 @@ test('halifax: every vehicle on a scheduled trip has a position inside the bound
     ({ vehicle }) => timetable.findTripIndex(vehicle?.trip?.tripId ?? '') !== undefined,
   ).length;
 
-  const vehicles = resolveVehiclePositions(message, matcher, nowMs);
+  const vehicles = resolveVehiclePositions(message, matcher, nowMs).items.filter(
+    (vehicle) => 'tripIndex' in vehicle,
+  );
 
   assert.equal(vehicles.filter((vehicle) => isInsideBounds(vehicle, bounds)).length, expectedCount);
 });

@@ -78,7 +78,9 @@ export function createTripPlanner(data: PlannerData): TripPlanner {
     footpaths: new Footpaths(data.footpaths),
   };
   const networkCache = new NetworkCache();
-  const getRealtime = memoizeOne((updates: readonly FeedTripUpdate[]) => new RealtimeSnapshot(updates));
+  const getRealtime = memoizeOne(
+    (updates: readonly FeedTripUpdate[]) => new RealtimeSnapshot(updates),
+  );
   const getStopGraph = memoizeOne(
     (stops: readonly NetworkStop[]) => addTemporaryStops(streetRouter, scheduledStopGraph, stops),
     dequal,

@@ -6,6 +6,7 @@ import { parseRunId } from '../timetable/gtfs-values.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { RealtimeSnapshot, TripUpdate } from '../timetable/timetable-realtime.ts';
 import { splitIntoChains } from '../timetable/trip-chains.ts';
+import { listAddedRuns } from './added-runs.ts';
 import { listContinuations } from './continuations.ts';
 import { type NetworkStop, TransitNetwork } from './network.ts';
 import { applyRestrictions, listAlertRestrictions, listTripRestrictions } from './restrictions.ts';
@@ -170,9 +171,12 @@ export class NetworkBuilder {
     });
     const routes = variantRoutes.flat();
     const continuations = listContinuations(source.timetable, routes);
+    const addedRoutes = listAddedRuns(source, realtime, nowMs).flatMap((trip) =>
+      buildVariantRoutes({ ...source, timetable: trip.instance.timetable }, this.#nodes, [trip]),
+    );
     return new TransitNetwork({
       stops: source.stops,
-      routes,
+      routes: [...routes, ...addedRoutes],
       continuations,
       epochMs: source.fromMs,
     });

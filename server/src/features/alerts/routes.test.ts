@@ -5,6 +5,7 @@ import type { Alert } from '@ochava/contract';
 import bindings from 'gtfs-realtime-bindings';
 
 import { ALERT_CITY } from '../../../../engine/test/alert-city.ts';
+import { buildTimetable } from '../../../../engine/test/build-timetable.ts';
 import { startFeedServer } from '../../../test/feed-server.ts';
 import { createAuthorizationHeaders, createTestDatabase } from '../../../test/test-database.ts';
 import { createTestHttpServer } from '../../../test/test-http-server.ts';
@@ -13,6 +14,7 @@ import { registerAlertRoutes } from './routes.ts';
 const CUT = { kind: 'cut', title: 'Flooding', lineIds: ['120'] };
 const DETOUR = { ...CUT, kind: 'detour', directionId: 0, waypoints: ['Hill & Elm', 'Hill & Fir'] };
 
+const timetable = buildTimetable({ 'route-L': 'A 08:00, B 08:10' });
 const database = await createTestDatabase();
 const headers = await createAuthorizationHeaders(database, 'editor');
 
@@ -20,7 +22,7 @@ async function startReplica(overrides = {}) {
   const server = await createTestHttpServer({ database });
   return {
     server,
-    ...(await registerAlertRoutes(server, { ...ALERT_CITY, database, ...overrides })),
+    ...(await registerAlertRoutes(server, { ...ALERT_CITY, timetable, database, ...overrides })),
   };
 }
 

@@ -1,0 +1,324 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import { findArrivals } from '@ochava/engine/timetable/arrival-search.ts';
+import type { ServiceState } from '@ochava/engine/timetable/stop-visits.ts';
+import { Timetable } from '@ochava/engine/timetable/timetable.ts';
+import { TripMatcher } from '@ochava/engine/timetable/trip-matcher.ts';
+import { findTripProgress } from '@ochava/engine/timetable/trip-progress.ts';
+import { findLineVehicles } from '@ochava/engine/timetable/vehicles.ts';
+import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
+
+import { TEST_DATE, toClockTime, toInstant } from '../../../../engine/test/build-disruption.ts';
+import { buildTimetable } from '../../../../engine/test/build-timetable.ts';
+import {
+  buildPlannerData,
+  createPoint,
+  createTestPlanner,
+  formatItineraries,
+} from '../../../../engine/test/plan-test-trip.ts';
+import { importTestFeed } from '../../../test/gtfs-files.ts';
+import { encodeTestMessage, resolveTestMessage } from '../../../test/realtime-messages.ts';
+import { decodeFeedMessage } from './decode-feed-message.ts';
+import { resolveTripUpdates } from './trip-updates.ts';
+
+type Update = transit_realtime.ITripUpdate;
+
+const { ADDED, DELETED, DUPLICATED, NEW, REPLACEMENT, UNSCHEDULED } =
+  bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
+const NO_DATA = 2;
+const NO_PICKUP = 1;
+const NOW_MS = Date.parse(toInstant('08:00'));
+const START_DATE = TEST_DATE.replaceAll('-', '');
+
+const CITY = {
+  lines: {
+    120: ['A 08:00, B 08:03, C 08:06, E 08:10', 'A 08:20, B 08:23, C 08:26, E 08:30'],
+    107: 'B2 12:00, G 12:30',
+  },
+  stops: { B2: createPoint(1020, 0) },
+};
+const timetable = new Timetable(buildPlannerData(CITY).timetable);
+const planTrip = createTestPlanner(CITY);
+
+function toSeconds(clockTime: string): number {
+  return Date.parse(toInstant(clockTime)) / 1000;
+}
+
+/** Parses stop times such as `A 08:05, B 08:08`. */
+function parseStopTimes(text: string) {
+  return text.split(', ').map((visit) => {
+    const [stopId, clockTime] = visit.split(' ');
+    return { stopId, arrival: { time: toSeconds(clockTime) } };
+  });
+}
+
+function createState(updates: Update[], source = timetable): ServiceState {
+  const realtime = resolveTestMessage(
+    source,
+    updates.map((tripUpdate) => ({ tripUpdate })),
+    NOW_MS,
+  );
+  return { timetable: source, realtime, alerts: [], nowMs: NOW_MS };
+}
+
+function listArrivals(state: ServiceState, stopId: string, startTime?: string) {
+  const arrivals = findArrivals(state, { stopId, startTime })?.arrivals ?? [];
+  return arrivals.filter(({ arrivalTime }) => arrivalTime < toInstant('10:00'));
+}
+
+function listTimes(...parameters: Parameters<typeof listArrivals>) {
+  return listArrivals(...parameters).map(({ arrivalTime }) => toClockTime(arrivalTime));
+}
+
+function planFirstItinerary({ realtime }: ServiceState, request = {}) {
+  return formatItineraries(planTrip(request, { tripUpdates: realtime.tripUpdates }))[0];
+}
+
+describe('added trips', () => {
+  const newTrip = {
+    trip: { tripId: 'extra', routeId: '120', scheduleRelationship: NEW },
+    stopTimeUpdate: parseStopTimes('A 08:05, B 08:08, C 08:11, E 08:15'),
+  };
+
+  test('a NEW trip is listed between the scheduled ones', () => {
+    assert.deepEqual(listTimes(createState([newTrip]), 'A'), ['08:00', '08:05', '08:20']);
+  });
+
+  test('a NEW trip is marked as added and realtime', () => {
+    assert.partialDeepStrictEqual(listArrivals(createState([newTrip]), 'A')[1], {
+      tripId: 'extra',
+      isAdded: true,
+      realtime: true,
+      headsign: 'E',
+    });
+  });
+
+  test('a plan rides a NEW trip', () => {
+    assert.equal(planFirstItinerary(createState([newTrip])), 'walk, A 08:05 120 E, walk');
+  });
+
+  test('an arrive-by plan rides a NEW trip', () => {
+    const request = { arriveBy: toInstant('08:20') };
+
+    assert.equal(planFirstItinerary(createState([newTrip]), request), 'walk, A 08:05 120 E, walk');
+  });
+
+  test('a NEW trip can be followed by its id', () => {
+    assert.equal(findTripProgress(createState([newTrip]), 'extra', TEST_DATE)?.stopTimes.length, 4);
+  });
+
+  test('a NEW trip has its vehicle', () => {
+    const vehicle = { trip: newTrip.trip, position: { latitude: 1, longitude: 2 } };
+    const realtime = resolveTestMessage(timetable, [{ tripUpdate: newTrip }, { vehicle }], NOW_MS);
+
+    assert.partialDeepStrictEqual(findLineVehicles({ timetable, realtime, nowMs: NOW_MS }, '120'), [
+      { tripId: 'extra' },
+    ]);
+  });
+
+  test('a NEW trip disappears when its feed is stale', () => {
+    assert.deepEqual(listTimes({ ...createState([newTrip]), nowMs: NOW_MS + 121_000 }, 'A'), [
+      '08:20',
+    ]);
+  });
+
+  test('a NEW trip with NO_DATA is listed at its scheduled time', () => {
+    const stopTimeUpdate = newTrip.stopTimeUpdate.map(({ stopId, arrival }) => ({
+      stopId,
+      scheduleRelationship: NO_DATA,
+      arrival: { scheduledTime: arrival.time },
+    }));
+
+    assert.partialDeepStrictEqual(
+      listArrivals(createState([{ ...newTrip, stopTimeUpdate }]), 'A')[1],
+      { tripId: 'extra', realtime: false },
+    );
+  });
+
+  test('an ADDED trip without a route takes the only line that has its stops', () => {
+    const update = { ...newTrip, trip: { tripId: 'extra', scheduleRelationship: ADDED } };
+
+    assert.partialDeepStrictEqual(listArrivals(createState([update]), 'A')[1], {
+      tripId: 'extra',
+      lineId: '120',
+    });
+  });
+
+  test('an ADDED trip without a route is discarded if two lines fit it', () => {
+    const source = buildTimetable({ 1: 'A 09:00, B 09:05', 2: 'A 09:30, B 09:35' });
+    const update = { ...newTrip, trip: { tripId: 'extra', scheduleRelationship: ADDED } };
+
+    assert.deepEqual(listTimes(createState([update], source), 'A'), ['09:00', '09:30']);
+  });
+
+  test('a DUPLICATED trip runs from its own start time, with its delay', () => {
+    const update = {
+      trip: { tripId: '120-1', scheduleRelationship: DUPLICATED },
+      tripProperties: { tripId: 'copy', startDate: START_DATE, startTime: '08:10:00' },
+      delay: 60,
+    };
+
+    assert.deepEqual(listTimes(createState([update]), 'B'), ['08:03', '08:14', '08:23']);
+  });
+
+  test('vehicles that keep a headway are all listed, in place of the nearest run', async () => {
+    const feed = await importTestFeed({
+      'calendar.txt': null,
+      'calendar_dates.txt': `service_id,date,exception_type\ndaily,${START_DATE},1`,
+      'frequencies.txt': 'trip_id,start_time,end_time,headway_secs\nT,8:20:00,9:00:00,1200',
+    });
+    const updates = ['08:12:00', '08:28:00'].map((startTime) => ({
+      trip: { tripId: 'T', startTime, scheduleRelationship: UNSCHEDULED },
+      delay: 0,
+    }));
+
+    assert.deepEqual(listTimes(createState(updates, feed.timetable), 'A'), [
+      '08:12',
+      '08:28',
+      '08:40',
+    ]);
+  });
+});
+
+describe('replaced and deleted trips', () => {
+  const state = createState([
+    {
+      trip: { tripId: '120-2', scheduleRelationship: REPLACEMENT },
+      stopTimeUpdate: parseStopTimes('A 08:21, B 08:24'),
+    },
+  ]);
+
+  test('a REPLACEMENT is listed once, at its own time', () => {
+    assert.deepEqual(listTimes(state, 'A'), ['08:00', '08:21']);
+  });
+
+  test('a REPLACEMENT that ends at B is not listed at C', () => {
+    assert.deepEqual(listTimes(state, 'C'), ['08:06']);
+  });
+
+  test('a rider who follows the replaced trip sees the omitted stops as skipped', () => {
+    assert.deepEqual(
+      findTripProgress(state, '120-2', TEST_DATE)?.stopTimes.map(
+        ({ stopId, stopSequence, status }) => `${stopSequence} ${stopId} ${status}`,
+      ),
+      ['1 A normal', '2 B normal', '3 C skipped', '4 E skipped'],
+    );
+  });
+
+  test('a DELETED trip is not listed', () => {
+    assert.deepEqual(
+      listTimes(createState([{ trip: { tripId: '120-2', scheduleRelationship: DELETED } }]), 'A'),
+      ['08:00'],
+    );
+  });
+});
+
+describe('stop time properties', () => {
+  function changeVisit(stopTimeProperties: object) {
+    return createState([
+      {
+        trip: { tripId: '120-2' },
+        stopTimeUpdate: [{ stopSequence: 2, scheduleRelationship: NO_DATA, stopTimeProperties }],
+      },
+    ]);
+  }
+  const state = changeVisit({ assignedStopId: 'B2' });
+  const platformChange = { from: { stopId: 'B' }, to: { stopId: 'B2' } };
+
+  test('assigned_stop_id lists the visit at the new platform', () => {
+    assert.partialDeepStrictEqual(listArrivals(state, 'B2'), [
+      { stopId: 'B2', status: 'normal', platformChange },
+    ]);
+  });
+
+  test('assigned_stop_id tells riders at the scheduled platform', () => {
+    assert.partialDeepStrictEqual(listArrivals(state, 'B')[1], {
+      stopId: 'B',
+      status: 'skipped',
+      platformChange,
+    });
+  });
+
+  test('a plan boards at the assigned stop', () => {
+    assert.equal(
+      planFirstItinerary(state, { origin: createPoint(1200, 200) }),
+      'walk, B2 08:23 120 E, walk',
+    );
+  });
+
+  test('pickup_type NONE removes the arrival', () => {
+    assert.deepEqual(listTimes(changeVisit({ pickupType: NO_PICKUP }), 'B'), ['08:03']);
+  });
+
+  test('stop_headsign replaces the headsign', () => {
+    assert.equal(listArrivals(changeVisit({ stopHeadsign: 'Depot' }), 'B')[1].headsign, 'Depot');
+  });
+});
+
+describe('predictions', () => {
+  const trip = { tripId: 'L-1' };
+  const loop = buildTimetable({ L: 'A 08:00, B 08:10, C 08:20, B 08:30, D 08:40' });
+
+  test('a late vehicle leaves without its scheduled wait', () => {
+    const source = buildTimetable({ L: 'A 08:00, B 08:10-08:15, C 08:20' });
+    const [update] = createState(
+      [{ trip, stopTimeUpdate: parseStopTimes('B 08:18, C 08:23') }],
+      source,
+    ).realtime.tripUpdates;
+
+    assert.partialDeepStrictEqual(update, { departureDelays: [null, 180, 180] });
+  });
+
+  test("an update without a sequence applies to a loop's nearest visit", () => {
+    assert.deepEqual(
+      listTimes(createState([{ trip, stopTimeUpdate: parseStopTimes('B 08:32') }], loop), 'B'),
+      ['08:10', '08:32'],
+    );
+  });
+
+  test('a very late visit of a loop still precedes the next reported stop', () => {
+    assert.deepEqual(
+      listTimes(
+        createState([{ trip, stopTimeUpdate: parseStopTimes('B 08:25, C 08:35') }], loop),
+        'B',
+      ),
+      ['08:25', '08:45'],
+    );
+  });
+
+  test('an early arrival at the last stop keeps the start of a trip that is not due yet', () => {
+    const source = buildTimetable({ L: 'A 08:02, B 08:10, C 08:20' });
+    const stopTimeUpdate = [{ stopId: 'C', arrival: { delay: -300 } }];
+
+    assert.deepEqual(listTimes(createState([{ trip, stopTimeUpdate }], source), 'A'), ['08:02']);
+  });
+});
+
+test('discarded updates are counted by reason', () => {
+  const stopTimeUpdate = parseStopTimes('A 08:05, B 08:08');
+  const updates: Update[] = [
+    { trip: { tripId: 'unknown' } },
+    { trip: { tripId: '120-1' }, delay: 60, timestamp: NOW_MS / 1000 - 300 },
+    { trip: { tripId: '120-2' }, stopTimeUpdate: [{ stopId: 'Z', arrival: { delay: 5 } }] },
+    { trip: { tripId: 'X', routeId: '999', scheduleRelationship: NEW }, stopTimeUpdate },
+    { trip: { tripId: 'Y', routeId: '120', scheduleRelationship: NEW } },
+    { trip: { tripId: 'Z', routeId: '120', scheduleRelationship: ADDED }, stopTimeUpdate },
+    { trip: { tripId: 'Z', routeId: '120', scheduleRelationship: NEW }, stopTimeUpdate },
+  ];
+  const message = decodeFeedMessage(
+    encodeTestMessage(
+      updates.map((tripUpdate) => ({ tripUpdate })),
+      NOW_MS,
+    ),
+  );
+
+  assert.deepEqual(resolveTripUpdates(message, new TripMatcher(timetable), NOW_MS).discardCounts, {
+    unknown_trip: 1,
+    stale: 1,
+    no_prediction: 1,
+    unknown_line: 1,
+    too_few_stops: 1,
+    duplicate: 1,
+  });
+});
