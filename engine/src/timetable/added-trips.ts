@@ -1,7 +1,7 @@
 import { calculateDistanceMeters, type DirectionId, toCoordinate } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
-import { findTemplatePattern } from './template-pattern.ts';
+import { findTemplatePattern, type TemplatePattern } from './template-pattern.ts';
 import type { Timetable } from './timetable.ts';
 import { MILLISECONDS_PER_DAY, type ServiceDay } from './timetable-calendar.ts';
 import type { TripSource, VariantSource, VisitSource } from './timetable-compiler.ts';
@@ -31,6 +31,8 @@ interface TripCopy extends TripIdentity {
 }
 
 interface TripDefinition extends TripIdentity {
+  /** This is true for the deprecated `ADDED`, which does not require a complete list of stops. */
+  readonly mayOmitLastStop?: boolean;
   /** Each of these is undefined if the feed omits it. */
   readonly dayNumber: number | undefined;
   readonly lineId: string | undefined;
@@ -159,16 +161,40 @@ function createStraightPath(
   };
 }
 
+/**
+ * Appends the last stop of `template` if the trip departs from the stop before it. Some feeds list
+ * only departures, and so omit the stop at which a trip ends.
+ */
+function appendLastStop(timetable: Timetable, visits: DefinedVisit[], template: TemplatePattern | undefined): DefinedVisit[] {
+  const last = getItem(visits, visits.length - 1);
+  if (!template?.distancesM || template.remainingStopCount !== 1 || last.departureTime === last.arrivalTime) return visits;
+
+  const position = timetable.getPatternStopCount(template.patternIndex) - 1;
+  const tripIndex = timetable.getPatternTripStart(template.patternIndex);
+  const time = last.departureTime + timetable.getArrivalTime(tripIndex, position) - timetable.getDepartureTime(tripIndex, position - 1);
+  const event = { time: null, delay: null, scheduledTime: time };
+  const report = { ...last.report, isSkipped: false, dropOffType: null, arrival: event, departure: event };
+  const stopIndex = timetable.getPatternStop(template.patternIndex, position);
+  return [...visits, { stopIndex, arrivalTime: time, departureTime: time, report }];
+}
+
 /** Creates a trip from the stops and times of `definition.report`, or returns why it cannot. */
 export function defineTrip(
   timetable: Timetable,
   { tripId, replacedTripIndex, report, ...definition }: TripDefinition,
 ): AddedTrip | 'too_few_stops' | 'unknown_line' {
-  const visits = listDefinedVisits(timetable, report);
+  const statedVisits = listDefinedVisits(timetable, report);
+  const firstTime = statedVisits[0]?.arrivalTime;
+  if (firstTime === undefined) return 'too_few_stops';
+
+  const serviceDay = findServiceDay(timetable, definition.dayNumber, firstTime * 1000);
+  const findTemplate = (tripVisits: readonly DefinedVisit[]): TemplatePattern | undefined =>
+    findTemplatePattern(timetable, { ...definition, serviceDay, stopIndexes: tripVisits.map(({ stopIndex }) => stopIndex) });
+  const visits = definition.mayOmitLastStop ? appendLastStop(timetable, statedVisits, findTemplate(statedVisits)) : statedVisits;
   if (visits.length < 2) return 'too_few_stops';
 
   const stopIndexes = visits.map(({ stopIndex }) => stopIndex);
-  const template = findTemplatePattern(timetable, { ...definition, stopIndexes });
+  const template = findTemplate(visits);
   const lineIndex = template?.lineIndex ?? timetable.findLineIndex(definition.lineId ?? '');
   if (lineIndex === undefined) return 'unknown_line';
 
@@ -176,8 +202,6 @@ export function defineTrip(
     ? { shape: timetable.getPatternShape(template.patternIndex), distancesM: template.distancesM }
     : createStraightPath(timetable, stopIndexes);
   const sequences = listStopSequences(timetable, visits, replacedTripIndex);
-  const firstTime = getItem(visits, 0).arrivalTime;
-  const serviceDay = findServiceDay(timetable, definition.dayNumber, firstTime * 1000);
   const lastStop = timetable.getStop(getItem(stopIndexes, visits.length - 1));
   const stopReports = visits.map((visit, index) => ({
     ...visit.report,

@@ -1,15 +1,17 @@
 import type { DirectionId } from '@ochava/contract';
 
 import type { Timetable } from './timetable.ts';
+import type { ServiceDay } from './timetable-calendar.ts';
 
 interface TemplateQuery {
   readonly stopIndexes: readonly number[];
+  readonly serviceDay: ServiceDay;
   readonly lineId: string | undefined;
   readonly directionId: DirectionId | undefined;
 }
 
 /** A scheduled pattern that supplies what a feed omits about an added trip. */
-interface TemplatePattern {
+export interface TemplatePattern {
   readonly patternIndex: number;
   readonly lineIndex: number;
   readonly directionId: DirectionId;
@@ -17,6 +19,8 @@ interface TemplatePattern {
   readonly distancesM: readonly number[] | null;
   /** This is null unless the pattern ends at the same stop as the trip. */
   readonly headsign: string | null;
+  /** The number of the pattern's stops after the last one that it shares with the trip. */
+  readonly remainingStopCount: number;
   /** A higher score means more stops in common, then the same last stop, then the same first stop. */
   readonly score: number;
 }
@@ -44,22 +48,24 @@ function comparePattern(
         ? positions.map((position) => timetable.getStopDistanceM(patternIndex, position))
         : null,
     headsign: hasSameEnd ? timetable.getHeadsign(patternIndex, positions[0] ?? 0) : null,
+    remainingStopCount: stops.length - 1 - (positions.at(-1) ?? -1),
     score: positions.length * 4 + Number(hasSameEnd) * 2 + Number(hasSameStart),
   };
 }
 
 /**
- * Finds the pattern that is most similar to a trip. Without `lineId`, the result must contain all
- * stops of the trip and fit better than any pattern of another line, so that no line is guessed.
+ * Finds the pattern that is most similar to a trip. Without `lineId`, the result must run on
+ * `serviceDay`, contain all stops of the trip and fit better than any pattern of another line, so that no line is guessed.
  */
 export function findTemplatePattern(
   timetable: Timetable,
-  { stopIndexes, lineId, directionId }: TemplateQuery,
+  { stopIndexes, serviceDay, lineId, directionId }: TemplateQuery,
 ): TemplatePattern | undefined {
   const patternsByVariant = new Map(
     stopIndexes
       .flatMap((stopIndex) => timetable.listStopCalls(stopIndex))
       .map((call) => timetable.getCallPattern(call))
+      .filter((pattern) => lineId !== undefined || timetable.isPatternActive(pattern, serviceDay))
       .map((pattern) => [timetable.getPatternVariant(pattern), pattern]),
   );
   const [best, ...others] = [...patternsByVariant.values()]
@@ -71,7 +77,7 @@ export function findTemplatePattern(
         directionId === undefined || timetable.getPatternDirection(pattern) === directionId,
     )
     .map((pattern) => comparePattern(timetable, pattern, stopIndexes))
-    .sort((left, right) => right.score - left.score);
+    .sort((left, right) => right.score - left.score || left.remainingStopCount - right.remainingStopCount);
   if (!best || lineId !== undefined) return best;
 
   const isAmbiguous = others.some(

@@ -145,6 +145,13 @@ describe('added trips', () => {
     });
   });
 
+  test('an ADDED trip that departs from the stop before the terminus ends at the terminus', () => {
+    const stopTimeUpdate = [{ ...parseStopTimes('C 08:11')[0], departure: { time: toSeconds('08:12') } }];
+    const state = createState([{ trip: { tripId: 'extra', scheduleRelationship: ADDED }, stopTimeUpdate }]);
+
+    assert.partialDeepStrictEqual(listArrivals(state, 'C')[1], { tripId: 'extra', headsign: 'E' });
+  });
+
   test('an ADDED trip without a route is discarded if two lines fit it', () => {
     const source = buildTimetable({ 1: 'A 09:00, B 09:05', 2: 'A 09:30, B 09:35' });
     const update = { ...newTrip, trip: { tripId: 'extra', scheduleRelationship: ADDED } };
