@@ -32,17 +32,25 @@ async function loadCapture(name: string) {
 const halifax = await loadCapture('halifax');
 const bart = await loadCapture('bart');
 
-test('all 47 alerts of Halifax and BART reach riders, each with a title and a line', () => {
+test('all 47 alerts of Halifax and BART reach riders, each with a title', () => {
   const shownMessages = [halifax, bart].flatMap(({ alerts, notices, nowMs }) =>
     [...alerts, ...notices].filter(
-      (message) =>
-        message.title !== '' &&
-        message.lineIds.length > 0 &&
-        findNextOccurrence(message, new Date(nowMs)),
+      (message) => message.title !== '' && findNextOccurrence(message, new Date(nowMs)),
     ),
   );
 
   assert.equal(shownMessages.length, 47);
+});
+
+test('only the Halifax alert about a route that the timetable lacks has no line', () => {
+  const messages = [...halifax.alerts, ...halifax.notices].filter(
+    ({ lineIds }) => lineIds.length === 0,
+  );
+
+  assert.deepEqual(
+    messages.map(({ id }) => id),
+    ['feed-171200'],
+  );
 });
 
 test("BART's agency-wide delay is a notice about the whole network, with its link", () => {

@@ -165,15 +165,33 @@ function createStraightPath(
  * Appends the last stop of `template` if the trip departs from the stop before it. Some feeds list
  * only departures, and so omit the stop at which a trip ends.
  */
-function appendLastStop(timetable: Timetable, visits: DefinedVisit[], template: TemplatePattern | undefined): DefinedVisit[] {
+function appendLastStop(
+  timetable: Timetable,
+  visits: DefinedVisit[],
+  template: TemplatePattern | undefined,
+): DefinedVisit[] {
   const last = getItem(visits, visits.length - 1);
-  if (!template?.distancesM || template.remainingStopCount !== 1 || last.departureTime === last.arrivalTime) return visits;
+  if (
+    !template?.distancesM ||
+    template.remainingStopCount !== 1 ||
+    last.departureTime === last.arrivalTime
+  )
+    return visits;
 
   const position = timetable.getPatternStopCount(template.patternIndex) - 1;
   const tripIndex = timetable.getPatternTripStart(template.patternIndex);
-  const time = last.departureTime + timetable.getArrivalTime(tripIndex, position) - timetable.getDepartureTime(tripIndex, position - 1);
+  const time =
+    last.departureTime +
+    timetable.getArrivalTime(tripIndex, position) -
+    timetable.getDepartureTime(tripIndex, position - 1);
   const event = { time: null, delay: null, scheduledTime: time };
-  const report = { ...last.report, isSkipped: false, dropOffType: null, arrival: event, departure: event };
+  const report = {
+    ...last.report,
+    isSkipped: false,
+    dropOffType: null,
+    arrival: event,
+    departure: event,
+  };
   const stopIndex = timetable.getPatternStop(template.patternIndex, position);
   return [...visits, { stopIndex, arrivalTime: time, departureTime: time, report }];
 }
@@ -189,8 +207,14 @@ export function defineTrip(
 
   const serviceDay = findServiceDay(timetable, definition.dayNumber, firstTime * 1000);
   const findTemplate = (tripVisits: readonly DefinedVisit[]): TemplatePattern | undefined =>
-    findTemplatePattern(timetable, { ...definition, serviceDay, stopIndexes: tripVisits.map(({ stopIndex }) => stopIndex) });
-  const visits = definition.mayOmitLastStop ? appendLastStop(timetable, statedVisits, findTemplate(statedVisits)) : statedVisits;
+    findTemplatePattern(timetable, {
+      ...definition,
+      serviceDay,
+      stopIndexes: tripVisits.map(({ stopIndex }) => stopIndex),
+    });
+  const visits = definition.mayOmitLastStop
+    ? appendLastStop(timetable, statedVisits, findTemplate(statedVisits))
+    : statedVisits;
   if (visits.length < 2) return 'too_few_stops';
 
   const stopIndexes = visits.map(({ stopIndex }) => stopIndex);

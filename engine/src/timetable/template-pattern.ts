@@ -77,7 +77,10 @@ export function findTemplatePattern(
         directionId === undefined || timetable.getPatternDirection(pattern) === directionId,
     )
     .map((pattern) => comparePattern(timetable, pattern, stopIndexes))
-    .sort((left, right) => right.score - left.score || left.remainingStopCount - right.remainingStopCount);
+    .sort(
+      (left, right) =>
+        right.score - left.score || left.remainingStopCount - right.remainingStopCount,
+    );
   if (!best || lineId !== undefined) return best;
 
   const isAmbiguous = others.some(

@@ -146,8 +146,12 @@ describe('added trips', () => {
   });
 
   test('an ADDED trip that departs from the stop before the terminus ends at the terminus', () => {
-    const stopTimeUpdate = [{ ...parseStopTimes('C 08:11')[0], departure: { time: toSeconds('08:12') } }];
-    const state = createState([{ trip: { tripId: 'extra', scheduleRelationship: ADDED }, stopTimeUpdate }]);
+    const stopTimeUpdate = [
+      { ...parseStopTimes('C 08:11')[0], departure: { time: toSeconds('08:12') } },
+    ];
+    const state = createState([
+      { trip: { tripId: 'extra', scheduleRelationship: ADDED }, stopTimeUpdate },
+    ]);
 
     assert.partialDeepStrictEqual(listArrivals(state, 'C')[1], { tripId: 'extra', headsign: 'E' });
   });

@@ -61,7 +61,9 @@ function resolveExtraTrip(
   if (tripIndex !== undefined && startTime !== undefined && dayNumber !== undefined) {
     return copyScheduledTrip(timetable, { ...identity, tripIndex, startTime, dayNumber });
   }
-  return isDuplicated ? 'unknown_trip' : defineTrip(timetable, { ...reference, ...identity, mayOmitLastStop: !isNew });
+  return isDuplicated
+    ? 'unknown_trip'
+    : defineTrip(timetable, { ...reference, ...identity, mayOmitLastStop: !isNew });
 }
 
 function hasEffect(update: TripUpdate): boolean {
