@@ -54,6 +54,11 @@ export function findNearbyStops(stops: readonly Stop[], origin: Point): NearbySt
   return findNearest(stops, origin, { maxCount: 20, radiusM: 1000 });
 }
 
+/** Returns whether a `stop_id` looks like the number on a sign, which feeds without codes use. */
+export function isSignNumber(stopId: string): boolean {
+  return /^\d{1,7}$/.test(stopId);
+}
+
 /** A stop outside any station, or a station, which then has `platforms`. */
 export interface StopOrStation extends Stop {
   readonly platforms?: readonly Stop[];
@@ -70,12 +75,23 @@ function mergePlatforms(station: Station, platforms: readonly Stop[]): StopOrSta
   };
 }
 
-/** Replaces the platforms of each station with one entry, at the index of its first platform. */
-export function groupPlatforms(stops: readonly Stop[]): StopOrStation[] {
+function mergeStations(stops: readonly Stop[]): StopOrStation[] {
   const platformsByStationId = Map.groupBy(stops, ({ station }) => station?.id);
   return stops.flatMap((stop) => {
     if (!stop.station) return stop;
     const platforms = platformsByStationId.get(stop.station.id) ?? [];
     return platforms[0] === stop ? mergePlatforms(stop.station, platforms) : [];
   });
+}
+
+const groupedStopsCache = new WeakMap<readonly Stop[], readonly StopOrStation[]>();
+
+/**
+ * Replaces the platforms of each station with one entry, at the index of its first platform. The
+ * result is cached per array, because search indexes are cached by its identity.
+ */
+export function groupPlatforms(stops: readonly Stop[]): readonly StopOrStation[] {
+  const groupedStops = groupedStopsCache.get(stops) ?? mergeStations(stops);
+  groupedStopsCache.set(stops, groupedStops);
+  return groupedStops;
 }

@@ -1,11 +1,55 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBusItinerary } from '../../dev/fakes/fake-builders';
-import { FAKE_LINES } from '../../dev/fakes/fake-city';
+import { buildArrival, buildBusItinerary } from '../../dev/fakes/fake-builders';
+import { FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
 import { pressControl, renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
 const PLAN_PATH = '/plan?toName=Maritime%20Museum&toLat=41.4905&toLon=-90.497';
+
+describe('a station', () => {
+  async function renderStation(path: string) {
+    const { lat, lon } = FAKE_STOPS.market;
+    const station = { id: 'STN', code: 'STN', isCodeInternal: true, name: 'Gasworks', lat, lon };
+    const line = { ...Object.values(FAKE_LINES)[0], shortName: 'M1', vehicleType: 'subway' };
+    const services = createTestServices();
+    const { records } = services.transitApi;
+    records.stops = ['1', '2'].map((platformCode) => ({
+      ...station,
+      id: `PF_${platformCode}`,
+      code: `PF_${platformCode}`,
+      lineIds: [line.id],
+      wheelchairAccess: 'inaccessible',
+      platformCode,
+      station,
+    }));
+    records.arrivals = [
+      buildArrival(line, 3, {
+        stopId: 'PF_2',
+        platformCode: '2',
+        pickupRequest: 'askDriver',
+        wheelchairAccess: 'accessible',
+      }),
+    ];
+    await renderApp(path, services);
+  }
+
+  test('is described by its platforms and access, and never by an id', async () => {
+    await renderStation('/stops/STN');
+
+    expect(screen.getByText(/^Station with 2 platforms/)).toBeOnTheScreen();
+    expect(screen.getByText('No wheelchair access')).toBeOnTheScreen();
+    expect(screen.queryByText(/STN|PF_/)).toBeNull();
+  });
+
+  test("speaks an arrival's vehicle, platform, pickup and access", async () => {
+    await renderStation('/stops/PF_2');
+
+    const name =
+      /^Metro line M1 .* Platform 2\. Stops on request: signal the driver\. Accessible vehicle\./;
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+});
 
 describe('a metro itinerary', () => {
   async function renderMetroPlan() {

@@ -18,3 +18,19 @@ captureState('itinerary-metro', async ({ page, selectText }) => {
   await page.getByRole('button', { name: /^Expand/ }).click();
   await expect(page.getByText(selectText('Stay on board', 'Sigue a bordo'))).toBeAttached();
 });
+
+for (const [name, stationId] of [
+  ['station', 'STN_N03'],
+  ['station-without-lift', 'STN_N02'],
+]) {
+  captureState(name, async ({ page }) => {
+    await page.goto(`/stops/${stationId}`);
+    await expect(page.getByRole('button', { name: /(Platform|Andén) 2/ })).toBeAttached();
+  });
+}
+
+captureState('arrivals-search-station', async ({ page }) => {
+  await page.goto('/arrivals');
+  await page.getByRole('textbox').fill('gasworks');
+  await expect(page.getByRole('button', { name: /^Gasworks/ })).toHaveCount(1);
+});

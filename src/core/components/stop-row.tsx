@@ -9,9 +9,11 @@ import { useAppCore } from '../app-core';
 import { useFormatters } from '../i18n/use-formatters';
 import { getStopHref } from '../navigation/hrefs';
 import { SPACING } from '../theme/tokens';
+import { listBoardingFacts } from '../transit/boarding-messages';
 import { listStopHeadsigns } from '../transit/stop-headsigns';
 import { listStopDetails } from '../transit/stop-messages';
 import { AppText } from './app-text';
+import { BoardingTags } from './boarding-tags';
 import { LineBadge } from './line-badge';
 import { ListRow } from './list-row';
 
@@ -36,6 +38,7 @@ export function StopRow({ stop, cityLines }: StopRowProps): ReactNode {
   const directionText = stop.hasNoBoarding
     ? t('arrivals.dropOff.title')
     : headsigns.length > 0 && t('transit.toward', { headsigns: headsigns.join(', ') });
+  const facts = listBoardingFacts(t, { stopAccess: stop.wheelchairAccess });
   const labelParts = [
     stop.name,
     ...details,
@@ -46,6 +49,7 @@ export function StopRow({ stop, cityLines }: StopRowProps): ReactNode {
         lines: formatList(lines.map(({ shortName }) => shortName)),
       }),
     directionText,
+    ...facts.map(({ text }) => text),
   ];
 
   return (
@@ -67,6 +71,7 @@ export function StopRow({ stop, cityLines }: StopRowProps): ReactNode {
           {directionText}
         </AppText>
       )}
+      <BoardingTags facts={facts} />
       <View style={styles.badges}>
         {lines.slice(0, MAX_BADGE_COUNT).map((line) => (
           <LineBadge key={line.id} line={line} isCompact />

@@ -4,6 +4,8 @@ import type { Formatters } from '../i18n/formatters';
 import { capitalizeText } from '../i18n/time-formatters';
 import type { RunningDisplay } from './arrival-display';
 import type { ArrivalGroup } from './arrival-groups';
+import { formatLineToHeadsign, listArrivalFacts } from './boarding-messages';
+import { getReplacementSignCode } from './stop-messages';
 
 /** Returns the day of a clock time, as in "Tomorrow", or null if it is today or a countdown. */
 export function formatArrivalDay(
@@ -77,7 +79,8 @@ export function describeReplacementStop(
   formatDistance: (distanceM: number) => string,
 ): string | null {
   if (!replacement) return null;
-  const { code, name, distanceM } = replacement;
+  const { name, distanceM } = replacement;
+  const code = getReplacementSignCode(replacement);
   return t(code === null ? 'transit.useTemporaryStop' : 'transit.useStop', {
     code,
     name,
@@ -99,7 +102,7 @@ function listSpokenSentences(
     cutSection,
     alerts: [alert],
   } = group;
-  const lineText = t('transit.lineToHeadsign', { line: line.shortName, headsign });
+  const lineText = formatLineToHeadsign(t, line, headsign);
   if (group.isExpired) return [lineText, t('arrivals.cacheExpiredTitle')];
 
   const alertSentence = cutSection
@@ -129,6 +132,7 @@ function listSpokenSentences(
   const times = formatList(later.map((display) => describeArrivalTime(formatters, display)));
   return [
     [lineText, ...nextTexts].join(', '),
+    ...listArrivalFacts(t, running[0]?.arrival).map(({ text }) => text),
     times && t('transit.spoken.followingTimes', { times }),
     missing &&
       t(missing.kind === 'cancelled' ? 'transit.spoken.cancelled' : 'transit.spoken.skippedOnce', {

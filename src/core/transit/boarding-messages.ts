@@ -1,14 +1,9 @@
-import type { LineSummary, StopOrStation, StopRequest, WheelchairAccess } from '@ochava/contract';
+import type { Arrival, LineSummary, StopRequest, WheelchairAccess } from '@ochava/contract';
 
 import type { Formatters } from '../i18n/formatters';
 import { capitalizeText } from '../i18n/time-formatters';
 
 type Translate = Formatters['t'];
-
-export type LabeledStop = Pick<
-  StopOrStation,
-  'code' | 'isCodeInternal' | 'platformCode' | 'platforms' | 'station'
->;
 
 /** Something that a rider should know before using a stop or a vehicle. */
 export interface BoardingFact {
@@ -22,14 +17,6 @@ interface BoardingDetails {
   readonly dropOffRequest?: StopRequest;
   readonly stopAccess?: WheelchairAccess;
   readonly vehicleAccess?: WheelchairAccess;
-}
-
-/** Returns "Stop 4512", "Platform 2" or "Station", and never a code that no sign shows. */
-export function formatStopLabel(t: Translate, stop: LabeledStop): string {
-  if (stop.platforms) return t('transit.station');
-  if (stop.platformCode) return t('transit.platform', { code: stop.platformCode });
-  if (!stop.isCodeInternal) return t('transit.stopCode', { code: stop.code });
-  return t(stop.station ? 'transit.station' : 'transit.stop');
 }
 
 /** Returns "line 120" for a bus, and names any other vehicle, as in "metro line M1". */
@@ -61,4 +48,10 @@ export function formatLineToHeadsign(t: Translate, line: LineSummary, headsign: 
   return capitalizeText(
     t('transit.vehicleLineToHeadsign', { line: formatVehicleLine(t, line), headsign }),
   );
+}
+
+export function listArrivalFacts(t: Translate, arrival: Arrival | undefined): BoardingFact[] {
+  if (!arrival) return [];
+  const { platformCode, pickupRequest, wheelchairAccess } = arrival;
+  return listBoardingFacts(t, { platformCode, pickupRequest, vehicleAccess: wheelchairAccess });
 }

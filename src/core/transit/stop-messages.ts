@@ -1,15 +1,28 @@
-import { estimateWalkingMinutes, type Stop, type StopArrivals } from '@ochava/contract';
+import {
+  estimateWalkingMinutes,
+  isSignNumber,
+  type ReplacementStop,
+  type StopArrivals,
+  type StopOrStation,
+} from '@ochava/contract';
 
 import type { Formatters } from '../i18n/formatters';
 
 const MAX_WALKING_DISTANCE_M = 2000;
 
 /** Returns what tells a stop from its neighbours, as in ["Stop 4512", "Southwest corner"]. */
-export function listStopDetails({ t }: Formatters, stop: Stop): string[] {
+export function listStopDetails({ t }: Formatters, stop: StopOrStation): string[] {
   return [
+    ...(stop.platforms ? [t('transit.station', { count: stop.platforms.length })] : []),
+    ...(stop.platformCode ? [t('transit.platform', { code: stop.platformCode })] : []),
     ...(stop.isCodeInternal ? [] : [t('transit.stopCode', { code: stop.code })]),
     ...(stop.description ? [stop.description] : []),
   ];
+}
+
+/** Returns the number that a rider can look for, or null if the stop is temporary or has only an id. */
+export function getReplacementSignCode({ code, stopId }: ReplacementStop): string | null {
+  return code === stopId && !isSignNumber(stopId) ? null : code;
 }
 
 /** Returns "2 min walk", or the distance if it is too long to walk. */

@@ -1,4 +1,4 @@
-import { normalizeSearchText, type Point, type Station } from '@ochava/contract';
+import { isSignNumber, normalizeSearchText, type Point, type Station } from '@ochava/contract';
 import type { TimetableStop } from '@ochava/engine/timetable/timetable-data.ts';
 
 import type { GtfsRow } from './gtfs-row.ts';
@@ -23,8 +23,6 @@ type StopColumns = Columns<typeof STOPS_TABLE>;
 
 const LOCATION_TYPES = { stop: 0, station: 1, entrance: 2, node: 3, boardingArea: 4 } as const;
 const STOP_ACCESS_FROM_STREET = 1;
-/** A feed without `stop_code` often uses the number on the sign as `stop_id`. */
-const SIGN_NUMBER_PATTERN = /^\d{1,7}$/;
 
 /** A generic node or a boarding area, which only pathways refer to. */
 export interface PathwayNode {
@@ -62,7 +60,7 @@ function readLocation(row: GtfsRow, columns: StopColumns, id: string): Timetable
     name: formatName(name),
     ...readPoint(row, columns),
     parentStationId: row.getText(columns.parent_station) || null,
-    ...(!code && !SIGN_NUMBER_PATTERN.test(id) && { isCodeInternal: true }),
+    ...(!code && !isSignNumber(id) && { isCodeInternal: true }),
     ...(description && description !== name && { description }),
     ...(platformCode && { platformCode }),
     ...(wheelchairAccess && { wheelchairAccess }),

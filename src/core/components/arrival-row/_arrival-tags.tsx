@@ -7,8 +7,10 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { SPACING } from '../../theme/tokens';
 import type { ArrivalGroup } from '../../transit/arrival-groups';
 import { describeReopening, describeReplacementStop } from '../../transit/arrival-messages';
+import { listArrivalFacts } from '../../transit/boarding-messages';
 import { ALERT_KIND_STYLES } from '../alert-kind-styles';
 import { AppText } from '../app-text';
+import { BoardingTags } from '../boarding-tags';
 import { RealtimeTag } from '../realtime-tag';
 import { Tag } from '../tag';
 
@@ -50,6 +52,7 @@ export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactN
           }
         />
       )}
+      <BoardingTags facts={listArrivalFacts(t, next?.arrival)} />
       {missing && (
         <AppText variant="caption" weight="semibold" color="danger">
           <Text style={styles.missingTime}>{formatClockTime(missing.scheduledTime)}</Text>

@@ -55,7 +55,9 @@ export function PlaceRow({ place, onSelect }: PlaceRowProps): ReactNode {
   const { t, formatDistance, formatSpokenDistance } = useFormatters();
   const location = useStore(useAppCore().locationStore, (state) => state.location);
   const detail =
-    place.kind === 'stop' ? t('transit.stopCode', { code: place.detail }) : place.detail;
+    place.kind === 'stop' && place.detail
+      ? t('transit.stopCode', { code: place.detail })
+      : place.detail;
   const distanceM = location && calculateDistanceMeters(location, place);
 
   return (

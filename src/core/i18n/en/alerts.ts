@@ -63,6 +63,8 @@ export const alerts = {
   },
   detail: {
     notServed: 'Stop {{code}} is not served',
+    unnumberedNotServed: 'Not served',
+    useUnnumberedStop: 'Use this stop',
     useStop: 'Use stop {{code}}',
     useTemporaryStop: 'Use this temporary stop',
     walkToNamedStop: 'Walk to {{name}}',

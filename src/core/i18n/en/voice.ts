@@ -103,6 +103,7 @@ export const voice = {
     noneOnLine: 'Line {{line}} has no cuts or detours right now.',
   },
   nearest: {
+    unnumberedStop: 'The nearest stop is {{name}}, {{distance}} away.',
     stop: 'The nearest stop is {{name}}, number {{code}}, {{distance}} away.',
     station: '{{name}}, {{distance}} away, has {{availability}}.',
     openPoint: 'The nearest open recharge point is {{name}}, {{distance}} away.',

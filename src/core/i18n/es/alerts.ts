@@ -66,6 +66,8 @@ export const alerts: typeof english = {
   },
   detail: {
     notServed: 'Parada {{code}} sin servicio',
+    unnumberedNotServed: 'Sin servicio',
+    useUnnumberedStop: 'Usa esta parada',
     useStop: 'Usa la parada {{code}}',
     useTemporaryStop: 'Usa esta parada provisional',
     walkToNamedStop: 'Caminar a {{name}}',

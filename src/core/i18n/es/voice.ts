@@ -111,6 +111,7 @@ export const voice: typeof english = {
     noneOnLine: 'La línea {{line}} no tiene cortes ni desvíos en este momento.',
   },
   nearest: {
+    unnumberedStop: 'La parada más cercana es {{name}}, a {{distance}}.',
     stop: 'La parada más cercana es {{name}}, número {{code}}, a {{distance}}.',
     station: '{{name}}, a {{distance}}, tiene {{availability}}.',
     openPoint: 'El punto de recarga abierto más cercano es {{name}}, a {{distance}}.',

@@ -13,6 +13,7 @@ import { LineBadge } from '@/core/components/line-badge';
 import { ListRow } from '@/core/components/list-row';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { SPACING } from '@/core/theme/tokens';
+import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 
 import type { LineDepartures } from '../domain/service-day';
 
@@ -40,7 +41,9 @@ export function LineSelector({
   const stopText = t('timetable.fromStop', { name: stop.name });
   const lineText =
     line &&
-    t(headsign ? 'transit.lineToHeadsign' : 'transit.line', { line: line.shortName, headsign });
+    (headsign
+      ? formatLineToHeadsign(t, line, headsign)
+      : t('transit.line', { line: line.shortName }));
   const hasAlternative = groups.some(
     (group) => group.line.id !== line?.id || group.headsign !== headsign,
   );
@@ -83,10 +86,7 @@ export function LineSelector({
                 key={`${group.line.id} ${group.headsign}`}
                 leading={<LineBadge line={group.line} />}
                 title={group.headsign}
-                label={t('transit.lineToHeadsign', {
-                  line: group.line.shortName,
-                  headsign: group.headsign,
-                })}
+                label={formatLineToHeadsign(t, group.line, group.headsign)}
                 onPress={() => {
                   onSelect(group);
                   setIsOpen(false);

@@ -8,6 +8,7 @@ import type { StopLookup } from '@/core/api/use-stop-lookup';
 import { LineBadge } from '@/core/components/line-badge';
 import { ListRow } from '@/core/components/list-row';
 import { getLineHref } from '@/core/navigation/hrefs';
+import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 
 import type { AffectedDirection } from '../../domain/alert-details';
 
@@ -52,7 +53,7 @@ export function AffectedLineRow({
       leading={<LineBadge line={line} />}
       title={t('lines.toHeadsign', { headsign })}
       subtitle={description}
-      label={`${t('transit.lineToHeadsign', { line: line.shortName, headsign })}. ${description}`}
+      label={`${formatLineToHeadsign(t, line, headsign)}. ${description}`}
       onPress={() => router.navigate(getLineHref(line.id, directionId))}
     />
   );

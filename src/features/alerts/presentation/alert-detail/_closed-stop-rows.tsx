@@ -13,6 +13,7 @@ import { DividedRows } from '@/core/components/divider';
 import { ListRow } from '@/core/components/list-row';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getPlanHref, getStopHref } from '@/core/navigation/hrefs';
+import { getReplacementSignCode } from '@/core/transit/stop-messages';
 
 import type { LineReplacement } from '../../domain/alert-details';
 
@@ -35,12 +36,14 @@ interface ReplacementRowProps {
 function ReplacementRow({ stop, lines }: ReplacementRowProps): ReactNode {
   const { t, formatDuration, formatSpokenDuration, formatList } = useFormatters();
   const router = useRouter();
-  const { name, code } = stop;
+  const { name } = stop;
+  const code = getReplacementSignCode(stop);
+  const unnumberedKey = stop.code === null ? 'useTemporaryStop' : 'useUnnumberedStop';
   const minutes = estimateWalkingMinutes(stop.distanceM);
   const lineNames = formatList(lines.map(({ shortName }) => shortName));
   const instructions = [
     ...(lines.length > 0 ? [t('transit.lines', { count: lines.length, lines: lineNames })] : []),
-    code === null ? t('alerts.detail.useTemporaryStop') : t('alerts.detail.useStop', { code }),
+    code === null ? t(`alerts.detail.${unnumberedKey}`) : t('alerts.detail.useStop', { code }),
   ];
   return (
     <ListRow
@@ -76,7 +79,11 @@ export function ClosedStopRows({ stop, replacements, lines }: ClosedStopRowsProp
         icon={X}
         tone="danger"
         title={stop.name}
-        subtitle={t('alerts.detail.notServed', { code: stop.code })}
+        subtitle={
+          stop.isCodeInternal
+            ? t('alerts.detail.unnumberedNotServed')
+            : t('alerts.detail.notServed', { code: stop.code })
+        }
         onPress={() => router.navigate(getStopHref(stop))}
       />
       {replacements.map(({ lineIds, ...replacement }) => (

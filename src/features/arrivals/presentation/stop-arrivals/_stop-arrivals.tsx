@@ -2,6 +2,7 @@ import { calculateDistanceMeters, type Stop, toCoordinate } from '@ochava/contra
 import { type ReactNode, useState } from 'react';
 
 import { useApiQuery } from '@/core/api/use-api-query';
+import { BoardingTags } from '@/core/components/boarding-tags';
 import { CityTimeNote } from '@/core/components/city-time-note';
 import { DividedRows } from '@/core/components/divider';
 import { LoadingState } from '@/core/components/loading-state';
@@ -11,6 +12,7 @@ import { QueryContent } from '@/core/components/query-content';
 import { RefreshButton } from '@/core/components/refresh-button';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { listBoardingFacts } from '@/core/transit/boarding-messages';
 import { formatProximity, listStopDetails } from '@/core/transit/stop-messages';
 
 import { getArrivalsQuery } from '../../data/arrivals-queries';
@@ -63,6 +65,9 @@ export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
         />
       }
     >
+      <BoardingTags
+        facts={listBoardingFacts(formatters.t, { stopAccess: stop.wheelchairAccess })}
+      />
       <QueryContent isCompact query={query}>
         {(response) => (
           <>

@@ -1,6 +1,7 @@
 import { matchLines } from '@ochava/engine/search/line-search.ts';
 
 import { describeArrivalTime } from '@/core/transit/arrival-messages';
+import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 import { formatAlarmTarget } from '@/features/alarms/data/alarm-messages';
 import type { AlarmOutcome } from '@/features/alarms/data/alarm-service';
 import { type Alarm, listActiveAlarms } from '@/features/alarms/domain/alarm';
@@ -41,7 +42,7 @@ async function setAlarmAtStop(
   const options = arrivals.groups.flatMap(({ line, headsign, running }) =>
     running.slice(0, 1).map(({ arrival, display }): ReplyOption => ({
       topic: 'alarm',
-      title: t('transit.lineToHeadsign', { line: line.shortName, headsign }),
+      title: formatLineToHeadsign(t, line, headsign),
       subtitle: describeArrivalTime(formatters, display),
       action: () => trips.alarmService.setVehicleAlarm(stop, arrival).then(replyWithOutcome),
     })),

@@ -1,8 +1,9 @@
-import { findNearbyStops, type Line, type Stop } from '@ochava/contract';
+import { findNearbyStops, groupPlatforms, type Line, type Stop } from '@ochava/contract';
 import { matchStops } from '@ochava/engine/search/stop-search.ts';
 
 import { getStopsQuery } from '@/core/api/city-queries';
 import { listStopHeadsigns } from '@/core/transit/stop-headsigns';
+import { listStopDetails } from '@/core/transit/stop-messages';
 import { resolveFavoriteStop } from '@/features/arrivals/domain/favorite-stop';
 
 import { isSameName } from '../../domain/match-names';
@@ -53,27 +54,33 @@ export async function findStops(
   const allStops = await loadCachedData(context, getStopsQuery);
   const isCandidate = ({ lineIds }: Stop): boolean =>
     lines.length === 0 || lines.some(({ id }) => lineIds.includes(id));
-  const stops = allStops.filter(isCandidate);
+  const stopsAndStations = groupPlatforms(allStops);
 
   switch (reference.kind) {
     case 'code':
       return allStops.filter(({ code }) => Number(code) === Number(reference.code));
     case 'name':
-      return findNamedStops(context, allStops, reference.name, isCandidate);
+      return findNamedStops(context, stopsAndStations, reference.name, isCandidate);
     case 'favorite':
-      return findFavoriteStops(context, stops);
+      return findFavoriteStops(context, allStops.filter(isCandidate));
     case 'here': {
       const location = await findLocation(context);
-      return location && findNearbyStops(stops, location).slice(0, 1);
+      return (
+        location && findNearbyStops(stopsAndStations.filter(isCandidate), location).slice(0, 1)
+      );
     }
   }
 }
 
 /** The row includes the headsign, which distinguishes two stops with the same name. */
-export function createStopRow({ t }: ReplyContext, stop: Stop, lines: readonly Line[]): ReplyRow {
+export function createStopRow(
+  { t, formatters }: ReplyContext,
+  stop: Stop,
+  lines: readonly Line[],
+): ReplyRow {
   const [headsign] = listStopHeadsigns(stop, lines);
   const details = [
-    t('transit.stopCode', { code: stop.code }),
+    ...listStopDetails(formatters, stop),
     headsign && t('voice.stop.toward', { headsign }),
   ];
   return { topic: 'stop', title: stop.name, subtitle: details.filter(Boolean).join(' · ') };

@@ -1,8 +1,15 @@
-import { findNearest, getLocalMinute, type Place, type Point } from '@ochava/contract';
+import {
+  findNearest,
+  getLocalMinute,
+  groupPlatforms,
+  type Place,
+  type Point,
+} from '@ochava/contract';
 
 import { getStopsQuery } from '@/core/api/city-queries';
 import { getPlaceAtQuery } from '@/core/api/place-queries';
 import { getStopHref } from '@/core/navigation/hrefs';
+import { listStopDetails } from '@/core/transit/stop-messages';
 import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
 import {
   findNearestUsableStation,
@@ -34,16 +41,24 @@ export function findPlaceAtLocation(context: ReplyContext, location: Point): Pro
 
 async function replyWithNearestStop(context: ReplyContext, location: Point): Promise<VoiceReply> {
   const { t, formatters } = context;
-  const [stop] = findNearest(await loadCachedData(context, getStopsQuery), location, {
-    maxCount: 1,
-  });
+  const [stop] = findNearest(
+    groupPlatforms(await loadCachedData(context, getStopsQuery)),
+    location,
+    {
+      maxCount: 1,
+    },
+  );
   if (!stop) return { speech: t('voice.stop.notFound.here') };
 
   const { name, code, distanceM } = stop;
   const distance = formatters.formatSpokenDistance(distanceM);
-  const subtitle = t('transit.stopCode', { code });
+  const subtitle = listStopDetails(formatters, stop).join(' · ');
   return {
-    speech: t('voice.nearest.stop', { name, code, distance }),
+    speech: t(stop.isCodeInternal ? 'voice.nearest.unnumberedStop' : 'voice.nearest.stop', {
+      name,
+      code,
+      distance,
+    }),
     rows: [{ topic: 'stop', title: name, subtitle, value: formatters.formatDistance(distanceM) }],
     href: getStopHref(stop),
   };

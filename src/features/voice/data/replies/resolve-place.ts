@@ -53,7 +53,9 @@ function createPlaceOptions(
     topic: place.kind === 'stop' ? 'stop' : 'place',
     title: place.name,
     subtitle:
-      place.kind === 'stop' ? t('transit.stopCode', { code: place.detail }) : (place.detail ?? ''),
+      place.kind === 'stop' && place.detail
+        ? t('transit.stopCode', { code: place.detail })
+        : (place.detail ?? ''),
     action: (context) => continueWithPlace(context, place),
   }));
 }

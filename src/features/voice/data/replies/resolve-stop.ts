@@ -1,4 +1,4 @@
-import type { Line, Stop } from '@ochava/contract';
+import { isSignNumber, type Line, type Stop } from '@ochava/contract';
 import { matchLines } from '@ochava/engine/search/line-search.ts';
 
 import { getLinesQuery } from '@/core/api/city-queries';
@@ -62,7 +62,7 @@ function askForStop(context: ReplyContext, request: StopRequest, explanation?: s
     .favorites.map(({ label, stopCode: code }): ReplyOption => ({
       topic: 'favorite',
       title: label,
-      subtitle: t('transit.stopCode', { code }),
+      subtitle: isSignNumber(code) ? t('transit.stopCode', { code }) : '',
       action: createAction({ kind: 'code', code }),
     }));
 
