@@ -12,7 +12,11 @@ captureState('home', async ({ page, seedStore, selectText }) => {
     cards: [buildCard(TEST_CARDS.healthy, { alias: selectText('Work', 'Trabajo') })],
   });
   await seedStore('favorite-stops', {
-    favorites: [buildFavorite('4512', 'Central Ave & Market St')],
+    favorites: [
+      buildFavorite('4512', 'Central Ave & Market St'),
+      buildFavorite('4221', selectText('Gym', 'Gimnasio')),
+    ],
+    starredLines: [{ id: '120', shortName: '120' }],
   });
   await page.goto('/');
   await expect(page.getByRole('button', ARRIVAL_ROW)).toBeVisible();
