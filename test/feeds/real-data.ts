@@ -15,9 +15,13 @@ export function getDataPath(relativePath: string): string {
   return join(requireDirectory(process.env.FEEDS_DATA_DIRECTORY), relativePath);
 }
 
+export function getBuildDirectory(cityName: string): string {
+  return join(requireDirectory(process.env.FEEDS_BUILDS_DIRECTORY), cityName);
+}
+
 /** Loads `cities/<cityName>`, which is built once per run. */
 export async function loadRealCity(cityName: string): Promise<LoadedCity> {
-  const outputDirectory = join(requireDirectory(process.env.FEEDS_BUILDS_DIRECTORY), cityName);
+  const outputDirectory = getBuildDirectory(cityName);
   if (!existsSync(outputDirectory)) {
     await buildCity({ cityDirectory: getDataPath(`cities/${cityName}`), outputDirectory });
   }
