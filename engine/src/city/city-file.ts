@@ -31,7 +31,7 @@ export function openCityFile(bytes: Uint8Array): CityFile {
 
   function* readStreetGraph(): Steps<StreetGraph> {
     const graph = yield* readStoredSection('streetGraph');
-    return { ...graph, edgeSpatialIndex: indexEdgeBounds(graph) };
+    return { ...graph, edgeSpatialIndex: yield* indexEdgeBounds(graph) };
   }
 
   function readSection<Name extends keyof CityData>(name: Name): Steps<CityData[Name]> {

@@ -1,6 +1,6 @@
 import { runRangesInSteps, type Steps } from '../common/steps.ts';
 import type { BlockRange, BlockWriter } from './blocks.ts';
-import { decodeVarints, encodeVarints } from './varints.ts';
+import { DeltaReader, encodeVarints } from './varints.ts';
 
 /** OpenStreetMap coordinates have 7 decimals. */
 const SCALES = [1, 10, 100, 1e3, 1e4, 1e5, 1e6, 1e7];
@@ -82,16 +82,6 @@ export function encodeNumbers(values: Float64Array, blocks: BlockWriter): Number
   };
 }
 
-function sumDeltas(values: Float64Array, deltaLag: number, start: number, end: number): void {
-  for (let index = Math.max(start, deltaLag); index < end; index++) {
-    values[index] = (values[index] ?? 0) + (values[index - deltaLag] ?? 0);
-  }
-}
-
-function divideValues(values: Float64Array, scale: number, start: number, end: number): void {
-  for (let index = start; index < end; index++) values[index] = (values[index] ?? 0) / scale;
-}
-
 function addResiduals(
   values: Float64Array,
   residuals: Float64Array,
@@ -108,15 +98,10 @@ export function* decodeNumbers(column: NumberColumn, blocks: Uint8Array): Steps<
 
   const { count, scale, deltaLag } = column;
   const values = new Float64Array(count);
-  let [offset] = column.deltas;
-  yield* runRangesInSteps(count, NUMBERS_PER_STEP, (start, end) => {
-    offset = decodeVarints(blocks, offset, values.subarray(start, end));
-    if (deltaLag > 0) sumDeltas(values, deltaLag, start, end);
-  });
-
+  const reader = new DeltaReader(blocks.subarray(...column.deltas), deltaLag, scale);
   const residuals = column.residuals && decodeFloats(blocks.subarray(...column.residuals));
   yield* runRangesInSteps(count, NUMBERS_PER_STEP, (start, end) => {
-    if (scale > 1) divideValues(values, scale, start, end);
+    reader.fillValues(values.subarray(start, end));
     if (residuals) addResiduals(values, residuals, start, end);
   });
   return values;

@@ -20,25 +20,46 @@ export function encodeVarints(integers: Float64Array): Uint8Array {
   return Uint8Array.from(bytes);
 }
 
-/**
- * Fills `integers` from the varints that start at `startOffset`, and returns the offset after them.
- * The loop has no function call, because it runs millions of times on a VM without a JIT.
- */
-export function decodeVarints(
-  bytes: Uint8Array,
-  startOffset: number,
-  integers: Float64Array,
-): number {
-  const count = integers.length;
-  let offset = startOffset;
-  for (let index = 0; index < count; index++) {
-    let byte = bytes[offset++] ?? 0;
-    let zigzag = byte & 0x7f;
-    for (let weight = RADIX; byte >= RADIX; weight *= RADIX) {
-      byte = bytes[offset++] ?? 0;
-      zigzag += (byte & 0x7f) * weight;
-    }
-    integers[index] = zigzag & 1 ? -(zigzag + 1) / 2 : zigzag / 2;
+/** Reads consecutive varints as the deltas of scaled integers, in as many calls as the caller needs. */
+export class DeltaReader {
+  readonly #bytes: Uint8Array;
+  readonly #deltaLag: number;
+  readonly #scale: number;
+  #offset = 0;
+  #lastInteger = 0;
+  #secondLastInteger = 0;
+
+  /** @param deltaLag - 1 or 2 adds each varint to the integer that many positions earlier; 0 adds nothing. */
+  constructor(bytes: Uint8Array, deltaLag: number, scale: number) {
+    this.#bytes = bytes;
+    this.#deltaLag = deltaLag;
+    this.#scale = scale;
   }
-  return offset;
+
+  /** One loop with local state and no call, because it runs millions of times on a VM without a JIT. */
+  fillValues(values: Float64Array): void {
+    const bytes = this.#bytes;
+    const deltaLag = this.#deltaLag;
+    const scale = this.#scale;
+    let offset = this.#offset;
+    let lastInteger = this.#lastInteger;
+    let secondLastInteger = this.#secondLastInteger;
+    for (let index = 0, count = values.length; index < count; index++) {
+      let byte = bytes[offset++] ?? 0;
+      let zigzag = byte & 0x7f;
+      for (let weight = RADIX; byte >= RADIX; weight *= RADIX) {
+        byte = bytes[offset++] ?? 0;
+        zigzag += (byte & 0x7f) * weight;
+      }
+      let integer = zigzag & 1 ? -(zigzag + 1) / 2 : zigzag / 2;
+      if (deltaLag === 1) integer += lastInteger;
+      else if (deltaLag === 2) integer += secondLastInteger;
+      secondLastInteger = lastInteger;
+      lastInteger = integer;
+      values[index] = integer / scale;
+    }
+    this.#offset = offset;
+    this.#lastInteger = lastInteger;
+    this.#secondLastInteger = secondLastInteger;
+  }
 }

@@ -1,6 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import QuickLRU from 'quick-lru';
 
+import { completeSteps, mapInSteps, memoizeSteps, type Steps } from '../common/steps.ts';
 import { isMinorWord, isMinorWordPrefix, listSynonyms } from './search-vocabulary.ts';
 import { splitIntoWords } from './search-words.ts';
 
@@ -17,6 +18,7 @@ const MINOR_WORD_WEIGHT = 0.2;
 /** The fraction of a score that depends on how many of the name's words the query matches. */
 const COVERAGE_WEIGHT = 0.3;
 const WORD_CACHE_SIZE = 64;
+const ITEMS_PER_STEP = 200;
 
 export interface NameMatch {
   /** How exactly the query's words match, from 0 to 1. */
@@ -115,15 +117,19 @@ export class NameIndex<Item> {
     maxSize: WORD_CACHE_SIZE,
   });
 
+  /** Indexes the items. The first search completes these steps if the caller has not. */
+  readonly buildIndex: () => Steps<unknown>;
+
   constructor(items: readonly Item[], listNames: (item: Item) => readonly string[]) {
     const namesByText = new Map<string, IndexedName<Item>>();
-    for (const item of items) {
+    const addItem = (item: Item): void => {
       for (const text of listNames(item)) {
         const name = namesByText.get(text) ?? this.#addName(text);
         namesByText.set(text, name);
         name.items.push(item);
       }
-    }
+    };
+    this.buildIndex = memoizeSteps(() => mapInSteps(items, addItem, ITEMS_PER_STEP));
   }
 
   /** Returns each matching item with the match of its best name. */
@@ -131,6 +137,7 @@ export class NameIndex<Item> {
     words: readonly string[],
     { isPartial = true }: MatchOptions = {},
   ): Map<Item, NameMatch> {
+    completeSteps(this.buildIndex());
     const matches = this.#matchTerms(this.#createTerms(words, isPartial));
     // "central an" may become "central and".
     const mayEndInMinorWord =

@@ -1,5 +1,6 @@
 import { calculateDistanceMeters, type Point, type Stop } from '@ochava/contract';
 
+import type { Steps } from '../common/steps.ts';
 import { type MatchOptions, NameIndex, type NameMatch } from './name-index.ts';
 import { convertToDigits } from './number-words.ts';
 import { isConnectorWord, isStopLabelWord } from './search-vocabulary.ts';
@@ -29,6 +30,10 @@ export class StopIndex {
   constructor(stops: readonly Stop[]) {
     this.#nameIndex = new NameIndex(stops, ({ name }) => [name]);
     this.#codes = stops.map((stop) => ({ code: normalizeCode(stop.code), stop }));
+  }
+
+  buildIndex(): Steps<unknown> {
+    return this.#nameIndex.buildIndex();
   }
 
   /** Matches `words` as a code and as a name. A complete query that is only a number is a code. */

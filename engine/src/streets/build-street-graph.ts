@@ -5,6 +5,7 @@ import {
   getPointAlong,
 } from '@ochava/contract';
 
+import { completeSteps } from '../common/steps.ts';
 import { indexEdgeBounds } from './edge-spatial-index.ts';
 import { restrictToMainComponent, type StreetTopology } from './main-component.ts';
 import {
@@ -127,7 +128,7 @@ export function buildStreetGraph(
       Number,
     ),
     ...geometry,
-    edgeSpatialIndex: indexEdgeBounds(geometry),
+    edgeSpatialIndex: completeSteps(indexEdgeBounds(geometry)),
     streetNames: [...nameIndexes.keys()],
   };
 }

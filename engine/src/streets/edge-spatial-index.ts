@@ -1,15 +1,20 @@
 import Flatbush from 'flatbush';
 
+import { runRangesInSteps, type Steps } from '../common/steps.ts';
 import type { StreetGraph } from './street-graph.ts';
 
-/** Builds `StreetGraph.edgeSpatialIndex`. It allocates nothing per edge, because it runs on load. */
-export function indexEdgeBounds({
-  edgeGeometry,
-  edgeGeometryOffsets,
-}: Pick<StreetGraph, 'edgeGeometry' | 'edgeGeometryOffsets'>): Uint8Array {
-  const edgeCount = edgeGeometryOffsets.length - 1;
-  const index = new Flatbush(edgeCount);
-  for (let edge = 0; edge < edgeCount; edge++) {
+const EDGES_PER_STEP = 10_000;
+
+type EdgeGeometry = Pick<StreetGraph, 'edgeGeometry' | 'edgeGeometryOffsets'>;
+
+/** It allocates nothing per edge, because it runs on load. */
+function addEdgeBounds(
+  index: Flatbush,
+  { edgeGeometry, edgeGeometryOffsets }: EdgeGeometry,
+  startEdge: number,
+  endEdge: number,
+): void {
+  for (let edge = startEdge; edge < endEdge; edge++) {
     let south = Infinity;
     let west = Infinity;
     let north = -Infinity;
@@ -25,6 +30,15 @@ export function indexEdgeBounds({
     }
     index.add(west, south, east, north);
   }
+}
+
+/** Builds `StreetGraph.edgeSpatialIndex`. */
+export function* indexEdgeBounds(geometry: EdgeGeometry): Steps<Uint8Array> {
+  const edgeCount = geometry.edgeGeometryOffsets.length - 1;
+  const index = new Flatbush(edgeCount);
+  yield* runRangesInSteps(edgeCount, EDGES_PER_STEP, (start, end) =>
+    addEdgeBounds(index, geometry, start, end),
+  );
   index.finish();
   return new Uint8Array(index.data);
 }

@@ -36,8 +36,8 @@ const REDUCED_PREFERENCE_WEIGHTS = [0.5, 0.25];
 
 /** A fixed list of points, such as stops or bike stations, snapped once for many searches. */
 export interface StreetTargets {
-  /** This array has one entry per point, which is null if no usable street is in range. */
-  readonly locations: readonly (StreetLocation | null)[];
+  /** This array has one entry per point, which is null if no usable street is in range, and undefined until `LazyTargets` has snapped it. */
+  readonly locations: readonly (StreetLocation | null | undefined)[];
   /** Maps a node to the targets on its incident edges. */
   readonly targetIndexesByNode: ReadonlyMap<number, readonly number[]>;
 }
@@ -119,7 +119,7 @@ export class StreetRouter {
       targets.targetIndexesByNode.get(node)?.forEach((index) => candidateIndexes.add(index));
 
     // A target on the origin's own edge can be in range when neither end of the edge is.
-    this.#getEdgeNodes(origin).forEach(addCandidates);
+    this.getEdgeNodes(origin).forEach(addCandidates);
     for (let node = search.settleNextNode(); node !== undefined; node = search.settleNextNode()) {
       addCandidates(node);
     }
@@ -162,14 +162,14 @@ export class StreetRouter {
   #indexLocations(locations: StreetTargets['locations']): StreetTargets {
     const targetIndexesByNode = new Map<number, number[]>();
     locations.forEach((location, targetIndex) => {
-      for (const node of location ? this.#getEdgeNodes(location) : []) {
+      for (const node of location ? this.getEdgeNodes(location) : []) {
         targetIndexesByNode.set(node, [...(targetIndexesByNode.get(node) ?? []), targetIndex]);
       }
     });
     return { locations, targetIndexesByNode };
   }
 
-  #toStepFreeLocation(walkLocation: StreetLocation | null): StreetLocation | null {
+  #toStepFreeLocation(walkLocation: StreetLocation | null | undefined): StreetLocation | null {
     if (!walkLocation) return null;
     const { point, edge, offsetM } = walkLocation;
     const profile = 'stepFree';
@@ -217,7 +217,7 @@ export class StreetRouter {
       goal: to.streetPoint,
       preferenceWeight,
     });
-    const lastNodes = this.#getEdgeNodes(to);
+    const lastNodes = this.getEdgeNodes(to);
     let approach = search.findApproach(to);
     while (search.getFrontierCost() < Math.min(approach?.cost ?? Infinity, maxCost)) {
       const node = search.settleNextNode();
@@ -226,7 +226,7 @@ export class StreetRouter {
     return approach ? { arcs: search.traceArcs(approach), distanceM: approach.distanceM } : null;
   }
 
-  #getEdgeNodes({ edge }: StreetLocation): number[] {
+  getEdgeNodes({ edge }: StreetLocation): number[] {
     return getEdgeArcs(edge).map((arc) => getTailNode(this.#graph, arc));
   }
 }

@@ -76,14 +76,6 @@ function getScheduledStops(timetable: Timetable, patternIndex: number): RouteSto
   };
 }
 
-function preservesTripOrder(earlier: Trip, later: Trip, stopCount: number): boolean {
-  for (let position = 0; position < stopCount; position++) {
-    if (later.getArrivalTime(position) < earlier.getArrivalTime(position)) return false;
-    if (later.getDepartureTime(position) < earlier.getDepartureTime(position)) return false;
-  }
-  return true;
-}
-
 /** Returns the trip's GTFS `trip_id` if a transfer rule names it. */
 function findNamedTripId(
   timetable: Timetable,
@@ -126,9 +118,7 @@ function buildVariantRoutes(
     const stops = applyRestrictions(getScheduledStops(timetable, patternIndex), restrictions);
     const tripId = findNamedTripId(timetable, nodes, getItem(group, 0));
     const nodeIndexes = nodes.mapStops(stops.stopIndexes, { lineIndex, tripId });
-    return splitIntoChains(group, (earlier, later) =>
-      preservesTripOrder(earlier, later, stopCount),
-    ).map(
+    return splitIntoChains(group, (earlier, later) => later.canFollow(earlier, stopCount)).map(
       (trips) =>
         new Route({ patternIndex, lineIndex, trips, nodeIndexes, isInaccessible, ...stops }),
     );

@@ -48,6 +48,29 @@ export class Trip {
     return this.#getTime(this.#departureOffsets, position);
   }
 
+  /**
+   * Returns whether this trip is at no stop before `earlier`. Neither trip may be a mirror. The loop
+   * has no function call, because it visits most stop times of a day on a VM without a JIT.
+   */
+  canFollow(earlier: Trip, stopCount: number): boolean {
+    const headway = this.#baseTime - earlier.#baseTime;
+    const start = this.#firstIndex;
+    const earlierStart = earlier.#firstIndex;
+    const arrivals = this.#arrivalOffsets;
+    const earlierArrivals = earlier.#arrivalOffsets;
+    if (arrivals === earlierArrivals && start === earlierStart) return headway >= 0;
+
+    const departures = this.#departureOffsets;
+    const earlierDepartures = earlier.#departureOffsets;
+    for (let position = 0; position < stopCount; position++) {
+      const index = start + position;
+      const earlierIndex = earlierStart + position;
+      if (headway + (arrivals[index] ?? 0) < (earlierArrivals[earlierIndex] ?? 0)) return false;
+      if (headway + (departures[index] ?? 0) < (earlierDepartures[earlierIndex] ?? 0)) return false;
+    }
+    return true;
+  }
+
   /** Returns the same trip with its stops reversed and its times negated. */
   getMirror(stopCount: number): Trip {
     this.#mirror ??= new Trip(this.instance, {

@@ -9,9 +9,10 @@ import {
 import Flatbush from 'flatbush';
 
 import { getItem } from '../common/get-item.ts';
+import { LazyTargets } from '../streets/lazy-targets.ts';
 import { searchAroundPoint } from '../streets/line-locator.ts';
 import type { StreetRoute, Travel } from '../streets/street-route.ts';
-import type { ReachedTarget, StreetRouter, StreetTargets } from '../streets/street-router.ts';
+import type { ReachedTarget, StreetRouter } from '../streets/street-router.ts';
 import { applyWalkSpeed, getWalkProfile, type Walker } from './walker.ts';
 
 /** A point with no walkable street within this distance is *uncovered*. */
@@ -22,6 +23,8 @@ const COVERAGE_RADIUS_M = 75;
 const MAX_RIDER_OFFSET_M = 500;
 /** A walk's penalties and turn costs stay below its length. */
 const MAX_COST_RATIO = 2;
+/** No walk is shorter than the straight line. The margin covers rounding and projection errors. */
+const SNAP_RADIUS_RATIO = 1.05;
 
 /**
  * An endpoint of a walk. A stop snaps to a street only within `COVERAGE_RADIUS_M`, which prevents
@@ -90,14 +93,15 @@ export function createStraightRoute(from: Point, to: Point): StreetRoute {
 export class StopFinder {
   readonly #router: StreetRouter;
   readonly #stops: readonly Point[];
-  readonly #targets: StreetTargets;
+  readonly #targetsByProfile: Readonly<Record<'walk' | 'stepFree', LazyTargets>>;
   readonly #spatialIndex: Flatbush;
-  #stepFreeTargets: StreetTargets | undefined;
 
   constructor(router: StreetRouter, stops: readonly Point[]) {
     this.#router = router;
     this.#stops = stops;
-    this.#targets = router.indexTargets(stops, 'walk', COVERAGE_RADIUS_M);
+    const createTargets = (profile: 'walk' | 'stepFree'): LazyTargets =>
+      new LazyTargets(router, stops, (stop) => router.snapPoint(stop, profile, COVERAGE_RADIUS_M));
+    this.#targetsByProfile = { walk: createTargets('walk'), stepFree: createTargets('stepFree') };
     this.#spatialIndex = new Flatbush(stops.length);
     for (const { lat, lon } of stops) this.#spatialIndex.add(lon, lat);
     this.#spatialIndex.finish();
@@ -107,9 +111,10 @@ export class StopFinder {
   findWalks(endpoint: WalkEndpoint, maxDistanceM: number, walker: Walker): ReachedTarget[] {
     const router = this.#router;
     const origin = router.snapPoint(endpoint, getWalkProfile(walker), getMaxOffsetM(endpoint));
-    const targets = walker.isStepFree
-      ? (this.#stepFreeTargets ??= router.deriveStepFreeTargets(this.#targets))
-      : this.#targets;
+    const targets = this.#targetsByProfile[getWalkProfile(walker)];
+    targets.snapTargets(
+      searchAroundPoint(this.#spatialIndex, endpoint, maxDistanceM * SNAP_RADIUS_RATIO),
+    );
     const walks = origin ? router.findReachableTargets({ origin, targets, maxDistanceM }) : [];
     const isUncovered = !origin || origin.offsetM > COVERAGE_RADIUS_M;
     if (isUncovered && !walker.isStepFree)
@@ -125,7 +130,7 @@ export class StopFinder {
 
   #estimateWalks(endpoint: Point, maxDistanceM: number): ReachedTarget[] {
     return searchAroundPoint(this.#spatialIndex, endpoint, maxDistanceM)
-      .filter((stop) => this.#targets.locations[stop] === null)
+      .filter((stop) => this.#targetsByProfile.walk.locations[stop] === null)
       .map((stop) => ({
         targetIndex: stop,
         ...estimateTravel(endpoint, getItem(this.#stops, stop)),
