@@ -73,6 +73,17 @@ test('a task that throws frees its slot', async (context) => {
   assert.equal(await queue.runTask('A', () => 'result'), 'result');
 });
 
+test('the task of a client that disconnects while it waits is skipped', async (context) => {
+  const { queue, submitTasks } = createQueue(context);
+  const request = { ip: '192.0.2.1', socket: { destroyed: false } };
+  void submitTasks('A', 1);
+  const result = queue.runRequestTask(request, () => 'result');
+
+  request.socket.destroyed = true;
+
+  await assert.rejects(result, /The client disconnected/);
+});
+
 test('maxUtilization delays the task that follows a long one', async (context) => {
   context.mock.timers.enable({ apis: ['setTimeout'] });
   const { startedKeys, submitTasks } = createQueue(context, { maxUtilization: 0.25 });

@@ -1,4 +1,7 @@
+import type { FastifyRequest } from 'fastify';
+
 import { HttpError } from './http-error.ts';
+import { getClientKey } from './rate-limits.ts';
 
 /** A queue with `maxUtilization` may be this far ahead of its time budget, which absorbs bursts. */
 const BURST_DURATION_MS = 200;
@@ -40,6 +43,18 @@ export class FairQueue {
 
   constructor(options: FairQueueOptions) {
     this.#options = options;
+  }
+
+  /** Queues `task` under the request's address, and skips it if the client disconnects meanwhile. */
+  runRequestTask<Result>(
+    request: FastifyRequest,
+    task: () => Result | Promise<Result>,
+  ): Promise<Result> {
+    return this.runTask(getClientKey(request), () => {
+      if (request.socket.destroyed)
+        throw new HttpError(408, 'request_timeout', 'The client disconnected');
+      return task();
+    });
   }
 
   runTask<Result>(clientKey: string, task: () => Result | Promise<Result>): Promise<Result> {

@@ -8,7 +8,6 @@ import type { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 
 import { FairQueue } from '../../core/fair-queue.ts';
 import type { HttpServer } from '../../core/http-server.ts';
-import { getClientKey } from '../../core/rate-limits.ts';
 
 /** Searches run on the main thread, most of whose time must remain for arrivals. */
 const SEARCH_QUEUE_OPTIONS = {
@@ -37,7 +36,7 @@ export function registerPlaceRoutes(
     (request) => {
       const { query, lat, lon } = request.query;
       const near = lat === undefined || lon === undefined ? undefined : { lat, lon };
-      return queue.runTask(getClientKey(request), () => ({
+      return queue.runRequestTask(request, () => ({
         places: placeIndex.searchPlaces(query, near),
       }));
     },

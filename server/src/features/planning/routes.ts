@@ -14,7 +14,6 @@ import type { FastifyReply } from 'fastify';
 import { FairQueue } from '../../core/fair-queue.ts';
 import { HttpError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
-import { getClientKey } from '../../core/rate-limits.ts';
 import type { PlannerPool } from './planner-pool.ts';
 import { createValueEncoder } from './shared-value.ts';
 
@@ -68,7 +67,7 @@ export function registerPlanningRoutes(
       },
     },
     async (request, reply) => {
-      const result = await queue.runTask(getClientKey(request), () =>
+      const result = await queue.runRequestTask(request, () =>
         pool.run({
           request: request.body,
           nowMs: Date.now(),
