@@ -53,7 +53,8 @@ async function buildOneLineCity() {
     tags: { highway: 'residential', name: 'Main Street' },
   };
   await writeFile(path.join(cityDirectory, 'city.osm.pbf'), encodeOsmPbf([street]));
-  await writeFile(path.join(cityDirectory, 'city.json'), JSON.stringify(DEMO_CITY));
+  const settings = { ...DEMO_CITY, fareRules: { ...DEMO_CITY.fareRules, lineFareIds: {} } };
+  await writeFile(path.join(cityDirectory, 'city.json'), JSON.stringify(settings));
 
   const outputDirectory = path.join(createTemporaryDirectory(), 'build');
   await buildCity({ cityDirectory, outputDirectory });

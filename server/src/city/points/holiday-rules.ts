@@ -8,7 +8,7 @@ const HOLIDAY_RULE_PATTERN = new RegExp(
   'g',
 );
 
-/** Rewrites each `PH` rule for `holidays` (`YYYY-MM-DD`), since the parser takes no calendar. */
+/** Rewrites each `PH` rule for `holidays` (`YYYY-MM-DD`). */
 export function replaceHolidaySelectors(hours: string, holidays: readonly string[]): string {
   const dates = holidays.map((date) => format(parseISO(date), 'yyyy MMM dd')).join(',');
   return hours.replaceAll(HOLIDAY_RULE_PATTERN, (_rule, before, after, times) => {

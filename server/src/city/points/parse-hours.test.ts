@@ -142,3 +142,12 @@ for (const [hours, expectedRanges] of Object.entries({
 })) {
   test(`reads ${hours}`, () => assert.deepEqual(parseHourRanges(hours), expectedRanges));
 }
+
+test('evaluates the holidays of the US across the end of 2028', (context) => {
+  context.mock.timers.enable({ apis: ['Date'], now: new Date('2028-06-01T12:00:00Z') });
+
+  const schedule = createHoursParser({ countryCode: 'US' })('Mo-Fr 09:00-17:00; PH off');
+
+  const states = ['2029-01-01T10:00', '2029-01-02T10:00'].map((time) => isOpenAt(schedule, time));
+  assert.deepEqual(states, [false, true]);
+});

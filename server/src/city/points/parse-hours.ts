@@ -49,16 +49,33 @@ function assertUnambiguous(problem: string | undefined): void {
   if (problem) throw new InvalidValueError(`is ambiguous: ${problem}`);
 }
 
+function listDays(weekCount: number): Date[] {
+  const firstMonday = startOfISOWeek(new Date());
+  return Array.from({ length: weekCount * daysInWeek }, (_, index) => addDays(firstMonday, index));
+}
+
+function createCountryEvaluator(hours: string, countryCode: string): HoursEvaluator {
+  const address = { country_code: countryCode.toLowerCase(), state: '' };
+  return new HoursEvaluator(hours, { lat: 0, lon: 0, address });
+}
+
+/** Tests each day alone, since the library's search for the next holiday fails at some year ends. */
+function listCountryHolidays(countryCode: string): string[] {
+  const evaluator = createCountryEvaluator('PH', countryCode);
+  return listDays(EVALUATED_WEEK_COUNT)
+    .filter((day) => evaluator.getState(day))
+    .map((day) => formatISO(day, { representation: 'date' }));
+}
+
 function createEvaluator(
   hours: string,
   { countryCode, holidays }: HolidayCalendar,
 ): HoursEvaluator {
   assertUnambiguous(findTextAmbiguity(hours));
-  const address = { country_code: countryCode.toLowerCase(), state: '' };
-  const evaluator = new HoursEvaluator(
-    holidays ? replaceHolidaySelectors(hours, holidays) : hours,
-    { lat: 0, lon: 0, address },
-  );
+  const datedHours = PUBLIC_HOLIDAY_PATTERN.test(hours)
+    ? replaceHolidaySelectors(hours, holidays ?? listCountryHolidays(countryCode))
+    : hours;
+  const evaluator = createCountryEvaluator(datedHours, countryCode);
   assertUnambiguous(findRuleAmbiguity(evaluator));
   return evaluator;
 }
@@ -98,10 +115,8 @@ function isCoveredByCalendar(date: string, hours: string, { holidays }: HolidayC
 function evaluateSchedule(hours: string, calendar: HolidayCalendar): HoursSchedule {
   const evaluator = createEvaluator(hours, calendar);
   const isWeekStable = evaluator.isWeekStable();
-  const firstMonday = startOfISOWeek(new Date());
-  const dayCount = (isWeekStable ? SAMPLED_WEEK_COUNT : EVALUATED_WEEK_COUNT) * daysInWeek;
-  const days = Array.from({ length: dayCount }, (_, index) =>
-    evaluateDay(evaluator, addDays(firstMonday, index)),
+  const days = listDays(isWeekStable ? SAMPLED_WEEK_COUNT : EVALUATED_WEEK_COUNT).map((day) =>
+    evaluateDay(evaluator, day),
   );
   const usualDays = findUsualDays(days);
   if (!usualDays.every((day) => day !== null)) return { weeklyIntervals: null };
