@@ -60,9 +60,9 @@ export function CompactArrivalRow({ group, isStarred }: CompactArrivalRowProps):
             color={next.isRealtime ? colors.primary : colors.textSecondary}
           />
           <ArrivalTime display={next} />
-          {following?.kind === 'countdown' && (
+          {next.kind !== 'clockTime' && (
             <AppText variant="caption" color="textSecondary" align="right" style={styles.following}>
-              {formatDuration(following.minutes)}
+              {following?.kind === 'countdown' && formatDuration(following.minutes)}
             </AppText>
           )}
         </View>
@@ -72,7 +72,7 @@ export function CompactArrivalRow({ group, isStarred }: CompactArrivalRowProps):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 36 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 40 },
   stackedRow: { alignItems: 'flex-start', gap: SPACING.xs, paddingVertical: SPACING.xs },
   texts: { flex: 1 },
   stackedTexts: { alignSelf: 'stretch' },

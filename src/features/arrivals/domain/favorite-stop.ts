@@ -55,7 +55,9 @@ export function resolveFavoriteStop(
 
 /** Copies the current fields of the favorite's stop. Returns `favorite` itself if none has changed. */
 export function updateFavoriteStop(favorite: FavoriteStop, stop: Stop): FavoriteStop {
-  const label = favorite.label === favorite.stopName ? stop.name : favorite.label;
+  const isDefaultLabel =
+    favorite.label.toLowerCase() === (favorite.stopName ?? stop.name).toLowerCase();
+  const label = isDefaultLabel ? stop.name : favorite.label;
   const updated = { ...favorite, ...getFavoriteStopFields(stop), label };
   return JSON.stringify(updated) === JSON.stringify(favorite) ? favorite : updated;
 }

@@ -128,7 +128,12 @@ export function ArrivalsTile(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 3, paddingTop: 0, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md },
+  tile: {
+    gap: SPACING.xs,
+    paddingTop: 0,
+    paddingBottom: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 44 },
   titles: { flex: 1 },
   inlineTitles: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

@@ -36,7 +36,7 @@ export function LineHeader({ route, onDirectionChange }: LineHeaderProps): React
         </View>
         <View style={styles.texts}>
           <ScreenTitle
-            variant="headline"
+            variant={title === line.longName ? 'headline' : 'secondary'}
             weight="bold"
             aria-label={`${t('transit.line', { line: line.shortName })}, ${title}`}
           >

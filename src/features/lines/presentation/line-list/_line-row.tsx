@@ -28,6 +28,10 @@ export function LineRow({ line, isStarred, activeAlerts }: LineRowProps): ReactN
   const { t } = formatters;
   const router = useRouter();
   const { title, subtitle } = describeLine(line);
+  const lineText = t('transit.line', { line: line.shortName });
+  // Two headsigns are too long for a row's title.
+  const texts =
+    title === line.longName ? { title } : { title: subtitle ?? lineText, subtitle: title };
   const kindsByText = new Map(
     activeAlerts
       .filter(({ lineIds }) => lineIds.includes(line.id))
@@ -37,24 +41,20 @@ export function LineRow({ line, isStarred, activeAlerts }: LineRowProps): ReactN
   return (
     <ListRow
       leading={<LineBadge line={line} />}
-      title={title}
-      label={[
-        t('transit.line', { line: line.shortName }),
-        title,
-        subtitle,
-        isStarred && t('lines.starred'),
-        ...kindsByText.keys(),
-      ]
+      {...texts}
+      label={[lineText, title, subtitle, isStarred && t('lines.starred'), ...kindsByText.keys()]
         .filter(Boolean)
         .join(', ')}
       onPress={() => router.navigate(getLineHref(line.id))}
     >
       <View style={styles.tags}>
         {isStarred && <Tag icon={Star} tone="warning" text={t('lines.starred')} />}
-        <Tag
-          icon={VEHICLE_ICONS[line.vehicleType]}
-          text={subtitle ?? capitalizeText(t(`transit.vehicles.${line.vehicleType}`))}
-        />
+        {line.vehicleType !== 'bus' && (
+          <Tag
+            icon={VEHICLE_ICONS[line.vehicleType]}
+            text={capitalizeText(t(`transit.vehicles.${line.vehicleType}`))}
+          />
+        )}
         {[...kindsByText].map(([text, kind]) => (
           <Tag key={text} {...ALERT_KIND_STYLES[kind]} text={text} />
         ))}
