@@ -9,7 +9,7 @@ import { createAppRuntime } from '@/app-runtime';
 
 import { createTestServices, type TestServices } from './test-services';
 
-/** A trip from 200 m north of stop 4512 to 200 m north of stop E, which is 4 km to the east. */
+/** A trip from 200 m north of stop A to 200 m north of stop E, which is 4 km to the east. */
 export const BUNDLE_TRIP = {
   origin: { lat: 0.0018, lon: 0 },
   destination: { lat: 0.0018, lon: 0.036 },

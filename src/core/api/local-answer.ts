@@ -1,4 +1,5 @@
 import { QueryCache, replaceEqualDeep } from '@tanstack/react-query';
+import { err, ok } from 'neverthrow';
 
 import type { ApiError } from '../errors/api-error';
 import type { ApiResult } from './transit-api';
@@ -26,6 +27,19 @@ export function markLocalAnswer(response: unknown, localAnswer: LocalAnswer): vo
 /** Returns undefined unless `response` is an object that `TransitApi` computed from the bundle. */
 export function getLocalAnswer(response: unknown): LocalAnswer | undefined {
   return isObject(response) ? localAnswersByResponse.get(response) : undefined;
+}
+
+/** Lets the server's late response replace the local `response` only if it passes `isAcceptable`. */
+export function restrictReplacement<Response>(
+  response: Response,
+  isAcceptable: (lateResponse: Response) => boolean,
+): void {
+  const localAnswer = getLocalAnswer(response);
+  if (!localAnswer) return;
+  const serverResult = localAnswer.serverResult.andThrough((lateResponse) =>
+    isAcceptable(lateResponse as Response) ? ok() : err(localAnswer.serverError),
+  );
+  markLocalAnswer(response, { ...localAnswer, serverResult });
 }
 
 /** A `structuralSharing` function that keeps the identity, and so the origin, of local answers. */

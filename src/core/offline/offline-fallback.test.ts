@@ -7,6 +7,8 @@ import {
 } from '../../../test/support/build-bundle';
 import { TEST_NOW } from '../../../test/support/test-services';
 import { BIKE_STATIONS_QUERY_KEY, getServiceMessagesQuery } from '../api/city-queries';
+import { restrictReplacement } from '../api/local-answer';
+import { unwrapResult } from '../api/query-client';
 import { createAppCore } from '../app-core';
 import { ApiError } from '../errors/api-error';
 
@@ -77,6 +79,27 @@ describe('the source of an answer', () => {
     services.networkMonitor.slowDelayMs = 5000;
 
     expect(await getFirstLineId(transitApi, 5000)).toBe(SERVER_LINE_ID);
+  });
+});
+
+describe("the server's late response", () => {
+  test.each([
+    [true, SERVER_LINE_ID],
+    [false, BUNDLE_LINE_ID],
+  ])('that is acceptable (%s) leaves line %s in the cache', async (isAcceptable, expected) => {
+    const { transitApi, queryClient, services } = await startApp('slow');
+    services.networkMonitor.slowDelayMs = 5000;
+    const queryFn = () =>
+      unwrapResult(
+        transitApi
+          .getArrivals('4512')
+          .andTee((response) => restrictReplacement(response, () => isAcceptable)),
+      );
+
+    void queryClient.prefetchQuery({ queryKey: ['arrivals'], queryFn });
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(queryClient.getQueryData(['arrivals']).arrivals[0].lineId).toBe(expected);
   });
 });
 

@@ -2,6 +2,7 @@ import { type Line, type LineSummary, type StopReference, toStopReference } from
 import type { QueryClient } from '@tanstack/react-query';
 
 import { getLinesQuery, getStopsQuery } from '@/core/api/city-queries';
+import { getLocalAnswer, restrictReplacement } from '@/core/api/local-answer';
 import type { ApiResult, TransitApi } from '@/core/api/transit-api';
 import { ApiError } from '@/core/errors/api-error';
 
@@ -51,8 +52,12 @@ export async function unwrapStopResult<Response extends { readonly stop: StopRef
   if (result.isErr() && result.error.code !== 'stop_not_found') throw result.error;
   if (result.isOk() && isSameStop(result.value.stop, stop)) {
     if (hasUnknownLine(context, listLines(result.value))) void refreshStopsAndLines(context);
+    restrictReplacement(result.value, (lateResponse) => isSameStop(lateResponse.stop, stop));
     return result.value;
   }
+  // The bundle has another timetable than the cached stops, so only the server can answer.
+  const localAnswer = result.isOk() && getLocalAnswer(result.value);
+  if (localAnswer) throw localAnswer.serverError;
   await refreshStopsAndLines(context);
   throw new ApiError('refused', {
     code: 'stop_not_found',

@@ -22,11 +22,26 @@ export function loadCachedData<Data>(
   return core.queryClient.query({ ...getQuery(core.transitApi), staleTime: 'static' });
 }
 
+/** Returns the notice for a response that was computed from the city bundle, and otherwise undefined. */
+export function getLocalAnswerNotice(
+  { core, t, formatters }: ReplyContext,
+  data: unknown,
+): VoiceReply['outdatedNotice'] {
+  const serverError = getLocalAnswer(data)?.serverError;
+  if (!serverError) return undefined;
+  const message = describeDataAge(formatters, core.serverClock, {
+    data,
+    dataUpdatedAt: Date.now(),
+  });
+  return { title: t(serverError.messageKey), message };
+}
+
 /** Fetches the data, or else returns local or cached data with a notice. Rejects if all fail. */
 export async function loadCurrentData<Data>(
-  { core, t, formatters }: ReplyContext,
+  context: ReplyContext,
   getQuery: QueryFactory<Data>,
 ): Promise<CurrentData<Data>> {
+  const { core, t, formatters } = context;
   const { queryClient, transitApi, serverClock } = core;
   const query = { ...getQuery(transitApi), staleTime: 0 };
   const startMs = Date.now();
@@ -37,10 +52,7 @@ export async function loadCurrentData<Data>(
     await waitForDuration(0);
     const elapsedMs = Date.now() - startMs;
     const data = await queryClient.query({ ...query, staleTime: elapsedMs + 1 });
-    const serverError = getLocalAnswer(data)?.serverError;
-    if (!serverError) return { data };
-    const message = describeDataAge(formatters, serverClock, { data, dataUpdatedAt: startMs });
-    return { data, outdatedNotice: { title: t(serverError.messageKey), message } };
+    return { data, outdatedNotice: getLocalAnswerNotice(context, data) };
   } catch (error) {
     const state = queryClient.getQueryState<Data>(query.queryKey);
     if (state?.data === undefined || !state.error) throw error;
