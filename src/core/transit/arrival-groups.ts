@@ -32,6 +32,8 @@ export interface ArrivalGroup {
   readonly running: readonly RunningArrival[];
   /** The soonest scheduled vehicle that is cancelled or passes without stopping. */
   readonly missing: MissingDisplay | null;
+  /** The soonest vehicle that is scheduled here and now calls at another platform. */
+  readonly reassigned: Arrival | null;
   /** The closure or cut that prevents boarding the next vehicle here. `running` follows its end. */
   readonly closure: StopClosure | null;
   /** The end of `closure`, or null if it has none. */
@@ -86,6 +88,7 @@ function buildArrivalGroup(
 
   const running: RunningArrival[] = [];
   let missing: MissingDisplay | null = null;
+  let reassigned: Arrival | null = null;
   let reopensAt: Date | null = null;
   for (const arrival of upcoming) {
     const visit = toStopVisit(arrival, now);
@@ -96,6 +99,8 @@ function buildArrivalGroup(
     );
     if (closure && visitClosure && running.length === 0) {
       reopensAt = findNextOccurrence(visitClosure.alert, visit.time)?.end ?? null;
+    } else if (arrival.status === 'skipped' && arrival.stopId === arrival.platformChange?.from.stopId) {
+      reassigned ??= arrival;
     } else if ('scheduledTime' in display) missing ??= display;
     else if (display.kind !== 'departed') running.push({ arrival, display });
   }
@@ -111,6 +116,7 @@ function buildArrivalGroup(
     headsign,
     running,
     missing,
+    reassigned,
     closure,
     reopensAt,
     cutSection: closure ? null : findCutSection(lineAlerts, nextVisit, getStop),

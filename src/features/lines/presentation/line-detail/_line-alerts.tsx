@@ -10,6 +10,7 @@ import { useNow } from '@/core/api/use-now';
 import { ALERT_KIND_STYLES } from '@/core/components/alert-kind-styles';
 import { Banner } from '@/core/components/banner';
 import { ConnectionBanner, type RefreshableQuery } from '@/core/components/connection-banner';
+import { NoticeBanners } from '@/core/components/notice-banners';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getAlertHref } from '@/core/navigation/hrefs';
 import { describeAlertKind, describeAlertPeriod } from '@/core/transit/alert-messages';
@@ -51,6 +52,7 @@ export function LineAlerts({ lineId, vehiclesQuery }: LineAlertsProps): ReactNod
           onPress={() => router.navigate(getAlertHref(alert.id))}
         />
       ))}
+      <NoticeBanners subject={{ lineIds: [lineId] }} />
     </>
   );
 }

@@ -1,7 +1,11 @@
+import { type Notice, selectNotices } from '@ochava/contract';
+
 import { getServiceMessagesQuery } from '@/core/api/city-queries';
 import { getStopHref } from '@/core/navigation/hrefs';
 import { type ArrivalGroup, groupArrivals } from '@/core/transit/arrival-groups';
 import { describeArrivalGroup } from '@/core/transit/arrival-messages';
+import { describeNotices } from '@/core/transit/notice-messages';
+import { getStopSubject } from '@/core/transit/notice-subjects';
 import { getArrivalsQuery } from '@/features/arrivals/data/arrivals-queries';
 
 import { addOutdatedNotice, loadCurrentData } from './load-data';
@@ -11,6 +15,7 @@ import type { ReplyContext, VoiceReply } from './voice-reply';
 
 interface StopArrivals extends Pick<VoiceReply, 'outdatedNotice'> {
   readonly groups: readonly ArrivalGroup[];
+  readonly notices: readonly Notice[];
 }
 
 export async function loadStopArrivals(
@@ -28,7 +33,10 @@ export async function loadStopArrivals(
     messages.data.alerts,
     context.getNow(),
   ).filter(({ line }) => lines.length === 0 || lines.some(({ id }) => id === line.id));
-  return { groups, outdatedNotice };
+  const lineIds = lines.length > 0 ? lines.map(({ id }) => id) : stop.lineIds;
+  const subject = getStopSubject({ ...stop, lineIds });
+  const notices = selectNotices(messages.data.notices, subject, { start: context.getNow() });
+  return { groups, notices, outdatedNotice };
 }
 
 /** Returns the sentences that describe the arrivals, or the reason why there are none. */
@@ -63,7 +71,7 @@ export async function replyWithArrivals(
   const arrivals = await loadStopArrivals(context, resolvedStop);
   const description = describeStopArrivals(context, resolvedStop, arrivals);
   return addOutdatedNotice(arrivals, {
-    speech: `${stop.name}. ${description}`,
+    speech: joinSentences(`${stop.name}. ${description}`, describeNotices(context.formatters, arrivals.notices)),
     caption: arrivals.groups.length > 0 ? stop.name : `${stop.name}. ${description}`,
     arrivalGroups: arrivals.groups.slice(0, MAX_SPOKEN_ITEM_COUNT),
     href: getStopHref(stop),

@@ -1,10 +1,11 @@
-import { getAlertText, isAlertActive } from '@ochava/contract';
+import { getAlertText, isAlertActive, isNoticeAbout } from '@ochava/contract';
 import { matchLines } from '@ochava/engine/search/line-search.ts';
 import type { Href } from 'expo-router';
 
 import { getFaresQuery, getLinesQuery, getServiceMessagesQuery } from '@/core/api/city-queries';
 import { getLineHref } from '@/core/navigation/hrefs';
 import { describeAlertKind, describeAlertPeriod } from '@/core/transit/alert-messages';
+import { listDistinctNotices } from '@/core/transit/notice-messages';
 import {
   formatBalanceStatus,
   formatSpokenBalances,
@@ -77,11 +78,13 @@ export async function replyWithAlerts(
 
   const messages = await loadCurrentData(context, getServiceMessagesQuery);
   const now = context.getNow();
-  const items = messages.data.alerts
+  const notices = messages.data.notices.filter((notice) => isAlertActive(notice, now) && (!line || isNoticeAbout(notice, { lineIds })));
+  const items = [...messages.data.alerts, ...listDistinctNotices(formatters, notices)]
     .filter((alert) => isAlertActive(alert, now))
     .filter((alert) => !line || alert.lineIds.some((id) => lineIds.includes(id)))
     .map((alert) => {
-      const { title } = getAlertText(alert, formatters.language);
+      const text = getAlertText(alert, formatters.language);
+      const title = text.title || text.body;
       const names = allLines
         .filter(({ id }) => alert.lineIds.includes(id))
         .map(({ shortName }) => shortName);
@@ -91,8 +94,10 @@ export async function replyWithAlerts(
           : t('transit.lines', { count: names.length, lines: formatters.formatList(names) });
       const kind = describeAlertKind(formatters, alert);
       const period = describeAlertPeriod(formatters, alert, { now, style: 'spoken' });
-      const speech = `${kind}, ${lines}: ${title}. ${period}.`;
-      return { topic: alert.kind, title, subtitle: `${kind} · ${lines}`, speech };
+      const labels = names.length > 0 ? [kind, lines] : [kind];
+      const speech = `${labels.join(', ')}: ${title}. ${period}.`;
+      const topic = 'kind' in alert ? alert.kind : ('news' as const);
+      return { topic, title, subtitle: labels.join(' · '), speech };
     });
 
   const reply = replyWithList(context, {
