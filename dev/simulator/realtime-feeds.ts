@@ -44,7 +44,8 @@ export function encodeVehiclePositions(timetable: Timetable, nowMs: number): Uin
 }
 
 /**
- * Encodes one stop closure that starts three days after `nowMs`, so it changes no current arrival.
+ * Encodes a notice about the last line, and a stop closure that starts three days after `nowMs`.
+ * Neither changes a current arrival.
  */
 export function encodeAlerts(timetable: Timetable, nowMs: number): Uint8Array {
   const stop = timetable.getStop(Math.floor(timetable.stops.length / 2));
@@ -65,7 +66,27 @@ export function encodeAlerts(timetable: Timetable, nowMs: number): Uint8Array {
       es: `Los autobuses no pararán en ${stop.name} mientras se cambia el refugio.`,
     }),
   };
-  return encodeFeed([{ id: 'shelter-replacement', alert }], nowMs);
+  const line = timetable.getLine(timetable.lines.length - 1).summary;
+  const notice = {
+    effect: Alert.Effect.MODIFIED_SERVICE,
+    informedEntity: [{ routeId: line.id }],
+    url: toTranslatedString({ en: 'https://transit.example/notices/boarding' }),
+    headerText: toTranslatedString({
+      en: `Board line ${line.shortName} through the front door`,
+      es: `Sube a la línea ${line.shortName} por la puerta delantera`,
+    }),
+    descriptionText: toTranslatedString({
+      en: 'The card readers at the other doors are being replaced. Times do not change.',
+      es: 'Se están cambiando los lectores de tarjetas de las otras puertas. Los horarios no cambian.',
+    }),
+  };
+  return encodeFeed(
+    [
+      { id: 'shelter-replacement', alert },
+      { id: 'front-door-boarding', alert: notice },
+    ],
+    nowMs,
+  );
 }
 
 function encodeFeed(entities: Realtime.IFeedEntity[], nowMs: number): Uint8Array {

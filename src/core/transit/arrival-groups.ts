@@ -99,7 +99,10 @@ function buildArrivalGroup(
     );
     if (closure && visitClosure && running.length === 0) {
       reopensAt = findNextOccurrence(visitClosure.alert, visit.time)?.end ?? null;
-    } else if (arrival.status === 'skipped' && arrival.stopId === arrival.platformChange?.from.stopId) {
+    } else if (
+      arrival.status === 'skipped' &&
+      arrival.stopId === arrival.platformChange?.from.stopId
+    ) {
       reassigned ??= arrival;
     } else if ('scheduledTime' in display) missing ??= display;
     else if (display.kind !== 'departed') running.push({ arrival, display });

@@ -4,6 +4,7 @@ import type { Formatters } from '../i18n/formatters';
 import { capitalizeText } from '../i18n/time-formatters';
 import type { RunningDisplay } from './arrival-display';
 import type { ArrivalGroup } from './arrival-groups';
+import { describeAddedTrip, describePlatformChange } from './service-change-messages';
 import { formatLineToHeadsign, listArrivalFacts } from './boarding-messages';
 import { getReplacementSignCode } from './stop-messages';
 
@@ -133,6 +134,8 @@ function listSpokenSentences(
   return [
     [lineText, ...nextTexts].join(', '),
     ...listArrivalFacts(t, running[0]?.arrival).map(({ text }) => text),
+    describeAddedTrip(formatters, group),
+    describePlatformChange(formatters, group),
     times && t('transit.spoken.followingTimes', { times }),
     missing &&
       t(missing.kind === 'cancelled' ? 'transit.spoken.cancelled' : 'transit.spoken.skippedOnce', {

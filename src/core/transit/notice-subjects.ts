@@ -2,7 +2,11 @@ import type { BusLeg, NoticeSubject, StopOrStation } from '@ochava/contract';
 
 import type { NoticeInterval } from '../api/use-notices';
 
-export function getStopSubject({ id, lineIds, platforms = [] }: Pick<StopOrStation, 'id' | 'lineIds' | 'platforms'>): NoticeSubject {
+export function getStopSubject({
+  id,
+  lineIds,
+  platforms = [],
+}: Pick<StopOrStation, 'id' | 'lineIds' | 'platforms'>): NoticeSubject {
   return { lineIds, stopIds: [id, ...platforms.map((platform) => platform.id)] };
 }
 

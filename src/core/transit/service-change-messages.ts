@@ -8,9 +8,13 @@ function getPlatformName({ t }: Formatters, { name, platformCode }: Platform): s
 }
 
 /** Describes the first platform change among a group's vehicles, or returns null if there is none. */
-export function describePlatformChange(formatters: Formatters, { running, reassigned }: ArrivalGroup): string | null {
+export function describePlatformChange(
+  formatters: Formatters,
+  { running, reassigned }: ArrivalGroup,
+): string | null {
   const { t, formatClockTime } = formatters;
-  const arrival: Arrival | undefined = reassigned ?? running.find((item) => item.arrival.platformChange)?.arrival;
+  const arrival: Arrival | undefined =
+    reassigned ?? running.find((item) => item.arrival.platformChange)?.arrival;
   if (!arrival?.platformChange) return null;
 
   const from = getPlatformName(formatters, arrival.platformChange.from);

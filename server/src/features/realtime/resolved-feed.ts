@@ -1,4 +1,4 @@
-/** docs/arrivals.md explains each reason. */
+/** docs/city-data.md explains each reason. */
 export type DiscardReason =
   | 'unknown_trip'
   | 'not_running'

@@ -1,3 +1,5 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -8,6 +10,7 @@ import { SPACING } from '../../theme/tokens';
 import type { ArrivalGroup } from '../../transit/arrival-groups';
 import { describeReopening, describeReplacementStop } from '../../transit/arrival-messages';
 import { listArrivalFacts } from '../../transit/boarding-messages';
+import { describeAddedTrip, describePlatformChange } from '../../transit/service-change-messages';
 import { ALERT_KIND_STYLES } from '../alert-kind-styles';
 import { AppText } from '../app-text';
 import { BoardingTags } from '../boarding-tags';
@@ -41,9 +44,13 @@ export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactN
     );
   }
 
+  const addedTrip = describeAddedTrip(formatters, group);
+  const platformChange = describePlatformChange(formatters, group);
   return (
     <View style={styles.tags}>
       {next && <RealtimeTag isRealtime={next.display.isRealtime} />}
+      {addedTrip && <Tag icon={CirclePlus} text={addedTrip} />}
+      {platformChange && <Tag icon={ArrowRightLeft} tone="warning" text={platformChange} />}
       {alert && (
         <Tag
           {...ALERT_KIND_STYLES[alert.kind]}

@@ -26,6 +26,7 @@ export const alerts = {
   addedTrip: 'Extra trip',
   platformChange: {
     here: 'Platform change: leaves from {{to}}, not {{from}}',
+    unnamed: 'Platform change for the {{time}} departure: check at the station',
     elsewhere: 'Platform change: the {{time}} departure leaves from {{to}}',
   },
   stopClosed: 'Stop closed',

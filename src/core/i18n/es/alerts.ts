@@ -28,6 +28,7 @@ export const alerts: typeof english = {
   addedTrip: 'Servicio adicional',
   platformChange: {
     here: 'Cambio de andén: sale de {{to}}, no de {{from}}',
+    unnamed: 'Cambio de andén para el servicio de las {{time}}: consulta en la estación',
     elsewhere: 'Cambio de andén: el servicio de las {{time}} sale de {{to}}',
   },
   stopClosed: 'Parada cerrada',

@@ -8,10 +8,12 @@ import { DividedRows } from '@/core/components/divider';
 import { LoadingState } from '@/core/components/loading-state';
 import { MapScreen } from '@/core/components/map-screen';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
+import { NoticeBanners } from '@/core/components/notice-banners';
 import { QueryContent } from '@/core/components/query-content';
 import { RefreshButton } from '@/core/components/refresh-button';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { getStopSubject } from '@/core/transit/notice-subjects';
 import { listBoardingFacts } from '@/core/transit/boarding-messages';
 import { formatProximity, listStopDetails } from '@/core/transit/stop-messages';
 
@@ -68,6 +70,7 @@ export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
       <BoardingTags
         facts={listBoardingFacts(formatters.t, { stopAccess: stop.wheelchairAccess })}
       />
+      <NoticeBanners subject={getStopSubject(stop)} />
       <QueryContent isCompact query={query}>
         {(response) => (
           <>

@@ -71,7 +71,10 @@ export async function replyWithArrivals(
   const arrivals = await loadStopArrivals(context, resolvedStop);
   const description = describeStopArrivals(context, resolvedStop, arrivals);
   return addOutdatedNotice(arrivals, {
-    speech: joinSentences(`${stop.name}. ${description}`, describeNotices(context.formatters, arrivals.notices)),
+    speech: joinSentences(
+      `${stop.name}. ${description}`,
+      describeNotices(context.formatters, arrivals.notices),
+    ),
     caption: arrivals.groups.length > 0 ? stop.name : `${stop.name}. ${description}`,
     arrivalGroups: arrivals.groups.slice(0, MAX_SPOKEN_ITEM_COUNT),
     href: getStopHref(stop),

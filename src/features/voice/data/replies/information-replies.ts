@@ -78,7 +78,9 @@ export async function replyWithAlerts(
 
   const messages = await loadCurrentData(context, getServiceMessagesQuery);
   const now = context.getNow();
-  const notices = messages.data.notices.filter((notice) => isAlertActive(notice, now) && (!line || isNoticeAbout(notice, { lineIds })));
+  const notices = messages.data.notices.filter(
+    (notice) => isAlertActive(notice, now) && (!line || isNoticeAbout(notice, { lineIds })),
+  );
   const items = [...messages.data.alerts, ...listDistinctNotices(formatters, notices)]
     .filter((alert) => isAlertActive(alert, now))
     .filter((alert) => !line || alert.lineIds.some((id) => lineIds.includes(id)))

@@ -1,6 +1,9 @@
-import type { Itinerary, Place } from '@ochava/contract';
+import { type Itinerary, type Place, selectNotices } from '@ochava/contract';
 
+import { getServiceMessagesQuery } from '@/core/api/city-queries';
 import { getPlanHref } from '@/core/navigation/hrefs';
+import { describeNotices } from '@/core/transit/notice-messages';
+import { getRideInterval, getRideSubject } from '@/core/transit/notice-subjects';
 import {
   describeItinerary,
   formatFare,
@@ -15,12 +18,25 @@ import {
 } from '@/features/planning/domain/trip-request';
 
 import type { TripValues } from '../../domain/voice-command';
-import { describeMissingLocation, findLocation } from './load-data';
+import { describeMissingLocation, findLocation, loadCurrentData } from './load-data';
 import { joinSentences } from './questions';
 import { askForPlace, type PlaceRequest, resolvePlace } from './resolve-place';
 import type { Continuation, ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
 
 const ENDPOINT_NAMES = ['origin', 'destination'] as const;
+
+async function describeItineraryNotices(
+  context: ReplyContext,
+  { legs }: Itinerary,
+): Promise<string> {
+  const rides = legs.filter((leg) => leg.mode === 'bus');
+  if (rides.length === 0) return '';
+  const messages = await loadCurrentData(context, getServiceMessagesQuery).catch(() => null);
+  const notices = rides.flatMap((leg) =>
+    selectNotices(messages?.data.notices ?? [], getRideSubject(leg), getRideInterval(leg)),
+  );
+  return describeNotices(context.formatters, notices);
+}
 
 function convertToEndpoint({ name, lat, lon }: Place): TripEndpoint {
   return { name, lat, lon };
@@ -106,6 +122,7 @@ export async function replyWithItinerary(
       t('voice.trip.introduction', { destination }),
       serviceGap,
       describeItinerary(formatters, itinerary),
+      await describeItineraryNotices(context, itinerary),
       t('voice.trip.howToStart'),
     ),
     caption: itinerary.hasCut ? t('planning.spoken.hasCut') : serviceGap,
