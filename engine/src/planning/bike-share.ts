@@ -8,6 +8,7 @@ import {
 } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
+import type { Steps } from '../common/steps.ts';
 import { PROFILE_SETTINGS } from '../streets/street-profiles.ts';
 import type { StreetRoute } from '../streets/street-route.ts';
 import type { StreetRouter } from '../streets/street-router.ts';
@@ -197,16 +198,18 @@ function findBikeAccesses(
   return accesses;
 }
 
-export function findBikeOptions(
+export function* findBikeOptions(
   context: PlanContext,
   origin: Waypoint,
   destination: Waypoint,
-): BikeOptions {
+): Steps<BikeOptions> {
   const pickups = findStationOptions(context, origin, 'pickup');
   const dropOffs = findStationOptions(context, destination, 'dropOff');
-  return {
-    directStages: findDirectStages(context, pickups, dropOffs),
-    sources: findBikeAccesses(context, pickups, 'dropOff'),
-    targets: reverseAccesses(findBikeAccesses(context, dropOffs, 'pickup')),
-  };
+  yield;
+  const directStages = findDirectStages(context, pickups, dropOffs);
+  yield;
+  const sources = findBikeAccesses(context, pickups, 'dropOff');
+  yield;
+  const targets = reverseAccesses(findBikeAccesses(context, dropOffs, 'pickup'));
+  return { directStages, sources, targets };
 }

@@ -106,7 +106,7 @@ function* findRankedCandidates(
   yield;
 
   const hasBikes = modes.includes('bike') && context.stations.length > 0;
-  const bikeOptions = hasBikes ? findBikeOptions(context, origin, destination) : undefined;
+  const bikeOptions = hasBikes ? yield* findBikeOptions(context, origin, destination) : undefined;
   const bike =
     bikeOptions?.directStages && createCandidate(bikeOptions.directStages, time, context.walker);
   yield;
@@ -138,6 +138,7 @@ function isUsableItinerary({ legs }: Itinerary, { isStepFree }: Walker): boolean
 
 function* planForWalker(request: ParsedPlanRequest, context: PlanContext): Steps<PlanResult> {
   const { stopGraph, streetRouter, walker, nowMs } = context;
+  yield;
   const remoteFields = (['origin', 'destination'] as const).filter(
     (field) => !stopGraph.stopFinder.hasStopWithin(request[field], EXTENDED_WALK_LIMIT_M),
   );

@@ -105,10 +105,31 @@ export class Footpaths {
     return pairs;
   }
 
+  /** Creates no object per footpath, because that blocks a phone for longer than a plan. */
   #selectStepFree(): Footpaths {
-    const pairs = this.listPairs().flatMap((pair) =>
-      pair.stepFreeDurationS === undefined ? [] : { ...pair, durationS: pair.stepFreeDurationS },
+    const { starts, targetStops, durationsS, stepFreeDelaysS } = this.data;
+    const stepFreeDurationsS = durationsS.map(
+      (durationS, row) => durationS + (stepFreeDelaysS[row] ?? 0),
     );
-    return Footpaths.fromPairs(this.data.starts.length - 1, pairs);
+    const rows: number[] = [];
+    const stepFreeStarts = new Int32Array(starts.length);
+    for (let stop = 0; stop < starts.length - 1; stop++) {
+      const stopRows: number[] = [];
+      for (let row = this.getRowStart(stop), end = this.getRowEnd(stop); row < end; row++) {
+        if (stepFreeDelaysS[row] !== NO_STEP_FREE_WALK) stopRows.push(row);
+      }
+      if (stopRows.some((row) => stepFreeDelaysS[row] !== 0)) {
+        stopRows.sort(
+          (left, right) => (stepFreeDurationsS[left] ?? 0) - (stepFreeDurationsS[right] ?? 0),
+        );
+      }
+      stepFreeStarts[stop + 1] = rows.push(...stopRows);
+    }
+    return new Footpaths({
+      starts: stepFreeStarts,
+      targetStops: new Int32Array(rows.map((row) => targetStops[row] ?? 0)),
+      durationsS: new Uint16Array(rows.map((row) => stepFreeDurationsS[row] ?? 0)),
+      stepFreeDelaysS: new Int16Array(rows.length),
+    });
   }
 }
