@@ -46,6 +46,10 @@ export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactN
 
   const addedTrip = describeAddedTrip(formatters, group);
   const platformChange = describePlatformChange(formatters, group);
+  // The row is about one vehicle, so the shorter word suffices and keeps the tag on one line.
+  const facts = listArrivalFacts(t, next?.arrival).map((fact) =>
+    fact.kind === 'accessible' ? { ...fact, text: t('transit.accessible') } : fact,
+  );
   return (
     <View style={styles.tags}>
       {next && <RealtimeTag isRealtime={next.display.isRealtime} />}
@@ -59,7 +63,7 @@ export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactN
           }
         />
       )}
-      <BoardingTags facts={listArrivalFacts(t, next?.arrival)} />
+      <BoardingTags facts={facts} />
       {missing && (
         <AppText variant="caption" weight="semibold" color="danger">
           <Text style={styles.missingTime}>{formatClockTime(missing.scheduledTime)}</Text>

@@ -17,7 +17,7 @@ export const planning = {
   swap: 'Swap origin and destination',
   recentPlaces: 'Recent places',
   clearRecentPlaces: 'Clear recent places',
-  modes: { bus: 'Bus', bike: 'Public bike' },
+  modes: { bus: 'Bus', transit: 'Transit', bike: 'Public bike' },
   time: {
     title: 'When do you travel?',
     hint: 'Changes the departure or arrival time',

@@ -20,6 +20,7 @@ export const transit = {
     askDriver: 'Ask the driver to let you off',
   },
   stopAccess: { accessible: 'Wheelchair access', inaccessible: 'No wheelchair access' },
+  accessible: 'Accessible',
   vehicleAccess: { accessible: 'Accessible vehicle', inaccessible: 'Vehicle not accessible' },
   vehicles: {
     bus: 'bus',

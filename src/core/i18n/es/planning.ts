@@ -19,7 +19,7 @@ export const planning: typeof english = {
   swap: 'Intercambiar origen y destino',
   recentPlaces: 'Lugares recientes',
   clearRecentPlaces: 'Borrar lugares recientes',
-  modes: { bus: 'Autobús', bike: 'Bici' },
+  modes: { bus: 'Autobús', transit: 'Transporte', bike: 'Bici' },
   time: {
     title: '¿Cuándo viajas?',
     hint: 'Cambia la hora de salida o de llegada',

@@ -25,6 +25,7 @@ export const transit: typeof english = {
     accessible: 'Con acceso para silla de ruedas',
     inaccessible: 'Sin acceso para silla de ruedas',
   },
+  accessible: 'Accesible',
   vehicleAccess: { accessible: 'Vehículo accesible', inaccessible: 'Vehículo no accesible' },
   vehicles: {
     bus: 'autobús',

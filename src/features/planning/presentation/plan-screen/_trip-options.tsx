@@ -5,6 +5,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getLinesQuery } from '@/core/api/city-queries';
+import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
 import { Chip } from '@/core/components/chip';
 import { useFormatters } from '@/core/i18n/use-formatters';
@@ -24,6 +26,9 @@ interface TripOptionsProps {
 export function TripOptions({ draft: { time, modes }, onChange }: TripOptionsProps): ReactNode {
   const { t, formatTimestamp } = useFormatters();
   const now = useNow(60_000);
+  const hasOtherVehicles = useApiQuery(getLinesQuery).data?.some(
+    ({ vehicleType }) => vehicleType !== 'bus',
+  );
   const [isTimeDialogOpen, setIsTimeDialogOpen] = useState(false);
   const timeTitle =
     time.kind === 'now'
@@ -48,7 +53,7 @@ export function TripOptions({ draft: { time, modes }, onChange }: TripOptionsPro
         <Chip
           key={mode}
           icon={MODE_ICONS[mode]}
-          title={t(`planning.modes.${mode}`)}
+          title={t(`planning.modes.${mode === 'bus' && hasOtherVehicles ? 'transit' : mode}`)}
           isSelected={modes.includes(mode)}
           onPress={() => toggleMode(mode)}
         />
