@@ -8,7 +8,7 @@ import { findJourneys } from '../src/transit/find-journeys.ts';
 import { Footpaths } from '../src/transit/footpaths.ts';
 import type { TransitNetwork } from '../src/transit/network.ts';
 import { NetworkBuilder } from '../src/transit/network-builder.ts';
-import { refineJourney, type WeightedQuery } from '../src/transit/refine-journey.ts';
+import { findRefinedJourneys, type WeightedQuery } from '../src/transit/refine-journey.ts';
 import {
   getAlightingStop,
   getAlightingTime,
@@ -119,9 +119,10 @@ export function searchTransit(
       to: network.getStop(getAlightingStop(ride)).id,
       arrivalTime: getAlightingTime(ride),
     }));
-  return findJourneys(network, query)
-    .map((journey) => (search.isRefined ? refineJourney(network, journey, query) : journey))
-    .map(describeJourney);
+  const journeys = search.isRefined
+    ? findRefinedJourneys(network, query)
+    : findJourneys(network, query).journeys;
+  return journeys.map(describeJourney);
 }
 
 /** Formats each journey as `A 08:00 120-1 B 08:10, B 08:15 130-1 C 08:30`. */

@@ -1,7 +1,6 @@
 import type { Steps } from '../common/steps.ts';
 import { MILLISECONDS_PER_DAY } from '../timetable/timetable-calendar.ts';
-import { findJourneys } from '../transit/find-journeys.ts';
-import { refineJourney } from '../transit/refine-journey.ts';
+import { findRefinedJourneys } from '../transit/refine-journey.ts';
 import type { BikeOptions } from './bike-share.ts';
 import {
   calculateMaxSpanS,
@@ -227,8 +226,7 @@ export class BusSearch {
       excludedLineIndexes: options.excludedLineIndexes,
       avoidsCuts: options.avoidsCuts,
     };
-    return findJourneys(network, query)
-      .map((journey) => refineJourney(network, journey, query))
+    return findRefinedJourneys(network, query)
       .map((journey) =>
         listJourneyStages({ alerts, network, transfers, sources, targets }, journey),
       )

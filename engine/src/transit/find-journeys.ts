@@ -1,6 +1,6 @@
 import type { TransitNetwork } from './network.ts';
-import { type RaptorQuery, runRaptor } from './raptor.ts';
-import { type Journey, mirrorJourney } from './ride.ts';
+import { type RaptorQuery, type RaptorResult, runRaptor } from './raptor.ts';
+import { mirrorJourney } from './ride.ts';
 
 export interface JourneyQuery extends RaptorQuery {
   /** If true, `time` is the latest arrival at the destination. */
@@ -11,7 +11,7 @@ export interface JourneyQuery extends RaptorQuery {
  * Returns the best journey for each ride count: the one with the earliest arrival or, with
  * `isArriveBy`, the latest departure.
  */
-export function findJourneys(network: TransitNetwork, query: JourneyQuery): Journey[] {
+export function findJourneys(network: TransitNetwork, query: JourneyQuery): RaptorResult {
   if (!query.isArriveBy) return runRaptor(network, query);
 
   const { sources, targets, time, transfers } = query;
@@ -22,6 +22,6 @@ export function findJourneys(network: TransitNetwork, query: JourneyQuery): Jour
     time: -time,
     transfers: transfers.getMirror(),
   };
-  const journeys = runRaptor(network.getMirror(), mirroredQuery);
-  return journeys.map(mirrorJourney);
+  const result = runRaptor(network.getMirror(), mirroredQuery);
+  return { ...result, journeys: result.journeys.map(mirrorJourney) };
 }

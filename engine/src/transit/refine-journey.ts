@@ -1,6 +1,7 @@
 import { getItem } from '../common/get-item.ts';
 import { findJourneys, type JourneyQuery } from './find-journeys.ts';
 import type { TransitNetwork } from './network.ts';
+import type { RaptorResult } from './raptor.ts';
 import {
   countBoardings,
   getAlightingStop,
@@ -37,6 +38,7 @@ function minimizeTransferWait(
   network: TransitNetwork,
   journey: Journey,
   query: JourneyQuery,
+  search: RaptorResult,
 ): Journey {
   const boardingCount = countBoardings(journey);
   if (boardingCount === 1) return journey;
@@ -51,12 +53,13 @@ function minimizeTransferWait(
   const oppositeStart = query.isArriveBy
     ? { time: startTime, sources: new Map([[getBoardingStop(firstRide), { durationS: accessS }]]) }
     : { time: endTime, targets: new Map([[getAlightingStop(lastRide), { durationS: egressS }]]) };
-  const oppositeJourneys = findJourneys(network, {
+  const { journeys: oppositeJourneys } = findJourneys(network, {
     ...query,
     ...oppositeStart,
     isArriveBy: !query.isArriveBy,
     maxDurationS: endTime - startTime,
     maxRideCount: boardingCount,
+    reachabilityLimits: search.getReachabilityLimits(),
   });
   return oppositeJourneys.at(-1) ?? journey;
 }
@@ -133,14 +136,9 @@ function chooseTransferStops(transfers: TransferTable, from: Ride, to: Ride): [R
   return bestRides;
 }
 
-/** Reduces the waiting and walking of `journey`, which RAPTOR found for `query` by time alone. */
-export function refineJourney(
-  network: TransitNetwork,
-  journey: Journey,
-  query: WeightedQuery,
-): Journey {
+function minimizeWalking(journey: Journey, query: WeightedQuery): Journey {
   const { sources, targets, time, isArriveBy, transfers } = query;
-  const rides = [...minimizeTransferWait(network, journey, query)];
+  const rides = [...journey];
   const lastIndex = rides.length - 1;
   rides[0] = chooseBoardingStop(getItem(rides, 0), sources, isArriveBy ? -Infinity : time);
   rides[lastIndex] = chooseAlightingStop(
@@ -154,4 +152,12 @@ export function refineJourney(
     rides.splice(index, 2, ...pair);
   }
   return rides;
+}
+
+/** Finds the journeys of `query` by time alone, then reduces the waiting and walking of each. */
+export function findRefinedJourneys(network: TransitNetwork, query: WeightedQuery): Journey[] {
+  const search = findJourneys(network, query);
+  return search.journeys
+    .map((journey) => minimizeTransferWait(network, journey, query, search))
+    .map((journey) => minimizeWalking(journey, query));
 }

@@ -16,8 +16,9 @@ export class StopLabels {
   readonly #labels: (Label | undefined)[];
   readonly #marks: Uint8Array;
 
-  constructor(stopCount: number) {
-    this.#times = new Int32Array(stopCount).fill(UNREACHED);
+  /** @param timeLimits - Only a time before a stop's limit counts as an improvement. */
+  constructor(stopCount: number, timeLimits?: Int32Array) {
+    this.#times = timeLimits?.slice() ?? new Int32Array(stopCount).fill(UNREACHED);
     this.#labels = new Array<Label | undefined>(stopCount);
     this.#marks = new Uint8Array(stopCount);
   }
@@ -41,6 +42,13 @@ export class StopLabels {
     if (this.isMarked(stop)) return;
     this.#marks[stop] = 1;
     this.markedStops.push(stop);
+  }
+
+  /** Returns the `timeLimits` in mirrored time that admit only the labelled times and later ones. */
+  createMirroredLimits(): Int32Array {
+    const limits = new Int32Array(this.#times.length);
+    for (let stop = 0; stop < limits.length; stop++) limits[stop] = 1 - this.getTime(stop);
+    return limits;
   }
 
   hasMarkedStops(): boolean {
