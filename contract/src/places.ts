@@ -4,6 +4,42 @@ import { pointQuerySchema, pointSchema } from './geo.ts';
 
 export const PLACE_QUERY_MAX_LENGTH = 100;
 
+export const PLACE_TYPES = [
+  'airport',
+  'bus_station',
+  'train_station',
+  'ferry_terminal',
+  'hospital',
+  'clinic',
+  'pharmacy',
+  'bank',
+  'atm',
+  'police',
+  'post_office',
+  'fuel',
+  'toilets',
+  'supermarket',
+  'mall',
+  'bakery',
+  'kiosk',
+  'restaurant',
+  'cafe',
+  'bar',
+  'ice_cream',
+  'hotel',
+  'school',
+  'university',
+  'library',
+  'museum',
+  'theatre',
+  'cinema',
+  'church',
+  'park',
+  'stadium',
+  'gym',
+] as const;
+export type PlaceType = (typeof PLACE_TYPES)[number];
+
 export const placeSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -25,10 +61,24 @@ export const placeSchema = z.object({
     ])
     .nullable()
     .describe('Set for kind `place` when the OSM tags match a category'),
+  type: z
+    .string()
+    .optional()
+    .describe(
+      'More specific than `category`, such as `bus_station` or `atm`. New values may be added.',
+    ),
   detail: z
     .string()
     .nullable()
-    .describe('The code of a stop, or the street or district of any other kind'),
+    .describe('The code of a stop, or the street, district or town of any other kind'),
+  isApproximate: z
+    .boolean()
+    .optional()
+    .describe('True for an address whose position is estimated from distant house numbers'),
+  unmatchedNumber: z
+    .string()
+    .optional()
+    .describe("The query's house number, if it could not be placed on this street"),
   ...pointSchema.shape,
 });
 export type Place = z.infer<typeof placeSchema>;

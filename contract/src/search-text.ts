@@ -2,7 +2,7 @@
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/[\u0300-\u036f'’´`]/g, '')
     .toLowerCase()
     .replace(/[\s!-/:-@[-`{-~¡¿·–—“”«»]+/g, ' ')
     .trim();

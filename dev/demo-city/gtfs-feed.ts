@@ -101,7 +101,7 @@ function getShapeId({ line, directionId }: BusPattern): string {
 function toRouteRow({ line, originName, headsign }: BusPattern): GtfsRow {
   return {
     route_id: line.id,
-    route_short_name: line.id,
+    route_short_name: line.shortName ?? line.id,
     route_long_name: `${originName} – ${headsign}`,
     route_type: 3,
     route_color: line.color,

@@ -42,8 +42,9 @@ export const WAYPOINTS = {
 export type WaypointName = keyof typeof WAYPOINTS;
 
 export interface LineDefinition {
-  /** The route id, which is also the line's short name. */
   readonly id: string;
+  /** The default is `id`. */
+  readonly shortName?: string;
   readonly color: string;
   readonly dayHeadwayMin: number;
   /** The waypoints from the first terminal to the last, in direction 0. */
@@ -102,7 +103,10 @@ export const LINE_DEFINITIONS: readonly LineDefinition[] = [
     'Clock Tower',
     'Docklands',
   ]),
-  defineLine('142', '64D8CB', 20, ['Fairgrounds', 'Westfield Common', 'North Hills']),
+  {
+    ...defineLine('142', '64D8CB', 20, ['Fairgrounds', 'Westfield Common', 'North Hills']),
+    shortName: '142N 144',
+  },
   defineLine('145', '546E7A', 20, ['Union Station', 'Carver Square', 'Southside']),
   defineLine('K', '1B1B1F', 10, ['Union Station', 'Poets Square', 'Weavers Square', 'Docklands']),
 ];

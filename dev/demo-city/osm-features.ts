@@ -7,6 +7,7 @@ import { createBuildingFeatures } from './buildings.ts';
 import { DEMO_CITY } from './city-profile.ts';
 import { createFootbridgeFeatures } from './footbridge.ts';
 import { interpolateSegment, translatePosition, type Vector } from './geometry.ts';
+import { createGolfClubFeatures } from './golf-club.ts';
 import { createLandscapeFeatures, createParkFeatures } from './landscape.ts';
 import {
   DISTRICTS,
@@ -38,6 +39,7 @@ export function createOsmFeatures(network: StreetNetwork): OsmFeature[] {
     ...[...parksByBlock].flatMap(([block, park]) => createParkFeatures(park, block)),
     ...createStreetFeatures(network),
     ...createFootbridgeFeatures(network),
+    ...createGolfClubFeatures(network),
     ...createBuildingFeatures(
       network,
       blocks.filter((block) => !parksByBlock.has(block)),

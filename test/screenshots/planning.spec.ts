@@ -42,6 +42,18 @@ captureState('plan-search', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Market Street/ }).first()).toBeVisible();
 });
 
+captureState('plan-search-approximate', async ({ page }) => {
+  await openDestinationSearch(page);
+  await page.getByRole('textbox').fill('4000 harbor');
+  await expect(page.getByRole('button', { name: /approximate|aproximada/ }).first()).toBeVisible();
+});
+
+captureState('plan-search-type', async ({ page }) => {
+  await openDestinationSearch(page);
+  await page.getByRole('textbox').fill('nearest bus station');
+  await expect(page.getByRole('button', { name: /^South Terminal/ }).first()).toBeVisible();
+});
+
 captureState('plan-search-empty', async ({ page, selectText }) => {
   await openDestinationSearch(page);
   await page.getByRole('textbox').fill('zzyzx');

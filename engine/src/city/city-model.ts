@@ -45,11 +45,13 @@ export function createCityModel({ readSection }: CityFile): CityModel {
   });
 
   const loadPlaceIndex = memoizeSteps(function* () {
-    return new PlaceIndex({
+    const placeIndex = new PlaceIndex({
       city: yield* loadSection('city'),
       stops: yield* loadStops(),
       gazetteer: yield* loadSection('gazetteer'),
     });
+    yield* placeIndex.buildIndex();
+    return placeIndex;
   });
 
   const loadPlannerData = memoizeSteps(function* (): Steps<PlannerData> {

@@ -1,4 +1,4 @@
-import type { Coordinate, Place, Point } from '@ochava/contract';
+import type { Bounds, Coordinate, Place, PlaceType, Point } from '@ochava/contract';
 
 interface GazetteerEntry extends Point {
   readonly id: string;
@@ -9,12 +9,16 @@ interface GazetteerEntry extends Point {
   readonly prominence: number;
 }
 
+/** Its point is the entrance, if the place is an area. */
 export interface GazetteerPlace extends GazetteerEntry {
   readonly category: Place['category'];
+  /** The main type first: a bank with a cash machine has `bank` and `atm`. */
+  readonly types: readonly PlaceType[];
   readonly streetName: string | null;
 }
 
 export interface HouseNumber extends Point {
+  /** Negative for a "bis" number if `HouseNumbering.isBisMirrored`. */
   readonly number: number;
 }
 
@@ -36,10 +40,28 @@ export interface GazetteerStreet extends GazetteerEntry {
   readonly crossings: readonly StreetCrossing[];
 }
 
+/** Its point is the town's center. */
+export interface GazetteerTown extends Point {
+  readonly name: string;
+  /** Lines that form closed rings. It is empty if the extract lacks the town's boundary. */
+  readonly boundary: readonly (readonly Coordinate[])[];
+  readonly bounds: Bounds;
+}
+
+/** The city's conventions, measured from its mapped addresses. */
+export interface HouseNumbering {
+  /** The typical distance from one house number to the next. */
+  readonly spacingM: number;
+  /** Whether "bis" numbers count away from 0 in the opposite direction. Otherwise "150 bis" is next to 150. */
+  readonly isBisMirrored: boolean;
+}
+
 /** The named places and streets that place search indexes. Stops come from the timetable. */
 export interface Gazetteer {
   readonly places: readonly GazetteerPlace[];
   readonly streets: readonly GazetteerStreet[];
+  readonly towns: readonly GazetteerTown[];
+  readonly numbering: HouseNumbering;
 }
 
 export interface StreetLine<Street = GazetteerStreet> {

@@ -9,7 +9,9 @@ import {
   toCoordinate,
 } from '@ochava/contract';
 
-import type { GazetteerStreet, HouseNumber } from './gazetteer.ts';
+import { estimateHouseNumber } from './estimate-house-number.ts';
+import type { GazetteerStreet, HouseNumber, HouseNumbering } from './gazetteer.ts';
+import type { AddressQuery } from './parse-place-query.ts';
 
 /** No number is interpolated between known numbers that exceed either of these two gaps. */
 const MAX_NUMBER_GAP = 600;
@@ -30,7 +32,7 @@ interface NumberSpan {
 }
 
 function isSameSide(left: number, right: number): boolean {
-  return left % 2 === right % 2;
+  return (left - right) % 2 === 0;
 }
 
 function createSpan(lower: HouseNumber, upper: HouseNumber): NumberSpan {
@@ -64,7 +66,7 @@ function interpolateNumber(
 }
 
 /** `near` chooses between equal numbers, which a street has where it runs through two towns. */
-export function locateHouseNumber(
+function locateHouseNumber(
   { houseNumbers }: GazetteerStreet,
   number: number,
   near: Point,
@@ -82,6 +84,22 @@ export function locateHouseNumber(
     interpolateNumber(houseNumbers, number) ??
     findKnownNumber(MAX_EXTRAPOLATED_GAP)
   );
+}
+
+export function formatHouseNumber(number: number, isBis: boolean): string {
+  return isBis ? `${number} bis` : String(number);
+}
+
+/** Returns undefined if the street's mapped numbers give no basis for even an estimate. */
+export function locateAddress(
+  street: GazetteerStreet,
+  address: AddressQuery,
+  { numbering, near }: { readonly numbering: HouseNumbering; readonly near: Point },
+): { readonly point: Point; readonly isApproximate: boolean } | undefined {
+  const number = address.isBis && numbering.isBisMirrored ? -address.number : address.number;
+  const mappedPoint = locateHouseNumber(street, number, near);
+  const point = mappedPoint ?? estimateHouseNumber(street, number, numbering.spacingM);
+  return point && { point, isApproximate: !mappedPoint };
 }
 
 /** The mapped or interpolated number that is nearest to `point`. */

@@ -224,7 +224,10 @@ export class NameIndex<Item> {
     for (const [word, [, typoCount]] of similarWords) {
       qualitiesByWord.set(word, typoCount > 1 ? TWO_TYPOS_QUALITY : ONE_TYPO_QUALITY);
     }
-    for (const word of longerWords) qualitiesByWord.set(word, PREFIX_QUALITY);
+    for (const word of longerWords) {
+      // Otherwise "a" would match every name with "and" or "avenue".
+      if (queryWord.length > 1 || !isMinorWord(word)) qualitiesByWord.set(word, PREFIX_QUALITY);
+    }
     for (const word of exactWords) qualitiesByWord.set(word, EXACT_QUALITY);
     return qualitiesByWord;
   }

@@ -1,23 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { METERS_PER_LATITUDE_DEGREE, type Place, placeSchema, toPoint } from '@ochava/contract';
+import { placeSchema } from '@ochava/contract';
 import * as fc from 'fast-check';
 
+import { createTestElement } from '../../../server/test/osm-fixtures.ts';
 import {
-  createTestElement,
-  importTestElements,
-  offsetCoordinate,
-} from '../../../server/test/osm-fixtures.ts';
-import { PlaceIndex } from './place-index.ts';
-
-function createAddress(position: string, street: string, number: string) {
-  return createTestElement(position, { 'addr:street': street, 'addr:housenumber': number });
-}
-
-function createPoint(eastM: number, northM: number) {
-  return toPoint(offsetCoordinate(eastM, northM));
-}
+  createAddress,
+  createPlaceIndex,
+  createPoint,
+  formatPlace,
+} from '../../test/place-fixtures.ts';
 
 const ELEMENTS = [
   createTestElement('0,0 500,0 1000,0', { highway: 'pedestrian', name: 'Córdoba' }),
@@ -67,22 +60,7 @@ const ELEMENTS = [
   }),
   createTestElement('400,100', { place: 'neighbourhood', name: 'Centro' }),
 ];
-const { gazetteer } = importTestElements(ELEMENTS, 'AR');
-const stops = [
-  { id: 's1', code: '4503', name: 'CORRIENTES y CORDOBA', lineIds: [], ...createPoint(505, 15) },
-];
-const city = {
-  name: 'Villa Norte',
-  countryCode: 'AR',
-  center: createPoint(0, 0),
-  bounds: { south: -1, west: -1, north: 1, east: 1 },
-};
-const placeIndex = new PlaceIndex({ gazetteer, stops, city });
-
-function formatPlace({ kind, name, lat, lon }: Place) {
-  const position = [lon, lat].map((degrees) => Math.round(degrees * METERS_PER_LATITUDE_DEGREE));
-  return `${kind} ${name} at ${position}`;
-}
+const placeIndex = createPlaceIndex(ELEMENTS);
 
 for (const [title, query, expectedPlace] of [
   [
@@ -174,11 +152,7 @@ test('finds nothing for an unknown name', () => {
   assert.deepEqual(placeIndex.searchPlaces('zoologico'), []);
 });
 
-const englishIndex = new PlaceIndex({
-  gazetteer: importTestElements(ELEMENTS, 'US').gazetteer,
-  stops,
-  city: { ...city, countryCode: 'US' },
-});
+const englishIndex = createPlaceIndex(ELEMENTS, 'US');
 
 test('puts the house number first in an English-speaking country', () => {
   assert.equal(englishIndex.searchPlaces('cordoba 400')[0].name, '400 Córdoba');
@@ -196,7 +170,7 @@ test('joins the streets of an intersection with "e" before a Spanish name that s
     createTestElement('0,0 500,0', { highway: 'residential', name: 'Mendoza' }),
     createTestElement('0,0 0,500', { highway: 'residential', name: 'Italia' }),
   ];
-  const index = new PlaceIndex({ ...importTestElements(elements, 'AR'), stops, city });
+  const index = createPlaceIndex(elements);
 
   assert.equal(index.findIntersection('mendoza y italia').name, 'Mendoza e Italia');
 });

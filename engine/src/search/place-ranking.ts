@@ -1,5 +1,6 @@
 import { calculateDistanceMeters, type Point } from '@ochava/contract';
 
+import type { GazetteerPlace } from './gazetteer.ts';
 import type { PlaceMatch } from './place-formatter.ts';
 
 const PROMINENCE_WEIGHT = 0.3;
@@ -17,17 +18,25 @@ export interface PlaceCandidate {
   readonly prominence: number;
 }
 
+export function createPlaceCandidate(place: GazetteerPlace, textScore: number): PlaceCandidate {
+  return { match: { kind: 'place', place, point: place }, textScore, prominence: place.prominence };
+}
+
 /** Sorts by descending score, which combines text score, prominence and proximity to `near`. */
-export function rankCandidates(candidates: readonly PlaceCandidate[], near: Point): PlaceMatch[] {
+export function rankCandidates(
+  candidates: readonly PlaceCandidate[],
+  near: Point,
+): PlaceCandidate[] {
   const bestTextScore = candidates.reduce((best, { textScore }) => Math.max(best, textScore), 0);
   return candidates
     .filter(({ textScore }) => textScore >= bestTextScore * MIN_RELATIVE_TEXT_SCORE)
-    .map(({ match, textScore, prominence }) => {
+    .map((candidate) => {
+      const { match, textScore, prominence } = candidate;
       const distanceM = calculateDistanceMeters(near, match.point);
       const proximity = HALF_PROXIMITY_M / (HALF_PROXIMITY_M + distanceM);
       const score = textScore + PROMINENCE_WEIGHT * prominence + PROXIMITY_WEIGHT * proximity;
-      return { match, score };
+      return { candidate, score };
     })
     .sort((left, right) => right.score - left.score)
-    .map(({ match }) => match);
+    .map(({ candidate }) => candidate);
 }

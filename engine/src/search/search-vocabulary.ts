@@ -62,12 +62,30 @@ const LINE_SYNONYM_GROUPS = [
 /** Words that join the two streets of an intersection. */
 const CONNECTOR_WORDS = new Set(['y', 'e', 'con', 'esq', 'esquina', 'and', 'at']);
 
+const STREET_TYPE_WORDS = new Set([
+  ...['calle', 'avenida', 'av', 'avda', 'bulevar', 'bv', 'bvar', 'bvard', 'pasaje', 'pje'],
+  ...['street', 'st', 'avenue', 'ave', 'boulevard', 'blvd', 'road', 'rd'],
+]);
+
+/** Words that introduce a part of a building, after its address. */
+const UNIT_WORDS = new Set([
+  ...['piso', 'dpto', 'depto', 'dto', 'departamento', 'oficina', 'local', 'pb', 'planta', 'timbre'],
+  ...['floor', 'apt', 'apartment', 'suite', 'ste', 'unit', 'room'],
+]);
+
+/** The words around a type of place in "the closest bank to me" and "un banco cerca de acá". */
+const NEAREST_WORDS = new Set([
+  ...['nearest', 'closest', 'near', 'nearby', 'close', 'to', 'me', 'here', 'an', 'any'],
+  ...['mas', 'cercano', 'cercana', 'cercanos', 'cercanas', 'proximo', 'proxima', 'cerca'],
+  ...['mi', 'aca', 'aqui', 'un', 'una', 'algun', 'alguna'],
+]);
+
 /** Words that people add or omit freely, so a name matches without them. */
 const MINOR_WORDS = new Set([
   ...CONNECTOR_WORDS,
   ...['a', 'al', 'de', 'del', 'el', 'la', 'las', 'los', 'of', 'the'],
-  ...['calle', 'avenida', 'av', 'avda', 'bulevar', 'bv', 'pasaje', 'pje', 'parada', 'nro'],
-  ...['street', 'st', 'avenue', 'ave', 'boulevard', 'blvd', 'road', 'rd', 'stop', 'corner'],
+  ...STREET_TYPE_WORDS,
+  ...['parada', 'nro', 'numero', 'stop', 'corner'],
 ]);
 
 /** Words that introduce a stop's code or name. */
@@ -117,6 +135,22 @@ export function isMinorWordPrefix(prefix: string): boolean {
 
 export function isConnectorWord(word: string): boolean {
   return CONNECTOR_WORDS.has(word);
+}
+
+export function isBetweenWord(word: string): boolean {
+  return word === 'entre' || word === 'between';
+}
+
+export function isStreetTypeWord(word: string): boolean {
+  return STREET_TYPE_WORDS.has(word);
+}
+
+export function isUnitWord(word: string): boolean {
+  return UNIT_WORDS.has(word);
+}
+
+export function isNearestWord(word: string): boolean {
+  return NEAREST_WORDS.has(word);
 }
 
 export function isMinorWord(word: string): boolean {

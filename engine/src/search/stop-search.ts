@@ -58,7 +58,7 @@ export class StopIndex {
 
 const indexesByStops = new WeakMap<readonly Stop[], StopIndex>();
 
-/** Builds the index on the first call for each `stops` array. */
+/** Each `stops` array has one index, which its first search builds. */
 export function getStopIndex(stops: readonly Stop[]): StopIndex {
   const index = indexesByStops.get(stops) ?? new StopIndex(stops);
   indexesByStops.set(stops, index);

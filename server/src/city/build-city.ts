@@ -20,6 +20,7 @@ import { CityInputError } from './city-input-error.ts';
 import { type CitySettings, readCitySettings, SETTINGS_FILE_NAME } from './city-settings.ts';
 import { importGtfs } from './gtfs/import-gtfs.ts';
 import { importOsm } from './osm/import-osm.ts';
+import { addLocalPlaces } from './places/read-places-csv.ts';
 import { buildPoints } from './points/city-points.ts';
 import { replaceBuildDirectory } from './replace-directory.ts';
 import { getCoverageWarning } from './street-coverage.ts';
@@ -78,10 +79,13 @@ async function buildStreets(
   cityDirectory: string,
   { city, timetable }: Pick<CityData, 'city' | 'timetable'>,
 ): Promise<BuildStepResult<'streetGraph' | 'bikePaths' | 'gazetteer'>> {
-  const { streetGraph, bikePaths, gazetteer } = await importOsm(
-    join(cityDirectory, OSM_FILE_NAME),
-    city.countryCode,
-  );
+  const {
+    streetGraph,
+    bikePaths,
+    gazetteer: osmGazetteer,
+  } = await importOsm(join(cityDirectory, OSM_FILE_NAME), city.countryCode, timetable.stops);
+  const places = await addLocalPlaces(cityDirectory, osmGazetteer.places, city);
+  const gazetteer = { ...osmGazetteer, places };
   const coverageWarning = getCoverageWarning(streetGraph, timetable.stops);
   return {
     sections: { streetGraph, bikePaths, gazetteer },

@@ -12,8 +12,8 @@ export function getSuggestedPlacesQuery(transitApi: TransitApi): UseQueryOptions
 }
 
 /**
- * The query key omits `origin`, which only ranks the results, so a location change does not
- * refetch.
+ * The query key rounds `origin` to about 100 m, so that "the nearest pharmacy" follows the rider
+ * and a small location change does not refetch.
  */
 export function getPlaceSearchQuery(
   transitApi: TransitApi,
@@ -21,7 +21,7 @@ export function getPlaceSearchQuery(
   origin: Point | null,
 ): UseQueryOptions<Place[]> {
   return {
-    queryKey: ['places', query],
+    queryKey: ['places', query, origin?.lat.toFixed(3), origin?.lon.toFixed(3)],
     queryFn: ({ signal }) => unwrapResult(transitApi.searchPlaces(query, origin, signal)),
     placeholderData: keepPreviousData,
   };

@@ -12,6 +12,7 @@ import {
 
 export interface OsmAddress extends HouseNumber {
   readonly streetName: string | undefined;
+  readonly isBis: boolean;
 }
 
 export function isAddress(tags: OsmTags): boolean {
@@ -22,6 +23,10 @@ export function isAddress(tags: OsmTags): boolean {
 function parseHouseNumber(tags: OsmTags): number | undefined {
   const digits = /^\d+/.exec(tags['addr:housenumber'] ?? '');
   return digits ? Number(digits[0]) : undefined;
+}
+
+function hasBisNumber(tags: OsmTags): boolean {
+  return /\d ?bis\b/i.test(tags['addr:housenumber'] ?? '');
 }
 
 /**
@@ -43,6 +48,8 @@ function listInterpolationAddresses(
   return anchors.flatMap((from, anchorIndex) => {
     const to = anchors[anchorIndex + 1];
     if (!to || to.number === from.number) return [];
+    const isBis = hasBisNumber(from.tags);
+    if (isBis !== hasBisNumber(to.tags)) return [];
     const refs = way.refs.slice(from.index, to.index + 1);
     const polyline = createPolyline(getWayCoordinates(extract, { ...way, refs }));
     const metersPerNumber = polyline.lengthM / (to.number - from.number);
@@ -51,6 +58,7 @@ function listInterpolationAddresses(
       const increment = Math.round(startM / metersPerNumber / numberStep) * numberStep;
       return {
         number: from.number + increment,
+        isBis,
         streetName: from.tags['addr:street'] ?? way.tags['addr:street'],
         ...getPointAlong(polyline, increment * metersPerNumber),
       };
@@ -71,7 +79,7 @@ export function listAddresses(extract: OsmExtract): OsmAddress[] {
       const streetName =
         element.tags['addr:street'] ??
         (element.type === 'node' ? interpolatedStreetsByNodeId.get(element.id) : undefined);
-      return center ? [{ number, streetName, ...center }] : [];
+      return center ? [{ number, isBis: hasBisNumber(element.tags), streetName, ...center }] : [];
     },
   );
 

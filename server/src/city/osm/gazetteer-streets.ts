@@ -13,27 +13,27 @@ import {
   type GazetteerStreet,
   type HouseNumber,
   listStreetLines,
-  type StreetCrossing,
 } from '@ochava/engine/search/gazetteer.ts';
 import { LineLocator } from '@ochava/engine/streets/line-locator.ts';
 
 import type { OsmAddress } from './addresses.ts';
+import { clusterItems } from './cluster-items.ts';
 import { calculateCenter } from './element-center.ts';
+import { findCrossings } from './gazetteer-crossings.ts';
 import { listAliases } from './name-aliases.ts';
 import type { StreetWay } from './street-ways.ts';
 
 /** Ways of one name within this gap, such as that of a park, belong to the same street. */
 const MAX_STREET_GAP_M = 1000;
 const LONG_STREET_LENGTH_M = 10_000;
-/** Junctions of two streets within this distance are one crossing of divided carriageways. */
-const CROSSING_RADIUS_M = 100;
+/** Ranks a cycleway below the road that it is named after. */
+const PATH_PROMINENCE_FACTOR = 0.3;
 const MAX_ADDRESS_OFFSET_M = 80;
 
 interface StreetDraft extends GazetteerStreet {
   readonly ways: readonly StreetWay[];
   readonly bounds: Bounds;
   readonly houseNumbers: HouseNumber[];
-  readonly crossings: StreetCrossing[];
 }
 
 function clampToBounds({ lat, lon }: Point, bounds: Bounds): Point {
@@ -46,22 +46,6 @@ function clampToBounds({ lat, lon }: Point, bounds: Bounds): Point {
 function calculateGapM(first: Bounds, second: Bounds): number {
   const nearestInSecond = clampToBounds({ lat: first.south, lon: first.west }, second);
   return calculateDistanceMeters(nearestInSecond, clampToBounds(nearestInSecond, first));
-}
-
-/** Single-linkage clusters: a chain of linked items is one cluster. */
-function clusterItems<Item>(
-  items: readonly Item[],
-  areLinked: (left: Item, right: Item) => boolean,
-): Item[][] {
-  let clusters: Item[][] = [];
-  for (const item of items) {
-    const linked = clusters.filter((cluster) => cluster.some((other) => areLinked(item, other)));
-    clusters = [
-      ...clusters.filter((cluster) => !linked.includes(cluster)),
-      [...linked.flat(), item],
-    ];
-  }
-  return clusters;
 }
 
 function getConjunction(name: string, listFormat: Intl.ListFormat): string {
@@ -80,11 +64,16 @@ function createStreetDraft(
   const center = calculateCenter(points);
   const { lat, lon } = findNearest(points, center, { maxCount: 1 })[0] ?? center;
   const lengthM = lines.reduce((totalM, line) => totalM + createPolyline(line).lengthM, 0);
+  const isPath = ways.every(({ tags }) =>
+    ['cycleway', 'footway', 'path'].includes(tags.highway ?? ''),
+  );
   return {
     id: `street/${ways[0]?.id}-${ways[0]?.nodeIds[0]}`,
     name,
     aliases: [...new Set(ways.flatMap(({ tags }) => listAliases(tags)))],
-    prominence: Math.min(1, Math.sqrt(lengthM / LONG_STREET_LENGTH_M)),
+    prominence:
+      Math.min(1, Math.sqrt(lengthM / LONG_STREET_LENGTH_M)) *
+      (isPath ? PATH_PROMINENCE_FACTOR : 1),
     lat,
     lon,
     conjunction: getConjunction(name, listFormat),
@@ -111,33 +100,6 @@ function groupWaysIntoStreets(
       (left, right) => calculateGapM(left.bounds, right.bounds) <= MAX_STREET_GAP_M,
     ).map((cluster) => createStreetDraft(name, cluster, listFormat));
   });
-}
-
-function addCrossings(streets: readonly StreetDraft[]): void {
-  const streetsByNodeId = new Map<number, StreetDraft[]>();
-  for (const street of streets) {
-    for (const { nodeIds, coordinates } of street.ways) {
-      nodeIds.forEach((nodeId, index) => {
-        const otherStreets = streetsByNodeId.get(nodeId) ?? [];
-        const coordinate = coordinates[index];
-        if (!coordinate || otherStreets.includes(street)) return;
-        for (const otherStreet of otherStreets) {
-          street.crossings.push({ streetId: otherStreet.id, ...toPoint(coordinate) });
-          otherStreet.crossings.push({ streetId: street.id, ...toPoint(coordinate) });
-        }
-        streetsByNodeId.set(nodeId, [...otherStreets, street]);
-      });
-    }
-  }
-}
-
-function mergeCrossings(crossings: readonly StreetCrossing[]): StreetCrossing[] {
-  return [...Map.groupBy(crossings, ({ streetId }) => streetId)].flatMap(([streetId, junctions]) =>
-    clusterItems(
-      junctions,
-      (left, right) => calculateDistanceMeters(left, right) <= CROSSING_RADIUS_M,
-    ).map((cluster) => ({ streetId, ...calculateCenter(cluster) })),
-  );
 }
 
 /** Returns true for "Av. Pellegrini" and "Avenida Carlos Pellegrini". */
@@ -186,11 +148,11 @@ export function buildGazetteerStreets(
 ): GazetteerStreet[] {
   const listFormat = new Intl.ListFormat(getCountryLanguage(countryCode), { style: 'short' });
   const streets = groupWaysIntoStreets(streetWays, listFormat);
-  addCrossings(streets);
+  const crossingsByStreetId = findCrossings(streets, streetWays);
   addHouseNumbers(streets, addresses);
   return streets.map(({ ways, bounds, ...street }) => ({
     ...street,
     houseNumbers: street.houseNumbers.sort((left, right) => left.number - right.number),
-    crossings: mergeCrossings(street.crossings),
+    crossings: crossingsByStreetId.get(street.id) ?? [],
   }));
 }

@@ -1,20 +1,17 @@
 import { basename } from 'node:path';
 
-import type { BikePath } from '@ochava/contract';
+import type { BikePath, Point } from '@ochava/contract';
 import type { Gazetteer } from '@ochava/engine/search/gazetteer.ts';
 import { buildStreetGraph } from '@ochava/engine/streets/build-street-graph.ts';
 import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 
 import { CityInputError } from '../city-input-error.ts';
-import { isAddress, listAddresses } from './addresses.ts';
 import { createBarrierLookup, isObstacleNode } from './barriers.ts';
 import { buildBikePaths } from './bike-paths.ts';
+import { buildGazetteer, isGazetteerElement } from './build-gazetteer.ts';
 import { getDrivingSide } from './driving-side.ts';
-import { buildGazetteerPlaces } from './gazetteer-places.ts';
-import { buildGazetteerStreets } from './gazetteer-streets.ts';
 import type { OsmElementType, OsmExtract, OsmTags } from './osm-elements.ts';
 import { isPedestrianArea, listPedestrianAreaWays } from './pedestrian-areas.ts';
-import { isPlace } from './place-categories.ts';
 import { readOsmExtract } from './read-osm-extract.ts';
 import { buildStreetEdges } from './street-edges.ts';
 import { createStreetNameResolver, listStreetWays } from './street-ways.ts';
@@ -27,10 +24,17 @@ export interface OsmImport {
   readonly gazetteer: Gazetteer;
 }
 
-/** `countryCode` determines the driving side, for bike lanes, and the language of intersection names. */
+interface OsmImportOptions {
+  readonly fileName: string;
+  /** Determines the driving side, for bike lanes, and the language of intersection names. */
+  readonly countryCode: string;
+  /** Of a place's entrances, the one nearest to these stops is kept. */
+  readonly stops?: readonly Point[];
+}
+
 export function compileOsmExtract(
   extract: OsmExtract,
-  { fileName, countryCode }: { readonly fileName: string; readonly countryCode: string },
+  { fileName, countryCode, stops = [] }: OsmImportOptions,
 ): OsmImport {
   const streetWays = listStreetWays(extract, getDrivingSide(countryCode));
   const resolveStreetName = createStreetNameResolver(streetWays);
@@ -43,13 +47,11 @@ export function compileOsmExtract(
     throw new CityInputError({ fileName, problem: 'has no usable way with a highway tag' });
   }
 
+  const streetGraph = buildStreetGraph(edges, listForbiddenTurns(extract.relations, edges));
   return {
-    streetGraph: buildStreetGraph(edges, listForbiddenTurns(extract.relations, edges)),
+    streetGraph,
     bikePaths: buildBikePaths(streetWays, resolveStreetName),
-    gazetteer: {
-      places: buildGazetteerPlaces(extract),
-      streets: buildGazetteerStreets(streetWays, listAddresses(extract), countryCode),
-    },
+    gazetteer: buildGazetteer({ extract, streetWays, streetGraph, stops, countryCode }),
   };
 }
 
@@ -60,10 +62,14 @@ function isStreetElement(tags: OsmTags, type: OsmElementType): boolean {
     : isTurnRestriction(tags) || isPedestrianArea(tags);
 }
 
-export async function importOsm(filePath: string, countryCode: string): Promise<OsmImport> {
+export async function importOsm(
+  filePath: string,
+  countryCode: string,
+  stops?: readonly Point[],
+): Promise<OsmImport> {
   const extract = await readOsmExtract(
     filePath,
-    (tags, type) => isStreetElement(tags, type) || isAddress(tags) || isPlace(tags),
+    (tags, type) => isStreetElement(tags, type) || isGazetteerElement(tags, type),
   );
-  return compileOsmExtract(extract, { fileName: basename(filePath), countryCode });
+  return compileOsmExtract(extract, { fileName: basename(filePath), countryCode, stops });
 }

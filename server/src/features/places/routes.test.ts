@@ -15,10 +15,10 @@ const city = {
   name: 'Test City',
   countryCode: 'US',
   center: { lat: 0, lon: 0 },
-  bounds: { south: -1, west: -1, north: 1, east: 1 },
 };
+const stops = [{ id: '1', code: '1', name: 'Harbor', lineIds: ['1'], lat: 0, lon: 0 }];
 const server = await createTestHttpServer();
-registerPlaceRoutes(server, { placeIndex: new PlaceIndex({ gazetteer, stops: [], city }) });
+registerPlaceRoutes(server, { placeIndex: new PlaceIndex({ gazetteer, stops, city }) });
 
 async function getPlaceNames(url) {
   return (await server.inject(url)).json().places.map(({ name }) => name);

@@ -7,6 +7,8 @@ export const places: typeof english = {
   suggested: 'Lugares destacados',
   noMatchTitle: 'No encontramos lugares',
   noMatchMessage: 'Prueba con calle y número, una esquina o un número de parada.',
+  approximateName: '{{name}} (ubicación aproximada)',
+  unmatchedNumberName: '{{name}} (no encontramos el número {{number}})',
   pointOnMap: 'Punto en el mapa',
   moveMap: 'Mueve el mapa para ubicar el marcador',
   usePoint: 'Usar este punto',

@@ -1,9 +1,11 @@
 import { type Place, PLACE_QUERY_MAX_LENGTH } from '@ochava/contract';
+import { matchPlaces } from '@ochava/engine/search/match-places.ts';
 
 import { getStopsQuery } from '@/core/api/city-queries';
 import { getPlaceSearchQuery } from '@/core/api/place-queries';
+import { labelInexactPlace } from '@/core/transit/place-messages';
 
-import { isSameName, matchPlaces } from '../../domain/match-names';
+import { isSameName } from '../../domain/match-names';
 import {
   isPersonalPlace,
   isPlaceNameOnly,
@@ -41,7 +43,7 @@ async function searchPlaces(context: ReplyContext, name: string): Promise<Place[
   );
   const origin = context.core.locationStore.getState().location;
   const places = await loadCachedData(context, (api) => getPlaceSearchQuery(api, query, origin));
-  return matchPlaces(places, query);
+  return matchPlaces(places, query).map((place) => labelInexactPlace(context.t, place));
 }
 
 function createPlaceOptions(

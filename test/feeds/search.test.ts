@@ -1,0 +1,197 @@
+import { describe, test } from 'node:test';
+
+import { calculateDistanceMeters, findNearest, planRequestSchema, toPoint } from '@ochava/contract';
+import { completeSteps } from '@ochava/engine/common/steps.ts';
+import { createTripPlanner } from '@ochava/engine/planning/trip-planner.ts';
+import { matchLines, searchLines } from '@ochava/engine/search/line-search.ts';
+import { PlaceIndex } from '@ochava/engine/search/place-index.ts';
+import { matchStops, searchStops } from '@ochava/engine/search/stop-search.ts';
+import { measureNumberSpacingM } from '@ochava/server/city/osm/gazetteer-numbering.ts';
+import { readOsmExtract } from '@ochava/server/city/osm/read-osm-extract.ts';
+
+import { getDataPath, loadRealCity } from './real-data.ts';
+import { assertSuccessRate, sampleEvenly } from './success-rate.ts';
+
+const CITIES = [
+  { name: 'rosario', connector: 'y', lineWord: 'línea', noon: '2026-11-10T15:00:00Z' },
+  { name: 'washington-dc', connector: '&', lineWord: 'route', noon: '2018-04-25T16:00:00Z' },
+];
+const MAX_QUERY_COUNT = 2000;
+const MAX_PLAN_COUNT = 500;
+/** Some outlying stops have only a few buses a day. */
+const DEPARTURE_OFFSETS_H = [0, -5, 5];
+const ROAD_PATTERN = /^(trunk|primary|secondary|tertiary|residential|unclassified|living_street)$/;
+
+function listNamePairs(ways, point) {
+  const names = [...new Set(ways.map(({ tags }) => tags.name).filter(Boolean))];
+  return names.flatMap((first, index) =>
+    names.slice(index + 1).map((second) => ({ first, second, ...point })),
+  );
+}
+
+/** Reads the corners from the OSM file itself, without the importer's notion of a street. */
+async function readCorners(cityName) {
+  const { ways, getNodeCoordinate } = await readOsmExtract(
+    getDataPath(`cities/${cityName}/city.osm.pbf`),
+    (tags, type) => type === 'way' && ROAD_PATTERN.test(tags.highway ?? ''),
+  );
+  const visits = ways.flatMap((way) =>
+    way.refs.filter(getNodeCoordinate).map((nodeId) => ({ nodeId, way })),
+  );
+  const visitsByNodeId = Map.groupBy(visits, ({ nodeId }) => nodeId);
+  const listWaysAt = (nodeId) => (visitsByNodeId.get(nodeId) ?? []).map(({ way }) => way);
+  const isRing = ({ tags }) => ['roundabout', 'circular'].includes(tags.junction);
+
+  const visitedRingWays = new Set();
+  const atRoundabouts = ways.filter(isRing).flatMap((firstWay) => {
+    if (visitedRingWays.has(firstWay)) return [];
+    const ring = new Set([firstWay]);
+    for (const way of ring) {
+      visitedRingWays.add(way);
+      way.refs
+        .flatMap(listWaysAt)
+        .filter(isRing)
+        .forEach((nextWay) => ring.add(nextWay));
+    }
+    const nodeIds = [...ring].flatMap(({ refs }) => refs.filter(getNodeCoordinate));
+    const sideWays = nodeIds.flatMap(listWaysAt).filter((way) => !isRing(way));
+    return listNamePairs(sideWays, toPoint(getNodeCoordinate(nodeIds[0])));
+  });
+  const atSharedNodes = [...visitsByNodeId.keys()].flatMap((nodeId) =>
+    listNamePairs(listWaysAt(nodeId), toPoint(getNodeCoordinate(nodeId))),
+  );
+  return { atSharedNodes, atRoundabouts };
+}
+
+/** Splits each street's house numbers into the lowest two thirds and the rest. */
+function removeHighestNumbers(gazetteer) {
+  const removed = [];
+  const streets = gazetteer.streets.map((street) => {
+    const { houseNumbers } = street;
+    const firstRemoved = houseNumbers[Math.ceil((houseNumbers.length * 2) / 3)]?.number ?? Infinity;
+    removed.push(
+      ...houseNumbers
+        .filter(({ number }) => number >= firstRemoved)
+        .map((house) => ({ ...house, street })),
+    );
+    return { ...street, houseNumbers: houseNumbers.filter(({ number }) => number < firstRemoved) };
+  });
+  const numbering = { ...gazetteer.numbering, spacingM: measureNumberSpacingM(streets) };
+  return { gazetteer: { ...gazetteer, streets, numbering }, removed };
+}
+
+for (const { name: cityName, connector, lineWord, noon } of CITIES) {
+  const loadedCity = await loadRealCity(cityName);
+  const corners = await readCorners(cityName);
+  const { city, lines, stops, placeIndex, gazetteer, plannerData } = loadedCity;
+  const servedStops = stops.filter(({ lineIds }) => lineIds.length > 0);
+
+  function checkCorner({ first, second, ...point }, radiusM) {
+    const label = `${first} ${connector} ${second}`;
+    const isPassed = placeIndex
+      .searchPlaces(label)
+      .some(
+        (place) =>
+          place.kind === 'intersection' && calculateDistanceMeters(place, point) <= radiusM,
+      );
+    return { label, isPassed };
+  }
+
+  function checkPlans(places) {
+    const planTrip = createTripPlanner(plannerData);
+    const liveData = { nowMs: 0, tripUpdates: [], alerts: [], bikeStations: [] };
+    return places.map(({ name, lat, lon }) => {
+      const isPassed = DEPARTURE_OFFSETS_H.some((offsetH) => {
+        const departAt = new Date(Date.parse(noon) + offsetH * 3_600_000).toISOString();
+        const request = planRequestSchema.parse({
+          origin: city.center,
+          destination: { lat, lon },
+          departAt,
+        });
+        return completeSteps(planTrip(request, liveData)).itineraries.length > 0;
+      });
+      return { label: name, isPassed };
+    });
+  }
+
+  describe(`search in ${cityName}`, () => {
+    test('every line is found by each typed number and name', (context) => {
+      const cases = lines.flatMap((line) => {
+        const numbers = line.shortName.match(/\b\d+/g) ?? [];
+        const names = [line.shortName, line.longName, ...numbers].filter(Boolean);
+        return [...new Set(names)]
+          .flatMap((name) => [name, `${lineWord} ${name}`])
+          .map((label) => ({
+            label,
+            isPassed: searchLines(lines, label).includes(line),
+          }));
+      });
+      assertSuccessRate(context, cases, 1);
+    });
+
+    test("every line's short name refers to no other line", (context) => {
+      const cases = lines.map(({ shortName }) => ({
+        label: shortName,
+        isPassed:
+          new Set(matchLines(lines, shortName).map((line) => line.shortName)).symmetricDifference(
+            new Set([shortName]),
+          ).size === 0,
+      }));
+      assertSuccessRate(context, cases, 1);
+    });
+
+    test('stops are found by their typed name and code', (context) => {
+      const cases = sampleEvenly(stops, MAX_QUERY_COUNT).flatMap((stop) =>
+        [stop.name, `stop ${stop.code}`].map((label) => ({
+          label,
+          isPassed:
+            searchStops(stops, label, city.center).includes(stop) &&
+            matchStops(stops, label).includes(stop),
+        })),
+      );
+      assertSuccessRate(context, cases, 0.99);
+    });
+
+    test('corners at shared nodes are found within 150 m', (context) => {
+      const cases = sampleEvenly(corners.atSharedNodes, MAX_QUERY_COUNT).map((corner) =>
+        checkCorner(corner, 150),
+      );
+      assertSuccessRate(context, cases, 0.99);
+    });
+
+    test('corners at roundabouts are found within 250 m of a node of the ring', (context) => {
+      assertSuccessRate(
+        context,
+        corners.atRoundabouts.map((corner) => checkCorner(corner, 250)),
+        0.99,
+      );
+    });
+
+    test('the highest third of house numbers, once removed, is placed within 200 m', (context) => {
+      const { gazetteer: reducedGazetteer, removed } = removeHighestNumbers(gazetteer);
+      const reducedIndex = new PlaceIndex({ city, stops, gazetteer: reducedGazetteer });
+      const cases = sampleEvenly(removed, MAX_QUERY_COUNT).map(({ street, number, ...point }) => {
+        const label = `${street.name} ${number < 0 ? `${-number} bis` : number}`;
+        const address = reducedIndex
+          .searchPlaces(label, street)
+          .find(({ id }) => id.startsWith(`${street.id}/`));
+        return {
+          label,
+          isPassed: address !== undefined && calculateDistanceMeters(address, point) <= 200,
+        };
+      });
+      assertSuccessRate(context, cases, 0.8);
+    });
+
+    test('named places within 500 m of a served stop have a plan from the center', (context) => {
+      const places = gazetteer.places.filter(
+        (place) => findNearest(servedStops, place, { maxCount: 1, radiusM: 500 }).length > 0,
+      );
+      assertSuccessRate(context, checkPlans(sampleEvenly(places, MAX_PLAN_COUNT)), 0.99);
+    });
+
+    test('every suggested place has a plan from the center', (context) => {
+      assertSuccessRate(context, checkPlans(placeIndex.searchPlaces('')), 1);
+    });
+  });
+}
