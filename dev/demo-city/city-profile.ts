@@ -40,6 +40,7 @@ export const DEMO_CITY = {
   fareRules: {
     busFareId: 'standard',
     bikeFareId: 'bike',
+    bikeIncludedMin: 45,
     lineFareIds: { M1: 'metro', M2: 'metro' },
     transferWindowMin: 60,
     freeTransferCount: 1,

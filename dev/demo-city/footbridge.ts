@@ -3,7 +3,7 @@ import type { OsmFeature } from './osm-pbf.ts';
 import type { StreetNetwork } from './street-network.ts';
 
 /** A point on the river, midway between two road bridges. */
-export const FOOTBRIDGE_POSITION: Vector = [1340, 1850];
+const FOOTBRIDGE_POSITION: Vector = [1340, 1850];
 const STAIRS_FRACTION = 0.04;
 
 function findTrailNode({ edges }: StreetNetwork, trailName: string): Vector {

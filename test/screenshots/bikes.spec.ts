@@ -104,6 +104,13 @@ captureState('bikes-station-stale', async ({ page }) => {
   await expect(page.getByText(/may have changed|pueden haber cambiado/)).toBeVisible();
 });
 
+captureState('bikes-station-link-failed', async ({ page }) => {
+  await overrideStationFields(page, { unlockUrls: { web: 'https://' } });
+  await page.goto(`/bikes?stationId=${STATION_IDS.usable}`);
+  await page.getByRole('link', { name: /Unlock a bike|Desbloquear/ }).click();
+  await page.getByText(/didn’t open|No se pudo abrir/).scrollIntoViewIfNeeded();
+});
+
 captureState('bikes-stale', async ({ page }) => {
   await makeStationsStale(page);
   await page.goto('/bikes');

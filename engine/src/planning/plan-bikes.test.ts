@@ -45,6 +45,8 @@ describe('a direct bike itinerary', () => {
 
   for (const [overridesById, expectedItinerary] of [
     [{ west: { bikes: 0 } }, 'walk, west2 bike east, walk'],
+    [{ west: { updatedAt: '2020-01-01T00:00:00Z' } }, 'walk, west2 bike east, walk'],
+    [{ east: { updatedAt: toInstant('06:00') } }, 'walk, west bike east2, walk'],
     [{ west: { isRenting: false } }, 'walk, west2 bike east, walk'],
     [{ east: { docks: 0 } }, 'walk, west bike east2, walk'],
     [{ east: { docks: 30, isReturning: false } }, 'walk, west bike east2, walk'],

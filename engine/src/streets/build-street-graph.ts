@@ -90,11 +90,13 @@ export function buildStreetGraph(
   forbiddenTurns: StreetGraph['forbiddenTurns'],
 ): StreetGraph {
   const topology = buildTopology(edges);
-  const listPenalties = (profile: StreetProfile): Uint8Array =>
-    Uint8Array.from(edges.flatMap(({ penalties }) => penalties[profile]));
-  const walkPenalties = restrictToMainComponent(topology, listPenalties('walk'));
-  const bikePenalties = restrictToMainComponent(topology, listPenalties('bike'));
-  const busPenalties = restrictToMainComponent(topology, listPenalties('bus'));
+  const buildPenalties = (profile: StreetProfile): Uint8Array =>
+    restrictToMainComponent(
+      topology,
+      Uint8Array.from(edges.flatMap(({ penalties }) => penalties[profile])),
+    );
+  const bikePenalties = buildPenalties('bike');
+  const busPenalties = buildPenalties('bus');
   const listUsableTurns = (profile: VehicleProfile, penalties: Uint8Array): (readonly number[])[] =>
     forbiddenTurns[profile].filter((arcs) =>
       arcs.every((arc) => getArcPenalty(penalties, arc) !== FORBIDDEN),
@@ -111,10 +113,8 @@ export function buildStreetGraph(
   return {
     ...topology,
     ...measureEdges(edges, topology),
-    walkPenalties,
-    stepFreePenalties: listPenalties('stepFree').map((penalty, arc) =>
-      Math.max(penalty, getArcPenalty(walkPenalties, arc)),
-    ),
+    walkPenalties: buildPenalties('walk'),
+    stepFreePenalties: buildPenalties('stepFree'),
     bikePenalties,
     busPenalties,
     forbiddenTurns: {

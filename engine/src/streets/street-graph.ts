@@ -11,8 +11,7 @@ export const NO_NAME_INDEX = -1;
  * direction: arc `2e` follows the geometry of edge `e`, and arc `2e + 1` runs against it.
  *
  * A penalty is the percentage that a profile adds to an arc's length, or `FORBIDDEN`. Arcs outside
- * a profile's main component are forbidden, so any two usable edges are connected. `stepFree` has
- * the main component of `walk`, so that a place which only stairs reach stays disconnected.
+ * a profile's main component are forbidden, so any two usable edges are connected.
  */
 export type StreetGraph = {
   /** Latitude and longitude of each node, interleaved. */

@@ -35,10 +35,17 @@ export function getDistanceAlongArcM(
   return isForwardArc(arc) ? alongM : getArcLengthM(graph, arc) - alongM;
 }
 
+interface LocationQuery {
+  readonly point: Point;
+  readonly profile: StreetProfile;
+  readonly radiusM: number;
+  readonly isAccepted?: (location: StreetLocation) => boolean;
+}
+
 export function findNearestLocation(
   graph: StreetGraph,
   edgeIndex: Flatbush,
-  { point, profile, radiusM }: { point: Point; profile: StreetProfile; radiusM: number },
+  { point, profile, radiusM, isAccepted }: LocationQuery,
 ): StreetLocation | null {
   const penalties = getPenalties(graph, profile);
   let nearest: StreetLocation | null = null;
@@ -49,7 +56,8 @@ export function findNearestLocation(
     const { alongM, offsetM } = projectOntoPolyline(polyline, point);
     if (offsetM > (nearest?.offsetM ?? radiusM)) continue;
     const streetPoint = getPointAlong(polyline, alongM);
-    nearest = { point, profile, edge, alongM, streetPoint, offsetM };
+    const location = { point, profile, edge, alongM, streetPoint, offsetM };
+    if (isAccepted?.(location) ?? true) nearest = location;
   }
   return nearest;
 }

@@ -3,14 +3,8 @@ import Flatbush from 'flatbush';
 
 import { SearchLabels } from './search-labels.ts';
 import { type SearchDirection, SearchStates } from './search-states.ts';
-import {
-  FORBIDDEN,
-  getArcPenalty,
-  getEdgeArcs,
-  getForwardArc,
-  getTailNode,
-  type StreetGraph,
-} from './street-graph.ts';
+import { findStepFreeLocation } from './step-free-location.ts';
+import { getEdgeArcs, getTailNode, type StreetGraph } from './street-graph.ts';
 import { findNearestLocation, type StreetLocation } from './street-location.ts';
 import type { StreetProfile } from './street-profiles.ts';
 import {
@@ -25,11 +19,6 @@ import { type SearchOptions, StreetSearch } from './street-search.ts';
 const DEFAULT_MAX_OFFSET_M = 500;
 const FIRST_SNAP_RADIUS_M = 20;
 const SNAP_RADIUS_GROWTH = 3;
-/**
- * A step-free edge may be this much further from a point than the nearest walkable one. Across a
- * longer distance, the straight line to it could be the stairs that the profile excludes.
- */
-const STEP_FREE_SNAP_TOLERANCE_M = 10;
 /** Preferences never make a route longer than this multiple of the shortest legal one. */
 const MAX_DETOUR_RATIO = 1.25;
 const REDUCED_PREFERENCE_WEIGHTS = [0.5, 0.25];
@@ -170,13 +159,7 @@ export class StreetRouter {
   }
 
   #toStepFreeLocation(walkLocation: StreetLocation | null | undefined): StreetLocation | null {
-    if (!walkLocation) return null;
-    const { point, edge, offsetM } = walkLocation;
-    const profile = 'stepFree';
-    const penalty = getArcPenalty(this.#graph.stepFreePenalties, getForwardArc(edge));
-    if (penalty !== FORBIDDEN) return { ...walkLocation, profile };
-    const radiusM = offsetM + STEP_FREE_SNAP_TOLERANCE_M;
-    return findNearestLocation(this.#graph, this.#edgeIndex, { point, profile, radiusM });
+    return walkLocation ? findStepFreeLocation(this.#graph, this.#edgeIndex, walkLocation) : null;
   }
 
   #startSearch(options: SearchOptions): StreetSearch {

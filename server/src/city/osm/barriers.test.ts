@@ -66,3 +66,25 @@ test('a private gate where a driveway meets a road does not close the road', () 
 
   assert.equal(findRoute(elements, 'bus', '0,0', '200,0').distanceM, DIRECT_M);
 });
+
+for (const stairsTags of [{}, { access: 'private' }]) {
+  test(`a step-free route does not start with a straight line down stairs ${JSON.stringify(stairsTags)}`, () => {
+    const elements = [
+      createStreet('Street', '0,0 100,0 200,0'),
+      createStreet('Stairs', '100,0 100,6', { highway: 'steps', ...stairsTags }),
+    ];
+
+    assert.equal(findRoute(elements, 'stepFree', '100,7', '200,0'), null);
+  });
+}
+
+test('a step-free route starts on the street for a point beside an isolated landing', () => {
+  const elements = [
+    createStreet('Street', '0,0 100,0 150,0 200,0'),
+    createStreet('Lane', '150,0 150,-50'),
+    createStreet('Stairs', '100,0 100,6', { highway: 'steps' }),
+    createStreet('Landing', '100,6 110,6', { highway: 'footway' }),
+  ];
+
+  assert.equal(findRoute(elements, 'stepFree', '110,4', '200,0').distanceM, 94);
+});

@@ -73,7 +73,8 @@ export function buildStreetEdges(
       bus: getWayPenalties(tags, 'bus', bikeFacilities),
     };
     const isUsable = (directed: readonly number[]): boolean => Math.min(...directed) !== FORBIDDEN;
-    if (!Object.values(penalties).some(isUsable)) continue;
+    // Private stairs stay in the graph, so that a step-free point does not snap across them.
+    if (!Object.values(penalties).some(isUsable) && !hasStairs(tags)) continue;
 
     let start: { nodeId: number; index: number; blockedProfiles: StreetProfile[] } | undefined;
     for (const [index, nodeId] of nodeIds.entries()) {

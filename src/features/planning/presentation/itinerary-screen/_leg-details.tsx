@@ -15,6 +15,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getAlertsQuery, getStopsQuery } from '@/core/api/city-queries';
 import { useApiQuery } from '@/core/api/use-api-query';
+import { useNow } from '@/core/api/use-now';
 import { AppText } from '@/core/components/app-text';
 import { LineBadge } from '@/core/components/line-badge';
 import { RealtimeTag } from '@/core/components/realtime-tag';
@@ -27,6 +28,7 @@ import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
 import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
+import { describeStaleCounts } from '@/features/bikes/presentation/bike-messages';
 
 import { describeLeg, formatBikePathShare, formatPathway } from '../../data/itinerary-messages';
 import { findLegAlerts, getLegMinutes } from '../../domain/itinerary-facts';
@@ -40,8 +42,10 @@ interface StationAvailabilityProps {
 
 /** Shows a station's available bikes or docks. Pressing it opens the station. */
 export function StationAvailability({ stationId, resource }: StationAvailabilityProps): ReactNode {
-  const { t } = useFormatters();
+  const formatters = useFormatters();
+  const { t } = formatters;
   const router = useRouter();
+  const now = useNow();
   const station = useApiQuery(getBikeStationsQuery).data?.find(({ id }) => id === stationId);
   if (!station) return null;
 
@@ -57,14 +61,17 @@ export function StationAvailability({ stationId, resource }: StationAvailability
           text: t('bikes.station.docks', { count: station.isReturning ? station.docks : 0 }),
           isUsable: canReturnBike(station),
         };
+  const age = describeStaleCounts(station, now, formatters);
+  const parts = age === null ? [text] : [text, age];
+  const usableTone = age === null ? 'bike' : 'warning';
   return (
     <Touchable
-      label={`${station.name}, ${text}`}
+      label={[station.name, ...parts].join(', ')}
       hitSlop={9}
       onPress={() => router.navigate({ pathname: '/bikes', params: { stationId: station.id } })}
       style={styles.station}
     >
-      <Tag isFilled icon={icon} tone={isUsable ? 'bike' : 'danger'} text={text} />
+      <Tag isFilled icon={icon} tone={isUsable ? usableTone : 'danger'} text={parts.join(' · ')} />
     </Touchable>
   );
 }
