@@ -13,6 +13,8 @@ export function replaceHolidaySelectors(hours: string, holidays: readonly string
   const dates = holidays.map((date) => format(parseISO(date), 'yyyy MMM dd')).join(',');
   return hours.replaceAll(HOLIDAY_RULE_PATTERN, (_rule, before, after, times) => {
     const weekdays = `${before}${after}`.split(/[, ]/).filter(Boolean).join(',');
-    return weekdays ? `${weekdays} ${times}; ${dates} ${times}` : `${dates} ${times}`;
+    if (!weekdays) return `${dates} ${times}`;
+    // The last rule restores the previous night's hours past midnight, which the dated rule clears.
+    return `${weekdays} ${times}; ${dates} ${times}, ${weekdays} ${times}`;
   });
 }

@@ -75,6 +75,9 @@ for (const [hours, localTime, expectedIsOpen] of [
   ['Mo-Su 09:00-17:00; Dec-Feb 09:00-21:00', '2027-01-15T20:00', true],
   ['Mo-Su 09:00-17:00; Dec-Feb 09:00-21:00', '2027-03-01T20:00', false],
   ['Dec-Mar 20:00-02:00', '2027-01-15T01:00', true],
+  ['Mo-Su,PH 08:00-02:00', '2026-07-09T01:00', true],
+  ['Mo-Su 09:00-17:00; Su,PH off', '2026-07-09T10:00', false],
+  ['Mo-Su 09:00-17:00; Su,PH off', '2026-07-08T10:00', true],
   ['24/7; Dec 25 off', '2026-12-25T12:00', false],
 ] as const) {
   test(`${hours} is ${expectedIsOpen ? 'open' : 'closed'} at ${localTime}`, (context) => {
