@@ -1,5 +1,6 @@
 import { buildAlert, buildArrival } from '../../dev/fakes/fake-builders';
 import { FAKE_LINES } from '../../dev/fakes/fake-city';
+import { buildNotice } from '../../dev/fakes/fake-notices';
 import { TEST_CARDS, UNKNOWN_CARD_NUMBER } from '../../dev/seed/test-cards.ts';
 import { seedSettings } from '../guidance/fake-city-trip';
 import { buildCard } from '../support/build-card';
@@ -118,6 +119,16 @@ test.each([
 
   expect(await saySentence(`any alerts on line ${line}`)).toMatch(expectedReply);
 });
+
+test.each(['any alerts on line 120', 'when does line 120 reach stop 4512'])(
+  '"%s" reads a notice',
+  async (sentence) => {
+    const { saySentence, services } = await createVoiceRider();
+    services.transitApi.records.notices = [buildNotice()];
+
+    expect(await saySentence(sentence)).toMatch(/Delays.*: Heavy traffic near the stadium\./);
+  },
+);
 
 test('"nearest bike" reports a denied location permission', async () => {
   const { saySentence, services } = await createVoiceRider();

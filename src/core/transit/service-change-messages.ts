@@ -1,9 +1,10 @@
 import type { Arrival, Platform } from '@ochava/contract';
+import type { TFunction } from 'i18next';
 
 import type { Formatters } from '../i18n/formatters';
 import type { ArrivalGroup } from './arrival-groups';
 
-function getPlatformName({ t }: Formatters, { name, platformCode }: Platform): string {
+export function getPlatformName(t: TFunction, { name, platformCode }: Platform): string {
   return platformCode ? t('transit.platform', { code: platformCode }) : name;
 }
 
@@ -17,8 +18,8 @@ export function describePlatformChange(
     reassigned ?? running.find((item) => item.arrival.platformChange)?.arrival;
   if (!arrival?.platformChange) return null;
 
-  const from = getPlatformName(formatters, arrival.platformChange.from);
-  const to = getPlatformName(formatters, arrival.platformChange.to);
+  const from = getPlatformName(t, arrival.platformChange.from);
+  const to = getPlatformName(t, arrival.platformChange.to);
   const time = formatClockTime(new Date(arrival.arrivalTime));
   // Platforms without codes often share their station's name, which would not tell them apart.
   if (from === to) return t('alerts.platformChange.unnamed', { time });

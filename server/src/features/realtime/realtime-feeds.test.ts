@@ -29,21 +29,27 @@ async function pollFeeds(tripUpdatesBody: Uint8Array | string) {
   after(() => Promise.all(pollers.map((poller) => poller.stop())));
   await Promise.all(pollers.map(({ firstPoll }) => firstPoll));
   const { tripUpdates, vehicles } = getRealtime();
-  return { counts: [tripUpdates.length, vehicles.length], error: pollers[0].getStatus().error };
+  const { error, discarded } = pollers[0].getStatus();
+  return { counts: [tripUpdates.length, vehicles.length], error, discarded };
 }
 
 test('startRealtimeFeeds merges both feeds into one snapshot', async () => {
   assert.deepEqual(await pollFeeds(encodeTestMessage(ENTITIES, Date.now())), {
     counts: [1, 1],
     error: null,
+    discarded: {},
   });
 });
 
-test('startRealtimeFeeds finds the one matching trip of a large feed', async () => {
+test('startRealtimeFeeds finds the one matching trip of a large feed and counts the others', async () => {
   const unknownTrips = Array(500).fill({ tripUpdate: { trip: { tripId: 'unknown' } } });
   const body = encodeTestMessage([...unknownTrips, ...ENTITIES, ...unknownTrips], Date.now());
 
-  assert.deepEqual(await pollFeeds(body), { counts: [1, 1], error: null });
+  assert.deepEqual(await pollFeeds(body), {
+    counts: [1, 1],
+    error: null,
+    discarded: { unknown_trip: 1000 },
+  });
 });
 
 for (const [description, body, expectedError] of [

@@ -76,6 +76,7 @@ export const guidance = {
     cancelled: 'Your line {{line}} {{vehicle}} was cancelled',
     cut: 'Line {{line}} is now cut on your route',
     stopClosed: 'Line {{line}} is skipping one of your stops',
+    platformChanged: 'Platform change: line {{line}} leaves from {{platform}}',
     missed: 'Line {{line}} seems to have left',
     noBikes: 'No bikes left at {{from}}',
     noDocks: 'No free docks at {{to}}',

@@ -70,6 +70,7 @@ export const guidance: typeof english = {
     cancelled: 'Se canceló tu {{vehicle}} de la línea {{line}}',
     cut: 'La línea {{line}} tiene un corte en tu ruta',
     stopClosed: 'La línea {{line}} no parará en una de tus paradas',
+    platformChanged: 'Cambio de andén: la línea {{line}} sale de {{platform}}',
     missed: 'Parece que la línea {{line}} ya pasó',
     noBikes: 'No quedan bicis en {{from}}',
     noDocks: 'No hay anclajes libres en {{to}}',

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { getPlatformName } from '@/core/transit/service-change-messages';
 import type { SpeechFormatters } from '@/features/alarms/data/alarm-messages';
 
 import type { Announcement } from '../domain/announcement';
@@ -31,6 +32,9 @@ export function formatDisruption(
     ...(leg.mode === 'bus' && {
       ...getLineValues(leg),
       vehicle: t(`transit.vehicles.${leg.line.vehicleType}`),
+      platform:
+        leg.boardingStopTime?.platformChange &&
+        getPlatformName(t, leg.boardingStopTime.platformChange.to),
     }),
     from: leg.from.name,
     to: leg.to.name,

@@ -28,6 +28,19 @@ describe('disruptions', () => {
     expect(rider.takeAnnouncedKinds()).toEqual(['stopClosed']);
   });
 
+  test('announces that the bus leaves from another platform', () => {
+    const rider = createBusRider(0);
+    const [{ stopId }] = buildTrip({}).stopTimes;
+    const platformChange = {
+      from: { stopId, name: 'Bay 1' },
+      to: { stopId: 'bay-2', name: 'Bay 2' },
+    };
+
+    rider.receiveServiceData({ trips: [buildTrip({ stopId: 'bay-2', platformChange })] });
+
+    expect(rider.takeAnnouncedKinds()).toEqual(['platformChanged']);
+  });
+
   test('announces a missed bus 2 minutes after its predicted departure', () => {
     const rider = createBusRider(0);
     rider.receiveServiceData({ trips: [buildTrip()] });

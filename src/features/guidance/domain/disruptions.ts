@@ -119,6 +119,11 @@ function isAnyStopSkipped(leg: GuidedBusLeg, trip: TripResponse, isOnBoard: bool
   });
 }
 
+/** Returns true if the vehicle has moved to another platform since the itinerary was planned. */
+function isBoardingStopChanged({ boardingStopTime, fromStopId }: GuidedBusLeg): boolean {
+  return boardingStopTime?.platformChange?.from.stopId === fromStopId;
+}
+
 function inspectBikeLeg(
   leg: GuidedBikeLeg,
   { state, legIndex }: { state: GuidanceState; legIndex: number },
@@ -153,6 +158,7 @@ export function applyServiceData(
     return {
       cancelled: !isOnBoard && leg.boardingStopTime?.status === 'cancelled',
       cut: data.alerts ? hasNewCut(leg, { travelledM, alerts: data.alerts, now }) : undefined,
+      platformChanged: !isOnBoard && isBoardingStopChanged(leg),
       stopClosed: trip && isAnyStopSkipped(leg, trip, isOnBoard),
     };
   });
@@ -171,7 +177,7 @@ export function checkDepartures(state: GuidanceState, now: Date): GuidanceUpdate
   return updateDisruptions(state, (legIndex) => {
     const leg = getLeg(state, legIndex);
     if (hasBoarded(leg, getTravelledM(state, legIndex))) {
-      return { missed: false, cancelled: false, noBikes: false };
+      return { missed: false, cancelled: false, platformChanged: false, noBikes: false };
     }
     // Without a confirmed position, the rider may be on board already.
     const { pendingMatch } = state;

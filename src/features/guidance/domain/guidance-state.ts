@@ -15,6 +15,7 @@ export const DISRUPTION_KINDS = [
   'cut',
   'stopClosed',
   'missed',
+  'platformChanged',
   'noBikes',
   'noDocks',
 ] as const;
