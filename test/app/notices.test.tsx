@@ -30,6 +30,13 @@ describe('notices', () => {
     expect(findButton(/^Delays, Line 120\. Heavy traffic/)).toBeOnTheScreen();
   });
 
+  test('a notice without a start shows no date', async () => {
+    const start = new Date(0).toISOString();
+    await renderWithRecords('/alerts', () => ({ notices: [buildNotice({ start })] }));
+
+    expect(findButton(/stadium\. Until further notice$/)).toBeOnTheScreen();
+  });
+
   test('a notice opens its link', async () => {
     const url = 'https://transit.example/traffic';
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);

@@ -37,9 +37,7 @@ captureState('notices-stop-with-changes', async ({ page, admin, apiBaseUrl, sele
       to: { stopId: DEMO_STOP_ID, name: '', platformCode: '2' },
     };
     const arrivals = response.arrivals.map((arrival) =>
-      arrival.lineId === response.arrivals[0].lineId
-        ? { ...arrival, platformChange }
-        : { ...arrival, isAdded: true },
+      arrival.realtime ? { ...arrival, platformChange } : { ...arrival, isAdded: true },
     );
     await route.fulfill({ json: { ...response, arrivals } });
   });

@@ -1,13 +1,13 @@
 import type { Alert, NoticeEffect } from '@ochava/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import Accessibility from 'lucide-react-native/icons/accessibility';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Split from 'lucide-react-native/icons/split';
 
 import type { Tone } from '../theme/colors';
@@ -24,7 +24,7 @@ export const NOTICE_ICONS: Readonly<Record<NoticeEffect, LucideIcon>> = {
   delays: Hourglass,
   reducedService: CircleMinus,
   additionalService: CirclePlus,
-  modifiedService: CalendarClock,
+  modifiedService: Megaphone,
   accessibility: Accessibility,
   cancelledTrip: CalendarX,
 };

@@ -40,6 +40,8 @@ export function describeOccurrence(
   { now, style = 'short' }: PeriodOptions,
 ): string {
   if (!end) {
+    // A feed's alert without a start has the Unix epoch as its start.
+    if (start.getTime() === 0) return t('alerts.period.untilFurtherNotice');
     const time = formatTimestamp(start, now);
     return start > now ? t('alerts.period.from', { time }) : t('alerts.period.since', { time });
   }

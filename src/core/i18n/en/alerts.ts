@@ -37,6 +37,7 @@ export const alerts = {
   closedStopCount_one: '1 stop is not served',
   closedStopCount_other: '{{count}} stops are not served',
   period: {
+    untilFurtherNotice: 'Until further notice',
     since: 'Since {{time}}, until further notice',
     until: 'Until {{time}}',
     from: 'From {{time}}',

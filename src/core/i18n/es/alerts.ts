@@ -39,6 +39,7 @@ export const alerts: typeof english = {
   closedStopCount_one: '1 parada sin servicio',
   closedStopCount_other: '{{count}} paradas sin servicio',
   period: {
+    untilFurtherNotice: 'Hasta nuevo aviso',
     since: 'Desde {{time}}, hasta nuevo aviso',
     until: 'Hasta {{time}}',
     from: 'Desde {{time}}',

@@ -18,6 +18,7 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
 import { AppText } from '@/core/components/app-text';
 import { LineBadge } from '@/core/components/line-badge';
+import { NoticeBanners } from '@/core/components/notice-banners';
 import { RealtimeTag } from '@/core/components/realtime-tag';
 import { Tag } from '@/core/components/tag';
 import { Touchable } from '@/core/components/touchable';
@@ -27,6 +28,7 @@ import { getLineHref, getStopHref } from '@/core/navigation/hrefs';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
 import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
+import { getRideInterval, getRideSubject } from '@/core/transit/notice-subjects';
 import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
 import { describeStaleCounts } from '@/features/bikes/presentation/bike-messages';
 
@@ -163,6 +165,7 @@ export function BusLegDetails({ leg, laterDepartures, hasCut }: BusLegDetailsPro
       {legAlerts.map((legAlert) => (
         <LegAlertBanner key={legAlert.alert.id} {...legAlert} />
       ))}
+      <NoticeBanners subject={getRideSubject(leg)} interval={getRideInterval(leg)} />
       <Disclosure
         summary={t('planning.rideFor', {
           count: leg.stopCount,
