@@ -21,8 +21,8 @@ import { registerLineRoutes } from './features/lines/routes.ts';
 import { registerNewsRoutes } from './features/news/routes.ts';
 import { registerParkingRoutes } from './features/parking/routes.ts';
 import { registerPlaceRoutes } from './features/places/routes.ts';
-import { createPlannerPool } from './features/planning/planner-pool.ts';
-import { registerPlanningRoutes } from './features/planning/routes.ts';
+import { createWorkerPool } from './core/worker-pool.ts';
+import { PLANNER_WORKER_FILENAME, registerPlanningRoutes } from './features/planning/routes.ts';
 import { startRealtimeFeeds } from './features/realtime/realtime-feeds.ts';
 import { registerRechargeRoutes } from './features/recharge/routes.ts';
 import { registerStopRoutes } from './features/stops/routes.ts';
@@ -48,9 +48,16 @@ async function registerTransitFeatures(
   const { city, timetable, placeIndex, plannerData, bikePaths, lines } = loadedCity;
   const { tripUpdatesUrl, vehiclePositionsUrl, realtimeHeaders, gbfsUrl } = configuration;
 
-  const pool = createPlannerPool(plannerData, configuration.plannerWorkerCount);
+  const pool = createWorkerPool(
+    plannerData,
+    configuration.plannerWorkerCount,
+    PLANNER_WORKER_FILENAME,
+  );
+  pool.on('error', (error) => server.log.error(error, 'An idle worker thread crashed'));
+  server.addHook('onClose', () => pool.close());
   const { getRealtime, pollers } = startRealtimeFeeds({
     timetable,
+    pool,
     tripUpdatesUrl,
     vehiclePositionsUrl,
     headers: realtimeHeaders,

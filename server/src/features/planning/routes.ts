@@ -14,16 +14,18 @@ import type { FastifyReply } from 'fastify';
 import { FairQueue } from '../../core/fair-queue.ts';
 import { HttpError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
-import type { PlannerPool } from './planner-pool.ts';
+import type { WorkerPool } from '../../core/worker-pool.ts';
+import type { PlanTask, PlanTaskResult } from './planner-worker.ts';
 import { createValueEncoder } from './shared-value.ts';
+
+export const PLANNER_WORKER_FILENAME = new URL('planner-worker.ts', import.meta.url).href;
 
 /** A full queue takes about 3 s in a large city, which is below the app's 10 s request timeout. */
 export const QUEUE_SIZE_PER_WORKER = 32;
 
 /** Each getter returns the same object until its content changes. */
 interface PlanningDependencies {
-  /** The pool is closed when the server closes. */
-  readonly pool: PlannerPool;
+  readonly pool: WorkerPool;
   readonly getRealtime: () => RealtimeSnapshot;
   readonly getAlerts: () => readonly Alert[];
   readonly getBikeStations: () => readonly BikeStation[];
@@ -53,8 +55,6 @@ export function registerPlanningRoutes(
     maxWaitingCount: pool.maxThreads * QUEUE_SIZE_PER_WORKER,
     busyErrorCode: 'planner_busy',
   });
-  pool.on('error', (error) => server.log.error(error, 'An idle planner worker crashed'));
-  server.addHook('onClose', () => pool.close());
 
   server.post(
     '/plan',
@@ -67,15 +67,16 @@ export function registerPlanningRoutes(
       },
     },
     async (request, reply) => {
-      const result = await queue.runRequestTask(request, () =>
-        pool.run({
+      const result = await queue.runRequestTask(request, (): Promise<PlanTaskResult> => {
+        const task: PlanTask = {
           request: request.body,
           nowMs: Date.now(),
           tripUpdates: encodeTripUpdates(getRealtime().tripUpdates),
           alerts: encodeAlerts(getAlerts()),
           bikeStations: encodeBikeStations(getBikeStations()),
-        }),
-      );
+        };
+        return pool.run(task, { filename: PLANNER_WORKER_FILENAME });
+      });
       if ('errorCode' in result) throw createOutsideCityError(result.errorCode, request.body);
       return sendJson(reply, result.json);
     },

@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import { buildTimetable } from '../../../../engine/test/build-timetable.ts';
 import { startFeedServer } from '../../../test/feed-server.ts';
 import { encodeTestMessage } from '../../../test/realtime-messages.ts';
+import { createWorkerPool } from '../../core/worker-pool.ts';
 import { startRealtimeFeeds } from './realtime-feeds.ts';
 
 const trip = { tripId: '120-1' };
@@ -21,8 +22,10 @@ async function pollFeeds(tripUpdatesBody: Uint8Array | string) {
       request.url === '/updates' ? tripUpdatesBody : encodeTestMessage(ENTITIES, Date.now()),
     );
   });
+  const timetable = buildTimetable({ 120: 'A 08:00, B 08:10' });
   const { getRealtime, pollers } = startRealtimeFeeds({
-    timetable: buildTimetable({ 120: 'A 08:00, B 08:10' }),
+    timetable,
+    pool: createWorkerPool({ timetable: timetable.data }, 1),
     tripUpdatesUrl: `${url}/updates`,
     vehiclePositionsUrl: `${url}/vehicles`,
   });

@@ -6,19 +6,19 @@ import {
 } from '@ochava/engine/timetable/timetable-realtime.ts';
 import { applyTripClosures, type TripClosure } from '@ochava/engine/timetable/trip-closures.ts';
 import { memoizeOne } from 'memoize-one';
-import { Piscina } from 'piscina';
 
 import type { FeedHeaders } from '../../core/feed-download.ts';
 import { type FeedPoller, startFeedPoller } from '../../core/feed-poller.ts';
+import type { WorkerPool } from '../../core/worker-pool.ts';
 import type * as worker from './realtime-worker.ts';
 import type { ResolvedFeed } from './resolved-feed.ts';
 
 const POLL_INTERVAL_MS = 10_000;
-/** The worker thread stays alive between polls, and exits this long after the pollers have stopped. */
-const WORKER_IDLE_TIMEOUT_MS = 6 * POLL_INTERVAL_MS;
+const WORKER_FILENAME = new URL('realtime-worker.ts', import.meta.url).href;
 
 interface RealtimeFeedOptions {
   readonly timetable: Timetable;
+  readonly pool: WorkerPool;
   readonly tripUpdatesUrl?: string;
   readonly vehiclePositionsUrl?: string;
   readonly headers?: FeedHeaders;
@@ -38,18 +38,12 @@ interface RealtimeFeeds {
  */
 export function startRealtimeFeeds({
   timetable,
+  pool,
   tripUpdatesUrl,
   vehiclePositionsUrl,
   headers,
   getTripClosures,
 }: RealtimeFeedOptions): RealtimeFeeds {
-  const pool = new Piscina<worker.FeedTask>({
-    filename: new URL('realtime-worker.ts', import.meta.url).href,
-    workerData: timetable.data,
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
-  });
   const getSnapshot = memoizeOne(
     (
       updates?: readonly FeedTripUpdate[],
@@ -70,8 +64,8 @@ export function startRealtimeFeeds({
       headers,
       intervalMs: POLL_INTERVAL_MS,
       load: async (download) => {
-        const bytes = await download(url);
-        return pool.run({ bytes, nowMs: Date.now() }, { name: workerFunctionName });
+        const task: worker.FeedTask = { bytes: await download(url), nowMs: Date.now() };
+        return pool.run(task, { filename: WORKER_FILENAME, name: workerFunctionName });
       },
       getDiscardCounts: ({ discardCounts }) => discardCounts,
     });

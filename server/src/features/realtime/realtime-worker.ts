@@ -19,7 +19,7 @@ export interface FeedTask {
   readonly nowMs: number;
 }
 
-const matcher = new TripMatcher(new Timetable(workerData));
+const matcher = new TripMatcher(new Timetable(workerData.timetable));
 
 function assertFresh({ header }: transit_realtime.FeedMessage, nowMs: number): void {
   const ageMs = nowMs - getTimestampMs(header, nowMs);
