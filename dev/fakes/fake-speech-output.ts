@@ -13,6 +13,8 @@ export class FakeSpeechOutput implements SpeechOutput {
 
   async stopSpeaking(): Promise<void> {}
 
+  async waitUntilIdle(): Promise<void> {}
+
   getSpokenTexts(): string[] {
     return this.utterances.map(({ text }) => text);
   }

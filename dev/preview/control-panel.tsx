@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 
 import { NETWORK_MODES } from '../fakes/fake-network';
 import type { FakeVoice } from '../fakes/fake-voice';
+import { RIDER_KINDS } from '../riders/rider-kinds';
 import { TEST_CARDS } from '../seed/test-cards.ts';
 import type { DevControls } from './dev-controls-type';
 import { PERMISSION_NAMES, type PreviewOptions } from './preview-options';
@@ -17,7 +18,7 @@ const PANEL_STYLES = `
   aside table { width: 100%; text-align: left; }
   aside form { display: flex; gap: 6px; margin-bottom: 6px; }
   aside form input { flex: 1; min-width: 0; }
-  aside form input, aside button { padding: 6px 10px; border: 1px solid #C9D0CA; border-radius: 8px; font: inherit; }
+  aside form input, aside select, aside button { padding: 6px 10px; border: 1px solid #C9D0CA; border-radius: 8px; font: inherit; }
   aside label { display: inline-block; margin-right: 10px; }
   aside ul { margin: 0; padding-left: 16px; }`;
 
@@ -54,10 +55,11 @@ function LocationControls({ controls }: Pick<ControlPanelProps, 'controls'>): Re
     });
   }
 
-  function startReplay(): void {
+  function startReplay(form: FormData): void {
+    const riderKind = RIDER_KINDS.find((kind) => kind === form.get('riderKind'));
     setReplayError('');
     controls
-      .replayItinerary(REPLAY_SPEED_FACTOR)
+      .replayItinerary(REPLAY_SPEED_FACTOR, riderKind)
       .catch((error: unknown) => setReplayError(String(error)));
   }
 
@@ -77,7 +79,14 @@ function LocationControls({ controls }: Pick<ControlPanelProps, 'controls'>): Re
         ))}
         <button>Move</button>
       </form>
-      <button onClick={startReplay}>Replay the guided trip at {REPLAY_SPEED_FACTOR}×</button>{' '}
+      <form action={startReplay}>
+        <select name="riderKind" aria-label="Kind of rider">
+          {RIDER_KINDS.map((kind) => (
+            <option key={kind}>{kind}</option>
+          ))}
+        </select>
+        <button>Replay the guided trip at {REPLAY_SPEED_FACTOR}×</button>
+      </form>
       {replayError}
     </>
   );

@@ -1,4 +1,6 @@
-/** `window.devControls`. This file has no imports, so that browser tests can use the type. */
+import type { RiderKind } from '../riders/rider-kinds.ts';
+
+/** `window.devControls`. This file imports nothing from the app, so that browser tests can use the type. */
 export interface DevControls {
   setLocation(location: { lat: number; lon: number; accuracyM?: number }): void;
   setNetworkMode(mode: 'online' | 'slow' | 'unreachable' | 'refusing'): void;
@@ -11,8 +13,8 @@ export interface DevControls {
   /** Ends the current or next recording without a transcript. */
   submitSilence(): void;
   getSpokenUtterances(): string[];
-  /** Moves the location along the running trip. Rejects if guidance has not been started. */
-  replayItinerary(speedFactor: number): Promise<void>;
+  /** Moves the location as a rider of `riderKind` does. Rejects if guidance has not been started. */
+  replayItinerary(speedFactor: number, riderKind?: RiderKind): Promise<void>;
 }
 
 declare global {

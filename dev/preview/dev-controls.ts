@@ -43,6 +43,6 @@ export function createDevControls(devices: PreviewDevices, runtime: AppRuntime):
     submitTranscript: (text) => submitTranscript(devices, runtime, text),
     submitSilence: () => voice.submitResult({ kind: 'noSpeech' }),
     getSpokenUtterances: () => voice.getSpokenTexts(),
-    replayItinerary: createItineraryReplay(locationService, runtime.trips.guidanceService.store),
+    replayItinerary: createItineraryReplay(locationService, runtime),
   };
 }

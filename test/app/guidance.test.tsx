@@ -1,13 +1,6 @@
-import { createPolyline, getPointAlong, type Point, toCoordinate } from '@ochava/contract';
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  buildAlert,
-  buildArrival,
-  buildBusItinerary,
-  FAKE_DESTINATION,
-  getInstantIn,
-} from '../../dev/fakes/fake-builders';
+import { buildAlert, buildArrival, getInstantIn } from '../../dev/fakes/fake-builders';
 import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
 import {
   getAlarmOutput,
@@ -17,48 +10,29 @@ import {
   seedStopAlarms,
   STOPS_AT_ALARM_LIMIT,
 } from '../guidance/fake-city-trip';
+import {
+  renderGuidance,
+  travelByBusTo,
+  travelToDestination,
+  walkToStop,
+} from '../guidance/guided-app';
 import { advanceTime, getMapProps, pressControl, renderApp } from '../support/render-app';
-import { createTestServices, type TestServices } from '../support/test-services';
+import { createTestServices } from '../support/test-services';
 
-const { market, harbor, park } = FAKE_STOPS;
-const PATH_TO_STOP = [FAKE_CITY.center, market];
-const PATH_TO_MID_RIDE = [...PATH_TO_STOP, getPointNorthOf(harbor, 100)];
-const PATH_TO_DESTINATION = [...PATH_TO_STOP, park, FAKE_DESTINATION];
-
-async function renderGuidance(services = createTestServices()) {
-  const app = await renderApp('/guidance', services);
-  await act(() =>
-    app.runtime.trips.guidanceService.startGuidance(
-      buildBusItinerary(FAKE_LINES[120], 3),
-      FAKE_DESTINATION.name,
-    ),
-  );
-  await advanceTime(0);
-  return app;
-}
-
-/** Reports all fixes in one `act` call, which avoids a render per fix. */
-async function travelAlong({ locationService }: TestServices, path: readonly Point[]) {
-  const polyline = createPolyline(path.map(toCoordinate));
-  await act(async () => {
-    for (let alongM = 0; alongM < polyline.lengthM + 10; alongM += 10) {
-      locationService.setLocation(getPointAlong(polyline, alongM));
-    }
-  });
-  await advanceTime(0);
-}
+const { harbor } = FAKE_STOPS;
+const MID_RIDE = getPointNorthOf(harbor, 100);
 
 test('speaks every instruction from the origin to the destination', async () => {
   const { services } = await renderGuidance();
 
-  await travelAlong(services, PATH_TO_DESTINATION);
+  await travelToDestination(services);
 
   const instructions = services.voice.utterances.filter(({ priority }) => priority === 'guidance');
   expect(instructions.map(({ text }) => text)).toEqual([
-    'Walk 60 meters to Central Ave & Market St. Head north on Central Avenue. Then take line 120 to South Terminal. It leaves in 3 minutes, realtime.',
-    'At Central Ave & Market St, take line 120 to South Terminal. It leaves in 3 minutes, realtime.',
-    'Get off in 2 stops, at Independence Park.',
-    'Next stop is yours: Independence Park.',
+    'Guiding you to Maritime Museum. Walk 60 meters to Central Ave & Market St. Head north on Central Avenue. Then take line 120 to South Terminal. It leaves in 3 minutes, realtime.',
+    'At Central Ave & Market St, stop 4512, on the side heading south, take line 120 to South Terminal. It leaves in 3 minutes, realtime.',
+    'Check that you are on line 120 to South Terminal. Get off in 2 stops, at Independence Park.',
+    'Next stop is yours: Independence Park, stop 4516.',
     'Get off here, at Independence Park. Walk 250 meters to Maritime Museum. Head east on Central Avenue.',
     'You have arrived at Maritime Museum.',
   ]);
@@ -67,7 +41,7 @@ test('speaks every instruction from the origin to the destination', async () => 
 test('fires the alighting alarm, then the destination alarm', async () => {
   const { services } = await renderGuidance();
 
-  await travelAlong(services, PATH_TO_DESTINATION);
+  await travelToDestination(services);
 
   expect(getAlarmOutput(services).spokenTexts).toEqual([
     expect.stringMatching(/^Get ready to get off\. Independence Park is \d+ meters away\.$/),
@@ -78,7 +52,7 @@ test('fires the alighting alarm, then the destination alarm', async () => {
 test('shows the next instruction as one element that reads as a sentence', async () => {
   const { services } = await renderGuidance();
 
-  await travelAlong(services, PATH_TO_MID_RIDE);
+  await travelByBusTo(services, MID_RIDE);
 
   expect(
     screen.getByLabelText('Line 120 to South Terminal. Get off in 2 stops, at Independence Park.'),
@@ -88,7 +62,7 @@ test('shows the next instruction as one element that reads as a sentence', async
 test('splits the current leg on the map into a travelled and a remaining part', async () => {
   const { services } = await renderGuidance();
 
-  await travelAlong(services, PATH_TO_MID_RIDE);
+  await travelByBusTo(services, MID_RIDE);
 
   expect(getMapProps().scene.lines?.map(({ id }) => id)).toEqual([
     'travelled-0',
@@ -100,7 +74,7 @@ test('splits the current leg on the map into a travelled and a remaining part', 
 
 test('updates the boarding countdown from a realtime prediction', async () => {
   const { services } = await renderGuidance();
-  await travelAlong(services, PATH_TO_STOP);
+  await walkToStop(services);
 
   services.transitApi.records.arrivals = [
     buildArrival(FAKE_LINES[120], 3, { arrivalTime: getInstantIn(7) }),
@@ -113,7 +87,7 @@ test('updates the boarding countdown from a realtime prediction', async () => {
 test('Repeat speaks the current instruction, also while muted', async () => {
   const { services } = await renderGuidance();
   await pressControl('Mute', 'switch');
-  await travelAlong(services, PATH_TO_MID_RIDE);
+  await travelByBusTo(services, MID_RIDE);
 
   await pressControl('Repeat');
 
@@ -126,7 +100,7 @@ test('Mute does not suppress the speech of alarms', async () => {
   const { services } = await renderGuidance();
 
   await pressControl('Mute', 'switch');
-  await travelAlong(services, PATH_TO_DESTINATION);
+  await travelToDestination(services);
 
   expect(services.voice.utterances.slice(1).map(({ priority }) => priority)).toEqual([
     'alarm',
@@ -139,11 +113,11 @@ test('with the voice off, instructions go to the screen reader instead', async (
   seedSettings(services, { voiceOn: false });
   await renderGuidance(services);
 
-  await travelAlong(services, PATH_TO_MID_RIDE);
+  await travelByBusTo(services, MID_RIDE);
 
   expect(services.voice.utterances).toEqual([]);
-  expect(services.screenReader.announcements).toContain(
-    'Get off in 2 stops, at Independence Park.',
+  expect(services.screenReader.announcements).toContainEqual(
+    expect.stringContaining('Get off in 2 stops, at Independence Park.'),
   );
 });
 
@@ -172,12 +146,12 @@ test('shows "Location uncertain" for an inaccurate fix', async () => {
   expect(screen.getByText('Location uncertain')).toBeOnTheScreen();
 });
 
-test('offers a new plan to the same destination after a new cut', async () => {
+test('after a new cut, Other options plans to the same destination', async () => {
   const app = await renderGuidance();
   app.services.transitApi.records.alerts = [buildAlert()];
   await advanceTime(35_000);
 
-  await pressControl('Line 120 is now cut on your route. New plan');
+  await pressControl('Other options');
 
   expect([app.getPathname(), app.getSearchParams().toName]).toEqual(['/plan', 'Maritime Museum']);
 });
@@ -203,7 +177,7 @@ test('guidance alarms count toward the limit of 5', async () => {
 
 test('Home links to the running trip after an app restart', async () => {
   const { services, unmount } = await renderGuidance();
-  await travelAlong(services, PATH_TO_MID_RIDE);
+  await travelByBusTo(services, MID_RIDE);
   await unmount();
 
   const { getPathname } = await renderApp('/', services);
@@ -234,7 +208,7 @@ test('End stops the background updates', async () => {
 test('arriving at the destination stops the background updates', async () => {
   const { services } = await renderGuidance();
 
-  await travelAlong(services, PATH_TO_DESTINATION);
+  await travelToDestination(services);
 
   expect(services.locationService.isBackgroundTracking).toBe(false);
 });

@@ -1,10 +1,8 @@
-import { createPolyline, getPointAlong, toCoordinate } from '@ochava/contract';
 import { act, screen } from '@testing-library/react-native';
 
-import { FAKE_DESTINATION } from '../../dev/fakes/fake-builders';
-import { FAKE_CITY, FAKE_STOPS } from '../../dev/fakes/fake-city';
 import { TEST_CARDS } from '../../dev/seed/test-cards.ts';
 import { seedSettings } from '../guidance/fake-city-trip';
+import { travelToDestination } from '../guidance/guided-app';
 import { buildCard } from '../support/build-card';
 import { advanceTime, pressControl, renderApp, typeText } from '../support/render-app';
 import { createTestServices, seedStore, type TestServices } from '../support/test-services';
@@ -80,20 +78,13 @@ test('saying "start guidance" again does not restart the running trip', async ()
 
 test('voice commands plan and start a trip that is guided to the destination', async () => {
   const { services } = await renderApp('/');
-  const path = [FAKE_CITY.center, FAKE_STOPS.market, FAKE_STOPS.park, FAKE_DESTINATION];
-  const polyline = createPolyline(path.map(toCoordinate));
 
   await askByVoice(services, 'take me to the Maritime Museum');
   await askByVoice(services, 'start guidance');
-  for (let alongM = 0; alongM < polyline.lengthM + 25; alongM += 25) {
-    await act(async () => {
-      services.locationService.setLocation(getPointAlong(polyline, alongM));
-      await jest.advanceTimersByTimeAsync(1);
-    });
-  }
+  await travelToDestination(services);
 
   expect(services.voice.getSpokenTexts().join('\n')).toMatch(
-    /^To Maritime Museum\..*\nWalk 60 meters.*\nNext stop is yours.*\nYou have arrived at Maritime Museum\.$/s,
+    /^To Maritime Museum\..*\nGuiding you to Maritime Museum\. Walk 60 meters.*\nNext stop is yours.*\nYou have arrived at Maritime Museum\.$/s,
   );
 });
 

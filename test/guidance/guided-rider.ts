@@ -11,9 +11,10 @@ import type { GuidanceState } from '@/features/guidance/domain/guidance-state';
 import { evaluateAlarms } from '@/features/trip-monitor/domain/evaluate-alarms';
 
 import { BUS_ITINERARY, type GridPosition, START_MS, toGridPoint } from './grid-itinerary';
+import { getTopic } from './judge-statements';
 
 const FIX_INTERVAL_MS = 2000;
-const STEP_LENGTH_M = 10;
+const METERS_PER_SECOND = { walk: 1.25, ride: 5 };
 
 /** Drives the guidance and alarm rules with exact fixes, and records what they report. */
 export class GuidedRider {
@@ -32,13 +33,20 @@ export class GuidedRider {
     this.position = position;
   }
 
-  /** Moves in straight lines through `waypoints`, with a fix every 10 m. */
-  moveThrough(...waypoints: GridPosition[]) {
+  walkThrough(...waypoints: GridPosition[]) {
+    this.moveThrough(waypoints, METERS_PER_SECOND.walk);
+  }
+
+  /** Moves at the speed of a bus or a bike, with a fix every 10 m. */
+  rideThrough(...waypoints: GridPosition[]) {
+    this.moveThrough(waypoints, METERS_PER_SECOND.ride);
+  }
+
+  private moveThrough(waypoints: readonly GridPosition[], metersPerSecond: number) {
+    const stepLengthM = (metersPerSecond * FIX_INTERVAL_MS) / 1000;
     for (const [eastM, northM] of waypoints) {
       const [fromEastM, fromNorthM] = this.position;
-      const stepCount = Math.ceil(
-        Math.hypot(eastM - fromEastM, northM - fromNorthM) / STEP_LENGTH_M,
-      );
+      const stepCount = Math.ceil(Math.hypot(eastM - fromEastM, northM - fromNorthM) / stepLengthM);
       for (let step = 1; step <= stepCount; step++) {
         const ratio = step / stepCount;
         this.reportFix([
@@ -71,13 +79,12 @@ export class GuidedRider {
     );
   }
 
-  /** Returns and clears the announced kinds; a disruption appears as its own kind. */
+  /** Returns and clears the announced topics, without those of the announce-every-stop setting. */
   takeAnnouncedKinds() {
     return this.announcements
       .splice(0)
-      .map((announcement) =>
-        announcement.kind === 'disruption' ? announcement.disruption.kind : announcement.kind,
-      );
+      .map(getTopic)
+      .filter((topic) => topic !== 'nextStop');
   }
 
   private evaluateRules(measurement: { lat: number; lon: number; accuracyM: number } | null) {
@@ -96,21 +103,35 @@ export class GuidedRider {
   }
 }
 
-/** Creates a rider who has travelled along `path`, and discards the announcements made so far. */
+/** Creates a rider who has ridden along `path`, and discards the announcements made so far. */
 export function createRiderAfter(
   itinerary: Itinerary,
   start: GridPosition,
   ...path: GridPosition[]
 ) {
   const rider = new GuidedRider(itinerary, start);
-  rider.moveThrough(...path);
+  rider.rideThrough(...path);
+  rider.takeAnnouncedKinds();
+  return rider;
+}
+
+/** Creates a rider of {@link BUS_ITINERARY} who has walked from the origin along `path`. */
+export function createWalkerAfter(...path: GridPosition[]) {
+  const rider = new GuidedRider(BUS_ITINERARY, [-200, -100]);
+  rider.walkThrough(...path);
   rider.takeAnnouncedKinds();
   return rider;
 }
 
 /**
- * Creates a rider of {@link BUS_ITINERARY} who is `northM` along the ride; 0 is the boarding stop.
+ * Creates a rider of {@link BUS_ITINERARY} who is `northM` along the ride. At 0, the rider has just
+ * reached the boarding stop, 2 minutes before the departure.
  */
 export function createBusRider(northM: number) {
-  return createRiderAfter(BUS_ITINERARY, [-200, -100], [0, -100], [0, northM]);
+  const rider = createWalkerAfter([0, -100], [0, 0]);
+  if (northM === 0) return rider;
+  rider.waitSeconds(120);
+  rider.rideThrough([0, northM]);
+  rider.takeAnnouncedKinds();
+  return rider;
 }

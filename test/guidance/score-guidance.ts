@@ -1,101 +1,162 @@
 import type { Itinerary } from '@ochava/contract';
 
 import { createGuidance } from '@/features/guidance/domain/advance-guidance';
+import type { Announcement } from '@/features/guidance/domain/announcement';
+import { MISSED_DEPARTURE_DELAY_MS } from '@/features/guidance/domain/departures';
 import { evaluateGuidance } from '@/features/guidance/domain/evaluate-guidance';
-import { hasArrived } from '@/features/guidance/domain/guidance-state';
-import type { GuidedLeg } from '@/features/guidance/domain/guided-leg';
+import type { GuidanceState } from '@/features/guidance/domain/guidance-state';
+import { addStopDetails, type NetworkData } from '@/features/guidance/domain/stop-details';
 
-import { generateGpsTrace, type TraceSample } from './gps-trace';
+import type { RiderKind } from '../../dev/riders/rider-kinds';
+import { simulateRider } from '../../dev/riders/simulate-rider';
+import {
+  createNumberGenerator,
+  FIX_INTERVAL_SECONDS,
+  generateGpsTrace,
+  type TraceSample,
+} from './gps-trace';
+import { getTopic, isStatementTrue, STATEMENT_DELAY_SECONDS } from './judge-statements';
 
-interface GuidanceScore {
-  readonly itineraryCount: number;
-  readonly arrivedCount: number;
-  /**
-   * The count of itineraries with an off-route announcement, which is a false positive on these
-   * traces.
-   */
-  readonly offRouteCount: number;
-  readonly busLegCount: number;
-  /**
-   * The count of bus legs with exactly one "Next stop is yours", given on board and before the
-   * stop.
-   */
-  readonly timelyCount: number;
-  /** The count of timely legs whose announcement came before the bus reached the previous stop. */
-  readonly earlyCount: number;
+/** A rider's movement is evidence once it has covered this distance. */
+const EVIDENCE_DISTANCE_M = 100;
+const MAX_TRUTH_DELAY_SECONDS = 60;
+
+interface Statement {
+  readonly announcement: Announcement;
+  readonly sample: TraceSample;
+  readonly isTrue: boolean;
 }
 
-/** Stops within this distance count as one, because feeds list some intersections as two stops. */
-const SAME_STOP_DISTANCE_M = 30;
-
-function isBeforePreviousStop({ stopDistancesM, lengthM }: GuidedLeg, alongM: number) {
-  const previousStopM =
-    stopDistancesM.findLast((stopM) => stopM < lengthM - SAME_STOP_DISTANCE_M) ?? 0;
-  return alongM < previousStopM - 1;
+interface Replay {
+  readonly samples: readonly TraceSample[];
+  readonly statements: readonly Statement[];
+  readonly finalState: GuidanceState;
 }
 
-function replayTrace(itinerary: Itinerary, seed: number) {
-  const startMs = Math.min(...itinerary.legs.map(({ start }) => Date.parse(start)));
-  let { state } = createGuidance(itinerary, 'Destination', startMs);
-  const legResults = state.legs.map((leg) => ({ leg, announcedSamples: new Array<TraceSample>() }));
-  let wasOffRoute = false;
+function replayRider(kind: RiderKind, itinerary: Itinerary, network: NetworkData, seed: number) {
+  const legs = addStopDetails(createGuidance(itinerary, '', 0).state.legs, network);
+  const generateNumber = createNumberGenerator(seed);
+  const startMs = Math.min(...legs.map(({ start }) => Date.parse(start)));
+  const journey = simulateRider(kind, { legs, lines: network.lines, startMs, generateNumber });
+  if (!journey) return null;
 
-  for (const sample of generateGpsTrace(state.legs, startMs, seed)) {
-    const update = evaluateGuidance(state, {
-      fix: sample.fix,
-      now: new Date(sample.timeMs),
-      deviceNowMs: sample.timeMs,
-    });
+  let state = { ...createGuidance(itinerary, 'Destination', journey.startMs).state, legs };
+  const samples = generateGpsTrace(journey, generateNumber);
+  const statements = samples.flatMap((sample, index) => {
+    const { fix, timeMs } = sample;
+    const update = evaluateGuidance(state, { fix, now: new Date(timeMs), deviceNowMs: timeMs });
     state = update.state;
-    wasOffRoute ||= state.isOffRoute;
-    for (const { kind } of update.announcements) {
-      if (kind === 'finalApproach')
-        legResults[state.position.legIndex]?.announcedSamples.push(sample);
-    }
-  }
-
-  const busLegs = legResults.flatMap(
-    ({ leg, announcedSamples: [sample, ...repeats] }, legIndex) => {
-      if (leg.mode !== 'bus') return [];
-      const isTimely =
-        repeats.length === 0 &&
-        sample?.legIndex === legIndex &&
-        sample.alongM > 0 &&
-        sample.alongM < leg.lengthM - 1;
-      return {
-        isTimely,
-        isEarly: isTimely && isBeforePreviousStop(leg, sample.alongM),
-      };
-    },
-  );
-  return { busLegs, wasOffRoute, hasArrived: hasArrived(state) };
+    return update.announcements.map((announcement) => {
+      const isTrue = samples
+        .slice(Math.max(0, index - STATEMENT_DELAY_SECONDS / FIX_INTERVAL_SECONDS), index + 1)
+        .some((past) => isStatementTrue(announcement, update.state, past));
+      return { announcement, sample, isTrue };
+    });
+  });
+  return { samples, statements, finalState: state };
 }
 
-/** Runs guidance along one seeded GPS trace per itinerary. */
-export function scoreGuidance(itineraries: readonly Itinerary[], firstSeed = 1): GuidanceScore {
-  const replays = itineraries.map((itinerary, index) => replayTrace(itinerary, firstSeed + index));
-  const busLegs = replays.flatMap((replay) => replay.busLegs);
+type IsEvidence = (sample: TraceSample, replay: Replay) => boolean;
+
+function hasCovered(activity: TraceSample['activity']): IsEvidence {
+  return (sample) => sample.activity === activity && sample.alongM >= EVIDENCE_DISTANCE_M;
+}
+
+const isAtDestination: IsEvidence = ({ point }, { samples }) => point === samples.at(-1)?.point;
+
+/** Without a prediction, a bus that is late by less than the delay may still come. */
+const isBusOverdue: IsEvidence = ({ timeMs }, { finalState }) => {
+  const departure = finalState.legs.find(({ mode }) => mode === 'bus')?.start ?? '';
+  return timeMs > Date.parse(departure) + MISSED_DEPARTURE_DELAY_MS.scheduled;
+};
+
+/** For each kind of rider, the first evidence of the truth and the topics that state it. */
+const TRUTHS: Record<RiderKind, readonly [IsEvidence, ...string[]]> = {
+  followsPlan: [isAtDestination, 'arrived'],
+  staysOnBoard: [hasCovered('ridingPastStop'), 'passedStop'],
+  getsOffEarly: [hasCovered('walkingAway'), 'walkingSpeed', 'offRoute'],
+  missesBus: [isBusOverdue, 'missed'],
+  takesEarlierBus: [hasCovered('onPlannedLine'), 'checkVehicle'],
+  takesOppositeDirection: [hasCovered('ridingAway'), 'wrongVehicle', 'offRoute'],
+  walksAlongLine: [hasCovered('walkingAway'), 'walkingSpeed', 'offRoute'],
+  losesSignalWhileWaiting: [isBusOverdue, 'missed'],
+};
+
+/** The delay counts only seconds with a fix, because a signal gap delivers no evidence. */
+function isToldInTime(kind: RiderKind, replay: Replay): boolean {
+  const [isEvidence, ...topics] = TRUTHS[kind];
+  const evidenceMs = replay.samples.find((sample) => isEvidence(sample, replay))?.timeMs ?? 0;
+  const statement = replay.statements.find(
+    ({ announcement, isTrue }) => isTrue && topics.includes(getTopic(announcement)),
+  );
+  const isNoticeKept =
+    !topics.includes('missed') ||
+    replay.finalState.disruptions.some(({ kind }) => kind === 'missed');
+  if (!statement || !isNoticeKept) return false;
+
+  const fixCount = replay.samples.filter(
+    ({ fix, timeMs }) => fix && timeMs > evidenceMs && timeMs <= statement.sample.timeMs,
+  ).length;
+  return fixCount * FIX_INTERVAL_SECONDS <= MAX_TRUTH_DELAY_SECONDS;
+}
+
+/** Returns, per bus leg, its final approach if exactly one was announced on board before the stop. */
+function listTimelyApproaches({ statements, finalState }: Replay) {
+  return finalState.legs.flatMap((leg, legIndex) => {
+    if (leg.mode !== 'bus') return [];
+    const [first, ...repeats] = statements.flatMap(({ announcement, sample }) =>
+      announcement.kind === 'finalApproach' && announcement.leg === leg
+        ? { ...sample, isConditional: announcement.isConditional }
+        : [],
+    );
+    const isTimely =
+      repeats.length === 0 &&
+      first?.legIndex === legIndex &&
+      first.alongM > 0 &&
+      first.alongM < leg.lengthM - 1;
+    return isTimely ? first : null;
+  });
+}
+
+/** Replays one seeded trace on each of the first `maxCount` itineraries that allow `kind`. */
+export function scoreGuidance(
+  kind: RiderKind,
+  itineraries: readonly Itinerary[],
+  network: NetworkData,
+  { maxCount = Infinity, firstSeed = 1 } = {},
+) {
+  const replays: Replay[] = [];
+  for (const [index, itinerary] of itineraries.entries()) {
+    const replay =
+      replays.length < maxCount && replayRider(kind, itinerary, network, firstSeed + index);
+    if (replay) replays.push(replay);
+  }
+  const approaches = replays.flatMap(listTimelyApproaches);
   return {
-    itineraryCount: replays.length,
-    arrivedCount: replays.filter((replay) => replay.hasArrived).length,
-    offRouteCount: replays.filter((replay) => replay.wasOffRoute).length,
-    busLegCount: busLegs.length,
-    timelyCount: busLegs.filter(({ isTimely }) => isTimely).length,
-    earlyCount: busLegs.filter(({ isEarly }) => isEarly).length,
+    kind,
+    tripCount: replays.length,
+    /** The topic of the first false statement of each trip that has one. */
+    falseTopics: replays.flatMap(({ statements }) => {
+      const statement = statements.find(({ isTrue }) => !isTrue);
+      return statement ? getTopic(statement.announcement) : [];
+    }),
+    toldCount: replays.filter((replay) => isToldInTime(kind, replay)).length,
+    busLegCount: approaches.length,
+    timelyCount: approaches.filter((approach) => approach !== null).length,
+    conditionalCount: approaches.filter((approach) => approach?.isConditional).length,
   };
 }
 
-export function formatScore({
-  timelyCount,
-  busLegCount,
-  earlyCount,
-  arrivedCount,
-  offRouteCount,
-  itineraryCount,
-}: GuidanceScore): string {
-  const percent = ((100 * timelyCount) / busLegCount).toFixed(1);
-  return [
-    `"Next stop is yours" once and before the stop: ${timelyCount} of ${busLegCount} bus legs (${percent}%), ${earlyCount} of them before the previous stop.`,
-    `Arrived: ${arrivedCount} of ${itineraryCount} itineraries. False off-route: ${offRouteCount}.`,
-  ].join(' ');
+type GuidanceScore = ReturnType<typeof scoreGuidance>;
+
+function formatShare(count: number, totalCount: number): string {
+  return `${count} of ${totalCount} (${((100 * count) / totalCount).toFixed(1)}%)`;
+}
+
+export function formatTruthScore({ kind, tripCount, falseTopics, toldCount }: GuidanceScore) {
+  return `${kind}: a false statement in ${formatShare(falseTopics.length, tripCount)} trips [${falseTopics.join(', ')}]; the truth within 60 s in ${formatShare(toldCount, tripCount)}.`;
+}
+
+export function formatApproachScore({ timelyCount, busLegCount, conditionalCount }: GuidanceScore) {
+  return `"Next stop is yours" once and before the stop: ${formatShare(timelyCount, busLegCount)} bus legs, ${conditionalCount} of them with "If you are on board".`;
 }

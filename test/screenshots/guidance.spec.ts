@@ -8,6 +8,7 @@ import {
 import type { Page } from '@playwright/test';
 
 import { DEFAULT_SETTINGS, type Settings } from '@/core/settings/settings';
+import { createProximityAlarm, MAX_ACTIVE_ALARM_COUNT } from '@/features/alarms/domain/alarm';
 import { createGuidance } from '@/features/guidance/domain/advance-guidance';
 import { createDefaultGuidanceAlarms } from '@/features/guidance/domain/guidance-alarms';
 import { getLeg, type GuidanceState } from '@/features/guidance/domain/guidance-state';
@@ -27,6 +28,7 @@ interface Scene {
   readonly locationError?: { readonly offsetDegrees?: number; readonly accuracyM?: number };
   readonly query?: string;
   readonly isMuted?: boolean;
+  readonly isAlightingAlarmPending?: boolean;
   readonly settings?: Partial<Settings>;
   readonly isMapDragged?: boolean;
   /** The English and the Spanish name of a button to press before the screenshot. */
@@ -53,6 +55,16 @@ async function dragMap(page: Page) {
   await expect(page.getByRole('button', { name: /my location|mi ubicación/ })).toBeVisible();
 }
 
+function createAlarmsAtLimit() {
+  return Array.from({ length: MAX_ACTIVE_ALARM_COUNT }, (_value, index) =>
+    createProximityAlarm(
+      'stop',
+      { id: `${index}`, name: 'Remote stop', lat: 0, lon: 0 },
+      { radiusM: 100, now: new Date() },
+    ),
+  );
+}
+
 function captureGuidance(stateName: string, scene: Scene) {
   captureState(
     `guidance-${stateName}`,
@@ -71,8 +83,14 @@ function captureGuidance(stateName: string, scene: Scene) {
         position: { legIndex, alongM },
         ...scene.getOverrides?.(state, legIndex),
       };
-      const alarms = createDefaultGuidanceAlarms(guidance, { radiusM: 100, now: new Date() });
-      await seedStore('guidance', { guidance, isMuted: scene.isMuted ?? false });
+      const alarms = scene.isAlightingAlarmPending
+        ? createAlarmsAtLimit()
+        : createDefaultGuidanceAlarms(guidance, { radiusM: 100, now: new Date() });
+      await seedStore('guidance', {
+        guidance,
+        isMuted: scene.isMuted ?? false,
+        isAlightingAlarmPending: scene.isAlightingAlarmPending,
+      });
       await seedStore('settings', { ...DEFAULT_SETTINGS, ...scene.settings });
       await seedStore('alarms', { alarms, hasRequestedPermissions: true });
 
@@ -153,6 +171,8 @@ captureGuidance('off-route', {
   ...RIDE,
   getOverrides: (_state, legIndex) => ({
     isOffRoute: true,
+    // A rider who was in a vehicle a moment ago is not rerouted yet.
+    lastFastFixMs: Date.now(),
     position: { legIndex: legIndex + 1, alongM: 0 },
   }),
   locationError: { offsetDegrees: -0.001 },
@@ -161,7 +181,29 @@ captureGuidance('off-route', {
 captureGuidance('line-cut', {
   ...RIDE,
   getOverrides: (_state, legIndex) => ({ disruptions: [{ kind: 'cut', legIndex }] }),
-  expectedTexts: [/is now cut/, /tiene un corte/],
+  expectedTexts: [/is cut/, /tiene un corte/],
+});
+captureGuidance('walking-speed', {
+  ...RIDE,
+  getOverrides: () => ({ deviation: 'walkingSpeed', isOnBoardUnconfirmed: true }),
+  expectedTexts: [/at walking speed/, /a paso de peatón/],
+});
+captureGuidance('passed-stop', {
+  mode: 'bus',
+  getAlongM: ({ lengthM }) => lengthM,
+  getOverrides: () => ({ deviation: 'passedStop' }),
+  expectedTexts: [/^Use this route/, /^Usar esta ruta/],
+});
+captureGuidance('timetable-changed', {
+  mode: 'bus',
+  getAlongM: () => 0,
+  getOverrides: (_state, legIndex) => ({ disruptions: [{ kind: 'timetableChanged', legIndex }] }),
+  expectedTexts: [/^Use this route/, /^Usar esta ruta/],
+});
+captureGuidance('alarm-limit', {
+  ...RIDE,
+  isAlightingAlarmPending: true,
+  expectedTexts: [/^No alarm for your stop/, /^Sin alarma para tu parada/],
 });
 captureGuidance('no-docks', {
   mode: 'bike',

@@ -21,4 +21,6 @@ export interface SpeechOutput {
    * Await it before recording, because the end of speech deactivates the iOS audio session.
    */
   stopSpeaking(priority?: SpeechPriority): Promise<void>;
+  /** Resolves when no utterance is playing or queued. */
+  waitUntilIdle(): Promise<void>;
 }

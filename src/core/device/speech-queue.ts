@@ -59,6 +59,10 @@ export function createSpeechQueue(engine: SpeechEngine): SpeechOutput {
         else if (utterance.priority === 'alarm') interruptForAlarm(playback);
       }),
 
+    async waitUntilIdle() {
+      while (playback) await playback.completion;
+    },
+
     async stopSpeaking(priority) {
       const shouldStop = ({ utterance }: QueueEntry): boolean =>
         priority ? utterance.priority === priority : utterance.priority !== 'alarm';

@@ -14,6 +14,7 @@ export const settingsSchema = z.object({
     .int()
     .min(Math.min(...ALARM_RADII_M))
     .max(Math.max(...ALARM_RADII_M)),
+  announceEveryStop: z.boolean().default(false),
   vibrate: z.boolean(),
   accessibilityHints: z.boolean(),
   language: z.enum(['system', ...languageSchema.options]),
@@ -25,6 +26,7 @@ export const DEFAULT_SETTINGS: Settings = {
   voiceOn: true,
   speechRate: 1,
   alarmRadiusM: 300,
+  announceEveryStop: false,
   vibrate: true,
   accessibilityHints: true,
   language: 'system',

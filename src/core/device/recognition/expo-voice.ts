@@ -90,6 +90,7 @@ export function createExpoVoice(): Voice {
   return {
     speakUtterance,
     stopSpeaking: speechOutput.stopSpeaking,
+    waitUntilIdle: () => speechOutput.waitUntilIdle(),
     getRecognitionSupport: async (language) => (await findRecognitionLocale(language)).support,
     downloadRecognitionModel,
     recognizeSpeech,

@@ -16,6 +16,7 @@ export const alarms = {
     distance: '{{distance}} away',
     fired: 'Rang {{time}}',
     cancelled: 'Cancelled {{time}}',
+    departed: 'Vehicle left {{time}}',
     openTripHint: 'Opens guidance',
     openStopHint: 'Opens the arrivals at this stop',
     planTripHint: 'Plans a trip to this place',
@@ -45,6 +46,10 @@ export const alarms = {
     skipped: '{{line}} will not stop at {{stop}}.',
     departedTitle: 'Your {{vehicle}} has left',
     departed: '{{line}} already passed {{stop}}.',
+    unconfirmedAlightingTitle: 'If you are on board, get ready to get off',
+    timetableChangedTitle: 'Your alarm ended',
+    timetableChanged:
+      'The timetable changed, and {{line}} at {{stop}} cannot be followed. Set the alarm again.',
     testTitle: 'Test alarm',
     test: 'This is how you will know that your stop is near.',
   },

@@ -4,6 +4,8 @@ export const settings = {
     heading: 'Voice',
     enabled: 'Spoken voice',
     enabledDescription: 'Guidance, alarms and answers',
+    everyStop: 'Announce every stop',
+    everyStopDescription: 'Names the next stop during a guided ride',
     rate: 'Speech rate',
     rateValue: '{{percent}}%',
     slower: 'Slower speech',

@@ -18,6 +18,7 @@ export const alarms: typeof english = {
     distance: 'A {{distance}}',
     fired: 'Sonó {{time}}',
     cancelled: 'Cancelada {{time}}',
+    departed: 'El vehículo pasó {{time}}',
     openTripHint: 'Abre la guía',
     openStopHint: 'Abre las llegadas de esta parada',
     planTripHint: 'Planea un viaje a este lugar',
@@ -47,6 +48,10 @@ export const alarms: typeof english = {
     skipped: '{{line}} no parará en {{stop}}.',
     departedTitle: 'Tu {{vehicle}} ya pasó',
     departed: '{{line}} ya pasó por {{stop}}.',
+    unconfirmedAlightingTitle: 'Si vas a bordo, prepárate para bajar',
+    timetableChangedTitle: 'Tu alarma terminó',
+    timetableChanged:
+      'Cambiaron los horarios y no se puede seguir {{line}} en {{stop}}. Vuelve a poner la alarma.',
     testTitle: 'Alarma de prueba',
     test: 'Así sabrás que tu parada está cerca.',
   },

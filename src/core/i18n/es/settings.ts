@@ -6,6 +6,8 @@ export const settings: typeof english = {
     heading: 'Voz',
     enabled: 'Voz hablada',
     enabledDescription: 'Guía, alarmas y respuestas',
+    everyStop: 'Anunciar cada parada',
+    everyStopDescription: 'Nombra la próxima parada en un viaje guiado',
     rate: 'Velocidad',
     rateValue: '{{percent}} %',
     slower: 'Hablar más lento',

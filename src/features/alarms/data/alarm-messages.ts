@@ -3,6 +3,7 @@ import type { i18n as I18n, TFunction } from 'i18next';
 
 import type { LocationFix } from '@/core/device/location-service';
 import { createFormatters, type Formatters } from '@/core/i18n/formatters';
+import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 
 import { type Alarm, getAlarmPoint, getMinutesToArrival } from '../domain/alarm';
 import { type AlarmEvent, isInsideAlarmRadius } from '../domain/alarm-triggers';
@@ -17,7 +18,11 @@ export type SpeechFormatters = Pick<
 >;
 
 export function createSpeechFormatters(i18n: I18n): SpeechFormatters {
-  return createFormatters(i18n, NEUTRAL_CITY_FORMATS);
+  const { t, formatSpokenDistance, formatSpokenDuration } = createFormatters(
+    i18n,
+    NEUTRAL_CITY_FORMATS,
+  );
+  return { t, formatSpokenDistance, formatSpokenDuration };
 }
 
 export interface AlarmMessage {
@@ -28,7 +33,7 @@ export interface AlarmMessage {
 /** Returns "Line 120 to South Terminal" for a vehicle alarm, and otherwise the target's name. */
 export function formatAlarmTarget({ arrival, targetName }: Alarm, t: TFunction): string {
   if (!arrival) return targetName;
-  return t('transit.lineToHeadsign', { line: arrival.line.shortName, headsign: arrival.headsign });
+  return formatLineToHeadsign(t, arrival.line, arrival.headsign);
 }
 
 interface MessageContext {
@@ -37,10 +42,14 @@ interface MessageContext {
   readonly formatters: SpeechFormatters;
 }
 
-function formatProximityMessage(alarm: Alarm, { fix, formatters }: MessageContext): AlarmMessage {
+function formatProximityMessage(
+  { alarm, isRideUnconfirmed }: AlarmEvent,
+  { fix, formatters }: MessageContext,
+): AlarmMessage {
   const { t, formatSpokenDistance } = formatters;
   const target = alarm.targetName;
-  const title = t(`alarms.event.${alarm.guidance?.role ?? 'stop'}Title`);
+  const role = isRideUnconfirmed ? 'unconfirmedAlighting' : (alarm.guidance?.role ?? 'stop');
+  const title = t(`alarms.event.${role}Title`);
   if (!fix || !isInsideAlarmRadius(alarm, fix))
     return { title, body: t('alarms.event.close', { target }) };
 
@@ -76,6 +85,11 @@ function formatVehicleMessage(
           values,
         ),
       };
+    case 'timetableChanged':
+      return {
+        title: t('alarms.event.timetableChangedTitle'),
+        body: t('alarms.event.timetableChanged', values),
+      };
     case 'departed':
       return {
         title: t('alarms.event.departedTitle', values),
@@ -88,5 +102,5 @@ export function formatAlarmMessage(event: AlarmEvent, context: MessageContext): 
   const { arrival } = event.alarm;
   return arrival
     ? formatVehicleMessage(event, arrival, context)
-    : formatProximityMessage(event.alarm, context);
+    : formatProximityMessage(event, context);
 }

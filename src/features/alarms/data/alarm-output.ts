@@ -8,10 +8,7 @@ import { type Alarm, getVehicleAlarmTimeMs } from '../domain/alarm';
 import type { AlarmEvent } from '../domain/alarm-triggers';
 import { type AlarmMessage, createSpeechFormatters, formatAlarmMessage } from './alarm-messages';
 
-/**
- * Speaks, vibrates and, unless `notificationId` is null, notifies. It does not wait for the speech,
- * because Android ends a background task after 15 s.
- */
+/** Speaks, vibrates and, unless `notificationId` is null, notifies. It does not await the speech. */
 export async function playAlarm(
   core: AppCore,
   message: AlarmMessage,
@@ -45,7 +42,7 @@ export async function announceAlarmEvent(
   const { id, hasFallbackNotification } = event.alarm;
   const isFallbackDelivered =
     hasFallbackNotification && !(await notificationService.cancelScheduledNotification(id));
-  const shouldNotify = event.kind === 'cancelled' || !isFallbackDelivered;
+  const shouldNotify = !isFallbackDelivered || !['fired', 'departed'].includes(event.kind);
   if (event.kind === 'departed' && !shouldNotify) return;
 
   const message = formatAlarmMessage(event, {

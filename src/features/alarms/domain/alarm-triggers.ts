@@ -8,8 +8,10 @@ const DEPARTURE_TOLERANCE_MS = 60_000;
 
 export interface AlarmEvent {
   /** `departed`: the vehicle left before the app could evaluate the alarm. */
-  readonly kind: 'fired' | 'cancelled' | 'departed';
+  readonly kind: 'fired' | 'cancelled' | 'departed' | 'timetableChanged';
   readonly alarm: Alarm;
+  /** True for an alighting alarm if the rider may not be on board. */
+  readonly isRideUnconfirmed?: boolean;
 }
 
 /** Ignores a fix whose uncertainty exceeds the radius. */
@@ -41,7 +43,10 @@ export function evaluateAlarm(alarm: Alarm, fix: LocationFix | null, now: Date):
 export function applyTripsToAlarm(alarm: Alarm, trips: readonly TripResponse[]): Alarm {
   const { arrival } = alarm;
   const trip = trips.find(
-    ({ tripId, serviceDate }) => tripId === arrival?.tripId && serviceDate === arrival.serviceDate,
+    ({ tripId, serviceDate, lineId }) =>
+      tripId === arrival?.tripId &&
+      lineId === arrival.lineId &&
+      serviceDate === arrival.serviceDate,
   );
   if (!arrival || !trip || alarm.status !== 'active') return alarm;
 

@@ -19,13 +19,16 @@ export const alarmSchema = z.object({
   targetLat: z.number(),
   targetLon: z.number(),
   radiusM: z.int(),
-  status: z.enum(['active', 'fired', 'cancelled']),
+  /** `departed`: the vehicle left before the app could ring. */
+  status: z.enum(['active', 'fired', 'cancelled', 'departed']),
   createdAt: instantSchema,
   endedAt: instantSchema.nullable(),
   /** The latest data of a vehicle alarm's arrival. */
   arrival: arrivalSchema.nullable(),
   /** A notification was scheduled to replace this vehicle alarm while the app is suspended. */
   hasFallbackNotification: z.boolean(),
+  /** Set on an alighting alarm that an estimate fired, until a fix confirms or refutes it. */
+  isFiredByEstimate: z.boolean().optional(),
   /** The alarm's role and leg in the running trip, or null for a standalone alarm. */
   guidance: z.object({ role: z.enum(GUIDANCE_ALARM_ROLES), legIndex: z.int() }).nullable(),
 });
@@ -96,7 +99,7 @@ export function listActiveAlarms(alarms: readonly Alarm[]): Alarm[] {
   return alarms.filter(({ status }) => status === 'active');
 }
 
-/** Lists the fired and cancelled alarms, most recent first. */
+/** Lists the ended alarms, most recent first. */
 export function listEndedAlarms(alarms: readonly Alarm[]): Alarm[] {
   return alarms.filter(({ status }) => status !== 'active');
 }
@@ -147,7 +150,7 @@ export function addAlarm(alarms: readonly Alarm[], alarm: Alarm): Result<Alarm[]
 export function endAlarm(
   alarms: readonly Alarm[],
   alarmId: string,
-  { status, now }: { readonly status: 'fired' | 'cancelled'; readonly now: Date },
+  { status, now }: { readonly status: Exclude<Alarm['status'], 'active'>; readonly now: Date },
 ): Alarm[] {
   const otherAlarms = alarms.filter(({ id }) => id !== alarmId);
   const endedAlarms = alarms

@@ -20,13 +20,14 @@ export function EndedAlarmRow({
   const { t, formatTimestamp } = useFormatters();
   const router = useRouter();
   const hasFired = alarm.status === 'fired';
-  const time = formatTimestamp(alarm.endedAt ?? alarm.createdAt, now);
+  const departureTime = alarm.status === 'departed' ? alarm.arrival?.arrivalTime : null;
+  const time = formatTimestamp(departureTime ?? alarm.endedAt ?? alarm.createdAt, now);
   return (
     <ListRow
       icon={hasFired ? Check : BellOff}
       tone={hasFired ? 'neutral' : 'danger'}
       title={formatAlarmTarget(alarm, t)}
-      subtitle={t(hasFired ? 'alarms.row.fired' : 'alarms.row.cancelled', { time })}
+      subtitle={t(`alarms.row.${alarm.status === 'active' ? 'fired' : alarm.status}`, { time })}
       hint={t(alarm.type === 'destination' ? 'alarms.row.planTripHint' : 'alarms.row.openStopHint')}
       onPress={() => router.navigate(getAlarmHref(alarm))}
     />

@@ -1,20 +1,28 @@
 import { AppState } from 'react-native';
 
 import type { AppCore } from '@/core/app-core';
+import { createFormatters } from '@/core/i18n/formatters';
 import { announceText } from '@/core/speech/speak-text';
 import { createSpeechFormatters } from '@/features/alarms/data/alarm-messages';
 
 import type { Announcement, GuidanceUpdate } from '../domain/announcement';
 import { formatAnnouncements } from './announcement-text';
+import { getLoadedCity } from './network-data';
 
 const NOTIFICATION_ID = 'guidance';
-const PROBLEM_KINDS: readonly Announcement['kind'][] = ['disruption', 'offRoute'];
+const PROBLEM_KINDS: readonly Announcement['kind'][] = [
+  'disruption',
+  'deviation',
+  'replanning',
+  'bikeTimeEnding',
+];
 
 export function formatUpdate(core: AppCore, { state, announcements }: GuidanceUpdate): string {
+  const city = getLoadedCity(core);
   return formatAnnouncements(announcements, {
     state,
     now: core.serverClock.getNow(),
-    formatters: createSpeechFormatters(core.i18n),
+    formatters: city ? createFormatters(core.i18n, city) : createSpeechFormatters(core.i18n),
   });
 }
 
@@ -39,6 +47,10 @@ export async function announceUpdate(
 ): Promise<void> {
   const text = formatUpdate(core, update);
   if (!isMuted) announceText(core, text, 'guidance');
+  const isStopPassed =
+    update.state.deviation === 'passedStop' &&
+    update.announcements.some(({ kind }) => kind === 'deviation');
+  if (isStopPassed && core.settingsStore.getState().vibrate) core.hapticsService.playAlarm();
 
   if (await isNotificationNeeded(core, update, isMuted)) {
     await core.notificationService.showNotification({

@@ -8,15 +8,37 @@ import type { AlarmOutcome, AlarmService } from '@/features/alarms/data/alarm-se
 import type { GuidanceAlarmRole } from '@/features/alarms/domain/alarm';
 
 import { createGuidance } from '../domain/advance-guidance';
-import { type GuidanceUpdate, listStatusAnnouncements } from '../domain/announcement';
-import { createDefaultGuidanceAlarms, createGuidanceAlarm } from '../domain/guidance-alarms';
+import {
+  type GuidanceUpdate,
+  listLegStartAnnouncements,
+  listStatusAnnouncements,
+} from '../domain/announcement';
+import { trackBikeRental } from '../domain/bike-rental';
+import type { PlanOptions } from '../domain/guidance-state';
+import { addStopDetails } from '../domain/stop-details';
+import { createApproachScheduler } from './approach-notification';
+import { createGuidanceAlarmService } from './guidance-alarm-service';
 import { announceUpdate, formatUpdate } from './guidance-output';
 import { createGuidanceStore, type GuidanceStore } from './guidance-store';
+import { getLoadedCity, getLoadedNetwork } from './network-data';
+import { createReplanningService, type ReplanningService } from './replanning-service';
 
-export interface GuidanceService {
+/** A second start of the same trip within this time is a double press. */
+const DOUBLE_START_MS = 2000;
+
+export interface GuidanceService extends ReplanningService {
   readonly store: GuidanceStore;
-  /** Replaces the running trip, if there is one. */
-  readonly startGuidance: (itinerary: Itinerary, destinationName: string) => Promise<void>;
+  /**
+   * Replaces the running trip, if there is one.
+   *
+   * @param destinationName - Null for a destination without a name, such as the current location.
+   * @param planOptions - The options that planned `itinerary`, for replanning.
+   */
+  readonly startGuidance: (
+    itinerary: Itinerary,
+    destinationName: string | null,
+    planOptions?: PlanOptions,
+  ) => Promise<void>;
   readonly endGuidance: () => Promise<void>;
   /** Speaks the current instruction, also while muted. */
   readonly repeatInstruction: () => void;
@@ -37,11 +59,24 @@ export function createGuidanceService({
 }: GuidanceDependencies): GuidanceService {
   const store = createGuidanceStore(core);
 
-  async function applyUpdate(update: GuidanceUpdate): Promise<void> {
-    if (update.announcements.length === 0) return store.updateProgress(update.state);
+  const { setGuidanceAlarm, setDefaultAlarms, retargetAlarms, deleteAlarms } =
+    createGuidanceAlarmService(core, alarmService, store);
+  const scheduleApproach = createApproachScheduler(core);
+  let lastStart: {
+    readonly key: string;
+    readonly completion: Promise<void>;
+    endMs: number;
+  } | null = null;
 
-    await store.saveState({ guidance: update.state });
-    await announceUpdate(core, update, store.getState().isMuted);
+  async function applyUpdate({ state, announcements }: GuidanceUpdate): Promise<void> {
+    const { announceEveryStop } = core.settingsStore.getState();
+    const spoken = announcements.filter(({ kind }) => kind !== 'nextStop' || announceEveryStop);
+    await Promise.all([
+      spoken.length === 0 ? store.updateProgress(state) : store.saveState({ guidance: state }),
+      scheduleApproach(state),
+    ]);
+    if (spoken.length > 0)
+      await announceUpdate(core, { state, announcements: spoken }, store.getState().isMuted);
   }
 
   /**
@@ -55,37 +90,55 @@ export function createGuidanceService({
     announceText(core, text, 'guidance');
   }
 
-  async function endGuidance(): Promise<void> {
+  async function clearTrip(): Promise<void> {
     await Promise.all([
-      alarmService.store.saveState(({ alarms }) => ({
-        alarms: alarms.filter(({ guidance, status }) => !guidance || status !== 'active'),
-      })),
-      store.saveState({ guidance: null, isMuted: false }),
+      store.saveState({ guidance: null, isMuted: false, isAlightingAlarmPending: false }),
+      deleteAlarms(),
+      scheduleApproach(null),
       core.voice.stopSpeaking('guidance'),
     ]);
   }
 
-  async function startGuidance(itinerary: Itinerary, destinationName: string): Promise<void> {
+  const replaceTrip: GuidanceService['startGuidance'] = async (
+    itinerary,
+    destinationName,
+    planOptions = {},
+  ) => {
     const locationPermission = await alarmService.preparePermissions();
-    await endGuidance();
-    const update = createGuidance(itinerary, destinationName, Date.now());
-    await applyUpdate(update);
+    await clearTrip();
+    const name = destinationName ?? core.i18n.t('guidance.unnamedDestination');
+    const initialState = createGuidance(itinerary, name, Date.now()).state;
+    const network = getLoadedNetwork(core);
+    const state = {
+      ...trackBikeRental(initialState, core.serverClock.getNow()),
+      legs: network ? addStopDetails(initialState.legs, network) : initialState.legs,
+      planOptions,
+      bikeIncludedMin: getLoadedCity(core)?.fareRules.bikeIncludedMin ?? null,
+    };
+    await applyUpdate({
+      state,
+      announcements: [{ kind: 'start' }, ...listLegStartAnnouncements(state)],
+    });
     announceMissingPermission();
-    if (locationPermission !== 'granted') return;
+    if (locationPermission === 'granted') await setDefaultAlarms(state);
+  };
 
-    for (const alarm of createDefaultGuidanceAlarms(update.state, alarmService.getAlarmOptions())) {
-      const outcome = await alarmService.setAlarm(alarm);
-      if (outcome.kind === 'error') core.showToast(outcome);
-    }
-  }
+  const startGuidance: GuidanceService['startGuidance'] = (
+    itinerary,
+    destinationName,
+    planOptions,
+  ) => {
+    const key = `${itinerary.id} ${destinationName}`;
+    if (lastStart?.key === key && Date.now() < lastStart.endMs + DOUBLE_START_MS)
+      return lastStart.completion;
 
-  async function setGuidanceAlarm(role: GuidanceAlarmRole): Promise<AlarmOutcome> {
-    const { guidance } = store.getState();
-    const alarm = guidance && createGuidanceAlarm(guidance, role, alarmService.getAlarmOptions());
-    return alarm
-      ? alarmService.setAlarm(alarm)
-      : { kind: 'error', message: core.i18n.t('guidance.alarms.noTarget') };
-  }
+    const completion = replaceTrip(itinerary, destinationName, planOptions).finally(() => {
+      start.endMs = Date.now();
+    });
+    const start = { key, completion, endMs: Infinity };
+    lastStart = start;
+    return completion;
+  };
 
   function repeatInstruction(): void {
     const state = store.getState().guidance;
@@ -104,9 +157,13 @@ export function createGuidanceService({
   }
 
   return {
+    ...createReplanningService({ core, store, applyUpdate, retargetAlarms }),
     store,
     startGuidance,
-    endGuidance,
+    endGuidance: () => {
+      lastStart = null;
+      return clearTrip();
+    },
     repeatInstruction,
     setMuted,
     setGuidanceAlarm,

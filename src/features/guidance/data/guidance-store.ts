@@ -14,6 +14,8 @@ const PROGRESS_WRITE_INTERVAL_MS = 15_000;
 const guidanceStoreSchema = z.object({
   guidance: guidanceStateSchema.nullable(),
   isMuted: z.boolean(),
+  /** The alarm limit prevented the alighting alarm, which is set as soon as there is room. */
+  isAlightingAlarmPending: z.boolean().default(false),
 });
 
 export interface GuidanceStore extends PersistedStore<z.infer<typeof guidanceStoreSchema>> {
@@ -25,7 +27,7 @@ export function createGuidanceStore(dependencies: StoreDependencies): GuidanceSt
   const persistedStore = createPersistedStore(dependencies, {
     name: 'guidance',
     schema: guidanceStoreSchema,
-    initialState: { guidance: null, isMuted: false },
+    initialState: { guidance: null, isMuted: false, isAlightingAlarmPending: false },
   });
   const { setState, ...liveStore } = createStore(persistedStore.getState);
   let lastWriteMs = 0;

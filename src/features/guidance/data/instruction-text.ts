@@ -1,12 +1,14 @@
 import type { Step } from '@ochava/contract';
 
 import type { Formatters } from '@/core/i18n/formatters';
+import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 
 import type { GuidanceState } from '../domain/guidance-state';
 import { getRemainingDurationMs, type GuidedBusLeg, type GuidedLeg } from '../domain/guided-leg';
 import { getInstruction } from '../domain/instruction';
 import { getDepartureCountdown } from '../domain/trip-estimate';
-import { getLegTargetName, getLineValues } from './announcement-text';
+import { formatDeviation, getLegTargetName, getLineValues } from './announcement-text';
+import { listBoardingStopDetails } from './stop-text';
 
 /** The three lines of the instruction card. */
 interface InstructionText {
@@ -19,13 +21,14 @@ interface InstructionText {
 
 export function formatTurn(step: Step, { t }: Formatters): string {
   const maneuver = t(`guidance.maneuvers.${step.maneuver}`);
+  if (step.hasStairs) return t('guidance.instruction.stairs', { maneuver });
   const street = step.streetName;
   return street ? t('guidance.instruction.turnOntoStreet', { maneuver, street }) : maneuver;
 }
 
 export function formatLegTitle(leg: GuidedLeg, state: GuidanceState, { t }: Formatters): string {
   return leg.mode === 'bus'
-    ? t('transit.lineToHeadsign', getLineValues(leg))
+    ? formatLineToHeadsign(t, leg.line, leg.headsign)
     : t(`guidance.legTitle.${leg.mode}`, { target: getLegTargetName(leg, state) });
 }
 
@@ -35,7 +38,7 @@ function formatBoarding(
   { t, formatDuration }: Formatters,
 ): Omit<InstructionText, 'heading'> {
   const { minutes, isRealtime } = getDepartureCountdown(leg, now);
-  const stopName = leg.from.name;
+  const stopName = [leg.from.name, ...listBoardingStopDetails(leg, t)].join(', ');
   if (minutes === null) {
     const vehicle = t(`transit.vehicles.${leg.line.vehicleType}`);
     return { title: t('guidance.instruction.wait', { vehicle }), detail: stopName };
@@ -65,7 +68,10 @@ export function formatInstruction(
   }
 
   const { leg } = instruction;
-  const heading = formatLegTitle(leg, state, formatters);
+  const isConditional = 'isConditional' in instruction && instruction.isConditional;
+  const heading = isConditional
+    ? t('guidance.instruction.ifOnBoard', getLineValues(instruction.leg))
+    : formatLegTitle(leg, state, formatters);
   const duration = formatDuration(
     Math.max(1, Math.round(getRemainingDurationMs(leg, state.position.alongM) / 60_000)),
   );
@@ -92,6 +98,16 @@ export function formatInstruction(
       };
     case 'board':
       return { heading, ...formatBoarding(instruction.leg, now, formatters) };
+    case 'deviation': {
+      const text = formatDeviation(instruction.deviation, leg, state, t);
+      return { ...text, summary: text.heading };
+    }
+    case 'stayOnBoard':
+      return {
+        heading,
+        title: t('guidance.instruction.stayOnBoard'),
+        detail: `${target} · ${duration}`,
+      };
     case 'ride':
       return {
         heading,
@@ -101,7 +117,11 @@ export function formatInstruction(
     case 'finalApproach':
       return {
         heading,
-        title: t('guidance.instruction.finalApproach'),
+        title: t(
+          instruction.precedingStopName
+            ? 'guidance.instruction.finalApproachAfterStop'
+            : 'guidance.instruction.finalApproach',
+        ),
         detail: `${target} · ${instruction.isEstimated ? t('guidance.instruction.estimated') : duration}`,
       };
   }

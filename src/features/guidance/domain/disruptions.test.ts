@@ -71,15 +71,18 @@ describe('disruptions', () => {
     const rider = createBusRider(0);
     rider.waitSeconds(15 * 60);
 
-    rider.moveThrough([0, 200]);
+    rider.rideThrough([0, 200]);
 
-    expect([rider.takeAnnouncedKinds(), rider.state.disruptions]).toEqual([['missed', 'ride'], []]);
+    expect([rider.takeAnnouncedKinds(), rider.state.disruptions]).toEqual([
+      ['missed', 'checkVehicle', 'ride'],
+      [],
+    ]);
   });
 
   test('announces an arriving bus once before boarding', () => {
     const rider = createBusRider(0);
     rider.receiveServiceData({
-      trips: [buildTrip({ arrivalTime: getInstant(2.5) }, getInstant(1))],
+      trips: [buildTrip({ arrivalTime: getInstant(5.5) }, getInstant(4))],
     });
 
     rider.waitSeconds(80);
@@ -95,7 +98,7 @@ describe('disruptions', () => {
     expect(rider.takeAnnouncedKinds()).toEqual(['cut']);
   });
 
-  test("ignores a cut that is in the leg's alertIds", () => {
+  test('announces a cut on an alert that the plan already listed', () => {
     const ride = buildBusLeg({
       path: [
         [0, 0],
@@ -109,7 +112,7 @@ describe('disruptions', () => {
 
     rider.receiveServiceData({ alerts: [CUT] });
 
-    expect(rider.state.disruptions).toEqual([]);
+    expect(rider.takeAnnouncedKinds()).toEqual(['cut']);
   });
 
   test('keeps a disruption after a failed poll', () => {

@@ -4,22 +4,20 @@ import {
   canRentBike,
   canReturnBike,
   evaluateRide,
-  getExpectedTime,
+  type StopTime,
   type TripResponse,
 } from '@ochava/contract';
 
 import type { GuidanceUpdate } from './announcement';
+import { checkBikeRentalTime } from './bike-rental';
 import {
   type Disruption,
   DISRUPTION_KINDS,
-  getCurrentLeg,
   getLeg,
   getTravelledM,
   type GuidanceState,
-  isBoardingPending,
 } from './guidance-state';
 import {
-  countRemainingStops,
   getDepartureMs,
   getRemainingDurationMs,
   type GuidedBikeLeg,
@@ -28,10 +26,6 @@ import {
   hasBoarded,
 } from './guided-leg';
 
-/** A departure counts as missed if no fix confirms boarding within this delay. */
-const MISSED_REALTIME_DEPARTURE_DELAY_MS = 2 * 60_000;
-const MISSED_SCHEDULED_DEPARTURE_DELAY_MS = 5 * 60_000;
-const VEHICLE_ARRIVING_NOTICE_MS = 60_000;
 /** Within this distance of a station, the rider may be the one who took its last bike or dock. */
 const STATION_VICINITY_M = 60;
 
@@ -45,13 +39,13 @@ export interface ServiceData {
 /**
  * Maps each disruption kind to whether it applies to a leg. Undefined keeps the previous result.
  */
-type DisruptionFindings = Partial<Record<Disruption['kind'], boolean>>;
+export type DisruptionFindings = Partial<Record<Disruption['kind'], boolean>>;
 
-function hasDisruption(state: GuidanceState, { kind, legIndex }: Disruption): boolean {
+export function hasDisruption(state: GuidanceState, { kind, legIndex }: Disruption): boolean {
   return state.disruptions.some((known) => known.kind === kind && known.legIndex === legIndex);
 }
 
-function updateDisruptions(
+export function updateDisruptions(
   state: GuidanceState,
   inspectLeg: (legIndex: number) => DisruptionFindings,
 ): GuidanceUpdate {
@@ -71,19 +65,34 @@ function updateDisruptions(
 }
 
 function findTrip(leg: GuidedBusLeg, { trips }: ServiceData): TripResponse | undefined {
-  return trips.find((trip) => trip.tripId === leg.tripId && trip.serviceDate === leg.serviceDate);
-}
-
-function updateBoardingStopTime(leg: GuidedLeg, data: ServiceData): GuidedLeg {
-  if (leg.mode !== 'bus') return leg;
-  const boardingStopTime = findTrip(leg, data)?.stopTimes.find(
-    ({ stopSequence }) => stopSequence === leg.from.stopSequence,
+  return trips.find(
+    (trip) =>
+      trip.tripId === leg.tripId &&
+      trip.serviceDate === leg.serviceDate &&
+      trip.lineId === leg.lineId,
   );
-  return boardingStopTime ? { ...leg, boardingStopTime } : leg;
 }
 
-/** Returns true if the remaining part of the ride has a cut that is not in `leg.alertIds`. */
-function hasNewCut(
+/** A visit that moved to another platform still counts for the planned one. */
+export function isVisitAtStop(visit: StopTime, stopId: string): boolean {
+  return visit.stopId === stopId || visit.platformChange?.from.stopId === stopId;
+}
+
+function applyTrip(leg: GuidedLeg, data: ServiceData): GuidedLeg {
+  const trip = leg.mode === 'bus' && findTrip(leg, data);
+  if (!trip) return leg;
+  const boardingStopTime = trip.stopTimes.find(
+    (visit) => isVisitAtStop(visit, leg.fromStopId) && visit.stopSequence === leg.from.stopSequence,
+  );
+  return {
+    ...leg,
+    boardingStopTime: boardingStopTime ?? leg.boardingStopTime,
+    vehiclePosition: trip.vehiclePosition,
+  };
+}
+
+/** Evaluates the alerts for the part of the ride from the last stop behind `travelledM`. */
+export function isRemainingRideCut(
   leg: GuidedBusLeg,
   { travelledM, alerts, now }: { travelledM: number; alerts: readonly Alert[]; now: Date },
 ): boolean {
@@ -94,29 +103,33 @@ function hasNewCut(
     ...leg.intermediateStops.map(({ stopId }) => stopId),
     leg.toStopId,
   ];
-  const { cut } = evaluateRide(
-    alerts.filter(({ id }) => !leg.alertIds.includes(id)),
-    {
-      lineId: leg.lineId,
-      directionId: leg.directionId,
-      stopIds: stopIds.slice(-countRemainingStops(leg, travelledM) - 1),
-      start: new Date(startMs),
-      end: new Date(startMs + getRemainingDurationMs(leg, travelledM)),
-    },
-  );
+  const { cut } = evaluateRide(alerts, {
+    lineId: leg.lineId,
+    directionId: leg.directionId,
+    stopIds: stopIds.slice(leg.stopDistancesM.filter((stopM) => stopM < travelledM).length),
+    start: new Date(startMs),
+    end: new Date(startMs + getRemainingDurationMs(leg, travelledM)),
+  });
   return cut !== null;
 }
 
 /**
  * Compares `stopId` as well as `stopSequence`, because a temporary stop reuses the skipped stop's
- * sequence.
+ * sequence, and disappears from the trip when its detour ends.
  */
+function isStopUnserved(trip: TripResponse, stopId: string, stopSequence: number): boolean {
+  const visits = trip.stopTimes.filter((visit) => visit.stopSequence === stopSequence);
+  return (
+    visits.length > 0 &&
+    !visits.some((visit) => isVisitAtStop(visit, stopId) && visit.status !== 'skipped')
+  );
+}
+
 function isAnyStopSkipped(leg: GuidedBusLeg, trip: TripResponse, isOnBoard: boolean): boolean {
-  return trip.stopTimes.some(({ status, stopId, stopSequence }) => {
-    const isBoardingStop = stopId === leg.fromStopId && stopSequence === leg.from.stopSequence;
-    const isAlightingStop = stopId === leg.toStopId && stopSequence === leg.to.stopSequence;
-    return status === 'skipped' && (isAlightingStop || (isBoardingStop && !isOnBoard));
-  });
+  return (
+    isStopUnserved(trip, leg.toStopId, leg.to.stopSequence) ||
+    (!isOnBoard && isStopUnserved(trip, leg.fromStopId, leg.from.stopSequence))
+  );
 }
 
 /** Returns true if the vehicle has moved to another platform since the itinerary was planned. */
@@ -145,9 +158,9 @@ export function applyServiceData(
   data: ServiceData,
   now: Date,
 ): GuidanceUpdate {
-  const nextState = { ...state, legs: state.legs.map((leg) => updateBoardingStopTime(leg, data)) };
+  const nextState = { ...state, legs: state.legs.map((leg) => applyTrip(leg, data)) };
 
-  return updateDisruptions(nextState, (legIndex) => {
+  const update = updateDisruptions(nextState, (legIndex) => {
     const leg = getLeg(nextState, legIndex);
     if (leg.mode === 'walk') return {};
     if (leg.mode === 'bike') return inspectBikeLeg(leg, { state: nextState, legIndex }, data);
@@ -157,60 +170,13 @@ export function applyServiceData(
     const trip = findTrip(leg, data);
     return {
       cancelled: !isOnBoard && leg.boardingStopTime?.status === 'cancelled',
-      cut: data.alerts ? hasNewCut(leg, { travelledM, alerts: data.alerts, now }) : undefined,
       platformChanged: !isOnBoard && isBoardingStopChanged(leg),
+      cut: data.alerts
+        ? isRemainingRideCut(leg, { travelledM, alerts: data.alerts, now })
+        : undefined,
       stopClosed: trip && isAnyStopSkipped(leg, trip, isOnBoard),
     };
   });
-}
-
-function isDepartureOverdue(leg: GuidedBusLeg, now: Date): boolean {
-  if (leg.boardingStopTime?.status === 'cancelled') return false;
-  const delayMs = leg.boardingStopTime?.realtime
-    ? MISSED_REALTIME_DEPARTURE_DELAY_MS
-    : MISSED_SCHEDULED_DEPARTURE_DELAY_MS;
-  return now.getTime() > getDepartureMs(leg) + delayMs;
-}
-
-/** Reports missed departures, and clears the disruptions that ended when the rider boarded. */
-export function checkDepartures(state: GuidanceState, now: Date): GuidanceUpdate {
-  return updateDisruptions(state, (legIndex) => {
-    const leg = getLeg(state, legIndex);
-    if (hasBoarded(leg, getTravelledM(state, legIndex))) {
-      return { missed: false, cancelled: false, platformChanged: false, noBikes: false };
-    }
-    // Without a confirmed position, the rider may be on board already.
-    const { pendingMatch } = state;
-    const mayBeOnBoard =
-      state.isLocationUncertain ||
-      (pendingMatch !== null &&
-        pendingMatch.legIndex >= legIndex &&
-        hasBoarded(leg, pendingMatch.alongM));
-    return leg.mode === 'bus' && !mayBeOnBoard ? { missed: isDepartureOverdue(leg, now) } : {};
-  });
-}
-
-/**
- * Announces once per leg, before boarding, that the vehicle is predicted to arrive within a minute.
- */
-export function checkArrivingVehicle(state: GuidanceState, now: Date): GuidanceUpdate {
-  const leg = getCurrentLeg(state);
-  const { legIndex } = state.position;
-  if (leg?.mode !== 'bus' || leg.boardingStopTime?.status !== 'normal')
-    return { state, announcements: [] };
-
-  const { time, isRealtime } = getExpectedTime(leg.boardingStopTime, now);
-  const remainingMs = time.getTime() - now.getTime();
-  const shouldAnnounce =
-    isRealtime &&
-    remainingMs >= 0 &&
-    remainingMs <= VEHICLE_ARRIVING_NOTICE_MS &&
-    isBoardingPending(state, legIndex) &&
-    state.arrivingVehicleLegIndex !== legIndex;
-  if (!shouldAnnounce) return { state, announcements: [] };
-
-  return {
-    state: { ...state, arrivingVehicleLegIndex: legIndex },
-    announcements: [{ kind: 'vehicleArriving', leg }],
-  };
+  const bikeUpdate = checkBikeRentalTime(update.state, data.stations, now);
+  return { ...bikeUpdate, announcements: [...update.announcements, ...bikeUpdate.announcements] };
 }

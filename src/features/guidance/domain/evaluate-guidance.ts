@@ -2,24 +2,23 @@ import type { LocationFix } from '@/core/device/location-service';
 
 import { advanceGuidance } from './advance-guidance';
 import type { Announcement, GuidanceUpdate } from './announcement';
-import { checkArrivingVehicle, checkDepartures } from './disruptions';
-import { type GuidanceState, hasArrived } from './guidance-state';
+import { trackBikeRental } from './bike-rental';
+import { checkArrivingVehicle, checkDepartures } from './departures';
+import { type Clock, type GuidanceState, hasArrived } from './guidance-state';
+import { discardObsoleteOffer } from './replanning';
 import { checkLocationTimeout, estimateFinalApproach } from './signal-loss';
 
-export interface Observation {
+export interface Observation extends Clock {
   /** The new fix, or null for a timer-driven evaluation. */
   readonly fix: LocationFix | null;
-  /** The server time, for comparison with departure times. */
-  readonly now: Date;
-  /** The device time, for comparison with the timestamps of fixes. */
-  readonly deviceNowMs: number;
 }
 
 /** Applies the fix, then every rule that depends on time. */
 export function evaluateGuidance(
   initialState: GuidanceState,
-  { fix, now, deviceNowMs }: Observation,
+  { fix, ...clock }: Observation,
 ): GuidanceUpdate {
+  const { now, deviceNowMs } = clock;
   let state = initialState;
   const announcements: Announcement[] = [];
 
@@ -29,10 +28,10 @@ export function evaluateGuidance(
   }
 
   if (hasArrived(state)) return { state, announcements };
-  if (fix) applyUpdate(advanceGuidance(state, fix));
+  if (fix) applyUpdate(advanceGuidance(state, fix, clock));
   applyUpdate(checkLocationTimeout(state, deviceNowMs));
   applyUpdate(estimateFinalApproach(state, deviceNowMs));
-  applyUpdate(checkDepartures(state, now));
+  applyUpdate(checkDepartures(state, clock));
   applyUpdate(checkArrivingVehicle(state, now));
-  return { state, announcements };
+  return { state: discardObsoleteOffer(trackBikeRental(state, now)), announcements };
 }

@@ -9,8 +9,14 @@ import {
 } from '@/features/alarms/domain/alarm';
 import { isInsideAlarmRadius } from '@/features/alarms/domain/alarm-triggers';
 
-import { getDestination, getLeg, type GuidanceState, isBoardingPending } from './guidance-state';
-import { getInstruction } from './instruction';
+import {
+  getDestination,
+  getLeg,
+  type GuidanceState,
+  isBoardingPending,
+  isContinuedByNextLeg,
+} from './guidance-state';
+import { getRouteInstruction } from './instruction';
 
 function findTargetLegIndex(
   state: GuidanceState,
@@ -20,7 +26,10 @@ function findTargetLegIndex(
   return state.legs.findIndex((leg, legIndex) => {
     if (legIndex < Math.max(minLegIndex, state.position.legIndex)) return false;
     if (role === 'destination') return legIndex === state.legs.length - 1;
-    return role === 'boarding' ? isBoardingPending(state, legIndex) : leg.mode === 'bus';
+    if (leg.mode !== 'bus') return false;
+    return role === 'boarding'
+      ? isBoardingPending(state, legIndex) && !leg.staysOnBoard
+      : !isContinuedByNextLeg(state, legIndex);
   });
 }
 
@@ -111,12 +120,12 @@ export function isAlightingAlarmDue(
   const { legIndex, alongM } = state.position;
   const alarmLegIndex = alarm.guidance?.legIndex ?? legIndex;
   if (legIndex !== alarmLegIndex)
-    return legIndex > alarmLegIndex && isInsideAlarmRadius(alarm, fix);
+    return state.alighting?.legIndex === alarmLegIndex && isInsideAlarmRadius(alarm, fix);
   if (state.isFinalApproachEstimated) return true;
   if (isBoardingPending(state, legIndex)) return false;
   if (getLeg(state, legIndex).lengthM - alongM <= alarm.radiusM) return true;
 
   // On an unplanned detour, the position along the route does not advance.
-  const canApplyRadius = state.isOffRoute || getInstruction(state).kind === 'finalApproach';
+  const canApplyRadius = state.isOffRoute || getRouteInstruction(state).kind === 'finalApproach';
   return canApplyRadius && isInsideAlarmRadius(alarm, fix);
 }

@@ -5,9 +5,11 @@ import {
   type IntermediateStop,
   type Leg,
   type Point,
+  pointSchema,
   type Polyline,
   type Step,
   stopTimeSchema,
+  vehiclePositionSchema,
   walkLegSchema,
 } from '@ochava/contract';
 import { z } from 'zod';
@@ -20,9 +22,21 @@ import { projectOntoEarliestPass } from './earliest-pass';
 const BOARDING_DISTANCE_M = 70;
 /** A stop counts as passed once the vehicle has left it, so that nobody alights one stop early. */
 const STOP_DEPARTURE_DISTANCE_M = 20;
-/** The minimum length of the final approach, which leaves the rider time to request the stop. */
-const MIN_FINAL_APPROACH_M = 100;
+/** Stops within this distance count as one, because feeds list some corners as two stops. */
+const SAME_STOP_DISTANCE_M = 30;
+/** The minimum final approach: 30 s to request the stop, and the delay of two fixes. */
+const MIN_FINAL_APPROACH = { distanceM: 100, durationMs: 40_000 };
 const LEG_END_DISTANCE_M = { walk: 20, bike: 25, bus: 20 };
+
+/** What tells a stop from others of the same name. */
+const stopSignSchema = z.object({
+  code: z.string().nullable(),
+  description: z.string().nullable(),
+});
+export type StopSign = Readonly<z.infer<typeof stopSignSchema>>;
+
+const onwardStopSchema = pointSchema.extend({ stopId: z.string(), name: z.string() });
+export type OnwardStop = Readonly<z.infer<typeof onwardStopSchema>>;
 
 const guidanceFields = {
   /** The length of `geometry`. All distances along the leg are measured on `geometry`. */
@@ -33,6 +47,12 @@ const guidanceFields = {
   stepDistancesM: z.array(z.number()),
   /** The latest data for the boarding stop; null until the trip has been fetched. */
   boardingStopTime: stopTimeSchema.nullable(),
+  vehiclePosition: vehiclePositionSchema.nullable().default(null),
+  /** Null until the stop list has been read, and for a temporary stop. */
+  boardingSign: stopSignSchema.nullable().default(null),
+  alightingSign: stopSignSchema.nullable().default(null),
+  /** The stops that the vehicle serves after the alighting stop; null until they have been read. */
+  onwardStops: z.array(onwardStopSchema).nullable().default(null),
 };
 
 export const guidedLegSchema = z.discriminatedUnion('mode', [
@@ -59,14 +79,27 @@ function measureDistancesAlong(polyline: Polyline, orderedPoints: readonly Point
   return distancesM;
 }
 
+const polylinesByGeometry = new WeakMap<Leg['geometry'], Polyline>();
+
+/** The result is cached, because every fix is projected onto the remaining legs. */
+export function getLegPolyline({ geometry }: Leg): Polyline {
+  const polyline = polylinesByGeometry.get(geometry) ?? createPolyline(geometry);
+  polylinesByGeometry.set(geometry, polyline);
+  return polyline;
+}
+
 export function createGuidedLeg(leg: Leg): GuidedLeg {
-  const polyline = createPolyline(leg.geometry);
+  const polyline = getLegPolyline(leg);
   return {
     ...leg,
     lengthM: polyline.lengthM,
     stopDistancesM: measureDistancesAlong(polyline, leg.intermediateStops),
     stepDistancesM: measureDistancesAlong(polyline, leg.steps),
     boardingStopTime: null,
+    vehiclePosition: null,
+    boardingSign: null,
+    alightingSign: null,
+    onwardStops: null,
   };
 }
 
@@ -75,11 +108,21 @@ export function getLegDurationMs(leg: Leg): number {
 }
 
 export function getTravelledRatio(leg: GuidedLeg, alongM: number): number {
-  return leg.lengthM > 0 ? alongM / leg.lengthM : 1;
+  return leg.lengthM > 0 ? Math.min(1, alongM / leg.lengthM) : 1;
 }
 
 export function getRemainingDurationMs(leg: GuidedLeg, alongM: number): number {
   return getLegDurationMs(leg) * (1 - getTravelledRatio(leg, alongM));
+}
+
+export function hasStairs(leg: GuidedLeg): boolean {
+  return (
+    leg.steps.some((step) => step.hasStairs) || (leg.mode === 'walk' && !!leg.pathway?.hasStairs)
+  );
+}
+
+export function isPublicBikeLeg(leg: GuidedLeg | undefined): boolean {
+  return leg?.mode === 'bike' && leg.toStationId !== null;
 }
 
 /** Returns the last known departure time, even if its prediction is stale. */
@@ -88,6 +131,7 @@ export function getDepartureMs(leg: GuidedLeg): number {
 }
 
 export function hasBoarded(leg: GuidedLeg, alongM: number): boolean {
+  if (leg.mode === 'bus' && leg.staysOnBoard && alongM > 0) return true;
   return alongM >= Math.min(BOARDING_DISTANCE_M, leg.lengthM / 2);
 }
 
@@ -96,25 +140,38 @@ export function isLegComplete(leg: GuidedLeg, alongM: number): boolean {
   return leg.lengthM - alongM <= LEG_END_DISTANCE_M[leg.mode];
 }
 
-/** Returns the distance along a bus leg from which the next stop is the alighting stop. */
+/** Lists the intermediate stops that are distinct from the following stop, with their distances. */
+function listDistinctStops(leg: GuidedLeg): { stop: IntermediateStop; alongM: number }[] {
+  return leg.intermediateStops
+    .map((stop, index) => ({ stop, alongM: leg.stopDistancesM[index] ?? 0 }))
+    .filter(
+      ({ alongM }, index) =>
+        (leg.stopDistancesM[index + 1] ?? leg.lengthM) - alongM > SAME_STOP_DISTANCE_M,
+    );
+}
+
+/** Returns the distance along a bus leg from which the rider must prepare to alight. */
 export function getFinalApproachStartM(leg: GuidedLeg): number {
-  const previousStopM = leg.stopDistancesM.at(-1) ?? 0;
-  return Math.min(previousStopM + STOP_DEPARTURE_DISTANCE_M, leg.lengthM - MIN_FINAL_APPROACH_M);
+  const previousStopM = listDistinctStops(leg).at(-1)?.alongM ?? 0;
+  const minLengthM = Math.max(
+    MIN_FINAL_APPROACH.distanceM,
+    (leg.lengthM * MIN_FINAL_APPROACH.durationMs) / Math.max(60_000, getLegDurationMs(leg)),
+  );
+  return Math.min(previousStopM + STOP_DEPARTURE_DISTANCE_M, leg.lengthM - minLengthM);
 }
 
 /** Lists the intermediate stops that the vehicle has not left yet. */
 export function listRemainingStops(leg: GuidedLeg, alongM: number): IntermediateStop[] {
-  if (alongM >= getFinalApproachStartM(leg)) return [];
-  return leg.intermediateStops.filter(
-    (_stop, index) => alongM < (leg.stopDistancesM[index] ?? 0) + STOP_DEPARTURE_DISTANCE_M,
-  );
+  return listDistinctStops(leg)
+    .filter((visit) => alongM < visit.alongM + STOP_DEPARTURE_DISTANCE_M)
+    .map(({ stop }) => stop);
 }
 
 /**
  * Counts the remaining stops including the alighting stop, so the count is 1 on the final approach.
  */
 export function countRemainingStops(leg: GuidedLeg, alongM: number): number {
-  return listRemainingStops(leg, alongM).length + 1;
+  return alongM >= getFinalApproachStartM(leg) ? 1 : listRemainingStops(leg, alongM).length + 1;
 }
 
 export function listRemainingTurns(leg: GuidedLeg, alongM: number): Turn[] {

@@ -1,11 +1,20 @@
 import type { Step } from '@ochava/contract';
 
-import { getCurrentLeg, type GuidanceState } from './guidance-state';
+import {
+  type Deviation,
+  getCurrentLeg,
+  getDeviation,
+  type GuidanceState,
+  isContinuedByNextLeg,
+  isRideUnconfirmed,
+} from './guidance-state';
 import {
   countRemainingStops,
   type GuidedBusLeg,
   type GuidedStreetLeg,
+  type GuidedLeg,
   hasBoarded,
+  listRemainingStops,
   listRemainingTurns,
 } from './guided-leg';
 
@@ -21,11 +30,27 @@ export type Instruction =
     }
   | { readonly kind: 'proceed'; readonly leg: GuidedStreetLeg; readonly distanceM: number }
   | { readonly kind: 'board'; readonly leg: GuidedBusLeg }
-  | { readonly kind: 'ride'; readonly leg: GuidedBusLeg; readonly stopCount: number }
-  | { readonly kind: 'finalApproach'; readonly leg: GuidedBusLeg; readonly isEstimated: boolean }
+  | {
+      readonly kind: 'ride';
+      readonly leg: GuidedBusLeg;
+      readonly stopCount: number;
+      /** True if the rider may be on another vehicle or on none; the instruction then says "if". */
+      readonly isConditional: boolean;
+    }
+  | { readonly kind: 'stayOnBoard'; readonly leg: GuidedBusLeg }
+  | {
+      readonly kind: 'finalApproach';
+      readonly leg: GuidedBusLeg;
+      readonly isEstimated: boolean;
+      readonly isConditional: boolean;
+      /** A stop that is still ahead, because it is too close to the rider's to warn after it. */
+      readonly precedingStopName: string | null;
+    }
+  | { readonly kind: 'deviation'; readonly leg: GuidedLeg; readonly deviation: Deviation }
   | { readonly kind: 'arrived' };
 
-export function getInstruction(state: GuidanceState): Instruction {
+/** Returns the instruction for the confirmed position, regardless of a deviation from it. */
+export function getRouteInstruction(state: GuidanceState): Instruction {
   const leg = getCurrentLeg(state);
   if (!leg) return { kind: 'arrived' };
 
@@ -37,10 +62,25 @@ export function getInstruction(state: GuidanceState): Instruction {
       : { kind: 'proceed', leg, distanceM: leg.lengthM - alongM };
   }
 
-  if (state.isFinalApproachEstimated) return { kind: 'finalApproach', leg, isEstimated: true };
-  if (!hasBoarded(leg, alongM)) return { kind: 'board', leg };
+  const isEstimated = state.isFinalApproachEstimated;
+  const isBoarded = hasBoarded(leg, alongM);
+  if (!isBoarded && !isEstimated) return { kind: 'board', leg };
+  if (isContinuedByNextLeg(state, state.position.legIndex)) return { kind: 'stayOnBoard', leg };
+
   const stopCount = countRemainingStops(leg, alongM);
-  return stopCount === 1
-    ? { kind: 'finalApproach', leg, isEstimated: false }
-    : { kind: 'ride', leg, stopCount };
+  const isConditional = isRideUnconfirmed(state);
+  if (stopCount > 1 && !isEstimated) return { kind: 'ride', leg, stopCount, isConditional };
+  return {
+    kind: 'finalApproach',
+    leg,
+    isEstimated,
+    isConditional,
+    precedingStopName: isEstimated ? null : (listRemainingStops(leg, alongM).at(-1)?.name ?? null),
+  };
+}
+
+export function getInstruction(state: GuidanceState): Instruction {
+  const leg = getCurrentLeg(state);
+  const deviation = getDeviation(state);
+  return leg && deviation ? { kind: 'deviation', leg, deviation } : getRouteInstruction(state);
 }

@@ -1,5 +1,3 @@
-import { createPolyline } from '@ochava/contract';
-
 import type { LocationFix } from '@/core/device/location-service';
 
 import { projectOntoEarliestPass } from './earliest-pass';
@@ -10,16 +8,16 @@ import {
   type RouteMatch,
   type RoutePosition,
 } from './guidance-state';
-import { type GuidedLeg, hasBoarded, isLegComplete } from './guided-leg';
+import { getLegPolyline, type GuidedLeg, hasBoarded, isLegComplete } from './guided-leg';
+import { MAX_VEHICLE_METERS_PER_SECOND } from './motion';
 
-const MAX_ROUTE_OFFSET_M = 50;
+export const MAX_ROUTE_OFFSET_M = 50;
 /** GPS noise can put the confirmed position up to this distance ahead of the rider. */
 const BACKWARD_TOLERANCE_M = 30;
 /**
  * The minimum movement along a later leg, which distinguishes travelling on it from crossing it.
  */
 const LEG_SKIP_DISTANCE_M = 60;
-const PLAUSIBLE_BUS_METERS_PER_SECOND = 16;
 const OFF_ROUTE_DELAY_MS = 20_000;
 
 /** Moves a position at the end of its leg to the start of the next leg that needs guidance. */
@@ -44,7 +42,7 @@ function getMinAlongM(state: GuidanceState): number {
 function findRouteMatch(state: GuidanceState, fix: LocationFix): RouteMatch | null {
   let fromM = Math.max(0, getMinAlongM(state) - BACKWARD_TOLERANCE_M);
   for (let legIndex = state.position.legIndex; legIndex < state.legs.length; legIndex++) {
-    const polyline = createPolyline(getLeg(state, legIndex).geometry);
+    const polyline = getLegPolyline(getLeg(state, legIndex));
     const range = { fromM, toM: polyline.lengthM };
     const { alongM, offsetM } = projectOntoEarliestPass(polyline, fix, range);
     if (offsetM <= MAX_ROUTE_OFFSET_M) return { legIndex, alongM, timestampMs: fix.timestampMs };
@@ -54,6 +52,10 @@ function findRouteMatch(state: GuidanceState, fix: LocationFix): RouteMatch | nu
 }
 
 function applyUnmatchedFix(state: GuidanceState, { timestampMs }: LocationFix): GuidanceState {
+  // Fixes inside a station do not follow the straight line of its pathway.
+  const leg = getCurrentLeg(state);
+  if (leg?.mode === 'walk' && leg.pathway) return state;
+
   const firstUnmatchedFixMs = state.firstUnmatchedFixMs ?? timestampMs;
   const isOffRoute = state.isOffRoute || timestampMs - firstUnmatchedFixMs >= OFF_ROUTE_DELAY_MS;
   const pendingMatch = isOffRoute ? null : state.pendingMatch;
@@ -74,36 +76,37 @@ function selectConfirmedMatch(
 
   const elapsedSeconds = (current.timestampMs - previous.timestampMs) / 1000;
   const isOnBoard = leg.mode === 'bus' && hasBoarded(leg, previous.alongM);
-  return isOnBoard && movementM <= elapsedSeconds * PLAUSIBLE_BUS_METERS_PER_SECOND
+  return isOnBoard && movementM <= elapsedSeconds * MAX_VEHICLE_METERS_PER_SECOND
     ? current
     : previous;
 }
 
-/** Advances the position when two consecutive fixes match the same leg. */
-export function matchFixToRoute(state: GuidanceState, fix: LocationFix): GuidanceState {
+interface MatchResult {
+  readonly state: GuidanceState;
+  /** Where on the route the rider is, whether in a vehicle or on foot. */
+  readonly confirmedMatch?: RouteMatch;
+}
+
+/** Confirms a match when two consecutive fixes match the same leg. It never changes the position. */
+export function matchFixToRoute(state: GuidanceState, fix: LocationFix): MatchResult {
   const match = findRouteMatch(state, fix);
-  if (!match) return applyUnmatchedFix(state, fix);
+  if (!match) return { state: applyUnmatchedFix(state, fix) };
 
   const { legIndex } = match;
   const leg = getLeg(state, legIndex);
   const previousMatch = state.pendingMatch;
   const matchedState = { ...state, pendingMatch: match, firstUnmatchedFixMs: null };
-  if (previousMatch?.legIndex !== legIndex) return matchedState;
+  if (previousMatch?.legIndex !== legIndex) return { state: matchedState };
 
   const isCurrentLeg = legIndex === state.position.legIndex;
   if (!isCurrentLeg && !isLegComplete(leg, match.alongM)) {
     const movementM = match.alongM - previousMatch.alongM;
     if (Math.abs(movementM) < LEG_SKIP_DISTANCE_M)
-      return { ...matchedState, pendingMatch: previousMatch };
-    if (movementM < 0) return matchedState;
+      return { state: { ...matchedState, pendingMatch: previousMatch } };
+    if (movementM < 0) return { state: matchedState };
   }
 
   const confirmedMatch = selectConfirmedMatch(leg, previousMatch, match);
   const alongM = Math.max(isCurrentLeg ? getMinAlongM(state) : 0, confirmedMatch.alongM);
-  return {
-    ...matchedState,
-    position: skipCompletedLegs(state.legs, { legIndex, alongM }),
-    positionTimeMs: confirmedMatch.timestampMs,
-    isOffRoute: false,
-  };
+  return { state: matchedState, confirmedMatch: { ...confirmedMatch, alongM } };
 }

@@ -1,6 +1,16 @@
+import { calculateDistanceMeters } from '@ochava/contract';
+
+import type { LocationFix } from '@/core/device/location-service';
+
 import type { GuidanceUpdate } from './announcement';
-import { getCurrentLeg, type GuidanceState } from './guidance-state';
-import { getDepartureMs, getFinalApproachStartM, getLegDurationMs, hasBoarded } from './guided-leg';
+import {
+  getCurrentLeg,
+  getDeviation,
+  type GuidanceState,
+  isContinuedByNextLeg,
+  isOnBoard,
+} from './guidance-state';
+import { getDepartureMs, getFinalApproachStartM, getLegDurationMs } from './guided-leg';
 import { getInstruction } from './instruction';
 
 const LOCATION_TIMEOUT_MS = 30_000;
@@ -8,7 +18,7 @@ const LOCATION_TIMEOUT_MS = 30_000;
  * The time without a fix before estimation starts. A final approach can be shorter than the
  * location timeout.
  */
-export const ESTIMATION_DELAY_MS = 10_000;
+const ESTIMATION_DELAY_MS = 10_000;
 /**
  * The fraction of the final approach that the estimate must cover, since the vehicle may be slower.
  */
@@ -16,11 +26,14 @@ const ESTIMATION_MARGIN_RATIO = 0.2;
 /** An estimate farther beyond the stop than this means that the app was not running. */
 const MAX_ESTIMATE_OVERSHOOT_M = 500;
 
+/** A fix of up to this accuracy still distinguishes waiting at a stop from riding away. */
+const MAX_COARSE_ACCURACY_M = 200;
+
 export function isSignalInterrupted(state: GuidanceState, deviceNowMs: number): boolean {
   return deviceNowMs - state.lastAccurateFixMs > LOCATION_TIMEOUT_MS;
 }
 
-export function markLocationUncertain(state: GuidanceState): GuidanceUpdate {
+function markLocationUncertain(state: GuidanceState): GuidanceUpdate {
   if (state.isLocationUncertain) return { state, announcements: [] };
   return {
     state: { ...state, isLocationUncertain: true },
@@ -34,32 +47,68 @@ export function checkLocationTimeout(state: GuidanceState, deviceNowMs: number):
     : { state, announcements: [] };
 }
 
-/** Extrapolates from the last position at the leg's scheduled speed. */
-function isFinalApproachExpected(state: GuidanceState, deviceNowMs: number): boolean {
-  const leg = getCurrentLeg(state);
-  if (leg?.mode !== 'bus') return false;
+/** An inaccurate fix never advances the position, but it can confirm that the rider still waits. */
+export function applyInaccurateFix(
+  state: GuidanceState,
+  fix: LocationFix,
+  deviceNowMs: number,
+): GuidanceUpdate {
+  const leg = state.legs.slice(state.position.legIndex).find(({ mode }) => mode === 'bus');
+  const isWaiting =
+    leg !== undefined &&
+    !isOnBoard(state) &&
+    fix.accuracyM <= MAX_COARSE_ACCURACY_M &&
+    calculateDistanceMeters(fix, leg.from) <= 2 * fix.accuracyM;
+  return markLocationUncertain(isWaiting ? { ...state, positionTimeMs: deviceNowMs } : state);
+}
 
-  const { alongM } = state.position;
-  const movingSinceMs = hasBoarded(leg, alongM)
+/**
+ * Extrapolates from the last position at the leg's scheduled speed.
+ *
+ * @returns The device times between which the final approach is expected, or null if no estimate
+ *   applies.
+ */
+export function estimateFinalApproachPeriod(
+  state: GuidanceState,
+): { readonly startMs: number; readonly endMs: number } | null {
+  const leg = getCurrentLeg(state);
+  const { legIndex, alongM } = state.position;
+  const isApplicable =
+    leg?.mode === 'bus' &&
+    state.estimatedLegIndex !== legIndex &&
+    getDeviation(state) === null &&
+    getInstruction(state).kind !== 'finalApproach' &&
+    !isContinuedByNextLeg(state, legIndex) &&
+    (isOnBoard(state) || !state.disruptions.some((disruption) => disruption.legIndex === legIndex));
+  if (!isApplicable) return null;
+
+  const movingSinceMs = isOnBoard(state)
     ? state.positionTimeMs
     : Math.max(state.positionTimeMs, getDepartureMs(leg));
-  const estimatedM = alongM + (leg.lengthM * (deviceNowMs - movingSinceMs)) / getLegDurationMs(leg);
+  const getTimeAt = (targetM: number): number =>
+    movingSinceMs + (getLegDurationMs(leg) * (targetM - alongM)) / leg.lengthM;
   const startM = getFinalApproachStartM(leg);
-  const thresholdM = startM + (leg.lengthM - startM) * ESTIMATION_MARGIN_RATIO;
-  return estimatedM >= thresholdM && estimatedM <= leg.lengthM + MAX_ESTIMATE_OVERSHOOT_M;
+  return {
+    startMs: Math.max(
+      getTimeAt(startM + (leg.lengthM - startM) * ESTIMATION_MARGIN_RATIO),
+      Math.max(movingSinceMs, state.lastAccurateFixMs) + ESTIMATION_DELAY_MS,
+    ),
+    endMs: getTimeAt(leg.lengthM + MAX_ESTIMATE_OVERSHOOT_M),
+  };
 }
 
 /** Announces the final approach while no accurate fix arrives, without changing the position. */
 export function estimateFinalApproach(state: GuidanceState, deviceNowMs: number): GuidanceUpdate {
-  const { legIndex } = state.position;
-  const shouldAnnounce =
-    state.estimatedLegIndex !== legIndex &&
-    deviceNowMs - state.lastAccurateFixMs >= ESTIMATION_DELAY_MS &&
-    !state.isOffRoute &&
-    getInstruction(state).kind !== 'finalApproach' &&
-    isFinalApproachExpected(state, deviceNowMs);
-  if (!shouldAnnounce) return { state, announcements: [] };
+  const period = estimateFinalApproachPeriod(state);
+  if (!period || deviceNowMs < period.startMs || deviceNowMs > period.endMs)
+    return { state, announcements: [] };
 
-  const nextState = { ...state, isFinalApproachEstimated: true, estimatedLegIndex: legIndex };
+  const nextState = {
+    ...state,
+    isFinalApproachEstimated: true,
+    // An estimate before boarding must not replace the announcement of the real approach.
+    estimatedLegIndex: isOnBoard(state) ? state.position.legIndex : state.estimatedLegIndex,
+    isOnBoardUnconfirmed: true,
+  };
   return { state: nextState, announcements: [getInstruction(nextState)] };
 }

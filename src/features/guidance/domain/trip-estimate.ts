@@ -25,14 +25,19 @@ export function getDepartureCountdown(
   return { minutes: isComing ? minutes : null, isRealtime };
 }
 
-export function estimateArrivalTime(state: GuidanceState, now: Date): Date {
+/** Estimates when the rider reaches the start of the leg `endLegIndex`. */
+export function estimateLegStartMs(state: GuidanceState, endLegIndex: number, now: Date): number {
   let timeMs = now.getTime();
-  for (let legIndex = state.position.legIndex; legIndex < state.legs.length; legIndex++) {
+  for (let legIndex = state.position.legIndex; legIndex < endLegIndex; legIndex++) {
     const leg = getLeg(state, legIndex);
     if (isBoardingPending(state, legIndex)) timeMs = Math.max(timeMs, getDepartureMs(leg));
     timeMs += getRemainingDurationMs(leg, getTravelledM(state, legIndex));
   }
-  return new Date(timeMs);
+  return timeMs;
+}
+
+export function estimateArrivalTime(state: GuidanceState, now: Date): Date {
+  return new Date(estimateLegStartMs(state, state.legs.length, now));
 }
 
 export function isGuidanceExpired(state: GuidanceState, now: Date): boolean {

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
@@ -14,11 +15,17 @@ import { SPACING } from '@/core/theme/tokens';
 
 import { useGuidanceService } from '../data/guidance-service';
 
-export function GuidanceControls({ isRunning }: { readonly isRunning: boolean }): ReactNode {
+export function GuidanceControls({
+  isRunning,
+  hasOffer,
+}: {
+  readonly isRunning: boolean;
+  readonly hasOffer: boolean;
+}): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();
   const { requestConfirmation } = useAppCore();
-  const { store, endGuidance, repeatInstruction, setMuted } = useGuidanceService();
+  const { store, endGuidance, repeatInstruction, setMuted, acceptOffer } = useGuidanceService();
   const isMuted = useStore(store, (state) => state.isMuted);
 
   function closeTrip(): void {
@@ -39,6 +46,28 @@ export function GuidanceControls({ isRunning }: { readonly isRunning: boolean })
 
   if (!isRunning) return <Button title={t('common.done')} icon={Check} onPress={closeTrip} />;
 
+  const endButton = (
+    <Button
+      title={t('guidance.end')}
+      variant="secondary"
+      onPress={() => void confirmEnd()}
+      style={styles.end}
+    />
+  );
+  if (hasOffer) {
+    return (
+      <View style={styles.row}>
+        <Button
+          title={t('guidance.offer.accept')}
+          icon={Navigation}
+          onPress={() => void acceptOffer()}
+          style={styles.mainButton}
+        />
+        {endButton}
+      </View>
+    );
+  }
+
   return (
     <View style={styles.row}>
       <Button
@@ -46,7 +75,7 @@ export function GuidanceControls({ isRunning }: { readonly isRunning: boolean })
         hint={t('guidance.repeatHint')}
         icon={Volume2}
         onPress={repeatInstruction}
-        style={styles.repeat}
+        style={styles.mainButton}
       />
       <IconButton
         role="switch"
@@ -58,19 +87,14 @@ export function GuidanceControls({ isRunning }: { readonly isRunning: boolean })
         onPress={() => setMuted(!isMuted)}
         style={styles.mute}
       />
-      <Button
-        title={t('guidance.end')}
-        variant="secondary"
-        onPress={() => void confirmEnd()}
-        style={styles.end}
-      />
+      {endButton}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  repeat: { flexGrow: 4, paddingHorizontal: SPACING.md },
+  mainButton: { flexGrow: 4, paddingHorizontal: SPACING.md },
   mute: { width: 56, height: 56 },
   end: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,11 +11,12 @@ import { useAppCore } from '@/core/app-core';
 import { Banner } from '@/core/components/banner';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import { getPlanHref } from '@/core/navigation/hrefs';
 import { usePermissionNotice } from '@/features/alarms/data/use-permission-notice';
 
 import { formatDisruption } from '../data/announcement-text';
-import { getDestination, type GuidanceState } from '../domain/guidance-state';
+import { useGuidanceService } from '../data/guidance-service';
+import { getDeviation, type GuidanceState } from '../domain/guidance-state';
+import { useOpenPlanner } from './use-open-planner';
 
 /** Shows the trip's disruptions or, if there are none, the notice with the highest priority. */
 export function GuidanceNotices({ state }: { readonly state: GuidanceState }): ReactNode {
@@ -25,32 +27,45 @@ export function GuidanceNotices({ state }: { readonly state: GuidanceState }): R
   const { settingsStore } = useAppCore();
   const { voiceOn } = useStore(settingsStore);
 
-  const newPlanProps = {
-    actionTitle: t('guidance.newPlan'),
-    onPress: () => {
-      // The running trip continues until another one starts, and Home links to it.
-      router.dismissTo('/');
-      router.navigate(getPlanHref({ destination: getDestination(state) }));
-    },
-  };
+  const isAlarmPending = useStore(
+    useGuidanceService().store,
+    (store) => store.isAlightingAlarmPending,
+  );
+  const openPlanner = useOpenPlanner(state);
+  const { offer, status } = state.replanning ?? {};
+  const newPlanProps = offer ? {} : { actionTitle: t('guidance.newPlan'), onPress: openPlanner };
 
   const problemBanners = state.disruptions.map((disruption) => (
     <Banner
       key={`${disruption.kind} ${disruption.legIndex}`}
-      tone="danger"
+      tone={disruption.kind === 'connectionAtRisk' ? 'warning' : 'danger'}
       icon={TriangleAlert}
       title={formatDisruption(disruption, state, t)}
       {...newPlanProps}
     />
   ));
-  if (state.isOffRoute) {
+  if (status === 'failed' || status === 'notFound' || (getDeviation(state) && !offer)) {
+    const isUnplanned = status === 'failed' || status === 'notFound';
     problemBanners.push(
       <Banner
-        key="offRoute"
+        key="replanning"
         tone="warning"
         icon={RouteOff}
-        title={t('guidance.disruptions.offRoute')}
-        {...newPlanProps}
+        title={t(isUnplanned ? `guidance.offer.${status}` : 'guidance.offer.outdated')}
+        {...(problemBanners.length === 0 && newPlanProps)}
+      />,
+    );
+  }
+  if (isAlarmPending) {
+    problemBanners.push(
+      <Banner
+        key="alarmLimit"
+        tone="warning"
+        icon={BellOff}
+        title={t('guidance.alarms.limit.title')}
+        message={t('guidance.alarms.limit.message')}
+        actionTitle={t('guidance.alarms.limit.action')}
+        onPress={() => router.navigate('/alarms')}
       />,
     );
   }

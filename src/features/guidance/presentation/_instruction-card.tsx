@@ -6,6 +6,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import Flag from 'lucide-react-native/icons/flag';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { createElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -52,17 +53,23 @@ export function InstructionCard({
   const formatters = useFormatters();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const titleVariant = useDisplayMetrics().width < MIN_FULL_TITLE_WIDTH ? 'title' : 'instruction';
+  const { width } = useDisplayMetrics();
   const instruction = getInstruction(state);
   const { heading, title, detail } = formatInstruction(state, now, formatters);
+  const isDeviation = instruction.kind === 'deviation';
   const legIcon = instruction.kind === 'arrived' ? Flag : getLegIcon(instruction.leg);
+  const sentences = formatAnnouncements([instruction], { state, now, formatters });
+  const titleVariant = width < MIN_FULL_TITLE_WIDTH || isDeviation ? 'title' : 'instruction';
   const ManeuverIcon = instruction.kind === 'turn' && MANEUVER_ICONS[instruction.step.maneuver];
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.primary }]}>
+    <View style={[styles.card, { backgroundColor: isDeviation ? colors.warning : colors.primary }]}>
       <View style={styles.row}>
         {!isLargeText &&
-          createElement(legIcon, { size: ICON_SIZES.medium, color: colors.onPrimary })}
+          createElement(isDeviation ? TriangleAlert : legIcon, {
+            size: ICON_SIZES.medium,
+            color: colors.onPrimary,
+          })}
         <ScreenTitle
           variant={isLargeText ? 'caption' : 'headline'}
           color="onPrimary"
@@ -73,7 +80,7 @@ export function InstructionCard({
         </ScreenTitle>
       </View>
       <AccessibleGroup
-        label={`${heading}. ${formatAnnouncements([instruction], { state, now, formatters })}`}
+        label={isDeviation ? sentences : `${heading}. ${sentences}`}
         style={styles.row}
       >
         <View style={styles.fill}>
@@ -84,9 +91,11 @@ export function InstructionCard({
           >
             {title}
           </AppText>
-          <AppText variant={isLargeText ? 'caption' : 'body'} color="onPrimary">
-            {detail}
-          </AppText>
+          {detail !== '' && (
+            <AppText variant={isLargeText ? 'caption' : 'body'} color="onPrimary">
+              {detail}
+            </AppText>
+          )}
         </View>
         {ManeuverIcon && !isLargeText && (
           <ManeuverIcon size={MANEUVER_ICON_SIZE} strokeWidth={2.5} color={colors.onPrimary} />

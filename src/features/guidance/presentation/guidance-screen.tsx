@@ -12,12 +12,14 @@ import { useDisplayMetrics, useIsLargeText } from '@/core/device/display-metrics
 import { useFormatters } from '@/core/i18n/use-formatters';
 
 import { useGuidanceService } from '../data/guidance-service';
-import { type GuidanceState, hasArrived } from '../domain/guidance-state';
+import { getDeviation, type GuidanceState, hasArrived } from '../domain/guidance-state';
 import { AlarmToggles } from './_alarm-toggles';
+import { BikeTime } from './_bike-time';
 import { GuidanceControls } from './_guidance-controls';
 import { GuidanceNotices } from './_guidance-notices';
 import { InstructionCard } from './_instruction-card';
 import { MapButtons } from './_map-buttons';
+import { OfferDetails, OfferSummary } from './_route-offer';
 import { TripSummary } from './_trip-summary';
 import { useGuidanceMap } from './use-guidance-map';
 import { useKeepAwakeWhileFocused } from './use-keep-awake-while-focused';
@@ -37,23 +39,29 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
   const isCardInSheet = useIsLargeText();
   const instructionCard = <InstructionCard state={state} now={now} />;
   const mapButtons = <MapButtons state={state} onRecenter={recenterMap} />;
-  const tripSummary = <TripSummary state={state} now={now} />;
-  const controls = <GuidanceControls isRunning={isRunning} />;
+  const offer = state.replanning?.offer ?? null;
+  const tripSummary = offer ? (
+    <OfferSummary state={state} offer={offer} now={now} />
+  ) : (
+    <TripSummary state={state} now={now} />
+  );
+  const controls = <GuidanceControls isRunning={isRunning} hasOffer={offer !== null} />;
 
   return (
     <MapScreen
       map={map}
       sheetRatio={Math.max(MIN_SHEET_HEIGHT, windowHeight - HEIGHT_ABOVE_SHEET) / windowHeight}
-      sheetKey={`${isRunning} ${state.isOffRoute} ${state.disruptions.length}`}
+      sheetKey={`${isRunning} ${getDeviation(state)} ${state.disruptions.length} ${offer?.itineraryId}`}
       topBar={isCardInSheet ? mapButtons : instructionCard}
       legend={!isCardInSheet && mapButtons}
       header={isCardInSheet ? instructionCard : tripSummary}
-      footer={!isCardInSheet && controls}
+      footer={controls}
     >
       {isRunning && <GuidanceNotices state={state} />}
-      {isCardInSheet && controls}
       {isCardInSheet && tripSummary}
-      {isRunning && <AlarmToggles state={state} />}
+      {offer && <OfferDetails state={state} offer={offer} />}
+      <BikeTime state={state} now={now} />
+      {isRunning && !offer && <AlarmToggles state={state} />}
     </MapScreen>
   );
 }

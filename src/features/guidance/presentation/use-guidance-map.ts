@@ -17,10 +17,12 @@ import { type ColorScheme, THEMES, useTheme } from '@/core/theme/theme';
 import {
   getCurrentLeg,
   getDestination,
+  getDeviation,
   type GuidanceState,
   type RoutePosition,
 } from '../domain/guidance-state';
 import type { GuidedLeg } from '../domain/guided-leg';
+import { getNextOnwardStop } from '../domain/vehicle-deviations';
 
 const TRAVELLED_COLORS = { light: '#A9B5AE', dark: '#56635C' };
 /** Distance ahead of the rider that the camera includes, by leg mode. */
@@ -100,7 +102,9 @@ function getRouteFocus(state: GuidanceState, riderCoordinate: Coordinate | null)
     fromM: alongM,
     toM: alongM + lookaheadM,
   });
-  if (state.isOffRoute && riderCoordinate) {
+  if (getDeviation(state) && riderCoordinate) {
+    const nextStop = state.deviation === 'passedStop' && getNextOnwardStop(state);
+    if (nextStop) coordinates.push(toCoordinate(nextStop));
     return {
       key: `off route ${riderCoordinate.join()}`,
       coordinates: [riderCoordinate, ...coordinates],
@@ -122,7 +126,8 @@ export function useGuidanceMap(state: GuidanceState): GuidanceMap {
   const { location } = useCurrentLocation();
   const [pausedFocus, setPausedFocus] = useState<MapFocus | null>(null);
   const [recenterCount, setRecenterCount] = useState(0);
-  const { legs } = state;
+  // While a route is offered, the map previews it.
+  const legs = state.replanning?.offer?.legs ?? state.legs;
   const { legIndex, alongM } = state.position;
 
   const lines = useMemo(

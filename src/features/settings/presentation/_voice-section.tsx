@@ -1,4 +1,5 @@
 import Gauge from 'lucide-react-native/icons/gauge';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Play from 'lucide-react-native/icons/play';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
@@ -21,6 +22,7 @@ export function VoiceSection(): ReactNode {
   const { voice } = useAppCore();
   const announceText = useAnnounceText();
   const voiceOn = useSetting('voiceOn');
+  const announceEveryStop = useSetting('announceEveryStop');
   const speechRate = useSetting('speechRate');
 
   function setVoiceOn(isOn: boolean): void {
@@ -43,6 +45,12 @@ export function VoiceSection(): ReactNode {
           subtitle={t('settings.voice.enabledDescription')}
           value={voiceOn.value}
           onChange={setVoiceOn}
+        />
+        <SwitchRow
+          icon={MapPin}
+          title={t('settings.voice.everyStop')}
+          subtitle={t('settings.voice.everyStopDescription')}
+          {...announceEveryStop}
         />
         <StepperRow
           icon={Gauge}

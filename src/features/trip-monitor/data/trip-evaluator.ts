@@ -1,26 +1,21 @@
 import { LIVE_REFRESH_INTERVAL_MS } from '@/core/api/query-client';
-import type { AppCore } from '@/core/app-core';
 import type { LocationFix } from '@/core/device/location-service';
 import {
   announceAlarmEvent,
   scheduleFallbackNotification,
 } from '@/features/alarms/data/alarm-output';
-import type { AlarmService } from '@/features/alarms/data/alarm-service';
 import { listActiveAlarms } from '@/features/alarms/domain/alarm';
 import { applyTripsToAlarm } from '@/features/alarms/domain/alarm-triggers';
-import type { GuidanceService } from '@/features/guidance/data/guidance-service';
+import { getLoadedNetwork, loadCityData } from '@/features/guidance/data/network-data';
 import { applyServiceData } from '@/features/guidance/domain/disruptions';
 import { evaluateGuidance } from '@/features/guidance/domain/evaluate-guidance';
+import { addStopDetails } from '@/features/guidance/domain/stop-details';
 import { isGuidanceExpired } from '@/features/guidance/domain/trip-estimate';
 
 import { evaluateAlarms } from '../domain/evaluate-alarms';
 import { fetchServiceData } from './fetch-service-data';
-
-export interface TripDependencies {
-  readonly core: AppCore;
-  readonly alarmService: AlarmService;
-  readonly guidanceService: GuidanceService;
-}
+import { createTimetableFollower } from './timetable-follower';
+import type { TripDependencies } from './trip-dependencies';
 
 /**
  * Reads and replaces both stores before its first `await`, so concurrent calls cannot fire an
@@ -29,12 +24,13 @@ export interface TripDependencies {
 async function evaluateTrip(
   dependencies: TripDependencies,
   fix: LocationFix | null,
+  deviceNowMs = Date.now(),
 ): Promise<void> {
   const { core, alarmService, guidanceService } = dependencies;
   const observation = {
     fix,
     now: core.serverClock.getNow(),
-    deviceNowMs: fix?.timestampMs ?? Date.now(),
+    deviceNowMs,
   };
   const { guidance } = guidanceService.store.getState();
   if (guidance && isGuidanceExpired(guidance, observation.now))
@@ -51,16 +47,26 @@ async function evaluateTrip(
   await Promise.all(events.map((event) => announceAlarmEvent(core, event, fix)));
 }
 
-async function pollServiceData(dependencies: TripDependencies): Promise<void> {
+async function pollServiceData(
+  dependencies: TripDependencies,
+  followTimetable: ReturnType<typeof createTimetableFollower>,
+): Promise<void> {
   const { core, alarmService, guidanceService } = dependencies;
-  const data = await fetchServiceData(
-    core.transitApi,
-    guidanceService.store.getState().guidance,
-    alarmService.store.getState().alarms,
-  );
+  const [data] = await Promise.all([
+    fetchServiceData(
+      core.transitApi,
+      guidanceService.store.getState().guidance,
+      alarmService.store.getState().alarms,
+    ),
+    loadCityData(core),
+  ]);
+  if (!(await followTimetable(data.trips))) return;
 
   // Both stores may have changed during the requests.
-  const { guidance } = guidanceService.store.getState();
+  const state = guidanceService.store.getState().guidance;
+  const network = getLoadedNetwork(core);
+  const guidance =
+    state && network ? { ...state, legs: addStopDetails(state.legs, network, data.trips) } : state;
   const alarms = alarmService.store
     .getState()
     .alarms.map((alarm) => applyTripsToAlarm(alarm, data.trips));
@@ -87,7 +93,8 @@ export function createTripEvaluator(
   dependencies: TripDependencies,
 ): (fixes: readonly LocationFix[]) => Promise<void> {
   let lastFix: LocationFix | undefined;
-  let lastPollMs = -Infinity;
+  let lastPoll = { timeMs: -Infinity, itineraryId: '' };
+  const followTimetable = createTimetableFollower(dependencies);
 
   return async (fixes) => {
     // While the app is open, its watcher and the background task report the same measurement.
@@ -97,14 +104,19 @@ export function createTripEvaluator(
     const clockOffsetMs = Date.now() - (lastFix?.timestampMs ?? 0);
 
     for (const fix of newFixes) {
-      await evaluateTrip(dependencies, { ...fix, timestampMs: fix.timestampMs + clockOffsetMs });
+      await evaluateTrip(dependencies, fix, fix.timestampMs + clockOffsetMs);
     }
     if (newFixes.length === 0) await evaluateTrip(dependencies, null);
 
     // Timers stop in the background on Android, so a timestamp throttles the poll.
-    if (Math.abs(Date.now() - lastPollMs) < LIVE_REFRESH_INTERVAL_MS) return;
-    lastPollMs = Date.now();
-    await pollServiceData(dependencies);
-    await evaluateTrip(dependencies, null);
+    const { store, replanIfNeeded } = dependencies.guidanceService;
+    const itineraryId = store.getState().guidance?.itineraryId ?? '';
+    const isPollDue = Math.abs(Date.now() - lastPoll.timeMs) >= LIVE_REFRESH_INTERVAL_MS;
+    if (isPollDue || itineraryId !== lastPoll.itineraryId) {
+      lastPoll = { timeMs: Date.now(), itineraryId };
+      await pollServiceData(dependencies, followTimetable);
+      await evaluateTrip(dependencies, null);
+    }
+    await replanIfNeeded();
   };
 }

@@ -5,7 +5,8 @@ import { listActiveAlarms } from '@/features/alarms/domain/alarm';
 import { hasArrived } from '@/features/guidance/domain/guidance-state';
 
 import { createTrackingSwitch } from './background-tracking';
-import { createTripEvaluator, type TripDependencies } from './trip-evaluator';
+import type { TripDependencies } from './trip-dependencies';
+import { createTripEvaluator } from './trip-evaluator';
 
 const EVALUATION_INTERVAL_MS = 5000;
 
@@ -70,6 +71,8 @@ export function createTripMonitor(
 
   async function handleBackgroundFixes(fixes: readonly LocationFix[]): Promise<void> {
     await handleFixes(fixes);
+    // Android destroys a headless runtime 2 s after its task resolves, which would cut speech off.
+    await core.voice.waitUntilIdle();
     if (!isMonitoringNeeded()) await setBackgroundTracking(false);
   }
 

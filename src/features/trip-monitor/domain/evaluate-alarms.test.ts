@@ -46,7 +46,7 @@ describe('guidance alarms', () => {
     test('gives no "Next stop is yours" on the early pass', () => {
       const rider = new GuidedRider(loopItinerary, [0, 0]);
 
-      rider.moveThrough([0, 2500], [150, 2500], [150, 900]);
+      rider.rideThrough([0, 2500], [150, 2500], [150, 900]);
 
       expect(rider.takeAnnouncedKinds()).not.toContain('finalApproach');
     });
@@ -70,6 +70,23 @@ describe('guidance alarms', () => {
     rider.waitSeconds(60, { hasSignal: false });
 
     expect(listFiredTargets(rider)).toEqual(['Harbor']);
+  });
+
+  test('sets the alighting alarm again when a fix refutes the estimate that fired it', () => {
+    const rider = createBusRider(1000);
+    rider.waitSeconds(60, { hasSignal: false });
+
+    rider.rideThrough([0, 1400]);
+
+    expect(listFiredTargets(rider)).toEqual(['Harbor', 'Harbor']);
+  });
+
+  test('fires no alighting alarm for a rider who walks along the whole line', () => {
+    const rider = createBusRider(0);
+
+    rider.walkThrough([0, 1600]);
+
+    expect(listFiredTargets(rider)).toEqual([]);
   });
 
   test('fires one alighting alarm for each ride of a trip with a transfer', () => {
@@ -101,7 +118,10 @@ describe('guidance alarms', () => {
       }),
     ]);
 
-    const rider = createRiderAfter(itinerary, [0, 0], [0, 1000], [1000, 1000]);
+    const rider = createRiderAfter(itinerary, [0, 0], [0, 1000]);
+    rider.waitSeconds(100);
+
+    rider.rideThrough([1000, 1000]);
 
     expect(listFiredTargets(rider)).toEqual(['Harbor', 'Zoo']);
   });
@@ -109,7 +129,7 @@ describe('guidance alarms', () => {
   test('leaves no alarm active after the arrival', () => {
     const rider = createBusRider(1600);
 
-    rider.moveThrough([400, 1600]);
+    rider.walkThrough([400, 1600]);
 
     expect(listActiveAlarms(rider.alarms)).toEqual([]);
   });

@@ -52,7 +52,8 @@ function ItineraryDetail({ trip, itinerary: selectedItinerary }: ItinerarySelect
 
   async function openGuidance(): Promise<void> {
     setIsStarting(true);
-    await startGuidance(itinerary, destinationName).finally(() => setIsStarting(false));
+    const name = trip.destination === 'currentLocation' ? null : destinationName;
+    await startGuidance(itinerary, name, { modes: [...trip.modes] }).finally(() => setIsStarting(false));
     router.navigate('/guidance');
   }
 

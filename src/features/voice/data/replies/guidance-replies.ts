@@ -69,7 +69,9 @@ export async function startGuidance(context: ReplyContext): Promise<VoiceReply> 
     !runningGuidance.isOffRoute;
   if (isAlreadyGuided) return replyWithTripStatus(context);
 
-  await trips.guidanceService.startGuidance(selection.itinerary, destination);
+  const { itinerary, trip } = selection;
+  const name = trip.destination === 'currentLocation' ? null : destination;
+  await trips.guidanceService.startGuidance(itinerary, name, { modes: [...trip.modes] });
   return {
     // Guidance speaks its first instruction itself.
     speech: '',

@@ -1,0 +1,152 @@
+import {
+  calculateDistanceMeters,
+  getMetersPerLongitudeDegree,
+  METERS_PER_LATITUDE_DEGREE,
+  pointSchema,
+} from '@ochava/contract';
+import { z } from 'zod';
+
+import type { LocationFix } from '@/core/device/location-service';
+
+export const trackSchema = z
+  .array(pointSchema.extend({ accuracyM: z.number(), timestampMs: z.number() }))
+  .readonly();
+/** The latest accurate fixes, oldest first, without outliers except possibly the last fix. */
+export type Track = z.infer<typeof trackSchema>;
+
+const MAX_TRACK_LENGTH = 40;
+const MIN_FIX_INTERVAL_MS = 4000;
+/** A fix is an outlier if the path through it is this much longer than the path without it. */
+const OUTLIER_DETOUR_M = 120;
+const WALKING_METERS_PER_SECOND = { min: 0.9, max: 1.7 };
+/** A pedestrian's distance between two groups of fixes differs from the mean by at most this. */
+const MAX_UNSTEADINESS_M = 18;
+const MAX_WALKING_METERS_PER_SECOND = 2;
+/** A receiver's errors are correlated, so a better reported accuracy does not improve a speed. */
+const MIN_NOISE_M = 10;
+const MIN_SAMPLE_COUNT = 4;
+const RECENT_SAMPLE_COUNT = 8;
+const VEHICLE_SAMPLE_COUNT = 14;
+const WALKING_GROUP_SIZE = 5;
+const MAX_GAP_MS = 25_000;
+export const MAX_VEHICLE_METERS_PER_SECOND = 17;
+
+/** The standard errors by which a speed must exceed `MAX_WALKING_METERS_PER_SECOND`. */
+const MIN_SPEED_SCORES = { beforeLastFix: 1.4, probable: 2.8, certain: 4 };
+
+function isOutlier(before: LocationFix, fix: LocationFix, after: LocationFix): boolean {
+  const pathM = calculateDistanceMeters(before, fix) + calculateDistanceMeters(fix, after);
+  return pathM - calculateDistanceMeters(before, after) > OUTLIER_DETOUR_M;
+}
+
+export function appendFix(track: Track, fix: LocationFix): Track {
+  const last = track.at(-1);
+  if (!last || fix.timestampMs < last.timestampMs - MIN_FIX_INTERVAL_MS) return [fix];
+  if (fix.timestampMs - last.timestampMs < MIN_FIX_INTERVAL_MS) return track;
+
+  const beforeLast = track.at(-2);
+  const validFixes = beforeLast && isOutlier(beforeLast, last, fix) ? track.slice(0, -1) : track;
+  return [...validFixes, fix].slice(-MAX_TRACK_LENGTH);
+}
+
+/**
+ * Fits a velocity by least squares to each suffix of `track`: a short one detects a fast vehicle
+ * early, and a long one a slow vehicle.
+ *
+ * @returns The largest excess over walking speed, in standard errors.
+ */
+function calculateSpeedScore(track: Track): number {
+  const last = track.at(-1);
+  if (!last) return -Infinity;
+
+  const metersPerLongitudeDegree = getMetersPerLongitudeDegree(last.lat);
+  const sums = { time: 0, timeSquared: 0, north: 0, timeNorth: 0, east: 0, timeEast: 0, noise: 0 };
+  let maxScore = -Infinity;
+  for (const [index, fix] of [...track].reverse().entries()) {
+    const seconds = (fix.timestampMs - last.timestampMs) / 1000;
+    const northM = (fix.lat - last.lat) * METERS_PER_LATITUDE_DEGREE;
+    const eastM = (fix.lon - last.lon) * metersPerLongitudeDegree;
+    sums.time += seconds;
+    sums.timeSquared += seconds ** 2;
+    sums.north += northM;
+    sums.timeNorth += seconds * northM;
+    sums.east += eastM;
+    sums.timeEast += seconds * eastM;
+    sums.noise += Math.max(MIN_NOISE_M, fix.accuracyM);
+
+    const count = index + 1;
+    if (count < MIN_SAMPLE_COUNT) continue;
+    const timeVariation = sums.timeSquared - sums.time ** 2 / count;
+    const northSpeed = (sums.timeNorth - (sums.time * sums.north) / count) / timeVariation;
+    const eastSpeed = (sums.timeEast - (sums.time * sums.east) / count) / timeVariation;
+    const standardError = sums.noise / count / Math.sqrt(timeVariation);
+    const excessSpeed = Math.hypot(northSpeed, eastSpeed) - MAX_WALKING_METERS_PER_SECOND;
+    maxScore = Math.max(maxScore, excessSpeed / standardError);
+  }
+  return maxScore;
+}
+
+/** Drops the fixes before the last signal gap, because they only show a past mean speed. */
+export function getContinuousTrack(track: Track): Track {
+  const startIndex = track.findLastIndex(
+    (fix, index) => fix.timestampMs - (track[index - 1]?.timestampMs ?? Infinity) > MAX_GAP_MS,
+  );
+  return track.slice(Math.max(0, startIndex));
+}
+
+/** Returns true if the rider is probably faster than a pedestrian now. It reacts within seconds. */
+export function isMovingFast(track: Track): boolean {
+  const recentFixes = getContinuousTrack(track).slice(-RECENT_SAMPLE_COUNT);
+  return (
+    calculateSpeedScore(recentFixes) >= MIN_SPEED_SCORES.probable &&
+    calculateSpeedScore(recentFixes.slice(0, -1)) >= MIN_SPEED_SCORES.beforeLastFix
+  );
+}
+
+function calculateMeanFix(fixes: Track): Omit<LocationFix, 'accuracyM'> {
+  const calculateMean = (field: keyof LocationFix): number =>
+    fixes.reduce((sum, fix) => sum + fix[field], 0) / fixes.length;
+  return {
+    lat: calculateMean('lat'),
+    lon: calculateMean('lon'),
+    timestampMs: calculateMean('timestampMs'),
+  };
+}
+
+/**
+ * Returns true if the last `groupCount` groups of 5 fixes are slow and steady. A vehicle in traffic
+ * halts and spurts.
+ */
+export function isWalking(fullTrack: Track, groupCount: number): boolean {
+  const track = fullTrack.slice(-groupCount * WALKING_GROUP_SIZE);
+  if (track.length < groupCount * WALKING_GROUP_SIZE) return false;
+
+  const means = Array.from({ length: groupCount }, (_value, index) =>
+    calculateMeanFix(track.slice(index * WALKING_GROUP_SIZE, (index + 1) * WALKING_GROUP_SIZE)),
+  );
+  const hops = means.slice(1).map((mean, index) => ({
+    distanceM: calculateDistanceMeters(means[index] ?? mean, mean),
+    seconds: (mean.timestampMs - (means[index] ?? mean).timestampMs) / 1000,
+  }));
+  const totalM = hops.reduce((sum, { distanceM }) => sum + distanceM, 0);
+  const totalSeconds = hops.reduce((sum, { seconds }) => sum + seconds, 0);
+  const speed = totalM / totalSeconds;
+  return (
+    speed >= WALKING_METERS_PER_SECOND.min &&
+    speed <= WALKING_METERS_PER_SECOND.max &&
+    hops.every(
+      ({ distanceM, seconds }) => Math.abs(distanceM - speed * seconds) <= MAX_UNSTEADINESS_M,
+    ) &&
+    track.every(
+      (_fix, index) => calculateSpeedScore(track.slice(0, index + 1)) < MIN_SPEED_SCORES.probable,
+    )
+  );
+}
+
+/** Returns true if only a vehicle explains the track, with and without its unverified last fix. */
+export function hasVehicleSpeed(track: Track): boolean {
+  const recentFixes = track.slice(-VEHICLE_SAMPLE_COUNT);
+  return [recentFixes, recentFixes.slice(0, -1)].every(
+    (fixes) => calculateSpeedScore(fixes) >= MIN_SPEED_SCORES.certain,
+  );
+}

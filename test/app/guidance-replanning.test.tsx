@@ -1,0 +1,366 @@
+import { type Itinerary, type Leg, offsetPoint } from '@ochava/contract';
+import { act, screen } from '@testing-library/react-native';
+
+import { ApiError } from '@/core/errors/api-error';
+
+import {
+  buildAlert,
+  buildArrival,
+  buildBikeStation,
+  buildBusItinerary,
+  buildWalkLeg,
+  FAKE_DESTINATION,
+} from '../../dev/fakes/fake-builders';
+import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
+import {
+  getPointNorthOf,
+  readStoredAlarms,
+  seedSettings,
+  seedStopAlarms,
+  STOPS_AT_ALARM_LIMIT,
+} from '../guidance/fake-city-trip';
+import {
+  METERS_PER_SECOND,
+  renderGuidance,
+  travelAlong,
+  travelByBusTo,
+  walkToStop,
+} from '../guidance/guided-app';
+import { advanceTime, pressControl, renderApp } from '../support/render-app';
+import { createTestServices, type TestServices } from '../support/test-services';
+
+const { market, harbor, park, southTerminal } = FAKE_STOPS;
+const { center } = FAKE_CITY;
+
+function buildItinerary(id: string, legs: Leg[]): Itinerary {
+  return buildBusItinerary(FAKE_LINES[120], 3, { id, legs });
+}
+
+/** Makes the planner answer its requests with `itineraries` in turn, and returns its spy. */
+function mockPlans({ transitApi }: TestServices, ...itineraries: Itinerary[]) {
+  const { planTrip } = transitApi;
+  let requestCount = 0;
+  return jest.spyOn(transitApi, 'planTrip').mockImplementation((request) => {
+    const index = Math.min(requestCount++, itineraries.length - 1);
+    transitApi.records.plan = {
+      itineraries: itineraries.slice(index, index + 1),
+      nextDepartureAt: null,
+    };
+    return planTrip(request);
+  });
+}
+
+function getSpeech({ voice }: TestServices) {
+  return voice.getSpokenTexts().join(' ');
+}
+
+describe('after a passed stop', () => {
+  async function passStop() {
+    const services = createTestServices();
+    const walkBack = buildWalkLeg(southTerminal, FAKE_DESTINATION, [2, 9]);
+    const planTrip = mockPlans(services, buildItinerary('walk-back', [walkBack]));
+    await renderGuidance(services, undefined, { stepFree: true, walkSpeed: 'slow' });
+    await travelByBusTo(services, getPointNorthOf(park, -250));
+    return { services, planTrip };
+  }
+
+  test('names the next stop and speaks the way on with its arrival time', async () => {
+    const { services } = await passStop();
+
+    expect(services.voice.getSpokenTexts().slice(-2)).toEqual([
+      'You passed your stop. Get off at the next stop: South Terminal.',
+      expect.stringMatching(
+        /^There is a new route\. Walk 7 minutes to Maritime Museum\. You would arrive at \d+:\d\d\. Use this route\?$/,
+      ),
+    ]);
+  });
+
+  test("plans from the next stop with the trip's options", async () => {
+    const { planTrip } = await passStop();
+
+    expect(planTrip.mock.calls[0]?.[0]).toMatchObject({
+      origin: { lat: southTerminal.lat, lon: southTerminal.lon },
+      stepFree: true,
+      walkSpeed: 'slow',
+    });
+  });
+
+  test('one press continues on the offered route', async () => {
+    const { services } = await passStop();
+
+    await pressControl('Use this route');
+
+    expect(services.voice.getSpokenTexts().at(-1)).toBe(
+      'Route updated. Next stop is yours: South Terminal, stop 4518.',
+    );
+  });
+
+  test('the alighting alarm rings for the new stop', async () => {
+    const { services } = await passStop();
+    await pressControl('Use this route');
+
+    await travelAlong(
+      services,
+      [getPointNorthOf(park, -250), southTerminal],
+      METERS_PER_SECOND.ride,
+    );
+
+    expect(getSpeech(services)).toMatch(/Get ready to get off\. South Terminal/);
+  });
+
+  test('a declined offer is not repeated', async () => {
+    const { planTrip } = await passStop();
+
+    await pressControl('Keep my route');
+    await advanceTime(60_000);
+
+    expect(planTrip).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Use this route')).toBeNull();
+  });
+});
+
+describe('after a cancellation', () => {
+  function createServicesWithCancellation() {
+    const services = createTestServices();
+    services.transitApi.records.arrivals = [
+      buildArrival(FAKE_LINES[120], 3, { status: 'cancelled' }),
+    ];
+    mockPlans(services, buildBusItinerary(FAKE_LINES[107], 12));
+    return services;
+  }
+
+  test('offers the next bus with its time', async () => {
+    const { services } = await renderGuidance(createServicesWithCancellation());
+
+    await advanceTime(5000);
+
+    expect(getSpeech(services)).toMatch(
+      /was cancelled\. .*Take line 107 from Central Ave & Market St at \d+:\d\d\./,
+    );
+  });
+
+  test('offers a route when the planner answers again after a failure', async () => {
+    const services = createServicesWithCancellation();
+    services.transitApi.errors.planTrip = new ApiError('offline', { message: 'planTrip is off' });
+    await renderGuidance(services);
+    await advanceTime(5000);
+
+    delete services.transitApi.errors.planTrip;
+    await advanceTime(35_000);
+
+    expect(getSpeech(services)).toMatch(/could not be planned\..*There is a new route\./);
+  });
+});
+
+test('a cut ahead offers a route from a stop before it', async () => {
+  const services = createTestServices();
+  mockPlans(services, buildItinerary('walk', [buildWalkLeg(harbor, FAKE_DESTINATION, [2, 12])]));
+  await renderGuidance(services);
+  await travelByBusTo(services, getPointNorthOf(harbor, 200));
+
+  services.transitApi.records.alerts = [buildAlert()];
+  await advanceTime(35_000);
+
+  expect(getSpeech(services)).toContain('Get off at Central Ave & Harbor Ave. Walk 10 minutes');
+});
+
+test('a wrong turn on a walk reroutes without a question', async () => {
+  const services = createTestServices();
+  const wrongPoint = offsetPoint(center, { eastM: -90 });
+  mockPlans(services, buildItinerary('walk', [buildWalkLeg(wrongPoint, market, [0, 2])]));
+  await renderGuidance(services);
+
+  await travelAlong(services, [center, wrongPoint], METERS_PER_SECOND.walk);
+
+  expect(services.voice.getSpokenTexts().at(-1)).toMatch(
+    /^Route updated\. Walk 110 meters to Central Ave & Market St\..*Then take line 120/,
+  );
+});
+
+describe('on a public bike', () => {
+  const pickup = buildBikeStation({ id: 'pickup', name: 'Library', ...center, docks: 0 });
+  const plannedDock = buildBikeStation({
+    id: 'planned',
+    name: 'Stadium',
+    lat: park.lat,
+    lon: park.lon,
+  });
+  const nearDock = buildBikeStation({
+    id: 'near',
+    name: 'Harbor',
+    lat: harbor.lat,
+    lon: harbor.lon,
+  });
+
+  function buildBikeItinerary(to: typeof pickup) {
+    const stationIds = { fromStationId: pickup.id, toStationId: to.id };
+    const leg = {
+      ...buildWalkLeg(pickup, to, [0, 5]),
+      ...stationIds,
+      fromStopId: null,
+      toStopId: null,
+    };
+    return buildItinerary(to.id, [{ ...leg, mode: 'bike', bikePathRatio: 1 }]);
+  }
+
+  test('a full return station offers a ride to the nearest free dock', async () => {
+    const services = createTestServices();
+    services.transitApi.records.bikeStations = [pickup, { ...plannedDock, docks: 0 }, nearDock];
+    const walk = buildItinerary('walk', [buildWalkLeg(nearDock, FAKE_DESTINATION, [5, 14])]);
+    mockPlans(services, buildBikeItinerary(nearDock), walk);
+    await renderGuidance(services, buildBikeItinerary(plannedDock));
+
+    await advanceTime(5000);
+
+    expect(getSpeech(services)).toContain(
+      'No free docks at Stadium. There is a new route. Ride 5 minutes to Harbor.',
+    );
+  });
+
+  test('warns 10 minutes before the included time ends, and names the nearest free dock', async () => {
+    const services = createTestServices();
+    const { records } = services.transitApi;
+    records.city = { ...FAKE_CITY, fareRules: { ...FAKE_CITY.fareRules, bikeIncludedMin: 11 } };
+    records.bikeStations = [pickup, plannedDock, nearDock];
+    await renderGuidance(services, buildBikeItinerary(plannedDock));
+
+    await advanceTime(100_000);
+
+    expect(getSpeech(services)).toContain(
+      'Your included bike time ends in 10 minutes. The nearest free dock is at Harbor, 500 meters away.',
+    );
+    expect(screen.getByText('Bike time: 1 min of 11 min included')).toBeOnTheScreen();
+  });
+});
+
+describe('a new timetable', () => {
+  function shiftStopIds({ transitApi: { records } }: TestServices) {
+    records.stops = records.stops.map((stop) => ({ ...stop, id: `new-${stop.id}` }));
+    records.arrivals = [buildArrival(FAKE_LINES[120], 3, { stopId: `new-${market.id}` })];
+  }
+
+  test('moves the running trip to the new ids of its stops', async () => {
+    const { services, runtime } = await renderGuidance();
+
+    shiftStopIds(services);
+    await advanceTime(35_000);
+
+    expect(runtime.trips.guidanceService.store.getState().guidance).toMatchObject({
+      legs: [{}, { fromStopId: 'new-4512', toStopId: 'new-4516' }, {}],
+      disruptions: [],
+    });
+  });
+
+  test('says so if the alighting stop is gone', async () => {
+    const { services } = await renderGuidance();
+
+    shiftStopIds(services);
+    const { records } = services.transitApi;
+    records.stops = records.stops.filter(({ code }) => code !== park.code);
+    await advanceTime(35_000);
+
+    expect(getSpeech(services)).toContain(
+      'The timetable changed, and your ride on line 120 cannot be followed.',
+    );
+  });
+
+  test('moves a vehicle alarm to the same departure', async () => {
+    const services = createTestServices();
+    const arrival = buildArrival(FAKE_LINES[120], 20);
+    const { runtime } = await renderApp('/alarms', services);
+    await act(() => runtime.trips.alarmService.setVehicleAlarm(market, arrival));
+
+    shiftStopIds(services);
+    services.transitApi.records.arrivals = [
+      buildArrival(FAKE_LINES[107], 4, { tripId: arrival.tripId, stopId: 'new-4514' }),
+      { ...arrival, tripId: 'new-trip', stopId: 'new-4512' },
+    ];
+    await advanceTime(35_000);
+
+    expect(readStoredAlarms(services)).toMatchObject([{ status: 'active', targetId: 'new-trip' }]);
+  });
+});
+
+describe('starting', () => {
+  test('a double press speaks once', async () => {
+    const { services, runtime } = await renderApp('/guidance');
+    const startTrip = () =>
+      runtime.trips.guidanceService.startGuidance(buildBusItinerary(FAKE_LINES[120], 3), 'Museum');
+
+    await act(() => Promise.all([startTrip(), startTrip()]));
+
+    expect(getSpeech(services).match(/Guiding you to Museum/g)).toHaveLength(1);
+  });
+
+  test('a destination without a name is "your destination"', async () => {
+    const { services, runtime } = await renderApp('/guidance');
+
+    await act(() =>
+      runtime.trips.guidanceService.startGuidance(buildBusItinerary(FAKE_LINES[120], 3), null),
+    );
+
+    expect(getSpeech(services)).toMatch(/^Guiding you to your destination\./);
+  });
+
+  test('a walk with stairs says so', async () => {
+    const walk = buildWalkLeg(center, FAKE_DESTINATION, [0, 14]);
+    const steps = walk.steps.map((step) => ({ ...step, hasStairs: true }));
+
+    const { services } = await renderGuidance(
+      undefined,
+      buildItinerary('walk', [{ ...walk, steps }]),
+    );
+
+    expect(getSpeech(services)).toContain('There are stairs on the way.');
+  });
+
+  async function startAtAlarmLimit() {
+    const services = createTestServices();
+    seedStopAlarms(services, STOPS_AT_ALARM_LIMIT);
+    return renderGuidance(services);
+  }
+
+  test('at the alarm limit, says that the stop has no alarm and links to the alarms', async () => {
+    const { services, getPathname } = await startAtAlarmLimit();
+
+    await pressControl(/^No alarm for your stop/);
+
+    expect([getSpeech(services), getPathname()]).toEqual([
+      expect.stringContaining('No alarm for your stop.'),
+      '/alarms',
+    ]);
+  });
+
+  test('at the alarm limit, deleting an alarm sets the alighting alarm', async () => {
+    const { services, runtime } = await startAtAlarmLimit();
+    const { deleteAlarm } = runtime.trips.alarmService;
+
+    await act(() => Promise.all(readStoredAlarms(services).slice(0, 1).map(deleteAlarm)));
+    await advanceTime(0);
+
+    expect(screen.getByRole('switch', { name: 'My stop alarm' })).toBeChecked();
+  });
+});
+
+test('"Announce every stop" names each next stop', async () => {
+  const services = createTestServices();
+  seedSettings(services, { announceEveryStop: true });
+  await renderGuidance(services);
+
+  await travelByBusTo(services, harbor);
+
+  expect(getSpeech(services)).toContain('Next stop: Central Ave & Harbor Ave.');
+});
+
+test("the boarding instruction names the stop's number and description", async () => {
+  const services = createTestServices();
+  const { records } = services.transitApi;
+  records.stops = records.stops.map((stop) => ({ ...stop, description: 'southwest corner' }));
+  await renderGuidance(services);
+
+  await walkToStop(services);
+
+  expect(getSpeech(services)).toContain(
+    'At Central Ave & Market St, stop 4512, southwest corner, take',
+  );
+});
