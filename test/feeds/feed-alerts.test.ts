@@ -69,9 +69,10 @@ test('no Halifax visit is closed against its trip update', () => {
       .filter(({ scheduleRelationship }) => !scheduleRelationship)
       .map(({ stopId, stopSequence }) => `${stopId} ${stopSequence}`);
     const trip = findTripProgress(state, tripUpdate?.trip.tripId ?? '', '2025-11-06');
-    return (trip?.stopTimes ?? [])
+    if (!trip) return [];
+    return trip.stopTimes
       .filter(({ stopId, stopSequence }) => servedStopIds.includes(`${stopId} ${stopSequence}`))
-      .map((stopTime) => ({ ...trip!, ...stopTime, time: new Date(stopTime.arrivalTime) }));
+      .map((stopTime) => ({ ...trip, ...stopTime, time: new Date(stopTime.arrivalTime) }));
   });
   const closedVisits = servedVisits.filter(
     (visit) => visit.status !== 'normal' || evaluateStopVisit(alerts, visit).closure,

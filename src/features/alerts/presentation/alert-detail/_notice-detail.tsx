@@ -17,7 +17,6 @@ import { Screen } from '@/core/components/screen';
 import { SectionHeading } from '@/core/components/section-heading';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getLineHref, getStopHref } from '@/core/navigation/hrefs';
-import { getLineTitle } from '@/features/lines/domain/line-title';
 
 import { listAlertLines } from '../../domain/alert-details';
 import { AlertHeader } from './_alert-header';
@@ -51,8 +50,8 @@ export function NoticeDetail({ notice, query }: NoticeDetailProps): ReactNode {
               <ListRow
                 key={line.id}
                 leading={<LineBadge line={line} />}
-                title={getLineTitle(line)}
-                label={`${t('transit.line', { line: line.shortName })}, ${getLineTitle(line)}`}
+                title={line.longName || t('transit.line', { line: line.shortName })}
+                label={`${t('transit.line', { line: line.shortName })}, ${line.longName}`}
                 onPress={() => router.navigate(getLineHref(line.id))}
               />
             ))}
