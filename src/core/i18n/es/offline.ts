@@ -10,7 +10,7 @@ export const offline: typeof english = {
   updateNow: 'Actualizar ahora',
   upToDate: 'La ciudad guardada está al día',
   checking: 'Buscando una actualización…',
-  downloading: 'Descargando… {{percent}} %',
+  downloading: 'Descargando… {{percent}}%',
   waitingForWifi: 'Esperando Wi-Fi para descargar {{size}} MB',
   appOutdated: 'Actualiza Ochava para recibir los horarios más recientes',
   downloadFailed: 'La descarga no terminó. Revisa tu conexión y el espacio libre.',

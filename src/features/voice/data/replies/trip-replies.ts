@@ -18,7 +18,13 @@ import {
 } from '@/features/planning/domain/trip-request';
 
 import type { TripValues } from '../../domain/voice-command';
-import { describeMissingLocation, findLocation, loadCurrentData } from './load-data';
+import {
+  addOutdatedNotice,
+  describeMissingLocation,
+  findLocation,
+  getLocalAnswerNotice,
+  loadCurrentData,
+} from './load-data';
 import { joinSentences } from './questions';
 import { askForPlace, type PlaceRequest, resolvePlace } from './resolve-place';
 import type { Continuation, ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
@@ -117,18 +123,22 @@ export async function replyWithItinerary(
 
   planningStore.selectionStore.setState({ trip, itinerary });
   const destination = getEndpointName(formatters, trip.destination);
-  return {
-    speech: joinSentences(
-      t('voice.trip.introduction', { destination }),
-      serviceGap,
-      describeItinerary(formatters, itinerary),
-      await describeItineraryNotices(context, itinerary),
-      t('voice.trip.howToStart'),
-    ),
-    caption: itinerary.hasCut ? t('planning.spoken.hasCut') : serviceGap,
-    rows: [createItineraryRow(context, itinerary, destination)],
-    href: '/plan/itinerary',
-  };
+  const outdatedNotice = getLocalAnswerNotice(context, result.value);
+  return addOutdatedNotice(
+    { outdatedNotice },
+    {
+      speech: joinSentences(
+        t('voice.trip.introduction', { destination }),
+        serviceGap,
+        describeItinerary(formatters, itinerary),
+        await describeItineraryNotices(context, itinerary),
+        t('voice.trip.howToStart'),
+      ),
+      caption: itinerary.hasCut ? t('planning.spoken.hasCut') : serviceGap,
+      rows: [createItineraryRow(context, itinerary, destination)],
+      href: '/plan/itinerary',
+    },
+  );
 }
 
 export function planTrip(
