@@ -205,7 +205,9 @@ describe("a stop's rows", () => {
   test('a line that is cut elsewhere says where', async () => {
     await renderStop(() => ({ alerts: [buildSegmentCut(['4516', '4518'], [])] }));
 
-    expect(getRow('120')).toHaveTextContent(/Cut from Independence Park to South Terminal3 min/);
+    expect(getRow('120')).toHaveTextContent(
+      /Cut from Independence Park to South TerminalRealtime3 min/,
+    );
   });
 
   test('offline, a line whose cached buses have passed keeps its row', async () => {

@@ -144,7 +144,8 @@ captureState('stop-drop-off', async ({ page, apiBaseUrl, selectText }) => {
   await expect(page.getByText(selectText('Drop-off only', 'Solo descenso'))).toBeVisible();
 });
 
-captureState('stop-cache-expired', async ({ page, devControls, selectText }) => {
+captureState('stop-cache-expired', async ({ page, apiBaseUrl, devControls, selectText }) => {
+  await page.route(`${apiBaseUrl}/city/bundle`, (route) => route.abort());
   await page.goto('/stops/4512');
   await expect(page.getByRole('button', LINE_120_ROW)).toBeVisible();
   await devControls.setNetworkMode('unreachable');

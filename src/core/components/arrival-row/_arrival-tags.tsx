@@ -55,13 +55,8 @@ export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactN
       {next && <RealtimeTag isRealtime={next.display.isRealtime} />}
       {addedTrip && <Tag icon={CirclePlus} text={addedTrip} />}
       {platformChange && <Tag icon={ArrowRightLeft} tone="warning" text={platformChange} />}
-      {alert && (
-        <Tag
-          {...ALERT_KIND_STYLES[alert.kind]}
-          text={
-            cutSection ? t('transit.cutSection', cutSection) : t(`transit.alertKinds.${alert.kind}`)
-          }
-        />
+      {alert && !cutSection && (
+        <Tag {...ALERT_KIND_STYLES[alert.kind]} text={t(`transit.alertKinds.${alert.kind}`)} />
       )}
       <BoardingTags facts={facts} />
       {missing && (

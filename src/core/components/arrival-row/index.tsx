@@ -6,9 +6,11 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { SPACING } from '../../theme/tokens';
 import type { ArrivalGroup } from '../../transit/arrival-groups';
 import { describeArrivalGroup, formatFollowingTimes } from '../../transit/arrival-messages';
+import { ALERT_KIND_STYLES } from '../alert-kind-styles';
 import { AppText } from '../app-text';
 import { ICON_BUTTON_SIZE } from '../icon-button';
 import { LineBadge } from '../line-badge';
+import { Tag } from '../tag';
 import { Touchable, type TouchableProps } from '../touchable';
 import { ArrivalTags } from './_arrival-tags';
 import { ArrivalTime } from './arrival-time';
@@ -27,7 +29,7 @@ interface ArrivalRowProps extends Omit<TouchableProps, 'children' | 'label' | 's
   readonly action?: ReactNode;
 }
 
-/** A destination that does not fit beside the time gets the full width, above the time. */
+/** A destination that does not fit beside the time, and the section of a cut, get the full width. */
 export function ArrivalRow({
   group,
   isStarred,
@@ -38,6 +40,7 @@ export function ArrivalRow({
   const { width, fontScale } = useDisplayMetrics();
   const isTimeInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_TIME;
   const isHeadsignInline =
+    !group.cutSection &&
     group.headsign.length * AVERAGE_CHARACTER_WIDTH <= width / fontScale - RESERVED_WIDTH;
   const [next] = group.running;
   const followingTimes = formatFollowingTimes(formatters, group);
@@ -88,6 +91,12 @@ export function ArrivalRow({
           <LineBadge line={group.line} isCompact />
           {headsign}
         </View>
+        {group.cutSection && (
+          <Tag
+            {...ALERT_KIND_STYLES.cut}
+            text={formatters.t('transit.cutSection', group.cutSection)}
+          />
+        )}
         <View style={[isTimeInline ? styles.row : styles.texts, styles.details]}>
           <View style={[styles.texts, isTimeInline && styles.fill]}>
             <ArrivalTags group={group} />
@@ -103,7 +112,7 @@ export function ArrivalRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   inlineContent: { flex: 1, minHeight: 70, paddingVertical: SPACING.md },
-  stackedContent: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  stackedContent: { gap: 2, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   details: { minHeight: ICON_BUTTON_SIZE, paddingRight: ICON_BUTTON_SIZE + SPACING.md },
   cornerAction: {
     position: 'absolute',

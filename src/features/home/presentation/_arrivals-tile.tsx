@@ -121,7 +121,7 @@ export function ArrivalsTile(): ReactNode {
           </Fragment>
         ))
       )}
-      {first && <ConnectionBanner query={query} />}
+      {first && (query.data || query.isFetched) && <ConnectionBanner query={query} />}
       {!first && permission === 'undetermined' && <LocationNotice />}
     </Panel>
   );

@@ -21,6 +21,7 @@ import { type DepartureHour, findNextDeparture, groupByHour } from '../domain/se
 
 /** The part of the window's height that stays above the next departure's row. */
 const SCROLL_MARGIN_RATIO = 0.15;
+const HOUR_COLUMN_WIDTH = 32;
 
 interface HourRowProps {
   readonly hour: DepartureHour;
@@ -73,14 +74,15 @@ function HourRow({
       onLayout={onLayout}
       style={[styles.hourRow, { borderColor: colors.divider }]}
     >
-      <AppText
-        variant="headline"
-        weight="bold"
-        color={departures.every(isPast) ? 'textSecondary' : 'text'}
-        style={[styles.hour, { width: 32 * fontScale }]}
-      >
-        {hour}
-      </AppText>
+      <View style={[styles.hour, { width: HOUR_COLUMN_WIDTH * fontScale }]}>
+        <AppText
+          variant="headline"
+          weight="bold"
+          color={departures.every(isPast) ? 'textSecondary' : 'text'}
+        >
+          {hour}
+        </AppText>
+      </View>
       <View style={styles.minutes}>{departures.map(renderMinute)}</View>
     </AccessibleGroup>
   );
