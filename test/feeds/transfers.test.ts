@@ -3,7 +3,6 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { unzipSync } from 'fflate';
-import Papa from 'papaparse';
 
 import { createTestPlanner } from '../../engine/test/plan-test-trip.ts';
 import { getDataPath, importRealTimetable } from './real-data.ts';
@@ -17,13 +16,14 @@ const TIMES = ['07:00', '09:10', '12:20', '15:30', '17:40', '21:50'].map(
 /** Reads `min_transfer_time` by `<from_stop_id> <to_stop_id>`, without the importer. */
 function readMinimumTimes(): Map<string, number> {
   const file = unzipSync(readFileSync(getDataPath(BART_PATH)))['transfers.txt'];
-  const { data } = Papa.parse<Record<string, string>>(Buffer.from(file).toString(), {
-    header: true,
-  });
+  const rows = Buffer.from(file)
+    .toString()
+    .split('\n')
+    .map((line) => line.trim().split(','));
   return new Map(
-    data
-      .filter((row) => row.transfer_type === '2')
-      .map((row) => [`${row.from_stop_id} ${row.to_stop_id}`, Number(row.min_transfer_time)]),
+    rows
+      .filter(([, , type]) => type === '2')
+      .map(([from, to, , seconds]) => [`${from} ${to}`, Number(seconds)]),
   );
 }
 

@@ -113,7 +113,7 @@ captureState('plan-no-service', async ({ page, apiBaseUrl, selectText }) => {
     route.fulfill({ json: { itineraries: [], nextDepartureAt: getInstantIn(200) } }),
   );
   await planTrip(page);
-  await page.getByText(selectText('No buses', 'No hay autobuses')).scrollIntoViewIfNeeded();
+  await page.getByText(selectText('No service', 'No hay servicio')).scrollIntoViewIfNeeded();
 });
 
 captureState('plan-no-route', async ({ page, apiBaseUrl, selectText }) => {

@@ -35,7 +35,7 @@ export const planning = {
     deniedMessage: 'You can still plan between any two places.',
   },
   noService: {
-    title: 'No buses at this hour',
+    title: 'No service at this hour',
     message: 'Next departure: {{time}}',
     action: 'Show the next departure',
   },

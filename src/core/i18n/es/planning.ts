@@ -37,7 +37,7 @@ export const planning: typeof english = {
     deniedMessage: 'Aún puedes planear entre dos lugares.',
   },
   noService: {
-    title: 'No hay autobuses a esta hora',
+    title: 'No hay servicio a esta hora',
     message: 'Próxima salida: {{time}}',
     action: 'Ver la próxima salida',
   },
