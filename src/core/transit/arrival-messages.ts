@@ -4,8 +4,8 @@ import type { Formatters } from '../i18n/formatters';
 import { capitalizeText } from '../i18n/time-formatters';
 import type { RunningDisplay } from './arrival-display';
 import type { ArrivalGroup } from './arrival-groups';
-import { describeAddedTrip, describePlatformChange } from './service-change-messages';
 import { formatLineToHeadsign, listArrivalFacts } from './boarding-messages';
+import { describeAddedTrip, describePlatformChange } from './service-change-messages';
 import { getReplacementSignCode } from './stop-messages';
 
 /** Returns the day of a clock time, as in "Tomorrow", or null if it is today or a countdown. */

@@ -13,8 +13,8 @@ import { QueryContent } from '@/core/components/query-content';
 import { RefreshButton } from '@/core/components/refresh-button';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import { getStopSubject } from '@/core/transit/notice-subjects';
 import { listBoardingFacts } from '@/core/transit/boarding-messages';
+import { getStopSubject } from '@/core/transit/notice-subjects';
 import { formatProximity, listStopDetails } from '@/core/transit/stop-messages';
 
 import { getArrivalsQuery } from '../../data/arrivals-queries';
