@@ -63,6 +63,11 @@ function isInitialAt(words: readonly string[], index: number): boolean {
   return word.length === 1 && /[a-xz]/.test(word) && precedesSurname(words, index);
 }
 
+/** "A" and "E" are minor words, except as the name of a street. */
+function isLetteredStreetAt(words: readonly string[], index: number): boolean {
+  return /^[ae] (?:st|street)$/.test(words.slice(index, index + 2).join(' '));
+}
+
 /** An initial is indexed with a period, so that "Main" does not match "M Street". */
 function formatInitial(word: string): string {
   return `${word.charAt(0)}.`;
@@ -166,7 +171,7 @@ export class NameIndex<Item> {
     return words.flatMap((word, index): QueryTerm[] => {
       if (words.indexOf(word) < index) return [];
       const isInitial = isInitialAt(words, index);
-      const isMinor = isInitial || isMinorWord(word);
+      const isMinor = isInitial || (isMinorWord(word) && !isLetteredStreetAt(words, index));
       const isUnfinished = isPartial && index === words.length - 1;
       const isAbbreviation = word.length > 1 && !isMinor && !/\d/.test(word);
       const isPrefix = isUnfinished || isAbbreviation || (isInitial && !isMinorWord(word));

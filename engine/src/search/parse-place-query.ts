@@ -1,4 +1,4 @@
-import { type PlaceType, PLACE_TYPES } from '@ochava/contract';
+import { PLACE_TYPES, type PlaceType } from '@ochava/contract';
 
 import { convertToDigits } from './number-words.ts';
 import { PLACE_TYPE_PHRASES } from './place-types.ts';

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import { createTestElement } from '../../../server/test/osm-fixtures.ts';
 import {
   createAddress,
   createPlaceIndex,
   createPoint,
   formatPlace,
 } from '../../test/place-fixtures.ts';
-import { createTestElement } from '../../../server/test/osm-fixtures.ts';
 
 function createStreet(positions: string, name: string) {
   return createTestElement(positions, { highway: 'residential', name });

@@ -47,6 +47,7 @@ for (const [title, query, expectedCodes] of [
   ['an ordinal by English words', 'central and twenty second street', ['0310']],
   ['number words by digits', 'paso y 33 orientales', ['7003']],
   ['initials by given names', 'juan josé paso', ['7003']],
+  ['no other street for a missing lettered one', 'e st and milan', []],
   ['no lettered street by a word', 'main street', []],
   ['the stop whose streets are in the order of the query', 'dorrego and cordoba', ['1201']],
 ] as const) {
