@@ -8,4 +8,5 @@ export const errorResponseSchema = z.object({
     .string()
     .optional()
     .describe('Dot-separated path of the first invalid input field, such as `stopIds.1`'),
+  reason: z.string().optional().describe('Stable identifier of the rule that `field` violates'),
 });

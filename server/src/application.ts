@@ -25,6 +25,7 @@ import { createWorkerPool } from './core/worker-pool.ts';
 import { PLANNER_WORKER_FILENAME, registerPlanningRoutes } from './features/planning/routes.ts';
 import { startRealtimeFeeds } from './features/realtime/realtime-feeds.ts';
 import { registerRechargeRoutes } from './features/recharge/routes.ts';
+import { registerSessionRoute } from './features/session/routes.ts';
 import { registerStopRoutes } from './features/stops/routes.ts';
 import { registerDispatchRoutes } from './features/taxi/dispatch-routes.ts';
 import { registerTaxiRoutes } from './features/taxi/routes.ts';
@@ -94,6 +95,7 @@ function registerDatabaseFeatures(
   server: HttpServer,
   { loadedCity: { city, stops }, database, hashValue }: ApplicationContext,
 ): void {
+  registerSessionRoute(server);
   registerCardRoutes(server, { database, city, hashValue });
   registerCardUploadRoute(server, { database, city, hashValue });
   registerTaxiRoutes(server, { database, city, hashValue });

@@ -1,11 +1,11 @@
-import type { Alert, EditableAlert } from '@ochava/contract';
+import type { Alert, ParsedAlertDraft } from '@ochava/contract';
 
 import type { PlaceIndex } from '../search/place-index.ts';
 import type { StreetRouter } from '../streets/street-router.ts';
 import type { LineNetwork } from './line-network.ts';
 
 /** The fields that an editor wrote, with their defaults applied. */
-export type StoredDraft = Omit<EditableAlert, 'id' | 'version' | 'affectedSegments'>;
+export type StoredDraft = ParsedAlertDraft & { readonly start: string };
 
 /** The effects that `deriveImpact` calculates from a draft. */
 export type AlertImpact = Pick<Alert, 'lineIds' | 'temporaryStops' | 'affectedSegments'>;

@@ -42,7 +42,7 @@ export function createRiderAlert(
   return {
     id,
     version,
-    kind,
+    kind: kind === 'cut' ? 'cut' : 'detour',
     title,
     body,
     translations,

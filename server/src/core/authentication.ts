@@ -11,7 +11,7 @@ import { createSharedRateLimiter, getClientKey } from './rate-limits.ts';
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** The role that a route's bearer token must have. Required under `/admin`. */
-    role?: Role;
+    role?: Role | 'any';
   }
   interface FastifyRequest {
     accessToken: AccessToken | null;
@@ -24,7 +24,7 @@ export const FAILED_LOGIN_LIMIT = { name: 'failed-login', maxCount: 30, windowSe
 export function registerAuthentication(server: HttpServer, database: Database): void {
   const failedLoginLimiter = createSharedRateLimiter(database, FAILED_LOGIN_LIMIT);
 
-  async function authorizeRequest(request: FastifyRequest, role: Role): Promise<void> {
+  async function authorizeRequest(request: FastifyRequest, role: Role | 'any'): Promise<void> {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const accessToken = token && (await findActiveAccessToken(database, token));
     if (!accessToken) {
@@ -33,7 +33,7 @@ export function registerAuthentication(server: HttpServer, database: Database): 
         'www-authenticate': 'Bearer',
       });
     }
-    if (accessToken.role !== role) {
+    if (role !== 'any' && accessToken.role !== role) {
       throw new HttpError(
         403,
         'forbidden',

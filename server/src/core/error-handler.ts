@@ -56,8 +56,14 @@ export function handleError(
   const httpError = toHttpError(error, request);
   if (httpError) {
     const { statusCode, headers, code, message } = httpError;
-    const field = httpError instanceof InvalidFieldError ? httpError.field : undefined;
-    reply.code(statusCode).headers(headers).send({ code, message, field });
+    const details = httpError instanceof InvalidFieldError && {
+      field: httpError.field,
+      reason: httpError.reason,
+    };
+    reply
+      .code(statusCode)
+      .headers(headers)
+      .send({ code, message, ...details });
     return;
   }
 

@@ -21,10 +21,12 @@ export class HttpError extends Error {
 export class InvalidFieldError extends HttpError {
   /** The dot-separated path of the field, such as `stopIds.1`. */
   readonly field: string;
+  readonly reason: string | undefined;
 
-  constructor(field: string, message: string) {
+  constructor(field: string, message: string, reason?: string) {
     super(400, 'invalid_request', message);
     this.field = field;
+    this.reason = reason;
   }
 }
 

@@ -1,4 +1,4 @@
-import type { Alert, CardStatus, Coordinate, EditableAlert, TaxiStatus } from '@ochava/contract';
+import type { Alert, CardStatus, Coordinate, ParsedAlertDraft, TaxiStatus } from '@ochava/contract';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export const ROLES = ['editor', 'fare-system', 'dispatcher'] as const;
@@ -75,7 +75,7 @@ interface AlertsTable {
   readonly id: Generated<string>;
   readonly version: Generated<number>;
   /** The alert as the editor submitted it. */
-  readonly draft: JSONColumnType<Omit<EditableAlert, 'id' | 'version' | 'affectedSegments'>>;
+  readonly draft: JSONColumnType<ParsedAlertDraft & { readonly start: string }>;
   /** The effects that the server derived from `draft` when it was saved. */
   readonly impact: JSONColumnType<Pick<Alert, 'lineIds' | 'temporaryStops' | 'affectedSegments'>>;
   readonly endsAt: Date | null;

@@ -43,7 +43,16 @@ interface AdminDependencies {
 }
 
 function toEditableAlert({ id, version, draft, impact }: StoredAlert): EditableAlert {
-  return { id, version, ...draft, affectedSegments: impact.affectedSegments };
+  return {
+    id,
+    version,
+    ...alertDraftSchema.parse(draft),
+    start: draft.start,
+    status: 'current',
+    affectedLineIds: impact.lineIds,
+    affectedSegments: impact.affectedSegments,
+    unresolvedReason: null,
+  };
 }
 
 /** Calls `prepareAlert` and converts an `AlertDraftError` to a 400 response. */
@@ -119,7 +128,8 @@ function registerDraftRoutes(server: HttpServer, dependencies: AdminDependencies
     '/admin/alerts/:id',
     { config, schema: { ...oneAlertSchema, summary: 'Replace an alert', body: updateBody } },
     async (request) => {
-      const { id: _id, affectedSegments: _segments, version, ...draft } = request.body;
+      const { version } = request.body;
+      const draft = alertDraftSchema.strip().parse(request.body);
       const content = prepareRequestAlert(draft, geography);
       const record = await commitWrite(dependencies, request, (transaction) =>
         updateAlert(transaction, { id: request.params.id, version }, content),
