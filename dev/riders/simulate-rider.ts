@@ -23,6 +23,7 @@ import type { RiderKind } from './rider-kinds';
 const FINAL_WAIT_SECONDS = 120;
 const OTHER_BUS_WAIT_SECONDS = { min: 30, max: 240 };
 const MISSED_BUS_WAIT_SECONDS = 420;
+const ALIGHTING_SECONDS = 8;
 const EARLIER_BUS_LEAD_MS = 600_000;
 const UNPLANNED_RIDE_M = { min: 400, max: 900 };
 const UNPLANNED_WALK_M = { min: 300, max: 500 };
@@ -137,12 +138,13 @@ function alightEarly(
   const stopM = stopsM[Math.floor(generateNumber(0, stopsM.length))];
   if (stopM === undefined) return null;
 
+  const ride = followPlan(scenario, legIndex).filter(
+    (position) => position.legIndex < legIndex || position.alongM <= stopM + 0.01,
+  );
   const rest = slicePolyline(createPolyline(leg.geometry), { fromM: stopM, toM: leg.lengthM });
   const path = generateNumber(0, 1) < 0.5 ? rest : [...rest.slice(0, 1), toCoordinate(leg.to)];
   return [
-    ...followPlan(scenario, legIndex).filter(
-      (position) => position.legIndex < legIndex || position.alongM <= stopM + 0.01,
-    ),
+    ...appendHalt(ride, ALIGHTING_SECONDS),
     ...simulateWalk(path, UNPLANNED_WALK_M.max, { legIndex, activity: 'walkingAway' }),
   ];
 }

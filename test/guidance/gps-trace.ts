@@ -1,4 +1,4 @@
-import { offsetPoint } from '@ochava/contract';
+import { calculateDistanceMeters, offsetPoint } from '@ochava/contract';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { mersenne } from 'pure-rand/generator/mersenne';
 
@@ -12,10 +12,13 @@ export const FIX_INTERVAL_SECONDS = 5;
 const NOISE_M = 15;
 /** Half of the outliers report a normal accuracy. */
 const OUTLIER = { probability: 0.03, minM: 100, maxM: 500 };
+const SPEED_PERIOD_SECONDS = 90;
 const GAP = { durationSeconds: 60, meanIntervalSeconds: 600 };
 
 export interface TraceSample extends TruePosition {
   readonly timeMs: number;
+  /** The true mean speed over the last `SPEED_PERIOD_SECONDS`, in meters per second. */
+  readonly meanSpeed: number;
   /** The measured fix, or null during a signal gap. */
   readonly fix: LocationFix | null;
 }
@@ -62,7 +65,10 @@ export function generateGpsTrace(
 
     const timeMs = startMs + second * 1000;
     const fix = second < gapEndSecond ? null : simulateFix(position, timeMs, generateNumber);
-    samples.push({ ...position, timeMs, fix });
+    const pastPoint =
+      positions[Math.max(0, second - SPEED_PERIOD_SECONDS)]?.point ?? position.point;
+    const meanSpeed = calculateDistanceMeters(pastPoint, position.point) / SPEED_PERIOD_SECONDS;
+    samples.push({ ...position, timeMs, meanSpeed, fix });
   }
   return samples;
 }

@@ -14,6 +14,7 @@ import type { TraceSample } from './gps-trace';
 /** A statement is true if it held at some time within this delay before it was spoken. */
 export const STATEMENT_DELAY_SECONDS = 20;
 const AT_STOP_DISTANCE_M = 80;
+const MAX_WALKING_METERS_PER_SECOND = 2;
 
 const VEHICLE_ACTIVITIES: readonly TruePosition['activity'][] = [
   'onPlannedLine',
@@ -21,10 +22,10 @@ const VEHICLE_ACTIVITIES: readonly TruePosition['activity'][] = [
   'ridingAway',
 ];
 
-function isDeviationTrue(deviation: string, { activity }: TraceSample) {
+function isDeviationTrue(deviation: string, { activity, meanSpeed }: TraceSample) {
   if (deviation === 'passedStop') return activity === 'ridingPastStop';
   if (deviation === 'wrongVehicle') return ['ridingAway', 'ridingPastStop'].includes(activity);
-  if (deviation === 'walkingSpeed') return activity === 'walkingAway';
+  if (deviation === 'walkingSpeed') return meanSpeed <= MAX_WALKING_METERS_PER_SECOND;
   return ['ridingAway', 'ridingPastStop', 'walkingAway'].includes(activity);
 }
 

@@ -87,7 +87,10 @@ function isToldInTime(kind: RiderKind, replay: Replay): boolean {
   const [isEvidence, ...topics] = TRUTHS[kind];
   const evidenceMs = replay.samples.find((sample) => isEvidence(sample, replay))?.timeMs ?? 0;
   const statement = replay.statements.find(
-    ({ announcement, isTrue }) => isTrue && topics.includes(getTopic(announcement)),
+    ({ announcement, sample, isTrue }) =>
+      isTrue &&
+      topics.includes(getTopic(announcement)) &&
+      (getTopic(announcement) !== 'walkingSpeed' || sample.activity === 'walkingAway'),
   );
   const isNoticeKept =
     !topics.includes('missed') ||
@@ -140,6 +143,13 @@ export function scoreGuidance(
       const statement = statements.find(({ isTrue }) => !isTrue);
       return statement ? getTopic(statement.announcement) : [];
     }),
+    /** The trips in which a rider on a crawling bus heard the notice about walking speed. */
+    slowBusCount: replays.filter(({ statements }) =>
+      statements.some(
+        ({ announcement, sample }) =>
+          getTopic(announcement) === 'walkingSpeed' && sample.activity !== 'walkingAway',
+      ),
+    ).length,
     toldCount: replays.filter((replay) => isToldInTime(kind, replay)).length,
     busLegCount: approaches.length,
     timelyCount: approaches.filter((approach) => approach !== null).length,
@@ -153,8 +163,14 @@ function formatShare(count: number, totalCount: number): string {
   return `${count} of ${totalCount} (${((100 * count) / totalCount).toFixed(1)}%)`;
 }
 
-export function formatTruthScore({ kind, tripCount, falseTopics, toldCount }: GuidanceScore) {
-  return `${kind}: a false statement in ${formatShare(falseTopics.length, tripCount)} trips [${falseTopics.join(', ')}]; the truth within 60 s in ${formatShare(toldCount, tripCount)}.`;
+export function formatTruthScore({
+  kind,
+  tripCount,
+  falseTopics,
+  toldCount,
+  slowBusCount,
+}: GuidanceScore) {
+  return `${kind}: a false statement in ${formatShare(falseTopics.length, tripCount)} trips [${falseTopics.join(', ')}]; the truth within 60 s in ${formatShare(toldCount, tripCount)}; "walking speed" on a crawling bus in ${slowBusCount}.`;
 }
 
 export function formatApproachScore({ timelyCount, busLegCount, conditionalCount }: GuidanceScore) {

@@ -56,7 +56,7 @@ export const alarms = {
   permission: {
     title: 'Let Ochava warn you in time',
     message:
-      'Your location tells Ochava when you are near your stop, and a notification gets your attention. Alarms and guidance track you on this phone only.',
+      'Your location tells Ochava when you are near your stop, and a notification gets your attention. Alarms and guidance track you on this phone, and send your position only to plan a new route.',
     backgroundTitle: 'Keep alarms on with the screen locked',
     backgroundMessage:
       'Allow location all the time, so you can put the phone in your pocket. Ochava uses it only while an alarm or guidance is on.',

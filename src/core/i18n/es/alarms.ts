@@ -58,7 +58,7 @@ export const alarms: typeof english = {
   permission: {
     title: 'Deja que Ochava te avise a tiempo',
     message:
-      'Con tu ubicación, Ochava sabe cuándo estás cerca de tu parada, y una notificación llama tu atención. Las alarmas y la guía te siguen solo en este teléfono.',
+      'Con tu ubicación, Ochava sabe cuándo estás cerca de tu parada, y una notificación llama tu atención. Las alarmas y la guía te siguen en este teléfono, y envían tu posición solo para planear una nueva ruta.',
     backgroundTitle: 'Alarmas con la pantalla bloqueada',
     backgroundMessage:
       'Permite la ubicación todo el tiempo para poder guardar el teléfono. Ochava solo la usa mientras hay una alarma o una guía activa.',

@@ -19,6 +19,7 @@ import {
   listRemainingTurns,
 } from './guided-leg';
 import { getInstruction, getRouteInstruction, type Instruction } from './instruction';
+import { getContinuousTrack } from './motion';
 
 const TURN_NOTICE_DISTANCE_M = { walk: 35, bike: 80 };
 const LEG_START_DISTANCE_M = 25;
@@ -83,8 +84,9 @@ function listLegEndAnnouncements(state: GuidanceState, leg: GuidedLeg): Announce
   if (leg.mode === 'bike') return isPublicBikeLeg(leg) ? [{ kind: 'dock', leg }] : [];
   if (leg.mode !== 'bus' || !isOnBoard(state)) return [];
   if (isContinuedByNextLeg(state, state.position.legIndex)) return [];
+  const wasSignalLost = state.isLocationUncertain || getContinuousTrack(state.track).length === 1;
   const wasAtStop = leg.lengthM - state.position.alongM <= AT_STOP_DISTANCE_M;
-  const isConditional = isRideUnconfirmed(state) || !wasAtStop || state.isLocationUncertain;
+  const isConditional = isRideUnconfirmed(state) || !wasAtStop || wasSignalLost;
   return [{ kind: 'alight', leg, isConditional }];
 }
 

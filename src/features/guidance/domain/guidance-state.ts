@@ -94,7 +94,7 @@ export const guidanceStateSchema = z.object({
   lastFastFixMs: z.number().nullable().default(null),
   /** True if the position on a ride last advanced without evidence of a vehicle. */
   isOnBoardUnconfirmed: z.boolean().default(false),
-  /** The ride that began so soon after another that the rider may not have changed vehicles. */
+  /** The ride that began so soon after another vehicle's that the rider may not have changed. */
   unconfirmedTransferLegIndex: z.int().nullable().default(null),
   /** The ride that just ended, for as long as the rider may still be on its vehicle. */
   alighting: z.object({ legIndex: z.int(), startFixMs: z.number() }).nullable().default(null),

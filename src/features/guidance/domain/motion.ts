@@ -1,8 +1,11 @@
 import {
   calculateDistanceMeters,
+  createPolyline,
   getMetersPerLongitudeDegree,
   METERS_PER_LATITUDE_DEGREE,
+  type Point,
   pointSchema,
+  toCoordinate,
 } from '@ochava/contract';
 import { z } from 'zod';
 
@@ -19,8 +22,8 @@ const MIN_FIX_INTERVAL_MS = 4000;
 /** A fix is an outlier if the path through it is this much longer than the path without it. */
 const OUTLIER_DETOUR_M = 120;
 const WALKING_METERS_PER_SECOND = { min: 0.9, max: 1.7 };
-/** A pedestrian's distance between two groups of fixes differs from the mean by at most this. */
-const MAX_UNSTEADINESS_M = 18;
+const MAX_UNSTEADINESS = 1.7;
+const FAR_POINT_FACTOR = 20;
 const MAX_WALKING_METERS_PER_SECOND = 2;
 /** A receiver's errors are correlated, so a better reported accuracy does not improve a speed. */
 const MIN_NOISE_M = 10;
@@ -32,7 +35,7 @@ const MAX_GAP_MS = 25_000;
 export const MAX_VEHICLE_METERS_PER_SECOND = 17;
 
 /** The standard errors by which a speed must exceed `MAX_WALKING_METERS_PER_SECOND`. */
-const MIN_SPEED_SCORES = { beforeLastFix: 1.4, probable: 2.8, certain: 4 };
+const MIN_SPEED_SCORES = { latestFixes: 0.5, beforeLastFix: 1.4, probable: 2.8, certain: 4 };
 
 function isOutlier(before: LocationFix, fix: LocationFix, after: LocationFix): boolean {
   const pathM = calculateDistanceMeters(before, fix) + calculateDistanceMeters(fix, after);
@@ -99,7 +102,8 @@ export function isMovingFast(track: Track): boolean {
   const recentFixes = getContinuousTrack(track).slice(-RECENT_SAMPLE_COUNT);
   return (
     calculateSpeedScore(recentFixes) >= MIN_SPEED_SCORES.probable &&
-    calculateSpeedScore(recentFixes.slice(0, -1)) >= MIN_SPEED_SCORES.beforeLastFix
+    calculateSpeedScore(recentFixes.slice(0, -1)) >= MIN_SPEED_SCORES.beforeLastFix &&
+    calculateSpeedScore(recentFixes.slice(-MIN_SAMPLE_COUNT)) >= MIN_SPEED_SCORES.latestFixes
   );
 }
 
@@ -113,6 +117,26 @@ function calculateMeanFix(fixes: Track): Omit<LocationFix, 'accuracyM'> {
   };
 }
 
+/** Returns the mean squared deviation from a constant speed, in units of the fixes' variance. */
+function calculateUnsteadiness(track: Track, farPoint: Point): number {
+  const samples = track.map((fix) => ({
+    seconds: (fix.timestampMs - (track[0]?.timestampMs ?? 0)) / 1000,
+    distanceM: calculateDistanceMeters(fix, farPoint),
+    variance: Math.max(MIN_NOISE_M, fix.accuracyM) ** 2,
+  }));
+  const calculateMean = (getValue: (sample: (typeof samples)[number]) => number): number =>
+    samples.reduce((sum, sample) => sum + getValue(sample), 0) / samples.length;
+  const meanSeconds = calculateMean(({ seconds }) => seconds);
+  const meanM = calculateMean(({ distanceM }) => distanceM);
+  const speed =
+    calculateMean(({ seconds, distanceM }) => (seconds - meanSeconds) * (distanceM - meanM)) /
+    calculateMean(({ seconds }) => (seconds - meanSeconds) ** 2);
+  return calculateMean(
+    ({ seconds, distanceM, variance }) =>
+      (distanceM - meanM - speed * (seconds - meanSeconds)) ** 2 / variance,
+  );
+}
+
 /**
  * Returns true if the last `groupCount` groups of 5 fixes are slow and steady. A vehicle in traffic
  * halts and spurts.
@@ -124,22 +148,21 @@ export function isWalking(fullTrack: Track, groupCount: number): boolean {
   const means = Array.from({ length: groupCount }, (_value, index) =>
     calculateMeanFix(track.slice(index * WALKING_GROUP_SIZE, (index + 1) * WALKING_GROUP_SIZE)),
   );
-  const hops = means.slice(1).map((mean, index) => ({
-    distanceM: calculateDistanceMeters(means[index] ?? mean, mean),
-    seconds: (mean.timestampMs - (means[index] ?? mean).timestampMs) / 1000,
-  }));
-  const totalM = hops.reduce((sum, { distanceM }) => sum + distanceM, 0);
-  const totalSeconds = hops.reduce((sum, { seconds }) => sum + seconds, 0);
-  const speed = totalM / totalSeconds;
+  const [first] = means;
+  const last = means.at(-1);
+  if (!first || !last || getContinuousTrack(track).length < WALKING_GROUP_SIZE) return false;
+
+  const pathM = createPolyline(means.map(toCoordinate)).lengthM;
+  const speed = (1000 * pathM) / (last.timestampMs - first.timestampMs);
+  // The distance to a point far ahead measures the progress in the direction of travel.
+  const farPoint = {
+    lat: last.lat + FAR_POINT_FACTOR * (last.lat - first.lat),
+    lon: last.lon + FAR_POINT_FACTOR * (last.lon - first.lon),
+  };
   return (
     speed >= WALKING_METERS_PER_SECOND.min &&
     speed <= WALKING_METERS_PER_SECOND.max &&
-    hops.every(
-      ({ distanceM, seconds }) => Math.abs(distanceM - speed * seconds) <= MAX_UNSTEADINESS_M,
-    ) &&
-    track.every(
-      (_fix, index) => calculateSpeedScore(track.slice(0, index + 1)) < MIN_SPEED_SCORES.probable,
-    )
+    calculateUnsteadiness(track, farPoint) <= MAX_UNSTEADINESS
   );
 }
 

@@ -104,7 +104,7 @@ function applyMatchBeforeBoarding(
   if (hasVehicleSpeed(state.track)) {
     if (!canBoard(state, match.legIndex, matchedFix)) return state;
     const isTransferUnconfirmed =
-      (state.alighting !== null || isOnBoard(state)) &&
+      (state.alighting !== null || isOnBoard(state) || state.isOffRoute) &&
       !leg.staysOnBoard &&
       !isAtVehicle(leg, matchedFix.fix, matchedFix.now);
     return {
