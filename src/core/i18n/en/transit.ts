@@ -2,7 +2,6 @@ export const transit = {
   line: 'Line {{line}}',
   lines_one: 'Line {{lines}}',
   lines_other: 'Lines {{lines}}',
-  lineToHeadsign: 'Line {{line}} to {{headsign}}',
   toward: 'Toward {{headsigns}}',
   stopCode: 'Stop {{code}}',
   station_one: 'Station with {{count}} platform',

@@ -4,7 +4,6 @@ export const transit: typeof english = {
   line: 'Línea {{line}}',
   lines_one: 'Línea {{lines}}',
   lines_other: 'Líneas {{lines}}',
-  lineToHeadsign: 'Línea {{line}} a {{headsign}}',
   toward: 'Hacia {{headsigns}}',
   stopCode: 'Parada {{code}}',
   station_one: 'Estación con {{count}} andén',
