@@ -21,6 +21,9 @@ const FIRST_SNAP_RADIUS_M = 20;
 const SNAP_RADIUS_GROWTH = 3;
 /** Preferences never make a route longer than this multiple of the shortest legal one. */
 const MAX_DETOUR_RATIO = 1.25;
+/** An exact search for a longer bike route would visit most of a city. */
+const MAX_EXACT_BIKE_SEARCH_M = 5000;
+const LONG_BIKE_SEARCH_GOAL_WEIGHT = 1.35;
 const REDUCED_PREFERENCE_WEIGHTS = [0.5, 0.25];
 
 /** A fixed list of points, such as stops or bike stations, snapped once for many searches. */
@@ -180,7 +183,9 @@ export class StreetRouter {
     const straightM = calculateDistanceMeters(endpoints.from.streetPoint, endpoints.to.streetPoint);
     if (preferredPath.distanceM <= straightM * MAX_DETOUR_RATIO) return preferredPath;
 
-    const shortestPath = this.#findPath(endpoints, 0) ?? preferredPath;
+    // Only a path below this length rules out the preferred one, which keeps the search narrow.
+    const shortestPath =
+      this.#findPath(endpoints, 0, preferredPath.distanceM / MAX_DETOUR_RATIO) ?? preferredPath;
     const maxDistanceM = shortestPath.distanceM * MAX_DETOUR_RATIO;
     if (preferredPath.distanceM <= maxDistanceM) return preferredPath;
     for (const preferenceWeight of REDUCED_PREFERENCE_WEIGHTS) {
@@ -195,8 +200,12 @@ export class StreetRouter {
     preferenceWeight: number,
     maxCost = Infinity,
   ): StreetPath | null {
+    const isLongRide =
+      from.profile === 'bike' &&
+      calculateDistanceMeters(from.point, to.point) > MAX_EXACT_BIKE_SEARCH_M;
     const search = this.#startSearch({
       origin: from,
+      goalWeight: isLongRide && preferenceWeight === 1 ? LONG_BIKE_SEARCH_GOAL_WEIGHT : 1,
       goal: to.streetPoint,
       preferenceWeight,
     });

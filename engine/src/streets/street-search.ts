@@ -42,6 +42,8 @@ export interface SearchOptions {
   readonly preferenceWeight?: number;
   /** With a goal the search is A*, and without one it is Dijkstra's algorithm. */
   readonly goal?: Point;
+  /** A weight over 1 narrows A*, whose path may then cost that many times the lowest cost. */
+  readonly goalWeight?: number;
 }
 
 /** The last arc of a path to a location on an edge, with the cost and distance of that path. */
@@ -66,6 +68,7 @@ export class StreetSearch {
   readonly #turnCost: number;
   readonly #uTurnCost: number;
   readonly #goal: Point | undefined;
+  readonly #goalWeight: number;
   readonly #metersPerLongitudeDegree: number;
 
   constructor(
@@ -85,6 +88,7 @@ export class StreetSearch {
     this.#turnCost = PROFILE_SETTINGS[origin.profile].turnCostM * preferenceWeight;
     this.#uTurnCost = PROFILE_SETTINGS[origin.profile].uTurnCostM;
     this.#goal = goal;
+    this.#goalWeight = options.goalWeight ?? 1;
     this.#metersPerLongitudeDegree = getMetersPerLongitudeDegree(origin.point.lat);
 
     labels.clearLabels();
@@ -206,6 +210,6 @@ export class StreetSearch {
     if (!goal) return 0;
     const northM = (goal.lat - getNodeLatitude(this.#graph, node)) * METERS_PER_LATITUDE_DEGREE;
     const eastM = (goal.lon - getNodeLongitude(this.#graph, node)) * this.#metersPerLongitudeDegree;
-    return Math.sqrt(northM * northM + eastM * eastM);
+    return Math.sqrt(northM * northM + eastM * eastM) * this.#goalWeight;
   }
 }
