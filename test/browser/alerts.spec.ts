@@ -126,7 +126,7 @@ test.describe('after a published detour ends', () => {
     await detour.endAlert();
     await openLines(page);
 
-    await expect(getButton(page, /^Line 120.*stops$/)).toBeVisible();
+    await expect(getButton(page, /^Line 120.*South Terminal$/)).toBeVisible();
   });
 
   test('Arrivals shows times at the reopened stop', async ({ page, detour }) => {
