@@ -6,7 +6,7 @@ import type { RiderKind } from '../riders/rider-kinds';
 import { COARSE_ACCURACY_M, simulateRider } from '../riders/simulate-rider';
 import type { DevControls } from './dev-controls-type';
 
-const FIX_INTERVAL_SECONDS = 2;
+const FIX_INTERVAL_SECONDS = 5;
 
 function generateNumber(min: number, max: number): number {
   return min + Math.random() * (max - min);

@@ -191,7 +191,7 @@ captureGuidance('walking-speed', {
 captureGuidance('passed-stop', {
   mode: 'bus',
   getAlongM: ({ lengthM }) => lengthM,
-  getOverrides: () => ({ deviation: 'passedStop' }),
+  getOverrides: () => ({ deviation: 'passedStop', lastFastFixMs: Date.now() }),
   expectedTexts: [/^Use this route/, /^Usar esta ruta/],
 });
 captureGuidance('timetable-changed', {

@@ -53,13 +53,15 @@ export function InstructionCard({
   const formatters = useFormatters();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const { width } = useDisplayMetrics();
+  // A narrow phone is also short, and the camera needs room between the card and the map buttons.
+  const isNarrow = useDisplayMetrics().width < MIN_FULL_TITLE_WIDTH;
+  const isCompact = isLargeText || isNarrow;
   const instruction = getInstruction(state);
   const { heading, title, detail } = formatInstruction(state, now, formatters);
   const isDeviation = instruction.kind === 'deviation';
   const legIcon = instruction.kind === 'arrived' ? Flag : getLegIcon(instruction.leg);
   const sentences = formatAnnouncements([instruction], { state, now, formatters });
-  const titleVariant = width < MIN_FULL_TITLE_WIDTH || isDeviation ? 'title' : 'instruction';
+  const titleVariant = isNarrow || isDeviation ? 'title' : 'instruction';
   const ManeuverIcon = instruction.kind === 'turn' && MANEUVER_ICONS[instruction.step.maneuver];
 
   return (
@@ -71,7 +73,7 @@ export function InstructionCard({
             color: colors.onPrimary,
           })}
         <ScreenTitle
-          variant={isLargeText ? 'caption' : 'headline'}
+          variant={isCompact ? 'caption' : 'headline'}
           color="onPrimary"
           aria-label={formatters.t('guidance.title')}
           style={styles.fill}
@@ -92,7 +94,7 @@ export function InstructionCard({
             {title}
           </AppText>
           {detail !== '' && (
-            <AppText variant={isLargeText ? 'caption' : 'body'} color="onPrimary">
+            <AppText variant={isCompact ? 'caption' : 'body'} color="onPrimary">
               {detail}
             </AppText>
           )}

@@ -45,6 +45,8 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
   ) : (
     <TripSummary state={state} now={now} />
   );
+  // Only the top of that sheet is visible, so a disruption precedes the instruction that it affects.
+  const isCardFirst = state.disruptions.length === 0;
   const controls = <GuidanceControls isRunning={isRunning} hasOffer={offer !== null} />;
 
   return (
@@ -54,12 +56,13 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
       sheetKey={`${isRunning} ${getDeviation(state)} ${state.disruptions.length} ${offer?.itineraryId}`}
       topBar={isCardInSheet ? mapButtons : instructionCard}
       legend={!isCardInSheet && mapButtons}
-      header={isCardInSheet ? instructionCard : tripSummary}
+      header={isCardInSheet ? isCardFirst && instructionCard : tripSummary}
       footer={controls}
     >
       {isRunning && <GuidanceNotices state={state} />}
       {isCardInSheet && tripSummary}
       {offer && <OfferDetails state={state} offer={offer} />}
+      {isCardInSheet && !isCardFirst && instructionCard}
       <BikeTime state={state} now={now} />
       {isRunning && !offer && <AlarmToggles state={state} />}
     </MapScreen>
