@@ -269,7 +269,7 @@ test('names the electric bikes of a station that has some', async () => {
   await renderApp('/bikes', createServices({ electricBikes: 2 }, { electricBikes: 0 }));
 
   expect(listStationLabels()).toEqual([
-    'Plaza López, 7 bikes, 13 free docks, 2 are electric, 4 minutes on foot',
+    'Plaza López, 7 bikes, 13 free docks, Includes 2 electric bikes, 4 minutes on foot',
     'Museum, 4 bikes, 16 free docks, 9 minutes on foot',
   ]);
 });

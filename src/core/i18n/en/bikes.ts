@@ -14,8 +14,8 @@ export const bikes = {
     bikes_other: '{{count}} bikes',
     docks_one: '{{count}} free dock',
     docks_other: '{{count}} free docks',
-    electric_one: '{{count}} is electric',
-    electric_other: '{{count}} are electric',
+    electric_one: 'Includes {{count}} electric bike',
+    electric_other: 'Includes {{count}} electric bikes',
     units: {
       bikes_one: 'bike',
       bikes_other: 'bikes',

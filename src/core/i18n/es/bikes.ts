@@ -16,8 +16,8 @@ export const bikes: typeof english = {
     bikes_other: '{{count}} bicis',
     docks_one: '{{count}} anclaje libre',
     docks_other: '{{count}} anclajes libres',
-    electric_one: '{{count}} es eléctrica',
-    electric_other: '{{count}} son eléctricas',
+    electric_one: 'Incluye {{count}} bici eléctrica',
+    electric_other: 'Incluye {{count}} bicis eléctricas',
     units: {
       bikes_one: 'bici',
       bikes_other: 'bicis',

@@ -41,7 +41,7 @@ export function describeCount(
   return t(`bikes.station.${resource}`, { count: station[resource] });
 }
 
-/** Returns "2 electric", or null if the station has none or the feed does not count them. */
+/** Returns "Includes 2 electric bikes", or null if the feed counts none. */
 export function describeElectricBikes(
   { electricBikes }: BikeStation,
   { t }: Formatters,
