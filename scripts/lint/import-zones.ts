@@ -58,6 +58,7 @@ const SERVER_FEATURE_DEPENDENCIES: DependencyTable = {
   planning: [],
   realtime: [],
   recharge: [],
+  session: [],
   stops: [],
   taxi: [],
   tours: [],

@@ -82,6 +82,7 @@ describe('after a passed stop', () => {
       origin: { lat: southTerminal.lat, lon: southTerminal.lon },
       stepFree: true,
       walkSpeed: 'slow',
+      modes: ['bus'],
     });
   });
 

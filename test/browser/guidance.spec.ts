@@ -25,8 +25,8 @@ function getScheduledMorningMs() {
   );
 }
 
-async function startGuidance(page: Page) {
-  await page.goto('/plan?toName=Alder%20Stadium&toLat=41.4973&toLon=-90.4631&mode=bus');
+async function startGuidance(page: Page, destinationQuery: string) {
+  await page.goto(`/plan?${destinationQuery}&mode=bus`);
   await page
     .getByRole('button', { name: /line \w+/i })
     .first()
@@ -39,7 +39,7 @@ test('replays a planned trip from "Start guidance" to the arrival', async ({
   page,
   devControls,
 }) => {
-  await startGuidance(page);
+  await startGuidance(page, 'toName=Alder%20Stadium&toLat=41.4973&toLon=-90.4631');
 
   await devControls.replayItinerary(1000);
 
@@ -53,7 +53,7 @@ test('replays a rider who stays on board, and continues on the offered route', a
   page,
   devControls,
 }) => {
-  await startGuidance(page);
+  await startGuidance(page, 'toName=Harbor%20Avenue&toLat=41.4925&toLon=-90.4975');
 
   await devControls.replayItinerary(200, 'staysOnBoard');
   await page.getByRole('button', { name: 'Use this route' }).click();

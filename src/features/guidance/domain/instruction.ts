@@ -11,8 +11,8 @@ import {
 import {
   countRemainingStops,
   type GuidedBusLeg,
-  type GuidedStreetLeg,
   type GuidedLeg,
+  type GuidedStreetLeg,
   hasBoarded,
   listRemainingStops,
   listRemainingTurns,

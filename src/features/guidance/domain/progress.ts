@@ -14,7 +14,7 @@ import {
   type RouteMatch,
   type RoutePosition,
 } from './guidance-state';
-import { type GuidedBusLeg, getFinalApproachStartM, hasBoarded, isLegComplete } from './guided-leg';
+import { getFinalApproachStartM, type GuidedBusLeg, hasBoarded, isLegComplete } from './guided-leg';
 import { getContinuousTrack, hasVehicleSpeed, isMovingFast, isWalking } from './motion';
 import { skipCompletedLegs } from './route-matching';
 

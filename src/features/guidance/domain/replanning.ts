@@ -23,9 +23,9 @@ import {
 } from './guidance-state';
 import {
   createGuidedLeg,
+  getRemainingDurationMs,
   type GuidedBusLeg,
   type GuidedLeg,
-  getRemainingDurationMs,
 } from './guided-leg';
 import { extendRide, shortenRide } from './resize-ride';
 import { getNextOnwardStop } from './vehicle-deviations';
@@ -149,8 +149,12 @@ export function createPlanRequest(
   request: Partial<PlanRequest> & { readonly departAt: string },
 ): PlanRequest {
   const { origin = getRiderPoint(state), destination = getDestination(state) } = request;
+  // A rider who chose a trip without a bike may be unable to ride one.
+  const hasBikeLeg = state.legs.some(({ mode }) => mode === 'bike');
+  const { modes = ['bus', 'bike'] } = state.planOptions;
   return {
     ...state.planOptions,
+    modes: modes.filter((mode) => mode === 'bus' || hasBikeLeg),
     ...request,
     origin: { lat: origin.lat, lon: origin.lon },
     destination: { lat: destination.lat, lon: destination.lon },
