@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { alertSchema, noticeEffectSchema } from './alerts.ts';
+import { alertSchema, noticeEffectSchema, recurrenceSchema } from './alerts.ts';
 import { editorTimeSchema } from './editor-time.ts';
 import { coordinateSchema, pointSchema } from './geo.ts';
 import { directionIdSchema } from './lines.ts';
-import { editorInstantSchema, idSchema, languageSchema, WEEKDAYS } from './primitives.ts';
+import { editorInstantSchema, idSchema, languageSchema } from './primitives.ts';
 
 /**
  * Replaces lone surrogates, which truncated text can contain and PostgreSQL's JSON types reject.
@@ -18,23 +18,11 @@ const intersectionSchema = nameSchema.describe('An intersection, such as "Main S
 const locationSchema = z.union([coordinateSchema, intersectionSchema]);
 const waypointsSchema = z.array(locationSchema).max(12);
 const lineIdsSchema = z.array(idSchema).max(1000).default([]);
-const clockTimeSchema = z.string().regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'must be HH:MM');
 
 const alertTextSchema = z.object({
   title: nameSchema,
   body: textSchema.max(5000).default('').describe('Plain text; markup is shown as typed'),
 });
-
-const recurrenceSchema = z.strictObject({
-  weekdays: z
-    .array(z.enum(WEEKDAYS))
-    .min(1)
-    .max(7)
-    .default([...WEEKDAYS]),
-  startTime: clockTimeSchema,
-  endTime: clockTimeSchema.describe('On the next day if it is not after `startTime`'),
-});
-export type AlertRecurrence = z.infer<typeof recurrenceSchema>;
 
 const detourOverrideSchema = z.strictObject({
   lineId: idSchema,
@@ -81,6 +69,7 @@ export const alertDraftSchema = z.strictObject({
     .max(100)
     .default([]),
   recurrence: recurrenceSchema
+    .strict()
     .nullable()
     .default(null)
     .describe("Weekly hours in the city's time zone, between `start` and `end`"),

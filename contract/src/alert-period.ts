@@ -1,6 +1,10 @@
+import { expandRecurrence, type TimeSpan } from './alert-recurrence.ts';
 import type { ActivePeriod, Alert } from './alerts.ts';
 
-export type AlertSchedule = Readonly<Pick<Alert, 'start' | 'end' | 'activePeriods'>>;
+export type AlertSchedule = Readonly<Pick<Alert, 'start' | 'end' | 'activePeriods' | 'recurrence'>>;
+
+/** From the previous day, this many days include the next occurrence of any weekly recurrence. */
+const RECURRENCE_SEARCH_DAY_COUNT = 9;
 
 /**
  * An interval in which an alert applies. `start` is inclusive. `end` is exclusive, or null if
@@ -11,35 +15,52 @@ export interface AlertOccurrence {
   readonly end: Date | null;
 }
 
-interface TimeSpan {
-  readonly startMs: number;
-  readonly endMs: number;
+interface ParsedSchedule {
+  readonly bounds: TimeSpan;
+  readonly spans: readonly TimeSpan[];
 }
 
 /** Caches parsed periods, because each alert is evaluated for every arrival and ride. */
-const parsedSchedules = new WeakMap<AlertSchedule, readonly TimeSpan[]>();
+const parsedSchedules = new WeakMap<AlertSchedule, ParsedSchedule>();
 
-function parseEndMs({ end }: ActivePeriod): number {
-  return end === null ? Infinity : Date.parse(end);
+function parsePeriod({ start, end }: ActivePeriod): TimeSpan {
+  return { startMs: Date.parse(start), endMs: end === null ? Infinity : Date.parse(end) };
 }
 
-/** Returns the alert's periods in order of start, each clipped to the alert's own start and end. */
-function parseSchedule(alert: AlertSchedule): readonly TimeSpan[] {
-  const periods = alert.activePeriods.length > 0 ? alert.activePeriods : [alert];
-  return periods
-    .map((period) => ({
-      startMs: Math.max(Date.parse(alert.start), Date.parse(period.start)),
-      endMs: Math.min(parseEndMs(alert), parseEndMs(period)),
+/** Returns the parts of `spans` within `bounds`, in order of start. */
+function clipSpans(spans: readonly TimeSpan[], bounds: TimeSpan): TimeSpan[] {
+  return spans
+    .map(({ startMs, endMs }) => ({
+      startMs: Math.max(bounds.startMs, startMs),
+      endMs: Math.min(bounds.endMs, endMs),
     }))
     .filter(({ startMs, endMs }) => startMs < endMs)
     .sort((left, right) => left.startMs - right.startMs);
 }
 
+function parseSchedule(alert: AlertSchedule): ParsedSchedule {
+  const bounds = parsePeriod(alert);
+  const periods =
+    alert.activePeriods.length > 0 || alert.recurrence ? alert.activePeriods : [alert];
+  return { bounds, spans: clipSpans(periods.map(parsePeriod), bounds) };
+}
+
+/** Lists spans in order of start, among which is the one that contains or follows `timeMs`. */
+function listCandidateSpans(alert: AlertSchedule, timeMs: number): readonly TimeSpan[] {
+  const schedule = parsedSchedules.get(alert) ?? parseSchedule(alert);
+  parsedSchedules.set(alert, schedule);
+  const { bounds, spans } = schedule;
+  if (!alert.recurrence) return spans;
+
+  const fromMs = Math.max(timeMs, bounds.startMs);
+  const weeklySpans = expandRecurrence(alert.recurrence, fromMs, RECURRENCE_SEARCH_DAY_COUNT);
+  return clipSpans([...spans, ...weeklySpans], bounds);
+}
+
 /** Finds the occurrence that contains or follows `time`. Returns null if the alert has ended. */
 export function findNextOccurrence(alert: AlertSchedule, time: Date): AlertOccurrence | null {
-  const spans = parsedSchedules.get(alert) ?? parseSchedule(alert);
-  parsedSchedules.set(alert, spans);
-  const next = spans.find(({ endMs }) => time.getTime() < endMs);
+  const timeMs = time.getTime();
+  const next = listCandidateSpans(alert, timeMs).find(({ endMs }) => timeMs < endMs);
   if (!next) return null;
   return {
     start: new Date(next.startMs),

@@ -2,10 +2,32 @@ import { z } from 'zod';
 
 import { coordinateSchema, pointSchema } from './geo.ts';
 import { directionIdSchema } from './lines.ts';
-import { idSchema, instantSchema, languageSchema, serviceDateSchema } from './primitives.ts';
+import {
+  idSchema,
+  instantSchema,
+  languageSchema,
+  serviceDateSchema,
+  WEEKDAYS,
+} from './primitives.ts';
 
 export const activePeriodSchema = z.object({ start: instantSchema, end: instantSchema.nullable() });
 export type ActivePeriod = z.infer<typeof activePeriodSchema>;
+
+const clockTimeSchema = z.string().regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'must be HH:MM');
+
+export const recurrenceSchema = z.object({
+  weekdays: z
+    .array(z.enum(WEEKDAYS))
+    .min(1)
+    .max(7)
+    .default([...WEEKDAYS]),
+  startTime: clockTimeSchema,
+  endTime: clockTimeSchema.describe('On the next day if it is not after `startTime`'),
+});
+export type AlertRecurrence = z.infer<typeof recurrenceSchema>;
+
+const zonedRecurrenceSchema = recurrenceSchema.extend({ timeZone: z.string() });
+export type ZonedRecurrence = z.infer<typeof zonedRecurrenceSchema>;
 
 const temporaryStopSchema = pointSchema.extend({ id: idSchema, name: z.string() });
 export type TemporaryStop = z.infer<typeof temporaryStopSchema>;
@@ -46,7 +68,10 @@ const messageSchema = z.object({
   ...activePeriodSchema.shape,
   activePeriods: z
     .array(activePeriodSchema)
-    .describe('If not empty, the alert applies only during these periods'),
+    .describe('If not empty, the alert applies only during these periods and `recurrence`'),
+  recurrence: zonedRecurrenceSchema
+    .optional()
+    .describe('Weekly hours between `start` and `end`; `activePeriods` lists the next six weeks'),
   url: z
     .url({ protocol: /^https?$/ })
     .optional()

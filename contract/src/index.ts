@@ -4,6 +4,7 @@ export * from './alert-effects.ts';
 export * from './alert-notices.ts';
 export * from './alert-period.ts';
 export * from './alert-preview.ts';
+export * from './alert-recurrence.ts';
 export * from './alerts.ts';
 export * from './arrivals.ts';
 export * from './basemap.ts';

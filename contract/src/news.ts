@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { editorInstantSchema, idSchema, instantSchema } from './primitives.ts';
+import { editorTimeSchema } from './editor-time.ts';
+import { idSchema, instantSchema } from './primitives.ts';
 
 export const newsItemSchema = z.object({
   id: idSchema,
@@ -26,7 +27,7 @@ export const newsDraftSchema = z.strictObject({
   id: idSchema.optional().describe('Ignored, so that a listed item is a valid body'),
   title: z.string().trim().min(1).max(200),
   body: z.string().trim().min(1).max(20_000).describe('Plain text; markup is shown as typed'),
-  publishedAt: editorInstantSchema
+  publishedAt: editorTimeSchema
     .optional()
     .describe('Riders see the item from this instant. Default: now, or unchanged in an update.'),
 });

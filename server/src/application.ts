@@ -100,7 +100,7 @@ function registerDatabaseFeatures(
   registerCardUploadRoute(server, { database, city, hashValue });
   registerTaxiRoutes(server, { database, city, hashValue });
   registerDispatchRoutes(server, database);
-  registerNewsRoutes(server, database);
+  registerNewsRoutes(server, database, city.timeZone);
   registerTourRoutes(server, { database, city, stops });
 
   const taxiCleanup = startTaxiCleanup(database, server.log);

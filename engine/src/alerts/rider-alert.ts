@@ -1,10 +1,8 @@
-import type { Alert } from '@ochava/contract';
-import { max } from 'date-fns/max';
+import { type Alert, expandRecurrence } from '@ochava/contract';
 
 import type { AlertGeography, AlertImpact, StoredAlert } from './alert-content.ts';
 import { AlertDraftError } from './alert-draft-error.ts';
 import { deriveImpact } from './derive-impact.ts';
-import { expandRecurrence } from './recurrence.ts';
 
 interface RiderAlertContext {
   readonly geography: AlertGeography;
@@ -37,7 +35,14 @@ export function createRiderAlert(
   const { kind, title, body, translations, start, end, waypoints, recurrence } = draft;
   const impact = deriveCurrentImpact(storedAlert, geography);
   const recurringPeriods = recurrence
-    ? expandRecurrence(recurrence, max([start, now]), timeZone)
+    ? expandRecurrence(
+        { ...recurrence, timeZone },
+        Math.max(Date.parse(start), now.getTime()),
+        42,
+      ).map(({ startMs, endMs }) => ({
+        start: new Date(startMs).toISOString(),
+        end: new Date(endMs).toISOString(),
+      }))
     : [];
   return {
     id,
@@ -50,6 +55,7 @@ export function createRiderAlert(
     end,
     waypoints,
     ...impact,
+    ...(recurrence && { recurrence: { ...recurrence, timeZone } }),
     activePeriods: [...draft.activePeriods, ...recurringPeriods],
     detourShape: draft.detourShape ?? impact.affectedSegments.at(0)?.shape ?? null,
   };

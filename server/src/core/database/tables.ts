@@ -1,4 +1,11 @@
-import type { Alert, CardStatus, Coordinate, ParsedAlertDraft, TaxiStatus } from '@ochava/contract';
+import type {
+  Alert,
+  CardStatus,
+  Coordinate,
+  ParsedAlertDraft,
+  StopReference,
+  TaxiStatus,
+} from '@ochava/contract';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export const ROLES = ['editor', 'fare-system', 'dispatcher'] as const;
@@ -67,7 +74,10 @@ interface ToursTable {
   readonly description: string;
   readonly points: JSONColumnType<Coordinate[]>;
   readonly pointNames: string[];
+  /** The ids in the timetable that was current when the tour was saved. */
   readonly stopIds: string[];
+  /** Null until a server has inferred them for a tour that has only `stopIds`. */
+  readonly stopReferences: JSONColumnType<StopReference[] | null>;
   readonly createdAt: Generated<Date>;
 }
 

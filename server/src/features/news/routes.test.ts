@@ -12,7 +12,7 @@ import { registerNewsRoutes } from './routes.ts';
 const database = await createTestDatabase();
 const headers = await createAuthorizationHeaders(database, 'editor');
 const server = await createTestHttpServer({ database });
-registerNewsRoutes(server, database);
+registerNewsRoutes(server, database, 'America/Chicago');
 
 async function publishNews(overrides: Partial<NewsDraft> = {}) {
   const body = { title: 'Title', body: 'Body', ...overrides };
@@ -129,4 +129,12 @@ describe('news routes', () => {
   test('an invalid cursor returns a 400 that names it', async () => {
     assert.match((await server.inject('/news?cursor=abc')).json().message, /^cursor: /);
   });
+});
+
+test("a publishedAt without an offset is in the city's time zone", async () => {
+  const body = { title: 'Fares', body: 'Unchanged', publishedAt: '2027-01-11 06:00' };
+
+  const response = await server.inject({ method: 'POST', url: '/admin/news', headers, body });
+
+  assert.equal(response.json().publishedAt, '2027-01-11T12:00:00.000Z');
 });

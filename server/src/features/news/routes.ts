@@ -1,4 +1,11 @@
-import { newsDraftSchema, newsItemSchema, newsPageSchema, newsQuerySchema } from '@ochava/contract';
+import {
+  type NewsDraft,
+  resolveEditorTime,
+  newsDraftSchema,
+  newsItemSchema,
+  newsPageSchema,
+  newsQuerySchema,
+} from '@ochava/contract';
 
 import { runAuditedWrite } from '../../core/audit-log.ts';
 import type { Queryable } from '../../core/database/database.ts';
@@ -25,7 +32,14 @@ const draftSchema = newsDraftSchema.meta({
   ],
 });
 
-function registerWriteRoutes(server: HttpServer, database: Queryable): void {
+function resolvePublicationTime(draft: NewsDraft, timeZone: string): NewsDraft {
+  return {
+    ...draft,
+    publishedAt: draft.publishedAt && resolveEditorTime(draft.publishedAt, timeZone),
+  };
+}
+
+function registerWriteRoutes(server: HttpServer, database: Queryable, timeZone: string): void {
   server.post(
     '/admin/news',
     {
@@ -39,7 +53,7 @@ function registerWriteRoutes(server: HttpServer, database: Queryable): void {
     },
     async (request, reply) => {
       const newsItem = await runAuditedWrite(database, request, (transaction) =>
-        insertNewsItem(transaction, request.body),
+        insertNewsItem(transaction, resolvePublicationTime(request.body, timeZone)),
       );
       return reply.code(201).send(newsItem);
     },
@@ -59,7 +73,11 @@ function registerWriteRoutes(server: HttpServer, database: Queryable): void {
     },
     (request) =>
       runAuditedWrite(database, request, (transaction) =>
-        updateNewsItem(transaction, request.params.id, request.body),
+        updateNewsItem(
+          transaction,
+          request.params.id,
+          resolvePublicationTime(request.body, timeZone),
+        ),
       ),
   );
 
@@ -83,7 +101,11 @@ function registerWriteRoutes(server: HttpServer, database: Queryable): void {
   );
 }
 
-export function registerNewsRoutes(server: HttpServer, database: Queryable): void {
+export function registerNewsRoutes(
+  server: HttpServer,
+  database: Queryable,
+  timeZone: string,
+): void {
   server.get(
     '/news',
     { schema: { ...listSchema, summary: 'List published news, newest first' } },
@@ -106,5 +128,5 @@ export function registerNewsRoutes(server: HttpServer, database: Queryable): voi
     { config, schema: { ...listSchema, summary: 'List published and scheduled news' } },
     ({ query }) => listNews(database, { ...query, includesScheduled: true }),
   );
-  registerWriteRoutes(server, database);
+  registerWriteRoutes(server, database, timeZone);
 }

@@ -106,3 +106,51 @@ describe('tour routes', () => {
     assert.match((await publishTour({ pointNames: ['Plaza'] })).message, /^pointNames: /);
   });
 });
+
+describe('a tour after a timetable change', () => {
+  const OTHER_STOP = { ...STOP, code: '2', name: 'Pier', lat: -32.94 };
+
+  beforeEach(() => database.deleteFrom('tours').execute());
+
+  async function readTourWithStops(stops) {
+    const replica = await createTestHttpServer({ database });
+    registerTourRoutes(replica, { database, city: TEST_CITY, stops });
+    return (await replica.inject({ url: '/admin/tours', headers })).json().tours[0];
+  }
+
+  async function storeTourWithoutReferences() {
+    await publishTour();
+    await database.updateTable('tours').set({ stopReferences: null }).execute();
+  }
+
+  test('follows its stop to a new id', async () => {
+    await publishTour();
+
+    const tour = await readTourWithStops([OTHER_STOP, { ...STOP, id: 'B' }]);
+
+    assert.deepEqual([tour.stopIds, tour.unresolvedStops], [['B'], []]);
+  });
+
+  test('reports a removed stop whose id another stop has taken', async () => {
+    await publishTour();
+
+    const tour = await readTourWithStops([OTHER_STOP]);
+
+    assert.deepEqual([tour.stopIds, tour.unresolvedStops], [[], ['1 Plaza']]);
+  });
+
+  test('follows a stop whose reference an earlier start inferred', async () => {
+    await storeTourWithoutReferences();
+    await readTourWithStops([STOP]);
+
+    assert.deepEqual((await readTourWithStops([OTHER_STOP, { ...STOP, id: 'B' }])).stopIds, ['B']);
+  });
+
+  test('does not infer a reference to a stop far from the tour', async () => {
+    await storeTourWithoutReferences();
+
+    const tour = await readTourWithStops([{ ...OTHER_STOP, lat: -32.9 }]);
+
+    assert.deepEqual([tour.stopIds, tour.unresolvedStops], [[], ['A']]);
+  });
+});

@@ -1,4 +1,11 @@
-import { type City, type Stop, tourSchema, toursResponseSchema } from '@ochava/contract';
+import {
+  type AdminTour,
+  adminToursResponseSchema,
+  type City,
+  type Stop,
+  tourSchema,
+  toursResponseSchema,
+} from '@ochava/contract';
 
 import { runAuditedWrite } from '../../core/audit-log.ts';
 import type { Queryable } from '../../core/database/database.ts';
@@ -6,7 +13,14 @@ import type { HttpServer } from '../../core/http-server.ts';
 import { registerReferenceRoute } from '../../core/reference-route.ts';
 import { noContentResponse, uuidParamsSchema } from '../../core/route-schemas.ts';
 import { createCityTourSchema } from './city-tour-schema.ts';
-import { deleteTour, insertTour, listTours, updateTour } from './tour-queries.ts';
+import {
+  backfillStopReferences,
+  deleteTour,
+  insertTour,
+  listTours,
+  updateTour,
+} from './tour-queries.ts';
+import { listStopReferences, resolveTourStops } from './tour-stops.ts';
 
 const TAG = 'Tours';
 const tags = [TAG];
@@ -32,7 +46,10 @@ function registerWriteRoutes(
     },
     async (request, reply) => {
       const tour = await runAuditedWrite(database, request, (transaction) =>
-        insertTour(transaction, request.body),
+        insertTour(transaction, {
+          ...request.body,
+          stopReferences: listStopReferences(request.body.stopIds, stops),
+        }),
       );
       return reply.code(201).send(tour);
     },
@@ -52,7 +69,10 @@ function registerWriteRoutes(
     },
     (request) =>
       runAuditedWrite(database, request, (transaction) =>
-        updateTour(transaction, request.params.id, request.body),
+        updateTour(transaction, request.params.id, {
+          ...request.body,
+          stopReferences: listStopReferences(request.body.stopIds, stops),
+        }),
       ),
   );
 
@@ -76,20 +96,35 @@ function registerWriteRoutes(
   );
 }
 
-export function registerTourRoutes(server: HttpServer, dependencies: TourDependencies): void {
-  const { database } = dependencies;
+export async function listResolvedTours({
+  database,
+  stops,
+}: Omit<TourDependencies, 'city'>): Promise<AdminTour[]> {
+  return (await listTours(database)).map((tour) => resolveTourStops(tour, stops));
+}
 
+export function registerTourRoutes(server: HttpServer, dependencies: TourDependencies): void {
+  const { database, stops } = dependencies;
+
+  server.addHook('onReady', () =>
+    backfillStopReferences(database, stops).catch((error: unknown) =>
+      server.log.warn({ cause: String(error) }, 'stop references of tours were not stored'),
+    ),
+  );
   registerReferenceRoute(server, {
     url: '/tours',
     tag: TAG,
     summary: 'List the tours',
     schema: toursResponseSchema,
-    getBody: async () => ({ tours: await listTours(database) }),
+    getBody: async () => ({ tours: await listResolvedTours(dependencies) }),
   });
   server.get(
     '/admin/tours',
-    { config, schema: { tags, summary: 'List the tours', response: { 200: toursResponseSchema } } },
-    async () => ({ tours: await listTours(database) }),
+    {
+      config,
+      schema: { tags, summary: 'List the tours', response: { 200: adminToursResponseSchema } },
+    },
+    async () => ({ tours: await listResolvedTours(dependencies) }),
   );
   registerWriteRoutes(server, dependencies);
 }
