@@ -121,6 +121,7 @@ export function isAlightingAlarmDue(
   const alarmLegIndex = alarm.guidance?.legIndex ?? legIndex;
   if (legIndex !== alarmLegIndex)
     return state.alighting?.legIndex === alarmLegIndex && isInsideAlarmRadius(alarm, fix);
+  if (state.deviation === 'passedStop') return false;
   if (state.isFinalApproachEstimated) return true;
   if (isBoardingPending(state, legIndex)) return false;
   if (getLeg(state, legIndex).lengthM - alongM <= alarm.radiusM) return true;

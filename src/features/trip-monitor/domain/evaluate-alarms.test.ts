@@ -1,5 +1,7 @@
-import { listActiveAlarms } from '@/features/alarms/domain/alarm';
+import { createVehicleAlarm, listActiveAlarms } from '@/features/alarms/domain/alarm';
 
+import { buildArrival, getInstantIn } from '../../../../dev/fakes/fake-builders';
+import { FAKE_LINES, FAKE_STOPS } from '../../../../dev/fakes/fake-city';
 import {
   buildBusLeg,
   buildItinerary,
@@ -11,6 +13,7 @@ import {
   createRiderAfter,
   GuidedRider,
 } from '../../../../test/guidance/guided-rider';
+import { evaluateAlarms } from './evaluate-alarms';
 
 describe('guidance alarms', () => {
   function listFiredTargets(rider: GuidedRider) {
@@ -145,4 +148,14 @@ describe('guidance alarms', () => {
 
     expect(new GuidedRider(buildItinerary([walk]), [0, 0]).alarms).toEqual([]);
   });
+});
+
+test('a vehicle alarm whose vehicle left unnoticed ends as departed, not as fired', () => {
+  const options = { radiusM: 300, now: new Date() };
+  const alarm = createVehicleAlarm(FAKE_STOPS.market, buildArrival(FAKE_LINES[120], 5), options);
+  const now = new Date(getInstantIn(10));
+
+  const { alarms } = evaluateAlarms([alarm], null, { fix: null, now, deviceNowMs: now.getTime() });
+
+  expect(alarms).toMatchObject([{ status: 'departed' }]);
 });
