@@ -158,6 +158,16 @@ test('an empty station shows a notice when no other station has a bike', async (
   expect(screen.getByText('No other station has a bike right now.')).toBeOnTheScreen();
 });
 
+test('in Docks mode, "Ride here" plans a ride on the bike that the rider holds', async () => {
+  const services = createServices();
+  const planTrip = jest.spyOn(services.transitApi, 'planTrip');
+  await renderApp('/bikes?stationId=plaza&resource=docks', services);
+
+  await pressControl('Ride here');
+
+  expect(planTrip.mock.calls[0]?.[0]).toMatchObject({ modes: ['ownBike'] });
+});
+
 test.each([
   ['Ride from here', { fromName: 'Plaza López', mode: 'bike' }],
   ['Walk to Plaza López', { toName: 'Plaza López', mode: 'walk' }],

@@ -10,7 +10,7 @@ interface PlanLink {
   readonly origin?: NamedPoint;
   readonly destination?: NamedPoint;
   /** Limits the itineraries to one mode besides walking. */
-  readonly mode?: 'walk' | 'bus' | 'bike';
+  readonly mode?: 'walk' | 'bus' | 'bike' | 'ownBike';
 }
 
 /**

@@ -39,6 +39,7 @@ export const bikes = {
     staleMessage: 'The last report is from {{time}}.',
     favorite: 'Favorite station',
     ride: 'Ride from here',
+    rideHere: 'Ride here',
     spokenRide: 'Ride from here',
     walk: 'Walk',
     walkTo: 'Walk to {{name}}',

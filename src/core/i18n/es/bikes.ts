@@ -41,6 +41,7 @@ export const bikes: typeof english = {
     staleMessage: 'Último reporte: {{time}}.',
     favorite: 'Estación favorita',
     ride: 'Pedalear',
+    rideHere: 'Ir en bici',
     spokenRide: 'Pedalear desde aquí',
     walk: 'Ir a pie',
     walkTo: 'Ir a pie hasta {{name}}',

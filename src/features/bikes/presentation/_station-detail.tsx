@@ -106,19 +106,30 @@ export function StationDetail({ now, resource, ...bannerProps }: StationDetailPr
 
 /**
  * Buttons that plan a ride from, or a walk to, `station`. If it has no bike, the ride starts with a
- * walk to a station that has one.
+ * walk to a station that has one. A rider who looks for docks holds a bike, so the ride leads to
+ * `station` instead.
  */
-export function StationActions({ station }: { readonly station: BikeStation }): ReactNode {
+export function StationActions({
+  station,
+  resource,
+}: {
+  readonly station: BikeStation;
+  readonly resource: StationResource;
+}): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();
+  const isReturning = resource === 'docks';
+  const rideHref = getPlanHref(
+    isReturning ? { destination: station, mode: 'ownBike' } : { origin: station, mode: 'bike' },
+  );
   return (
     <View style={styles.actions}>
       <Button
         icon={Bike}
-        title={t('bikes.station.ride')}
-        label={t('bikes.station.spokenRide')}
-        variant={getStationProblem(station, 'bikes') ? 'secondary' : 'primary'}
-        onPress={() => router.navigate(getPlanHref({ origin: station, mode: 'bike' }))}
+        title={t(isReturning ? 'bikes.station.rideHere' : 'bikes.station.ride')}
+        label={t(isReturning ? 'bikes.station.rideHere' : 'bikes.station.spokenRide')}
+        variant={getStationProblem(station, resource) ? 'secondary' : 'primary'}
+        onPress={() => router.navigate(rideHref)}
         style={styles.mainAction}
       />
       <Button

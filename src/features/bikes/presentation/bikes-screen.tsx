@@ -79,7 +79,7 @@ export function BikesScreen(): ReactNode {
       <MapScreen
         {...mapScreenProps}
         header={<StationHeader station={station} now={network.now} onClose={closeSelection} />}
-        footer={<StationActions station={station} />}
+        footer={<StationActions station={station} resource={resource} />}
       >
         <ConnectionBanner query={network.stationsQuery} />
         <StationDetail

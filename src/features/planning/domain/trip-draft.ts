@@ -19,12 +19,12 @@ export function parseTripDraft(params: Readonly<Record<string, unknown>>): TripD
       lat: params[`${prefix}Lat`],
       lon: params[`${prefix}Lon`],
     }).data;
-  const linkedMode = z.enum(['walk', 'bus', 'bike']).safeParse(params.mode).data;
+  const linkedMode = z.enum(['walk', 'bus', 'bike', 'ownBike']).safeParse(params.mode).data;
 
   return {
     origin: parseEndpoint('from') ?? 'currentLocation',
     destination: parseEndpoint('to') ?? null,
     time: { kind: 'now' },
-    modes: linkedMode ? ALL_PLAN_MODES.filter((mode) => mode === linkedMode) : ALL_PLAN_MODES,
+    modes: linkedMode ? [linkedMode].filter((mode) => mode !== 'walk') : ALL_PLAN_MODES,
   };
 }
