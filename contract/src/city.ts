@@ -1,13 +1,19 @@
 import { z } from 'zod';
 
 import { boundsSchema, pointSchema } from './geo.ts';
-import { idSchema } from './primitives.ts';
+import { idSchema, languageSchema } from './primitives.ts';
 
 export const fareSchema = z.object({
   id: idSchema,
   name: z.string().min(1),
   amount: z.number().nonnegative(),
   validity: z.string(),
+  translations: z
+    .partialRecord(
+      languageSchema,
+      z.strictObject({ name: z.string().min(1), validity: z.string().optional() }),
+    )
+    .optional(),
 });
 export type Fare = z.infer<typeof fareSchema>;
 
@@ -47,5 +53,6 @@ export const citySchema = z.object({
   center: pointSchema,
   bounds: boundsSchema.describe('The box around the stops within 100 km of `center`'),
   fareRules: fareRulesSchema,
+  taxiPhone: z.string().optional().describe("The phone number of the city's taxi service"),
 });
 export type City = z.infer<typeof citySchema>;

@@ -35,5 +35,6 @@ export * from './stops.ts';
 export * from './taxi.ts';
 export * from './timetables.ts';
 export * from './tours.ts';
+export * from './translations.ts';
 export * from './walking.ts';
 export * from './wall-clock.ts';

@@ -1,13 +1,16 @@
 import { z } from 'zod';
 
 import { editorTimeSchema } from './editor-time.ts';
-import { idSchema, instantSchema } from './primitives.ts';
+import { idSchema, instantSchema, languageSchema } from './primitives.ts';
 
 export const newsItemSchema = z.object({
   id: idSchema,
   title: z.string(),
   body: z.string(),
   publishedAt: instantSchema,
+  translations: z
+    .partialRecord(languageSchema, z.object({ title: z.string(), body: z.string() }))
+    .optional(),
 });
 export type NewsItem = z.infer<typeof newsItemSchema>;
 
@@ -19,14 +22,19 @@ export const newsPageSchema = z.object({
 });
 export type NewsPage = z.infer<typeof newsPageSchema>;
 
+const newsTextSchema = z.strictObject({
+  title: z.string().trim().min(1).max(200),
+  body: z.string().trim().min(1).max(20_000).describe('Plain text; markup is shown as typed'),
+});
+
 /**
  * Rejects unknown fields, because a misspelled `publishedAt` would publish a scheduled item
  * immediately.
  */
 export const newsDraftSchema = z.strictObject({
   id: idSchema.optional().describe('Ignored, so that a listed item is a valid body'),
-  title: z.string().trim().min(1).max(200),
-  body: z.string().trim().min(1).max(20_000).describe('Plain text; markup is shown as typed'),
+  ...newsTextSchema.shape,
+  translations: z.partialRecord(languageSchema, newsTextSchema).default({}),
   publishedAt: editorTimeSchema
     .optional()
     .describe('Riders see the item from this instant. Default: now, or unchanged in an update.'),

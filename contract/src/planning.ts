@@ -38,7 +38,7 @@ export const planRequestSchema = z
   });
 export type PlanRequest = z.input<typeof planRequestSchema>;
 
-const stepSchema = z.object({
+export const stepSchema = z.object({
   maneuver: z.enum(['depart', 'straight', 'slightLeft', 'left', 'slightRight', 'right', 'uTurn']),
   streetName: z.string().nullable(),
   bearing: z
