@@ -53,6 +53,10 @@ export const citySchema = z.object({
   center: pointSchema,
   bounds: boundsSchema.describe('The box around the stops within 100 km of `center`'),
   fareRules: fareRulesSchema,
-  taxiPhone: z.string().optional().describe("The phone number of the city's taxi service"),
+  taxiPhone: z
+    .string()
+    .regex(/^\+?[\d(][\d ()-]{2,}$/, 'expected a phone number, such as +1 202 555 0123')
+    .optional()
+    .describe("The phone number of the city's taxi service"),
 });
 export type City = z.infer<typeof citySchema>;

@@ -2,9 +2,12 @@ import type {
   Alert,
   CardStatus,
   Coordinate,
+  NewsItem,
   ParsedAlertDraft,
   StopReference,
   TaxiStatus,
+  Tour,
+  TourMode,
 } from '@ochava/contract';
 import type { Generated, JSONColumnType } from 'kysely';
 
@@ -57,6 +60,7 @@ interface TaxiRequestsTable {
   readonly status: TaxiStatus;
   readonly plate: string | null;
   readonly etaMin: number | null;
+  readonly expectedArrivalAt: Date | null;
   readonly createdAt: Date;
   readonly endedAt: Date | null;
 }
@@ -66,6 +70,7 @@ interface NewsTable {
   readonly title: string;
   readonly body: string;
   readonly publishedAt: Date;
+  readonly translations: JSONColumnType<NonNullable<NewsItem['translations']>, string | undefined>;
 }
 
 interface ToursTable {
@@ -74,6 +79,9 @@ interface ToursTable {
   readonly description: string;
   readonly points: JSONColumnType<Coordinate[]>;
   readonly pointNames: string[];
+  readonly pointTexts: Generated<string[]>;
+  readonly mode: Generated<TourMode>;
+  readonly translations: JSONColumnType<NonNullable<Tour['translations']>, string | undefined>;
   /** The ids in the timetable that was current when the tour was saved. */
   readonly stopIds: string[];
   /** Null until a server has inferred them for a tour that has only `stopIds`. */

@@ -71,11 +71,16 @@ export async function getPublishedNewsItem(database: Queryable, id: string): Pro
 
 export async function insertNewsItem(
   database: Queryable,
-  { title, body, publishedAt }: NewsDraft,
+  { title, body, translations, publishedAt }: NewsDraft,
 ): Promise<NewsItem> {
   const row = await database
     .insertInto('news')
-    .values({ title, body, publishedAt: new Date(publishedAt ?? Date.now()) })
+    .values({
+      title,
+      body,
+      translations: JSON.stringify(translations),
+      publishedAt: new Date(publishedAt ?? Date.now()),
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
   return toNewsItem(row);
@@ -84,11 +89,16 @@ export async function insertNewsItem(
 export async function updateNewsItem(
   database: Queryable,
   id: string,
-  { title, body, publishedAt }: NewsDraft,
+  { title, body, translations, publishedAt }: NewsDraft,
 ): Promise<NewsItem> {
   const row = await database
     .updateTable('news')
-    .set({ title, body, publishedAt: publishedAt ? new Date(publishedAt) : undefined })
+    .set({
+      title,
+      body,
+      translations: JSON.stringify(translations),
+      publishedAt: publishedAt ? new Date(publishedAt) : undefined,
+    })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow(() => createNotFoundError(id));

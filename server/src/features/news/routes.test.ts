@@ -33,6 +33,14 @@ describe('news routes', () => {
     assert.deepEqual(await getPage(), { news: [newer, older], nextCursor: null });
   });
 
+  test('lists an item with its translations', async () => {
+    const translations = { es: { title: 'Título', body: 'Texto' } };
+
+    await publishNews({ translations });
+
+    assert.deepEqual((await getPage()).news[0]?.translations, translations);
+  });
+
   test('pagination lists each item once, despite equal dates and a concurrent publication', async () => {
     const itemCount = NEWS_PAGE_SIZE + 3;
     const items = await Array.fromAsync({ length: itemCount }, () =>

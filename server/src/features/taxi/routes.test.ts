@@ -69,6 +69,17 @@ describe('taxi routes', () => {
   });
   afterEach(() => mock.timers.reset());
 
+  test('the expected arrival counts from the estimate, not from a later change of plate', async () => {
+    await orderTaxi();
+    await dispatchUpdate(ASSIGNMENT);
+    const expectedArrivalAt = new Date(Date.now() + 5 * 60_000).toISOString();
+
+    mock.timers.tick(120_000);
+    await dispatchUpdate({ plate: 'AB 124 CD' });
+
+    assert.equal((await getTaxiRequest()).expectedArrivalAt, expectedArrivalAt);
+  });
+
   test('a new request is searching, with its phone in E.164', async () => {
     const response = await orderTaxi();
 

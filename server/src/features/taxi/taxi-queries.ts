@@ -24,7 +24,8 @@ const REQUEST_DEADLINE = sql<Date>`created_at + interval '1 millisecond' * CASE 
   WHEN 'searching' THEN ${sql.lit(TAXI_SEARCH_TIMEOUT_MS)} ELSE ${sql.lit(ASSIGNMENT_TIMEOUT_MS)}
 END`;
 
-type TaxiRequestRow = Omit<TaxiRequest, 'createdAt'> & { createdAt: Date; endedAt: Date | null };
+type TaxiRequestRow = Omit<TaxiRequest, 'createdAt' | 'expectedArrivalAt'> &
+  Pick<Tables['taxiRequests'], 'createdAt' | 'expectedArrivalAt' | 'endedAt'>;
 
 export function throwTaxiRequestNotFound(id: string): never {
   throw new HttpError(404, 'taxi_request_not_found', `No taxi request has id "${id}"`);
@@ -41,8 +42,12 @@ function selectRequests(
     .$narrowType<{ pickupLat: NotNull; pickupLon: NotNull; note: NotNull; phone: NotNull }>();
 }
 
-function toTaxiRequest({ endedAt, ...row }: TaxiRequestRow): TaxiRequest {
-  return { ...row, createdAt: row.createdAt.toISOString() };
+function toTaxiRequest({ endedAt, expectedArrivalAt, ...row }: TaxiRequestRow): TaxiRequest {
+  return {
+    ...row,
+    expectedArrivalAt: row.etaMin === null ? undefined : expectedArrivalAt?.toISOString(),
+    createdAt: row.createdAt.toISOString(),
+  };
 }
 
 /**
@@ -112,12 +117,20 @@ export async function updateTaxiRequest(
   const now = new Date();
   const current = toTaxiRequest(row);
   const state = applyTaxiUpdate({ ...current, status: getTaxiStatus(current, now) }, update);
+  const expectedArrivalAt =
+    update.etaMin === undefined
+      ? row.expectedArrivalAt
+      : new Date(now.getTime() + update.etaMin * 60_000);
   await transaction
     .updateTable('taxiRequests')
-    .set({ ...state, endedAt: isTaxiStatusOpen(state.status) ? null : (row.endedAt ?? now) })
+    .set({
+      ...state,
+      expectedArrivalAt,
+      endedAt: isTaxiStatusOpen(state.status) ? null : (row.endedAt ?? now),
+    })
     .where('id', '=', id)
     .execute();
-  return { ...current, ...state };
+  return toTaxiRequest({ ...row, ...state, expectedArrivalAt });
 }
 
 /** Erases the phone, note and pickup of the requests that ended a day ago. */

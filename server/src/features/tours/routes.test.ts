@@ -17,6 +17,9 @@ const DRAFT: TourDraft = {
     [-32.95, -60.65],
     [-32.94, -60.64],
   ],
+  mode: 'bike',
+  pointTexts: ['Built in 1852.', ''],
+  translations: { es: { title: 'Costanera', description: '', pointTexts: ['De 1852.', ''] } },
   stopIds: ['A'],
 };
 
@@ -97,9 +100,20 @@ describe('tour routes', () => {
   });
 
   test('the error for a point in [lon, lat] order names its index and the order', async () => {
-    const { message } = await publishTour({ points: [[-60.65, -32.95]] });
+    const { message } = await publishTour({
+      points: [
+        [-60.65, -32.95],
+        [-32.94, -60.64],
+      ],
+    });
 
     assert.match(message, /^points\.0: .* order of latitude and longitude$/);
+  });
+
+  test('the error for translated texts that do not match the points names the language', async () => {
+    const translations = { es: { title: 'Costanera', description: '', pointTexts: ['Uno'] } };
+
+    assert.match((await publishTour({ translations })).message, /^translations\.es\.pointTexts: /);
   });
 
   test('point names must match the points', async () => {

@@ -12,11 +12,14 @@ const TOUR_COLUMNS = [
   'description',
   'points',
   'pointNames',
+  'pointTexts',
+  'mode',
+  'translations',
   'stopIds',
   'stopReferences',
 ] as const;
 
-type TourFields = Omit<StoredTour, 'id'>;
+type TourFields = Omit<StoredTour, 'id' | 'route'>;
 
 function createNotFoundError(id: string): HttpError {
   return new HttpError(404, 'tour_not_found', `No tour has id "${id}"`);
@@ -27,6 +30,9 @@ function toTourRow({
   description,
   points,
   pointNames,
+  pointTexts,
+  mode,
+  translations,
   stopIds,
   stopReferences,
 }: TourFields): Insertable<Tables['tours']> {
@@ -35,6 +41,9 @@ function toTourRow({
     description,
     points: JSON.stringify(points),
     pointNames,
+    pointTexts,
+    mode,
+    translations: JSON.stringify(translations),
     stopIds,
     stopReferences: JSON.stringify(stopReferences),
   };
