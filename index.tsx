@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Share } from 'react-native';
 
 import { createAppRuntime } from '@/app-runtime';
 import { createHttpTransitApi } from '@/core/api/http-transit-api';
@@ -41,6 +42,7 @@ const runtime = createAppRuntime({
   bundleFiles: createExpoBundleFiles(getApiBaseUrl()),
   generateId: randomUUID,
   openSystemSettings: () => void openSettings(),
+  shareText: (message) => void Share.share({ message }),
   MapCanvas: NativeMapCanvas,
   CameraPreview: NativeCameraPreview,
   OcrHost: NativeOcrHost,

@@ -44,6 +44,7 @@ async function startPreview(): Promise<void> {
     generateId: () => crypto.randomUUID(),
     openSystemSettings: () =>
       window.alert('A phone opens its settings here. In the preview, use the control panel.'),
+    shareText: (text) => window.alert(`A phone opens its share sheet here with:\n\n${text}`),
     MapCanvas: PreviewMapCanvas,
     CameraPreview: PreviewCamera,
     OcrHost: PreviewOcrHost,

@@ -14,6 +14,7 @@ import { FavoriteStopStoreContext } from './features/arrivals/data/favorite-stop
 import { BikeStoreContext } from './features/bikes/data/bike-store';
 import { CardStoreContext } from './features/cards/data/card-store';
 import { PlanningStoreContext } from './features/planning/data/planning-store';
+import { SavedPlaceStoreContext } from './features/saved-places/data/saved-place-store';
 import { TaxiStoreContext } from './features/taxi/data/taxi-store';
 import { TripRuntimeProvider } from './features/trip-monitor/presentation/trip-runtime-provider';
 import { VoiceProvider } from './features/voice/presentation/voice-provider';
@@ -48,7 +49,9 @@ function FeatureProviders({
           <BikeStoreContext value={stores.bikeStore}>
             <TripRuntimeProvider runtime={trips}>
               <TaxiStoreContext value={stores.taxiStore}>
-                <VoiceProvider runtime={voice}>{children}</VoiceProvider>
+                <SavedPlaceStoreContext value={stores.savedPlaceStore}>
+                  <VoiceProvider runtime={voice}>{children}</VoiceProvider>
+                </SavedPlaceStoreContext>
               </TaxiStoreContext>
             </TripRuntimeProvider>
           </BikeStoreContext>

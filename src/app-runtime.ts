@@ -7,6 +7,10 @@ import {
 import { type BikeStore, createBikeStore } from './features/bikes/data/bike-store';
 import { type CardStore, createCardStore } from './features/cards/data/card-store';
 import { createPlanningStore, type PlanningStore } from './features/planning/data/planning-store';
+import {
+  createSavedPlaceStore,
+  type SavedPlaceStore,
+} from './features/saved-places/data/saved-place-store';
 import { createTaxiStore, type TaxiStore } from './features/taxi/data/taxi-store';
 import { createTripRuntime, type TripRuntime } from './features/trip-monitor/data/trip-runtime';
 import { createVoiceRuntime, type VoiceRuntime } from './features/voice/data/voice-runtime';
@@ -19,6 +23,7 @@ interface AppStores {
   readonly planningStore: PlanningStore;
   readonly favoriteStopStore: FavoriteStopStore;
   readonly cardStore: CardStore;
+  readonly savedPlaceStore: SavedPlaceStore;
 }
 
 /** The dependency graph of the app. The screens and the background task share one instance. */
@@ -40,14 +45,20 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     planningStore: createPlanningStore(core),
     favoriteStopStore: createFavoriteStopStore(core),
     cardStore: createCardStore(core),
+    savedPlaceStore: createSavedPlaceStore(core),
   };
   const trips = createTripRuntime(core);
   const voice = createVoiceRuntime({ core, trips, ...stores });
 
   const hydration = Promise.allSettled(
-    [core.serverClock, core.bundleStore, core.settingsStore, trips, ...Object.values(stores)].map(
-      (store) => store.hydration,
-    ),
+    [
+      core.serverClock,
+      core.bundleStore,
+      core.settingsStore,
+      core.tripOptionsStore,
+      trips,
+      ...Object.values(stores),
+    ].map((store) => store.hydration),
   );
   return { core, stores, trips, voice, hydration };
 }

@@ -11,6 +11,7 @@ interface ScheduledNotification extends LocalNotification {
 export class FakeNotificationService implements NotificationService {
   readonly shownNotifications: LocalNotification[] = [];
   readonly scheduledNotifications = new Map<string, ScheduledNotification>();
+  private readonly pressListeners = new Set<(url: string) => void>();
   private permission: PermissionStatus = 'granted';
 
   setPermission(status: PermissionStatus): void {
@@ -38,6 +39,15 @@ export class FakeNotificationService implements NotificationService {
 
   async cancelScheduledNotification(id: string): Promise<boolean> {
     return this.scheduledNotifications.delete(id);
+  }
+
+  subscribeToPresses(listener: (url: string) => void): () => void {
+    this.pressListeners.add(listener);
+    return () => this.pressListeners.delete(listener);
+  }
+
+  pressNotification({ url }: LocalNotification): void {
+    if (url) this.pressListeners.forEach((listener) => listener(url));
   }
 
   /** Shows the scheduled notifications that are due, which simulates delivery by the system. */

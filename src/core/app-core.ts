@@ -14,6 +14,7 @@ import { addOfflineFallback } from './offline/offline-fallback';
 import { createOverlayStore, type OverlayActions, type OverlayStore } from './overlay-store';
 import { createRequiredContext } from './required-context';
 import { createSettingsStore, type SettingsStore } from './settings/settings-store';
+import { createTripOptionsStore, type TripOptionsStore } from './settings/trip-options-store';
 import { type CacheStorage, createCacheStorage } from './storage/cache-storage';
 
 /** The services and shared objects that every feature uses, with or without a React tree. */
@@ -25,6 +26,7 @@ export interface AppCore extends AppServices, OverlayActions {
   readonly bundleUpdater: BundleUpdater;
   readonly i18n: I18n;
   readonly settingsStore: SettingsStore;
+  readonly tripOptionsStore: TripOptionsStore;
   readonly locationStore: LocationStore;
   readonly overlayStore: OverlayStore;
   readonly reportSaveError: () => void;
@@ -64,6 +66,7 @@ export function createAppCore(services: AppServices): AppCore {
     bundleUpdater: createBundleUpdater(dependencies),
     i18n,
     settingsStore,
+    tripOptionsStore: createTripOptionsStore({ keyValueStorage, cacheStorage, reportSaveError }),
     locationStore: createLocationStore(services.locationService),
     overlayStore,
     showToast,

@@ -28,6 +28,8 @@ export interface AppServices {
   readonly generateId: () => string;
   /** Opens this app's page in the system settings. */
   readonly openSystemSettings: () => void;
+  /** Opens the system's share sheet with `text`. */
+  readonly shareText: (text: string) => void;
   readonly MapCanvas: ComponentType<MapCanvasProps>;
   readonly CameraPreview: ComponentType<CameraPreviewProps>;
   readonly OcrHost: ComponentType<OcrHostProps>;

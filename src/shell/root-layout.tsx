@@ -8,6 +8,7 @@ import { useLocationUpdates } from '@/core/device/use-current-location';
 import { TaxiMonitor } from '@/features/taxi/presentation/taxi-monitor';
 
 import { CityGate } from './city-gate';
+import { NotificationLinks } from './notification-links';
 import { ScreenStack } from './screen-stack';
 import { SystemChrome } from './system-chrome';
 import { useDataRefresh } from './use-data-refresh';
@@ -23,6 +24,7 @@ export function RootLayout(): ReactNode {
       <SystemChrome />
       <CityGate>
         <ScreenStack />
+        <NotificationLinks />
         <TaxiMonitor />
         <ToastHost />
         <ConfirmationHost />

@@ -36,6 +36,9 @@ describe('the trip form', () => {
       origin: FAKE_CITY.center,
       destination: MUSEUM,
       modes: ['bus', 'bike'],
+      stepFree: false,
+      walkSpeed: 'normal',
+      lessWalking: false,
     });
   });
 

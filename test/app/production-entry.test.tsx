@@ -40,6 +40,9 @@ jest.mock('expo-location', () => {
 });
 jest.mock('expo-notifications', () => ({
   setNotificationHandler() {},
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse() {},
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
 }));
 jest.mock('expo-network', () => ({

@@ -56,6 +56,7 @@ export function createTestServices({ now = TEST_NOW, keyValueStorage = new Memor
     bundleFiles: new MemoryBundleFiles(),
     generateId: () => randomUUID(),
     openSystemSettings: jest.fn(),
+    shareText: jest.fn(),
     MapCanvas: FakeMapCanvas,
     CameraPreview: FakeCameraPreview,
     OcrHost: FakeOcrHost,

@@ -10,6 +10,11 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(async () => [{ identifier: 'pending' }]),
   cancelScheduledNotificationAsync: jest.fn(),
+  getLastNotificationResponse: () => ({
+    notification: { request: { content: { data: { url: '/alarms' } } } },
+  }),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
 }));
 
 const notificationsMock = jest.mocked(Notifications);
@@ -70,4 +75,13 @@ test.each([
   ['delivered', false],
 ])('cancelling a %s notification returns %s', async (id, expected) => {
   expect(await service.cancelScheduledNotification(id)).toBe(expected);
+});
+
+test('reports the url of the notification that started the app, and clears the response', () => {
+  const listener = jest.fn();
+
+  service.subscribeToPresses(listener);
+
+  expect(listener).toHaveBeenCalledWith('/alarms');
+  expect(notificationsMock.clearLastNotificationResponse).toHaveBeenCalled();
 });

@@ -33,13 +33,19 @@ async function registerChannels(channelNames: NotificationChannelNames): Promise
  * still speak and vibrate when the system refuses its notification.
  */
 async function postNotification(
-  { id, title, body, shouldVibrate }: LocalNotification,
+  { id, title, body, shouldVibrate, url }: LocalNotification,
   deliveryTime?: Date,
 ): Promise<void> {
   const channelId = shouldVibrate ? VIBRATING_CHANNEL_ID : NON_VIBRATING_CHANNEL_ID;
   const request: Notifications.NotificationRequestInput = {
     identifier: id,
-    content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
+    content: {
+      title,
+      body,
+      ...(url && { data: { url } }),
+      sound: true,
+      interruptionLevel: 'timeSensitive',
+    },
     trigger: deliveryTime
       ? {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -62,6 +68,18 @@ async function cancelScheduledNotification(id: string): Promise<boolean> {
   return pendingRequests.some(({ identifier }) => identifier === id);
 }
 
+function subscribeToPresses(listener: (url: string) => void): () => void {
+  function handleResponse(response: Notifications.NotificationResponse | null): void {
+    const url = response?.notification.request.content.data?.url;
+    // The module retains the last response, which a later subscriber would handle again.
+    Notifications.clearLastNotificationResponse();
+    if (typeof url === 'string') listener(url);
+  }
+  handleResponse(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  return () => subscription.remove();
+}
+
 export function createExpoNotificationService(): NotificationService {
   return {
     getPermission: () => Notifications.getPermissionsAsync().then(toPermissionStatus),
@@ -70,5 +88,6 @@ export function createExpoNotificationService(): NotificationService {
     showNotification: postNotification,
     scheduleNotification: postNotification,
     cancelScheduledNotification,
+    subscribeToPresses,
   };
 }

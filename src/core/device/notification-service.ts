@@ -6,6 +6,8 @@ export interface LocalNotification {
   readonly title: string;
   readonly body: string;
   readonly shouldVibrate: boolean;
+  /** The route that a press on the notification opens. */
+  readonly url?: string;
 }
 
 /** Translated names of the two Android channels, as the system settings list them. */
@@ -27,4 +29,11 @@ export interface NotificationService {
   scheduleNotification(notification: LocalNotification, deliveryTime: Date): Promise<void>;
   /** @returns False if no notification with this id was awaiting delivery. */
   cancelScheduledNotification(id: string): Promise<boolean>;
+  /**
+   * Calls `listener` with the `url` of each pressed notification, including the one that started
+   * the app.
+   *
+   * @returns The function that unsubscribes.
+   */
+  subscribeToPresses(listener: (url: string) => void): () => void;
 }

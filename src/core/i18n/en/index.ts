@@ -16,6 +16,8 @@ export { parking } from './parking';
 export { places } from './places';
 export { planning } from './planning';
 export { recharge } from './recharge';
+export { reminders } from './reminders';
+export { savedPlaces } from './saved-places';
 export { settings } from './settings';
 export { taxi } from './taxi';
 export { timetable } from './timetable';

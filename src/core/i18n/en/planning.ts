@@ -65,6 +65,7 @@ export const planning = {
   },
   stepOnStreet: '{{maneuver}} on {{street}}',
   laterDepartures: 'Also at {{times}}',
+  share: { label: 'Share this trip', from: 'From {{name}}', to: 'To {{name}}' },
   startGuidance: 'Start guidance',
   alerts: {
     cut: 'Line {{line}} is cut',
@@ -86,6 +87,7 @@ export const planning = {
     summary: '{{duration}}, leaving at {{start}} and arriving at {{end}}.',
     walk: 'Walk {{duration}}.',
     bike: 'Ride a public bike for {{duration}} from {{from}} to {{to}}, {{bikePathShare}}.',
+    ownBike: 'Ride your bike for {{duration}}, {{bikePathShare}}.',
     bus_one:
       'At {{from}}, take {{line}} to {{headsign}} at {{time}}, {{source}}, for {{count}} stop, to {{to}}.',
     bus_other:

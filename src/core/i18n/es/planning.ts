@@ -67,6 +67,7 @@ export const planning: typeof english = {
   },
   stepOnStreet: '{{maneuver}} por {{street}}',
   laterDepartures: 'También a las {{times}}',
+  share: { label: 'Compartir este viaje', from: 'Desde {{name}}', to: 'Hasta {{name}}' },
   startGuidance: 'Iniciar guía',
   alerts: {
     cut: 'La línea {{line}} está cortada',
@@ -88,6 +89,7 @@ export const planning: typeof english = {
     summary: '{{duration}}, con salida a las {{start}} y llegada a las {{end}}.',
     walk: 'Camina {{duration}}.',
     bike: 'Pedalea {{duration}} en una bici pública desde {{from}} hasta {{to}}, {{bikePathShare}}.',
+    ownBike: 'Pedalea {{duration}} en tu bici, {{bikePathShare}}.',
     bus_one:
       'En {{from}}, toma la {{line}} a {{headsign}} a las {{time}}, {{source}}, por {{count}} parada, hasta {{to}}.',
     bus_other:

@@ -1,37 +1,10 @@
-import { AppState } from 'react-native';
-
 import type { AppCore } from '@/core/app-core';
 import type { LocationFix } from '@/core/device/location-service';
-import { speakText } from '@/core/speech/speak-text';
+import { playAlarm } from '@/core/speech/play-alarm';
 
 import { type Alarm, getVehicleAlarmTimeMs } from '../domain/alarm';
 import type { AlarmEvent } from '../domain/alarm-triggers';
-import { type AlarmMessage, createSpeechFormatters, formatAlarmMessage } from './alarm-messages';
-
-/** Speaks, vibrates and, unless `notificationId` is null, notifies. It does not await the speech. */
-export async function playAlarm(
-  core: AppCore,
-  message: AlarmMessage,
-  notificationId: string | null,
-): Promise<void> {
-  const { vibrate, voiceOn } = core.settingsStore.getState();
-  const text = `${message.title}. ${message.body}`;
-
-  if (vibrate) core.hapticsService.playAlarm();
-  void speakText(core, text, 'alarm');
-  if (notificationId !== null) {
-    await core.notificationService.showNotification({
-      ...message,
-      id: notificationId,
-      shouldVibrate: vibrate,
-    });
-  }
-
-  // A screen reader reads a toast aloud, which would overlap the app's own voice.
-  const wouldOverlapSpeech = voiceOn && (await core.screenReader.isEnabled());
-  if (AppState.currentState !== 'background' && !wouldOverlapSpeech)
-    core.showToast({ kind: 'alarm', message: text });
-}
+import { createSpeechFormatters, formatAlarmMessage } from './alarm-messages';
 
 export async function announceAlarmEvent(
   core: AppCore,

@@ -3,6 +3,7 @@ import type { Arrival } from '@ochava/contract';
 import type { AppCore } from '@/core/app-core';
 import type { PermissionStatus } from '@/core/device/permission-status';
 import { createRequiredContext } from '@/core/required-context';
+import { playAlarm } from '@/core/speech/play-alarm';
 
 import {
   addAlarm,
@@ -15,7 +16,7 @@ import {
   MAX_ACTIVE_ALARM_COUNT,
 } from '../domain/alarm';
 import { formatAlarmTarget } from './alarm-messages';
-import { playAlarm, scheduleFallbackNotification } from './alarm-output';
+import { scheduleFallbackNotification } from './alarm-output';
 import { type AlarmPermissions, createAlarmPermissions } from './alarm-permissions';
 import { type AlarmStore, createAlarmStore } from './alarm-store';
 

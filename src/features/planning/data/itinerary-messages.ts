@@ -8,7 +8,7 @@ import {
 } from '@/core/transit/boarding-messages';
 
 import { getItineraryTimes, getLegMinutes } from '../domain/itinerary-facts';
-import type { TripEndpoint } from '../domain/trip-request';
+import type { TripEndpoint } from '@/core/transit/trip-request';
 
 export function getEndpointName({ t }: Formatters, endpoint: TripEndpoint): string {
   return endpoint === 'currentLocation' ? t('places.currentLocation') : endpoint.name;
@@ -91,7 +91,7 @@ export function describeLeg(formatters: Formatters, leg: Leg): string {
         ? `${formatPathway(formatters, leg.pathway)}, ${values.duration}.`
         : t('planning.spoken.walk', values);
     case 'bike':
-      return t('planning.spoken.bike', {
+      return t(leg.fromStationId === null ? 'planning.spoken.ownBike' : 'planning.spoken.bike', {
         ...values,
         bikePathShare: formatBikePathShare(formatters, leg),
       });

@@ -9,7 +9,7 @@ import {
   type StoreDependencies,
 } from '@/core/storage/persisted-store';
 
-import type { TripRequest } from '../domain/trip-request';
+import type { TripRequest } from '@/core/transit/trip-request';
 
 const MAX_RECENT_PLACE_COUNT = 8;
 

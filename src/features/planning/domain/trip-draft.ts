@@ -1,13 +1,17 @@
-import { pointQuerySchema } from '@ochava/contract';
+import { type PlanMode, pointQuerySchema } from '@ochava/contract';
 import { z } from 'zod';
 
-import { ALL_PLAN_MODES, type TripEndpoint, type TripRequest } from './trip-request';
+import { listExclusiveModes } from '@/core/settings/trip-options';
+import type { TripEndpoint, TripTime } from '@/core/transit/trip-request';
 
 export type EndpointName = 'origin' | 'destination';
 
 /** A trip whose endpoints may still be missing. */
-export type TripDraft = Omit<TripRequest, EndpointName> &
-  Readonly<Record<EndpointName, TripEndpoint | null>>;
+export interface TripDraft extends Readonly<Record<EndpointName, TripEndpoint | null>> {
+  readonly time: TripTime;
+  /** The modes that a link chose for this trip alone, or null to use the stored ones. */
+  readonly linkedModes: PlanMode[] | null;
+}
 
 const namedPointSchema = pointQuerySchema.extend({ name: z.string().min(1) });
 
@@ -25,6 +29,6 @@ export function parseTripDraft(params: Readonly<Record<string, unknown>>): TripD
     origin: parseEndpoint('from') ?? 'currentLocation',
     destination: parseEndpoint('to') ?? null,
     time: { kind: 'now' },
-    modes: linkedMode ? [linkedMode].filter((mode) => mode !== 'walk') : ALL_PLAN_MODES,
+    linkedModes: linkedMode ? listExclusiveModes(linkedMode) : null,
   };
 }

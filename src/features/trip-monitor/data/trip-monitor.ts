@@ -3,6 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import type { LocationFix } from '@/core/device/location-service';
 import { listActiveAlarms } from '@/features/alarms/domain/alarm';
 import { hasArrived } from '@/features/guidance/domain/guidance-state';
+import type { ReminderService } from '@/features/reminders/data/reminder-service';
 
 import { createTrackingSwitch } from './background-tracking';
 import type { TripDependencies } from './trip-dependencies';
@@ -34,9 +35,12 @@ function createSubscriptionSwitch(
 }
 
 export function createTripMonitor(
-  dependencies: TripDependencies & { readonly hydration: Promise<unknown> },
+  dependencies: TripDependencies & {
+    readonly reminderService: ReminderService;
+    readonly hydration: Promise<unknown>;
+  },
 ): TripMonitor {
-  const { core, hydration, alarmService, guidanceService } = dependencies;
+  const { core, hydration, alarmService, guidanceService, reminderService } = dependencies;
   const { permissions } = alarmService;
   const evaluateFixes = createTripEvaluator(dependencies);
   const setBackgroundTracking = createTrackingSwitch(core);
@@ -71,12 +75,17 @@ export function createTripMonitor(
 
   async function handleBackgroundFixes(fixes: readonly LocationFix[]): Promise<void> {
     await handleFixes(fixes);
+    await reminderService.updateReminders();
     // Android destroys a headless runtime 2 s after its task resolves, which would cut speech off.
     await core.voice.waitUntilIdle();
     if (!isMonitoringNeeded()) await setBackgroundTracking(false);
   }
 
   function startForegroundMonitoring(): () => void {
+    const reminderIntervalId = setInterval(
+      () => void reminderService.updateReminders(),
+      EVALUATION_INTERVAL_MS,
+    );
     const unsubscribeFunctions = [
       alarmService.store.subscribe(synchronizeMonitoring),
       guidanceService.store.subscribe(synchronizeMonitoring),
@@ -89,6 +98,7 @@ export function createTripMonitor(
     // Background tracking continues: Android unmounts the app when the rider swipes it away.
     return () => {
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      clearInterval(reminderIntervalId);
       setEvaluationTimer(false);
       setLocationWatch(false);
     };

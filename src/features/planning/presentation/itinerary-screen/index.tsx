@@ -24,6 +24,8 @@ import { getPlanQuery } from '../../data/plan-query';
 import { type ItinerarySelection, usePlanningStore } from '../../data/planning-store';
 import { getItineraryTimes } from '../../domain/itinerary-facts';
 import { FareCoverageNote } from '../fare-coverage-note';
+import { ReminderButton } from '../reminder-button';
+import { ShareButton } from '../share-button';
 import { BusLegDetails, StationAvailability, StreetLegDetails } from './_leg-details';
 import { TimelineRow } from './_timeline-row';
 import { buildItineraryScene } from './itinerary-scene';
@@ -53,7 +55,7 @@ function ItineraryDetail({ trip, itinerary: selectedItinerary }: ItinerarySelect
   async function openGuidance(): Promise<void> {
     setIsStarting(true);
     const name = trip.destination === 'currentLocation' ? null : destinationName;
-    await startGuidance(itinerary, name, { modes: [...trip.modes] }).finally(() => setIsStarting(false));
+    await startGuidance(itinerary, name, trip.options).finally(() => setIsStarting(false));
     router.navigate('/guidance');
   }
 
@@ -85,6 +87,7 @@ function ItineraryDetail({ trip, itinerary: selectedItinerary }: ItinerarySelect
         <SheetHeader
           title={formatDuration(itinerary.durationMin)}
           subtitle={`${formatDayAndTime(start, now)} – ${formatClockTime(end)} · ${formatFare(formatters, itinerary.fare)}`}
+          actions={<ShareButton trip={trip} itinerary={itinerary} />}
         />
       }
       footer={
@@ -97,6 +100,7 @@ function ItineraryDetail({ trip, itinerary: selectedItinerary }: ItinerarySelect
       }
     >
       <ConnectionBanner query={planQuery} />
+      <ReminderButton trip={trip} itinerary={itinerary} />
       <View style={styles.timeline}>
         {legs.map((leg, legIndex) => (
           <TimelineRow

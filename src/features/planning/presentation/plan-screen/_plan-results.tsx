@@ -23,7 +23,7 @@ import { SPACING } from '@/core/theme/tokens';
 import { getPlanQuery } from '../../data/plan-query';
 import { usePlanningStore } from '../../data/planning-store';
 import type { EndpointName, TripDraft } from '../../domain/trip-draft';
-import { ALL_PLAN_MODES, type TripRequest } from '../../domain/trip-request';
+import { type TripRequest } from '@/core/transit/trip-request';
 import { FareCoverageNote } from '../fare-coverage-note';
 import { ItineraryCard } from './_itinerary-card';
 
@@ -122,7 +122,7 @@ export function PlanResults({ trip, onEdit, onChange }: PlanResultsProps): React
 
   const allModesAction = {
     title: t('planning.noRoute.action'),
-    onPress: () => onChange({ modes: ALL_PLAN_MODES }),
+    onPress: () => onChange({ linkedModes: ['bus', 'bike'] }),
   };
   return (
     <QueryContent query={planQuery} skeleton={SKELETON}>
@@ -141,7 +141,7 @@ export function PlanResults({ trip, onEdit, onChange }: PlanResultsProps): React
               tone="accent"
               title={t('planning.noRoute.title')}
               message={t('planning.noRoute.message')}
-              action={trip.modes.length < ALL_PLAN_MODES.length ? allModesAction : undefined}
+              action={trip.options.modes.length < 2 ? allModesAction : undefined}
             />
           )}
           {itineraries.map((itinerary) => (

@@ -14,7 +14,7 @@ import { SegmentedControl } from '@/core/components/segmented-control';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { SPACING } from '@/core/theme/tokens';
 
-import type { TripTime } from '../../domain/trip-request';
+import type { TripTime } from '@/core/transit/trip-request';
 import { STEP_MINUTES, TimeStepper } from './_time-stepper';
 
 const TIME_KINDS = ['departAt', 'arriveBy'] as const;

@@ -13,17 +13,18 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { SPACING } from '@/core/theme/tokens';
 
 import type { TripDraft } from '../../domain/trip-draft';
-import { ALL_PLAN_MODES } from '../../domain/trip-request';
 import { TimeDialog } from './_time-dialog';
 
+const ALL_PLAN_MODES = ['bus', 'bike'] as const;
 const MODE_ICONS = { bus: BusFront, bike: Bike };
 
 interface TripOptionsProps {
   readonly draft: TripDraft;
+  readonly modes: PlanMode[];
   readonly onChange: (change: Partial<TripDraft>) => void;
 }
 
-export function TripOptions({ draft: { time, modes }, onChange }: TripOptionsProps): ReactNode {
+export function TripOptions({ draft: { time }, modes, onChange }: TripOptionsProps): ReactNode {
   const { t, formatTimestamp } = useFormatters();
   const now = useNow(60_000);
   const hasOtherVehicles = useApiQuery(getLinesQuery).data?.some(
@@ -37,7 +38,9 @@ export function TripOptions({ draft: { time, modes }, onChange }: TripOptionsPro
 
   function toggleMode(mode: PlanMode): void {
     onChange({
-      modes: modes.includes(mode) ? modes.filter((other) => other !== mode) : [...modes, mode],
+      linkedModes: modes.includes(mode)
+        ? modes.filter((other) => other !== mode)
+        : [...modes, mode],
     });
   }
 

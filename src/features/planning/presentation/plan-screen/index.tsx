@@ -8,6 +8,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { PlacePicker } from '@/core/components/place-picker';
 import { Screen } from '@/core/components/screen';
 import { useIsLargeText } from '@/core/device/display-metrics';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 
 import { usePlanningStore } from '../../data/planning-store';
 import { type EndpointName, parseTripDraft, type TripDraft } from '../../domain/trip-draft';
@@ -23,6 +24,8 @@ function TripPlanner({ initialDraft }: { readonly initialDraft: TripDraft }): Re
   const [draft, setDraft] = useState(initialDraft);
   const [editedEndpoint, setEditedEndpoint] = useState<EndpointName | null>(null);
   const { origin, destination } = draft;
+  const storedOptions = useTripOptions();
+  const options = { ...storedOptions, modes: draft.linkedModes ?? storedOptions.modes };
 
   function updateDraft(change: Partial<TripDraft>): void {
     setDraft({ ...draft, ...change });
@@ -68,10 +71,10 @@ function TripPlanner({ initialDraft }: { readonly initialDraft: TripDraft }): Re
         onEdit={setEditedEndpoint}
         action={!isLargeText && swapButton}
       />
-      <TripOptions draft={draft} onChange={updateDraft} />
+      <TripOptions draft={draft} modes={options.modes} onChange={updateDraft} />
       {origin && destination ? (
         <PlanResults
-          trip={{ ...draft, origin, destination }}
+          trip={{ origin, destination, time: draft.time, options }}
           onEdit={setEditedEndpoint}
           onChange={updateDraft}
         />

@@ -9,7 +9,6 @@ import {
 } from '@/features/guidance/domain/guidance-state';
 import { getEndpointName } from '@/features/planning/data/itinerary-messages';
 import { getItineraryTimes } from '@/features/planning/domain/itinerary-facts';
-import { ALL_PLAN_MODES } from '@/features/planning/domain/trip-request';
 
 import { askConfirmation, joinSentences } from './questions';
 import { planTrip, replyWithItinerary } from './trip-replies';
@@ -37,7 +36,7 @@ export function replanTrip(context: ReplyContext): Promise<VoiceReply> {
     origin: 'currentLocation',
     destination: getDestination(state),
     time: { kind: 'now' },
-    modes: ALL_PLAN_MODES,
+    options: { ...context.core.tripOptionsStore.getState(), ...state.planOptions },
   });
 }
 
@@ -71,7 +70,7 @@ export async function startGuidance(context: ReplyContext): Promise<VoiceReply> 
 
   const { itinerary, trip } = selection;
   const name = trip.destination === 'currentLocation' ? null : destination;
-  await trips.guidanceService.startGuidance(itinerary, name, { modes: [...trip.modes] });
+  await trips.guidanceService.startGuidance(itinerary, name, trip.options);
   return {
     // Guidance speaks its first instruction itself.
     speech: '',

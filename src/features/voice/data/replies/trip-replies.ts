@@ -10,12 +10,8 @@ import {
   getEndpointName,
 } from '@/features/planning/data/itinerary-messages';
 import { getItineraryTimes } from '@/features/planning/domain/itinerary-facts';
-import {
-  ALL_PLAN_MODES,
-  buildPlanRequest,
-  type TripEndpoint,
-  type TripRequest,
-} from '@/features/planning/domain/trip-request';
+import { listExclusiveModes } from '@/core/settings/trip-options';
+import { buildPlanRequest, type TripEndpoint, type TripRequest } from '@/core/transit/trip-request';
 
 import type { TripValues } from '../../domain/voice-command';
 import {
@@ -151,7 +147,10 @@ export function planTrip(
       origin: 'currentLocation',
       destination: convertToEndpoint(place),
       time: { kind: 'now' },
-      modes: ALL_PLAN_MODES.filter((planMode) => mode === null || planMode === mode),
+      options: {
+        ...nextContext.core.tripOptionsStore.getState(),
+        ...(mode && { modes: listExclusiveModes(mode) }),
+      },
     };
     return origin
       ? resolvePlace(nextContext, createOriginRequest(nextContext, trip), origin)

@@ -1,0 +1,1 @@
+export { ReminderRedirect as default } from '@/features/planning/presentation/reminder-redirect';
