@@ -28,7 +28,7 @@ import { ReminderButton } from '../reminder-button';
 import { ShareButton } from '../share-button';
 import { BusLegDetails, StationAvailability, StreetLegDetails } from './_leg-details';
 import { TimelineRow } from './_timeline-row';
-import { buildItineraryScene } from './itinerary-scene';
+import { buildItineraryScene } from '../itinerary-scene';
 
 function ItineraryDetail({ trip, itinerary: selectedItinerary }: ItinerarySelection): ReactNode {
   const formatters = useFormatters();

@@ -5,7 +5,7 @@ import { getLegIcon, getLegLineStyle } from '@/core/components/leg-styles';
 import type { MapLine, MapMarker, MapPoint, MapScene } from '@/core/map/map-canvas-props';
 import { type ColorScheme, THEMES } from '@/core/theme/theme';
 
-import { getLegFillColors } from '../leg-fill-colors';
+import { getLegFillColors } from './leg-fill-colors';
 
 export function buildItineraryScene({ legs }: Itinerary, colorScheme: ColorScheme): MapScene {
   const { colors } = THEMES[colorScheme];
