@@ -44,6 +44,7 @@ const APP_FEATURE_DEPENDENCIES: DependencyTable = {
     'reminders',
     'saved-places',
     'taxi',
+    'timetable',
     'trip-monitor',
   ],
 };

@@ -52,6 +52,10 @@ export function listNumberSynonymGroups(): string[][] {
   return [...groupsByValue.values()];
 }
 
+export function isCardinalWord(word: string): boolean {
+  return CARDINALS.has(word);
+}
+
 /** Returns the digits of a number word, and any other `word` unchanged. */
 export function convertToDigits(word: string): string {
   return String(VALUES_BY_WORD.get(word) ?? word);
