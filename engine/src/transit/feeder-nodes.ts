@@ -11,6 +11,7 @@ import type { TransferTable } from './transfer-table.ts';
 export function listFeederNodes(transfers: TransferTable, routes: Iterable<Route>): number[] {
   const reversedTransfers = transfers.getMirror();
   const { footpaths, nodes } = reversedTransfers;
+  const { starts, targetStops } = footpaths.data;
   const feederNodes: number[] = [];
   const isListed = new Uint8Array(nodes.nodeCount);
   const isExpanded = new Uint8Array(nodes.nodeCount);
@@ -21,16 +22,15 @@ export function listFeederNodes(transfers: TransferTable, routes: Iterable<Route
   }
 
   for (const route of routes) {
-    for (let position = 0; position < route.stopCount; position++) {
-      const node = route.getNode(position);
+    for (const node of route.nodeIndexes) {
       if (isExpanded[node] === 1) continue;
       isExpanded[node] = 1;
 
       if (reversedTransfers.isRegular(node)) {
         addNode(node);
-        const rowEnd = footpaths.getRowEnd(node);
-        for (let row = footpaths.getRowStart(node); row < rowEnd; row++) {
-          addNode(footpaths.getTargetStop(row));
+        for (let row = starts[node] ?? 0, end = starts[node + 1] ?? 0; row < end; row++) {
+          const neighbor = targetStops[row] ?? 0;
+          if (isListed[neighbor] === 0) addNode(neighbor);
         }
       } else {
         for (const { toNode } of reversedTransfers.listTransfers(node)) addNode(toNode);

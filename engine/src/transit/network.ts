@@ -15,6 +15,9 @@ export interface StopGraph {
   readonly footpaths: Footpaths;
 }
 
+/** This value is greater than any position in a route. */
+export const NO_POSITION = 2 ** 29;
+
 interface NetworkDefinition {
   readonly stops: readonly NetworkStop[];
   readonly routes: readonly Route[];
@@ -85,6 +88,22 @@ export class TransitNetwork {
 
   getCallPosition(call: number): number {
     return this.#callPositions[call] ?? 0;
+  }
+
+  /** Returns, by route index, the route's first position at any of `stops`, or `NO_POSITION`. */
+  findFirstPositions(stops: readonly number[]): Int32Array {
+    const starts = this.#callStarts;
+    const routeIndexes = this.#callRouteIndexes;
+    const positions = this.#callPositions;
+    const firstPositions = new Int32Array(this.routes.length).fill(NO_POSITION);
+    for (const stop of stops) {
+      for (let call = starts[stop] ?? 0, end = starts[stop + 1] ?? 0; call < end; call++) {
+        const routeIndex = routeIndexes[call] ?? 0;
+        const position = positions[call] ?? 0;
+        if (position < (firstPositions[routeIndex] ?? 0)) firstPositions[routeIndex] = position;
+      }
+    }
+    return firstPositions;
   }
 
   toDate(time: number): Date {

@@ -1,15 +1,12 @@
 import { getItem } from '../common/get-item.ts';
 import type { RouteTrip } from './continuations.ts';
 import { listFeederNodes } from './feeder-nodes.ts';
-import type { TransitNetwork } from './network.ts';
+import { NO_POSITION, type TransitNetwork } from './network.ts';
 import type { Journey } from './ride.ts';
 import type { Route } from './route.ts';
 import { type Label, StopLabels } from './stop-labels.ts';
 import { TRANSFER_SLACK_S, type TransferTable } from './transfer-table.ts';
 import type { Trip } from './trip.ts';
-
-/** This value is greater than any position in a route. */
-const NO_POSITION = 2 ** 30;
 
 /** Maps a stop index to the travel time between that stop and the origin or destination. */
 export type StopDurations = ReadonlyMap<number, { readonly durationS: number }>;
@@ -92,7 +89,7 @@ class RaptorSearch {
       this.#isAllowed(route),
     );
     const targetRoutes = new Set([
-      ...this.#collectRoutes(targets.keys()).keys(),
+      ...this.#collectRoutes([...targets.keys()]).keys(),
       ...continuingRoutes,
     ]);
 
@@ -172,19 +169,12 @@ class RaptorSearch {
   }
 
   /** Returns the allowed routes that serve the stop of any of `nodes`, in the network's order. */
-  #collectRoutes(nodes: Iterable<number>): RouteQueue {
-    const transferNodes = this.#query.transfers.nodes;
+  #collectRoutes(nodes: readonly number[]): RouteQueue {
+    const { nodes: transferNodes } = this.#query.transfers;
     const network = this.#network;
-    const firstPositions = new Int32Array(network.routes.length).fill(NO_POSITION);
-    for (const node of nodes) {
-      const stop = transferNodes.getStop(node);
-      const callEnd = network.getCallEnd(stop);
-      for (let call = network.getCallStart(stop); call < callEnd; call++) {
-        const routeIndex = network.getCallRouteIndex(call);
-        const position = network.getCallPosition(call);
-        if (position < (firstPositions[routeIndex] ?? 0)) firstPositions[routeIndex] = position;
-      }
-    }
+    const firstPositions = network.findFirstPositions(
+      nodes.map((node) => transferNodes.getStop(node)),
+    );
 
     const queue = new Map<Route, number>();
     network.routes.forEach((route, routeIndex) => {
@@ -202,22 +192,25 @@ class RaptorSearch {
     const alightings = this.#alightings;
     const boardings = this.#boardings;
     const timeLimit = this.#timeLimit;
+    const alightingTimes = alightings.times;
+    const { times: boardingTimes, marks: boardingMarks } = boardings;
+    const { nodeIndexes, stopCount, trips } = route;
     const { avoidsCuts } = this.#query;
     let trip: Trip | undefined;
-    let tripIndex = route.trips.length;
+    let tripIndex = trips.length;
     let boardingPosition = 0;
     let previous: Label | undefined;
 
-    for (let position = firstPosition; position < route.stopCount; position++) {
+    for (let position = firstPosition; position < stopCount; position++) {
       if (avoidsCuts && route.isCutBefore(position)) {
         trip = undefined;
-        tripIndex = route.trips.length;
+        tripIndex = trips.length;
       }
 
-      const node = route.getNode(position);
+      const node = nodeIndexes[position] ?? 0;
       if (trip) {
         const arrivalTime = trip.getArrivalTime(position);
-        const isImprovement = arrivalTime < timeLimit && arrivalTime < alightings.getTime(node);
+        const isImprovement = arrivalTime < timeLimit && arrivalTime < (alightingTimes[node] ?? 0);
         if (isImprovement && route.canAlight(position)) {
           const label = {
             route,
@@ -233,13 +226,17 @@ class RaptorSearch {
         if (arrivalTime >= timeLimit) trip = undefined;
       }
 
-      if (!boardings.isMarked(node) || !route.canBoard(position)) continue;
-      const readyTime = boardings.getTime(node);
-      if (readyTime >= timeLimit || (trip && trip.getDepartureTime(position) < readyTime)) continue;
-      const earliestTripIndex = route.findEarliestTrip(position, readyTime, tripIndex);
-      if (earliestTripIndex < tripIndex) {
-        tripIndex = earliestTripIndex;
-        trip = route.trips[tripIndex];
+      const readyTime = boardingTimes[node] ?? 0;
+      if (boardingMarks[node] === 0 || readyTime >= timeLimit || tripIndex === 0) continue;
+      // At most stops, the trip just before the boarded one has already departed.
+      const earlierTrip = trips[tripIndex - 1];
+      if (
+        earlierTrip &&
+        earlierTrip.getDepartureTime(position) >= readyTime &&
+        route.canBoard(position)
+      ) {
+        tripIndex = route.findEarliestTrip(position, readyTime, tripIndex - 1);
+        trip = trips[tripIndex];
         boardingPosition = position;
         previous = boardings.getLabel(node);
       }
@@ -316,19 +313,20 @@ class RaptorSearch {
   }
 
   #relaxFootpaths(stop: number): void {
-    const { footpaths } = this.#query.transfers;
+    const { starts, targetStops, durationsS } = this.#query.transfers.footpaths.data;
     const boardings = this.#boardings;
+    const boardingTimes = boardings.times;
+    const timeLimit = this.#timeLimit;
     const label = this.#alightings.getLabel(stop);
     const readyTime = this.#alightings.getTime(stop) + TRANSFER_SLACK_S;
-    if (readyTime >= this.#timeLimit) return;
-    if (readyTime < boardings.getTime(stop)) boardings.setLabel(stop, readyTime, label);
+    if (readyTime >= timeLimit) return;
+    if (readyTime < (boardingTimes[stop] ?? 0)) boardings.setLabel(stop, readyTime, label);
 
-    const rowEnd = footpaths.getRowEnd(stop);
-    for (let row = footpaths.getRowStart(stop); row < rowEnd; row++) {
-      const time = readyTime + footpaths.getDurationS(row);
-      if (time >= this.#timeLimit) return;
-      const targetStop = footpaths.getTargetStop(row);
-      if (time < boardings.getTime(targetStop)) boardings.setLabel(targetStop, time, label);
+    for (let row = starts[stop] ?? 0, rowEnd = starts[stop + 1] ?? 0; row < rowEnd; row++) {
+      const time = readyTime + (durationsS[row] ?? 0);
+      if (time >= timeLimit) return;
+      const targetStop = targetStops[row] ?? 0;
+      if (time < (boardingTimes[targetStop] ?? 0)) boardings.setLabel(targetStop, time, label);
     }
   }
 }

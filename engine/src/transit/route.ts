@@ -42,9 +42,9 @@ export class Route {
   readonly isInaccessible: boolean;
   /** The trips are sorted by time at every position. */
   readonly trips: readonly Trip[];
+  readonly nodeIndexes: Int32Array;
 
   readonly #stopIndexes: Int32Array;
-  readonly #nodeIndexes: Int32Array;
   readonly #flags: Uint8Array;
   #mirror: Route | undefined;
 
@@ -55,7 +55,7 @@ export class Route {
     this.stopCount = stopIndexes.length;
     this.isInaccessible = definition.isInaccessible;
     this.trips = trips;
-    this.#nodeIndexes = nodeIndexes;
+    this.nodeIndexes = nodeIndexes;
     this.#stopIndexes = stopIndexes;
     this.#flags = flags;
   }
@@ -65,7 +65,7 @@ export class Route {
   }
 
   getNode(position: number): number {
-    return this.#nodeIndexes[position] ?? 0;
+    return this.nodeIndexes[position] ?? 0;
   }
 
   canBoard(position: number): boolean {
@@ -92,11 +92,8 @@ export class Route {
    * `endIndex` if there is none.
    */
   findEarliestTrip(position: number, time: number, endIndex = this.trips.length): number {
-    // Most calls of a route scan find no earlier trip, which the first comparison proves.
-    if (endIndex === 0 || !this.#departsAtOrAfter(endIndex - 1, position, time)) return endIndex;
-
     let low = 0;
-    let high = endIndex - 1;
+    let high = endIndex;
     while (low < high) {
       const middle = (low + high) >> 1;
       if (this.#departsAtOrAfter(middle, position, time)) high = middle;
@@ -112,7 +109,7 @@ export class Route {
         patternIndex: this.patternIndex,
         lineIndex: this.lineIndex,
         stopIndexes: this.#stopIndexes.slice().reverse(),
-        nodeIndexes: this.#nodeIndexes.slice().reverse(),
+        nodeIndexes: this.nodeIndexes.slice().reverse(),
         isInaccessible: this.isInaccessible,
         flags: this.#flags.map(mirrorFlags).reverse(),
         trips: this.trips.map((trip) => trip.getMirror(this.stopCount)).reverse(),

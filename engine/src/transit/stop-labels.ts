@@ -11,20 +11,21 @@ export interface Label extends Ride {
 /** The earliest known time at each stop. A stop is *marked* if the current round improved it. */
 export class StopLabels {
   readonly markedStops: number[] = [];
+  /** Inner loops read `times` and `marks` directly, because a call is slow without a JIT. */
+  readonly times: Int32Array;
+  readonly marks: Uint8Array;
 
-  readonly #times: Int32Array;
   readonly #labels: (Label | undefined)[];
-  readonly #marks: Uint8Array;
 
   /** @param timeLimits - Only a time before a stop's limit counts as an improvement. */
   constructor(stopCount: number, timeLimits?: Int32Array) {
-    this.#times = timeLimits?.slice() ?? new Int32Array(stopCount).fill(UNREACHED);
+    this.times = timeLimits?.slice() ?? new Int32Array(stopCount).fill(UNREACHED);
     this.#labels = new Array<Label | undefined>(stopCount);
-    this.#marks = new Uint8Array(stopCount);
+    this.marks = new Uint8Array(stopCount);
   }
 
   getTime(stop: number): number {
-    return this.#times[stop] ?? UNREACHED;
+    return this.times[stop] ?? UNREACHED;
   }
 
   /** Returns undefined if `stop` is unreached or is reached without a ride. */
@@ -32,22 +33,19 @@ export class StopLabels {
     return this.#labels[stop];
   }
 
-  isMarked(stop: number): boolean {
-    return this.#marks[stop] === 1;
-  }
-
   setLabel(stop: number, time: number, label: Label | undefined): void {
-    this.#times[stop] = time;
+    this.times[stop] = time;
     this.#labels[stop] = label;
-    if (this.isMarked(stop)) return;
-    this.#marks[stop] = 1;
+    if (this.marks[stop] === 1) return;
+    this.marks[stop] = 1;
     this.markedStops.push(stop);
   }
 
   /** Returns the `timeLimits` in mirrored time that admit only the labelled times and later ones. */
   createMirroredLimits(): Int32Array {
-    const limits = new Int32Array(this.#times.length);
-    for (let stop = 0; stop < limits.length; stop++) limits[stop] = 1 - this.getTime(stop);
+    const limits = this.times.slice();
+    for (let stop = 0, count = limits.length; stop < count; stop++)
+      limits[stop] = 1 - (limits[stop] ?? 0);
     return limits;
   }
 
@@ -56,7 +54,7 @@ export class StopLabels {
   }
 
   clearMarks(): void {
-    this.#marks.fill(0);
+    this.marks.fill(0);
     this.markedStops.length = 0;
   }
 }

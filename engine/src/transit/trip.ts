@@ -11,13 +11,13 @@ export interface TripInstance {
   readonly update: TripUpdate | undefined;
 }
 
-/** The time at `position` is `baseTime + sign * offsets[firstIndex + sign * position]`. */
+/** The time at `position` is `baseTime + offsets[firstIndex + position]`; a mirror subtracts both. */
 interface TripTimes {
   readonly baseTime: number;
   readonly arrivalOffsets: Int32Array;
   readonly departureOffsets: Int32Array;
   readonly firstIndex: number;
-  readonly sign: number;
+  readonly isMirror: boolean;
 }
 
 /** The expected times of a trip instance. Without an update it is a view of the shared timetable. */
@@ -28,7 +28,7 @@ export class Trip {
   readonly #arrivalOffsets: Int32Array;
   readonly #departureOffsets: Int32Array;
   readonly #firstIndex: number;
-  readonly #sign: number;
+  readonly #isMirror: boolean;
   #mirror: Trip | undefined;
 
   constructor(instance: TripInstance, times: TripTimes) {
@@ -37,15 +37,19 @@ export class Trip {
     this.#arrivalOffsets = times.arrivalOffsets;
     this.#departureOffsets = times.departureOffsets;
     this.#firstIndex = times.firstIndex;
-    this.#sign = times.sign;
+    this.#isMirror = times.isMirror;
   }
 
   getArrivalTime(position: number): number {
-    return this.#getTime(this.#arrivalOffsets, position);
+    return this.#isMirror
+      ? this.#baseTime - (this.#arrivalOffsets[this.#firstIndex - position] ?? 0)
+      : this.#baseTime + (this.#arrivalOffsets[this.#firstIndex + position] ?? 0);
   }
 
   getDepartureTime(position: number): number {
-    return this.#getTime(this.#departureOffsets, position);
+    return this.#isMirror
+      ? this.#baseTime - (this.#departureOffsets[this.#firstIndex - position] ?? 0)
+      : this.#baseTime + (this.#departureOffsets[this.#firstIndex + position] ?? 0);
   }
 
   /**
@@ -73,21 +77,16 @@ export class Trip {
 
   /** Returns the same trip with its stops reversed and its times negated. */
   getMirror(stopCount: number): Trip {
+    // A mirror always has `#mirror` set, so only an original trip reaches the constructor call.
     this.#mirror ??= new Trip(this.instance, {
       baseTime: 0 - this.#baseTime,
       arrivalOffsets: this.#departureOffsets,
       departureOffsets: this.#arrivalOffsets,
-      firstIndex: this.#firstIndex + this.#sign * (stopCount - 1),
-      sign: -this.#sign,
+      firstIndex: this.#firstIndex + stopCount - 1,
+      isMirror: true,
     });
     this.#mirror.#mirror = this;
     return this.#mirror;
-  }
-
-  #getTime(offsets: Int32Array, position: number): number {
-    // Unlike `*`, Math.imul never returns -0, so the result is always an integer.
-    const offset = offsets[this.#firstIndex + Math.imul(this.#sign, position)] ?? 0;
-    return this.#baseTime + Math.imul(this.#sign, offset);
   }
 }
 
@@ -106,7 +105,7 @@ export function createTrip(
       arrivalOffsets,
       departureOffsets,
       firstIndex: tripFirstOffsets[tripIndex] ?? 0,
-      sign: 1,
+      isMirror: false,
     });
   }
 
@@ -115,6 +114,6 @@ export function createTrip(
     arrivalOffsets: new Int32Array(update.arrivalTimes),
     departureOffsets: new Int32Array(update.departureTimes),
     firstIndex: 0,
-    sign: 1,
+    isMirror: false,
   });
 }
