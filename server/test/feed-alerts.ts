@@ -1,4 +1,5 @@
 import { LineNetwork } from '@ochava/engine/alerts/line-network.ts';
+import { completeSteps } from '@ochava/engine/common/steps.ts';
 import { listLines } from '@ochava/engine/timetable/line-catalog.ts';
 import { listStops } from '@ochava/engine/timetable/stop-catalog.ts';
 import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
@@ -7,7 +8,7 @@ import { TripMatcher } from '@ochava/engine/timetable/trip-matcher.ts';
 import type { SelectorContext } from '../src/features/alerts/feed-selectors.ts';
 
 export function createSelectorContext(timetable: Timetable, nowMs: number): SelectorContext {
-  const lines = listLines(timetable);
-  const network = new LineNetwork({ lines, stops: listStops(timetable, lines) });
+  const lines = completeSteps(listLines(timetable));
+  const network = new LineNetwork({ lines, stops: completeSteps(listStops(timetable, lines)) });
   return { network, matcher: new TripMatcher(timetable), nowMs };
 }

@@ -3,6 +3,7 @@ import { globSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { linesResponseSchema, stopsResponseSchema } from '@ochava/contract';
+import { completeSteps } from '@ochava/engine/common/steps.ts';
 import { listLines } from '@ochava/engine/timetable/line-catalog.ts';
 import { listStops } from '@ochava/engine/timetable/stop-catalog.ts';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
@@ -67,7 +68,7 @@ for (const relativePath of globSync('**/*.zip', { cwd: getDataPath('.') }).sort(
     const serviceDate = SERVICE_DATES[relativePath] ?? lastServiceDate;
     const dayStartMs = timetable.getServiceDay(parseServiceDate(serviceDate)).startMs;
     const random = createRandom(1);
-    const lines = listLines(timetable);
+    const lines = completeSteps(listLines(timetable));
     const stopIds = new Set([
       ...Array.from({ length: STOP_COUNT }, () => random.pickItem(timetable.stops).id),
       ...lines.slice(0, 3).map((line) => line.stopIds[0]),
@@ -87,7 +88,9 @@ for (const relativePath of globSync('**/*.zip', { cwd: getDataPath('.') }).sort(
 
     await context.test('yields stops and lines that satisfy the contract', () => {
       assert.ifError(linesResponseSchema.safeParse({ lines }).error);
-      assert.ifError(stopsResponseSchema.safeParse({ stops: listStops(timetable, lines) }).error);
+      assert.ifError(
+        stopsResponseSchema.safeParse({ stops: completeSteps(listStops(timetable, lines)) }).error,
+      );
     });
 
     await context.test('lists the same arrivals as a naive reading', async () => {

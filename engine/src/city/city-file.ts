@@ -8,7 +8,7 @@ import { encodeSections, openSections, type SectionReader } from './section-file
 export const CITY_FORMAT_VERSION = 2;
 
 /** The spatial index is derived on load, because it would add a quarter to the compressed file. */
-type StoredStreetGraph = Omit<StreetGraph, 'edgeSpatialIndex'>;
+type StoredStreetGraph = Omit<StreetGraph, 'edgeSpatialIndexes'>;
 
 interface StoredCityData extends Omit<CityData, 'streetGraph'> {
   readonly streetGraph: StoredStreetGraph;
@@ -20,7 +20,7 @@ export interface CityFile {
 }
 
 export function encodeCityFile(data: CityData): Uint8Array {
-  const { edgeSpatialIndex, ...streetGraph } = data.streetGraph;
+  const { edgeSpatialIndexes, ...streetGraph } = data.streetGraph;
   const sections: StoredCityData = { ...data, streetGraph };
   return encodeSections(sections, CITY_FORMAT_VERSION);
 }
@@ -31,7 +31,7 @@ export function openCityFile(bytes: Uint8Array): CityFile {
 
   function* readStreetGraph(): Steps<StreetGraph> {
     const graph = yield* readStoredSection('streetGraph');
-    return { ...graph, edgeSpatialIndex: yield* indexEdgeBounds(graph) };
+    return { ...graph, edgeSpatialIndexes: yield* indexEdgeBounds(graph) };
   }
 
   function readSection<Name extends keyof CityData>(name: Name): Steps<CityData[Name]> {

@@ -37,11 +37,11 @@ export function createCityModel({ readSection }: CityFile): CityModel {
   });
 
   const loadLines = memoizeSteps(function* () {
-    return listLines(yield* loadTimetable());
+    return yield* listLines(yield* loadTimetable());
   });
 
   const loadStops = memoizeSteps(function* () {
-    return listStops(yield* loadTimetable(), yield* loadLines());
+    return yield* listStops(yield* loadTimetable(), yield* loadLines());
   });
 
   const loadPlaceIndex = memoizeSteps(function* () {

@@ -26,7 +26,8 @@ export type Column =
   | {
       readonly kind: 'records';
       readonly count: number;
-      readonly fields: Readonly<Record<string, Column>>;
+      /** A string names an earlier field that has the same values. */
+      readonly fields: Readonly<Record<string, Column | string>>;
     }
   /** The items of all collections are concatenated. An item of a `Map` is a key and value pair. */
   | {
@@ -41,6 +42,8 @@ export type Column =
       readonly lengths: NumberColumn;
       readonly items: NumberColumn;
     }
+  /** One typed array of 1-byte or 2-byte items, as its bytes, which load faster than varints. */
+  | { readonly kind: 'rawArray'; readonly type: TypedArrayName; readonly bytes: BlockRange }
   /** Values of several types, with one column for each type. */
   | {
       readonly kind: 'union';

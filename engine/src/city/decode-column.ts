@@ -32,7 +32,10 @@ function* decodeRecords(
   const template = Object.fromEntries(Object.keys(fields).map((key) => [key, null]));
   const records = yield* createItems(count, (): Record<string, unknown> => ({ ...template }));
   for (const [key, column] of Object.entries(fields)) {
-    const values = yield* decodeColumn(column, blocks);
+    const values =
+      typeof column === 'string'
+        ? records.map((record) => record[column])
+        : yield* decodeColumn(column, blocks);
     records.forEach((record, index) => (record[key] = values[index]));
   }
   return records;
@@ -95,6 +98,10 @@ export function* decodeColumn(column: Column, blocks: Uint8Array): Steps<unknown
       return yield* decodeCollections(column, blocks);
     case 'typedArrays':
       return yield* decodeTypedArrays(column, blocks);
+    case 'rawArray': {
+      const { buffer } = new Uint8Array(blocks.subarray(...column.bytes));
+      return [new TYPED_ARRAY_CONSTRUCTORS[column.type](buffer)];
+    }
     case 'union':
       return yield* decodeUnion(column, blocks);
   }

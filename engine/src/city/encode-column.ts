@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 import { type BlockWriter, encodeJson } from './blocks.ts';
 import { type Column, TYPED_ARRAY_CONSTRUCTORS, type TypedArrayName } from './column.ts';
 import { encodeNumbers, type NumberColumn } from './number-column.ts';
@@ -43,10 +45,19 @@ function concatenateNumbers(arrays: readonly ArrayLike<number>[]): Float64Array 
   return numbers;
 }
 
+function isSameTypedArray(left: unknown, right: unknown): boolean {
+  return ArrayBuffer.isView(left) && dequal(left, right);
+}
+
 function encodeRecords(records: readonly PlainObject[], blocks: BlockWriter, path: string): Column {
-  const fields = Object.keys(records[0] ?? {}).map((key) => {
+  const keys = Object.keys(records[0] ?? {});
+  const fields = keys.map((key, index) => {
     const values = records.map((record) => record[key]);
-    return [key, encodeColumn(values, blocks, `${path}.${key}`)];
+    // In many feeds, for example, every departure time equals the arrival time.
+    const equalKey = keys
+      .slice(0, index)
+      .find((other) => records.every((record) => isSameTypedArray(record[other], record[key])));
+    return [key, equalKey ?? encodeColumn(values, blocks, `${path}.${key}`)];
   });
   return { kind: 'records', count: records.length, fields: Object.fromEntries(fields) };
 }
@@ -70,6 +81,11 @@ function encodeUniformColumn(
     return { kind: 'collections', type, lengths: encodeLengths(arrays, blocks), items };
   }
   if (isTypedArrayName(type)) {
+    if (values.length === 1 && TYPED_ARRAY_CONSTRUCTORS[type].BYTES_PER_ELEMENT <= 2) {
+      const { buffer, byteOffset, byteLength } = values[0] as ArrayBufferView;
+      const bytes = blocks.addBlock(new Uint8Array(buffer, byteOffset, byteLength));
+      return { kind: 'rawArray', type, bytes };
+    }
     const arrays = values as ArrayLike<number>[];
     const items = encodeNumbers(concatenateNumbers(arrays), blocks);
     return { kind: 'typedArrays', type, lengths: encodeLengths(arrays, blocks), items };

@@ -42,6 +42,21 @@ test('restores typed arrays with their types', () => {
   return assertRoundTrip(fc.array(arrayArbitrary));
 });
 
+test('restores a single array of 2-byte items that is a view of a larger buffer', () => {
+  const value = { bearings: Int16Array.of(9, -300, 7, 9).subarray(1, 3) };
+
+  assert.deepEqual(decodeValue(encodeValue(value)), { bearings: Int16Array.of(-300, 7) });
+});
+
+test('decodes two fields with equal typed arrays to one array', () => {
+  const value = { arrivals: Int32Array.of(1, 2), departures: Int32Array.of(1, 2) };
+
+  const { arrivals, departures } = decodeValue(encodeValue(value));
+
+  assert.deepEqual(arrivals, value.arrivals);
+  assert.equal(departures, arrivals);
+});
+
 test('restores any doubles exactly', () => {
   return assertRoundTrip(fc.array(fc.double()));
 });

@@ -128,7 +128,7 @@ export function buildStreetGraph(
       Number,
     ),
     ...geometry,
-    edgeSpatialIndex: completeSteps(indexEdgeBounds(geometry)),
+    edgeSpatialIndexes: completeSteps(indexEdgeBounds(geometry)),
     streetNames: [...nameIndexes.keys()],
   };
 }

@@ -1,9 +1,12 @@
+import type { Point } from '@ochava/contract';
 import Flatbush from 'flatbush';
 
 import { runRangesInSteps, type Steps } from '../common/steps.ts';
+import { searchAroundPoint } from './line-locator.ts';
 import type { StreetGraph } from './street-graph.ts';
 
-const EDGES_PER_STEP = 10_000;
+/** Flatbush sorts its items in one call, so each step builds a separate index of this many edges. */
+const EDGES_PER_INDEX = 12_000;
 
 type EdgeGeometry = Pick<StreetGraph, 'edgeGeometry' | 'edgeGeometryOffsets'>;
 
@@ -32,13 +35,31 @@ function addEdgeBounds(
   }
 }
 
-/** Builds `StreetGraph.edgeSpatialIndex`. */
-export function* indexEdgeBounds(geometry: EdgeGeometry): Steps<Uint8Array> {
+/** Builds `StreetGraph.edgeSpatialIndexes`. */
+export function* indexEdgeBounds(geometry: EdgeGeometry): Steps<Uint8Array[]> {
   const edgeCount = geometry.edgeGeometryOffsets.length - 1;
-  const index = new Flatbush(edgeCount);
-  yield* runRangesInSteps(edgeCount, EDGES_PER_STEP, (start, end) =>
-    addEdgeBounds(index, geometry, start, end),
-  );
-  index.finish();
-  return new Uint8Array(index.data);
+  const indexes: Uint8Array[] = [];
+  yield* runRangesInSteps(edgeCount, EDGES_PER_INDEX, (start, end) => {
+    const index = new Flatbush(end - start);
+    addEdgeBounds(index, geometry, start, end);
+    index.finish();
+    indexes.push(new Uint8Array(index.data));
+  });
+  return indexes;
+}
+
+/** Finds the edges of a street graph by position. */
+export class EdgeIndex {
+  readonly #indexes: readonly Flatbush[];
+
+  constructor({ edgeSpatialIndexes }: StreetGraph) {
+    this.#indexes = edgeSpatialIndexes.map(({ buffer }) => Flatbush.from(buffer));
+  }
+
+  /** Returns the edges whose bounds intersect the square that extends `radiusM` from `point`. */
+  findEdgesAround(point: Point, radiusM: number): number[] {
+    return this.#indexes.flatMap((index, indexNumber) =>
+      searchAroundPoint(index, point, radiusM).map((item) => indexNumber * EDGES_PER_INDEX + item),
+    );
+  }
 }

@@ -1,7 +1,6 @@
 import { createPolyline, getPointAlong, projectOntoPolyline, toCoordinate } from '@ochava/contract';
-import type Flatbush from 'flatbush';
 
-import { searchAroundPoint } from './line-locator.ts';
+import type { EdgeIndex } from './edge-spatial-index.ts';
 import {
   FORBIDDEN,
   getArcCoordinates,
@@ -20,9 +19,14 @@ const SNAP_TOLERANCE_M = 10;
 const STAIRS_HALF_WIDTH_M = 1;
 
 /** Returns whether the straight line from a location's point to its street runs over stairs. */
-function crossesStairs(graph: StreetGraph, edgeIndex: Flatbush, location: StreetLocation): boolean {
+function crossesStairs(
+  graph: StreetGraph,
+  edgeIndex: EdgeIndex,
+  location: StreetLocation,
+): boolean {
   const { point, streetPoint, offsetM } = location;
-  const stairsArcs = searchAroundPoint(edgeIndex, point, offsetM)
+  const stairsArcs = edgeIndex
+    .findEdgesAround(point, offsetM)
     .map(getForwardArc)
     .filter((arc) => isStairsArc(graph, arc));
   if (stairsArcs.length === 0) return false;
@@ -46,7 +50,7 @@ function crossesStairs(graph: StreetGraph, edgeIndex: Flatbush, location: Street
 /** Returns the step-free location of a point, given its location for the `walk` profile. */
 export function findStepFreeLocation(
   graph: StreetGraph,
-  edgeIndex: Flatbush,
+  edgeIndex: EdgeIndex,
   walkLocation: StreetLocation,
 ): StreetLocation | null {
   const { point, edge, offsetM } = walkLocation;

@@ -41,8 +41,8 @@ export type StreetGraph = {
   readonly edgeGeometryOffsets: Uint32Array;
   /** Latitudes and longitudes, interleaved. */
   readonly edgeGeometry: Float64Array;
-  /** A Flatbush index of the edges' bounding boxes; `byteOffset` must be a multiple of 8. */
-  readonly edgeSpatialIndex: Uint8Array;
+  /** Flatbush indexes of the bounding boxes of consecutive ranges of edges; see `EdgeIndex`. */
+  readonly edgeSpatialIndexes: readonly Uint8Array[];
   readonly streetNames: readonly string[];
 };
 

@@ -1,7 +1,6 @@
 import { createPolyline, getPointAlong, type Point, projectOntoPolyline } from '@ochava/contract';
-import type Flatbush from 'flatbush';
 
-import { searchAroundPoint } from './line-locator.ts';
+import type { EdgeIndex } from './edge-spatial-index.ts';
 import {
   FORBIDDEN,
   getArcCoordinates,
@@ -44,13 +43,13 @@ interface LocationQuery {
 
 export function findNearestLocation(
   graph: StreetGraph,
-  edgeIndex: Flatbush,
+  edgeIndex: EdgeIndex,
   { point, profile, radiusM, isAccepted }: LocationQuery,
 ): StreetLocation | null {
   const penalties = getPenalties(graph, profile);
   let nearest: StreetLocation | null = null;
 
-  for (const edge of searchAroundPoint(edgeIndex, point, radiusM)) {
+  for (const edge of edgeIndex.findEdgesAround(point, radiusM)) {
     if (getEdgeArcs(edge).every((arc) => getArcPenalty(penalties, arc) === FORBIDDEN)) continue;
     const polyline = createPolyline(getArcCoordinates(graph, getForwardArc(edge)));
     const { alongM, offsetM } = projectOntoPolyline(polyline, point);

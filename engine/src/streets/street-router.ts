@@ -1,6 +1,6 @@
 import { calculateDistanceMeters, type Point } from '@ochava/contract';
-import Flatbush from 'flatbush';
 
+import { EdgeIndex } from './edge-spatial-index.ts';
 import { SearchLabels } from './search-labels.ts';
 import { type SearchDirection, SearchStates } from './search-states.ts';
 import { findStepFreeLocation } from './step-free-location.ts';
@@ -54,14 +54,13 @@ interface StreetPath {
 /** Searches a street graph. Threads share the graph, and each has its own router. */
 export class StreetRouter {
   readonly #graph: StreetGraph;
-  readonly #edgeIndex: Flatbush;
+  readonly #edgeIndex: EdgeIndex;
   readonly #statesByKey = new Map<string, SearchStates>();
   #labels = new SearchLabels(0);
 
   constructor(graph: StreetGraph) {
-    const { buffer, byteOffset } = graph.edgeSpatialIndex;
     this.#graph = graph;
-    this.#edgeIndex = Flatbush.from(buffer, byteOffset);
+    this.#edgeIndex = new EdgeIndex(graph);
   }
 
   /** Returns null if no edge that `profile` may use is within `maxOffsetM`. */

@@ -1,6 +1,7 @@
 import { type Coordinate, type Line, type LineDirection, toPoint } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
+import { mapInSteps, type Steps } from '../common/steps.ts';
 import { simplifyShape } from './shape-geometry.ts';
 import type { Timetable } from './timetable.ts';
 
@@ -53,25 +54,27 @@ function listDirections(timetable: Timetable, patternIndexes: readonly number[])
 }
 
 /** Lists the lines in natural order of their short names, where "9" precedes "10". */
-export function listLines(timetable: Timetable): Line[] {
+export function* listLines(timetable: Timetable): Steps<Line[]> {
   const patternIndexes = Array.from({ length: timetable.patternCount }, (_, index) => index);
-  return [...Map.groupBy(patternIndexes, (pattern) => timetable.getPatternLine(pattern))]
-    .map(([{ summary, longName }, patterns]) => {
-      const directions = listDirections(timetable, patterns);
-      const { shape, stopIds } = getItem(directions, 0);
-      const headsigns = new Set(
-        directions
-          .slice()
-          .reverse()
-          .map(({ headsign }) => headsign),
-      );
-      return {
-        ...summary,
-        longName: longName || [...headsigns].join(' – '),
-        shape,
-        stopIds,
-        directions,
-      };
-    })
-    .sort((left, right) => lineNameCollator.compare(left.shortName, right.shortName));
+  const patternsByLine = Map.groupBy(patternIndexes, (pattern) =>
+    timetable.getPatternLine(pattern),
+  );
+  const lines = yield* mapInSteps([...patternsByLine], ([{ summary, longName }, patterns]) => {
+    const directions = listDirections(timetable, patterns);
+    const { shape, stopIds } = getItem(directions, 0);
+    const headsigns = new Set(
+      directions
+        .slice()
+        .reverse()
+        .map(({ headsign }) => headsign),
+    );
+    return {
+      ...summary,
+      longName: longName || [...headsigns].join(' – '),
+      shape,
+      stopIds,
+      directions,
+    };
+  });
+  return lines.sort((left, right) => lineNameCollator.compare(left.shortName, right.shortName));
 }

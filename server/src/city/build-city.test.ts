@@ -77,7 +77,7 @@ test('replaces a previous build', async () => {
 test('the arrays that planner workers receive load into shared memory', async () => {
   const { timetable, streetGraph, footpaths } = await buildAndLoadCity();
 
-  const arrays = [timetable.data.arrivalOffsets, streetGraph.edgeSpatialIndex, footpaths.starts];
+  const arrays = [timetable.data.arrivalOffsets, streetGraph.edgeGeometry, footpaths.starts];
   assert.ok(arrays.every(({ buffer }) => buffer instanceof SharedArrayBuffer));
 });
 

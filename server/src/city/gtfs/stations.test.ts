@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { groupPlatforms } from '@ochava/contract';
+import { completeSteps } from '@ochava/engine/common/steps.ts';
 import { listLines } from '@ochava/engine/timetable/line-catalog.ts';
 import { listStops } from '@ochava/engine/timetable/stop-catalog.ts';
 
@@ -39,7 +40,7 @@ async function listPathwayLegs(request, files?: GtfsFiles) {
 
 async function importStops(files: GtfsFiles = {}) {
   const { timetable } = await importTestFeed({ ...STATION_FEED, ...files });
-  return listStops(timetable, listLines(timetable));
+  return completeSteps(listStops(timetable, completeSteps(listLines(timetable))));
 }
 
 function replaceInStops(text: string | RegExp, replacement: string): GtfsFiles {

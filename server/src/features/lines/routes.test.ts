@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import type { Line, Vehicle } from '@ochava/contract';
+import { completeSteps } from '@ochava/engine/common/steps.ts';
 import { listLines } from '@ochava/engine/timetable/line-catalog.ts';
 
 import { buildTimetable } from '../../../../engine/test/build-timetable.ts';
@@ -23,7 +24,7 @@ async function requestLines(url: string, entities: FeedEntity[] = []) {
   const realtime = resolveTestMessage(timetable, entities, Date.now());
   registerLineRoutes(server, {
     timetable,
-    lines: listLines(timetable),
+    lines: completeSteps(listLines(timetable)),
     getRealtime: () => realtime,
   });
   return (await server.inject(url)).json();

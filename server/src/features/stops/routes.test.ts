@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import type { NearbyStop } from '@ochava/contract';
+import { completeSteps } from '@ochava/engine/common/steps.ts';
 import { listLines } from '@ochava/engine/timetable/line-catalog.ts';
 import { listStops } from '@ochava/engine/timetable/stop-catalog.ts';
 
@@ -11,7 +12,9 @@ import { registerStopRoutes } from './routes.ts';
 
 const timetable = buildTimetable({ L10: 'A 08:00, B 08:10, C 08:20', L9: 'A 08:00, C 08:10' });
 const server = await createTestHttpServer();
-registerStopRoutes(server, { stops: listStops(timetable, listLines(timetable)) });
+registerStopRoutes(server, {
+  stops: completeSteps(listStops(timetable, completeSteps(listLines(timetable)))),
+});
 
 test('GET /stops lists the lineIds of a stop in numeric name order', async () => {
   const { stops } = (await server.inject('/stops')).json();
