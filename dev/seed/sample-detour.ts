@@ -1,15 +1,18 @@
 import {
   type AffectedSegment,
   type AlertDraft,
+  calculateBearingDegrees,
   type Coordinate,
   createPolyline,
   editableAlertSchema,
   getPointAlong,
   type LineDirectionReference,
+  offsetPoint,
+  type Point,
+  RADIANS_PER_DEGREE,
   reversePlaceResponseSchema,
   type Stop,
 } from '@ochava/contract';
-import { createParallelWaypoints } from '@ochava/server/features/alerts/example-drafts.ts';
 
 import type { AdminClient } from './admin-client.ts';
 
@@ -60,6 +63,16 @@ async function findTemporaryStops(
     if (place?.kind === 'intersection') return [{ lat, lon, name: place.name }];
   }
   return [];
+}
+
+/** Returns two waypoints `offsetM` to the right of `from` and `to`, or to the left if it is negative. */
+function createParallelWaypoints(from: Point, to: Point, offsetM: number): Coordinate[] {
+  const radians = (calculateBearingDegrees(from, to) + 90) * RADIANS_PER_DEGREE;
+  const offset = { northM: offsetM * Math.cos(radians), eastM: offsetM * Math.sin(radians) };
+  const roundDegrees = (degrees: number): number => Number(degrees.toFixed(5));
+  return [from, to]
+    .map((point) => offsetPoint(point, offset))
+    .map(({ lat, lon }) => [roundDegrees(lat), roundDegrees(lon)]);
 }
 
 /** Returns candidate waypoint pairs beside `stop`, halfway to `previous` and halfway to `next`. */

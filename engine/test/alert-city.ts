@@ -5,7 +5,8 @@ import {
   importTestElements,
   offsetCoordinate,
 } from '../../server/test/osm-fixtures.ts';
-import { LineNetwork } from '../src/alerts/line-network.ts';
+import { createAlertRouter } from '../src/alerts/alert-router.ts';
+import { LineNetwork, measurePath } from '../src/alerts/line-network.ts';
 import { PlaceIndex } from '../src/search/place-index.ts';
 import { StreetRouter } from '../src/streets/street-router.ts';
 
@@ -97,11 +98,34 @@ const city = {
 };
 const placeIndex = new PlaceIndex({ gazetteer, stops, city });
 
+const network = new LineNetwork({ lines, stops });
+
+/** Returns a router for the grid's streets and the main paths of `lineNetwork`. */
+export function createGridRouter(lineNetwork = network, graph = streetGraph) {
+  return createAlertRouter(graph, () =>
+    lineNetwork.lines.flatMap(({ id, vehicleType }) =>
+      lineNetwork
+        .listDirections(id, null)
+        .map((direction) => ({ ...direction, vehicleType, stops: measurePath(direction).stops })),
+    ),
+  );
+}
+
 /** In this street grid, line 120 runs both ways on Main Street, and line L loops out and back on it. */
-export const ALERT_CITY = { city, lines, stops, streetGraph, placeIndex };
+export const ALERT_CITY = {
+  city,
+  lines,
+  stops,
+  streetGraph,
+  placeIndex,
+  router: createGridRouter(),
+};
 
 export const ALERT_GEOGRAPHY = {
-  network: new LineNetwork(ALERT_CITY),
+  network,
   streetRouter: new StreetRouter(streetGraph),
+  router: ALERT_CITY.router,
   placeIndex,
+  timeZone: city.timeZone,
+  timetableHash: 'grid',
 };

@@ -7,6 +7,7 @@ import { type Database, openDatabase } from './core/database/database.ts';
 import type { FeedPoller } from './core/feed-poller.ts';
 import { createHttpServer, type HttpServer } from './core/http-server.ts';
 import type { KeyedHasher } from './core/keyed-hash.ts';
+import { createPooledAlertRouter } from './features/alerts/pooled-router.ts';
 import { registerAlertRoutes } from './features/alerts/routes.ts';
 import { registerArrivalRoutes } from './features/arrivals/routes.ts';
 import { startBikeFeed } from './features/bikes/bike-feed.ts';
@@ -30,7 +31,7 @@ import { registerStopRoutes } from './features/stops/routes.ts';
 import { registerDispatchRoutes } from './features/taxi/dispatch-routes.ts';
 import { registerTaxiRoutes } from './features/taxi/routes.ts';
 import { startTaxiCleanup } from './features/taxi/taxi-cleanup.ts';
-import { registerTourRoutes } from './features/tours/routes.ts';
+import { listResolvedTours, registerTourRoutes } from './features/tours/routes.ts';
 
 const NO_BIKE_STATIONS: readonly BikeStation[] = [];
 
@@ -41,11 +42,16 @@ interface ApplicationContext {
   readonly hashValue: KeyedHasher;
 }
 
+interface TransitServices {
+  readonly pollers: readonly FeedPoller<unknown>[];
+  readonly listUnresolvedAlertIds: () => string[];
+}
+
 /** Registers the features that answer from memory, and so stay available during a database outage. */
 async function registerTransitFeatures(
   server: HttpServer,
   { configuration, loadedCity, database }: ApplicationContext,
-): Promise<FeedPoller<unknown>[]> {
+): Promise<TransitServices> {
   const { city, timetable, placeIndex, plannerData, bikePaths, lines } = loadedCity;
   const { tripUpdatesUrl, vehiclePositionsUrl, realtimeHeaders, gbfsUrl } = configuration;
 
@@ -65,9 +71,10 @@ async function registerTransitFeatures(
     getTripClosures: () => alertFeed?.getValue()?.tripClosures,
   });
   const bikeFeed = gbfsUrl ? startBikeFeed(gbfsUrl, city) : undefined;
-  const { getAlerts, alertFeed } = await registerAlertRoutes(server, {
+  const { getAlerts, listUnresolvedAlertIds, alertFeed } = await registerAlertRoutes(server, {
     ...loadedCity,
     database,
+    router: createPooledAlertRouter(pool),
     feedUrl: configuration.alertsUrl,
     feedHeaders: realtimeHeaders,
   });
@@ -88,7 +95,10 @@ async function registerTransitFeatures(
   registerRechargeRoutes(server, loadedCity);
   registerParkingRoutes(server, loadedCity.parking);
 
-  return [...pollers, alertFeed, bikeFeed].filter((poller) => poller !== undefined);
+  return {
+    pollers: [...pollers, alertFeed, bikeFeed].filter((poller) => poller !== undefined),
+    listUnresolvedAlertIds,
+  };
 }
 
 function registerDatabaseFeatures(
@@ -127,9 +137,16 @@ export async function createApplication(configuration: Configuration): Promise<H
   const context = { configuration, loadedCity, database, hashValue };
   registerAuthentication(server, database);
 
-  const pollers = await registerTransitFeatures(server, context);
+  const { pollers, listUnresolvedAlertIds } = await registerTransitFeatures(server, context);
   for (const poller of pollers) server.addHook('onClose', () => poller.stop());
   registerDatabaseFeatures(server, context);
-  registerHealthRoutes(server, { ...loadedCity, database, hashValue, pollers });
+  registerHealthRoutes(server, {
+    ...loadedCity,
+    database,
+    hashValue,
+    pollers,
+    listUnresolvedAlertIds,
+    listTours: () => listResolvedTours({ ...loadedCity, database }),
+  });
   return server;
 }

@@ -2,43 +2,46 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import {
-  alertDraftSchema,
   calculateDistanceMeters,
   createPolyline,
   projectOntoPolyline,
   toPoint,
 } from '@ochava/contract';
-import { LineNetwork } from '@ochava/engine/alerts/line-network.ts';
-import { prepareAlert } from '@ochava/engine/alerts/prepare-alert.ts';
-import { PlaceIndex } from '@ochava/engine/search/place-index.ts';
-import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
 import { getWayCoordinates } from '@ochava/server/city/osm/osm-elements.ts';
 import { readOsmExtract } from '@ochava/server/city/osm/read-osm-extract.ts';
 
+import { createDetourEvaluator } from './detour-evaluator.ts';
 import { getDataPath, loadRealCity } from './real-data.ts';
 
 describe('Rosario: a detour of line 120 through Catamarca', async () => {
   const city = await loadRealCity('rosario');
-  const network = new LineNetwork(city);
-  const geography = {
-    network,
-    streetRouter: new StreetRouter(city.streetGraph),
-    placeIndex: new PlaceIndex(city),
-  };
-  const draft = alertDraftSchema.parse({
-    kind: 'detour',
-    title: 'Obras en Jujuy',
+  const evaluateDetour = createDetourEvaluator(city);
+  const draft = {
     lineIds: ['120'],
     directionId: 1,
     waypoints: ['Catamarca y España', 'Catamarca y Moreno'],
+  };
+  const { affectedSegments } = (await evaluateDetour(draft)).impact;
+
+  test('is refused for the opposite direction', async () => {
+    await assert.rejects(evaluateDetour({ ...draft, directionId: 0 }), {
+      reason: 'wrongDirection',
+    });
   });
-  const { affectedSegments } = prepareAlert(draft, geography).impact;
+
+  for (const street of ['Balcarce', 'Rodriguez']) {
+    test(`is refused if it ends at ${street}, which is one-way away from the line`, async () => {
+      const waypoints = ['Catamarca y España', `Catamarca y ${street}`];
+
+      await assert.rejects(evaluateDetour({ ...draft, waypoints }), { field: 'waypoints.1' });
+    });
+  }
 
   test('skips only stop 4503', () => {
     const closedStopIds = affectedSegments.flatMap((segment) => segment.closedStopIds);
 
     assert.deepEqual(
-      closedStopIds.map((id) => network.getStop(id)?.code),
+      closedStopIds.map((id) => city.stops.find((stop) => stop.id === id)?.code),
       ['4503'],
     );
   });

@@ -1,33 +1,17 @@
 import {
   type AffectedSegment,
-  alertSchema,
+  type AlertPreview,
   type Coordinate,
   findAffectedPaths,
   type Point,
+  type PreviewFeature,
+  type PreviewStop,
+  toStopReference,
 } from '@ochava/contract';
-import { z } from 'zod';
 
+import { removeDuplicates } from '../common/remove-duplicates.ts';
+import type { AlertDerivation } from './alert-content.ts';
 import type { LineNetwork } from './line-network.ts';
-
-const positionSchema = z.tuple([z.number(), z.number()]).describe('[lon, lat]');
-
-const featureSchema = z.object({
-  type: z.literal('Feature'),
-  geometry: z.union([
-    z.object({ type: z.literal('Point'), coordinates: positionSchema }),
-    z.object({ type: z.literal('LineString'), coordinates: z.array(positionSchema) }),
-  ]),
-  properties: z.looseObject({
-    role: z.enum(['detour', 'affectedSegment', 'closedStop', 'replacementStop']),
-  }),
-});
-type Feature = z.infer<typeof featureSchema>;
-
-export const alertPreviewSchema = z.object({
-  type: z.literal('FeatureCollection'),
-  features: z.array(featureSchema),
-  affectedSegments: alertSchema.shape.affectedSegments,
-});
 
 /** GeoJSON viewers apply these colors through the simplestyle `stroke` and `marker-color` properties. */
 const OPEN_COLOR = '#D96A00';
@@ -35,17 +19,20 @@ const CLOSED_COLOR = '#B8241B';
 
 function createLineFeature(
   path: readonly Coordinate[],
-  properties: Feature['properties'],
-): Feature {
+  properties: PreviewFeature['properties'],
+): PreviewFeature {
   const coordinates = path.map(([lat, lon]): [number, number] => [lon, lat]);
   return { type: 'Feature', geometry: { type: 'LineString', coordinates }, properties };
 }
 
-function createPointFeature({ lat, lon }: Point, properties: Feature['properties']): Feature {
+function createPointFeature(
+  { lat, lon }: Point,
+  properties: PreviewFeature['properties'],
+): PreviewFeature {
   return { type: 'Feature', geometry: { type: 'Point', coordinates: [lon, lat] }, properties };
 }
 
-function convertSegment(segment: AffectedSegment, network: LineNetwork): Feature[] {
+function convertSegment(segment: AffectedSegment, network: LineNetwork): PreviewFeature[] {
   const { lineId, directionId, fromStopId, toStopId, shape } = segment;
   const [direction] = network.listDirections(lineId, directionId);
   if (!direction) return [];
@@ -85,10 +72,42 @@ function convertSegment(segment: AffectedSegment, network: LineNetwork): Feature
   ];
 }
 
-export function createAlertPreview(
-  affectedSegments: AffectedSegment[],
+function listClosedStops(
+  segments: readonly AffectedSegment[],
   network: LineNetwork,
-): z.infer<typeof alertPreviewSchema> {
-  const features = affectedSegments.flatMap((segment) => convertSegment(segment, network));
-  return { type: 'FeatureCollection', features, affectedSegments };
+): PreviewStop[] {
+  const stopIds = new Set(segments.flatMap(({ closedStopIds }) => closedStopIds));
+  return [...stopIds]
+    .flatMap((stopId) => network.getStop(stopId) ?? [])
+    .map((stop) => {
+      const closingSegments = segments.filter(({ closedStopIds }) =>
+        closedStopIds.includes(stop.id),
+      );
+      const replacements = closingSegments
+        .flatMap(({ replacementStops }) => replacementStops)
+        .filter(({ closedStopId }) => closedStopId === stop.id)
+        .sort((left, right) => left.distanceM - right.distanceM);
+      return {
+        ...toStopReference(stop),
+        lineIds: [...new Set(closingSegments.map(({ lineId }) => lineId))],
+        replacements: removeDuplicates(replacements),
+      };
+    });
+}
+
+export function createAlertPreview(
+  { impact, directions, closedStreet }: AlertDerivation,
+  network: LineNetwork,
+): AlertPreview {
+  const affectedSegments = [...impact.affectedSegments, ...(impact.cutSegments ?? [])];
+  return {
+    type: 'FeatureCollection',
+    features: affectedSegments.flatMap((segment) => convertSegment(segment, network)),
+    affectedSegments,
+    lineIds: impact.lineIds,
+    directions,
+    closedStreet,
+    closedStops: listClosedStops(affectedSegments, network),
+    temporaryStops: impact.temporaryStops,
+  };
 }

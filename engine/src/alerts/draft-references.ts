@@ -1,4 +1,5 @@
 import {
+  type Coordinate,
   type Line,
   type Place,
   type Point,
@@ -9,13 +10,20 @@ import {
 
 import type { AlertGeography, StoredDraft } from './alert-content.ts';
 import { AlertDraftError } from './alert-draft-error.ts';
+import type { ClosureQuery } from './closure-routing.ts';
 import { MAX_WAYPOINT_STREET_OFFSET_M } from './detour-routing.ts';
 import type { DetourInput } from './detour-segments.ts';
 import type { LineNetwork } from './line-network.ts';
+import type { Waypoint } from './waypoint-checks.ts';
 
 /** The lines, stops and points to which the names, ids and coordinates of a draft resolve. */
 export interface DraftReferences {
+  /** The named lines, or else those that serve the named stops. */
   readonly lines: readonly Line[];
+  readonly excludedLines: readonly Line[];
+  readonly cutLines: readonly Line[];
+  readonly closure: ClosureQuery | null;
+  readonly noticeStops: readonly Stop[];
   readonly from: Stop | null;
   readonly to: Stop | null;
   readonly closedStops: readonly Stop[];
@@ -26,13 +34,24 @@ export interface DraftReferences {
 function requireOneMatch<Match extends Line | Stop>(
   matches: readonly Match[],
   fieldPath: string,
-  description: string,
+  kind: 'line' | 'stop',
+  reference: string,
 ): Match {
+  const description = `${kind} "${reference}"`;
   const [match] = matches;
-  if (!match) throw new AlertDraftError(fieldPath, `unknown ${description}`);
+  if (!match)
+    throw new AlertDraftError(
+      fieldPath,
+      kind === 'line' ? 'unknownLine' : 'unknownStop',
+      `unknown ${description}`,
+    );
   if (matches.length === 1) return match;
   const ids = matches.map(({ id }) => `"${id}"`).join(', ');
-  throw new AlertDraftError(fieldPath, `${description} is ambiguous; use one of the ids ${ids}`);
+  throw new AlertDraftError(
+    fieldPath,
+    'ambiguousReference',
+    `${description} is ambiguous; use one of the ids ${ids}`,
+  );
 }
 
 /** A number selects each of its branches, as "103" does "103 N" and "103 R". */
@@ -40,11 +59,11 @@ function resolveLines(network: LineNetwork, reference: string, fieldPath: string
   const lines = network.findLines(reference);
   const shortNames = new Set(lines.map(({ shortName }) => shortName));
   const areBranches = lines.length > 1 && shortNames.size === lines.length && /\d/.test(reference);
-  return areBranches ? lines : [requireOneMatch(lines, fieldPath, `line "${reference}"`)];
+  return areBranches ? lines : [requireOneMatch(lines, fieldPath, 'line', reference)];
 }
 
 function resolveStop(network: LineNetwork, reference: string, fieldPath: string): Stop {
-  return requireOneMatch(network.findStops(reference), fieldPath, `stop "${reference}"`);
+  return requireOneMatch(network.findStops(reference), fieldPath, 'stop', reference);
 }
 
 function resolveIntersection(
@@ -53,29 +72,61 @@ function resolveIntersection(
   fieldPath: string,
 ): Place {
   const intersection = placeIndex.findIntersection(text);
-  if (!intersection) throw new AlertDraftError(fieldPath, `unknown intersection "${text}"`);
+  if (!intersection)
+    throw new AlertDraftError(fieldPath, 'unknownIntersection', `unknown intersection "${text}"`);
   return intersection;
 }
 
-function resolveWaypoints({ waypoints }: StoredDraft, geography: AlertGeography): Point[] {
-  return waypoints.map((waypoint, index) => {
-    const fieldPath = `waypoints.${index}`;
-    const point =
-      typeof waypoint === 'string'
-        ? resolveIntersection(geography, waypoint, fieldPath)
-        : toPoint(waypoint);
-    if (geography.streetRouter.snapPoint(point, 'bus', MAX_WAYPOINT_STREET_OFFSET_M)) return point;
-    throw new AlertDraftError(
-      fieldPath,
-      `no street that a bus may drive is within ${MAX_WAYPOINT_STREET_OFFSET_M} m of latitude ${point.lat}, longitude ${point.lon}`,
-    );
-  });
+function resolveStreetPoint(
+  location: Coordinate | string,
+  fieldPath: string,
+  geography: AlertGeography,
+): Point {
+  const { lat, lon } =
+    typeof location === 'string'
+      ? resolveIntersection(geography, location, fieldPath)
+      : toPoint(location);
+  if (geography.streetRouter.snapPoint({ lat, lon }, 'bus', MAX_WAYPOINT_STREET_OFFSET_M))
+    return { lat, lon };
+  throw new AlertDraftError(
+    fieldPath,
+    'noStreetNearby',
+    `no street that a bus may drive is within ${MAX_WAYPOINT_STREET_OFFSET_M} m of latitude ${lat}, longitude ${lon}`,
+  );
+}
+
+function resolveWaypoints(
+  waypoints: StoredDraft['waypoints'],
+  field: string,
+  geography: AlertGeography,
+): Waypoint[] {
+  return waypoints.map((waypoint, index) => ({
+    ...resolveStreetPoint(waypoint, `${field}.${index}`, geography),
+    isCorner: typeof waypoint === 'string',
+  }));
+}
+
+function resolveClosure(
+  { closedStreet, detourOverrides }: StoredDraft,
+  geography: AlertGeography,
+): ClosureQuery | null {
+  if (!closedStreet) return null;
+  return {
+    from: resolveStreetPoint(closedStreet[0], 'closedStreet.0', geography),
+    to: resolveStreetPoint(closedStreet[1], 'closedStreet.1', geography),
+    movedDetours: detourOverrides.flatMap(({ lineId, directionId, waypoints }, index) => {
+      const field = `detourOverrides.${index}.waypoints`;
+      const points = resolveWaypoints(waypoints, field, geography);
+      const lines = resolveLines(geography.network, lineId, `detourOverrides.${index}.lineId`);
+      return lines.map(({ id }) => ({ lineId: id, directionId, field, waypoints: points }));
+    }),
+  };
 }
 
 function resolveDetour(draft: StoredDraft, geography: AlertGeography): DetourInput | null {
   if (draft.detourShape) return { field: 'detourShape', points: draft.detourShape.map(toPoint) };
   if (draft.waypoints.length === 0) return null;
-  return { field: 'waypoints', points: resolveWaypoints(draft, geography) };
+  return { field: 'waypoints', points: resolveWaypoints(draft.waypoints, 'waypoints', geography) };
 }
 
 function resolveTemporaryStops(draft: StoredDraft, geography: AlertGeography): TemporaryStop[] {
@@ -92,19 +143,33 @@ function resolveTemporaryStops(draft: StoredDraft, geography: AlertGeography): T
 export function resolveReferences(draft: StoredDraft, geography: AlertGeography): DraftReferences {
   const { network } = geography;
   const { fromStopId, toStopId } = draft;
-  const closedStops = draft.closedStopIds.map((reference, index) =>
-    resolveStop(network, reference, `closedStopIds.${index}`),
+  const resolveStopList = (field: 'closedStopIds' | 'noticeStopIds'): Stop[] => [
+    ...new Set(
+      draft[field].map((reference, index) => resolveStop(network, reference, `${field}.${index}`)),
+    ),
+  ];
+  const resolveLineList = (field: 'lineIds' | 'excludedLineIds' | 'cutLineIds'): Line[] =>
+    draft[field].flatMap((reference, index) =>
+      resolveLines(network, reference, `${field}.${index}`),
+    );
+
+  const closedStops = resolveStopList('closedStopIds');
+  const noticeStops = resolveStopList('noticeStopIds');
+  const excludedLines = resolveLineList('excludedLineIds');
+  const namedLines = draft.allLines ? network.lines : resolveLineList('lineIds');
+  const servingLines = [...closedStops, ...noticeStops].flatMap(({ lineIds }) =>
+    lineIds.flatMap((id) => network.getLine(id) ?? []),
   );
-  const lineReferences =
-    draft.lineIds.length > 0 ? draft.lineIds : closedStops.flatMap(({ lineIds }) => lineIds);
-  const lines = lineReferences.flatMap((reference, index) =>
-    resolveLines(network, reference, `lineIds.${index}`),
-  );
+  const lines = namedLines.length > 0 ? namedLines : servingLines;
   return {
-    lines: [...new Set(lines)],
+    lines: [...new Set(lines)].filter((line) => !excludedLines.includes(line)),
+    excludedLines,
+    cutLines: resolveLineList('cutLineIds'),
     from: fromStopId === null ? null : resolveStop(network, fromStopId, 'fromStopId'),
     to: toStopId === null ? null : resolveStop(network, toStopId, 'toStopId'),
-    closedStops: [...new Set(closedStops)],
+    closedStops,
+    noticeStops,
+    closure: resolveClosure(draft, geography),
     detour: resolveDetour(draft, geography),
     temporaryStops: resolveTemporaryStops(draft, geography),
   };

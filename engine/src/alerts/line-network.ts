@@ -11,6 +11,9 @@ import { matchLines } from '../search/line-search.ts';
 import { matchStops } from '../search/stop-search.ts';
 import { matchShape } from '../timetable/match-shape.ts';
 
+/** Marks the description of a line or stop that is gone, so that it does not match a similar one. */
+export const REMOVED_PREFIX = '(removed) ';
+
 /** One direction of a line with its stops in travel order. */
 export interface NetworkDirection extends LineDirection {
   readonly lineId: string;
@@ -25,13 +28,13 @@ export interface MeasuredPath {
 /** Looks up the lines and stops that alerts refer to. */
 export class LineNetwork {
   readonly lines: readonly Line[];
-  readonly #stops: readonly Stop[];
+  readonly stops: readonly Stop[];
   readonly #linesById: ReadonlyMap<string, Line>;
   readonly #stopsById: ReadonlyMap<string, Stop>;
 
   constructor({ lines, stops }: { lines: readonly Line[]; stops: readonly Stop[] }) {
     this.lines = lines;
-    this.#stops = stops;
+    this.stops = stops;
     this.#linesById = new Map(lines.map((line) => [line.id, line]));
     this.#stopsById = new Map(stops.map((stop) => [stop.id, stop]));
   }
@@ -47,13 +50,15 @@ export class LineNetwork {
   /** Returns the line whose id is `reference`, or otherwise the lines that it names. */
   findLines(reference: string): Line[] {
     const line = this.getLine(reference);
-    return line ? [line] : matchLines(this.lines, reference);
+    if (line) return [line];
+    return reference.startsWith(REMOVED_PREFIX) ? [] : matchLines(this.lines, reference);
   }
 
   /** Returns the stop whose id is `reference`, or otherwise the stops with that code or name. */
   findStops(reference: string): Stop[] {
     const stop = this.getStop(reference);
-    return stop ? [stop] : matchStops(this.#stops, reference);
+    if (stop) return [stop];
+    return reference.startsWith(REMOVED_PREFIX) ? [] : matchStops(this.stops, reference);
   }
 
   /** @param directionId - Null selects both directions. */

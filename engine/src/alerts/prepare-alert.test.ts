@@ -14,14 +14,14 @@ import { prepareAlert } from './prepare-alert.ts';
 
 const parsePath = (positions: string) => [...createTestElement(positions, {}).coordinates];
 
-function deriveSegments(fields: Partial<AlertDraft>) {
+async function deriveSegments(fields: Partial<AlertDraft>) {
   const draft = alertDraftSchema.parse({
     kind: 'detour',
     title: 'Roadworks',
     lineIds: ['120'],
     ...fields,
   });
-  return prepareAlert(draft, ALERT_GEOGRAPHY).impact.affectedSegments;
+  return (await prepareAlert(draft, ALERT_GEOGRAPHY)).impact.affectedSegments;
 }
 
 function formatShape({ shape }: AffectedSegment) {
@@ -36,21 +36,21 @@ function formatStops({ lineId, directionId, stopIds }: AffectedSegment) {
 const HILL_DETOUR = { directionId: 0 as const, waypoints: ['Hill & Elm', 'Hill & Fir'] };
 
 describe('prepareAlert derives the affected segments', () => {
-  test('lineIds without directionId covers both directions', () => {
-    assert.deepEqual(deriveSegments({ kind: 'cut' }).map(formatStops), [
+  test('lineIds without directionId covers both directions', async () => {
+    assert.deepEqual((await deriveSegments({ kind: 'cut' })).map(formatStops), [
       'route-120 0',
       'route-120 1',
     ]);
   });
 
-  test('directionId limits the alert to one direction', () => {
-    assert.deepEqual(deriveSegments({ kind: 'cut', directionId: 1 }).map(formatStops), [
+  test('directionId limits the alert to one direction', async () => {
+    assert.deepEqual((await deriveSegments({ kind: 'cut', directionId: 1 })).map(formatStops), [
       'route-120 1',
     ]);
   });
 
-  test('a stop range also covers the nearest stops of the opposite direction', () => {
-    const segments = deriveSegments({ kind: 'cut', fromStopId: 'E250', toStopId: 'E650' });
+  test('a stop range also covers the nearest stops of the opposite direction', async () => {
+    const segments = await deriveSegments({ kind: 'cut', fromStopId: 'E250', toStopId: 'E650' });
 
     assert.deepEqual(segments.map(formatStops), [
       'route-120 0 E250 E450 E650',
@@ -58,14 +58,14 @@ describe('prepareAlert derives the affected segments', () => {
     ]);
   });
 
-  test('a segment without toStopId runs to the end of the line', () => {
-    assert.deepEqual(deriveSegments({ kind: 'cut', fromStopId: 'E650' }).map(formatStops), [
+  test('a segment without toStopId runs to the end of the line', async () => {
+    assert.deepEqual((await deriveSegments({ kind: 'cut', fromStopId: 'E650' })).map(formatStops), [
       'route-120 0 E650 E850',
     ]);
   });
 
-  test('a cut without closedStopIds closes no stop', () => {
-    const segments = deriveSegments({ kind: 'cut', fromStopId: 'E250', toStopId: 'E650' });
+  test('a cut without closedStopIds closes no stop', async () => {
+    const segments = await deriveSegments({ kind: 'cut', fromStopId: 'E250', toStopId: 'E650' });
 
     assert.deepEqual(
       segments.flatMap(({ closedStopIds }) => closedStopIds),
@@ -73,45 +73,53 @@ describe('prepareAlert derives the affected segments', () => {
     );
   });
 
-  test('a stop code in closedStopIds closes the stop for every line that serves it', () => {
-    const segments = deriveSegments({ kind: 'cut', lineIds: [], closedStopIds: ['1450'] });
+  test('a stop code in closedStopIds closes the stop for every line that serves it', async () => {
+    const segments = await deriveSegments({ kind: 'cut', lineIds: [], closedStopIds: ['1450'] });
 
     assert.deepEqual(segments.map(formatStops), ['route-120 0 E450', 'route-L 0 E450']);
   });
 
-  test('a detour with neither shape nor waypoints has no shape', () => {
+  test('a detour with neither shape nor waypoints has no shape', async () => {
     assert.deepEqual(
-      deriveSegments({}).map(({ shape }) => shape),
+      (await deriveSegments({})).map(({ shape }) => shape),
       [null, null],
     );
   });
 });
 
 describe('a detour through waypoints', () => {
-  test('runs over streets from where it leaves the line to where it rejoins it', () => {
-    assert.deepEqual(deriveSegments(HILL_DETOUR).map(formatShape), ['400,0 400,100 500,100 500,0']);
+  test('runs over streets from where it leaves the line to where it rejoins it', async () => {
+    assert.deepEqual((await deriveSegments(HILL_DETOUR)).map(formatShape), [
+      '400,0 400,100 500,100 500,0',
+    ]);
   });
 
-  test('closes the stops of the replaced segment', () => {
+  test('closes the stops of the replaced segment', async () => {
     const expected = [{ fromStopId: 'E250', toStopId: 'E650', closedStopIds: ['E450'] }];
 
-    assert.partialDeepStrictEqual(deriveSegments(HILL_DETOUR), expected);
+    assert.partialDeepStrictEqual(await deriveSegments(HILL_DETOUR), expected);
   });
 
-  test('obeys one-way streets', () => {
-    const segments = deriveSegments({ directionId: 0, waypoints: ['Mill & Elm', 'Canal & Fir'] });
+  test('obeys one-way streets', async () => {
+    const segments = await deriveSegments({
+      directionId: 0,
+      waypoints: ['Mill & Elm', 'Canal & Fir'],
+    });
 
     assert.deepEqual(segments.map(formatShape), ['400,0 400,-200 500,-200 500,0']);
   });
 
-  test('makes no U-turn for a coordinate beyond the corner', () => {
-    const segments = deriveSegments({ directionId: 0, waypoints: parsePath('370,100 500,100') });
+  test('makes no U-turn for a coordinate beyond the corner', async () => {
+    const segments = await deriveSegments({
+      directionId: 0,
+      waypoints: parsePath('370,100 500,100'),
+    });
 
     assert.deepEqual(segments.map(formatShape), ['400,0 400,100 500,100 500,0']);
   });
 
-  test('is reversed for the other direction of the same street', () => {
-    const segments = deriveSegments({ ...HILL_DETOUR, directionId: null });
+  test('is reversed for the other direction of the same street', async () => {
+    const segments = await deriveSegments({ ...HILL_DETOUR, directionId: null });
 
     assert.deepEqual(segments.map(formatShape), [
       '400,0 400,100 500,100 500,0',
@@ -119,24 +127,30 @@ describe('a detour through waypoints', () => {
     ]);
   });
 
-  test('affects only the pass of a loop line that matches the order of the waypoints', () => {
-    const segments = deriveSegments({ lineIds: ['L'], waypoints: ['Hill & Fir', 'Hill & Elm'] });
+  test('affects only the pass of a loop line that matches the order of the waypoints', async () => {
+    const segments = await deriveSegments({
+      lineIds: ['L'],
+      waypoints: ['Hill & Fir', 'Hill & Elm'],
+    });
 
     assert.deepEqual(segments.map(formatStops), ['route-L 0 W650 W450 W250']);
   });
 });
 
-test('a drawn shape is trimmed to the part that leaves the line', () => {
+test('a drawn shape is trimmed to the part that leaves the line', async () => {
   const detourShape = parsePath('100,0 400,8 400,100 500,100 500,8 800,0');
 
-  assert.deepEqual(deriveSegments({ directionId: 0, detourShape }).map(formatShape), [
+  assert.deepEqual((await deriveSegments({ directionId: 0, detourShape })).map(formatShape), [
     '400,0 400,100 500,100 500,0',
   ]);
 });
 
 describe('the replacement of a closed stop', () => {
-  test('is the nearest open stop in the same direction', () => {
-    const [segment] = deriveSegments({ directionId: 0, waypoints: ['Hill & Cedar', 'Hill & Fir'] });
+  test('is the nearest open stop in the same direction', async () => {
+    const [segment] = await deriveSegments({
+      directionId: 0,
+      waypoints: ['Hill & Cedar', 'Hill & Fir'],
+    });
 
     assert.deepEqual(
       segment.replacementStops.map(({ closedStopId, stopId }) => `${closedStopId} ${stopId}`),
@@ -144,8 +158,8 @@ describe('the replacement of a closed stop', () => {
     );
   });
 
-  test('is the temporary stop, if the editor sets one', () => {
-    const [segment] = deriveSegments({ ...HILL_DETOUR, temporaryStops: ['Hill & Elm'] });
+  test('is the temporary stop, if the editor sets one', async () => {
+    const [segment] = await deriveSegments({ ...HILL_DETOUR, temporaryStops: ['Hill & Elm'] });
 
     assert.partialDeepStrictEqual(segment.replacementStops, [
       { closedStopId: 'E450', name: 'Hill & Elm', code: null },
@@ -179,6 +193,21 @@ describe('prepareAlert throws an AlertDraftError that names the field', () => {
     ],
     ['waypoints on the line itself', { waypoints: ['Main & Elm', 'Main & Fir'] }, 'waypoints'],
     ['waypoints on a cut', { ...HILL_DETOUR, kind: 'cut' }, 'waypoints'],
+    [
+      'waypoints against the order of directionId',
+      { ...HILL_DETOUR, directionId: 1 },
+      'directionId',
+    ],
+    [
+      'waypoints against a one-way street',
+      {
+        directionId: 0,
+        waypoints: ['Canal & Dogwood', 'Mill & Elm', 'Mill & Fir', 'Canal & Ginkgo'],
+      },
+      'waypoints.2',
+    ],
+    ['closedStreet with lineIds', { closedStreet: ['Main & Elm', 'Main & Fir'] }, 'lineIds'],
+    ['a notice that closes a stop', { kind: 'notice', closedStopIds: ['E450'] }, 'closedStopIds'],
     ['an unknown intersection', { waypoints: ['Hill & Elm', 'Hill & Zebra'] }, 'waypoints.1'],
     ['a waypoint far from any street', { waypoints: [[45, 45]] }, 'waypoints.0'],
     ['an unknown stop', { closedStopIds: ['9999'] }, 'closedStopIds.0'],
@@ -195,8 +224,8 @@ describe('prepareAlert throws an AlertDraftError that names the field', () => {
     ],
   ];
   for (const [description, fields, expectedField] of cases) {
-    test(`for ${description}`, () => {
-      assert.throws(() => deriveSegments(fields), {
+    test(`for ${description}`, async () => {
+      await assert.rejects(deriveSegments(fields), {
         name: 'AlertDraftError',
         field: expectedField,
       });

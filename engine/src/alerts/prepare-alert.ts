@@ -1,52 +1,132 @@
-import type { ActivePeriod, alertDraftSchema } from '@ochava/contract';
-import type { z } from 'zod';
+import {
+  type ActivePeriod,
+  type AlertSchedule,
+  findNextOccurrence,
+  type ParsedAlertDraft,
+  resolveEditorTime,
+} from '@ochava/contract';
 
-import type { AlertContent, AlertGeography, StoredDraft } from './alert-content.ts';
+import type {
+  AlertContent,
+  AlertDerivation,
+  AlertGeography,
+  StoredDraft,
+} from './alert-content.ts';
 import { AlertDraftError } from './alert-draft-error.ts';
 import { deriveImpact } from './derive-impact.ts';
+import { assertConsistentScope } from './draft-scope.ts';
+import { createTimetableBinding } from './timetable-binding.ts';
 
-function assertEndFollowsStart({ start, end }: ActivePeriod, fieldPath: string): void {
-  if (end !== null && Date.parse(end) < Date.parse(start)) {
-    throw new AlertDraftError(fieldPath, `${end} is before start ${start}`);
-  }
+export function getDraftSchedule(
+  { start, end, activePeriods, recurrence }: StoredDraft,
+  timeZone: string,
+): AlertSchedule {
+  return {
+    start,
+    end,
+    activePeriods,
+    ...(recurrence && { recurrence: { ...recurrence, timeZone } }),
+  };
 }
 
-function assertConsistentScope(draft: StoredDraft): void {
-  const { kind, detourShape, waypoints, fromStopId, toStopId } = draft;
-  if (draft.lineIds.length === 0 && draft.closedStopIds.length === 0) {
-    throw new AlertDraftError('lineIds', 'must name a line unless closedStopIds names a stop');
-  }
-  if (!detourShape && waypoints.length === 0) return;
+function resolvePeriod(
+  { start, end }: ActivePeriod,
+  timeZone: string,
+  endField: string,
+): ActivePeriod {
+  const period = {
+    start: resolveEditorTime(start, timeZone),
+    end: end && resolveEditorTime(end, timeZone),
+  };
+  if (period.end === null || Date.parse(period.end) >= Date.parse(period.start)) return period;
+  throw new AlertDraftError(endField, 'endBeforeStart', `${end} is before start ${start}`);
+}
 
-  const pathField = detourShape ? 'detourShape' : 'waypoints';
-  if (kind !== 'detour')
-    throw new AlertDraftError(pathField, `requires kind "detour", but kind is "${kind}"`);
-  if (detourShape && waypoints.length > 0) {
-    throw new AlertDraftError('waypoints', 'detourShape and waypoints are mutually exclusive');
-  }
-  if (fromStopId || toStopId) {
-    const stopField = fromStopId ? 'fromStopId' : 'toStopId';
+/** Converts every time of `input` to an instant. An omitted `start` becomes the current time. */
+function resolveDraftTimes(input: ParsedAlertDraft, timeZone: string): StoredDraft {
+  const { start = new Date().toISOString(), end } = input;
+  return {
+    ...input,
+    ...resolvePeriod({ start, end }, timeZone, 'end'),
+    activePeriods: input.activePeriods.map((period, index) =>
+      resolvePeriod(period, timeZone, `activePeriods.${index}.end`),
+    ),
+  };
+}
+
+/** @throws {AlertDraftError} If `draft` never applies from `time` on. */
+export function assertOccursAfter(draft: StoredDraft, time: Date, timeZone: string): void {
+  if (findNextOccurrence(getDraftSchedule(draft, timeZone), time)) return;
+  const { start, end, recurrence } = draft;
+  if (!findNextOccurrence({ start, end, activePeriods: [] }, time)) {
     throw new AlertDraftError(
-      stopField,
-      `must be omitted, because it is derived from ${pathField}`,
+      'end',
+      'noOccurrence',
+      `must be after start and in the future, but is ${end}`,
+    );
+  }
+  throw new AlertDraftError(
+    recurrence ? 'recurrence' : 'activePeriods',
+    'noOccurrence',
+    'has no current or future occurrence between start and end',
+  );
+}
+
+/**
+ * Validates an editor's draft and derives its effects, including the lines that have no way round.
+ *
+ * @throws {AlertDraftError} If the draft violates a rule.
+ */
+export async function evaluateDraft(
+  input: ParsedAlertDraft,
+  geography: AlertGeography,
+): Promise<AlertDerivation & { draft: StoredDraft }> {
+  const draft = resolveDraftTimes(input, geography.timeZone);
+  assertConsistentScope(draft);
+  return { draft, ...(await deriveImpact(draft, geography)) };
+}
+
+/** @throws {AlertDraftError} If a line has no way round, or if no line is affected. */
+export function assertPublishable(
+  { directions, closedStreet, impact }: AlertDerivation,
+  { network }: AlertGeography,
+): void {
+  const blockedNames = directions
+    .filter(({ outcome }) => outcome === 'noWayRound')
+    .map(({ lineId }) => network.getLine(lineId)?.shortName);
+  if (blockedNames.length > 0) {
+    const names = [...new Set(blockedNames)].join(', ');
+    throw new AlertDraftError(
+      'cutLineIds',
+      'noWayRound',
+      `no way round closedStreet exists for line ${names}; add it to cutLineIds or excludedLineIds`,
+    );
+  }
+  if (closedStreet && impact.lineIds.length === 0) {
+    throw new AlertDraftError(
+      'closedStreet',
+      'noLineOnStreet',
+      'affects no line; publish a notice instead',
     );
   }
 }
 
 /**
- * Validates an editor's draft and derives its impact. An omitted `start` becomes the current time.
+ * Converts an editor's draft to the content that is stored.
  *
  * @throws {AlertDraftError} If the draft violates a rule.
  */
-export function prepareAlert(
-  input: z.output<typeof alertDraftSchema>,
+export async function prepareAlert(
+  input: ParsedAlertDraft,
   geography: AlertGeography,
-): AlertContent {
-  const draft = { ...input, start: input.start ?? new Date().toISOString() };
-  assertEndFollowsStart(draft, 'end');
-  draft.activePeriods.forEach((period, index) =>
-    assertEndFollowsStart(period, `activePeriods.${index}.end`),
-  );
-  assertConsistentScope(draft);
-  return { draft, impact: deriveImpact(draft, geography) };
+): Promise<AlertContent> {
+  const { draft, ...derivation } = await evaluateDraft(input, geography);
+  assertPublishable(derivation, geography);
+  return {
+    draft,
+    impact: {
+      ...derivation.impact,
+      binding: createTimetableBinding(draft, derivation.impact, geography),
+    },
+  };
 }

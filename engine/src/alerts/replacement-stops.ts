@@ -10,7 +10,7 @@ import {
   type TemporaryStop,
 } from '@ochava/contract';
 
-import type { LineNetwork,NetworkDirection } from './line-network.ts';
+import type { LineNetwork, NetworkDirection } from './line-network.ts';
 
 /** A bus serves a temporary stop that is within this distance of its path. */
 export const MAX_TEMPORARY_STOP_OFFSET_M = 60;

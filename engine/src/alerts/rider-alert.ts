@@ -1,62 +1,85 @@
-import { type Alert, expandRecurrence } from '@ochava/contract';
+import {
+  type AffectedSegment,
+  type Alert,
+  type AlertsResponse,
+  expandRecurrence,
+  type Notice,
+  type ServiceMessage,
+} from '@ochava/contract';
 
-import type { AlertGeography, AlertImpact, StoredAlert } from './alert-content.ts';
-import { AlertDraftError } from './alert-draft-error.ts';
-import { deriveImpact } from './derive-impact.ts';
+import type { ResolvedAlert } from './alert-content.ts';
+import { getDraftSchedule } from './prepare-alert.ts';
 
-interface RiderAlertContext {
-  readonly geography: AlertGeography;
-  readonly timeZone: string;
-  readonly now: Date;
+/** A client that does not read `recurrence` gets its periods for this many days. */
+const EXPANDED_DAY_COUNT = 42;
+
+function createMessage(
+  { id, draft, impact }: ResolvedAlert,
+  timeZone: string,
+  now: Date,
+): ServiceMessage {
+  const { title, body, translations } = draft;
+  const schedule = getDraftSchedule(draft, timeZone);
+  const fromMs = Math.max(Date.parse(draft.start), now.getTime());
+  const spans = schedule.recurrence
+    ? expandRecurrence(schedule.recurrence, fromMs, EXPANDED_DAY_COUNT)
+    : [];
+  const weeklyPeriods = spans.map(({ startMs, endMs }) => ({
+    start: new Date(startMs).toISOString(),
+    end: new Date(endMs).toISOString(),
+  }));
+  const activePeriods = [...draft.activePeriods, ...weeklyPeriods];
+  return { id, title, body, translations, lineIds: impact.lineIds, ...schedule, activePeriods };
+}
+
+function createNotice(
+  message: ServiceMessage,
+  { draft, impact, unresolvedReason }: ResolvedAlert,
+): Notice {
+  const { directionId, noticeEffect: effect } = draft;
+  const { lineIds, noticeStopIds = [] } = impact;
+  const selectsLines = draft.lineIds.length > 0 || draft.excludedLineIds.length > 0;
+  const lineSelectors = selectsLines
+    ? lineIds.map((lineId) => ({ lineId, ...(directionId !== null && { directionId }) }))
+    : [{}];
+  const selectors = lineSelectors.flatMap((selector) =>
+    noticeStopIds.length > 0 ? noticeStopIds.map((stopId) => ({ ...selector, stopId })) : selector,
+  );
+  return { ...message, effect, selectors: unresolvedReason ? [] : selectors };
 }
 
 /**
- * Derives the impact again, because the timetable may have changed since the alert was saved.
- * Returns the saved impact if the draft no longer fits the city.
+ * Converts an alert to what riders receive, with its recurrence expanded from `now`. A closed street
+ * that detours some lines and cuts others becomes two alerts, because an alert has one kind.
  */
-function deriveCurrentImpact(
-  { draft, impact }: StoredAlert,
-  geography: AlertGeography,
-): AlertImpact {
-  try {
-    return deriveImpact(draft, geography);
-  } catch (error) {
-    if (error instanceof AlertDraftError) return impact;
-    throw error;
-  }
-}
+export function createRiderMessages(
+  alert: ResolvedAlert,
+  timeZone: string,
+  now: Date,
+): AlertsResponse {
+  const { id, version, draft, impact } = alert;
+  const message = createMessage(alert, timeZone, now);
+  if (draft.kind === 'notice') return { alerts: [], notices: [createNotice(message, alert)] };
 
-/** Converts a stored alert to the form that riders receive, with its recurrence expanded from `now`. */
-export function createRiderAlert(
-  storedAlert: StoredAlert,
-  { geography, timeZone, now }: RiderAlertContext,
-): Alert {
-  const { id, version, draft } = storedAlert;
-  const { kind, title, body, translations, start, end, waypoints, recurrence } = draft;
-  const impact = deriveCurrentImpact(storedAlert, geography);
-  const recurringPeriods = recurrence
-    ? expandRecurrence(
-        { ...recurrence, timeZone },
-        Math.max(Date.parse(start), now.getTime()),
-        42,
-      ).map(({ startMs, endMs }) => ({
-        start: new Date(startMs).toISOString(),
-        end: new Date(endMs).toISOString(),
-      }))
-    : [];
-  return {
-    id,
+  const createAlert = (kind: Alert['kind'], affectedSegments: AffectedSegment[]): Alert => ({
+    ...message,
     version,
-    kind: kind === 'cut' ? 'cut' : 'detour',
-    title,
-    body,
-    translations,
-    start,
-    end,
-    waypoints,
-    ...impact,
-    ...(recurrence && { recurrence: { ...recurrence, timeZone } }),
-    activePeriods: [...draft.activePeriods, ...recurringPeriods],
-    detourShape: draft.detourShape ?? impact.affectedSegments.at(0)?.shape ?? null,
-  };
+    kind,
+    affectedSegments,
+    lineIds: [...new Set(affectedSegments.map(({ lineId }) => lineId))],
+    waypoints: draft.waypoints,
+    temporaryStops: impact.temporaryStops,
+    detourShape:
+      affectedSegments.length > 0
+        ? (draft.detourShape ?? affectedSegments[0]?.shape ?? null)
+        : null,
+  });
+  const { affectedSegments, cutSegments = [] } = impact;
+  const mainAlert = createAlert(draft.kind, affectedSegments);
+  if (cutSegments.length === 0) return { alerts: [mainAlert], notices: [] };
+
+  const cutAlert = createAlert('cut', cutSegments);
+  const alerts =
+    affectedSegments.length > 0 ? [mainAlert, { ...cutAlert, id: `${id}-cut` }] : [cutAlert];
+  return { alerts, notices: [] };
 }

@@ -2,10 +2,13 @@ import {
   type AffectedSegment,
   createWholeDirectionSegment,
   findNearest,
+  type LineDirectionReference,
+  type PolylineRange,
   type Stop,
 } from '@ochava/contract';
 
 import type { NetworkDirection } from './line-network.ts';
+import type { PathStop } from './line-paths.ts';
 
 /** A direction that does not serve a named stop uses its nearest stop within this distance. */
 const MAX_COUNTERPART_DISTANCE_M = 400;
@@ -21,8 +24,8 @@ interface StopIndexRange {
   readonly toIndex: number | null;
 }
 
-export function createRangeSegment(
-  direction: NetworkDirection,
+function createRangeSegment(
+  direction: LineDirectionReference & { readonly stops: readonly { readonly id: string }[] },
   { fromIndex, toIndex }: StopIndexRange,
 ): AffectedSegment {
   const stops = direction.stops.slice(fromIndex ?? 0, (toIndex ?? Infinity) + 1);
@@ -33,6 +36,19 @@ export function createRangeSegment(
     toStopId: toIndex === null ? null : (stopIds.at(-1) ?? null),
     stopIds,
   };
+}
+
+/** Returns the segment from the last stop before `range` of a path to the first stop after it. */
+export function createEnclosingSegment(
+  direction: LineDirectionReference & { readonly stops: readonly PathStop[] },
+  { fromM, toM }: PolylineRange,
+): AffectedSegment {
+  const fromIndex = direction.stops.findLastIndex(({ alongM }) => alongM <= fromM);
+  const toIndex = direction.stops.findIndex(({ alongM }) => alongM >= toM);
+  return createRangeSegment(direction, {
+    fromIndex: fromIndex === -1 ? null : fromIndex,
+    toIndex: toIndex === -1 ? null : toIndex,
+  });
 }
 
 /** Returns the indexes at which `direction` visits `stop` or, if it never does, its nearest stop. */

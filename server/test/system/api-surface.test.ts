@@ -33,7 +33,7 @@ await revokeAccessToken(database, 'revoked');
 
 const paths: OpenApiPaths = (await server.inject('/docs/json')).json().paths;
 const adminOperations = Object.entries(paths)
-  .filter(([path]) => path.startsWith('/admin'))
+  .filter(([path]) => path.startsWith('/admin') && path !== '/admin/session')
   .flatMap(([path, operations]) =>
     Object.entries(operations).map(([method, { requestBody }]) => ({
       name: `${method.toUpperCase()} ${path}`,
@@ -50,6 +50,18 @@ const adminOperations = Object.entries(paths)
 
 test('the OpenAPI document has admin routes for every role', () => {
   assert.deepEqual(new Set(adminOperations.map(({ role }) => role)), new Set(ROLES));
+});
+
+for (const role of ROLES) {
+  test(`GET /admin/session tells a ${role} token its role`, async () => {
+    const headers = await createAuthorizationHeaders(database, role);
+
+    assert.equal((await server.inject({ url: '/admin/session', headers })).json().role, role);
+  });
+}
+
+test('GET /admin/session returns 401 without a token', async () => {
+  assert.equal((await server.inject('/admin/session')).statusCode, 401);
 });
 
 for (const [index, { name, request, role }] of adminOperations.entries()) {
@@ -96,6 +108,7 @@ test('/health is ok with a database and a current timetable', async () => {
     status: 'ok',
     database: 'up',
     feeds: [],
+    unresolved: { alertIds: [], tourIds: [] },
     timetable: { lastServiceDate: '2099-12-31', warning: null },
   });
 });

@@ -1,14 +1,13 @@
 import type {
-  Alert,
   CardStatus,
   Coordinate,
   NewsItem,
-  ParsedAlertDraft,
   StopReference,
   TaxiStatus,
   Tour,
   TourMode,
 } from '@ochava/contract';
+import type { AlertContent } from '@ochava/engine/alerts/alert-content.ts';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export const ROLES = ['editor', 'fare-system', 'dispatcher'] as const;
@@ -93,9 +92,9 @@ interface AlertsTable {
   readonly id: Generated<string>;
   readonly version: Generated<number>;
   /** The alert as the editor submitted it. */
-  readonly draft: JSONColumnType<ParsedAlertDraft & { readonly start: string }>;
+  readonly draft: JSONColumnType<AlertContent['draft']>;
   /** The effects that the server derived from `draft` when it was saved. */
-  readonly impact: JSONColumnType<Pick<Alert, 'lineIds' | 'temporaryStops' | 'affectedSegments'>>;
+  readonly impact: JSONColumnType<AlertContent['impact']>;
   readonly endsAt: Date | null;
   readonly createdAt: Generated<Date>;
 }

@@ -1,26 +1,31 @@
 import {
-  alertDraftSchema,
+  alertCreationSchema,
+  alertPreviewRequestSchema,
+  alertPreviewSchema,
   alertUpdateSchema,
   type EditableAlert,
   editableAlertSchema,
   editableAlertsResponseSchema,
+  findNextOccurrence,
 } from '@ochava/contract';
-import type {
-  AlertContent,
-  AlertGeography,
-  StoredAlert,
-} from '@ochava/engine/alerts/alert-content.ts';
+import type { AlertGeography, StoredAlert } from '@ochava/engine/alerts/alert-content.ts';
 import { AlertDraftError } from '@ochava/engine/alerts/alert-draft-error.ts';
-import { alertPreviewSchema, createAlertPreview } from '@ochava/engine/alerts/alert-preview.ts';
-import { prepareAlert } from '@ochava/engine/alerts/prepare-alert.ts';
+import { createAlertPreview } from '@ochava/engine/alerts/alert-preview.ts';
+import {
+  assertOccursAfter,
+  evaluateDraft,
+  getDraftSchedule,
+  prepareAlert,
+} from '@ochava/engine/alerts/prepare-alert.ts';
 import type { FastifyRequest } from 'fastify';
 
 import { runAuditedWrite } from '../../core/audit-log.ts';
 import type { Queryable } from '../../core/database/database.ts';
-import { createFieldError } from '../../core/http-error.ts';
+import { InvalidFieldError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import { noContentResponse, uuidParamsSchema } from '../../core/route-schemas.ts';
 import {
+  createConflictError,
   deleteAlert,
   endAlert,
   insertAlert,
@@ -28,6 +33,8 @@ import {
   readAlert,
   updateAlert,
 } from './alert-queries.ts';
+import type { AlertStore } from './alert-store.ts';
+import { applyAlertUpdate } from './alert-update.ts';
 import { createExampleDrafts } from './example-drafts.ts';
 
 export const ALERTS_TAG = 'Alerts';
@@ -38,30 +45,35 @@ const oneAlertSchema = { tags, params: uuidParamsSchema, response: { 200: editab
 interface AdminDependencies {
   readonly database: Queryable;
   readonly geography: AlertGeography;
+  readonly store: AlertStore;
   /** The routes await this callback after each committed write. */
   readonly onWrite: () => Promise<void>;
 }
 
-function toEditableAlert({ id, version, draft, impact }: StoredAlert): EditableAlert {
+async function toEditableAlert(
+  { store, geography }: AdminDependencies,
+  record: StoredAlert,
+): Promise<EditableAlert> {
+  const { id, version, draft, impact, unresolvedReason } = await store.resolveRecord(record);
+  const now = new Date();
+  const occurrence = findNextOccurrence(getDraftSchedule(draft, geography.timeZone), now);
+  const unendedStatus = occurrence && occurrence.start <= now ? 'current' : 'upcoming';
   return {
     id,
     version,
-    ...alertDraftSchema.parse(draft),
-    start: draft.start,
-    status: 'current',
+    ...draft,
+    status: occurrence ? unendedStatus : 'ended',
     affectedLineIds: impact.lineIds,
-    affectedSegments: impact.affectedSegments,
-    unresolvedReason: null,
+    affectedSegments: [...impact.affectedSegments, ...(impact.cutSegments ?? [])],
+    unresolvedReason,
   };
 }
 
-/** Calls `prepareAlert` and converts an `AlertDraftError` to a 400 response. */
-function prepareRequestAlert(...parameters: Parameters<typeof prepareAlert>): AlertContent {
-  try {
-    return prepareAlert(...parameters);
-  } catch (error) {
-    throw error instanceof AlertDraftError ? createFieldError(error.field, error.problem) : error;
-  }
+/** Passes an `AlertDraftError` on to the server's error handler as a 400 error. */
+function convertDraftError(error: unknown): never {
+  throw error instanceof AlertDraftError
+    ? new InvalidFieldError(error.field, error.message, error.reason)
+    : error;
 }
 
 async function commitWrite<Result extends { readonly id: string }>(
@@ -74,67 +86,82 @@ async function commitWrite<Result extends { readonly id: string }>(
   return result;
 }
 
-function registerReadRoutes(server: HttpServer, { database }: AdminDependencies): void {
+function registerReadRoutes(server: HttpServer, dependencies: AdminDependencies): void {
+  const { database } = dependencies;
   const response = { 200: editableAlertsResponseSchema };
   server.get(
     '/admin/alerts',
     { config, schema: { tags, summary: "List the editors' alerts, current ones first", response } },
-    async () => ({ alerts: (await listAlerts(database)).map(toEditableAlert) }),
+    async () => ({
+      alerts: await Array.fromAsync(await listAlerts(database), (record) =>
+        toEditableAlert(dependencies, record),
+      ),
+    }),
   );
   server.get(
     '/admin/alerts/:id',
     { config, schema: { ...oneAlertSchema, summary: 'Read an alert for editing' } },
-    async (request) => toEditableAlert(await readAlert(database, request.params.id)),
+    async (request) => toEditableAlert(dependencies, await readAlert(database, request.params.id)),
   );
 }
 
 function registerDraftRoutes(server: HttpServer, dependencies: AdminDependencies): void {
-  const { geography } = dependencies;
-  const examples = createExampleDrafts(geography);
-  const body = alertDraftSchema.meta({ examples });
-  const updateBody = alertUpdateSchema.meta({
-    examples: examples.map((example) => ({ ...example, version: 1 })),
-  });
+  const { database, geography } = dependencies;
+  const examples = createExampleDrafts(geography.network);
+  const options = { config, errorHandler: convertDraftError };
 
-  const previewSummary = 'Show the effects of an alert as GeoJSON, without publishing it';
   server.post(
     '/admin/alerts/preview',
     {
-      config,
-      schema: { tags, summary: previewSummary, body, response: { 200: alertPreviewSchema } },
+      ...options,
+      schema: {
+        tags,
+        summary: 'Show the effects of an alert, without publishing it',
+        body: alertPreviewRequestSchema.meta({ examples }),
+        response: { 200: alertPreviewSchema },
+      },
     },
-    (request) => {
-      const { impact } = prepareRequestAlert(request.body, geography);
-      return createAlertPreview(impact.affectedSegments, geography.network);
-    },
+    async ({ body }) => createAlertPreview(await evaluateDraft(body, geography), geography.network),
   );
 
   server.post(
     '/admin/alerts',
     {
-      config,
-      schema: { tags, summary: 'Publish an alert', body, response: { 201: editableAlertSchema } },
+      ...options,
+      schema: {
+        tags,
+        summary: 'Publish an alert',
+        body: alertCreationSchema.meta({ examples }),
+        response: { 201: editableAlertSchema },
+      },
     },
     async (request, reply) => {
-      const content = prepareRequestAlert(request.body, geography);
+      const { id, ...draft } = request.body;
+      const content = await prepareAlert(draft, geography);
+      assertOccursAfter(content.draft, new Date(), geography.timeZone);
       const record = await commitWrite(dependencies, request, (transaction) =>
-        insertAlert(transaction, content),
+        insertAlert(transaction, id, content),
       );
-      return reply.code(201).send(toEditableAlert(record));
+      return reply.code(201).send(await toEditableAlert(dependencies, record));
     },
   );
 
+  const body = alertUpdateSchema.meta({
+    examples: examples.map((example) => ({ ...example, version: 1 })),
+  });
   server.put(
     '/admin/alerts/:id',
-    { config, schema: { ...oneAlertSchema, summary: 'Replace an alert', body: updateBody } },
+    { ...options, schema: { ...oneAlertSchema, summary: 'Replace an alert', body } },
     async (request) => {
-      const { version } = request.body;
-      const draft = alertDraftSchema.strip().parse(request.body);
-      const content = prepareRequestAlert(draft, geography);
+      const stored = await readAlert(database, request.params.id);
+      if (stored.version !== request.body.version) throw createConflictError(request.body.version);
+      const content = await prepareAlert(applyAlertUpdate(stored.draft, request.body), geography);
+      // An update may end an alert or correct an ended one, so a past occurrence is enough.
+      assertOccursAfter(content.draft, new Date(content.draft.start), geography.timeZone);
       const record = await commitWrite(dependencies, request, (transaction) =>
-        updateAlert(transaction, { id: request.params.id, version }, content),
+        updateAlert(transaction, stored, content),
       );
-      return toEditableAlert(record);
+      return toEditableAlert(dependencies, record);
     },
   );
 }
@@ -147,7 +174,7 @@ function registerRemovalRoutes(server: HttpServer, dependencies: AdminDependenci
       const record = await commitWrite(dependencies, request, (transaction) =>
         endAlert(transaction, request.params.id),
       );
-      return toEditableAlert(record);
+      return toEditableAlert(dependencies, record);
     },
   );
   server.delete(

@@ -1,4 +1,10 @@
-import type { AlertContent, StoredAlert } from '@ochava/engine/alerts/alert-content.ts';
+import { alertDraftSchema } from '@ochava/contract';
+import type {
+  AlertContent,
+  AlertGeography,
+  StoredAlert,
+} from '@ochava/engine/alerts/alert-content.ts';
+import { inferTimetableBinding } from '@ochava/engine/alerts/timetable-binding.ts';
 import { min } from 'date-fns/min';
 import { type Insertable, sql } from 'kysely';
 
@@ -7,6 +13,13 @@ import type { Tables } from '../../core/database/tables.ts';
 import { HttpError } from '../../core/http-error.ts';
 
 const MAX_LISTED_ALERT_COUNT = 500;
+
+const DRAFT_DEFAULTS = alertDraftSchema.parse({ kind: 'cut', title: 'Untitled' });
+
+/** A stored draft lacks the fields that were introduced after it was saved. */
+function toStoredAlert({ id, version, draft, impact }: StoredAlert): StoredAlert {
+  return { id, version, draft: { ...DRAFT_DEFAULTS, ...draft }, impact };
+}
 
 function toColumns({ draft, impact }: AlertContent): Insertable<Tables['alerts']> {
   return {
@@ -28,7 +41,8 @@ export function listAlerts(database: Queryable): Promise<StoredAlert[]> {
     .orderBy('endsAt', (order) => order.desc().nullsFirst())
     .orderBy('createdAt', 'desc')
     .limit(MAX_LISTED_ALERT_COUNT)
-    .execute();
+    .execute()
+    .then((rows) => rows.map(toStoredAlert));
 }
 
 /** Lists the active and upcoming alerts, newest first. */
@@ -38,61 +52,87 @@ export function listCurrentAlerts(database: Queryable): Promise<StoredAlert[]> {
     .selectAll()
     .where((where) => where('endsAt', 'is', null).or('endsAt', '>', new Date()))
     .orderBy('createdAt', 'desc')
-    .execute();
+    .execute()
+    .then((rows) => rows.map(toStoredAlert));
 }
 
-/** Locks the row, so inside a transaction other writers wait until it ends. */
 export function readAlert(database: Queryable, id: string): Promise<StoredAlert> {
   return database
     .selectFrom('alerts')
     .selectAll()
     .where('id', '=', id)
-    .forUpdate()
-    .executeTakeFirstOrThrow(() => createNotFoundError(id));
+    .executeTakeFirstOrThrow(() => createNotFoundError(id))
+    .then(toStoredAlert);
 }
 
-export function insertAlert(database: Queryable, content: AlertContent): Promise<StoredAlert> {
+/** Throws an `HttpError` with status 409 if an alert has `id`. */
+export function insertAlert(
+  database: Queryable,
+  id: string | undefined,
+  content: AlertContent,
+): Promise<StoredAlert> {
   return database
     .insertInto('alerts')
-    .values(toColumns(content))
+    .values({ id, ...toColumns(content) })
+    .onConflict((conflict) => conflict.doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(
+      () => new HttpError(409, 'alert_exists', `id: alert "${id}" is already published`),
+    );
 }
 
-function writeNextVersion(
-  transaction: Queryable,
-  id: string,
-  content: AlertContent,
-): Promise<StoredAlert> {
-  return transaction
-    .updateTable('alerts')
-    .set({ ...toColumns(content), version: sql`version + 1` })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
-/** Throws an `HttpError` with status 409 unless `version` equals the stored version. */
-export async function updateAlert(
-  transaction: Queryable,
-  { id, version }: Pick<StoredAlert, 'id' | 'version'>,
-  content: AlertContent,
-): Promise<StoredAlert> {
-  const stored = await readAlert(transaction, id);
-  if (stored.version === version) return writeNextVersion(transaction, id, content);
-  throw new HttpError(
+export function createConflictError(version: number): HttpError {
+  return new HttpError(
     409,
     'version_conflict',
-    `version: is ${version}, but the alert is at version ${stored.version}; read it and edit again`,
+    `version: the alert has changed since version ${version}; read it and edit again`,
   );
 }
 
+/** Throws an `HttpError` with status 409 unless `version` equals the stored version. */
+export function updateAlert(
+  database: Queryable,
+  { id, version }: Pick<StoredAlert, 'id' | 'version'>,
+  content: AlertContent,
+): Promise<StoredAlert> {
+  return database
+    .updateTable('alerts')
+    .set({ ...toColumns(content), version: version + 1 })
+    .where('id', '=', id)
+    .where('version', '=', version)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => createConflictError(version));
+}
+
 export async function endAlert(transaction: Queryable, id: string): Promise<StoredAlert> {
-  const { draft, impact } = await readAlert(transaction, id);
+  await transaction.selectFrom('alerts').select('id').where('id', '=', id).forUpdate().execute();
+  const { version, draft, impact } = await readAlert(transaction, id);
   const now = new Date();
   const start = min([draft.start, now]).toISOString();
   const end = min([draft.end ?? now, now]).toISOString();
-  return writeNextVersion(transaction, id, { draft: { ...draft, start, end }, impact });
+  return updateAlert(transaction, { id, version }, { draft: { ...draft, start, end }, impact });
+}
+
+/** Stores the binding of each alert that has none, so that it survives a new timetable. */
+export async function backfillBindings(
+  database: Queryable,
+  geography: AlertGeography,
+): Promise<void> {
+  const rows = await database
+    .selectFrom('alerts')
+    .selectAll()
+    .where(sql<boolean>`impact->'binding' IS NULL`)
+    .execute();
+  for (const alert of rows.map(toStoredAlert)) {
+    const binding = inferTimetableBinding(alert, geography);
+    if (!binding) continue;
+    await database
+      .updateTable('alerts')
+      .set({ impact: JSON.stringify({ ...alert.impact, binding }) })
+      .where('id', '=', alert.id)
+      .where('version', '=', alert.version)
+      .execute();
+  }
 }
 
 export function deleteAlert(database: Queryable, id: string): Promise<{ id: string }> {

@@ -6,9 +6,14 @@ import {
   findNextOccurrence,
   type ServiceMessage,
 } from '@ochava/contract';
-import type { AlertGeography, StoredAlert } from '@ochava/engine/alerts/alert-content.ts';
+import type {
+  AlertGeography,
+  ResolvedAlert,
+  StoredAlert,
+} from '@ochava/engine/alerts/alert-content.ts';
 import { assignReplacementStops } from '@ochava/engine/alerts/replacement-stops.ts';
-import { createRiderAlert } from '@ochava/engine/alerts/rider-alert.ts';
+import { resolveAlert } from '@ochava/engine/alerts/resolve-alert.ts';
+import { createRiderMessages } from '@ochava/engine/alerts/rider-alert.ts';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Queryable } from '../../core/database/database.ts';
@@ -17,13 +22,28 @@ import { listCurrentAlerts } from './alert-queries.ts';
 interface AlertStoreOptions {
   readonly database: Queryable;
   readonly geography: AlertGeography;
-  readonly timeZone: string;
+}
+
+interface LoadedAlert {
+  readonly alert: ResolvedAlert;
+  /** The day from which the recurring periods of `messages` are expanded. */
+  readonly dayNumber: number;
+  readonly messages: AlertsResponse;
+}
+
+function selectCurrentMessages(sources: readonly AlertsResponse[]): AlertsResponse {
+  const now = new Date();
+  const isCurrent = (message: ServiceMessage): boolean => findNextOccurrence(message, now) !== null;
+  return {
+    alerts: sources.flatMap(({ alerts }) => alerts).filter(isCurrent),
+    notices: sources.flatMap(({ notices }) => notices).filter(isCurrent),
+  };
 }
 
 /** Holds the editors' and the feed's alerts in memory, so that a read needs no database query. */
 export class AlertStore {
   readonly #options: AlertStoreOptions;
-  #editorAlertsByRevision = new Map<string, Alert>();
+  #loadedAlertsById = new Map<string, LoadedAlert>();
   #feedMessages: AlertsResponse = { alerts: [], notices: [] };
   #sourceAlerts: readonly Alert[] = [];
   #response: AlertsResponse = { alerts: [], notices: [] };
@@ -39,46 +59,65 @@ export class AlertStore {
     return this.#response;
   }
 
+  /** Returns the active and upcoming alerts and notices without those of the feed. */
+  getEditorMessages(): AlertsResponse {
+    return selectCurrentMessages(
+      [...this.#loadedAlertsById.values()].map(({ messages }) => messages),
+    );
+  }
+
+  /** Lists the active and upcoming alerts that do not fit the timetable. */
+  listUnresolvedIds(): string[] {
+    const { alerts, notices } = this.getEditorMessages();
+    return [...alerts, ...notices]
+      .map(({ id }) => id)
+      .filter((id) => this.#loadedAlertsById.get(id)?.alert.unresolvedReason);
+  }
+
   setFeedMessages(messages: AlertsResponse): void {
     this.#feedMessages = messages;
     this.#updateResponse();
+  }
+
+  /** Applies `record` to the current timetable, unless the store has already loaded its version. */
+  async resolveRecord(record: StoredAlert): Promise<ResolvedAlert> {
+    const loadedAlert = this.#loadedAlertsById.get(record.id)?.alert;
+    return loadedAlert?.version === record.version
+      ? loadedAlert
+      : resolveAlert(record, this.#options.geography);
   }
 
   /** Rejects if the database is unavailable, and then keeps the previously loaded alerts. */
   async loadEditorAlerts(): Promise<void> {
     const loadNumber = ++this.#startedLoadCount;
     const records = await listCurrentAlerts(this.#options.database);
+    const loadedAlerts = await Array.fromAsync(records, (record) => this.#loadRecord(record));
     // A poll that started before a write can finish after the load that follows the write.
     if (loadNumber < this.#appliedLoadNumber) return;
     this.#appliedLoadNumber = loadNumber;
 
-    // The day is part of the revision, because recurring periods are expanded from today.
-    const dayNumber = Math.floor(Date.now() / millisecondsInDay);
-    this.#editorAlertsByRevision = new Map(
-      records.map((record) => {
-        const revision = `${record.id} ${record.version} ${dayNumber}`;
-        return [
-          revision,
-          this.#editorAlertsByRevision.get(revision) ?? this.#convertRecord(record),
-        ];
-      }),
-    );
+    this.#loadedAlertsById = new Map(loadedAlerts.map((loaded) => [loaded.alert.id, loaded]));
     this.#updateResponse();
   }
 
-  #convertRecord(record: StoredAlert): Alert {
-    const { geography, timeZone } = this.#options;
-    return createRiderAlert(record, { geography, timeZone, now: new Date() });
+  async #loadRecord(record: StoredAlert): Promise<LoadedAlert> {
+    const alert = await this.resolveRecord(record);
+    const now = new Date();
+    const dayNumber = Math.floor(now.getTime() / millisecondsInDay);
+    const previous = this.#loadedAlertsById.get(record.id);
+    if (previous?.alert === alert && previous.dayNumber === dayNumber) return previous;
+    return {
+      alert,
+      dayNumber,
+      messages: createRiderMessages(alert, this.#options.geography.timeZone, now),
+    };
   }
 
   #updateResponse(): void {
-    const now = new Date();
-    const isCurrent = (message: ServiceMessage): boolean =>
-      findNextOccurrence(message, now) !== null;
-    const alerts = [...this.#editorAlertsByRevision.values(), ...this.#feedMessages.alerts].filter(
-      isCurrent,
-    );
-    const notices = this.#feedMessages.notices.filter(isCurrent);
+    const { alerts, notices } = selectCurrentMessages([
+      this.getEditorMessages(),
+      this.#feedMessages,
+    ]);
 
     // `alerts` keeps its identity when only notices change, because the planner caches by it.
     if (!isDeepStrictEqual(alerts, this.#sourceAlerts)) {

@@ -14,10 +14,12 @@ import {
 } from '@ochava/contract';
 import type { LineNetwork } from '@ochava/engine/alerts/line-network.ts';
 import { deriveClosedStopSegments } from '@ochava/engine/alerts/stop-segments.ts';
+import { removeDuplicates } from '@ochava/engine/common/remove-duplicates.ts';
 import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import type { TripClosure } from '@ochava/engine/timetable/trip-closures.ts';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
+import { isRangeEntityId, joinStopSegments } from './feed-ranges.ts';
 import {
   listSelectedLineIds,
   resolveSelector,
@@ -150,10 +152,6 @@ function listNoticeLineIds(selection: Selection, network: LineNetwork): readonly
   );
 }
 
-function removeDuplicates<Item>(items: readonly Item[]): Item[] {
-  return [...new Map(items.map((item) => [JSON.stringify(item), item])).values()];
-}
-
 function createAlert(
   message: Omit<ServiceMessage, 'lineIds'>,
   kind: Alert['kind'],
@@ -195,8 +193,10 @@ function convertAlert(
         .filter(({ trip }) => !trip)
         .flatMap((selection) => listSegments(selection, kind, network))
     : [];
-  if (kind && segments.length > 0)
-    return { alerts: [createAlert(message, kind, segments)], tripClosures };
+  if (kind && segments.length > 0) {
+    const affectedSegments = isRangeEntityId(entityId) ? joinStopSegments(segments) : segments;
+    return { alerts: [createAlert(message, kind, affectedSegments)], tripClosures };
+  }
 
   const isWholeTripCancelled = tripClosures.some(({ stopIds }) => stopIds === null);
   const effect =

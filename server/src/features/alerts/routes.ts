@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import {
   type Alert,
   alertsResponseSchema,
@@ -5,6 +7,8 @@ import {
   type Line,
   type Stop,
 } from '@ochava/contract';
+import type { AlertGeography } from '@ochava/engine/alerts/alert-content.ts';
+import type { AlertRouter } from '@ochava/engine/alerts/alert-router.ts';
 import { LineNetwork } from '@ochava/engine/alerts/line-network.ts';
 import type { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
@@ -20,8 +24,10 @@ import { startPeriodicTask } from '../../core/periodic-task.ts';
 import { registerReferenceRoute } from '../../core/reference-route.ts';
 import { decodeFeedMessage } from '../realtime/decode-feed-message.ts';
 import { ALERTS_TAG, registerAlertAdminRoutes } from './admin-routes.ts';
+import { backfillBindings } from './alert-queries.ts';
 import { AlertStore } from './alert-store.ts';
 import { convertFeedAlerts, type FeedAlerts } from './feed-alerts.ts';
+import { encodeAlertFeed } from './feed-export.ts';
 
 /** This interval bounds the time until a replica serves a change that another replica wrote. */
 const DATABASE_POLL_INTERVAL_MS = 2000;
@@ -35,6 +41,7 @@ interface AlertDependencies {
   readonly timetable: Timetable;
   readonly streetGraph: StreetGraph;
   readonly placeIndex: PlaceIndex;
+  readonly router: AlertRouter;
   /** The URL of the GTFS-Realtime alerts feed. */
   readonly feedUrl?: string;
   readonly feedHeaders?: FeedHeaders;
@@ -43,6 +50,7 @@ interface AlertDependencies {
 interface AlertService {
   /** Returns the active and upcoming alerts, as the same array until one of them changes. */
   readonly getAlerts: () => readonly Alert[];
+  readonly listUnresolvedAlertIds: () => string[];
   /** The caller must stop this poller. It is undefined without `feedUrl`. */
   readonly alertFeed: FeedPoller<FeedAlerts> | undefined;
 }
@@ -67,15 +75,43 @@ function startAlertFeed(
   });
 }
 
+function createGeography(dependencies: AlertDependencies): AlertGeography {
+  const { city, lines, stops, streetGraph, placeIndex, router } = dependencies;
+  return {
+    network: new LineNetwork(dependencies),
+    streetRouter: new StreetRouter(streetGraph),
+    router,
+    placeIndex,
+    timeZone: city.timeZone,
+    timetableHash: hash('sha256', JSON.stringify([lines, stops])),
+  };
+}
+
+function registerFeedRoute(server: HttpServer, store: AlertStore, lines: readonly Line[]): void {
+  const lineIds = lines.map(({ id }) => id);
+  server.get(
+    '/gtfs-realtime/alerts',
+    { schema: { tags: [ALERTS_TAG], summary: "Get the editors' alerts as a GTFS-Realtime feed" } },
+    (_, reply) =>
+      reply
+        .type('application/x-protobuf')
+        .header('cache-control', 'no-cache')
+        .send(encodeAlertFeed(store.getEditorMessages(), lineIds, new Date())),
+  );
+}
+
 /** Resolves once the stored alerts are loaded, and keeps them current until `server` closes. */
 export async function registerAlertRoutes(
   server: HttpServer,
   dependencies: AlertDependencies,
 ): Promise<AlertService> {
-  const { database, city, timetable, streetGraph, placeIndex, feedUrl, feedHeaders } = dependencies;
-  const network = new LineNetwork(dependencies);
-  const geography = { network, streetRouter: new StreetRouter(streetGraph), placeIndex };
-  const store = new AlertStore({ database, geography, timeZone: city.timeZone });
+  const { database, timetable, lines, feedUrl, feedHeaders } = dependencies;
+  const geography = createGeography(dependencies);
+  const { network } = geography;
+  await backfillBindings(database, geography).catch((error: unknown) =>
+    server.log.warn({ cause: String(error) }, 'timetable bindings of alerts were not stored'),
+  );
+  const store = new AlertStore({ database, geography });
   await store.loadEditorAlerts();
 
   const logLoadError = (error: unknown): void =>
@@ -94,7 +130,9 @@ export async function registerAlertRoutes(
     schema: alertsResponseSchema,
     getBody: () => store.getResponse(),
   });
+  registerFeedRoute(server, store, lines);
   registerAlertAdminRoutes(server, {
+    store,
     database,
     geography,
     onWrite: () => store.loadEditorAlerts().catch(logLoadError),
@@ -102,6 +140,7 @@ export async function registerAlertRoutes(
 
   return {
     getAlerts: () => store.getResponse().alerts,
+    listUnresolvedAlertIds: () => store.listUnresolvedIds(),
     alertFeed: feedUrl
       ? startAlertFeed({ url: feedUrl, headers: feedHeaders }, { network, timetable }, store)
       : undefined,

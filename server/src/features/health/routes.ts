@@ -1,4 +1,4 @@
-import { serviceDateSchema } from '@ochava/contract';
+import { type AdminTour, serviceDateSchema } from '@ochava/contract';
 import { getTimetableWarning } from '@ochava/engine/city/timetable-expiry.ts';
 import type { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { sql } from 'kysely';
@@ -23,6 +23,9 @@ const healthSchema = z.object({
       .nullable()
       .describe('Set if the timetable ends within 14 days or has no trip in the next 7'),
   }),
+  unresolved: z
+    .object({ alertIds: z.array(z.string()), tourIds: z.array(z.string()) })
+    .describe('The alerts and tours that name a line or stop that the timetable lacks'),
 });
 type Health = z.infer<typeof healthSchema>;
 
@@ -32,6 +35,8 @@ interface HealthDependencies {
   readonly timetable: Timetable;
   readonly lastServiceDate: string;
   readonly pollers: readonly Pick<FeedPoller<unknown>, 'getStatus'>[];
+  readonly listUnresolvedAlertIds: () => string[];
+  readonly listTours: () => Promise<AdminTour[]>;
 }
 
 async function checkDatabase({
@@ -51,17 +56,33 @@ async function checkDatabase({
   }
 }
 
+/** Lists no tours if they cannot be read, which the `database` field reports. */
+async function listUnresolvedIds(
+  dependencies: HealthDependencies,
+  database: Health['database'],
+): Promise<Health['unresolved']> {
+  const tours = database === 'down' ? [] : await dependencies.listTours().catch(() => []);
+  return {
+    alertIds: dependencies.listUnresolvedAlertIds(),
+    tourIds: tours.filter(({ unresolvedStops }) => unresolvedStops.length > 0).map(({ id }) => id),
+  };
+}
+
 async function checkHealth(dependencies: HealthDependencies): Promise<Health> {
   const { lastServiceDate, pollers } = dependencies;
   const database = await checkDatabase(dependencies);
   const feeds = pollers.map((poller) => poller.getStatus());
   const warning = getTimetableWarning(dependencies, new Date());
-  const isHealthy = database === 'up' && !warning && feeds.every(({ error }) => error === null);
+  const unresolved = await listUnresolvedIds(dependencies, database);
+  const isResolved = unresolved.alertIds.length + unresolved.tourIds.length === 0;
+  const isHealthy =
+    database === 'up' && isResolved && !warning && feeds.every(({ error }) => error === null);
   return {
     status: isHealthy ? 'ok' : 'degraded',
     database,
     feeds,
     timetable: { lastServiceDate, warning },
+    unresolved,
   };
 }
 
