@@ -146,6 +146,15 @@ export function evaluateStopVisit(alerts: readonly Alert[], visit: StopVisit): S
   return { alerts: closure ? [closure.alert, ...otherAlerts] : otherAlerts, closure };
 }
 
+/** A temporary stop is in no trip's visits. It is served while an active alert directs riders to it. */
+export function isTemporaryStopServed(alerts: readonly Alert[], visit: StopVisit): boolean {
+  return findAlertEffects(alerts, visit).some(
+    ({ alert, segment }) =>
+      isAlertActive(alert, visit.time) &&
+      segment.replacementStops.some(({ stopId }) => stopId === visit.stopId),
+  );
+}
+
 function isRideAffected(segment: AffectedSegment, { stopIds }: Ride): boolean {
   const isAtReplacementStop = segment.replacementStops.some(
     ({ stopId }) => stopId === stopIds.at(0) || stopId === stopIds.at(-1),

@@ -17,10 +17,11 @@ export function listAddedRuns(
 ): Trip[] {
   const service = findAddedService({ timetable, realtime, nowMs });
   if (!service) return [];
-  return service.trips.flatMap(({ dayNumber, path }, tripIndex) => {
+  return service.trips.flatMap(({ dayNumber, path, replacedTripIndex }, tripIndex) => {
     const serviceDay = timetable.getServiceDay(dayNumber);
     const update = service.realtime.findTripUpdate(tripIndex, dayNumber, nowMs);
-    const trip = createTrip(service.timetable, { tripIndex, serviceDay, update }, fromMs);
+    const isAdded = replacedTripIndex === null;
+    const trip = createTrip(service.timetable, { tripIndex, serviceDay, update, isAdded }, fromMs);
     const isInWindow =
       trip.getArrivalTime(path.visits.length - 1) >= 0 &&
       trip.getDepartureTime(0) <= (toMs - fromMs) / 1000;

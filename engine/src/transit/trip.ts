@@ -9,6 +9,8 @@ export interface TripInstance {
   readonly tripIndex: number;
   readonly serviceDay: ServiceDay;
   readonly update: TripUpdate | undefined;
+  /** True for an added trip that replaces no scheduled trip. */
+  readonly isAdded?: boolean;
 }
 
 /** The time at `position` is `baseTime + offsets[firstIndex + position]`; a mirror subtracts both. */

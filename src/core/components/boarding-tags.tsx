@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Ban from 'lucide-react-native/icons/ban';
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import Hand from 'lucide-react-native/icons/hand';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ const FACT_STYLES: Readonly<Record<BoardingFact['kind'], { icon: LucideIcon; ton
   platform: { icon: Signpost, tone: 'neutral' },
   request: { icon: Hand, tone: 'warning' },
   accessible: { icon: Accessibility, tone: 'neutral' },
+  unknown: { icon: CircleHelp, tone: 'warning' },
   inaccessible: { icon: Ban, tone: 'warning' },
 };
 

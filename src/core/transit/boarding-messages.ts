@@ -7,7 +7,7 @@ type Translate = Formatters['t'];
 
 /** Something that a rider should know before using a stop or a vehicle. */
 export interface BoardingFact {
-  readonly kind: 'platform' | 'request' | WheelchairAccess;
+  readonly kind: 'platform' | 'request' | 'unknown' | WheelchairAccess;
   readonly text: string;
 }
 
@@ -16,7 +16,8 @@ interface BoardingDetails {
   readonly pickupRequest?: StopRequest;
   readonly dropOffRequest?: StopRequest;
   readonly stopAccess?: WheelchairAccess;
-  readonly vehicleAccess?: WheelchairAccess;
+  /** `unknown` states that the feed says nothing, which matters on a step-free trip. */
+  readonly vehicleAccess?: WheelchairAccess | 'unknown';
 }
 
 /** Returns "line 120" for a bus, and names any other vehicle, as in "metro line M1". */

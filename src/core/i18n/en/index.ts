@@ -9,6 +9,7 @@ export { fares } from './fares';
 export { guidance } from './guidance';
 export { home } from './home';
 export { hours } from './hours';
+export { itinerary } from './itinerary';
 export { lines } from './lines';
 export { news } from './news';
 export { offline } from './offline';

@@ -20,7 +20,11 @@ export const transit = {
   },
   stopAccess: { accessible: 'Wheelchair access', inaccessible: 'No wheelchair access' },
   accessible: 'Accessible',
-  vehicleAccess: { accessible: 'Accessible vehicle', inaccessible: 'Vehicle not accessible' },
+  vehicleAccess: {
+    unknown: 'Vehicle access not confirmed',
+    accessible: 'Accessible vehicle',
+    inaccessible: 'Vehicle not accessible',
+  },
   vehicles: {
     bus: 'bus',
     trolleybus: 'trolleybus',

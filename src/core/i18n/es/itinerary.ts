@@ -1,6 +1,35 @@
 import type { itinerary as english } from '../en/itinerary';
 
 export const itinerary: typeof english = {
+  changes: {
+    cancelled: 'Se canceló la salida de las {{time}} de la {{line}}',
+    unlisted: 'La salida de las {{time}} de la {{line}} ya no figura',
+    cut: 'La {{line}} está cortada en este viaje',
+    stopClosed: 'La {{line}} ya no para en {{name}}',
+    platformChanged: 'La {{line}} ahora sale de {{platform}}',
+    missedConnection: 'Ya no llegarías a la {{line}} de las {{time}}',
+    leaveTimePassed: 'Ya pasó la hora de salir para tomar la {{line}} de las {{time}}',
+    departed: 'La {{line}} debía pasar a las {{time}}',
+    vehiclePassed: 'La {{line}} ya pasó por {{stop}}',
+    stationClosed: 'La estación {{name}} está cerrada',
+    noBikes: 'No quedan bicis en {{name}}',
+    noDocks: 'No hay anclajes libres en {{name}}',
+    expired: 'Ya pasó la hora de este viaje',
+  },
+  replacement: {
+    title: 'Viaje nuevo',
+    use: 'Usar el viaje nuevo',
+    searching: 'Buscando otra opción…',
+    none: 'No encontramos otro viaje.',
+    otherOptions: 'Ver otras opciones',
+    spoken: 'Viaje nuevo: {{description}}',
+    selected: 'Ahora se muestra el viaje nuevo.',
+  },
+  changedLeg: 'Ya no es como se planeó',
+  arrival: 'Llegada {{time}}',
+  wait: 'espera de {{duration}}',
+  stairs: 'Escaleras',
+  ownBikeFor: 'En tu bici {{duration}}',
   start: {
     resume: 'Continuar la guía',
     anyway: 'Iniciar igual',

@@ -25,7 +25,11 @@ export const transit: typeof english = {
     inaccessible: 'Sin acceso para silla de ruedas',
   },
   accessible: 'Accesible',
-  vehicleAccess: { accessible: 'Vehículo accesible', inaccessible: 'Vehículo no accesible' },
+  vehicleAccess: {
+    unknown: 'Acceso al vehículo sin confirmar',
+    accessible: 'Vehículo accesible',
+    inaccessible: 'Vehículo no accesible',
+  },
   vehicles: {
     bus: 'autobús',
     trolleybus: 'trolebús',

@@ -1,3 +1,5 @@
+import { createWholeDirectionSegment } from '@ochava/contract';
+
 import { buildAlert, buildBikeStation } from '../../../../dev/fakes/fake-builders';
 import {
   BIKE_ITINERARY,
@@ -7,6 +9,7 @@ import {
   getInstant,
 } from '../../../../test/guidance/grid-itinerary';
 import { createBusRider, createRiderAfter } from '../../../../test/guidance/guided-rider';
+import type { GuidedBusLeg } from './guided-leg';
 
 const CUT = buildAlert({ start: getInstant(0) });
 
@@ -142,5 +145,44 @@ describe('disruptions', () => {
     rider.receiveServiceData({ stations: [buildBikeStation({ id: 'library', bikes: 0 })] });
 
     expect(rider.state.disruptions).toEqual([]);
+  });
+});
+
+describe('a temporary boarding stop', () => {
+  const { lineId, directionId, fromStopId, from } = createBusRider(0).state.legs.find(({ mode }) => mode === 'bus') as GuidedBusLeg;
+  const replacementStop = {
+    ...from,
+    closedStopId: 'closed',
+    stopId: fromStopId,
+    code: null,
+    distanceM: 90,
+  };
+  const segment = {
+    ...createWholeDirectionSegment({ lineId, directionId }),
+    closedStopIds: ['closed'],
+    replacementStops: [replacementStop],
+  };
+  const detour = {
+    ...CUT,
+    kind: 'detour' as const,
+    lineIds: [lineId],
+    affectedSegments: [segment],
+  };
+
+  test('is open while its detour is active', () => {
+    const rider = createBusRider(0);
+    const trips = [buildTrip({ stopId: 'closed', status: 'skipped' })];
+
+    rider.receiveServiceData({ trips, alerts: [detour] });
+
+    expect(rider.takeAnnouncedKinds()).toEqual([]);
+  });
+
+  test('is closed when its detour has ended', () => {
+    const rider = createBusRider(0);
+
+    rider.receiveServiceData({ trips: [buildTrip({ stopId: 'closed' })], alerts: [] });
+
+    expect(rider.takeAnnouncedKinds()).toEqual(['stopClosed']);
   });
 });

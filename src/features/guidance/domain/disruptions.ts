@@ -4,6 +4,7 @@ import {
   canRentBike,
   canReturnBike,
   evaluateRide,
+  isTemporaryStopServed,
   type StopTime,
   type TripResponse,
 } from '@ochava/contract';
@@ -113,23 +114,20 @@ export function isRemainingRideCut(
   return cut !== null;
 }
 
-/**
- * Compares `stopId` as well as `stopSequence`, because a temporary stop reuses the skipped stop's
- * sequence, and disappears from the trip when its detour ends.
- */
-function isStopUnserved(trip: TripResponse, stopId: string, stopSequence: number): boolean {
-  const visits = trip.stopTimes.filter((visit) => visit.stopSequence === stopSequence);
-  return (
-    visits.length > 0 &&
-    !visits.some((visit) => isVisitAtStop(visit, stopId) && visit.status !== 'skipped')
+/** A temporary stop has the sequence number of the closed stop that it replaces. */
+function isStopUnserved(leg: GuidedBusLeg, side: 'from' | 'to', data: ServiceData): boolean {
+  const stopId = side === 'from' ? leg.fromStopId : leg.toStopId;
+  const visit = findTrip(leg, data)?.stopTimes.find(
+    ({ stopSequence }) => stopSequence === leg[side].stopSequence,
   );
+  if (!visit) return false;
+  if (isVisitAtStop(visit, stopId)) return visit.status === 'skipped';
+  if (!data.alerts) return visit.status !== 'skipped';
+  return !isTemporaryStopServed(data.alerts, { ...leg, stopId, time: new Date(visit.arrivalTime) });
 }
 
-function isAnyStopSkipped(leg: GuidedBusLeg, trip: TripResponse, isOnBoard: boolean): boolean {
-  return (
-    isStopUnserved(trip, leg.toStopId, leg.to.stopSequence) ||
-    (!isOnBoard && isStopUnserved(trip, leg.fromStopId, leg.from.stopSequence))
-  );
+function isAnyStopSkipped(leg: GuidedBusLeg, data: ServiceData, isOnBoard: boolean): boolean {
+  return isStopUnserved(leg, 'to', data) || (!isOnBoard && isStopUnserved(leg, 'from', data));
 }
 
 /** Returns true if the vehicle has moved to another platform since the itinerary was planned. */
@@ -174,7 +172,7 @@ export function applyServiceData(
       cut: data.alerts
         ? isRemainingRideCut(leg, { travelledM, alerts: data.alerts, now })
         : undefined,
-      stopClosed: trip && isAnyStopSkipped(leg, trip, isOnBoard),
+      stopClosed: trip && isAnyStopSkipped(leg, data, isOnBoard),
     };
   });
   const bikeUpdate = checkBikeRentalTime(update.state, data.stations, now);

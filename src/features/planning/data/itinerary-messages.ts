@@ -1,14 +1,26 @@
-import type { BikeLeg, BusLeg, Itinerary, Leg, WalkLeg } from '@ochava/contract';
+import type { BikeLeg, BusLeg, Itinerary, Leg, Stop, WalkLeg } from '@ochava/contract';
 
+import type { StopLookup } from '@/core/api/use-stop-lookup';
 import type { Formatters } from '@/core/i18n/formatters';
 import {
   type BoardingFact,
   formatVehicleLine,
   listBoardingFacts,
 } from '@/core/transit/boarding-messages';
+import { listStopDetails } from '@/core/transit/stop-messages';
 
-import { getItineraryTimes, getLegMinutes } from '../domain/itinerary-facts';
+import { countClockMinutes, getItineraryTimes, getLegMinutes } from '../domain/itinerary-facts';
 import type { TripEndpoint } from '@/core/transit/trip-request';
+
+interface DescriptionOptions {
+  readonly stepFree?: boolean;
+  /** If set, each boarding stop is described with its number and description. */
+  readonly findStop?: StopLookup;
+}
+
+interface RideOptions extends DescriptionOptions {
+  readonly nextLeg: Leg | undefined;
+}
 
 export function getEndpointName({ t }: Formatters, endpoint: TripEndpoint): string {
   return endpoint === 'currentLocation' ? t('places.currentLocation') : endpoint.name;
@@ -38,18 +50,44 @@ export function formatPathway(
     .join(', ');
 }
 
+/** Returns a stop's number and description. Its platform is one of the ride's facts. */
+export function listSignDetails(formatters: Formatters, stop: Stop | undefined): string[] {
+  return stop ? listStopDetails(formatters, { ...stop, platformCode: undefined }) : [];
+}
+
+/**
+ * Returns "Arrive 9:52 · wait 6 min" for the stop at which a rider changes to the vehicle of
+ * `legs[legIndex]`, or null if that leg is no such change.
+ */
+export function formatTransferWait(
+  { t, formatClockTime, formatDuration }: Formatters,
+  legs: readonly Leg[],
+  legIndex: number,
+): string | null {
+  const leg = legs[legIndex];
+  const previousLeg = legs[legIndex - 1];
+  const isTransfer = legs.slice(0, legIndex).some(({ mode }) => mode !== 'walk');
+  if (leg?.mode !== 'bus' || leg.staysOnBoard || !previousLeg || !isTransfer) return null;
+
+  const waitMin = countClockMinutes(previousLeg.end, leg.start);
+  const arrival = t('itinerary.arrival', { time: formatClockTime(previousLeg.end) });
+  return waitMin > 0
+    ? `${arrival} · ${t('itinerary.wait', { duration: formatDuration(waitMin) })}`
+    : arrival;
+}
+
 /** A rider who stays on board does not use the stop between the two legs, so it has no facts. */
 export function listRideFacts(
   { t }: Formatters,
   leg: BusLeg,
-  nextLeg: Leg | undefined,
+  { nextLeg, stepFree }: RideOptions,
 ): { boarding: BoardingFact[]; alighting: BoardingFact[] } {
   const { from, to, wheelchairAccess } = leg;
   const boarding = {
     platformCode: from.platformCode,
     pickupRequest: from.stopRequest,
     stopAccess: from.wheelchairAccess,
-    vehicleAccess: wheelchairAccess,
+    vehicleAccess: wheelchairAccess ?? (stepFree ? ('unknown' as const) : undefined),
   };
   const alighting = { dropOffRequest: to.stopRequest, stopAccess: to.wheelchairAccess };
   return {
@@ -59,26 +97,28 @@ export function listRideFacts(
   };
 }
 
-function describeRideFacts(
-  formatters: Formatters,
-  leg: BusLeg,
-  nextLeg: Leg | undefined,
-): string[] {
-  const { boarding, alighting } = listRideFacts(formatters, leg, nextLeg);
+function describeRideFacts(formatters: Formatters, leg: BusLeg, options: RideOptions): string[] {
+  const { boarding, alighting } = listRideFacts(formatters, leg, options);
+  const boardingStop = leg.staysOnBoard ? undefined : options.findStop?.(leg.fromStopId);
   return [
-    { stop: leg.from.name, facts: boarding },
-    { stop: leg.to.name, facts: alighting },
+    {
+      stop: leg.from.name,
+      facts: [...listSignDetails(formatters, boardingStop), ...boarding.map(({ text }) => text)],
+    },
+    { stop: leg.to.name, facts: alighting.map(({ text }) => text) },
   ]
     .filter(({ facts }) => facts.length > 0)
     .map(({ stop, facts }) =>
-      formatters.t('planning.spoken.stopFacts', {
-        stop,
-        facts: facts.map(({ text }) => text).join(', '),
-      }),
+      formatters.t('planning.spoken.stopFacts', { stop, facts: facts.join(', ') }),
     );
 }
 
-export function describeLeg(formatters: Formatters, leg: Leg): string {
+/** Returns the sentences that follow a leg's description: its stairs, or that it is an extra trip. */
+function listLegRemarks({ t }: Formatters, leg: Leg): string[] {
+  return leg.steps.some(({ hasStairs }) => hasStairs) ? [t('guidance.spoken.hasStairs')] : [];
+}
+
+function describeMovement(formatters: Formatters, leg: Leg): string {
   const { t, formatSpokenDuration, formatClockTime } = formatters;
   const values = {
     duration: formatSpokenDuration(getLegMinutes(leg)),
@@ -107,8 +147,16 @@ export function describeLeg(formatters: Formatters, leg: Leg): string {
   }
 }
 
+export function describeLeg(formatters: Formatters, leg: Leg): string {
+  return [describeMovement(formatters, leg), ...listLegRemarks(formatters, leg)].join(' ');
+}
+
 /** Describes the whole itinerary in sentences, for the screen reader and the voice reply. */
-export function describeItinerary(formatters: Formatters, itinerary: Itinerary): string {
+export function describeItinerary(
+  formatters: Formatters,
+  itinerary: Itinerary,
+  options: DescriptionOptions = {},
+): string {
   const { t, formatSpokenDuration, formatSpokenMoney, formatClockTime } = formatters;
   const { start, end } = getItineraryTimes(itinerary);
   return [
@@ -120,7 +168,9 @@ export function describeItinerary(formatters: Formatters, itinerary: Itinerary):
     }),
     ...itinerary.legs.flatMap((leg, index) => [
       describeLeg(formatters, leg),
-      ...(leg.mode === 'bus' ? describeRideFacts(formatters, leg, itinerary.legs[index + 1]) : []),
+      ...(leg.mode === 'bus'
+        ? describeRideFacts(formatters, leg, { ...options, nextLeg: itinerary.legs[index + 1] })
+        : []),
     ]),
     itinerary.fare === 0
       ? t('planning.spoken.free')

@@ -23,8 +23,14 @@ export function getItineraryTimes({ legs }: Itinerary): {
   };
 }
 
+/** Returns the difference of the displayed times, which omit seconds, as `durationMin` does. */
+export function countClockMinutes(start: Date | string, end: Date | string): number {
+  const toMinute = (time: Date | string): number => Math.floor(new Date(time).getTime() / 60_000);
+  return toMinute(end) - toMinute(start);
+}
+
 export function getLegMinutes({ start, end }: Leg): number {
-  return Math.max(1, Math.round((Date.parse(end) - Date.parse(start)) / 60_000));
+  return Math.max(1, countClockMinutes(start, end));
 }
 
 /** Merges consecutive walks, such as one to a station's entrance and one to its platform. */

@@ -16,8 +16,12 @@ import {
 
 import type { ItinerarySelection } from '../data/planning-store';
 
+interface ReminderButtonProps extends ItinerarySelection {
+  readonly isMainAction?: boolean;
+}
+
 /** Sets or removes the reminder of an itinerary. It renders nothing once it is time to leave. */
-export function ReminderButton({ trip, itinerary }: ItinerarySelection): ReactNode {
+export function ReminderButton({ trip, itinerary, isMainAction }: ReminderButtonProps): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useAppCore();
   const { store, setReminder, deleteReminder } = useReminderService();
@@ -30,10 +34,11 @@ export function ReminderButton({ trip, itinerary }: ItinerarySelection): ReactNo
   const hasDeparture = reminder.boarding !== null || trip.time.kind !== 'now';
   if (!isSet && !(hasDeparture && canScheduleReminder(reminder, now))) return null;
 
+  const unsetVariant = isMainAction ? 'primary' : 'tinted';
   return (
     <Button
-      size="small"
-      variant={isSet ? 'secondary' : 'tinted'}
+      size={isMainAction ? 'medium' : 'small'}
+      variant={isSet ? 'secondary' : unsetVariant}
       icon={isSet ? BellOff : BellPlus}
       title={t(isSet ? 'reminders.remove' : 'reminders.set')}
       onPress={() =>

@@ -8,8 +8,10 @@ import {
 import { useRouter } from 'expo-router';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Bike from 'lucide-react-native/icons/bike';
+import ChartNoAxesColumnIncreasing from 'lucide-react-native/icons/chart-no-axes-column-increasing';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SquareParking from 'lucide-react-native/icons/square-parking';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -89,24 +91,30 @@ export function StreetLegDetails({ leg }: { readonly leg: WalkLeg | BikeLeg }): 
   const summaryParts =
     leg.mode === 'bike'
       ? [
-          t('planning.bikeFor', { duration }),
+          t(leg.fromStationId === null ? 'itinerary.ownBikeFor' : 'planning.bikeFor', { duration }),
           formatDistance(leg.distanceM),
           formatBikePathShare(formatters, leg),
         ]
       : walkParts;
-  const steps = leg.steps.map(({ maneuver, streetName: street, distanceM }) => {
-    const maneuverText = t(`guidance.maneuvers.${maneuver}`);
+  const steps = leg.steps.map(({ maneuver, streetName: street, distanceM, hasStairs }) => {
+    const turn = t(`guidance.maneuvers.${maneuver}`);
+    const maneuverText = hasStairs ? t('guidance.instruction.stairs', { maneuver: turn }) : turn;
     return {
       text: street ? t('planning.stepOnStreet', { maneuver: maneuverText, street }) : maneuverText,
       value: formatDistance(distanceM),
     };
   });
   return (
-    <Disclosure
-      summary={summaryParts.join(' · ')}
-      label={describeLeg(formatters, leg)}
-      items={steps}
-    />
+    <>
+      {leg.steps.some(({ hasStairs }) => hasStairs) && (
+        <Tag icon={ChartNoAxesColumnIncreasing} tone="warning" text={t('itinerary.stairs')} />
+      )}
+      <Disclosure
+        summary={summaryParts.join(' · ')}
+        label={describeLeg(formatters, leg)}
+        items={steps}
+      />
+    </>
   );
 }
 
@@ -114,9 +122,16 @@ interface BusLegDetailsProps {
   readonly leg: BusLeg;
   readonly laterDepartures: readonly string[];
   readonly hasCut: boolean;
+  /** The ride can no longer be taken as planned, so its time is neither realtime nor scheduled. */
+  readonly isChanged: boolean;
 }
 
-export function BusLegDetails({ leg, laterDepartures, hasCut }: BusLegDetailsProps): ReactNode {
+export function BusLegDetails({
+  leg,
+  laterDepartures,
+  hasCut,
+  isChanged,
+}: BusLegDetailsProps): ReactNode {
   const formatters = useFormatters();
   const { t, formatClockTime, formatDuration, formatList } = formatters;
   const { colors } = useTheme();
@@ -151,7 +166,11 @@ export function BusLegDetails({ leg, laterDepartures, hasCut }: BusLegDetailsPro
           <AppText variant="secondary" weight="semibold">
             {headsign}
           </AppText>
-          <RealtimeTag isRealtime={leg.realtime} />
+          {isChanged ? (
+            <Tag icon={TriangleAlert} tone="danger" text={t('itinerary.changedLeg')} />
+          ) : (
+            <RealtimeTag isRealtime={leg.realtime} />
+          )}
         </View>
         {!isLargeText && <ChevronRight size={ICON_SIZES.small} color={colors.textSecondary} />}
       </Touchable>
@@ -171,7 +190,11 @@ export function BusLegDetails({ leg, laterDepartures, hasCut }: BusLegDetailsPro
           count: leg.stopCount,
           duration: formatDuration(getLegMinutes(leg)),
         })}
-        label={describeLeg(formatters, leg)}
+        label={
+          isChanged
+            ? `${t('itinerary.changedLeg')}. ${describeLeg(formatters, { ...leg, realtime: false })}`
+            : describeLeg(formatters, leg)
+        }
         items={leg.intermediateStops.map(({ name, arrivalTime }) => ({
           text: name,
           value: formatClockTime(arrivalTime),

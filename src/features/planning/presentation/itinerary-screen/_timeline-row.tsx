@@ -22,11 +22,19 @@ const RAIL_LENGTH = 10_000;
 interface TimelineRowProps extends PropsWithChildren {
   readonly time: string;
   readonly placeName: string;
+  /** A stop's number and description. */
+  readonly placeDetails: readonly string[];
   /** The leg that starts at this row. Its rail extends to the next row. */
   readonly leg?: Leg;
 }
 
-export function TimelineRow({ time, placeName, leg, children }: TimelineRowProps): ReactNode {
+export function TimelineRow({
+  time,
+  placeName,
+  placeDetails,
+  leg,
+  children,
+}: TimelineRowProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const { fontScale } = useDisplayMetrics();
   const isLargeText = useIsLargeText();
@@ -72,8 +80,13 @@ export function TimelineRow({ time, placeName, leg, children }: TimelineRowProps
       </View>
       <View style={[styles.content, leg && styles.legContent]}>
         {isLargeText && timeText}
-        <View accessible role="heading" aria-label={`${time}, ${placeName}`}>
+        <View accessible role="heading" aria-label={[time, placeName, ...placeDetails].join(', ')}>
           <AppText variant="headline">{placeName}</AppText>
+          {placeDetails.length > 0 && (
+            <AppText variant="caption" color="textSecondary">
+              {placeDetails.join(' · ')}
+            </AppText>
+          )}
         </View>
         {children}
       </View>

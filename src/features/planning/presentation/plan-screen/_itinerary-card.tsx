@@ -18,7 +18,7 @@ import { describeItinerary, formatFare } from '../../data/itinerary-messages';
 import { findMainAlert, getItineraryTimes } from '../../domain/itinerary-facts';
 import { LegAlertBanner } from '../leg-alert-banner';
 import { DepartureSummary } from './_departure-summary';
-import { LegBar } from './_leg-bar';
+import { LegBar } from '../leg-bar';
 
 interface ItineraryCardProps {
   readonly itinerary: Itinerary;

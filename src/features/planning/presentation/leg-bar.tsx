@@ -7,8 +7,8 @@ import { getLegIcon } from '@/core/components/leg-styles';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, RADII, SPACING } from '@/core/theme/tokens';
 
-import { getLegMinutes, mergeConsecutiveWalks } from '../../domain/itinerary-facts';
-import { getLegFillColors } from '../leg-fill-colors';
+import { getLegMinutes, mergeConsecutiveWalks } from '../domain/itinerary-facts';
+import { getLegFillColors } from './leg-fill-colors';
 
 /** Draws one segment per leg. The width beyond the labels is divided in proportion to duration. */
 export function LegBar({ legs }: { readonly legs: readonly Leg[] }): ReactNode {

@@ -1,0 +1,72 @@
+import { useRouter } from 'expo-router';
+import Navigation from 'lucide-react-native/icons/navigation';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppCore } from '@/core/app-core';
+import { Button } from '@/core/components/button';
+import type { TripRequest } from '@/core/transit/trip-request';
+
+import { usePlanningStore } from '../../data/planning-store';
+import type { OpenItinerary } from '../../data/use-open-itinerary';
+import { ReminderButton } from '../reminder-button';
+import type { GuidanceStarter } from './use-start-guidance';
+
+interface MainActionProps {
+  readonly trip: TripRequest;
+  readonly openItinerary: OpenItinerary;
+  readonly starter: GuidanceStarter;
+}
+
+/** The button of the sheet's footer. */
+export function MainAction({ trip, openItinerary, starter }: MainActionProps): ReactNode {
+  const { itinerary, startStatus, change, replacement, isChecking } = openItinerary;
+  const { t } = useTranslation();
+  const { screenReader } = useAppCore();
+  const router = useRouter();
+  const { selectionStore } = usePlanningStore();
+
+  if (startStatus === 'alreadyRunning' && !starter.isStarting) {
+    return (
+      <Button
+        icon={Navigation}
+        title={t('itinerary.start.resume')}
+        onPress={() => router.navigate('/guidance')}
+      />
+    );
+  }
+  if (replacement) {
+    return (
+      <Button
+        icon={RefreshCw}
+        title={t('itinerary.replacement.use')}
+        onPress={() => {
+          selectionStore.setState(replacement);
+          screenReader.announceText(t('itinerary.replacement.selected'));
+        }}
+      />
+    );
+  }
+  if (change) {
+    return (
+      <Button
+        icon={Route}
+        title={t('itinerary.replacement.otherOptions')}
+        isBusy={isChecking}
+        onPress={() => router.dismissTo('/plan')}
+      />
+    );
+  }
+  if (startStatus === 'tooEarly')
+    return <ReminderButton trip={trip} itinerary={itinerary} isMainAction />;
+  return (
+    <Button
+      icon={Navigation}
+      title={t('planning.startGuidance')}
+      isBusy={starter.isStarting || isChecking}
+      onPress={starter.startGuidance}
+    />
+  );
+}
