@@ -31,13 +31,15 @@ export function applyAlertUpdate(
   const draft = draftFieldsSchema.parse({ ...update, start: update.start ?? stored.start });
   if (update.keepTranslations) return draft;
 
-  for (const language of languageSchema.options) {
+  const currentLanguages = languageSchema.options.filter((language) => {
     const translation = {
       stored: stored.translations[language],
       updated: draft.translations[language],
     };
-    if (isTranslationOutdated({ stored, updated: draft }, translation))
-      delete draft.translations[language];
-  }
-  return draft;
+    return translation.updated && !isTranslationOutdated({ stored, updated: draft }, translation);
+  });
+  const translations = Object.fromEntries(
+    currentLanguages.map((language) => [language, draft.translations[language]]),
+  );
+  return { ...draft, translations };
 }
