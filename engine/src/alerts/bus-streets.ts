@@ -5,9 +5,9 @@ import {
   type PolylineProjection,
   projectOntoPolyline,
 } from '@ochava/contract';
-import Flatbush from 'flatbush';
 
-import { getBearingAlong, searchAroundPoint } from '../streets/line-locator.ts';
+import { EdgeIndex } from '../streets/edge-spatial-index.ts';
+import { getBearingAlong } from '../streets/line-locator.ts';
 import {
   calculateTurnDegrees,
   FORBIDDEN,
@@ -44,13 +44,12 @@ export function isParallel(bearing: number, otherBearing: number): boolean {
 /** Answers geometric questions about the streets that a bus may drive. It caches the edges that it visits. */
 export class BusStreets {
   readonly graph: StreetGraph;
-  readonly #edgeIndex: Flatbush;
+  readonly #edgeIndex: EdgeIndex;
   readonly #polylinesByEdge = new Map<number, Polyline>();
 
   constructor(graph: StreetGraph) {
-    const { buffer, byteOffset } = graph.edgeSpatialIndex;
     this.graph = graph;
-    this.#edgeIndex = Flatbush.from(buffer, byteOffset);
+    this.#edgeIndex = new EdgeIndex(graph);
   }
 
   isArcDrivable(arc: number): boolean {
@@ -86,7 +85,8 @@ export class BusStreets {
 
   /** Lists the drivable edges within `radiusM` of `point`, nearest first. */
   findEdgesNear(point: Point, radiusM: number): EdgeMatch[] {
-    return searchAroundPoint(this.#edgeIndex, point, radiusM)
+    return this.#edgeIndex
+      .findEdgesAround(point, radiusM)
       .filter((edge) => this.isEdgeDrivable(edge))
       .map((edge) => {
         const polyline = this.getEdgePolyline(edge);
