@@ -34,6 +34,7 @@ export * from './staff.ts';
 export * from './stops.ts';
 export * from './taxi.ts';
 export * from './timetables.ts';
+export * from './tour-geometry.ts';
 export * from './tours.ts';
 export * from './translations.ts';
 export * from './walking.ts';

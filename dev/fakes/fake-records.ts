@@ -99,6 +99,23 @@ export function createFakeRecords(): FakeRecords {
           [41.4905, -90.497],
         ],
         pointNames: ['Market Square', 'Maritime Museum'],
+        pointTexts: ['Grain was traded here.', 'The tugboat is from 1911.'],
+        route: {
+          legs: [
+            {
+              geometry: [
+                [41.5, -90.5],
+                [41.4905, -90.5],
+                [41.4905, -90.497],
+              ],
+              distanceM: 1306,
+              durationS: 1005,
+              steps: [],
+              bikePathRatio: 0,
+            },
+          ],
+          streets: [],
+        },
         stopIds: [FAKE_STOPS.market.id, FAKE_STOPS.park.id],
       },
     ],

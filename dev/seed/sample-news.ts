@@ -1,4 +1,6 @@
-export interface SampleNewsItem {
+import type { NewsDraft } from '@ochava/contract';
+
+export interface SampleNewsItem extends Pick<NewsDraft, 'translations'> {
   readonly ageHours: number;
   readonly title: string;
   readonly paragraphs: readonly string[];
@@ -9,6 +11,12 @@ export const GENERIC_NEWS: readonly SampleNewsItem[] = [
   {
     ageHours: 74,
     title: 'Let your phone tell you when to get off',
+    translations: {
+      es: {
+        title: 'El teléfono avisa cuándo bajar',
+        body: 'Con una alarma en la parada, el teléfono vibra y habla al acercarse, incluso con la pantalla bloqueada.\n\nTambién hay alarmas para una llegada, para salir hacia la parada justo a tiempo.',
+      },
+    },
     paragraphs: [
       'Set an alarm on your stop and put the phone away. It vibrates and speaks as you get close, even with the screen locked.',
       'You can also set an alarm on a bus from the arrivals screen, so that you leave for the stop just in time. Choose how early alarms ring in Settings.',

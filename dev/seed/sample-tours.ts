@@ -1,6 +1,11 @@
-interface SampleTour {
-  readonly title: string;
-  readonly description: string;
+import type { TourDraft } from '@ochava/contract';
+
+export type TourText = Pick<
+  TourDraft,
+  'title' | 'description' | 'mode' | 'pointTexts' | 'translations'
+>;
+
+interface SampleTour extends TourText {
   readonly placeNames: readonly string[];
 }
 
@@ -17,11 +22,35 @@ export const DEMO_CITY_TOURS: readonly SampleTour[] = [
       'County Courthouse',
       'Old Customs House',
     ],
+    pointTexts: [
+      'River pilots paid for the nine bells, and the largest still rings when there is fog.',
+      'It opened in 1889, and its ceiling shows the river from source to sea.',
+      'The reading room has a glass roof and is open to everyone.',
+      'A brass line beside the door marks the height of the flood of 1927.',
+      'The clock has run four minutes fast since 1902, so that nobody is late for court.',
+      'Every cargo was weighed here. The iron scales are still in the entrance hall.',
+    ],
+    translations: {
+      es: {
+        title: 'Historic Downtown: el casco antiguo',
+        description:
+          'Doscientos años de Port Alder en un paseo tranquilo, desde las campanas de la catedral hasta el río.',
+        pointTexts: [
+          'Los pilotos del río pagaron las nueve campanas, y la mayor aún suena cuando hay niebla.',
+          'Abrió en 1889, y su techo muestra el río desde el nacimiento hasta el mar.',
+          'La sala de lectura tiene techo de vidrio y está abierta a todos.',
+          'Una línea de bronce junto a la puerta marca la altura de la inundación de 1927.',
+          'El reloj adelanta cuatro minutos desde 1902, para que nadie llegue tarde al juicio.',
+          'Aquí se pesaba cada carga. La balanza de hierro sigue en el vestíbulo.',
+        ],
+      },
+    },
   },
   {
     title: 'Along the Riverwalk',
+    mode: 'bike',
     description:
-      'A flat route away from traffic, good on foot and better on a public bike. Have breakfast at the market, follow the water north past the monument, and rest among the lily ponds of the Botanical Garden.',
+      'A flat ride by the water.\n\nHave breakfast at the market, follow the water north past the monument, and rest among the lily ponds of the Botanical Garden.',
     placeNames: [
       'Ferry Landing',
       'Riverside Market',
@@ -57,6 +86,7 @@ export const DEMO_CITY_TOURS: readonly SampleTour[] = [
   },
   {
     title: 'A Day Out with Children',
+    mode: 'bike',
     description:
       'Rowing boats, penguins and a real tugboat to climb on. Every stop has step-free access and somewhere to eat, and the lighthouse has the best sunset in the city.',
     placeNames: [

@@ -11,8 +11,9 @@ const COLLECTION_PATH = '/admin/news';
 export async function seedNews(editor: AdminClient, city: City): Promise<void> {
   const samples =
     city.name === DEMO_CITY.name ? [...DEMO_CITY_NEWS, ...GENERIC_NEWS] : GENERIC_NEWS;
-  const drafts = samples.map(({ title, paragraphs, ageHours }): NewsDraft => ({
+  const drafts = samples.map(({ title, paragraphs, ageHours, translations }): NewsDraft => ({
     title,
+    translations,
     body: paragraphs.join('\n\n'),
     publishedAt: subHours(new Date(), ageHours).toISOString(),
   }));

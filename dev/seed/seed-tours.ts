@@ -13,11 +13,9 @@ import {
 import { DEMO_CITY } from '../demo-city/city-profile.ts';
 import type { AdminClient } from './admin-client.ts';
 import { publishDrafts } from './publish-drafts.ts';
-import { DEMO_CITY_TOURS } from './sample-tours.ts';
+import { DEMO_CITY_TOURS, type TourText } from './sample-tours.ts';
 
-interface TourOutline {
-  readonly title: string;
-  readonly description: string;
+interface TourOutline extends TourText {
   readonly places: readonly Place[];
 }
 
@@ -30,11 +28,10 @@ export async function seedTours(editor: AdminClient, city: City): Promise<void> 
       ? await createDemoOutlines(editor)
       : await createGenericOutlines(editor, city);
   const { stops } = await editor.getResource('/stops', stopsResponseSchema);
-  const drafts = outlines.map(({ title, description, places }): TourDraft => {
+  const drafts = outlines.map(({ places, ...text }): TourDraft => {
     const nearestStops = places.flatMap((place) => findNearest(stops, place, { maxCount: 1 }));
     return {
-      title,
-      description,
+      ...text,
       points: places.map(toCoordinate),
       pointNames: places.map(({ name }) => name),
       stopIds: [...new Set(nearestStops.map(({ id }) => id))],
@@ -81,12 +78,24 @@ async function createGenericOutlines(
       title: `The Heart of ${name}`,
       description:
         'The best-known sights around the city center, in one circuit. Start at any of them, and take a bus when your feet get tired.',
+      translations: {
+        es: {
+          title: `El corazón de ${name}`,
+          description: 'Los lugares más conocidos del centro, en un solo circuito.',
+        },
+      },
       places: createCircuit(0),
     },
     {
-      title: `${name} by Bus`,
-      description:
-        'A full day among the sights beyond the center. Check your card balance before you leave.',
+      title: `${name} by Bike`,
+      mode: 'bike' as const,
+      description: 'A ride among the sights beyond the center.',
+      translations: {
+        es: {
+          title: `${name} en bici`,
+          description: 'Un recorrido por los lugares más allá del centro.',
+        },
+      },
       places: createCircuit(GENERIC_TOUR_PLACE_COUNT),
     },
   ].filter((outline) => outline.places.length > 1);

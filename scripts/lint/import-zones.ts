@@ -28,7 +28,7 @@ const APP_FEATURE_DEPENDENCIES: DependencyTable = {
   settings: ['alarms'],
   taxi: [],
   timetable: ['arrivals'],
-  tours: [],
+  tours: ['guidance'],
   'trip-monitor': ['alarms', 'guidance', 'reminders'],
   voice: [
     'alarms',

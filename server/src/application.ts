@@ -7,7 +7,7 @@ import { type Database, openDatabase } from './core/database/database.ts';
 import type { FeedPoller } from './core/feed-poller.ts';
 import { createHttpServer, type HttpServer } from './core/http-server.ts';
 import type { KeyedHasher } from './core/keyed-hash.ts';
-import { createWorkerPool } from './core/worker-pool.ts';
+import { createWorkerPool, type WorkerPool } from './core/worker-pool.ts';
 import { createPooledAlertRouter } from './features/alerts/pooled-router.ts';
 import { registerAlertRoutes } from './features/alerts/routes.ts';
 import { registerArrivalRoutes } from './features/arrivals/routes.ts';
@@ -36,6 +36,7 @@ import { listResolvedTours, registerTourRoutes } from './features/tours/routes.t
 const NO_BIKE_STATIONS: readonly BikeStation[] = [];
 
 interface ApplicationContext {
+  readonly pool: WorkerPool;
   readonly configuration: Configuration;
   readonly loadedCity: LoadedCity;
   readonly database: Database;
@@ -50,18 +51,11 @@ interface TransitServices {
 /** Registers the features that answer from memory, and so stay available during a database outage. */
 async function registerTransitFeatures(
   server: HttpServer,
-  { configuration, loadedCity, database }: ApplicationContext,
+  { configuration, loadedCity, database, pool }: ApplicationContext,
 ): Promise<TransitServices> {
-  const { city, timetable, placeIndex, plannerData, bikePaths, lines } = loadedCity;
+  const { city, timetable, placeIndex, bikePaths, lines } = loadedCity;
   const { tripUpdatesUrl, vehiclePositionsUrl, realtimeHeaders, gbfsUrl } = configuration;
 
-  const pool = createWorkerPool(
-    plannerData,
-    configuration.plannerWorkerCount,
-    PLANNER_WORKER_FILENAME,
-  );
-  pool.on('error', (error) => server.log.error(error, 'An idle worker thread crashed'));
-  server.addHook('onClose', () => pool.close());
   const { getRealtime, pollers } = startRealtimeFeeds({
     timetable,
     pool,
@@ -103,7 +97,7 @@ async function registerTransitFeatures(
 
 function registerDatabaseFeatures(
   server: HttpServer,
-  { loadedCity: { city, stops }, database, hashValue }: ApplicationContext,
+  { loadedCity: { city, stops }, database, hashValue, pool }: ApplicationContext,
 ): void {
   registerSessionRoute(server);
   registerCardRoutes(server, { database, city, hashValue });
@@ -111,7 +105,7 @@ function registerDatabaseFeatures(
   registerTaxiRoutes(server, { database, city, hashValue });
   registerDispatchRoutes(server, database);
   registerNewsRoutes(server, database, city.timeZone);
-  registerTourRoutes(server, { database, city, stops });
+  registerTourRoutes(server, { database, city, stops, pool });
 
   const taxiCleanup = startTaxiCleanup(database, server.log);
   server.addHook('onClose', () => taxiCleanup.stop());
@@ -134,7 +128,14 @@ export async function createApplication(configuration: Configuration): Promise<H
       throw error;
     },
   );
-  const context = { configuration, loadedCity, database, hashValue };
+  const pool = createWorkerPool(
+    loadedCity.plannerData,
+    configuration.plannerWorkerCount,
+    PLANNER_WORKER_FILENAME,
+  );
+  pool.on('error', (error) => server.log.error(error, 'An idle worker thread crashed'));
+  server.addHook('onClose', () => pool.close());
+  const context = { configuration, loadedCity, database, hashValue, pool };
   registerAuthentication(server, database);
 
   const { pollers, listUnresolvedAlertIds } = await registerTransitFeatures(server, context);

@@ -114,7 +114,7 @@ describe('parking', () => {
 describe('tours', () => {
   test('a card opens the tour with numbered points on the map', async () => {
     await renderApp('/tours');
-    await pressControl('The old port, 2 places, about 1.1 kilometers');
+    await pressControl('The old port, 2 places, 1.3 kilometers, 17 minutes on foot');
     expect(getMapProps().scene.points?.flatMap(({ label }) => label ?? [])).toEqual(['1', '2']);
   });
 
@@ -180,6 +180,16 @@ describe('news', () => {
   test('markup in a body is rendered literally', async () => {
     await renderApp('/news/item-0', createServicesWithNews(1, `Introduction\r\n\r\n${MARKUP}`));
     expect(screen.getByText(MARKUP)).toBeOnTheScreen();
+  });
+
+  test('an item is shown in the language of the app', async () => {
+    const services = createServicesWithNews(1);
+    const { records } = services.transitApi;
+    const translations = { en: { title: 'Translated', body: 'Translated text' } };
+    records.news = records.news.map((item) => ({ ...item, translations }));
+    await renderApp('/news', services);
+    await pressControl('Translated, Today');
+    expect(screen.getByRole('heading', { name: 'Translated' })).toBeOnTheScreen();
   });
 
   test('loads older pages until the last one', async () => {

@@ -170,6 +170,16 @@ describe('fares', () => {
     ).toBeVisible();
   });
 
+  test('a fare has its translated name, and its own validity if that is not translated', async () => {
+    const services = createTestServices();
+    const fare = { id: 'child', name: 'Infantil', amount: 0, validity: '24 h' };
+    services.transitApi.records.fares.push({ ...fare, translations: { en: { name: 'Child' } } });
+
+    await renderApp('/fares', services);
+
+    expect(screen.getByLabelText('Child, Free, 24 h')).toBeVisible();
+  });
+
   test('a fare of 0 reads "Free"', async () => {
     const services = createTestServices();
     services.transitApi.records.fares.push({ id: 'child', name: 'Child', amount: 0, validity: '' });

@@ -22,7 +22,7 @@ import type { BusStage, StreetStage, Waypoint } from './candidate.ts';
 type Untimed<ModeLeg extends Leg> = Omit<ModeLeg, 'start' | 'end'>;
 
 /** The values of the fields that apply only to bus legs. */
-const EMPTY_BUS_FIELDS = {
+export const EMPTY_BUS_FIELDS = {
   lineId: null,
   line: null,
   directionId: null,

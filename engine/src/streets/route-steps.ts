@@ -21,9 +21,8 @@ export interface RouteSection {
   readonly hasStairs: boolean;
 }
 
-function getManeuver(previous: RouteSection | undefined, next: RouteSection): Step['maneuver'] {
-  if (!previous) return 'depart';
-  const turnDegrees = calculateTurnDegrees(previous.endBearing, next.startBearing);
+export function getManeuver(fromBearing: number, toBearing: number): Step['maneuver'] {
+  const turnDegrees = calculateTurnDegrees(fromBearing, toBearing);
   const isRight = turnDegrees > 0;
   if (Math.abs(turnDegrees) <= MAX_STRAIGHT_DEGREES) return 'straight';
   if (Math.abs(turnDegrees) <= MAX_SLIGHT_TURN_DEGREES) {
@@ -87,7 +86,7 @@ export function buildSteps(
     const startOffsetM = previous ? 0 : ends.startOffsetM;
     const endOffsetM = index === stepSections.length - 1 ? ends.endOffsetM : 0;
     return {
-      maneuver: getManeuver(previous, section),
+      maneuver: previous ? getManeuver(previous.endBearing, section.startBearing) : 'depart',
       streetName: section.streetName,
       bearing: section.startBearing,
       distanceM: Math.round(startOffsetM + section.distanceM + endOffsetM),

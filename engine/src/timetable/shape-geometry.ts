@@ -23,9 +23,12 @@ export function projectToPlane(points: readonly Point[], referenceLatitude: numb
   }));
 }
 
-/** Drops the points that move the path by less than about 2 m. */
-export function simplifyShape(points: readonly Point[]): Point[] {
-  return simplify(projectToPlane(points, points[0]?.lat ?? 0), SIMPLIFY_TOLERANCE_M).filter(
+/** Drops the points that move the path by less than about `toleranceM`. */
+export function simplifyShape(
+  points: readonly Point[],
+  toleranceM = SIMPLIFY_TOLERANCE_M,
+): Point[] {
+  return simplify(projectToPlane(points, points[0]?.lat ?? 0), toleranceM).filter(
     (point): point is PlanarPoint => 'lat' in point,
   );
 }

@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, test } from 'node:test';
+import { after, beforeEach, describe, test } from 'node:test';
 
-import type { TourDraft } from '@ochava/contract';
+import { toCoordinate, type TourDraft } from '@ochava/contract';
 
 import { TEST_CITY } from '../../../test/test-city.ts';
 import { createAuthorizationHeaders, createTestDatabase } from '../../../test/test-database.ts';
 import { createTestHttpServer } from '../../../test/test-http-server.ts';
 import { registerTourRoutes } from './routes.ts';
+import { buildTestStreetGraph } from '../../../test/osm-fixtures.ts';
+import { createStreet, parsePoint } from '../../../../engine/test/find-test-route.ts';
+import { createWorkerPool } from '../../core/worker-pool.ts';
 
 const STOP = { id: 'A', code: '1', name: 'Plaza', ...TEST_CITY.center, lineIds: [] };
 const DRAFT: TourDraft = {
@@ -26,7 +29,10 @@ const DRAFT: TourDraft = {
 const database = await createTestDatabase();
 const headers = await createAuthorizationHeaders(database, 'editor');
 const server = await createTestHttpServer({ database });
-registerTourRoutes(server, { database, city: TEST_CITY, stops: [STOP] });
+const streetGraph = buildTestStreetGraph([createStreet('Corner', '0,0 300,0 300,400')]);
+const pool = createWorkerPool({ streetGraph }, 1);
+after(() => pool.close());
+registerTourRoutes(server, { database, city: TEST_CITY, stops: [STOP], pool });
 
 async function publishTour(overrides: Partial<TourDraft> = {}) {
   const body = { ...DRAFT, ...overrides };
@@ -48,6 +54,16 @@ describe('tour routes', () => {
     const { id } = await publishTour();
 
     assert.deepEqual(await listTours(), [{ ...DRAFT, id, pointNames: [] }]);
+  });
+
+  test('a tour that was stored without a mode gets a walking route', async () => {
+    const points = JSON.stringify(['0,0', '300,400'].map(parsePoint).map(toCoordinate));
+    const row = { title: 'Corner', description: '', points, pointNames: [], stopIds: [] };
+    await database.insertInto('tours').values(row).execute();
+
+    const [{ mode, route }] = await listTours();
+
+    assert.deepEqual([mode, route.legs[0].distanceM], ['walk', 700]);
   });
 
   test('an edit replaces the tour', async () => {
@@ -128,7 +144,7 @@ describe('a tour after a timetable change', () => {
 
   async function readTourWithStops(stops) {
     const replica = await createTestHttpServer({ database });
-    registerTourRoutes(replica, { database, city: TEST_CITY, stops });
+    registerTourRoutes(replica, { database, city: TEST_CITY, stops, pool });
     return (await replica.inject({ url: '/admin/tours', headers })).json().tours[0];
   }
 

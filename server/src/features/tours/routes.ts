@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import {
   type AdminTour,
   adminToursResponseSchema,
@@ -21,6 +23,8 @@ import {
   updateTour,
 } from './tour-queries.ts';
 import { listStopReferences, resolveTourStops } from './tour-stops.ts';
+import type { WorkerPool } from '../../core/worker-pool.ts';
+import { createTourRouter } from './tour-router.ts';
 
 const TAG = 'Tours';
 const tags = [TAG];
@@ -30,6 +34,7 @@ interface TourDependencies {
   readonly database: Queryable;
   readonly city: City;
   readonly stops: readonly Stop[];
+  readonly pool: WorkerPool;
 }
 
 function registerWriteRoutes(
@@ -99,12 +104,21 @@ function registerWriteRoutes(
 export async function listResolvedTours({
   database,
   stops,
-}: Omit<TourDependencies, 'city'>): Promise<AdminTour[]> {
+}: Pick<TourDependencies, 'database' | 'stops'>): Promise<AdminTour[]> {
   return (await listTours(database)).map((tour) => resolveTourStops(tour, stops));
 }
 
 export function registerTourRoutes(server: HttpServer, dependencies: TourDependencies): void {
-  const { database, stops } = dependencies;
+  const { database, stops, pool } = dependencies;
+  const addRoutes = createTourRouter(pool);
+  let lastBody: { tours: AdminTour[] } = { tours: [] };
+
+  /** An unchanged list returns the same object, which `registerReferenceRoute` encodes only once. */
+  async function getBody(): Promise<typeof lastBody> {
+    const tours = await addRoutes(await listResolvedTours(dependencies));
+    if (!isDeepStrictEqual(tours, lastBody.tours)) lastBody = { tours };
+    return lastBody;
+  }
 
   server.addHook('onReady', () =>
     backfillStopReferences(database, stops).catch((error: unknown) =>
@@ -116,7 +130,7 @@ export function registerTourRoutes(server: HttpServer, dependencies: TourDepende
     tag: TAG,
     summary: 'List the tours',
     schema: toursResponseSchema,
-    getBody: async () => ({ tours: await listResolvedTours(dependencies) }),
+    getBody,
   });
   server.get(
     '/admin/tours',
@@ -124,7 +138,7 @@ export function registerTourRoutes(server: HttpServer, dependencies: TourDepende
       config,
       schema: { tags, summary: 'List the tours', response: { 200: adminToursResponseSchema } },
     },
-    async () => ({ tours: await listResolvedTours(dependencies) }),
+    getBody,
   );
   registerWriteRoutes(server, dependencies);
 }

@@ -1,3 +1,4 @@
+import { applyTranslation } from '@ochava/contract';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 
@@ -17,14 +18,14 @@ const SKELETON = [150, 66, 264].map((height) => (
 ));
 
 export function FaresScreen(): ReactNode {
-  const { t } = useFormatters();
+  const { t, language } = useFormatters();
   const query = useApiQuery(getFaresQuery);
   return (
     <Screen title={t('fares.title')}>
       <QueryContent query={query} skeleton={SKELETON}>
         {(fares) =>
           fares.length > 0 ? (
-            <FareTable fares={fares} />
+            <FareTable fares={fares.map((fare) => applyTranslation(fare, language))} />
           ) : (
             <EmptyState
               icon={Ticket}

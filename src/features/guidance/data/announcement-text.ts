@@ -242,6 +242,12 @@ function listSentences(announcement: Announcement, context: AnnouncementContext)
     case 'rerouted':
     case 'backOnRoute':
       return [t(`guidance.spoken.${announcement.kind}`, { target: context.state.destinationName })];
+    case 'tourPlace':
+      return [
+        t('guidance.spoken.arrived', { target: announcement.place.name }),
+        announcement.place.text,
+        announcement.isLast ? t('tours.spokenEnd') : '',
+      ].filter(Boolean);
     case 'estimateCorrection':
       return [
         t(

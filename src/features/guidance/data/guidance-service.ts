@@ -14,7 +14,7 @@ import {
   listStatusAnnouncements,
 } from '../domain/announcement';
 import { trackBikeRental } from '../domain/bike-rental';
-import type { PlanOptions } from '../domain/guidance-state';
+import type { PlanOptions, TourPlace } from '../domain/guidance-state';
 import { addStopDetails } from '../domain/stop-details';
 import { createApproachScheduler } from './approach-notification';
 import { createGuidanceAlarmService } from './guidance-alarm-service';
@@ -22,6 +22,7 @@ import { announceUpdate, formatUpdate } from './guidance-output';
 import { createGuidanceStore, type GuidanceStore } from './guidance-store';
 import { getLoadedCity, getLoadedNetwork } from './network-data';
 import { createReplanningService, type ReplanningService } from './replanning-service';
+import { continueTour } from '../domain/continue-tour';
 
 /** A second start of the same trip within this time is a double press. */
 const DOUBLE_START_MS = 2000;
@@ -33,11 +34,13 @@ export interface GuidanceService extends ReplanningService {
    *
    * @param destinationName - Null for a destination without a name, such as the current location.
    * @param planOptions - The options that planned `itinerary`, for replanning.
+   * @param tourPlaces - The places of a tour; `itinerary` leads to the first one.
    */
   readonly startGuidance: (
     itinerary: Itinerary,
     destinationName: string | null,
     planOptions?: PlanOptions,
+    tourPlaces?: readonly TourPlace[],
   ) => Promise<void>;
   readonly endGuidance: () => Promise<void>;
   /** Speaks the current instruction, also while muted. */
@@ -68,7 +71,9 @@ export function createGuidanceService({
     endMs: number;
   } | null = null;
 
-  async function applyUpdate({ state, announcements }: GuidanceUpdate): Promise<void> {
+  async function applyUpdate(update: GuidanceUpdate): Promise<void> {
+    const clock = { now: core.serverClock.getNow(), deviceNowMs: Date.now() };
+    const { state, announcements } = continueTour(update, clock);
     const { announceEveryStop } = core.settingsStore.getState();
     const spoken = announcements.filter(({ kind }) => kind !== 'nextStop' || announceEveryStop);
     await Promise.all([
@@ -103,6 +108,7 @@ export function createGuidanceService({
     itinerary,
     destinationName,
     planOptions = {},
+    tourPlaces,
   ) => {
     const locationPermission = await alarmService.preparePermissions();
     await clearTrip();
@@ -113,6 +119,7 @@ export function createGuidanceService({
       ...trackBikeRental(initialState, core.serverClock.getNow()),
       legs: network ? addStopDetails(initialState.legs, network) : initialState.legs,
       planOptions,
+      tour: tourPlaces ? { places: [...tourPlaces], visitedCount: 0 } : null,
       bikeIncludedMin: getLoadedCity(core)?.fareRules.bikeIncludedMin ?? null,
     };
     await applyUpdate({
@@ -120,19 +127,19 @@ export function createGuidanceService({
       announcements: [{ kind: 'start' }, ...listLegStartAnnouncements(state)],
     });
     announceMissingPermission();
-    if (locationPermission === 'granted') await setDefaultAlarms(state);
+    if (locationPermission === 'granted' && !tourPlaces) await setDefaultAlarms(state);
   };
 
   const startGuidance: GuidanceService['startGuidance'] = (
     itinerary,
     destinationName,
-    planOptions,
+    ...options
   ) => {
     const key = `${itinerary.id} ${destinationName}`;
     if (lastStart?.key === key && Date.now() < lastStart.endMs + DOUBLE_START_MS)
       return lastStart.completion;
 
-    const completion = replaceTrip(itinerary, destinationName, planOptions).finally(() => {
+    const completion = replaceTrip(itinerary, destinationName, ...options).finally(() => {
       start.endMs = Date.now();
     });
     const start = { key, completion, endMs: Infinity };

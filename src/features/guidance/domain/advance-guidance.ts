@@ -40,7 +40,8 @@ type RiderFields =
   | 'lastFastFixMs'
   | 'planOptions'
   | 'bikeIncludedMin'
-  | 'bikeRental';
+  | 'bikeRental'
+  | 'tour';
 
 export function createRouteState(
   legs: GuidedLeg[],
@@ -84,6 +85,7 @@ export function createGuidance(
     planOptions: {},
     bikeIncludedMin: null,
     bikeRental: null,
+    tour: null,
   };
   return { state, announcements: listLegStartAnnouncements(state) };
 }

@@ -8,6 +8,7 @@ import {
   isContinuedByNextLeg,
   isOnBoard,
   isRideUnconfirmed,
+  type TourPlace,
 } from './guidance-state';
 import {
   type GuidedBikeLeg,
@@ -41,6 +42,7 @@ export type Announcement =
       readonly station: WithDistance<BikeStation> | null;
     }
   | { readonly kind: 'start' }
+  | { readonly kind: 'tourPlace'; readonly place: TourPlace; readonly isLast: boolean }
   | { readonly kind: 'rerouted' }
   /** The result in `state.replanning`. */
   | { readonly kind: 'replanning' }

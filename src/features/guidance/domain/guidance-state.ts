@@ -1,4 +1,4 @@
-import { planRequestSchema, type Point } from '@ochava/contract';
+import { itinerarySchema, planRequestSchema, type Point } from '@ochava/contract';
 import { z } from 'zod';
 
 import { type GuidedLeg, guidedLegSchema, hasBoarded } from './guided-leg';
@@ -54,6 +54,15 @@ const replanningSchema = z.object({
   offer: routeOfferSchema.nullable(),
 });
 export type Replanning = Readonly<z.infer<typeof replanningSchema>>;
+
+const tourPlaceSchema = z.object({
+  name: z.string(),
+  /** The text that is read on arrival; it may be empty. */
+  text: z.string(),
+  /** The way to this place. Its times count only as a duration. */
+  itinerary: itinerarySchema,
+});
+export type TourPlace = Readonly<z.infer<typeof tourPlaceSchema>>;
 
 const deviationSchema = z.enum(['passedStop', 'wrongVehicle', 'walkingSpeed']);
 /** A movement of the rider that the plan does not contain. */
@@ -113,6 +122,11 @@ export const guidanceStateSchema = z.object({
       isWarned: z.boolean(),
       nearestDockName: z.string().nullable(),
     })
+    .nullable()
+    .default(null),
+  /** On a tour, `legs` lead to `places[visitedCount]`, and each arrival starts the next way. */
+  tour: z
+    .object({ places: z.array(tourPlaceSchema), visitedCount: z.int() })
     .nullable()
     .default(null),
 });

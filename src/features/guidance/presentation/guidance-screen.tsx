@@ -23,6 +23,7 @@ import { OfferDetails, OfferSummary } from './_route-offer';
 import { TripSummary } from './_trip-summary';
 import { useGuidanceMap } from './use-guidance-map';
 import { useKeepAwakeWhileFocused } from './use-keep-awake-while-focused';
+import { TourPlaceCard } from './_tour-place';
 
 /** Height reserved above the sheet for the instruction card, the route and the map buttons. */
 const HEIGHT_ABOVE_SHEET = 390;
@@ -64,7 +65,8 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
       {offer && <OfferDetails state={state} offer={offer} />}
       {isCardInSheet && !isCardFirst && instructionCard}
       <BikeTime state={state} now={now} />
-      {isRunning && !offer && <AlarmToggles state={state} />}
+      <TourPlaceCard state={state} />
+      {isRunning && !offer && !state.tour && <AlarmToggles state={state} />}
     </MapScreen>
   );
 }

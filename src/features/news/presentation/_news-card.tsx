@@ -1,4 +1,4 @@
-import type { NewsItem } from '@ochava/contract';
+import { applyTranslation, type NewsItem } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Newspaper from 'lucide-react-native/icons/newspaper';
@@ -23,15 +23,16 @@ interface NewsCardProps {
 }
 
 export function NewsCard({ item, isFeatured = false }: NewsCardProps): ReactNode {
-  const { t, formatDay } = useFormatters();
+  const { t, language, formatDay } = useFormatters();
   const { colors } = useTheme();
   const router = useRouter();
   const isLargeText = useIsLargeText();
+  const { title, body } = applyTranslation(item, language);
   const day = formatDay(item.publishedAt, useNow(60_000));
 
   return (
     <TouchablePanel
-      label={`${item.title}, ${day}`}
+      label={`${title}, ${day}`}
       onPress={() => router.navigate({ pathname: '/news/[id]', params: { id: item.id } })}
       style={[styles.card, isFeatured && { backgroundColor: colors.accentTint }]}
     >
@@ -45,9 +46,9 @@ export function NewsCard({ item, isFeatured = false }: NewsCardProps): ReactNode
         </View>
         <ChevronRight size={ICON_SIZES.small} color={colors.textSecondary} />
       </View>
-      <AppText variant={isFeatured && !isLargeText ? 'title' : 'headline'}>{item.title}</AppText>
+      <AppText variant={isFeatured && !isLargeText ? 'title' : 'headline'}>{title}</AppText>
       <AppText variant="secondary" color="textSecondary" numberOfLines={isFeatured ? 3 : 2}>
-        {item.body.slice(0, EXCERPT_MAX_LENGTH).replace(/\s+/g, ' ')}
+        {body.slice(0, EXCERPT_MAX_LENGTH).replace(/\s+/g, ' ')}
       </AppText>
     </TouchablePanel>
   );

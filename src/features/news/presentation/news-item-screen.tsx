@@ -1,4 +1,4 @@
-import type { NewsItem } from '@ochava/contract';
+import { applyTranslation, type NewsItem } from '@ochava/contract';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactNode } from 'react';
@@ -28,18 +28,19 @@ const OTHER_ITEM_COUNT = 2;
 const MISSING_ITEM_STATUSES = [400, 404];
 
 function Article({ item }: { readonly item: NewsItem }): ReactNode {
-  const { formatDate } = useFormatters();
+  const { language, formatDate } = useFormatters();
+  const { title, body } = applyTranslation(item, language);
   const isLargeText = useIsLargeText();
   return (
     <Panel style={styles.article}>
       <View style={styles.heading}>
         <Tag icon={Newspaper} tone="accent" text={formatDate(item.publishedAt)} />
         <AppText role="heading" variant={isLargeText ? 'headline' : 'title'} weight="bold">
-          {item.title}
+          {title}
         </AppText>
       </View>
       <Divider />
-      <Paragraphs text={item.body} />
+      <Paragraphs text={body} />
     </Panel>
   );
 }

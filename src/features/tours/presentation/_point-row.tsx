@@ -12,7 +12,7 @@ import { ON_CARD_COLOR } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, RADII, SPACING } from '@/core/theme/tokens';
 
-import type { TourPoint } from '../domain/tour-points';
+import type { TourPoint } from '../domain/translated-tour';
 
 interface PointRowProps {
   readonly point: TourPoint;
@@ -28,7 +28,7 @@ export function PointRow({ point, color }: PointRowProps): ReactNode {
 
   return (
     <Touchable
-      label={[numberText, point.name].filter(Boolean).join(', ')}
+      label={[numberText, point.name, point.text].filter(Boolean).join(', ')}
       hint={t('tours.planToPlaceHint')}
       onPress={() => router.navigate(getPlanHref({ destination }))}
       style={styles.row}
@@ -38,9 +38,14 @@ export function PointRow({ point, color }: PointRowProps): ReactNode {
           {point.number}
         </AppText>
       </View>
-      <AppText variant="headline" style={styles.name}>
-        {destination.name}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText variant="headline">{destination.name}</AppText>
+        {point.text !== '' && (
+          <AppText variant="secondary" color="textSecondary">
+            {point.text}
+          </AppText>
+        )}
+      </View>
       <Route size={ICON_SIZES.small} color={colors.textSecondary} />
     </Touchable>
   );
@@ -56,5 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.round,
   },
   number: { color: ON_CARD_COLOR },
-  name: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
 });

@@ -1,77 +1,65 @@
 import {
-  calculateBounds,
+  calculateTourCoverBounds,
   type Coordinate,
   projectToMercator,
   toPoint,
-  type Tour,
+  TOUR_COVER_ASPECT_RATIO,
 } from '@ochava/contract';
-import { type ReactNode, useId } from 'react';
+import { type ReactNode, useId, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, {
-  Circle,
-  Defs,
-  G,
-  LinearGradient,
-  Path,
-  Polyline,
-  Rect,
-  Stop,
-  Text,
-} from 'react-native-svg';
+import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 
 import { ON_CARD_COLOR } from '@/core/theme/colors';
 import { FONT_FAMILIES } from '@/core/theme/typography';
 
-import { getNumberedPoints } from '../domain/tour-points';
+import type { TranslatedTour } from '../domain/translated-tour';
 import type { TourGradient } from './tour-colors';
 
 const WIDTH = 360;
-const HEIGHT = 180;
-const MARGIN = 26;
+const HEIGHT = WIDTH / TOUR_COVER_ASPECT_RATIO;
 /** Maximum number of numbered points on a cover. More would hide the route. */
 const MAX_NUMBER_COUNT = 12;
 
-/** SVG path of a square grid that covers the drawing at any rotation. */
-function buildGridPath(spacing: number): string {
-  return Array.from({ length: (3 * WIDTH) / spacing }, (_, index) => index * spacing - WIDTH)
-    .map((offset) => `M${offset} ${-WIDTH} V${2 * WIDTH} M${-WIDTH} ${offset} H${2 * WIDTH}`)
-    .join(' ');
-}
+type Projection = (coordinate: Coordinate) => [x: number, y: number];
 
-const STREET_GRID_PATH = buildGridPath(30);
-const AVENUE_GRID_PATH = buildGridPath(120);
-
-/** Returns a function that maps a coordinate into the drawing, with `route` centred and fitted. */
-function createProjection(
-  route: readonly Coordinate[],
-): (coordinate: Coordinate) => [x: number, y: number] {
-  const { south, west, north, east } = calculateBounds(route.map(toPoint));
+/** Returns a function that maps a coordinate into the drawing, with `extent` centred and fitted. */
+function createProjection(extent: readonly Coordinate[]): Projection {
+  const { west, north, east } = calculateTourCoverBounds(extent);
   const topLeft = projectToMercator({ lat: north, lon: west });
-  const bottomRight = projectToMercator({ lat: south, lon: east });
-  const fittingScale = Math.min(
-    (WIDTH - 2 * MARGIN) / (bottomRight.x - topLeft.x),
-    (HEIGHT - 2 * MARGIN) / (bottomRight.y - topLeft.y),
-  );
-  const scale = Number.isFinite(fittingScale) ? fittingScale : 0;
-
+  const scale = WIDTH / (projectToMercator({ lat: north, lon: east }).x - topLeft.x);
   return (coordinate) => {
     const { x, y } = projectToMercator(toPoint(coordinate));
-    return [
-      WIDTH / 2 + (x - (topLeft.x + bottomRight.x) / 2) * scale,
-      HEIGHT / 2 + (y - (topLeft.y + bottomRight.y) / 2) * scale,
-    ];
+    return [(x - topLeft.x) * scale, (y - topLeft.y) * scale];
   };
 }
 
+function buildSvgPath(lines: readonly (readonly Coordinate[])[], projection: Projection): string {
+  const formatPoint = (coordinate: Coordinate): string =>
+    projection(coordinate)
+      .map((value) => value.toFixed(1))
+      .join(' ');
+  return lines
+    .filter((line) => line.length > 1)
+    .map((line) => `M${line.map(formatPoint).join('L')}`)
+    .join('');
+}
+
 interface TourCoverProps {
-  readonly tour: Tour;
+  readonly tour: TranslatedTour;
   readonly gradient: TourGradient;
 }
 
 export function TourCover({ tour, gradient: [startColor, endColor] }: TourCoverProps): ReactNode {
   const gradientId = useId();
-  const projectCoordinate = createProjection(tour.points);
-  const points = getNumberedPoints(tour);
+  const { projectCoordinate, streetsPath, routePath } = useMemo(() => {
+    const projection = createProjection(tour.extent);
+    return {
+      projectCoordinate: projection,
+      streetsPath: buildSvgPath(tour.route?.streets ?? [], projection),
+      routePath: buildSvgPath([tour.path], projection),
+    };
+  }, [tour]);
+  const points = tour.places;
   const drawnPoints = points.filter(
     ({ number }) => points.length <= MAX_NUMBER_COUNT || number === 1 || number === points.length,
   );
@@ -86,17 +74,10 @@ export function TourCover({ tour, gradient: [startColor, endColor] }: TourCoverP
           </LinearGradient>
         </Defs>
         <Rect width={WIDTH} height={HEIGHT} fill={`url(#${gradientId})`} />
-        <G transform="rotate(-14)" stroke={ON_CARD_COLOR} strokeOpacity={0.08}>
-          <Path d={STREET_GRID_PATH} strokeWidth={1.5} />
-          <Path d={AVENUE_GRID_PATH} strokeWidth={6} />
+        <G fill="none" stroke={ON_CARD_COLOR} strokeLinecap="round" strokeLinejoin="round">
+          <Path d={streetsPath} strokeOpacity={0.2} strokeWidth={1} />
+          <Path d={routePath} strokeWidth={3.5} />
         </G>
-        <Polyline
-          points={tour.points.map(projectCoordinate).join(' ')}
-          fill="none"
-          stroke={ON_CARD_COLOR}
-          strokeWidth={3.5}
-          strokeLinejoin="round"
-        />
         {drawnPoints.map(({ number, coordinate }) => (
           <G key={number} transform={`translate(${projectCoordinate(coordinate).join(' ')})`}>
             {number === 1 && <Circle r={17} fill={ON_CARD_COLOR} fillOpacity={0.25} />}

@@ -1,13 +1,14 @@
-import { toCoordinate, toPoint, type Tour } from '@ochava/contract';
+import { toCoordinate } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Route from 'lucide-react-native/icons/route';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { getLinesQuery } from '@/core/api/city-queries';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { useStopLookup } from '@/core/api/use-stop-lookup';
-import { Button } from '@/core/components/button';
+import { Banner } from '@/core/components/banner';
 import { DividedRows } from '@/core/components/divider';
 import { MapScreen } from '@/core/components/map-screen';
 import { MapLegend, type MapLegendItem } from '@/core/components/map-screen/map-legend';
@@ -17,16 +18,18 @@ import { SectionHeading } from '@/core/components/section-heading';
 import { StopRow } from '@/core/components/stop-row';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import type { MapFeatureReference, MapScene } from '@/core/map/map-canvas-props';
-import { getPlanHref, getStopHref } from '@/core/navigation/hrefs';
+import { getStopHref } from '@/core/navigation/hrefs';
 import { ON_CARD_COLOR } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
 
-import { getNumberedPoints, type TourPoint } from '../domain/tour-points';
+import { getTourSummary } from '../data/tour-messages';
+import type { TourPoint, TranslatedTour } from '../domain/translated-tour';
 import { PointRow } from './_point-row';
-import { getTourSummary } from './tour-summary';
+import { TourActions } from './_tour-actions';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 
 interface TourDetailProps {
-  readonly tour: Tour;
+  readonly tour: TranslatedTour;
   readonly color: string;
 }
 
@@ -38,19 +41,18 @@ export function TourDetail({ tour, color }: TourDetailProps): ReactNode {
   const findStop = useStopLookup();
   const cityLines = useApiQuery(getLinesQuery).data;
   const [selectedPoint, setSelectedPoint] = useState<TourPoint>();
-  const points = useMemo(() => getNumberedPoints(tour), [tour]);
+  const { walkSpeed } = useTripOptions();
+  const points = tour.places;
+  const hasStairs = tour.route?.legs.some(({ steps }) => steps.some((step) => step.hasStairs));
   // A later timetable can remove a stop that the tour still names.
   const stops = useMemo(
     () => [...new Set(tour.stopIds)].flatMap((stopId) => findStop(stopId) ?? []),
     [tour, findStop],
   );
-  const [start] = points;
 
   const scene = useMemo<MapScene>(
     () => ({
-      lines: [
-        { id: 'route', coordinates: tour.points, color: colors.text, pattern: 'dotted', width: 4 },
-      ],
+      lines: tour.path.length > 1 ? [{ id: 'route', coordinates: tour.path, color, width: 5 }] : [],
       points: [
         ...stops.map((stop) => ({
           id: `stop ${stop.id}`,
@@ -89,26 +91,25 @@ export function TourDetail({ tour, color }: TourDetailProps): ReactNode {
     setSelectedPoint(points.find(({ number }) => id === `point ${number}`));
   }
 
-  function planTripTo({ coordinate, name = tour.title }: TourPoint): void {
-    router.navigate(getPlanHref({ destination: { ...toPoint(coordinate), name } }));
-  }
-
   return (
     <MapScreen
       map={{
         scene: { ...scene, markers },
-        focus: { key: tour.id, coordinates: tour.points },
+        focus: { key: tour.id, coordinates: tour.extent },
         onFeaturePress: handleFeaturePress,
         onMapPress: () => setSelectedPoint(undefined),
       }}
       legend={stops.length > 0 && <MapLegend items={legendItems} />}
-      header={<SheetHeader title={tour.title} subtitle={getTourSummary(tour, formatters).text} />}
-      footer={
-        start && (
-          <Button icon={Route} title={t('tours.planToStart')} onPress={() => planTripTo(start)} />
-        )
+      header={
+        <SheetHeader
+          title={tour.title}
+          subtitle={getTourSummary(tour, walkSpeed, formatters).text}
+        />
       }
+      footer={<TourActions tour={tour} />}
     >
+      {!tour.route && <Banner tone="neutral" icon={RouteOff} title={t('tours.noRoute')} />}
+      {hasStairs && <Banner tone="warning" icon={TriangleAlert} title={t('tours.hasStairs')} />}
       <Paragraphs text={tour.description} />
       <SectionHeading title={t('tours.places')} />
       <DividedRows>

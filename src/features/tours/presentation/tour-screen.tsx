@@ -2,14 +2,13 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 
-import { useApiQuery } from '@/core/api/use-api-query';
 import { EmptyState } from '@/core/components/empty-state';
 import { LoadingState } from '@/core/components/loading-state';
 import { QueryContent } from '@/core/components/query-content';
 import { Screen } from '@/core/components/screen';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
-import { getToursQuery } from '../data/tour-queries';
+import { useTours } from '../data/use-tours';
 import { TourDetail } from './_tour-detail';
 import { getTourGradient } from './tour-colors';
 
@@ -17,8 +16,7 @@ export function TourScreen(): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(getToursQuery);
-  const tours = query.data ?? [];
+  const { query, tours } = useTours();
   const tour = tours.find((candidate) => candidate.id === id);
   if (tour) return <TourDetail tour={tour} color={getTourGradient(tours.indexOf(tour))[0]} />;
 

@@ -1,11 +1,11 @@
-import type { Tour } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
-import Route from 'lucide-react-native/icons/route';
+import Bike from 'lucide-react-native/icons/bike';
+import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApiQuery } from '@/core/api/use-api-query';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { AppText } from '@/core/components/app-text';
 import { CardListScreen } from '@/core/components/card-list-screen';
 import { EmptyState } from '@/core/components/empty-state';
@@ -15,14 +15,26 @@ import { Tag } from '@/core/components/tag';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { RADII, SPACING } from '@/core/theme/tokens';
 
-import { getToursQuery } from '../data/tour-queries';
+import { useTours } from '../data/use-tours';
+import type { TranslatedTour } from '../domain/translated-tour';
 import { TourCover } from './_tour-cover';
 import { getTourGradient } from './tour-colors';
-import { getTourSummary } from './tour-summary';
+import { getTourSummary } from '../data/tour-messages';
 
-function TourCard({ tour, index }: { readonly tour: Tour; readonly index: number }): ReactNode {
+const MODE_STYLES = {
+  walk: { icon: Footprints, tone: 'accent' },
+  bike: { icon: Bike, tone: 'bike' },
+} as const;
+
+function TourCard({
+  tour,
+  index,
+}: {
+  readonly tour: TranslatedTour;
+  readonly index: number;
+}): ReactNode {
   const router = useRouter();
-  const summary = getTourSummary(tour, useFormatters());
+  const summary = getTourSummary(tour, useTripOptions().walkSpeed, useFormatters());
   return (
     <TouchablePanel
       label={`${tour.title}, ${summary.spokenText}`}
@@ -36,10 +48,10 @@ function TourCard({ tour, index }: { readonly tour: Tour; readonly index: number
         </AppText>
         {tour.description !== '' && (
           <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
-            {tour.description}
+            {tour.description.replace(/\s+/g, ' ')}
           </AppText>
         )}
-        <Tag icon={Route} tone="primary" text={summary.text} />
+        <Tag {...MODE_STYLES[tour.mode]} text={summary.text} />
       </View>
     </TouchablePanel>
   );
@@ -48,12 +60,12 @@ function TourCard({ tour, index }: { readonly tour: Tour; readonly index: number
 export function ToursScreen(): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();
-  const query = useApiQuery(getToursQuery);
+  const { query, tours } = useTours();
   return (
     <CardListScreen
       title={t('tours.title')}
       query={query}
-      items={query.data ?? []}
+      items={tours}
       renderItem={({ item, index }) => <TourCard tour={item} index={index} />}
       skeleton={[0, 1].map((index) => (
         <SkeletonBlock key={index} height={290} radius={RADII.card} />

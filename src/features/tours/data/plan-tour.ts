@@ -1,0 +1,75 @@
+import { calculateDistanceMeters, type Point, scaleWalkDurationS, toPoint } from '@ochava/contract';
+import { getItem } from '@ochava/engine/common/get-item.ts';
+import { err, ok, type Result } from 'neverthrow';
+
+import type { AppCore } from '@/core/app-core';
+import type { PlanOptions, TourPlace } from '@/features/guidance/domain/guidance-state';
+
+import { buildTourItinerary } from '../domain/tour-itinerary';
+import type { TranslatedTour } from '../domain/translated-tour';
+import { getPlaceName } from './tour-messages';
+
+/** A rider within this distance of a place is at it. */
+const AT_PLACE_DISTANCE_M = 50;
+/** A tour whose start is farther than this needs a trip to the start first. */
+const MAX_START_DISTANCE_M = { walk: 2000, bike: 6000 };
+
+/** Each value is also a message key under `tours.errors`. */
+type TourError = 'noLocation' | 'tooFar' | 'noRouteToStart';
+
+interface TourPlan {
+  readonly places: TourPlace[];
+  readonly planOptions: PlanOptions;
+}
+
+async function findRiderPoint({ locationStore, locationService }: AppCore): Promise<Point | null> {
+  const { permission, requestPermission } = locationStore.getState();
+  if (permission !== 'granted') await requestPermission();
+  const fix = await locationService.getCurrentLocation();
+  return fix && { lat: fix.lat, lon: fix.lon };
+}
+
+/** Lists the tour's places with the way to each. The first way is empty. */
+function listPlaces(core: AppCore, { id, mode, places, route }: TranslatedTour): TourPlace[] {
+  const { walkSpeed } = core.tripOptionsStore.getState();
+  const legs = (route?.legs ?? []).map((leg) =>
+    mode === 'walk' ? { ...leg, durationS: scaleWalkDurationS(leg.durationS, walkSpeed) } : leg,
+  );
+  return places.map((place, index) => ({
+    name: getPlaceName(place, core.i18n),
+    text: place.text,
+    itinerary: buildTourItinerary(
+      { id: `${id} ${index}`, mode, destination: place.coordinate, leg: legs[index - 1] },
+      core.serverClock.getNow(),
+    ),
+  }));
+}
+
+/** Plans the guidance for `tour`, including the way from the rider to its first place. */
+export async function planTour(
+  core: AppCore,
+  tour: TranslatedTour,
+): Promise<Result<TourPlan, TourError>> {
+  const origin = await findRiderPoint(core);
+  if (!origin) return err('noLocation');
+
+  const planOptions: PlanOptions = {
+    ...core.tripOptionsStore.getState(),
+    modes: tour.mode === 'bike' ? ['ownBike'] : [],
+  };
+  const places = listPlaces(core, tour);
+  const destination = toPoint(getItem(tour.places, 0).coordinate);
+  const distanceM = calculateDistanceMeters(origin, destination);
+  if (distanceM <= AT_PLACE_DISTANCE_M) return ok({ places, planOptions });
+  if (distanceM > MAX_START_DISTANCE_M[tour.mode]) return err('tooFar');
+
+  const itineraries = await core.transitApi
+    .planTrip({ ...planOptions, origin, destination })
+    .map((response) => response.itineraries)
+    .unwrapOr([]);
+  // The planner offers only a walk for a very short ride.
+  const itinerary =
+    itineraries.find(({ legs }) => legs.some(({ mode }) => mode === tour.mode)) ?? itineraries[0];
+  if (!itinerary) return err('noRouteToStart');
+  return ok({ places: [{ ...getItem(places, 0), itinerary }, ...places.slice(1)], planOptions });
+}

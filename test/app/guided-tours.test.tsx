@@ -1,0 +1,124 @@
+import { type Tour, toPoint } from '@ochava/contract';
+import { screen } from '@testing-library/react-native';
+
+import { buildTourItinerary } from '@/features/tours/domain/tour-itinerary';
+
+import { METERS_PER_SECOND, travelAlong } from '../guidance/guided-app';
+import { pressControl, renderApp, setNetworkMode } from '../support/render-app';
+import { createTestServices, TEST_NOW, type TestServices } from '../support/test-services';
+
+const MARKET: [number, number] = [41.5, -90.5];
+const FOUNTAIN: [number, number] = [41.502, -90.5];
+
+function buildLeg(...geometry: [number, number][]) {
+  return { geometry, distanceM: 222, durationS: 171, steps: [], bikePathRatio: 0 };
+}
+
+/** The tour returns along the street on which it leaves. */
+function createServicesWithTour(fields: Partial<Tour> = {}) {
+  const services = createTestServices();
+  services.transitApi.records.tours = [
+    {
+      id: 'loop',
+      title: 'Loop',
+      description: 'Short.\n\nThe second paragraph.',
+      points: [MARKET, FOUNTAIN, MARKET],
+      pointNames: ['Market', 'Fountain', 'Gate'],
+      pointTexts: ['Grain was traded here.', 'It is from 1911.', ''],
+      stopIds: [],
+      route: { legs: [buildLeg(MARKET, FOUNTAIN), buildLeg(FOUNTAIN, MARKET)], streets: [] },
+      ...fields,
+    },
+  ];
+  return services;
+}
+
+async function startTour(services = createServicesWithTour()) {
+  const app = await renderApp('/tours/loop', services);
+  await pressControl('Start tour');
+  return app;
+}
+
+function walkAlong(services: TestServices, ...path: [number, number][]) {
+  return travelAlong(services, path.map(toPoint), METERS_PER_SECOND.walk);
+}
+
+function getSpeech({ voice }: TestServices) {
+  return voice.utterances.map(({ text }) => text).join(' ');
+}
+
+test('a tour that starts at its first place reads its text and guides to the second', async () => {
+  const { services } = await startTour();
+  expect(getSpeech(services)).toMatch(/Market\. Grain was traded here\. Walk .*Fountain/);
+});
+
+test("a place's text is read on arrival, without a connection", async () => {
+  const { services } = await renderApp('/tours/loop', createServicesWithTour());
+  await setNetworkMode(services, 'unreachable');
+  await pressControl('Start tour');
+  await walkAlong(services, MARKET, FOUNTAIN);
+  expect(getSpeech(services)).toMatch(/Fountain\. It is from 1911\. Walk .*Gate/);
+});
+
+test('the last place ends the tour', async () => {
+  const { services } = await startTour();
+  await walkAlong(services, MARKET, FOUNTAIN, MARKET);
+  expect(getSpeech(services)).toMatch(/Gate\. This is the end of the tour\.$/);
+});
+
+test('a tour continues after a restart', async () => {
+  const { services, unmount } = await startTour();
+  await walkAlong(services, MARKET, FOUNTAIN);
+  await unmount();
+  await renderApp('/guidance', services);
+  expect(screen.getByText('Place 2 of 3')).toBeOnTheScreen();
+});
+
+test('a rider near the tour is guided to its first place before its text is read', async () => {
+  const services = createServicesWithTour();
+  const start: [number, number] = [41.498, -90.5];
+  const way = {
+    id: 'walk',
+    mode: 'walk',
+    destination: MARKET,
+    leg: buildLeg(start, MARKET),
+  } as const;
+  services.transitApi.records.plan.itineraries = [buildTourItinerary(way, TEST_NOW)];
+  services.locationService.setLocation(toPoint(start));
+  await startTour(services);
+  expect(getSpeech(services)).not.toContain('Grain');
+  await walkAlong(services, start, MARKET);
+  expect(getSpeech(services)).toContain('Grain was traded here.');
+});
+
+test('a rider far from the tour is offered a trip to its start', async () => {
+  const services = createServicesWithTour();
+  services.locationService.setLocation({ lat: 41.53, lon: -90.5 });
+  await startTour(services);
+  expect(screen.getByText('You are far from the start')).toBeOnTheScreen();
+});
+
+test('a text that the translation leaves empty is read untranslated', async () => {
+  const translation = {
+    title: 'Loop',
+    description: '',
+    pointNames: ['Bazaar', 'Well', 'Door'],
+    pointTexts: ['', '', ''],
+  };
+  const { services } = await startTour(
+    createServicesWithTour({ translations: { en: translation } }),
+  );
+  expect(getSpeech(services)).toContain('Bazaar. Grain was traded here.');
+});
+
+test('a tour without a street route states no length', async () => {
+  await renderApp('/tours', createServicesWithTour({ route: undefined }));
+  expect(screen.getByRole('button', { name: 'Loop, 3 places' })).toBeOnTheScreen();
+});
+
+test("a card's excerpt has no blank line", async () => {
+  await renderApp('/tours', createServicesWithTour());
+  expect(
+    screen.getByText('Short. The second paragraph.', { normalizer: String }),
+  ).toBeOnTheScreen();
+});
