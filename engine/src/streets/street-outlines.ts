@@ -1,7 +1,14 @@
-import { type Bounds, type Coordinate, toCoordinate, toPoint } from '@ochava/contract';
-import Flatbush from 'flatbush';
+import {
+  type Bounds,
+  calculateBounds,
+  calculateDistanceMeters,
+  type Coordinate,
+  toCoordinate,
+  toPoint,
+} from '@ochava/contract';
 
 import { simplifyShape } from '../timetable/shape-geometry.ts';
+import { EdgeIndex } from './edge-spatial-index.ts';
 import {
   calculateTurnDegrees,
   getArcCoordinates,
@@ -43,17 +50,23 @@ function takeContinuation(graph: StreetGraph, firstArc: number, edges: Set<numbe
   }
 }
 
+function intersectsBounds(graph: StreetGraph, edge: number, bounds: Bounds): boolean {
+  const { south, west, north, east } = calculateBounds(
+    getArcCoordinates(graph, getForwardArc(edge)).map(toPoint),
+  );
+  return (
+    south <= bounds.north && north >= bounds.south && west <= bounds.east && east >= bounds.west
+  );
+}
+
 /** Returns the named streets that cross `bounds` as simplified lines, longest first. */
 export function listStreetOutlines(graph: StreetGraph, bounds: Bounds): Coordinate[][] {
-  const { buffer, byteOffset } = graph.edgeSpatialIndex;
+  const center = { lat: (bounds.south + bounds.north) / 2, lon: (bounds.west + bounds.east) / 2 };
+  const radiusM = calculateDistanceMeters(center, { lat: bounds.north, lon: bounds.east });
   const edges = new Set(
-    Flatbush.from(buffer, byteOffset).search(
-      bounds.west,
-      bounds.south,
-      bounds.east,
-      bounds.north,
-      (edge) => getEdgeName(graph, edge) !== null,
-    ),
+    new EdgeIndex(graph)
+      .findEdgesAround(center, radiusM)
+      .filter((edge) => getEdgeName(graph, edge) !== null && intersectsBounds(graph, edge, bounds)),
   );
 
   const chains: { arcs: number[]; lengthM: number }[] = [];
