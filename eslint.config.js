@@ -85,7 +85,7 @@ export default defineConfig([
   },
   {
     files: [
-      '{contract,engine,server,scripts,ocr-page}/**/*.test.ts',
+      '{contract,engine,server,scripts,ocr-page,staff}/**/*.test.ts',
       'dev/{cli,demo-city,seed,simulator}/**/*.test.ts',
     ],
     rules: {

@@ -7,6 +7,7 @@ import { readStations } from '../simulator/bike-stations.ts';
 import { startFeedSimulator } from '../simulator/feed-server.ts';
 import { startTaxiDispatcher } from '../simulator/taxi-dispatcher.ts';
 import type { DevelopmentCity } from './development-city.ts';
+import { runScript } from './run-script.ts';
 import { storeTestTokens } from './store-test-tokens.ts';
 
 interface Backend extends AsyncDisposable {
@@ -16,7 +17,8 @@ interface Backend extends AsyncDisposable {
 const CARD_HASH_SECRET = 'development-only-card-hash-secret';
 
 /**
- * Starts the API of a built city, with simulated feeds and a simulated taxi dispatcher.
+ * Starts the API of a built city, with the staff console, simulated feeds and a simulated taxi
+ * dispatcher.
  *
  * @param environment - The API's environment variables, which must include `DATABASE_URL`.
  */
@@ -37,6 +39,7 @@ export async function startBackend(
     CITY_BUILD_DIRECTORY: city.buildDirectory,
     CARD_HASH_SECRET,
   });
+  await runScript('scripts/build-staff-console.ts', []);
   await storeTestTokens(configuration.databaseUrl);
   const api = resources.use(await createApplication(configuration));
   const apiBaseUrl = await api.listen({ host: configuration.host, port: configuration.port });

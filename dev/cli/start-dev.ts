@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { createDatabase } from '../../server/test/database-server.ts';
 import { seedCity } from '../seed/seed-city.ts';
 import { TEST_CARDS } from '../seed/test-cards.ts';
+import { TEST_TOKENS } from '../seed/test-tokens.ts';
 import { getDevelopmentCity } from './development-city.ts';
 import { resolveRepositoryPath } from './paths.ts';
 import { prepareCity } from './prepare-city.ts';
@@ -30,6 +31,7 @@ function printInstructions(previewUrl: string, apiBaseUrl: string): void {
   console.log(`
   Preview    ${previewUrl}
   API        ${apiBaseUrl} (reference at /docs)
+  Staff      ${apiBaseUrl}/staff (tokens ${TEST_TOKENS.editor} and ${TEST_TOKENS.dispatcher})
   Test card  ${TEST_CARDS.healthy.number}
   Phone      API_BASE_URL=${apiBaseUrl} npm run ios (or android)
 

@@ -24,6 +24,8 @@ describe('import directions', () => {
     ['server/src/city', '../features/stops/routes.ts'],
     ['server/src/features/taxi', '../../city/build-city.ts'],
     ['server/src/features/taxi', '../stops/routes.ts'],
+    ['staff/src', '../../dev/seed/test-tokens.ts'],
+    ['staff/src', '../../src/app-runtime.ts'],
     ['src/core', '@ochava/server/application.ts'],
     ['src/core', '@/features/alarms/domain/alarm'],
     ['src/features/alarms/data', '@/features/guidance/data/guidance-service'],

@@ -64,6 +64,7 @@ const SERVER_FEATURE_DEPENDENCIES: DependencyTable = {
   realtime: [],
   recharge: [],
   session: [],
+  staff: [],
   stops: [],
   taxi: [],
   tours: [],
@@ -90,6 +91,13 @@ const WORKSPACE_ZONES: readonly ImportZone[] = [
   { target: ['./src', './index.tsx', './engine', './contract'], from: './server' },
   { target: ['./server', './engine', './contract'], from: './src' },
   { target: './contract', from: './engine' },
+];
+
+/** The staff console shares the app's theme, map style and wording. Nothing imports the console. */
+const STAFF_ZONES: readonly ImportZone[] = [
+  { target: './staff', from: ['./dev', './test', './server', './engine'] },
+  { target: './staff', from: './src', except: ['./core/theme', './core/map', './core/i18n'] },
+  { target: ['./src', './index.tsx', './server', './engine', './contract'], from: './staff' },
 ];
 
 const SERVER_ZONES: readonly ImportZone[] = [
@@ -137,6 +145,7 @@ export function createImportZones(): ImportZone[] {
   return [
     ...WORKSPACE_ZONES,
     ...createValidatedZones('./engine/src', createLayerTable(ENGINE_LAYERS)),
+    ...STAFF_ZONES,
     ...SERVER_ZONES,
     ...createValidatedZones('./server/src/features', SERVER_FEATURE_DEPENDENCIES),
     ...APP_ZONES,

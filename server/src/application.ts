@@ -27,6 +27,7 @@ import { PLANNER_WORKER_FILENAME, registerPlanningRoutes } from './features/plan
 import { startRealtimeFeeds } from './features/realtime/realtime-feeds.ts';
 import { registerRechargeRoutes } from './features/recharge/routes.ts';
 import { registerSessionRoute } from './features/session/routes.ts';
+import { registerStaffConsole } from './features/staff/routes.ts';
 import { registerStopRoutes } from './features/stops/routes.ts';
 import { registerDispatchRoutes } from './features/taxi/dispatch-routes.ts';
 import { registerTaxiRoutes } from './features/taxi/routes.ts';
@@ -149,5 +150,6 @@ export async function createApplication(configuration: Configuration): Promise<H
     listUnresolvedAlertIds,
     listTours: () => listResolvedTours({ ...loadedCity, database }),
   });
+  await registerStaffConsole(server, configuration);
   return server;
 }

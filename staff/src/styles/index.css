@@ -1,0 +1,7 @@
+/* The `--color-`, `--space-`, `--radius-`, `--shadow-` and `--size-` variables come from ThemeProvider. */
+@import '@fontsource-variable/inter/index.css';
+@import 'maplibre-gl/dist/maplibre-gl.css';
+@import './base.css';
+@import './controls.css';
+@import './layout.css';
+@import './map.css';
