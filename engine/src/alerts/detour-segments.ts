@@ -101,8 +101,13 @@ function deriveCheckedSegments(
 ): AffectedSegment[] {
   const points = isReversed ? input.points.slice().reverse() : input.points;
   const segments = deriveDirectionSegments(direction, { ...input, points }, router);
-  const shape = input.field === 'waypoints' && segments.at(0)?.shape;
-  const conflict = shape && findWaypointConflict(createPolyline(direction.shape), shape, points);
+  const [segment] = segments;
+  if (input.field !== 'waypoints' || !segment?.shape) return segments;
+  const conflict = findWaypointConflict(createPolyline(direction.shape), {
+    waypoints: points,
+    shape: segment.shape,
+    closedStops: direction.stops.filter(({ id }) => segment.closedStopIds.includes(id)),
+  });
   if (!conflict) return segments;
 
   const index = isReversed ? points.length - 1 - conflict.index : conflict.index;

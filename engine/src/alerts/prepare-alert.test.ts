@@ -5,12 +5,15 @@ import {
   type AffectedSegment,
   type AlertDraft,
   alertDraftSchema,
+  createPolyline,
   METERS_PER_LATITUDE_DEGREE,
+  toPoint,
 } from '@ochava/contract';
 
 import { createTestElement } from '../../../server/test/osm-fixtures.ts';
 import { ALERT_GEOGRAPHY } from '../../test/alert-city.ts';
 import { prepareAlert } from './prepare-alert.ts';
+import { findWaypointConflict } from './waypoint-checks.ts';
 
 const parsePath = (positions: string) => [...createTestElement(positions, {}).coordinates];
 
@@ -231,4 +234,26 @@ describe('prepareAlert throws an AlertDraftError that names the field', () => {
       });
     });
   }
+});
+
+describe('a last corner at which the bus cannot turn', () => {
+  const linePath = createPolyline(parsePath('0,0 900,0'));
+  const shape = parsePath('200,0 200,100 500,100 500,0');
+  const waypoints = parsePath('200,100 400,100').map((corner) => ({
+    ...toPoint(corner),
+    isCorner: true,
+  }));
+
+  function findConflict(stopPositions: string) {
+    const closedStops = parsePath(stopPositions).map(toPoint);
+    return findWaypointConflict(linePath, { shape, waypoints, closedStops });
+  }
+
+  test('is refused if the bus then skips another stop', () => {
+    assert.equal(findConflict('250,0 450,0')?.index, 1);
+  });
+
+  test('is accepted if the bus skips only stops between the waypoints', () => {
+    assert.equal(findConflict('250,0 350,0'), undefined);
+  });
 });

@@ -7,8 +7,10 @@ import {
   type Point,
   type Polyline,
   projectOntoPolyline,
+  toCoordinate,
 } from '@ochava/contract';
 
+import { getBearingAlong } from '../streets/line-locator.ts';
 import { isSameHeading } from './bus-streets.ts';
 
 /** In a street grid, a path between two points is at most this multiple of their distance. */
@@ -21,6 +23,12 @@ const CORNER_REACH_M = 60;
 export interface Waypoint extends Point {
   /** True if the editor named an intersection. A coordinate may lie anywhere along a street. */
   readonly isCorner?: boolean;
+}
+
+interface RoutedWaypoints {
+  readonly waypoints: readonly Waypoint[];
+  readonly shape: readonly Coordinate[];
+  readonly closedStops: readonly Point[];
 }
 
 interface WaypointConflict {
@@ -74,46 +82,61 @@ function findMissedCorner(
     : { index, problem: 'the bus could reach this corner only by turning back' };
 }
 
-/** Finds a first or last corner at which the bus keeps running beside its line, and does not turn. */
-function findMissedTurn(
-  detour: Polyline,
-  waypoints: readonly Waypoint[],
-): WaypointConflict | undefined {
-  const overallBearing = calculateBearingDegrees(
-    detour.start,
-    getPointAlong(detour, detour.lengthM),
-  );
-  const index = [waypoints.length - 1, 0].find((endIndex) => {
-    const waypoint = waypoints[endIndex];
-    if (!waypoint?.isCorner || waypoints.length < 2) return false;
-    const { alongM } = projectOntoPolyline(detour, waypoint);
-    return [alongM - CORNER_REACH_M, alongM].every((fromM) => {
-      const toM = fromM + CORNER_REACH_M;
-      const bearing = calculateBearingDegrees(
-        getPointAlong(detour, fromM),
-        getPointAlong(detour, toM),
-      );
-      return fromM >= 0 && toM <= detour.lengthM && isSameHeading(bearing, overallBearing);
-    });
+/** Returns true if `detour` keeps the heading of `axis` before and after `corner`. */
+function isDrivenStraight(detour: Polyline, axis: Polyline, corner: Point): boolean {
+  const { alongM } = projectOntoPolyline(detour, corner);
+  return [alongM - CORNER_REACH_M, alongM].every((fromM) => {
+    const toM = fromM + CORNER_REACH_M;
+    const bearing = calculateBearingDegrees(
+      getPointAlong(detour, fromM),
+      getPointAlong(detour, toM),
+    );
+    return fromM >= 0 && toM <= detour.lengthM && isSameHeading(bearing, getBearingAlong(axis, 0));
   });
-  if (index === undefined) return undefined;
-  const movement = index === 0 ? 'come from its line' : 'turn back to its line';
-  return {
-    index,
-    problem: `one-way streets or turn rules do not let the bus ${movement} at this corner, so it would drive straight through; choose another corner`,
-  };
 }
 
-/** Returns the waypoint that the routed `shape` contradicts, or undefined if it follows all of them. */
+/**
+ * Finds a first or last corner at which the bus cannot turn, so that it runs beside its line and
+ * skips a stop outside the waypoints.
+ */
+function findMissedTurn(
+  detour: Polyline,
+  { waypoints, closedStops }: RoutedWaypoints,
+): WaypointConflict | undefined {
+  const axis = createPolyline(
+    [detour.start, getPointAlong(detour, detour.lengthM)].map(toCoordinate),
+  );
+  const measureAlongM = (point: Point): number => projectOntoPolyline(axis, point).alongM;
+  const ends = [
+    { index: waypoints.length - 1, outwardSign: 1, movement: 'turn back to its line' },
+    { index: 0, outwardSign: -1, movement: 'come from its line' },
+  ];
+  for (const { index, outwardSign, movement } of ends) {
+    const corner = waypoints[index];
+    if (!corner?.isCorner || waypoints.length < 2 || !isDrivenStraight(detour, axis, corner))
+      continue;
+    if (
+      closedStops.every((stop) => outwardSign * (measureAlongM(stop) - measureAlongM(corner)) <= 0)
+    )
+      continue;
+    return {
+      index,
+      problem: `one-way streets or turn rules do not let the bus ${movement} at this corner, so it would drive straight through and close ${closedStops.length} stops; choose another corner`,
+    };
+  }
+  return undefined;
+}
+
+/** Returns the waypoint that `routed.shape` contradicts, or undefined if it follows all of them. */
 export function findWaypointConflict(
   linePath: Polyline,
-  shape: readonly Coordinate[],
-  waypoints: readonly Waypoint[],
+  routed: RoutedWaypoints,
 ): WaypointConflict | undefined {
+  const { shape, waypoints } = routed;
   const detour = createPolyline(shape);
   return (
     findIndirectLeg(linePath, detour, waypoints) ??
     findMissedCorner(linePath, detour, waypoints) ??
-    findMissedTurn(detour, waypoints)
+    findMissedTurn(detour, routed)
   );
 }
