@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { boundsSchema, pointSchema } from './geo.ts';
-import { idSchema, languageSchema } from './primitives.ts';
+import { idSchema, instantSchema, languageSchema } from './primitives.ts';
 
 export const fareSchema = z.object({
   id: idSchema,
@@ -39,6 +39,12 @@ export const fareRulesSchema = z.object({
 });
 export type FareRules = z.infer<typeof fareRulesSchema>;
 
+const offsetTransitionSchema = z.object({
+  startsAt: instantSchema,
+  offsetMin: z.int().describe('Minutes by which local time is ahead of UTC'),
+});
+export type OffsetTransition = z.infer<typeof offsetTransitionSchema>;
+
 export const citySchema = z.object({
   name: z.string().min(1),
   countryCode: z
@@ -50,6 +56,13 @@ export const citySchema = z.object({
     .regex(/^[A-Z]{3}$/)
     .describe('ISO 4217'),
   timeZone: z.string().describe('IANA time zone of the GTFS agency'),
+  offsetTransitions: z
+    .array(offsetTransitionSchema)
+    .min(1)
+    .optional()
+    .describe(
+      'The UTC offsets of `timeZone` in time order; the first also applies before its start',
+    ),
   center: pointSchema,
   bounds: boundsSchema.describe('The box around the stops within 100 km of `center`'),
   fareRules: fareRulesSchema,
@@ -58,5 +71,6 @@ export const citySchema = z.object({
     .regex(/^\+?[\d(][\d ()-]{2,}$/, 'expected a phone number, such as +1 202 555 0123')
     .optional()
     .describe("The phone number of the city's taxi service"),
+  privacyPolicyUrl: z.url({ protocol: /^https$/ }).optional(),
 });
 export type City = z.infer<typeof citySchema>;

@@ -21,6 +21,7 @@ interface FakeLocation extends Point {
 export class FakeLocationService implements LocationService {
   isBackgroundTracking = false;
   isPrecise = true;
+  isEnabled = true;
   private location: FakeLocation | null;
   private readonly listeners = new Set<LocationListener>();
   private readonly permissions: Record<LocationPermissionName, PermissionStatus> = {
@@ -62,6 +63,14 @@ export class FakeLocationService implements LocationService {
     return this.isPrecise;
   }
 
+  async isLocationEnabled(): Promise<boolean> {
+    return this.isEnabled;
+  }
+
+  async requestLocationEnabled(): Promise<void> {
+    this.isEnabled = true;
+  }
+
   async getBackgroundPermission(): Promise<PermissionStatus> {
     return this.permissions.backgroundLocation;
   }
@@ -82,8 +91,8 @@ export class FakeLocationService implements LocationService {
   }
 
   async startBackgroundTracking(): Promise<boolean> {
-    this.isBackgroundTracking = true;
-    return true;
+    this.isBackgroundTracking = this.isEnabled;
+    return this.isEnabled;
   }
 
   async stopBackgroundTracking(): Promise<void> {
@@ -96,7 +105,7 @@ export class FakeLocationService implements LocationService {
   }
 
   private createFix(): LocationFix | null {
-    if (!this.location || this.permissions.location !== 'granted') return null;
+    if (!this.location || !this.isEnabled || this.permissions.location !== 'granted') return null;
     const { lat, lon, accuracyM = DEFAULT_ACCURACY_M, timestampMs = Date.now() } = this.location;
     return { lat, lon, accuracyM, timestampMs };
   }

@@ -11,6 +11,7 @@ interface ScheduledNotification extends LocalNotification {
 export class FakeNotificationService implements NotificationService {
   readonly shownNotifications: LocalNotification[] = [];
   readonly scheduledNotifications = new Map<string, ScheduledNotification>();
+  exactAlarmPermission: PermissionStatus = 'granted';
   private readonly pressListeners = new Set<(url: string) => void>();
   private permission: PermissionStatus = 'granted';
 
@@ -27,6 +28,15 @@ export class FakeNotificationService implements NotificationService {
   async requestPermission(): Promise<PermissionStatus> {
     if (this.permission === 'undetermined') this.permission = 'granted';
     return this.permission;
+  }
+
+  async getExactAlarmPermission(): Promise<PermissionStatus> {
+    return this.exactAlarmPermission;
+  }
+
+  async requestExactAlarmPermission(): Promise<PermissionStatus> {
+    this.exactAlarmPermission = 'granted';
+    return this.exactAlarmPermission;
   }
 
   async showNotification(notification: LocalNotification): Promise<void> {

@@ -1,17 +1,19 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 
+import { followCityTimeZone } from './api/city-queries';
 import { createQueryClient } from './api/query-client';
 import { addClockSynchronization, createServerClock, type ServerClock } from './api/server-clock';
 import type { AppServices } from './app-services';
 import { createLocationStore, type LocationStore } from './device/location-store';
 import { createI18n } from './i18n/create-i18n';
-import { getDeviceLanguage } from './i18n/device-language';
+import { applyLanguageSetting } from './i18n/device-language';
 import { createBundleSource } from './offline/bundle-source';
 import { type BundleStore, createBundleStore } from './offline/bundle-store';
 import { type BundleUpdater, createBundleUpdater } from './offline/bundle-updater';
 import { addOfflineFallback } from './offline/offline-fallback';
 import { createOverlayStore, type OverlayActions, type OverlayStore } from './overlay-store';
+import { createPressStore, type PressStore } from './press-store';
 import { createRequiredContext } from './required-context';
 import { createSettingsStore, type SettingsStore } from './settings/settings-store';
 import { createTripOptionsStore, type TripOptionsStore } from './settings/trip-options-store';
@@ -29,15 +31,12 @@ export interface AppCore extends AppServices, OverlayActions {
   readonly tripOptionsStore: TripOptionsStore;
   readonly locationStore: LocationStore;
   readonly overlayStore: OverlayStore;
+  readonly pressStore: PressStore;
   readonly reportSaveError: () => void;
 }
 
 function followLanguageSetting(i18n: I18n, settingsStore: SettingsStore): void {
-  function applyLanguage(): void {
-    const setting = settingsStore.getState().language;
-    const language = setting === 'system' ? getDeviceLanguage() : setting;
-    if (language !== i18n.language) void i18n.changeLanguage(language);
-  }
+  const applyLanguage = (): void => applyLanguageSetting(i18n, settingsStore.getState().language);
   applyLanguage();
   settingsStore.subscribe(applyLanguage);
 }
@@ -55,6 +54,7 @@ export function createAppCore(services: AppServices): AppCore {
   followLanguageSetting(i18n, settingsStore);
 
   const queryClient = createQueryClient(cacheStorage);
+  followCityTimeZone(queryClient);
   const bundleStore = createBundleStore({ keyValueStorage, cacheStorage });
   const dependencies = { ...services, cacheStorage, queryClient, serverClock, bundleStore };
   // The fallback is the outer wrapper, so that a local answer never sets the clock.
@@ -69,6 +69,7 @@ export function createAppCore(services: AppServices): AppCore {
     tripOptionsStore: createTripOptionsStore({ keyValueStorage, cacheStorage, reportSaveError }),
     locationStore: createLocationStore(services.locationService),
     overlayStore,
+    pressStore: createPressStore(),
     showToast,
     requestConfirmation,
     reportSaveError,

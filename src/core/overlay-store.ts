@@ -11,6 +11,8 @@ export interface Confirmation {
   readonly confirmTitle: string;
   readonly cancelTitle?: string;
   readonly isDestructive?: boolean;
+  /** False leaves the confirm button as the only way to close the dialog. */
+  readonly isCancelable?: boolean;
 }
 
 export interface OverlayActions {

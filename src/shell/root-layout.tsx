@@ -5,6 +5,7 @@ import { useAppCore } from '@/core/app-core';
 import { ConfirmationHost } from '@/core/components/confirmation-host';
 import { ToastHost } from '@/core/components/toast-host';
 import { useLocationUpdates } from '@/core/device/use-current-location';
+import { useSystemLanguage } from '@/core/i18n/use-system-language';
 import { TaxiMonitor } from '@/features/taxi/presentation/taxi-monitor';
 
 import { CityGate } from './city-gate';
@@ -17,6 +18,7 @@ export function RootLayout(): ReactNode {
   const { DisplayMetricsProvider, networkMonitor } = useAppCore();
   useConnectivityEvents(networkMonitor);
   useLocationUpdates();
+  useSystemLanguage();
   useDataRefresh();
 
   return (

@@ -19,6 +19,8 @@ export function ScreenStack(): ReactNode {
         <Stack
           screenOptions={{
             headerShown: false,
+            // iOS 26 otherwise starts the back swipe anywhere, including on a map.
+            fullScreenGestureEnabled: false,
             contentStyle: { backgroundColor: colors.background },
           }}
         />

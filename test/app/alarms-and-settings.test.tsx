@@ -1,5 +1,6 @@
 import type { Point } from '@ochava/contract';
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildArrival } from '../../dev/fakes/fake-builders';
 import { FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
@@ -15,6 +16,7 @@ import { advanceTime, pressControl, renderApp } from '../support/render-app';
 import { createTestServices, type TestServices } from '../support/test-services';
 
 const { park } = FAKE_STOPS;
+const testOnAndroid = Platform.OS === 'android' ? test : () => {};
 
 async function setAlarmAtPark(services = createTestServices()) {
   await renderApp(`/stops/${park.code}`, services);
@@ -122,7 +124,7 @@ describe('permissions', () => {
     expect(await services.locationService.getBackgroundPermission()).toBe('granted');
   });
 
-  test('requests no permission again after "Not now"', async () => {
+  testOnAndroid('requests no permission again after "Not now"', async () => {
     await setAlarmAtPark(createServicesWithBackgroundLocation('undetermined'));
     await pressControl('Not now');
 

@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '@/app-providers';
 import { createAppRuntime } from '@/app-runtime';
 import type { MapCanvasProps } from '@/core/map/map-canvas-props';
+import { DOUBLE_PRESS_INTERVAL_MS } from '@/core/press-store';
 
 import type { NetworkMode } from '../../dev/fakes/fake-network';
 import { createTestServices, type TestServices } from './test-services';
@@ -35,7 +36,10 @@ export async function renderApp(path = '/', services = createTestServices()) {
   return { services, runtime, getPathname, getSearchParams, unmount };
 }
 
+/** Presses a control, after the double-press guard has released it. */
 export async function pressControl(name: string | RegExp, role = 'button') {
+  if (screen.queryByRole(role, { name, disabled: true }))
+    await advanceTime(DOUBLE_PRESS_INTERVAL_MS);
   await fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
 }

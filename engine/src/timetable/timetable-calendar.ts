@@ -1,5 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import { type Weekday, WEEKDAYS } from '@ochava/contract';
+import { fromWallClock, type Weekday, WEEKDAYS } from '@ochava/contract';
 
 export const SECONDS_PER_DAY = 86_400;
 export const MILLISECONDS_PER_DAY = SECONDS_PER_DAY * 1000;
@@ -44,7 +43,7 @@ export function createServiceDay(
   dayNumber: number,
   { timeZone, services }: { readonly timeZone: string; readonly services: readonly Service[] },
 ): ServiceDay {
-  const noon = new TZDate(1970, 0, 1 + dayNumber, 12, timeZone);
+  const noon = fromWallClock(new Date(Date.UTC(1970, 0, 1 + dayNumber, 12)), timeZone);
   return {
     dayNumber,
     date: formatServiceDate(dayNumber),

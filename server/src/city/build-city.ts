@@ -8,6 +8,7 @@ import { encodeCityFile } from '@ochava/engine/city/city-file.ts';
 import { getTimetableWarning } from '@ochava/engine/city/timetable-expiry.ts';
 import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
+import { listOffsetTransitions } from '@ochava/contract';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { listWalkPoints } from '@ochava/engine/timetable/timetable-data.ts';
 import { findFootpaths } from '@ochava/engine/transit/find-footpaths.ts';
@@ -56,7 +57,13 @@ async function buildTimetable(
   const timetable = new Timetable(timetableData);
   assertFareLinesExist(settings.fareRules, timetable);
   const { bounds, warnings: stopWarnings } = calculateCityBounds(timetable.stops, settings.center);
-  const city = { ...settings, timeZone: timetable.timeZone, bounds };
+  const { timeZone } = timetable;
+  const city = {
+    ...settings,
+    timeZone,
+    offsetTransitions: listOffsetTransitions(timeZone),
+    bounds,
+  };
 
   const counts = formatCounts({
     stops: timetable.stops.length,

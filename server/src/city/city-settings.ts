@@ -12,7 +12,7 @@ export const SETTINGS_FILE_NAME = 'city.json';
 
 /** Every object is strict, because a misspelled optional key would otherwise be dropped. */
 const citySettingsSchema = citySchema
-  .omit({ timeZone: true, bounds: true })
+  .omit({ timeZone: true, offsetTransitions: true, bounds: true })
   .extend({
     countryCode: z
       .string()

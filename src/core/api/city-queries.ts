@@ -1,5 +1,14 @@
-import type { Alert, AlertsResponse, City, Fare, Line, Notice, Stop } from '@ochava/contract';
-import type { UseQueryOptions } from '@tanstack/react-query';
+import {
+  type Alert,
+  type AlertsResponse,
+  type City,
+  type Fare,
+  type Line,
+  type Notice,
+  type Stop,
+  registerTimeZone,
+} from '@ochava/contract';
+import { hashKey, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
 
 import { LIVE_REFRESH_INTERVAL_MS, unwrapResult } from './query-client';
 import type { TransitApi } from './transit-api';
@@ -8,8 +17,20 @@ import type { SelectingQueryOptions } from './use-api-query';
 export const SERVICE_MESSAGES_QUERY_KEY = ['live', 'service-messages'];
 export const BIKE_STATIONS_QUERY_KEY = ['live', 'bike-stations'];
 
+const CITY_QUERY_KEY = ['reference', 'city'];
+
 export function getCityQuery(transitApi: TransitApi): UseQueryOptions<City> {
-  return { queryKey: ['reference', 'city'], queryFn: () => unwrapResult(transitApi.getCity()) };
+  return { queryKey: CITY_QUERY_KEY, queryFn: () => unwrapResult(transitApi.getCity()) };
+}
+
+/** Registers the city's time zone whenever the city arrives, from the server or from storage. */
+export function followCityTimeZone(queryClient: QueryClient): void {
+  const cityQueryHash = hashKey(CITY_QUERY_KEY);
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type !== 'updated' || query.queryHash !== cityQueryHash) return;
+    const city = queryClient.getQueryData<City>(CITY_QUERY_KEY);
+    if (city) registerTimeZone(city);
+  });
 }
 
 export function getStopsQuery(transitApi: TransitApi): UseQueryOptions<Stop[]> {

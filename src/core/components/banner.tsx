@@ -97,7 +97,13 @@ export function Banner({
   );
 
   return onPress ? (
-    <Touchable label={spokenLabel} aria-busy={isBusy} onPress={onPress} style={style}>
+    <Touchable
+      label={spokenLabel}
+      actionTitle={actionTitle}
+      aria-busy={isBusy}
+      onPress={onPress}
+      style={style}
+    >
       {content}
     </Touchable>
   ) : (

@@ -50,6 +50,7 @@ export function Button({
   return (
     <Touchable
       label={label}
+      actionTitle={title}
       aria-busy={isBusy}
       onPress={() => {
         if (!isBusy) onPress();

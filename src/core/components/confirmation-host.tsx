@@ -13,18 +13,21 @@ export function ConfirmationHost(): ReactNode {
   if (!confirmation) return null;
 
   const { title, message, confirmTitle, cancelTitle, isDestructive, submitAnswer } = confirmation;
+  const cancelRequest = confirmation.isCancelable === false ? undefined : () => submitAnswer(false);
   return (
-    <Dialog title={title} message={message} onClose={() => submitAnswer(false)}>
+    <Dialog title={title} message={message} onClose={cancelRequest}>
       <Button
         title={confirmTitle}
         variant={isDestructive ? 'danger' : 'primary'}
         onPress={() => submitAnswer(true)}
       />
-      <Button
-        title={cancelTitle ?? t('common.cancel')}
-        variant="secondary"
-        onPress={() => submitAnswer(false)}
-      />
+      {cancelRequest && (
+        <Button
+          title={cancelTitle ?? t('common.cancel')}
+          variant="secondary"
+          onPress={cancelRequest}
+        />
+      )}
     </Dialog>
   );
 }

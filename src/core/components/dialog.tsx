@@ -13,8 +13,11 @@ import { IconButton } from './icon-button';
 interface DialogProps extends PropsWithChildren {
   readonly title: string;
   readonly message?: string;
-  /** Called by the close button, a press outside and Android's back button. */
-  readonly onClose: () => void;
+  /**
+   * Called by the close button, a press outside and Android's back button. Without it, the dialog
+   * cannot be dismissed.
+   */
+  readonly onClose?: () => void;
 }
 
 /** A modal panel at the bottom of the screen. Render it only while it is open. */
@@ -57,7 +60,9 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
               >
                 {title}
               </AppText>
-              <IconButton icon={X} variant="muted" label={t('common.close')} onPress={onClose} />
+              {onClose && (
+                <IconButton icon={X} variant="muted" label={t('common.close')} onPress={onClose} />
+              )}
             </View>
             {message !== undefined && (
               <AppText

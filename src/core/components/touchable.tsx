@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAppCore } from '../app-core';
+import { useDoublePressGuard } from './double-press-guard';
 import { InteractionPreferencesContext } from './interaction-preferences';
 
 const PRESSED_OPACITY = 0.6;
@@ -28,6 +29,8 @@ export interface TouchableProps extends Omit<
    */
   readonly hint?: string;
   readonly role?: keyof typeof DEFAULT_HINT_KEYS;
+  /** Names the action, and makes the control ignore a double press that began on another one. */
+  readonly actionTitle?: string;
   readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
@@ -38,16 +41,20 @@ export function Touchable({
   label,
   hint,
   role = 'button',
+  actionTitle,
+  disabled,
   onPress,
   style,
   ...pressableProps
 }: TouchableProps): ReactNode {
   const { t } = useTranslation();
-  const { hapticsService } = useAppCore();
+  const { hapticsService, pressStore } = useAppCore();
+  const isGuarded = useDoublePressGuard(actionTitle);
   const { hasAccessibilityHints, hasHapticFeedback } = use(InteractionPreferencesContext);
 
   function handlePress(): void {
     if (hasHapticFeedback) hapticsService.playTap();
+    pressStore.getState().recordPress();
     onPress();
   }
 
@@ -56,11 +63,12 @@ export function Touchable({
       role={role}
       aria-label={label}
       accessibilityHint={hasAccessibilityHints ? (hint ?? t(DEFAULT_HINT_KEYS[role])) : undefined}
+      disabled={isGuarded || disabled}
       onPress={handlePress}
       style={({ pressed }) => [
         style,
         pressed && { opacity: PRESSED_OPACITY },
-        pressableProps.disabled && { opacity: DISABLED_OPACITY },
+        disabled && { opacity: DISABLED_OPACITY },
       ]}
       {...pressableProps}
     />

@@ -25,6 +25,10 @@ const POSITION = {
   timestamp: 1000,
 };
 
+beforeEach(() => {
+  locationMock.hasServicesEnabledAsync.mockResolvedValue(true);
+});
+
 function mockForegroundPermission(response: Partial<Location.LocationPermissionResponse>) {
   locationMock.getForegroundPermissionsAsync.mockResolvedValue({
     status: Location.PermissionStatus.DENIED,
@@ -148,4 +152,16 @@ test('passes a background error event as an empty batch', async () => {
   });
 
   expect(handleFixes).toHaveBeenCalledWith([]);
+});
+
+test("startBackgroundTracking returns false while the system's location switch is off", async () => {
+  locationMock.hasServicesEnabledAsync.mockResolvedValue(false);
+
+  expect(await service.startBackgroundTracking(NOTICE)).toBe(false);
+});
+
+test('requestLocationEnabled resolves when the rider declines the dialog', async () => {
+  locationMock.enableNetworkProviderAsync.mockRejectedValue(new Error('settings unsatisfied'));
+
+  await expect(service.requestLocationEnabled()).resolves.toBeUndefined();
 });

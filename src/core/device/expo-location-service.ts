@@ -58,6 +58,8 @@ function watchLocation(listener: LocationListener): () => void {
 
 async function startBackgroundTracking({ title, body }: TrackingNotice): Promise<boolean> {
   try {
+    // With the switch off, Android starts the foreground service but requests no updates.
+    const isLocationEnabled = await Location.hasServicesEnabledAsync();
     await Location.startLocationUpdatesAsync(BACKGROUND_TASK_NAME, {
       ...CONTINUOUS_UPDATE_OPTIONS,
       timeInterval: BACKGROUND_INTERVAL_MS,
@@ -65,7 +67,7 @@ async function startBackgroundTracking({ title, body }: TrackingNotice): Promise
       showsBackgroundLocationIndicator: true,
       foregroundService: { notificationTitle: title, notificationBody: body },
     });
-    return true;
+    return isLocationEnabled;
   } catch {
     // Android refuses to start a foreground service while the app is in the background.
     return false;
@@ -94,6 +96,9 @@ export function createExpoLocationService(): LocationService {
     requestBackgroundPermission: () =>
       Location.requestBackgroundPermissionsAsync().then(toPermissionDecision),
     isPreciseLocationGranted,
+    isLocationEnabled: () => Location.hasServicesEnabledAsync(),
+    // The call rejects if the rider declines.
+    requestLocationEnabled: () => Location.enableNetworkProviderAsync().catch(() => undefined),
     getCurrentLocation,
     watchLocation,
     startBackgroundTracking,

@@ -5,6 +5,11 @@ import { createExpoNotificationService } from './expo-notification-service';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  AndroidAudioUsage: { ALARM: 4 },
+  AndroidAudioContentType: { SONIFICATION: 4 },
+  deleteNotificationChannelAsync: jest.fn(),
+  getExactAlarmPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+  requestExactAlarmPermissionsAsync: jest.fn(async () => ({ granted: true })),
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -29,8 +34,14 @@ test('creates a vibrating and a non-vibrating channel, on Android only', async (
   await service.registerChannels({ vibrating: 'Alarms', nonVibrating: 'Quiet alarms' });
 
   const androidChannels = [
-    ['alarms-vibrating', { name: 'Alarms', enableVibrate: true }],
-    ['alarms-non-vibrating', { name: 'Quiet alarms', enableVibrate: false }],
+    [
+      'alarm-audio-vibrating',
+      { name: 'Alarms', enableVibrate: true, audioAttributes: { usage: 4 } },
+    ],
+    [
+      'alarm-audio-non-vibrating',
+      { name: 'Quiet alarms', enableVibrate: false, audioAttributes: { usage: 4 } },
+    ],
   ];
   expect(notificationsMock.setNotificationChannelAsync.mock.calls).toMatchObject(
     Platform.OS === 'android' ? androidChannels : [],
@@ -43,14 +54,14 @@ test('shows a time-sensitive notification with sound immediately', async () => {
   expect(getLastRequest()).toEqual({
     identifier: 'alarm-1',
     content: { title: 'Title', body: 'Body', sound: true, interruptionLevel: 'timeSensitive' },
-    trigger: { channelId: 'alarms-vibrating' },
+    trigger: { channelId: 'alarm-audio-vibrating' },
   });
 });
 
 test('uses the non-vibrating channel when vibration is off', async () => {
   await service.showNotification({ ...NOTIFICATION, shouldVibrate: false });
 
-  expect(getLastRequest()?.trigger).toEqual({ channelId: 'alarms-non-vibrating' });
+  expect(getLastRequest()?.trigger).toEqual({ channelId: 'alarm-audio-non-vibrating' });
 });
 
 test('schedules a notification for exact delivery', async () => {
@@ -84,4 +95,22 @@ test('reports the url of the notification that started the app, and clears the r
 
   expect(listener).toHaveBeenCalledWith('/alarms');
   expect(notificationsMock.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('deletes the channels that lack alarm audio usage, on Android only', async () => {
+  notificationsMock.deleteNotificationChannelAsync.mockClear();
+
+  await service.registerChannels({ vibrating: 'Alarms', nonVibrating: 'Quiet alarms' });
+
+  expect(notificationsMock.deleteNotificationChannelAsync.mock.calls.flat()).toEqual(
+    Platform.OS === 'android' ? ['alarms-vibrating', 'alarms-non-vibrating'] : [],
+  );
+});
+
+test('reports exact alarms that the system denies by default as undetermined', async () => {
+  expect(await service.getExactAlarmPermission()).toBe('undetermined');
+});
+
+test('reports the result of the exact alarm request', async () => {
+  expect(await service.requestExactAlarmPermission()).toBe('granted');
 });

@@ -9,23 +9,34 @@ import type {
 } from './notification-service';
 
 // An Android channel's vibration is immutable, so each value of the setting has its own channel.
-const VIBRATING_CHANNEL_ID = 'alarms-vibrating';
-const NON_VIBRATING_CHANNEL_ID = 'alarms-non-vibrating';
+const VIBRATING_CHANNEL_ID = 'alarm-audio-vibrating';
+const NON_VIBRATING_CHANNEL_ID = 'alarm-audio-non-vibrating';
+/** The channels of release 1.0.0, whose audio usage is equally immutable. */
+const OBSOLETE_CHANNEL_IDS = ['alarms-vibrating', 'alarms-non-vibrating'];
 const VIBRATION_PATTERN_MS = [0, 600, 200, 600, 200, 600];
 
 async function registerChannels(channelNames: NotificationChannelNames): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(VIBRATING_CHANNEL_ID, {
-    name: channelNames.vibrating,
+  const alarmOptions = {
     importance: Notifications.AndroidImportance.HIGH,
+    // With the default usage, a channel is silent while the ringer is set to vibrate.
+    audioAttributes: {
+      usage: Notifications.AndroidAudioUsage.ALARM,
+      contentType: Notifications.AndroidAudioContentType.SONIFICATION,
+    },
+  };
+  await Notifications.setNotificationChannelAsync(VIBRATING_CHANNEL_ID, {
+    ...alarmOptions,
+    name: channelNames.vibrating,
     enableVibrate: true,
     vibrationPattern: VIBRATION_PATTERN_MS,
   });
   await Notifications.setNotificationChannelAsync(NON_VIBRATING_CHANNEL_ID, {
+    ...alarmOptions,
     name: channelNames.nonVibrating,
-    importance: Notifications.AndroidImportance.HIGH,
     enableVibrate: false,
   });
+  for (const id of OBSOLETE_CHANNEL_IDS) await Notifications.deleteNotificationChannelAsync(id);
 }
 
 /**
@@ -84,6 +95,10 @@ export function createExpoNotificationService(): NotificationService {
   return {
     getPermission: () => Notifications.getPermissionsAsync().then(toPermissionStatus),
     requestPermission: () => Notifications.requestPermissionsAsync().then(toPermissionDecision),
+    getExactAlarmPermission: () =>
+      Notifications.getExactAlarmPermissionsAsync().then(toPermissionStatus),
+    requestExactAlarmPermission: () =>
+      Notifications.requestExactAlarmPermissionsAsync().then(toPermissionDecision),
     registerChannels,
     showNotification: postNotification,
     scheduleNotification: postNotification,

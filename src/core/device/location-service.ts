@@ -22,6 +22,10 @@ export interface LocationService {
   requestForegroundPermission(): Promise<PermissionStatus>;
   /** False if the rider granted only the approximate location. */
   isPreciseLocationGranted(): Promise<boolean>;
+  /** False while the system's location switch is off. */
+  isLocationEnabled(): Promise<boolean>;
+  /** Shows Android's dialog that turns the location switch on. Never rejects. */
+  requestLocationEnabled(): Promise<void>;
   getBackgroundPermission(): Promise<PermissionStatus>;
   /** Requires the foreground permission. Opens the system settings on Android 11 and later. */
   requestBackgroundPermission(): Promise<PermissionStatus>;
@@ -36,7 +40,7 @@ export interface LocationService {
   /**
    * Sends fixes to the background task, also while the screen is locked.
    *
-   * @returns False if the system refused to start the updates.
+   * @returns False if the updates did not start. A later call tries again.
    */
   startBackgroundTracking(notice: TrackingNotice): Promise<boolean>;
   stopBackgroundTracking(): Promise<void>;

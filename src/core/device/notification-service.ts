@@ -21,6 +21,10 @@ export interface NotificationService {
   /** Creates or renames the channels. Android shows no permission prompt until one exists. */
   registerChannels(channelNames: NotificationChannelNames): Promise<void>;
   requestPermission(): Promise<PermissionStatus>;
+  /** Without this Android permission, a scheduled notification can be minutes late. */
+  getExactAlarmPermission(): Promise<PermissionStatus>;
+  /** Opens the system settings, and resolves when the rider returns. */
+  requestExactAlarmPermission(): Promise<PermissionStatus>;
   showNotification(notification: LocalNotification): Promise<void>;
   /**
    * The system delivers `notification` at `deliveryTime` (device clock), even if the app is

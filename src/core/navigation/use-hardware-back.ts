@@ -1,9 +1,15 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback, useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `onBack` is defined, Android's back button calls it and does not leave the screen. */
+/**
+ * While `onBack` is defined, Android's back button calls it and does not leave the screen. The iOS
+ * back swipe, which cannot call it, is disabled.
+ */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
+  const navigation = useNavigation();
+  const hasHandler = onBack !== undefined;
+
   useFocusEffect(
     useCallback(() => {
       if (!onBack || Platform.OS !== 'android') return;
@@ -14,4 +20,10 @@ export function useHardwareBack(onBack: (() => void) | undefined): void {
       return () => subscription.remove();
     }, [onBack]),
   );
+
+  useEffect(() => {
+    if (!hasHandler) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, hasHandler]);
 }

@@ -7,6 +7,7 @@ import {
   type Place,
   type PlanRequest,
   planRequestSchema,
+  registerTimeZone,
   type PlanResponse,
   type Point,
   type Stop,
@@ -16,7 +17,7 @@ import {
 import { openCityFile } from '@ochava/engine/city/city-file.ts';
 import { type CityModel, createCityModel } from '@ochava/engine/city/city-model.ts';
 import { isTimetableExpired } from '@ochava/engine/city/timetable-expiry.ts';
-import { memoizeSteps, type Steps } from '@ochava/engine/common/steps.ts';
+import { completeSteps, memoizeSteps, type Steps } from '@ochava/engine/common/steps.ts';
 import { createTripPlanner, type TripPlanner } from '@ochava/engine/planning/trip-planner.ts';
 import { findArrivals, findArrivalsBatch } from '@ochava/engine/timetable/arrival-search.ts';
 import { findStopTimetable } from '@ochava/engine/timetable/stop-timetable.ts';
@@ -49,9 +50,10 @@ export class BundleEngine {
   readonly #model: CityModel;
   readonly #loadPlanner: () => Steps<TripPlanner>;
 
-  /** Decodes nothing yet. Throws `CityFileError` if `bytes` is not a readable city file. */
+  /** Decodes only the city's settings. Throws `CityFileError` if `bytes` is not a readable city file. */
   constructor(bytes: Uint8Array) {
     const model = createCityModel(openCityFile(bytes));
+    registerTimeZone(completeSteps(model.loadSection('city')));
     this.#model = model;
     this.#loadPlanner = memoizeSteps(function* () {
       return createTripPlanner(yield* model.loadPlannerData());

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { NativeCameraPreview } from './native-camera-preview';
 
@@ -48,4 +49,12 @@ test('reports a camera that cannot start', async () => {
   await fireEvent(screen.getByTestId('camera'), 'mountError', { message: 'in use' });
 
   expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test('limits the picture size on Android only', async () => {
+  await renderPreview();
+
+  expect(screen.getByTestId('camera').props.pictureSize).toBe(
+    Platform.OS === 'android' ? '1920x1440' : undefined,
+  );
 });

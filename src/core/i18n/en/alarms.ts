@@ -54,19 +54,26 @@ export const alarms = {
     test: 'This is how you will know that your stop is near.',
   },
   permission: {
-    title: 'Let Ochava warn you in time',
-    message:
+    alarmsTitle: 'Let Ochava warn you in time',
+    alarmsMessage:
       'Your location tells Ochava when you are near your stop, and a notification gets your attention. Alarms and guidance track you on this phone, and send your position only to plan a new route.',
     backgroundTitle: 'Keep alarms on with the screen locked',
     backgroundMessage:
-      'Allow location all the time, so you can put the phone in your pocket. Ochava uses it only while an alarm or guidance is on.',
+      'Ochava uses your location to warn you near your stop and to guide your trip, even when the app is closed or not in use. It does so only while an alarm or guidance is on, and sends your position to the city’s server only to plan a new route. This needs location access all the time.',
+    exactAlarmsTitle: 'Get alarms on time',
+    exactAlarmsMessage:
+      'Android can delay alarms and reminders by several minutes. To get them on time, turn on “Alarms & reminders” on the next screen.',
     continue: 'Continue',
     notNow: 'Not now',
-    allow: 'Allow',
   },
   notice: {
     locationTitle: 'Location is off',
     locationMessage: 'Guidance and stop alarms cannot follow you. Vehicle alarms still ring.',
+    locationSwitchTitle: 'This phone’s location is turned off',
+    locationSwitchMessage: 'Turn it on, so that guidance and stop alarms can follow you.',
+    exactAlarmsTitle: 'Alarms may ring late',
+    exactAlarmsMessage: 'Turn on “Alarms & reminders” for Ochava to get them on time.',
+    reminderMayBeLate: 'It may ring late, because “Alarms & reminders” is off.',
     preciseLocationTitle: 'Precise location is off',
     preciseLocationMessage: 'Guidance and stop alarms cannot tell which stop you are near.',
     backgroundLocationTitle: 'Alarms work only while the app is open',

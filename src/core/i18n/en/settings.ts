@@ -38,6 +38,7 @@ export const settings = {
     tagline: 'Getting around {{city}}',
     version: 'Version {{version}}',
     privacyHeading: 'Privacy',
+    privacyPolicy: 'Privacy policy',
     privacy: {
       accountTitle: 'No account, no ads',
       accountText: 'Your cards, favorites, alarms and settings are saved only on this phone.',

@@ -56,20 +56,27 @@ export const alarms: typeof english = {
     test: 'Así sabrás que tu parada está cerca.',
   },
   permission: {
-    title: 'Deja que Ochava te avise a tiempo',
-    message:
+    alarmsTitle: 'Deja que Ochava te avise a tiempo',
+    alarmsMessage:
       'Con tu ubicación, Ochava sabe cuándo estás cerca de tu parada, y una notificación llama tu atención. Las alarmas y la guía te siguen en este teléfono, y envían tu posición solo para planear una nueva ruta.',
     backgroundTitle: 'Alarmas con la pantalla bloqueada',
     backgroundMessage:
-      'Permite la ubicación todo el tiempo para poder guardar el teléfono. Ochava solo la usa mientras hay una alarma o una guía activa.',
+      'Ochava usa tu ubicación para avisarte cerca de tu parada y guiar tu viaje, incluso cuando la app está cerrada o no está en uso. Lo hace solo mientras hay una alarma o una guía activa, y envía tu posición al servidor de la ciudad solo para planear una nueva ruta. Para eso necesita la ubicación todo el tiempo.',
+    exactAlarmsTitle: 'Recibe las alarmas a tiempo',
+    exactAlarmsMessage:
+      'Android puede demorar varios minutos las alarmas y los recordatorios. Para recibirlos a tiempo, activa «Alarmas y recordatorios» en la próxima pantalla.',
     continue: 'Continuar',
     notNow: 'Ahora no',
-    allow: 'Permitir',
   },
   notice: {
     locationTitle: 'La ubicación está desactivada',
     locationMessage:
       'La guía y las alarmas de parada no pueden seguirte. Las de vehículo siguen sonando.',
+    locationSwitchTitle: 'La ubicación del teléfono está apagada',
+    locationSwitchMessage: 'Actívala para que la guía y las alarmas de parada puedan seguirte.',
+    exactAlarmsTitle: 'Las alarmas pueden sonar tarde',
+    exactAlarmsMessage: 'Activa «Alarmas y recordatorios» para Ochava y recíbelas a tiempo.',
+    reminderMayBeLate: 'Puede sonar tarde, porque «Alarmas y recordatorios» está desactivado.',
     preciseLocationTitle: 'La ubicación precisa está desactivada',
     preciseLocationMessage: 'La guía y las alarmas no pueden saber de qué parada estás cerca.',
     backgroundLocationTitle: 'Las alarmas solo funcionan con la app abierta',

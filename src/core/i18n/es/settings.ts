@@ -40,6 +40,7 @@ export const settings: typeof english = {
     tagline: 'Para moverte por {{city}}',
     version: 'Versión {{version}}',
     privacyHeading: 'Privacidad',
+    privacyPolicy: 'Política de privacidad',
     privacy: {
       accountTitle: 'Sin cuenta ni anuncios',
       accountText: 'Tus tarjetas, favoritos, alarmas y ajustes se guardan solo en este teléfono.',

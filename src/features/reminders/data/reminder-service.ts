@@ -5,6 +5,7 @@ import { getCityQuery } from '@/core/api/city-queries';
 import { LIVE_REFRESH_INTERVAL_MS } from '@/core/api/query-client';
 import type { AppCore } from '@/core/app-core';
 import type { LocalNotification } from '@/core/device/notification-service';
+import type { PermissionStatus } from '@/core/device/permission-status';
 import { createFormatters, type Formatters } from '@/core/i18n/formatters';
 import { createRequiredContext } from '@/core/required-context';
 import { playAlarm } from '@/core/speech/play-alarm';
@@ -41,7 +42,15 @@ export interface ReminderService {
   readonly updateReminders: () => Promise<void>;
 }
 
-export function createReminderService(core: AppCore): ReminderService {
+/** Requests and returns the permissions of a scheduled notification. */
+type RequestPermissions = () => Promise<
+  Readonly<Record<'notifications' | 'exactAlarms', PermissionStatus>>
+>;
+
+export function createReminderService(
+  core: AppCore,
+  requestPermissions: RequestPermissions,
+): ReminderService {
   const { i18n, notificationService, serverClock, transitApi } = core;
   const store = createPersistedStore(core, {
     name: 'reminders',
@@ -125,7 +134,8 @@ export function createReminderService(core: AppCore): ReminderService {
 
   async function setReminder(reminder: Reminder): Promise<ReminderOutcome> {
     await notificationService.registerChannels(i18n.t('alarms.channels', { returnObjects: true }));
-    if ((await notificationService.requestPermission()) !== 'granted')
+    const { notifications, exactAlarms } = await requestPermissions();
+    if (notifications !== 'granted')
       return { kind: 'error', message: i18n.t('reminders.result.notificationsDenied') };
     const now = serverClock.getNow();
     if (!canScheduleReminder(reminder, now))
@@ -135,7 +145,14 @@ export function createReminderService(core: AppCore): ReminderService {
     if (!(await saveReminder(reminder)))
       return { kind: 'error', message: i18n.t('errors.saveFailed') };
     const { title } = describeReminder(await loadFormatters(), reminder, now);
-    return { kind: 'success', message: i18n.t('reminders.result.set', { title }) };
+    const message = i18n.t('reminders.result.set', { title });
+    return {
+      kind: 'success',
+      message:
+        exactAlarms === 'granted'
+          ? message
+          : `${message} ${i18n.t('alarms.notice.reminderMayBeLate')}`,
+    };
   }
 
   async function deleteReminder(id: string): Promise<ReminderOutcome> {

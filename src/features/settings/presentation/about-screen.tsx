@@ -2,6 +2,7 @@ import BusFront from 'lucide-react-native/icons/bus-front';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import CodeXml from 'lucide-react-native/icons/code-xml';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileText from 'lucide-react-native/icons/file-text';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Mic from 'lucide-react-native/icons/mic';
@@ -33,7 +34,7 @@ const PRIVACY_TOPICS = [
 
 export function AboutScreen(): ReactNode {
   const { t } = useFormatters();
-  const city = useCity().name;
+  const { name: city, privacyPolicyUrl } = useCity();
   const tagline = t('settings.about.tagline', { city });
   const version = t('settings.about.version', { version: getAppVersion() });
 
@@ -65,6 +66,14 @@ export function AboutScreen(): ReactNode {
             subtitle={t(`settings.about.privacy.${name}Text`)}
           />
         ))}
+        {privacyPolicyUrl && (
+          <ListRow
+            role="link"
+            icon={FileText}
+            title={t('settings.about.privacyPolicy')}
+            onPress={() => void Linking.openURL(privacyPolicyUrl)}
+          />
+        )}
       </ListGroup>
 
       <SectionHeading title={t('settings.about.creditsHeading')} />

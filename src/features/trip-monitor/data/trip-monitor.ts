@@ -54,7 +54,12 @@ export function createTripMonitor(
     core.locationService.watchLocation((fix) => void handleFixes([fix])),
   );
   const setEvaluationTimer = createSubscriptionSwitch(() => {
-    const intervalId = setInterval(() => void handleFixes([]), EVALUATION_INTERVAL_MS);
+    const intervalId = setInterval(() => {
+      void handleFixes([]);
+      // The system reports no event when its location switch is turned on in the quick settings.
+      if (permissions.store.getState().statuses?.locationSwitch !== 'granted')
+        void permissions.refreshStatuses();
+    }, EVALUATION_INTERVAL_MS);
     return () => clearInterval(intervalId);
   });
 

@@ -25,7 +25,10 @@ export interface TripRuntime {
 export function createTripRuntime(core: AppCore): TripRuntime {
   const alarmService = createAlarmService(core);
   const guidanceService = createGuidanceService({ core, alarmService });
-  const reminderService = createReminderService(core);
+  const reminderService = createReminderService(
+    core,
+    alarmService.permissions.requestNotificationPermissions,
+  );
   const stores = [
     core.serverClock,
     core.settingsStore,
