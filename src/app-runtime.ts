@@ -6,6 +6,7 @@ import {
 } from './features/arrivals/data/favorite-stop-store';
 import { type BikeStore, createBikeStore } from './features/bikes/data/bike-store';
 import { type CardStore, createCardStore } from './features/cards/data/card-store';
+import { addFareType } from './features/cards/data/trip-fares';
 import { createPlanningStore, type PlanningStore } from './features/planning/data/planning-store';
 import {
   createSavedPlaceStore,
@@ -37,14 +38,16 @@ export interface AppRuntime {
 }
 
 export function createAppRuntime(services: AppServices): AppRuntime {
-  const core = createAppCore(services);
+  const baseCore = createAppCore(services);
+  const cardStore = createCardStore(baseCore);
+  const core = { ...baseCore, transitApi: addFareType(baseCore, cardStore) };
   const stores = {
     voiceStore: createVoiceStore(core),
     taxiStore: createTaxiStore(core),
     bikeStore: createBikeStore(core),
     planningStore: createPlanningStore(core),
     favoriteStopStore: createFavoriteStopStore(core),
-    cardStore: createCardStore(core),
+    cardStore,
     savedPlaceStore: createSavedPlaceStore(core),
   };
   const trips = createTripRuntime(core);

@@ -31,6 +31,9 @@ export const planRequestSchema = z
       .describe('Excludes stairs, raised kerbs, steep ways, and inaccessible stops and vehicles'),
     walkSpeed: walkSpeedSchema.default('normal'),
     lessWalking: z.boolean().default(false).describe('Prefers a transfer or a wait to a long walk'),
+    busFareId: idSchema
+      .optional()
+      .describe("The rider's fare for a bus ride. An unknown id is ignored."),
   })
   .refine(({ departAt, arriveBy }) => !(departAt && arriveBy), {
     path: ['arriveBy'],

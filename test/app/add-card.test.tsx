@@ -230,6 +230,7 @@ describe('finding by ID', () => {
       buildCard(TEST_CARDS.healthy, { alias: 'Work', ownerIdNumber: '30123987' }),
     ]);
 
+    await pressControl(/^Work: /);
     await pressControl('Edit Work');
 
     expect(screen.getByText('•••••987')).toBeVisible();

@@ -133,6 +133,25 @@ describe('refreshing', () => {
     expect(services.screenReader.announcements).toEqual(['Balances are up to date']);
   });
 
+  test('the refresh button does not report an unknown card as up to date', async () => {
+    const { services } = await renderCards([UNKNOWN_CARD]);
+
+    await pressControl('Refresh balances');
+
+    expect(services.screenReader.announcements).toEqual([
+      '1 card was not found, so its balance is unknown',
+    ]);
+  });
+
+  test('the refresh button reports no success after a failed write', async () => {
+    const { services } = await renderCards([WORK_CARD]);
+    jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk full'));
+
+    await pressControl('Refresh balances');
+
+    expect(services.screenReader.announcements).not.toContain('Balances are up to date');
+  });
+
   test('an unknown card is not queried again on every reconnection', async () => {
     const { services } = await renderCards([UNKNOWN_CARD]);
 
@@ -178,9 +197,10 @@ describe('refreshing', () => {
 });
 
 describe('editing', () => {
-  test('a new alias shows in the list', async () => {
+  test('a new alias shows on the card', async () => {
     await renderCards([WORK_CARD]);
 
+    await pressControl(/^Work: /);
     await pressControl('Edit Work');
     await typeText('Alias', ' Office ');
     await pressControl('Save');
@@ -191,6 +211,7 @@ describe('editing', () => {
   test('an alias of 31 characters is rejected', async () => {
     const { services } = await renderCards([WORK_CARD]);
 
+    await pressControl(/^Work: /);
     await pressControl('Edit Work');
     await typeText('Alias', 'x'.repeat(31));
     await pressControl('Save');
@@ -202,6 +223,7 @@ describe('editing', () => {
   test('an unlinked card disappears from the list', async () => {
     const { services } = await renderCards([WORK_CARD, SCHOOL_CARD]);
 
+    await pressControl(/^Work: /);
     await pressControl('Edit Work');
     await pressControl('Unlink card');
     await pressControl('Unlink');
@@ -214,6 +236,7 @@ describe('editing', () => {
   test('cancelling the confirmation keeps the card', async () => {
     const { services } = await renderCards([WORK_CARD]);
 
+    await pressControl(/^Work: /);
     await pressControl('Edit Work');
     await pressControl('Unlink card');
     await pressControl('Cancel');

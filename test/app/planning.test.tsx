@@ -175,7 +175,8 @@ describe('the results', () => {
 
   test.each([
     ['healthy', 'Your card Work covers any of these trips'],
-    ['zero', 'Your balance is not enough. Recharge before you travel'],
+    ['zero', 'Your balance is not enough on card Work. Recharge before you travel'],
+    ['blocked', 'Your card Work is blocked and cannot pay'],
   ] as const)('shows the fare coverage of a %s card', async (cardName, expectedText) => {
     const services = createTestServices();
     seedStore(services, 'cards', { cards: [buildCard(TEST_CARDS[cardName], { alias: 'Work' })] });

@@ -54,6 +54,7 @@ test.each(['my balance', 'repeat'])(
   async (transcript) => {
     const { services } = await renderApp('/', createServicesWithCards());
     await askByVoice(services, 'my balance');
+    await pressControl(/^School: /);
     await pressControl('Edit School');
     await pressControl('Unlink card');
     await pressControl('Unlink');

@@ -72,15 +72,46 @@ captureState('cards-limit', async ({ page, seedStore, apiBaseUrl, selectText }) 
   ).toBeVisible();
 });
 
+captureState('cards-history', async ({ page, seedStore, selectText }) => {
+  const readings = [20.25, 15.75, 11.25, 6.75, 26.75].map((balance, index) => ({
+    balance,
+    balanceAt: new Date(Date.now() - (11 - 2.2 * index) * 86_400_000).toISOString(),
+  }));
+  await seedStore('cards', { cards: [{ ...WORK_CARD, readings }] });
+  await page.goto(`/cards/${WORK_CARD.id}`);
+  await expect(page.getByLabel(WORK_BALANCE)).toBeVisible();
+  await expect(page.getByText(selectText('Seen on this phone', 'Visto en este'))).toBeVisible();
+});
+
+captureState('cards-history-empty', async ({ page, seedStore, selectText }) => {
+  await seedStore('cards', { cards: [{ ...WORK_CARD, alias: 'W'.repeat(30), fareId: 'student' }] });
+  await page.goto(`/cards/${WORK_CARD.id}`);
+  await expect(page.getByText(selectText('About 22 rides', 'Unos 22 viajes'))).toBeVisible();
+});
+
+captureState('cards-link-expired', async ({ page, seedStore, selectText }) => {
+  await seedStore('cards', { cards: [{ ...WORK_CARD, number: null, status: 'unknown' }] });
+  await page.goto(`/cards/${WORK_CARD.id}`);
+  await expect(
+    page.getByRole('button', { name: selectText('Link again', 'Vincular de nuevo') }),
+  ).toBeVisible();
+});
+
+captureState('cards-home-blocked', async ({ page, seedStore, selectText }) => {
+  await seedStore('cards', { cards: [WORK_CARD, buildCard(TEST_CARDS.blocked, { isMain: true })] });
+  await page.goto('/');
+  await page.getByText(selectText('Blocked', 'Bloqueada')).scrollIntoViewIfNeeded();
+});
+
 captureState('cards-edit', async ({ page, seedStore }) => {
   await seedStore('cards', { cards: CARDS });
-  await page.goto(`/cards/${WORK_CARD.id}`);
+  await page.goto(`/cards/${WORK_CARD.id}/edit`);
   await expect(page.getByRole('textbox')).toHaveValue('Work');
 });
 
 captureState('cards-unlink', async ({ page, seedStore, selectText }) => {
   await seedStore('cards', { cards: CARDS });
-  await page.goto(`/cards/${WORK_CARD.id}`);
+  await page.goto(`/cards/${WORK_CARD.id}/edit`);
   await page.getByRole('button', { name: selectText('Unlink', 'Desvincular') }).click();
   await expect(page.getByText('Work?')).toBeVisible();
 });

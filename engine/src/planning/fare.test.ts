@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { toInstant } from '../../test/build-disruption.ts';
 import { TEST_TARIFF } from '../../test/plan-test-trip.ts';
-import { calculateFare } from './fare.ts';
+import { applyBusFare, calculateFare } from './fare.ts';
 
 function calculateBusFare(...boardingTimes) {
   const legs = boardingTimes.map((time) => ({ mode: 'bus', start: toInstant(time) }));
@@ -56,4 +56,18 @@ test("calculateFare adds a line's own fare to the bus fare", () => {
 
 test('calculateFare allows a free transfer between two lines of one fare', () => {
   assert.equal(calculateLineFare('E1', 'E2'), 5);
+});
+
+const STUDENT_TARIFF = {
+  ...TEST_TARIFF,
+  fares: [...TEST_TARIFF.fares, { id: 'student', name: 'Student', amount: 0.5, validity: '' }],
+};
+const BUS_LEGS = [{ mode: 'bus', start: toInstant('08:00') }];
+
+test("applyBusFare prices a bus ride at the rider's fare", () => {
+  assert.equal(calculateFare(BUS_LEGS, applyBusFare(STUDENT_TARIFF, 'student')), 0.5);
+});
+
+test('applyBusFare keeps the bus fare for an unknown busFareId', () => {
+  assert.equal(calculateFare(BUS_LEGS, applyBusFare(STUDENT_TARIFF, 'withdrawn')), 2.2);
 });

@@ -62,3 +62,9 @@ export function calculateFare(
     rentalCount * getMinorUnits(fareRules.bikeFareId);
   return toMajorUnits(total, currency);
 }
+
+/** Returns `tariff` with `busFareId` as its bus fare, or unchanged if it has no such fare. */
+export function applyBusFare(tariff: Tariff, busFareId: string | undefined): Tariff {
+  const fare = tariff.fares.find(({ id }) => id === busFareId);
+  return fare ? { ...tariff, fareRules: { ...tariff.fareRules, busFareId: fare.id } } : tariff;
+}

@@ -13,7 +13,7 @@ import { type FootpathData, Footpaths } from '../transit/footpaths.ts';
 import type { NetworkStop } from '../transit/network.ts';
 import { TransferTable } from '../transit/transfer-table.ts';
 import type { Walker } from '../transit/walker.ts';
-import type { Tariff } from './fare.ts';
+import { applyBusFare, type Tariff } from './fare.ts';
 import { NetworkCache } from './network-cache.ts';
 import type { PlanContext } from './plan-context.ts';
 import { type ParsedPlanRequest, type PlanResult, planTrip } from './plan-trip.ts';
@@ -107,7 +107,7 @@ export function createTripPlanner(data: PlannerData): TripPlanner {
       nowMs,
       timetable,
       streetRouter,
-      tariff: data.tariff,
+      tariff: applyBusFare(data.tariff, request.busFareId),
       alerts,
       ...getWalkerNetworks(stopGraph)(walker),
       stations: bikeStations,

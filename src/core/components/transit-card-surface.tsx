@@ -34,7 +34,8 @@ export function TransitCardSurface({
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       {...viewProps}
     >
-      <View aria-hidden style={styles.background}>
+      {/* The outline needs the measured size, so the first frame has a plain background. */}
+      <View aria-hidden style={[styles.background, width === 0 && { backgroundColor: startColor }]}>
         <Svg width={width} height={height}>
           <Defs>
             <LinearGradient id={`${id}fill`} x1={0} y1={0} x2={1} y2={1}>
@@ -59,5 +60,5 @@ export function TransitCardSurface({
 }
 
 const styles = StyleSheet.create({
-  background: { position: 'absolute', inset: 0, zIndex: -1 },
+  background: { position: 'absolute', inset: 0, zIndex: -1, borderRadius: RADII.card },
 });

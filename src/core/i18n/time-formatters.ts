@@ -13,6 +13,8 @@ export interface TimeFormatters {
   readonly formatDate: (instant: Instant) => string;
   /** "Yesterday", "Today", "Tomorrow", "Friday" within the coming week, otherwise "January 9". */
   readonly formatDay: (instant: Instant, now: Date) => string;
+  /** The same without capitalization, as in "yesterday". */
+  readonly formatDayInSentence: (instant: Instant, now: Date) => string;
   /** "Friday 18:00" */
   readonly formatDayAndTime: (instant: Instant, now: Date) => string;
   /** "9:05" today, otherwise "yesterday 9:05" or "Friday 9:05", for use inside a sentence. */
@@ -61,6 +63,7 @@ export function createTimeFormatters(t: TFunction, timeZone: string): TimeFormat
     formatClockTime,
     formatDate: (instant) => t('units.fullDate', getDateFields(instant)),
     formatDay: (instant, now) => capitalizeText(formatRelativeDay(instant, now)),
+    formatDayInSentence: formatRelativeDay,
     formatDayAndTime: (instant, now) => capitalizeText(formatRelativeDayAndTime(instant, now)),
     formatTimestamp: (instant, now) =>
       getDayOffset(new Date(instant), now, timeZone) === 0

@@ -7,9 +7,13 @@ import { useAppCore } from '../app-core';
 /**
  * Requests confirmation before the back button or gesture discards unsaved input.
  *
+ * @param onPrompt Receives the pending answer each time that the dialog opens.
  * @returns A function that disables the guard; call it before navigating away after a save.
  */
-export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
+export function useDiscardConfirmation(
+  hasUnsavedChanges: boolean,
+  onPrompt?: (answer: Promise<boolean>) => void,
+): () => void {
   const { t } = useTranslation();
   const { requestConfirmation } = useAppCore();
 
@@ -18,14 +22,15 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
   const disablePrevention = usePreventRemove(
     hasUnsavedChanges && !isGuardLifted,
     async ({ repeat: repeatNavigation }) => {
-      const isConfirmed = await requestConfirmation({
+      const answer = requestConfirmation({
         title: t('common.discard.title'),
         message: t('common.discard.message'),
         confirmTitle: t('common.discard.confirm'),
         cancelTitle: t('common.discard.cancel'),
         isDestructive: true,
       });
-      if (!isConfirmed) return;
+      onPrompt?.(answer);
+      if (!(await answer)) return;
       setIsGuardLifted(true);
       repeatNavigation();
     },

@@ -73,15 +73,6 @@ export const planning = {
     unnamedCut: 'A line of this trip is cut',
     until: 'until {{time}}',
   },
-  coverage: {
-    all_one: 'Your card {{card}} covers this trip',
-    all_other: 'Your card {{card}} covers any of these trips',
-    some: 'Your card {{card}} covers only the {{fare}} fare',
-    none: 'Your balance is not enough. Recharge before you travel',
-    unknown: 'Your balance is unknown. Check it before you travel',
-    noCards: 'Add a card to see if it covers the fare',
-    hint: 'Opens My cards',
-  },
   spoken: {
     hasCut: 'Warning: a line of this trip is cut.',
     summary: '{{duration}}, leaving at {{start}} and arriving at {{end}}.',

@@ -75,15 +75,6 @@ export const planning: typeof english = {
     unnamedCut: 'Una línea de este viaje está cortada',
     until: 'hasta {{time}}',
   },
-  coverage: {
-    all_one: 'Tu tarjeta {{card}} alcanza para este viaje',
-    all_other: 'Tu tarjeta {{card}} alcanza para cualquiera de estos viajes',
-    some: 'Tu tarjeta {{card}} solo alcanza para la tarifa de {{fare}}',
-    none: 'Tu saldo no alcanza. Recarga antes de viajar',
-    unknown: 'No conocemos tu saldo. Revísalo antes de viajar',
-    noCards: 'Agrega una tarjeta para saber si te alcanza',
-    hint: 'Abre Mis tarjetas',
-  },
   spoken: {
     hasCut: 'Atención: una línea de este viaje está cortada.',
     summary: '{{duration}}, con salida a las {{start}} y llegada a las {{end}}.',

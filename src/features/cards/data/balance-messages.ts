@@ -1,14 +1,18 @@
+import type { City, Fare } from '@ochava/contract';
 import type { TFunction } from 'i18next';
 
 import type { Formatters } from '@/core/i18n/formatters';
 
-import { type BalanceDisplay, getBalanceDisplay, type RideFare } from '../domain/balance-display';
+import { type BalanceDisplay, getBalanceDisplay } from '../domain/balance-display';
 import type { Card } from '../domain/card';
+import { findRideFare } from '../domain/fare-type';
 import { spellDigits } from '../domain/number-format';
 
 export interface BalanceContext {
   readonly formatters: Formatters;
-  readonly rideFare: RideFare | null;
+  readonly city: City;
+  /** Empty until the fares have loaded. */
+  readonly fares: readonly Fare[];
   readonly now: Date;
   /** True if the balance could not be refreshed. */
   readonly isOutdated: boolean;
@@ -23,10 +27,10 @@ export function getSpokenCardName(t: TFunction, { alias, lastFourDigits }: Card)
 }
 
 /** Returns the status line of a balance, as in "About 5 rides". */
-export function formatBalanceStatus(t: TFunction, display: BalanceDisplay): string {
+function formatBalanceStatus(t: TFunction, display: BalanceDisplay): string {
   switch (display.kind) {
     case 'unknown':
-      return t(display.isCardMissing ? 'cards.balance.notFound' : 'cards.balance.notChecked');
+      return t(`cards.balance.${display.reason}`);
     case 'low':
       return t('cards.balance.low', { count: display.rideCount });
     case 'sufficient':
@@ -38,21 +42,36 @@ export function formatBalanceStatus(t: TFunction, display: BalanceDisplay): stri
   }
 }
 
+/** Returns the status in two or three words, as in "Blocked". */
+export function formatShortBalanceStatus(t: TFunction, display: BalanceDisplay): string {
+  if (display.kind === 'sufficient') return formatBalanceStatus(t, display);
+  return t(`cards.shortStatus.${display.kind === 'unknown' ? display.reason : display.kind}`);
+}
+
+/** Returns what `card` shows at its own fare type, and that type's name if a ride count depends on it. */
+export function describeBalance(
+  card: Card,
+  { formatters, city, fares }: BalanceContext,
+): { display: BalanceDisplay; status: string; fareName: string | null } {
+  const rideFare = findRideFare(city, fares, card);
+  const display = getBalanceDisplay(card, rideFare);
+  const dependsOnFare = ['sufficient', 'low', 'insufficient'].includes(display.kind);
+  const fareName = (dependsOnFare && rideFare?.typeName) || null;
+  return { display, status: formatBalanceStatus(formatters.t, display), fareName };
+}
+
 /**
  * Returns the spoken text of a card, as in "Work: 24.50 US dollars. About 10 rides. Updated 9:38."
  */
-export function formatSpokenBalance(
-  card: Card,
-  { formatters, rideFare, now, isOutdated }: BalanceContext,
-): string {
+export function formatSpokenBalance(card: Card, context: BalanceContext): string {
+  const { formatters, now, isOutdated } = context;
   const { t, formatSpokenMoney, formatTimestamp } = formatters;
-  const display = getBalanceDisplay(card, rideFare);
+  const { display, status, fareName } = describeBalance(card, context);
   const name = getSpokenCardName(t, card);
-  const status = formatBalanceStatus(t, display);
   if (display.kind === 'unknown') return t('cards.balance.spokenUnknown', { name, status });
   return t(isOutdated ? 'cards.balance.spokenOutdated' : 'cards.balance.spoken', {
     name,
-    status,
+    status: fareName && card.fareId !== null ? `${status}, ${fareName}` : status,
     amount: formatSpokenMoney(display.amount),
     time: formatTimestamp(display.balanceAt, now),
   });

@@ -29,15 +29,21 @@ export function useCards(): readonly Card[] {
   return useStore(useCardStore(), (state) => state.cards);
 }
 
-/** @returns Whether the change was written to storage. */
-export function updateCard(
+/** @returns False if no card has `cardId` or the write failed. */
+export async function updateCard(
   cardStore: CardStore,
   cardId: string,
-  change: Partial<Pick<Card, 'alias' | 'status'>>,
+  change: Partial<Pick<Card, 'alias' | 'status' | 'fareId' | 'isMain'>>,
 ): Promise<boolean> {
-  return cardStore.saveState(({ cards }) => ({
-    cards: cards.map((card) => (card.id === cardId ? { ...card, ...change } : card)),
-  }));
+  const { cards } = cardStore.getState();
+  if (!cards.some(({ id }) => id === cardId)) return false;
+  return cardStore.saveState({
+    cards: cards.map((card) =>
+      card.id === cardId
+        ? { ...card, ...change }
+        : { ...card, isMain: card.isMain && !change.isMain },
+    ),
+  });
 }
 
 /** @returns Whether the change was written to storage. */

@@ -1,17 +1,27 @@
 import type { CardReference } from '@ochava/contract';
 import { err, ok, type Result } from 'neverthrow';
 
+import type { ApiResult } from '@/core/api/transit-api';
 import type { AppCore } from '@/core/app-core';
 
 import type { Card } from '../domain/card';
 import type { NewCardForm } from '../domain/card-forms';
 import { appendCard, isCardLinked, type LinkError } from '../domain/card-rules';
 import type { CardStore } from './card-store';
-import { fetchBalance, saveBalance } from './refresh-balances';
+import { BALANCE_QUERY_KEY, fetchBalance, saveBalance } from './refresh-balances';
 
 export type LinkByNumberError = LinkError | 'not-found';
 
-interface LinkDependencies extends Pick<AppCore, 'transitApi' | 'generateId' | 'serverClock'> {
+interface LinkByNumberRequest extends NewCardForm {
+  readonly isUnknownCardAllowed: boolean;
+  /** Resolves to true if the rider left the form while the server was queried. */
+  readonly isDiscarded: () => Promise<boolean>;
+}
+
+interface LinkDependencies extends Pick<
+  AppCore,
+  'transitApi' | 'generateId' | 'serverClock' | 'queryClient'
+> {
   readonly cardStore: CardStore;
 }
 
@@ -23,17 +33,17 @@ interface LinkDependencies extends Pick<AppCore, 'transitApi' | 'generateId' | '
  */
 export async function linkCardByNumber(
   { transitApi, generateId, serverClock, cardStore }: LinkDependencies,
-  { number, alias, isUnknownCardAllowed }: NewCardForm & { readonly isUnknownCardAllowed: boolean },
+  { number, alias, isUnknownCardAllowed, isDiscarded }: LinkByNumberRequest,
 ): Promise<Result<boolean, LinkByNumberError>> {
   if (isCardLinked(cardStore.getState().cards, { number, cardToken: null }))
     return err('duplicate');
 
   const balance = await fetchBalance(transitApi, { number });
+  if (await isDiscarded()) return ok(false);
   if (balance.isOk() && balance.value === null && !isUnknownCardAllowed) return err('not-found');
 
-  const id = generateId();
   const cards = appendCard(cardStore.getState().cards, {
-    id,
+    id: generateId(),
     number,
     alias,
     cardToken: balance.unwrapOr(null)?.cardToken ?? null,
@@ -44,7 +54,10 @@ export async function linkCardByNumber(
   if (cards.isErr()) return err(cards.error);
 
   const isSaved = await cardStore.saveState({ cards: cards.value });
-  return ok(balance.isOk() ? await saveBalance(cardStore, id, balance.value) : isSaved);
+  const card = cards.value.find((linkedCard) => linkedCard.number === number);
+  return ok(
+    card && balance.isOk() ? await saveBalance(cardStore, card.id, balance.value) : isSaved,
+  );
 }
 
 /**
@@ -53,7 +66,7 @@ export async function linkCardByNumber(
  * @returns Whether the cards were written to storage.
  */
 export async function linkFoundCards(
-  { generateId, serverClock, cardStore }: LinkDependencies,
+  { generateId, serverClock, cardStore, queryClient }: LinkDependencies,
   references: readonly CardReference[],
   ownerIdNumber: string,
 ): Promise<Result<boolean, LinkError>> {
@@ -71,5 +84,31 @@ export async function linkFoundCards(
     if (result.isErr()) return err(result.error);
     cards = result.value;
   }
-  return ok(await cardStore.saveState({ cards }));
+  const isSaved = await cardStore.saveState({ cards });
+  // A renewed link keeps its card's id, whose last query result is "not found".
+  void queryClient.invalidateQueries({ queryKey: BALANCE_QUERY_KEY });
+  return ok(isSaved);
+}
+
+/**
+ * Looks up the ID number of a card whose link has expired, and renews the link.
+ *
+ * @returns `notFound` unless exactly one unlinked card of that ID has the same last digits.
+ */
+export function renewCardLink(
+  dependencies: LinkDependencies,
+  lastFourDigits: string,
+  ownerIdNumber: string,
+): ApiResult<'renewed' | 'notFound' | 'notSaved'> {
+  return dependencies.transitApi.findCardsByIdNumber(ownerIdNumber).map(async (references) => {
+    const { cards } = dependencies.cardStore.getState();
+    const matches = references.filter(
+      (reference) =>
+        reference.lastFourDigits === lastFourDigits &&
+        !isCardLinked(cards, { ...reference, number: null }),
+    );
+    if (matches.length !== 1) return 'notFound' as const;
+    const result = await linkFoundCards(dependencies, matches, ownerIdNumber);
+    return result.unwrapOr(false) ? ('renewed' as const) : ('notSaved' as const);
+  });
 }

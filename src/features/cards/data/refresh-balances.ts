@@ -7,6 +7,9 @@ import type { Card } from '../domain/card';
 import { applyBalance } from '../domain/card-rules';
 import { type CardStore, updateCard } from './card-store';
 
+/** The prefix of each card's query key. */
+export const BALANCE_QUERY_KEY = ['card-balance'];
+
 interface RefreshDependencies {
   readonly transitApi: TransitApi;
   readonly cardStore: CardStore;
@@ -45,21 +48,23 @@ export function saveBalance(
   return cardStore.saveState(({ cards }) => ({ cards: applyBalance(cards, cardId, balance) }));
 }
 
-/**
- * Fetches and stores a card's balance, and yields whether the write succeeded. After an error the
- * card keeps its last balance.
- */
+export type RefreshOutcome = 'refreshed' | 'notFound' | 'notSaved';
+
+/** Fetches and stores a card's balance. After an error the card keeps its last balance. */
 export function refreshBalance(
   { transitApi, cardStore }: RefreshDependencies,
-  card: Card,
-): ApiResult<boolean> {
-  return fetchLinkedCardBalance(transitApi, card).map((balance) =>
-    saveBalance(cardStore, card.id, balance),
-  );
+  cardId: string,
+): ApiResult<RefreshOutcome> {
+  const card = cardStore.getState().cards.find(({ id }) => id === cardId);
+  if (!card) return okAsync('notFound');
+  return fetchLinkedCardBalance(transitApi, card).map(async (balance): Promise<RefreshOutcome> => {
+    if (!(await saveBalance(cardStore, card.id, balance))) return 'notSaved';
+    return balance === null ? 'notFound' : 'refreshed';
+  });
 }
 
 /** Refreshes every linked card, and fails with the first error once all calls have settled. */
 export function refreshBalances(dependencies: RefreshDependencies): ApiResult<unknown> {
   const { cards } = dependencies.cardStore.getState();
-  return ResultAsync.combine(cards.map((card) => refreshBalance(dependencies, card)));
+  return ResultAsync.combine(cards.map(({ id }) => refreshBalance(dependencies, id)));
 }

@@ -8,14 +8,14 @@ import { useAppCore } from '@/core/app-core';
 import type { RefreshableQuery } from '@/core/components/connection-banner';
 
 import { useCards, useCardStore } from './card-store';
-import { refreshBalance } from './refresh-balances';
+import { BALANCE_QUERY_KEY, refreshBalance, type RefreshOutcome } from './refresh-balances';
 
 /** The server strictly limits queries for unknown cards, so automatic ones must be rare. */
 const UNKNOWN_CARD_OPTIONS = { staleTime: millisecondsInHour, gcTime: millisecondsInHour };
 
 interface BalanceRefresh extends RefreshableQuery {
-  /** Resolves to whether every card was refreshed. */
-  readonly refetch: () => Promise<boolean>;
+  /** Resolves to the outcome of each card. */
+  readonly refetch: () => Promise<(RefreshOutcome | 'failed')[]>;
   readonly isFetching: boolean;
   /** True while the stored balances cannot be confirmed, so they show "as of" their time. */
   readonly isOutdated: boolean;
@@ -30,8 +30,8 @@ export function useBalanceRefresh(): BalanceRefresh {
     subscribed: useIsFocused(),
     queries: useCards().map((card) => ({
       // The key holds the local id: a card number never appears in a query key.
-      queryKey: ['card-balance', card.id],
-      queryFn: () => unwrapResult(refreshBalance({ transitApi, cardStore }, card)),
+      queryKey: [...BALANCE_QUERY_KEY, card.id],
+      queryFn: () => unwrapResult(refreshBalance({ transitApi, cardStore }, card.id)),
       ...(card.status === 'unknown' && UNKNOWN_CARD_OPTIONS),
     })),
   });
@@ -45,7 +45,7 @@ export function useBalanceRefresh(): BalanceRefresh {
     isOutdated: !isOnline || error !== null,
     refetch: async () => {
       const results = await Promise.all(queries.map((query) => query.refetch()));
-      return results.every((result) => result.isSuccess);
+      return results.map((result) => (result.isSuccess ? result.data : 'failed'));
     },
   };
 }

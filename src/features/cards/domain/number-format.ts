@@ -7,6 +7,16 @@ export function formatCardNumber(text: string): string {
   return groupCardDigits(text.replace(/\D/g, ''));
 }
 
+/**
+ * Groups the digits after a paste or an edit at the end. One character inserted or deleted
+ * elsewhere leaves `text` as it is, because replacing an input's value moves the caret to the end.
+ */
+export function formatTypedNumber(previousText: string, text: string): string {
+  const isEditAtEnd = text.startsWith(previousText) || previousText.startsWith(text);
+  const isKeystroke = Math.abs(text.length - previousText.length) <= 1;
+  return isKeystroke && !isEditAtEnd ? text : formatCardNumber(text);
+}
+
 export function maskCardNumber(lastFourDigits: string): string {
   return `•••• ${lastFourDigits}`;
 }

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
-import Pencil from 'lucide-react-native/icons/pencil';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -11,16 +11,16 @@ import { TransitCardSurface } from '@/core/components/transit-card-surface';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { ON_CARD_COLOR } from '@/core/theme/colors';
-import { ICON_SIZES, MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
+import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
 
 import {
   type BalanceContext,
-  formatBalanceStatus,
+  describeBalance,
   formatSpokenBalance,
   getCardName,
   getSpokenCardName,
 } from '../data/balance-messages';
-import { type BalanceDisplay, getBalanceDisplay } from '../domain/balance-display';
+import type { BalanceDisplay } from '../domain/balance-display';
 import type { Card } from '../domain/card';
 import { getCardGradient } from '../domain/card-gradient';
 import { maskCardNumber } from '../domain/number-format';
@@ -33,7 +33,7 @@ const STATUS_ICONS: Partial<Record<BalanceDisplay['kind'], LucideIcon>> = {
   low: TriangleAlert,
 };
 
-function Balance({ display }: { readonly display: BalanceDisplay }): ReactNode {
+function Balance({ display, status, fareName }: ReturnType<typeof describeBalance>): ReactNode {
   const { t, formatMoney } = useFormatters();
   const StatusIcon = STATUS_ICONS[display.kind];
   const isLargeText = useIsLargeText();
@@ -54,7 +54,7 @@ function Balance({ display }: { readonly display: BalanceDisplay }): ReactNode {
       )}
       <View style={styles.row}>
         {StatusIcon && !isLargeText && <StatusIcon size={ICON_SIZES.small} color={ON_CARD_COLOR} />}
-        <CardText>{formatBalanceStatus(t, display)}</CardText>
+        <CardText>{fareName ? `${status} · ${fareName}` : status}</CardText>
       </View>
     </View>
   );
@@ -89,48 +89,48 @@ function formatFooterParts(
 interface BalanceCardProps {
   readonly card: Card;
   readonly context: BalanceContext;
-  readonly onEdit: () => void;
+  /** Makes the card a button that opens its screen. */
+  readonly onPress?: () => void;
 }
 
-export function BalanceCard({ card, context, onEdit }: BalanceCardProps): ReactNode {
+export function BalanceCard({ card, context, onPress }: BalanceCardProps): ReactNode {
   const { t } = context.formatters;
-  const display = getBalanceDisplay(card, context.rideFare);
+  const description = describeBalance(card, context);
   const footerSeparator = useIsLargeText() ? '\n' : ' · ';
   const isPending = card.status === 'unchecked' && !context.isOutdated;
   const label = isPending
     ? `${getSpokenCardName(t, card)}: ${t('cards.balance.checking')}`
     : formatSpokenBalance(card, context);
 
-  return (
+  const face = (
     <TransitCardSurface gradient={getCardGradient(card)} style={styles.card}>
-      <AccessibleGroup label={label} style={styles.summary}>
-        <CardTitle name={getCardName(t, card)} />
-        {isPending ? <PendingBalance /> : <Balance display={display} />}
-      </AccessibleGroup>
+      <CardTitle name={getCardName(t, card)} />
+      {isPending ? <PendingBalance /> : <Balance {...description} />}
       <View style={styles.footer}>
-        <CardText aria-hidden variant="caption">
-          {formatFooterParts(card, display, context).join(footerSeparator)}
+        <CardText variant="caption">
+          {formatFooterParts(card, description.display, context).join(footerSeparator)}
         </CardText>
-        <Touchable
-          label={t('cards.editCard', { name: getSpokenCardName(t, card) })}
-          onPress={onEdit}
-          style={[styles.row, styles.editButton]}
-        >
-          <Pencil size={ICON_SIZES.inline} color={ON_CARD_COLOR} />
-          <CardText variant="secondary" weight="semibold">
-            {t('common.edit')}
-          </CardText>
-        </Touchable>
+        {onPress && <ChevronRight size={ICON_SIZES.medium} color={ON_CARD_COLOR} />}
       </View>
     </TransitCardSurface>
+  );
+  return onPress ? (
+    <Touchable label={label} hint={t('cards.openHint')} onPress={onPress}>
+      {face}
+    </Touchable>
+  ) : (
+    <AccessibleGroup label={label}>{face}</AccessibleGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, paddingHorizontal: 22, paddingTop: 20, paddingBottom: SPACING.sm },
-  summary: { gap: SPACING.xl },
+  card: { gap: SPACING.md, paddingHorizontal: 22, paddingTop: 20, paddingBottom: SPACING.lg },
   balance: { justifyContent: 'center', minHeight: 70 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  editButton: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, marginLeft: 'auto' },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
 });

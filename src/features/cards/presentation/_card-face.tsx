@@ -22,16 +22,18 @@ export function CardTitle({ name }: { readonly name: string }): ReactNode {
   }
   return (
     <View style={styles.titleRow}>
-      <CardText variant="headline" weight="bold" style={styles.name}>
+      <CardText variant="headline" weight="bold" numberOfLines={3} style={styles.name}>
         {name}
       </CardText>
-      <Nfc size={ICON_SIZES.medium} color={ON_CARD_COLOR} />
+      <View>
+        <Nfc size={ICON_SIZES.medium} color={ON_CARD_COLOR} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, color: ON_CARD_COLOR },
+  text: { flexShrink: 1, minWidth: 0, color: ON_CARD_COLOR },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

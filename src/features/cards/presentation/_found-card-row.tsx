@@ -1,6 +1,4 @@
 import type { CardReference } from '@ochava/contract';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
@@ -8,10 +6,9 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/core/components/list-row';
 import { Tag } from '@/core/components/tag';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import { useTheme } from '@/core/theme/theme';
-import { ICON_SIZES } from '@/core/theme/tokens';
 
 import { maskCardNumber, spellDigits } from '../domain/number-format';
+import { SelectionMark } from './_selection-mark';
 
 interface LinkedCardRowProps {
   readonly reference: CardReference;
@@ -44,8 +41,6 @@ export function FoundCardRow({
   onPress,
 }: FoundCardRowProps): ReactNode {
   const { t } = useFormatters();
-  const { colors } = useTheme();
-  const CheckIcon = isSelected ? CircleCheck : Circle;
   return (
     <ListRow
       role="checkbox"
@@ -53,12 +48,7 @@ export function FoundCardRow({
       disabled={!isSelected && !hasFreeSlot}
       icon={CreditCard}
       title={maskCardNumber(lastFourDigits)}
-      trailing={
-        <CheckIcon
-          size={ICON_SIZES.large}
-          color={isSelected ? colors.primary : colors.textSecondary}
-        />
-      }
+      trailing={<SelectionMark isSelected={isSelected} />}
       label={t('cards.endingIn', { digits: spellDigits(lastFourDigits) })}
       onPress={onPress}
     />

@@ -17,7 +17,7 @@ import { countFreeSlots, isCardLinked } from '../domain/card-rules';
 import { CardLimitBanner } from './_card-limit-banner';
 import { FoundCardRow, LinkedCardRow } from './_found-card-row';
 import { OwnerRow } from './_owner-row';
-import { useReturnToCards } from './use-return-to-cards';
+import { useFormExit } from './use-form-exit';
 
 interface FoundCardsProps {
   readonly references: readonly CardReference[];
@@ -31,7 +31,7 @@ export function FoundCards({ references, idNumber, onBack }: FoundCardsProps): R
   const router = useRouter();
   const isLargeText = useIsLargeText();
   const cardStore = useCardStore();
-  const returnToCards = useReturnToCards();
+  const { finishForm } = useFormExit();
   // The cards are read once, so that the rows do not change during the exit animation.
   const [{ cards }] = useState(cardStore.getState);
   const freeSlotCount = countFreeSlots(cards);
@@ -56,7 +56,7 @@ export function FoundCards({ references, idNumber, onBack }: FoundCardsProps): R
     const result = await linkFoundCards({ ...core, cardStore }, selection, idNumber);
     if (result.isErr())
       core.showToast({ kind: 'error', message: t(`cards.errors.${result.error}`) });
-    returnToCards({ isSaved: result.unwrapOr(false), message: t('cards.form.added', { count }) });
+    finishForm({ isSaved: result.unwrapOr(false), message: t('cards.form.added', { count }) });
   }
 
   return (

@@ -29,23 +29,21 @@ function CardNumberForm({ form, onScan }: CardNumberFormProps): ReactNode {
   const isLargeText = useIsLargeText();
   const [colorIndex] = useState(() => findUnusedColorIndex(cardStore.getState().cards));
   const { field: aliasField, fieldState: aliasState } = form.alias;
-  const isCardMissing = form.numberError === 'not-found';
 
   return (
     <Screen
       title={t('cards.addCard')}
       footer={
         <Button
-          title={t(isCardMissing ? 'cards.form.saveAnyway' : 'cards.form.save')}
-          variant={isCardMissing ? 'tinted' : 'primary'}
+          title={t('cards.form.save')}
           isBusy={form.isBusy}
-          onPress={() => form.submitForm({ isUnknownCardAllowed: isCardMissing })}
+          onPress={() => form.submitForm()}
         />
       }
     >
       <CardPreview
         name={aliasField.value.trim() || t('cards.form.newCard')}
-        digits={form.number.replaceAll(' ', '').padEnd(CARD_NUMBER_LENGTH, '•')}
+        digits={form.number.replace(/\D/g, '').padEnd(CARD_NUMBER_LENGTH, '•')}
         gradient={getCardGradient({ status: 'unchecked', colorIndex })}
       />
       <TextField
@@ -54,6 +52,7 @@ function CardNumberForm({ form, onScan }: CardNumberFormProps): ReactNode {
         error={form.numberError ? t(`cards.errors.${form.numberError}`) : undefined}
         value={form.number}
         onChangeText={form.setTypedNumber}
+        onBlur={form.regroupNumber}
         onSubmitEditing={() => form.submitForm()}
         autoFocus={form.number === ''}
         autoComplete="off"
@@ -69,6 +68,14 @@ function CardNumberForm({ form, onScan }: CardNumberFormProps): ReactNode {
           />
         }
       />
+      {form.numberError === 'not-found' && (
+        <Button
+          title={t('cards.form.saveAnyway')}
+          variant="tinted"
+          size="small"
+          onPress={() => form.submitForm({ isUnknownCardAllowed: true })}
+        />
+      )}
       <AliasField
         value={aliasField.value}
         isInvalid={aliasState.invalid}

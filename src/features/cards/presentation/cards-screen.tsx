@@ -4,7 +4,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { useNow } from '@/core/api/use-now';
 import { useAppCore } from '@/core/app-core';
 import { Button } from '@/core/components/button';
 import { ConnectionBanner } from '@/core/components/connection-banner';
@@ -15,30 +14,33 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 
 import { useCards } from '../data/card-store';
+import { useBalanceContext } from '../data/use-balance-context';
 import { useBalanceRefresh } from '../data/use-balance-refresh';
-import { useRideFare } from '../data/use-ride-fare';
 import { MAX_CARD_COUNT } from '../domain/card';
 import { countFreeSlots } from '../domain/card-rules';
 import { AddCardMethods } from './_add-card-methods';
 import { BalanceCard } from './_balance-card';
 import { RechargeLink } from './_recharge-link';
 
-const CLOCK_INTERVAL_MS = 30_000;
-
 export function CardsScreen(): ReactNode {
-  const formatters = useFormatters();
-  const { t } = formatters;
+  const { t } = useFormatters();
   const { showToast } = useAppCore();
   const { colors } = useTheme();
   const router = useRouter();
   const cards = useCards();
   const refresh = useBalanceRefresh();
-  const now = useNow(CLOCK_INTERVAL_MS);
-  const context = { formatters, rideFare: useRideFare(), now, isOutdated: refresh.isOutdated };
+  const context = useBalanceContext(refresh.isOutdated);
 
   async function refreshWithConfirmation(): Promise<void> {
-    if (await refresh.refetch()) showToast({ message: t('cards.refreshed') });
-    else showToast({ kind: 'error', message: t('cards.refreshFailed') });
+    const outcomes = await refresh.refetch();
+    const count = outcomes.filter((outcome) => outcome === 'notFound').length;
+    // The store has already reported the failed write.
+    if (outcomes.includes('notSaved')) return;
+    if (outcomes.includes('failed'))
+      showToast({ kind: 'error', message: t('cards.refreshFailed') });
+    else if (count > 0)
+      showToast({ kind: 'error', message: t('cards.refreshNotFound', { count }) });
+    else showToast({ message: t('cards.refreshed') });
   }
 
   function openAddCard(): void {
@@ -77,11 +79,11 @@ export function CardsScreen(): ReactNode {
           key={card.id}
           card={card}
           context={context}
-          onEdit={() => router.navigate({ pathname: '/cards/[id]', params: { id: card.id } })}
+          onPress={() => router.navigate({ pathname: '/cards/[id]', params: { id: card.id } })}
         />
       ))}
       <ListGroup>
-        <RechargeLink now={now} />
+        <RechargeLink now={context.now} />
       </ListGroup>
     </Screen>
   );

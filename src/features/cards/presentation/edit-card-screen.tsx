@@ -1,42 +1,56 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CARD_NUMBER_LENGTH } from '@ochava/contract';
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useLocalSearchParams } from 'expo-router';
+import House from 'lucide-react-native/icons/house';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { useAppCore } from '@/core/app-core';
 import { Button } from '@/core/components/button';
-import { EmptyState } from '@/core/components/empty-state';
+import { ListGroup } from '@/core/components/list-group';
+import { ListRow } from '@/core/components/list-row';
 import { Screen } from '@/core/components/screen';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
 import { getCardName } from '../data/balance-messages';
-import { unlinkCard, updateCard, useCardStore } from '../data/card-store';
+import { unlinkCard, updateCard, useCards, useCardStore } from '../data/card-store';
 import type { Card } from '../domain/card';
-import { aliasFormSchema } from '../domain/card-forms';
+import { editCardFormSchema } from '../domain/card-forms';
 import { getCardGradient } from '../domain/card-gradient';
+import { findMainCard } from '../domain/card-rules';
 import { AliasField } from './_alias-field';
 import { CardDetails } from './_card-details';
 import { CardPreview } from './_card-preview';
-import { useReturnToCards } from './use-return-to-cards';
+import { FareTypeField } from './_fare-type-field';
+import { MissingCard } from './_missing-card';
+import { SelectionMark } from './_selection-mark';
+import { useFormExit } from './use-form-exit';
 
 function EditCardForm({ card }: { readonly card: Card }): ReactNode {
   const { t } = useFormatters();
   const cardStore = useCardStore();
   const { requestConfirmation } = useAppCore();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(aliasFormSchema),
-    defaultValues: { alias: card.alias },
+  const cards = useCards();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(editCardFormSchema),
+    defaultValues: {
+      alias: card.alias,
+      fareId: card.fareId,
+      isMain: findMainCard(cards)?.id === card.id,
+    },
   });
   const { field, fieldState } = useController({ control, name: 'alias' });
-  const returnToCards = useReturnToCards(fieldState.isDirty);
+  const fareField = useController({ control, name: 'fareId' }).field;
+  const mainField = useController({ control, name: 'isMain' }).field;
+  const { isDirty } = formState;
+  const { finishForm } = useFormExit(isDirty);
 
-  const saveAlias = handleSubmit(async (change) => {
-    returnToCards({
-      isSaved: await updateCard(cardStore, card.id, change),
+  const saveCard = handleSubmit(async (change) => {
+    finishForm({
+      isSaved: isDirty && (await updateCard(cardStore, card.id, change)),
       message: t('cards.edit.saved'),
+      href: { pathname: '/cards/[id]', params: { id: card.id } },
     });
   });
 
@@ -48,7 +62,7 @@ function EditCardForm({ card }: { readonly card: Card }): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    returnToCards({
+    finishForm({
       isSaved: await unlinkCard(cardStore, card.id),
       message: t('cards.edit.unlinked'),
     });
@@ -57,7 +71,7 @@ function EditCardForm({ card }: { readonly card: Card }): ReactNode {
   return (
     <Screen
       title={t('cards.edit.title')}
-      footer={<Button title={t('common.save')} onPress={() => void saveAlias()} />}
+      footer={<Button title={t('common.save')} onPress={() => void saveCard()} />}
     >
       <CardPreview
         name={getCardName(t, { ...card, alias: field.value.trim() })}
@@ -68,8 +82,22 @@ function EditCardForm({ card }: { readonly card: Card }): ReactNode {
         value={field.value}
         isInvalid={fieldState.invalid}
         onChangeText={field.onChange}
-        onSubmitEditing={() => void saveAlias()}
+        onSubmitEditing={() => void saveCard()}
       />
+      <FareTypeField fareId={fareField.value} onChange={fareField.onChange} />
+      {cards.length > 1 && (
+        <ListGroup>
+          <ListRow
+            role="radio"
+            aria-checked={mainField.value}
+            icon={House}
+            title={t('cards.edit.mainCard')}
+            subtitle={t('cards.edit.mainCardHelp')}
+            trailing={<SelectionMark isSelected={mainField.value} />}
+            onPress={() => mainField.onChange(true)}
+          />
+        </ListGroup>
+      )}
       <CardDetails card={card} />
       <Button
         icon={Unlink}
@@ -82,8 +110,6 @@ function EditCardForm({ card }: { readonly card: Card }): ReactNode {
 }
 
 export function EditCardScreen(): ReactNode {
-  const { t } = useFormatters();
-  const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const cardStore = useCardStore();
   // The card is read once, so that it stays rendered during the exit animation after it is
@@ -92,15 +118,5 @@ export function EditCardScreen(): ReactNode {
     cardStore.getState().cards.find((linkedCard) => linkedCard.id === id),
   );
 
-  if (card) return <EditCardForm card={card} />;
-  return (
-    <Screen title={t('cards.edit.title')}>
-      <EmptyState
-        icon={CreditCard}
-        title={t('cards.edit.missingTitle')}
-        message={t('cards.edit.missingMessage')}
-        action={{ title: t('cards.title'), onPress: () => router.dismissTo('/cards') }}
-      />
-    </Screen>
-  );
+  return card ? <EditCardForm card={card} /> : <MissingCard />;
 }

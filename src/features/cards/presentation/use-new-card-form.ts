@@ -9,8 +9,8 @@ import { useCardStore } from '../data/card-store';
 import { type LinkByNumberError, linkCardByNumber } from '../data/link-cards';
 import { type NewCardForm, newCardFormSchema } from '../domain/card-forms';
 import { isCardLinked } from '../domain/card-rules';
-import { formatCardNumber } from '../domain/number-format';
-import { useReturnToCards } from './use-return-to-cards';
+import { formatCardNumber, formatTypedNumber } from '../domain/number-format';
+import { useFormExit } from './use-form-exit';
 
 export interface NewCardFormState {
   readonly number: string;
@@ -19,6 +19,7 @@ export interface NewCardFormState {
   readonly alias: UseControllerReturn<NewCardForm, 'alias'>;
   readonly isBusy: boolean;
   readonly setTypedNumber: (text: string) => void;
+  readonly regroupNumber: () => void;
   readonly setScannedNumber: (number: string) => void;
   readonly submitForm: (options?: { readonly isUnknownCardAllowed: boolean }) => void;
 }
@@ -34,7 +35,7 @@ export function useNewCardForm(): NewCardFormState {
     defaultValues: { number: '', alias: '' },
   });
   const { field, fieldState } = useController({ control, name: 'number' });
-  const returnToCards = useReturnToCards(formState.isDirty);
+  const { finishForm, isDiscarded } = useFormExit(formState.isDirty);
   const isBusy = formState.isSubmitting;
 
   return {
@@ -44,10 +45,11 @@ export function useNewCardForm(): NewCardFormState {
     alias: useController({ control, name: 'alias' }),
     isBusy,
     setTypedNumber(text) {
-      field.onChange(formatCardNumber(text));
+      field.onChange(formatTypedNumber(field.value, text));
       setIsNumberScanned(false);
       setLinkError(null);
     },
+    regroupNumber: () => field.onChange(formatCardNumber(field.value)),
     setScannedNumber(number) {
       field.onChange(formatCardNumber(number));
       setIsNumberScanned(true);
@@ -58,9 +60,12 @@ export function useNewCardForm(): NewCardFormState {
     submitForm(options = { isUnknownCardAllowed: false }) {
       if (isBusy) return;
       void handleSubmit(async (values) => {
-        const result = await linkCardByNumber({ ...core, cardStore }, { ...values, ...options });
+        const result = await linkCardByNumber(
+          { ...core, cardStore },
+          { ...values, ...options, isDiscarded },
+        );
         result.match(
-          (isSaved) => returnToCards({ isSaved, message: t('cards.form.added', { count: 1 }) }),
+          (isSaved) => finishForm({ isSaved, message: t('cards.form.added', { count: 1 }) }),
           setLinkError,
         );
       })();

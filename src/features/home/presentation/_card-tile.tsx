@@ -1,71 +1,72 @@
 import { useRouter } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useNow } from '@/core/api/use-now';
 import { AppText } from '@/core/components/app-text';
 import { Touchable } from '@/core/components/touchable';
 import { TransitCardSurface } from '@/core/components/transit-card-surface';
-import { useFormatters } from '@/core/i18n/use-formatters';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { ON_CARD_COLOR } from '@/core/theme/colors';
 import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
 import {
   type BalanceContext,
+  describeBalance,
+  formatShortBalanceStatus,
   formatSpokenBalance,
   getCardName,
 } from '@/features/cards/data/balance-messages';
 import { useCards } from '@/features/cards/data/card-store';
+import { useBalanceContext } from '@/features/cards/data/use-balance-context';
 import { useBalanceRefresh } from '@/features/cards/data/use-balance-refresh';
-import { useRideFare } from '@/features/cards/data/use-ride-fare';
-import { getBalanceDisplay } from '@/features/cards/domain/balance-display';
+import type { BalanceDisplay } from '@/features/cards/domain/balance-display';
 import type { Card } from '@/features/cards/domain/card';
 import { getCardGradient } from '@/features/cards/domain/card-gradient';
+import { findMainCard } from '@/features/cards/domain/card-rules';
 
-function CardBalance({
-  card,
-  context,
-}: {
-  readonly card: Card;
+interface TileBalanceProps {
+  readonly display: BalanceDisplay;
   readonly context: BalanceContext;
-}): ReactNode {
-  const { t, formatMoney, formatTimestamp } = context.formatters;
-  const display = getBalanceDisplay(card, context.rideFare);
-  const captionParts = [getCardName(t, card)];
-  if (display.kind !== 'unknown') {
-    const time = formatTimestamp(display.balanceAt, context.now);
-    captionParts.push(context.isOutdated ? t('cards.balance.asOf', { time }) : time);
-  }
+}
 
+function TileBalance({ display, context }: TileBalanceProps): ReactNode {
+  const { t, formatMoney } = context.formatters;
+  const StatusIcon = display.kind === 'blocked' ? Ban : TriangleAlert;
   return (
-    <View>
-      <View style={styles.row}>
-        <AppText variant={display.kind === 'unknown' ? 'headline' : 'minutes'} style={styles.text}>
-          {display.kind === 'unknown' ? t('cards.balance.unknown') : formatMoney(display.amount)}
+    <View style={!useIsLargeText() && styles.balance}>
+      {display.kind !== 'unknown' && (
+        <AppText variant="minutes" style={styles.text}>
+          {formatMoney(display.amount)}
         </AppText>
+      )}
+      <View style={styles.status}>
         {display.kind !== 'sufficient' && (
-          <TriangleAlert size={ICON_SIZES.small} color={ON_CARD_COLOR} />
+          <StatusIcon size={ICON_SIZES.inline} color={ON_CARD_COLOR} />
         )}
+        <AppText variant="caption" weight="semibold" style={styles.text}>
+          {formatShortBalanceStatus(t, display)}
+        </AppText>
       </View>
-      <AppText variant="caption" style={styles.text}>
-        {captionParts.join(' · ')}
-      </AppText>
     </View>
   );
 }
 
+function formatCaption(card: Card, context: BalanceContext): string {
+  const { t, formatTimestamp } = context.formatters;
+  const { display } = describeBalance(card, context);
+  if (display.kind === 'unknown') return getCardName(t, card);
+  const time = formatTimestamp(display.balanceAt, context.now);
+  return `${getCardName(t, card)} · ${context.isOutdated ? t('cards.balance.asOf', { time }) : time}`;
+}
+
 export function CardTile(): ReactNode {
-  const formatters = useFormatters();
-  const { t } = formatters;
   const router = useRouter();
-  const [card] = useCards();
-  const context = {
-    formatters,
-    rideFare: useRideFare(),
-    now: useNow(60_000),
-    isOutdated: useBalanceRefresh().isOutdated,
-  };
+  const isLargeText = useIsLargeText();
+  const card = findMainCard(useCards());
+  const context = useBalanceContext(useBalanceRefresh().isOutdated);
+  const { t } = context.formatters;
   const summary = card ? formatSpokenBalance(card, context) : t('home.cardPrompt');
 
   return (
@@ -73,20 +74,24 @@ export function CardTile(): ReactNode {
       label={`${t('home.tiles.cards')}. ${summary}`}
       onPress={() => router.navigate('/cards')}
     >
-      <TransitCardSurface gradient={card && getCardGradient(card)} style={styles.surface}>
-        <View style={styles.row}>
-          <CreditCard size={ICON_SIZES.medium} color={ON_CARD_COLOR} />
+      <TransitCardSurface
+        gradient={card && getCardGradient(card)}
+        style={[styles.surface, !isLargeText && styles.row]}
+      >
+        {!isLargeText && <CreditCard size={ICON_SIZES.medium} color={ON_CARD_COLOR} />}
+        <View style={!isLargeText && styles.titles}>
           <AppText variant="headline" style={styles.text}>
             {t('home.tiles.cards')}
           </AppText>
-        </View>
-        {card ? (
-          <CardBalance card={card} context={context} />
-        ) : (
-          <AppText variant="caption" style={styles.text}>
-            {summary}
+          <AppText
+            variant="caption"
+            numberOfLines={isLargeText ? undefined : 2}
+            style={styles.text}
+          >
+            {card ? formatCaption(card, context) : summary}
           </AppText>
-        )}
+        </View>
+        {card && <TileBalance display={describeBalance(card, context).display} context={context} />}
       </TransitCardSurface>
     </Touchable>
   );
@@ -94,17 +99,14 @@ export function CardTile(): ReactNode {
 
 const styles = StyleSheet.create({
   surface: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
     minHeight: 64,
     paddingVertical: SPACING.sm,
     paddingLeft: 14,
     paddingRight: SPACING.xl,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titles: { flex: 1 },
+  balance: { alignItems: 'flex-end' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   text: { flexShrink: 1, color: ON_CARD_COLOR },
 });

@@ -8,7 +8,6 @@ import { Touchable } from '@/core/components/touchable';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
-import { getSpokenCardName } from '@/features/cards/data/balance-messages';
 import { useCards } from '@/features/cards/data/card-store';
 import { useBalanceRefresh } from '@/features/cards/data/use-balance-refresh';
 
@@ -18,6 +17,9 @@ const COVERAGE_COLORS = {
   all: 'primary',
   some: 'warning',
   none: 'danger',
+  blocked: 'danger',
+  notFound: 'warning',
+  linkExpired: 'warning',
   unknown: 'neutral',
   noCards: 'neutral',
 } as const;
@@ -30,22 +32,23 @@ export function FareCoverageNote({ fares }: { readonly fares: readonly number[] 
   const coverage = getFareCoverage(fares, useCards());
   if (coverage.kind === 'free') return null;
 
-  const values = 'card' in coverage && {
-    card: getSpokenCardName(t, coverage.card),
-    fare: formatMoney(coverage.highestFare),
-  };
-  const text = t(`planning.coverage.${coverage.kind}`, { count: fares.length, ...values });
+  const tone = COVERAGE_COLORS[coverage.kind];
+  const text = t(`cards.coverage.${coverage.kind}`, {
+    count: fares.length,
+    card: 'card' in coverage ? coverage.card.alias || coverage.card.lastFourDigits : '',
+    fare: 'highestFare' in coverage ? formatMoney(coverage.highestFare) : '',
+  });
   return (
     <Touchable
       label={text}
-      hint={t('planning.coverage.hint')}
+      hint={t('cards.coverage.hint')}
       onPress={() => router.navigate('/cards')}
       style={styles.note}
     >
-      <CreditCard size={ICON_SIZES.small} color={colors[COVERAGE_COLORS[coverage.kind]]} />
+      <CreditCard size={ICON_SIZES.small} color={colors[tone]} />
       <AppText
         variant="secondary"
-        color={coverage.kind === 'none' ? 'danger' : 'textSecondary'}
+        color={tone === 'danger' ? 'danger' : 'textSecondary'}
         style={styles.text}
       >
         {text}

@@ -7,12 +7,11 @@ import { getLineHref } from '@/core/navigation/hrefs';
 import { describeAlertKind, describeAlertPeriod } from '@/core/transit/alert-messages';
 import { listDistinctNotices } from '@/core/transit/notice-messages';
 import {
-  formatBalanceStatus,
+  describeBalance,
   formatSpokenBalances,
   getCardName,
 } from '@/features/cards/data/balance-messages';
 import { refreshBalances } from '@/features/cards/data/refresh-balances';
-import { findRideFare, getBalanceDisplay } from '@/features/cards/domain/balance-display';
 import { getLineTitle } from '@/features/lines/domain/line-title';
 import { getLatestNewsQuery } from '@/features/news/data/news-queries';
 
@@ -51,19 +50,19 @@ export async function replyWithBalances(context: ReplyContext): Promise<VoiceRep
     loadCachedData(context, getFaresQuery).catch(() => []),
   ]);
   const { cards } = cardStore.getState();
-  const rideFare = findRideFare(city, fares);
   const isOutdated = refreshResult.isErr();
   const now = context.getNow();
+  const balanceContext = { formatters, city, fares, now, isOutdated };
 
   const rows = cards.map((card): ReplyRow => {
-    const display = getBalanceDisplay(card, rideFare);
-    const row = { title: getCardName(t, card), subtitle: formatBalanceStatus(t, display) };
+    const { display, status } = describeBalance(card, balanceContext);
+    const row = { title: getCardName(t, card), subtitle: status };
     if (display.kind === 'unknown') return { ...row, topic: 'card' };
     const time = formatters.formatTimestamp(display.balanceAt, now);
     const subtitle = isOutdated ? t('cards.balance.asOf', { time }) : row.subtitle;
     return { ...row, topic: 'card', subtitle, value: formatters.formatMoney(display.amount) };
   });
-  const speech = formatSpokenBalances(cards, { formatters, rideFare, now, isOutdated });
+  const speech = formatSpokenBalances(cards, balanceContext);
   return { speech, rows, href: '/cards' };
 }
 
