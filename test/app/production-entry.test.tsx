@@ -36,6 +36,7 @@ jest.mock('expo-location', () => {
     Accuracy: {},
     getForegroundPermissionsAsync: getPermission,
     getBackgroundPermissionsAsync: getPermission,
+    hasServicesEnabledAsync: async () => true,
   };
 });
 jest.mock('expo-notifications', () => ({
@@ -44,6 +45,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse() {},
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  getExactAlarmPermissionsAsync: async () => ({ granted: true }),
 }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
