@@ -1,6 +1,7 @@
 import { type Itinerary, type Leg, offsetPoint } from '@ochava/contract';
 import { act, screen } from '@testing-library/react-native';
 
+import { markLocalAnswer } from '@/core/api/local-answer';
 import { ApiError } from '@/core/errors/api-error';
 
 import {
@@ -140,6 +141,24 @@ describe('after a cancellation', () => {
     );
   });
 
+  test("keeps the notice when the saved timetable answers in the server's place", async () => {
+    const { services } = await renderGuidance(createServicesWithCancellation());
+    await advanceTime(5000);
+    const { transitApi } = services;
+    const { getTrip } = transitApi;
+    const serverError = new ApiError('offline', { message: 'getTrip is off' });
+
+    transitApi.records.arrivals = [buildArrival(FAKE_LINES[120], 3)];
+    jest.spyOn(transitApi, 'getTrip').mockImplementation((tripId, serviceDate) => {
+      const serverResult = getTrip(tripId, serviceDate);
+      const localAnswer = { serverError, serverResult, bundleConfirmedAtMs: 0 };
+      return serverResult.andTee((trip) => markLocalAnswer(trip, localAnswer));
+    });
+    await advanceTime(35_000);
+
+    expect(screen.getByText('Your line 120 bus was cancelled')).toBeOnTheScreen();
+  });
+
   test('offers a route when the planner answers again after a failure', async () => {
     const services = createServicesWithCancellation();
     services.transitApi.errors.planTrip = new ApiError('offline', { message: 'planTrip is off' });
@@ -163,6 +182,26 @@ test('a cut ahead offers a route from a stop before it', async () => {
   await advanceTime(35_000);
 
   expect(getSpeech(services)).toContain('Get off at Central Ave & Harbor Ave. Walk 10 minutes');
+});
+
+test('a cut ahead offers no route while the alerts cannot be loaded', async () => {
+  const services = createTestServices();
+  const { transitApi } = services;
+  mockPlans(services, buildItinerary('walk', [buildWalkLeg(harbor, FAKE_DESTINATION, [2, 12])]));
+  await renderGuidance(services);
+  await travelByBusTo(services, getPointNorthOf(harbor, 200));
+
+  const error = new ApiError('offline', { message: 'the server is off' });
+  transitApi.records.alerts = [buildAlert()];
+  transitApi.errors.planTrip = error;
+  await advanceTime(35_000);
+
+  delete transitApi.errors.planTrip;
+  transitApi.errors.getAlerts = error;
+  await advanceTime(35_000);
+
+  expect(getSpeech(services)).toContain('is cut on your route. A new route could not be planned.');
+  expect(getSpeech(services)).not.toContain('There is a new route.');
 });
 
 test('a wrong turn on a walk reroutes without a question', async () => {
@@ -313,6 +352,28 @@ describe('starting', () => {
     );
 
     expect(getSpeech(services)).toContain('There are stairs on the way.');
+  });
+
+  test.each([
+    ['enter', 'B', 'Enter the station at Central Ave & Market St. Go to platform B.'],
+    ['transfer', '2', 'Change inside the station, to Central Ave & Market St. Go to platform 2.'],
+    ['exit', undefined, 'Leave the station.'],
+  ] as const)('a pathway of kind %s has no distance or heading', async (kind, code, expected) => {
+    const pathway = { kind, hasStairs: false, hasLift: true, toPlatformCode: code };
+    const walk = { ...buildWalkLeg(center, market, [0, 2]), steps: [], pathway };
+
+    const { services } = await renderGuidance(undefined, buildItinerary('walk', [walk]));
+
+    expect(getSpeech(services)).toBe(`Guiding you to Maritime Museum. ${expected}`);
+  });
+
+  test('a pathway with stairs says so', async () => {
+    const pathway = { kind: 'exit', hasStairs: true, hasLift: false } as const;
+    const walk = { ...buildWalkLeg(center, market, [0, 2]), steps: [], pathway };
+
+    const { services } = await renderGuidance(undefined, buildItinerary('walk', [walk]));
+
+    expect(getSpeech(services)).toContain('Leave the station. There are stairs on the way.');
   });
 
   async function startAtAlarmLimit() {

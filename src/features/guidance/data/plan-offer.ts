@@ -16,7 +16,7 @@ import {
 } from '../domain/replanning';
 
 interface ReplanningContext {
-  readonly transitApi: TransitApi;
+  readonly transitApi: Pick<TransitApi, 'planTrip' | 'getAlerts' | 'getBikeStations'>;
   readonly state: GuidanceState;
   readonly now: Date;
 }
@@ -97,9 +97,11 @@ export function planOffer(context: ReplanningContext): ApiResult<RouteOffer | nu
   if (!leg) return okAsync(null);
   if (isWrongTurn(state)) return planWrongTurn(context, leg);
   if (leg.mode === 'bike' && leg.toStationId !== null) return planFromPublicBike(context, leg);
+
+  // Without the server's alerts, the offer could lead into the closure that it is meant to avoid.
+  const hasClosure = state.disruptions.some(({ kind }) => kind === 'cut' || kind === 'stopClosed');
+  if (!hasClosure) return planRemainder(context, findExitRide(state, [], now));
   return transitApi
     .getAlerts()
-    .map(({ alerts }) => alerts)
-    .orElse(() => okAsync([]))
-    .andThen((alerts) => planRemainder(context, findExitRide(state, alerts, now)));
+    .andThen(({ alerts }) => planRemainder(context, findExitRide(state, alerts, now)));
 }

@@ -22,7 +22,7 @@ const MIN_FIX_INTERVAL_MS = 4000;
 /** A fix is an outlier if the path through it is this much longer than the path without it. */
 const OUTLIER_DETOUR_M = 120;
 const WALKING_METERS_PER_SECOND = { min: 0.9, max: 1.7 };
-const MAX_UNSTEADINESS = 1.7;
+const RESIDUAL_WINDOW_SIZE = 3;
 const FAR_POINT_FACTOR = 20;
 const MAX_WALKING_METERS_PER_SECOND = 2;
 /** A receiver's errors are correlated, so a better reported accuracy does not improve a speed. */
@@ -117,12 +117,15 @@ function calculateMeanFix(fixes: Track): Omit<LocationFix, 'accuracyM'> {
   };
 }
 
-/** Returns the mean squared deviation from a constant speed, in units of the fixes' variance. */
+/**
+ * Returns the mean squared deviation from a constant speed, which is about 1 for noise alone. It
+ * sums consecutive residuals, because noise cancels out in the sum and a vehicle's halt does not.
+ */
 function calculateUnsteadiness(track: Track, farPoint: Point): number {
   const samples = track.map((fix) => ({
     seconds: (fix.timestampMs - (track[0]?.timestampMs ?? 0)) / 1000,
     distanceM: calculateDistanceMeters(fix, farPoint),
-    variance: Math.max(MIN_NOISE_M, fix.accuracyM) ** 2,
+    noiseM: Math.max(MIN_NOISE_M, fix.accuracyM),
   }));
   const calculateMean = (getValue: (sample: (typeof samples)[number]) => number): number =>
     samples.reduce((sum, sample) => sum + getValue(sample), 0) / samples.length;
@@ -131,17 +134,30 @@ function calculateUnsteadiness(track: Track, farPoint: Point): number {
   const speed =
     calculateMean(({ seconds, distanceM }) => (seconds - meanSeconds) * (distanceM - meanM)) /
     calculateMean(({ seconds }) => (seconds - meanSeconds) ** 2);
-  return calculateMean(
-    ({ seconds, distanceM, variance }) =>
-      (distanceM - meanM - speed * (seconds - meanSeconds)) ** 2 / variance,
+  const residuals = samples.map(
+    ({ seconds, distanceM, noiseM }) =>
+      (distanceM - meanM - speed * (seconds - meanSeconds)) / noiseM,
   );
+  const windowSums = residuals
+    .slice(RESIDUAL_WINDOW_SIZE - 1)
+    .map((_residual, index) =>
+      residuals.slice(index, index + RESIDUAL_WINDOW_SIZE).reduce((sum, value) => sum + value),
+    );
+  const squareSum = windowSums.reduce((sum, value) => sum + value ** 2, 0);
+  return squareSum / windowSums.length / RESIDUAL_WINDOW_SIZE;
 }
 
-/**
- * Returns true if the last `groupCount` groups of 5 fixes are slow and steady. A vehicle in traffic
- * halts and spurts.
- */
-export function isWalking(fullTrack: Track, groupCount: number): boolean {
+export interface WalkingCriteria {
+  /** The number of groups of 5 fixes to examine. */
+  readonly groupCount: number;
+  readonly maxUnsteadiness: number;
+}
+
+/** Returns true if the last fixes are slow and steady. A vehicle in traffic halts and spurts. */
+export function isWalking(
+  fullTrack: Track,
+  { groupCount, maxUnsteadiness }: WalkingCriteria,
+): boolean {
   const track = fullTrack.slice(-groupCount * WALKING_GROUP_SIZE);
   if (track.length < groupCount * WALKING_GROUP_SIZE) return false;
 
@@ -162,7 +178,7 @@ export function isWalking(fullTrack: Track, groupCount: number): boolean {
   return (
     speed >= WALKING_METERS_PER_SECOND.min &&
     speed <= WALKING_METERS_PER_SECOND.max &&
-    calculateUnsteadiness(track, farPoint) <= MAX_UNSTEADINESS
+    calculateUnsteadiness(track, farPoint) <= maxUnsteadiness
   );
 }
 

@@ -15,14 +15,26 @@ import {
   type RoutePosition,
 } from './guidance-state';
 import { getFinalApproachStartM, type GuidedBusLeg, hasBoarded, isLegComplete } from './guided-leg';
-import { getContinuousTrack, hasVehicleSpeed, isMovingFast, isWalking } from './motion';
+import {
+  getContinuousTrack,
+  hasVehicleSpeed,
+  isMovingFast,
+  isWalking,
+  type WalkingCriteria,
+} from './motion';
 import { skipCompletedLegs } from './route-matching';
 
 /** Slow progress along a ride is GPS noise or a traffic queue until it covers this distance. */
 const WALKING_EVIDENCE_DISTANCE_M = { beforeBoarding: 140, onBoard: 100 };
-/** Far from the alighting stop, a slow vehicle is likelier than a rider who left it. */
-const WALKING_GROUP_COUNTS = { nearStop: 4, farFromStop: 8 };
-const NEAR_STOP_DISTANCE_M = 1200;
+/** A slow vehicle is likelier after boarding, and likelier still far from the alighting stop. */
+const WALKING_CRITERIA = {
+  beforeBoarding: { groupCount: 4, maxUnsteadiness: 2 },
+  nearStop: { groupCount: 4, maxUnsteadiness: 1.7 },
+  farFromStop: { groupCount: 8, maxUnsteadiness: 1.7 },
+};
+const NEAR_STOP_DISTANCE_M = 1600;
+/** Slow progress within this time after the speed of a vehicle is that vehicle in traffic. */
+const RECENT_VEHICLE_SPEED_MS = 20_000;
 /** No rider alights, boards another vehicle and is detected moving in less time than this. */
 const MIN_TRANSFER_MS = 50_000;
 /** This close to the alighting stop, a late warning costs more than a conditional one. */
@@ -89,6 +101,17 @@ export function canBoard(
   return isExpectedRide || leg.staysOnBoard === true || canBePlannedVehicle(leg, fix, now);
 }
 
+/** Returns true if the track shows a walk, and no other evidence places the rider in a vehicle. */
+function hasWalkingEvidence(
+  { track, lastFastFixMs }: GuidanceState,
+  leg: GuidedBusLeg,
+  { fix, now }: MatchedFix,
+  criteria: WalkingCriteria,
+): boolean {
+  const wasRecentlyFast = fix.timestampMs - (lastFastFixMs ?? -Infinity) < RECENT_VEHICLE_SPEED_MS;
+  return !wasRecentlyFast && !isAtVehicle(leg, fix, now) && isWalking(track, criteria);
+}
+
 /** Being on the route of a ride is boarding only at the speed of a vehicle. */
 function applyMatchBeforeBoarding(
   state: GuidanceState,
@@ -117,7 +140,7 @@ function applyMatchBeforeBoarding(
   const isWalkingAlong =
     state.deviation === 'walkingSpeed' ||
     (match.alongM >= Math.min(leg.lengthM, WALKING_EVIDENCE_DISTANCE_M.beforeBoarding) &&
-      isWalking(state.track, WALKING_GROUP_COUNTS.nearStop));
+      hasWalkingEvidence(state, leg, matchedFix, WALKING_CRITERIA.beforeBoarding));
   if (!isWalkingAlong) return state;
 
   if (isLegComplete(leg, match.alongM)) return moveTo(state, match, matchedFix);
@@ -145,7 +168,8 @@ function applyMatchOnBoard(
   const hasAdvanced = Math.abs(match.alongM - alongM) >= WALKING_EVIDENCE_DISTANCE_M.onBoard;
   const stopProximity =
     leg.lengthM - match.alongM <= NEAR_STOP_DISTANCE_M ? 'nearStop' : 'farFromStop';
-  const isWalkingNow = wasWalking || isWalking(state.track, WALKING_GROUP_COUNTS[stopProximity]);
+  const isWalkingNow =
+    wasWalking || hasWalkingEvidence(state, leg, matchedFix, WALKING_CRITERIA[stopProximity]);
   if (!isNearEnd && !hasAdvanced && !isUnconfirmed && !isWalkingNow)
     return { ...state, positionTimeMs: deviceNowMs };
 

@@ -52,13 +52,14 @@ export function getProblemKey(state: GuidanceState): string | null {
   return deviation && `deviation ${legIndex}`;
 }
 
-/** Returns true for a wrong turn on a walk or bike ride, which is rerouted without a question. */
+/**
+ * Returns true for a wrong turn on a street leg, which is rerouted without a question. A rider who
+ * is off a station's pathway is at another station, and needs a whole new route.
+ */
 export function isWrongTurn(state: GuidanceState): boolean {
-  return (
-    getDeviation(state) === 'offRoute' &&
-    state.disruptions.length === 0 &&
-    getCurrentLeg(state)?.mode !== 'bus'
-  );
+  const leg = getCurrentLeg(state);
+  const isStreetLeg = leg?.mode === 'bike' || (leg?.mode === 'walk' && !leg.pathway);
+  return isStreetLeg && getDeviation(state) === 'offRoute' && state.disruptions.length === 0;
 }
 
 /** An offer that keeps the rider on board expires at its stop, and any other where it begins. */

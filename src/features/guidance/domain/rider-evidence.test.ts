@@ -14,6 +14,7 @@ import {
   GuidedRider,
 } from '../../../../test/guidance/guided-rider';
 import { getInstruction } from './instruction';
+import { getProblemKey, isWrongTurn } from './replanning';
 
 function buildNorthwardRide(
   fromM: number,
@@ -64,6 +65,34 @@ describe('a rider who stays on board', () => {
     rider.rideThrough([0, 1800]);
 
     expect(rider.takeAnnouncedKinds()).toEqual(['passedStop']);
+  });
+
+  test('arrives by walking back to a destination that is the passed stop', () => {
+    const itinerary = buildItinerary([buildNorthwardRide(0, 1000, [0, 4])]);
+    const rider = createRiderAfter(itinerary, [0, 0], [0, 800]);
+    rider.state = { ...rider.state, deviation: 'passedStop' };
+    rider.rideThrough([0, 1400]);
+
+    rider.walkThrough([0, 1000]);
+
+    expect(rider.takeAnnouncedKinds().at(-1)).toBe('arrived');
+  });
+
+  test('needs a whole new route at the next station, not the pathway of the passed one', () => {
+    const exit = buildLeg({
+      path: [
+        [0, 1000],
+        [60, 1000],
+      ],
+      minutes: [4, 6],
+      pathway: { kind: 'exit', hasStairs: false, hasLift: false },
+    });
+    const itinerary = buildItinerary([buildNorthwardRide(0, 1000, [0, 4]), exit]);
+    const rider = createRiderAfter(itinerary, [0, 0], [0, 1800]);
+
+    rider.waitSeconds(120);
+
+    expect([getProblemKey(rider.state), isWrongTurn(rider.state)]).toEqual(['deviation 1', false]);
   });
 
   test('hears "Stay on board" and no alarm if the vehicle continues as the next trip', () => {
@@ -145,6 +174,20 @@ test('a rider who gets off early and walks on hears no stop count', () => {
 
   expect(rider.takeAnnouncedKinds().filter((kind) => kind !== 'ride')).toEqual(['walkingSpeed']);
   expect(getInstruction(rider.state)).toMatchObject({ deviation: 'walkingSpeed' });
+});
+
+test("a rider who crawls from the stop beside the vehicle's position hears no doubt", () => {
+  const rider = createBusRider(0);
+  rider.waitSeconds(120);
+
+  for (let northM = 50; northM <= 250; northM += 50) {
+    const observedAt = new Date(rider.state.lastAccurateFixMs).toISOString();
+    const vehiclePosition = { ...toGridPoint([0, northM]), bearing: 0, observedAt };
+    rider.receiveServiceData({ trips: [{ ...buildTrip(), vehiclePosition }] });
+    rider.walkThrough([0, northM]);
+  }
+
+  expect(rider.takeAnnouncedKinds()).not.toContain('walkingSpeed');
 });
 
 test('a delay on board warns that the connection is at risk', () => {

@@ -63,15 +63,18 @@ function markStopPassed(state: GuidanceState, legIndex: number, fix: LocationFix
   };
 }
 
-/** Follows the vehicle from stop to stop, until the rider is on foot and off the next leg. */
+/** Follows the vehicle from stop to stop, until the rider is on foot and so off the route. */
 export function followPassedStop(state: GuidanceState): GuidanceState {
   const { legIndex } = state.position;
-  if (isOnFoot(state) && legIndex + 1 < state.legs.length) {
-    const position = { legIndex: legIndex + 1, alongM: 0 };
+  const leg = getLeg(state, legIndex);
+  if (isOnFoot(state)) {
+    const isLastLeg = legIndex === state.legs.length - 1;
+    const position = isLastLeg
+      ? { legIndex, alongM: leg.lengthM }
+      : { legIndex: legIndex + 1, alongM: 0 };
     return { ...state, position, deviation: null, isOffRoute: true };
   }
   // The last fix of the track may be an outlier.
-  const leg = getLeg(state, legIndex);
   const onwardM = Math.min(
     ...state.track.slice(-2).map((fix) => projectOntoOnwardPath(leg, fix).alongM),
   );

@@ -1,7 +1,18 @@
+import type { TripResponse } from '@ochava/contract';
+
+import { getLocalAnswer } from '@/core/api/local-answer';
 import type { TransitApi } from '@/core/api/transit-api';
 import { type Alarm, listActiveAlarms } from '@/features/alarms/domain/alarm';
 import type { ServiceData } from '@/features/guidance/domain/disruptions';
 import type { GuidanceState } from '@/features/guidance/domain/guidance-state';
+
+interface PollResult extends ServiceData {
+  /**
+   * The trips that the city bundle answered. They are not in `trips`, because their schedule would
+   * overwrite a known delay or cancellation.
+   */
+  readonly localTrips: readonly TripResponse[];
+}
 
 /**
  * Fetches what the remaining legs and the vehicle alarms depend on. It bypasses react-query, which
@@ -11,7 +22,7 @@ export async function fetchServiceData(
   transitApi: TransitApi,
   guidance: GuidanceState | null,
   alarms: readonly Alarm[],
-): Promise<ServiceData> {
+): Promise<PollResult> {
   const legs = guidance?.legs.slice(guidance.position.legIndex) ?? [];
   const arrivals = listActiveAlarms(alarms).flatMap(({ arrival }) => arrival ?? []);
   const busLegs = legs.filter((leg) => leg.mode === 'bus');
@@ -19,7 +30,7 @@ export async function fetchServiceData(
     transitApi.getTrip(tripId, serviceDate).unwrapOr(null),
   );
 
-  const [trips, alerts, stations] = await Promise.all([
+  const [responses, alerts, stations] = await Promise.all([
     Promise.all(tripRequests),
     busLegs.length > 0
       ? transitApi
@@ -29,5 +40,11 @@ export async function fetchServiceData(
       : null,
     legs.some(({ mode }) => mode === 'bike') ? transitApi.getBikeStations().unwrapOr(null) : null,
   ]);
-  return { trips: trips.filter((trip) => trip !== null), alerts, stations };
+  const trips = responses.filter((trip) => trip !== null);
+  return {
+    trips: trips.filter((trip) => !getLocalAnswer(trip)),
+    localTrips: trips.filter((trip) => getLocalAnswer(trip)),
+    alerts,
+    stations,
+  };
 }

@@ -65,8 +65,9 @@ async function pollServiceData(
   // Both stores may have changed during the requests.
   const state = guidanceService.store.getState().guidance;
   const network = getLoadedNetwork(core);
+  const allTrips = [...data.trips, ...data.localTrips];
   const guidance =
-    state && network ? { ...state, legs: addStopDetails(state.legs, network, data.trips) } : state;
+    state && network ? { ...state, legs: addStopDetails(state.legs, network, allTrips) } : state;
   const alarms = alarmService.store
     .getState()
     .alarms.map((alarm) => applyTripsToAlarm(alarm, data.trips));
