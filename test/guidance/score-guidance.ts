@@ -33,7 +33,13 @@ interface Replay {
   readonly finalState: GuidanceState;
 }
 
-function replayRider(kind: RiderKind, itinerary: Itinerary, network: NetworkData, seed: number) {
+/** Returns null if `itinerary` does not allow a rider of `kind`. */
+export function replayRider(
+  kind: RiderKind,
+  itinerary: Itinerary,
+  network: NetworkData,
+  seed: number,
+) {
   const legs = addStopDetails(createGuidance(itinerary, '', 0).state.legs, network);
   const generateNumber = createNumberGenerator(seed);
   const startMs = Math.min(...legs.map(({ start }) => Date.parse(start)));

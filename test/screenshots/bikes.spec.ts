@@ -92,6 +92,11 @@ for (const [state, stationId] of Object.entries(STATION_IDS)) {
   });
 }
 
+captureState('bikes-station-ride-here', async ({ page }) => {
+  await page.goto(`/bikes?resource=docks&stationId=${STATION_IDS.usable}`);
+  await expect(page.getByRole('button', { name: /Ride here|Ir en bici/ })).toBeVisible();
+});
+
 captureState('bikes-station-not-renting', async ({ page }) => {
   await overrideStationFields(page, { isRenting: false });
   await page.goto(`/bikes?stationId=${STATION_IDS.usable}`);

@@ -238,3 +238,10 @@ captureState('guidance-empty', async ({ page, selectText }) => {
     page.getByText(selectText('No trip in progress', 'No hay un viaje en curso')),
   ).toBeVisible();
 });
+
+captureState('guidance-every-stop-setting', async ({ page, selectText }) => {
+  await page.goto('/settings');
+  await page
+    .getByRole('switch', { name: selectText('Announce every stop', 'Anunciar cada parada') })
+    .click();
+});
