@@ -1,7 +1,6 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -14,18 +13,13 @@ import { registerOpenApi } from './openapi.ts';
 import { createGeneralRateLimitHook } from './rate-limits.ts';
 import { parseQueryString, registerBodyParser } from './request-parsers.ts';
 import { RouteLogController } from './route-log-controller.ts';
+import { registerSecurityHeaders } from './security-headers.ts';
 
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
 /** Fits the largest balance upload. `registerBodyLimits` gives other routes a shorter timeout. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
 /** The limit fits a percent-encoded id of 255 characters. */
 const MAX_PARAMETER_LENGTH = 255 * 9;
-
-/** A JSON response loads nothing. A route that serves HTML sets its own policy. */
-const CONTENT_SECURITY_POLICY = {
-  useDefaults: false,
-  directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-};
 
 export type HttpServer = FastifyInstance<
   Server,
@@ -75,11 +69,7 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Http
     );
   });
 
-  await server.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
-  server.addHook('onRequest', async (_request, reply) => {
-    // iOS would otherwise write responses and their URLs, which hold positions, to its disk cache.
-    reply.header('cache-control', 'no-store');
-  });
+  registerSecurityHeaders(server);
   if (options.corsOrigins.length > 0) {
     await server.register(cors, {
       origin: options.corsOrigins,
