@@ -1,5 +1,6 @@
 import { TAXI_SEARCH_TIMEOUT_MS, type TaxiRequest } from '@ochava/contract';
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { err } from 'neverthrow';
 
 import { ApiError } from '@/core/errors/api-error';
@@ -142,6 +143,104 @@ describe('unanswered taxi order', () => {
   });
 });
 
+describe('changed retry of an unanswered order', () => {
+  async function renderChangedRetry() {
+    const services = createTestServices();
+    const { orderTaxi } = services.transitApi;
+    dropResponses(services);
+    await renderOpenRequest(services);
+    services.transitApi.orderTaxi = orderTaxi;
+    delete services.transitApi.errors.getTaxiRequest;
+    await act(() => getMapProps().onCameraIdle?.([41.4905, -90.497]));
+    await submitOrder('312 555 0177');
+    return services;
+  }
+
+  test('says that the first request stands', async () => {
+    await renderChangedRetry();
+    expect(screen.getByText('Your first request stands')).toBeOnTheScreen();
+  });
+
+  test('replacing cancels the first request and sends the new pickup and phone', async () => {
+    const services = await renderChangedRetry();
+    await pressControl('Replace request');
+    expect(services.transitApi.records.taxiRequests).toMatchObject([
+      { status: 'cancelled' },
+      { status: 'searching', pickupLat: 41.4905, phone: '+13125550177' },
+    ]);
+  });
+
+  test('a failed cancellation orders no second taxi', async () => {
+    const services = await renderChangedRetry();
+    services.transitApi.errors.cancelTaxiRequest = TIMEOUT_ERROR;
+    await pressControl('Replace request');
+    expect(services.transitApi.records.taxiRequests).toHaveLength(1);
+  });
+
+  test('keeping the first request removes the warning', async () => {
+    await renderChangedRetry();
+    await pressControl('Keep the first one');
+    expect(screen.queryByText('Your first request stands')).toBeNull();
+  });
+});
+
+describe('assigned taxi', () => {
+  async function renderAssignedTaxi() {
+    const { services } = await renderOpenRequest();
+    const expectedArrivalAt = new Date(Date.now() + 4 * 60_000).toISOString();
+    updateRequest(services, { ...ASSIGNMENT, expectedArrivalAt });
+    await advanceTime(POLL_INTERVAL_MS);
+    return services;
+  }
+
+  async function waitOffline(services: TestServices, minutes: number) {
+    await setNetworkMode(services, 'unreachable');
+    jest.setSystemTime(Date.now() + minutes * 60_000);
+    await advanceTime(POLL_INTERVAL_MS);
+  }
+
+  test('the toast shows the plate as it is written', async () => {
+    await renderAssignedTaxi();
+    expect(screen.getByText('Your taxi is on its way · AB 12 · 4 min')).toBeOnTheScreen();
+  });
+
+  test('the minutes count down without an update', async () => {
+    await waitOffline(await renderAssignedTaxi(), 2);
+    expect(screen.getByText('2 min')).toBeOnTheScreen();
+  });
+
+  test('an overdue taxi is not shown as arriving', async () => {
+    await waitOffline(await renderAssignedTaxi(), 6);
+    expect(screen.getByText('Later than estimated')).toBeOnTheScreen();
+  });
+
+  test('schedules a notification that is worded as an estimate', async () => {
+    const { notificationService } = await renderAssignedTaxi();
+    expect([...notificationService.scheduledNotifications.values()]).toMatchObject([
+      { body: 'It was estimated to arrive at 9:45. Plate AB 12.' },
+    ]);
+  });
+
+  test('the arrival cancels the notification', async () => {
+    const services = await renderAssignedTaxi();
+    updateRequest(services, { status: 'arrived', etaMin: null });
+    await advanceTime(POLL_INTERVAL_MS);
+    expect(services.notificationService.scheduledNotifications.size).toBe(0);
+  });
+});
+
+test("a failed request offers a call to the city's taxi phone", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const services = createTestServices();
+  const { records } = services.transitApi;
+  records.city = { ...records.city, taxiPhone: '+1 312 555-0100' };
+  await renderOpenRequest(services);
+  updateRequest(services, { status: 'failed' });
+  await advanceTime(POLL_INTERVAL_MS);
+  await pressControl('Call +1 312 555-0100');
+  expect(openUrl).toHaveBeenCalledWith('tel:+13125550100');
+});
+
 describe('taxi request that timed out offline', () => {
   async function renderTimedOutRequest(serverChange: Partial<TaxiRequest>) {
     const { services } = await renderOpenRequest();
@@ -218,7 +317,7 @@ describe('taxi status', () => {
     updateRequest(services, { etaMin: 3 });
     await advanceTime(POLL_INTERVAL_MS);
     expect(getPathname()).toBe('/');
-    expect(services.screenReader.announcements).toEqual([
+    expect(services.voice.utterances.map(({ text }) => text)).toEqual([
       'Your taxi is on its way. It arrives in 4 minutes. Plate A B 1 2.',
     ]);
   });

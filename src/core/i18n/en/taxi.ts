@@ -17,6 +17,23 @@ export const taxi = {
   arrivesIn: 'Arrives in',
   now: 'Now',
   requestedAt: 'Requested at {{time}}',
+  overdue: 'Later than estimated',
+  call: 'Call {{phone}}',
+  cannotCall: 'This device cannot make calls.',
+  notification: {
+    title: 'Your taxi should be close',
+    body: 'It was estimated to arrive at {{time}}. Plate {{plate}}.',
+    notice: 'We will notify you at {{time}}',
+    hint: 'That is the estimate. You can put your phone away.',
+  },
+  unapplied: {
+    title: 'Your first request stands',
+    message: 'It had already gone through, so these details were not applied: {{details}}.',
+    spoken:
+      'Your first request stands, without your changes. You can replace it on the Taxi screen.',
+    replace: 'Replace request',
+    keep: 'Keep the first one',
+  },
   steps: { searching: 'Requested', assigned: 'On its way', arrived: 'Here' },
   status: {
     searching: {

@@ -19,6 +19,23 @@ export const taxi: typeof english = {
   arrivesIn: 'Llega en',
   now: 'Ahora',
   requestedAt: 'Pedido a las {{time}}',
+  overdue: 'Tarda más de lo estimado',
+  call: 'Llamar al {{phone}}',
+  cannotCall: 'Este dispositivo no puede hacer llamadas.',
+  notification: {
+    title: 'Tu taxi debería estar cerca',
+    body: 'Su llegada estimada era a las {{time}}. Placa {{plate}}.',
+    notice: 'Te avisamos a las {{time}}',
+    hint: 'Es la hora estimada. Puedes guardar el teléfono.',
+  },
+  unapplied: {
+    title: 'Tu primer pedido sigue en pie',
+    message: 'Ya se había enviado, así que estos datos no se aplicaron: {{details}}.',
+    spoken:
+      'Tu primer pedido sigue en pie, sin tus cambios. Puedes reemplazarlo en la pantalla Taxi.',
+    replace: 'Reemplazar pedido',
+    keep: 'Mantener el primero',
+  },
   steps: { searching: 'Pedido', assigned: 'En camino', arrived: 'Llegó' },
   status: {
     searching: {

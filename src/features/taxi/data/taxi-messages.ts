@@ -20,6 +20,7 @@ export function describeVehicle(
 ): string {
   const plateText = t('taxi.spoken.plate', { plate: [...plate.replace(/[\s-]/g, '')].join(' ') });
   if (etaMin === null) return plateText;
+  if (etaMin < 0) return `${t('taxi.overdue')}. ${plateText}`;
   const duration = formatSpokenDuration(etaMin);
   const etaText = etaMin === 0 ? t('taxi.spoken.arriving') : t('taxi.spoken.eta', { duration });
   return `${etaText} ${plateText}`;
@@ -32,4 +33,16 @@ export function describeTaxiStatus(request: TaxiRequest, formatters: Formatters)
   if (request.status === 'failed') return `${title} ${t('taxi.spoken.requestAgain')}`;
   const plate = getVehiclePlate(request);
   return plate === null ? title : `${title} ${describeVehicle({ ...request, plate }, formatters)}`;
+}
+
+/** Returns the visible plate and estimate, such as "AB 123 · 4 min", or null without a taxi. */
+export function formatVehicle(
+  request: TaxiRequest,
+  { t, formatDuration }: Formatters,
+): string | null {
+  const { status, etaMin } = request;
+  const plate = getVehiclePlate(request);
+  if (plate === null || status === 'arrived' || etaMin === null) return plate;
+  if (etaMin < 0) return `${plate} · ${t('taxi.overdue')}`;
+  return `${plate} · ${etaMin === 0 ? t('transit.arriving') : formatDuration(etaMin)}`;
 }

@@ -7,6 +7,7 @@ import type { AppCore } from '@/core/app-core';
 import type { ApiError } from '@/core/errors/api-error';
 
 import { NO_TAXI_REQUEST, type Pickup, type TaxiStore } from './taxi-store';
+import { countDownEta } from '../domain/taxi-countdown';
 
 /** An order that is unknown to the server this long after it was sent counts as lost. */
 const MAX_ORDER_DELAY_MS = millisecondsInMinute;
@@ -17,7 +18,7 @@ export interface TaxiDependencies {
   readonly taxiStore: TaxiStore;
 }
 
-interface OrderDetails {
+export interface OrderDetails {
   readonly pickup: Pickup;
   /** The contact phone in E.164 format. */
   readonly phone: string;
@@ -60,7 +61,8 @@ async function saveRequest(
   { core, taxiStore }: TaxiDependencies,
   response: TaxiRequest,
 ): Promise<TaxiRequest> {
-  const request = { ...response, status: getTaxiStatus(response, core.serverClock.getNow()) };
+  const now = core.serverClock.getNow();
+  const request = { ...countDownEta(response, now), status: getTaxiStatus(response, now) };
   const endedAtMs = isTaxiStatusOpen(response.status) ? null : Date.now();
   await taxiStore.saveState({ request, endedAtMs, unansweredOrder: null });
   return request;
@@ -105,6 +107,7 @@ async function sendOrder(
   await taxiStore.saveState({
     ...NO_TAXI_REQUEST,
     phone,
+    note,
     pickup: { lat, lon, name },
     unansweredOrder: { id, sentAtMs: Date.now() },
   });

@@ -16,6 +16,8 @@ const taxiStateSchema = z.object({
   phone: z.string().nullable(),
   /** The pickup of the last order. The server keeps only its coordinates. */
   pickup: pickupSchema.nullable(),
+  /** The note of the last order; null in a store of an earlier release. */
+  note: z.string().nullable().default(null),
   /** An order that may or may not have reached the server. */
   unansweredOrder: z.object({ id: z.string(), sentAtMs: z.number() }).nullable(),
   request: taxiRequestSchema.nullable(),
@@ -26,10 +28,12 @@ const taxiStateSchema = z.object({
   endedAtMs: z.number().nullable(),
 });
 
-export type TaxiStore = PersistedStore<z.infer<typeof taxiStateSchema>>;
+export type TaxiState = z.infer<typeof taxiStateSchema>;
+export type TaxiStore = PersistedStore<TaxiState>;
 
 export const NO_TAXI_REQUEST = {
   pickup: null,
+  note: null,
   unansweredOrder: null,
   request: null,
   endedAtMs: null,

@@ -6,9 +6,11 @@ import { useAppCore } from '@/core/app-core';
 import type { RefreshableQuery } from '@/core/components/connection-banner';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
-import { describeTaxiStatus } from './taxi-messages';
+import { describeTaxiStatus, formatVehicle } from './taxi-messages';
 import { failTimedOutRequest, refreshTaxiRequest } from './taxi-requests';
 import { useTaxiStore } from './taxi-store';
+import { announceText, speakText } from '@/core/speech/speak-text';
+import { findUnappliedOrder } from './order-change';
 
 const POLL_INTERVAL_MS = 10_000;
 
@@ -20,8 +22,18 @@ export function useTaxiPolling(): RefreshableQuery {
   const { request: storedRequest, unansweredOrder } = useStore(taxiStore);
   const id = (storedRequest ?? unansweredOrder)?.id;
 
-  function announceStatus(request: TaxiRequest): void {
-    core.showToast({ kind: 'alarm', message: describeTaxiStatus(request, formatters) });
+  async function announceStatus(request: TaxiRequest): Promise<void> {
+    const { t } = formatters;
+    const warning = findUnappliedOrder(taxiStore.getState()) && t('taxi.unapplied.spoken');
+    const speech = [describeTaxiStatus(request, formatters), warning].filter(Boolean).join(' ');
+    // A screen reader would also read the toast, with the plate as a word.
+    if (await core.screenReader.isEnabled()) {
+      announceText(core, speech, 'alarm');
+    } else {
+      const parts = [t(`taxi.status.${request.status}.title`), formatVehicle(request, formatters)];
+      core.showToast({ kind: 'alarm', message: parts.filter(Boolean).join(' · ') });
+      void speakText(core, speech, 'alarm');
+    }
     if (!core.settingsStore.getState().vibrate) return;
     if (request.status === 'arrived') core.hapticsService.playAlarm();
     else if (request.status === 'assigned') core.hapticsService.playSuccess();
@@ -33,7 +45,7 @@ export function useTaxiPolling(): RefreshableQuery {
     const changedRequest = result.isOk()
       ? result.value
       : await failTimedOutRequest({ core, taxiStore });
-    if (changedRequest) announceStatus(changedRequest);
+    if (changedRequest) await announceStatus(changedRequest);
     if (result.isErr()) throw result.error;
     return null;
   }

@@ -7,11 +7,13 @@ import { dismissTaxiRequest } from '../data/taxi-requests';
 import { useTaxiStore } from '../data/taxi-store';
 import { TaxiOrder, type TaxiOrderDefaults } from './order';
 import { TaxiStatusView } from './status';
+import { findUnappliedOrder } from '../data/order-change';
 
 export function TaxiScreen(): ReactNode {
   const taxiStore = useTaxiStore();
   const goBack = useGoBack();
-  const { request, pickup: orderedPickup } = useStore(taxiStore);
+  const state = useStore(taxiStore);
+  const { request, pickup: orderedPickup } = state;
   const [defaults, setDefaults] = useState<TaxiOrderDefaults>({ pickup: null, note: '' });
   if (!request) return <TaxiOrder defaults={defaults} />;
 
@@ -24,6 +26,8 @@ export function TaxiScreen(): ReactNode {
     <TaxiStatusView
       request={request}
       pickup={pickup}
+      unappliedOrder={findUnappliedOrder(state)}
+      onReplace={(order) => setDefaults({ pickup: order.pickup, note: order.note ?? '' })}
       onRequestAgain={() => {
         setDefaults({ pickup, note: request.note });
         void dismissTaxiRequest(taxiStore);

@@ -24,6 +24,10 @@ import { usePickupName } from '../use-pickup-name';
 import { ContactFields } from './_contact-fields';
 import { PickupButton } from './_pickup-button';
 import { useOrderForm } from './use-order-form';
+import { CallButton } from '../_call-button';
+
+/** A phone call cannot help with these errors. */
+const INPUT_ERRORS: readonly string[] = ['pickupRequired', 'invalidPhone', 'outsideCity'];
 
 export interface TaxiOrderDefaults {
   /** The initial pickup. If it is null, the pickup tracks the current location. */
@@ -95,6 +99,7 @@ export function TaxiOrder({ defaults }: { readonly defaults: TaxiOrderDefaults }
         style={styles.fields}
       >
         {!isOnline && <Banner tone="neutral" icon={WifiOff} title={t('errors.offline')} />}
+        {form.error && !INPUT_ERRORS.includes(form.error) && <CallButton />}
         <PickupButton
           name={pickup && displayName}
           isCurrentLocation={location !== null && !chosenPickup}

@@ -10,6 +10,9 @@ import { useAppCore } from '@/core/app-core';
 import { orderTaxi, type TaxiError } from '../../data/taxi-requests';
 import { type Pickup, useTaxiStore } from '../../data/taxi-store';
 import { createTaxiFormSchema, formatPhone, type TaxiForm } from '../../domain/taxi-form';
+import { useAlarmService } from '@/features/alarms/data/alarm-service';
+import { announceText } from '@/core/speech/speak-text';
+import { findUnappliedOrder } from '../../data/order-change';
 
 type OrderError = TaxiError | 'pickupRequired';
 
@@ -24,6 +27,7 @@ interface OrderForm {
 export function useOrderForm(defaultNote: string): OrderForm {
   const core = useAppCore();
   const taxiStore = useTaxiStore();
+  const { permissions } = useAlarmService();
   const { countryCode } = useCity();
   const [error, setError] = useState<OrderError | null>(null);
   const deviceRegion = getLocales()[0].regionCode ?? countryCode;
@@ -41,7 +45,10 @@ export function useOrderForm(defaultNote: string): OrderForm {
     void handleSubmit(async (values) => {
       Keyboard.dismiss();
       const result = await orderTaxi({ core, taxiStore }, { ...values, pickup });
-      if (result.isErr()) setError(result.error);
+      if (result.isErr()) return setError(result.error);
+      if (findUnappliedOrder(taxiStore.getState()))
+        announceText(core, core.i18n.t('taxi.unapplied.spoken'), 'reply');
+      void permissions.requestNotificationPermissions();
     })();
   }
 

@@ -12,7 +12,7 @@ import { describeVehicle } from '../../data/taxi-messages';
 
 interface VehicleCardProps {
   readonly plate: string;
-  /** The minutes until the pickup, or null once the taxi has arrived. */
+  /** The minutes until the pickup: negative if the taxi is overdue, and null once the taxi has arrived. */
   readonly etaMin: number | null;
 }
 
@@ -30,7 +30,12 @@ export function VehicleCard({ plate, etaMin }: VehicleCardProps): ReactNode {
         etaMin === null && styles.centeredCard,
       ]}
     >
-      {etaMin !== null && (
+      {etaMin !== null && etaMin < 0 && (
+        <AppText variant="headline" weight="bold">
+          {t('taxi.overdue')}
+        </AppText>
+      )}
+      {etaMin !== null && etaMin >= 0 && (
         <View>
           <AppText variant="caption" weight="semibold" color="primary">
             {t(etaMin === 0 ? 'transit.arriving' : 'taxi.arrivesIn')}

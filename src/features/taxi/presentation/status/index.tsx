@@ -34,6 +34,13 @@ import { usePickupName } from '../use-pickup-name';
 import { type StatusActionHandlers, StatusActions } from './_status-actions';
 import { StatusSteps } from './_status-steps';
 import { VehicleCard } from './_vehicle-card';
+import Bell from 'lucide-react-native/icons/bell';
+import { useNow } from '@/core/api/use-now';
+import { useCanNotify } from '@/features/alarms/data/use-can-notify';
+import type { OrderDetails } from '../../data/taxi-requests';
+import { countDownEta } from '../../domain/taxi-countdown';
+import { CallButton } from '../_call-button';
+import { UnappliedOrderActions, UnappliedOrderBanner } from './_unapplied-order';
 
 const STATUS_ICONS = {
   assigned: { icon: CarTaxiFront, tone: 'warning' },
@@ -61,14 +68,24 @@ function KeepAwake(): null {
 interface TaxiStatusViewProps extends StatusActionHandlers {
   readonly request: TaxiRequest;
   readonly pickup: Pickup;
+  readonly unappliedOrder: OrderDetails | null;
+  /** Called before `unappliedOrder` replaces the request. */
+  readonly onReplace: (order: OrderDetails) => void;
 }
 
-export function TaxiStatusView({ request, pickup, ...handlers }: TaxiStatusViewProps): ReactNode {
+export function TaxiStatusView({
+  request,
+  pickup,
+  unappliedOrder,
+  onReplace,
+  ...handlers
+}: TaxiStatusViewProps): ReactNode {
   const { t, formatClockTime } = useFormatters();
   const { countryCode } = useCity();
   const statusQuery = useTaxiPolling();
   const { displayName } = usePickupName(pickup);
-  const { status, note } = request;
+  const { status, note, etaMin, expectedArrivalAt } = countDownEta(request, useNow());
+  const isNotificationPending = useCanNotify() && status === 'assigned' && (etaMin ?? 0) > 0;
   const plate = getVehiclePlate(request);
   const pickupDetail = note || t('taxi.requestedAt', { time: formatClockTime(request.createdAt) });
 
@@ -95,12 +112,20 @@ export function TaxiStatusView({ request, pickup, ...handlers }: TaxiStatusViewP
           actions={<StatusIcon status={status} />}
         />
       }
-      footer={<StatusActions status={status} {...handlers} />}
+      footer={
+        unappliedOrder ? (
+          <UnappliedOrderActions order={unappliedOrder} onReplace={onReplace} />
+        ) : (
+          <StatusActions status={status} {...handlers} />
+        )
+      }
     >
       {isTaxiStatusOpen(status) && <KeepAwake />}
       <ConnectionBanner query={statusQuery} />
+      {unappliedOrder && <UnappliedOrderBanner order={unappliedOrder} />}
+      {status === 'failed' && <CallButton />}
       <StatusSteps status={status} />
-      {plate !== null && <VehicleCard plate={plate} etaMin={request.etaMin} />}
+      {plate !== null && <VehicleCard plate={plate} etaMin={etaMin} />}
       <DividedRows>
         <ListRow
           icon={MapPin}
@@ -109,6 +134,13 @@ export function TaxiStatusView({ request, pickup, ...handlers }: TaxiStatusViewP
           subtitle={pickupDetail}
           label={`${t('taxi.pickup')}: ${displayName}. ${pickupDetail}`}
         />
+        {isNotificationPending && expectedArrivalAt && (
+          <ListRow
+            icon={Bell}
+            title={t('taxi.notification.notice', { time: formatClockTime(expectedArrivalAt) })}
+            subtitle={t('taxi.notification.hint')}
+          />
+        )}
         {isTaxiStatusOpen(status) && (
           <ListRow
             icon={Phone}
