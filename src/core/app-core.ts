@@ -7,7 +7,7 @@ import { addClockSynchronization, createServerClock, type ServerClock } from './
 import type { AppServices } from './app-services';
 import { createLocationStore, type LocationStore } from './device/location-store';
 import { createI18n } from './i18n/create-i18n';
-import { applyLanguageSetting } from './i18n/device-language';
+import { applyLanguageSetting, getDeviceSpanishRegion } from './i18n/device-language';
 import { createBundleSource } from './offline/bundle-source';
 import { type BundleStore, createBundleStore } from './offline/bundle-store';
 import { type BundleUpdater, createBundleUpdater } from './offline/bundle-updater';
@@ -45,7 +45,7 @@ export function createAppCore(services: AppServices): AppCore {
   const { keyValueStorage } = services;
   const cacheStorage = createCacheStorage(keyValueStorage);
   const serverClock = createServerClock(keyValueStorage);
-  const i18n = createI18n();
+  const i18n = createI18n('en', getDeviceSpanishRegion());
   const overlayStore = createOverlayStore();
   const { showToast, requestConfirmation } = overlayStore.getState();
   const reportSaveError = (): void =>

@@ -3,6 +3,7 @@ import { createInstance, type i18n as I18n } from 'i18next';
 
 import * as englishMessages from './en';
 import * as spanishMessages from './es';
+import { convertToArgentineSpanish } from './es-ar';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,12 +11,15 @@ declare module 'i18next' {
   }
 }
 
-export function createI18n(language: Language = 'en'): I18n {
+/** @param spanishRegion - The ISO 3166-1 code of the region whose Spanish the rider reads. */
+export function createI18n(language: Language = 'en', spanishRegion?: string | null): I18n {
+  const regionalMessages =
+    spanishRegion === 'AR' ? convertToArgentineSpanish(spanishMessages) : spanishMessages;
   const i18n = createInstance();
   void i18n.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: englishMessages }, es: { translation: spanishMessages } },
+    resources: { en: { translation: englishMessages }, es: { translation: regionalMessages } },
     interpolation: { escapeValue: false },
   });
   return i18n;

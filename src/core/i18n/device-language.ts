@@ -18,3 +18,12 @@ export function applyLanguageSetting(i18n: I18n, setting: Settings['language']):
   const language = setting === 'system' ? getDeviceLanguage() : setting;
   if (language !== i18n.language) void i18n.changeLanguage(language);
 }
+
+/** Returns the region of the device's preferred Spanish, such as "AR" for es-AR. */
+export function getDeviceSpanishRegion(): string | null {
+  const locale = getLocales().find(({ languageCode }) => languageCode === 'es');
+  if (!locale) return null;
+  // Phones that offer only "Spanish (Latin America)" state the country as their region.
+  const { languageRegionCode, regionCode } = locale;
+  return languageRegionCode && languageRegionCode !== '419' ? languageRegionCode : regionCode;
+}

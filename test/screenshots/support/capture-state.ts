@@ -12,7 +12,7 @@ interface VariantFixtures {
   readonly selectText: <Text>(english: Text, spanish: Text) => Text;
 }
 
-const LOCALES = { en: 'en-US', es: 'es-AR' };
+const LOCALES = { en: 'en-US', es: 'es-MX' };
 /** Reanimated runs springs in JavaScript, where Playwright cannot observe or finish them. */
 const ANIMATION_DURATION_MS = 500;
 
