@@ -14,7 +14,9 @@ export function createDetourEvaluator(
   const geography = {
     network: new LineNetwork(city),
     streetRouter: new StreetRouter(city.streetGraph),
-    router: createAlertRouter(city.streetGraph, () => iterateLinePaths(city.timetable)),
+    router: createAlertRouter(city.streetGraph, (bounds) =>
+      iterateLinePaths(city.timetable, bounds),
+    ),
     placeIndex: city.placeIndex,
     timeZone: city.city.timeZone,
     timetableHash: 'unused',

@@ -76,7 +76,7 @@ describe(`Rosario: ${STRETCH_COUNT} closed two-block stretches`, async () => {
   const extract = await readOsmExtract(getDataPath('cities/rosario/city.osm.pbf'), (tags) =>
     ROAD_PATTERN.test(tags.highway ?? ''),
   );
-  const linePaths = [...iterateLinePaths(city.timetable)].map((line) => ({
+  const linePaths = [...iterateLinePaths(city.timetable, city.city.bounds)].map((line) => ({
     ...line,
     path: createPolyline(line.shape),
   }));

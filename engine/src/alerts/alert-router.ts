@@ -6,7 +6,7 @@ import { BusStreets } from './bus-streets.ts';
 import { type ClosureQuery, type ClosureRouting, routeClosure } from './closure-routing.ts';
 import { describeDetour } from './describe-detour.ts';
 import { deriveDetourSegments, type DetourQuery } from './detour-segments.ts';
-import type { LinePath } from './line-paths.ts';
+import type { LinePathSource } from './line-paths.ts';
 
 export interface RoutedDetour {
   readonly segment: AffectedSegment;
@@ -24,12 +24,9 @@ export interface AlertRouter {
 }
 
 /** Creates a router for the calling thread. It keeps no memory between queries. */
-export function createAlertRouter(
-  graph: StreetGraph,
-  listLinePaths: () => Iterable<LinePath>,
-): AlertRouter {
+export function createAlertRouter(graph: StreetGraph, listLinePaths: LinePathSource): AlertRouter {
   return {
-    routeClosure: async (query) => routeClosure(new BusStreets(graph), listLinePaths(), query),
+    routeClosure: async (query) => routeClosure(new BusStreets(graph), listLinePaths, query),
     routeDetour: async (query) => {
       const streets = new BusStreets(graph);
       return deriveDetourSegments(query, new StreetRouter(graph)).map((segment) => {

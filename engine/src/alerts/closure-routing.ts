@@ -22,9 +22,9 @@ import { type BusStreets, isSameHeading } from './bus-streets.ts';
 import { type Bypass, type BypassContext, findBypass } from './bypass-search.ts';
 import { findClosedStretch, joinArcCoordinates } from './closed-stretch.ts';
 import { describeDetour } from './describe-detour.ts';
-import type { LinePath, PathStop } from './line-paths.ts';
+import type { LinePath, LinePathSource, PathStop } from './line-paths.ts';
 import { createEnclosingSegment } from './stop-segments.ts';
-import { createProximityTest, findStretchPasses } from './stretch-passes.ts';
+import { findStretchPasses, getStretchBounds } from './stretch-passes.ts';
 
 const STREET_VEHICLE_TYPES: readonly VehicleType[] = ['bus', 'trolleybus', 'tram'];
 /** A stop this near to the junction where the bus turns off or rejoins is served. */
@@ -121,24 +121,22 @@ function routePasses(
 }
 
 /**
- * Finds each pass of `linePaths` along the street between `query.from` and `query.to`, and routes
+ * Finds each pass of a line along the street between `query.from` and `query.to`, and routes
  * it round that stretch.
  */
 export function routeClosure(
   streets: BusStreets,
-  linePaths: Iterable<LinePath>,
+  listLinePaths: LinePathSource,
   query: ClosureQuery,
 ): ClosureRouting {
   const stretch = findClosedStretch(streets, query.from, query.to);
-  const isNearStretch = createProximityTest(stretch);
   const states = new SearchStates(streets.graph, 'bus', 'forward');
   const context = { streets, states, closedEdges: stretch.edges };
 
   const allPasses: StretchPass[] = [];
-  for (const line of linePaths) {
+  for (const line of listLinePaths(getStretchBounds(stretch))) {
     const { shape, lineId, directionId, vehicleType } = line;
     if (!STREET_VEHICLE_TYPES.includes(vehicleType)) continue;
-    if (!shape.some((to, index) => isNearStretch(shape[index - 1] ?? to, to))) continue;
 
     const path = createPolyline(shape);
     const passes = findStretchPasses(streets, stretch, path);

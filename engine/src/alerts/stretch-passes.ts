@@ -1,7 +1,7 @@
 import {
+  type Bounds,
   calculateBearingDegrees,
   calculateBounds,
-  type Coordinate,
   createPolyline,
   getPointAlong,
   offsetPoint,
@@ -38,24 +38,22 @@ function mergeRanges(ranges: readonly PolylineRange[], maxGapM: number): Polylin
   return mergedRanges;
 }
 
-/** Returns a test of whether the bounds of the segment between two coordinates reach `stretch`. */
-export function createProximityTest(
-  stretch: ClosedStretch,
-): (from: Coordinate, to: Coordinate) => boolean {
-  const { south, west, north, east } = calculateBounds(stretch.street.shape.map(toPoint));
-  const min = offsetPoint(
-    { lat: south, lon: west },
-    { northM: -BOUNDS_MARGIN_M, eastM: -BOUNDS_MARGIN_M },
+export function getStretchBounds(stretch: ClosedStretch): Bounds {
+  const corners = stretch.street.shape.flatMap((coordinate) =>
+    [-BOUNDS_MARGIN_M, BOUNDS_MARGIN_M].map((marginM) =>
+      offsetPoint(toPoint(coordinate), { northM: marginM, eastM: marginM }),
+    ),
   );
-  const max = offsetPoint(
-    { lat: north, lon: east },
-    { northM: BOUNDS_MARGIN_M, eastM: BOUNDS_MARGIN_M },
+  return calculateBounds(corners);
+}
+
+function isOverlapping(left: Bounds, right: Bounds): boolean {
+  return (
+    left.north >= right.south &&
+    left.south <= right.north &&
+    left.east >= right.west &&
+    left.west <= right.east
   );
-  return (from, to) =>
-    Math.max(from[0], to[0]) >= min.lat &&
-    Math.min(from[0], to[0]) <= max.lat &&
-    Math.max(from[1], to[1]) >= min.lon &&
-    Math.min(from[1], to[1]) <= max.lon;
 }
 
 /** Finds the ranges of `path` that run along `stretch`. A path that only crosses it has none. */
@@ -64,10 +62,10 @@ export function findStretchPasses(
   stretch: ClosedStretch,
   path: Polyline,
 ): PolylineRange[] {
-  const isNearStretch = createProximityTest(stretch);
+  const bounds = getStretchBounds(stretch);
   const edgePaths = [...stretch.edges].map((edge) => streets.getEdgePolyline(edge));
   const samples = path.segments
-    .filter(({ from, to }) => isNearStretch([from.lat, from.lon], [to.lat, to.lon]))
+    .filter(({ from, to }) => isOverlapping(calculateBounds([from, to]), bounds))
     .flatMap(({ from, to, startM, lengthM }) =>
       Array.from({ length: Math.ceil(lengthM / SAMPLE_INTERVAL_M) }, (_, index) => ({
         pathM: startM + index * SAMPLE_INTERVAL_M,

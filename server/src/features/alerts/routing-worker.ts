@@ -12,8 +12,8 @@ export type RoutingResult<Value> =
   | { readonly value: Value }
   | { readonly error: Pick<AlertDraftError, 'field' | 'reason' | 'problem'> };
 
-const router = createAlertRouter(workerData.streetGraph, () =>
-  iterateLinePaths(new Timetable(workerData.timetable)),
+const router = createAlertRouter(workerData.streetGraph, (bounds) =>
+  iterateLinePaths(new Timetable(workerData.timetable), bounds),
 );
 
 async function captureDraftError<Value>(routing: Promise<Value>): Promise<RoutingResult<Value>> {
