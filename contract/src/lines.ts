@@ -30,6 +30,14 @@ export const lineSummarySchema = z.object({
 });
 export type LineSummary = z.infer<typeof lineSummarySchema>;
 
+/** The `shortName` of an added trip's line if the feed names none and several fit its stops. */
+export const UNKNOWN_LINE_NAME = '?';
+
+/** An unknown line occurs only in arrivals and trips. It has no page and no timetable. */
+export function isUnknownLine({ shortName }: LineSummary): boolean {
+  return shortName === UNKNOWN_LINE_NAME;
+}
+
 const lineDirectionSchema = z.object({
   directionId: directionIdSchema,
   headsign: z.string(),

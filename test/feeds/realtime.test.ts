@@ -15,7 +15,7 @@ import { getDataPath, importRealTimetable } from './real-data.ts';
 
 const CAPTURES = [
   { name: 'halifax', matchCount: 509 },
-  { name: 'bart', matchCount: 69 },
+  { name: 'bart', matchCount: 72 },
 ];
 
 async function loadCapture(name: string, fileName: string) {
@@ -87,6 +87,12 @@ for (const { name, matchCount } of CAPTURES) {
     assert.ok(comparisonCount > matchCount, `only ${comparisonCount} arrivals have a prediction`);
   });
 }
+
+test('bart: no added trip is discarded for want of a line', async () => {
+  const { message, matcher, nowMs } = await loadCapture('bart', 'trip_updates.pb');
+
+  assert.equal(resolveTripUpdates(message, matcher, nowMs).discardCounts.unknown_line, undefined);
+});
 
 test('halifax: every vehicle on a scheduled trip has a position inside the bounds of the stops', async () => {
   const { timetable, message, matcher, nowMs } = await loadCapture(

@@ -5,6 +5,7 @@ import type { Service } from './timetable-calendar.ts';
 import { compileTimetable } from './timetable-compiler.ts';
 import { isFresh, RealtimeSnapshot, type VehicleObservation } from './timetable-realtime.ts';
 import { resolveTripReport } from './trip-report.ts';
+import { listUnknownLines } from './unknown-lines.ts';
 
 /**
  * The added trips of a snapshot as a second, small timetable, so that arrivals and the planner treat
@@ -54,7 +55,8 @@ function listTripVehicles(
 
 function compileAddedService({ timetable: city, realtime }: LiveTimetable): AddedService {
   const trips = realtime.addedTrips;
-  const { timeZone, stops, stations, lines } = city.data;
+  const { timeZone, stops, stations } = city.data;
+  const lines = [...city.lines, ...listUnknownLines(city)];
   // Each variant has one trip, so the compiler keeps the order of `trips`.
   const variants = trips.map(({ tripId, path, times }, serviceIndex) => ({
     ...path,

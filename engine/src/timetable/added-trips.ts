@@ -7,6 +7,7 @@ import { MILLISECONDS_PER_DAY, type ServiceDay } from './timetable-calendar.ts';
 import type { TripSource, VariantSource, VisitSource } from './timetable-compiler.ts';
 import { CAN_ALIGHT, CAN_BOARD } from './timetable-data.ts';
 import type { EventReport, StopReport, TripReport } from './trip-report.ts';
+import { getUnknownLineIndex } from './unknown-lines.ts';
 
 /** A trip that a realtime feed defines and the timetable lacks. */
 export interface AddedTrip {
@@ -173,6 +174,7 @@ function appendLastStop(
   const last = getItem(visits, visits.length - 1);
   if (
     !template?.distancesM ||
+    template.isLineAmbiguous ||
     template.remainingStopCount !== 1 ||
     last.departureTime === last.arrivalTime
   )
@@ -219,7 +221,9 @@ export function defineTrip(
 
   const stopIndexes = visits.map(({ stopIndex }) => stopIndex);
   const template = findTemplate(visits);
-  const lineIndex = template?.lineIndex ?? timetable.findLineIndex(definition.lineId ?? '');
+  const lineIndex = template?.isLineAmbiguous
+    ? getUnknownLineIndex(timetable, template.lineIndex)
+    : (template?.lineIndex ?? timetable.findLineIndex(definition.lineId ?? ''));
   if (lineIndex === undefined) return 'unknown_line';
 
   const { shape, distancesM } = template?.distancesM

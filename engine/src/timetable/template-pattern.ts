@@ -23,6 +23,8 @@ export interface TemplatePattern {
   readonly remainingStopCount: number;
   /** A higher score means more stops in common, then the same last stop, then the same first stop. */
   readonly score: number;
+  /** True if a pattern of another line fits equally well, so that the line is unknown. */
+  readonly isLineAmbiguous?: boolean;
 }
 
 function comparePattern(
@@ -55,7 +57,7 @@ function comparePattern(
 
 /**
  * Finds the pattern that is most similar to a trip. Without `lineId`, the result must run on
- * `serviceDay`, contain all stops of the trip and fit better than any pattern of another line, so that no line is guessed.
+ * `serviceDay` and contain all stops of the trip.
  */
 export function findTemplatePattern(
   timetable: Timetable,
@@ -83,8 +85,8 @@ export function findTemplatePattern(
     );
   if (!best || lineId !== undefined) return best;
 
-  const isAmbiguous = others.some(
+  const isLineAmbiguous = others.some(
     ({ score, lineIndex }) => score === best.score && lineIndex !== best.lineIndex,
   );
-  return best.distancesM && !isAmbiguous ? best : undefined;
+  return best.distancesM ? { ...best, isLineAmbiguous } : undefined;
 }

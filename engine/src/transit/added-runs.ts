@@ -1,6 +1,7 @@
 import { findAddedService } from '../timetable/added-service.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { RealtimeSnapshot } from '../timetable/timetable-realtime.ts';
+import { isUnknownLineIndex } from '../timetable/unknown-lines.ts';
 import { createTrip, type Trip } from './trip.ts';
 
 interface TimeWindow {
@@ -18,6 +19,8 @@ export function listAddedRuns(
   const service = findAddedService({ timetable, realtime, nowMs });
   if (!service) return [];
   return service.trips.flatMap(({ dayNumber, path, replacedTripIndex }, tripIndex) => {
+    // Without a line, the trip's fare, alerts and transfer rules are unknown.
+    if (isUnknownLineIndex(timetable, path.lineIndex)) return [];
     const serviceDay = timetable.getServiceDay(dayNumber);
     const update = service.realtime.findTripUpdate(tripIndex, dayNumber, nowMs);
     const isAdded = replacedTripIndex === null;

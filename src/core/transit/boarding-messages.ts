@@ -1,4 +1,10 @@
-import type { Arrival, LineSummary, StopRequest, WheelchairAccess } from '@ochava/contract';
+import {
+  type Arrival,
+  isUnknownLine,
+  type LineSummary,
+  type StopRequest,
+  type WheelchairAccess,
+} from '@ochava/contract';
 
 import type { Formatters } from '../i18n/formatters';
 import { capitalizeText } from '../i18n/time-formatters';
@@ -46,6 +52,7 @@ export function listBoardingFacts(t: Translate, details: BoardingDetails): Board
 
 /** Returns "Line 120 to Downtown" or "Metro line M1 to Airport". */
 export function formatLineToHeadsign(t: Translate, line: LineSummary, headsign: string): string {
+  if (isUnknownLine(line)) return t('transit.unknownLineToHeadsign', { headsign });
   return capitalizeText(
     t('transit.vehicleLineToHeadsign', { line: formatVehicleLine(t, line), headsign }),
   );

@@ -156,11 +156,28 @@ describe('added trips', () => {
     assert.partialDeepStrictEqual(listArrivals(state, 'C')[1], { tripId: 'extra', headsign: 'E' });
   });
 
-  test('an ADDED trip without a route is discarded if two lines fit it', () => {
+  test('an ADDED trip without a route claims no line if two lines fit it', () => {
     const source = buildTimetable({ 1: 'A 09:00, B 09:05', 2: 'A 09:30, B 09:35' });
     const update = { ...newTrip, trip: { tripId: 'extra', scheduleRelationship: ADDED } };
 
-    assert.deepEqual(listTimes(createState([update], source), 'A'), ['09:00', '09:30']);
+    assert.partialDeepStrictEqual(listArrivals(createState([update], source), 'A')[0], {
+      tripId: 'extra',
+      headsign: 'B',
+      line: { shortName: '?' },
+    });
+  });
+
+  test('a trip of an unknown line is in no plan', () => {
+    const city = { lines: { 1: 'A 08:20, E 08:30', 2: 'A 08:40, E 08:50' } };
+    const trip = { tripId: 'extra', scheduleRelationship: ADDED };
+    const { realtime } = createState(
+      [{ trip, stopTimeUpdate: parseStopTimes('A 08:05, E 08:15') }],
+      new Timetable(buildPlannerData(city).timetable),
+    );
+
+    const plan = createTestPlanner(city)({}, { tripUpdates: realtime.tripUpdates });
+
+    assert.deepEqual(formatItineraries(plan), formatItineraries(createTestPlanner(city)({})));
   });
 
   test('a DUPLICATED trip runs from its own start time, with its delay', () => {

@@ -9,6 +9,7 @@ export const transit = {
   platform: 'Platform {{code}}',
   busLine: 'line {{line}}',
   vehicleLine: '{{vehicle}} line {{line}}',
+  unknownLineToHeadsign: 'Unknown line, at least as far as {{headsign}}',
   vehicleLineToHeadsign: '{{line}} to {{headsign}}',
   pickupRequests: {
     phoneAgency: 'Call the operator to be picked up',

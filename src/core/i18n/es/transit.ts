@@ -11,6 +11,7 @@ export const transit: typeof english = {
   platform: 'Andén {{code}}',
   busLine: 'línea {{line}}',
   vehicleLine: 'línea {{line}} de {{vehicle}}',
+  unknownLineToHeadsign: 'Línea desconocida, al menos hasta {{headsign}}',
   vehicleLineToHeadsign: '{{line}} a {{headsign}}',
   pickupRequests: {
     phoneAgency: 'Llama a la empresa para subir',

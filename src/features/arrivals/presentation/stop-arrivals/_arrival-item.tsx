@@ -1,4 +1,4 @@
-import { getAlertText, type Stop } from '@ochava/contract';
+import { getAlertText, isUnknownLine, type Stop } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -127,21 +127,25 @@ export function ArrivalItem({
                 {...running}
               />
             ))}
-            <Chip
-              icon={CalendarClock}
-              title={t('timetable.title')}
-              label={t('timetable.openLine', { line: group.line.shortName })}
-              onPress={() =>
-                router.navigate(
-                  getTimetableHref(stop, { lineId: group.line.id, headsign: group.headsign }),
-                )
-              }
-            />
-            <Chip
-              icon={Waypoints}
-              title={t('arrivals.viewLine')}
-              onPress={() => router.navigate(getLineHref(group.line.id, group.directionId))}
-            />
+            {!isUnknownLine(group.line) && (
+              <>
+                <Chip
+                  icon={CalendarClock}
+                  title={t('timetable.title')}
+                  label={t('timetable.openLine', { line: group.line.shortName })}
+                  onPress={() =>
+                    router.navigate(
+                      getTimetableHref(stop, { lineId: group.line.id, headsign: group.headsign }),
+                    )
+                  }
+                />
+                <Chip
+                  icon={Waypoints}
+                  title={t('arrivals.viewLine')}
+                  onPress={() => router.navigate(getLineHref(group.line.id, group.directionId))}
+                />
+              </>
+            )}
           </View>
         </View>
       )}
