@@ -39,6 +39,8 @@ export interface MapPoint {
   readonly labelColor?: string;
   /** The point is hidden below this integer zoom level. */
   readonly minZoom?: number;
+  /** Draws a small dot, instead of nothing, below `minZoom`. */
+  readonly isDotBelowMinZoom?: boolean;
 }
 
 /** An icon in a circle, drawn as a React view above every layer. Use at most a few dozen. */

@@ -87,6 +87,7 @@ export function convertPoints(
         // the lowest key.
         labelSortKey: -index,
         minZoom: point.minZoom ?? 0,
+        ...(point.isDotBelowMinZoom && { dotColor: point.strokeColor ?? point.color }),
       }),
     ),
   );

@@ -131,6 +131,17 @@ export function createPointLayers(idPrefix: string): SceneLayer[] {
   const filter: FilterSpecification = ['all', ['has', 'id'], ['>=', ['zoom'], ['get', 'minZoom']]];
   return [
     {
+      id: `${idPrefix}-dot`,
+      type: 'circle',
+      filter: ['all', ['has', 'dotColor'], ['<', ['zoom'], ['get', 'minZoom']]],
+      paint: {
+        'circle-color': ['get', 'dotColor'],
+        'circle-radius': 4,
+        'circle-stroke-color': MAP_WHITE,
+        'circle-stroke-width': 1,
+      },
+    },
+    {
       id: `${idPrefix}-shadow`,
       type: 'circle',
       filter,

@@ -19,6 +19,7 @@ import type {
 import type { ThemeColors } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
 
+import { listMarkerMinZooms } from '../domain/marker-zooms';
 import type { MeasuredPath } from '../domain/measured-path';
 import { getStationAvailability, type StationResource } from '../domain/station-availability';
 import { getPathLineStyle, getStationMarkerStyle } from './bike-styles';
@@ -69,14 +70,17 @@ export function useBikeScene(
   const { colors } = useTheme();
   const { path: selectedPath } = findFeature({ stations, paths }, selectedFeature);
 
+  const minZooms = useMemo(() => listMarkerMinZooms(stations), [stations]);
   const points = useMemo(
     () =>
-      stations.map((station) => ({
+      stations.map((station, index) => ({
+        minZoom: minZooms[index],
+        isDotBelowMinZoom: true,
         id: station.id,
         coordinate: toCoordinate(station),
         ...getStationMarkerStyle(getStationAvailability(station, resource, now), colors),
       })),
-    [stations, resource, now, colors],
+    [stations, minZooms, resource, now, colors],
   );
   const lines = useMemo(
     () =>
