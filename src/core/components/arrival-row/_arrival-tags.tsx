@@ -1,4 +1,3 @@
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,7 +9,7 @@ import { SPACING } from '../../theme/tokens';
 import type { ArrivalGroup } from '../../transit/arrival-groups';
 import { describeReopening, describeReplacementStop } from '../../transit/arrival-messages';
 import { listArrivalFacts } from '../../transit/boarding-messages';
-import { describeAddedTrip, describePlatformChange } from '../../transit/service-change-messages';
+import { describeAddedTrip } from '../../transit/service-change-messages';
 import { ALERT_KIND_STYLES } from '../alert-kind-styles';
 import { AppText } from '../app-text';
 import { BoardingTags } from '../boarding-tags';
@@ -45,7 +44,6 @@ export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactN
   }
 
   const addedTrip = describeAddedTrip(formatters, group);
-  const platformChange = describePlatformChange(formatters, group);
   // The row is about one vehicle, so the shorter word suffices and keeps the tag on one line.
   const facts = listArrivalFacts(t, next?.arrival).map((fact) =>
     fact.kind === 'accessible' ? { ...fact, text: t('transit.accessible') } : fact,
@@ -54,7 +52,6 @@ export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactN
     <View style={styles.tags}>
       {next && <RealtimeTag isRealtime={next.display.isRealtime} />}
       {addedTrip && <Tag icon={CirclePlus} text={addedTrip} />}
-      {platformChange && <Tag icon={ArrowRightLeft} tone="warning" text={platformChange} />}
       {alert && !cutSection && (
         <Tag {...ALERT_KIND_STYLES[alert.kind]} text={t(`transit.alertKinds.${alert.kind}`)} />
       )}

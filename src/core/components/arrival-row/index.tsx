@@ -1,3 +1,4 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { SPACING } from '../../theme/tokens';
 import type { ArrivalGroup } from '../../transit/arrival-groups';
 import { describeArrivalGroup, formatFollowingTimes } from '../../transit/arrival-messages';
+import { describePlatformChange } from '../../transit/service-change-messages';
 import { ALERT_KIND_STYLES } from '../alert-kind-styles';
 import { AppText } from '../app-text';
 import { ICON_BUTTON_SIZE } from '../icon-button';
@@ -29,7 +31,7 @@ interface ArrivalRowProps extends Omit<TouchableProps, 'children' | 'label' | 's
   readonly action?: ReactNode;
 }
 
-/** A destination that does not fit beside the time, and the section of a cut, get the full width. */
+/** A destination that does not fit beside the time, a cut's section and a platform change get the full width. */
 export function ArrivalRow({
   group,
   isStarred,
@@ -39,8 +41,10 @@ export function ArrivalRow({
   const formatters = useFormatters();
   const { width, fontScale } = useDisplayMetrics();
   const isTimeInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_TIME;
+  const platformChange = group.isExpired ? null : describePlatformChange(formatters, group);
   const isHeadsignInline =
     !group.cutSection &&
+    platformChange === null &&
     group.headsign.length * AVERAGE_CHARACTER_WIDTH <= width / fontScale - RESERVED_WIDTH;
   const [next] = group.running;
   const followingTimes = formatFollowingTimes(formatters, group);
@@ -96,6 +100,9 @@ export function ArrivalRow({
             {...ALERT_KIND_STYLES.cut}
             text={formatters.t('transit.cutSection', group.cutSection)}
           />
+        )}
+        {platformChange !== null && (
+          <Tag icon={ArrowRightLeft} tone="warning" text={platformChange} />
         )}
         <View style={[isTimeInline ? styles.row : styles.texts, styles.details]}>
           <View style={[styles.texts, isTimeInline && styles.fill]}>
