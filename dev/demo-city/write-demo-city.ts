@@ -4,6 +4,7 @@ import path from 'node:path';
 import { createBusNetwork } from './bus-network.ts';
 import { DEMO_CITY } from './city-profile.ts';
 import { encodeGtfsFeed } from './gtfs-feed.ts';
+import { createPlacesCsv } from './local-places.ts';
 import { createOsmFeatures } from './osm-features.ts';
 import { encodeOsmPbf } from './osm-pbf.ts';
 import {
@@ -20,6 +21,7 @@ export async function writeDemoCity(cityDirectory: string): Promise<void> {
     'city.json': JSON.stringify(DEMO_CITY, null, 2),
     'city.osm.pbf': encodeOsmPbf(createOsmFeatures(network)),
     'gtfs.zip': encodeGtfsFeed(createBusNetwork(network)),
+    'places.csv': createPlacesCsv(),
     'recharge-points.csv': createRechargePointsCsv(network),
     'parking.geojson': JSON.stringify(createParkingGeoJson(network)),
     'gbfs/station_information.json': JSON.stringify(createStationInformation(network), null, 2),

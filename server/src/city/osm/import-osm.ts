@@ -62,14 +62,18 @@ function isStreetElement(tags: OsmTags, type: OsmElementType): boolean {
     : isTurnRestriction(tags) || isPedestrianArea(tags);
 }
 
+export function readImportedElements(filePath: string): Promise<OsmExtract> {
+  return readOsmExtract(
+    filePath,
+    (tags, type) => isStreetElement(tags, type) || isGazetteerElement(tags, type),
+  );
+}
+
 export async function importOsm(
   filePath: string,
   countryCode: string,
   stops?: readonly Point[],
 ): Promise<OsmImport> {
-  const extract = await readOsmExtract(
-    filePath,
-    (tags, type) => isStreetElement(tags, type) || isGazetteerElement(tags, type),
-  );
+  const extract = await readImportedElements(filePath);
   return compileOsmExtract(extract, { fileName: basename(filePath), countryCode, stops });
 }
