@@ -85,6 +85,26 @@ describe('the list of alerts', () => {
     expect(listCardLabels()).toEqual([expect.stringContaining('Line 107')]);
   });
 
+  test('says that a filtered line has no alerts', async () => {
+    await renderApp(
+      '/alerts?lineId=107',
+      createServices(() => [buildDetour()]),
+    );
+
+    expect(screen.getByText('No alerts on line 107')).toBeOnTheScreen();
+  });
+
+  test('clears an empty filter', async () => {
+    await renderApp(
+      '/alerts?lineId=107',
+      createServices(() => [buildDetour()]),
+    );
+
+    await pressControl('Show all alerts');
+
+    expect(listCardLabels()).toEqual([expect.stringContaining('Line 120')]);
+  });
+
   test('shows the empty state when there are no alerts', async () => {
     await renderApp('/alerts');
 
