@@ -5,7 +5,7 @@ export const itinerary = {
     cut: '{{line}} is cut on this trip',
     stopClosed: '{{line}} no longer stops at {{name}}',
     platformChanged: '{{line}} now leaves from {{platform}}',
-    missedConnection: 'You would no longer reach {{line}} at {{time}}',
+    missedConnection: 'You may miss {{line}} at {{time}}',
     leaveTimePassed: 'It is past the time to leave for {{line}} at {{time}}',
     departed: '{{line}} was due at {{time}}',
     vehiclePassed: '{{line}} has already passed {{stop}}',
@@ -30,7 +30,7 @@ export const itinerary = {
   ownBikeFor: 'Ride your bike {{duration}}',
   start: {
     resume: 'Continue guidance',
-    anyway: 'Start this trip anyway',
+    anyway: 'Start the original trip',
     replaceTitle: 'Replace your current trip?',
     replaceMessage: 'Guidance to {{destination}} will end, and its alarms will be removed.',
     replace: 'Start the new trip',

@@ -7,7 +7,7 @@ export const itinerary: typeof english = {
     cut: 'La {{line}} está cortada en este viaje',
     stopClosed: 'La {{line}} ya no para en {{name}}',
     platformChanged: 'La {{line}} ahora sale de {{platform}}',
-    missedConnection: 'Ya no llegarías a la {{line}} de las {{time}}',
+    missedConnection: 'Podrías perder la {{line}} de las {{time}}',
     leaveTimePassed: 'Ya pasó la hora de salir para tomar la {{line}} de las {{time}}',
     departed: 'La {{line}} debía pasar a las {{time}}',
     vehiclePassed: 'La {{line}} ya pasó por {{stop}}',
@@ -32,7 +32,7 @@ export const itinerary: typeof english = {
   ownBikeFor: 'En tu bici {{duration}}',
   start: {
     resume: 'Continuar la guía',
-    anyway: 'Iniciar igual',
+    anyway: 'Iniciar el viaje original',
     replaceTitle: '¿Reemplazar tu viaje actual?',
     replaceMessage: 'Terminará la guía a {{destination}} y se quitarán sus alarmas.',
     replace: 'Iniciar el viaje nuevo',

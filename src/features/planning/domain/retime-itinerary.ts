@@ -52,6 +52,9 @@ function retimeRide(leg: BusLeg, trips: readonly RideTrip[], now: Date): BusLeg 
   if (boardingVisit?.status === 'cancelled' || !boardingVisit) return { ...leg, realtime: false };
 
   const { time, isRealtime } = getExpectedTime(boardingVisit, now);
+  // A visit has the arrival time, which precedes the leg's departure where the vehicle waits.
+  if (!isRealtime && !leg.realtime) return leg;
+
   const shiftedLeg = shiftLeg(leg, time.getTime() - Date.parse(leg.start));
   const alightingVisit = findVisit(trips, leg, 'to');
   const end = alightingVisit && getExpectedTime(alightingVisit, now).time.toISOString();

@@ -45,7 +45,7 @@ export function Disclosure({ summary, label, items }: DisclosureProps): ReactNod
             <AppText variant="secondary" style={styles.text}>
               {text}
             </AppText>
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" style={styles.value}>
               {value}
             </AppText>
           </AccessibleGroup>
@@ -64,4 +64,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   text: { flexShrink: 1 },
+  value: { flexShrink: 0 },
 });

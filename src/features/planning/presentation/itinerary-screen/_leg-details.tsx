@@ -8,7 +8,6 @@ import {
 import { useRouter } from 'expo-router';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Bike from 'lucide-react-native/icons/bike';
-import ChartNoAxesColumnIncreasing from 'lucide-react-native/icons/chart-no-axes-column-increasing';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -107,7 +106,7 @@ export function StreetLegDetails({ leg }: { readonly leg: WalkLeg | BikeLeg }): 
   return (
     <>
       {leg.steps.some(({ hasStairs }) => hasStairs) && (
-        <Tag icon={ChartNoAxesColumnIncreasing} tone="warning" text={t('itinerary.stairs')} />
+        <Tag icon={TriangleAlert} tone="warning" text={t('itinerary.stairs')} />
       )}
       <Disclosure
         summary={summaryParts.join(' · ')}
@@ -174,7 +173,7 @@ export function BusLegDetails({
         </View>
         {!isLargeText && <ChevronRight size={ICON_SIZES.small} color={colors.textSecondary} />}
       </Touchable>
-      {laterDepartures.length > 0 && (
+      {!isChanged && laterDepartures.length > 0 && (
         <AppText variant="caption" color="textSecondary">
           {t('planning.laterDepartures', {
             times: formatList(laterDepartures.map(formatClockTime)),
