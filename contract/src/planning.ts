@@ -153,6 +153,7 @@ export const busLegSchema = baseLegSchema.extend({
   serviceDate: serviceDateSchema,
   headsign: z.string(),
   wheelchairAccess: wheelchairAccessSchema.optional().describe('Of the vehicle; absent if unknown'),
+  isAdded: z.literal(true).optional().describe('Set for an extra trip that the timetable lacks'),
   staysOnBoard: z
     .literal(true)
     .optional()

@@ -290,6 +290,12 @@ describe('the legs', () => {
     expect(screen.getByText(/^Ride your bike 8 min/)).toBeOnTheScreen();
   });
 
+  test('mark an extra trip', async () => {
+    await openItinerary(buildRide({ isAdded: true }));
+
+    expect(screen.getByRole('button', { name: /take line 120.* Extra trip\.$/ })).toBeOnTheScreen();
+  });
+
   test("show a notice of the ride's line", async () => {
     const services = createTestServices();
     const notice = buildNotice({ title: 'Expect crowds', selectors: [{ lineId: LINE.id }] });

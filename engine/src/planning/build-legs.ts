@@ -148,6 +148,7 @@ export function buildBusLeg(stage: BusStage): Untimed<BusLeg> {
       timetable.getHeadsign(patternIndex, boardingPosition),
     wheelchairAccess: timetable.getPatternWheelchairAccess(patternIndex),
     staysOnBoard: stage.ride.staysOnBoard || undefined,
+    isAdded: trip.instance.isAdded || undefined,
     realtime: typeof update?.departureDelays[boardingPosition] === 'number',
     stopCount: intermediateStops.length + 1,
     intermediateStops,

@@ -95,10 +95,10 @@ export class Trip {
 /** @param epochMs - The instant of time 0 in the result. */
 export function createTrip(
   timetable: Timetable,
-  { tripIndex, serviceDay, update }: Omit<TripInstance, 'timetable'>,
+  { tripIndex, serviceDay, update, isAdded }: Omit<TripInstance, 'timetable'>,
   epochMs: number,
 ): Trip {
-  const instance = { timetable, tripIndex, serviceDay, update };
+  const instance = { timetable, tripIndex, serviceDay, update, isAdded };
   const dayStartTime = Math.round((serviceDay.startMs - epochMs) / 1000);
   if (!update) {
     const { tripStartTimes, tripFirstOffsets, arrivalOffsets, departureOffsets } = timetable.data;

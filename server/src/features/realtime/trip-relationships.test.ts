@@ -98,6 +98,15 @@ describe('added trips', () => {
     assert.equal(planFirstItinerary(createState([newTrip])), 'walk, A 08:05 120 E, walk');
   });
 
+  test('a plan marks the leg of a NEW trip as added', () => {
+    const { tripUpdates } = createState([newTrip]).realtime;
+
+    assert.partialDeepStrictEqual(planTrip({}, { tripUpdates }).itineraries[0].legs[1], {
+      tripId: 'extra',
+      isAdded: true,
+    });
+  });
+
   test('an arrive-by plan rides a NEW trip', () => {
     const request = { arriveBy: toInstant('08:20') };
 

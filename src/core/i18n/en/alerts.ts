@@ -25,7 +25,7 @@ export const alerts = {
   noticeCount_other: '{{count}} notices',
   addedTrip: 'Extra trip',
   platformChange: {
-    here: 'Platform change: leaves from {{to}}, not {{from}}',
+    here: 'Platform change: {{to}}, not {{from}}',
     unnamed: 'Platform change for the {{time}} departure: check at the station',
     elsewhere: 'Platform change: the {{time}} departure leaves from {{to}}',
   },

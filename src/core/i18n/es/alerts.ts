@@ -27,7 +27,7 @@ export const alerts: typeof english = {
   noticeCount_other: '{{count}} avisos',
   addedTrip: 'Servicio adicional',
   platformChange: {
-    here: 'Cambio de andén: sale de {{to}}, no de {{from}}',
+    here: 'Cambio de andén: {{to}}, no {{from}}',
     unnamed: 'Cambio de andén para el servicio de las {{time}}: consulta en la estación',
     elsewhere: 'Cambio de andén: el servicio de las {{time}} sale de {{to}}',
   },

@@ -115,6 +115,7 @@ function describeRideFacts(formatters: Formatters, leg: BusLeg, options: RideOpt
 
 /** Returns the sentences that follow a leg's description: its stairs, or that it is an extra trip. */
 function listLegRemarks({ t }: Formatters, leg: Leg): string[] {
+  if (leg.mode === 'bus') return leg.isAdded ? [`${t('alerts.addedTrip')}.`] : [];
   return leg.steps.some(({ hasStairs }) => hasStairs) ? [t('guidance.spoken.hasStairs')] : [];
 }
 

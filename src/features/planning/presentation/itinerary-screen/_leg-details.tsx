@@ -9,6 +9,7 @@ import { useRouter } from 'expo-router';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Bike from 'lucide-react-native/icons/bike';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -170,6 +171,7 @@ export function BusLegDetails({
           ) : (
             <RealtimeTag isRealtime={leg.realtime} />
           )}
+          {leg.isAdded && <Tag icon={CirclePlus} text={t('alerts.addedTrip')} />}
         </View>
         {!isLargeText && <ChevronRight size={ICON_SIZES.small} color={colors.textSecondary} />}
       </Touchable>
