@@ -10,6 +10,7 @@ import { TaxiMonitor } from '@/features/taxi/presentation/taxi-monitor';
 
 import { CityGate } from './city-gate';
 import { NotificationLinks } from './notification-links';
+import { PinnedPlacesProvider } from './pinned-places-provider';
 import { ScreenStack } from './screen-stack';
 import { SystemChrome } from './system-chrome';
 import { useDataRefresh } from './use-data-refresh';
@@ -25,7 +26,9 @@ export function RootLayout(): ReactNode {
     <DisplayMetricsProvider>
       <SystemChrome />
       <CityGate>
-        <ScreenStack />
+        <PinnedPlacesProvider>
+          <ScreenStack />
+        </PinnedPlacesProvider>
         <NotificationLinks />
         <TaxiMonitor />
         <ToastHost />

@@ -10,6 +10,8 @@ import type { ApiResult } from './transit-api';
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
+    /** A rate-limited query is retried only at its own `refetchInterval`. */
+    queryMeta: { isRateLimited?: boolean };
   }
 }
 
@@ -56,8 +58,9 @@ export function refetchFailedQueries(queryClient: QueryClient): Promise<void> {
   return queryClient.refetchQueries(
     {
       type: 'active',
-      predicate: ({ state: { error, data } }) =>
-        error instanceof ApiError ? error.isTransient : getLocalAnswer(data) !== undefined,
+      predicate: ({ meta, state: { error, data } }) =>
+        !meta?.isRateLimited &&
+        (error instanceof ApiError ? error.isTransient : getLocalAnswer(data) !== undefined),
     },
     { cancelRefetch: false },
   );

@@ -4,6 +4,7 @@ import {
   type ReplacementStop,
   type StopArrivals,
   type StopOrStation,
+  type WalkSpeed,
 } from '@ochava/contract';
 
 import type { Formatters } from '../i18n/formatters';
@@ -29,9 +30,12 @@ export function getReplacementSignCode({ code, stopId }: ReplacementStop): strin
 export function formatProximity(
   { t, formatDuration, formatDistance }: Formatters,
   distanceM: number,
+  walkSpeed: WalkSpeed,
 ): string {
   if (distanceM > MAX_WALKING_DISTANCE_M) return formatDistance(distanceM);
-  return t('common.walkTime', { duration: formatDuration(estimateWalkingMinutes(distanceM)) });
+  return t('common.walkTime', {
+    duration: formatDuration(estimateWalkingMinutes(distanceM, walkSpeed)),
+  });
 }
 
 /** Returns the reason why a stop has no upcoming arrival to show. */

@@ -15,10 +15,12 @@ const DEBOUNCE_DELAY_MS = 200;
 
 interface PlaceResultsProps {
   readonly query: string;
+  /** True if results are listed above these, in which case an empty search shows nothing. */
+  readonly hasOtherResults: boolean;
   readonly onSelect: (place: Place) => void;
 }
 
-export function PlaceResults({ query, onSelect }: PlaceResultsProps): ReactNode {
+export function PlaceResults({ query, hasOtherResults, onSelect }: PlaceResultsProps): ReactNode {
   const { t } = useTranslation();
   const { location } = useCurrentLocation();
   const [debouncedQuery, setDebouncedQuery] = useState(query);
@@ -35,12 +37,14 @@ export function PlaceResults({ query, onSelect }: PlaceResultsProps): ReactNode 
     <QueryContent isCompact query={searchQuery}>
       {(places) =>
         places.length === 0 ? (
-          <EmptyState
-            isCompact
-            icon={Search}
-            title={t('places.noMatchTitle')}
-            message={t('places.noMatchMessage')}
-          />
+          !hasOtherResults && (
+            <EmptyState
+              isCompact
+              icon={Search}
+              title={t('places.noMatchTitle')}
+              message={t('places.noMatchMessage')}
+            />
+          )
         ) : (
           <ListGroup>
             {places.map((place) => (

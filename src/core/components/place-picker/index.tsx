@@ -16,6 +16,7 @@ import { SearchField } from '../search-field';
 import { SectionHeading } from '../section-heading';
 import { MapPointPicker } from './_map-point-picker';
 import { PlaceResults } from './_place-results';
+import { type PinnedPlace, PinnedPlaces, usePinnedPlaces } from './pinned-places';
 import { PlaceRow } from './place-row';
 
 export function SuggestedPlaces({ onSelect }: Pick<PlacePickerProps, 'onSelect'>): ReactNode {
@@ -37,18 +38,22 @@ export function SuggestedPlaces({ onSelect }: Pick<PlacePickerProps, 'onSelect'>
 interface PlacePickerProps extends PropsWithChildren {
   readonly title: string;
   readonly onSelect: (place: Place) => void;
+  /** Receives a saved place or a favorite stop. By default, its place is passed to `onSelect`. */
+  readonly onSelectPinned?: (pinnedPlace: PinnedPlace) => void;
   /** If set, a current-location row is shown, unless the location permission is denied. */
   readonly onSelectCurrentLocation?: () => void;
-  readonly onCancel: () => void;
+  /** If omitted, the back action leaves the screen. */
+  readonly onCancel?: () => void;
 }
 
 /**
  * Chooses a place by search or on the map. A screen renders it in place of its own content; the system's
- * back action then cancels it. The children show until the rider types.
+ * back action then cancels it. Pinned places lead the list, and the children show until the rider types.
  */
 export function PlacePicker({
   title,
   onSelect,
+  onSelectPinned = ({ place }) => onSelect(place),
   onSelectCurrentLocation,
   onCancel,
   children,
@@ -57,8 +62,11 @@ export function PlacePicker({
   const { permission } = useCurrentLocation();
   const [query, setQuery] = useState('');
   const [isMapOpen, setIsMapOpen] = useState(false);
+  const hasPinnedMatch = usePinnedPlaces(query).length > 0;
   const closeMap = (): void => setIsMapOpen(false);
-  usePreventRemove(true, isMapOpen ? closeMap : onCancel);
+  usePreventRemove(isMapOpen || onCancel !== undefined, () =>
+    isMapOpen ? closeMap() : onCancel?.(),
+  );
 
   if (isMapOpen) return <MapPointPicker onSelect={onSelect} onCancel={closeMap} />;
   return (
@@ -69,6 +77,7 @@ export function PlacePicker({
         value={query}
         onChangeText={setQuery}
       />
+      <PinnedPlaces query={query} onSelect={onSelectPinned} />
       {query.trim() === '' ? (
         <>
           <ListGroup>
@@ -89,7 +98,7 @@ export function PlacePicker({
           {children}
         </>
       ) : (
-        <PlaceResults query={query.trim()} onSelect={onSelect} />
+        <PlaceResults hasOtherResults={hasPinnedMatch} query={query.trim()} onSelect={onSelect} />
       )}
     </Screen>
   );

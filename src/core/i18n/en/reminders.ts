@@ -8,7 +8,6 @@ export const reminders = {
   withoutVehicle: 'Open the trip to see the way.',
   cancelledTitle: 'Your trip has changed',
   cancelled: '{{line}} will not stop at {{stop}} at {{time}}. Look for another way.',
-  notice: 'Rings 2 min before, and counts your walk',
   openHint: 'Opens the trip or the stop',
   delete: 'Delete reminder: {{title}}',
   offer: {

@@ -1,9 +1,9 @@
 export const savedPlaces = {
   title: 'Saved places',
   kinds: { home: 'Home', work: 'Work', other: 'Other' },
-  add: { home: 'Add Home', work: 'Add Work', other: 'Add a place' },
+  add: 'Add a place',
   pick: { home: 'Where is Home?', work: 'Where is Work?', other: 'Which place?' },
-  setAddress: 'Set the address',
+  setAddress: 'Set address',
   privacy: 'Saved places stay on this phone.',
   planHint: 'Plans a trip to this place',
   edit: 'Edit {{title}}',
@@ -18,7 +18,6 @@ export const savedPlaces = {
     label: 'Name',
     labelPlaceholder: 'Gym, school, Mom’s',
     labelRequired: 'Enter a name.',
-    labelTooLong: 'Use at most {{maxLength}} characters.',
     delete: 'Delete place',
   },
   replace: {

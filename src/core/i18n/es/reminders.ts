@@ -10,7 +10,6 @@ export const reminders: typeof english = {
   withoutVehicle: 'Abre el viaje para ver el camino.',
   cancelledTitle: 'Tu viaje cambió',
   cancelled: '{{line}} no va a parar en {{stop}} a las {{time}}. Busca otra opción.',
-  notice: 'Suena 2 min antes y cuenta tu caminata',
   openHint: 'Abre el viaje o la parada',
   delete: 'Eliminar el aviso: {{title}}',
   offer: {

@@ -3,9 +3,9 @@ import type { savedPlaces as english } from '../en/saved-places';
 export const savedPlaces: typeof english = {
   title: 'Mis lugares',
   kinds: { home: 'Casa', work: 'Trabajo', other: 'Otro' },
-  add: { home: 'Agregar Casa', work: 'Agregar Trabajo', other: 'Agregar un lugar' },
+  add: 'Agregar un lugar',
   pick: { home: '¿Dónde vives?', work: '¿Dónde trabajas?', other: '¿Qué lugar?' },
-  setAddress: 'Elegir dirección',
+  setAddress: 'Agregar',
   privacy: 'Tus lugares quedan solo en este teléfono.',
   planHint: 'Planea un viaje a este lugar',
   edit: 'Editar {{title}}',
@@ -20,7 +20,6 @@ export const savedPlaces: typeof english = {
     label: 'Nombre',
     labelPlaceholder: 'Gimnasio, escuela, mamá',
     labelRequired: 'Escribe un nombre.',
-    labelTooLong: 'Usa hasta {{maxLength}} caracteres.',
     delete: 'Eliminar lugar',
   },
   replace: {

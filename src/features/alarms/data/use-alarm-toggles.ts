@@ -2,6 +2,7 @@ import type { Arrival } from '@ochava/contract';
 import { useStore } from 'zustand';
 
 import { useAppCore } from '@/core/app-core';
+import { useReminderOffer } from '@/features/reminders/data/use-reminder-offer';
 
 import { type Alarm, type AlarmTarget, findStopAlarm, findVehicleAlarm } from '../domain/alarm';
 import { type AlarmOutcome, useAlarmService } from './alarm-service';
@@ -35,8 +36,14 @@ export function useStopAlarmToggle(stop: AlarmTarget): AlarmToggle {
 
 export function useVehicleAlarmToggle(stop: AlarmTarget, arrival: Arrival): AlarmToggle {
   const { setVehicleAlarm } = useAlarmService();
-  return useAlarmToggle(
-    (alarms) => findVehicleAlarm(alarms, arrival),
-    () => setVehicleAlarm(stop, arrival),
-  );
+  const offerReminder = useReminderOffer();
+
+  async function setAlarmAndOfferReminder(): Promise<AlarmOutcome> {
+    const outcome = await setVehicleAlarm(stop, arrival);
+    if (outcome.kind === 'error') return outcome;
+    const reminderOutcome = await offerReminder(stop, arrival);
+    if (!reminderOutcome) return outcome;
+    return { ...reminderOutcome, message: `${outcome.message} ${reminderOutcome.message}` };
+  }
+  return useAlarmToggle((alarms) => findVehicleAlarm(alarms, arrival), setAlarmAndOfferReminder);
 }

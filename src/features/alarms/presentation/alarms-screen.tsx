@@ -11,12 +11,15 @@ import { ListGroup } from '@/core/components/list-group';
 import { Screen } from '@/core/components/screen';
 import { SectionHeading } from '@/core/components/section-heading';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useReminderService } from '@/features/reminders/data/reminder-service';
+import { listPendingReminders } from '@/features/reminders/domain/reminder';
 
 import { useAlarmService } from '../data/alarm-service';
 import { usePermissionNotice } from '../data/use-permission-notice';
 import { listActiveAlarms, listEndedAlarms, MAX_ACTIVE_ALARM_COUNT } from '../domain/alarm';
 import { ActiveAlarmCard } from './_active-alarm-card';
 import { EndedAlarmRow } from './_ended-alarm-row';
+import { ReminderRow } from './_reminder-row';
 
 export function AlarmsScreen(): ReactNode {
   const { t } = useFormatters();
@@ -25,11 +28,23 @@ export function AlarmsScreen(): ReactNode {
   const permissionNotice = usePermissionNotice();
   const { alarms } = useStore(useAlarmService().store);
   const activeAlarms = listActiveAlarms(alarms);
+  const reminders = listPendingReminders(useStore(useReminderService().store).reminders);
   const endedAlarms = listEndedAlarms(alarms);
 
   return (
     <Screen title={t('alarms.title')}>
       {permissionNotice && <Banner {...permissionNotice} />}
+
+      {reminders.length > 0 && (
+        <>
+          <SectionHeading title={t('reminders.heading')} />
+          <ListGroup>
+            {reminders.map((reminder) => (
+              <ReminderRow key={reminder.id} reminder={reminder} now={now} />
+            ))}
+          </ListGroup>
+        </>
+      )}
 
       {activeAlarms.length === 0 ? (
         <EmptyState
@@ -41,7 +56,7 @@ export function AlarmsScreen(): ReactNode {
             icon: Search,
             onPress: () => router.navigate('/arrivals'),
           }}
-          isCompact={endedAlarms.length > 0}
+          isCompact={endedAlarms.length > 0 || reminders.length > 0}
         />
       ) : (
         <SectionHeading

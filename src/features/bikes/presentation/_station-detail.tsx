@@ -16,6 +16,7 @@ import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { getPlanHref } from '@/core/navigation/hrefs';
 import { SPACING } from '@/core/theme/tokens';
 
@@ -39,13 +40,15 @@ interface StationHeaderProps {
 
 export function StationHeader({ station, now, onClose }: StationHeaderProps): ReactNode {
   const formatters = useFormatters();
+  const { walkSpeed } = useTripOptions();
   const { t, formatTimestamp } = formatters;
   const { location } = useCurrentLocation();
   const isLargeText = useIsLargeText();
   const bikeStore = useBikeStore();
   const isFavorite = useStore(bikeStore, (state) => state.favoriteStationIds.includes(station.id));
   const proximity =
-    location && describeProximity(calculateDistanceMeters(location, station), formatters);
+    location &&
+    describeProximity(calculateDistanceMeters(location, station), formatters, walkSpeed);
   const updateTime = t('common.updatedAt', { time: formatTimestamp(station.updatedAt, now) });
 
   return (

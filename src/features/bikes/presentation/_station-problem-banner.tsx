@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/core/components/banner';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 
 import {
   findNearestUsableStation,
@@ -30,6 +31,7 @@ export function StationProblemBanner({
   onSelectStation,
 }: StationProblemBannerProps): ReactNode {
   const formatters = useFormatters();
+  const { walkSpeed } = useTripOptions();
   const { t, formatDistance } = formatters;
   const problem = getStationProblem(station, resource);
   if (!problem) return null;
@@ -48,7 +50,7 @@ export function StationProblemBanner({
   // A rider who needs a dock is on a bike, so a walking time would mislead.
   const distance =
     resource === 'bikes'
-      ? describeProximity(alternative.distanceM, formatters)
+      ? describeProximity(alternative.distanceM, formatters, walkSpeed)
       : t('bikes.distanceAway', { distance: formatDistance(alternative.distanceM) });
   const availability = describeCount(alternative, resource, formatters);
   return (

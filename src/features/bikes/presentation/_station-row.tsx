@@ -11,6 +11,7 @@ import { ListRow } from '@/core/components/list-row';
 import { Tag } from '@/core/components/tag';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SPACING } from '@/core/theme/tokens';
 
@@ -55,8 +56,9 @@ function CountBadge({ availability }: { readonly availability: StationAvailabili
 
 function ProximityTag({ distanceM }: { readonly distanceM: number }): ReactNode {
   const { formatDistance, formatDuration } = useFormatters();
-  return isWalkable(distanceM) ? (
-    <Tag icon={Footprints} text={formatDuration(estimateWalkingMinutes(distanceM))} />
+  const { walkSpeed } = useTripOptions();
+  return isWalkable(distanceM, walkSpeed) ? (
+    <Tag icon={Footprints} text={formatDuration(estimateWalkingMinutes(distanceM, walkSpeed))} />
   ) : (
     <Tag text={formatDistance(distanceM)} />
   );
@@ -79,6 +81,7 @@ export function StationRow({
   onPress,
 }: StationRowProps): ReactNode {
   const formatters = useFormatters();
+  const { walkSpeed } = useTripOptions();
   const isLargeText = useIsLargeText();
   const availability = getStationAvailability(station, resource, now);
   const isClosed = !station.isRenting && !station.isReturning;
@@ -88,7 +91,7 @@ export function StationRow({
   const closure = describeClosure(station, formatters);
   const electricCount = station.isRenting ? describeElectricBikes(station, formatters) : null;
   const age = describeStaleCounts(station, now, formatters);
-  const proximity = distanceM !== null && describeSpokenProximity(distanceM, formatters);
+  const proximity = distanceM !== null && describeSpokenProximity(distanceM, formatters, walkSpeed);
 
   return (
     <ListRow

@@ -1,4 +1,4 @@
-import { type BikeStation, estimateWalkingMinutes } from '@ochava/contract';
+import { type BikeStation, estimateWalkingMinutes, type WalkSpeed } from '@ochava/contract';
 
 import type { Formatters } from '@/core/i18n/formatters';
 
@@ -12,22 +12,32 @@ import {
 /** Maximum walking time to display. For a longer walk, the distance is displayed instead. */
 const MAX_WALKING_MINUTES = 30;
 
-export function isWalkable(distanceM: number): boolean {
-  return estimateWalkingMinutes(distanceM) <= MAX_WALKING_MINUTES;
+export function isWalkable(distanceM: number, walkSpeed: WalkSpeed): boolean {
+  return estimateWalkingMinutes(distanceM, walkSpeed) <= MAX_WALKING_MINUTES;
 }
 
 /** Returns a walking time or a distance, as in "4 min walk" or "5.2 km away". */
-export function describeProximity(distanceM: number, formatters: Formatters): string {
+export function describeProximity(
+  distanceM: number,
+  formatters: Formatters,
+  walkSpeed: WalkSpeed,
+): string {
   const { t, formatDuration, formatDistance } = formatters;
-  return isWalkable(distanceM)
-    ? t('common.walkTime', { duration: formatDuration(estimateWalkingMinutes(distanceM)) })
+  return isWalkable(distanceM, walkSpeed)
+    ? t('common.walkTime', {
+        duration: formatDuration(estimateWalkingMinutes(distanceM, walkSpeed)),
+      })
     : t('bikes.distanceAway', { distance: formatDistance(distanceM) });
 }
 
-export function describeSpokenProximity(distanceM: number, formatters: Formatters): string {
+export function describeSpokenProximity(
+  distanceM: number,
+  formatters: Formatters,
+  walkSpeed: WalkSpeed,
+): string {
   const { t, formatSpokenDuration, formatSpokenDistance } = formatters;
-  const duration = formatSpokenDuration(estimateWalkingMinutes(distanceM));
-  return isWalkable(distanceM)
+  const duration = formatSpokenDuration(estimateWalkingMinutes(distanceM, walkSpeed));
+  return isWalkable(distanceM, walkSpeed)
     ? t('common.spokenWalkTime', { duration })
     : t('bikes.distanceAway', { distance: formatSpokenDistance(distanceM) });
 }

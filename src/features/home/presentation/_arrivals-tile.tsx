@@ -19,6 +19,7 @@ import { Touchable } from '@/core/components/touchable';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { getStopHref } from '@/core/navigation/hrefs';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
@@ -60,6 +61,7 @@ function StopSection({ stop, label, departures, rowCount, caption }: StopSection
 
 export function ArrivalsTile(): ReactNode {
   const formatters = useFormatters();
+  const { walkSpeed } = useTripOptions();
   const { t } = formatters;
   const { colors } = useTheme();
   const router = useRouter();
@@ -76,7 +78,7 @@ export function ArrivalsTile(): ReactNode {
     [
       label,
       location
-        ? formatProximity(formatters, calculateDistanceMeters(location, stop))
+        ? formatProximity(formatters, calculateDistanceMeters(location, stop), walkSpeed)
         : listStopDetails(formatters, stop)[0],
     ]
       .filter(Boolean)

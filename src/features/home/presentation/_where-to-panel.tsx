@@ -10,7 +10,9 @@ import { Touchable } from '@/core/components/touchable';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, MIN_TOUCH_TARGET, RADII, SPACING } from '@/core/theme/tokens';
 
-/** The Plan trip tile, drawn as a search field. */
+import { PlaceShortcuts } from './_place-shortcuts';
+
+/** The Plan trip tile: a search field above the saved places. */
 export function WhereToPanel(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -30,6 +32,7 @@ export function WhereToPanel(): ReactNode {
           </AppText>
         </View>
       </Touchable>
+      <PlaceShortcuts />
     </Panel>
   );
 }

@@ -20,6 +20,7 @@ import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { WeeklyHours } from '@/core/components/weekly-hours';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { getPlanHref } from '@/core/navigation/hrefs';
 
 import { OpeningText } from './_opening-text';
@@ -34,10 +35,11 @@ export function PointHeader({
   onClose,
 }: PointProps & { readonly onClose: () => void }): ReactNode {
   const { t, formatDistance, formatDuration } = useFormatters();
+  const { walkSpeed } = useTripOptions();
   const { location } = useCurrentLocation();
 
   function formatWalk(distanceM: number): string {
-    const duration = formatDuration(estimateWalkingMinutes(distanceM));
+    const duration = formatDuration(estimateWalkingMinutes(distanceM, walkSpeed));
     return `${formatDistance(distanceM)} · ${t('common.walkTime', { duration })}`;
   }
 

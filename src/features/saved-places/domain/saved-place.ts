@@ -41,3 +41,10 @@ export function upsertPlace(places: readonly SavedPlace[], place: SavedPlace): S
     [...placesById.values()].filter((other) => other.kind === kind),
   );
 }
+
+/** Lists Home and Work, unless they are saved. */
+export function listUnsavedKinds(places: readonly SavedPlace[]): SavedPlaceKind[] {
+  return (['home', 'work'] as const).filter(
+    (kind) => !findPlaceByTitle(places, { kind, label: '' }),
+  );
+}

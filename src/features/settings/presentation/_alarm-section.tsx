@@ -14,7 +14,7 @@ import { useAlarmService } from '@/features/alarms/data/alarm-service';
 import { usePermissionNotice } from '@/features/alarms/data/use-permission-notice';
 
 import { StepperRow } from './_stepper-row';
-import { SwitchRow } from './_switch-row';
+import { SwitchRow } from '@/core/components/switch-row';
 import { useSetting } from './use-setting';
 
 export function AlarmSection(): ReactNode {

@@ -14,7 +14,7 @@ import { useAnnounceText } from '@/core/speech/use-announce-text';
 import { SPACING } from '@/core/theme/tokens';
 
 import { StepperRow } from './_stepper-row';
-import { SwitchRow } from './_switch-row';
+import { SwitchRow } from '@/core/components/switch-row';
 import { useSetting } from './use-setting';
 
 export function VoiceSection(): ReactNode {

@@ -18,7 +18,7 @@ import { settingsSchema } from '@/core/settings/settings';
 
 import { AlarmSection } from './_alarm-section';
 import { OfflineSection } from './_offline-section';
-import { SwitchRow } from './_switch-row';
+import { SwitchRow } from '@/core/components/switch-row';
 import { VoiceSection } from './_voice-section';
 import { useSetting } from './use-setting';
 

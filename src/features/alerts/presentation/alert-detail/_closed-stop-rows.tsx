@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { DividedRows } from '@/core/components/divider';
 import { ListRow } from '@/core/components/list-row';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { getPlanHref, getStopHref } from '@/core/navigation/hrefs';
 import { getReplacementSignCode } from '@/core/transit/stop-messages';
 
@@ -35,11 +36,12 @@ interface ReplacementRowProps {
 
 function ReplacementRow({ stop, lines }: ReplacementRowProps): ReactNode {
   const { t, formatDuration, formatSpokenDuration, formatList } = useFormatters();
+  const { walkSpeed } = useTripOptions();
   const router = useRouter();
   const { name } = stop;
   const code = getReplacementSignCode(stop);
   const unnumberedKey = stop.code === null ? 'useTemporaryStop' : 'useUnnumberedStop';
-  const minutes = estimateWalkingMinutes(stop.distanceM);
+  const minutes = estimateWalkingMinutes(stop.distanceM, walkSpeed);
   const lineNames = formatList(lines.map(({ shortName }) => shortName));
   const instructions = [
     ...(lines.length > 0 ? [t('transit.lines', { count: lines.length, lines: lineNames })] : []),

@@ -13,6 +13,7 @@ import { QueryContent } from '@/core/components/query-content';
 import { RefreshButton } from '@/core/components/refresh-button';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { listBoardingFacts } from '@/core/transit/boarding-messages';
 import { getStopSubject } from '@/core/transit/notice-subjects';
 import { formatProximity, listStopDetails } from '@/core/transit/stop-messages';
@@ -30,6 +31,7 @@ const APPROACH_DISTANCE_M = 900;
 
 export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
   const formatters = useFormatters();
+  const { walkSpeed } = useTripOptions();
   const { location } = useCurrentLocation();
   const query = useApiQuery((transitApi) => getArrivalsQuery(transitApi, stop));
   const groupStopArrivals = useArrivalGrouping();
@@ -51,7 +53,7 @@ export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
 
   const subtitleParts = [
     ...listStopDetails(formatters, stop),
-    location && formatProximity(formatters, calculateDistanceMeters(location, stop)),
+    location && formatProximity(formatters, calculateDistanceMeters(location, stop), walkSpeed),
   ];
 
   return (

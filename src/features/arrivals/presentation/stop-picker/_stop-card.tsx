@@ -14,6 +14,7 @@ import {
 import { ICON_BUTTON_SIZE } from '@/core/components/icon-button';
 import { Touchable } from '@/core/components/touchable';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { getStopHref } from '@/core/navigation/hrefs';
 import { SPACING } from '@/core/theme/tokens';
 import { formatProximity, listStopDetails } from '@/core/transit/stop-messages';
@@ -38,6 +39,7 @@ export function StopCard({
   action,
 }: StopCardProps): ReactNode {
   const formatters = useFormatters();
+  const { walkSpeed } = useTripOptions();
   const { t, formatSpokenDistance } = formatters;
   const router = useRouter();
   const location = useStore(useAppCore().locationStore, (state) => state.location);
@@ -69,7 +71,7 @@ export function StopCard({
             {label}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {[...details, distanceM !== null && formatProximity(formatters, distanceM)]
+            {[...details, distanceM !== null && formatProximity(formatters, distanceM, walkSpeed)]
               .filter(Boolean)
               .join(' · ')}
           </AppText>

@@ -18,6 +18,7 @@ import { LocationNotice } from '@/core/components/location-notice';
 import { MapScreen } from '@/core/components/map-screen';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { SheetList } from '@/core/components/map-screen/sheet-list';
+import { PinnedPlaces, usePinnedPlaces } from '@/core/components/place-picker/pinned-places';
 import { PlaceRow } from '@/core/components/place-picker/place-row';
 import { QueryContent } from '@/core/components/query-content';
 import { SearchField } from '@/core/components/search-field';
@@ -96,6 +97,11 @@ export function StopPickerScreen(): ReactNode {
     if (stop) router.navigate(getStopHref(stop));
   }
 
+  function selectPinnedPlace(place: Place): void {
+    if (place.kind === 'stop') router.navigate(getStopHref({ id: place.id }));
+    else selectPlace(place);
+  }
+
   function submitQuery(): void {
     if (searchedPlace) selectPlace(searchedPlace);
     else openStop(findOnlyMatch());
@@ -121,6 +127,7 @@ export function StopPickerScreen(): ReactNode {
         name: [areaPlace.name, areaPlace.detail].filter(Boolean).join(', '),
       })
     : t(mapCenter ? 'arrivals.inThisArea' : 'arrivals.nearby');
+  const hasPinnedMatch = usePinnedPlaces(query).length > 0 && isSearching;
   const emptyState = isListingMatches ? (
     <EmptyState
       isCompact
@@ -170,7 +177,9 @@ export function StopPickerScreen(): ReactNode {
         data={listedStops}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderStop(item)}
-        ListEmptyComponent={listedStops && places && stopsQuery.data ? emptyState : null}
+        ListEmptyComponent={
+          listedStops && places && stopsQuery.data && !hasPinnedMatch ? emptyState : null
+        }
         ListFooterComponent={
           <>
             {otherPlaces.length > 0 && <SectionHeading title={t('arrivals.nearOtherPlaces')} />}
@@ -186,6 +195,9 @@ export function StopPickerScreen(): ReactNode {
           <QueryContent isCompact query={stopsQuery}>
             {() => null}
           </QueryContent>
+        )}
+        {isSearching && (
+          <PinnedPlaces query={query} onSelect={({ place }) => selectPinnedPlace(place)} />
         )}
         {hasFavorites && stopsQuery.data && (
           <FavoriteStops favorites={favorites} getDepartures={getDepartures} />

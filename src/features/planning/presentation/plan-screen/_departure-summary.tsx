@@ -1,5 +1,4 @@
 import type { BikeLeg, BusLeg, Itinerary } from '@ochava/contract';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import Radio from 'lucide-react-native/icons/radio';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
 import { AppText } from '@/core/components/app-text';
 import { useDisplayMetrics } from '@/core/device/display-metrics';
+import { capitalizeText } from '@/core/i18n/time-formatters';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
@@ -15,7 +15,9 @@ import { TEXT_VARIANTS } from '@/core/theme/typography';
 import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
 import { describeStaleCounts } from '@/features/bikes/presentation/bike-messages';
 
+import { formatTimeToLeave } from '../../data/departure-messages';
 import { formatBikePathShare } from '../../data/itinerary-messages';
+import { getMinutesToLeave } from '../../domain/trip-timing';
 
 function SummaryText({ children }: PropsWithChildren): ReactNode {
   return (
@@ -25,27 +27,37 @@ function SummaryText({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-function BusDeparture({ leg }: { readonly leg: BusLeg }): ReactNode {
-  const { t, formatDuration, formatClockTime } = useFormatters();
+interface BusDepartureProps {
+  readonly itinerary: Itinerary;
+  readonly leg: BusLeg;
+}
+
+function BusDeparture({ itinerary, leg }: BusDepartureProps): ReactNode {
+  const formatters = useFormatters();
+  const { t, formatClockTime, formatTimestamp } = formatters;
   const { colors } = useTheme();
   const lineHeight = TEXT_VARIANTS.secondary.lineHeight * useDisplayMetrics().fontScale;
-  const minutes = differenceInMinutes(leg.start, useNow(), { roundingMethod: 'ceil' });
-  const stopText = t('planning.fromStop', { stop: leg.from.name });
-  if (!leg.realtime || minutes < 0 || minutes >= 60)
-    return <SummaryText>{`${formatClockTime(leg.start)} ${stopText}`}</SummaryText>;
+  const now = useNow();
+  const minutes = getMinutesToLeave(itinerary, now);
+  if (minutes >= 60) {
+    const time = capitalizeText(formatTimestamp(leg.start, now));
+    return (
+      <SummaryText>{`${time} ${t('planning.fromStop', { stop: leg.from.name })}`}</SummaryText>
+    );
+  }
 
   return (
     <View style={styles.realtimeRow}>
-      <View style={[styles.realtimeIcon, { height: lineHeight }]}>
-        <Radio size={ICON_SIZES.inline} color={colors.primary} />
-      </View>
+      {leg.realtime && (
+        <View style={[styles.realtimeIcon, { height: lineHeight }]}>
+          <Radio size={ICON_SIZES.inline} color={colors.primary} />
+        </View>
+      )}
       <SummaryText>
-        <AppText variant="secondary" weight="semibold" color="primary">
-          {minutes === 0
-            ? t('transit.arriving')
-            : t('planning.departsIn', { duration: formatDuration(minutes) })}
+        <AppText variant="secondary" weight="semibold" color={leg.realtime ? 'primary' : 'text'}>
+          {formatTimeToLeave(formatters, minutes)}
         </AppText>
-        {` ${stopText}`}
+        {` · ${t('planning.lineAt', { line: leg.line.shortName, time: formatClockTime(leg.start) })}`}
       </SummaryText>
     </View>
   );
@@ -58,6 +70,7 @@ function BikeDeparture({ leg }: { readonly leg: BikeLeg }): ReactNode {
     ({ id }) => id === leg.fromStationId,
   );
   const parts = [
+    leg.fromStationId === null && formatters.t('planning.modes.ownBike'),
     station &&
       formatters.t('bikes.station.bikes', { count: station.isRenting ? station.bikes : 0 }),
     station && describeStaleCounts(station, now, formatters),
@@ -69,14 +82,11 @@ function BikeDeparture({ leg }: { readonly leg: BikeLeg }): ReactNode {
 /**
  * Shows the first bus departure, otherwise the bike availability, otherwise the walking distance.
  */
-export function DepartureSummary({
-  itinerary: { legs },
-}: {
-  readonly itinerary: Itinerary;
-}): ReactNode {
+export function DepartureSummary({ itinerary }: { readonly itinerary: Itinerary }): ReactNode {
   const { t, formatDistance } = useFormatters();
+  const { legs } = itinerary;
   const busLeg = legs.find((leg) => leg.mode === 'bus');
-  if (busLeg) return <BusDeparture leg={busLeg} />;
+  if (busLeg) return <BusDeparture itinerary={itinerary} leg={busLeg} />;
   const bikeLeg = legs.find((leg) => leg.mode === 'bike');
   if (bikeLeg) return <BikeDeparture leg={bikeLeg} />;
 

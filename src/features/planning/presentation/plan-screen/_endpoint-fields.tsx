@@ -1,19 +1,21 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { DividedRows } from '@/core/components/divider';
+import { IconButton } from '@/core/components/icon-button';
 import { Panel } from '@/core/components/panel';
 import { Touchable } from '@/core/components/touchable';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
-import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
+import { ICON_SIZES, MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
 
 import { getEndpointName } from '../../data/itinerary-messages';
-import type { EndpointName, TripDraft } from '../../domain/trip-draft';
+import type { TripForm } from './use-trip-form';
 
 const FIELDS = [
   { name: 'origin', Icon: CircleDot, iconColor: 'accent', weight: 'regular' },
@@ -21,21 +23,22 @@ const FIELDS = [
 ] as const;
 
 interface EndpointFieldsProps {
-  readonly draft: TripDraft;
-  readonly onEdit: (endpointName: EndpointName) => void;
-  /** The control that is rendered beside the fields. */
-  readonly action: ReactNode;
+  readonly form: TripForm;
+  /** True over the map, where each name has one line. */
+  readonly isCompact?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
 }
 
-export function EndpointFields({ draft, onEdit, action }: EndpointFieldsProps): ReactNode {
+export function EndpointFields({ form, isCompact, style }: EndpointFieldsProps): ReactNode {
+  const { draft } = form;
   const formatters = useFormatters();
   const { t } = formatters;
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
 
   return (
-    <Panel style={styles.panel}>
-      <View style={styles.fill}>
+    <Panel style={[styles.panel, isLargeText && styles.stackedPanel, style]}>
+      <View style={isLargeText ? styles.stackedFields : styles.fill}>
         <DividedRows>
           {FIELDS.map(({ name, Icon, iconColor, weight }) => {
             const endpoint = draft[name];
@@ -46,12 +49,13 @@ export function EndpointFields({ draft, onEdit, action }: EndpointFieldsProps): 
               <Touchable
                 key={name}
                 label={t(`planning.endpoints.${name}.label`, { name: text })}
-                onPress={() => onEdit(name)}
+                onPress={() => form.setEditedEndpoint(name)}
                 style={styles.field}
               >
                 {!isLargeText && <Icon size={ICON_SIZES.medium} color={colors[iconColor]} />}
                 <AppText
                   weight={weight}
+                  numberOfLines={isCompact ? 1 : undefined}
                   color={endpoint ? 'text' : 'textSecondary'}
                   style={styles.fill}
                 >
@@ -62,7 +66,12 @@ export function EndpointFields({ draft, onEdit, action }: EndpointFieldsProps): 
           })}
         </DividedRows>
       </View>
-      {action}
+      <IconButton
+        icon={ArrowUpDown}
+        variant="muted"
+        label={t('planning.swap')}
+        onPress={() => form.updateDraft({ origin: draft.destination, destination: draft.origin })}
+      />
     </Panel>
   );
 }
@@ -75,12 +84,19 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     paddingRight: SPACING.md,
   },
+  stackedPanel: {
+    flexDirection: 'column',
+    alignItems: 'flex-end',
+    gap: 0,
+    paddingBottom: SPACING.sm,
+  },
+  stackedFields: { alignSelf: 'stretch' },
   fill: { flex: 1 },
   field: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    minHeight: 54,
+    minHeight: MIN_TOUCH_TARGET,
     paddingVertical: SPACING.sm,
   },
 });

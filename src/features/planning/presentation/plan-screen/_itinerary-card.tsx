@@ -1,4 +1,5 @@
 import type { Itinerary } from '@ochava/contract';
+import Accessibility from 'lucide-react-native/icons/accessibility';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,12 +8,14 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import { ALERT_KIND_STYLES } from '@/core/components/alert-kind-styles';
 import { AppText } from '@/core/components/app-text';
 import { Banner } from '@/core/components/banner';
-import { Panel } from '@/core/components/panel';
 import { QuantityText } from '@/core/components/quantity-text';
+import { Tag } from '@/core/components/tag';
 import { Touchable } from '@/core/components/touchable';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import { SPACING } from '@/core/theme/tokens';
+import type { TripOptions } from '@/core/settings/trip-options';
+import { useTheme } from '@/core/theme/theme';
+import { RADII, SPACING } from '@/core/theme/tokens';
 
 import { describeItinerary, formatFare } from '../../data/itinerary-messages';
 import { findMainAlert, getItineraryTimes } from '../../domain/itinerary-facts';
@@ -22,22 +25,40 @@ import { LegBar } from '../leg-bar';
 
 interface ItineraryCardProps {
   readonly itinerary: Itinerary;
+  readonly options: TripOptions;
+  /** True for the itinerary that the map draws in full. */
+  readonly isHighlighted: boolean;
   readonly onPress: () => void;
 }
 
-export function ItineraryCard({ itinerary, onPress }: ItineraryCardProps): ReactNode {
+export function ItineraryCard({
+  itinerary,
+  options,
+  isHighlighted,
+  onPress,
+}: ItineraryCardProps): ReactNode {
   const formatters = useFormatters();
   const { t, formatClockTime } = formatters;
+  const { colors } = useTheme();
   const rowStyle = !useIsLargeText() && styles.row;
   const mainAlert = findMainAlert(itinerary, useApiQuery(getAlertsQuery).data ?? []);
+  const isAccessUnconfirmed =
+    options.stepFree &&
+    itinerary.legs.some((leg) => leg.mode === 'bus' && leg.wheelchairAccess === undefined);
   const { start, end } = getItineraryTimes(itinerary);
 
   return (
-    <Panel style={styles.stack}>
+    <View
+      style={[
+        styles.card,
+        styles.stack,
+        { borderColor: isHighlighted ? colors.primary : colors.divider },
+      ]}
+    >
       <Touchable
-        label={describeItinerary(formatters, itinerary)}
+        label={describeItinerary(formatters, itinerary, options)}
         hint={t('planning.openHint')}
-        hitSlop={SPACING.lg}
+        hitSlop={SPACING.md}
         onPress={onPress}
         style={styles.stack}
       >
@@ -54,18 +75,27 @@ export function ItineraryCard({ itinerary, onPress }: ItineraryCardProps): React
             {formatFare(formatters, itinerary.fare)}
           </AppText>
         </View>
+        {isAccessUnconfirmed && (
+          <Tag icon={Accessibility} text={t('transit.vehicleAccess.unknown')} />
+        )}
       </Touchable>
       {mainAlert && <LegAlertBanner {...mainAlert} />}
       {!mainAlert && itinerary.hasCut && (
         <Banner {...ALERT_KIND_STYLES.cut} title={t('planning.alerts.unnamedCut')} />
       )}
-    </Panel>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: 10 },
+  card: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    borderRadius: RADII.card,
+    borderWidth: 1.5,
+  },
+  stack: { gap: 6 },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
-  header: { alignItems: 'baseline', marginTop: -SPACING.xs },
+  header: { alignItems: 'baseline' },
   departure: { flexShrink: 1 },
 });

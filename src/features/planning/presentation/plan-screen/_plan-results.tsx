@@ -1,81 +1,72 @@
 import type { Itinerary } from '@ochava/contract';
 import { useRouter } from 'expo-router';
-import Clock from 'lucide-react-native/icons/clock';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Moon from 'lucide-react-native/icons/moon';
-import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { useApiQuery } from '@/core/api/use-api-query';
-import { useNow } from '@/core/api/use-now';
-import { Banner } from '@/core/components/banner';
+import { Chip } from '@/core/components/chip';
 import { CityTimeNote } from '@/core/components/city-time-note';
 import { EmptyState } from '@/core/components/empty-state';
 import { SkeletonBlock } from '@/core/components/loading-state';
 import { LocationNotice } from '@/core/components/location-notice';
-import { Panel } from '@/core/components/panel';
 import { QueryContent } from '@/core/components/query-content';
 import { useCurrentLocation } from '@/core/device/use-current-location';
-import { useFormatters } from '@/core/i18n/use-formatters';
 import { SPACING } from '@/core/theme/tokens';
 
-import { getPlanQuery } from '../../data/plan-query';
 import { usePlanningStore } from '../../data/planning-store';
-import type { EndpointName, TripDraft } from '../../domain/trip-draft';
-import { type TripRequest } from '@/core/transit/trip-request';
+import type { TripPlan } from '../../data/use-trip-plan';
+import { getAdjacentTimes } from '../../domain/trip-timing';
 import { FareCoverageNote } from '../fare-coverage-note';
 import { ItineraryCard } from './_itinerary-card';
+import { MissedArrivalNotice, ServiceNotice } from './_plan-notices';
+import type { TripForm } from './use-trip-form';
 
 const ENDPOINT_NAMES = ['origin', 'destination'] as const;
 
 const SKELETON = [0, 1, 2].map((cardIndex) => (
-  <Panel key={cardIndex} style={{ gap: SPACING.md }}>
+  <View key={cardIndex} style={{ gap: SPACING.md, padding: SPACING.md }}>
     <SkeletonBlock width="40%" height={20} />
     <SkeletonBlock height={30} />
     <SkeletonBlock width="65%" height={16} />
-  </Panel>
+  </View>
 ));
 
 interface PlanResultsProps {
-  readonly trip: TripRequest;
-  readonly onEdit: (endpointName: EndpointName) => void;
-  readonly onChange: (change: Partial<TripDraft>) => void;
+  readonly form: TripForm;
+  readonly plan: TripPlan;
 }
 
-interface NoServiceNoticeProps extends Pick<PlanResultsProps, 'onChange'> {
-  readonly nextDepartureAt: string;
-  readonly hasItineraries: boolean;
-}
-
-function NoServiceNotice({
-  nextDepartureAt,
-  hasItineraries,
-  onChange,
-}: NoServiceNoticeProps): ReactNode {
-  const { t, formatTimestamp } = useFormatters();
-  const time = formatTimestamp(nextDepartureAt, useNow(60_000));
-  const notice = {
-    icon: Moon,
-    tone: 'accent',
-    title: t('planning.noService.title'),
-    message: t('planning.noService.message', { time }),
-  } as const;
-  const title = t('planning.noService.action');
-  const onPress = (): void => onChange({ time: { kind: 'departAt', instant: nextDepartureAt } });
-  return hasItineraries ? (
-    <Banner {...notice} actionTitle={title} onPress={onPress} />
-  ) : (
-    <EmptyState {...notice} action={{ title, icon: Clock, onPress }} />
+function TimePager({ form, plan: { trip, itineraries } }: PlanResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const { earlier, later } = getAdjacentTimes(trip.time, itineraries);
+  return (
+    <View style={styles.pager}>
+      <Chip
+        icon={ChevronLeft}
+        title={t('planning.time.earlier')}
+        disabled={trip.time.kind === 'now'}
+        onPress={() => form.updateDraft({ time: earlier })}
+      />
+      <Chip
+        icon={ChevronRight}
+        title={t('planning.time.later')}
+        onPress={() => form.updateDraft({ time: later })}
+        style={styles.laterChip}
+      />
+    </View>
   );
 }
 
-export function PlanResults({ trip, onEdit, onChange }: PlanResultsProps): ReactNode {
-  const { t } = useFormatters();
+export function PlanResults({ form, plan }: PlanResultsProps): ReactNode {
+  const { t } = useTranslation();
   const router = useRouter();
   const { selectionStore } = usePlanningStore();
   const { location, permission } = useCurrentLocation();
-  const planQuery = useApiQuery((transitApi) => getPlanQuery(transitApi, trip, location));
+  const { trip, query, itineraries, missedArrival } = plan;
 
   function openItinerary(itinerary: Itinerary): void {
     selectionStore.setState({ trip, itinerary });
@@ -99,62 +90,65 @@ export function PlanResults({ trip, onEdit, onChange }: PlanResultsProps): React
               : 'planning.unlocated.title',
           )}
           message={t('planning.unlocated.message')}
-          action={{ title: t('planning.choosePlace'), onPress: () => onEdit(unlocatedEndpoint) }}
+          action={{
+            title: t('planning.choosePlace'),
+            onPress: () => form.setEditedEndpoint(unlocatedEndpoint),
+          }}
         />
       </>
     );
   }
 
   const outsideEndpoint = ENDPOINT_NAMES.find(
-    (name) => planQuery.error?.code === `${name}_outside_city`,
+    (name) => query.error?.code === `${name}_outside_city`,
   );
   if (outsideEndpoint) {
     return (
       <EmptyState
+        isCompact
         icon={MapPinOff}
         tone="warning"
         title={t(`planning.endpoints.${outsideEndpoint}.outsideCity`)}
         message={t('planning.outsideCityMessage')}
-        action={{ title: t('planning.choosePlace'), onPress: () => onEdit(outsideEndpoint) }}
+        action={{
+          title: t('planning.choosePlace'),
+          onPress: () => form.setEditedEndpoint(outsideEndpoint),
+        }}
       />
     );
   }
 
-  const allModesAction = {
-    title: t('planning.noRoute.action'),
-    onPress: () => onChange({ linkedModes: ['bus', 'bike'] }),
-  };
   return (
-    <QueryContent query={planQuery} skeleton={SKELETON}>
-      {({ itineraries, nextDepartureAt }) => (
-        <>
-          {nextDepartureAt && (
-            <NoServiceNotice
-              nextDepartureAt={nextDepartureAt}
-              hasItineraries={itineraries.length > 0}
-              onChange={onChange}
-            />
-          )}
-          {!nextDepartureAt && itineraries.length === 0 && (
-            <EmptyState
-              icon={RouteOff}
-              tone="accent"
-              title={t('planning.noRoute.title')}
-              message={t('planning.noRoute.message')}
-              action={trip.options.modes.length < 2 ? allModesAction : undefined}
-            />
-          )}
-          {itineraries.map((itinerary) => (
+    <QueryContent isCompact query={query} skeleton={SKELETON}>
+      {(response) => (
+        <View style={styles.results}>
+          {missedArrival && <MissedArrivalNotice {...missedArrival} />}
+          <ServiceNotice form={form} response={response} />
+          {itineraries.map((itinerary, index) => (
             <ItineraryCard
               key={itinerary.id}
               itinerary={itinerary}
+              options={trip.options}
+              isHighlighted={index === 0}
               onPress={() => openItinerary(itinerary)}
             />
           ))}
+          {itineraries.length > 0 && <TimePager form={form} plan={plan} />}
           <FareCoverageNote fares={itineraries.map(({ fare }) => fare)} />
           <CityTimeNote />
-        </>
+        </View>
       )}
     </QueryContent>
   );
 }
+
+const styles = StyleSheet.create({
+  results: { gap: SPACING.sm },
+  pager: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  laterChip: { flexDirection: 'row-reverse' },
+});

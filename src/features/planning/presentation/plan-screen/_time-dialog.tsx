@@ -1,23 +1,48 @@
 import { fromWallClock, toWallClock } from '@ochava/contract';
-import { addMinutes } from 'date-fns/addMinutes';
-import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { millisecondsInDay } from 'date-fns/constants';
+import { max } from 'date-fns/max';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useCity } from '@/core/api/city-context';
 import { useNow } from '@/core/api/use-now';
-import { useAppCore } from '@/core/app-core';
-import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
+import { Chip } from '@/core/components/chip';
 import { Dialog } from '@/core/components/dialog';
 import { SegmentedControl } from '@/core/components/segmented-control';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { SPACING } from '@/core/theme/tokens';
-
 import type { TripTime } from '@/core/transit/trip-request';
-import { STEP_MINUTES, TimeStepper } from './_time-stepper';
+
+import { NumberGrid } from './_number-grid';
 
 const TIME_KINDS = ['departAt', 'arriveBy'] as const;
+const MINUTE_STEP = 5;
+const STEP_MS = MINUTE_STEP * 60_000;
+const DAY_OFFSETS = Array.from({ length: 14 }, (_, offset) => offset);
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const MINUTES = Array.from({ length: 60 / MINUTE_STEP }, (_, index) => index * MINUTE_STEP);
+
+interface ClockFields {
+  /** Days since 1970-01-01, in the city's time zone. */
+  readonly day: number;
+  readonly hour: number;
+  readonly minute: number;
+}
+
+function toClockFields(instant: Date, timeZone: string): ClockFields {
+  const wallClock = toWallClock(instant, timeZone);
+  return {
+    day: Math.floor(wallClock.getTime() / millisecondsInDay),
+    hour: wallClock.getUTCHours(),
+    minute: wallClock.getUTCMinutes(),
+  };
+}
+
+/** Returns the first multiple of `MINUTE_STEP` that is later than `instant`. */
+function getNextStep(instant: Date): Date {
+  return new Date((Math.floor(instant.getTime() / STEP_MS) + 1) * STEP_MS);
+}
 
 interface TimeDialogProps {
   readonly time: TripTime;
@@ -25,27 +50,26 @@ interface TimeDialogProps {
   readonly onClose: () => void;
 }
 
+/** Chooses a day, an hour and a minute with one press each. No time in the past can be chosen. */
 export function TimeDialog({ time, onSubmit, onClose }: TimeDialogProps): ReactNode {
-  const { t, formatDay, formatClockTime, formatDayAndTime, formatTimestamp } = useFormatters();
-  const { screenReader } = useAppCore();
+  const { t, formatDay, formatClockTime, formatTimestamp } = useFormatters();
   const { timeZone } = useCity();
   const now = useNow();
   const [kind, setKind] = useState(time.kind === 'now' ? 'departAt' : time.kind);
-  const [instant, setInstant] = useState(
-    time.kind === 'now'
-      ? roundToNearestMinutes(now, { nearestTo: 5, roundingMethod: 'ceil' })
-      : new Date(time.instant),
+  const [chosenInstant, setChosenInstant] = useState(
+    time.kind === 'now' ? now : new Date(time.instant),
   );
-  const [hourText, minuteText] = formatClockTime(instant).split(':');
+  // An hour means its minute 0 until the rider chooses a minute.
+  const [chosenMinute, setChosenMinute] = useState(0);
 
-  function stepInstant(minutes: number): void {
-    // A day step keeps the clock time across a change to or from daylight saving time.
-    const isDayStep = Math.abs(minutes) === STEP_MINUTES.day;
-    const nextInstant = isDayStep
-      ? fromWallClock(addMinutes(toWallClock(instant, timeZone), minutes), timeZone)
-      : addMinutes(instant, minutes);
-    setInstant(nextInstant);
-    screenReader.announceText(formatDayAndTime(nextInstant, now));
+  const earliestInstant = getNextStep(now);
+  const instant = max([chosenInstant, earliestInstant]);
+  const fields = toClockFields(instant, timeZone);
+  const firstDay = toClockFields(earliestInstant, timeZone).day;
+
+  function getInstantWith(change: Partial<ClockFields>): Date {
+    const { day, hour, minute } = { ...fields, ...change };
+    return fromWallClock(new Date(Date.UTC(1970, 0, 1 + day, hour, minute)), timeZone);
   }
 
   return (
@@ -56,36 +80,61 @@ export function TimeDialog({ time, onSubmit, onClose }: TimeDialogProps): ReactN
         value={kind}
         onChange={setKind}
       />
-      <View style={styles.steppers}>
-        <TimeStepper unit="day" text={formatDay(instant, now)} onStep={stepInstant} />
-        <View style={styles.clock}>
-          <TimeStepper unit="hour" text={hourText} onStep={stepInstant} />
-          <AppText aria-hidden variant="minutes">
-            :
-          </AppText>
-          <TimeStepper unit="minute" text={minuteText} onStep={stepInstant} />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View role="radiogroup" aria-label={t('planning.time.day')} style={styles.days}>
+          {DAY_OFFSETS.map((offset) => {
+            const day = firstDay + offset;
+            return (
+              <Chip
+                key={day}
+                role="radio"
+                title={formatDay(getInstantWith({ day }), now)}
+                isSelected={day === fields.day}
+                onPress={() => setChosenInstant(getInstantWith({ day }))}
+              />
+            );
+          })}
         </View>
-      </View>
+      </ScrollView>
+      <NumberGrid
+        title={t('planning.time.hour')}
+        cells={HOURS.map((hour) => ({
+          text: String(hour),
+          label: t('planning.time.hourLabel', { hour }),
+          isSelected: hour === fields.hour,
+          isDisabled: getInstantWith({ hour, minute: 60 - MINUTE_STEP }) < earliestInstant,
+          onPress: () => setChosenInstant(getInstantWith({ hour, minute: chosenMinute })),
+        }))}
+      />
+      <NumberGrid
+        title={t('planning.time.minute')}
+        cells={MINUTES.map((minute) => ({
+          text: `:${String(minute).padStart(2, '0')}`,
+          label: formatClockTime(getInstantWith({ minute })),
+          isSelected: minute === fields.minute,
+          isDisabled: getInstantWith({ minute }) < earliestInstant,
+          onPress: () => {
+            setChosenMinute(minute);
+            setChosenInstant(getInstantWith({ minute }));
+          },
+        }))}
+      />
       <Button
         title={t(`planning.time.${kind}`, { time: formatTimestamp(instant, now) })}
         onPress={() => onSubmit({ kind, instant: instant.toISOString() })}
       />
-      <Button
-        variant="secondary"
-        title={t('planning.time.now')}
-        onPress={() => onSubmit({ kind: 'now' })}
-      />
+      {time.kind !== 'now' && (
+        <Button
+          size="small"
+          variant="secondary"
+          title={t('planning.time.now')}
+          onPress={() => onSubmit({ kind: 'now' })}
+        />
+      )}
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  steppers: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    gap: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  clock: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  days: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -1,41 +1,35 @@
 import type { Place } from '@ochava/contract';
 import { useLocalSearchParams } from 'expo-router';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/core/components/icon-button';
 import { PlacePicker } from '@/core/components/place-picker';
+import { PinnedPlaces } from '@/core/components/place-picker/pinned-places';
 import { Screen } from '@/core/components/screen';
-import { useIsLargeText } from '@/core/device/display-metrics';
-import { useTripOptions } from '@/core/settings/use-trip-options';
+import type { NamedPoint } from '@/core/navigation/hrefs';
 
 import { usePlanningStore } from '../../data/planning-store';
-import { type EndpointName, parseTripDraft, type TripDraft } from '../../domain/trip-draft';
+import { parseTripDraft, type TripDraft } from '../../domain/trip-draft';
 import { EndpointFields } from './_endpoint-fields';
 import { KnownPlaces } from './_known-places';
-import { PlanResults } from './_plan-results';
-import { TripOptions } from './_trip-options';
+import { PlanMap } from './_plan-map';
+import { TripChips } from './_trip-chips';
+import { useTripForm } from './use-trip-form';
 
 function TripPlanner({ initialDraft }: { readonly initialDraft: TripDraft }): ReactNode {
   const { t } = useTranslation();
   const { addRecentPlace } = usePlanningStore();
-  const isLargeText = useIsLargeText();
-  const [draft, setDraft] = useState(initialDraft);
-  const [editedEndpoint, setEditedEndpoint] = useState<EndpointName | null>(null);
-  const { origin, destination } = draft;
-  const storedOptions = useTripOptions();
-  const options = { ...storedOptions, modes: draft.linkedModes ?? storedOptions.modes };
+  const form = useTripForm(initialDraft);
+  const { editedEndpoint, updateDraft } = form;
+  const { origin, destination, time } = form.draft;
 
-  function updateDraft(change: Partial<TripDraft>): void {
-    setDraft({ ...draft, ...change });
-    setEditedEndpoint(null);
+  function setEndpoint({ name, lat, lon }: NamedPoint): void {
+    updateDraft({ [editedEndpoint ?? (origin ? 'destination' : 'origin')]: { name, lat, lon } });
   }
 
   function selectPlace(place: Place): void {
-    const { name, lat, lon } = place;
     addRecentPlace(place);
-    updateDraft({ [editedEndpoint ?? (origin ? 'destination' : 'origin')]: { name, lat, lon } });
+    setEndpoint(place);
   }
 
   if (editedEndpoint) {
@@ -44,43 +38,28 @@ function TripPlanner({ initialDraft }: { readonly initialDraft: TripDraft }): Re
       <PlacePicker
         title={t(`planning.endpoints.${editedEndpoint}.prompt`)}
         onSelect={selectPlace}
+        onSelectPinned={({ title, place }) => setEndpoint({ ...place, name: title })}
         onSelectCurrentLocation={
           otherEndpoint === 'currentLocation'
             ? undefined
             : () => updateDraft({ [editedEndpoint]: 'currentLocation' })
         }
-        onCancel={() => setEditedEndpoint(null)}
+        onCancel={() => form.setEditedEndpoint(null)}
       >
         <KnownPlaces onSelect={selectPlace} />
       </PlacePicker>
     );
   }
 
-  const swapButton = (
-    <IconButton
-      icon={ArrowUpDown}
-      variant={isLargeText ? 'floating' : 'muted'}
-      label={t('planning.swap')}
-      onPress={() => updateDraft({ origin: destination, destination: origin })}
-    />
-  );
+  if (origin && destination)
+    return <PlanMap form={form} trip={{ origin, destination, time, options: form.options }} />;
+
   return (
-    <Screen title={t('planning.title')} actions={isLargeText && swapButton}>
-      <EndpointFields
-        draft={draft}
-        onEdit={setEditedEndpoint}
-        action={!isLargeText && swapButton}
-      />
-      <TripOptions draft={draft} modes={options.modes} onChange={updateDraft} />
-      {origin && destination ? (
-        <PlanResults
-          trip={{ origin, destination, time: draft.time, options }}
-          onEdit={setEditedEndpoint}
-          onChange={updateDraft}
-        />
-      ) : (
-        <KnownPlaces onSelect={selectPlace} />
-      )}
+    <Screen title={t('planning.title')}>
+      <EndpointFields form={form} />
+      <TripChips form={form} />
+      <PinnedPlaces onSelect={({ title, place }) => setEndpoint({ ...place, name: title })} />
+      <KnownPlaces onSelect={selectPlace} />
     </Screen>
   );
 }

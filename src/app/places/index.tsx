@@ -1,0 +1,1 @@
+export { SavedPlacesScreen as default } from '@/features/saved-places/presentation/saved-places-screen';

@@ -1,0 +1,124 @@
+import { useRouter } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { IconButton } from '@/core/components/icon-button';
+import { IconCircle } from '@/core/components/icon-circle';
+import { Touchable } from '@/core/components/touchable';
+import { useIsLargeText } from '@/core/device/display-metrics';
+import { getPlanHref } from '@/core/navigation/hrefs';
+import { MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
+import { useTripSummary } from '@/features/planning/data/use-trip-summary';
+import { toTripEndpoint } from '@/features/saved-places/data/saved-place-messages';
+import { useSavedPlaces } from '@/features/saved-places/data/saved-place-store';
+import { SAVED_PLACE_STYLES } from '@/features/saved-places/data/saved-place-styles';
+import {
+  listUnsavedKinds,
+  type SavedPlace,
+  type SavedPlaceKind,
+} from '@/features/saved-places/domain/saved-place';
+
+const SHORTCUT_COUNT = 2;
+
+interface ShortcutProps {
+  readonly kind: SavedPlaceKind;
+  readonly title: string;
+  readonly detail: string;
+  readonly isDetailEmphasized?: boolean;
+  readonly hint?: string;
+  readonly onPress: () => void;
+}
+
+function Shortcut(props: ShortcutProps): ReactNode {
+  const { kind, title, detail, isDetailEmphasized, hint, onPress } = props;
+  const isLargeText = useIsLargeText();
+  const numberOfLines = isLargeText ? undefined : 1;
+  return (
+    <Touchable
+      label={`${title}, ${detail}`}
+      hint={hint}
+      onPress={onPress}
+      style={[styles.shortcut, isLargeText ? styles.stackedShortcut : styles.fill]}
+    >
+      <IconCircle {...SAVED_PLACE_STYLES[kind]} size={36} />
+      <View style={styles.fill}>
+        <AppText variant="secondary" weight="semibold" numberOfLines={numberOfLines}>
+          {title}
+        </AppText>
+        <AppText
+          variant="caption"
+          color={isDetailEmphasized ? 'primary' : 'textSecondary'}
+          numberOfLines={numberOfLines}
+        >
+          {detail}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+function SavedPlaceShortcut({ place }: { readonly place: SavedPlace }): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const summary = useTripSummary(place);
+  const destination = toTripEndpoint(t, place);
+  return (
+    <Shortcut
+      kind={place.kind}
+      title={destination.name}
+      detail={summary?.text ?? place.name}
+      isDetailEmphasized={summary?.isCountdown}
+      hint={t('savedPlaces.planHint')}
+      onPress={() => router.navigate(getPlanHref({ destination }))}
+    />
+  );
+}
+
+/** Shows the first saved places. A free position offers to set Home or Work. */
+export function PlaceShortcuts(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const places = useSavedPlaces();
+  const visiblePlaces = places.slice(0, SHORTCUT_COUNT);
+  const unsavedKinds = listUnsavedKinds(places).slice(0, SHORTCUT_COUNT - visiblePlaces.length);
+
+  return (
+    <View style={[styles.row, useIsLargeText() && styles.stackedRow]}>
+      {visiblePlaces.map((place) => (
+        <SavedPlaceShortcut key={place.id} place={place} />
+      ))}
+      {unsavedKinds.map((kind) => (
+        <Shortcut
+          key={kind}
+          kind={kind}
+          title={t(`savedPlaces.kinds.${kind}`)}
+          detail={t('savedPlaces.setAddress')}
+          onPress={() => router.navigate({ pathname: '/places/edit', params: { kind } })}
+        />
+      ))}
+      <IconButton
+        icon={places.length > SHORTCUT_COUNT ? Ellipsis : Plus}
+        variant="muted"
+        label={t('savedPlaces.title')}
+        onPress={() => router.navigate('/places')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingLeft: SPACING.xs },
+  stackedRow: { flexDirection: 'column', alignItems: 'flex-end' },
+  shortcut: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_TARGET,
+  },
+  stackedShortcut: { alignSelf: 'stretch' },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import type { PlanMode } from '@ochava/contract';
+import type { TFunction } from 'i18next';
+
+import { capitalizeText } from '@/core/i18n/time-formatters';
+import type { TripOptions } from '@/core/settings/trip-options';
+
+export const PLAN_MODES = ['bus', 'bike', 'ownBike'] as const satisfies readonly PlanMode[];
+
+/** Returns the message key of `mode`. In a city with other vehicles, `bus` reads "Transit". */
+export function getModeKey(mode: PlanMode, hasOtherVehicles: boolean): PlanMode | 'transit' {
+  return mode === 'bus' && hasOtherVehicles ? 'transit' : mode;
+}
+
+/** Returns a list such as "Bus, bike", or "Walk" without any mode. */
+export function formatModes(
+  t: TFunction,
+  modes: readonly PlanMode[],
+  hasOtherVehicles: boolean,
+): string {
+  const names = PLAN_MODES.filter((mode) => modes.includes(mode)).map((mode) =>
+    t(`planning.shortModes.${getModeKey(mode, hasOtherVehicles)}`),
+  );
+  return capitalizeText(names.join(', ') || t('planning.shortModes.walk'));
+}
+
+/** Lists the walking options that differ from the default, as in "Step-free, slow walk". */
+export function formatWalkingOptions(
+  t: TFunction,
+  { stepFree, walkSpeed, lessWalking }: TripOptions,
+): string {
+  const names = [
+    stepFree && t('planning.options.chips.stepFree'),
+    walkSpeed !== 'normal' && t(`planning.options.chips.${walkSpeed}`),
+    lessWalking && t('planning.options.chips.lessWalking'),
+  ];
+  return capitalizeText(names.filter(Boolean).join(', '));
+}

@@ -1,0 +1,40 @@
+import type { Arrival } from '@ochava/contract';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import { useAppCore } from '@/core/app-core';
+import { useFormatters } from '@/core/i18n/use-formatters';
+import type { NamedPoint } from '@/core/navigation/hrefs';
+
+import { canScheduleReminder, createArrivalReminder } from '../domain/reminder';
+import { type ReminderService, useReminderService } from './reminder-service';
+
+/**
+ * Returns a function that asks whether to set a reminder to leave for `arrival`, if the rider is
+ * far enough from `stop` to need one. It resolves to the outcome, or to null without a reminder.
+ */
+export function useReminderOffer(): (
+  stop: NamedPoint,
+  arrival: Arrival,
+) => Promise<Awaited<ReturnType<ReminderService['setReminder']>> | null> {
+  const { t, formatDuration, formatClockTime } = useFormatters();
+  const { locationStore, tripOptionsStore, serverClock, requestConfirmation } = useAppCore();
+  const { setReminder } = useReminderService();
+
+  return async (stop, arrival) => {
+    const { location } = locationStore.getState();
+    const { walkSpeed } = tripOptionsStore.getState();
+    const reminder = location && createArrivalReminder(stop, arrival, { location, walkSpeed });
+    if (!reminder || !canScheduleReminder(reminder, serverClock.getNow())) return null;
+
+    const isConfirmed = await requestConfirmation({
+      title: t('reminders.offer.title'),
+      message: t('reminders.offer.message', {
+        duration: formatDuration(differenceInMinutes(arrival.arrivalTime, reminder.leaveAt)),
+        time: formatClockTime(reminder.leaveAt),
+      }),
+      confirmTitle: t('reminders.set'),
+      cancelTitle: t('reminders.offer.decline'),
+    });
+    return isConfirmed ? setReminder(reminder) : null;
+  };
+}
