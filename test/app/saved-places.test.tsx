@@ -125,7 +125,7 @@ describe('Home', () => {
   test('opens the plan of a saved place with one press', async () => {
     await renderApp('/', createServicesWithPlaces(WORK));
 
-    await pressControl('Work, Leave in 2 min');
+    await pressControl('Work, Leave in 2 minutes');
 
     expect(screen.getByRole('button', { name: 'Destination: Work' })).toBeOnTheScreen();
   });

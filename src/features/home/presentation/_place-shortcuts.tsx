@@ -28,18 +28,20 @@ interface ShortcutProps {
   readonly kind: SavedPlaceKind;
   readonly title: string;
   readonly detail: string;
+  /** Defaults to `detail`. */
+  readonly spokenDetail?: string;
   readonly isDetailEmphasized?: boolean;
   readonly hint?: string;
   readonly onPress: () => void;
 }
 
 function Shortcut(props: ShortcutProps): ReactNode {
-  const { kind, title, detail, isDetailEmphasized, hint, onPress } = props;
+  const { kind, title, detail, spokenDetail = detail, isDetailEmphasized, hint, onPress } = props;
   const isLargeText = useIsLargeText();
   const numberOfLines = isLargeText ? undefined : 1;
   return (
     <Touchable
-      label={`${title}, ${detail}`}
+      label={`${title}, ${spokenDetail}`}
       hint={hint}
       onPress={onPress}
       style={[styles.shortcut, isLargeText ? styles.stackedShortcut : styles.fill]}
@@ -71,6 +73,7 @@ function SavedPlaceShortcut({ place }: { readonly place: SavedPlace }): ReactNod
       kind={place.kind}
       title={destination.name}
       detail={summary?.text ?? place.name}
+      spokenDetail={summary?.spokenText}
       isDetailEmphasized={summary?.isCountdown}
       hint={t('savedPlaces.planHint')}
       onPress={() => router.navigate(getPlanHref({ destination }))}

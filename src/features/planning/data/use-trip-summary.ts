@@ -25,6 +25,10 @@ interface TripSummary {
   readonly isCountdown: boolean;
 }
 
+interface SpokenTripSummary extends TripSummary {
+  readonly spokenText: string;
+}
+
 /** Requests at most one plan per `REFRESH_INTERVAL_MS`, whether it succeeds or fails. */
 function getSummaryQuery(
   transitApi: TransitApi,
@@ -40,7 +44,7 @@ function getSummaryQuery(
       : skipToken,
     staleTime: REFRESH_INTERVAL_MS,
     refetchInterval: REFRESH_INTERVAL_MS,
-    retryOnMount: false,
+    retryOnMount: isRetryDue,
     refetchOnMount: isRetryDue,
     refetchOnReconnect: isRetryDue,
     refetchOnWindowFocus: isRetryDue,
@@ -78,7 +82,7 @@ function summarizePlan(
  * Summarizes the best trip from the current location, as in "Leave in 4 min" or "26 min". Returns
  * null while it is unknown.
  */
-export function useTripSummary({ lat, lon }: Point): TripSummary | null {
+export function useTripSummary({ lat, lon }: Point): SpokenTripSummary | null {
   const formatters = useFormatters();
   const now = useNow();
   const options = useTripOptions();
@@ -90,6 +94,16 @@ export function useTripSummary({ lat, lon }: Point): TripSummary | null {
     getSummaryQuery(transitApi, hasArrived ? null : location, { destination, options }),
   );
 
-  if (hasArrived) return { text: formatters.t('planning.shortcut.arrived'), isCountdown: false };
-  return data && location && !isError ? summarizePlan(formatters, data, now) : null;
+  if (hasArrived) {
+    const text = formatters.t('planning.shortcut.arrived');
+    return { text, spokenText: text, isCountdown: false };
+  }
+  if (!data || !location || isError) return null;
+  const visible = summarizePlan(formatters, data, now);
+  const spoken = summarizePlan(
+    { ...formatters, formatDuration: formatters.formatSpokenDuration },
+    data,
+    now,
+  );
+  return visible && spoken && { ...visible, spokenText: spoken.text };
 }

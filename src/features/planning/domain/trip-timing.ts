@@ -10,6 +10,8 @@ const DEPARTURE_TOLERANCE_MS = 30_000;
 /** The step of "Earlier" and "Later" for itineraries that follow no timetable. */
 const UNSCHEDULED_STEP_MS = 15 * millisecondsInMinute;
 
+export type ChosenTime = Exclude<TripTime, { kind: 'now' }>;
+
 export function hasVehicle({ legs }: Itinerary): boolean {
   return legs.some(({ mode }) => mode === 'bus');
 }
@@ -51,7 +53,7 @@ export function findMissedArrival(
 export function getAdjacentTimes(
   time: TripTime,
   itineraries: readonly Itinerary[],
-): { readonly earlier: TripTime; readonly later: TripTime } {
+): { readonly earlier: ChosenTime; readonly later: ChosenTime } {
   const scheduled = itineraries.filter(hasVehicle);
   const times = (scheduled.length > 0 ? scheduled : itineraries).map(getItineraryTimes);
   const stepMs = scheduled.length > 0 ? millisecondsInMinute : UNSCHEDULED_STEP_MS;

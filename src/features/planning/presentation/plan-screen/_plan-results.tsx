@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppCore } from '@/core/app-core';
 import { Chip } from '@/core/components/chip';
 import { CityTimeNote } from '@/core/components/city-time-note';
 import { EmptyState } from '@/core/components/empty-state';
@@ -15,11 +16,12 @@ import { SkeletonBlock } from '@/core/components/loading-state';
 import { LocationNotice } from '@/core/components/location-notice';
 import { QueryContent } from '@/core/components/query-content';
 import { useCurrentLocation } from '@/core/device/use-current-location';
+import { useFormatters } from '@/core/i18n/use-formatters';
 import { SPACING } from '@/core/theme/tokens';
 
 import { usePlanningStore } from '../../data/planning-store';
 import type { TripPlan } from '../../data/use-trip-plan';
-import { getAdjacentTimes } from '../../domain/trip-timing';
+import { type ChosenTime, getAdjacentTimes } from '../../domain/trip-timing';
 import { FareCoverageNote } from '../fare-coverage-note';
 import { ItineraryCard } from './_itinerary-card';
 import { MissedArrivalNotice, ServiceNotice } from './_plan-notices';
@@ -41,20 +43,28 @@ interface PlanResultsProps {
 }
 
 function TimePager({ form, plan: { trip, itineraries } }: PlanResultsProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, formatTimestamp } = useFormatters();
+  const { screenReader, serverClock } = useAppCore();
   const { earlier, later } = getAdjacentTimes(trip.time, itineraries);
+
+  function changeTime(time: ChosenTime): void {
+    form.updateDraft({ time });
+    const timestamp = formatTimestamp(time.instant, serverClock.getNow());
+    screenReader.announceText(t(`planning.time.${time.kind}`, { time: timestamp }));
+  }
+
   return (
     <View style={styles.pager}>
       <Chip
         icon={ChevronLeft}
         title={t('planning.time.earlier')}
         disabled={trip.time.kind === 'now'}
-        onPress={() => form.updateDraft({ time: earlier })}
+        onPress={() => changeTime(earlier)}
       />
       <Chip
         icon={ChevronRight}
         title={t('planning.time.later')}
-        onPress={() => form.updateDraft({ time: later })}
+        onPress={() => changeTime(later)}
         style={styles.laterChip}
       />
     </View>
