@@ -5,6 +5,8 @@ import { joinNumberWords } from './number-words.ts';
 /** Bounds the work of one query. */
 const MAX_QUERY_WORD_COUNT = 16;
 const ORDINAL_SUFFIX_PATTERN = /\b(\d+)(?:st|nd|rd|th|ro|ra|er|do|da|to|ta)\b/g;
+/** Bay "U13" is spoken as "U thirteen". */
+const LETTER_PREFIX_PATTERN = /\b([a-z])(\d+)\b/g;
 const THOUSANDS_SEPARATOR_PATTERN = /\b(\d{1,2})[.,](\d{3})\b/g;
 
 /** Returns the normalized words of a name. "14th", "1°", "1.250" and "twenty two" become digits. */
@@ -13,7 +15,9 @@ export function splitIntoWords(text: string): string[] {
     .replace(THOUSANDS_SEPARATOR_PATTERN, '$1$2')
     .replace(/[°ºª]/g, ' ')
     .replace(/[&/@+]/g, ' and ');
-  const normalizedText = normalizeSearchText(plainText).replace(ORDINAL_SUFFIX_PATTERN, '$1');
+  const normalizedText = normalizeSearchText(plainText)
+    .replace(ORDINAL_SUFFIX_PATTERN, '$1')
+    .replace(LETTER_PREFIX_PATTERN, '$1 $2');
   return normalizedText === '' ? [] : joinNumberWords(normalizedText.split(' '));
 }
 

@@ -23,12 +23,17 @@ function parseCode(words: readonly string[]): string {
   return startIndex < 0 ? '' : normalizeCode(words.slice(startIndex).map(convertToDigits).join(''));
 }
 
+/** A spoken range of house numbers, such as "801-807", arrives as one number. */
+function listStopNames({ name }: Stop): string[] {
+  return [...new Set([name, name.replace(/(\d)-(?=\d)/g, '$1')])];
+}
+
 export class StopIndex {
   readonly #nameIndex: NameIndex<Stop>;
   readonly #codes: readonly { readonly code: string; readonly stop: Stop }[];
 
   constructor(stops: readonly Stop[]) {
-    this.#nameIndex = new NameIndex(stops, ({ name }) => [name]);
+    this.#nameIndex = new NameIndex(stops, listStopNames);
     this.#codes = stops.map((stop) => ({ code: normalizeCode(stop.code), stop }));
   }
 
