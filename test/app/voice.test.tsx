@@ -109,7 +109,7 @@ test('a suggestion chip runs its command', async () => {
 
 test('a press on an option answers the question', async () => {
   const { services } = await renderApp('/voice');
-  await saySentence(services, 'when is the next 107');
+  await saySentence(services, 'when is the next bus');
 
   await pressControl('The nearest stop');
 

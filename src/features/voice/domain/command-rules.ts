@@ -1,19 +1,18 @@
+import { isCancellation, matchAlarm, matchReminder, matchSave, matchTaxi } from './action-rules';
 import { extractLineAndStop } from './extract-line-and-stop';
-import { extractTrip } from './extract-trip';
+import { cleanPlaceName, extractTrip } from './extract-trip';
+import { CORNER_TOKEN, LINE_TOKEN } from './mask-names';
 import type { PhraseSet } from './phrases/phrase-set';
-import type { Sentence } from './sentence';
-import { type NearestTarget, SCREEN_NAMES, type VoiceCommand } from './voice-command';
+import { replaceText, type Sentence } from './sentence';
+import { type NearestTarget, SCREEN_NAMES, type CompleteCommand } from './voice-command';
 
-type CommandRule = (sentence: Sentence) => VoiceCommand | null;
+type CommandRule = (sentence: Sentence) => CompleteCommand | null;
 
-function isCancellation({ hasIntent }: Sentence): boolean {
-  return hasIntent('cancel') || hasIntent('implicitCancel');
-}
-
-function matchShortAnswer({ text, coreText, intents, values }: Sentence): VoiceCommand | null {
+function matchShortAnswer({ text, coreText, intents, values }: Sentence): CompleteCommand | null {
   const consistsOf = (phrases: PhraseSet): boolean =>
     phrases.isFoundIn(text) && values.opener.trimStart(phrases.removeFrom(text)) === '';
 
+  if (consistsOf(intents.more)) return { kind: 'more' };
   if (consistsOf(intents.no)) return { kind: 'no' };
   if (intents.depart.isEqualTo(coreText) || consistsOf(intents.depart))
     return { kind: 'startGuidance' };
@@ -22,7 +21,7 @@ function matchShortAnswer({ text, coreText, intents, values }: Sentence): VoiceC
 }
 
 /** Matches "open" followed only by a screen name, or a screen name with the word "screen". */
-function matchOpenScreen(sentence: Sentence): VoiceCommand | null {
+function matchOpenScreen(sentence: Sentence): CompleteCommand | null {
   const { text, intents, screens, values, hasIntent } = sentence;
   if (screens.addCard.isFoundIn(text) && !hasIntent('recharge'))
     return { kind: 'openScreen', screen: 'addCard' };
@@ -38,37 +37,10 @@ function matchOpenScreen(sentence: Sentence): VoiceCommand | null {
   return screen && !isTripHome ? { kind: 'openScreen', screen } : null;
 }
 
-function matchAlarm(sentence: Sentence): VoiceCommand | null {
-  const { text, intents, hasIntent } = sentence;
-  const subject = intents.notify.removeFrom(text);
-  const isAboutOtherTopic = intents.balance.isFoundIn(subject) || intents.alerts.isFoundIn(subject);
-  const isNotificationRequest =
-    (hasIntent('notify') && !isAboutOtherTopic) || (hasIntent('tellWhen') && hasIntent('approach'));
-  if (!hasIntent('alarm') && !isNotificationRequest) return null;
-  if (hasIntent('pastQuestion')) return { kind: 'listAlarms' };
-
-  const values = extractLineAndStop(sentence);
-  if (hasIntent('alarm') && isCancellation(sentence))
-    return { kind: 'cancelAlarm', ...values, isAll: hasIntent('all') };
-  if (isNotificationRequest) return { kind: 'setAlarm', ...values };
-
-  const [textBeforeNoun = ''] = intents.alarm.splitText(sentence.coreText);
-  const isCreation = hasIntent('create') || textBeforeNoun === '';
-  return isCreation && !hasIntent('alarmPlural') && !hasIntent('statusQuestion')
-    ? { kind: 'setAlarm', ...values }
-    : { kind: 'listAlarms' };
-}
-
-function matchTaxi(sentence: Sentence): VoiceCommand | null {
-  const { hasIntent } = sentence;
-  if (!hasIntent('taxi')) return null;
-  if (hasIntent('pastQuestion')) return { kind: 'taxiStatus' };
-  if (isCancellation(sentence)) return { kind: 'cancelTaxi' };
-  if (hasIntent('fares')) return { kind: 'fares' };
-  return { kind: hasIntent('taxiStatus') ? 'taxiStatus' : 'orderTaxi' };
-}
-
-function matchTripAfterPhrase(phrases: PhraseSet, sentence: Sentence): VoiceCommand | null {
+export function matchTripAfterPhrase(
+  phrases: PhraseSet,
+  sentence: Sentence,
+): CompleteCommand | null {
   const [, ...laterParts] = phrases.splitText(sentence.text);
   if (laterParts.length === 0) return null;
   const trips = laterParts.map((part) => extractTrip(part, sentence)).reverse();
@@ -80,13 +52,13 @@ function matchTripAfterPhrase(phrases: PhraseSet, sentence: Sentence): VoiceComm
  * Does not match a sentence with a line or a destination, which asks about a detour or another
  * trip.
  */
-function matchReplan({ text, intents, values }: Sentence): VoiceCommand | null {
+function matchReplan({ text, intents, values }: Sentence): CompleteCommand | null {
   const textAfterPhrase = intents.replan.getTextAfter(text);
   if (textAfterPhrase === null || /\d/.test(text)) return null;
   return values.to.isFoundIn(textAfterPhrase) ? null : { kind: 'replanTrip' };
 }
 
-function matchGuidance(sentence: Sentence): VoiceCommand | null {
+function matchGuidance(sentence: Sentence): CompleteCommand | null {
   const { text, hasIntent, intents, values } = sentence;
   if (hasIntent('tripStatus')) return { kind: 'tripStatus' };
   const textAfterNoun = intents.guidance.getTextAfter(text);
@@ -95,7 +67,52 @@ function matchGuidance(sentence: Sentence): VoiceCommand | null {
   if (hasDestination) return null;
 
   if (hasIntent('start')) return { kind: 'startGuidance' };
-  return hasIntent('end') || isCancellation(sentence) ? { kind: 'endGuidance' } : null;
+  return hasIntent('end') || isCancellation(sentence, intents.guidance)
+    ? { kind: 'endGuidance' }
+    : null;
+}
+
+function matchLinesToPlace(sentence: Sentence): CompleteCommand | null {
+  const { text, intents, values, hasIntent } = sentence;
+  const phrases = hasIntent('linesTo') ? intents.linesTo : intents.lineGoesTo;
+  const [subjectText = '', placeText] = phrases.splitText(text);
+  if (placeText === undefined) return null;
+
+  const subject = replaceText(sentence, subjectText);
+  const { line } = extractLineAndStop(subject);
+  const isLineQuestion = line !== null && !subject.hasIntent('arrival');
+  const name = values.placePreposition.trimStart(intents.nearest.trimStart(placeText));
+  return hasIntent('linesTo') || isLineQuestion
+    ? { kind: 'linesToPlace', line, place: cleanPlaceName(name, sentence) }
+    : null;
+}
+
+/** "First" and "last" are no edge in "First Street" or "last stop". */
+function findTimetableEdge({
+  text,
+  intents,
+  values,
+  hasIntent,
+}: Sentence): 'first' | 'last' | null {
+  if (hasIntent('serviceStart')) return 'first';
+  if (hasIntent('serviceEnd')) return 'last';
+  const nameNoun = [values.stopWord, values.streetWord, values.month].map(({ source }) => source);
+  const isEdge = (phrases: PhraseSet): boolean =>
+    new RegExp(
+      `(?<!${values.stopPreposition.source} )${phrases.source}(?! (?:${nameNoun.join('|')}))`,
+    ).test(text);
+  return (['first', 'last'] as const).find((edge) => isEdge(intents[edge])) ?? null;
+}
+
+function matchTimetable(sentence: Sentence): CompleteCommand | null {
+  const edge = findTimetableEdge(sentence);
+  if (!edge && !sentence.hasIntent('frequency')) return null;
+  const { line, stop } = extractLineAndStop(sentence);
+  const isAboutTransit =
+    line !== null || sentence.values.vehicle.isFoundIn(sentence.text) || stop?.kind === 'code';
+  return isAboutTransit || (stop && sentence.hasIntent('arrival'))
+    ? { kind: 'timetable', line, stop, edge }
+    : null;
 }
 
 function findNearestTarget({ text, hasIntent, values }: Sentence): NearestTarget | null {
@@ -107,12 +124,12 @@ function findNearestTarget({ text, hasIntent, values }: Sentence): NearestTarget
     : null;
 }
 
-function matchTrip(sentence: Sentence): VoiceCommand | null {
+function matchTrip(sentence: Sentence): CompleteCommand | null {
   const isToNearest = sentence.hasIntent('superlative') && findNearestTarget(sentence) !== null;
   return isToNearest ? null : matchTripAfterPhrase(sentence.intents.trip, sentence);
 }
 
-function matchNearestTarget(sentence: Sentence): VoiceCommand | null {
+function matchNearestTarget(sentence: Sentence): CompleteCommand | null {
   const { text, intents } = sentence;
   const target = findNearestTarget(sentence);
   const isAboutArrivals =
@@ -120,7 +137,7 @@ function matchNearestTarget(sentence: Sentence): VoiceCommand | null {
   return target && !(target === 'stop' && isAboutArrivals) ? { kind: 'nearest', target } : null;
 }
 
-function matchTopic(sentence: Sentence): VoiceCommand | null {
+function matchTopic(sentence: Sentence): CompleteCommand | null {
   const { hasIntent } = sentence;
   const { line, stop } = extractLineAndStop(sentence);
   // A stop's name can contain the word of a topic: "the next 120 at Price Street".
@@ -137,7 +154,7 @@ function matchTopic(sentence: Sentence): VoiceCommand | null {
     : null;
 }
 
-function matchArrivals(sentence: Sentence): VoiceCommand | null {
+function matchArrivals(sentence: Sentence): CompleteCommand | null {
   const { text, coreText, hasIntent, values, intents } = sentence;
   const { line, stop } = extractLineAndStop(sentence);
   const hasVehicle = values.vehicle.isFoundIn(text);
@@ -154,13 +171,13 @@ function matchArrivals(sentence: Sentence): VoiceCommand | null {
   return isArrivalRequest ? { kind: 'arrivals', line, stop } : null;
 }
 
-function matchDialogueCommand({ hasIntent }: Sentence): VoiceCommand | null {
+function matchDialogueCommand({ hasIntent }: Sentence): CompleteCommand | null {
   if (hasIntent('whereAmI')) return { kind: 'whereAmI' };
   if (hasIntent('repeat')) return { kind: 'repeat' };
   return hasIntent('help') ? { kind: 'help' } : null;
 }
 
-function matchAmbiguousTrip(sentence: Sentence): VoiceCommand | null {
+function matchAmbiguousTrip(sentence: Sentence): CompleteCommand | null {
   const { coreText, intents, values } = sentence;
   const startsWithPreposition = [values.ambiguousFrom, values.to].some(
     (phrases) => phrases.trimStart(coreText) !== coreText,
@@ -173,16 +190,17 @@ function matchAmbiguousTrip(sentence: Sentence): VoiceCommand | null {
 /**
  * Matches a line or a stop without a recognized intent, such as "has the 120 gone by" or "4512".
  */
-function matchValuesWithoutIntent(sentence: Sentence): VoiceCommand | null {
+function matchValuesWithoutIntent(sentence: Sentence): CompleteCommand | null {
   const { article, lineWord } = sentence.values;
   const { line, stop } = extractLineAndStop(sentence);
   const valuePattern = new RegExp(`(?:^|(?:${article.source}|${lineWord.source}) )[a-z]?\\d`);
-  const hasValue = (line ?? stop) !== null && valuePattern.test(sentence.coreText);
+  const hasName = [LINE_TOKEN, CORNER_TOKEN].some((token) => sentence.text.includes(token));
+  const hasValue = (line ?? stop) !== null && (hasName || valuePattern.test(sentence.coreText));
   return hasValue ? { kind: 'arrivals', line, stop } : null;
 }
 
 /** Matches a sentence that mentions a screen and that no earlier rule matched. */
-function matchMentionedScreen({ text, coreText, screens }: Sentence): VoiceCommand | null {
+function matchMentionedScreen({ text, coreText, screens }: Sentence): CompleteCommand | null {
   const screen =
     (['tours', 'settings', 'cards', 'lines', 'plan', 'arrivals', 'bikes'] as const).find((name) =>
       screens[name].isFoundIn(text),
@@ -190,19 +208,23 @@ function matchMentionedScreen({ text, coreText, screens }: Sentence): VoiceComma
   return screen ? { kind: 'openScreen', screen } : null;
 }
 
-function matchAmbiguousRepeat({ hasIntent }: Sentence): VoiceCommand | null {
+function matchAmbiguousRepeat({ hasIntent }: Sentence): CompleteCommand | null {
   return hasIntent('again') ? { kind: 'repeat' } : null;
 }
 
 /** The first matching rule determines the command, so the most specific rules come first. */
-export const COMMAND_RULES: readonly CommandRule[] = [
+const COMMAND_RULES: readonly CommandRule[] = [
   matchShortAnswer,
   matchOpenScreen,
   matchTaxi,
+  matchReminder,
   matchAlarm,
+  matchSave,
   matchReplan,
   matchGuidance,
+  matchLinesToPlace,
   matchTrip,
+  matchTimetable,
   matchNearestTarget,
   matchTopic,
   matchArrivals,
@@ -212,3 +234,11 @@ export const COMMAND_RULES: readonly CommandRule[] = [
   matchMentionedScreen,
   matchAmbiguousRepeat,
 ];
+
+export function matchCommand(sentence: Sentence): CompleteCommand {
+  for (const matchRule of COMMAND_RULES) {
+    const command = matchRule(sentence);
+    if (command) return command;
+  }
+  return { kind: 'unknown' };
+}

@@ -1,3 +1,6 @@
+import { listLineSynonyms } from '@ochava/engine/search/search-vocabulary.ts';
+
+import { CORNER_TOKEN, LINE_TOKEN, spellLineLetters } from './mask-names';
 import type { Sentence } from './sentence';
 import type { LineAndStop, StopReference } from './voice-command';
 
@@ -13,20 +16,37 @@ function findFirstMatch(text: string, patterns: readonly string[]): RegExpExecAr
   return patterns.map((pattern) => new RegExp(pattern).exec(text)).find((match) => match !== null);
 }
 
-/** Extracts a number after "stop", or any number of four or more digits. */
-function extractStopCode({ text, values }: Sentence): Extraction {
-  const { stopWord, numberWord, unit, month } = values;
+/** Extracts a number after "stop", or a number of four or more digits that follows no name. */
+function extractStopCode({ text, values, isKnownWord }: Sentence): Extraction {
+  const { stopWord, numberWord, unit, month, streetWord } = values;
   const match = findFirstMatch(text, [
     `${stopWord.source} (?:${numberWord.source} )?(\\d{4,}|\\d+(?: \\d+)*)\\b(?! ${unit.source}| ${month.source})`,
-    `\\b(\\d{4,})\\b(?! ${unit.source})`,
+    `(?<!${streetWord.source} )\\b(\\d{4,})\\b(?! ${unit.source})`,
   ]);
+  const previousWord = /([a-z]{3,}) $/.exec(text.slice(0, match?.index))?.[1];
+  const isHouseNumber = /^\d/.test(match?.[0] ?? '') && previousWord && !isKnownWord(previousWord);
+  if (isHouseNumber) return { value: null, remainingText: text };
   return {
     value: match?.[1]?.replaceAll(' ', '') ?? null,
     remainingText: match ? text.replace(match[0], SEPARATOR) : text,
   };
 }
 
-function extractLine(text: string, { values }: Sentence): Extraction {
+/** Returns the colour or other branch word at the start of `text`, as in "green at stop 4512". */
+function findBranchWord(text: string, { values }: Sentence): string | undefined {
+  const [word = ''] = text.trim().split(' ');
+  return listLineSynonyms(word).length > 0 && !values.functionWord.isEqualTo(word)
+    ? word
+    : undefined;
+}
+
+function extractLine(text: string, sentence: Sentence): Extraction {
+  const { values, restoreSpelling } = sentence;
+  if (text.includes(LINE_TOKEN)) {
+    const value = spellLineLetters(restoreSpelling(LINE_TOKEN), sentence);
+    return { value, remainingText: text.replace(LINE_TOKEN, SEPARATOR) };
+  }
+
   const { lineWord, vehicle, unit, month, lineLetters, ambiguousLetter, stopPreposition, to } =
     values;
   const phraseEnd = `(?=$| \\${SEPARATOR}| ${stopPreposition.source}| ${to.source})`;
@@ -38,7 +58,9 @@ function extractLine(text: string, { values }: Sentence): Extraction {
 
   const match = findFirstMatch(text, [
     `${marker} ${name}`,
-    `(?<!${stopPreposition.source} )${name}`,
+    `${values.article.source} ${name}`,
+    // A number inside a stop's name, as in "at Main and 9", is no line.
+    `(?<!${stopPreposition.source} [^${SEPARATOR}]*|${values.streetWord.source} |${values.conjunction.source} )${name}(?! ${values.streetWord.source})`,
     `${lineWord.source} ()${letter}`,
     `${values.article.source} ()(${plainLetter})(?:${phraseEnd}| ${marker})`,
   ]);
@@ -46,7 +68,12 @@ function extractLine(text: string, { values }: Sentence): Extraction {
 
   const [matchedText, number = '', letterWord = ''] = match;
   const line = `${number.replace(' ', '')} ${lineLetters.get(letterWord) ?? letterWord}`;
-  return { value: line.trim().toUpperCase(), remainingText: text.replace(matchedText, SEPARATOR) };
+  const branchWord = findBranchWord(text.slice(match.index + matchedText.length), sentence);
+  const appendBranch = (part: string): string => (branchWord ? `${part} ${branchWord}` : part);
+  return {
+    value: appendBranch(line.trim().toUpperCase()),
+    remainingText: text.replace(appendBranch(matchedText), SEPARATOR),
+  };
 }
 
 /** Splits `text` at the values and the phrases of a command. */
@@ -58,6 +85,9 @@ function splitIntoClauses(text: string, { intents, values }: Sentence): string[]
     implicitCancel,
     cancel,
     alarm,
+    intents.serviceStart,
+    intents.serviceEnd,
+    intents.frequency,
     arrival,
     values.vehicle,
     values.here,
@@ -94,9 +124,16 @@ export function createStopReference(name: string, sentence: Sentence): StopRefer
 }
 
 function extractUnnumberedStop(text: string, sentence: Sentence): StopReference | null {
-  const { here, favorite } = sentence.values;
-  const name = extractStopName(text, sentence);
+  const { here, favorite, alightingStop, tripDestination } = sentence.values;
+  const name = extractStopName(
+    tripDestination.removeFrom(alightingStop.removeFrom(text)),
+    sentence,
+  );
+  if (text.includes(CORNER_TOKEN) && !name?.includes(CORNER_TOKEN))
+    return createStopReference(CORNER_TOKEN, sentence);
   if (name) return createStopReference(name, sentence);
+  if (alightingStop.isFoundIn(text)) return { kind: 'trip', role: 'alighting' };
+  if (tripDestination.isFoundIn(sentence.text)) return { kind: 'trip', role: 'destination' };
   if (favorite.isFoundIn(text)) return { kind: 'favorite' };
   return here.isFoundIn(text) ? { kind: 'here' } : null;
 }

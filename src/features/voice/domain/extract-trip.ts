@@ -6,7 +6,7 @@ interface EndpointTexts {
   readonly destinationText: string;
 }
 
-function cleanPlaceName(text: string, { values, restoreSpelling }: Sentence): string | null {
+export function cleanPlaceName(text: string, { values, restoreSpelling }: Sentence): string | null {
   const name = values.destinationPrefix.trimStart(values.closer.trimEnd(text));
   return name === '' || values.here.isEqualTo(text) ? null : restoreSpelling(name);
 }

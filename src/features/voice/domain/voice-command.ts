@@ -1,3 +1,5 @@
+import type { SpokenTime } from './spoken-time';
+
 export const SCREEN_NAMES = [
   'addCard',
   'recharge',
@@ -21,7 +23,7 @@ export const SCREEN_NAMES = [
 export type ScreenName = (typeof SCREEN_NAMES)[number];
 
 export const TRAVEL_MODES = ['walk', 'bike', 'bus'] as const;
-type TravelMode = (typeof TRAVEL_MODES)[number];
+type TravelMode = (typeof TRAVEL_MODES)[number] | 'ownBike';
 
 export type NearestTarget = 'stop' | 'bike' | 'dock' | 'recharge';
 
@@ -32,20 +34,41 @@ export type StopReference =
   | { readonly kind: 'name'; readonly name: string }
   /** "My stop" or "my favorite", without a label. */
   | { readonly kind: 'favorite' }
+  /** A stop of the running trip, as in "where I get off" or "my destination". */
+  | { readonly kind: 'trip'; readonly role: 'alighting' | 'destination' }
   | { readonly kind: 'here' };
 
 /** A value that the rider did not say is null. */
 export interface LineAndStop {
-  /** The line's short name, such as "120", "107 R" or "D6". */
+  /** The line as spoken, such as "120", "107 R", "122 green" or "Blue". */
   readonly line: string | null;
   readonly stop: StopReference | null;
 }
 
-export interface TripValues {
+/** The rider's stored trip options apply to every option that is absent. */
+export interface SpokenTripOptions {
+  readonly mode?: TravelMode | null;
+  readonly stepFree?: true;
+  readonly lessWalking?: true;
+}
+
+export interface TimetableValues extends LineAndStop {
+  /** Null requests the departures at `time` or, without an hour, a summary of the day. */
+  readonly edge: 'first' | 'last' | null;
+  readonly time?: SpokenTime;
+}
+
+export interface TripValues extends SpokenTripOptions {
   readonly destination: string | null;
   /** The origin's name, or null for the current location. */
   readonly origin: string | null;
-  readonly mode: TravelMode | null;
+  readonly time?: SpokenTime;
+}
+
+export interface AlarmSelection extends LineAndStop {
+  readonly isAll: boolean;
+  /** True if the rider said "reminder" and not "alarm". */
+  readonly isReminder: boolean;
 }
 
 type PlainCommandKind =
@@ -58,33 +81,56 @@ type PlainCommandKind =
   | 'balance'
   | 'listAlarms'
   | 'fares'
-  | 'parkingRate'
+  | 'taxiFare'
   | 'news'
-  | 'orderTaxi'
   | 'cancelTaxi'
   | 'taxiStatus'
   | 'whereAmI'
   | 'repeat'
+  /** Requests the rest of the last list. */
+  | 'more'
   | 'help'
   | 'yes'
-  /**
-   * Declines a question. It also covers "never mind" and a negated command such as "don't cancel my
-   * taxi".
-   */
+  /** Declines a question. It also covers "never mind". */
   | 'no'
+  /** A negated command, such as "don't cancel my taxi". */
+  | 'negated'
   | 'unknown';
 
-export type VoiceCommand =
+export type CompleteCommand =
   | ({ readonly kind: 'arrivals' | 'setAlarm' } & LineAndStop)
-  | ({ readonly kind: 'cancelAlarm'; readonly isAll: boolean } & LineAndStop)
-  | ({ readonly kind: 'planTrip' } & TripValues)
+  | ({ readonly kind: 'timetable' } & TimetableValues)
+  | ({ readonly kind: 'cancelAlarm' } & AlarmSelection)
+  | ({ readonly kind: 'planTrip' | 'remindToLeave' } & TripValues)
+  /** Plans the selected trip again with other options, as in "without stairs". */
+  | ({ readonly kind: 'refineTrip' } & SpokenTripOptions)
+  /** "Which buses go to the zoo?" or, with a line, "Does the 120 go to the zoo?" */
+  | { readonly kind: 'linesToPlace'; readonly line: string | null; readonly place: string | null }
+  /** A null `stop` or `place` means "this stop" or "this place". */
+  | {
+      readonly kind: 'saveStop';
+      readonly stop: StopReference | null;
+      readonly label: string | null;
+    }
+  | { readonly kind: 'savePlace'; readonly place: string | null; readonly label: string | null }
+  /** An absent or null `place` means the current location. */
+  | { readonly kind: 'orderTaxi' | 'parkingRate'; readonly place?: string | null }
   | { readonly kind: 'alerts'; readonly line: string | null }
   /** Requests a line's route, as in "Where does the 120 go?" */
   | { readonly kind: 'lineRoute'; readonly line: string }
-  | { readonly kind: 'nearest'; readonly target: NearestTarget }
+  | { readonly kind: 'nearest'; readonly target: NearestTarget; readonly place?: string }
   /** "Open the news" only opens the screen; "show me the news" is the `news` command. */
   | { readonly kind: 'openScreen'; readonly screen: ScreenName }
   | { readonly kind: PlainCommandKind };
+
+/** A command whose sentence has further words that change its meaning. */
+export interface PartialCommand {
+  readonly kind: 'partial';
+  readonly command: CompleteCommand;
+  readonly unparsedText: string;
+}
+
+export type VoiceCommand = CompleteCommand | PartialCommand;
 
 const STATE_CHANGING_KINDS: readonly VoiceCommand['kind'][] = [
   'setAlarm',
@@ -93,6 +139,9 @@ const STATE_CHANGING_KINDS: readonly VoiceCommand['kind'][] = [
   'endGuidance',
   'orderTaxi',
   'cancelTaxi',
+  'saveStop',
+  'savePlace',
+  'remindToLeave',
   'yes',
 ];
 

@@ -4,10 +4,18 @@ import { describeArrivalTime } from '@/core/transit/arrival-messages';
 import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 import { formatAlarmTarget } from '@/features/alarms/data/alarm-messages';
 import type { AlarmOutcome } from '@/features/alarms/data/alarm-service';
-import { type Alarm, listActiveAlarms } from '@/features/alarms/domain/alarm';
+import {
+  type Alarm,
+  createProximityAlarm,
+  createVehicleAlarm,
+  listActiveAlarms,
+} from '@/features/alarms/domain/alarm';
+import { evaluateAlarm } from '@/features/alarms/domain/alarm-triggers';
+import { describeReminder } from '@/features/reminders/data/reminder-messages';
+import { listPendingReminders } from '@/features/reminders/domain/reminder';
 
 import { containsAllWords } from '../../domain/match-names';
-import type { LineAndStop } from '../../domain/voice-command';
+import type { AlarmSelection, LineAndStop } from '../../domain/voice-command';
 import { describeStopArrivals, loadStopArrivals } from './arrival-replies';
 import { findStops } from './find-stops';
 import { findRunningGuidance } from './guidance-replies';
@@ -29,6 +37,20 @@ function createAlarmRow({ t }: ReplyContext, alarm: Alarm): ReplyRow {
   return { topic: 'alarm', title: formatAlarmTarget(alarm, t), subtitle };
 }
 
+/** Sets `alarm` unless it would ring at once, in which case the reply is `dueSpeech`. */
+async function setAlarmUnlessDue(
+  context: ReplyContext,
+  alarm: Alarm,
+  dueSpeech: string,
+): Promise<VoiceReply> {
+  const { core, trips, t } = context;
+  const needsFix = !alarm.arrival && (await trips.alarmService.preparePermissions()) === 'granted';
+  const fix = needsFix ? await core.locationService.getCurrentLocation() : null;
+  return evaluateAlarm(alarm, fix, context.getNow())?.kind === 'fired'
+    ? { speech: joinSentences(dueSpeech, t('voice.alarms.notSet')) }
+    : replyWithOutcome(await trips.alarmService.setAlarm(alarm));
+}
+
 /** Sets a vehicle alarm if `resolvedStop` has a line, and otherwise a stop alarm. */
 async function setAlarmAtStop(
   context: ReplyContext,
@@ -36,7 +58,16 @@ async function setAlarmAtStop(
 ): Promise<VoiceReply> {
   const { t, formatters, trips } = context;
   const { stop, lines } = resolvedStop;
-  if (lines.length === 0) return replyWithOutcome(await trips.alarmService.setStopAlarm(stop));
+  const { getAlarmOptions } = trips.alarmService;
+  if (lines.length === 0) {
+    const alarm = createProximityAlarm('stop', stop, getAlarmOptions());
+    const distance = formatters.formatSpokenDistance(alarm.radiusM);
+    return setAlarmUnlessDue(
+      context,
+      alarm,
+      t('voice.alarms.stopInRange', { name: stop.name, distance }),
+    );
+  }
 
   const arrivals = await loadStopArrivals(context, resolvedStop);
   const options = arrivals.groups.flatMap(({ line, headsign, running }) =>
@@ -44,7 +75,12 @@ async function setAlarmAtStop(
       topic: 'alarm',
       title: formatLineToHeadsign(t, line, headsign),
       subtitle: describeArrivalTime(formatters, display),
-      action: () => trips.alarmService.setVehicleAlarm(stop, arrival).then(replyWithOutcome),
+      action: (nextContext) =>
+        setAlarmUnlessDue(
+          nextContext,
+          createVehicleAlarm(stop, arrival, getAlarmOptions()),
+          t('voice.alarms.vehicleInRange', { line: line.shortName, name: stop.name }),
+        ),
     })),
   );
   if (options.length > 1)
@@ -55,28 +91,62 @@ async function setAlarmAtStop(
   return addOutdatedNotice(arrivals, { speech: joinSentences(t('voice.alarms.notSet'), reason) });
 }
 
-export async function setAlarm(context: ReplyContext, values: LineAndStop): Promise<VoiceReply> {
-  const { line, stop } = values;
-  // During a trip, "my stop" refers to the alighting stop.
-  if (!line && stop?.kind === 'favorite' && findRunningGuidance(context))
-    return replyWithOutcome(await context.trips.guidanceService.setGuidanceAlarm('alighting'));
-  return resolveStop(context, { line, stop, continueWithStop: setAlarmAtStop });
+/** During a trip, "my stop" is the alighting stop. Returns null for a stop outside the trip. */
+function setTripAlarm(
+  context: ReplyContext,
+  { line, stop }: LineAndStop,
+): Promise<VoiceReply> | null {
+  const role = findTripRole(stop);
+  if (line || !role || !findRunningGuidance(context)) return null;
+  return context.trips.guidanceService.setGuidanceAlarm(role).then(replyWithOutcome);
+}
+
+function findTripRole(stop: LineAndStop['stop']): 'alighting' | 'destination' | null {
+  if (stop?.kind === 'favorite') return 'alighting';
+  return stop?.kind === 'trip' ? stop.role : null;
+}
+
+export function setAlarm(context: ReplyContext, { line, stop }: LineAndStop): Promise<VoiceReply> {
+  return resolveStop(context, {
+    line,
+    stop,
+    continueWithStop: setAlarmAtStop,
+    interceptStop: setTripAlarm,
+  });
+}
+
+interface DeletableRow extends ReplyRow {
+  readonly deleteItem: () => Promise<AlarmOutcome>;
+}
+
+function listReminderRows({ trips, formatters, getNow }: ReplyContext): DeletableRow[] {
+  const { store, deleteReminder } = trips.reminderService;
+  return listPendingReminders(store.getState().reminders).map((reminder) => ({
+    topic: 'alarm',
+    title: describeReminder(formatters, reminder, getNow()).title,
+    deleteItem: () => deleteReminder(reminder.id),
+  }));
 }
 
 export function replyWithAlarms(context: ReplyContext): VoiceReply {
   const { t, formatters } = context;
-  const rows = getActiveAlarms(context).map((alarm) => createAlarmRow(context, alarm));
-  if (rows.length === 0) return { speech: t('voice.alarms.none'), href: '/alarms' };
-  const targets = formatters.formatList(rows.map(({ title }) => title));
-  return { speech: t('voice.alarms.list', { count: rows.length, targets }), rows, href: '/alarms' };
+  const alarmRows = getActiveAlarms(context).map((alarm) => createAlarmRow(context, alarm));
+  const reminderRows = listReminderRows(context);
+  const describeRows = (key: 'list' | 'reminders', rows: readonly ReplyRow[]): string =>
+    t(`voice.alarms.${key}`, {
+      count: rows.length,
+      targets: formatters.formatList(rows.map(({ title }) => title)),
+    });
+  const speech = joinSentences(
+    alarmRows.length > 0 ? describeRows('list', alarmRows) : t('voice.alarms.none'),
+    reminderRows.length > 0 && describeRows('reminders', reminderRows),
+  );
+  return { speech, rows: [...alarmRows, ...reminderRows], href: '/alarms' };
 }
 
-async function deleteAlarms(
-  { trips }: ReplyContext,
-  alarms: readonly Alarm[],
-): Promise<VoiceReply> {
+async function deleteRows(rows: readonly DeletableRow[]): Promise<VoiceReply> {
   const messages: string[] = [];
-  for (const alarm of alarms) messages.push((await trips.alarmService.deleteAlarm(alarm)).message);
+  for (const row of rows) messages.push((await row.deleteItem()).message);
   return { speech: joinSentences(...messages), href: '/alarms' };
 }
 
@@ -84,29 +154,35 @@ async function findAlarms(context: ReplyContext, { line, stop }: LineAndStop): P
   const stops = stop && (await findStops(context, stop, []));
   const isOnLine = ({ arrival }: Alarm): boolean =>
     !line || (arrival !== null && matchLines([arrival.line], line).length > 0);
-  const isAtStop = ({ arrival, targetId, targetName }: Alarm): boolean =>
+  const isAtStop = ({ arrival, guidance, targetId, targetName }: Alarm): boolean =>
     !stop ||
+    guidance?.role === findTripRole(stop) ||
     (stops ?? []).some(({ id }) => id === (arrival?.stopId ?? targetId)) ||
     (stop.kind === 'name' && containsAllWords(targetName, stop.name));
   return getActiveAlarms(context).filter((alarm) => isOnLine(alarm) && isAtStop(alarm));
 }
 
+/** "Reminder" means an alarm only if there is no reminder to leave. */
 export async function cancelAlarm(
   context: ReplyContext,
-  values: LineAndStop & { readonly isAll: boolean },
+  selection: AlarmSelection,
 ): Promise<VoiceReply> {
-  const { t } = context;
-  const alarms = await findAlarms(context, values);
-  if (alarms.length === 0) {
+  const { t, trips } = context;
+  const { isReminder, isAll, line, stop } = selection;
+  const reminderRows = isReminder ? listReminderRows(context) : [];
+  const alarmRows = (await findAlarms(context, selection)).map((alarm): DeletableRow => ({
+    ...createAlarmRow(context, alarm),
+    deleteItem: () => trips.alarmService.deleteAlarm(alarm),
+  }));
+  const rows = reminderRows.length > 0 ? reminderRows : alarmRows;
+  if (rows.length === 0) {
     const reply = replyWithAlarms(context);
-    const caption = reply.rows && t('voice.alarms.notFound');
+    const caption = reply.rows?.length ? t('voice.alarms.notFound') : undefined;
     return { ...reply, caption, speech: joinSentences(caption, reply.speech) };
   }
-  if (alarms.length === 1 || values.isAll) return deleteAlarms(context, alarms);
 
-  const options = alarms.map((alarm): ReplyOption => ({
-    ...createAlarmRow(context, alarm),
-    action: (nextContext) => deleteAlarms(nextContext, [alarm]),
-  }));
+  const isUnmatchedReference = isReminder && (line !== null || stop !== null || rows === alarmRows);
+  if ((rows.length === 1 || isAll) && !isUnmatchedReference) return deleteRows(rows);
+  const options = rows.map((row): ReplyOption => ({ ...row, action: () => deleteRows([row]) }));
   return askChoice(context, t('voice.alarms.prompt'), options);
 }

@@ -1,54 +1,59 @@
-import { type Notice, selectNotices } from '@ochava/contract';
+import {
+  type Notice,
+  selectNotices,
+  type StopArrivals as ArrivalsResponse,
+} from '@ochava/contract';
 
-import { getServiceMessagesQuery } from '@/core/api/city-queries';
 import { getStopHref } from '@/core/navigation/hrefs';
 import { type ArrivalGroup, groupArrivals } from '@/core/transit/arrival-groups';
 import { describeArrivalGroup } from '@/core/transit/arrival-messages';
 import { describeNotices } from '@/core/transit/notice-messages';
 import { getStopSubject } from '@/core/transit/notice-subjects';
+import { describeNoArrivals } from '@/core/transit/stop-messages';
 import { getArrivalsQuery } from '@/features/arrivals/data/arrivals-queries';
 
-import { addOutdatedNotice, loadCurrentData } from './load-data';
+import { addOutdatedNotice, loadCurrentData, loadServiceMessages } from './load-data';
 import { joinSentences, MAX_SPOKEN_ITEM_COUNT } from './questions';
-import type { ResolvedStop } from './resolve-stop';
+import { isNamedLine, type ResolvedStop } from './resolve-stop';
 import type { ReplyContext, VoiceReply } from './voice-reply';
 
 interface StopArrivals extends Pick<VoiceReply, 'outdatedNotice'> {
+  readonly response: ArrivalsResponse;
   readonly groups: readonly ArrivalGroup[];
   readonly notices: readonly Notice[];
 }
 
 export async function loadStopArrivals(
   context: ReplyContext,
-  { stop, lines }: ResolvedStop,
+  resolvedStop: ResolvedStop,
 ): Promise<StopArrivals> {
+  const { stop, lines } = resolvedStop;
   const [{ data, outdatedNotice }, messages] = await Promise.all([
     loadCurrentData(context, (transitApi) => getArrivalsQuery(transitApi, stop)),
-    loadCurrentData(context, getServiceMessagesQuery).catch(() => ({
-      data: { alerts: [], notices: [] },
-    })),
+    loadServiceMessages(context),
   ]);
   const groups = groupArrivals(
     [...data.arrivals, ...data.arrivalsAfterClosure],
-    messages.data.alerts,
+    messages.alerts,
     context.getNow(),
-  ).filter(({ line }) => lines.length === 0 || lines.some(({ id }) => id === line.id));
+  ).filter(({ line }) => isNamedLine(resolvedStop, line.id));
   const lineIds = lines.length > 0 ? lines.map(({ id }) => id) : stop.lineIds;
   const subject = getStopSubject({ ...stop, lineIds });
-  const notices = selectNotices(messages.data.notices, subject, { start: context.getNow() });
-  return { groups, notices, outdatedNotice };
+  const notices = selectNotices(messages.notices, subject, { start: context.getNow() });
+  return { response: data, groups, notices, outdatedNotice };
 }
 
 /** Returns the sentences that describe the arrivals, or the reason why there are none. */
 export function describeStopArrivals(
   { t, formatters }: ReplyContext,
   { stop, lines }: ResolvedStop,
-  { groups, outdatedNotice }: StopArrivals,
+  { response, groups, outdatedNotice }: StopArrivals,
 ): string {
   const line = formatters.formatList(lines.map(({ shortName }) => shortName));
   if (groups.length === 0) {
     if (line && !lines.some(({ id }) => stop.lineIds.includes(id)))
       return t('voice.arrivals.notServed', { line });
+    if (response.isDropOffOnly) return describeNoArrivals(formatters, response);
     if (outdatedNotice) return t('arrivals.cacheExpiredMessage');
     return line ? t('voice.arrivals.noneOnLine', { line }) : t('arrivals.noArrivalsMessage');
   }
@@ -59,25 +64,35 @@ export function describeStopArrivals(
   const count = groups.length - spokenGroups.length;
   return joinSentences(
     ...spokenGroups.map((group) => describeArrivalGroup(formatters, group)),
-    count > 0 && t('voice.moreOnScreen', { count }),
+    count > 0 && t('voice.more.results', { count }),
   );
 }
 
+/** @param spokenKeys - The keys of the groups that earlier replies have read. */
 export async function replyWithArrivals(
   context: ReplyContext,
   resolvedStop: ResolvedStop,
+  spokenKeys: readonly string[] = [],
 ): Promise<VoiceReply> {
   const { stop } = resolvedStop;
-  const arrivals = await loadStopArrivals(context, resolvedStop);
+  const allArrivals = await loadStopArrivals(context, resolvedStop);
+  const groups = allArrivals.groups.filter(({ key }) => !spokenKeys.includes(key));
+  if (groups.length === 0 && spokenKeys.length > 0) return { speech: context.t('voice.more.none') };
+
+  const arrivals = { ...allArrivals, groups };
+  const arrivalGroups = groups.slice(0, MAX_SPOKEN_ITEM_COUNT);
+  const nextSpokenKeys = [...spokenKeys, ...arrivalGroups.map(({ key }) => key)];
   const description = describeStopArrivals(context, resolvedStop, arrivals);
   return addOutdatedNotice(arrivals, {
     speech: joinSentences(
       `${stop.name}. ${description}`,
-      describeNotices(context.formatters, arrivals.notices),
+      spokenKeys.length === 0 && describeNotices(context.formatters, arrivals.notices),
     ),
     caption: arrivals.groups.length > 0 ? stop.name : `${stop.name}. ${description}`,
-    arrivalGroups: arrivals.groups.slice(0, MAX_SPOKEN_ITEM_COUNT),
+    arrivalGroups,
+    stop,
     href: getStopHref(stop),
-    refreshReply: (nextContext) => replyWithArrivals(nextContext, resolvedStop),
+    refreshReply: (nextContext) => replyWithArrivals(nextContext, resolvedStop, spokenKeys),
+    readMore: (nextContext) => replyWithArrivals(nextContext, resolvedStop, nextSpokenKeys),
   });
 }

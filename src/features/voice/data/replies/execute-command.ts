@@ -12,10 +12,16 @@ import {
   replyWithLineRoute,
   replyWithNews,
 } from './information-replies';
+import { replyWithLinesToPlace } from './line-replies';
 import { replyAboutNearby } from './nearby-replies';
+import { replyToPartialCommand } from './partial-replies';
+import { replyDeclined } from './questions';
+import { remindToLeave } from './reminder-replies';
 import { resolveStop } from './resolve-stop';
+import { savePlace, saveStop } from './save-replies';
 import { replyWithTaxiStatus, requestTaxiCancellation, requestTaxiOrder } from './taxi-replies';
-import { planTrip } from './trip-replies';
+import { replyWithTimetable } from './timetable-replies';
+import { planTrip, refineTrip } from './trip-replies';
 import type { ReplyContext, VoiceReply } from './voice-reply';
 
 const SCREENS = {
@@ -49,10 +55,39 @@ function replyWithHelp({ t }: ReplyContext): VoiceReply {
 function buildReply(
   context: ReplyContext,
   command: VoiceCommand,
+  lastReply: VoiceReply | null,
 ): VoiceReply | Promise<VoiceReply> | null {
   switch (command.kind) {
     case 'arrivals':
-      return resolveStop(context, { ...command, continueWithStop: replyWithArrivals });
+      return resolveStop(context, {
+        ...command,
+        canAssumeStop: true,
+        continueWithStop: replyWithArrivals,
+      });
+    case 'timetable':
+      return resolveStop(context, {
+        ...command,
+        canAssumeStop: true,
+        continueWithStop: (nextContext, stop) => replyWithTimetable(nextContext, stop, command),
+      });
+    case 'linesToPlace':
+      return replyWithLinesToPlace(context, command);
+    case 'refineTrip':
+      return refineTrip(context, command);
+    case 'remindToLeave':
+      return remindToLeave(context, command);
+    case 'saveStop':
+      return saveStop(context, command, lastReply);
+    case 'savePlace':
+      return savePlace(context, command);
+    case 'partial':
+      return replyToPartialCommand(
+        context,
+        command,
+        async (nextContext) =>
+          (await executeCommand(nextContext, command.command, lastReply)) ??
+          replyDeclined(nextContext),
+      );
     case 'planTrip':
       return planTrip(context, command);
     case 'startGuidance':
@@ -76,8 +111,9 @@ function buildReply(
     case 'lineRoute':
       return replyWithLineRoute(context, command.line);
     case 'nearest':
-      return replyAboutNearby(context, command.target);
+      return replyAboutNearby(context, command.target, command.place);
     case 'parkingRate':
+      return replyAboutNearby(context, command.kind, command.place);
     case 'whereAmI':
       return replyAboutNearby(context, command.kind);
     case 'fares':
@@ -85,7 +121,9 @@ function buildReply(
     case 'news':
       return replyWithNews(context);
     case 'orderTaxi':
-      return requestTaxiOrder(context);
+      return requestTaxiOrder(context, command.place);
+    case 'taxiFare':
+      return { speech: context.t('voice.taxi.fareUnknown') };
     case 'cancelTaxi':
       return requestTaxiCancellation(context);
     case 'taxiStatus':
@@ -96,7 +134,10 @@ function buildReply(
       const { href, titleKey } = SCREENS[command.screen];
       return { speech: context.t('voice.opening', { screen: context.t(titleKey) }), href };
     }
+    case 'negated':
+      return replyDeclined(context);
     case 'repeat':
+    case 'more':
     case 'yes':
     case 'no':
     case 'unknown':
@@ -108,11 +149,13 @@ function buildReply(
 export async function executeCommand(
   context: ReplyContext,
   command: VoiceCommand,
+  lastReply: VoiceReply | null,
 ): Promise<VoiceReply | null> {
-  const reply = await buildReply(context, command);
+  const reply = await buildReply(context, command, lastReply);
   if (!reply || isStateChanging(command)) return reply;
   return {
     ...reply,
-    refreshReply: async (nextContext) => (await executeCommand(nextContext, command)) ?? reply,
+    refreshReply: async (nextContext) =>
+      (await executeCommand(nextContext, command, lastReply)) ?? reply,
   };
 }

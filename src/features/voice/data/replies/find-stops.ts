@@ -1,4 +1,10 @@
-import { findNearbyStops, groupPlatforms, type Line, type Stop } from '@ochava/contract';
+import {
+  findNearbyStops,
+  groupPlatforms,
+  type Line,
+  type Point,
+  type Stop,
+} from '@ochava/contract';
 import { matchStops } from '@ochava/engine/search/stop-search.ts';
 
 import { getStopsQuery } from '@/core/api/city-queries';
@@ -28,6 +34,11 @@ export function findFavoriteStops(
     .flatMap((favorite) => resolveFavoriteStop(favorite, stops) ?? []);
 }
 
+/** Every stop qualifies if `lines` is empty. */
+function isServedBy({ lineIds }: Stop, lines: readonly Line[]): boolean {
+  return lines.length === 0 || lines.some(({ id }) => lineIds.includes(id));
+}
+
 function findNamedStops(
   context: ReplyContext,
   stops: readonly Stop[],
@@ -52,8 +63,7 @@ export async function findStops(
   lines: readonly Line[],
 ): Promise<Stop[] | null> {
   const allStops = await loadCachedData(context, getStopsQuery);
-  const isCandidate = ({ lineIds }: Stop): boolean =>
-    lines.length === 0 || lines.some(({ id }) => lineIds.includes(id));
+  const isCandidate = (stop: Stop): boolean => isServedBy(stop, lines);
   const stopsAndStations = groupPlatforms(allStops);
 
   switch (reference.kind) {
@@ -63,6 +73,8 @@ export async function findStops(
       return findNamedStops(context, stopsAndStations, reference.name, isCandidate);
     case 'favorite':
       return findFavoriteStops(context, allStops.filter(isCandidate));
+    case 'trip':
+      return [];
     case 'here': {
       const location = await findLocation(context);
       return (
@@ -70,6 +82,32 @@ export async function findStops(
       );
     }
   }
+}
+
+const MAX_PLACE_STOP_COUNT = 6;
+
+export async function findStopsNearPlace(
+  context: ReplyContext,
+  place: Point,
+  lines: readonly Line[],
+): Promise<Stop[]> {
+  const stops = groupPlatforms(await loadCachedData(context, getStopsQuery));
+  return findNearbyStops(
+    stops.filter((stop) => isServedBy(stop, lines)),
+    place,
+  ).slice(0, MAX_PLACE_STOP_COUNT);
+}
+
+/** Returns the nearby favorite stop of `lines`, or else their nearest stop, or else their favorites. */
+export async function findUsualStops(
+  context: ReplyContext,
+  lines: readonly Line[],
+): Promise<Stop[]> {
+  const favorites = (await findStops(context, { kind: 'favorite' }, lines)) ?? [];
+  const nearestStops = (await findStops(context, { kind: 'here' }, lines)) ?? [];
+  const location = await findLocation(context);
+  const nearbyFavorites = location ? findNearbyStops(favorites, location).slice(0, 1) : [];
+  return [nearbyFavorites, nearestStops].find((stops) => stops.length > 0) ?? favorites;
 }
 
 /** The row includes the headsign, which distinguishes two stops with the same name. */

@@ -1,5 +1,3 @@
-import type { Itinerary } from '@ochava/contract';
-
 import { formatAnnouncements } from '@/features/guidance/data/announcement-text';
 import { listStatusAnnouncements } from '@/features/guidance/domain/announcement';
 import {
@@ -7,10 +5,13 @@ import {
   type GuidanceState,
   hasArrived,
 } from '@/features/guidance/domain/guidance-state';
+import { getGuidanceStartStatus } from '@/features/guidance/domain/start-rule';
 import { getEndpointName } from '@/features/planning/data/itinerary-messages';
+import type { ItinerarySelection } from '@/features/planning/data/planning-store';
 import { getItineraryTimes } from '@/features/planning/domain/itinerary-facts';
 
 import { askConfirmation, joinSentences } from './questions';
+import { formatSpokenTime } from './spoken-day';
 import { planTrip, replyWithItinerary } from './trip-replies';
 import type { ReplyContext, VoiceReply } from './voice-reply';
 
@@ -31,7 +32,7 @@ export function replyWithTripStatus(context: ReplyContext): VoiceReply {
 /** The running trip continues until the rider starts guidance on the new itinerary. */
 export function replanTrip(context: ReplyContext): Promise<VoiceReply> {
   const state = findRunningGuidance(context);
-  if (!state) return planTrip(context, { destination: null, origin: null, mode: null });
+  if (!state) return planTrip(context, { destination: null, origin: null });
   return replyWithItinerary(context, {
     origin: 'currentLocation',
     destination: getDestination(state),
@@ -40,41 +41,79 @@ export function replanTrip(context: ReplyContext): Promise<VoiceReply> {
   });
 }
 
-/**
- * Returns whether the first bus of `itinerary` has departed or, without a bus, its arrival time has
- * passed.
- */
-function isItineraryExpired(itinerary: Itinerary, now: Date): boolean {
-  const busLeg = itinerary.legs.find(({ mode }) => mode === 'bus');
-  return (busLeg ? new Date(busLeg.start) : getItineraryTimes(itinerary).end) < now;
-}
-
-export async function startGuidance(context: ReplyContext): Promise<VoiceReply> {
-  const { t, formatters, planningStore, trips } = context;
-  const selection = planningStore.selectionStore.getState();
-  const isExpired = !selection || isItineraryExpired(selection.itinerary, context.getNow());
-  const runningGuidance = findRunningGuidance(context);
-  if (isExpired && runningGuidance) return replyWithTripStatus(context);
-  if (!selection) return planTrip(context, { destination: null, origin: null, mode: null });
-  if (isExpired) {
-    const reply = await replyWithItinerary(context, { ...selection.trip, time: { kind: 'now' } });
-    return { ...reply, speech: joinSentences(t('voice.trip.expired'), reply.speech) };
-  }
-
-  const destination = getEndpointName(formatters, selection.trip.destination);
-  const isAlreadyGuided =
-    runningGuidance?.itineraryId === selection.itinerary.id &&
-    runningGuidance.destinationName === destination &&
-    !runningGuidance.isOffRoute;
-  if (isAlreadyGuided) return replyWithTripStatus(context);
-
-  const { itinerary, trip } = selection;
+async function startSelection(
+  context: ReplyContext,
+  { itinerary, trip }: ItinerarySelection,
+): Promise<VoiceReply> {
+  const { t, formatters, trips } = context;
+  const destination = getEndpointName(formatters, trip.destination);
   const name = trip.destination === 'currentLocation' ? null : destination;
   await trips.guidanceService.startGuidance(itinerary, name, trip.options);
   return {
-    // Guidance speaks its first instruction itself.
+    // Guidance speaks its destination and its first instruction itself.
     speech: '',
     rows: [{ topic: 'trip', title: t('home.runningTrip', { destination }) }],
+    href: '/guidance',
+    refreshReply: replyWithTripStatus,
+  };
+}
+
+async function planAgain(context: ReplyContext, { trip }: ItinerarySelection): Promise<VoiceReply> {
+  const reply = await replyWithItinerary(context, { ...trip, time: { kind: 'now' } });
+  return { ...reply, speech: joinSentences(context.t('voice.trip.expired'), reply.speech) };
+}
+
+export function startGuidance(context: ReplyContext): VoiceReply | Promise<VoiceReply> {
+  const { t, formatters, planningStore } = context;
+  const selection = planningStore.selectionStore.getState();
+  const guidance = findRunningGuidance(context);
+  if (!selection)
+    return guidance
+      ? replyWithTripStatus(context)
+      : planTrip(context, { destination: null, origin: null });
+
+  const { itinerary, trip } = selection;
+  const destination = getEndpointName(formatters, trip.destination);
+  switch (getGuidanceStartStatus({ itinerary, guidance, now: context.getNow() })) {
+    case 'ready':
+      return startSelection(context, selection);
+    case 'alreadyRunning':
+      return guidance?.isOffRoute
+        ? startSelection(context, selection)
+        : replyWithTripStatus(context);
+    case 'departed':
+      return guidance ? replyWithTripStatus(context) : planAgain(context, selection);
+    case 'tooEarly': {
+      const time = formatSpokenTime(context, getItineraryTimes(itinerary).start);
+      return {
+        speech: joinSentences(
+          t('voice.trip.tooEarly', { destination, time }),
+          t('voice.trip.howToRemind'),
+        ),
+      };
+    }
+    case 'replacesTrip':
+      return askConfirmation(context, {
+        kind: 'startGuidance',
+        prompt: t('voice.trip.replacePrompt', { current: guidance?.destinationName, destination }),
+        confirmTitle: t('voice.trip.replace'),
+        action: (nextContext) => startSelection(nextContext, selection),
+      });
+  }
+}
+
+/** Takes or declines guidance's offer of a new route. Resolves to null if there is none. */
+export async function answerRouteOffer(
+  { t, trips }: ReplyContext,
+  isAccepted: boolean,
+): Promise<VoiceReply | null> {
+  const { acceptOffer, declineOffer } = trips.guidanceService;
+  if (!(await (isAccepted ? acceptOffer() : declineOffer()))) return null;
+  const caption = t(isAccepted ? 'voice.trip.offerAccepted' : 'voice.trip.offerDeclined');
+  // Guidance speaks the new route itself.
+  return {
+    speech: isAccepted ? '' : caption,
+    caption,
     href: '/guidance',
     refreshReply: replyWithTripStatus,
   };

@@ -1,6 +1,5 @@
 import { getAlertText, isAlertActive, isNoticeAbout } from '@ochava/contract';
 import { matchLines } from '@ochava/engine/search/line-search.ts';
-import type { Href } from 'expo-router';
 
 import { getFaresQuery, getLinesQuery, getServiceMessagesQuery } from '@/core/api/city-queries';
 import { getLineHref } from '@/core/navigation/hrefs';
@@ -12,36 +11,14 @@ import {
   getCardName,
 } from '@/features/cards/data/balance-messages';
 import { refreshBalances } from '@/features/cards/data/refresh-balances';
-import { getLineTitle } from '@/features/lines/domain/line-title';
+import { describeLine } from '@/features/lines/domain/line-description';
 import { getLatestNewsQuery } from '@/features/news/data/news-queries';
 
 import { addOutdatedNotice, loadCachedData, loadCurrentData } from './load-data';
-import { askChoice, joinSentences, MAX_SPOKEN_ITEM_COUNT } from './questions';
+import { askChoice, MAX_SPOKEN_ITEM_COUNT } from './questions';
+import { replyWithList } from './reply-with-list';
 import { replyUnknownLine } from './resolve-stop';
 import type { ReplyContext, ReplyOption, ReplyRow, VoiceReply } from './voice-reply';
-
-interface SpokenList {
-  readonly introduction?: string;
-  readonly items: readonly (ReplyRow & { readonly speech: string })[];
-  readonly emptySpeech: string;
-  readonly href: Href;
-}
-
-/** Builds a reply with the first items and the count of the remaining ones. */
-function replyWithList(
-  { t }: ReplyContext,
-  { introduction, items, emptySpeech, href }: SpokenList,
-): VoiceReply {
-  if (items.length === 0) return { speech: emptySpeech, href };
-  const rows = items.slice(0, MAX_SPOKEN_ITEM_COUNT);
-  const count = items.length - rows.length;
-  const speech = joinSentences(
-    introduction,
-    ...rows.map((row) => row.speech),
-    count > 0 && t('voice.moreOnScreen', { count }),
-  );
-  return { speech, rows, href };
-}
 
 export async function replyWithBalances(context: ReplyContext): Promise<VoiceReply> {
   const { t, formatters, core, cardStore, city } = context;
@@ -115,7 +92,7 @@ export async function replyWithLineRoute(context: ReplyContext, name: string): P
   const lines = matchLines(await loadCachedData(context, getLinesQuery), name);
   const options = lines.map((line): ReplyOption => {
     const title = t('transit.line', { line: line.shortName });
-    const row: ReplyRow = { topic: 'trip', line, title, subtitle: getLineTitle(line) };
+    const row: ReplyRow = { topic: 'trip', line, title, subtitle: describeLine(line).title };
     const speech = `${title}: ${row.subtitle}. ${t('lines.stopCount', { count: line.stopIds.length })}.`;
     return { ...row, action: () => ({ speech, rows: [row], href: getLineHref(line.id) }) };
   });

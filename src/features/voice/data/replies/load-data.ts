@@ -1,16 +1,27 @@
-import type { Point } from '@ochava/contract';
+import type { AlertsResponse, Point } from '@ochava/contract';
 import type { UseQueryOptions } from '@tanstack/react-query';
 
+import {
+  getLinesQuery,
+  getServiceMessagesQuery,
+  getStopsQuery,
+  SERVICE_MESSAGES_QUERY_KEY,
+} from '@/core/api/city-queries';
 import { describeDataAge } from '@/core/api/data-age';
 import { getLocalAnswer } from '@/core/api/local-answer';
+import { readCachedDataset } from '@/core/api/query-client';
 import type { TransitApi } from '@/core/api/transit-api';
 import { waitForDuration } from '@/core/wait-for-duration';
 
+import type { CityNames } from '../../domain/mask-names';
 import { getReplyCaption, type ReplyContext, type VoiceReply } from './voice-reply';
+
+/** The longest wait for data that only supplements a reply. */
+const SUPPLEMENT_TIMEOUT_MS = 2000;
 
 type QueryFactory<Data> = (transitApi: TransitApi) => UseQueryOptions<Data>;
 
-interface CurrentData<Data> extends Pick<VoiceReply, 'outdatedNotice'> {
+export interface CurrentData<Data> extends Pick<VoiceReply, 'outdatedNotice'> {
   readonly data: Data;
 }
 
@@ -59,6 +70,29 @@ export async function loadCurrentData<Data>(
     const message = describeDataAge(formatters, serverClock, state);
     return { data: state.data, outdatedNotice: { title: t(state.error.messageKey), message } };
   }
+}
+
+/** Resolves to undefined if `request` fails or exceeds `SUPPLEMENT_TIMEOUT_MS`. */
+async function loadSupplement<Data>(request: Promise<Data>): Promise<Data | undefined> {
+  const timeout = waitForDuration(SUPPLEMENT_TIMEOUT_MS).then(() => undefined);
+  return Promise.race([request.catch(() => undefined), timeout]);
+}
+
+/** Resolves to the current alerts and notices or, with a slow or failing server, to the cached ones. */
+export async function loadServiceMessages(context: ReplyContext): Promise<AlertsResponse> {
+  const messages =
+    (await loadSupplement(loadCurrentData(context, getServiceMessagesQuery)))?.data ??
+    (await readCachedDataset<AlertsResponse>(context.core, SERVICE_MESSAGES_QUERY_KEY));
+  return messages ?? { alerts: [], notices: [] };
+}
+
+/** A list that cannot be loaded is empty, because most commands need neither. */
+export async function loadCityNames(context: ReplyContext): Promise<CityNames> {
+  const [lines = [], stops = []] = await Promise.all([
+    loadSupplement(loadCachedData(context, getLinesQuery)),
+    loadSupplement(loadCachedData(context, getStopsQuery)),
+  ]);
+  return { lines, stops };
 }
 
 /** Prefixes `reply` with the age of its data if the data is outdated. */

@@ -32,6 +32,7 @@ import {
   loadCurrentData,
 } from './load-data';
 import { joinSentences } from './questions';
+import { resolvePlace } from './resolve-place';
 import type { Continuation, ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
 
 /** Resolves to the place at `location`, or to null if there is none or the request fails. */
@@ -61,6 +62,7 @@ async function replyWithNearestStop(context: ReplyContext, location: Point): Pro
     }),
     rows: [{ topic: 'stop', title: name, subtitle, value: formatters.formatDistance(distanceM) }],
     href: getStopHref(stop),
+    stop,
   };
 }
 
@@ -161,11 +163,25 @@ const NEARBY_REPLIES: Readonly<
   whereAmI: replyWithPosition,
 };
 
-/** Answers a question about the rider's surroundings. */
+/** Answers a question about the surroundings of `placeName`, or of the rider if it is absent. */
 export async function replyAboutNearby(
   context: ReplyContext,
   subject: keyof typeof NEARBY_REPLIES,
+  placeName?: string | null,
 ): Promise<VoiceReply> {
+  const continueWithPlace: Continuation<Place> = async (nextContext, place) => {
+    const reply = await NEARBY_REPLIES[subject](nextContext, place);
+    const introduction = context.t('voice.nearest.around', { name: place.name });
+    const caption = reply.rows ? introduction : undefined;
+    return { ...reply, caption, speech: joinSentences(introduction, reply.speech) };
+  };
+  if (placeName)
+    return resolvePlace(
+      context,
+      { prompt: context.t('savedPlaces.pick.other'), continueWithPlace },
+      placeName,
+    );
+
   const location = await findLocation(context);
   return location
     ? NEARBY_REPLIES[subject](context, location)

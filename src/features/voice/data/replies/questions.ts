@@ -11,11 +11,14 @@ import type {
 /** Maximum number of items in a spoken list, so that the rider can remember them. */
 export const MAX_SPOKEN_ITEM_COUNT = 3;
 
+/** Maximum number of search results that a question offers, across all of its pages. */
+export const MAX_OPTION_COUNT = 9;
+
 export function joinSentences(...sentences: readonly (string | false | undefined)[]): string {
   return sentences.filter(Boolean).join(' ');
 }
 
-function describeRow({ title, subtitle }: ReplyRow): string {
+export function describeRow({ title, subtitle }: ReplyRow): string {
   return subtitle ? `${title}, ${subtitle.replaceAll(' · ', ', ')}` : title;
 }
 
@@ -25,27 +28,37 @@ export function askQuestion(question: Question, explanation?: string): VoiceRepl
   return { speech, caption: explanation, question, isInputRejected: explanation !== undefined };
 }
 
-/** Reads the options by number. The rider answers with a number, or with words of one option. */
+/**
+ * Reads the first options by number; "more" reads the next ones. The rider answers with a number, or
+ * with words of one option.
+ */
 export function askChoice(
   { t }: ReplyContext,
   prompt: string,
-  options: readonly ReplyOption[],
+  allOptions: readonly ReplyOption[],
 ): VoiceReply {
-  const optionTexts = options.map(describeRow);
-  const sentences = optionTexts.map((text, index) =>
-    t('voice.option', { number: index + 1, text }),
-  );
+  const optionTexts = allOptions.map(describeRow);
+
+  function askFromIndex(startIndex: number): VoiceReply {
+    const endIndex = startIndex + MAX_SPOKEN_ITEM_COUNT;
+    const sentences = optionTexts
+      .map((text, index) => t('voice.option', { number: index + 1, text }))
+      .slice(startIndex, endIndex);
+    const count = allOptions.length - endIndex;
+    return {
+      speech: joinSentences(...sentences, count > 0 && t('voice.more.options', { count }), prompt),
+      question: { prompt, options: allOptions.slice(0, endIndex), resolveAnswer },
+      ...(count > 0 && { readMore: () => askFromIndex(endIndex) }),
+    };
+  }
 
   const resolveAnswer: Question['resolveAnswer'] = async (context, { transcripts }) => {
     const option = transcripts
-      .map((text) => options[findOptionIndex(text, context.formatters.language, optionTexts)])
+      .map((text) => allOptions[findOptionIndex(text, context.formatters.language, optionTexts)])
       .find(Boolean);
     return option ? option.action(context) : null;
   };
-  return {
-    speech: joinSentences(...sentences, prompt),
-    question: { prompt, options, resolveAnswer },
-  };
+  return askFromIndex(0);
 }
 
 interface Confirmation {
@@ -53,6 +66,8 @@ interface Confirmation {
   readonly prompt: string;
   readonly confirmTitle: string;
   readonly action: ReplyAction;
+  /** Handles an answer that changes a value of the command. It is tried before "yes". */
+  readonly resolveCorrection?: Question['resolveAnswer'];
 }
 
 export function replyDeclined({ t }: ReplyContext): VoiceReply {
@@ -62,7 +77,7 @@ export function replyDeclined({ t }: ReplyContext): VoiceReply {
 /** Only the recognizer's most likely transcript can confirm. */
 export function askConfirmation(
   { t }: ReplyContext,
-  { kind, prompt, confirmTitle, action }: Confirmation,
+  { kind, prompt, confirmTitle, action, resolveCorrection }: Confirmation,
 ): VoiceReply {
   return {
     speech: joinSentences(prompt, t('voice.sayYesOrNo')),
@@ -72,8 +87,14 @@ export function askConfirmation(
         { topic: 'yes', title: t('voice.yes'), subtitle: confirmTitle, action },
         { topic: 'no', title: t('voice.no'), action: replyDeclined },
       ],
-      resolveAnswer: async (context, { transcripts: [transcript = ''] }) =>
-        isConfirmation(transcript, context.formatters.language, kind) ? action(context) : null,
+      resolveAnswer: async (context, answer) => {
+        const correctedReply = await resolveCorrection?.(context, answer);
+        if (correctedReply) return correctedReply;
+        const [transcript = ''] = answer.transcripts;
+        return isConfirmation(transcript, context.formatters.language, kind)
+          ? action(context)
+          : null;
+      },
     },
   };
 }

@@ -1,8 +1,10 @@
 import { isRefusal } from '../../domain/parse-answer';
 import { parseVoiceCommand } from '../../domain/parse-voice-command';
+import type { VoiceCommand } from '../../domain/voice-command';
 import { executeCommand } from './execute-command';
-import { findRunningGuidance, replyWithTripStatus } from './guidance-replies';
-import { joinSentences, replyDeclined } from './questions';
+import { answerRouteOffer, findRunningGuidance, replyWithTripStatus } from './guidance-replies';
+import { loadCityNames } from './load-data';
+import { askQuestion, joinSentences, replyDeclined } from './questions';
 import type { Question, ReplyAction, ReplyContext, VoiceReply } from './voice-reply';
 
 interface DialogueHistory {
@@ -21,6 +23,11 @@ function repeatReply(
   if (!isLastReplyRecent && findRunningGuidance(context)) return replyWithTripStatus(context);
   if (!lastReply) return { speech: context.t('voice.nothingToRepeat') };
   return lastReply.refreshReply?.(context) ?? lastReply;
+}
+
+function usesSelectedTrip(command: VoiceCommand): boolean {
+  if (command.kind === 'remindToLeave') return command.destination === null;
+  return command.kind === 'startGuidance' || command.kind === 'refineTrip';
 }
 
 function replyNotUnderstood(
@@ -42,18 +49,34 @@ export async function replyToTranscripts(
   transcripts: readonly string[],
   history: DialogueHistory,
 ): Promise<VoiceReply> {
-  const command = parseVoiceCommand(transcripts, context.formatters.language);
+  const { t, formatters } = context;
+  const { question, lastReply } = history;
+  const names = await loadCityNames(context);
+  const command = parseVoiceCommand(transcripts, formatters.language, names);
   if (command.kind === 'repeat') return repeatReply(context, history);
+  if (command.kind === 'more')
+    return (
+      lastReply?.readMore?.(context) ?? {
+        speech: joinSentences(t('voice.more.none'), question?.prompt),
+        question,
+      }
+    );
 
-  const { question } = history;
-  const isDeclined = isRefusal(transcripts[0] ?? '', context.formatters.language);
-  const answerReply = isDeclined
+  const [transcript = ''] = transcripts;
+  const answerReply = isRefusal(transcript, formatters.language)
     ? null
-    : await question?.resolveAnswer(context, { transcripts, command });
+    : await question?.resolveAnswer(context, { transcripts, command, names });
   if (answerReply) return answerReply;
+  // The selected trip is an earlier one while a question is open.
+  if (question && usesSelectedTrip(command)) return askQuestion(question, t('voice.answerFirst'));
+
+  const { kind } = parseVoiceCommand([transcript], formatters.language);
+  const isOfferAnswer = !question && (kind === 'yes' || kind === 'no');
+  const offerReply = isOfferAnswer ? await answerRouteOffer(context, kind === 'yes') : null;
+  if (offerReply) return offerReply;
   if (command.kind === 'no') return replyDeclined(context);
   return (
-    (await executeCommand(context, command)) ??
-    replyNotUnderstood(context, transcripts[0], question)
+    (await executeCommand(context, command, lastReply)) ??
+    replyNotUnderstood(context, transcript, question)
   );
 }

@@ -4,17 +4,18 @@ import { matchPlaces } from '@ochava/engine/search/match-places.ts';
 import { getStopsQuery } from '@/core/api/city-queries';
 import { getPlaceSearchQuery } from '@/core/api/place-queries';
 import { labelInexactPlace } from '@/core/transit/place-messages';
+import { formatPlaceTitle } from '@/features/saved-places/data/saved-place-messages';
 
 import { isSameName } from '../../domain/match-names';
 import {
-  isPersonalPlace,
+  findPersonalPlace,
   isPlaceNameOnly,
   parsePlaceAnswer,
   parseSearchQuery,
 } from '../../domain/parse-answer';
 import { findFavoriteStops } from './find-stops';
 import { loadCachedData } from './load-data';
-import { askChoice, askQuestion, MAX_SPOKEN_ITEM_COUNT } from './questions';
+import { askChoice, askQuestion, MAX_OPTION_COUNT, MAX_SPOKEN_ITEM_COUNT } from './questions';
 import type { Answer, Continuation, ReplyContext, ReplyOption, VoiceReply } from './voice-reply';
 
 export interface PlaceRequest {
@@ -22,8 +23,32 @@ export interface PlaceRequest {
   readonly continueWithPlace: Continuation<Place>;
 }
 
-/** Returns the favorite stops with `label` as places, such as "Home" for "take me home". */
+/** Returns the saved place with `label` or else the favorite stops with it, as for "take me home". */
 async function findFavoritePlaces(context: ReplyContext, label: string): Promise<Place[]> {
+  const { t, formatters, savedPlaceStore } = context;
+  const kind = findPersonalPlace(label, formatters.language);
+  const savedPlace = savedPlaceStore
+    .getState()
+    .places.find(
+      (place) =>
+        place.kind === kind ||
+        isSameName(parsePlaceAnswer(place.label, formatters.language) ?? '', label),
+    );
+  if (savedPlace) {
+    const { id, name, lat, lon } = savedPlace;
+    return [
+      {
+        id,
+        name: formatPlaceTitle(t, savedPlace),
+        kind: 'place',
+        category: null,
+        detail: name,
+        lat,
+        lon,
+      },
+    ];
+  }
+
   const stops = await loadCachedData(context, getStopsQuery);
   return findFavoriteStops(context, stops, label).map(({ id, name, code, lat, lon }) => ({
     id,
@@ -36,7 +61,7 @@ async function findFavoritePlaces(context: ReplyContext, label: string): Promise
   }));
 }
 
-async function searchPlaces(context: ReplyContext, name: string): Promise<Place[]> {
+export async function searchPlaces(context: ReplyContext, name: string): Promise<Place[]> {
   const query = parseSearchQuery(name, context.formatters.language).slice(
     0,
     PLACE_QUERY_MAX_LENGTH,
@@ -51,7 +76,7 @@ function createPlaceOptions(
   { continueWithPlace }: PlaceRequest,
   places: readonly Place[],
 ): ReplyOption[] {
-  return places.slice(0, MAX_SPOKEN_ITEM_COUNT).map((place) => ({
+  return places.slice(0, MAX_OPTION_COUNT).map((place) => ({
     topic: place.kind === 'stop' ? 'stop' : 'place',
     title: place.name,
     subtitle:
@@ -75,6 +100,9 @@ async function resolvePlaceAnswer(
   if (!name) return null;
   const isAnswer =
     command.kind === 'unknown' ||
+    (command.kind === 'arrivals' &&
+      command.stop?.kind === 'name' &&
+      isSameName(command.stop.name, name)) ||
     isPlaceNameOnly(transcript, context.formatters.language) ||
     (await findFavoritePlaces(context, name)).length > 0 ||
     (await searchPlaces(context, name).catch(() => [])).some((place) =>
@@ -91,7 +119,11 @@ export function askForPlace(
   return askQuestion(
     {
       prompt: request.prompt,
-      options: createPlaceOptions(context, request, context.planningStore.getState().recentPlaces),
+      options: createPlaceOptions(
+        context,
+        request,
+        context.planningStore.getState().recentPlaces.slice(0, MAX_SPOKEN_ITEM_COUNT),
+      ),
       resolveAnswer: (nextContext, answer) => resolvePlaceAnswer(nextContext, request, answer),
     },
     explanation,
@@ -109,8 +141,8 @@ export async function resolvePlace(
   const { t } = context;
   if (!name) return askForPlace(context, request);
   const favoritePlaces = await findFavoritePlaces(context, name);
-  if (favoritePlaces.length === 0 && isPersonalPlace(name, context.formatters.language))
-    return askForPlace(context, request, t('voice.trip.noFavorite', { name }));
+  if (favoritePlaces.length === 0 && findPersonalPlace(name, context.formatters.language))
+    return askForPlace(context, request, t('voice.trip.notSaved', { name }));
 
   const places = favoritePlaces.length > 0 ? favoritePlaces : await searchPlaces(context, name);
   if (!places[0]) return askForPlace(context, request, t('voice.trip.notFound', { name }));

@@ -5,9 +5,10 @@ import { getLinesQuery } from '@/core/api/city-queries';
 
 import { parseStopAnswer } from '../../domain/parse-answer';
 import type { LineAndStop, StopReference } from '../../domain/voice-command';
-import { createStopRow, findStops } from './find-stops';
-import { describeMissingLocation, loadCachedData } from './load-data';
-import { askChoice, askQuestion, MAX_SPOKEN_ITEM_COUNT } from './questions';
+import { createStopRow, findStops, findStopsNearPlace, findUsualStops } from './find-stops';
+import { describeMissingLocation, findLocation, loadCachedData } from './load-data';
+import { askChoice, askQuestion, joinSentences, MAX_OPTION_COUNT } from './questions';
+import { searchPlaces } from './resolve-place';
 import type {
   Answer,
   Continuation,
@@ -25,6 +26,18 @@ export interface ResolvedStop {
 
 interface StopRequest extends LineAndStop {
   readonly continueWithStop: Continuation<ResolvedStop>;
+  /** Whether a line without a stop means its favorite or nearest stop. Otherwise the rider is asked. */
+  readonly canAssumeStop?: boolean;
+  /** Replies to a reference that the command resolves itself, and returns null for any other. */
+  readonly interceptStop?: (
+    context: ReplyContext,
+    values: LineAndStop,
+  ) => Promise<VoiceReply> | null;
+}
+
+/** Returns true for every line if the rider named none. */
+export function isNamedLine({ lines }: ResolvedStop, lineId: string): boolean {
+  return lines.length === 0 || lines.some(({ id }) => id === lineId);
 }
 
 export function replyUnknownLine({ t }: ReplyContext, line: string): VoiceReply {
@@ -35,10 +48,10 @@ export function replyUnknownLine({ t }: ReplyContext, line: string): VoiceReply 
 async function resolveStopAnswer(
   context: ReplyContext,
   request: StopRequest,
-  { transcripts, command }: Answer,
+  { transcripts, command, names }: Answer,
 ): Promise<VoiceReply | null> {
   const candidates = transcripts
-    .flatMap((transcript) => parseStopAnswer(transcript, context.formatters.language) ?? [])
+    .flatMap((transcript) => parseStopAnswer(transcript, context.formatters.language, names) ?? [])
     .map(({ line, stop }) => ({ ...request, line: line ?? request.line, stop }));
 
   for (const candidate of candidates) {
@@ -83,6 +96,16 @@ function askForStop(context: ReplyContext, request: StopRequest, explanation?: s
   );
 }
 
+function describeMissingStop(
+  { t }: ReplyContext,
+  line: string | null,
+  reference: StopReference,
+): string {
+  return line && reference.kind !== 'code' && reference.kind !== 'trip'
+    ? t(`voice.stop.notFoundOnLine.${reference.kind}`, { ...reference, line })
+    : t(`voice.stop.notFound.${reference.kind}`, { ...reference });
+}
+
 /**
  * Resolves the line and stop of `request`, with follow-up questions if needed, then calls the
  * continuation.
@@ -93,25 +116,52 @@ export async function resolveStop(
 ): Promise<VoiceReply> {
   const { t } = context;
   const { line, stop: reference, continueWithStop } = request;
-  const lines = line ? matchLines(await loadCachedData(context, getLinesQuery), line) : [];
+  const interceptedReply = request.interceptStop?.(context, request);
+  if (interceptedReply) return interceptedReply;
+
+  const allLines = await loadCachedData(context, getLinesQuery);
+  const lines = line ? matchLines(allLines, line) : [];
   if (line && lines.length === 0) return replyUnknownLine(context, line);
-  if (!reference) return askForStop(context, request);
+  if (!reference && !(line && request.canAssumeStop)) return askForStop(context, request);
 
-  const stops = await findStops(context, reference, lines);
+  const stops = await (reference
+    ? findStops(context, reference, lines)
+    : findUsualStops(context, lines));
   if (!stops) return askForStop(context, request, describeMissingLocation(context));
-  if (!stops[0]) {
-    const explanation =
-      line && reference.kind !== 'code'
-        ? t(`voice.stop.notFoundOnLine.${reference.kind}`, { ...reference, line })
-        : t(`voice.stop.notFound.${reference.kind}`, { ...reference });
-    return askForStop(context, request, explanation);
-  }
-  if (stops.length === 1) return continueWithStop(context, { stop: stops[0], lines });
 
-  const rowLines = line ? lines : await loadCachedData(context, getLinesQuery);
-  const options = stops.slice(0, MAX_SPOKEN_ITEM_COUNT).map((stop): ReplyOption => ({
-    ...createStopRow(context, stop, rowLines),
-    action: (nextContext) => continueWithStop(nextContext, { stop, lines }),
-  }));
-  return askChoice(context, t('voice.stop.prompt'), options);
+  // At a stop that only "115 A" serves, "115" means that branch.
+  const createAction = (stop: Stop): ReplyAction => {
+    const stopLines = allLines.filter(({ id }) => stop.lineIds.includes(id));
+    const namedLines = matchLines(stopLines, line ?? '');
+    return (nextContext) =>
+      continueWithStop(nextContext, { stop, lines: namedLines.length > 0 ? namedLines : lines });
+  };
+  const askAmongStops = (candidates: readonly Stop[]): VoiceReply =>
+    askChoice(
+      context,
+      t('voice.stop.prompt'),
+      candidates.slice(0, MAX_OPTION_COUNT).map((stop) => ({
+        ...createStopRow(context, stop, line ? lines : allLines),
+        action: createAction(stop),
+      })),
+    );
+  if (stops[0]) return stops.length === 1 ? createAction(stops[0])(context) : askAmongStops(stops);
+  if (!reference) {
+    const isLocated = (await findLocation(context)) !== null;
+    return askForStop(
+      context,
+      request,
+      isLocated ? describeMissingStop(context, line, { kind: 'here' }) : undefined,
+    );
+  }
+
+  const explanation = describeMissingStop(context, line, reference);
+  const [place] =
+    reference.kind === 'name' ? await searchPlaces(context, reference.name).catch(() => []) : [];
+  const placeStops = place ? await findStopsNearPlace(context, place, lines) : [];
+  if (!place || placeStops.length === 0) return askForStop(context, request, explanation);
+
+  const caption = joinSentences(explanation, t('voice.stop.nearPlace', { name: place.name }));
+  const reply = askAmongStops(placeStops);
+  return { ...reply, caption, speech: joinSentences(caption, reply.speech) };
 }

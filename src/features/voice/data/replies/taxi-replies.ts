@@ -13,12 +13,12 @@ import {
 import type { Pickup } from '@/features/taxi/data/taxi-store';
 import { createTaxiFormSchema, formatPhone } from '@/features/taxi/domain/taxi-form';
 
-import { parseDigits } from '../../domain/parse-answer';
+import { parseDigits, parsePickupAnswer } from '../../domain/parse-answer';
 import { describeMissingLocation, findLocation } from './load-data';
 import { findPlaceAtLocation } from './nearby-replies';
 import { askConfirmation, askQuestion, joinSentences } from './questions';
-import { askForPlace } from './resolve-place';
-import type { Question, ReplyContext, VoiceReply } from './voice-reply';
+import { askForPlace, type PlaceRequest, resolvePlace } from './resolve-place';
+import type { Answer, Question, ReplyContext, VoiceReply } from './voice-reply';
 
 function replyWithResult(
   { t, formatters }: ReplyContext,
@@ -29,6 +29,51 @@ function replyWithResult(
     (error) => t(`taxi.errors.${error}`),
   );
   return { speech, href: '/taxi' };
+}
+
+function findPhone(
+  { city, formatters }: ReplyContext,
+  { transcripts }: Answer,
+): string | undefined {
+  const formSchema = createTaxiFormSchema([city.countryCode]);
+  return transcripts
+    .map((transcript) => parseDigits(transcript, formatters.language))
+    .map((digits) => formSchema.safeParse({ phone: digits, note: '' }).data?.phone)
+    .find(Boolean);
+}
+
+function createPickupRequest({ t }: ReplyContext, phone: string | null): PlaceRequest {
+  return {
+    prompt: t('voice.taxi.pickupPrompt'),
+    continueWithPlace: (context, { name, lat, lon }) =>
+      continueWithPickup(context, { name, lat, lon }, phone),
+  };
+}
+
+/** Takes another phone number or pickup at the confirmation. Resolves to null for any other answer. */
+async function correctOrder(
+  context: ReplyContext,
+  { pickup, phone }: { readonly pickup: Pickup; readonly phone: string },
+  answer: Answer,
+): Promise<VoiceReply | null> {
+  const {
+    transcripts: [transcript = ''],
+    command,
+  } = answer;
+  const newPhone = findPhone(context, answer);
+  if (newPhone) return confirmOrder(context, pickup, newPhone);
+  if (!isPossibleValue(answer) && command.kind !== 'orderTaxi') return null;
+
+  const pickupName = parsePickupAnswer(transcript, context.formatters.language);
+  if (pickupName) return resolvePlace(context, createPickupRequest(context, phone), pickupName);
+  const hasDigits = parseDigits(transcript, context.formatters.language) !== '';
+  return hasDigits ? askForPhone(context, pickup, context.t('voice.taxi.invalidPhone')) : null;
+}
+
+/** A bare number or corner is also the command for the arrivals at that stop. */
+function isPossibleValue({ command }: Answer): boolean {
+  const { kind } = command.kind === 'partial' ? command.command : command;
+  return kind === 'unknown' || kind === 'arrivals';
 }
 
 function confirmOrder(context: ReplyContext, pickup: Pickup, phone: string): VoiceReply {
@@ -45,6 +90,8 @@ function confirmOrder(context: ReplyContext, pickup: Pickup, phone: string): Voi
     prompt: t('voice.taxi.confirmOrder'),
     confirmTitle: t('taxi.request'),
     action: async () => replyWithResult(context, await orderTaxi(context, { pickup, phone })),
+    resolveCorrection: (nextContext, answer) =>
+      correctOrder(nextContext, { pickup, phone }, answer),
   });
   return {
     ...reply,
@@ -57,21 +104,13 @@ function confirmOrder(context: ReplyContext, pickup: Pickup, phone: string): Voi
 }
 
 function askForPhone(context: ReplyContext, pickup: Pickup, explanation?: string): VoiceReply {
-  const { t, formatters, city } = context;
-  const formSchema = createTaxiFormSchema([city.countryCode]);
-
-  const resolveAnswer: Question['resolveAnswer'] = async (
-    nextContext,
-    { transcripts, command },
-  ) => {
-    const phone = transcripts
-      .map((transcript) => parseDigits(transcript, formatters.language))
-      .map((digits) => formSchema.safeParse({ phone: digits, note: '' }).data?.phone)
-      .find(Boolean);
+  const { t } = context;
+  const resolveAnswer: Question['resolveAnswer'] = async (nextContext, answer) => {
+    const phone = findPhone(nextContext, answer);
     if (phone) return confirmOrder(nextContext, pickup, phone);
-    // A bare number is also the command for the arrivals at that stop.
-    const isAnswer = command.kind === 'unknown' || command.kind === 'arrivals';
-    return isAnswer ? askForPhone(nextContext, pickup, t('voice.taxi.invalidPhone')) : null;
+    return isPossibleValue(answer)
+      ? askForPhone(nextContext, pickup, t('voice.taxi.invalidPhone'))
+      : null;
   };
   return askQuestion(
     { prompt: t('voice.taxi.phonePrompt'), options: [], resolveAnswer },
@@ -79,8 +118,11 @@ function askForPhone(context: ReplyContext, pickup: Pickup, explanation?: string
   );
 }
 
-function continueWithPickup(context: ReplyContext, pickup: Pickup): VoiceReply {
-  const { phone } = context.taxiStore.getState();
+function continueWithPickup(
+  context: ReplyContext,
+  pickup: Pickup,
+  phone: string | null,
+): VoiceReply {
   return phone ? confirmOrder(context, pickup, phone) : askForPhone(context, pickup);
 }
 
@@ -98,7 +140,11 @@ export async function replyWithTaxiStatus(context: ReplyContext): Promise<VoiceR
   return { speech, href: '/taxi' };
 }
 
-export async function requestTaxiOrder(context: ReplyContext): Promise<VoiceReply> {
+/** @param pickupName - Omit it for the current location. */
+export async function requestTaxiOrder(
+  context: ReplyContext,
+  pickupName?: string | null,
+): Promise<VoiceReply> {
   const { t, formatters, taxiStore } = context;
   const openRequest = getOpenTaxiRequest(taxiStore);
   if (openRequest) {
@@ -106,13 +152,13 @@ export async function requestTaxiOrder(context: ReplyContext): Promise<VoiceRepl
     return { speech: joinSentences(t('taxi.errors.requestOpen'), status), href: '/taxi' };
   }
 
+  const { phone } = taxiStore.getState();
+  const request = createPickupRequest(context, phone);
+  if (pickupName) return resolvePlace(context, request, pickupName);
   const location = await findLocation(context);
-  if (!location) {
-    const request = { prompt: t('voice.taxi.pickupPrompt'), continueWithPlace: continueWithPickup };
-    return askForPlace(context, request, describeMissingLocation(context));
-  }
+  if (!location) return askForPlace(context, request, describeMissingLocation(context));
   const place = await findPlaceAtLocation(context, location);
-  return continueWithPickup(context, { ...location, name: place?.name });
+  return continueWithPickup(context, { ...location, name: place?.name }, phone);
 }
 
 export function requestTaxiCancellation(context: ReplyContext): VoiceReply {

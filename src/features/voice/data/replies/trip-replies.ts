@@ -1,6 +1,11 @@
 import { type Itinerary, type Place, selectNotices } from '@ochava/contract';
 
-import { getServiceMessagesQuery } from '@/core/api/city-queries';
+import { getStopsQuery } from '@/core/api/city-queries';
+import type { StopLookup } from '@/core/api/use-stop-lookup';
+import {
+  DEPARTURE_TOLERANCE_MS,
+  getGuidanceStartStatus,
+} from '@/features/guidance/domain/start-rule';
 import { getPlanHref } from '@/core/navigation/hrefs';
 import { describeNotices } from '@/core/transit/notice-messages';
 import { getRideInterval, getRideSubject } from '@/core/transit/notice-subjects';
@@ -10,19 +15,28 @@ import {
   getEndpointName,
 } from '@/features/planning/data/itinerary-messages';
 import { getItineraryTimes } from '@/features/planning/domain/itinerary-facts';
-import { listExclusiveModes } from '@/core/settings/trip-options';
-import { buildPlanRequest, type TripEndpoint, type TripRequest } from '@/core/transit/trip-request';
+import { listExclusiveModes, type TripOptions } from '@/core/settings/trip-options';
+import {
+  buildPlanRequest,
+  type TripEndpoint,
+  type TripRequest,
+  type TripTime,
+} from '@/core/transit/trip-request';
 
-import type { TripValues } from '../../domain/voice-command';
+import { parseTimeAnswer } from '../../domain/parse-answer';
+import { resolveSpokenTime, type SpokenTime } from '../../domain/spoken-time';
+import type { SpokenTripOptions, TripValues } from '../../domain/voice-command';
 import {
   addOutdatedNotice,
   describeMissingLocation,
   findLocation,
   getLocalAnswerNotice,
-  loadCurrentData,
+  loadCachedData,
+  loadServiceMessages,
 } from './load-data';
-import { joinSentences } from './questions';
+import { askQuestion, joinSentences } from './questions';
 import { askForPlace, type PlaceRequest, resolvePlace } from './resolve-place';
+import { formatSpokenTime } from './spoken-day';
 import type { Continuation, ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
 
 const ENDPOINT_NAMES = ['origin', 'destination'] as const;
@@ -33,9 +47,9 @@ async function describeItineraryNotices(
 ): Promise<string> {
   const rides = legs.filter((leg) => leg.mode === 'bus');
   if (rides.length === 0) return '';
-  const messages = await loadCurrentData(context, getServiceMessagesQuery).catch(() => null);
+  const messages = await loadServiceMessages(context);
   const notices = rides.flatMap((leg) =>
-    selectNotices(messages?.data.notices ?? [], getRideSubject(leg), getRideInterval(leg)),
+    selectNotices(messages.notices, getRideSubject(leg), getRideInterval(leg)),
   );
   return describeNotices(context.formatters, notices);
 }
@@ -61,11 +75,15 @@ function createItineraryRow(
   };
 }
 
-function createOriginRequest({ t }: ReplyContext, trip: TripRequest): PlaceRequest {
+function createOriginRequest(
+  { t }: ReplyContext,
+  trip: TripRequest,
+  continueWithTrip: Continuation<TripRequest>,
+): PlaceRequest {
   return {
     prompt: t('planning.endpoints.origin.prompt'),
     continueWithPlace: (context, place) =>
-      replyWithItinerary(context, { ...trip, origin: convertToEndpoint(place) }),
+      continueWithTrip(context, { ...trip, origin: convertToEndpoint(place) }),
   };
 }
 
@@ -77,7 +95,13 @@ function describeServiceGap(
   return `${t('planning.noService.title')}. ${t('planning.noService.message', { time })}.`;
 }
 
-function replyWithoutItinerary(speech: string, { origin, destination }: TripRequest): VoiceReply {
+/** Clears the selection, so that "start guidance" cannot start an earlier trip. */
+function replyWithoutItinerary(
+  { planningStore }: ReplyContext,
+  speech: string,
+  { origin, destination }: TripRequest,
+): VoiceReply {
+  planningStore.selectionStore.setState(null, true);
   const href = getPlanHref({
     ...(origin !== 'currentLocation' && { origin }),
     ...(destination !== 'currentLocation' && { destination }),
@@ -85,10 +109,45 @@ function replyWithoutItinerary(speech: string, { origin, destination }: TripRequ
   return { speech, href };
 }
 
-/** Reads the best itinerary and selects it, so that "start guidance" follows it. */
+/** States the time and the options that the plan used, so that the rider can check them. */
+function describeRequest(
+  context: ReplyContext,
+  { destination, time, options }: TripRequest,
+): string {
+  const { t, formatters } = context;
+  return joinSentences(
+    t('voice.trip.introduction', { destination: getEndpointName(formatters, destination) }),
+    time.kind !== 'now' &&
+      t(`voice.trip.${time.kind}`, { time: formatSpokenTime(context, time.instant) }),
+    options.stepFree && t('voice.trip.stepFree'),
+  );
+}
+
+function isCatchable({ getNow }: ReplyContext, itinerary: Itinerary): boolean {
+  return (
+    getItineraryTimes(itinerary).start.getTime() + DEPARTURE_TOLERANCE_MS >= getNow().getTime()
+  );
+}
+
+/** Plans from now, for a deadline whose itineraries have all started. */
+async function replyWithEarliestArrival(
+  context: ReplyContext,
+  trip: TripRequest,
+): Promise<VoiceReply> {
+  const reply = await replyWithItinerary(context, { ...trip, time: { kind: 'now' } });
+  const caption = context.t('voice.trip.deadlineMissed');
+  return { ...reply, caption, speech: joinSentences(caption, reply.speech) };
+}
+
+/**
+ * Reads the best itinerary and selects it, so that "start guidance" follows it.
+ *
+ * @param concludeReply - Resolves to the last sentence, in place of the hint on how to continue.
+ */
 export async function replyWithItinerary(
   context: ReplyContext,
   trip: TripRequest,
+  concludeReply?: (itinerary: Itinerary) => Promise<string>,
 ): Promise<VoiceReply> {
   const { t, formatters, core, planningStore } = context;
   const needsLocation = ENDPOINT_NAMES.some((name) => trip[name] === 'currentLocation');
@@ -96,7 +155,9 @@ export async function replyWithItinerary(
   if (!request)
     return askForPlace(
       context,
-      createOriginRequest(context, trip),
+      createOriginRequest(context, trip, (nextContext, nextTrip) =>
+        replyWithItinerary(nextContext, nextTrip, concludeReply),
+      ),
       describeMissingLocation(context),
     );
 
@@ -106,29 +167,44 @@ export async function replyWithItinerary(
       (name) => result.error.code === `${name}_outside_city`,
     );
     if (!endpointName) throw result.error;
-    return replyWithoutItinerary(`${t(`planning.endpoints.${endpointName}.outsideCity`)}.`, trip);
+    return replyWithoutItinerary(
+      context,
+      `${t(`planning.endpoints.${endpointName}.outsideCity`)}.`,
+      trip,
+    );
   }
 
-  const { itineraries, nextDepartureAt } = result.value;
+  const { itineraries, nextDepartureAt, requiresSteps } = result.value;
   const serviceGap = nextDepartureAt ? describeServiceGap(context, nextDepartureAt) : undefined;
-  const [itinerary] = itineraries;
+  const itinerary = itineraries.find(
+    (option) => trip.time.kind !== 'arriveBy' || isCatchable(context, option),
+  );
+  if (!itinerary && itineraries.length > 0) return replyWithEarliestArrival(context, trip);
   if (!itinerary) {
     const noRoute = `${t('planning.noRoute.title')}. ${t('planning.noRoute.message')}`;
-    return replyWithoutItinerary(serviceGap ?? noRoute, trip);
+    const reason = requiresSteps ? t('voice.trip.noStepFreeTrip') : (serviceGap ?? noRoute);
+    return replyWithoutItinerary(context, reason, trip);
   }
 
   planningStore.selectionStore.setState({ trip, itinerary });
   const destination = getEndpointName(formatters, trip.destination);
   const outdatedNotice = getLocalAnswerNotice(context, result.value);
+  const hasRide = itinerary.legs.some(({ mode }) => mode === 'bus');
+  const startStatus = getGuidanceStartStatus({ itinerary, guidance: null, now: context.getNow() });
+  const stops = await loadCachedData(context, getStopsQuery);
+  const findStop: StopLookup = (stopId) => stops.find(({ id }) => id === stopId);
+  const hintKey = startStatus === 'tooEarly' ? 'howToRemind' : 'howToStart';
   return addOutdatedNotice(
     { outdatedNotice },
     {
       speech: joinSentences(
-        t('voice.trip.introduction', { destination }),
+        describeRequest(context, trip),
+        trip.origin !== 'currentLocation' && t('voice.trip.origin', { origin: trip.origin.name }),
         serviceGap,
-        describeItinerary(formatters, itinerary),
+        describeItinerary(formatters, itinerary, { ...trip.options, findStop }),
+        hasRide && outdatedNotice && t('voice.trip.scheduled'),
         await describeItineraryNotices(context, itinerary),
-        t('voice.trip.howToStart'),
+        (await concludeReply?.(itinerary)) ?? t(`voice.trip.${hintKey}`),
       ),
       caption: itinerary.hasCut ? t('planning.spoken.hasCut') : serviceGap,
       rows: [createItineraryRow(context, itinerary, destination)],
@@ -137,25 +213,83 @@ export async function replyWithItinerary(
   );
 }
 
+function applySpokenOptions(
+  options: TripOptions,
+  { mode, stepFree, lessWalking }: SpokenTripOptions,
+): TripOptions {
+  return {
+    ...options,
+    ...(mode && { modes: listExclusiveModes(mode) }),
+    ...(stepFree && { stepFree }),
+    ...(lessWalking && { lessWalking }),
+  };
+}
+
+/** Asks for the hour if `time` has none, or if it has passed. */
+function resolveTripTime(
+  context: ReplyContext,
+  time: SpokenTime | undefined,
+  continueWithTime: Continuation<TripTime>,
+): ReturnType<typeof continueWithTime> {
+  if (!time) return continueWithTime(context, { kind: 'now' });
+  const { t, city, formatters } = context;
+  const now = context.getNow();
+  const instant = resolveSpokenTime(time, now, city.timeZone);
+  const kind = time.isDeadline ? 'arriveBy' : 'departAt';
+  if (instant && instant >= now)
+    return continueWithTime(context, { kind, instant: instant.toISOString() });
+
+  return askQuestion(
+    {
+      prompt: t(`voice.trip.timePrompt.${kind}`),
+      options: [],
+      resolveAnswer: async (nextContext, { transcripts: [transcript = ''] }) => {
+        const answer = parseTimeAnswer(transcript, formatters.language);
+        const { dayOffset, weekday, period, isDeadline } = time;
+        const day = instant ? {} : { dayOffset, weekday, period };
+        return (
+          answer &&
+          resolveTripTime(nextContext, { ...day, ...answer, isDeadline }, continueWithTime)
+        );
+      },
+    },
+    instant ? t('voice.trip.timePassed') : undefined,
+  );
+}
+
+/** Resolves the destination, the time and the origin, with a question for each that is unclear. */
 export function planTrip(
   context: ReplyContext,
-  { destination, origin, mode }: TripValues,
+  values: TripValues,
+  continueWithTrip: Continuation<TripRequest> = replyWithItinerary,
 ): Promise<VoiceReply> {
-  const continueWithPlace: Continuation<Place> = (nextContext, place) => {
-    nextContext.planningStore.addRecentPlace(place);
-    const trip: TripRequest = {
-      origin: 'currentLocation',
-      destination: convertToEndpoint(place),
-      time: { kind: 'now' },
-      options: {
-        ...nextContext.core.tripOptionsStore.getState(),
-        ...(mode && { modes: listExclusiveModes(mode) }),
-      },
-    };
-    return origin
-      ? resolvePlace(nextContext, createOriginRequest(nextContext, trip), origin)
-      : replyWithItinerary(nextContext, trip);
+  const continueWithPlace: Continuation<Place> = (placeContext, place) => {
+    const isSaved = context.savedPlaceStore.getState().places.some(({ id }) => id === place.id);
+    if (!isSaved) context.planningStore.addRecentPlace(place);
+    return resolveTripTime(placeContext, values.time, (nextContext, time) => {
+      const trip: TripRequest = {
+        origin: 'currentLocation',
+        destination: convertToEndpoint(place),
+        time,
+        options: applySpokenOptions(context.core.tripOptionsStore.getState(), values),
+      };
+      return values.origin
+        ? resolvePlace(
+            nextContext,
+            createOriginRequest(nextContext, trip, continueWithTrip),
+            values.origin,
+          )
+        : continueWithTrip(nextContext, trip);
+    });
   };
   const prompt = context.t('planning.endpoints.destination.prompt');
-  return resolvePlace(context, { prompt, continueWithPlace }, destination);
+  return resolvePlace(context, { prompt, continueWithPlace }, values.destination);
+}
+
+/** Plans the selected trip again with `options`, or asks for a destination if there is none. */
+export function refineTrip(context: ReplyContext, options: SpokenTripOptions): Promise<VoiceReply> {
+  const trip = context.planningStore.selectionStore.getState()?.trip;
+  return trip
+    ? replyWithItinerary(context, { ...trip, options: applySpokenOptions(trip.options, options) })
+    : planTrip(context, { ...options, destination: null, origin: null });
 }

@@ -1,9 +1,10 @@
-import type { City, LineSummary } from '@ochava/contract';
+import type { City, LineSummary, Stop } from '@ochava/contract';
 import type { Href } from 'expo-router';
 
 import type { Formatters } from '@/core/i18n/formatters';
 import type { ArrivalGroup } from '@/core/transit/arrival-groups';
 
+import type { CityNames } from '../../domain/mask-names';
 import type { VoiceCommand } from '../../domain/voice-command';
 import type { VoiceDependencies } from '../voice-dependencies';
 
@@ -56,6 +57,7 @@ export interface Answer {
   readonly transcripts: readonly string[];
   /** The transcripts parsed as a standalone command. */
   readonly command: VoiceCommand;
+  readonly names: CityNames;
 }
 
 export interface Question {
@@ -81,6 +83,10 @@ export interface VoiceReply {
   readonly isInputRejected?: boolean;
   /** Builds the reply again from current data, for "repeat". */
   readonly refreshReply?: ReplyAction;
+  /** Builds the reply with the next items of a list, for "more". */
+  readonly readMore?: ReplyAction;
+  /** The stop that the reply is about, for "save this stop". */
+  readonly stop?: Stop;
 }
 
 /** Returns `caption`, or `speech` if the reply has no other visible content. */

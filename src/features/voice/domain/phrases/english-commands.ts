@@ -14,7 +14,8 @@ export const ENGLISH_INTENTS = {
   negation: definePhrases(`dont, do not, not, never, didnt, shouldnt, wont, no need`),
   /** Phrases that contain a negation but request an action. */
   falseNegation: definePhrases(`dont let me, do not let me, so i dont, dont want to miss,
-    dont forget, never mind, not to miss, make sure i dont`),
+    dont forget, so i dont forget, not to forget, dont let me forget, dont want to forget,
+    wont forget, do not forget, never forget, forget it, never mind, not to miss, make sure i dont`),
   howTo: definePhrases(`how do i, how do you, how can i, how to, how does, how do … work,
     what happens if, what if, should i`),
   statusQuestion:
@@ -26,6 +27,39 @@ export const ENGLISH_INTENTS = {
   create:
     definePhrases(`set, add, create, make, put, new, start, need, want, like, give me, turn on,
     schedule, activate, an alarm, a reminder`),
+  /** Phrases that request a new alarm or taxi, wherever they are in the sentence. */
+  explicitCreate: definePhrases(`set … alarm, set … reminder, add … alarm, add … reminder,
+    create … alarm, create … reminder, make … alarm, put … alarm, schedule … alarm, turn on … alarm,
+    activate … alarm, order a, book a, call a, call me a, get me a, send a, send me a`),
+  /** Phrases that request a new alarm or taxi unless a `cancel` phrase precedes them. */
+  implicitCreate: definePhrases(`an alarm, a … alarm, a reminder, a taxi, a cab, new, another`),
+  save: definePhrases(`save, remember (this|that), bookmark, star (this|that|stop|the),
+    favorite (this|that), add … to … favorite*, add … to … favourite*, mark (this|that)`),
+  /** Phrases that introduce the reason for a request. */
+  reason: definePhrases(`so i, so that, because, in case, or ill, not to forget`),
+  service: definePhrases(`running, operating, working`),
+  request: definePhrases(`need, want, like, give me, get me, start, begin, and`),
+  unsave: definePhrases(`from … favorite*, from … favourite*, unsave, unstar`),
+  remindToLeave: definePhrases(`remind me to leave, remind me to go, remind me when to leave,
+    remind me when … to leave, tell me when to leave, let me know when to leave, reminder to leave,
+    tell me when its time to leave, warn me when to leave, alarm to leave`),
+  reminder: definePhrases(`reminder, reminders`),
+  more: definePhrases(`more, tell me more, read more, the rest, read the rest, what else, continue,
+    keep going, the others, more options, other options, any others`),
+  first: definePhrases(`first, earliest`),
+  last: definePhrases(`last, final`),
+  serviceStart: definePhrases(`how early, start running, starts running`),
+  serviceEnd: definePhrases(`how late, until what time, until when, stop running, stops running`),
+  frequency: definePhrases(`how often, how frequent*, frequency, timetable, hours of`),
+  /** Phrases that ask for the lines to the place that follows. */
+  linesTo: definePhrases(`buses go (to|past|by|near), lines go (to|past|by|near),
+    routes go (to|past|by|near), buses that go (to), lines that go (to), buses run (to),
+    buses serve, lines serve, buses take me (to), lines take me (to)`),
+  /** Phrases that ask whether the line before them reaches the place that follows. */
+  lineGoesTo: definePhrases(`go (to|past|by|near), goes (to|past|by|near), take me (to),
+    takes me (to), drop me (at|near), serve`),
+  /** Phrases that introduce a destination if the sentence has a time. */
+  timedTrip: definePhrases(`be at, be in, be (home), arrive at, arrive in, get to, get (home)`),
   help: definePhrases(`help, what can i say, what can you do, what can i ask, what can i do,
     commands, what do you do, how does this work, how do i use, options, instructions,
     what should i say, what do i say, what … can i say, what … can i ask, what … you understand,
@@ -47,7 +81,7 @@ export const ENGLISH_INTENTS = {
   cancel: definePhrases(`cancel, delete, remove, clear, turn off, turn … off, switch off,
     switch … off, shut off, disable, deactivate, dismiss, drop, scrap, kill, erase, get rid of,
     call off, call … off, forget, never mind, nevermind, stop the, stop my, stop all, stop that,
-    stop alarm*, unset, wipe, ditch, scratch, abort, silence, take off`),
+    stop alarm$, unset, wipe, ditch, scratch, abort, silence, take off`),
   implicitCancel:
     definePhrases(`dont need the, dont need my, dont need that, dont need a, dont need any,
     do not need the, do not need a, dont want the, dont want that, dont want my, do not want the,
@@ -140,7 +174,7 @@ export const ENGLISH_INTENTS = {
     whats the route, the route, path, map, what stops, which stops, stops on, stops of, stops for,
     show line, show me line, open, about line, where does … run, where does … end,
     where does … stop$, which streets, what streets, which way does, itinerary, end up, route$,
-    stops$`),
+    stops$, last stop, first stop`),
   arrival:
     definePhrases(`when, whens, arriv*, next, coming, come, comes, due, eta, how long, how soon,
     how much longer, how many minutes, what time does, what time will, what time is (the),
@@ -166,7 +200,8 @@ export const ENGLISH_INTENTS = {
   ambiguousTrip:
     definePhrases(`go to, goes to, going to, get to, head to, heading to, travel to, walk to,
     bike to, cycle to, ride to, bus to, how do i get, how can i get, need to get, want to get,
-    lets go, visit, plan`),
+    lets go, visit, plan, where is the (nearest|closest), wheres the (nearest|closest),
+    find the (nearest|closest), fare to, ticket to, cost to get to`),
   /** Phrases in which "home" is a destination and not the Home screen. */
   tripHome: definePhrases(
     `to go home, wanna go home, gotta go home, i go home, my home, lets go home`,

@@ -24,7 +24,7 @@ export const ENGLISH_VALUES = {
     so, one, all, them, anymore, favorite, favourite, saved, usual, regular, know, see, check,
     tell, you, what, whats, with, miss, supposed, expected, pass*, take, takes, until, till, any,
     catch, here, find out, like, where, wheres, show, give, read, list, turn, switch, live,
-    latest, last, first, need, want, can, could, how, far, gone, tonight, tomorrow, already, way,
+    latest, last, first, need, want, can, could, how, far, gone, already, way,
     time`),
   vehicle: definePhrases(`bus, buses, busses, tram, trams, train, trains, trolley, streetcar`),
   lineWord: definePhrases(`line, route, number, service`),
@@ -34,7 +34,7 @@ export const ENGLISH_VALUES = {
     `minute*, min, mins, meter*, metre*, blocks, stops before, am, pm, oclock, buses`,
   ),
   /** Phrases that mark the preceding number as part of a street name. */
-  month: definePhrases(`of may, of july`),
+  month: definePhrases(`of may, of july, de`),
   /** Nouns that can be adjacent to a stop name without a preposition. */
   namedNoun: definePhrases(`arrivals, departures, the … alarm`),
   /** Street types, which stop names often abbreviate or omit. */
@@ -58,6 +58,7 @@ export const ENGLISH_VALUES = {
     `favorite*, favourite*, my stop, my bus stop, usual, saved, regular stop`,
   ),
   personalPlace: definePhrases(`home, house, place, work, office`),
+  home: definePhrases(`home, house, place`),
   from: definePhrases(`from, starting at, starting from, im at, i am at`),
   /** Phrases that introduce an origin only directly after a trip phrase. */
   ambiguousFrom: definePhrases(`from`),
@@ -66,32 +67,51 @@ export const ENGLISH_VALUES = {
     bike to, cycle to, the, a, an, my, nearest, closest, there`),
   modes: {
     walk: definePhrases(`on foot, by foot, walking, walk`),
-    bike: definePhrases(`by bike, by bicycle, on a bike, on my bike, biking, cycling, bike, cycle`),
+    bike: definePhrases(`by bike, by bicycle, on a bike, biking, cycling, bike, cycle`),
     bus: definePhrases(
       `by bus, on the bus, on a bus, by transit, by public transport, using the bus`,
     ),
   },
+  ownBike: definePhrases(`on my own bike, on my own bicycle, with my own bike, with my own bicycle,
+    on my bike, on my bicycle, with my bike, with my bicycle, using my own bike, by own bike`),
+  stepFree: definePhrases(`without stairs, without steps, without any stairs, without any steps,
+    with no stairs, with no steps, no stairs, no steps, step free, avoiding stairs, avoid stairs,
+    avoiding the stairs, avoid the stairs, in a wheelchair, in my wheelchair, by wheelchair,
+    with a wheelchair, wheelchair accessible, accessible, with a stroller, with a pram`),
+  lessWalking: definePhrases(`with less walking, less walking, with little walking,
+    without much walking, without walking much`),
+  /** Phrases that start a restriction which no command supports. It lasts to the end of the sentence. */
+  restriction: definePhrases(`without, except, apart from, other than, but not, instead of, avoid*,
+    via, passing by, going through, stopping at, with no, unless, only if, every day, every morning,
+    every week*, on weekdays, on weekends, this weekend, next week, next month, later, yesterday,
+    last night`),
+  /** Phrases that contain a `restriction` phrase but are none. */
+  falseRestriction: definePhrases(`maybe later, without fail`),
+  /** Phrases that introduce the direction of a line. */
+  direction: definePhrases(`toward, towards, heading, bound for, northbound, southbound, eastbound,
+    westbound, inbound, outbound, other way, other direction, opposite direction`),
+  near: definePhrases(`near, nearest, closest, close, around`),
+  conjunction: definePhrases(`and, and then, and also, then`),
+  placePreposition: definePhrases(`at, to, near, from, in, on, for, around, by, toward, towards`),
+  /** Phrases that introduce the line of a trip, as in "to the zoo on the 120". */
+  linePreposition: definePhrases(`on the, on line, on bus, by line, with the, taking the`),
+  pickupPreposition: definePhrases(`from, at, im at`),
+  labelPreposition: definePhrases(`as, called, named, under`),
+  /** Phrases that refer to the place that was just mentioned, or else to the current location. */
+  thisPlace: definePhrases(`this, that, it, this place, that place, this location, this address,
+    this spot, place, location, destination, the destination`),
+  alightingStop: definePhrases(`get off, getting off`),
+  tripDestination: definePhrases(`destination, i arrive$, we arrive$, get there`),
   /** Words that name the letter of a line such as "107 R". */
-  lineLetters: new Map(Object.entries({ red: 'r', green: 'g', are: 'r', bee: 'b', en: 'n' })),
+  lineLetters: new Map(Object.entries({ are: 'r', bee: 'b', en: 'n' })),
   /** Words that are a line's letter only at the end of a phrase. */
   ambiguousLetter: definePhrases(`a, i, are, s`),
-  numbers: {
-    /** Each word's index is its value. */
-    smallNumbers:
-      `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
-      fifteen sixteen seventeen eighteen nineteen`.split(/\s+/),
-    /** The words for 20 to 90, in steps of 10. */
-    tens: 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' '),
-    /** The words for the multiples of 100, in ascending order. */
-    hundreds: new Array<string>(),
-    multipliers: new Map(Object.entries({ hundred: 100, thousand: 1000 })),
-    /** Spoken forms, and the plain words that replace them. */
-    replacements: new Map([
-      [/\ba (hundred|thousand)\b/g, 'one $1'],
-      [/\b(hundred|thousand) and\b/g, '$1'],
-      [/\b(one|two|three|four|five|six|seven|eight|nine|\w+ty|\d+) (?:oh|o)\b/g, '$1 zero'],
-      [/\bzero oh\b/g, 'zero zero'],
-      [/\bdouble (zero|one|two|three|four|five|six|seven|eight|nine)\b/g, '$1 $1'],
-    ]),
-  },
+  /** Spoken forms of numbers, and the plain words that replace them. */
+  numberReplacements: new Map([
+    [/\ba (hundred|thousand)\b/g, 'one $1'],
+    [/\b(one|two|three|four|five|six|seven|eight|nine|\w+ty|\d+) (?:oh|o)\b(?! st)/g, '$1 zero'],
+    [/\bone hundredth\b/g, 'hundredth'],
+    [/\bzero oh\b/g, 'zero zero'],
+    [/\bdouble (zero|one|two|three|four|five|six|seven|eight|nine)\b/g, '$1 $1'],
+  ]),
 };

@@ -2,6 +2,10 @@
 export interface PhraseSet {
   /** A non-capturing regular expression group, for use inside a larger pattern. */
   readonly source: string;
+  /** The patterns of the single words that the phrases consist of. */
+  readonly wordPatterns: readonly string[];
+  /** Returns the index of the first phrase in `text`, or Infinity. */
+  readonly findIndex: (text: string) => number;
   readonly isFoundIn: (text: string) => boolean;
   readonly isEqualTo: (text: string) => boolean;
   /** The parts of `text` between the phrases. */
@@ -15,15 +19,15 @@ export interface PhraseSet {
 
 function convertToPattern(phrase: string): string {
   return phrase
-    .replace(/ \((.+)\)/, '(?= $1\\b)')
+    .replace(/ \((.+)\)/, '(?= (?:$1)\\b)')
     .replaceAll('*', '[a-z]*')
     .replaceAll(' … ', ' (?:\\S+ ){0,4}?');
 }
 
 /**
  * @param list - Comma-separated phrases, in lower case and without accents or apostrophes. `*` stands
- * for any word ending, `…` for up to four words, and `$` for the end of the text. Words in parentheses
- * must follow the phrase but are no part of it.
+ * for any word ending, `…` for up to four words, and `$` for the end of the text. Words in parentheses,
+ * with `|` between alternatives, must follow the phrase but are no part of it.
  */
 export function definePhrases(list: string): PhraseSet {
   const patterns = list
@@ -33,13 +37,16 @@ export function definePhrases(list: string): PhraseSet {
     .map(convertToPattern);
   const source = `(?:\\b(?:${patterns.join('|')})\\b)`;
   const anywherePattern = new RegExp(source);
+  const wholePattern = new RegExp(`^${source}$`);
   const splitText = (text: string): string[] =>
     text.split(anywherePattern).map((part) => part.trim());
 
   return {
     source,
+    wordPatterns: (list.match(/[a-z]+\*?/g) ?? []).map(convertToPattern),
+    findIndex: (text) => anywherePattern.exec(text)?.index ?? Infinity,
     isFoundIn: (text) => anywherePattern.test(text),
-    isEqualTo: (text) => new RegExp(`^${source}$`).test(text),
+    isEqualTo: (text) => wholePattern.test(text),
     splitText,
     getTextAfter: (text) => {
       const match = anywherePattern.exec(text);

@@ -1,0 +1,20 @@
+import { getDayOffset } from '@/core/i18n/day-offset';
+
+import type { ReplyContext } from './voice-reply';
+
+/** Returns "today", "tomorrow" or "on Friday". */
+export function formatSpokenDay(
+  { t, formatters, city, getNow }: ReplyContext,
+  instant: Date | string,
+): string {
+  const day = formatters.formatDay(instant, getNow()).toLowerCase();
+  return getDayOffset(new Date(instant), getNow(), city.timeZone) > 1
+    ? t('voice.onDay', { day })
+    : day;
+}
+
+/** Returns "tomorrow at 8:00". */
+export function formatSpokenTime(context: ReplyContext, instant: Date | string): string {
+  const time = context.formatters.formatClockTime(instant);
+  return context.t('voice.dayAndTime', { day: formatSpokenDay(context, instant), time });
+}
