@@ -13,6 +13,7 @@ import { ThemeContext, THEMES } from './core/theme/theme';
 import { FavoriteStopStoreContext } from './features/arrivals/data/favorite-stop-store';
 import { BikeStoreContext } from './features/bikes/data/bike-store';
 import { CardStoreContext } from './features/cards/data/card-store';
+import { ParkingStoreContext } from './features/parking/data/parking-store';
 import { PlanningStoreContext } from './features/planning/data/planning-store';
 import { SavedPlaceStoreContext } from './features/saved-places/data/saved-place-store';
 import { TaxiStoreContext } from './features/taxi/data/taxi-store';
@@ -49,9 +50,11 @@ function FeatureProviders({
           <BikeStoreContext value={stores.bikeStore}>
             <TripRuntimeProvider runtime={trips}>
               <TaxiStoreContext value={stores.taxiStore}>
-                <SavedPlaceStoreContext value={stores.savedPlaceStore}>
-                  <VoiceProvider runtime={voice}>{children}</VoiceProvider>
-                </SavedPlaceStoreContext>
+                <ParkingStoreContext value={stores.parkingStore}>
+                  <SavedPlaceStoreContext value={stores.savedPlaceStore}>
+                    <VoiceProvider runtime={voice}>{children}</VoiceProvider>
+                  </SavedPlaceStoreContext>
+                </ParkingStoreContext>
               </TaxiStoreContext>
             </TripRuntimeProvider>
           </BikeStoreContext>

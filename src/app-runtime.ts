@@ -7,6 +7,7 @@ import {
 import { type BikeStore, createBikeStore } from './features/bikes/data/bike-store';
 import { type CardStore, createCardStore } from './features/cards/data/card-store';
 import { addFareType } from './features/cards/data/trip-fares';
+import { createParkingStore, type ParkingStore } from './features/parking/data/parking-store';
 import { createPlanningStore, type PlanningStore } from './features/planning/data/planning-store';
 import {
   createSavedPlaceStore,
@@ -20,6 +21,7 @@ import { createVoiceStore, type VoiceStore } from './features/voice/data/voice-s
 interface AppStores {
   readonly voiceStore: VoiceStore;
   readonly taxiStore: TaxiStore;
+  readonly parkingStore: ParkingStore;
   readonly bikeStore: BikeStore;
   readonly planningStore: PlanningStore;
   readonly favoriteStopStore: FavoriteStopStore;
@@ -44,6 +46,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const stores = {
     voiceStore: createVoiceStore(core),
     taxiStore: createTaxiStore(core),
+    parkingStore: createParkingStore(core),
     bikeStore: createBikeStore(core),
     planningStore: createPlanningStore(core),
     favoriteStopStore: createFavoriteStopStore(core),

@@ -49,6 +49,27 @@ describe('parking', () => {
     expect(screen.getByText('Free until Monday 9:00')).toBeOnTheScreen();
   });
 
+  test('a zone that is free now leads with that, not with its rate', async () => {
+    await renderApp('/parking', createTestServices({ now: SATURDAY_NOON }));
+    expect(
+      screen.getByLabelText('Zone A. Free until Monday 9:00. Then 2 US dollars per hour.'),
+    ).toBeOnTheScreen();
+  });
+
+  test("the label of the driver's zone is above the location dot", async () => {
+    await renderApp('/parking');
+    expect(getMapProps().scene.polygons).toMatchObject([
+      { label: '$2/h', labelAbove: [41.5, -90.5] },
+    ]);
+  });
+
+  test('a searched address replaces the location', async () => {
+    await renderApp('/parking');
+    await pressControl('By address');
+    await pressControl(/^Maritime Museum/);
+    expect(screen.getByText('The address is outside the metered zones')).toBeOnTheScreen();
+  });
+
   test('shows the unknown-hours message for a zone without intervals', async () => {
     const services = createTestServices();
     services.transitApi.records.parking.zones = [buildZone('Harbor', 3)];

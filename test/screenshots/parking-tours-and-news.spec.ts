@@ -1,3 +1,5 @@
+import { toPoint } from '@ochava/contract';
+
 import { expect } from '../browser/support/fixtures.ts';
 import { captureState } from './support/capture-state.ts';
 
@@ -75,6 +77,45 @@ captureState('parking-other-zone', async ({ page }) => {
 captureState('parking-location-denied', async ({ page, selectText }) => {
   await page.goto('/parking?permissions=location:denied');
   await expect(page.getByText(selectText('Open settings', 'Abrir ajustes'))).toBeVisible();
+});
+
+captureState('parking-car', async ({ page, selectText }) => {
+  await page.goto('/parking');
+  await page.getByRole('button', { name: selectText('I parked here', 'Estacioné aquí') }).click();
+  await expect(page.getByText(selectText('Walk to my car', 'Ir a mi auto'))).toBeVisible();
+});
+
+captureState('parking-car-paid', async ({ page, apiBaseUrl, selectText }) => {
+  await page.route(`${apiBaseUrl}/parking/zones`, async (route) => {
+    const parking = await (await route.fetch()).json();
+    const weeklyIntervals = [{ startMinute: 0, endMinute: 7 * 24 * 60 }];
+    for (const zone of parking.zones) Object.assign(zone, { weeklyIntervals, exceptions: [] });
+    await route.fulfill({ json: parking });
+  });
+  await page.goto('/parking');
+  await page.getByRole('button', { name: selectText('I parked here', 'Estacioné aquí') }).click();
+  await page.getByRole('button', { name: selectText('I paid for 1 hour', 'Pagué 1 hora') }).click();
+  await expect(page.getByText(selectText('Reminder:', 'Aviso:'))).toBeVisible();
+});
+
+captureState('parking-address', async ({ page, selectText }) => {
+  await page.goto('/parking');
+  await page.getByRole('button', { name: selectText('By address', 'Por dirección') }).click();
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('Grand Opera House');
+  await page
+    .getByRole('button', { name: /^Grand Opera House/ })
+    .first()
+    .click();
+  await expect(page.getByText(selectText('The address is', 'La dirección está'))).toBeVisible();
+});
+
+captureState('tours-guidance', async ({ page, apiBaseUrl, devControls, selectText }) => {
+  const [{ points }] = (await (await page.request.get(`${apiBaseUrl}/tours`)).json()).tours;
+  await page.goto('/tours');
+  await page.getByRole('button', { name: 'Historic Downtown' }).click();
+  await devControls.setLocation(toPoint(points[0]));
+  await page.getByRole('button', { name: selectText('Start tour', 'Iniciar paseo') }).click();
+  await expect(page.getByText(selectText('Place 1 of 6', 'Lugar 1 de 6'))).toBeAttached();
 });
 
 captureState('tours-detail', async ({ page }) => {

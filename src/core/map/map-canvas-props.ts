@@ -22,6 +22,8 @@ export interface MapPolygon {
   readonly coordinates: readonly Coordinate[];
   readonly color: string;
   readonly label?: string;
+  /** Draws the label above the location dot or marker at this coordinate, instead of at the centre. */
+  readonly labelAbove?: Coordinate;
 }
 
 /** A circle that the map engine draws, so a scene can hold thousands. */

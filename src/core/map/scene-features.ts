@@ -23,7 +23,7 @@ function createPointFeature(coordinate: Coordinate, properties: GeoJsonPropertie
   };
 }
 
-function convertPolygon({ id, coordinates, color, label }: MapPolygon): Feature[] {
+function convertPolygon({ id, coordinates, color, label, labelAbove }: MapPolygon): Feature[] {
   const ring = [...coordinates, ...coordinates.slice(0, 1)].map(toLngLat);
   const area: Feature = {
     type: 'Feature',
@@ -31,6 +31,7 @@ function convertPolygon({ id, coordinates, color, label }: MapPolygon): Feature[
     properties: { kind: 'polygon', id, color },
   };
   if (!label) return [area];
+  if (labelAbove) return [area, createPointFeature(labelAbove, { label, isRaised: true })];
 
   // A label on the polygon itself would repeat in every tile that the polygon touches.
   const { south, west, north, east } = calculateBounds(coordinates.map(toPoint));

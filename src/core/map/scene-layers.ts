@@ -74,7 +74,12 @@ export function createPolygonLayers(palette: MapPalette, selectedId: string): Sc
       id: 'polygon-label',
       type: 'symbol',
       filter: ['has', 'label'],
-      layout: { 'text-field': ['get', 'label'], 'text-font': BOLD_FONT, 'text-size': 13 },
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-font': BOLD_FONT,
+        'text-size': 13,
+        'text-offset': ['case', ['has', 'isRaised'], ['literal', [0, -2.6]], ['literal', [0, 0]]],
+      },
       paint: {
         'text-color': palette.placeLabel,
         'text-halo-color': palette.casing,

@@ -5,7 +5,7 @@ import { GestureDetector, ScrollView, usePanGesture } from 'react-native-gesture
 import { DRAG_THRESHOLD, useEnclosingSheetDrag } from './use-sheet-drag';
 
 /**
- * The scroll view of a sheet's body; a FlashList takes it as `renderScrollComponent`. While the content
+ * The scroll view of a sheet's body; a virtualized list takes it as `renderScrollComponent`. While the content
  * is at its top, a drag moves the sheet, except that an upward drag scrolls an expanded sheet.
  */
 export function SheetScrollView({ onScroll, ...scrollViewProps }: ScrollViewProps): ReactElement {

@@ -1,6 +1,8 @@
 export const places = {
   searchLabel: 'Place, address or stop',
   currentLocation: 'Current location',
+  searchByAddress: 'By address',
+  clearAddress: 'Near {{name}}. Clear this address',
   chooseOnMap: 'Choose on the map',
   suggested: 'Popular places',
   noMatchTitle: 'No places found',

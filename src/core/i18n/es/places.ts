@@ -3,6 +3,8 @@ import type { places as english } from '../en/places';
 export const places: typeof english = {
   searchLabel: 'Lugar, calle o parada',
   currentLocation: 'Ubicación actual',
+  searchByAddress: 'Por dirección',
+  clearAddress: 'Cerca de {{name}}. Quitar esta dirección',
   chooseOnMap: 'Elegir en el mapa',
   suggested: 'Lugares destacados',
   noMatchTitle: 'No encontramos lugares',

@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Divider } from '@/core/components/divider';
 import { SheetList } from '@/core/components/map-screen/sheet-list';
@@ -38,11 +37,6 @@ export function BikeList({
   children,
 }: BikeListProps): ReactNode {
   const { t } = useFormatters();
-  const listRef = useRef<FlashListRef<BikeListItem>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [contentKey]);
 
   function renderItem({ item, index }: { item: BikeListItem; index: number }): ReactElement {
     if (item.kind === 'heading') return <SectionHeading title={t(`bikes.sections.${item.key}`)} />;
@@ -71,12 +65,11 @@ export function BikeList({
 
   return (
     <SheetList
-      ref={listRef}
+      resetKey={contentKey}
       data={items}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.kind}
       renderItem={renderItem}
-      ItemSeparatorComponent={null}
+      ItemSeparatorComponent={undefined}
       keyboardDismissMode="on-drag"
     >
       {children}

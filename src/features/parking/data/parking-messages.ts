@@ -38,11 +38,23 @@ export function getPaymentStatus(
   return { kind, text: t(`parking.${kind}.${messageKey}`, { time }) };
 }
 
-/** Returns the spoken summary, such as "Downtown, 2 US dollars per hour. Pay until 20:00." */
+/**
+ * Returns the spoken summary, such as "Downtown, 2 US dollars per hour. Pay until 20:00."
+ * What applies now comes first.
+ */
 export function describeParkingZone(zone: ParkingZone, context: ParkingContext): string {
   const { t, formatSpokenMoney } = context.formatters;
-  const status = getPaymentStatus(zone, context).text;
+  const { kind, text: status } = getPaymentStatus(zone, context);
   if (zone.ratePerHour === 0) return `${zone.name}. ${status}.`;
   const rate = formatSpokenMoney(zone.ratePerHour);
+  if (kind === 'free') return `${zone.name}. ${status}. ${t('parking.laterRate', { rate })}.`;
   return `${zone.name}, ${rate} ${t('parking.perHour')}. ${status}.`;
+}
+
+/** Returns the price that applies now, such as "Free" or "$2/h". */
+export function formatCurrentRate(zone: ParkingZone, context: ParkingContext): string {
+  const { t, formatMoney } = context.formatters;
+  return getPaymentStatus(zone, context).kind === 'free'
+    ? t('parking.noCharge')
+    : t('parking.hourlyRate', { rate: formatMoney(zone.ratePerHour) });
 }

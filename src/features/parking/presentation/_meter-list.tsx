@@ -1,4 +1,9 @@
-import { calculateDistanceMeters, findNearest, type ParkingMeter } from '@ochava/contract';
+import {
+  calculateDistanceMeters,
+  findNearest,
+  type ParkingMeter,
+  type Point,
+} from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import ParkingMeterIcon from 'lucide-react-native/icons/parking-meter';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -8,7 +13,6 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import { Button } from '@/core/components/button';
 import { DividedRows } from '@/core/components/divider';
 import { ListRow } from '@/core/components/list-row';
-import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getPlanHref } from '@/core/navigation/hrefs';
 
@@ -17,12 +21,12 @@ const PAGE_SIZE = 10;
 interface MeterLinkProps {
   readonly meter: ParkingMeter;
   readonly title: string;
+  readonly location: Point | null;
 }
 
-function MeterLink({ meter, title }: MeterLinkProps): ReactNode {
+function MeterLink({ meter, title, location }: MeterLinkProps): ReactNode {
   const { t, formatDistance, formatSpokenDistance } = useFormatters();
   const router = useRouter();
-  const { location } = useCurrentLocation();
   const address = useApiQuery((transitApi) => getPlaceAtQuery(transitApi, meter)).data?.name;
   const distanceM = location && calculateDistanceMeters(location, meter);
   const destination = { ...meter, name: address ?? t('parking.meter') };
@@ -45,15 +49,16 @@ function MeterLink({ meter, title }: MeterLinkProps): ReactNode {
 interface MeterListProps {
   readonly meters: readonly ParkingMeter[];
   readonly selectedMeter: ParkingMeter | undefined;
+  /** The rider's location or the searched address. */
+  readonly location: Point | null;
 }
 
 /**
  * Shows the selected or nearest meter, and further meters in pages, because each row sends a
  * reverse geocoding request.
  */
-export function MeterList({ meters, selectedMeter }: MeterListProps): ReactNode {
+export function MeterList({ meters, selectedMeter, location }: MeterListProps): ReactNode {
   const { t } = useFormatters();
-  const { location } = useCurrentLocation();
   const [rowCount, setRowCount] = useState(1);
   const origin = selectedMeter ?? location;
   const sortedMeters = useMemo(
@@ -69,6 +74,7 @@ export function MeterList({ meters, selectedMeter }: MeterListProps): ReactNode 
           <MeterLink
             key={meter.id}
             meter={meter}
+            location={location}
             title={t(isNearestFirst && rowIndex === 0 ? 'parking.nearestMeter' : 'parking.meter')}
           />
         ))}

@@ -2,7 +2,7 @@ import { getComingWeek, getLocalMinute, type ParkingZone } from '@ochava/contrac
 import { useRouter } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AccessibleGroup } from '@/core/components/accessible-group';
@@ -25,22 +25,24 @@ import {
 import { calculateZoneCenter } from '../domain/zone-geometry';
 import { PaymentTag } from './_payment-tag';
 
-interface ZoneHeaderProps {
+interface ZoneHeaderProps extends PropsWithChildren {
   readonly zone: ParkingZone;
-  readonly isCurrentZone: boolean;
+  /** Says that the rider or the searched address is in the zone. */
+  readonly presenceText: string | false;
   readonly meterCount: number;
   readonly onClose: () => void;
 }
 
 export function ZoneHeader({
   zone,
-  isCurrentZone,
+  presenceText,
   meterCount,
   onClose,
+  children,
 }: ZoneHeaderProps): ReactNode {
   const { t } = useFormatters();
   const subtitleParts = [
-    isCurrentZone && t('parking.insideZone'),
+    presenceText,
     meterCount > 0 && t('parking.meterCount', { count: meterCount }),
   ];
   return (
@@ -50,7 +52,9 @@ export function ZoneHeader({
       actions={
         <IconButton icon={X} variant="muted" label={t('parking.showAllZones')} onPress={onClose} />
       }
-    />
+    >
+      {children}
+    </SheetHeader>
   );
 }
 
@@ -59,20 +63,43 @@ interface ZoneDetailProps {
   readonly context: ParkingContext;
 }
 
-export function ZoneDetail({ zone, context }: ZoneDetailProps): ReactNode {
+/** Leads with what applies now, so the rate of a zone that is free now comes second. */
+export function ZoneRate({ zone, context }: ZoneDetailProps): ReactNode {
   const { t, formatMoney } = context.formatters;
+  const status = getPaymentStatus(zone, context);
+  const rate = formatMoney(zone.ratePerHour);
+  return (
+    <AccessibleGroup label={describeParkingZone(zone, context)} style={styles.rate}>
+      {status.kind === 'free' ? (
+        <View>
+          <AppText variant="instruction" color="primary">
+            {t('parking.noCharge')}
+          </AppText>
+          {zone.ratePerHour > 0 && (
+            <AppText variant="secondary" color="textSecondary">
+              {t('parking.laterRate', { rate })}
+            </AppText>
+          )}
+        </View>
+      ) : (
+        <AppText variant="instruction">
+          {rate}
+          <AppText variant="secondary" color="textSecondary">{` ${t('parking.perHour')}`}</AppText>
+        </AppText>
+      )}
+      <PaymentTag status={status} isFilled />
+    </AccessibleGroup>
+  );
+}
+
+export function ZoneDetail({ zone, context }: ZoneDetailProps): ReactNode {
+  const { t } = context.formatters;
   const { colors } = useTheme();
   const week = getComingWeek(zone, getLocalMinute(context.now, context.timeZone));
 
   return (
     <>
-      <AccessibleGroup label={describeParkingZone(zone, context)} style={styles.rate}>
-        <AppText variant="instruction">
-          {formatMoney(zone.ratePerHour)}
-          <AppText variant="secondary" color="textSecondary">{` ${t('parking.perHour')}`}</AppText>
-        </AppText>
-        <PaymentTag status={getPaymentStatus(zone, context)} isFilled />
-      </AccessibleGroup>
+      <ZoneRate zone={zone} context={context} />
       {week && zone.ratePerHour > 0 && (
         <View style={[styles.hours, { backgroundColor: colors.background }]}>
           <AppText role="heading" variant="caption" weight="semibold" color="textSecondary">

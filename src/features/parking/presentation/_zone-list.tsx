@@ -1,15 +1,14 @@
-import { findNearest, type ParkingZone } from '@ochava/contract';
+import { findNearest, type ParkingZone, type Point } from '@ochava/contract';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo } from 'react';
 
-import { useCity } from '@/core/api/city-context';
 import { AppText } from '@/core/components/app-text';
 import { ListRow } from '@/core/components/list-row';
 import { SheetList } from '@/core/components/map-screen/sheet-list';
-import { useCurrentLocation } from '@/core/device/use-current-location';
 
 import {
   describeParkingZone,
+  formatCurrentRate,
   getPaymentStatus,
   type ParkingContext,
 } from '../data/parking-messages';
@@ -30,7 +29,6 @@ function ZoneRow({
   context,
   onSelect,
 }: RowProps & { readonly zone: ParkingZone }): ReactNode {
-  const { t, formatMoney } = context.formatters;
   return (
     <ListRow
       icon={SquareParking}
@@ -38,7 +36,7 @@ function ZoneRow({
       title={zone.name}
       trailing={
         <AppText variant="headline" weight="bold">
-          {t('parking.hourlyRate', { rate: formatMoney(zone.ratePerHour) })}
+          {formatCurrentRate(zone, context)}
         </AppText>
       }
       label={describeParkingZone(zone, context)}
@@ -51,13 +49,18 @@ function ZoneRow({
 
 interface ZoneListProps extends RowProps, PropsWithChildren {
   readonly zones: readonly ParkingZone[];
-  readonly footer: ReactElement | null;
+  readonly origin: Point;
+  readonly footer: ReactElement | undefined;
 }
 
 /** Lists the zones, nearest first. `children` is rendered as the list header. */
-export function ZoneList({ zones, footer, children, ...rowProps }: ZoneListProps): ReactNode {
-  const { center } = useCity();
-  const origin = useCurrentLocation().location ?? center;
+export function ZoneList({
+  zones,
+  origin,
+  footer,
+  children,
+  ...rowProps
+}: ZoneListProps): ReactNode {
   const sortedZones = useMemo(() => {
     const locatedZones = zones.map((zone) => ({ ...zone, ...calculateZoneCenter(zone) }));
     return findNearest(locatedZones, origin);

@@ -1,6 +1,12 @@
-import { type ParkingResponse, type ParkingZone, type Point, toCoordinate } from '@ochava/contract';
+import {
+  type ParkingResponse,
+  type ParkingZone,
+  type Place,
+  type Point,
+  toCoordinate,
+} from '@ochava/contract';
 import SquareParking from 'lucide-react-native/icons/square-parking';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { useCity } from '@/core/api/city-context';
 import { useApiQuery } from '@/core/api/use-api-query';
@@ -17,21 +23,33 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import type { MapCanvasProps, MapFocus } from '@/core/map/map-canvas-props';
 
 import { getParkingQuery } from '../data/parking-queries';
-import { isInsideZone } from '../domain/zone-geometry';
+import { findZoneAt, isInsideZone } from '../domain/zone-geometry';
 import { MeterList } from './_meter-list';
 import { PlanTripButton, ZoneDetail, ZoneHeader } from './_zone-detail';
 import { ZoneList } from './_zone-list';
 import { useParkingLayers } from './use-parking-layers';
 import { useParkingSelection } from './use-parking-selection';
+import CarFront from 'lucide-react-native/icons/car-front';
+import { Button } from '@/core/components/button';
+import { useAddressSearch } from '@/core/components/map-screen/address-search';
+import { useParkedCar } from '../data/use-parked-car';
+import { ParkedCarView } from './_parked-car';
 
 const NO_PARKING: ParkingResponse = { zones: [], meters: [] };
 const CLOCK_INTERVAL_MS = 30_000;
 
-function getZonesFocus(zones: readonly ParkingZone[], fallbackPoint: Point): MapFocus {
-  if (zones.length === 0) return { key: 'empty', coordinates: [toCoordinate(fallbackPoint)] };
+function getZonesFocus(
+  zones: readonly ParkingZone[],
+  place: Place | null,
+  center: Point,
+): MapFocus {
+  const coordinates = [
+    ...zones.flatMap(({ polygon }) => polygon),
+    ...(place ? [toCoordinate(place)] : []),
+  ];
   return {
-    key: zones.map(({ id }) => id).join(),
-    coordinates: zones.flatMap(({ polygon }) => polygon),
+    key: [place?.id, ...zones.map(({ id }) => id)].join(),
+    coordinates: coordinates.length > 0 ? coordinates : [toCoordinate(center)],
   };
 }
 
@@ -39,14 +57,29 @@ export function ParkingScreen(): ReactNode {
   const formatters = useFormatters();
   const { t } = formatters;
   const { center, timeZone } = useCity();
-  const context = { formatters, timeZone, now: useNow(CLOCK_INTERVAL_MS) };
-  const { location } = useCurrentLocation();
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const context = useMemo(() => ({ formatters, timeZone, now }), [formatters, timeZone, now]);
+  const riderLocation = useCurrentLocation().location;
+  const search = useAddressSearch();
+  const location = search.place ?? riderLocation;
   const query = useApiQuery(getParkingQuery);
   const parking = query.data ?? NO_PARKING;
   const { zones, meters } = parking;
-  const selection = useParkingSelection(parking);
+  const selection = useParkingSelection(parking, location, search.place?.id);
+  const { car, ...carActions } = useParkedCar(zones);
+  const [isCarOpen, setIsCarOpen] = useState(!selection.isLinked);
+  const shownCar = isCarOpen ? car : null;
   const { currentZone, selectedZone, selectedMeter, clearSelection } = selection;
-  const { tiers, polygons, points, legendItems } = useParkingLayers(parking, selectedZone);
+  const markedPoints = useMemo(
+    () => [shownCar, search.place, riderLocation].filter((point) => point !== null),
+    [shownCar, search.place, riderLocation],
+  );
+  const { tiers, polygons, points, legendItems } = useParkingLayers(
+    parking,
+    selectedZone,
+    markedPoints,
+    context,
+  );
   const listedMeters = useMemo(
     () => (selectedZone ? meters.filter((meter) => isInsideZone(meter, selectedZone)) : meters),
     [meters, selectedZone],
@@ -56,16 +89,48 @@ export function ParkingScreen(): ReactNode {
     scene: {
       polygons,
       points,
+      markers: search.markers,
       selection: selectedMeter
         ? { kind: 'point', id: selectedMeter.id }
         : selectedZone && { kind: 'polygon', id: selectedZone.id },
     },
-    focus: getZonesFocus(selectedZone ? [selectedZone] : zones, center),
+    focus: getZonesFocus(selectedZone ? [selectedZone] : zones, search.place, center),
     onFeaturePress: selection.selectFeature,
     onMapPress: clearSelection,
   };
   const legend = legendItems.length > 0 && <MapLegend items={legendItems} />;
-  const meterList = <MeterList meters={listedMeters} selectedMeter={selectedMeter} />;
+  const meterList = (
+    <MeterList meters={listedMeters} selectedMeter={selectedMeter} location={location} />
+  );
+
+  function openCar(): void {
+    if (!car && location) void carActions.parkCar(location);
+    setIsCarOpen(true);
+  }
+  const carButton = (car ?? location) && (
+    <Button
+      icon={CarFront}
+      title={t(car ? 'parking.car.title' : 'parking.car.park')}
+      onPress={openCar}
+    />
+  );
+
+  if (search.picker) return search.picker;
+  if (shownCar) {
+    return (
+      <ParkedCarView
+        car={shownCar}
+        zone={findZoneAt(zones, shownCar)}
+        scene={{ polygons, points }}
+        context={context}
+        actions={carActions}
+        onClose={() => {
+          setIsCarOpen(false);
+          clearSelection();
+        }}
+      />
+    );
+  }
 
   if (selectedZone) {
     const isCurrentZone = selectedZone === currentZone;
@@ -78,12 +143,16 @@ export function ParkingScreen(): ReactNode {
         header={
           <ZoneHeader
             zone={selectedZone}
-            isCurrentZone={isCurrentZone}
+            presenceText={
+              isCurrentZone && t(search.place ? 'parking.addressInsideZone' : 'parking.insideZone')
+            }
             meterCount={listedMeters.length}
             onClose={clearSelection}
-          />
+          >
+            {search.chip}
+          </ZoneHeader>
         }
-        footer={!isCurrentZone && <PlanTripButton zone={selectedZone} />}
+        footer={isCurrentZone ? carButton : <PlanTripButton zone={selectedZone} />}
       >
         <ConnectionBanner query={query} />
         <ZoneDetail zone={selectedZone} context={context} />
@@ -94,7 +163,7 @@ export function ParkingScreen(): ReactNode {
 
   const summary =
     location && !currentZone
-      ? t('parking.outsideZones')
+      ? t(search.place ? 'parking.addressOutsideZones' : 'parking.outsideZones')
       : t('parking.zoneCount', { count: zones.length });
   return (
     <MapScreen
@@ -103,20 +172,24 @@ export function ParkingScreen(): ReactNode {
       sheetRatio={0.5}
       isScrollable={false}
       header={
-        <SheetHeader title={t('parking.title')} subtitle={zones.length > 0 ? summary : undefined} />
+        <SheetHeader title={t('parking.title')} subtitle={zones.length > 0 ? summary : undefined}>
+          {zones.length > 0 && search.chip}
+        </SheetHeader>
       }
+      footer={carButton}
     >
       <ZoneList
         zones={zones}
+        origin={location ?? center}
         tiers={tiers}
         context={context}
         onSelect={selection.selectZone}
-        footer={selectedMeter ? null : meterList}
+        footer={selectedMeter ? undefined : meterList}
       >
         <QueryContent query={query} isCompact>
           {() =>
             zones.length + meters.length > 0 ? (
-              <LocationNotice deniedMessage={t('parking.locationDenied')} />
+              !search.place && <LocationNotice deniedMessage={t('parking.locationDenied')} />
             ) : (
               <EmptyState
                 isCompact

@@ -1,14 +1,14 @@
-import { type ParkingResponse, type ParkingZone, toCoordinate } from '@ochava/contract';
+import { type ParkingResponse, type ParkingZone, type Point, toCoordinate } from '@ochava/contract';
 import { useMemo } from 'react';
 
 import type { MapLegendItem } from '@/core/components/map-screen/map-legend';
-import { useFormatters } from '@/core/i18n/use-formatters';
 import type { MapPoint, MapPolygon } from '@/core/map/map-canvas-props';
 import { useTheme } from '@/core/theme/theme';
 
 import { buildRateTiers, type RateTier } from '../domain/rate-tiers';
-import { isInsideZone } from '../domain/zone-geometry';
+import { findZoneAt, isInsideZone } from '../domain/zone-geometry';
 import { getRateStyle, RATE_STYLES } from './rate-styles';
+import { formatCurrentRate, type ParkingContext } from '../data/parking-messages';
 
 const METER_RADIUS = 4;
 const METER_MIN_ZOOM = 13;
@@ -22,11 +22,14 @@ interface ParkingLayers {
   readonly legendItems: readonly MapLegendItem[];
 }
 
+/** @param markedPoints - The location dot and the markers, which no label may lie under. */
 export function useParkingLayers(
   { zones, meters }: ParkingResponse,
   selectedZone: ParkingZone | undefined,
+  markedPoints: readonly Point[],
+  context: ParkingContext,
 ): ParkingLayers {
-  const { t, formatMoney } = useFormatters();
+  const { t, formatMoney } = context.formatters;
   const { colors } = useTheme();
 
   return useMemo(() => {
@@ -43,12 +46,14 @@ export function useParkingLayers(
     if (meters.length > 0)
       legendItems.push({ title: t('parking.meterLegend'), color: colors.neutral, swatch: 'dot' });
 
-    const polygons = zones.map(({ id, polygon, ratePerHour }) => ({
-      id,
-      coordinates: polygon,
-      color: getColor(ratePerHour),
-      label: formatRates([ratePerHour]),
-    }));
+    const polygons = zones.map((zone): MapPolygon => {
+      const area = { id: zone.id, coordinates: zone.polygon, color: getColor(zone.ratePerHour) };
+      const label = formatCurrentRate(zone, context);
+      const markedPoint = markedPoints.find((point) => isInsideZone(point, zone));
+      if (!markedPoint) return { ...area, label };
+      const isInnermost = findZoneAt(zones, markedPoint) === zone;
+      return isInnermost ? { ...area, label, labelAbove: toCoordinate(markedPoint) } : area;
+    });
     const points = meters.map((meter) => ({
       id: meter.id,
       coordinate: toCoordinate(meter),
@@ -60,5 +65,5 @@ export function useParkingLayers(
           : METER_MIN_ZOOM,
     }));
     return { tiers, polygons, points, legendItems };
-  }, [zones, meters, selectedZone, colors, t, formatMoney]);
+  }, [zones, meters, selectedZone, markedPoints, context, colors, t, formatMoney]);
 }

@@ -1,14 +1,14 @@
-import type { ParkingMeter, ParkingResponse, ParkingZone } from '@ochava/contract';
+import type { ParkingMeter, ParkingResponse, ParkingZone, Point } from '@ochava/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { useCurrentLocation } from '@/core/device/use-current-location';
 import type { MapFeatureReference } from '@/core/map/map-canvas-props';
 
 import { findZoneAt } from '../domain/zone-geometry';
+import { useKeyedState } from '@/core/components/map-screen/use-keyed-state';
 
 interface ParkingSelection {
-  /** The zone that contains the current location. */
+  /** The zone that contains `location`. */
   readonly currentZone: ParkingZone | undefined;
   readonly selectedZone: ParkingZone | undefined;
   readonly selectedMeter: ParkingMeter | undefined;
@@ -16,6 +16,8 @@ interface ParkingSelection {
   readonly selectZone: (zoneId: string) => void;
   readonly selectFeature: (feature: MapFeatureReference) => void;
   readonly clearSelection: () => void;
+  /** True if the route names a zone. */
+  readonly isLinked: boolean;
 }
 
 interface ManualSelection {
@@ -24,14 +26,18 @@ interface ManualSelection {
 }
 
 /**
- * Selects the zone at the current location, unless the user or the route's `id` parameter selects
+ * Selects the zone at `location`, unless the user or the route's `id` parameter selects
  * another.
  */
-export function useParkingSelection({ zones, meters }: ParkingResponse): ParkingSelection {
-  const { location } = useCurrentLocation();
+export function useParkingSelection(
+  { zones, meters }: ParkingResponse,
+  location: Point | null,
+  searchedPlaceId = '',
+): ParkingSelection {
   const linkedZoneId = useLocalSearchParams<{ id?: string }>().id;
-  const [selection, setSelection] = useState<ManualSelection | null>(
-    linkedZoneId ? { zoneId: linkedZoneId } : null,
+  const [selection, setSelection] = useKeyedState<ManualSelection | null>(
+    linkedZoneId && !searchedPlaceId ? { zoneId: linkedZoneId } : null,
+    searchedPlaceId,
   );
   const currentZone = useMemo(
     () => (location ? findZoneAt(zones, location) : undefined),
@@ -51,5 +57,6 @@ export function useParkingSelection({ zones, meters }: ParkingResponse): Parking
     selectZone: (zoneId) => setSelection({ zoneId }),
     selectFeature,
     clearSelection: () => setSelection({}),
+    isLinked: linkedZoneId !== undefined,
   };
 }

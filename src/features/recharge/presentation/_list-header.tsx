@@ -1,17 +1,19 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/core/components/chip';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { SPACING } from '@/core/theme/tokens';
 
 interface ListHeaderProps {
   readonly pointCount: number;
   readonly openCount: number;
   readonly isOpenOnly: boolean;
   readonly onOpenOnlyChange: (isOpenOnly: boolean) => void;
+  readonly searchChip: ReactNode;
 }
 
 export function ListHeader({
@@ -19,6 +21,7 @@ export function ListHeader({
   openCount,
   isOpenOnly,
   onOpenOnlyChange,
+  searchChip,
 }: ListHeaderProps): ReactNode {
   const { t } = useFormatters();
   const isLargeText = useIsLargeText();
@@ -28,17 +31,19 @@ export function ListHeader({
       title={t('recharge.title')}
       subtitle={isLargeText ? undefined : t('recharge.summary', { count: pointCount, openCount })}
     >
-      <Chip
-        icon={Clock}
-        title={t('recharge.openNow')}
-        isSelected={isOpenOnly}
-        onPress={() => onOpenOnlyChange(!isOpenOnly)}
-        style={styles.chip}
-      />
+      <View style={styles.chips}>
+        <Chip
+          icon={Clock}
+          title={t('recharge.openNow')}
+          isSelected={isOpenOnly}
+          onPress={() => onOpenOnlyChange(!isOpenOnly)}
+        />
+        {searchChip}
+      </View>
     </SheetHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { alignSelf: 'flex-start' },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

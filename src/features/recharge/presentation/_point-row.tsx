@@ -13,7 +13,7 @@ import { getOpeningSummary } from './opening-summary';
 interface PointRowProps {
   readonly point: WithDistance<RechargePoint>;
   readonly now: Date;
-  /** False when distances are measured from the map's centre, not from the rider. */
+  /** False when distances are measured from the map's centre, not from the rider or an address. */
   readonly hasDistance: boolean;
   readonly onSelect: (pointId: string) => void;
 }

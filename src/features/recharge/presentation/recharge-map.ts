@@ -49,7 +49,8 @@ interface FocusInput {
   readonly listedPoints: readonly RechargePoint[];
   readonly selectedPoint: RechargePoint | undefined;
   readonly origin: Point;
-  readonly hasLocation: boolean;
+  /** Changes when `origin` becomes another place, but not when the rider moves. */
+  readonly originKey: string;
 }
 
 /**
@@ -59,12 +60,12 @@ export function getRechargeFocus({
   listedPoints,
   selectedPoint,
   origin,
-  hasLocation,
+  originKey,
 }: FocusInput): MapFocus {
   if (selectedPoint)
     return { key: `point ${selectedPoint.id}`, coordinates: [toCoordinate(selectedPoint)] };
   return {
-    key: `list ${hasLocation} ${listedPoints.length > 0}`,
+    key: `list ${originKey} ${listedPoints.length > 0}`,
     coordinates: [origin, ...listedPoints.slice(0, FOCUSED_POINT_COUNT)].map(toCoordinate),
   };
 }

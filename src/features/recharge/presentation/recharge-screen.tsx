@@ -1,6 +1,6 @@
 import { findNearest, getLocalMinute, type RechargePoint, toPoint } from '@ochava/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 
 import { useCity } from '@/core/api/city-context';
 import { useApiQuery } from '@/core/api/use-api-query';
@@ -21,6 +21,7 @@ import { PointHeader, PointHours, WalkButton } from './_point-detail';
 import { PointRow } from './_point-row';
 import { RechargeLegend } from './_recharge-legend';
 import { getRechargeFocus, useRechargeScene } from './recharge-map';
+import { useAddressSearch } from '@/core/components/map-screen/address-search';
 
 const NO_POINTS: readonly RechargePoint[] = [];
 const CLOCK_INTERVAL_MS = 30_000;
@@ -35,6 +36,9 @@ export function RechargeScreen(): ReactNode {
   const [selectedId, setSelectedId] = useState(linkedId);
   const [isOpenOnly, setIsOpenOnly] = useState(false);
   const [mapCenter, setMapCenter] = useState(city.center);
+  const listOffsetRef = useRef(0);
+  const search = useAddressSearch(() => (listOffsetRef.current = 0));
+  const knownOrigin = search.place ?? location;
 
   const allPoints = query.data ?? NO_POINTS;
   const localMinute = getLocalMinute(now, city.timeZone);
@@ -43,24 +47,26 @@ export function RechargeScreen(): ReactNode {
     [allPoints, localMinute],
   );
   const points = isOpenOnly ? openPoints : allPoints;
-  const origin = location ?? mapCenter;
+  const origin = knownOrigin ?? mapCenter;
   const listedPoints = useMemo(() => findNearest(points, origin), [points, origin]);
   const selectedPoint = allPoints.find((point) => point.id === selectedId);
   const clearSelection = (): void => setSelectedId(undefined);
 
+  const scene = useRechargeScene({ points, selectedPoint, localMinute });
   const map: MapCanvasProps = {
-    scene: useRechargeScene({ points, selectedPoint, localMinute }),
+    scene: { ...scene, markers: scene.markers ?? search.markers },
     focus: getRechargeFocus({
       listedPoints,
       selectedPoint,
       origin,
-      hasLocation: location !== null,
+      originKey: search.place?.id ?? String(location !== null),
     }),
     onFeaturePress: (feature) => setSelectedId(feature.id),
     onMapPress: clearSelection,
     onCameraIdle: (center) => setMapCenter(toPoint(center)),
   };
 
+  if (search.picker) return search.picker;
   if (selectedPoint) {
     return (
       <MapScreen
@@ -85,17 +91,20 @@ export function RechargeScreen(): ReactNode {
           openCount={openPoints.length}
           isOpenOnly={isOpenOnly}
           onOpenOnlyChange={setIsOpenOnly}
+          searchChip={search.chip}
         />
       }
     >
       <SheetList
+        resetKey={`${isOpenOnly} ${search.place?.id}`}
+        offsetRef={listOffsetRef}
         data={listedPoints}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <PointRow
             point={item}
             now={now}
-            hasDistance={location !== null}
+            hasDistance={knownOrigin !== null}
             onSelect={setSelectedId}
           />
         )}
@@ -103,7 +112,7 @@ export function RechargeScreen(): ReactNode {
         <QueryContent query={query} isCompact>
           {() =>
             points.length > 0 ? (
-              <LocationNotice deniedMessage={t('recharge.locationDenied')} />
+              !search.place && <LocationNotice deniedMessage={t('recharge.locationDenied')} />
             ) : (
               <EmptyList
                 isFiltered={allPoints.length > 0}

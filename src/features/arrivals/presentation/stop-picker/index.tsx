@@ -1,10 +1,9 @@
 import { type Place, type Point, type Stop, toCoordinate, toPoint } from '@ochava/contract';
-import type { FlashListRef } from '@shopify/flash-list';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -48,7 +47,6 @@ export function StopPickerScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [mapCenter, setMapCenter] = useState<Point | null>(null);
   const [selectedPlace, setSelectedPlace] = useState<Place | null>(null);
-  const listRef = useRef<FlashListRef<Stop>>(null);
 
   const isSearching = query.trim() !== '';
   const { matchingStops, findOnlyMatch } = useStopSearch(
@@ -81,16 +79,11 @@ export function StopPickerScreen(): ReactNode {
     return response && groupStopArrivals(response);
   }
 
-  function changeQuery(text: string): void {
-    setQuery(text);
-    listRef.current?.scrollToTop({ animated: false });
-  }
-
   function selectPlace(place: Place): void {
     Keyboard.dismiss();
     setSelectedPlace(place);
     setMapCenter(null);
-    changeQuery('');
+    setQuery('');
   }
 
   function openStop(stop: Stop | undefined): void {
@@ -166,19 +159,19 @@ export function StopPickerScreen(): ReactNode {
           <SearchField
             label={t('arrivals.searchLabel')}
             value={query}
-            onChangeText={changeQuery}
+            onChangeText={setQuery}
             onSubmitEditing={submitQuery}
           />
         </SheetHeader>
       }
     >
       <SheetList
-        ref={listRef}
+        resetKey={query}
         data={listedStops}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderStop(item)}
         ListEmptyComponent={
-          listedStops && places && stopsQuery.data && !hasPinnedMatch ? emptyState : null
+          listedStops && places && stopsQuery.data && !hasPinnedMatch ? emptyState : undefined
         }
         ListFooterComponent={
           <>
