@@ -1,4 +1,4 @@
-import type { City, Fare } from '@ochava/contract';
+import { applyTranslation, type City, type Fare } from '@ochava/contract';
 import type { TFunction } from 'i18next';
 
 import type { Formatters } from '@/core/i18n/formatters';
@@ -53,7 +53,8 @@ export function describeBalance(
   card: Card,
   { formatters, city, fares }: BalanceContext,
 ): { display: BalanceDisplay; status: string; fareName: string | null } {
-  const rideFare = findRideFare(city, fares, card);
+  const translatedFares = fares.map((fare) => applyTranslation(fare, formatters.language));
+  const rideFare = findRideFare(city, translatedFares, card);
   const display = getBalanceDisplay(card, rideFare);
   const dependsOnFare = ['sufficient', 'low', 'insufficient'].includes(display.kind);
   const fareName = (dependsOnFare && rideFare?.typeName) || null;

@@ -1,3 +1,4 @@
+import { applyTranslation } from '@ochava/contract';
 import type { ReactNode } from 'react';
 
 import { useCity } from '@/core/api/city-context';
@@ -19,9 +20,11 @@ interface FareTypeFieldProps {
 
 /** Renders nothing in a city without reduced fares. */
 export function FareTypeField({ fareId, onChange }: FareTypeFieldProps): ReactNode {
-  const { t, formatMoney, formatSpokenMoney } = useFormatters();
+  const { t, language, formatMoney, formatSpokenMoney } = useFormatters();
   const city = useCity();
-  const fareTypes = listFareTypes(city, useApiQuery(getFaresQuery).data ?? []);
+  const fareTypes = listFareTypes(city, useApiQuery(getFaresQuery).data ?? []).map((fare) =>
+    applyTranslation(fare, language),
+  );
   const selectedFare = findFareType(fareTypes, fareId);
   if (fareTypes.length < 2) return null;
 
