@@ -108,7 +108,7 @@ export function TaxiStatusView({
       header={
         <SheetHeader
           title={t(`taxi.status.${status}.title`)}
-          subtitle={t(`taxi.status.${status}.message`)}
+          subtitle={unappliedOrder ? undefined : t(`taxi.status.${status}.message`)}
           actions={<StatusIcon status={status} />}
         />
       }
