@@ -14,6 +14,7 @@ export const DEMO_CITY = {
   currency: 'USD',
   center: { lat: 41.5, lon: -90.5 },
   taxiPhone: '+1 312 555 0100',
+  privacyPolicyUrl: 'https://port-alder.example/privacy',
   fares: [
     {
       id: 'standard',
