@@ -6,7 +6,9 @@ export const DOUBLE_PRESS_INTERVAL_MS = 500;
 interface PressState {
   /** Identifies the last press for `DOUBLE_PRESS_INTERVAL_MS` after it, and is then null. */
   readonly recentPressId: number | null;
-  readonly recordPress: () => void;
+  /** The `pressGroup` of the control that received that press. */
+  readonly recentPressGroup: string | null;
+  readonly recordPress: (pressGroup?: string) => void;
 }
 
 export type PressStore = StoreApi<PressState>;
@@ -16,10 +18,14 @@ export function createPressStore(): PressStore {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
   return createStore<PressState>((setState) => ({
     recentPressId: null,
-    recordPress() {
+    recentPressGroup: null,
+    recordPress(pressGroup) {
       clearTimeout(timeoutId);
-      timeoutId = setTimeout(() => setState({ recentPressId: null }), DOUBLE_PRESS_INTERVAL_MS);
-      setState({ recentPressId: ++pressCount });
+      timeoutId = setTimeout(
+        () => setState({ recentPressId: null, recentPressGroup: null }),
+        DOUBLE_PRESS_INTERVAL_MS,
+      );
+      setState({ recentPressId: ++pressCount, recentPressGroup: pressGroup ?? null });
     },
   }));
 }

@@ -37,7 +37,7 @@ describe('history', () => {
     await renderWithCards(`/cards/${WORK_CARD.id}`, [WORK_CARD]);
 
     expect(
-      screen.getByLabelText('Today 9:38: down 4.50 US dollars, to 24.50 US dollars'),
+      screen.getByLabelText('Today, 9:38: down 4.50 US dollars, to 24.50 US dollars'),
     ).toBeVisible();
   });
 

@@ -31,6 +31,8 @@ export interface TouchableProps extends Omit<
   readonly role?: keyof typeof DEFAULT_HINT_KEYS;
   /** Names the action, and makes the control ignore a double press that began on another one. */
   readonly actionTitle?: string;
+  /** Controls of one group accept one press of a double press, as when a deletion shifts a list. */
+  readonly pressGroup?: string;
   readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
@@ -42,6 +44,7 @@ export function Touchable({
   hint,
   role = 'button',
   actionTitle,
+  pressGroup,
   disabled,
   onPress,
   style,
@@ -53,8 +56,10 @@ export function Touchable({
   const { hasAccessibilityHints, hasHapticFeedback } = use(InteractionPreferencesContext);
 
   function handlePress(): void {
+    const { recentPressGroup, recordPress } = pressStore.getState();
+    if (pressGroup === recentPressGroup) return;
     if (hasHapticFeedback) hapticsService.playTap();
-    pressStore.getState().recordPress();
+    recordPress(pressGroup);
     onPress();
   }
 

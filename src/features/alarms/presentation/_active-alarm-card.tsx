@@ -100,6 +100,7 @@ export function ActiveAlarmCard({
           icon={Trash}
           variant="muted"
           label={t('alarms.row.delete', { target })}
+          pressGroup="delete"
           onPress={handleDelete}
         />
       </Panel>

@@ -21,10 +21,10 @@ interface ChangeRowProps {
 }
 
 function ChangeRow({ change, context: { formatters, now } }: ChangeRowProps): ReactNode {
-  const { t, formatDayAndTime, formatMoney, formatSpokenMoney } = formatters;
+  const { t, formatDay, formatClockTime, formatMoney, formatSpokenMoney } = formatters;
   const isIncrease = change.difference > 0;
   const amount = Math.abs(change.difference);
-  const time = formatDayAndTime(change.balanceAt, now);
+  const time = `${formatDay(change.balanceAt, now)}, ${formatClockTime(change.balanceAt)}`;
   return (
     <ListRow
       icon={isIncrease ? ArrowUp : ArrowDown}
