@@ -46,6 +46,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
   getExactAlarmPermissionsAsync: async () => ({ granted: true }),
+  getAllScheduledNotificationsAsync: async () => [],
+  cancelScheduledNotificationAsync: async () => {},
 }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),

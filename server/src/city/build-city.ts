@@ -3,12 +3,12 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Bounds, FareRules } from '@ochava/contract';
+import { listOffsetTransitions } from '@ochava/contract';
 import type { CityData } from '@ochava/engine/city/city-data.ts';
 import { encodeCityFile } from '@ochava/engine/city/city-file.ts';
 import { getTimetableWarning } from '@ochava/engine/city/timetable-expiry.ts';
 import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
-import { listOffsetTransitions } from '@ochava/contract';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { listWalkPoints } from '@ochava/engine/timetable/timetable-data.ts';
 import { findFootpaths } from '@ochava/engine/transit/find-footpaths.ts';

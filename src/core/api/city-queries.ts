@@ -5,8 +5,8 @@ import {
   type Fare,
   type Line,
   type Notice,
-  type Stop,
   registerTimeZone,
+  type Stop,
 } from '@ochava/contract';
 import { hashKey, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
 
