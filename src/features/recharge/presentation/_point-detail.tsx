@@ -25,7 +25,6 @@ import { getPlanHref } from '@/core/navigation/hrefs';
 
 import { OpeningText } from './_opening-text';
 import { getOpeningSummary } from './opening-summary';
-import { useTripOptions } from '@/core/settings/use-trip-options';
 
 interface PointProps {
   readonly point: RechargePoint;
