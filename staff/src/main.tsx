@@ -1,4 +1,5 @@
 import './core/configure-zod.ts';
+import '@fontsource-variable/inter/index.css';
 import './styles/index.css';
 
 import { QueryClientProvider } from '@tanstack/react-query';

@@ -64,7 +64,7 @@ export function AlertLayers({ alerts }: AlertLayersProps): ReactElement {
         }),
       ),
       detours: segments.flatMap((item) =>
-        item.shape ? { shape: item.shape, color: getColor(item) } : [],
+        item.shape ? { shape: item.shape, color: palette.detour } : [],
       ),
     };
   }, [alerts, segments, network, colorScheme, colors]);

@@ -1,6 +1,7 @@
 import {
   alertDraftSchema,
   type Coordinate,
+  type DetourOverride,
   type ParsedAlertDraft,
   type PreviewDetour,
   type PreviewDirection,
@@ -109,7 +110,7 @@ export function overrideDetour(
   directions: readonly PreviewDirection[],
   waypoints: Coordinate[],
 ): AlertScope {
-  const overrides = [
+  const overrides: DetourOverride[] = [
     ...scope.detourOverrides,
     ...directions.map(({ lineId, directionId }) => ({ lineId, directionId, waypoints })),
   ];

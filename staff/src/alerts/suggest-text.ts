@@ -108,7 +108,9 @@ function describeClosedStop(context: SuggestionContext, stop: PreviewStop): stri
     : t('suggestion.stopIsSkipped', { ...getLineValues(context, stop.lineIds), stop: stopName });
   const names = new Set(stop.replacements.map(({ name }) => name));
   const replacements = new Intl.ListFormat(language, { type: 'disjunction' }).format(names);
-  return names.size > 0 ? t('suggestion.boardAt', { closure, replacements }) : `${closure}.`;
+  return names.size > 0
+    ? t('suggestion.boardAt', { closure, replacements, count: names.size })
+    : `${closure}.`;
 }
 
 function describeClosedStops(context: SuggestionContext): string[] {

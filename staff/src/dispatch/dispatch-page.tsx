@@ -1,9 +1,10 @@
 import type { TaxiRequest, TaxiStatus } from '@ochava/contract';
-import type { Tone } from '@/core/theme/colors';
 import { useQuery } from '@tanstack/react-query';
 import { CarTaxiFront, Hourglass, Phone } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import type { Tone } from '@/core/theme/colors';
 
 import { Tag } from '../components/badges.tsx';
 import { Banner } from '../components/banner.tsx';

@@ -1,5 +1,6 @@
 import { alerts } from '@/core/i18n/en/alerts';
 import { units } from '@/core/i18n/en/units';
+
 import { EN_SUGGESTIONS } from './suggestions.ts';
 
 export const en = {

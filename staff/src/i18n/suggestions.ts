@@ -29,7 +29,8 @@ export const EN_SUGGESTIONS = {
   stopIsClosed: 'The stop at {{stop}} is closed',
   stopIsSkipped_one: 'Line {{lines}} does not stop at {{stop}}',
   stopIsSkipped_other: 'Lines {{lines}} do not stop at {{stop}}',
-  boardAt: '{{closure}}; board at {{replacements}}.',
+  boardAt_one: '{{closure}}; board at {{replacements}}.',
+  boardAt_other: '{{closure}}; board at {{replacements}}, depending on the line.',
   closedStopCount: '{{count}} stops are not served.',
 };
 
@@ -62,6 +63,7 @@ export const ES_SUGGESTIONS: typeof EN_SUGGESTIONS = {
   stopIsClosed: 'La parada de {{stop}} está cerrada',
   stopIsSkipped_one: 'La línea {{lines}} no para en {{stop}}',
   stopIsSkipped_other: 'Las líneas {{lines}} no paran en {{stop}}',
-  boardAt: '{{closure}}; se sube en {{replacements}}.',
+  boardAt_one: '{{closure}}; se sube en {{replacements}}.',
+  boardAt_other: '{{closure}}; se sube en {{replacements}}, según la línea.',
   closedStopCount: 'Hay {{count}} paradas sin servicio.',
 };

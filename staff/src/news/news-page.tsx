@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
 import { CalendarClock, Newspaper } from 'lucide-react';
+import { type ReactElement, useState } from 'react';
 
 import { Tag } from '../components/badges.tsx';
 import { Panel, SelectableCard } from '../components/panel.tsx';

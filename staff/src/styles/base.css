@@ -129,7 +129,7 @@ strong {
 }
 .columns {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(11rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(var(--column-width, 11rem), 100%), 1fr));
   gap: var(--space-md);
 }
 .tag,

@@ -232,7 +232,8 @@ textarea {
 dialog {
   --tone: initial;
   --tint: initial;
-  width: min(26rem, 100vw - 2rem);
+  width: 26rem;
+  max-width: calc(100vw - var(--space-xxl));
   margin: auto;
   padding: var(--space-xl);
   border: var(--border);

@@ -1,5 +1,4 @@
 /* The `--color-`, `--space-`, `--radius-`, `--shadow-` and `--size-` variables come from ThemeProvider. */
-@import '@fontsource-variable/inter/index.css';
 @import 'maplibre-gl/dist/maplibre-gl.css';
 @import './base.css';
 @import './controls.css';

@@ -21,6 +21,7 @@
 }
 .shell {
   --panel-width: 29rem;
+  container-type: inline-size;
   display: flex;
   flex-direction: column;
   height: 100dvh;
@@ -122,6 +123,7 @@
   }
 }
 .card-details {
+  --column-width: 8rem;
   padding: 0 var(--space-lg) var(--space-lg);
   .button {
     padding: 0 var(--space-md);
@@ -186,7 +188,7 @@
   }
 }
 
-/* On a phone the map is above the panel, and the whole page scrolls. */
+/* On a phone the whole page scrolls. */
 @media (width < 48rem) {
   html {
     scroll-padding-bottom: 10rem;
@@ -211,10 +213,6 @@
   .workspace {
     display: flex;
     flex-direction: column;
-    .map {
-      order: -1;
-      height: 38dvh;
-    }
   }
   .panel {
     flex: 1;
@@ -234,5 +232,16 @@
     position: static;
     width: auto;
     box-shadow: none;
+  }
+}
+
+/* With large text on a phone, a point's buttons get their own row and the footer scrolls. */
+@container (width < 16rem) {
+  .tour-point summary {
+    margin-right: 0;
+  }
+  .tour-point-actions,
+  .panel-footer {
+    position: static;
   }
 }

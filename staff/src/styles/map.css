@@ -16,8 +16,8 @@
     background: var(--color-surface);
     box-shadow: var(--shadow-floating);
     button {
-      width: var(--control-height);
-      height: var(--control-height);
+      width: var(--size-touch);
+      height: var(--size-touch);
       border-color: var(--color-divider);
     }
     @media (prefers-color-scheme: dark) {
@@ -41,6 +41,7 @@
   align-items: center;
   gap: var(--space-sm);
   margin-left: var(--space-md);
+  border: var(--border);
   padding: var(--space-sm) var(--space-md);
   border-radius: var(--radius-card);
   background: var(--color-surface);
@@ -89,5 +90,30 @@
   .pin {
     flex: none;
     box-shadow: none;
+  }
+}
+
+/* On a phone the map is above the panel, and the hint is above the map instead of covering it. */
+@media (width < 48rem) {
+  .map {
+    --map-height: 38dvh;
+    display: grid;
+    grid-template-rows: auto var(--map-height);
+    order: -1;
+    .maplibregl-map {
+      grid-row: 2;
+    }
+  }
+  .map-hint {
+    position: static;
+    margin: 0;
+    padding-inline: var(--space-lg);
+    border: 0;
+    border-radius: 0;
+    box-shadow: none;
+    font-size: 0.8125rem;
+  }
+  .map-crosshair {
+    top: calc(100% - var(--map-height) / 2);
   }
 }
