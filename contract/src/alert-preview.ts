@@ -11,7 +11,6 @@ import { stopReferenceSchema } from './references.ts';
 export const alertPreviewRequestSchema = alertDraftSchema.extend({
   title: z.string().max(200).default(''),
 });
-export type AlertPreviewRequest = z.input<typeof alertPreviewRequestSchema>;
 
 const positionSchema = z.tuple([z.number(), z.number()]).describe('[lon, lat]');
 
