@@ -8,9 +8,9 @@ import {
   listBoardingFacts,
 } from '@/core/transit/boarding-messages';
 import { listStopDetails } from '@/core/transit/stop-messages';
+import type { TripEndpoint } from '@/core/transit/trip-request';
 
 import { countClockMinutes, getItineraryTimes, getLegMinutes } from '../domain/itinerary-facts';
-import type { TripEndpoint } from '@/core/transit/trip-request';
 
 interface DescriptionOptions {
   readonly stepFree?: boolean;
