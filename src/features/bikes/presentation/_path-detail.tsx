@@ -18,8 +18,8 @@ import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getPlanHref } from '@/core/navigation/hrefs';
 
+import { describePathDirection, getPathName } from '../data/bike-messages';
 import type { MeasuredPath } from '../domain/measured-path';
-import { describePathDirection, getPathName } from './bike-messages';
 import { PATH_KIND_ICONS } from './bike-styles';
 
 const HEADING_ICONS = { north: MoveUp, east: MoveRight, south: MoveDown, west: MoveLeft };

@@ -4,8 +4,8 @@ import { ListRow } from '@/core/components/list-row';
 import { Tag } from '@/core/components/tag';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
+import { describePathDirection, getPathName } from '../data/bike-messages';
 import type { MeasuredPath } from '../domain/measured-path';
-import { describePathDirection, getPathName } from './bike-messages';
 import { PATH_KIND_ICONS } from './bike-styles';
 
 interface PathRowProps {

@@ -13,8 +13,8 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
 
+import { describeCount, describeElectricBikes } from '../data/bike-messages';
 import { getStationAvailability, type StationResource } from '../domain/station-availability';
-import { describeCount, describeElectricBikes } from './bike-messages';
 
 /**
  * Maximum number of segments in the bar. For a station with more docks, one segment represents

@@ -20,6 +20,7 @@ import { useTripOptions } from '@/core/settings/use-trip-options';
 import { getPlanHref } from '@/core/navigation/hrefs';
 import { SPACING } from '@/core/theme/tokens';
 
+import { describeProximity } from '../data/bike-messages';
 import { toggleFavoriteStation, useBikeStore } from '../data/bike-store';
 import {
   getOtherResource,
@@ -30,7 +31,6 @@ import {
 import { OperatorLinks } from './_operator-links';
 import { StationCounts } from './_station-counts';
 import { StationProblemBanner } from './_station-problem-banner';
-import { describeProximity } from './bike-messages';
 
 interface StationHeaderProps {
   readonly station: BikeStation;

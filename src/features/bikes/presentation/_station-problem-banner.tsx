@@ -7,12 +7,12 @@ import { Banner } from '@/core/components/banner';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTripOptions } from '@/core/settings/use-trip-options';
 
+import { describeCount, describeProximity } from '../data/bike-messages';
 import {
   findNearestUsableStation,
   getStationProblem,
   type StationResource,
 } from '../domain/station-availability';
-import { describeCount, describeProximity } from './bike-messages';
 
 interface StationProblemBannerProps {
   readonly station: BikeStation;

@@ -16,19 +16,19 @@ import { useTheme } from '@/core/theme/theme';
 import { RADII, SPACING } from '@/core/theme/tokens';
 
 import {
-  getOtherResource,
-  getStationAvailability,
-  type StationAvailability,
-  type StationResource,
-} from '../domain/station-availability';
-import {
   describeClosure,
   describeCount,
   describeElectricBikes,
   describeSpokenProximity,
   describeStaleCounts,
   isWalkable,
-} from './bike-messages';
+} from '../data/bike-messages';
+import {
+  getOtherResource,
+  getStationAvailability,
+  type StationAvailability,
+  type StationResource,
+} from '../domain/station-availability';
 import { getStationMarkerStyle } from './bike-styles';
 
 const BADGE_SIZE = 38;

@@ -31,8 +31,8 @@ import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
 import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 import { getRideInterval, getRideSubject } from '@/core/transit/notice-subjects';
+import { describeStaleCounts } from '@/features/bikes/data/bike-messages';
 import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
-import { describeStaleCounts } from '@/features/bikes/presentation/bike-messages';
 
 import { describeLeg, formatBikePathShare, formatPathway } from '../../data/itinerary-messages';
 import { findLegAlerts, getLegMinutes } from '../../domain/itinerary-facts';

@@ -12,8 +12,8 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
 import { TEXT_VARIANTS } from '@/core/theme/typography';
+import { describeStaleCounts } from '@/features/bikes/data/bike-messages';
 import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
-import { describeStaleCounts } from '@/features/bikes/presentation/bike-messages';
 
 import { formatTimeToLeave } from '../../data/departure-messages';
 import { formatBikePathShare } from '../../data/itinerary-messages';
