@@ -1,4 +1,4 @@
-import { type Tour, toPoint } from '@ochava/contract';
+import { toPoint, type Tour } from '@ochava/contract';
 import { screen } from '@testing-library/react-native';
 
 import { buildTourItinerary } from '@/features/tours/domain/tour-itinerary';

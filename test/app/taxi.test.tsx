@@ -1,7 +1,7 @@
 import { TAXI_SEARCH_TIMEOUT_MS, type TaxiRequest } from '@ochava/contract';
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { err } from 'neverthrow';
+import { Linking } from 'react-native';
 
 import { ApiError } from '@/core/errors/api-error';
 

@@ -5,6 +5,7 @@ import { FAKE_STOPS } from '../../dev/fakes/fake-city';
 import { readStoredAlarms, seedStopAlarms, STOPS_AT_ALARM_LIMIT } from '../guidance/fake-city-trip';
 import { buildFavorite } from '../support/build-favorite';
 import { createTestServices, seedStore } from '../support/test-services';
+import { buildTaxiState } from '../support/build-taxi-state';
 import { createVoiceRider } from './voice-rider';
 
 describe('trips', () => {
@@ -215,6 +216,22 @@ describe('taxi', () => {
 
     const statuses = services.transitApi.records.taxiRequests.map(({ status }) => status);
     expect(statuses).toEqual(expectedStatuses);
+  });
+
+  test('replaces a request that lacks the pickup of the last order', async () => {
+    const services = createTestServices();
+    const state = buildTaxiState({});
+    services.transitApi.records.taxiRequests = [state.request];
+    seedStore(services, 'taxi', { ...state, pickup: { lat: 41.4905, lon: -90.497 } });
+    const { saySentence } = await createVoiceRider(services);
+    await saySentence('where is my taxi');
+
+    await saySentence('yes');
+
+    expect(services.transitApi.records.taxiRequests).toMatchObject([
+      { status: 'cancelled' },
+      { status: 'searching', pickupLat: 41.4905 },
+    ]);
   });
 
   test('a less likely transcript does not confirm an order', async () => {

@@ -4,13 +4,13 @@ import { after, beforeEach, describe, test } from 'node:test';
 
 import { toCoordinate, type TourDraft } from '@ochava/contract';
 
+import { createStreet, parsePoint } from '../../../../engine/test/find-test-route.ts';
+import { buildTestStreetGraph } from '../../../test/osm-fixtures.ts';
 import { TEST_CITY } from '../../../test/test-city.ts';
 import { createAuthorizationHeaders, createTestDatabase } from '../../../test/test-database.ts';
 import { createTestHttpServer } from '../../../test/test-http-server.ts';
-import { registerTourRoutes } from './routes.ts';
-import { buildTestStreetGraph } from '../../../test/osm-fixtures.ts';
-import { createStreet, parsePoint } from '../../../../engine/test/find-test-route.ts';
 import { createWorkerPool } from '../../core/worker-pool.ts';
+import { registerTourRoutes } from './routes.ts';
 
 const STOP = { id: 'A', code: '1', name: 'Plaza', ...TEST_CITY.center, lineIds: [] };
 const DRAFT: TourDraft = {

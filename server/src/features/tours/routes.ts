@@ -14,6 +14,7 @@ import type { Queryable } from '../../core/database/database.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import { registerReferenceRoute } from '../../core/reference-route.ts';
 import { noContentResponse, uuidParamsSchema } from '../../core/route-schemas.ts';
+import type { WorkerPool } from '../../core/worker-pool.ts';
 import { createCityTourSchema } from './city-tour-schema.ts';
 import {
   backfillStopReferences,
@@ -22,9 +23,8 @@ import {
   listTours,
   updateTour,
 } from './tour-queries.ts';
-import { listStopReferences, resolveTourStops } from './tour-stops.ts';
-import type { WorkerPool } from '../../core/worker-pool.ts';
 import { createTourRouter } from './tour-router.ts';
+import { listStopReferences, resolveTourStops } from './tour-stops.ts';
 
 const TAG = 'Tours';
 const tags = [TAG];

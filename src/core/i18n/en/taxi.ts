@@ -31,6 +31,7 @@ export const taxi = {
     message: 'It had already gone through, so these details were not applied: {{details}}.',
     spoken:
       'Your first request stands, without your changes. You can replace it on the Taxi screen.',
+    question: 'That is your first request, without your changes. Replace it?',
     replace: 'Replace request',
     keep: 'Keep the first one',
   },

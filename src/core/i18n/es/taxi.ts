@@ -33,6 +33,7 @@ export const taxi: typeof english = {
     message: 'Ya se había enviado, así que estos datos no se aplicaron: {{details}}.',
     spoken:
       'Tu primer pedido sigue en pie, sin tus cambios. Puedes reemplazarlo en la pantalla Taxi.',
+    question: 'Es tu primer pedido, sin tus cambios. ¿Lo reemplazo?',
     replace: 'Reemplazar pedido',
     keep: 'Mantener el primero',
   },

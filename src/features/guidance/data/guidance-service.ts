@@ -14,6 +14,7 @@ import {
   listStatusAnnouncements,
 } from '../domain/announcement';
 import { trackBikeRental } from '../domain/bike-rental';
+import { continueTour } from '../domain/continue-tour';
 import type { PlanOptions, TourPlace } from '../domain/guidance-state';
 import { addStopDetails } from '../domain/stop-details';
 import { createApproachScheduler } from './approach-notification';
@@ -22,7 +23,6 @@ import { announceUpdate, formatUpdate } from './guidance-output';
 import { createGuidanceStore, type GuidanceStore } from './guidance-store';
 import { getLoadedCity, getLoadedNetwork } from './network-data';
 import { createReplanningService, type ReplanningService } from './replanning-service';
-import { continueTour } from '../domain/continue-tour';
 
 /** A second start of the same trip within this time is a double press. */
 const DOUBLE_START_MS = 2000;

@@ -20,10 +20,10 @@ import { GuidanceNotices } from './_guidance-notices';
 import { InstructionCard } from './_instruction-card';
 import { MapButtons } from './_map-buttons';
 import { OfferDetails, OfferSummary } from './_route-offer';
+import { TourPlaceCard } from './_tour-place';
 import { TripSummary } from './_trip-summary';
 import { useGuidanceMap } from './use-guidance-map';
 import { useKeepAwakeWhileFocused } from './use-keep-awake-while-focused';
-import { TourPlaceCard } from './_tour-place';
 
 /** Height reserved above the sheet for the instruction card, the route and the map buttons. */
 const HEIGHT_ABOVE_SHEET = 390;

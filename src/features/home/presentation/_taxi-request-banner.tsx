@@ -4,8 +4,8 @@ import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { Banner } from '@/core/components/banner';
 import { useNow } from '@/core/api/use-now';
+import { Banner } from '@/core/components/banner';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { describeTaxiStatus, formatVehicle } from '@/features/taxi/data/taxi-messages';
 import { useTaxiStore } from '@/features/taxi/data/taxi-store';

@@ -5,16 +5,19 @@ import {
   type Point,
   toCoordinate,
 } from '@ochava/contract';
+import CarFront from 'lucide-react-native/icons/car-front';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { useCity } from '@/core/api/city-context';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
+import { Button } from '@/core/components/button';
 import { ConnectionBanner } from '@/core/components/connection-banner';
 import { EmptyState } from '@/core/components/empty-state';
 import { LocationNotice } from '@/core/components/location-notice';
 import { MapScreen } from '@/core/components/map-screen';
+import { useAddressSearch } from '@/core/components/map-screen/address-search';
 import { MapLegend } from '@/core/components/map-screen/map-legend';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { QueryContent } from '@/core/components/query-content';
@@ -23,17 +26,14 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import type { MapCanvasProps, MapFocus } from '@/core/map/map-canvas-props';
 
 import { getParkingQuery } from '../data/parking-queries';
+import { useParkedCar } from '../data/use-parked-car';
 import { findZoneAt, isInsideZone } from '../domain/zone-geometry';
 import { MeterList } from './_meter-list';
+import { ParkedCarView } from './_parked-car';
 import { PlanTripButton, ZoneDetail, ZoneHeader } from './_zone-detail';
 import { ZoneList } from './_zone-list';
 import { useParkingLayers } from './use-parking-layers';
 import { useParkingSelection } from './use-parking-selection';
-import CarFront from 'lucide-react-native/icons/car-front';
-import { Button } from '@/core/components/button';
-import { useAddressSearch } from '@/core/components/map-screen/address-search';
-import { useParkedCar } from '../data/use-parked-car';
-import { ParkedCarView } from './_parked-car';
 
 const NO_PARKING: ParkingResponse = { zones: [], meters: [] };
 const CLOCK_INTERVAL_MS = 30_000;

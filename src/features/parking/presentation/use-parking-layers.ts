@@ -5,10 +5,10 @@ import type { MapLegendItem } from '@/core/components/map-screen/map-legend';
 import type { MapPoint, MapPolygon } from '@/core/map/map-canvas-props';
 import { useTheme } from '@/core/theme/theme';
 
+import { formatCurrentRate, type ParkingContext } from '../data/parking-messages';
 import { buildRateTiers, type RateTier } from '../domain/rate-tiers';
 import { findZoneAt, isInsideZone } from '../domain/zone-geometry';
 import { getRateStyle, RATE_STYLES } from './rate-styles';
-import { formatCurrentRate, type ParkingContext } from '../data/parking-messages';
 
 const METER_RADIUS = 4;
 const METER_MIN_ZOOM = 13;

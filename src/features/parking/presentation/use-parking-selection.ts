@@ -2,10 +2,10 @@ import type { ParkingMeter, ParkingResponse, ParkingZone, Point } from '@ochava/
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
+import { useKeyedState } from '@/core/components/map-screen/use-keyed-state';
 import type { MapFeatureReference } from '@/core/map/map-canvas-props';
 
 import { findZoneAt } from '../domain/zone-geometry';
-import { useKeyedState } from '@/core/components/map-screen/use-keyed-state';
 
 interface ParkingSelection {
   /** The zone that contains `location`. */

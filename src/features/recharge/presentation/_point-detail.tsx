@@ -20,8 +20,8 @@ import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { WeeklyHours } from '@/core/components/weekly-hours';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import { useTripOptions } from '@/core/settings/use-trip-options';
 import { getPlanHref } from '@/core/navigation/hrefs';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 
 import { OpeningText } from './_opening-text';
 import { getOpeningSummary } from './opening-summary';

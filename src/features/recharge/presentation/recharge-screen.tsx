@@ -7,6 +7,7 @@ import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
 import { LocationNotice } from '@/core/components/location-notice';
 import { MapScreen } from '@/core/components/map-screen';
+import { useAddressSearch } from '@/core/components/map-screen/address-search';
 import { SheetList } from '@/core/components/map-screen/sheet-list';
 import { QueryContent } from '@/core/components/query-content';
 import { useCurrentLocation } from '@/core/device/use-current-location';
@@ -21,7 +22,6 @@ import { PointHeader, PointHours, WalkButton } from './_point-detail';
 import { PointRow } from './_point-row';
 import { RechargeLegend } from './_recharge-legend';
 import { getRechargeFocus, useRechargeScene } from './recharge-map';
-import { useAddressSearch } from '@/core/components/map-screen/address-search';
 
 const NO_POINTS: readonly RechargePoint[] = [];
 const CLOCK_INTERVAL_MS = 30_000;

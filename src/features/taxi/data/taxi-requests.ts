@@ -6,8 +6,8 @@ import { err, ok, type Result } from 'neverthrow';
 import type { AppCore } from '@/core/app-core';
 import type { ApiError } from '@/core/errors/api-error';
 
-import { NO_TAXI_REQUEST, type Pickup, type TaxiStore } from './taxi-store';
 import { countDownEta } from '../domain/taxi-countdown';
+import { NO_TAXI_REQUEST, type Pickup, type TaxiStore } from './taxi-store';
 
 /** An order that is unknown to the server this long after it was sent counts as lost. */
 const MAX_ORDER_DELAY_MS = millisecondsInMinute;

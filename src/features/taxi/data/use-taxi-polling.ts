@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 import { useAppCore } from '@/core/app-core';
 import type { RefreshableQuery } from '@/core/components/connection-banner';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { announceText, speakText } from '@/core/speech/speak-text';
 
+import { findUnappliedOrder } from './order-change';
 import { describeTaxiStatus, formatVehicle } from './taxi-messages';
 import { failTimedOutRequest, refreshTaxiRequest } from './taxi-requests';
 import { useTaxiStore } from './taxi-store';
-import { announceText, speakText } from '@/core/speech/speak-text';
-import { findUnappliedOrder } from './order-change';
 
 const POLL_INTERVAL_MS = 10_000;
 

@@ -3,11 +3,11 @@ import { useStore } from 'zustand';
 
 import { useGoBack } from '@/core/navigation/use-go-back';
 
+import { findUnappliedOrder } from '../data/order-change';
 import { dismissTaxiRequest } from '../data/taxi-requests';
 import { useTaxiStore } from '../data/taxi-store';
 import { TaxiOrder, type TaxiOrderDefaults } from './order';
 import { TaxiStatusView } from './status';
-import { findUnappliedOrder } from '../data/order-change';
 
 export function TaxiScreen(): ReactNode {
   const taxiStore = useTaxiStore();

@@ -19,6 +19,7 @@ import { StopRow } from '@/core/components/stop-row';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import type { MapFeatureReference, MapScene } from '@/core/map/map-canvas-props';
 import { getStopHref } from '@/core/navigation/hrefs';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { ON_CARD_COLOR } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
 
@@ -26,7 +27,6 @@ import { getTourSummary } from '../data/tour-messages';
 import type { TourPoint, TranslatedTour } from '../domain/translated-tour';
 import { PointRow } from './_point-row';
 import { TourActions } from './_tour-actions';
-import { useTripOptions } from '@/core/settings/use-trip-options';
 
 interface TourDetailProps {
   readonly tour: TranslatedTour;

@@ -1,11 +1,10 @@
 import { useRouter } from 'expo-router';
-import Landmark from 'lucide-react-native/icons/landmark';
 import Bike from 'lucide-react-native/icons/bike';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTripOptions } from '@/core/settings/use-trip-options';
 import { AppText } from '@/core/components/app-text';
 import { CardListScreen } from '@/core/components/card-list-screen';
 import { EmptyState } from '@/core/components/empty-state';
@@ -13,13 +12,14 @@ import { SkeletonBlock } from '@/core/components/loading-state';
 import { TouchablePanel } from '@/core/components/panel';
 import { Tag } from '@/core/components/tag';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { RADII, SPACING } from '@/core/theme/tokens';
 
+import { getTourSummary } from '../data/tour-messages';
 import { useTours } from '../data/use-tours';
 import type { TranslatedTour } from '../domain/translated-tour';
 import { TourCover } from './_tour-cover';
 import { getTourGradient } from './tour-colors';
-import { getTourSummary } from '../data/tour-messages';
 
 const MODE_STYLES = {
   walk: { icon: Footprints, tone: 'accent' },

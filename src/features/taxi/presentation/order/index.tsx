@@ -20,11 +20,11 @@ import { useDiscardConfirmation } from '@/core/navigation/use-discard-confirmati
 import { SPACING } from '@/core/theme/tokens';
 
 import type { Pickup } from '../../data/taxi-store';
+import { CallButton } from '../_call-button';
 import { usePickupName } from '../use-pickup-name';
 import { ContactFields } from './_contact-fields';
 import { PickupButton } from './_pickup-button';
 import { useOrderForm } from './use-order-form';
-import { CallButton } from '../_call-button';
 
 /** A phone call cannot help with these errors. */
 const INPUT_ERRORS: readonly string[] = ['pickupRequired', 'invalidPhone', 'outsideCity'];

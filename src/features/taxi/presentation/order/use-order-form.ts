@@ -6,13 +6,13 @@ import { Keyboard } from 'react-native';
 
 import { useCity } from '@/core/api/city-context';
 import { useAppCore } from '@/core/app-core';
+import { announceText } from '@/core/speech/speak-text';
+import { useAlarmService } from '@/features/alarms/data/alarm-service';
 
+import { findUnappliedOrder } from '../../data/order-change';
 import { orderTaxi, type TaxiError } from '../../data/taxi-requests';
 import { type Pickup, useTaxiStore } from '../../data/taxi-store';
 import { createTaxiFormSchema, formatPhone, type TaxiForm } from '../../domain/taxi-form';
-import { useAlarmService } from '@/features/alarms/data/alarm-service';
-import { announceText } from '@/core/speech/speak-text';
-import { findUnappliedOrder } from '../../data/order-change';
 
 type OrderError = TaxiError | 'pickupRequired';
 

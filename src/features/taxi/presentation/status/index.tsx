@@ -6,6 +6,7 @@ import {
 } from '@ochava/contract';
 import { useKeepAwake } from 'expo-keep-awake';
 import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -14,6 +15,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useCity } from '@/core/api/city-context';
+import { useNow } from '@/core/api/use-now';
 import { ConnectionBanner } from '@/core/components/connection-banner';
 import { DividedRows } from '@/core/components/divider';
 import { IconCircle } from '@/core/components/icon-circle';
@@ -25,22 +27,20 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import type { MapMarker } from '@/core/map/map-canvas-props';
 import { LIGHT_COLORS } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
+import { useCanNotify } from '@/features/alarms/data/use-can-notify';
 
 import { getVehiclePlate } from '../../data/taxi-messages';
+import type { OrderDetails } from '../../data/taxi-requests';
 import type { Pickup } from '../../data/taxi-store';
 import { useTaxiPolling } from '../../data/use-taxi-polling';
+import { countDownEta } from '../../domain/taxi-countdown';
 import { formatPhone } from '../../domain/taxi-form';
+import { CallButton } from '../_call-button';
 import { usePickupName } from '../use-pickup-name';
 import { type StatusActionHandlers, StatusActions } from './_status-actions';
 import { StatusSteps } from './_status-steps';
-import { VehicleCard } from './_vehicle-card';
-import Bell from 'lucide-react-native/icons/bell';
-import { useNow } from '@/core/api/use-now';
-import { useCanNotify } from '@/features/alarms/data/use-can-notify';
-import type { OrderDetails } from '../../data/taxi-requests';
-import { countDownEta } from '../../domain/taxi-countdown';
-import { CallButton } from '../_call-button';
 import { UnappliedOrderActions, UnappliedOrderBanner } from './_unapplied-order';
+import { VehicleCard } from './_vehicle-card';
 
 const STATUS_ICONS = {
   assigned: { icon: CarTaxiFront, tone: 'warning' },

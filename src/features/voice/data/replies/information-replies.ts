@@ -1,4 +1,4 @@
-import { getAlertText, isAlertActive, isNoticeAbout } from '@ochava/contract';
+import { applyTranslation, getAlertText, isAlertActive, isNoticeAbout } from '@ochava/contract';
 import { matchLines } from '@ochava/engine/search/line-search.ts';
 
 import { getFaresQuery, getLinesQuery, getServiceMessagesQuery } from '@/core/api/city-queries';
@@ -104,13 +104,15 @@ export async function replyWithFares(context: ReplyContext): Promise<VoiceReply>
   const { t, formatters, city } = context;
   const fares = await loadCurrentData(context, getFaresQuery);
   const busFares = fares.data.filter(({ id }) => id === city.fareRules.busFareId);
-  const items = [...new Set([...busFares, ...fares.data])].map(({ name, amount, validity }) => ({
-    topic: 'fare' as const,
-    title: name,
-    subtitle: validity,
-    value: amount === 0 ? t('fares.free') : formatters.formatMoney(amount),
-    speech: `${name}: ${amount === 0 ? t('fares.free') : formatters.formatSpokenMoney(amount)}.`,
-  }));
+  const items = [...new Set([...busFares, ...fares.data])]
+    .map((fare) => applyTranslation(fare, formatters.language))
+    .map(({ name, amount, validity }) => ({
+      topic: 'fare' as const,
+      title: name,
+      subtitle: validity,
+      value: amount === 0 ? t('fares.free') : formatters.formatMoney(amount),
+      speech: `${name}: ${amount === 0 ? t('fares.free') : formatters.formatSpokenMoney(amount)}.`,
+    }));
   const emptySpeech = t('fares.empty.message');
   return addOutdatedNotice(fares, replyWithList(context, { items, emptySpeech, href: '/fares' }));
 }
@@ -118,7 +120,8 @@ export async function replyWithFares(context: ReplyContext): Promise<VoiceReply>
 export async function replyWithNews(context: ReplyContext): Promise<VoiceReply> {
   const { t, formatters, getNow } = context;
   const page = await loadCurrentData(context, getLatestNewsQuery);
-  const items = page.data.news.map(({ title, publishedAt }) => {
+  const items = page.data.news.map((item) => {
+    const { title, publishedAt } = applyTranslation(item, formatters.language);
     const day = formatters.formatDay(publishedAt, getNow());
     return { topic: 'news' as const, title, subtitle: day, speech: `${day}: ${title}.` };
   });

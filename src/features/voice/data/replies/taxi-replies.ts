@@ -2,6 +2,7 @@ import type { TaxiRequest } from '@ochava/contract';
 import type { Result } from 'neverthrow';
 
 import { spellDigits } from '@/features/cards/domain/number-format';
+import { findUnappliedOrder, replaceTaxiOrder } from '@/features/taxi/data/order-change';
 import { describeTaxiStatus } from '@/features/taxi/data/taxi-messages';
 import {
   cancelTaxi,
@@ -11,6 +12,7 @@ import {
   type TaxiError,
 } from '@/features/taxi/data/taxi-requests';
 import type { Pickup } from '@/features/taxi/data/taxi-store';
+import { countDownEta } from '@/features/taxi/domain/taxi-countdown';
 import { createTaxiFormSchema, formatPhone } from '@/features/taxi/domain/taxi-form';
 
 import { parseDigits, parsePickupAnswer } from '../../domain/parse-answer';
@@ -20,15 +22,29 @@ import { askConfirmation, askQuestion, joinSentences } from './questions';
 import { askForPlace, type PlaceRequest, resolvePlace } from './resolve-place';
 import type { Answer, Question, ReplyContext, VoiceReply } from './voice-reply';
 
+/** Offers to replace a request that lacks the changes of the rider's last order. */
+function replyWithStatus(context: ReplyContext, speech: string): VoiceReply {
+  const { t, taxiStore } = context;
+  const order = findUnappliedOrder(taxiStore.getState());
+  if (!order) return { speech, href: '/taxi' };
+
+  const reply = askConfirmation(context, {
+    kind: 'orderTaxi',
+    prompt: t('taxi.unapplied.question'),
+    confirmTitle: t('taxi.unapplied.replace'),
+    action: async () => replyWithResult(context, await replaceTaxiOrder(context, order)),
+  });
+  return { ...reply, caption: speech, speech: joinSentences(speech, reply.speech) };
+}
+
 function replyWithResult(
-  { t, formatters }: ReplyContext,
+  context: ReplyContext,
   result: Result<TaxiRequest, TaxiError>,
 ): VoiceReply {
-  const speech = result.match(
-    (request) => describeTaxiStatus(request, formatters),
-    (error) => t(`taxi.errors.${error}`),
+  return result.match(
+    (request) => replyWithStatus(context, describeTaxiStatus(request, context.formatters)),
+    (error) => ({ speech: context.t(`taxi.errors.${error}`), href: '/taxi' }),
   );
-  return { speech, href: '/taxi' };
 }
 
 function findPhone(
@@ -135,9 +151,9 @@ export async function replyWithTaxiStatus(context: ReplyContext): Promise<VoiceR
 
   const speech = joinSentences(
     result.isErr() && `${t(result.error.messageKey)}. ${t('voice.taxi.lastKnownStatus')}`,
-    describeTaxiStatus(request, formatters),
+    describeTaxiStatus(countDownEta(request, context.getNow()), formatters),
   );
-  return { speech, href: '/taxi' };
+  return replyWithStatus(context, speech);
 }
 
 /** @param pickupName - Omit it for the current location. */
@@ -148,7 +164,7 @@ export async function requestTaxiOrder(
   const { t, formatters, taxiStore } = context;
   const openRequest = getOpenTaxiRequest(taxiStore);
   if (openRequest) {
-    const status = describeTaxiStatus(openRequest, formatters);
+    const status = describeTaxiStatus(countDownEta(openRequest, context.getNow()), formatters);
     return { speech: joinSentences(t('taxi.errors.requestOpen'), status), href: '/taxi' };
   }
 
