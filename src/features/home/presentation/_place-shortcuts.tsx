@@ -46,7 +46,7 @@ function Shortcut(props: ShortcutProps): ReactNode {
       onPress={onPress}
       style={[styles.shortcut, isLargeText ? styles.stackedShortcut : styles.fill]}
     >
-      <IconCircle {...SAVED_PLACE_STYLES[kind]} size={36} />
+      <IconCircle {...SAVED_PLACE_STYLES[kind]} size={32} />
       <View style={styles.fill}>
         <AppText variant="secondary" weight="semibold" numberOfLines={numberOfLines}>
           {title}
@@ -54,7 +54,8 @@ function Shortcut(props: ShortcutProps): ReactNode {
         <AppText
           variant="caption"
           color={isDetailEmphasized ? 'primary' : 'textSecondary'}
-          numberOfLines={numberOfLines}
+          // A summary wraps, because truncation would cut off its time.
+          numberOfLines={props.spokenDetail ? undefined : numberOfLines}
         >
           {detail}
         </AppText>
@@ -119,7 +120,7 @@ const styles = StyleSheet.create({
   shortcut: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: 6,
     minHeight: MIN_TOUCH_TARGET,
   },
   stackedShortcut: { alignSelf: 'stretch' },
