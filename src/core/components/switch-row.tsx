@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { ListRow } from './list-row';
 import { useTheme } from '../theme/theme';
 import { RADII, TRANSITION_DURATION_MS } from '../theme/tokens';
+import { ListRow } from './list-row';
 
 const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 20;

@@ -3,7 +3,6 @@ import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
 
 import { LIVE_REFRESH_INTERVAL_MS, unwrapResult } from '@/core/api/query-client';
 import type { TransitApi } from '@/core/api/transit-api';
-
 import { buildPlanRequest, type TripRequest } from '@/core/transit/trip-request';
 
 /** The query key omits `location`, so the results stay visible when the location changes. */

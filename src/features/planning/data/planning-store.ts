@@ -8,7 +8,6 @@ import {
   type PersistedStore,
   type StoreDependencies,
 } from '@/core/storage/persisted-store';
-
 import type { TripRequest } from '@/core/transit/trip-request';
 
 const MAX_RECENT_PLACE_COUNT = 8;

@@ -1,5 +1,5 @@
-import { capitalizeText } from '@/core/i18n/time-formatters';
 import type { Formatters } from '@/core/i18n/formatters';
+import { capitalizeText } from '@/core/i18n/time-formatters';
 import { formatVehicleLine } from '@/core/transit/boarding-messages';
 
 import type { Reminder } from '../domain/reminder';

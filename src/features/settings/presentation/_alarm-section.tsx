@@ -7,6 +7,7 @@ import { Banner } from '@/core/components/banner';
 import { Button } from '@/core/components/button';
 import { ListGroup } from '@/core/components/list-group';
 import { SectionHeading } from '@/core/components/section-heading';
+import { SwitchRow } from '@/core/components/switch-row';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { ALARM_RADII_M } from '@/core/settings/settings';
 import { SPACING } from '@/core/theme/tokens';
@@ -14,7 +15,6 @@ import { useAlarmService } from '@/features/alarms/data/alarm-service';
 import { usePermissionNotice } from '@/features/alarms/data/use-permission-notice';
 
 import { StepperRow } from './_stepper-row';
-import { SwitchRow } from '@/core/components/switch-row';
 import { useSetting } from './use-setting';
 
 export function AlarmSection(): ReactNode {

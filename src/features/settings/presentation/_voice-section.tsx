@@ -8,13 +8,13 @@ import { useAppCore } from '@/core/app-core';
 import { Button } from '@/core/components/button';
 import { ListGroup } from '@/core/components/list-group';
 import { SectionHeading } from '@/core/components/section-heading';
+import { SwitchRow } from '@/core/components/switch-row';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { SPEECH_RATES } from '@/core/settings/settings';
 import { useAnnounceText } from '@/core/speech/use-announce-text';
 import { SPACING } from '@/core/theme/tokens';
 
 import { StepperRow } from './_stepper-row';
-import { SwitchRow } from '@/core/components/switch-row';
 import { useSetting } from './use-setting';
 
 export function VoiceSection(): ReactNode {

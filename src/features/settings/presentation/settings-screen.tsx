@@ -13,12 +13,12 @@ import { Panel } from '@/core/components/panel';
 import { Screen } from '@/core/components/screen';
 import { SectionHeading } from '@/core/components/section-heading';
 import { SegmentedControl } from '@/core/components/segmented-control';
+import { SwitchRow } from '@/core/components/switch-row';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { settingsSchema } from '@/core/settings/settings';
 
 import { AlarmSection } from './_alarm-section';
 import { OfflineSection } from './_offline-section';
-import { SwitchRow } from '@/core/components/switch-row';
 import { VoiceSection } from './_voice-section';
 import { useSetting } from './use-setting';
 

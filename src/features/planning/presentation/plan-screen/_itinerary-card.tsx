@@ -20,8 +20,8 @@ import { RADII, SPACING } from '@/core/theme/tokens';
 import { describeItinerary, formatFare } from '../../data/itinerary-messages';
 import { findMainAlert, getItineraryTimes } from '../../domain/itinerary-facts';
 import { LegAlertBanner } from '../leg-alert-banner';
-import { DepartureSummary } from './_departure-summary';
 import { LegBar } from '../leg-bar';
+import { DepartureSummary } from './_departure-summary';
 
 interface ItineraryCardProps {
   readonly itinerary: Itinerary;
