@@ -50,7 +50,7 @@ interface PlanMapProps {
 /** Lists the itineraries of a trip in a sheet, over a map that draws them. */
 export function PlanMap({ form, trip }: PlanMapProps): ReactNode {
   const { t } = useTranslation();
-  const { colorScheme } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const { center } = useCity();
   const { location } = useCurrentLocation();
   const isLargeText = useIsLargeText();
@@ -63,6 +63,8 @@ export function PlanMap({ form, trip }: PlanMapProps): ReactNode {
     () => buildPlanScene(itineraries, destination, colorScheme),
     [itineraries, destination, colorScheme],
   );
+  // An endpoint outside the city would move the camera off the basemap.
+  const isRefused = plan.query.error?.kind === 'refused';
   const coordinates = [
     ...[origin, destination].flatMap((point) => (point ? [toCoordinate(point)] : [])),
     ...itineraries.flatMap(({ legs }) => legs.flatMap(({ geometry }) => geometry)),
@@ -73,8 +75,8 @@ export function PlanMap({ form, trip }: PlanMapProps): ReactNode {
       map={{
         scene,
         focus: {
-          key: JSON.stringify([trip, itineraries.length > 0]),
-          coordinates: coordinates.length > 0 ? coordinates : [toCoordinate(center)],
+          key: JSON.stringify([trip, itineraries.length > 0, isRefused]),
+          coordinates: coordinates.length > 0 && !isRefused ? coordinates : [toCoordinate(center)],
         },
       }}
       sheetKey="plan"
@@ -87,7 +89,11 @@ export function PlanMap({ form, trip }: PlanMapProps): ReactNode {
               <BackButton />
               <SavePlaceButton trip={trip} />
             </View>
-            <EndpointFields form={form} isCompact style={styles.floatingFields} />
+            <EndpointFields
+              form={form}
+              isCompact
+              style={[styles.floatingFields, { borderColor: colors.divider }]}
+            />
           </View>
         )
       }
@@ -109,7 +115,7 @@ export function PlanMap({ form, trip }: PlanMapProps): ReactNode {
 const styles = StyleSheet.create({
   topBar: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   buttons: { gap: SPACING.sm },
-  floatingFields: { flex: 1, boxShadow: SHADOWS.floating },
+  floatingFields: { flex: 1, borderWidth: 1, boxShadow: SHADOWS.floating },
   // The title gives a screen reader its first focus, and takes no space from the results.
   spokenTitle: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   header: { gap: SPACING.sm },

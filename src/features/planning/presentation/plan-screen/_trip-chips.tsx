@@ -81,5 +81,5 @@ export function TripChips({ form }: { readonly form: TripForm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm - 2 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });
