@@ -31,10 +31,10 @@ export function createTaxiOrder(phone = '+12025550100') {
 }
 
 /** Builds a city with one street that runs north from the center, and one line along it. */
-async function buildOneLineCity() {
+export async function buildOneLineCity(stopSpacingDegrees = 0.02) {
   const cityDirectory = createTemporaryDirectory();
   const stopRows = ['A', 'B', 'C'].map(
-    (id, index) => `${id},Stop ${id},${center.lat + index * 0.02},${center.lon}`,
+    (id, index) => `${id},Stop ${id},${center.lat + index * stopSpacingDegrees},${center.lon}`,
   );
   writeGtfsArchive(
     {
