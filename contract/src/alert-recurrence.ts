@@ -1,9 +1,8 @@
 import type { ZonedRecurrence } from './alerts.ts';
 import { WEEKDAYS } from './primitives.ts';
-import { fromWallClock, toWallClock } from './wall-clock.ts';
+import { fromWallClock, MS_PER_MINUTE, toWallClock } from './wall-clock.ts';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+const MS_PER_DAY = 86_400_000;
 
 export interface TimeSpan {
   readonly startMs: number;
@@ -12,7 +11,7 @@ export interface TimeSpan {
 
 function parseClockTimeMs(text: string): number {
   const [hours, minutes] = text.split(':');
-  return (Number(hours) * 60 + Number(minutes)) * MINUTE_MS;
+  return (Number(hours) * 60 + Number(minutes)) * MS_PER_MINUTE;
 }
 
 /** Lists the spans of `recurrence` that start in `dayCount` days from the day before `fromMs`. */
@@ -23,12 +22,13 @@ export function expandRecurrence(
 ): TimeSpan[] {
   const startMs = parseClockTimeMs(startTime);
   const sameDayEndMs = parseClockTimeMs(endTime);
-  const endMs = sameDayEndMs > startMs ? sameDayEndMs : sameDayEndMs + DAY_MS;
-  const firstMidnightMs = toWallClock(new Date(fromMs), timeZone).setUTCHours(0, 0, 0, 0) - DAY_MS;
+  const endMs = sameDayEndMs > startMs ? sameDayEndMs : sameDayEndMs + MS_PER_DAY;
+  const firstMidnightMs =
+    toWallClock(new Date(fromMs), timeZone).setUTCHours(0, 0, 0, 0) - MS_PER_DAY;
   const toInstantMs = (wallClockMs: number): number =>
     fromWallClock(new Date(wallClockMs), timeZone).getTime();
 
-  return Array.from({ length: dayCount }, (_, dayIndex) => firstMidnightMs + dayIndex * DAY_MS)
+  return Array.from({ length: dayCount }, (_, dayIndex) => firstMidnightMs + dayIndex * MS_PER_DAY)
     .filter((midnightMs) => {
       const weekday = WEEKDAYS[new Date(midnightMs).getUTCDay()];
       return weekday && weekdays.includes(weekday);

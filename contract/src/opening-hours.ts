@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
-import { fromWallClock, toWallClock } from './wall-clock.ts';
+import { fromWallClock, MS_PER_MINUTE, toWallClock } from './wall-clock.ts';
 
 const DAYS_PER_WEEK = 7;
 const MINUTES_PER_DAY = 24 * 60;
-const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 
 /** `endMinute` is exclusive. */

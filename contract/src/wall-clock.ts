@@ -3,7 +3,7 @@ import QuickLRU from 'quick-lru';
 
 import type { City, OffsetTransition } from './city.ts';
 
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
 /** Every time zone changes its offset on a multiple of 15 minutes. */
 const OFFSET_INTERVAL_MS = 15 * MS_PER_MINUTE;
 /** No time zone changes its offset twice in one day. */

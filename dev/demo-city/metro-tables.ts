@@ -56,7 +56,7 @@ function listEntrances({ id, hasLift }: MetroStation): (typeof STAIRS & { id: st
 
 function createStopRows(station: MetroStation): GtfsRow[] {
   const { id, name, position, hasLift } = station;
-  const locate = (northM: number): GtfsRow => {
+  const createPositionColumns = (northM: number): GtfsRow => {
     const { lat, lon } = toGeographicPoint([position[0], position[1] + northM]);
     return { stop_lat: lat, stop_lon: lon };
   };
@@ -66,20 +66,20 @@ function createStopRows(station: MetroStation): GtfsRow[] {
       stop_name: name,
       location_type: 1,
       wheelchair_boarding: hasLift ? 1 : 2,
-      ...locate(0),
+      ...createPositionColumns(0),
     },
     ...DIRECTION_IDS.map((directionId) => ({
       stop_id: getPlatformId(station, directionId),
       parent_station: `STN_${id}`,
       platform_code: directionId + 1,
-      ...locate(0),
+      ...createPositionColumns(0),
     })),
     ...listEntrances(station).map((entrance) => ({
       stop_id: entrance.id,
       stop_name: `${entrance.suffix} entrance`,
       location_type: 2,
       parent_station: `STN_${id}`,
-      ...locate(entrance.northM),
+      ...createPositionColumns(entrance.northM),
     })),
   ];
 }

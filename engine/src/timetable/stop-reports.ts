@@ -4,21 +4,15 @@ import {
   CAN_BOARD,
   DROP_OFF_BY_DRIVER,
   DROP_OFF_BY_PHONE,
+  DROP_OFF_FLAGS,
   PICKUP_BY_DRIVER,
   PICKUP_BY_PHONE,
+  PICKUP_FLAGS,
 } from './timetable-data.ts';
 import type { VisitChange } from './timetable-realtime.ts';
 import type { MatchedTrip } from './trip-matcher.ts';
 import type { StopReport, TripReport } from './trip-report.ts';
 
-/** The visit flags of each GTFS `pickup_type` and `drop_off_type`. */
-const PICKUP_FLAGS = [CAN_BOARD, 0, CAN_BOARD | PICKUP_BY_PHONE, CAN_BOARD | PICKUP_BY_DRIVER];
-const DROP_OFF_FLAGS = [
-  CAN_ALIGHT,
-  0,
-  CAN_ALIGHT | DROP_OFF_BY_PHONE,
-  CAN_ALIGHT | DROP_OFF_BY_DRIVER,
-];
 const PICKUP_MASK = CAN_BOARD | PICKUP_BY_PHONE | PICKUP_BY_DRIVER;
 const DROP_OFF_MASK = CAN_ALIGHT | DROP_OFF_BY_PHONE | DROP_OFF_BY_DRIVER;
 

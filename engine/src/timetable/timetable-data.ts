@@ -11,6 +11,20 @@ export const PICKUP_BY_DRIVER = 32;
 export const DROP_OFF_BY_PHONE = 64;
 export const DROP_OFF_BY_DRIVER = 128;
 
+/** The visit flags of each GTFS `pickup_type` and `drop_off_type`. */
+export const PICKUP_FLAGS = [
+  CAN_BOARD,
+  0,
+  CAN_BOARD | PICKUP_BY_PHONE,
+  CAN_BOARD | PICKUP_BY_DRIVER,
+];
+export const DROP_OFF_FLAGS = [
+  CAN_ALIGHT,
+  0,
+  CAN_ALIGHT | DROP_OFF_BY_PHONE,
+  CAN_ALIGHT | DROP_OFF_BY_DRIVER,
+];
+
 export const SHAPE_UNITS_PER_DEGREE = 1_000_000;
 
 export interface TimetableStop extends Readonly<Station & Pick<Stop, 'platformCode'>> {

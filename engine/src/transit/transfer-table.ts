@@ -34,7 +34,9 @@ interface TransferSource extends StopGraph {
   readonly walkSpeed: WalkSpeed;
 }
 
-function reverse<Item extends { readonly from: unknown; readonly to: unknown }>(item: Item): Item {
+function swapEndpoints<Item extends { readonly from: unknown; readonly to: unknown }>(
+  item: Item,
+): Item {
   return { ...item, from: item.to, to: item.from };
 }
 
@@ -71,10 +73,10 @@ export class TransferTable {
     const { timetable, stops, footpaths, isStepFree, walkSpeed } = source;
     const { stationLayout, transferRules } = timetable.data;
     const paths = (isStepFree ? stationLayout.stepFreePaths : stationLayout.paths).map((path) => ({
-      ...(isMirrored ? reverse(path) : path),
+      ...(isMirrored ? swapEndpoints(path) : path),
       durationS: scaleWalkDurationS(path.durationS, walkSpeed),
     }));
-    const rules = isMirrored ? transferRules.map(reverse) : transferRules;
+    const rules = isMirrored ? transferRules.map(swapEndpoints) : transferRules;
 
     this.footpaths = footpaths;
     this.nodes = new TransferNodes(transferRules, stops.length);

@@ -2,10 +2,8 @@ import type { Station } from '@ochava/contract';
 import {
   CAN_ALIGHT,
   CAN_BOARD,
-  DROP_OFF_BY_DRIVER,
-  DROP_OFF_BY_PHONE,
-  PICKUP_BY_DRIVER,
-  PICKUP_BY_PHONE,
+  DROP_OFF_FLAGS,
+  PICKUP_FLAGS,
   type TimetableStop,
 } from '@ochava/engine/timetable/timetable-data.ts';
 
@@ -28,15 +26,6 @@ const STOP_TIMES_TABLE = {
     'start_pickup_drop_off_window',
   ],
 } as const;
-
-/** The visit flags by `pickup_type` and by `drop_off_type`. Any other value counts as 0. */
-const PICKUP_FLAGS = [CAN_BOARD, 0, CAN_BOARD | PICKUP_BY_PHONE, CAN_BOARD | PICKUP_BY_DRIVER];
-const DROP_OFF_FLAGS = [
-  CAN_ALIGHT,
-  0,
-  CAN_ALIGHT | DROP_OFF_BY_PHONE,
-  CAN_ALIGHT | DROP_OFF_BY_DRIVER,
-];
 
 /** The valid rows of `stop_times.txt`, by column. */
 export interface StopTimeTable {

@@ -122,12 +122,12 @@ export async function readStops(feed: GtfsFeed): Promise<GtfsStops> {
     }
   });
 
-  const inherit = (child: TimetableStop): TimetableStop =>
+  const applyStationDefaults = (child: TimetableStop): TimetableStop =>
     inheritFromStation(child, stations.get(child.parentStationId ?? ''));
   return {
-    stops: [...stops.values()].map(inherit),
+    stops: [...stops.values()].map(applyStationDefaults),
     stations: new Map([...stations].map(([id, station]) => [id, toStation(station)])),
-    entrances: [...entrances.values()].map(inherit),
+    entrances: [...entrances.values()].map(applyStationDefaults),
     pathwayNodes,
     streetPlatformIds,
   };
