@@ -25,18 +25,21 @@ describe('arrivals', () => {
     expect(openedHrefs).toMatchObject([{ pathname: '/stops/[code]', params: { code: '4512' } }]);
   });
 
-  test.each(['here', 'at Central Avenue and Market Street', 'at my work stop', 'at my stop'])(
-    'reads every line for "next bus %s"',
-    async (stopPhrase) => {
-      const services = createTestServices();
-      seedStore(services, 'favorite-stops', { favorites: [buildFavorite('4512', 'Work')] });
-      const { saySentence } = await createVoiceRider(services);
+  test.each([
+    'here',
+    'at Central Avenue and Market Street',
+    'at my work stop',
+    'at my office stop',
+    'at my stop',
+  ])('reads every line for "next bus %s"', async (stopPhrase) => {
+    const services = createTestServices();
+    seedStore(services, 'favorite-stops', { favorites: [buildFavorite('4512', 'Work')] });
+    const { saySentence } = await createVoiceRider(services);
 
-      expect(await saySentence(`next bus ${stopPhrase}`)).toBe(
-        'Central Ave & Market St. Line 120 to South Terminal, in 3 minutes, realtime. Line 107 to Oakwood, in 11 minutes, scheduled.',
-      );
-    },
-  );
+    expect(await saySentence(`next bus ${stopPhrase}`)).toBe(
+      'Central Ave & Market St. Line 120 to South Terminal, in 3 minutes, realtime. Line 107 to Oakwood, in 11 minutes, scheduled.',
+    );
+  });
 
   test('a cancelled trip is spoken as cancelled', async () => {
     const { saySentence, services } = await createVoiceRider();

@@ -4,7 +4,7 @@ import { cleanPlaceName, extractTrip } from './extract-trip';
 import { CORNER_TOKEN, LINE_TOKEN } from './mask-names';
 import type { PhraseSet } from './phrases/phrase-set';
 import { replaceText, type Sentence } from './sentence';
-import { type NearestTarget, SCREEN_NAMES, type CompleteCommand } from './voice-command';
+import { type CompleteCommand, type NearestTarget, SCREEN_NAMES } from './voice-command';
 
 type CommandRule = (sentence: Sentence) => CompleteCommand | null;
 

@@ -13,23 +13,28 @@ import { listStopDetails } from '@/core/transit/stop-messages';
 import { resolveFavoriteStop } from '@/features/arrivals/domain/favorite-stop';
 
 import { isSameName } from '../../domain/match-names';
-import { parsePlaceAnswer } from '../../domain/parse-answer';
+import { findPersonalPlace, parsePlaceAnswer } from '../../domain/parse-answer';
 import type { StopReference } from '../../domain/voice-command';
 import { findLocation, loadCachedData } from './load-data';
 import type { ReplyContext, ReplyRow } from './voice-reply';
 
-/** @param label - Omit it for every favorite. "work" also matches the label "My work". */
+/** @param label - Omit it for every favorite. "work" also matches the labels "My work" and "Office". */
 export function findFavoriteStops(
   { favoriteStopStore, formatters }: ReplyContext,
   stops: readonly Stop[],
   label?: string,
 ): Stop[] {
+  const normalizeLabel = (text: string): string =>
+    findPersonalPlace(text, formatters.language) ?? text;
   return favoriteStopStore
     .getState()
     .favorites.filter(
       (favorite) =>
         label === undefined ||
-        isSameName(parsePlaceAnswer(favorite.label, formatters.language) ?? '', label),
+        isSameName(
+          normalizeLabel(parsePlaceAnswer(favorite.label, formatters.language) ?? ''),
+          normalizeLabel(label),
+        ),
     )
     .flatMap((favorite) => resolveFavoriteStop(favorite, stops) ?? []);
 }

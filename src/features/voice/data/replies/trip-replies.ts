@@ -2,26 +2,26 @@ import { type Itinerary, type Place, selectNotices } from '@ochava/contract';
 
 import { getStopsQuery } from '@/core/api/city-queries';
 import type { StopLookup } from '@/core/api/use-stop-lookup';
-import {
-  DEPARTURE_TOLERANCE_MS,
-  getGuidanceStartStatus,
-} from '@/features/guidance/domain/start-rule';
 import { getPlanHref } from '@/core/navigation/hrefs';
+import { listExclusiveModes, type TripOptions } from '@/core/settings/trip-options';
 import { describeNotices } from '@/core/transit/notice-messages';
 import { getRideInterval, getRideSubject } from '@/core/transit/notice-subjects';
-import {
-  describeItinerary,
-  formatFare,
-  getEndpointName,
-} from '@/features/planning/data/itinerary-messages';
-import { getItineraryTimes } from '@/features/planning/domain/itinerary-facts';
-import { listExclusiveModes, type TripOptions } from '@/core/settings/trip-options';
 import {
   buildPlanRequest,
   type TripEndpoint,
   type TripRequest,
   type TripTime,
 } from '@/core/transit/trip-request';
+import {
+  DEPARTURE_TOLERANCE_MS,
+  getGuidanceStartStatus,
+} from '@/features/guidance/domain/start-rule';
+import {
+  describeItinerary,
+  formatFare,
+  getEndpointName,
+} from '@/features/planning/data/itinerary-messages';
+import { getItineraryTimes } from '@/features/planning/domain/itinerary-facts';
 
 import { parseTimeAnswer } from '../../domain/parse-answer';
 import { resolveSpokenTime, type SpokenTime } from '../../domain/spoken-time';
