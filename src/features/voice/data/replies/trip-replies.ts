@@ -12,16 +12,14 @@ import {
   type TripRequest,
   type TripTime,
 } from '@/core/transit/trip-request';
-import {
-  DEPARTURE_TOLERANCE_MS,
-  getGuidanceStartStatus,
-} from '@/features/guidance/domain/start-rule';
+import { getGuidanceStartStatus } from '@/features/guidance/domain/start-rule';
 import {
   describeItinerary,
   formatFare,
   getEndpointName,
 } from '@/features/planning/data/itinerary-messages';
 import { getItineraryTimes } from '@/features/planning/domain/itinerary-facts';
+import { listCatchableItineraries } from '@/features/planning/domain/trip-timing';
 
 import { parseTimeAnswer } from '../../domain/parse-answer';
 import { resolveSpokenTime, type SpokenTime } from '../../domain/spoken-time';
@@ -123,12 +121,6 @@ function describeRequest(
   );
 }
 
-function isCatchable({ getNow }: ReplyContext, itinerary: Itinerary): boolean {
-  return (
-    getItineraryTimes(itinerary).start.getTime() + DEPARTURE_TOLERANCE_MS >= getNow().getTime()
-  );
-}
-
 /** Plans from now, for a deadline whose itineraries have all started. */
 async function replyWithEarliestArrival(
   context: ReplyContext,
@@ -176,9 +168,10 @@ export async function replyWithItinerary(
 
   const { itineraries, nextDepartureAt, requiresSteps } = result.value;
   const serviceGap = nextDepartureAt ? describeServiceGap(context, nextDepartureAt) : undefined;
-  const itinerary = itineraries.find(
-    (option) => trip.time.kind !== 'arriveBy' || isCatchable(context, option),
-  );
+  const [itinerary] =
+    trip.time.kind === 'arriveBy'
+      ? listCatchableItineraries(itineraries, context.getNow())
+      : itineraries;
   if (!itinerary && itineraries.length > 0) return replyWithEarliestArrival(context, trip);
   if (!itinerary) {
     const noRoute = `${t('planning.noRoute.title')}. ${t('planning.noRoute.message')}`;
