@@ -128,7 +128,7 @@ export class StreetRouter {
 
   /**
    * Returns the route that the endpoints' profile prefers, which is at most 25% longer than the
-   * shortest one. The search gives up at `maxCostM`, which is a distance with its penalties.
+   * shortest one. The search ends at `maxCostM`, which is a distance with its penalties.
    */
   findRoute(endpoints: RouteEndpoints, maxCostM = Infinity): StreetRoute | null {
     const path = this.#findPreferredPath(endpoints, maxCostM);
