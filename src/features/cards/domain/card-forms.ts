@@ -9,7 +9,6 @@ export const editCardFormSchema = aliasFormSchema.extend({
   fareId: z.string().nullable(),
   isMain: z.boolean(),
 });
-export type EditCardForm = z.infer<typeof editCardFormSchema>;
 
 export const newCardFormSchema = aliasFormSchema.extend({ number: cardNumberSchema });
 export type NewCardForm = z.infer<typeof newCardFormSchema>;
