@@ -34,6 +34,8 @@ const STATION_VICINITY_M = 60;
 export interface ServiceData {
   readonly trips: readonly TripResponse[];
   readonly alerts: readonly Alert[] | null;
+  /** The last known alerts, if `alerts` is null. They can report a cut, but cannot end one. */
+  readonly cachedAlerts?: readonly Alert[];
   readonly stations: readonly BikeStation[] | null;
 }
 
@@ -166,12 +168,12 @@ export function applyServiceData(
     const travelledM = getTravelledM(nextState, legIndex);
     const isOnBoard = hasBoarded(leg, travelledM);
     const trip = findTrip(leg, data);
+    const isCutBy = (alerts: readonly Alert[]): boolean =>
+      isRemainingRideCut(leg, { travelledM, alerts, now });
     return {
       cancelled: !isOnBoard && leg.boardingStopTime?.status === 'cancelled',
       platformChanged: !isOnBoard && isBoardingStopChanged(leg),
-      cut: data.alerts
-        ? isRemainingRideCut(leg, { travelledM, alerts: data.alerts, now })
-        : undefined,
+      cut: data.alerts ? isCutBy(data.alerts) : isCutBy(data.cachedAlerts ?? []) || undefined,
       stopClosed: trip && isAnyStopSkipped(leg, data, isOnBoard),
     };
   });

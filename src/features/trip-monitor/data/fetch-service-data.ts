@@ -1,7 +1,9 @@
-import type { TripResponse } from '@ochava/contract';
+import type { Alert, AlertsResponse, TripResponse } from '@ochava/contract';
 
+import { SERVICE_MESSAGES_QUERY_KEY } from '@/core/api/city-queries';
 import { getLocalAnswer } from '@/core/api/local-answer';
-import type { TransitApi } from '@/core/api/transit-api';
+import { readCachedDataset } from '@/core/api/query-client';
+import type { AppCore } from '@/core/app-core';
 import { type Alarm, listActiveAlarms } from '@/features/alarms/domain/alarm';
 import type { ServiceData } from '@/features/guidance/domain/disruptions';
 import type { GuidanceState } from '@/features/guidance/domain/guidance-state';
@@ -14,15 +16,25 @@ interface PollResult extends ServiceData {
   readonly localTrips: readonly TripResponse[];
 }
 
+/** Caches the response, so that a later offline poll does not apply older alerts. */
+function fetchAlerts({ transitApi, queryClient }: AppCore): Promise<Alert[] | null> {
+  return transitApi
+    .getAlerts()
+    .andTee((response) => queryClient.setQueryData(SERVICE_MESSAGES_QUERY_KEY, response))
+    .map(({ alerts }) => alerts)
+    .unwrapOr(null);
+}
+
 /**
  * Fetches what the remaining legs and the vehicle alarms depend on. It bypasses react-query, which
  * pauses work while the app is in the background.
  */
 export async function fetchServiceData(
-  transitApi: TransitApi,
+  core: AppCore,
   guidance: GuidanceState | null,
   alarms: readonly Alarm[],
 ): Promise<PollResult> {
+  const { transitApi } = core;
   const legs = guidance?.legs.slice(guidance.position.legIndex) ?? [];
   const arrivals = listActiveAlarms(alarms).flatMap(({ arrival }) => arrival ?? []);
   const busLegs = legs.filter((leg) => leg.mode === 'bus');
@@ -32,19 +44,19 @@ export async function fetchServiceData(
 
   const [responses, alerts, stations] = await Promise.all([
     Promise.all(tripRequests),
-    busLegs.length > 0
-      ? transitApi
-          .getAlerts()
-          .map(({ alerts }) => alerts)
-          .unwrapOr(null)
-      : null,
+    busLegs.length > 0 ? fetchAlerts(core) : null,
     legs.some(({ mode }) => mode === 'bike') ? transitApi.getBikeStations().unwrapOr(null) : null,
   ]);
+  const cachedMessages =
+    busLegs.length > 0 && !alerts
+      ? await readCachedDataset<AlertsResponse>(core, SERVICE_MESSAGES_QUERY_KEY)
+      : undefined;
   const trips = responses.filter((trip) => trip !== null);
   return {
     trips: trips.filter((trip) => !getLocalAnswer(trip)),
     localTrips: trips.filter((trip) => getLocalAnswer(trip)),
     alerts,
+    cachedAlerts: cachedMessages?.alerts,
     stations,
   };
 }

@@ -54,7 +54,7 @@ async function pollServiceData(
   const { core, alarmService, guidanceService } = dependencies;
   const [data] = await Promise.all([
     fetchServiceData(
-      core.transitApi,
+      core,
       guidanceService.store.getState().guidance,
       alarmService.store.getState().alarms,
     ),
