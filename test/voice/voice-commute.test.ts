@@ -1,7 +1,7 @@
 import { NO_TAXI_REQUEST } from '@/features/taxi/data/taxi-store';
 
-import { buildAlert } from '../../dev/fakes/fake-builders';
-import { FAKE_STOPS } from '../../dev/fakes/fake-city';
+import { buildAlert, buildBusItinerary } from '../../dev/fakes/fake-builders';
+import { FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
 import { readStoredAlarms, seedStopAlarms } from '../guidance/fake-city-trip';
 import { buildFavorite } from '../support/build-favorite';
 import { createTestServices, seedStore } from '../support/test-services';
@@ -23,6 +23,7 @@ test.each([
     ['last 120 at stop 4512'],
     /^Scheduled times at Central Ave & Market St\. Line 120 .* last one is tonight at 0:32/,
   ],
+  [['has the 120 passed'], /^I cannot tell whether it has already passed.* Line 120 to/],
   [['first 120 tomorrow'], /The first one is tomorrow at \d+:\d\d\./],
   [
     ['next bus at the museum'],
@@ -144,6 +145,16 @@ test('a deadline whose trips have left is planned from now', async () => {
 
   expect(await saySentence('be at the museum by 10:10')).toMatch(
     /^The trips planned for that time have left\./,
+  );
+});
+
+test('a deadline that cannot be met is reported with the earliest arrival', async () => {
+  const { services, saySentence } = await createVoiceRider();
+  services.transitApi.records.plan.itineraries = [buildBusItinerary(FAKE_LINES[120], 18)];
+  await jest.advanceTimersByTimeAsync(1_200_000);
+
+  expect(await saySentence('be at the museum by 10:05')).toMatch(
+    /^You cannot arrive by 10:05\. The earliest arrival is 10:08\. .* To Maritime Museum/,
   );
 });
 

@@ -1,6 +1,8 @@
 import type { Place } from '@ochava/contract';
 
+import { NameIndex, ONE_TYPO_QUALITY } from './name-index.ts';
 import { convertToDigits } from './number-words.ts';
+import { isMinorWord } from './search-vocabulary.ts';
 import { splitIntoWords } from './search-words.ts';
 
 function listWords(text: string): string[] {
@@ -25,4 +27,13 @@ export function matchPlaces(places: readonly Place[], query: string): Place[] {
       kind === 'place' && queryWords.every((word) => listWords(name).includes(word)),
   );
   return equalMatches.includes(bestPlace) ? equalMatches : [bestPlace];
+}
+
+/** Returns true if a word of `query` matches `name` only through a spelling correction. */
+export function isSpellingCorrected(name: string, query: string): boolean {
+  const index = new NameIndex([name], (text) => [text]);
+  return splitIntoWords(query).some((word) => {
+    const match = isMinorWord(word) ? undefined : index.findMatches([word]).get(name);
+    return match !== undefined && match.quality <= ONE_TYPO_QUALITY;
+  });
 }

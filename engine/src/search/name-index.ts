@@ -7,7 +7,7 @@ import { splitIntoWords } from './search-words.ts';
 
 const EXACT_QUALITY = 1;
 const PREFIX_QUALITY = 0.85;
-const ONE_TYPO_QUALITY = 0.7;
+export const ONE_TYPO_QUALITY = 0.7;
 const TWO_TYPOS_QUALITY = 0.55;
 /** For "Juan" in the query and "J." in the name. */
 const INITIAL_QUALITY = 0.55;

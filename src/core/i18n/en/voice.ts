@@ -142,6 +142,7 @@ export const voice = {
     },
   },
   arrivals: {
+    passageUnknown: 'I cannot tell whether it has already passed, only what comes next.',
     notServed: 'Line {{line}} does not stop there.',
     noneOnLine: 'Line {{line}} has no arrivals in the next 24 hours.',
   },
@@ -149,6 +150,7 @@ export const voice = {
     introduction: 'To {{destination}}.',
     howToStart: 'To go, ask by voice and say “start guidance”.',
     notFound: 'I found no place called {{name}}.',
+    confirmSpelling: 'Did you mean {{name}}?',
     notSaved:
       'You have no place saved as “{{name}}”. To save one, say “save”, its address and “as {{name}}”.',
     origin: 'From {{origin}}.',
@@ -159,6 +161,7 @@ export const voice = {
       arriveBy: 'By what time must you arrive?',
     },
     deadlineMissed: 'The trips planned for that time have left. This one starts from now.',
+    startsNow: 'This trip starts from now.',
     timePassed: 'That time has passed.',
     stepFree: 'Without stairs.',
     noStepFreeTrip: 'There is no step-free trip to that place.',

@@ -150,6 +150,7 @@ export const voice: typeof english = {
     },
   },
   arrivals: {
+    passageUnknown: 'No puedo saber si ya pasó, solo lo que viene.',
     notServed: 'La línea {{line}} no para ahí.',
     noneOnLine: 'La línea {{line}} no tiene llegadas en las próximas 24 horas.',
   },
@@ -157,6 +158,7 @@ export const voice: typeof english = {
     introduction: 'Hacia {{destination}}.',
     howToStart: 'Para salir, pregunta por voz y di “iniciar guía”.',
     notFound: 'No encontré ningún lugar llamado {{name}}.',
+    confirmSpelling: '¿Quisiste decir {{name}}?',
     notSaved:
       'No tienes un lugar guardado como “{{name}}”. Para guardarlo, di “guarda”, la dirección y “como {{name}}”.',
     origin: 'Desde {{origin}}.',
@@ -164,6 +166,7 @@ export const voice: typeof english = {
     arriveBy: 'Para llegar {{time}} o antes.',
     timePrompt: { departAt: '¿A qué hora sales?', arriveBy: '¿A qué hora tienes que llegar?' },
     deadlineMissed: 'Los viajes para llegar a esa hora ya salieron. Este es desde ahora.',
+    startsNow: 'Este viaje es desde ahora.',
     timePassed: 'Esa hora ya pasó.',
     stepFree: 'Sin escaleras.',
     noStepFreeTrip: 'No hay ningún viaje sin escaleras a ese lugar.',

@@ -154,6 +154,14 @@ function matchTopic(sentence: Sentence): CompleteCommand | null {
     : null;
 }
 
+function matchPassageQuestion(sentence: Sentence): CompleteCommand | null {
+  if (!sentence.hasIntent('passage')) return null;
+  const { line, stop } = extractLineAndStop(sentence);
+  return line !== null || sentence.values.vehicle.isFoundIn(sentence.text)
+    ? { kind: 'arrivals', line, stop, isPassageQuestion: true }
+    : null;
+}
+
 function matchArrivals(sentence: Sentence): CompleteCommand | null {
   const { text, coreText, hasIntent, values, intents } = sentence;
   const { line, stop } = extractLineAndStop(sentence);
@@ -188,7 +196,7 @@ function matchAmbiguousTrip(sentence: Sentence): CompleteCommand | null {
 }
 
 /**
- * Matches a line or a stop without a recognized intent, such as "has the 120 gone by" or "4512".
+ * Matches a line or a stop without a recognized intent, such as "the 120" or "4512".
  */
 function matchValuesWithoutIntent(sentence: Sentence): CompleteCommand | null {
   const { article, lineWord } = sentence.values;
@@ -227,6 +235,7 @@ const COMMAND_RULES: readonly CommandRule[] = [
   matchTimetable,
   matchNearestTarget,
   matchTopic,
+  matchPassageQuestion,
   matchArrivals,
   matchDialogueCommand,
   matchAmbiguousTrip,

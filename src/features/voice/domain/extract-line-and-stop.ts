@@ -88,6 +88,7 @@ function splitIntoClauses(text: string, { intents, values }: Sentence): string[]
     intents.serviceStart,
     intents.serviceEnd,
     intents.frequency,
+    intents.passage,
     arrival,
     values.vehicle,
     values.here,

@@ -98,7 +98,9 @@ type PlainCommandKind =
   | 'unknown';
 
 export type CompleteCommand =
-  | ({ readonly kind: 'arrivals' | 'setAlarm' } & LineAndStop)
+  /** `isPassageQuestion` is set for "Has the 120 passed?" */
+  | ({ readonly kind: 'arrivals'; readonly isPassageQuestion?: true } & LineAndStop)
+  | ({ readonly kind: 'setAlarm' } & LineAndStop)
   | ({ readonly kind: 'timetable' } & TimetableValues)
   | ({ readonly kind: 'cancelAlarm' } & AlarmSelection)
   | ({ readonly kind: 'planTrip' | 'remindToLeave' } & TripValues)

@@ -96,3 +96,18 @@ export async function replyWithArrivals(
     readMore: (nextContext) => replyWithArrivals(nextContext, resolvedStop, nextSpokenKeys),
   });
 }
+
+/** Arrivals list no past vehicles, so the reply says that before it reads the next ones. */
+export async function replyToPassageQuestion(
+  context: ReplyContext,
+  resolvedStop: ResolvedStop,
+): Promise<VoiceReply> {
+  const reply = await replyWithArrivals(context, resolvedStop);
+  const notice = context.t('voice.arrivals.passageUnknown');
+  return {
+    ...reply,
+    speech: joinSentences(notice, reply.speech),
+    caption: joinSentences(notice, reply.caption),
+    refreshReply: (nextContext) => replyToPassageQuestion(nextContext, resolvedStop),
+  };
+}

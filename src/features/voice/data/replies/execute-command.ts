@@ -3,7 +3,7 @@ import type { ParseKeys } from 'i18next';
 
 import { isStateChanging, type ScreenName, type VoiceCommand } from '../../domain/voice-command';
 import { cancelAlarm, replyWithAlarms, setAlarm } from './alarm-replies';
-import { replyWithArrivals } from './arrival-replies';
+import { replyToPassageQuestion, replyWithArrivals } from './arrival-replies';
 import { endGuidance, replanTrip, replyWithTripStatus, startGuidance } from './guidance-replies';
 import {
   replyWithAlerts,
@@ -62,7 +62,7 @@ function buildReply(
       return resolveStop(context, {
         ...command,
         canAssumeStop: true,
-        continueWithStop: replyWithArrivals,
+        continueWithStop: command.isPassageQuestion ? replyToPassageQuestion : replyWithArrivals,
       });
     case 'timetable':
       return resolveStop(context, {

@@ -22,11 +22,9 @@ export async function remindToLeave(
     context,
     { ...values, time: values.time ?? { isDeadline: true } },
     (nextContext, trip) =>
-      replyWithItinerary(
-        nextContext,
-        trip,
-        async (itinerary) =>
+      replyWithItinerary(nextContext, trip, {
+        concludeReply: async (itinerary) =>
           (await trips.reminderService.setReminder(createTripReminder(trip, itinerary))).message,
-      ),
+      }),
   );
 }

@@ -1,5 +1,5 @@
 import { type Place, PLACE_QUERY_MAX_LENGTH } from '@ochava/contract';
-import { matchPlaces } from '@ochava/engine/search/match-places.ts';
+import { isSpellingCorrected, matchPlaces } from '@ochava/engine/search/match-places.ts';
 
 import { getStopsQuery } from '@/core/api/city-queries';
 import { getPlaceSearchQuery } from '@/core/api/place-queries';
@@ -15,7 +15,13 @@ import {
 } from '../../domain/parse-answer';
 import { findFavoriteStops } from './find-stops';
 import { loadCachedData } from './load-data';
-import { askChoice, askQuestion, MAX_OPTION_COUNT, MAX_SPOKEN_ITEM_COUNT } from './questions';
+import {
+  askChoice,
+  askConfirmation,
+  askQuestion,
+  MAX_OPTION_COUNT,
+  MAX_SPOKEN_ITEM_COUNT,
+} from './questions';
 import type { Answer, Continuation, ReplyContext, ReplyOption, VoiceReply } from './voice-reply';
 
 export interface PlaceRequest {
@@ -145,8 +151,17 @@ export async function resolvePlace(
     return askForPlace(context, request, t('voice.trip.notSaved', { name }));
 
   const places = favoritePlaces.length > 0 ? favoritePlaces : await searchPlaces(context, name);
-  if (!places[0]) return askForPlace(context, request, t('voice.trip.notFound', { name }));
-  return places.length === 1
-    ? request.continueWithPlace(context, places[0])
-    : askChoice(context, t('voice.whichOne'), createPlaceOptions(context, request, places));
+  const [place] = places;
+  if (!place) return askForPlace(context, request, t('voice.trip.notFound', { name }));
+  if (places.length > 1)
+    return askChoice(context, t('voice.whichOne'), createPlaceOptions(context, request, places));
+  if (favoritePlaces.length > 0 || !isSpellingCorrected(place.name, name))
+    return request.continueWithPlace(context, place);
+
+  return askConfirmation(context, {
+    kind: 'yes',
+    prompt: t('voice.trip.confirmSpelling', { name: place.name }),
+    confirmTitle: place.name,
+    action: (nextContext) => request.continueWithPlace(nextContext, place),
+  });
 }

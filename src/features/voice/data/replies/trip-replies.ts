@@ -19,7 +19,10 @@ import {
   getEndpointName,
 } from '@/features/planning/data/itinerary-messages';
 import { getItineraryTimes } from '@/features/planning/domain/itinerary-facts';
-import { listCatchableItineraries } from '@/features/planning/domain/trip-timing';
+import {
+  findMissedArrival,
+  listCatchableItineraries,
+} from '@/features/planning/domain/trip-timing';
 
 import { parseTimeAnswer } from '../../domain/parse-answer';
 import { resolveSpokenTime, type SpokenTime } from '../../domain/spoken-time';
@@ -121,26 +124,36 @@ function describeRequest(
   );
 }
 
-/** Plans from now, for a deadline whose itineraries have all started. */
-async function replyWithEarliestArrival(
-  context: ReplyContext,
-  trip: TripRequest,
-): Promise<VoiceReply> {
-  const reply = await replyWithItinerary(context, { ...trip, time: { kind: 'now' } });
-  const caption = context.t('voice.trip.deadlineMissed');
-  return { ...reply, caption, speech: joinSentences(caption, reply.speech) };
+/** Explains why `itineraries`, which start from now, replace those that were planned for `deadline`. */
+function describeMissedDeadline(
+  { t, formatters, getNow }: ReplyContext,
+  deadline: string,
+  itineraries: readonly Itinerary[],
+): string {
+  const earliestArrival = findMissedArrival(deadline, itineraries);
+  if (!earliestArrival) return t('voice.trip.deadlineMissed');
+  const { formatTimestamp } = formatters;
+  return joinSentences(
+    `${t('planning.missedArrival.title', { time: formatTimestamp(deadline, getNow()) })}.`,
+    t('planning.missedArrival.message', { time: formatTimestamp(earliestArrival, getNow()) }),
+    t('voice.trip.startsNow'),
+  );
 }
 
-/**
- * Reads the best itinerary and selects it, so that "start guidance" follows it.
- *
- * @param concludeReply - Resolves to the last sentence, in place of the hint on how to continue.
- */
+interface ItineraryReplyOptions {
+  /** Resolves to the last sentence, in place of the hint on how to continue. */
+  readonly concludeReply?: (itinerary: Itinerary) => Promise<string>;
+  /** The requested arrival time, if all of its itineraries have started. */
+  readonly missedDeadline?: string;
+}
+
+/** Reads the best itinerary and selects it, so that "start guidance" follows it. */
 export async function replyWithItinerary(
   context: ReplyContext,
   trip: TripRequest,
-  concludeReply?: (itinerary: Itinerary) => Promise<string>,
+  options: ItineraryReplyOptions = {},
 ): Promise<VoiceReply> {
+  const { concludeReply, missedDeadline } = options;
   const { t, formatters, core, planningStore } = context;
   const needsLocation = ENDPOINT_NAMES.some((name) => trip[name] === 'currentLocation');
   const request = buildPlanRequest(trip, needsLocation ? await findLocation(context) : null);
@@ -148,7 +161,7 @@ export async function replyWithItinerary(
     return askForPlace(
       context,
       createOriginRequest(context, trip, (nextContext, nextTrip) =>
-        replyWithItinerary(nextContext, nextTrip, concludeReply),
+        replyWithItinerary(nextContext, nextTrip, options),
       ),
       describeMissingLocation(context),
     );
@@ -172,7 +185,10 @@ export async function replyWithItinerary(
     trip.time.kind === 'arriveBy'
       ? listCatchableItineraries(itineraries, context.getNow())
       : itineraries;
-  if (!itinerary && itineraries.length > 0) return replyWithEarliestArrival(context, trip);
+  if (!itinerary && itineraries.length > 0 && trip.time.kind === 'arriveBy') {
+    const immediateTrip: TripRequest = { ...trip, time: { kind: 'now' } };
+    return replyWithItinerary(context, immediateTrip, { missedDeadline: trip.time.instant });
+  }
   if (!itinerary) {
     const noRoute = `${t('planning.noRoute.title')}. ${t('planning.noRoute.message')}`;
     const reason = requiresSteps ? t('voice.trip.noStepFreeTrip') : (serviceGap ?? noRoute);
@@ -186,11 +202,14 @@ export async function replyWithItinerary(
   const startStatus = getGuidanceStartStatus({ itinerary, guidance: null, now: context.getNow() });
   const stops = await loadCachedData(context, getStopsQuery);
   const findStop: StopLookup = (stopId) => stops.find(({ id }) => id === stopId);
+  const deadlineNotice =
+    missedDeadline && describeMissedDeadline(context, missedDeadline, itineraries);
   const hintKey = startStatus === 'tooEarly' ? 'howToRemind' : 'howToStart';
   return addOutdatedNotice(
     { outdatedNotice },
     {
       speech: joinSentences(
+        deadlineNotice,
         describeRequest(context, trip),
         trip.origin !== 'currentLocation' && t('voice.trip.origin', { origin: trip.origin.name }),
         serviceGap,
@@ -199,7 +218,7 @@ export async function replyWithItinerary(
         await describeItineraryNotices(context, itinerary),
         (await concludeReply?.(itinerary)) ?? t(`voice.trip.${hintKey}`),
       ),
-      caption: itinerary.hasCut ? t('planning.spoken.hasCut') : serviceGap,
+      caption: deadlineNotice ?? (itinerary.hasCut ? t('planning.spoken.hasCut') : serviceGap),
       rows: [createItineraryRow(context, itinerary, destination)],
       href: '/plan/itinerary',
     },

@@ -169,6 +169,11 @@ export const ENGLISH_INTENTS = {
   board: definePhrases(`catch the bus, catch a bus, get the bus, get a bus, board a bus,
     board the bus, take a bus, take the bus, get on a bus, get on the bus, hop on a bus`),
   superlative: definePhrases(`nearest, closest`),
+  /** Phrases that ask whether a vehicle has already passed the stop. */
+  passage: definePhrases(`passed, gone by, gone past, gone yet, already gone, gone already, gone$,
+    already left, left already, left yet, left$, come yet, come by yet, already come, already came,
+    arrived yet, went by, go by yet, pass yet, already pass, pass already, did i miss,
+    did i just miss, have i missed, did we miss`),
   timeQuestion: definePhrases(`when, whens, next, arrivals, how long`),
   lineRoute: definePhrases(`where does … go, route of, route for, route does, what route,
     whats the route, the route, path, map, what stops, which stops, stops on, stops of, stops for,

@@ -26,7 +26,7 @@ function convertToPattern(phrase: string): string {
 
 /**
  * @param list - Comma-separated phrases, in lower case and without accents or apostrophes. `*` stands
- * for any word ending, `…` for up to four words, and `$` for the end of the text. Words in parentheses,
+ * for any word ending, `…` for up to four words, and `^` and `$` for the ends of the text. Words in parentheses,
  * with `|` between alternatives, must follow the phrase but are no part of it.
  */
 export function definePhrases(list: string): PhraseSet {

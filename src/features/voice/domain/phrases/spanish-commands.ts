@@ -166,6 +166,8 @@ export const SPANISH_INTENTS: typeof ENGLISH_INTENTS = {
   board: definePhrases(`tomo el, tomar el, tomo la, tomar un, tomar una, tomo un, tomo una,
     se toma el, agarrar el, agarro el, coger el, coger la, cojo el, cojo la, abordar el`),
   superlative: definePhrases(`mas cerca*, mas proxim*`),
+  passage: definePhrases(`ya paso, paso ya, ^paso (el|la), paso recien, recien paso, ha pasado,
+    habra pasado, acaba de pasar, se fue, ya salio, ya vino, se me paso, perdi (el|la)`),
   timeQuestion: definePhrases(`cuando, proximo, llegadas, cuanto falta, a que hora`),
   lineRoute: definePhrases(`recorrido, trayecto, ruta de, ruta del, por donde pasa, por donde va,
     a donde va, adonde va, hasta donde, mapa, paradas de, paradas del, que paradas, abr*,
