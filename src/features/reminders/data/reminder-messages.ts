@@ -1,3 +1,6 @@
+import type { Arrival } from '@ochava/contract';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
 import type { Formatters } from '@/core/i18n/formatters';
 import { capitalizeText } from '@/core/i18n/time-formatters';
 import { formatVehicleLine } from '@/core/transit/boarding-messages';
@@ -34,4 +37,16 @@ export function describeReminder(
   return status === 'cancelled'
     ? { title: t('reminders.cancelledTitle'), body: t('reminders.cancelled', vehicle) }
     : { title, body: t('reminders.boarding', vehicle) };
+}
+
+/** States the walk to the stop of `arrival`, and the time to leave. */
+export function describeReminderOffer(
+  { t, formatDuration, formatClockTime }: Formatters,
+  { leaveAt }: Reminder,
+  { arrivalTime }: Arrival,
+): string {
+  return t('reminders.offer.message', {
+    duration: formatDuration(differenceInMinutes(arrivalTime, leaveAt)),
+    time: formatClockTime(leaveAt),
+  });
 }

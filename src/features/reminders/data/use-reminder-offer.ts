@@ -1,11 +1,11 @@
 import type { Arrival } from '@ochava/contract';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { useAppCore } from '@/core/app-core';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import type { NamedPoint } from '@/core/navigation/hrefs';
 
 import { canScheduleReminder, createArrivalReminder } from '../domain/reminder';
+import { describeReminderOffer } from './reminder-messages';
 import { type ReminderService, useReminderService } from './reminder-service';
 
 /**
@@ -16,7 +16,8 @@ export function useReminderOffer(): (
   stop: NamedPoint,
   arrival: Arrival,
 ) => Promise<Awaited<ReturnType<ReminderService['setReminder']>> | null> {
-  const { t, formatDuration, formatClockTime } = useFormatters();
+  const formatters = useFormatters();
+  const { t } = formatters;
   const { locationStore, tripOptionsStore, serverClock, requestConfirmation } = useAppCore();
   const { setReminder } = useReminderService();
 
@@ -28,10 +29,7 @@ export function useReminderOffer(): (
 
     const isConfirmed = await requestConfirmation({
       title: t('reminders.offer.title'),
-      message: t('reminders.offer.message', {
-        duration: formatDuration(differenceInMinutes(arrival.arrivalTime, reminder.leaveAt)),
-        time: formatClockTime(reminder.leaveAt),
-      }),
+      message: describeReminderOffer(formatters, reminder, arrival),
       confirmTitle: t('reminders.set'),
       cancelTitle: t('reminders.offer.decline'),
     });

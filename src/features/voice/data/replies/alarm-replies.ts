@@ -21,6 +21,7 @@ import { findStops } from './find-stops';
 import { findRunningGuidance } from './guidance-replies';
 import { addOutdatedNotice } from './load-data';
 import { askChoice, joinSentences } from './questions';
+import { addReminderOffer } from './reminder-replies';
 import { type ResolvedStop, resolveStop } from './resolve-stop';
 import type { ReplyContext, ReplyOption, ReplyRow, VoiceReply } from './voice-reply';
 
@@ -37,18 +38,26 @@ function createAlarmRow({ t }: ReplyContext, alarm: Alarm): ReplyRow {
   return { topic: 'alarm', title: formatAlarmTarget(alarm, t), subtitle };
 }
 
-/** Sets `alarm` unless it would ring at once, in which case the reply is `dueSpeech`. */
+/**
+ * Sets `alarm` unless it would ring at once, in which case the reply is `dueSpeech`.
+ *
+ * @param extendReply - Applied to the reply only if the alarm was set.
+ */
 async function setAlarmUnlessDue(
   context: ReplyContext,
   alarm: Alarm,
   dueSpeech: string,
+  extendReply?: (reply: VoiceReply) => Promise<VoiceReply>,
 ): Promise<VoiceReply> {
   const { core, trips, t } = context;
   const needsFix = !alarm.arrival && (await trips.alarmService.preparePermissions()) === 'granted';
   const fix = needsFix ? await core.locationService.getCurrentLocation() : null;
-  return evaluateAlarm(alarm, fix, context.getNow())?.kind === 'fired'
-    ? { speech: joinSentences(dueSpeech, t('voice.alarms.notSet')) }
-    : replyWithOutcome(await trips.alarmService.setAlarm(alarm));
+  if (evaluateAlarm(alarm, fix, context.getNow())?.kind === 'fired')
+    return { speech: joinSentences(dueSpeech, t('voice.alarms.notSet')) };
+
+  const outcome = await trips.alarmService.setAlarm(alarm);
+  const reply = replyWithOutcome(outcome);
+  return outcome.kind === 'success' && extendReply ? extendReply(reply) : reply;
 }
 
 /** Sets a vehicle alarm if `resolvedStop` has a line, and otherwise a stop alarm. */
@@ -80,6 +89,7 @@ async function setAlarmAtStop(
           nextContext,
           createVehicleAlarm(stop, arrival, getAlarmOptions()),
           t('voice.alarms.vehicleInRange', { line: line.shortName, name: stop.name }),
+          (reply) => addReminderOffer(nextContext, reply, { stop, arrival }),
         ),
     })),
   );

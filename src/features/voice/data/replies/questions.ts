@@ -66,6 +66,7 @@ interface Confirmation {
   readonly prompt: string;
   readonly confirmTitle: string;
   readonly action: ReplyAction;
+  readonly declineAction?: ReplyAction;
   /** Handles an answer that changes a value of the command. It is tried before "yes". */
   readonly resolveCorrection?: Question['resolveAnswer'];
 }
@@ -77,7 +78,7 @@ export function replyDeclined({ t }: ReplyContext): VoiceReply {
 /** Only the recognizer's most likely transcript can confirm. */
 export function askConfirmation(
   { t }: ReplyContext,
-  { kind, prompt, confirmTitle, action, resolveCorrection }: Confirmation,
+  { kind, prompt, confirmTitle, action, declineAction, resolveCorrection }: Confirmation,
 ): VoiceReply {
   return {
     speech: joinSentences(prompt, t('voice.sayYesOrNo')),
@@ -85,8 +86,9 @@ export function askConfirmation(
       prompt,
       options: [
         { topic: 'yes', title: t('voice.yes'), subtitle: confirmTitle, action },
-        { topic: 'no', title: t('voice.no'), action: replyDeclined },
+        { topic: 'no', title: t('voice.no'), action: declineAction ?? replyDeclined },
       ],
+      declineAction,
       resolveAnswer: async (context, answer) => {
         const correctedReply = await resolveCorrection?.(context, answer);
         if (correctedReply) return correctedReply;

@@ -1,6 +1,14 @@
-import { createTripReminder } from '@/features/reminders/domain/reminder';
+import type { Arrival, Stop } from '@ochava/contract';
+
+import { describeReminderOffer } from '@/features/reminders/data/reminder-messages';
+import {
+  canScheduleReminder,
+  createArrivalReminder,
+  createTripReminder,
+} from '@/features/reminders/domain/reminder';
 
 import type { TripValues } from '../../domain/voice-command';
+import { askConfirmation, joinSentences } from './questions';
 import { planTrip, replyWithItinerary } from './trip-replies';
 import type { ReplyContext, VoiceReply } from './voice-reply';
 
@@ -27,4 +35,36 @@ export async function remindToLeave(
           (await trips.reminderService.setReminder(createTripReminder(trip, itinerary))).message,
       }),
   );
+}
+
+/** Adds the offer of a reminder to `alarmReply`, if the rider is far enough from `stop` to need one. */
+export async function addReminderOffer(
+  context: ReplyContext,
+  alarmReply: VoiceReply,
+  { stop, arrival }: { readonly stop: Stop; readonly arrival: Arrival },
+): Promise<VoiceReply> {
+  const { t, formatters, core, trips } = context;
+  const location = await core.locationService.getCurrentLocation();
+  const { walkSpeed } = core.tripOptionsStore.getState();
+  const reminder = location && createArrivalReminder(stop, arrival, { location, walkSpeed });
+  if (!reminder || !canScheduleReminder(reminder, context.getNow())) return alarmReply;
+
+  const caption = joinSentences(
+    alarmReply.speech,
+    describeReminderOffer(formatters, reminder, arrival),
+  );
+  const setOfferedReminder = async (): Promise<VoiceReply> => ({
+    ...alarmReply,
+    speech: (await trips.reminderService.setReminder(reminder)).message,
+  });
+  const offer = askConfirmation(context, {
+    kind: 'remindToLeave',
+    prompt: t('reminders.offer.title'),
+    confirmTitle: t('reminders.set'),
+    action: setOfferedReminder,
+    declineAction: () => ({ ...alarmReply, speech: `${t('reminders.offer.decline')}.` }),
+    resolveCorrection: async (_context, { command }) =>
+      command.kind === 'remindToLeave' && !command.destination ? setOfferedReminder() : null,
+  });
+  return { ...offer, caption, speech: joinSentences(caption, offer.speech) };
 }

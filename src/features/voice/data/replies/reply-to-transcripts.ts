@@ -74,7 +74,7 @@ export async function replyToTranscripts(
   const isOfferAnswer = !question && (kind === 'yes' || kind === 'no');
   const offerReply = isOfferAnswer ? await answerRouteOffer(context, kind === 'yes') : null;
   if (offerReply) return offerReply;
-  if (command.kind === 'no') return replyDeclined(context);
+  if (command.kind === 'no') return (question?.declineAction ?? replyDeclined)(context);
   return (
     (await executeCommand(context, command, lastReply)) ??
     replyNotUnderstood(context, transcript, question)

@@ -66,6 +66,8 @@ export interface Question {
   readonly options: readonly ReplyOption[];
   /** Resolves to null if `answer` does not answer this question. */
   readonly resolveAnswer: (context: ReplyContext, answer: Answer) => Promise<VoiceReply | null>;
+  /** Replaces the default reply to "no". */
+  readonly declineAction?: ReplyAction;
 }
 
 export interface VoiceReply {
