@@ -1,8 +1,11 @@
 import { offsetPoint } from '@ochava/contract';
 import { act, screen } from '@testing-library/react-native';
 
+import { listActiveAlarms } from '@/features/alarms/domain/alarm';
+
 import { buildArrival, buildBusItinerary, getInstantIn } from '../../dev/fakes/fake-builders';
 import { FAKE_CITY, FAKE_LINES } from '../../dev/fakes/fake-city';
+import { readStoredAlarms, seedStopAlarms, STOPS_AT_ALARM_LIMIT } from '../guidance/fake-city-trip';
 import { PLAN_PATH } from '../support/plan-screen';
 import { advanceTime, pressControl, renderApp } from '../support/render-app';
 import { createTestServices, type TestServices } from '../support/test-services';
@@ -89,6 +92,16 @@ describe('the reminder of a trip', () => {
     await pressControl('Delete reminder: Leave at 10:00 for Maritime Museum');
 
     expect(listScheduled(services)).toEqual([]);
+  });
+
+  test('is outside the limit of 5 active alarms', async () => {
+    const services = createTestServices();
+    seedStopAlarms(services, STOPS_AT_ALARM_LIMIT);
+
+    await setTripReminder(services);
+
+    expect(listScheduled(services)).toHaveLength(1);
+    expect(listActiveAlarms(readStoredAlarms(services))).toHaveLength(5);
   });
 
   test('is refused without the notification permission', async () => {
