@@ -4,8 +4,8 @@ import { FAKE_DESTINATION } from '../../dev/fakes/fake-builders';
 import { FAKE_STOPS } from '../../dev/fakes/fake-city';
 import { readStoredAlarms, seedStopAlarms, STOPS_AT_ALARM_LIMIT } from '../guidance/fake-city-trip';
 import { buildFavorite } from '../support/build-favorite';
-import { createTestServices, seedStore } from '../support/test-services';
 import { buildTaxiState } from '../support/build-taxi-state';
+import { createTestServices, seedStore } from '../support/test-services';
 import { createVoiceRider } from './voice-rider';
 
 describe('trips', () => {

@@ -211,7 +211,7 @@ export class BusSearch {
     const { sources, targets, time, bikeCount = 0 } = options;
     if (sources.size === 0 || targets.size === 0) return [];
 
-    const { timetable, alerts, transfers, getNetwork } = this.#context;
+    const { alerts, transfers, getNetwork } = this.#context;
     const network = yield* getNetwork(time.timeMs);
     yield;
     const query = {

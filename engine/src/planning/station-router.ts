@@ -1,9 +1,9 @@
 import type { Point } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
+import type { SearchDirection } from '../streets/search-states.ts';
 import type { WalkProfile } from '../streets/street-profiles.ts';
 import type { ReachedTarget, StreetRouter, StreetTargets } from '../streets/street-router.ts';
-import type { SearchDirection } from '../streets/search-states.ts';
 import type { WalkableStopGraph } from '../transit/find-footpaths.ts';
 import { applyWalkSpeed, getWalkProfile, type Walker } from '../transit/walker.ts';
 

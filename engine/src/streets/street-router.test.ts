@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createPolyline, toPoint } from '@ochava/contract';
+import { createPolyline } from '@ochava/contract';
 
 import {
   buildTestStreetGraph,
   createTestElement,
   offsetCoordinate,
-  type TestElement,
 } from '../../../server/test/osm-fixtures.ts';
 import { createStreet, findRoute, parsePoint } from '../../test/find-test-route.ts';
 import type { StreetRoute } from './street-route.ts';

@@ -1,10 +1,10 @@
 import {
   type NewsDraft,
-  resolveEditorTime,
   newsDraftSchema,
   newsItemSchema,
   newsPageSchema,
   newsQuerySchema,
+  resolveEditorTime,
 } from '@ochava/contract';
 
 import { runAuditedWrite } from '../../core/audit-log.ts';

@@ -16,8 +16,8 @@ import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import { useTripOptions } from '@/core/settings/use-trip-options';
 import { getPlanHref } from '@/core/navigation/hrefs';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { SPACING } from '@/core/theme/tokens';
 
 import { describeProximity } from '../data/bike-messages';

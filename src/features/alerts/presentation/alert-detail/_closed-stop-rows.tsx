@@ -12,8 +12,8 @@ import type { ReactNode } from 'react';
 import { DividedRows } from '@/core/components/divider';
 import { ListRow } from '@/core/components/list-row';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import { useTripOptions } from '@/core/settings/use-trip-options';
 import { getPlanHref, getStopHref } from '@/core/navigation/hrefs';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { getReplacementSignCode } from '@/core/transit/stop-messages';
 
 import type { LineReplacement } from '../../domain/alert-details';

@@ -14,8 +14,8 @@ import {
 import { ICON_BUTTON_SIZE } from '@/core/components/icon-button';
 import { Touchable } from '@/core/components/touchable';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import { useTripOptions } from '@/core/settings/use-trip-options';
 import { getStopHref } from '@/core/navigation/hrefs';
+import { useTripOptions } from '@/core/settings/use-trip-options';
 import { SPACING } from '@/core/theme/tokens';
 import { formatProximity, listStopDetails } from '@/core/transit/stop-messages';
 
