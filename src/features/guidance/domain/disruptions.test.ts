@@ -149,7 +149,9 @@ describe('disruptions', () => {
 });
 
 describe('a temporary boarding stop', () => {
-  const { lineId, directionId, fromStopId, from } = createBusRider(0).state.legs.find(({ mode }) => mode === 'bus') as GuidedBusLeg;
+  const { lineId, directionId, fromStopId, from } = createBusRider(0).state.legs.find(
+    ({ mode }) => mode === 'bus',
+  ) as GuidedBusLeg;
   const replacementStop = {
     ...from,
     closedStopId: 'closed',
