@@ -19,17 +19,17 @@ test('a typed card shows the balance from the server', async ({ page }) => {
   await addTypedCard(page);
 
   await expect(
-    page.getByRole('group', { name: 'Work: 24.50 US dollars. About 10 rides. Updated' }),
+    page.getByRole('button', { name: 'Work: 24.50 US dollars. About 10 rides. Updated' }),
   ).toBeVisible();
 });
 
 test('a card shows its last balance after an offline restart', async ({ page }) => {
   await addTypedCard(page);
-  await expect(page.getByRole('group', { name: 'Work: 24.50 US dollars' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Work: 24.50 US dollars' })).toBeVisible();
 
   await page.goto('/cards?network=unreachable');
 
-  await expect(page.getByRole('group', { name: 'Work: 24.50 US dollars as of' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Work: 24.50 US dollars as of' })).toBeVisible();
 });
 
 test('cards found by ID number show their balances', async ({ page }) => {
@@ -39,8 +39,8 @@ test('cards found by ID number show their balances', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Link 2 cards' }).click();
 
-  await expect(page.getByRole('group', { name: '24.50 US dollars' })).toBeVisible();
-  await expect(page.getByRole('group', { name: '3.10 US dollars' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '24.50 US dollars' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '3.10 US dollars' })).toBeVisible();
 });
 
 test('the real recognizer reads the sample photo into the form', async ({ page }) => {
