@@ -120,7 +120,7 @@ export function searchTransit(
       arrivalTime: getAlightingTime(ride),
     }));
   const journeys = search.isRefined
-    ? findRefinedJourneys(network, query)
+    ? completeSteps(findRefinedJourneys(network, query))
     : findJourneys(network, query).journeys;
   return journeys.map(describeJourney);
 }

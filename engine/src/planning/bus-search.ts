@@ -191,10 +191,8 @@ export class BusSearch {
 
     const { stopGraph } = this.#context;
     const { origin, destination } = this.#request;
-    yield;
-    const sources = findWalkAccesses(stopGraph, origin, limitM);
-    yield;
-    const targets = reverseAccesses(findWalkAccesses(stopGraph, destination, limitM));
+    const sources = yield* findWalkAccesses(stopGraph, origin, limitM);
+    const targets = reverseAccesses(yield* findWalkAccesses(stopGraph, destination, limitM));
     const walks = this.#extendToPlatforms({ sources, targets });
     this.#walksByLimit.set(limitM, walks);
     return walks;
@@ -226,7 +224,7 @@ export class BusSearch {
       excludedLineIndexes: options.excludedLineIndexes,
       avoidsCuts: options.avoidsCuts,
     };
-    return findRefinedJourneys(network, query)
+    return (yield* findRefinedJourneys(network, query))
       .map((journey) =>
         listJourneyStages({ alerts, network, transfers, sources, targets }, journey),
       )

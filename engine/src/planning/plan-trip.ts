@@ -100,15 +100,14 @@ function filterUpcomingCandidates(
 
 /** Returns false if no day can have a bus candidate, which saves a search of the next days. */
 function* canConnectByBus(context: PlanContext, request: TimedRequest): Steps<boolean> {
-  const [sourceStops = [], targetStops = []] = yield* mapInSteps(
-    ['origin', 'destination'] as const,
-    (side) => {
-      const walks = findWalkAccesses(context.stopGraph, request[side], EXTENDED_WALK_LIMIT_M);
-      return [...extendToPlatforms(context, walks, side).keys()];
-    },
-  );
+  function* listStops(side: 'origin' | 'destination'): Steps<number[]> {
+    const walks = yield* findWalkAccesses(context.stopGraph, request[side], EXTENDED_WALK_LIMIT_M);
+    return [...extendToPlatforms(context, walks, side).keys()];
+  }
+  const sourceStops = yield* listStops('origin');
+  const targetStops = yield* listStops('destination');
   const query = { sourceStops, targetStops, maxRideCount: MAX_RIDE_COUNT };
-  return canConnect(context.timetable, context.transfers, query);
+  return yield* canConnect(context.timetable, context.transfers, query);
 }
 
 function* findRankedCandidates(

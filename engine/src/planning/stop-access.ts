@@ -1,6 +1,7 @@
 import { calculateDistanceMeters } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
+import type { Steps } from '../common/steps.ts';
 import type { WalkableStopGraph } from '../transit/find-footpaths.ts';
 import type { NetworkStop } from '../transit/network.ts';
 import type { Walker } from '../transit/walker.ts';
@@ -43,11 +44,13 @@ export function createWalkStages(from: Waypoint, to: Waypoint, durationS: number
 }
 
 /** Returns the walks from `endpoint` to the stops within `maxDistanceM`. */
-export function findWalkAccesses(
+export function* findWalkAccesses(
   { stops, stopFinder, walker }: WalkableStopGraph,
   endpoint: Waypoint,
   maxDistanceM: number,
-): StopAccesses {
+): Steps<StopAccesses> {
+  yield* stopFinder.snapStopsAround(endpoint, maxDistanceM, walker);
+  yield;
   return new Map(
     stopFinder.findWalks(endpoint, maxDistanceM, walker).map(({ targetIndex, durationS }) => {
       const stop = toStopWaypoint(getItem(stops, targetIndex));

@@ -1,11 +1,11 @@
 import type { Point } from '@ochava/contract';
 import Flatbush from 'flatbush';
 
-import { runRangesInSteps, type Steps } from '../common/steps.ts';
+import type { Steps } from '../common/steps.ts';
 import { searchAroundPoint } from './line-locator.ts';
 import type { StreetGraph } from './street-graph.ts';
 
-/** Flatbush sorts its items in one call, so each step builds a separate index of this many edges. */
+/** Flatbush sorts its items in one call, so an index of at most this many edges keeps that step short. */
 const EDGES_PER_INDEX = 12_000;
 
 type EdgeGeometry = Pick<StreetGraph, 'edgeGeometry' | 'edgeGeometryOffsets'>;
@@ -39,12 +39,15 @@ function addEdgeBounds(
 export function* indexEdgeBounds(geometry: EdgeGeometry): Steps<Uint8Array[]> {
   const edgeCount = geometry.edgeGeometryOffsets.length - 1;
   const indexes: Uint8Array[] = [];
-  yield* runRangesInSteps(edgeCount, EDGES_PER_INDEX, (start, end) => {
+  for (let start = 0; start < edgeCount; start += EDGES_PER_INDEX) {
+    const end = Math.min(start + EDGES_PER_INDEX, edgeCount);
     const index = new Flatbush(end - start);
     addEdgeBounds(index, geometry, start, end);
+    yield;
     index.finish();
     indexes.push(new Uint8Array(index.data));
-  });
+    yield;
+  }
   return indexes;
 }
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { buildTimetable } from '../../test/build-timetable.ts';
+import { completeSteps } from '../common/steps.ts';
 import { canConnect } from './can-connect.ts';
 import { Footpaths } from './footpaths.ts';
 import { TransferTable } from './transfer-table.ts';
@@ -32,6 +33,6 @@ for (const [title, from, to, maxRideCount, expectedResult] of [
   test(title, () => {
     const query = { sourceStops: [getStop(from)], targetStops: [getStop(to)], maxRideCount };
 
-    assert.equal(canConnect(timetable, transfers, query), expectedResult);
+    assert.equal(completeSteps(canConnect(timetable, transfers, query)), expectedResult);
   });
 }

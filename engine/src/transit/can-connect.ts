@@ -1,5 +1,8 @@
+import { mapInSteps, type Steps } from '../common/steps.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { TransferTable } from './transfer-table.ts';
+
+const STOPS_PER_STEP = 200;
 
 interface ConnectionQuery {
   readonly sourceStops: readonly number[];
@@ -27,11 +30,11 @@ class ConnectionSearch {
     return this.#alightedFlags[stop] === 1;
   }
 
-  /** Returns the stops that a ride from `boardingStops` reaches for the first time. */
-  rideFrom(boardingStops: readonly number[]): number[] {
+  /** Returns the stops that a ride from `boardingStop` reaches for the first time. */
+  rideFrom(boardingStop: number): number[] {
     const timetable = this.#timetable;
     const alightingStops: number[] = [];
-    for (const call of boardingStops.flatMap((stop) => timetable.listStopCalls(stop))) {
+    for (const call of timetable.listStopCalls(boardingStop)) {
       const pattern = timetable.getCallPattern(call);
       const variant = timetable.getPatternVariant(pattern);
       const startPosition = timetable.getCallPosition(call) + 1;
@@ -75,11 +78,11 @@ class ConnectionSearch {
  * Returns whether any sequence of lines leads from a source to a target. It ignores times and
  * calendars, so false proves that no day has a journey.
  */
-export function canConnect(
+export function* canConnect(
   timetable: Timetable,
   transfers: TransferTable,
   { sourceStops, targetStops, maxRideCount }: ConnectionQuery,
-): boolean {
+): Steps<boolean> {
   const { nextBlockTrips, tripLinks } = timetable.data;
   // A vehicle that continues as another trip adds a round here, but no ride to a journey.
   const maxRoundCount = nextBlockTrips.length + tripLinks.size > 0 ? Infinity : maxRideCount;
@@ -89,9 +92,10 @@ export function canConnect(
   const search = new ConnectionSearch(timetable, transfers);
   let boardingStops = sourceStops;
   for (let round = 0; round < maxRoundCount && boardingStops.length > 0; round++) {
-    const alightingStops = search.rideFrom(boardingStops);
+    const rides = yield* mapInSteps(boardingStops, (stop) => search.rideFrom(stop), STOPS_PER_STEP);
     if (targetStops.some((stop) => search.hasAlighted(stop))) return true;
-    boardingStops = search.transferFrom(alightingStops);
+    boardingStops = search.transferFrom(rides.flat());
+    yield;
   }
   return false;
 }

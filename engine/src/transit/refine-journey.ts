@@ -1,4 +1,5 @@
 import { getItem } from '../common/get-item.ts';
+import { mapInSteps, type Steps } from '../common/steps.ts';
 import { findJourneys, type JourneyQuery } from './find-journeys.ts';
 import type { TransitNetwork } from './network.ts';
 import type { RaptorResult } from './raptor.ts';
@@ -155,9 +156,13 @@ function minimizeWalking(journey: Journey, query: WeightedQuery): Journey {
 }
 
 /** Finds the journeys of `query` by time alone, then reduces the waiting and walking of each. */
-export function findRefinedJourneys(network: TransitNetwork, query: WeightedQuery): Journey[] {
+export function* findRefinedJourneys(
+  network: TransitNetwork,
+  query: WeightedQuery,
+): Steps<Journey[]> {
   const search = findJourneys(network, query);
-  return search.journeys
-    .map((journey) => minimizeTransferWait(network, journey, query, search))
-    .map((journey) => minimizeWalking(journey, query));
+  yield;
+  return yield* mapInSteps(search.journeys, (journey) =>
+    minimizeWalking(minimizeTransferWait(network, journey, query, search), query),
+  );
 }

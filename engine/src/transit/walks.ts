@@ -9,6 +9,7 @@ import {
 import Flatbush from 'flatbush';
 
 import { getItem } from '../common/get-item.ts';
+import { completeSteps, runRangesInSteps, type Steps } from '../common/steps.ts';
 import { LazyTargets } from '../streets/lazy-targets.ts';
 import { searchAroundPoint } from '../streets/line-locator.ts';
 import type { StreetRoute, Travel } from '../streets/street-route.ts';
@@ -25,6 +26,7 @@ const MAX_RIDER_OFFSET_M = 500;
 const MAX_COST_RATIO = 2;
 /** No walk is shorter than the straight line. The margin covers rounding and projection errors. */
 const SNAP_RADIUS_RATIO = 1.05;
+const SNAPS_PER_STEP = 50;
 
 /**
  * An endpoint of a walk. A stop snaps to a street only within `COVERAGE_RADIUS_M`, which prevents
@@ -107,14 +109,21 @@ export class StopFinder {
     this.#spatialIndex.finish();
   }
 
+  /** Snaps the stops that `findWalks` needs, which that method would otherwise do in one step. */
+  snapStopsAround(endpoint: WalkEndpoint, maxDistanceM: number, walker: Walker): Steps<void> {
+    const targets = this.#targetsByProfile[getWalkProfile(walker)];
+    const stops = searchAroundPoint(this.#spatialIndex, endpoint, maxDistanceM * SNAP_RADIUS_RATIO);
+    return runRangesInSteps(stops.length, SNAPS_PER_STEP, (start, end) =>
+      targets.snapTargets(stops.slice(start, end)),
+    );
+  }
+
   /** Returns the stops within `maxDistanceM` of walking. `targetIndex` is the stop index. */
   findWalks(endpoint: WalkEndpoint, maxDistanceM: number, walker: Walker): ReachedTarget[] {
     const router = this.#router;
     const origin = router.snapPoint(endpoint, getWalkProfile(walker), getMaxOffsetM(endpoint));
     const targets = this.#targetsByProfile[getWalkProfile(walker)];
-    targets.snapTargets(
-      searchAroundPoint(this.#spatialIndex, endpoint, maxDistanceM * SNAP_RADIUS_RATIO),
-    );
+    completeSteps(this.snapStopsAround(endpoint, maxDistanceM, walker));
     const walks = origin ? router.findReachableTargets({ origin, targets, maxDistanceM }) : [];
     const isUncovered = !origin || origin.offsetM > COVERAGE_RADIUS_M;
     if (isUncovered && !walker.isStepFree)
