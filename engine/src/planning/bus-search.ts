@@ -1,5 +1,6 @@
 import type { Steps } from '../common/steps.ts';
 import { MILLISECONDS_PER_DAY } from '../timetable/timetable-calendar.ts';
+import { canConnect } from '../transit/can-connect.ts';
 import { findRefinedJourneys } from '../transit/refine-journey.ts';
 import type { BikeOptions } from './bike-share.ts';
 import {
@@ -170,11 +171,21 @@ export class BusSearch {
 
   /** Returns the first bus candidate within `NEXT_DEPARTURE_RANGE_MS` after the requested time. */
   *findNextCandidate(): Steps<Candidate | undefined> {
+    const { timetable, transfers } = this.#context;
+    const walks = yield* this.#getWalks(EXTENDED_WALK_LIMIT_M);
+    const isConnectable = yield* canConnect(timetable, transfers, {
+      sourceStops: [...walks.sources.keys()],
+      targetStops: [...walks.targets.keys()],
+      maxRideCount: MAX_RIDE_COUNT,
+    });
+    // If no day can have a candidate, searching the next days would only cost time.
+    if (!isConnectable) return undefined;
+
     const firstTimeMs = this.#request.time.timeMs;
     const stepMs = (SEARCH_HORIZON_S * 1000) / 2;
     for (let offsetMs = 0; offsetMs < NEXT_DEPARTURE_RANGE_MS; offsetMs += stepMs) {
       const candidates = yield* this.#runSearch({
-        ...(yield* this.#getWalks(EXTENDED_WALK_LIMIT_M)),
+        ...walks,
         ...NO_LIMITS,
         time: { timeMs: firstTimeMs + offsetMs, isArriveBy: false },
         avoidsCuts: true,

@@ -8,17 +8,15 @@ import {
 import type { z } from 'zod';
 
 import { mapInSteps, type Steps } from '../common/steps.ts';
-import { canConnect } from '../transit/can-connect.ts';
 import type { Walker } from '../transit/walker.ts';
 import { createStraightRoute, findWalkRoute, hasStreetNear } from '../transit/walks.ts';
 import { findBikeOptions, findBikeRoute } from './bike-share.ts';
 import { buildItinerary } from './build-itinerary.ts';
-import { BusSearch, EXTENDED_WALK_LIMIT_M, MAX_RIDE_COUNT } from './bus-search.ts';
+import { BusSearch, EXTENDED_WALK_LIMIT_M } from './bus-search.ts';
 import { type Candidate, createCandidate, type RequestedTime } from './candidate.ts';
 import type { PlanContext } from './plan-context.ts';
 import { hasLessEffortThanWalk, selectCandidates } from './select-candidates.ts';
-import { extendToPlatforms } from './station-access.ts';
-import { findWalkAccesses, SAME_LOCATION_RADIUS_M } from './stop-access.ts';
+import { SAME_LOCATION_RADIUS_M } from './stop-access.ts';
 
 /** If the direct walk takes at most this duration, it is the only itinerary. */
 const WALK_ONLY_DURATION_S = 360;
@@ -98,18 +96,6 @@ function filterUpcomingCandidates(
   return upcoming.length > 0 ? upcoming : candidates;
 }
 
-/** Returns false if no day can have a bus candidate, which saves a search of the next days. */
-function* canConnectByBus(context: PlanContext, request: TimedRequest): Steps<boolean> {
-  function* listStops(side: 'origin' | 'destination'): Steps<number[]> {
-    const walks = yield* findWalkAccesses(context.stopGraph, request[side], EXTENDED_WALK_LIMIT_M);
-    return [...extendToPlatforms(context, walks, side).keys()];
-  }
-  const sourceStops = yield* listStops('origin');
-  const targetStops = yield* listStops('destination');
-  const query = { sourceStops, targetStops, maxRideCount: MAX_RIDE_COUNT };
-  return yield* canConnect(context.timetable, context.transfers, query);
-}
-
 function* findRankedCandidates(
   context: PlanContext,
   request: TimedRequest,
@@ -137,8 +123,7 @@ function* findRankedCandidates(
     time.isArriveBy ? filterUpcomingCandidates(allCandidates, context.nowMs) : allCandidates,
     () => busSearch.findCandidates({ avoidsCuts: true }),
   );
-  if (busCandidates.length > 0 || !(yield* canConnectByBus(context, request)))
-    return { candidates };
+  if (busCandidates.length > 0) return { candidates };
 
   const next = yield* busSearch.findNextCandidate();
   return next && hasLessEffortThanWalk(next, walk)

@@ -34,7 +34,8 @@ class ConnectionSearch {
   rideFrom(boardingStop: number): number[] {
     const timetable = this.#timetable;
     const alightingStops: number[] = [];
-    for (const call of timetable.listStopCalls(boardingStop)) {
+    const callEnd = timetable.getStopCallEnd(boardingStop);
+    for (let call = timetable.getStopCallStart(boardingStop); call < callEnd; call++) {
       const pattern = timetable.getCallPattern(call);
       const variant = timetable.getPatternVariant(pattern);
       const startPosition = timetable.getCallPosition(call) + 1;
