@@ -21,22 +21,25 @@ const SPANISH_HUNDREDS = `ciento doscientos trescientos cuatrocientos quinientos
   setecientos ochocientos novecientos`.split(/\s+/);
 
 function spellEnglish(value: number): string {
-  const append = (words: string, rest: number): string =>
+  const appendRemainder = (words: string, rest: number): string =>
     rest ? `${words} ${spellEnglish(rest)}` : words;
   if (value < 20) return ENGLISH_SMALL_NUMBERS[value] ?? '';
-  if (value < 100) return append(ENGLISH_TENS[Math.floor(value / 10) - 2] ?? '', value % 10);
+  if (value < 100)
+    return appendRemainder(ENGLISH_TENS[Math.floor(value / 10) - 2] ?? '', value % 10);
   const [unit, unitWord] = value < 1000 ? [100, 'hundred'] : [1000, 'thousand'];
-  return append(`${spellEnglish(Math.floor(value / unit))} ${unitWord}`, value % unit);
+  return appendRemainder(`${spellEnglish(Math.floor(value / unit))} ${unitWord}`, value % unit);
 }
 
 function spellSpanish(value: number): string {
-  const append = (words: string, rest: number, separator = ' '): string =>
+  const appendRemainder = (words: string, rest: number, separator = ' '): string =>
     rest ? words + separator + spellSpanish(rest) : words;
   if (value < 30) return SPANISH_SMALL_NUMBERS[value] ?? '';
-  if (value < 100) return append(SPANISH_TENS[Math.floor(value / 10) - 3] ?? '', value % 10, ' y ');
+  if (value < 100)
+    return appendRemainder(SPANISH_TENS[Math.floor(value / 10) - 3] ?? '', value % 10, ' y ');
   if (value === 100) return 'cien';
-  if (value < 1000) return append(SPANISH_HUNDREDS[Math.floor(value / 100) - 1] ?? '', value % 100);
-  return append(
+  if (value < 1000)
+    return appendRemainder(SPANISH_HUNDREDS[Math.floor(value / 100) - 1] ?? '', value % 100);
+  return appendRemainder(
     value < 2000 ? 'mil' : `${spellSpanish(Math.floor(value / 1000))} mil`,
     value % 1000,
   );

@@ -109,7 +109,7 @@ function saveLabelledPlace(
     label: kind === 'other' ? capitalizeText(label).slice(0, LABEL_MAX_LENGTH) : '',
   };
   const title = formatPlaceTitle(t, placeTitle);
-  const action = async (): Promise<VoiceReply> => {
+  const storePlace = async (): Promise<VoiceReply> => {
     const isSaved = await savedPlaceStore.savePlace({
       id: core.generateId(),
       ...placeTitle,
@@ -121,13 +121,13 @@ function saveLabelledPlace(
   };
 
   const existing = findPlaceByTitle(savedPlaceStore.getState().places, placeTitle);
-  if (!existing) return action();
+  if (!existing) return storePlace();
   const caption = t('savedPlaces.replace.message', { title, name: existing.name });
   const reply = askConfirmation(context, {
     kind: 'savePlace',
     prompt: t('voice.save.replacePrompt', { name }),
     confirmTitle: t('savedPlaces.replace.confirm'),
-    action,
+    action: storePlace,
   });
   return { ...reply, caption, speech: joinSentences(caption, reply.speech) };
 }
