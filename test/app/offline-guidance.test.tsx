@@ -1,3 +1,6 @@
+import { createAppRuntime } from '@/app-runtime';
+import { readCachedAlerts } from '@/core/api/city-queries';
+
 import { buildAlert } from '../../dev/fakes/fake-builders';
 import { renderGuidance } from '../guidance/guided-app';
 import { advanceTime, renderApp, setNetworkMode } from '../support/render-app';
@@ -39,4 +42,14 @@ test('a cached cut that the server has ended does not return offline', async () 
   await advanceTime(POLL_DURATION_MS);
 
   expect(listDisruptions(app)).toEqual([]);
+});
+
+test('a cut that a poll received is stored for the next run', async () => {
+  const { services } = await renderGuidance();
+  services.transitApi.records.alerts = [buildAlert()];
+  const { tripMonitor } = createAppRuntime(services).trips;
+
+  await tripMonitor.handleBackgroundFixes([]);
+
+  expect(await readCachedAlerts(createAppRuntime(services).core)).toEqual([buildAlert()]);
 });

@@ -110,7 +110,7 @@ for (const kind of ['staysOnBoard', 'getsOffEarly', 'missesBus', 'walksAlongLine
     let offerCount = 0;
     for (const { finalState: state, samples } of replays) {
       const now = new Date(samples.at(-1)?.timeMs ?? 0);
-      const offer = await planOffer({ transitApi, state, now }).unwrapOr(null);
+      const offer = await planOffer({ transitApi, state, now, cachedAlerts: [] }).unwrapOr(null);
       if (!offer) continue;
       assertOfferIsUsable(offer, state, now.getTime());
       offerCount++;

@@ -10,7 +10,12 @@ import {
 } from '@ochava/contract';
 import { hashKey, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
 
-import { LIVE_REFRESH_INTERVAL_MS, unwrapResult } from './query-client';
+import {
+  type DatasetCache,
+  LIVE_REFRESH_INTERVAL_MS,
+  readCachedDataset,
+  unwrapResult,
+} from './query-client';
 import type { TransitApi } from './transit-api';
 import type { SelectingQueryOptions } from './use-api-query';
 
@@ -52,6 +57,12 @@ export function getServiceMessagesQuery(transitApi: TransitApi): UseQueryOptions
     queryFn: () => unwrapResult(transitApi.getAlerts()),
     refetchInterval: LIVE_REFRESH_INTERVAL_MS,
   };
+}
+
+/** Returns the alerts that the app last received, without a request. */
+export async function readCachedAlerts(cache: DatasetCache): Promise<Alert[]> {
+  const messages = await readCachedDataset<AlertsResponse>(cache, SERVICE_MESSAGES_QUERY_KEY);
+  return messages?.alerts ?? [];
 }
 
 export function getAlertsQuery(

@@ -39,18 +39,32 @@ function createDatasetPersister(storage: CacheStorage): ReturnType<typeof create
   });
 }
 
+export interface DatasetCache {
+  readonly queryClient: QueryClient;
+  readonly cacheStorage: CacheStorage;
+}
+
 /** Returns the data of a `reference` or `live` query from memory or storage, without a request. */
 export async function readCachedDataset<Data>(
-  {
-    queryClient,
-    cacheStorage,
-  }: { readonly queryClient: QueryClient; readonly cacheStorage: CacheStorage },
+  { queryClient, cacheStorage }: DatasetCache,
   queryKey: QueryKey,
 ): Promise<Data | undefined> {
   return (
     queryClient.getQueryData<Data>(queryKey) ??
     createDatasetPersister(cacheStorage).retrieveQuery<Data>(hashKey(queryKey))
   );
+}
+
+/** Caches a response that was fetched outside its query. `setQueryData` alone does not store it. */
+export function writeCachedDataset(
+  { queryClient, cacheStorage }: DatasetCache,
+  queryKey: QueryKey,
+  data: unknown,
+): Promise<void> {
+  queryClient.setQueryData(queryKey, data);
+  return createDatasetPersister(cacheStorage)
+    .persistQueryByKey(queryKey, queryClient)
+    .catch(console.warn);
 }
 
 /** Refetches each query on screen that the server failed to answer, unless it is being fetched. */

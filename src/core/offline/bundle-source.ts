@@ -1,9 +1,8 @@
-import { type AlertsResponse, type BikeStation, REALTIME_MAX_AGE_MS } from '@ochava/contract';
+import { type BikeStation, REALTIME_MAX_AGE_MS } from '@ochava/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { dequal } from 'dequal';
 
-import { BIKE_STATIONS_QUERY_KEY, SERVICE_MESSAGES_QUERY_KEY } from '../api/city-queries';
-import { readCachedDataset } from '../api/query-client';
+import { BIKE_STATIONS_QUERY_KEY, readCachedAlerts } from '../api/city-queries';
 import type { ServerClock } from '../api/server-clock';
 import type { ApiError } from '../errors/api-error';
 import type { CacheStorage } from '../storage/cache-storage';
@@ -71,12 +70,9 @@ export function createBundleSource(dependencies: SourceDependencies): AnswerFrom
   }
 
   async function readDeviceState(): Promise<DeviceState> {
-    const messages = await readCachedDataset<AlertsResponse>(
-      dependencies,
-      SERVICE_MESSAGES_QUERY_KEY,
-    );
+    const cachedAlerts = await readCachedAlerts(dependencies);
     // A new array would make the planner rebuild its networks.
-    if (messages && !dequal(messages.alerts, alerts)) alerts = messages.alerts;
+    if (!dequal(cachedAlerts, alerts)) alerts = cachedAlerts;
     return {
       nowMs: serverClock.getNow().getTime(),
       alerts,

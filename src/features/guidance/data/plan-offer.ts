@@ -1,17 +1,19 @@
-import type { Itinerary, PlanRequest } from '@ochava/contract';
-import { okAsync } from 'neverthrow';
+import type { Alert, Itinerary, PlanRequest } from '@ochava/contract';
+import { errAsync, okAsync } from 'neverthrow';
 
 import type { ApiResult, TransitApi } from '@/core/api/transit-api';
 
 import { getCurrentLeg, type GuidanceState, type RouteOffer } from '../domain/guidance-state';
 import { createGuidedLeg, type GuidedBikeLeg, type GuidedLeg } from '../domain/guided-leg';
 import {
+  areClosuresInAlerts,
   createOffer,
   createPlanRequest,
   estimateLegEnd,
   findExitRide,
   findReturnStation,
   isWrongTurn,
+  listClosures,
   selectItinerary,
 } from '../domain/replanning';
 
@@ -19,6 +21,7 @@ interface ReplanningContext {
   readonly transitApi: Pick<TransitApi, 'planTrip' | 'getAlerts' | 'getBikeStations'>;
   readonly state: GuidanceState;
   readonly now: Date;
+  readonly cachedAlerts: readonly Alert[];
 }
 
 function planItineraries(
@@ -90,18 +93,30 @@ function planFromPublicBike(
   });
 }
 
+/**
+ * The offline planner avoids only what the cached alerts hold, so they replace the server's only
+ * if they hold every closure of the trip.
+ */
+function loadClosureAlerts(context: ReplanningContext): ApiResult<readonly Alert[]> {
+  const { transitApi, state, now, cachedAlerts } = context;
+  if (listClosures(state).length === 0) return okAsync(cachedAlerts);
+  return transitApi
+    .getAlerts()
+    .map(({ alerts }) => alerts)
+    .orElse((error) =>
+      areClosuresInAlerts(state, cachedAlerts, now) ? okAsync(cachedAlerts) : errAsync(error),
+    );
+}
+
 /** Plans the best route for the trip's current problem. The value is null if there is none. */
 export function planOffer(context: ReplanningContext): ApiResult<RouteOffer | null> {
-  const { transitApi, state, now } = context;
+  const { state, now } = context;
   const leg = getCurrentLeg(state);
   if (!leg) return okAsync(null);
   if (isWrongTurn(state)) return planWrongTurn(context, leg);
   if (leg.mode === 'bike' && leg.toStationId !== null) return planFromPublicBike(context, leg);
 
-  // Without the server's alerts, the offer could lead into the closure that it is meant to avoid.
-  const hasClosure = state.disruptions.some(({ kind }) => kind === 'cut' || kind === 'stopClosed');
-  if (!hasClosure) return planRemainder(context, findExitRide(state, [], now));
-  return transitApi
-    .getAlerts()
-    .andThen(({ alerts }) => planRemainder(context, findExitRide(state, alerts, now)));
+  return loadClosureAlerts(context).andThen((alerts) =>
+    planRemainder(context, findExitRide(state, alerts, now)),
+  );
 }

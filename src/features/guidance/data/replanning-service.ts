@@ -1,3 +1,4 @@
+import { readCachedAlerts } from '@/core/api/city-queries';
 import type { AppCore } from '@/core/app-core';
 
 import {
@@ -69,9 +70,11 @@ export function createReplanningService({
     if (!isReplanningDue(initialState, { now, deviceNowMs: Date.now() })) return;
 
     isPlanning = true;
-    const result = await Promise.resolve(
-      planOffer({ transitApi: core.transitApi, state: initialState, now }),
-    ).finally(() => (isPlanning = false));
+    const result = await readCachedAlerts(core)
+      .then((cachedAlerts) =>
+        planOffer({ transitApi: core.transitApi, state: initialState, now, cachedAlerts }),
+      )
+      .finally(() => (isPlanning = false));
 
     // The trip may have changed during the requests.
     const state = store.getState().guidance;

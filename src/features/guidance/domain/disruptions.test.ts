@@ -118,6 +118,20 @@ describe('disruptions', () => {
     expect(rider.takeAnnouncedKinds()).toEqual(['cut']);
   });
 
+  test('announces an alighting stop that a cached alert closes', () => {
+    const rider = createBusRider(300);
+    const { lineId, directionId, toStopId } = rider.state.legs[1] as GuidedBusLeg;
+    const segment = {
+      ...createWholeDirectionSegment({ lineId, directionId }),
+      closedStopIds: [toStopId],
+    };
+    const detour = { ...CUT, kind: 'detour' as const, affectedSegments: [segment] };
+
+    rider.receiveServiceData({ alerts: null, cachedAlerts: [detour] });
+
+    expect(rider.takeAnnouncedKinds()).toEqual(['stopClosed']);
+  });
+
   test('keeps a disruption after a failed poll', () => {
     const rider = createBusRider(300);
     rider.receiveServiceData({ alerts: [CUT] });

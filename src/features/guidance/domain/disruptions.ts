@@ -4,6 +4,7 @@ import {
   canRentBike,
   canReturnBike,
   evaluateRide,
+  evaluateStopVisit,
   isTemporaryStopServed,
   type StopTime,
   type TripResponse,
@@ -34,7 +35,7 @@ const STATION_VICINITY_M = 60;
 export interface ServiceData {
   readonly trips: readonly TripResponse[];
   readonly alerts: readonly Alert[] | null;
-  /** The last known alerts, if `alerts` is null. They can report a cut, but cannot end one. */
+  /** The last known alerts, if `alerts` is null. They can report a closure, but cannot end one. */
   readonly cachedAlerts?: readonly Alert[];
   readonly stations: readonly BikeStation[] | null;
 }
@@ -94,13 +95,27 @@ function applyTrip(leg: GuidedLeg, data: ServiceData): GuidedLeg {
   };
 }
 
-/** Evaluates the alerts for the part of the ride from the last stop behind `travelledM`. */
-export function isRemainingRideCut(
+interface RideContext {
+  readonly travelledM: number;
+  readonly alerts: readonly Alert[];
+  readonly now: Date;
+}
+
+function estimateRemainingPeriod(
   leg: GuidedBusLeg,
-  { travelledM, alerts, now }: { travelledM: number; alerts: readonly Alert[]; now: Date },
-): boolean {
+  { travelledM, now }: RideContext,
+): { start: Date; end: Date } {
   const isOnBoard = hasBoarded(leg, travelledM);
   const startMs = isOnBoard ? now.getTime() : Math.max(now.getTime(), getDepartureMs(leg));
+  return {
+    start: new Date(startMs),
+    end: new Date(startMs + getRemainingDurationMs(leg, travelledM)),
+  };
+}
+
+/** Evaluates the alerts for the part of the ride from the last stop behind `travelledM`. */
+function isRemainingRideCut(leg: GuidedBusLeg, context: RideContext): boolean {
+  const { travelledM, alerts } = context;
   const stopIds = [
     leg.fromStopId,
     ...leg.intermediateStops.map(({ stopId }) => stopId),
@@ -110,10 +125,24 @@ export function isRemainingRideCut(
     lineId: leg.lineId,
     directionId: leg.directionId,
     stopIds: stopIds.slice(leg.stopDistancesM.filter((stopM) => stopM < travelledM).length),
-    start: new Date(startMs),
-    end: new Date(startMs + getRemainingDurationMs(leg, travelledM)),
+    ...estimateRemainingPeriod(leg, context),
   });
   return cut !== null;
+}
+
+/** Returns true if an alert closes the alighting stop or, before boarding, the boarding stop. */
+function isRideStopClosed(leg: GuidedBusLeg, context: RideContext): boolean {
+  const { start, end } = estimateRemainingPeriod(leg, context);
+  const isStopClosed = (stopId: string, time: Date): boolean =>
+    Boolean(evaluateStopVisit(context.alerts, { ...leg, stopId, time }).closure);
+  return (
+    isStopClosed(leg.toStopId, end) ||
+    (!hasBoarded(leg, context.travelledM) && isStopClosed(leg.fromStopId, start))
+  );
+}
+
+export function isRideBlocked(leg: GuidedBusLeg, context: RideContext): boolean {
+  return isRemainingRideCut(leg, context) || isRideStopClosed(leg, context);
 }
 
 /** A temporary stop has the sequence number of the closed stop that it replaces. */
@@ -168,13 +197,15 @@ export function applyServiceData(
     const travelledM = getTravelledM(nextState, legIndex);
     const isOnBoard = hasBoarded(leg, travelledM);
     const trip = findTrip(leg, data);
-    const isCutBy = (alerts: readonly Alert[]): boolean =>
-      isRemainingRideCut(leg, { travelledM, alerts, now });
+    const context = { travelledM, alerts: data.alerts ?? data.cachedAlerts ?? [], now };
+    const isCut = isRemainingRideCut(leg, context);
     return {
       cancelled: !isOnBoard && leg.boardingStopTime?.status === 'cancelled',
       platformChanged: !isOnBoard && isBoardingStopChanged(leg),
-      cut: data.alerts ? isCutBy(data.alerts) : isCutBy(data.cachedAlerts ?? []) || undefined,
-      stopClosed: trip && isAnyStopSkipped(leg, data, isOnBoard),
+      cut: data.alerts ? isCut : isCut || undefined,
+      stopClosed: trip
+        ? isAnyStopSkipped(leg, data, isOnBoard)
+        : isRideStopClosed(leg, context) || undefined,
     };
   });
   const bikeUpdate = checkBikeRentalTime(update.state, data.stations, now);

@@ -2,7 +2,6 @@ import {
   type Alert,
   type BikeStation,
   calculateDistanceMeters,
-  evaluateStopVisit,
   type Itinerary,
   type PlanRequest,
   type Point,
@@ -10,12 +9,15 @@ import {
 
 import { createRouteState } from './advance-guidance';
 import { findNearestFreeDock, getRiderPoint } from './bike-rental';
-import { isRemainingRideCut } from './disruptions';
+import { isRideBlocked } from './disruptions';
 import {
   type Clock,
+  type Disruption,
   getCurrentLeg,
   getDestination,
   getDeviation,
+  getLeg,
+  getTravelledM,
   type GuidanceState,
   isOnBoard,
   isOnFoot,
@@ -101,12 +103,21 @@ export function discardObsoleteOffer(state: GuidanceState): GuidanceState {
   return isObsolete ? { ...state, replanning: null } : state;
 }
 
-function isRideUsable(
-  ride: GuidedBusLeg,
-  context: { travelledM: number; alerts: readonly Alert[]; now: Date },
+export function listClosures({ disruptions }: GuidanceState): Disruption[] {
+  return disruptions.filter(({ kind }) => kind === 'cut' || kind === 'stopClosed');
+}
+
+/** Returns false if `alerts` lack a closure of the trip, such as a stop that only realtime skips. */
+export function areClosuresInAlerts(
+  state: GuidanceState,
+  alerts: readonly Alert[],
+  now: Date,
 ): boolean {
-  const visit = { ...ride, stopId: ride.toStopId, time: context.now };
-  return !isRemainingRideCut(ride, context) && !evaluateStopVisit(context.alerts, visit).closure;
+  return listClosures(state).every(({ legIndex }) => {
+    const leg = getLeg(state, legIndex);
+    const travelledM = getTravelledM(state, legIndex);
+    return leg.mode === 'bus' && isRideBlocked(leg, { travelledM, alerts, now });
+  });
 }
 
 /** Returns the current ride up to the stop at which the rider should leave it; null if on foot. */
@@ -129,7 +140,7 @@ export function findExitRide(
     stopM > travelledM ? shortenRide(leg, index) : [],
   );
   const context = { travelledM, alerts, now };
-  return shorterRides.findLast((ride) => isRideUsable(ride, context)) ?? shorterRides[0] ?? null;
+  return shorterRides.findLast((ride) => !isRideBlocked(ride, context)) ?? shorterRides[0] ?? null;
 }
 
 /** Returns the dock for a rider on a public bike: the planned one, unless it is full. */

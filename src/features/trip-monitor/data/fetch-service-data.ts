@@ -1,8 +1,8 @@
-import type { Alert, AlertsResponse, TripResponse } from '@ochava/contract';
+import type { Alert, TripResponse } from '@ochava/contract';
 
-import { SERVICE_MESSAGES_QUERY_KEY } from '@/core/api/city-queries';
+import { readCachedAlerts, SERVICE_MESSAGES_QUERY_KEY } from '@/core/api/city-queries';
 import { getLocalAnswer } from '@/core/api/local-answer';
-import { readCachedDataset } from '@/core/api/query-client';
+import { writeCachedDataset } from '@/core/api/query-client';
 import type { AppCore } from '@/core/app-core';
 import { type Alarm, listActiveAlarms } from '@/features/alarms/domain/alarm';
 import type { ServiceData } from '@/features/guidance/domain/disruptions';
@@ -17,12 +17,11 @@ interface PollResult extends ServiceData {
 }
 
 /** Caches the response, so that a later offline poll does not apply older alerts. */
-function fetchAlerts({ transitApi, queryClient }: AppCore): Promise<Alert[] | null> {
-  return transitApi
-    .getAlerts()
-    .andTee((response) => queryClient.setQueryData(SERVICE_MESSAGES_QUERY_KEY, response))
-    .map(({ alerts }) => alerts)
-    .unwrapOr(null);
+async function fetchAlerts(core: AppCore): Promise<Alert[] | null> {
+  const response = await core.transitApi.getAlerts().unwrapOr(null);
+  if (!response) return null;
+  await writeCachedDataset(core, SERVICE_MESSAGES_QUERY_KEY, response);
+  return response.alerts;
 }
 
 /**
@@ -47,16 +46,12 @@ export async function fetchServiceData(
     busLegs.length > 0 ? fetchAlerts(core) : null,
     legs.some(({ mode }) => mode === 'bike') ? transitApi.getBikeStations().unwrapOr(null) : null,
   ]);
-  const cachedMessages =
-    busLegs.length > 0 && !alerts
-      ? await readCachedDataset<AlertsResponse>(core, SERVICE_MESSAGES_QUERY_KEY)
-      : undefined;
   const trips = responses.filter((trip) => trip !== null);
   return {
     trips: trips.filter((trip) => !getLocalAnswer(trip)),
     localTrips: trips.filter((trip) => getLocalAnswer(trip)),
     alerts,
-    cachedAlerts: cachedMessages?.alerts,
+    cachedAlerts: await readCachedAlerts(core),
     stations,
   };
 }
