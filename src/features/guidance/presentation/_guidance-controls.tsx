@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,6 +11,7 @@ import { useStore } from 'zustand';
 import { useAppCore } from '@/core/app-core';
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { SPACING } from '@/core/theme/tokens';
 
@@ -24,6 +26,7 @@ export function GuidanceControls({
 }): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const { requestConfirmation } = useAppCore();
   const { store, endGuidance, repeatInstruction, setMuted, acceptOffer } = useGuidanceService();
   const isMuted = useStore(store, (state) => state.isMuted);
@@ -46,7 +49,17 @@ export function GuidanceControls({
 
   if (!isRunning) return <Button title={t('common.done')} icon={Check} onPress={closeTrip} />;
 
-  const endButton = (
+  // A second row of buttons would cover the instruction, which large text puts in the sheet.
+  // The icon is omitted beside an offer, where it would appear to decline it.
+  const endButton = isLargeText ? (
+    <IconButton
+      icon={X}
+      variant="muted"
+      label={t('guidance.end')}
+      onPress={() => void confirmEnd()}
+      style={styles.iconButton}
+    />
+  ) : (
     <Button
       title={t('guidance.end')}
       variant="secondary"
@@ -63,7 +76,7 @@ export function GuidanceControls({
           onPress={() => void acceptOffer()}
           style={styles.mainButton}
         />
-        {endButton}
+        {!isLargeText && endButton}
       </View>
     );
   }
@@ -85,7 +98,7 @@ export function GuidanceControls({
         hint={t('guidance.muteHint')}
         aria-checked={isMuted}
         onPress={() => setMuted(!isMuted)}
-        style={styles.mute}
+        style={styles.iconButton}
       />
       {endButton}
     </View>
@@ -95,6 +108,6 @@ export function GuidanceControls({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   mainButton: { flexGrow: 4, paddingHorizontal: SPACING.md },
-  mute: { width: 56, height: 56 },
+  iconButton: { width: 56, height: 56 },
   end: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

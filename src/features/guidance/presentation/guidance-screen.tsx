@@ -46,8 +46,8 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
   ) : (
     <TripSummary state={state} now={now} />
   );
-  // Only the top of that sheet is visible, so a disruption precedes the instruction that it affects.
-  const isCardFirst = state.disruptions.length === 0;
+  // Only the top of that sheet is visible, so a warning precedes the instruction that it affects.
+  const isCardFirst = !isRunning || (state.disruptions.length === 0 && !state.isLocationUncertain);
   const controls = <GuidanceControls isRunning={isRunning} hasOffer={offer !== null} />;
 
   return (
