@@ -184,24 +184,43 @@ test('a cut ahead offers a route from a stop before it', async () => {
   expect(getSpeech(services)).toContain('Get off at Central Ave & Harbor Ave. Walk 10 minutes');
 });
 
-test('a cut ahead offers no route while the alerts cannot be loaded', async () => {
-  const services = createTestServices();
-  const { transitApi } = services;
-  mockPlans(services, buildItinerary('walk', [buildWalkLeg(harbor, FAKE_DESTINATION, [2, 12])]));
-  await renderGuidance(services);
-  await travelByBusTo(services, getPointNorthOf(harbor, 200));
+describe('while the alerts cannot be loaded', () => {
+  const error = new ApiError('offline', { message: 'the server is unreachable' });
 
-  const error = new ApiError('offline', { message: 'the server is off' });
-  transitApi.records.alerts = [buildAlert()];
-  transitApi.errors.planTrip = error;
-  await advanceTime(35_000);
+  /** Lets one poll succeed and its plan fail. Afterwards only the planner answers, as offline. */
+  async function disconnectAfterPoll({ transitApi }: TestServices) {
+    transitApi.errors.planTrip = error;
+    await advanceTime(35_000);
+    delete transitApi.errors.planTrip;
+    transitApi.errors.getAlerts = error;
+    await advanceTime(35_000);
+  }
 
-  delete transitApi.errors.planTrip;
-  transitApi.errors.getAlerts = error;
-  await advanceTime(35_000);
+  test('a cut in the cached alerts offers a route from a stop before it', async () => {
+    const services = createTestServices();
+    mockPlans(services, buildItinerary('walk', [buildWalkLeg(harbor, FAKE_DESTINATION, [2, 12])]));
+    await renderGuidance(services);
+    await travelByBusTo(services, getPointNorthOf(harbor, 200));
+    services.transitApi.records.alerts = [buildAlert()];
 
-  expect(getSpeech(services)).toContain('is cut on your route. A new route could not be planned.');
-  expect(getSpeech(services)).not.toContain('There is a new route.');
+    await disconnectAfterPoll(services);
+
+    expect(getSpeech(services)).toContain('Get off at Central Ave & Harbor Ave. Walk 10 minutes');
+  });
+
+  test('a skipped stop that no cached alert holds offers no route', async () => {
+    const services = createTestServices();
+    await renderGuidance(services);
+    mockPlans(services, buildBusItinerary(FAKE_LINES[120], 3));
+    services.transitApi.records.arrivals = [
+      buildArrival(FAKE_LINES[120], 3, { status: 'skipped' }),
+    ];
+
+    await disconnectAfterPoll(services);
+
+    expect(getSpeech(services)).toContain('A new route could not be planned.');
+    expect(getSpeech(services)).not.toContain('There is a new route.');
+  });
 });
 
 test('a wrong turn on a walk reroutes without a question', async () => {
@@ -376,6 +395,21 @@ describe('starting', () => {
     expect(getSpeech(services)).toContain('Leave the station. There are stairs on the way.');
   });
 
+  test('the card of a pathway names the platform instead of a distance', async () => {
+    const pathway = {
+      kind: 'enter',
+      hasStairs: false,
+      hasLift: true,
+      toPlatformCode: 'B',
+    } as const;
+    const walk = { ...buildWalkLeg(center, market, [0, 2]), steps: [], pathway };
+
+    await renderGuidance(undefined, buildItinerary('walk', [walk]));
+
+    expect(screen.getByText('Go to platform B')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/Enter the station at .* Go to platform B\.$/)).toBeOnTheScreen();
+  });
+
   async function startAtAlarmLimit() {
     const services = createTestServices();
     seedStopAlarms(services, STOPS_AT_ALARM_LIMIT);
@@ -391,6 +425,14 @@ describe('starting', () => {
       expect.stringContaining('No alarm for your stop.'),
       '/alarms',
     ]);
+  });
+
+  test('at the alarm limit, the notice ends with the last ride', async () => {
+    const { services } = await startAtAlarmLimit();
+
+    await travelByBusTo(services, getPointNorthOf(park, -10));
+
+    expect(screen.queryByText('No alarm for your stop')).toBeNull();
   });
 
   test('at the alarm limit, deleting an alarm sets the alighting alarm', async () => {

@@ -129,6 +129,22 @@ captureGuidance('walk', {
   getAlongM: () => 0,
   expectedTexts: [/^Walk to/, /^Camina a/],
 });
+captureGuidance('pathway', {
+  mode: 'walk',
+  getAlongM: () => 0,
+  getOverrides: ({ legs }) => {
+    const pathway = {
+      kind: 'enter',
+      hasStairs: true,
+      hasLift: false,
+      toPlatformCode: '2',
+    } as const;
+    return {
+      legs: legs.map((leg) => (leg.mode === 'walk' ? { ...leg, steps: [], pathway } : leg)),
+    };
+  },
+  expectedTexts: [/^Go to platform 2/, /^Ve al andén 2/],
+});
 captureGuidance('board', {
   mode: 'bus',
   getAlongM: () => 0,

@@ -12,6 +12,7 @@ import {
   isOnBoard,
 } from '../domain/guidance-state';
 import {
+  getPathway,
   type GuidedBusLeg,
   type GuidedLeg,
   type GuidedStreetLeg,
@@ -62,8 +63,9 @@ function listStreetStartSentences(
   t: TFunction,
 ): string[] {
   const stairs = hasStairs(leg) ? [t('guidance.spoken.hasStairs')] : [];
-  if (leg.mode === 'walk' && leg.pathway) {
-    const { kind, toPlatformCode: code } = leg.pathway;
+  const pathway = getPathway(leg);
+  if (pathway) {
+    const { kind, toPlatformCode: code } = pathway;
     const platform = code ? [t('guidance.spoken.toPlatform', { code })] : [];
     return [t(`guidance.spoken.pathway.${kind}`, values), ...platform, ...stairs];
   }
@@ -148,6 +150,10 @@ function listLegSentences(
   switch (announcement.kind) {
     case 'depart':
       return listStreetStartSentences(announcement.leg, values, t);
+    case 'proceed':
+      return getPathway(leg)
+        ? listStreetStartSentences(announcement.leg, values, t)
+        : [t('guidance.spoken.proceed', values)];
     case 'deviation': {
       const { heading, title, detail } = formatDeviation(
         announcement.deviation,

@@ -4,7 +4,12 @@ import type { Formatters } from '@/core/i18n/formatters';
 import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 
 import type { GuidanceState } from '../domain/guidance-state';
-import { getRemainingDurationMs, type GuidedBusLeg, type GuidedLeg } from '../domain/guided-leg';
+import {
+  getPathway,
+  getRemainingDurationMs,
+  type GuidedBusLeg,
+  type GuidedLeg,
+} from '../domain/guided-leg';
 import { getInstruction } from '../domain/instruction';
 import { getDepartureCountdown } from '../domain/trip-estimate';
 import { formatDeviation, getLegTargetName, getLineValues } from './announcement-text';
@@ -30,6 +35,15 @@ export function formatLegTitle(leg: GuidedLeg, state: GuidanceState, { t }: Form
   return leg.mode === 'bus'
     ? formatLineToHeadsign(t, leg.line, leg.headsign)
     : t(`guidance.legTitle.${leg.mode}`, { target: getLegTargetName(leg, state) });
+}
+
+/** Returns the instruction for a walk inside a station, and null for any other leg. */
+export function formatPathwayTitle(leg: GuidedLeg, { t }: Formatters): string | null {
+  const pathway = getPathway(leg);
+  if (!pathway) return null;
+  return pathway.toPlatformCode
+    ? t('planning.pathways.toPlatform', { code: pathway.toPlatformCode })
+    : t(`planning.pathways.${pathway.kind}`);
 }
 
 function formatBoarding(
@@ -91,9 +105,11 @@ export function formatInstruction(
     case 'proceed':
       return {
         heading,
-        title: t('guidance.instruction.proceed', {
-          distance: formatDistance(instruction.distanceM),
-        }),
+        title:
+          formatPathwayTitle(leg, formatters) ??
+          t('guidance.instruction.proceed', {
+            distance: formatDistance(instruction.distanceM),
+          }),
         detail: t('guidance.instruction.remainingTime', { duration }),
       };
     case 'board':

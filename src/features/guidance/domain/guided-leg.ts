@@ -10,6 +10,7 @@ import {
   type Step,
   stopTimeSchema,
   vehiclePositionSchema,
+  type WalkLeg,
   walkLegSchema,
 } from '@ochava/contract';
 import { z } from 'zod';
@@ -115,10 +116,13 @@ export function getRemainingDurationMs(leg: GuidedLeg, alongM: number): number {
   return getLegDurationMs(leg) * (1 - getTravelledRatio(leg, alongM));
 }
 
+/** Returns the pathway of a walk inside a station. Its geometry is only a straight line. */
+export function getPathway(leg: GuidedLeg | undefined): WalkLeg['pathway'] {
+  return leg?.mode === 'walk' ? leg.pathway : undefined;
+}
+
 export function hasStairs(leg: GuidedLeg): boolean {
-  return (
-    leg.steps.some((step) => step.hasStairs) || (leg.mode === 'walk' && !!leg.pathway?.hasStairs)
-  );
+  return leg.steps.some((step) => step.hasStairs) || Boolean(getPathway(leg)?.hasStairs);
 }
 
 export function isPublicBikeLeg(leg: GuidedLeg | undefined): boolean {

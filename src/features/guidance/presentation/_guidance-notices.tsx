@@ -15,6 +15,7 @@ import { usePermissionNotice } from '@/features/alarms/data/use-permission-notic
 
 import { formatDisruption } from '../data/announcement-text';
 import { useGuidanceService } from '../data/guidance-service';
+import { hasAlarmTarget } from '../domain/guidance-alarms';
 import { getDeviation, type GuidanceState } from '../domain/guidance-state';
 import { useOpenPlanner } from './use-open-planner';
 
@@ -44,8 +45,8 @@ export function GuidanceNotices({ state }: { readonly state: GuidanceState }): R
       {...newPlanProps}
     />
   ));
-  if (status === 'failed' || status === 'notFound' || (getDeviation(state) && !offer)) {
-    const isUnplanned = status === 'failed' || status === 'notFound';
+  const isUnplanned = status === 'failed' || status === 'notFound';
+  if (isUnplanned || (getDeviation(state) && !offer)) {
     problemBanners.push(
       <Banner
         key="replanning"
@@ -56,7 +57,7 @@ export function GuidanceNotices({ state }: { readonly state: GuidanceState }): R
       />,
     );
   }
-  if (isAlarmPending) {
+  if (isAlarmPending && hasAlarmTarget(state, 'alighting')) {
     problemBanners.push(
       <Banner
         key="alarmLimit"

@@ -13,7 +13,7 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
 
-import { formatLegTitle, formatTurn } from '../data/instruction-text';
+import { formatLegTitle, formatPathwayTitle, formatTurn } from '../data/instruction-text';
 import { getLeg, getTravelledM, type GuidanceState } from '../domain/guidance-state';
 import { type GuidedLeg, listRemainingStops, listRemainingTurns } from '../domain/guided-leg';
 
@@ -49,7 +49,7 @@ function LegSteps({
   const subtitle =
     leg.mode === 'bus'
       ? t('guidance.steps.ride', { count: leg.stopCount, origin: leg.from.name })
-      : formatSpokenDistance(leg.lengthM);
+      : (formatPathwayTitle(leg, formatters) ?? formatSpokenDistance(leg.lengthM));
   const details = listRemainingDetails(leg, getTravelledM(state, legIndex), formatters);
   return (
     <View>
