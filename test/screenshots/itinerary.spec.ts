@@ -11,7 +11,7 @@ import { captureState } from './support/capture-state.ts';
 
 const PARK = toGeographicPoint([620, -1300]);
 const PLAN_PATH = `/plan?toName=Independence%20Park&toLat=${PARK.lat}&toLon=${PARK.lon}`;
-const ITINERARY = { name: /leaving at|con salida a las/ };
+const ITINERARY = { name: /leaving at|con salida a la/ };
 const EXPAND_BUTTON = { name: /^Expand/ };
 
 const findRide = ({ legs }: Itinerary) => legs.find(({ mode }) => mode === 'bus') as BusLeg;

@@ -1,5 +1,5 @@
 import type { Language } from '@ochava/contract';
-import { createInstance, type i18n as I18n } from 'i18next';
+import { createInstance, type i18n as I18n, type PostProcessorModule } from 'i18next';
 
 import * as englishMessages from './en';
 import * as spanishMessages from './es';
@@ -11,16 +11,24 @@ declare module 'i18next' {
   }
 }
 
+/** In Spanish, one o'clock is singular: "a la 1:05", but "a las 2:05". */
+const singularHourProcessor: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'singularHour',
+  process: (message) => message.replace(/\b([Ll]a)s(?= 1:\d\d)/g, '$1'),
+};
+
 /** @param spanishRegion - The ISO 3166-1 code of the region whose Spanish the rider reads. */
 export function createI18n(language: Language = 'en', spanishRegion?: string | null): I18n {
   const regionalMessages =
     spanishRegion === 'AR' ? convertToArgentineSpanish(spanishMessages) : spanishMessages;
-  const i18n = createInstance();
+  const i18n = createInstance().use(singularHourProcessor);
   void i18n.init({
     lng: language,
     fallbackLng: 'en',
     resources: { en: { translation: englishMessages }, es: { translation: regionalMessages } },
     interpolation: { escapeValue: false },
+    postProcess: singularHourProcessor.name,
   });
   return i18n;
 }
