@@ -3,7 +3,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { listActiveAlarms } from '@/features/alarms/domain/alarm';
 
-import { buildArrival, buildBusItinerary, getInstantIn } from '../../dev/fakes/fake-builders';
+import {
+  buildAlert,
+  buildArrival,
+  buildBusItinerary,
+  getInstantIn,
+} from '../../dev/fakes/fake-builders';
 import { FAKE_CITY, FAKE_LINES } from '../../dev/fakes/fake-city';
 import { readStoredAlarms, seedStopAlarms, STOPS_AT_ALARM_LIMIT } from '../guidance/fake-city-trip';
 import { PLAN_PATH } from '../support/plan-screen';
@@ -60,6 +65,22 @@ describe('the reminder of a trip', () => {
       { title: 'Your trip has changed' },
     ]);
     expect(listScheduled(services)).toEqual([]);
+  });
+
+  test('moves to the replacement of a changed trip', async () => {
+    const { services } = await setTripReminder();
+    services.transitApi.records.alerts = [buildAlert()];
+    services.transitApi.records.plan = {
+      itineraries: [buildBusItinerary(FAKE_LINES[107], 30)],
+      nextDepartureAt: null,
+    };
+    await advanceTime(65_000);
+
+    await pressControl('Use the new trip');
+
+    expect(listScheduled(services)).toMatchObject([
+      { title: 'Leave at 10:10 for Maritime Museum' },
+    ]);
   });
 
   test('rings once in an open app', async () => {

@@ -38,6 +38,11 @@ export interface ReminderService {
   /** Requests the notification permission if needed, and schedules the notification. */
   readonly setReminder: (reminder: Reminder) => Promise<ReminderOutcome>;
   readonly deleteReminder: (id: string) => Promise<ReminderOutcome>;
+  /**
+   * Deletes the pending reminder `id`, and sets `replacement` unless it is due. Resolves to null,
+   * and sets nothing, if no such reminder exists.
+   */
+  readonly replaceReminder: (id: string, replacement: Reminder) => Promise<ReminderOutcome | null>;
   /** Delivers due reminders and follows predictions. Call it every few seconds. */
   readonly updateReminders: () => Promise<void>;
 }
@@ -163,7 +168,18 @@ export function createReminderService(
       : { kind: 'error', message: i18n.t('errors.saveFailed') };
   }
 
-  return { store, setReminder, deleteReminder, updateReminders };
+  async function replaceReminder(
+    id: string,
+    replacement: Reminder,
+  ): Promise<ReminderOutcome | null> {
+    if (!findPendingReminder(id)) return null;
+    const outcome = await deleteReminder(id);
+    return canScheduleReminder(replacement, serverClock.getNow())
+      ? setReminder(replacement)
+      : outcome;
+  }
+
+  return { store, setReminder, deleteReminder, replaceReminder, updateReminders };
 }
 
 export const [ReminderServiceContext, useReminderService] =

@@ -60,6 +60,13 @@ export function listPendingReminders(reminders: readonly Reminder[]): Reminder[]
     .sort((left, right) => Date.parse(left.leaveAt) - Date.parse(right.leaveAt));
 }
 
+function formatRequestKey({ origin, destination, time }: TripRequest): string {
+  const endpointKeys = [origin, destination].map((endpoint) =>
+    endpoint === 'currentLocation' ? endpoint : `${endpoint.lat},${endpoint.lon}`,
+  );
+  return [...endpointKeys, time.kind === 'now' ? time.kind : time.instant].join(':');
+}
+
 export function createTripReminder(trip: TripRequest, itinerary: Itinerary): Reminder {
   const ride = itinerary.legs.find((leg) => leg.mode === 'bus');
   const leaveAt = new Date(
@@ -67,7 +74,7 @@ export function createTripReminder(trip: TripRequest, itinerary: Itinerary): Rem
   ).toISOString();
   return {
     // The id of an itinerary without a vehicle is the same at every time and for every destination.
-    id: `trip:${itinerary.id}:${ride?.serviceDate ?? leaveAt}`,
+    id: `trip:${itinerary.id}:${ride?.serviceDate ?? formatRequestKey(trip)}`,
     leaveAt,
     status: 'pending',
     boarding: ride
@@ -113,12 +120,11 @@ export function createArrivalReminder(
 /** Moves `leaveAt` by the change of the vehicle's prediction, or cancels the reminder with it. */
 export function applyPrediction(reminder: Reminder, { stopTimes }: TripResponse): Reminder {
   const { boarding } = reminder;
-  const visit = stopTimes.find(
-    ({ stopId, stopSequence }) =>
-      stopId === boarding?.stopId && stopSequence === boarding.stopSequence,
-  );
+  const visit = stopTimes.find(({ stopSequence }) => stopSequence === boarding?.stopSequence);
   if (!boarding || !visit) return reminder;
-  if (visit.status !== 'normal') return { ...reminder, status: 'cancelled' };
+  // A temporary stop has the sequence number, and so the visit, of the skipped stop that it replaces.
+  const isSkipped = visit.status === 'skipped' && visit.stopId === boarding.stopId;
+  if (isSkipped || visit.status === 'cancelled') return { ...reminder, status: 'cancelled' };
 
   const shiftMs = Date.parse(visit.arrivalTime) - Date.parse(boarding.time);
   // Without a prediction, the earlier of the two times is the one that cannot miss the vehicle.

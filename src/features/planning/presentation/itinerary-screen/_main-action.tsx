@@ -8,8 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppCore } from '@/core/app-core';
 import { Button } from '@/core/components/button';
 import type { TripRequest } from '@/core/transit/trip-request';
+import { useReminderService } from '@/features/reminders/data/reminder-service';
+import { createTripReminder } from '@/features/reminders/domain/reminder';
 
-import { usePlanningStore } from '../../data/planning-store';
+import { type ItinerarySelection, usePlanningStore } from '../../data/planning-store';
 import type { OpenItinerary } from '../../data/use-open-itinerary';
 import { ReminderButton } from '../reminder-button';
 import type { GuidanceStarter } from './use-start-guidance';
@@ -24,9 +26,20 @@ interface MainActionProps {
 export function MainAction({ trip, openItinerary, starter }: MainActionProps): ReactNode {
   const { itinerary, startStatus, change, replacement, isChecking } = openItinerary;
   const { t } = useTranslation();
-  const { screenReader } = useAppCore();
+  const { screenReader, showToast } = useAppCore();
   const router = useRouter();
   const { selectionStore } = usePlanningStore();
+  const { replaceReminder } = useReminderService();
+
+  async function selectReplacement(selection: ItinerarySelection): Promise<void> {
+    selectionStore.setState(selection);
+    screenReader.announceText(t('itinerary.replacement.selected'));
+    const outcome = await replaceReminder(
+      createTripReminder(trip, itinerary).id,
+      createTripReminder(selection.trip, selection.itinerary),
+    );
+    if (outcome) showToast(outcome);
+  }
 
   if (startStatus === 'alreadyRunning' && !starter.isStarting) {
     return (
@@ -42,10 +55,7 @@ export function MainAction({ trip, openItinerary, starter }: MainActionProps): R
       <Button
         icon={RefreshCw}
         title={t('itinerary.replacement.use')}
-        onPress={() => {
-          selectionStore.setState(replacement);
-          screenReader.announceText(t('itinerary.replacement.selected'));
-        }}
+        onPress={() => void selectReplacement(replacement)}
       />
     );
   }
