@@ -26,8 +26,12 @@ function buildRide(overrides: Partial<BusLeg> = {}, boardingMinute = 5): Itinera
   return { ...itinerary, legs };
 }
 
-function buildBikeRide(fromStationId: string | null, toStationId: string | null): Itinerary {
-  const walk = buildWalkLeg(FAKE_STOPS.market, FAKE_STOPS.park, [0, 8]);
+function buildBikeRide(
+  fromStationId: string | null,
+  toStationId: string | null,
+  startMinute = 0,
+): Itinerary {
+  const walk = buildWalkLeg(FAKE_STOPS.market, FAKE_STOPS.park, [startMinute, startMinute + 8]);
   const stops = { fromStopId: null, toStopId: null };
   const from = { ...walk.from, name: 'City Hall' };
   const leg = {
@@ -129,6 +133,17 @@ describe('an open itinerary', () => {
     await refreshPlan(services);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('ignores a station that is empty a day before the ride', async () => {
+    const [from, to] = createTestServices().transitApi.records.bikeStations;
+    const { services, records } = await openItinerary(buildBikeRide(from.id, to.id, 24 * 60));
+    records.bikeStations = [{ ...from, bikes: 0 }, to];
+
+    await refreshPlan(services);
+
+    expect(screen.getByText('0 bikes now')).toBeOnTheScreen();
+    expect(screen.queryByText('City Hall has no bikes left')).not.toBeOnTheScreen();
   });
 
   async function cancelOpenRide() {

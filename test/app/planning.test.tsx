@@ -13,7 +13,7 @@ import { FAKE_CITY, FAKE_LINES } from '../../dev/fakes/fake-city';
 import { TEST_CARDS } from '../../dev/seed/test-cards.ts';
 import { buildCard } from '../support/build-card';
 import { getItineraryCards, getLastPlanRequest, MUSEUM, PLAN_PATH } from '../support/plan-screen';
-import { getMapProps, pressControl, renderApp, typeText } from '../support/render-app';
+import { advanceTime, getMapProps, pressControl, renderApp, typeText } from '../support/render-app';
 import { createTestServices, seedStore } from '../support/test-services';
 
 describe('the trip form', () => {
@@ -96,6 +96,33 @@ describe('the results', () => {
     expect(getItineraryCards()[0]).toHaveTextContent(
       ['9:43 – 9:53', '10 min', '1', '120', '3', 'Leave in 2 min · 120 at 9:44', '$2.25'].join(''),
     );
+  });
+
+  test("the label of tomorrow's itinerary names the day", async () => {
+    const services = createTestServices();
+    services.transitApi.records.plan.itineraries = [buildBusItinerary(FAKE_LINES[120], 24 * 60)];
+
+    await renderApp(PLAN_PATH, services);
+
+    expect(getItineraryCards()[0]).toHaveAccessibleName(/^Tomorrow\. 10 minutes, leaving at/);
+  });
+
+  async function renderUnrefreshedPlan(minutes: number) {
+    const { services } = await renderApp(PLAN_PATH);
+    await act(() => services.transitApi.network.setMode('unreachable'));
+    await advanceTime(minutes * 60_000);
+  }
+
+  test('a card that could not be refreshed is not realtime', async () => {
+    await renderUnrefreshedPlan(1);
+
+    expect(getItineraryCards()[0]).toHaveAccessibleName(/at 9:44, scheduled/);
+  });
+
+  test('a card that could not be refreshed says that its bus was due', async () => {
+    await renderUnrefreshedPlan(5);
+
+    expect(screen.getByText('Line 120 was due at 9:44')).toBeOnTheScreen();
   });
 
   async function renderPlanWithCut() {

@@ -6,6 +6,7 @@ import { TEST_CARDS } from '../../dev/seed/test-cards.ts';
 import { expect } from '../browser/support/fixtures.ts';
 import { buildCard } from '../support/build-card.ts';
 import { captureState } from './support/capture-state.ts';
+import { expandTripForm } from './support/trip-form.ts';
 
 const BUS_ITINERARY = { name: /take line|toma la línea/ };
 const BIKE_ITINERARY = { name: /public bike for|bici pública desde/ };
@@ -32,6 +33,7 @@ captureState('plan-start', async ({ page, selectText }) => {
 
 captureState('plan-recent-places', async ({ page, selectText }) => {
   await planTrip(page);
+  await expandTripForm(page);
   await page.getByRole('button', { name: /^Orig/ }).click();
   await expect(page.getByText(selectText('Choose on the map', 'Elegir en el mapa'))).toBeVisible();
 });
@@ -77,7 +79,13 @@ captureState('plan-results', async ({ page, seedStore, selectText }) => {
     cards: [buildCard(TEST_CARDS.healthy, { alias: selectText('Work', 'Trabajo') })],
   });
   await planTrip(page);
-  await page.getByRole('button', BUS_ITINERARY).first().scrollIntoViewIfNeeded();
+  await expect(page.getByRole('button', BUS_ITINERARY).first()).toBeVisible();
+});
+
+captureState('plan-results-form', async ({ page }) => {
+  await planTrip(page);
+  await expandTripForm(page);
+  await expect(page.getByRole('button', BUS_ITINERARY).first()).toBeAttached();
 });
 
 captureState('plan-results-cut', async ({ page, apiBaseUrl }) => {
@@ -103,6 +111,7 @@ captureState('plan-loading', async ({ page, apiBaseUrl }) => {
 });
 
 captureState('plan-offline', async ({ page, apiBaseUrl, selectText }) => {
+  await page.route('**/city/bundle', (route) => route.abort());
   await page.route(`${apiBaseUrl}/plan`, (route) => route.abort());
   await planTrip(page);
   await page.getByText(selectText('No connection', 'Sin conexión')).scrollIntoViewIfNeeded();

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect } from '../browser/support/fixtures.ts';
 import { captureState } from './support/capture-state.ts';
+import { expandTripForm } from './support/trip-form.ts';
 
 const HOME = { id: 'home', kind: 'home', label: '', name: '7 Oaks Road', lat: 41.478, lon: -90.51 };
 const WORK = {
@@ -19,6 +20,7 @@ const BUS_ITINERARY = { name: /take line|toma la línea/ };
 
 async function planTomorrowAtEight(page: Page) {
   await page.goto(PLAN_PATH);
+  await expandTripForm(page);
   await page.getByRole('button', { name: /^(Leave now|Salir ahora)/ }).click();
   await page.getByRole('radio', { name: /Tomorrow|Mañana/ }).click();
   await page.getByRole('radio', { name: /^(8 o’clock|Hora 8)$/ }).click();
@@ -52,6 +54,7 @@ captureState('plan-saved-places', async ({ page, seedStore }) => {
 captureState('plan-options', async ({ page, seedStore }) => {
   await seedStore('trip-options', { stepFree: true });
   await page.goto(PLAN_PATH);
+  await expandTripForm(page);
   await page.getByRole('button', { name: /^(Options|Opciones)/ }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
 });
@@ -73,6 +76,7 @@ captureState('plan-no-step-free', async ({ page, apiBaseUrl, seedStore, selectTe
 
 captureState('plan-missed-arrival', async ({ page, selectText }) => {
   await page.goto(PLAN_PATH);
+  await expandTripForm(page);
   await page.getByRole('button', { name: /^(Leave now|Salir ahora)/ }).click();
   await page.getByRole('radio', { name: /^(Arrive by|Llegar)/ }).click();
   await page.getByRole('button', { name: /^(Arrive by|Llegada:) / }).click();

@@ -22,7 +22,7 @@ export const savedPlaces = {
   },
   replace: {
     title: 'Replace {{title}}?',
-    message: '{{title}} is now {{name}}.',
+    message: 'You already saved {{name}} as {{title}}.',
     confirm: 'Replace',
   },
   remove: { title: 'Delete {{title}}?', confirm: 'Delete' },

@@ -24,7 +24,7 @@ export const savedPlaces: typeof english = {
   },
   replace: {
     title: '¿Reemplazar {{title}}?',
-    message: 'Ahora {{title}} es {{name}}.',
+    message: 'Ya guardaste {{name}} como {{title}}.',
     confirm: 'Reemplazar',
   },
   remove: { title: '¿Eliminar {{title}}?', confirm: 'Eliminar' },

@@ -1,8 +1,10 @@
 import type { PlanMode } from '@ochava/contract';
 import type { TFunction } from 'i18next';
 
+import type { Formatters } from '@/core/i18n/formatters';
 import { capitalizeText } from '@/core/i18n/time-formatters';
 import type { TripOptions } from '@/core/settings/trip-options';
+import type { TripTime } from '@/core/transit/trip-request';
 
 export const PLAN_MODES = ['bus', 'bike', 'ownBike'] as const satisfies readonly PlanMode[];
 
@@ -34,4 +36,15 @@ export function formatWalkingOptions(
     lessWalking && t('planning.options.chips.lessWalking'),
   ];
   return capitalizeText(names.filter(Boolean).join(', '));
+}
+
+/** Returns a phrase such as "Arrive by 9:00", or null if the trip leaves now. */
+export function formatChosenTime(
+  { t, formatTimestamp }: Formatters,
+  time: TripTime,
+  now: Date,
+): string | null {
+  if (time.kind === 'now' || (time.kind === 'departAt' && new Date(time.instant) <= now))
+    return null;
+  return t(`planning.time.${time.kind}`, { time: formatTimestamp(time.instant, now) });
 }

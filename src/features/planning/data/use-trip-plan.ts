@@ -7,10 +7,9 @@ import { useNow } from '@/core/api/use-now';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import type { TripRequest } from '@/core/transit/trip-request';
 
+import { clearRealtime } from '../domain/retime-itinerary';
 import { findMissedArrival, listCatchableItineraries } from '../domain/trip-timing';
 import { getPlanQuery } from './plan-query';
-
-const NO_ITINERARIES: readonly Itinerary[] = [];
 
 export interface TripPlan {
   /** The request that `query` answers. It leaves now if the requested time cannot be met. */
@@ -21,7 +20,15 @@ export interface TripPlan {
   readonly missedArrival: { readonly deadline: string; readonly earliest: Date } | null;
 }
 
-/** Plans `requestedTrip`, without the itineraries whose start has passed. */
+/** After a failed refresh, the cached itineraries keep their times and are no longer realtime. */
+function useItineraries({ data, isError }: UseQueryResult<PlanResponse>): readonly Itinerary[] {
+  return useMemo(() => {
+    const itineraries = data?.itineraries ?? [];
+    return isError ? itineraries.map(clearRealtime) : itineraries;
+  }, [data, isError]);
+}
+
+/** Plans `requestedTrip`. For a stated time, it omits the itineraries whose start has passed. */
 export function useTripPlan(requestedTrip: TripRequest): TripPlan {
   const { location } = useCurrentLocation();
   const now = useNow();
@@ -32,7 +39,7 @@ export function useTripPlan(requestedTrip: TripRequest): TripPlan {
     ...getPlanQuery(transitApi, requestedTrip, location),
     enabled: isFutureTime,
   }));
-  const timedItineraries = timedQuery.data?.itineraries ?? NO_ITINERARIES;
+  const timedItineraries = useItineraries(timedQuery);
   const catchable = useMemo(
     () => listCatchableItineraries(timedItineraries, now),
     [timedItineraries, now],
@@ -44,10 +51,10 @@ export function useTripPlan(requestedTrip: TripRequest): TripPlan {
     ...getPlanQuery(transitApi, immediateTrip, location),
     enabled: isLeavingNow,
   }));
+  const itineraries = useItineraries(immediateQuery);
   if (!isLeavingNow)
     return { trip: requestedTrip, query: timedQuery, itineraries: catchable, missedArrival: null };
 
-  const itineraries = immediateQuery.data?.itineraries ?? NO_ITINERARIES;
   const deadline = time.kind === 'arriveBy' ? time.instant : null;
   const earliest = deadline ? findMissedArrival(deadline, itineraries) : null;
   return {

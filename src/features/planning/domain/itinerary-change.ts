@@ -16,7 +16,7 @@ import {
 
 import { DEPARTURE_TOLERANCE_MS, hasDeparted } from '@/features/guidance/domain/start-rule';
 
-import { getItineraryTimes } from './itinerary-facts';
+import { getItineraryTimes, isStationStatusRelevant } from './itinerary-facts';
 import { findLegTrip, findVisit, type RideTrip } from './retime-itinerary';
 
 /** What is known about the service now. A list that has not loaded is undefined. */
@@ -88,8 +88,8 @@ function findRideChange(leg: BusLeg, status: ServiceStatus): ItineraryChange | n
     : null;
 }
 
-function findBikeChange(leg: BikeLeg, { stations }: ServiceStatus): ItineraryChange | null {
-  if (!stations || leg.fromStationId === null) return null;
+function findBikeChange(leg: BikeLeg, { stations, now }: ServiceStatus): ItineraryChange | null {
+  if (!stations || leg.fromStationId === null || !isStationStatusRelevant(leg, now)) return null;
   const pickup = stations.find(({ id }) => id === leg.fromStationId);
   const dropOff = stations.find(({ id }) => id === leg.toStationId);
   if (!pickup?.isRenting) return { kind: 'stationClosed', leg, name: leg.from.name ?? '' };
@@ -99,16 +99,19 @@ function findBikeChange(leg: BikeLeg, { stations }: ServiceStatus): ItineraryCha
 }
 
 /** A trip lists only its remaining visits, so a vehicle beyond the stop has none there. */
-function hasVehiclePassed(leg: BusLeg, { trips }: ServiceStatus): boolean {
+function hasVehiclePassed(leg: BusLeg, trips: readonly RideTrip[]): boolean {
   const isTracked = findLegTrip(trips, leg)?.stopTimes?.some(({ realtime }) => realtime) ?? false;
   return isTracked && !findVisit(trips, leg, 'from');
 }
 
-function findTimeChange(itinerary: Itinerary, status: ServiceStatus): ItineraryChange | null {
+export function findTimeChange(
+  itinerary: Itinerary,
+  status: Pick<ServiceStatus, 'now' | 'trips'>,
+): ItineraryChange | null {
   const leg = itinerary.legs.find((item) => item.mode === 'bus');
   const isDeparted = hasDeparted(itinerary, status.now);
   if (!leg) return isDeparted ? { kind: 'expired', leg: null } : null;
-  if (hasVehiclePassed(leg, status)) return { kind: 'vehiclePassed', leg };
+  if (hasVehiclePassed(leg, status.trips)) return { kind: 'vehiclePassed', leg };
   if (isDeparted) return { kind: 'departed', leg };
   const { start } = getItineraryTimes(itinerary);
   const isLate = start.getTime() + DEPARTURE_TOLERANCE_MS < status.now.getTime();

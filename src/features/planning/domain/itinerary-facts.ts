@@ -1,10 +1,14 @@
 import {
   type Alert,
+  type BikeLeg,
   type BusLeg,
   findNextOccurrence,
   type Itinerary,
   type Leg,
 } from '@ochava/contract';
+
+/** A bike station's present status says nothing about a leg that starts later than this. */
+const STATION_STATUS_HORIZON_MS = 60 * 60_000;
 
 export interface LegAlert {
   readonly alert: Alert;
@@ -31,6 +35,10 @@ export function countClockMinutes(start: Date | string, end: Date | string): num
 
 export function getLegMinutes({ start, end }: Leg): number {
   return Math.max(1, countClockMinutes(start, end));
+}
+
+export function isStationStatusRelevant({ start }: BikeLeg, now: Date): boolean {
+  return Date.parse(start) - now.getTime() <= STATION_STATUS_HORIZON_MS;
 }
 
 /** Merges consecutive walks, such as one to a station's entrance and one to its platform. */

@@ -88,3 +88,7 @@ export function retimeItinerary(
     laterDepartures: itinerary.laterDepartures.filter((time) => new Date(time) > now),
   };
 }
+
+export function clearRealtime(itinerary: Itinerary): Itinerary {
+  return { ...itinerary, legs: itinerary.legs.map((leg) => ({ ...leg, realtime: false })) };
+}

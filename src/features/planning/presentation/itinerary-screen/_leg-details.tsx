@@ -1,10 +1,4 @@
-import {
-  type BikeLeg,
-  type BusLeg,
-  canRentBike,
-  canReturnBike,
-  type WalkLeg,
-} from '@ochava/contract';
+import type { BikeLeg, BusLeg, WalkLeg } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Bike from 'lucide-react-native/icons/bike';
@@ -17,7 +11,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { getAlertsQuery, getStopsQuery } from '@/core/api/city-queries';
 import { useApiQuery } from '@/core/api/use-api-query';
-import { useNow } from '@/core/api/use-now';
 import { AppText } from '@/core/components/app-text';
 import { LineBadge } from '@/core/components/line-badge';
 import { NoticeBanners } from '@/core/components/notice-banners';
@@ -31,51 +24,35 @@ import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
 import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 import { getRideInterval, getRideSubject } from '@/core/transit/notice-subjects';
-import { describeStaleCounts } from '@/features/bikes/data/bike-messages';
-import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
+import type { StationResource } from '@/features/bikes/domain/station-availability';
 
 import { describeLeg, formatBikePathShare, formatPathway } from '../../data/itinerary-messages';
+import { useStationCount } from '../../data/use-station-count';
 import { findLegAlerts, getLegMinutes } from '../../domain/itinerary-facts';
 import { LegAlertBanner } from '../leg-alert-banner';
 import { Disclosure } from './_disclosure';
 
 interface StationAvailabilityProps {
-  readonly stationId: string | null;
-  readonly resource: 'bikes' | 'docks';
+  readonly leg: BikeLeg;
+  readonly resource: StationResource;
 }
 
 /** Shows a station's available bikes or docks. Pressing it opens the station. */
-export function StationAvailability({ stationId, resource }: StationAvailabilityProps): ReactNode {
-  const formatters = useFormatters();
-  const { t } = formatters;
+export function StationAvailability({ leg, resource }: StationAvailabilityProps): ReactNode {
   const router = useRouter();
-  const now = useNow();
-  const station = useApiQuery(getBikeStationsQuery).data?.find(({ id }) => id === stationId);
-  if (!station) return null;
+  const stationCount = useStationCount(leg, resource);
+  if (!stationCount) return null;
 
-  const { icon, text, isUsable } =
-    resource === 'bikes'
-      ? {
-          icon: Bike,
-          text: t('bikes.station.bikes', { count: station.isRenting ? station.bikes : 0 }),
-          isUsable: canRentBike(station),
-        }
-      : {
-          icon: SquareParking,
-          text: t('bikes.station.docks', { count: station.isReturning ? station.docks : 0 }),
-          isUsable: canReturnBike(station),
-        };
-  const age = describeStaleCounts(station, now, formatters);
-  const parts = age === null ? [text] : [text, age];
-  const usableTone = age === null ? 'bike' : 'warning';
+  const { station, textParts, tone } = stationCount;
+  const icon = resource === 'bikes' ? Bike : SquareParking;
   return (
     <Touchable
-      label={[station.name, ...parts].join(', ')}
+      label={[station.name, ...textParts].join(', ')}
       hitSlop={9}
       onPress={() => router.navigate({ pathname: '/bikes', params: { stationId: station.id } })}
       style={styles.station}
     >
-      <Tag isFilled icon={icon} tone={isUsable ? usableTone : 'danger'} text={parts.join(' · ')} />
+      <Tag isFilled icon={icon} tone={tone} text={textParts.join(' · ')} />
     </Touchable>
   );
 }

@@ -49,9 +49,7 @@ export function Timeline({ trip, itinerary, change }: TimelineProps): ReactNode 
     const wait = formatTransferWait(formatters, legs, legIndex + 1);
     return (
       <>
-        {leg?.mode === 'bike' && (
-          <StationAvailability stationId={leg.toStationId} resource="docks" />
-        )}
+        {leg?.mode === 'bike' && <StationAvailability leg={leg} resource="docks" />}
         {wait !== null && <Tag icon={Hourglass} text={wait} />}
         {renderRideFacts(legIndex, 'alighting')}
       </>
@@ -82,9 +80,7 @@ export function Timeline({ trip, itinerary, change }: TimelineProps): ReactNode 
         >
           {renderLegEnd(legIndex - 1)}
           {renderRideFacts(legIndex, 'boarding')}
-          {leg.mode === 'bike' && (
-            <StationAvailability stationId={leg.fromStationId} resource="bikes" />
-          )}
+          {leg.mode === 'bike' && <StationAvailability leg={leg} resource="bikes" />}
           {renderLeg(leg)}
         </TimelineRow>
       ))}

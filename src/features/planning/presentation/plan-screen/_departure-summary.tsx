@@ -3,7 +3,6 @@ import Radio from 'lucide-react-native/icons/radio';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApiQuery } from '@/core/api/use-api-query';
 import { useNow } from '@/core/api/use-now';
 import { AppText } from '@/core/components/app-text';
 import { useDisplayMetrics } from '@/core/device/display-metrics';
@@ -12,11 +11,10 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, SPACING } from '@/core/theme/tokens';
 import { TEXT_VARIANTS } from '@/core/theme/typography';
-import { describeStaleCounts } from '@/features/bikes/data/bike-messages';
-import { getBikeStationsQuery } from '@/features/bikes/data/bike-queries';
 
 import { formatTimeToLeave } from '../../data/departure-messages';
 import { formatBikePathShare } from '../../data/itinerary-messages';
+import { useStationCount } from '../../data/use-station-count';
 import { getMinutesToLeave } from '../../domain/trip-timing';
 
 function SummaryText({ children }: PropsWithChildren): ReactNode {
@@ -65,15 +63,10 @@ function BusDeparture({ itinerary, leg }: BusDepartureProps): ReactNode {
 
 function BikeDeparture({ leg }: { readonly leg: BikeLeg }): ReactNode {
   const formatters = useFormatters();
-  const now = useNow();
-  const station = useApiQuery(getBikeStationsQuery).data?.find(
-    ({ id }) => id === leg.fromStationId,
-  );
+  const stationCount = useStationCount(leg, 'bikes');
   const parts = [
     leg.fromStationId === null && formatters.t('planning.modes.ownBike'),
-    station &&
-      formatters.t('bikes.station.bikes', { count: station.isRenting ? station.bikes : 0 }),
-    station && describeStaleCounts(station, now, formatters),
+    ...(stationCount?.textParts ?? []),
     formatBikePathShare(formatters, leg),
   ];
   return <SummaryText>{parts.filter(Boolean).join(' · ')}</SummaryText>;

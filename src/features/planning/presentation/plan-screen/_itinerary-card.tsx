@@ -1,10 +1,12 @@
 import type { Itinerary } from '@ochava/contract';
 import Accessibility from 'lucide-react-native/icons/accessibility';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getAlertsQuery } from '@/core/api/city-queries';
 import { useApiQuery } from '@/core/api/use-api-query';
+import { useNow } from '@/core/api/use-now';
 import { ALERT_KIND_STYLES } from '@/core/components/alert-kind-styles';
 import { AppText } from '@/core/components/app-text';
 import { Banner } from '@/core/components/banner';
@@ -17,6 +19,7 @@ import type { TripOptions } from '@/core/settings/trip-options';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SPACING } from '@/core/theme/tokens';
 
+import { describePassedTime } from '../../data/change-messages';
 import { describeItinerary, formatFare } from '../../data/itinerary-messages';
 import { findMainAlert, getItineraryTimes } from '../../domain/itinerary-facts';
 import { LegAlertBanner } from '../leg-alert-banner';
@@ -38,7 +41,8 @@ export function ItineraryCard({
   onPress,
 }: ItineraryCardProps): ReactNode {
   const formatters = useFormatters();
-  const { t, formatClockTime } = formatters;
+  const { t, formatClockTime, formatDay } = formatters;
+  const now = useNow();
   const { colors } = useTheme();
   const rowStyle = !useIsLargeText() && styles.row;
   const mainAlert = findMainAlert(itinerary, useApiQuery(getAlertsQuery).data ?? []);
@@ -46,6 +50,15 @@ export function ItineraryCard({
     options.stepFree &&
     itinerary.legs.some((leg) => leg.mode === 'bus' && leg.wheelchairAccess === undefined);
   const { start, end } = getItineraryTimes(itinerary);
+  const passedTimeText = describePassedTime(formatters, itinerary, now);
+  const day = formatDay(start, now);
+  const label = [
+    passedTimeText,
+    day !== formatDay(now, now) && day,
+    describeItinerary(formatters, itinerary, options),
+  ]
+    .filter(Boolean)
+    .join('. ');
 
   return (
     <View
@@ -56,7 +69,7 @@ export function ItineraryCard({
       ]}
     >
       <Touchable
-        label={describeItinerary(formatters, itinerary, options)}
+        label={label}
         hint={t('planning.openHint')}
         hitSlop={SPACING.md}
         onPress={onPress}
@@ -69,7 +82,11 @@ export function ItineraryCard({
         <LegBar legs={itinerary.legs} />
         <View style={rowStyle}>
           <View style={styles.departure}>
-            <DepartureSummary itinerary={itinerary} />
+            {passedTimeText ? (
+              <Tag icon={ClockAlert} tone="warning" text={passedTimeText} />
+            ) : (
+              <DepartureSummary itinerary={itinerary} />
+            )}
           </View>
           <AppText variant="secondary" weight="semibold">
             {formatFare(formatters, itinerary.fare)}

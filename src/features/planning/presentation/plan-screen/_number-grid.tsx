@@ -20,17 +20,22 @@ interface NumberGridProps {
   readonly cells: readonly GridCell[];
 }
 
-/** A radio group of short numbers, six to a row, or three when text is large. */
+/**
+ * A radio group of short numbers, six to a row. Large text has three to a row and omits the disabled
+ * cells, which would fill the screen.
+ */
 export function NumberGrid({ title, cells }: NumberGridProps): ReactNode {
   const { colors } = useTheme();
-  const width = useIsLargeText() ? '33.3%' : '16.6%';
+  const isLargeText = useIsLargeText();
+  const width = isLargeText ? '33.3%' : '16.6%';
+  const visibleCells = isLargeText ? cells.filter(({ isDisabled }) => !isDisabled) : cells;
   return (
     <View>
       <AppText aria-hidden variant="caption" weight="semibold" color="textSecondary">
         {title}
       </AppText>
       <View role="radiogroup" aria-label={title} style={styles.grid}>
-        {cells.map(({ text, label, isSelected, isDisabled, onPress }) => (
+        {visibleCells.map(({ text, label, isSelected, isDisabled, onPress }) => (
           <Touchable
             key={text}
             role="radio"

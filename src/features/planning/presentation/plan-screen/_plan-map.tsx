@@ -18,6 +18,7 @@ import type { TripRequest } from '@/core/transit/trip-request';
 import { useSavedPlaces } from '@/features/saved-places/data/saved-place-store';
 
 import { useTripPlan } from '../../data/use-trip-plan';
+import { CollapsibleForm } from './_collapsible-form';
 import { EndpointFields } from './_endpoint-fields';
 import { PlanResults } from './_plan-results';
 import { TripChips } from './_trip-chips';
@@ -98,13 +99,16 @@ export function PlanMap({ form, trip }: PlanMapProps): ReactNode {
         )
       }
       header={
-        <View style={styles.header}>
-          <ScreenTitle variant="caption" numberOfLines={1} style={styles.spokenTitle}>
-            {t('planning.title')}
-          </ScreenTitle>
-          {isLargeText && <EndpointFields form={form} style={styles.sheetFields} />}
-          <TripChips form={form} />
-        </View>
+        isLargeText ? (
+          <CollapsibleForm form={form} trip={trip} />
+        ) : (
+          <View>
+            <ScreenTitle variant="caption" numberOfLines={1} style={styles.spokenTitle}>
+              {t('planning.title')}
+            </ScreenTitle>
+            <TripChips form={form} />
+          </View>
+        )
       }
     >
       <PlanResults form={form} plan={plan} />
@@ -118,6 +122,4 @@ const styles = StyleSheet.create({
   floatingFields: { flex: 1, borderWidth: 1, boxShadow: SHADOWS.floating },
   // The title gives a screen reader its first focus, and takes no space from the results.
   spokenTitle: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
-  header: { gap: SPACING.sm },
-  sheetFields: { paddingLeft: 0, paddingRight: 0, boxShadow: [] },
 });

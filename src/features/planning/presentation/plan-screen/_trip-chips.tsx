@@ -11,7 +11,11 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { DEFAULT_TRIP_OPTIONS } from '@/core/settings/trip-options';
 import { SPACING } from '@/core/theme/tokens';
 
-import { formatModes, formatWalkingOptions } from '../../data/trip-option-messages';
+import {
+  formatChosenTime,
+  formatModes,
+  formatWalkingOptions,
+} from '../../data/trip-option-messages';
 import { OptionsDialog } from './_options-dialog';
 import { TimeDialog } from './_time-dialog';
 import type { TripForm } from './use-trip-form';
@@ -21,7 +25,8 @@ const HIGHLIGHT_PROPS = { isSelected: true, role: 'button', 'aria-checked': unde
 
 /** Shows the time and the options of the trip, and opens their dialogs. */
 export function TripChips({ form }: { readonly form: TripForm }): ReactNode {
-  const { t, formatTimestamp } = useFormatters();
+  const formatters = useFormatters();
+  const { t } = formatters;
   const now = useNow(60_000);
   const lines = useApiQuery(getLinesQuery).data ?? [];
   const hasOtherVehicles = lines.some(({ vehicleType }) => vehicleType !== 'bus');
@@ -29,8 +34,7 @@ export function TripChips({ form }: { readonly form: TripForm }): ReactNode {
   const closeDialog = (): void => setOpenDialog(null);
 
   const { time } = form.draft;
-  const isLeavingNow =
-    time.kind === 'now' || (time.kind === 'departAt' && new Date(time.instant) <= now);
+  const timeText = formatChosenTime(formatters, time, now);
   const modesText = formatModes(t, form.options.modes, hasOtherVehicles);
   const hasDefaultModes =
     modesText === formatModes(t, DEFAULT_TRIP_OPTIONS.modes, hasOtherVehicles);
@@ -39,13 +43,9 @@ export function TripChips({ form }: { readonly form: TripForm }): ReactNode {
   return (
     <View style={styles.chips}>
       <Chip
-        {...(!isLeavingNow && HIGHLIGHT_PROPS)}
+        {...(timeText !== null && HIGHLIGHT_PROPS)}
         icon={Clock}
-        title={
-          isLeavingNow
-            ? t('planning.time.now')
-            : t(`planning.time.${time.kind}`, { time: formatTimestamp(time.instant, now) })
-        }
+        title={timeText ?? t('planning.time.now')}
         hint={t('planning.time.hint')}
         onPress={() => setOpenDialog('time')}
       />
