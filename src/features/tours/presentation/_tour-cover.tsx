@@ -7,11 +7,21 @@ import {
 } from '@ochava/contract';
 import { type ReactNode, useId, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
+import Svg, {
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  Rect,
+  type RectProps,
+  Stop,
+  Text,
+} from 'react-native-svg';
 
 import { ON_CARD_COLOR } from '@/core/theme/colors';
 import { FONT_FAMILIES } from '@/core/theme/typography';
 
+import { BADGE_HEIGHT, buildCoverBadges } from '../domain/cover-badges';
 import type { TranslatedTour } from '../domain/translated-tour';
 import type { TourGradient } from './tour-colors';
 
@@ -19,6 +29,7 @@ const WIDTH = 360;
 const HEIGHT = WIDTH / TOUR_COVER_ASPECT_RATIO;
 /** Maximum number of numbered points on a cover. More would hide the route. */
 const MAX_NUMBER_COUNT = 12;
+const START_HALO_WIDTH = 6;
 
 type Projection = (coordinate: Coordinate) => [x: number, y: number];
 
@@ -44,6 +55,10 @@ function buildSvgPath(lines: readonly (readonly Coordinate[])[], projection: Pro
     .join('');
 }
 
+function buildRoundedRect(width: number, height: number): RectProps {
+  return { x: -width / 2, y: -height / 2, width, height, rx: height / 2 };
+}
+
 interface TourCoverProps {
   readonly tour: TranslatedTour;
   readonly gradient: TourGradient;
@@ -51,18 +66,23 @@ interface TourCoverProps {
 
 export function TourCover({ tour, gradient: [startColor, endColor] }: TourCoverProps): ReactNode {
   const gradientId = useId();
-  const { projectCoordinate, streetsPath, routePath } = useMemo(() => {
+  const { badges, streetsPath, routePath } = useMemo(() => {
     const projection = createProjection(tour.extent);
+    const placeCount = tour.places.length;
+    const numberedPoints = tour.places
+      .filter(
+        ({ number }) => placeCount <= MAX_NUMBER_COUNT || number === 1 || number === placeCount,
+      )
+      .map(({ number, coordinate }) => {
+        const [x, y] = projection(coordinate);
+        return { number, x, y };
+      });
     return {
-      projectCoordinate: projection,
+      badges: buildCoverBadges(numberedPoints),
       streetsPath: buildSvgPath(tour.route?.streets ?? [], projection),
       routePath: buildSvgPath([tour.path], projection),
     };
   }, [tour]);
-  const points = tour.places;
-  const drawnPoints = points.filter(
-    ({ number }) => points.length <= MAX_NUMBER_COUNT || number === 1 || number === points.length,
-  );
 
   return (
     <View aria-hidden style={styles.cover}>
@@ -78,10 +98,18 @@ export function TourCover({ tour, gradient: [startColor, endColor] }: TourCoverP
           <Path d={streetsPath} strokeOpacity={0.2} strokeWidth={1} />
           <Path d={routePath} strokeWidth={3.5} />
         </G>
-        {drawnPoints.map(({ number, coordinate }) => (
-          <G key={number} transform={`translate(${projectCoordinate(coordinate).join(' ')})`}>
-            {number === 1 && <Circle r={17} fill={ON_CARD_COLOR} fillOpacity={0.25} />}
-            <Circle r={10.5} fill={ON_CARD_COLOR} />
+        {badges.map(({ points, label, x, y, width }) => (
+          <G key={label} transform={`translate(${x} ${y})`} fill={ON_CARD_COLOR}>
+            {points[0]?.number === 1 && (
+              <Rect
+                {...buildRoundedRect(
+                  width + 2 * START_HALO_WIDTH,
+                  BADGE_HEIGHT + 2 * START_HALO_WIDTH,
+                )}
+                fillOpacity={0.25}
+              />
+            )}
+            <Rect {...buildRoundedRect(width, BADGE_HEIGHT)} />
             <Text
               y={4.3}
               fill={endColor}
@@ -89,7 +117,7 @@ export function TourCover({ tour, gradient: [startColor, endColor] }: TourCoverP
               fontSize={12}
               textAnchor="middle"
             >
-              {number}
+              {label}
             </Text>
           </G>
         ))}

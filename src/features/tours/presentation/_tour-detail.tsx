@@ -60,7 +60,8 @@ export function TourDetail({ tour, color }: TourDetailProps): ReactNode {
           color: colors.surface,
           strokeColor: colors.primary,
         })),
-        ...points.map(({ number, coordinate }) => ({
+        // Later points draw on top, and the start must stay visible where places overlap.
+        ...[...points].reverse().map(({ number, coordinate }) => ({
           id: `point ${number}`,
           coordinate,
           color,
