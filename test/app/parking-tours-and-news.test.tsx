@@ -59,7 +59,7 @@ describe('parking', () => {
   test("the label of the driver's zone is above the location dot", async () => {
     await renderApp('/parking');
     expect(getMapProps().scene.polygons).toMatchObject([
-      { label: '$2/h', labelAbove: [41.5, -90.5] },
+      { label: { text: '$2/h', coordinate: [41.5, -90.5], isRaised: true } },
     ]);
   });
 
@@ -133,10 +133,10 @@ describe('parking', () => {
 });
 
 describe('tours', () => {
-  test('a card opens the tour with numbered points on the map', async () => {
+  test('a card opens the tour with numbered points on the map, the first on top', async () => {
     await renderApp('/tours');
     await pressControl('The old port, 2 places, 1.3 kilometers, 17 minutes on foot');
-    expect(getMapProps().scene.points?.flatMap(({ label }) => label ?? [])).toEqual(['1', '2']);
+    expect(getMapProps().scene.points?.flatMap(({ label }) => label ?? [])).toEqual(['2', '1']);
   });
 
   test('plans a trip to the first point', async () => {

@@ -21,9 +21,12 @@ export interface MapPolygon {
   readonly id: string;
   readonly coordinates: readonly Coordinate[];
   readonly color: string;
-  readonly label?: string;
-  /** Draws the label above the location dot or marker at this coordinate, instead of at the centre. */
-  readonly labelAbove?: Coordinate;
+  readonly label?: {
+    readonly text: string;
+    readonly coordinate: Coordinate;
+    /** Draws the text above the location dot or marker at `coordinate`. */
+    readonly isRaised?: boolean;
+  };
 }
 
 /** A circle that the map engine draws, so a scene can hold thousands. */

@@ -1,4 +1,4 @@
-import { calculateBounds, type Coordinate, toPoint } from '@ochava/contract';
+import type { Coordinate } from '@ochava/contract';
 import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
 
 import { toLngLat } from './lng-lat';
@@ -23,23 +23,31 @@ function createPointFeature(coordinate: Coordinate, properties: GeoJsonPropertie
   };
 }
 
-function convertPolygon({ id, coordinates, color, label, labelAbove }: MapPolygon): Feature[] {
+function convertPolygon({ id, coordinates, color }: MapPolygon): Feature {
   const ring = [...coordinates, ...coordinates.slice(0, 1)].map(toLngLat);
-  const area: Feature = {
+  return {
     type: 'Feature',
     geometry: { type: 'Polygon', coordinates: [ring] },
     properties: { kind: 'polygon', id, color },
   };
-  if (!label) return [area];
-  if (labelAbove) return [area, createPointFeature(labelAbove, { label, isRaised: true })];
-
-  // A label on the polygon itself would repeat in every tile that the polygon touches.
-  const { south, west, north, east } = calculateBounds(coordinates.map(toPoint));
-  return [area, createPointFeature([(south + north) / 2, (west + east) / 2], { label })];
 }
 
 export function convertPolygons(polygons: readonly MapPolygon[] = []): FeatureCollection {
-  return createCollection(polygons.flatMap(convertPolygon));
+  return createCollection(polygons.map(convertPolygon));
+}
+
+/** A label is a point, because one on the polygon would repeat in every tile that it touches. */
+export function convertPolygonLabels(polygons: readonly MapPolygon[] = []): FeatureCollection {
+  return createCollection(
+    polygons.flatMap(({ label }) =>
+      label
+        ? createPointFeature(label.coordinate, {
+            label: label.text,
+            isRaised: label.isRaised ?? false,
+          })
+        : [],
+    ),
+  );
 }
 
 function convertLine(line: MapLine): Feature {

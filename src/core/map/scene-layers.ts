@@ -41,13 +41,12 @@ function scaleWithZoom(property: string, factor = 1): ZoomDependentSize {
   ];
 }
 
-export function createPolygonLayers(palette: MapPalette, selectedId: string): SceneLayer[] {
+export function createPolygonLayers(selectedId: string): SceneLayer[] {
   const isSelected: FilterSpecification = ['==', ['get', 'id'], selectedId];
   return [
     {
       id: 'polygon-fill',
       type: 'fill',
-      filter: ['has', 'id'],
       paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.18 },
     },
     {
@@ -59,7 +58,6 @@ export function createPolygonLayers(palette: MapPalette, selectedId: string): Sc
     {
       id: 'polygon-outline',
       type: 'line',
-      filter: ['has', 'id'],
       layout: { 'line-join': 'round' },
       paint: { 'line-color': ['get', 'color'], 'line-width': 1.5 },
     },
@@ -70,20 +68,30 @@ export function createPolygonLayers(palette: MapPalette, selectedId: string): Sc
       layout: { 'line-join': 'round' },
       paint: { 'line-color': ['get', 'color'], 'line-width': 4 },
     },
+  ];
+}
+
+export function createPolygonLabelLayers(palette: MapPalette): SceneLayer[] {
+  return [
     {
       id: 'polygon-label',
       type: 'symbol',
-      filter: ['has', 'label'],
       layout: {
         'text-field': ['get', 'label'],
         'text-font': BOLD_FONT,
-        'text-size': 13,
-        'text-offset': ['case', ['has', 'isRaised'], ['literal', [0, -2.6]], ['literal', [0, 0]]],
+        'text-size': 14,
+        'text-offset': [
+          'case',
+          ['==', ['get', 'isRaised'], true],
+          ['literal', [0, -2.6]],
+          ['literal', [0, 0]],
+        ],
       },
       paint: {
         'text-color': palette.placeLabel,
         'text-halo-color': palette.casing,
-        'text-halo-width': 1.6,
+        // The halo hides the points under the label.
+        'text-halo-width': 2.5,
       },
     },
   ];

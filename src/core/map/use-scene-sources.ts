@@ -6,6 +6,7 @@ import type { MapPalette } from './map-palette';
 import {
   convertLines,
   convertPoints,
+  convertPolygonLabels,
   convertPolygons,
   convertSelectedPoint,
   convertUserLocation,
@@ -14,6 +15,7 @@ import {
   createClusterLayers,
   createLineLayers,
   createPointLayers,
+  createPolygonLabelLayers,
   createPolygonLayers,
   createUserLocationLayers,
   type SceneLayer,
@@ -49,10 +51,18 @@ export function useSceneSources(scene: MapScene, palette: MapPalette): readonly 
     () => ({
       id: 'polygons',
       data: convertPolygons(polygons),
-      layers: createPolygonLayers(palette, selectedPolygonId),
+      layers: createPolygonLayers(selectedPolygonId),
       pressRadius: 1,
     }),
-    [polygons, palette, selectedPolygonId],
+    [polygons, selectedPolygonId],
+  );
+  const polygonLabelSource = useMemo(
+    () => ({
+      id: 'polygon-labels',
+      data: convertPolygonLabels(polygons),
+      layers: createPolygonLabelLayers(palette),
+    }),
+    [polygons, palette],
   );
   const lineSource = useMemo(
     () => ({
@@ -107,7 +117,21 @@ export function useSceneSources(scene: MapScene, palette: MapPalette): readonly 
   );
 
   return useMemo(
-    () => [polygonSource, lineSource, ...pointSources, userLocationSource, selectedPointSource],
-    [polygonSource, lineSource, pointSources, userLocationSource, selectedPointSource],
+    () => [
+      polygonSource,
+      lineSource,
+      ...pointSources,
+      polygonLabelSource,
+      userLocationSource,
+      selectedPointSource,
+    ],
+    [
+      polygonSource,
+      lineSource,
+      pointSources,
+      polygonLabelSource,
+      userLocationSource,
+      selectedPointSource,
+    ],
   );
 }

@@ -22,7 +22,7 @@ import {
   getPaymentStatus,
   type ParkingContext,
 } from '../data/parking-messages';
-import { calculateZoneCenter } from '../domain/zone-geometry';
+import { findZonePoint } from '../domain/zone-geometry';
 import { PaymentTag } from './_payment-tag';
 
 interface ZoneHeaderProps extends PropsWithChildren {
@@ -113,17 +113,21 @@ export function ZoneDetail({ zone, context }: ZoneDetailProps): ReactNode {
   );
 }
 
-export function PlanTripButton({ zone }: { readonly zone: ParkingZone }): ReactNode {
+interface PlanTripButtonProps {
+  readonly zone: ParkingZone;
+  readonly zones: readonly ParkingZone[];
+}
+
+export function PlanTripButton({ zone, zones }: PlanTripButtonProps): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();
-  const destination = { ...calculateZoneCenter(zone), name: zone.name };
-  return (
-    <Button
-      icon={Route}
-      title={t('parking.planTrip')}
-      onPress={() => router.navigate(getPlanHref({ destination }))}
-    />
-  );
+
+  function planTrip(): void {
+    const destination = { ...findZonePoint(zones, zone), name: zone.name };
+    router.navigate(getPlanHref({ destination }));
+  }
+
+  return <Button icon={Route} title={t('parking.planTrip')} onPress={planTrip} />;
 }
 
 const styles = StyleSheet.create({

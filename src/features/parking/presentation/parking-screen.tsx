@@ -152,7 +152,7 @@ export function ParkingScreen(): ReactNode {
             {search.chip}
           </ZoneHeader>
         }
-        footer={isCurrentZone ? carButton : <PlanTripButton zone={selectedZone} />}
+        footer={isCurrentZone ? carButton : <PlanTripButton zone={selectedZone} zones={zones} />}
       >
         <ConnectionBanner query={query} />
         <ZoneDetail zone={selectedZone} context={context} />

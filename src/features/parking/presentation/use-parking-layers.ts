@@ -7,7 +7,7 @@ import { useTheme } from '@/core/theme/theme';
 
 import { formatCurrentRate, type ParkingContext } from '../data/parking-messages';
 import { buildRateTiers, type RateTier } from '../domain/rate-tiers';
-import { findZoneAt, isInsideZone } from '../domain/zone-geometry';
+import { findZoneAt, findZonePoint, isInsideZone } from '../domain/zone-geometry';
 import { getRateStyle, RATE_STYLES } from './rate-styles';
 
 const METER_RADIUS = 4;
@@ -31,6 +31,10 @@ export function useParkingLayers(
 ): ParkingLayers {
   const { t, formatMoney } = context.formatters;
   const { colors } = useTheme();
+  const locatedZones = useMemo(
+    () => zones.map((zone) => ({ zone, zonePoint: findZonePoint(zones, zone) })),
+    [zones],
+  );
 
   return useMemo(() => {
     const tiers = buildRateTiers(zones, RATE_STYLES.length);
@@ -46,13 +50,19 @@ export function useParkingLayers(
     if (meters.length > 0)
       legendItems.push({ title: t('parking.meterLegend'), color: colors.neutral, swatch: 'dot' });
 
-    const polygons = zones.map((zone): MapPolygon => {
-      const area = { id: zone.id, coordinates: zone.polygon, color: getColor(zone.ratePerHour) };
-      const label = formatCurrentRate(zone, context);
-      const markedPoint = markedPoints.find((point) => isInsideZone(point, zone));
-      if (!markedPoint) return { ...area, label };
-      const isInnermost = findZoneAt(zones, markedPoint) === zone;
-      return isInnermost ? { ...area, label, labelAbove: toCoordinate(markedPoint) } : area;
+    const markedZones = markedPoints.map((point) => findZoneAt(zones, point));
+    const polygons = locatedZones.map(({ zone, zonePoint }): MapPolygon => {
+      const markedPoint = markedPoints.find((_, index) => markedZones[index] === zone);
+      return {
+        id: zone.id,
+        coordinates: zone.polygon,
+        color: getColor(zone.ratePerHour),
+        label: {
+          text: formatCurrentRate(zone, context),
+          coordinate: toCoordinate(markedPoint ?? zonePoint),
+          isRaised: markedPoint !== undefined,
+        },
+      };
     });
     const points = meters.map((meter) => ({
       id: meter.id,
@@ -65,5 +75,5 @@ export function useParkingLayers(
           : METER_MIN_ZOOM,
     }));
     return { tiers, polygons, points, legendItems };
-  }, [zones, meters, selectedZone, markedPoints, context, colors, t, formatMoney]);
+  }, [zones, locatedZones, meters, selectedZone, markedPoints, context, colors, t, formatMoney]);
 }
