@@ -221,6 +221,13 @@ describe('assigned taxi', () => {
     ]);
   });
 
+  test('a new estimate that has already passed cancels the notification', async () => {
+    const services = await renderAssignedTaxi();
+    updateRequest(services, { etaMin: 0, expectedArrivalAt: new Date().toISOString() });
+    await advanceTime(POLL_INTERVAL_MS);
+    expect(services.notificationService.scheduledNotifications.size).toBe(0);
+  });
+
   test('the arrival cancels the notification', async () => {
     const services = await renderAssignedTaxi();
     updateRequest(services, { status: 'arrived', etaMin: null });

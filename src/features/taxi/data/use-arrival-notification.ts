@@ -17,12 +17,14 @@ export function useArrivalNotification(): void {
   const { status, plate, expectedArrivalAt } = useStore(useTaxiStore()).request ?? {};
 
   useEffect(() => {
-    if (status !== 'assigned' || !expectedArrivalAt) {
+    const remainingMs = expectedArrivalAt
+      ? Date.parse(expectedArrivalAt) - serverClock.getNow().getTime()
+      : 0;
+    if (status !== 'assigned' || !expectedArrivalAt || remainingMs <= 0) {
       void notificationService.cancelScheduledNotification(NOTIFICATION_ID);
       return;
     }
-    const remainingMs = Date.parse(expectedArrivalAt) - serverClock.getNow().getTime();
-    if (!canNotify || remainingMs <= 0) return;
+    if (!canNotify) return;
     void notificationService.scheduleNotification(
       {
         id: NOTIFICATION_ID,
