@@ -1,6 +1,10 @@
 import type { RechargePoint } from '@ochava/contract';
 import { act, screen } from '@testing-library/react-native';
 
+import { ApiError } from '@/core/errors/api-error';
+
+import { buildBusItinerary, buildWalkLeg } from '../../dev/fakes/fake-builders';
+import { FAKE_LINES } from '../../dev/fakes/fake-city';
 import {
   advanceTime,
   getMapProps,
@@ -140,6 +144,69 @@ describe('recharge points', () => {
 
     expect(app.getPathname()).toBe('/plan');
     expect(app.getSearchParams()).toMatchObject({ toName: 'Kiosk', mode: 'walk' });
+  });
+
+  test("a point's detail states the length and duration of the walk along streets", async () => {
+    const services = createServices();
+    const leg = buildWalkLeg({ lat: 41.5, lon: -90.5 }, { lat: 41.501, lon: -90.5 }, [0, 12]);
+    services.transitApi.records.plan.itineraries = [
+      buildBusItinerary(FAKE_LINES[120], 0, {
+        durationMin: 12,
+        legs: [{ ...leg, distanceM: 900 }],
+      }),
+    ];
+
+    await renderApp('/recharge?id=Kiosk', services);
+
+    expect(await screen.findByText('900 m · 12 min walk')).toBeVisible();
+  });
+
+  test('a point that no street reaches says so, without a walking time', async () => {
+    const services = createServices();
+    const code = 'destination_outside_city';
+    services.transitApi.errors.planTrip = new ApiError('refused', {
+      status: 422,
+      code,
+      message: code,
+    });
+
+    await renderApp('/recharge?id=Kiosk', services);
+
+    expect(await screen.findByText('We found no way to walk there')).toBeVisible();
+    expect(screen.getByText('110 m in a straight line')).toBeVisible();
+  });
+
+  test('a point that only stairs reach says so to a step-free rider', async () => {
+    const services = createServices();
+    services.transitApi.records.plan = {
+      itineraries: [],
+      nextDepartureAt: null,
+      requiresSteps: true,
+    };
+
+    await renderApp('/recharge?id=Kiosk', services);
+
+    expect(await screen.findByText('We found no step-free way to walk there')).toBeVisible();
+  });
+
+  test('a failed walk request does not claim that there is no walk', async () => {
+    const services = createServices();
+    services.transitApi.errors.planTrip = new ApiError('timeout', { message: 'timeout' });
+
+    await renderApp('/recharge?id=Kiosk', services);
+
+    expect(screen.getByText('110 m in a straight line')).toBeVisible();
+    expect(screen.queryByText(/^We found no/)).toBeNull();
+  });
+
+  test('a distant point offers a trip with every mode', async () => {
+    const services = createServices();
+    services.transitApi.records.rechargePoints = [buildPoint('Depot', 41.55, null)];
+    const app = await renderApp('/recharge?id=Depot', services);
+
+    await pressControl('Plan a trip here');
+
+    expect(app.getSearchParams()).toEqual({ toName: 'Depot', toLat: '41.55', toLon: '-90.5' });
   });
 
   test("without a location, the list follows the map's centre and shows no distance", async () => {

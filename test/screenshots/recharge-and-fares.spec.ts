@@ -9,7 +9,15 @@ captureState('recharge-list', async ({ page }) => {
 
 captureState('recharge-detail', async ({ page, selectText }) => {
   await page.goto('/recharge?id=1');
-  await expect(page.getByText(selectText('Walk there', 'Ir a pie'))).toBeVisible();
+  await expect(page.getByText(selectText('min walk', 'min a pie'))).toBeVisible();
+});
+
+captureState('recharge-detail-no-walk', async ({ page, apiBaseUrl, selectText }) => {
+  await page.route(`${apiBaseUrl}/plan`, (route) =>
+    route.fulfill({ json: { itineraries: [], nextDepartureAt: null } }),
+  );
+  await page.goto('/recharge?id=1');
+  await expect(page.getByText(selectText('no way to walk', 'un camino a pie'))).toBeVisible();
 });
 
 captureState('recharge-detail-holiday', async ({ page, apiBaseUrl, selectText }) => {

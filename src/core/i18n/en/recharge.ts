@@ -5,6 +5,10 @@ export const recharge = {
   openNow: 'Open now',
   notOpenLegend: 'Closed or unknown',
   walkThere: 'Walk there',
+  planTrip: 'Plan a trip here',
+  straightDistance: '{{distance}} in a straight line',
+  noWalk: 'We found no way to walk there',
+  noStepFreeWalk: 'We found no step-free way to walk there',
   backToList: 'Back to the list',
   locationDenied: 'Move the map to list the points in another area.',
   noneOpen: {

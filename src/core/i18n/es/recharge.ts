@@ -7,6 +7,10 @@ export const recharge: typeof english = {
   openNow: 'Abierto ahora',
   notOpenLegend: 'Cerrado o sin dato',
   walkThere: 'Ir a pie',
+  planTrip: 'Cómo llegar',
+  straightDistance: '{{distance}} en línea recta',
+  noWalk: 'No encontramos un camino a pie',
+  noStepFreeWalk: 'No encontramos un camino a pie sin escaleras',
   backToList: 'Volver a la lista',
   locationDenied: 'Mueve el mapa para ver los puntos de otra zona.',
   noneOpen: {

@@ -1,30 +1,29 @@
-import {
-  calculateDistanceMeters,
-  estimateWalkingMinutes,
-  getComingWeek,
-  getLocalMinute,
-  type RechargePoint,
-} from '@ochava/contract';
+import { getComingWeek, getLocalMinute, type RechargePoint } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Route from 'lucide-react-native/icons/route';
+import RouteOff from 'lucide-react-native/icons/route-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { useCity } from '@/core/api/city-context';
 import { AppText } from '@/core/components/app-text';
+import { Banner } from '@/core/components/banner';
 import { Button } from '@/core/components/button';
 import { CityTimeNote } from '@/core/components/city-time-note';
 import { Divider } from '@/core/components/divider';
 import { IconButton } from '@/core/components/icon-button';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { WeeklyHours } from '@/core/components/weekly-hours';
-import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getPlanHref } from '@/core/navigation/hrefs';
-import { useTripOptions } from '@/core/settings/use-trip-options';
 
+import { usePointWalk } from '../data/use-point-walk';
 import { OpeningText } from './_opening-text';
 import { getOpeningSummary } from './opening-summary';
+
+/** Beyond this straight-line distance, the main button plans a trip with every mode. */
+const MAX_WALK_DISTANCE_M = 2000;
 
 interface PointProps {
   readonly point: RechargePoint;
@@ -35,23 +34,31 @@ export function PointHeader({
   onClose,
 }: PointProps & { readonly onClose: () => void }): ReactNode {
   const { t, formatDistance, formatDuration } = useFormatters();
-  const { walkSpeed } = useTripOptions();
-  const { location } = useCurrentLocation();
+  const walk = usePointWalk(point);
 
-  function formatWalk(distanceM: number): string {
-    const duration = formatDuration(estimateWalkingMinutes(distanceM, walkSpeed));
-    return `${formatDistance(distanceM)} · ${t('common.walkTime', { duration })}`;
+  function formatWalk(): string | undefined {
+    if (!walk) return undefined;
+    if (!walk.route)
+      return t('recharge.straightDistance', { distance: formatDistance(walk.straightDistanceM) });
+    const duration = formatDuration(walk.route.durationMin);
+    return `${formatDistance(walk.route.distanceM)} · ${t('common.walkTime', { duration })}`;
   }
 
   return (
     <SheetHeader
       title={point.name}
-      subtitle={location ? formatWalk(calculateDistanceMeters(location, point)) : undefined}
+      subtitle={formatWalk()}
       actions={
         <IconButton icon={X} variant="muted" label={t('recharge.backToList')} onPress={onClose} />
       }
     />
   );
+}
+
+export function NoWalkBanner({ point }: PointProps): ReactNode {
+  const { t } = useFormatters();
+  const problem = usePointWalk(point)?.problem;
+  return problem && <Banner tone="warning" icon={RouteOff} title={t(`recharge.${problem}`)} />;
 }
 
 export function PointHours({ point, now }: PointProps & { readonly now: Date }): ReactNode {
@@ -74,14 +81,17 @@ export function PointHours({ point, now }: PointProps & { readonly now: Date }):
   );
 }
 
-export function WalkButton({ point }: PointProps): ReactNode {
+export function DirectionsButton({ point }: PointProps): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();
+  const { problem, straightDistanceM = 0 } = usePointWalk(point) ?? {};
+  const isWalkable = !problem && straightDistanceM <= MAX_WALK_DISTANCE_M;
+  const href = getPlanHref({ destination: point, mode: isWalkable ? 'walk' : undefined });
   return (
     <Button
-      icon={Footprints}
-      title={t('recharge.walkThere')}
-      onPress={() => router.navigate(getPlanHref({ destination: point, mode: 'walk' }))}
+      icon={isWalkable ? Footprints : Route}
+      title={t(isWalkable ? 'recharge.walkThere' : 'recharge.planTrip')}
+      onPress={() => router.navigate(href)}
     />
   );
 }

@@ -18,7 +18,7 @@ import { getRechargePointsQuery } from '../data/recharge-queries';
 import { isPointOpen } from '../domain/nearby-points';
 import { EmptyList } from './_empty-list';
 import { ListHeader } from './_list-header';
-import { PointHeader, PointHours, WalkButton } from './_point-detail';
+import { DirectionsButton, NoWalkBanner, PointHeader, PointHours } from './_point-detail';
 import { PointRow } from './_point-row';
 import { RechargeLegend } from './_recharge-legend';
 import { getRechargeFocus, useRechargeScene } from './recharge-map';
@@ -73,8 +73,9 @@ export function RechargeScreen(): ReactNode {
         map={map}
         header={<PointHeader point={selectedPoint} onClose={clearSelection} />}
         onBack={selectedId === linkedId ? undefined : clearSelection}
-        footer={<WalkButton point={selectedPoint} />}
+        footer={<DirectionsButton point={selectedPoint} />}
       >
+        <NoWalkBanner point={selectedPoint} />
         <PointHours point={selectedPoint} now={now} />
       </MapScreen>
     );
