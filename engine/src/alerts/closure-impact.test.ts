@@ -91,6 +91,14 @@ describe('a closed street', () => {
     });
   });
 
+  test('replaces a closed stop of a cut line with the first stop after the cut', async () => {
+    const { impact } = await evaluateClosure({ kind: 'cut' });
+
+    assert.partialDeepStrictEqual(impact.affectedSegments[0].replacementStops, [
+      { closedStopId: 'E450', stopId: 'E650' },
+    ]);
+  });
+
   test('accepts a temporary stop on the detour', async () => {
     const { impact } = await evaluateClosure({ temporaryStops: ['Hill & Elm'] });
 
@@ -162,6 +170,18 @@ describe('a line that ends on a closed street', () => {
       field: 'cutLineIds',
       reason: 'noWayRound',
     });
+  });
+
+  test('has no replacement for its closed terminus', async () => {
+    const { impact } = await evaluateClosure({ cutLineIds: ['S'] }, geography);
+
+    assert.deepEqual(
+      impact.cutSegments.map(({ closedStopIds, replacementStops }) => [
+        closedStopIds,
+        replacementStops,
+      ]),
+      [[['E450'], []]],
+    );
   });
 
   test('reaches riders as a cut beside the detour of the other lines', async () => {

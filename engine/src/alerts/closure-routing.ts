@@ -30,6 +30,8 @@ const STREET_VEHICLE_TYPES: readonly VehicleType[] = ['bus', 'trolleybus', 'tram
 /** A stop this near to the junction where the bus turns off or rejoins is served. */
 const JUNCTION_RADIUS_M = 5;
 const MAX_SHARED_PATH_OFFSET_M = 15;
+/** A pass that ends this near to an end of its path reaches the terminus. */
+const TERMINUS_RADIUS_M = 10;
 
 export interface MovedDetour extends LineDirectionReference {
   /** The path of the draft's field, for errors. */
@@ -62,6 +64,21 @@ function listStopsInside({ stops }: LinePath, { fromM, toM }: PolylineRange): Pa
   );
 }
 
+/** Extends `pass` beyond a terminus inside the stretch, where the bus turns at no junction. */
+function includeTermini(pass: PolylineRange, path: Polyline, stretchPath: Polyline): PolylineRange {
+  const isTerminusClosed = (terminusM: number, passEndM: number): boolean => {
+    const { alongM } = projectOntoPolyline(stretchPath, getPointAlong(path, terminusM));
+    const junctionDistanceM = Math.min(alongM, stretchPath.lengthM - alongM);
+    return (
+      Math.abs(terminusM - passEndM) <= TERMINUS_RADIUS_M && junctionDistanceM > JUNCTION_RADIUS_M
+    );
+  };
+  return {
+    fromM: isTerminusClosed(0, pass.fromM) ? -Infinity : pass.fromM,
+    toM: isTerminusClosed(path.lengthM, pass.toM) ? Infinity : pass.toM,
+  };
+}
+
 function createDetour(
   streets: BusStreets,
   line: LinePath,
@@ -90,7 +107,7 @@ function createDetour(
 }
 
 function routePasses(
-  context: BypassContext,
+  context: BypassContext & { readonly stretchPath: Polyline },
   { line, path, passes }: { line: LinePath; path: Polyline; passes: readonly PolylineRange[] },
   movedDetour: MovedDetour | undefined,
 ): StretchPass[] {
@@ -110,7 +127,8 @@ function routePasses(
       );
     }
     openFromM = (bypass ?? pass).toM;
-    const closedStopIds = listStopsInside(line, pass).map(({ id }) => id);
+    const closedRange = includeTermini(pass, path, context.stretchPath);
+    const closedStopIds = listStopsInside(line, closedRange).map(({ id }) => id);
     return {
       lineId,
       directionId,
@@ -131,7 +149,8 @@ export function routeClosure(
 ): ClosureRouting {
   const stretch = findClosedStretch(streets, query.from, query.to);
   const states = new SearchStates(streets.graph, 'bus', 'forward');
-  const context = { streets, states, closedEdges: stretch.edges };
+  const stretchPath = createPolyline(stretch.street.shape);
+  const context = { streets, states, stretchPath, closedEdges: stretch.edges };
 
   const allPasses: StretchPass[] = [];
   for (const line of listLinePaths(getStretchBounds(stretch))) {

@@ -4,6 +4,7 @@ import {
   createPolyline,
   findAlertEffects,
   findNearest,
+  isStopSegment,
   type Point,
   projectOntoPolyline,
   type ReplacementStop,
@@ -29,13 +30,26 @@ interface Candidate extends Point {
   readonly code: string | null;
 }
 
-function listOpenStops(direction: NetworkDirection, sources: ReplacementSources): Candidate[] {
+/** A vehicle that is boarded before the end of a cut does not get past the closed stops. */
+function findFirstBoardingIndex({ stops }: NetworkDirection, segment: AffectedSegment): number {
+  if (segment.shape || isStopSegment(segment)) return 0;
+  const endIndex = stops.findLastIndex(({ id }) => id === segment.toStopId);
+  return endIndex === -1 ? stops.length : endIndex;
+}
+
+function listOpenStops(
+  direction: NetworkDirection,
+  segment: AffectedSegment,
+  sources: ReplacementSources,
+): Candidate[] {
   const closedStopIds = sources.concurrentSegments
     .filter(({ lineId }) => lineId === direction.lineId)
     .filter(({ directionId }) => directionId === direction.directionId)
-    .flatMap((segment) => segment.closedStopIds);
+    .flatMap((other) => other.closedStopIds);
   // The last stop is excluded, because it does not allow boarding.
-  return direction.stops.slice(0, -1).filter(({ id }) => !closedStopIds.includes(id));
+  return direction.stops
+    .slice(findFirstBoardingIndex(direction, segment), -1)
+    .filter(({ id }) => !closedStopIds.includes(id));
 }
 
 /**
@@ -55,7 +69,7 @@ export function addReplacementStops(
   const temporaryStops = sources.temporaryStops
     .filter((stop) => projectOntoPolyline(path, stop).offsetM <= MAX_TEMPORARY_STOP_OFFSET_M)
     .map((stop): Candidate => ({ ...stop, code: null }));
-  const candidates = [...temporaryStops, ...listOpenStops(direction, sources)];
+  const candidates = [...temporaryStops, ...listOpenStops(direction, segment, sources)];
 
   const replacementStops = closedStops.flatMap((closedStop): ReplacementStop[] => {
     const assignedTemporaryStops = temporaryStops.filter(
