@@ -25,6 +25,7 @@ interface AlertStoreOptions {
 }
 
 interface LoadedAlert {
+  readonly record: StoredAlert;
   readonly alert: ResolvedAlert;
   /** The day from which the recurring periods of `messages` are expanded. */
   readonly dayNumber: number;
@@ -38,6 +39,11 @@ function selectCurrentMessages(sources: readonly AlertsResponse[]): AlertsRespon
     alerts: sources.flatMap(({ alerts }) => alerts).filter(isCurrent),
     notices: sources.flatMap(({ notices }) => notices).filter(isCurrent),
   };
+}
+
+/** The version alone is not enough: a deleted alert that is published again restarts at 1. */
+function isSameRevision(left: StoredAlert, right: StoredAlert): boolean {
+  return left.version === right.version && isDeepStrictEqual(left.draft, right.draft);
 }
 
 /** Holds the editors' and the feed's alerts in memory, so that a read needs no database query. */
@@ -79,11 +85,11 @@ export class AlertStore {
     this.#updateResponse();
   }
 
-  /** Applies `record` to the current timetable, unless the store has already loaded its version. */
+  /** Applies `record` to the current timetable, unless the store has already loaded it. */
   async resolveRecord(record: StoredAlert): Promise<ResolvedAlert> {
-    const loadedAlert = this.#loadedAlertsById.get(record.id)?.alert;
-    return loadedAlert?.version === record.version
-      ? loadedAlert
+    const loaded = this.#loadedAlertsById.get(record.id);
+    return loaded && isSameRevision(loaded.record, record)
+      ? loaded.alert
       : resolveAlert(record, this.#options.geography);
   }
 
@@ -107,6 +113,7 @@ export class AlertStore {
     const previous = this.#loadedAlertsById.get(record.id);
     if (previous?.alert === alert && previous.dayNumber === dayNumber) return previous;
     return {
+      record,
       alert,
       dayNumber,
       messages: createRiderMessages(alert, this.#options.geography.timeZone, now),

@@ -180,6 +180,16 @@ describe('alert routes', () => {
     assert.deepEqual((await startReplica()).getAlerts(), getAlerts());
   });
 
+  test('a replica serves an alert that was deleted and published again between its polls', async () => {
+    const { id } = await publishAlert(CUT);
+    const replica = await startReplica();
+
+    await sendRequest('DELETE', `/${id}`);
+    await publishAlert({ ...CUT, id, title: 'Corrected' });
+
+    assert.equal((await replica.sendRequest('GET', `/${id}`)).json().title, 'Corrected');
+  });
+
   test("getAlerts lists the feed's alerts after the editors' alerts", async () => {
     const { FeedMessage } = bindings.transit_realtime;
     const entity = [
