@@ -8,7 +8,7 @@ import type {
 } from '@ochava/engine/timetable/transfer-data.ts';
 
 import type { GtfsRow } from './gtfs-row.ts';
-import { type GtfsFeed, readTable } from './read-table.ts';
+import { type Columns, type GtfsFeed, readTable } from './read-table.ts';
 
 const TRANSFERS_TABLE = {
   fileName: 'transfers.txt',
@@ -27,6 +27,8 @@ const TRANSFERS_TABLE = {
 
 /** The kinds of `transfer_type` 0 to 3. */
 const RULE_KINDS = ['recommended', 'timed', 'minimumTime', 'forbidden'] as const;
+const RECOMMENDED_TYPE = 0;
+const MINIMUM_TIME_TYPE = 2;
 const IN_SEAT_TYPE = 4;
 const NO_IN_SEAT_TYPE = 5;
 const MAX_TRANSFER_TIME_S = 86_400;
@@ -83,6 +85,14 @@ function createSideReader(
   };
 }
 
+/** `min_transfer_time` is optional in GTFS, and type 2 without it only connects its stops. */
+function readTransferType(row: GtfsRow, columns: Columns<typeof TRANSFERS_TABLE>): number {
+  if (!row.getText(columns.transfer_type)) return RECOMMENDED_TYPE;
+  const type = row.getInteger(columns.transfer_type, 0, NO_IN_SEAT_TYPE);
+  const lacksTime = type === MINIMUM_TIME_TYPE && !row.getText(columns.min_transfer_time);
+  return lacksTime ? RECOMMENDED_TYPE : type;
+}
+
 /** A row that names a stop, line or trip without service has no effect and is no fault. */
 export async function readTransfers(
   feed: GtfsFeed,
@@ -93,9 +103,7 @@ export async function readTransfers(
   const tripLinks = new Map<number, TripLink[]>();
 
   await readTable(feed, TRANSFERS_TABLE, (row, columns) => {
-    const type = row.getText(columns.transfer_type)
-      ? row.getInteger(columns.transfer_type, 0, NO_IN_SEAT_TYPE)
-      : 0;
+    const type = readTransferType(row, columns);
     const kind = RULE_KINDS[type];
     if (!kind) {
       const fromTripIndex = timetable.findTripIndex(row.getId(columns.from_trip_id));

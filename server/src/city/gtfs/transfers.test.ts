@@ -84,6 +84,7 @@ describe('transfer rules', () => {
     { name: 'a recommended transfer', rows: ['B,B,0'], minutes: 2 },
     { name: 'a timed transfer', rows: ['B,B,1'], minutes: 0 },
     { name: 'min_transfer_time 360', rows: ['B,B,2,360'], minutes: 6 },
+    { name: 'the usual slack for type 2 without a time', rows: ['B,B,2'], minutes: 2 },
     { name: "the station's rule", rows: ['S,S,2,360'], minutes: 6 },
     { name: "a stop's rule over its station's", rows: ['S,S,3', 'B,B,1'], minutes: 0 },
     { name: "the lines' rule over the stop's", rows: ['B,B,3', 'B,B,2,360,X,Y'], minutes: 6 },
