@@ -1,4 +1,4 @@
-import { editableAlertSchema } from '@ochava/contract';
+import { alertsResponseSchema, editableAlertSchema } from '@ochava/contract';
 import type { Page } from '@playwright/test';
 
 import { TEST_TOKENS } from '../../dev/seed/test-tokens.ts';
@@ -12,6 +12,7 @@ import {
   pressMap,
   selectSearchResult,
   submitToken,
+  TERMINUS_CORNERS,
 } from './support/staff-console.ts';
 
 const SUGGESTED_TITLE = 'Closure on Central Avenue';
@@ -46,6 +47,17 @@ async function draftClosure(page: Page, apiBaseUrl: string) {
   await openConsole(page, apiBaseUrl, 'editor', '/alerts/new');
   for (const corner of CLOSED_CORNERS) await selectSearchResult(page, corner);
   await expect(getTitleField(page)).toHaveValue(SUGGESTED_TITLE);
+}
+
+async function draftTerminusClosure(page: Page, apiBaseUrl: string) {
+  await openConsole(page, apiBaseUrl, 'editor', '/alerts/new');
+  for (const corner of TERMINUS_CORNERS) await selectSearchResult(page, corner);
+  await expect(getTitleField(page)).toHaveValue('Closure on Tanner Street');
+}
+
+async function cutTerminatingLine(page: Page) {
+  await page.getByRole('checkbox', { name: 'Cut line 102' }).check();
+  await expect(page.getByLabel('Message · English')).toHaveValue(/Line 102 does not run through/);
 }
 
 async function publishDraft(page: Page) {
@@ -102,6 +114,43 @@ test('dropping a line removes it from the alert and keeps a typed title', async 
   const [{ title, affectedLineIds }] = await listNewAlerts();
   expect(title).toBe('Parade');
   expect(affectedLineIds).not.toContain('120');
+});
+
+test('a line with no way round blocks publishing', async ({ page, apiBaseUrl, listNewAlerts }) => {
+  await draftTerminusClosure(page, apiBaseUrl);
+
+  await getButton(page, 'Publish').click();
+
+  await expect(page.getByRole('group', { name: '2 lines pass here' })).toHaveAccessibleDescription(
+    'Cut or leave out each line that has no way round.',
+  );
+  expect(await listNewAlerts()).toEqual([]);
+});
+
+test('"Cut line" previews that line as cut and the other as detoured', async ({
+  page,
+  apiBaseUrl,
+}) => {
+  await draftTerminusClosure(page, apiBaseUrl);
+
+  await cutTerminatingLine(page);
+
+  await expect(page.getByRole('region', { name: 'Riders will see' })).toContainText(
+    /Detour\s*112\s*Cut\s*102/,
+  );
+});
+
+test('"Cut line" gives riders a cut beside the detour', async ({ page, apiBaseUrl, admin }) => {
+  await draftTerminusClosure(page, apiBaseUrl);
+  await cutTerminatingLine(page);
+
+  await publishDraft(page);
+
+  const { alerts } = await admin.editor.getResource('/alerts', alertsResponseSchema);
+  expect(alerts.filter(({ title }) => title === 'Closure on Tanner Street')).toMatchObject([
+    { kind: 'detour', lineIds: ['112'] },
+    { kind: 'cut', lineIds: ['102'] },
+  ]);
 });
 
 test('a double press publishes once', async ({ page, apiBaseUrl, listNewAlerts }) => {

@@ -1,8 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { newsPageSchema, toursResponseSchema } from '@ochava/contract';
+import { newsPageSchema, taxiRequestSchema, toursResponseSchema } from '@ochava/contract';
 import type { Page } from '@playwright/test';
 
+import { DEMO_CITY } from '../../dev/demo-city/city-profile.ts';
 import { TEST_TOKENS } from '../../dev/seed/test-tokens.ts';
 import { expect, test, waitForMapIdle } from './support/fixtures.ts';
 import {
@@ -17,6 +18,9 @@ import {
 const MARKUP = '<img src=x> & <b>bold</b>';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first();
+
+/** The simulated dispatcher ignores a phone that ends in 99. */
+const createIgnoredPhone = () => `312555${randomInt(10, 100)}99`;
 
 async function deleteRecord(page: Page, title: string) {
   await getButton(page, title).click();
@@ -143,8 +147,7 @@ test("a dispatcher takes a rider's taxi from request to arrival", async ({
   test.slow();
   const staffPage = await context.newPage();
   await openConsole(staffPage, apiBaseUrl, 'dispatcher');
-  // The simulated dispatcher ignores a phone that ends in 99.
-  const phone = `312555${randomInt(10, 100)}99`;
+  const phone = createIgnoredPhone();
   await riderPage.goto('/taxi');
   await riderPage.getByRole('textbox', { name: 'phone' }).fill(phone);
   await riderPage.getByRole('textbox', { name: /note/i }).fill(MARKUP);
@@ -162,4 +165,28 @@ test("a dispatcher takes a rider's taxi from request to arrival", async ({
   await getButton(staffPage, /^Arrived$/).click();
   await expect(riderPage.getByRole('heading', { name: 'Your taxi is here' })).toBeVisible();
   await expect(request).toBeHidden();
+});
+
+test("correcting a plate keeps the rider's expected arrival time", async ({
+  page,
+  apiBaseUrl,
+  admin,
+}) => {
+  const id = randomUUID();
+  const phone = createIgnoredPhone();
+  const { lat: pickupLat, lon: pickupLon } = DEMO_CITY.center;
+  const getRequest = () => admin.dispatcher.getResource(`/taxi/${id}`, taxiRequestSchema);
+  await admin.dispatcher.sendRequest('POST', '/taxi', { id, phone, pickupLat, pickupLon });
+  const assignment = { status: 'assigned', plate: 'TX 4821', etaMin: 4 };
+  await admin.dispatcher.sendRequest('PATCH', `/admin/taxi-requests/${id}`, assignment);
+  const { expectedArrivalAt } = await getRequest();
+  await openConsole(page, apiBaseUrl, 'dispatcher');
+
+  await getButton(page, phone).click();
+  await page.getByLabel('Plate').fill('TX 4812');
+  await getButton(page, /^Update$/).click();
+
+  await expect(getButton(page, phone)).toContainText(/TX 4812 · due \d+:\d\d/);
+  expect(await getRequest()).toMatchObject({ plate: 'TX 4812', expectedArrivalAt });
+  await admin.dispatcher.sendRequest('DELETE', `/taxi/${id}`);
 });

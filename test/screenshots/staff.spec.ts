@@ -10,6 +10,7 @@ import {
   openConsole,
   selectSearchResult,
   submitToken,
+  TERMINUS_CORNERS,
 } from '../browser/support/staff-console.ts';
 import { captureState } from './support/capture-state.ts';
 
@@ -82,6 +83,15 @@ captureConsoleState('alert-street', async (page, apiBaseUrl) => {
   await page.getByRole('region', { name: /Riders will see|pasajeros verán/ }).waitFor();
 });
 
+captureConsoleState('alert-cut-line', async (page, apiBaseUrl) => {
+  await openConsole(page, apiBaseUrl, 'editor', '/alerts/new');
+  for (const corner of TERMINUS_CORNERS) await selectSearchResult(page, corner);
+  await page.getByRole('checkbox', { name: /102/ }).check();
+  await expect(page.getByRole('region', { name: /Riders will see|pasajeros verán/ })).toContainText(
+    '102',
+  );
+});
+
 captureConsoleState('alert-weekly-cut', async (page, apiBaseUrl) => {
   await openConsole(page, apiBaseUrl, 'editor', '/alerts/new');
   await page.getByRole('radio', { name: /^(Cut|Corte)$/ }).check();
@@ -117,8 +127,9 @@ captureConsoleState('delete-question', async (page, apiBaseUrl) => {
 });
 
 captureConsoleState('dispatch', async (page, apiBaseUrl) => {
+  const expectedArrivalAt = new Date(Date.now() + 3 * 60_000).toISOString();
   await openQueue(page, apiBaseUrl, [
-    buildTaxiRequest(6, { status: 'assigned', plate: 'TX 4821', etaMin: 3 }),
+    buildTaxiRequest(6, { status: 'assigned', plate: 'TX 4821', etaMin: 3, expectedArrivalAt }),
     buildTaxiRequest(2, { note: 'I have a guide dog. I am at the side door.' }),
     buildTaxiRequest(0, {}),
   ]);

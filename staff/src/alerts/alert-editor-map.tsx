@@ -18,8 +18,8 @@ export function AlertEditorMap({ editor }: EditorProps): ReactElement {
   const { scope, preview, tool, selectedGroup, searchedCoordinate, updateScope } = editor;
   const segments = preview?.affectedSegments ?? NO_SEGMENTS;
   const drawnAlerts = useMemo(
-    () => [{ kind: scope.kind, affectedSegments: segments }],
-    [scope.kind, segments],
+    () => [{ mode: scope.mode, kind: scope.kind, affectedSegments: segments }],
+    [scope.mode, scope.kind, segments],
   );
   const turnPoints = scope.mode === 'street' ? (selectedGroup?.detour.turnPoints ?? []) : [];
   const segmentCoordinates = useMemo(

@@ -1,7 +1,6 @@
 import {
   type AffectedSegment,
   type Coordinate,
-  type EditableAlert,
   findAffectedPaths,
   toCoordinate,
 } from '@ochava/contract';
@@ -14,6 +13,7 @@ import { useTheme } from '@/core/theme/theme';
 
 import { type Network, useNetwork } from '../core/queries.ts';
 import { PathLayer, Pin } from '../map/map-features.tsx';
+import { type AlertScope, getSegmentKind } from './alert-scope.ts';
 
 function getUsualShape({ findLine }: Network, segment: AffectedSegment): Coordinate[] {
   const directions = findLine(segment.lineId)?.directions;
@@ -36,12 +36,12 @@ export function listSegmentCoordinates(
   ]);
 }
 
-interface AlertLayersProps {
-  readonly alerts: readonly Pick<EditableAlert, 'kind' | 'affectedSegments'>[];
+interface DrawnAlert extends Pick<AlertScope, 'mode' | 'kind'> {
+  readonly affectedSegments: readonly AffectedSegment[];
 }
 
 /** Draws the lines of `alerts`, their affected parts, their detours and their stops. */
-export function AlertLayers({ alerts }: AlertLayersProps): ReactElement {
+export function AlertLayers({ alerts }: { readonly alerts: readonly DrawnAlert[] }): ReactElement {
   const segments = useMemo(
     () => alerts.flatMap(({ affectedSegments }) => affectedSegments),
     [alerts],
@@ -57,9 +57,10 @@ export function AlertLayers({ alerts }: AlertLayersProps): ReactElement {
         shape: getUsualShape(network, item),
         color: getColor(item),
       })),
-      affected: alerts.flatMap(({ kind, affectedSegments }) =>
-        affectedSegments.flatMap((segment) => {
-          const color = palette[segment.shape ? 'inactive' : kind === 'cut' ? 'cut' : 'detour'];
+      affected: alerts.flatMap((alert) =>
+        alert.affectedSegments.flatMap((segment) => {
+          const kindColor = getSegmentKind(alert, segment) === 'cut' ? palette.cut : palette.detour;
+          const color = segment.shape ? palette.inactive : kindColor;
           return getAffectedPaths(network, segment).map((shape) => ({ shape, color }));
         }),
       ),

@@ -1,7 +1,9 @@
 import {
+  type AffectedSegment,
   alertDraftSchema,
   type Coordinate,
   type DetourOverride,
+  isStopSegment,
   type ParsedAlertDraft,
   type PreviewDetour,
   type PreviewDirection,
@@ -44,6 +46,14 @@ export function getAlertMode(draft: DraftScope): AlertMode {
   const { kind, closedStopIds, fromStopId, toStopId, allLines } = draft;
   const closesOnlyStops = closedStopIds.length > 0 && !fromStopId && !toStopId && !allLines;
   return kind === 'cut' && closesOnlyStops ? 'stop' : kind;
+}
+
+/** The detour of a closed street reaches riders as a cut on each segment that has no way round. */
+export function getSegmentKind(
+  { mode, kind }: Pick<AlertScope, 'mode' | 'kind'>,
+  segment: AffectedSegment,
+): AlertScope['kind'] {
+  return mode === 'street' && !segment.shape && !isStopSegment(segment) ? 'cut' : kind;
 }
 
 export function readScope(draft: Partial<DraftScope>): AlertScope {

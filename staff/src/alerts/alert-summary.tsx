@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 
 import { LineBadges, Tag } from '../components/badges.tsx';
 import { type Formatters, useFormatters } from '../i18n/use-formatters.ts';
-import type { AlertScope } from './alert-scope.ts';
+import { type AlertScope, getSegmentKind } from './alert-scope.ts';
 
 const KIND_STYLES = {
   detour: { tone: 'warning', icon: Split },
@@ -42,11 +42,34 @@ function describeRecurrence({ t }: Formatters, recurrence: AlertRecurrence): str
   return `${days.join(', ')} ${recurrence.startTime}–${recurrence.endTime}`;
 }
 
+function describeKind(
+  { t }: Formatters,
+  { mode, noticeEffect }: AlertSummaryProps['scope'],
+  kind: AlertScope['kind'],
+): string {
+  if (kind === 'notice') return t(`noticeEffects.${noticeEffect}`);
+  return t(mode === 'stop' ? 'alerts.stopClosed' : `alerts.modes.${kind}`);
+}
+
+/** A closed street can detour some lines and cut others. */
+function groupLinesByKind({
+  scope,
+  lineIds,
+  segments,
+}: AlertSummaryProps): { kind: AlertScope['kind']; lineIds: readonly string[] }[] {
+  if (segments.length === 0) return [{ kind: scope.kind, lineIds }];
+  const segmentsByKind = Map.groupBy(segments, (segment) => getSegmentKind(scope, segment));
+  return [...segmentsByKind].map(([kind, group]) => ({
+    kind,
+    lineIds: [...new Set(group.map(({ lineId }) => lineId))],
+  }));
+}
+
 /** The kind, lines, title and period of an alert, as a rider's list shows them. */
 export function AlertSummary(props: AlertSummaryProps): ReactElement {
   const formatters = useFormatters();
   const { t } = formatters;
-  const { scope, title, lineIds, segments, recurrence } = props;
+  const { scope, title, segments, recurrence } = props;
   const closedStopCount = new Set(segments.flatMap(({ closedStopIds }) => closedStopIds)).size;
   const details = [
     describePeriod(formatters, props),
@@ -55,14 +78,12 @@ export function AlertSummary(props: AlertSummaryProps): ReactElement {
   ];
   return (
     <>
-      <span className="row">
-        <Tag {...KIND_STYLES[scope.kind]}>
-          {scope.kind === 'notice'
-            ? t(`noticeEffects.${scope.noticeEffect}`)
-            : t(scope.mode === 'stop' ? 'alerts.stopClosed' : `alerts.modes.${scope.kind}`)}
-        </Tag>
-        <LineBadges lineIds={lineIds} />
-      </span>
+      {groupLinesByKind(props).map(({ kind, lineIds }) => (
+        <span key={kind} className="row">
+          <Tag {...KIND_STYLES[kind]}>{describeKind(formatters, scope, kind)}</Tag>
+          <LineBadges lineIds={lineIds} />
+        </span>
+      ))}
       <strong className="headline">{title}</strong>
       <span className="caption">{details.filter(Boolean).join(' · ')}</span>
     </>

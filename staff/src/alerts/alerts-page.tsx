@@ -98,7 +98,9 @@ export function AlertsPage(): ReactElement {
 
   // The map shows the selected alert, or else every alert of the tab that has not ended.
   const drawnAlerts = useMemo(() => {
-    const tabAlerts = allAlerts?.filter((alert) => alert.status === status) ?? [];
+    const tabAlerts = (allAlerts ?? [])
+      .filter((alert) => alert.status === status)
+      .map((alert) => ({ ...alert, mode: getAlertMode(alert) }));
     const selectedAlert = tabAlerts.find(({ id }) => id === selectedId);
     if (selectedAlert) return [selectedAlert];
     return status === 'ended' ? [] : tabAlerts;

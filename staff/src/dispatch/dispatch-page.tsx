@@ -11,6 +11,7 @@ import { Banner } from '../components/banner.tsx';
 import { Panel, SelectableCard } from '../components/panel.tsx';
 import { EmptyState, QueryState } from '../components/query-state.tsx';
 import { getAddressQuery } from '../core/queries.ts';
+import { useFormatters } from '../i18n/use-formatters.ts';
 import { CityMap, MapFocus } from '../map/city-map.tsx';
 import { Pin } from '../map/map-features.tsx';
 import { getPickup, taxiQueueQuery } from './taxi-queue.ts';
@@ -28,8 +29,8 @@ interface RequestSummaryProps {
 }
 
 function RequestSummary({ request, position, nowMs }: RequestSummaryProps): ReactElement {
-  const { t } = useTranslation();
-  const { status, plate, etaMin, note, phone, createdAt } = request;
+  const { t, formatClockTime } = useFormatters();
+  const { status, plate, expectedArrivalAt, note, phone, createdAt } = request;
   const pickup = getPickup(request);
   const { data, isPending } = useQuery(getAddressQuery(pickup));
   const coordinatesText = pickup.map((degrees) => degrees.toFixed(5)).join(', ');
@@ -39,7 +40,9 @@ function RequestSummary({ request, position, nowMs }: RequestSummaryProps): Reac
       <span className="row spread">
         {status === 'assigned' ? (
           <Tag tone="primary" icon={CarTaxiFront}>
-            {t('dispatch.assigned', { plate, etaMin })}
+            {expectedArrivalAt
+              ? t('dispatch.assigned', { plate, time: formatClockTime(expectedArrivalAt) })
+              : plate}
           </Tag>
         ) : (
           <Tag tone="warning" icon={Hourglass}>

@@ -13,27 +13,36 @@ import { RequestErrorContext, TextField } from '../components/fields.tsx';
 import { describeError } from '../i18n/describe-error.ts';
 import { updateTaxiRequest } from './taxi-queue.ts';
 
-const assignmentSchema = z.object({
-  plate: taxiUpdateSchema.shape.plate.unwrap(),
+const plateSchema = taxiUpdateSchema.shape.plate.unwrap();
+const etaSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .regex(/^\d+$/)
+  .transform(Number)
+  .pipe(taxiUpdateSchema.shape.etaMin.unwrap());
+
+const assignmentSchema = z.object({ plate: plateSchema, etaMin: etaSchema });
+/** An empty `etaMin` is omitted, because each one that is sent restarts the rider's countdown. */
+const correctionSchema = z.object({
+  plate: plateSchema,
   etaMin: z
     .string()
-    .trim()
-    .min(1)
-    .regex(/^\d+$/)
-    .transform(Number)
-    .pipe(taxiUpdateSchema.shape.etaMin.unwrap()),
+    .transform((text) => text.trim() || undefined)
+    .pipe(etaSchema.optional()),
 });
 
 export function TaxiRequestForm({ request }: { readonly request: TaxiRequest }): ReactElement {
   const { t } = useTranslation();
-  const { id, status, plate, etaMin } = request;
+  const { id, status, plate } = request;
   const isAssigned = status === 'assigned';
   const form = useForm({
-    resolver: zodResolver(assignmentSchema),
-    values: { plate: plate ?? '', etaMin: String(etaMin ?? '') },
+    resolver: zodResolver(isAssigned ? correctionSchema : assignmentSchema),
+    values: { plate: plate ?? '', etaMin: '' },
   });
   const { mutate, error, isPending } = useMutation({
     mutationFn: (update: TaxiUpdate) => updateTaxiRequest(id, update),
+    onSuccess: () => form.resetField('etaMin'),
   });
   const submitForm = form.handleSubmit((assignment) =>
     mutate(isAssigned ? assignment : { ...assignment, status: 'assigned' }),
@@ -44,7 +53,12 @@ export function TaxiRequestForm({ request }: { readonly request: TaxiRequest }):
         <form className="stack" onSubmit={submitForm}>
           <div className="columns">
             <TextField name="plate" label={t('dispatch.plate')} autoCapitalize="characters" />
-            <TextField name="etaMin" label={t('dispatch.eta')} inputMode="numeric" />
+            <TextField
+              name="etaMin"
+              label={t('dispatch.eta')}
+              hint={isAssigned ? t('dispatch.etaHint') : undefined}
+              inputMode="numeric"
+            />
           </div>
           {error && <Banner tone="danger">{describeError(t, error)}</Banner>}
           <div className="row">

@@ -14,6 +14,8 @@ import { waitForMapIdle } from './fixtures.ts';
 export const DESKTOP_VIEWPORT = { width: 1280, height: 860 };
 /** The two ends of a stretch of Central Avenue that has stop 4512. */
 export const CLOSED_CORNERS = ['Central Avenue & 8th Street', 'Central Avenue & 6th Street'];
+/** The two ends of a stretch on which line 102 ends, and which line 112 can drive round. */
+export const TERMINUS_CORNERS = ['Tanner Street & Market Street', 'Tanner Street & 111th Street'];
 
 /** The console's map opens on the city's centre at zoom 15, with tiles of 512 pixels. */
 const INITIAL_WORLD_SIZE_PX = 512 * 2 ** 15;
