@@ -246,15 +246,21 @@ describe('stops', () => {
     assert.equal(timetable.getStop(0).code, 'A');
   });
 
-  test('keeps stop_desc', async () => {
-    const { timetable } = await importTestFeed({
-      'stops.txt': MINIMAL_FEED['stops.txt']
-        .replace('stop_lon', 'stop_lon,stop_desc')
-        .replace('10,20', '10,20,North side'),
-    });
+  for (const [description, expectedDescription] of [
+    ['North side', 'North side'],
+    ['ESQUINA SO', 'Esquina S.O.'],
+    ['ALPHA', undefined],
+  ]) {
+    test(`imports stop_desc "${description}" as ${expectedDescription}`, async () => {
+      const { timetable } = await importTestFeed({
+        'stops.txt': MINIMAL_FEED['stops.txt']
+          .replace('stop_lon', 'stop_lon,stop_desc')
+          .replace('10,20', `10,20,${description}`),
+      });
 
-    assert.equal(timetable.getStop(0).description, 'North side');
-  });
+      assert.equal(timetable.getStop(0).description, expectedDescription);
+    });
+  }
 
   test('lists a station only if a trip calls at it', async () => {
     const { timetable } = await importTestFeed({ 'stops.txt': STATION_STOPS });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { formatName } from './name-case.ts';
+import { formatDescription, formatName } from './name-case.ts';
 
 for (const expectedName of [
   'Corrientes y 9 de Julio',
@@ -32,6 +32,19 @@ test('converts capitals around connectors, abbreviations and notes', () => {
 test('keeps the acronyms of a mixed-case name', () => {
   assert.equal(formatName('Blue USF Health'), 'Blue USF Health');
 });
+
+for (const [description, expectedDescription] of [
+  ['ESQUINA NO', 'Esquina N.O.'],
+  ['ESQUINA SE', 'Esquina S.E.'],
+  ['ESQUINA O', 'Esquina O'],
+  ['NO SUBEN PASAJEROS', 'No Suben Pasajeros'],
+  ['FRENTE AL CASINO', 'Frente al Casino'],
+  ['Opposite 10th St NW', 'Opposite 10th St NW'],
+] as const) {
+  test(`formats the description "${description}" as "${expectedDescription}"`, () => {
+    assert.equal(formatDescription(description), expectedDescription);
+  });
+}
 
 test('formatName changes only the case of a name', async () => {
   const capitals = fc.string({ unit: fc.constantFrom(..."ADELMCSTXYÑÉ19 .'-(&)"), maxLength: 30 });

@@ -15,6 +15,7 @@ const ABBREVIATIONS = createWordSet(
 const ACRONYMS = createWordSet('ne se us usa eeuu ymca');
 
 const ROMAN_NUMERAL_PATTERN = /^X{0,3}(IX|IV|V?I{0,3})$/;
+const FINAL_COMPASS_POINT_PATTERN = /(?<=^|\s)[NS][EOW]$/i;
 const VOWEL_PATTERN = /[AEIOUY]|[^A-Z]/;
 const WORD_PATTERN = /[\p{L}\p{M}\d]+(?:['’][\p{L}\p{M}]+)*/gu;
 
@@ -66,4 +67,15 @@ export function formatName(name: string): string {
     if (word !== word.toUpperCase()) return word;
     return isLowerCase ? lowerCaseWord : capitalizeWord(word);
   });
+}
+
+/**
+ * Converts a description that is written in capitals to title case. A final compass point becomes
+ * initials, as in "Esquina N.O.", because a speech synthesizer reads "NO", "SO" and "SE" as words.
+ */
+export function formatDescription(description: string): string {
+  if (description !== description.toUpperCase()) return formatName(description);
+  return formatName(description).replace(FINAL_COMPASS_POINT_PATTERN, (compassPoint) =>
+    compassPoint.toUpperCase().replace(/./g, '$&.'),
+  );
 }

@@ -2,7 +2,7 @@ import { isSignNumber, normalizeSearchText, type Point, type Station } from '@oc
 import type { TimetableStop } from '@ochava/engine/timetable/timetable-data.ts';
 
 import type { GtfsRow } from './gtfs-row.ts';
-import { formatName } from './name-case.ts';
+import { formatDescription, formatName } from './name-case.ts';
 import { type Columns, type GtfsFeed, readTable } from './read-table.ts';
 
 const STOPS_TABLE = {
@@ -50,18 +50,21 @@ function readPoint(row: GtfsRow, columns: StopColumns): Point {
 
 function readLocation(row: GtfsRow, columns: StopColumns, id: string): TimetableStop {
   const code = row.getText(columns.stop_code);
-  const name = row.getName(columns.stop_name);
+  const name = formatName(row.getName(columns.stop_name));
   const description = row.getName(columns.stop_desc);
+  const hasDescription = !['', normalizeSearchText(name)].includes(
+    normalizeSearchText(description),
+  );
   const platformCode = row.getName(columns.platform_code);
   const wheelchairAccess = row.getWheelchairAccess(columns.wheelchair_boarding);
   return {
     id,
     code: code || id,
-    name: formatName(name),
+    name,
     ...readPoint(row, columns),
     parentStationId: row.getText(columns.parent_station) || null,
     ...(!code && !isSignNumber(id) && { isCodeInternal: true }),
-    ...(description && description !== name && { description }),
+    ...(hasDescription && { description: formatDescription(description) }),
     ...(platformCode && { platformCode }),
     ...(wheelchairAccess && { wheelchairAccess }),
   };
