@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAlert } from '../../dev/fakes/fake-builders';
+import { buildAlert, buildArrival } from '../../dev/fakes/fake-builders';
+import { FAKE_LINES } from '../../dev/fakes/fake-city';
 import { pressControl, renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
@@ -30,8 +31,22 @@ describe('the timetable', () => {
     await renderApp(TIMETABLE_PATH);
 
     expect(
-      getSentence('Departures at 9:12, 9:32 and 9:52. The next one is at 9:52'),
+      getSentence('Departures at 9:12, 9:32 and 9:52. The next one is scheduled for 9:52'),
     ).toBeOnTheScreen();
+  });
+
+  test('a cancelled departure is not the next one', async () => {
+    const services = createTestServices();
+    services.transitApi.records.arrivals = [
+      buildArrival(FAKE_LINES[120], 11, { tripId: '120-0-14', status: 'cancelled' }),
+    ];
+
+    await renderApp(TIMETABLE_PATH, services);
+
+    expect(
+      getSentence('Departures at 9:12, 9:32 and 9:52. The 9:52 is cancelled'),
+    ).toBeOnTheScreen();
+    expect(getSentence(/The next one is scheduled for 10:12$/)).toBeOnTheScreen();
   });
 
   test("after midnight, it opens on the evening's last departures", async () => {
@@ -39,7 +54,9 @@ describe('the timetable', () => {
 
     expect(screen.getByRole('radio', { name: 'Yesterday' })).toBeChecked();
     expect(
-      getSentence('After midnight. Departures at 0:12 and 0:32. The next one is at 0:32'),
+      getSentence(
+        'After midnight. Departures at 0:12 and 0:32. The next one is scheduled for 0:32',
+      ),
     ).toBeOnTheScreen();
   });
 

@@ -1,3 +1,5 @@
+import type { ArrivalsResponse } from '@ochava/contract';
+
 import { expect } from '../browser/support/fixtures.ts';
 import { captureState } from './support/capture-state.ts';
 
@@ -7,6 +9,16 @@ const HOUR_ROW = { name: /(Departures at|Salidas a las) 10:/ };
 captureState('timetable', async ({ page }) => {
   await page.goto(TIMETABLE_PATH);
   await expect(page.getByRole('group', HOUR_ROW)).toBeAttached();
+});
+
+captureState('timetable-cancelled', async ({ page, apiBaseUrl }) => {
+  await page.route(`${apiBaseUrl}/arrivals?*`, async (route) => {
+    const response: ArrivalsResponse = await (await route.fetch()).json();
+    const arrivals = response.arrivals.map((arrival) => ({ ...arrival, status: 'cancelled' }));
+    await route.fulfill({ json: { ...response, arrivals } });
+  });
+  await page.goto(TIMETABLE_PATH);
+  await expect(page.getByRole('group', { name: /cancelled|cancelada/ }).first()).toBeAttached();
 });
 
 captureState('timetable-lines', async ({ page, selectText }) => {

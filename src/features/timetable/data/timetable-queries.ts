@@ -11,6 +11,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { useCity } from '@/core/api/city-context';
 import type { TransitApi } from '@/core/api/transit-api';
 import { useApiQuery } from '@/core/api/use-api-query';
+import { getArrivalsQuery } from '@/features/arrivals/data/arrivals-queries';
 import { unwrapStopResult } from '@/features/arrivals/data/timetable-change';
 
 import { addDaysToDate, findNextDeparture, getCityDate } from '../domain/service-day';
@@ -50,4 +51,20 @@ export function useCurrentServiceDate(
     enabled: toWallClock(now, timeZone).getUTCHours() < NIGHT_END_HOUR,
   })).data?.departures;
   return findNextDeparture(departures?.filter(isSelected) ?? [], now) ? yesterday : today;
+}
+
+/** Returns the cancelled trips among the stop's next arrivals. A null `serviceDate` fetches nothing. */
+export function useCancelledTripIds(
+  stop: StopReference,
+  serviceDate: string | null,
+): ReadonlySet<string> {
+  const response = useApiQuery((transitApi) => ({
+    ...getArrivalsQuery(transitApi, stop),
+    enabled: serviceDate !== null,
+  })).data;
+  return new Set(
+    response?.arrivals
+      .filter((arrival) => arrival.status === 'cancelled' && arrival.serviceDate === serviceDate)
+      .map(({ tripId }) => tripId),
+  );
 }

@@ -5,7 +5,17 @@ import {
   type StopTimetable,
   toWallClock,
 } from '@ochava/contract';
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  minutesInHour,
+} from 'date-fns/constants';
+
+/** A longer gap between two departures is a break in service. */
+const MAX_HEADWAY_MINUTES = 120;
+/** The fraction of a day's hours that must be outside breaks for the day to have a headway. */
+const MIN_REGULAR_SERVICE_RATIO = 0.7;
 
 /** The departures of one line toward one destination. */
 export interface LineDepartures {
@@ -21,6 +31,13 @@ export interface Headway {
   readonly maxMinutes: number;
   /** True if it describes the coming hour, and false if it describes the whole day. */
   readonly isCurrent: boolean;
+}
+
+/** The interval between two consecutive departures, in minutes since the epoch. */
+interface Gap {
+  readonly start: number;
+  readonly end: number;
+  readonly length: number;
 }
 
 export interface DepartureHour {
@@ -60,11 +77,7 @@ export function findNextDeparture(
   return departures.find(({ departureTime }) => Date.parse(departureTime) >= minuteStartMs);
 }
 
-/**
- * Returns the headways of the coming hour while the line runs, and otherwise the middle half of the
- * day's. Returns null for fewer than 3 distinct times, which have no regular headway.
- */
-export function calculateHeadway(departures: readonly Departure[], now: Date): Headway | null {
+function listGaps(departures: readonly Departure[]): Gap[] {
   const minutes = [
     ...new Set(
       departures.map(({ departureTime }) =>
@@ -72,18 +85,54 @@ export function calculateHeadway(departures: readonly Departure[], now: Date): H
       ),
     ),
   ];
-  const gaps = minutes.slice(1).map((end, index) => ({ start: minutes[index] ?? end, end }));
-  if (gaps.length < 2) return null;
+  return minutes.slice(1).map((end, index) => {
+    const start = minutes[index] ?? end;
+    return { start, end, length: end - start };
+  });
+}
 
+function isServiceBreak({ length }: Gap): boolean {
+  return length > MAX_HEADWAY_MINUTES;
+}
+
+function sumLengths(gaps: readonly Gap[]): number {
+  return gaps.reduce((sum, { length }) => sum + length, 0);
+}
+
+function calculateCurrentHeadway(upcomingGaps: readonly Gap[], nowMinute: number): Headway | null {
+  // A rider must not expect another vehicle after the last one before a break or the end of service.
+  const breakIndex = upcomingGaps.findIndex(isServiceBreak);
+  const regularGaps = breakIndex === -1 ? upcomingGaps : upcomingGaps.slice(0, breakIndex);
+  if (regularGaps.length < 2) return null;
+
+  const lengths = regularGaps
+    .filter(({ start }) => start < nowMinute + minutesInHour)
+    .map(({ length }) => length);
+  return { minMinutes: Math.min(...lengths), maxMinutes: Math.max(...lengths), isCurrent: true };
+}
+
+function calculateUsualHeadway(gaps: readonly Gap[]): Headway | null {
+  const regularGaps = gaps.filter((gap) => !isServiceBreak(gap));
+  const isIntermittent = sumLengths(regularGaps) < sumLengths(gaps) * MIN_REGULAR_SERVICE_RATIO;
+  if (regularGaps.length < 2 || isIntermittent) return null;
+
+  const lengths = regularGaps.map(({ length }) => length).sort((left, right) => left - right);
+  const trimCount = Math.floor(lengths.length / 4);
+  const middle = lengths.slice(trimCount, lengths.length - trimCount);
+  return { minMinutes: Math.min(...middle), maxMinutes: Math.max(...middle), isCurrent: false };
+}
+
+/**
+ * Returns the headways of the coming hour while the line runs, and otherwise the middle half of the
+ * day's. Returns null if the period has too few departures or too long a break.
+ */
+export function calculateHeadway(departures: readonly Departure[], now: Date): Headway | null {
+  const gaps = listGaps(departures);
   const nowMinute = now.getTime() / millisecondsInMinute;
-  const isCurrent = gaps.some(({ start, end }) => start <= nowMinute && nowMinute < end);
-  const lengths = gaps
-    .filter(({ start, end }) => !isCurrent || (end > nowMinute && start < nowMinute + 60))
-    .map(({ start, end }) => end - start)
-    .sort((left, right) => left - right);
-  const trimCount = isCurrent ? 0 : Math.floor(lengths.length / 4);
-  const keptLengths = lengths.slice(trimCount, lengths.length - trimCount);
-  return { minMinutes: Math.min(...keptLengths), maxMinutes: Math.max(...keptLengths), isCurrent };
+  const currentIndex = gaps.findIndex(({ start, end }) => start <= nowMinute && nowMinute < end);
+  return currentIndex === -1
+    ? calculateUsualHeadway(gaps)
+    : calculateCurrentHeadway(gaps.slice(currentIndex), nowMinute);
 }
 
 /** Groups departures by clock hour. The hours after midnight follow the evening of `serviceDate`. */

@@ -14,6 +14,7 @@ import { AppText } from '@/core/components/app-text';
 import { CityTimeNote } from '@/core/components/city-time-note';
 import { useDisplayMetrics, useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import type { ColorName } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
 import { RADII, SPACING } from '@/core/theme/tokens';
 
@@ -27,6 +28,7 @@ interface HourRowProps {
   readonly hour: DepartureHour;
   readonly next: Departure | undefined;
   readonly isPast: (departure: Departure) => boolean;
+  readonly isCancelled: (departure: Departure) => boolean;
   readonly onLayout?: (event: LayoutChangeEvent) => void;
 }
 
@@ -34,6 +36,7 @@ function HourRow({
   hour: { hour, isAfterMidnight, departures },
   next,
   isPast,
+  isCancelled,
   onLayout,
 }: HourRowProps): ReactNode {
   const { t, formatClockTime, formatList } = useFormatters();
@@ -43,14 +46,24 @@ function HourRow({
   const sentences = [
     isAfterMidnight && t('timetable.afterMidnight'),
     t('timetable.spoken.hour', { times }),
+    ...departures
+      .filter(isCancelled)
+      .map(({ departureTime }) =>
+        t('timetable.spoken.cancelled', { time: formatClockTime(departureTime) }),
+      ),
     next &&
       departures.includes(next) &&
       t('timetable.spoken.next', { time: formatClockTime(next.departureTime) }),
   ];
 
+  function getMinuteColor(departure: Departure): ColorName {
+    if (departure === next) return 'onPrimary';
+    if (isCancelled(departure)) return 'danger';
+    return isPast(departure) ? 'textSecondary' : 'text';
+  }
+
   function renderMinute(departure: Departure): ReactNode {
     const isNext = departure === next;
-    const color = isPast(departure) ? 'textSecondary' : 'text';
     return (
       <View
         key={`${departure.tripId} ${departure.departureTime}`}
@@ -59,8 +72,8 @@ function HourRow({
         <AppText
           variant="secondary"
           weight={isNext ? 'bold' : undefined}
-          color={isNext ? 'onPrimary' : color}
-          style={styles.digits}
+          color={getMinuteColor(departure)}
+          style={[styles.digits, isCancelled(departure) && styles.cancelled]}
         >
           {formatClockTime(departure.departureTime).slice(-2)}
         </AppText>
@@ -94,6 +107,7 @@ interface HourListProps extends PropsWithChildren {
   readonly departures: readonly Departure[];
   readonly serviceDate: string;
   readonly isCurrentDay: boolean;
+  readonly cancelledTripIds: ReadonlySet<string>;
   readonly now: Date;
 }
 
@@ -103,6 +117,7 @@ export function HourList({
   departures,
   serviceDate,
   isCurrentDay,
+  cancelledTripIds,
   now,
   children,
 }: HourListProps): ReactNode {
@@ -116,7 +131,9 @@ export function HourList({
   const listKey = `${serviceDate} ${departures[0]?.tripId}`;
   const hours = groupByHour(departures, serviceDate, timeZone);
   const firstNightHour = hours.find(({ isAfterMidnight }) => isAfterMidnight);
-  const next = isCurrentDay ? findNextDeparture(departures, now) : undefined;
+  const isCancelled = ({ tripId }: Departure): boolean => cancelledTripIds.has(tripId);
+  const runningDepartures = departures.filter((departure) => !isCancelled(departure));
+  const next = isCurrentDay ? findNextDeparture(runningDepartures, now) : undefined;
   const initialHour = hours.find((hour) => next && hour.departures.includes(next)) ?? hours[0];
   const isPast = (departure: Departure): boolean =>
     isCurrentDay && !findNextDeparture([departure], now);
@@ -157,6 +174,7 @@ export function HourList({
             hour={hour}
             next={next}
             isPast={isPast}
+            isCancelled={isCancelled}
             onLayout={hour === initialHour ? scrollToRow : undefined}
           />,
         ])}
@@ -175,5 +193,6 @@ const styles = StyleSheet.create({
   minutes: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   minute: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderRadius: RADII.badge },
   digits: { fontVariant: ['tabular-nums'] },
+  cancelled: { textDecorationLine: 'line-through' },
   midnight: { paddingTop: SPACING.md },
 });

@@ -16,7 +16,11 @@ import { Screen } from '@/core/components/screen';
 import { SPACING } from '@/core/theme/tokens';
 import { useStarredLines } from '@/features/arrivals/data/use-starred-lines';
 
-import { getStopTimetableQuery, useCurrentServiceDate } from '../data/timetable-queries';
+import {
+  getStopTimetableQuery,
+  useCancelledTripIds,
+  useCurrentServiceDate,
+} from '../data/timetable-queries';
 import { groupDepartures, type LineDepartures } from '../domain/service-day';
 import { DateSelector } from './_date-selector';
 import { DaySummary } from './_day-summary';
@@ -55,6 +59,8 @@ export function StopTimetable({ stop }: { readonly stop: Stop }): ReactNode {
     ({ lineId }) => !selection.lineId || lineId === selection.lineId,
   );
   const date = selectedDate ?? currentDate;
+  const isCurrentDay = date === currentDate;
+  const cancelledTripIds = useCancelledTripIds(stop, isCurrentDay ? date : null);
   const query = useApiQuery((transitApi) => getStopTimetableQuery(transitApi, stop, date));
   const timetable = query.data;
   const groups = useMemo(() => (timetable ? groupDepartures(timetable) : []), [timetable]);
@@ -109,7 +115,8 @@ export function StopTimetable({ stop }: { readonly stop: Stop }): ReactNode {
         header={header}
         departures={group?.departures ?? []}
         serviceDate={date}
-        isCurrentDay={date === currentDate}
+        isCurrentDay={isCurrentDay}
+        cancelledTripIds={cancelledTripIds}
         now={now}
       >
         <QueryContent isCompact query={query}>
