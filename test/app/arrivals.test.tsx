@@ -214,7 +214,7 @@ describe('the arrivals of a stop', () => {
 describe('a failing connection', () => {
   test.each([
     ['unreachable', 'No connection'],
-    ['refusing', 'The service is not available'],
+    ['refusing', 'The server is not available'],
     ['slow', 'This is taking too long'],
   ] as const)(
     'in network mode %s, the cached rows stay under a retry banner',

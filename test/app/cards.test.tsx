@@ -97,7 +97,7 @@ describe('refreshing', () => {
     await restartWithNetworkMode('refusing');
 
     expect(
-      screen.getByRole('button', { name: 'The service is not available. Retry' }),
+      screen.getByRole('button', { name: 'The server is not available. Retry' }),
     ).toBeVisible();
     expect(screen.getByText('$24.50')).toBeVisible();
   });

@@ -93,12 +93,12 @@ describe('recovery without a press', () => {
     services.networkMonitor.setMode('refusing');
     await renderApp('/fares', services);
     await advanceTime(2000);
-    expect(screen.getByText('The service is not available')).toBeOnTheScreen();
+    expect(screen.getByText('The server is not available')).toBeOnTheScreen();
 
     await setNetworkMode(services, 'online');
     await advanceTime(15_000);
 
-    expect(screen.queryByText('The service is not available')).not.toBeOnTheScreen();
+    expect(screen.queryByText('The server is not available')).not.toBeOnTheScreen();
   });
 });
 

@@ -226,7 +226,7 @@ describe('news', () => {
     const { services } = await renderApp('/news', createServicesWithNews(25));
     await setNetworkMode(services, 'refusing');
     await pressControl('Show older news');
-    expect(screen.getByRole('alert', { name: 'The service is not available' })).toBeOnTheScreen();
+    expect(screen.getByRole('alert', { name: 'The server is not available' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Item 0, Today' })).toBeOnTheScreen();
   });
 

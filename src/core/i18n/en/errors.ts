@@ -1,8 +1,8 @@
 export const errors = {
   offline: 'No connection',
   timeout: 'This is taking too long',
-  refused: 'The service is not available',
-  invalidResponse: 'The service sent an unexpected answer',
+  refused: 'The server is not available',
+  invalidResponse: 'The server sent an unexpected answer',
   timetableExpired: 'The saved timetable has expired',
   connectToUpdate: 'It does not cover this day. Connect to get the current one.',
   rateLimited: 'Too many attempts. Try again later',

@@ -3,8 +3,8 @@ import type { errors as english } from '../en/errors';
 export const errors: typeof english = {
   offline: 'Sin conexión',
   timeout: 'Está tardando demasiado',
-  refused: 'El servicio no está disponible',
-  invalidResponse: 'El servicio envió una respuesta inesperada',
+  refused: 'El servidor no está disponible',
+  invalidResponse: 'El servidor envió una respuesta inesperada',
   timetableExpired: 'Los horarios guardados vencieron',
   connectToUpdate: 'No incluyen este día. Conéctate para recibir los actuales.',
   rateLimited: 'Demasiados intentos. Prueba más tarde',
