@@ -33,7 +33,7 @@ export function CompactArrivalRow({ group, isStarred }: CompactArrivalRowProps):
   const isCutElsewhere = !group.closure && group.alerts[0]?.kind === 'cut';
   const SourceIcon = next?.isRealtime ? Radio : Clock;
 
-  return (
+  const row = (
     <View style={isLargeText ? styles.stackedRow : styles.row}>
       <LineBadge line={group.line} />
       <View style={isLargeText ? styles.stackedTexts : styles.texts}>
@@ -49,9 +49,6 @@ export function CompactArrivalRow({ group, isStarred }: CompactArrivalRowProps):
           {isStarred && <StarredMark />}
         </View>
         {(group.closure || !next) && <ArrivalTags group={group} />}
-        {next && isCutElsewhere && (
-          <Tag {...ALERT_KIND_STYLES.cut} text={t('transit.cutElsewhere')} />
-        )}
       </View>
       {next && (
         <View style={styles.group}>
@@ -69,11 +66,19 @@ export function CompactArrivalRow({ group, isStarred }: CompactArrivalRowProps):
       )}
     </View>
   );
+  if (!next || !isCutElsewhere) return row;
+  return (
+    <View style={styles.rowWithTag}>
+      {row}
+      <Tag {...ALERT_KIND_STYLES.cut} text={t('transit.cutElsewhere')} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 40 },
   stackedRow: { alignItems: 'flex-start', gap: SPACING.xs, paddingVertical: SPACING.xs },
+  rowWithTag: { paddingBottom: SPACING.xs },
   texts: { flex: 1 },
   stackedTexts: { alignSelf: 'stretch' },
   group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

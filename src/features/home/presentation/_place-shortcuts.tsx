@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { IconButton } from '@/core/components/icon-button';
 import { IconCircle } from '@/core/components/icon-circle';
+import { ListRow } from '@/core/components/list-row';
 import { Touchable } from '@/core/components/touchable';
 import { useIsLargeText } from '@/core/device/display-metrics';
 import { getPlanHref } from '@/core/navigation/hrefs';
@@ -44,7 +45,7 @@ function Shortcut(props: ShortcutProps): ReactNode {
       label={`${title}, ${spokenDetail}`}
       hint={hint}
       onPress={onPress}
-      style={[styles.shortcut, isLargeText ? styles.stackedShortcut : styles.fill]}
+      style={[styles.shortcut, !isLargeText && styles.fill]}
     >
       <IconCircle {...SAVED_PLACE_STYLES[kind]} size={32} />
       <View style={styles.fill}>
@@ -82,19 +83,32 @@ function SavedPlaceShortcut({ place }: { readonly place: SavedPlace }): ReactNod
   );
 }
 
-/** Shows the first saved places. A free position offers to set Home or Work. */
+/**
+ * Shows the first saved places. A free position offers to set Home or Work, except with large text,
+ * where those offers would push the arrivals off the screen.
+ */
 export function PlaceShortcuts(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const places = useSavedPlaces();
-  const visiblePlaces = places.slice(0, SHORTCUT_COUNT);
-  const unsavedKinds = listUnsavedKinds(places).slice(0, SHORTCUT_COUNT - visiblePlaces.length);
+  const shortcuts = places
+    .slice(0, SHORTCUT_COUNT)
+    .map((place) => <SavedPlaceShortcut key={place.id} place={place} />);
+  const unsavedKinds = listUnsavedKinds(places).slice(0, SHORTCUT_COUNT - shortcuts.length);
+  const openSavedPlaces = (): void => router.navigate('/places');
 
+  if (isLargeText) {
+    return (
+      <View style={styles.stack}>
+        {shortcuts}
+        <ListRow title={t('savedPlaces.title')} onPress={openSavedPlaces} />
+      </View>
+    );
+  }
   return (
-    <View style={[styles.row, useIsLargeText() && styles.stackedRow]}>
-      {visiblePlaces.map((place) => (
-        <SavedPlaceShortcut key={place.id} place={place} />
-      ))}
+    <View style={styles.row}>
+      {shortcuts}
       {unsavedKinds.map((kind) => (
         <Shortcut
           key={kind}
@@ -108,7 +122,7 @@ export function PlaceShortcuts(): ReactNode {
         icon={places.length > SHORTCUT_COUNT ? Ellipsis : Plus}
         variant="muted"
         label={t('savedPlaces.title')}
-        onPress={() => router.navigate('/places')}
+        onPress={openSavedPlaces}
       />
     </View>
   );
@@ -116,13 +130,12 @@ export function PlaceShortcuts(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingLeft: SPACING.xs },
-  stackedRow: { flexDirection: 'column', alignItems: 'flex-end' },
+  stack: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
   shortcut: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     minHeight: MIN_TOUCH_TARGET,
   },
-  stackedShortcut: { alignSelf: 'stretch' },
   fill: { flex: 1 },
 });

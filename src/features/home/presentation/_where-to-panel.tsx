@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { Panel } from '@/core/components/panel';
 import { Touchable } from '@/core/components/touchable';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, MIN_TOUCH_TARGET, RADII, SPACING } from '@/core/theme/tokens';
 
@@ -17,6 +18,7 @@ export function WhereToPanel(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   return (
     <Panel style={styles.panel}>
       <Touchable
@@ -24,12 +26,14 @@ export function WhereToPanel(): ReactNode {
         onPress={() => router.navigate('/plan')}
         style={[styles.field, { backgroundColor: colors.background }]}
       >
-        <Search size={ICON_SIZES.medium} color={colors.primary} />
+        {!isLargeText && <Search size={ICON_SIZES.medium} color={colors.primary} />}
         <View style={styles.texts}>
           <AppText variant="headline">{t('planning.endpoints.destination.prompt')}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('planning.title')}
-          </AppText>
+          {!isLargeText && (
+            <AppText variant="caption" color="textSecondary">
+              {t('planning.title')}
+            </AppText>
+          )}
         </View>
       </Touchable>
       <PlaceShortcuts />

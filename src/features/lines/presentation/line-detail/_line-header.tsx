@@ -28,31 +28,34 @@ export function LineHeader({ route, onDirectionChange }: LineHeaderProps): React
   const { title } = describeLine(line);
   const { isLineStarred, toggleLineStar } = useStarredLines();
 
+  const texts = (
+    <View style={styles.texts}>
+      <ScreenTitle
+        variant={title === line.longName ? 'headline' : 'secondary'}
+        weight="bold"
+        aria-label={`${t('transit.line', { line: line.shortName })}, ${title}`}
+      >
+        {title}
+      </ScreenTitle>
+      <View style={styles.facts}>
+        <Tag text={t('lines.stopCount', { count: direction.stopIds.length })} />
+        {vehicles.length > 0 && (
+          <Tag
+            icon={Radio}
+            tone="primary"
+            text={t('lines.vehicleCount', { count: vehicles.length })}
+          />
+        )}
+      </View>
+    </View>
+  );
   return (
     <View style={styles.header}>
-      <View style={isLargeText ? styles.stackedTitleRow : styles.titleRow}>
+      <View style={styles.titleRow}>
         <View aria-hidden>
           <LineBadge line={line} />
         </View>
-        <View style={styles.texts}>
-          <ScreenTitle
-            variant={title === line.longName ? 'headline' : 'secondary'}
-            weight="bold"
-            aria-label={`${t('transit.line', { line: line.shortName })}, ${title}`}
-          >
-            {title}
-          </ScreenTitle>
-          <View style={styles.facts}>
-            <Tag text={t('lines.stopCount', { count: direction.stopIds.length })} />
-            {vehicles.length > 0 && (
-              <Tag
-                icon={Radio}
-                tone="primary"
-                text={t('lines.vehicleCount', { count: vehicles.length })}
-              />
-            )}
-          </View>
-        </View>
+        {!isLargeText && texts}
         <LineStarButton
           line={line}
           variant="muted"
@@ -60,6 +63,7 @@ export function LineHeader({ route, onDirectionChange }: LineHeaderProps): React
           onPress={() => toggleLineStar(line)}
         />
       </View>
+      {isLargeText && texts}
       {line.directions.length > 1 && (
         <SegmentedControl
           label={t('lines.direction')}
@@ -77,8 +81,12 @@ export function LineHeader({ route, onDirectionChange }: LineHeaderProps): React
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  stackedTitleRow: { alignItems: 'flex-start', gap: SPACING.sm },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
   texts: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
 });
