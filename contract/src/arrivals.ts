@@ -79,6 +79,10 @@ const stopArrivalsSchema = z.object({
   boardingStop: stopReferenceSchema
     .nullable()
     .describe('Where to board the lines of a drop-off stop'),
+  isUnpublished: z
+    .boolean()
+    .optional()
+    .describe('True if `arrivals` is empty and the timetable does not cover the next 24 hours'),
 });
 export type StopArrivals = z.infer<typeof stopArrivalsSchema>;
 

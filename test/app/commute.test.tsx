@@ -135,7 +135,7 @@ describe('the list of stops', () => {
 
     expect(screen.getByText(/^Stops near Maritime Museum/)).toBeOnTheScreen();
     expect(screen.getAllByRole('button', { name: /, Stop \d+/ })[0]).toHaveAccessibleName(
-      /^Independence Park/,
+      /^Independence Park, Stop 4516, \d+ meters from there\./,
     );
   });
 
@@ -172,6 +172,20 @@ describe("a stop's rows", () => {
     await pressControl('Boarding stop, 100 m away');
 
     expect(app.getPathname()).toBe('/stops/4516');
+  });
+
+  test('a stop without a published timetable does not claim that nothing leaves', async () => {
+    const services = createServices(() => ({ arrivals: [] }));
+    const { getArrivals } = services.transitApi;
+    jest
+      .spyOn(services.transitApi, 'getArrivals')
+      .mockImplementation((stopId) =>
+        getArrivals(stopId).map((response) => ({ ...response, isUnpublished: true })),
+      );
+
+    await renderApp('/stops/4512', services);
+
+    expect(screen.getByText(/has not published a timetable/)).toBeOnTheScreen();
   });
 
   test('the following times have one unit', async () => {

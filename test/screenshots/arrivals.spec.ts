@@ -137,6 +137,12 @@ captureState('stop-no-arrivals', async ({ page, apiBaseUrl, selectText }) => {
   await expect(page.getByText(selectText('No arrivals', 'Sin llegadas'))).toBeVisible();
 });
 
+captureState('stop-unpublished', async ({ page, apiBaseUrl, selectText }) => {
+  await routeEmptyArrivals(page, apiBaseUrl, { isUnpublished: true });
+  await page.goto('/stops/4512');
+  await expect(page.getByText(selectText('has not published', 'no publicó'))).toBeVisible();
+});
+
 captureState('stop-drop-off', async ({ page, apiBaseUrl, selectText }) => {
   const boardingStop = { id: '4498', code: '4498', name: 'Oak St', lat: 41.5, lon: -90.5 };
   await routeEmptyArrivals(page, apiBaseUrl, { isDropOffOnly: true, boardingStop });

@@ -17,7 +17,7 @@ import {
   toArrival,
 } from './stop-visits.ts';
 import type { Timetable } from './timetable.ts';
-import { MILLISECONDS_PER_DAY, type ServiceDay } from './timetable-calendar.ts';
+import { isDayPublished, MILLISECONDS_PER_DAY, type ServiceDay } from './timetable-calendar.ts';
 import { findVisitChange } from './timetable-realtime.ts';
 
 const ARRIVALS_PER_GROUP = 3;
@@ -165,6 +165,11 @@ function selectFirstArrivals(arrivals: Arrival[], maxCount: number): Arrival[] {
     });
 }
 
+function isWindowPublished({ state, serviceDays }: VisitSearch): boolean {
+  const lastDay = serviceDays.at(-1);
+  return lastDay !== undefined && isDayPublished(state.timetable.data.services, lastDay.dayNumber);
+}
+
 function findStopArrivals(stopId: string, search: VisitSearch): StopArrivals | undefined {
   const { timetable } = search.state;
   const stopCalls = findStopCalls(timetable, stopId);
@@ -190,6 +195,7 @@ function findStopArrivals(stopId: string, search: VisitSearch): StopArrivals | u
     ),
     isDropOffOnly,
     boardingStop: isDropOffOnly ? findBoardingStop(timetable, stopCalls) : null,
+    ...(arrivals.length === 0 && !isWindowPublished(search) && { isUnpublished: true }),
   };
 }
 

@@ -2,7 +2,7 @@ import { type Departure, type StopTimetable, toWallClock } from '@ochava/contrac
 
 import { findStopCalls } from './stop-calls.ts';
 import type { Timetable } from './timetable.ts';
-import { parseServiceDate, type ServiceDay } from './timetable-calendar.ts';
+import { isDayPublished, parseServiceDate, type ServiceDay } from './timetable-calendar.ts';
 
 interface StopTimetableQuery {
   /** The id of a stop or of a parent station. */
@@ -28,15 +28,6 @@ function listCallDepartures(timetable: Timetable, call: number, day: ServiceDay)
   }));
 }
 
-/** Returns true if the feed has service both on or before and on or after `dayNumber`. */
-function isDayPublished({ data }: Timetable, dayNumber: number): boolean {
-  const boundaries = data.services.flatMap((service) => [
-    ...(service.weekdays.length > 0 ? [service.firstDayNumber, service.lastDayNumber] : []),
-    ...service.addedDayNumbers,
-  ]);
-  return boundaries.some((day) => day <= dayNumber) && boundaries.some((day) => day >= dayNumber);
-}
-
 /**
  * Lists the scheduled departures of one service day in time order, including those after midnight.
  * Returns undefined if no stop or station has the id `stopId`.
@@ -55,7 +46,7 @@ export function findStopTimetable(
   const departures = stopCalls.boardingCalls
     .flatMap((call) => listCallDepartures(timetable, call, day))
     .sort((left, right) => Date.parse(left.departureTime) - Date.parse(right.departureTime));
-  const isPublished = isDayPublished(timetable, day.dayNumber);
+  const isPublished = isDayPublished(timetable.data.services, day.dayNumber);
   const lines = new Set(
     stopCalls.boardingCalls.map(
       (call) => timetable.getPatternLine(timetable.getCallPattern(call)).summary,

@@ -39,6 +39,15 @@ export function isServiceActive(service: Service, dayNumber: number): boolean {
   return weekday !== undefined && service.weekdays.includes(weekday);
 }
 
+/** Returns true if the feed has service both on or before and on or after `dayNumber`. */
+export function isDayPublished(services: readonly Service[], dayNumber: number): boolean {
+  const boundaries = services.flatMap((service) => [
+    ...(service.weekdays.length > 0 ? [service.firstDayNumber, service.lastDayNumber] : []),
+    ...service.addedDayNumbers,
+  ]);
+  return boundaries.some((day) => day <= dayNumber) && boundaries.some((day) => day >= dayNumber);
+}
+
 export function createServiceDay(
   dayNumber: number,
   { timeZone, services }: { readonly timeZone: string; readonly services: readonly Service[] },

@@ -41,10 +41,11 @@ export function formatProximity(
 /** Returns the reason why a stop has no upcoming arrival to show. */
 export function describeNoArrivals(
   { t }: Formatters,
-  { arrivals, isDropOffOnly, boardingStop }: StopArrivals,
+  { arrivals, isDropOffOnly, boardingStop, isUnpublished }: StopArrivals,
 ): string {
   if (arrivals.length > 0) return t('arrivals.cacheExpiredMessage');
-  if (!isDropOffOnly) return t('arrivals.noArrivalsMessage');
+  if (!isDropOffOnly)
+    return t(isUnpublished ? 'arrivals.unpublishedMessage' : 'arrivals.noArrivalsMessage');
   return boardingStop
     ? t('arrivals.dropOff.boardElsewhere', { name: boardingStop.name })
     : t('arrivals.dropOff.message');

@@ -74,6 +74,14 @@ describe('stop service routes', () => {
       assert.deepEqual((await getJson('/arrivals?stopId=A', [cut])).arrivalsAfterClosure, []);
     });
 
+    test('distinguishes a day without service from one outside the calendar', async () => {
+      const saturday = await getJson('/arrivals?stopId=A&startTime=2026-06-06T08:00:00Z');
+      const laterDay = await getJson('/arrivals?stopId=A&startTime=2100-01-01T08:00:00Z');
+
+      assert.deepEqual([saturday.arrivals, saturday.isUnpublished], [[], undefined]);
+      assert.deepEqual([laterDay.arrivals, laterDay.isUnpublished], [[], true]);
+    });
+
     test("a drop-off stop names its line's boarding stop, not a nearer stop of another line", async () => {
       const timetable = buildTimetable(
         { 120: ['A 08:05, End 08:10', 'Start 08:15, A 08:20'], 130: 'Other 08:00, A 08:05' },

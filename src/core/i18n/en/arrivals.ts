@@ -12,6 +12,8 @@ export const arrivals = {
   unknownStopMessage: 'The timetable has no stop {{code}}. Check the number on the sign.',
   noArrivalsTitle: 'No arrivals',
   noArrivalsMessage: 'Nothing leaves from this stop in the next 24 hours.',
+  unpublishedMessage:
+    'The city has not published a timetable for the next 24 hours. Lines may still run.',
   cacheExpiredTitle: 'No current times',
   cacheExpiredMessage: 'The saved arrivals have passed. Reconnect to see the next ones.',
   openStopHint: 'Shows the arrivals at this stop',
@@ -23,6 +25,7 @@ export const arrivals = {
   planTripHere: 'Go here',
   viewLine: 'Route',
   nearPlace: 'Stops near {{name}}',
+  distanceFromPlace: '{{distance}} from there',
   nearOtherPlaces: 'See the stops near',
   moreLines_one: '1 more line',
   moreLines_other: '{{count}} more lines',

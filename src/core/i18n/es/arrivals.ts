@@ -14,6 +14,8 @@ export const arrivals: typeof english = {
   unknownStopMessage: 'No existe la parada {{code}}. Revisa el número del cartel.',
   noArrivalsTitle: 'Sin llegadas',
   noArrivalsMessage: 'No hay salidas desde esta parada en las próximas 24 horas.',
+  unpublishedMessage:
+    'La ciudad no publicó horarios para las próximas 24 horas. Puede que haya servicio.',
   cacheExpiredTitle: 'Sin horarios actuales',
   cacheExpiredMessage: 'Las llegadas guardadas ya pasaron. Conéctate para ver las próximas.',
   openStopHint: 'Muestra las llegadas a esta parada',
@@ -25,6 +27,7 @@ export const arrivals: typeof english = {
   planTripHere: 'Ir aquí',
   viewLine: 'Recorrido',
   nearPlace: 'Paradas cerca de {{name}}',
+  distanceFromPlace: 'a {{distance}} de allí',
   nearOtherPlaces: 'Ver las paradas cerca de',
   moreLines_one: '1 línea más',
   moreLines_other: '{{count}} líneas más',

@@ -11,15 +11,15 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { getStopHref } from '@/core/navigation/hrefs';
 import { describeNoArrivals } from '@/core/transit/stop-messages';
 
-/** The state of a stop that has no row: its cache has expired, it is drop-off only, or nothing runs. */
+/** The state of a stop that has no row: its times are unknown, it is drop-off only, or nothing runs. */
 export function NoArrivals({ response }: { readonly response: StopArrivals }): ReactNode {
   const formatters = useFormatters();
   const { t, formatDistance } = formatters;
   const router = useRouter();
-  const { stop, arrivals, isDropOffOnly, boardingStop } = response;
+  const { stop, arrivals, isDropOffOnly, boardingStop, isUnpublished } = response;
   const sharedProps = { isCompact: true, message: describeNoArrivals(formatters, response) };
 
-  if (arrivals.length > 0) {
+  if (arrivals.length > 0 || (isUnpublished && !isDropOffOnly)) {
     return (
       <EmptyState
         {...sharedProps}

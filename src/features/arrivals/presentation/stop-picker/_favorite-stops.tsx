@@ -22,20 +22,24 @@ interface FavoriteStopsProps {
   readonly getDepartures: (stop: Stop) => StopDepartures | undefined;
 }
 
+export function NoFavoritesBanner(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      tone="neutral"
+      icon={Star}
+      title={t('arrivals.favorites.emptyTitle')}
+      message={t('arrivals.favorites.emptyMessage')}
+    />
+  );
+}
+
 export function FavoriteStops({ favorites, getDepartures }: FavoriteStopsProps): ReactNode {
   const { t } = useTranslation();
   const [editedFavorite, setEditedFavorite] = useState<FavoriteStop | null>(null);
 
-  if (favorites.length === 0) {
-    return (
-      <Banner
-        tone="neutral"
-        icon={Star}
-        title={t('arrivals.favorites.emptyTitle')}
-        message={t('arrivals.favorites.emptyMessage')}
-      />
-    );
-  }
+  if (favorites.length === 0) return null;
+
   return (
     <>
       <SectionHeading title={t('arrivals.favorites.title')} />

@@ -1,4 +1,4 @@
-import { calculateDistanceMeters, type Stop } from '@ochava/contract';
+import { calculateDistanceMeters, type Point, type Stop } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -27,8 +27,31 @@ interface StopCardProps {
   readonly label?: string;
   /** Undefined while they are unknown. */
   readonly departures: StopDepartures | undefined;
+  /** The searched place, from which the distance is measured instead of from the rider. */
+  readonly place?: Point | null;
   /** A separate icon button beside the title. */
   readonly action?: ReactNode;
+}
+
+/** Returns null if there is no `place` and the rider's location is unknown. */
+function useDistanceTexts(
+  stop: Stop,
+  place: StopCardProps['place'],
+): { readonly short: string; readonly spoken: string } | null {
+  const formatters = useFormatters();
+  const { t, formatDistance, formatSpokenDistance } = formatters;
+  const { walkSpeed } = useTripOptions();
+  const location = useStore(useAppCore().locationStore, (state) => state.location);
+  const origin = place ?? location;
+  if (!origin) return null;
+
+  const distanceM = calculateDistanceMeters(origin, stop);
+  const spoken = formatSpokenDistance(distanceM);
+  if (!place) return { short: formatProximity(formatters, distanceM, walkSpeed), spoken };
+  return {
+    short: t('arrivals.distanceFromPlace', { distance: formatDistance(distanceM) }),
+    spoken: t('arrivals.distanceFromPlace', { distance: spoken }),
+  };
 }
 
 /** A stop with the next departures of its first lines, as one control that opens the stop. */
@@ -36,21 +59,18 @@ export function StopCard({
   stop,
   label = stop.name,
   departures,
+  place,
   action,
 }: StopCardProps): ReactNode {
   const formatters = useFormatters();
-  const { walkSpeed } = useTripOptions();
-  const { t, formatSpokenDistance } = formatters;
+  const { t } = formatters;
   const router = useRouter();
-  const location = useStore(useAppCore().locationStore, (state) => state.location);
-  const distanceM = location && calculateDistanceMeters(location, stop);
+  const distance = useDistanceTexts(stop, place);
   const details = [label !== stop.name && stop.name, ...listStopDetails(formatters, stop)];
   const count = (departures?.groups.length ?? 0) - ROW_COUNT;
   const moreText = count > 0 && t('arrivals.moreLines', { count });
   const spokenParts = [
-    [label, ...details, distanceM !== null && formatSpokenDistance(distanceM)]
-      .filter(Boolean)
-      .join(', ') + '.',
+    [label, ...details, distance?.spoken].filter(Boolean).join(', ') + '.',
     departures && describeStopDepartures(formatters, departures, ROW_COUNT),
     moreText,
   ];
@@ -71,9 +91,7 @@ export function StopCard({
             {label}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {[...details, distanceM !== null && formatProximity(formatters, distanceM, walkSpeed)]
-              .filter(Boolean)
-              .join(' · ')}
+            {[...details, distance?.short].filter(Boolean).join(' · ')}
           </AppText>
         </View>
         {departures && <StopDepartureRows departures={departures} rowCount={ROW_COUNT} />}

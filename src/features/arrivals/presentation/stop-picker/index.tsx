@@ -5,7 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useCity } from '@/core/api/city-context';
 import { getLinesQuery, getStopsQuery } from '@/core/api/city-queries';
@@ -25,12 +25,13 @@ import { SectionHeading } from '@/core/components/section-heading';
 import { StopRow } from '@/core/components/stop-row';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { getStopHref } from '@/core/navigation/hrefs';
+import { SPACING } from '@/core/theme/tokens';
 
 import { findBatchEntry, getArrivalsBatchQuery } from '../../data/arrivals-queries';
 import { useArrivalGrouping } from '../../data/use-arrival-grouping';
 import { useNearbyStops } from '../../data/use-nearby-stops';
 import { useResolvedFavorites } from '../../data/use-resolved-favorites';
-import { FavoriteStops } from './_favorite-stops';
+import { FavoriteStops, NoFavoritesBanner } from './_favorite-stops';
 import { StopCard } from './_stop-card';
 import { usePlaceMatches } from './use-place-matches';
 import { useStopMarkers } from './use-stop-markers';
@@ -57,14 +58,15 @@ export function StopPickerScreen(): ReactNode {
   const places = usePlaceMatches(query.trim(), location);
   // A query that matches no stop lists the stops near its best place.
   const searchedPlace = matchingStops.length === 0 ? places?.[0] : undefined;
-  const areaPlace = isSearching ? searchedPlace : !mapCenter && selectedPlace;
+  const centeredPlace = mapCenter ? null : selectedPlace;
+  const areaPlace = isSearching ? searchedPlace : centeredPlace;
   const isListingMatches = isSearching && !searchedPlace;
-  const nearbyStops = useNearbyStops(areaPlace || (mapCenter ?? location));
+  const nearbyStops = useNearbyStops(areaPlace ?? mapCenter ?? location);
   const listedStops: readonly Stop[] | undefined = isListingMatches ? matchingStops : nearbyStops;
   const markers = useStopMarkers(listedStops, cityLines);
 
-  const hasFavorites = !isSearching && !areaPlace;
-  const favoriteStops = hasFavorites ? favorites.flatMap(({ stop }) => stop ?? []) : [];
+  const isListingFavorites = !isSearching && !areaPlace;
+  const favoriteStops = isListingFavorites ? favorites.flatMap(({ stop }) => stop ?? []) : [];
   const batchQuery = useApiQuery((transitApi) => ({
     ...getArrivalsBatchQuery(
       transitApi,
@@ -107,8 +109,8 @@ export function StopPickerScreen(): ReactNode {
 
   function renderStop(stop: Stop): ReactElement {
     const departures = getDepartures(stop);
-    return departures ? (
-      <StopCard stop={stop} departures={departures} />
+    return departures || areaPlace ? (
+      <StopCard stop={stop} departures={departures} place={areaPlace} />
     ) : (
       <StopRow stop={stop} cityLines={cityLines} />
     );
@@ -173,8 +175,12 @@ export function StopPickerScreen(): ReactNode {
         ListEmptyComponent={
           listedStops && places && stopsQuery.data && !hasPinnedMatch ? emptyState : undefined
         }
+        ListFooterComponentStyle={styles.footer}
         ListFooterComponent={
           <>
+            {isListingFavorites && stopsQuery.data && favorites.length === 0 && (
+              <NoFavoritesBanner />
+            )}
             {otherPlaces.length > 0 && <SectionHeading title={t('arrivals.nearOtherPlaces')} />}
             {otherPlaces.map((place) => (
               <PlaceRow key={place.id} place={place} onSelect={selectPlace} />
@@ -192,12 +198,16 @@ export function StopPickerScreen(): ReactNode {
         {isSearching && (
           <PinnedPlaces query={query} onSelect={({ place }) => selectPinnedPlace(place)} />
         )}
-        {hasFavorites && stopsQuery.data && (
+        {isListingFavorites && (
           <FavoriteStops favorites={favorites} getDepartures={getDepartures} />
         )}
-        {hasFavorites && <LocationNotice />}
+        {isListingFavorites && <LocationNotice />}
         {!isListingMatches && nearbyStops && <SectionHeading title={areaTitle} />}
       </SheetList>
     </MapScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.sm },
+});

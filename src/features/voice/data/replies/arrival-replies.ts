@@ -53,7 +53,8 @@ export function describeStopArrivals(
   if (groups.length === 0) {
     if (line && !lines.some(({ id }) => stop.lineIds.includes(id)))
       return t('voice.arrivals.notServed', { line });
-    if (response.isDropOffOnly) return describeNoArrivals(formatters, response);
+    if (response.isDropOffOnly || response.isUnpublished)
+      return describeNoArrivals(formatters, response);
     if (outdatedNotice) return t('arrivals.cacheExpiredMessage');
     return line ? t('voice.arrivals.noneOnLine', { line }) : t('arrivals.noArrivalsMessage');
   }
