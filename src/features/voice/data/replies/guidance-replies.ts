@@ -10,9 +10,10 @@ import { getEndpointName } from '@/features/planning/data/itinerary-messages';
 import type { ItinerarySelection } from '@/features/planning/data/planning-store';
 import { getItineraryTimes } from '@/features/planning/domain/itinerary-facts';
 
+import { replyWithItinerary } from './itinerary-replies';
 import { askConfirmation, joinSentences } from './questions';
 import { formatSpokenTime } from './spoken-day';
-import { planTrip, replyWithItinerary } from './trip-replies';
+import { planTrip } from './trip-replies';
 import type { ReplyContext, VoiceReply } from './voice-reply';
 
 export function findRunningGuidance({ trips }: ReplyContext): GuidanceState | null {

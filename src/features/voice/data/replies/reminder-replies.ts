@@ -8,8 +8,9 @@ import {
 } from '@/features/reminders/domain/reminder';
 
 import type { TripValues } from '../../domain/voice-command';
+import { replyWithItinerary } from './itinerary-replies';
 import { askConfirmation, joinSentences } from './questions';
-import { planTrip, replyWithItinerary } from './trip-replies';
+import { planTrip } from './trip-replies';
 import type { ReplyContext, VoiceReply } from './voice-reply';
 
 /** Sets a reminder for the selected itinerary or, with a destination, for a new plan. */
