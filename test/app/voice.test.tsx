@@ -116,6 +116,15 @@ test('a press on an option answers the question', async () => {
   expect(services.voice.getSpokenTexts().at(-1)).toMatch('Line 107 to Oakwood, in 11 minutes');
 });
 
+test('a double press on the microphone counts as one press', async () => {
+  const { services } = await renderApp('/voice');
+
+  await pressControl('Speak');
+  await pressControl('Speak');
+
+  expect(services.voice.isListening).toBe(false);
+});
+
 test('closing the screen turns the microphone off', async () => {
   const { services } = await renderApp('/voice');
 

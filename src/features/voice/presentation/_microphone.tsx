@@ -49,8 +49,8 @@ function Ring({ size, isPulsing }: RingProps): ReactNode {
 }
 
 /**
- * Fills the height that the conversation leaves. It has no hint, and its label and state never
- * change, because a screen reader would read them into the microphone.
+ * Fills the height that the conversation leaves. It has no hint, and listening changes neither
+ * its label nor its state, because a screen reader would read them into the microphone.
  */
 export function Microphone(): ReactNode {
   const { t } = useTranslation();
@@ -78,6 +78,8 @@ export function Microphone(): ReactNode {
           <Touchable
             label={t('voice.microphone')}
             hint=""
+            actionTitle={t('voice.microphone')}
+            pressGroup="microphone"
             onPress={isListening ? stopListening : startListening}
             style={[styles.circle, { width: buttonSize, height: buttonSize, backgroundColor }]}
           >
