@@ -45,6 +45,7 @@ const APP_FEATURE_DEPENDENCIES: DependencyTable = {
     'saved-places',
     'taxi',
     'timetable',
+    'tours',
     'trip-monitor',
   ],
 };

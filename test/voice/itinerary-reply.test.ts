@@ -10,6 +10,19 @@ test("a spoken itinerary includes its line's notice", async () => {
   expect(await saySentence('take me to the museum')).toContain('Expect crowds');
 });
 
+test('"another option" selects the next itinerary', async () => {
+  const { services, runtime, saySentence } = await createVoiceRider();
+  const { plan } = services.transitApi.records;
+  plan.itineraries = plan.itineraries
+    .slice(0, 1)
+    .flatMap((first) => [first, { ...first, id: 'second' }]);
+  await saySentence('take me to the museum');
+
+  await saySentence('another option');
+
+  expect(runtime.stores.planningStore.selectionStore.getState()?.itinerary.id).toBe('second');
+});
+
 describe('a step-free request', () => {
   test('says that every trip has steps', async () => {
     const { services, saySentence } = await createVoiceRider();

@@ -50,12 +50,14 @@ test.each([
   [['take me to the museum tomorrow'], /^At what time do you leave\?$/],
   [['take me to the museum tomorrow', 'nine thirty'], /To leave tomorrow at 9:30 or later\./],
   [['take me to the museum today at 7 am'], /^That time has passed\. At what time/],
+  [['what tours are there'], /: \d+ places/],
+  [['I parked here'], /^No parked car is saved\./],
   [['take me home'], /^You have no place saved as “home”\./],
   [['save the museum as home', 'take me home'], /^To Home\./],
   [['save this place as work'], /^100 Market Street is saved as Work\.$/],
   [
     ['save this place as work', 'save the museum as work'],
-    /^Work is now 100 Market Street\. Replace it/,
+    /^You already saved 100 Market Street as Work\. Replace it/,
   ],
   [
     ['wake me at stop 4512'],
@@ -71,6 +73,25 @@ test.each([
   const { reply } = await runDialogue(transcripts);
 
   expect(reply).toMatch(expectedReply);
+});
+
+test('"where is my car" states the saved position and its distance', async () => {
+  const services = createTestServices();
+  const { lat, lon } = FAKE_STOPS.harbor;
+  const parkedAt = new Date().toISOString();
+  seedStore(services, 'parking', {
+    car: { lat, lon, name: '3 Dock Road', parkedAt, paidUntil: null, reminderAt: null },
+  });
+
+  const { reply } = await runDialogue(['where is my car'], services);
+
+  expect(reply).toMatch(/today at 9:\d\d\. 3 Dock Road\. It is 5\d0 meters away\. No reminder/);
+});
+
+test('"speak slower" lowers the speech rate by one step', async () => {
+  const { services } = await runDialogue(['speak slower']);
+
+  expect(services.voice.utterances).toMatchObject([{ rate: 0.9 }]);
 });
 
 test('a line without a stop uses its nearby favorite', async () => {

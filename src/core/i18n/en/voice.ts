@@ -114,6 +114,27 @@ export const voice = {
     replacePrompt: 'Replace it with {{name}}?',
     options: { place: 'your planned destination', location: 'where you are' },
   },
+  saved: {
+    introduction: 'Your saved places and favorite stops.',
+    none: 'You have no saved places or favorite stops.',
+    notFound: 'No saved place or favorite stop matches “{{name}}”. Nothing was changed.',
+  },
+  direction: {
+    unknown: 'I cannot tell which direction you mean by “{{name}}”.',
+    toward: 'Toward {{name}}.',
+    atStop: 'From {{name}}',
+  },
+  car: {
+    none: 'No parked car is saved. To save one, choose “{{button}}” on the next screen.',
+    saved: 'You saved your car’s position {{time}}.',
+    distance: 'It is {{distance}} away.',
+  },
+  speechRate: {
+    changed: 'I now speak at this speed.',
+    slowest: 'This is my slowest speed.',
+    fastest: 'This is my fastest speed.',
+    voiceOff: 'Ochava’s voice is off. Your screen reader has its own speed setting.',
+  },
   nothingToRepeat: 'There is nothing to repeat yet.',
   opening: 'Opening {{screen}}.',
   homeScreen: 'Home',
@@ -144,10 +165,12 @@ export const voice = {
   arrivals: {
     passageUnknown: 'I cannot tell whether it has already passed, only what comes next.',
     notServed: 'Line {{line}} does not stop there.',
+    noneInDirection: 'There are no arrivals in that direction in the next 24 hours.',
     noneOnLine: 'Line {{line}} has no arrivals in the next 24 hours.',
   },
   trip: {
     introduction: 'To {{destination}}.',
+    howToHearNext: 'For another option, say “more”.',
     howToStart: 'To go, ask by voice and say “start guidance”.',
     notFound: 'I found no place called {{name}}.',
     confirmSpelling: 'Did you mean {{name}}?',
@@ -220,7 +243,7 @@ export const voice = {
   help: {
     caption: 'Things you can say',
     speech:
-      'You can ask when a line reaches a stop, or for its first or last bus. Say “take me to” and a place, with a time or “without stairs” if you like, then “start guidance” or “remind me to leave”. Ask which buses go to a place, or say “save this stop” or “save this place as home”. On the way, ask how many stops are left, or for a new plan. Ask for your balance, the fares, the news, alerts on a line, the parking rate, or the nearest stop, bike, dock or recharge point. You can set, list or cancel alarms, order or cancel a taxi, and open any screen. You can also say “where am I”, “more” or “repeat”.',
+      'You can ask when a line reaches a stop, or for its first or last bus. Say “take me to” and a place, with a time or “without stairs” if you like, then “start guidance” or “remind me to leave”. Ask which buses go to a place, or say “save this stop” or “save this place as home”. On the way, ask how many stops are left, or for a new plan. Ask for your balance, your saved places, the fares, the news, the tours, alerts on a line, the parking rate, or the nearest stop, bike, dock or recharge point. You can set, list or cancel alarms, order or cancel a taxi, and open any screen. You can also say “where am I”, “speak slower”, “more” or “repeat”.',
     examples: {
       stop: 'When is the next bus here?',
       trip: 'Take me to the hospital',

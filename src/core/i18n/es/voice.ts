@@ -122,6 +122,27 @@ export const voice: typeof english = {
     replacePrompt: '¿Lo reemplazo por {{name}}?',
     options: { place: 'el destino planeado', location: 'donde estás' },
   },
+  saved: {
+    introduction: 'Tus lugares guardados y paradas favoritas.',
+    none: 'No tienes lugares guardados ni paradas favoritas.',
+    notFound: 'Ningún lugar guardado ni parada favorita coincide con “{{name}}”. No cambié nada.',
+  },
+  direction: {
+    unknown: 'No sé qué sentido corresponde a “{{name}}”.',
+    toward: 'Hacia {{name}}.',
+    atStop: 'Desde {{name}}',
+  },
+  car: {
+    none: 'No hay ningún auto guardado. Para guardarlo, elige “{{button}}” en la próxima pantalla.',
+    saved: 'Guardaste la ubicación de tu auto {{time}}.',
+    distance: 'Está a {{distance}}.',
+  },
+  speechRate: {
+    changed: 'Ahora hablo a esta velocidad.',
+    slowest: 'Esta es mi velocidad más lenta.',
+    fastest: 'Esta es mi velocidad más rápida.',
+    voiceOff: 'La voz de Ochava está apagada. Tu lector de pantalla tiene su propia velocidad.',
+  },
   nothingToRepeat: 'Todavía no hay nada que repetir.',
   opening: 'Abriendo {{screen}}.',
   homeScreen: 'el inicio',
@@ -152,10 +173,12 @@ export const voice: typeof english = {
   arrivals: {
     passageUnknown: 'No puedo saber si ya pasó, solo lo que viene.',
     notServed: 'La línea {{line}} no para ahí.',
+    noneInDirection: 'No hay llegadas en ese sentido en las próximas 24 horas.',
     noneOnLine: 'La línea {{line}} no tiene llegadas en las próximas 24 horas.',
   },
   trip: {
     introduction: 'Hacia {{destination}}.',
+    howToHearNext: 'Para oír otra opción, di “más”.',
     howToStart: 'Para salir, pregunta por voz y di “iniciar guía”.',
     notFound: 'No encontré ningún lugar llamado {{name}}.',
     confirmSpelling: '¿Quisiste decir {{name}}?',
@@ -225,7 +248,7 @@ export const voice: typeof english = {
   help: {
     caption: 'Puedes decir',
     speech:
-      'Puedes preguntar cuándo llega una línea a una parada, o cuál es el primero o el último. Di “llévame a” y un lugar, con una hora o “sin escaleras” si quieres, y después “iniciar guía” o “avísame cuándo salir”. Pregunta qué líneas van a un lugar, o di “guarda esta parada” o “guarda este lugar como casa”. En el camino, pregunta cuántas paradas faltan o pide un nuevo plan. Pregunta por tu saldo, las tarifas, las noticias, las alertas de una línea, el precio del estacionamiento, o la parada, la bici, el anclaje o el punto de recarga más cercano. Puedes poner, consultar o cancelar alarmas, pedir o cancelar un taxi y abrir cualquier pantalla. También puedes decir “dónde estoy”, “más” o “repetir”.',
+      'Puedes preguntar cuándo llega una línea a una parada, o cuál es el primero o el último. Di “llévame a” y un lugar, con una hora o “sin escaleras” si quieres, y después “iniciar guía” o “avísame cuándo salir”. Pregunta qué líneas van a un lugar, o di “guarda esta parada” o “guarda este lugar como casa”. En el camino, pregunta cuántas paradas faltan o pide un nuevo plan. Pregunta por tu saldo, tus lugares, las tarifas, las noticias, los paseos, las alertas de una línea, el precio del estacionamiento, o la parada, la bici, el anclaje o el punto de recarga más cercano. Puedes poner, consultar o cancelar alarmas, pedir o cancelar un taxi y abrir cualquier pantalla. También puedes decir “dónde estoy”, “más despacio”, “más” o “repetir”.',
     examples: {
       stop: '¿Cuándo pasa el autobús por aquí?',
       trip: 'Llévame al hospital',

@@ -95,11 +95,39 @@ export function matchTaxi(sentence: Sentence): CompleteCommand | null {
     : { kind: 'orderTaxi', place: extractPickup(sentence) };
 }
 
+/** Matches "delete" and any name, which may be the label of a saved place or a favorite stop. */
+export function matchDeleteByName(sentence: Sentence): CompleteCommand | null {
+  const { coreText, intents, values } = sentence;
+  const { stopWord, favorite, savedPlaceWord, here, thisPlace, numberWord } = values;
+  const subject = intents.deleteSaved.trimStart(coreText);
+  if (subject === coreText) return null;
+
+  const nameText = [intents.savedList, savedPlaceWord, here, favorite, numberWord].reduce(
+    (text, phrases) => phrases.removeFrom(text),
+    subject,
+  );
+  const name = thisPlace.isEqualTo(nameText) ? '' : trimName(nameText, sentence);
+  return {
+    kind: 'deleteSaved',
+    name: name ? sentence.restoreSpelling(name) : null,
+    isStop: stopWord.isFoundIn(subject),
+  };
+}
+
+/** Matches a deletion that names a saved item, as "remove stop 4512 from my favorites" does. */
+export function matchDeleteSaved(sentence: Sentence): CompleteCommand | null {
+  const { stopWord, favorite, savedPlaceWord, personalPlace } = sentence.values;
+  const hasSavedItem = [stopWord, favorite, savedPlaceWord, personalPlace].some((phrases) =>
+    phrases.isFoundIn(sentence.text),
+  );
+  // "Sacar una bici en la estación" takes a bike out.
+  return hasSavedItem && !sentence.hasIntent('bike') ? matchDeleteByName(sentence) : null;
+}
+
 /** Matches "save this stop", "add stop 4512 to my favorites" and "save the museum as work". */
 export function matchSave(sentence: Sentence): CompleteCommand | null {
   const { text, coreText, intents, values, hasIntent } = sentence;
   const { labelPreposition, stopWord, favorite, here, thisPlace, article } = values;
-  if (hasIntent('unsave') && hasIntent('cancel')) return { kind: 'openScreen', screen: 'arrivals' };
   const isLeadingVerb = intents.save.findIndex(text) < intents.trip.findIndex(text);
   if (!isLeadingVerb || hasIntent('dock') || sentence.screens.cards.isFoundIn(text)) return null;
 

@@ -1,4 +1,12 @@
-import { isCancellation, matchAlarm, matchReminder, matchSave, matchTaxi } from './action-rules';
+import {
+  isCancellation,
+  matchAlarm,
+  matchDeleteByName,
+  matchDeleteSaved,
+  matchReminder,
+  matchSave,
+  matchTaxi,
+} from './action-rules';
 import { extractLineAndStop } from './extract-line-and-stop';
 import { cleanPlaceName, extractTrip } from './extract-trip';
 import { CORNER_TOKEN, LINE_TOKEN } from './mask-names';
@@ -60,7 +68,8 @@ function matchReplan({ text, intents, values }: Sentence): CompleteCommand | nul
 
 function matchGuidance(sentence: Sentence): CompleteCommand | null {
   const { text, hasIntent, intents, values } = sentence;
-  if (hasIntent('tripStatus')) return { kind: 'tripStatus' };
+  const isAboutVehicle = hasIntent('vehicleDistance') && extractLineAndStop(sentence).line !== null;
+  if (hasIntent('tripStatus') && !isAboutVehicle) return { kind: 'tripStatus' };
   const textAfterNoun = intents.guidance.getTextAfter(text);
   if (textAfterNoun === null || /\d/.test(text)) return null;
   const hasDestination = hasIntent('trip') && Boolean(values.to.getTextAfter(textAfterNoun));
@@ -147,11 +156,25 @@ function matchTopic(sentence: Sentence): CompleteCommand | null {
   if (hasIntent('balance') && !line) return { kind: 'balance' };
   if (hasIntent('alerts')) return { kind: 'alerts', line };
   if (hasIntent('news')) return line ? { kind: 'alerts', line } : { kind: 'news' };
+  if (hasIntent('tours')) return { kind: 'tours' };
   if (hasIntent('fares')) return { kind: 'fares' };
   if (hasIntent('ambiguousBalance')) return { kind: 'balance' };
   return line && stop?.kind !== 'code' && hasIntent('lineRoute')
     ? { kind: 'lineRoute', line }
     : null;
+}
+
+function matchParkedCar({ hasIntent }: Sentence): CompleteCommand | null {
+  return hasIntent('parkedCar') && !hasIntent('fares') ? { kind: 'parkedCar' } : null;
+}
+
+function matchSpeechRate({ hasIntent }: Sentence): CompleteCommand | null {
+  if (hasIntent('speakSlower')) return { kind: 'changeSpeechRate', offset: -1 };
+  return hasIntent('speakFaster') ? { kind: 'changeSpeechRate', offset: 1 } : null;
+}
+
+function matchListSaved({ hasIntent }: Sentence): CompleteCommand | null {
+  return hasIntent('listSaved') && !hasIntent('arrival') ? { kind: 'listSaved' } : null;
 }
 
 function matchPassageQuestion(sentence: Sentence): CompleteCommand | null {
@@ -224,9 +247,12 @@ function matchAmbiguousRepeat({ hasIntent }: Sentence): CompleteCommand | null {
 const COMMAND_RULES: readonly CommandRule[] = [
   matchShortAnswer,
   matchOpenScreen,
+  matchSpeechRate,
   matchTaxi,
+  matchParkedCar,
   matchReminder,
   matchAlarm,
+  matchDeleteSaved,
   matchSave,
   matchReplan,
   matchGuidance,
@@ -235,12 +261,14 @@ const COMMAND_RULES: readonly CommandRule[] = [
   matchTimetable,
   matchNearestTarget,
   matchTopic,
+  matchListSaved,
   matchPassageQuestion,
   matchArrivals,
   matchDialogueCommand,
   matchAmbiguousTrip,
   matchValuesWithoutIntent,
   matchMentionedScreen,
+  matchDeleteByName,
   matchAmbiguousRepeat,
 ];
 

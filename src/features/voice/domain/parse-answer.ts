@@ -123,9 +123,10 @@ export function isConfirmation(
   if (!hasIntent('yes') || hasIntent('negation')) return false;
 
   const isEnding =
-    (kind === 'no' || kind === 'unknown') && (hasIntent('cancel') || hasIntent('end'));
+    ['no', 'unknown', 'deleteSaved'].includes(kind) && (hasIntent('cancel') || hasIntent('end'));
   return (
-    kind === confirmedKind || (isEnding && ['cancelTaxi', 'endGuidance'].includes(confirmedKind))
+    kind === confirmedKind ||
+    (isEnding && ['cancelTaxi', 'endGuidance', 'deleteSaved'].includes(confirmedKind))
   );
 }
 

@@ -72,6 +72,11 @@ test.each([
   ['es', 'busca otra ruta al puerto', { kind: 'planTrip', destination: 'puerto' }],
   ['es', 'cuánto tengo que esperar el autobús', { kind: 'arrivals' }],
   ['es', 'cuánto cuesta el pasaje con tarjeta', { kind: 'fares' }],
+  ['es', 'quiero sacar una bici en la estación', { kind: 'nearest', target: 'bike' }],
+  ['es', 'sacá la parada 4512 de mis favoritas', { kind: 'deleteSaved', name: '4512' }],
+  ['es', 'borrá mi tarjeta', { kind: 'openScreen', screen: 'cards' }],
+  ['es', 'dónde estacioné', { kind: 'parkedCar' }],
+  ['en', 'can I park my car here', { kind: 'parkingRate' }],
   ['es', 'dónde estaciono la bici', { kind: 'nearest', target: 'dock' }],
 ] as const)(
   'distinguishes %s "%s" from a similar command',

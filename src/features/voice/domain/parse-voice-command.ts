@@ -1,6 +1,7 @@
 import type { Language } from '@ochava/contract';
 
 import { matchCommand, matchTripAfterPhrase } from './command-rules';
+import { extractDirection } from './extract-direction';
 import { extractLineAndStop } from './extract-line-and-stop';
 import type { CityNames } from './mask-names';
 import { createSentence, replaceText, type Sentence } from './sentence';
@@ -16,7 +17,7 @@ import {
 /** The commands whose reply does not depend on any other word of the sentence. */
 const CONTEXT_FREE_KINDS: readonly CompleteCommand['kind'][] = [
   ...(['unknown', 'no', 'negated', 'help', 'repeat', 'openScreen', 'taxiFare'] as const),
-  ...(['listAlarms', 'taxiStatus'] as const),
+  ...(['listAlarms', 'listSaved', 'parkedCar', 'taxiStatus'] as const),
 ];
 
 function isNegated({ text, intents }: Sentence): boolean {
@@ -68,13 +69,36 @@ function matchTimedCommand(sentence: Sentence, time: SpokenTime | null): Complet
     : command;
 }
 
+/** An alarm without a line is a stop alarm, which has no direction. */
+function acceptsDirection(
+  command: CompleteCommand,
+): command is Extract<CompleteCommand, { kind: 'arrivals' | 'timetable' | 'setAlarm' }> {
+  if (command.kind === 'setAlarm') return command.line !== null;
+  return command.kind === 'arrivals' || command.kind === 'timetable';
+}
+
+/** Returns the command of `sentence`, and the sentence without the direction that the command took. */
+function matchDirectedCommand(
+  sentence: Sentence,
+  time: SpokenTime | null,
+): [CompleteCommand, Sentence] {
+  const command = matchTimedCommand(sentence, time);
+  const extraction = acceptsDirection(command) ? extractDirection(sentence) : null;
+  if (!extraction) return [command, sentence];
+
+  const remainingSentence = replaceText(sentence, extraction.remainingText);
+  const undirectedCommand = matchTimedCommand(remainingSentence, time);
+  return acceptsDirection(undirectedCommand)
+    ? [{ ...undirectedCommand, direction: extraction.direction }, remainingSentence]
+    : [command, sentence];
+}
+
 /** Parses a sentence without an unsupported part. Returns the command and the words that it ignores. */
 function parseSupportedText(sentence: Sentence): [CompleteCommand, string | null] {
   const { time, remainingText: untimedText } = extractTime(sentence);
   const untimedSentence = replaceText(sentence, untimedText);
   const [options, plainText] = extractTripOptions(untimedSentence);
-  const plainSentence = replaceText(sentence, plainText);
-  const command = matchTimedCommand(plainSentence, time);
+  const [command, plainSentence] = matchDirectedCommand(replaceText(sentence, plainText), time);
   const timeText = time && !('time' in command) ? getRemovedText(sentence, untimedText) : null;
 
   if (isStateChanging(command) && isNegated(plainSentence)) return [{ kind: 'negated' }, null];

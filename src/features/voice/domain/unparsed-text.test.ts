@@ -10,7 +10,7 @@ test.each([
   ['en', 'take me to the zoo on the 120', 'on the 120'],
   ['en', 'warn me 10 minutes before the 120 comes', '10 minutes before the 120'],
   ['es', 'cuándo pasa el 120 y el 107', '107'],
-  ['es', 'cuándo pasa el 120 hacia el centro', 'hacia el centro'],
+  ['es', 'avisame en la parada 4512 hacia el centro', 'centro'],
   ['es', 'avisame diez minutos antes', '10 minutos'],
   ['es', 'el 120 tiene rampa', 'rampa'],
   ['es', 'pedime un taxi a la terminal', 'terminal'],

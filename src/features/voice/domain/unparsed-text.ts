@@ -33,18 +33,17 @@ function findSecondCommandIndex(sentence: Sentence): number {
 
 /**
  * Returns the index at which `sentence` continues with something that no command supports, or
- * Infinity: a restriction, a second command, a line's direction or a trip's line.
+ * Infinity: a restriction, a second command or a trip's line.
  */
 export function findUnsupportedIndex(sentence: Sentence): number {
   const { text, values } = sentence;
-  const { restriction, falseRestriction, direction, linePreposition } = values;
+  const { restriction, falseRestriction, linePreposition } = values;
   const restrictionIndex = restriction.findIndex(text);
   const { kind } = matchCommand(sentence);
   const linePattern = new RegExp(`${linePreposition.source} (?:${LINE_TOKEN}|\\d{1,3})$`);
   return Math.min(
     falseRestriction.isFoundIn(text) ? Infinity : restrictionIndex,
     findSecondCommandIndex(sentence),
-    ['arrivals', 'timetable', 'setAlarm'].includes(kind) ? direction.findIndex(text) : Infinity,
     (kind === 'planTrip' ? linePattern.exec(text)?.index : undefined) ?? Infinity,
   );
 }

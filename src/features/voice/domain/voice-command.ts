@@ -45,6 +45,11 @@ export interface LineAndStop {
   readonly stop: StopReference | null;
 }
 
+export interface DirectedLineAndStop extends LineAndStop {
+  /** A headsign, a stop or a place ahead, or words such as "northbound". */
+  readonly direction?: string;
+}
+
 /** The rider's stored trip options apply to every option that is absent. */
 export interface SpokenTripOptions {
   readonly mode?: TravelMode | null;
@@ -52,7 +57,7 @@ export interface SpokenTripOptions {
   readonly lessWalking?: true;
 }
 
-export interface TimetableValues extends LineAndStop {
+export interface TimetableValues extends DirectedLineAndStop {
   /** Null requests the departures at `time` or, without an hour, a summary of the day. */
   readonly edge: 'first' | 'last' | null;
   readonly time?: SpokenTime;
@@ -80,9 +85,13 @@ type PlainCommandKind =
   | 'replanTrip'
   | 'balance'
   | 'listAlarms'
+  /** Requests the saved places and the favorite stops. */
+  | 'listSaved'
   | 'fares'
   | 'taxiFare'
   | 'news'
+  | 'tours'
+  | 'parkedCar'
   | 'cancelTaxi'
   | 'taxiStatus'
   | 'whereAmI'
@@ -99,8 +108,8 @@ type PlainCommandKind =
 
 export type CompleteCommand =
   /** `isPassageQuestion` is set for "Has the 120 passed?" */
-  | ({ readonly kind: 'arrivals'; readonly isPassageQuestion?: true } & LineAndStop)
-  | ({ readonly kind: 'setAlarm' } & LineAndStop)
+  | ({ readonly kind: 'arrivals'; readonly isPassageQuestion?: true } & DirectedLineAndStop)
+  | ({ readonly kind: 'setAlarm' } & DirectedLineAndStop)
   | ({ readonly kind: 'timetable' } & TimetableValues)
   | ({ readonly kind: 'cancelAlarm' } & AlarmSelection)
   | ({ readonly kind: 'planTrip' | 'remindToLeave' } & TripValues)
@@ -115,8 +124,12 @@ export type CompleteCommand =
       readonly label: string | null;
     }
   | { readonly kind: 'savePlace'; readonly place: string | null; readonly label: string | null }
+  /** `name` is a saved place's title, or a favorite's label, name or number. */
+  | { readonly kind: 'deleteSaved'; readonly name: string | null; readonly isStop: boolean }
   /** An absent or null `place` means the current location. */
   | { readonly kind: 'orderTaxi' | 'parkingRate'; readonly place?: string | null }
+  /** `offset` is a number of steps in `SPEECH_RATES`. */
+  | { readonly kind: 'changeSpeechRate'; readonly offset: -1 | 1 }
   | { readonly kind: 'alerts'; readonly line: string | null }
   /** Requests a line's route, as in "Where does the 120 go?" */
   | { readonly kind: 'lineRoute'; readonly line: string }
@@ -143,6 +156,8 @@ const STATE_CHANGING_KINDS: readonly VoiceCommand['kind'][] = [
   'cancelTaxi',
   'saveStop',
   'savePlace',
+  'deleteSaved',
+  'changeSpeechRate',
   'remindToLeave',
   'yes',
 ];

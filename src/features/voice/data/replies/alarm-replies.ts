@@ -15,14 +15,15 @@ import { describeReminder } from '@/features/reminders/data/reminder-messages';
 import { listPendingReminders } from '@/features/reminders/domain/reminder';
 
 import { containsAllWords } from '../../domain/match-names';
-import type { AlarmSelection, LineAndStop } from '../../domain/voice-command';
+import type { AlarmSelection, DirectedLineAndStop, LineAndStop } from '../../domain/voice-command';
 import { describeStopArrivals, loadStopArrivals } from './arrival-replies';
 import { findStops } from './find-stops';
 import { findRunningGuidance } from './guidance-replies';
 import { addOutdatedNotice } from './load-data';
 import { askChoice, joinSentences } from './questions';
 import { addReminderOffer } from './reminder-replies';
-import { type ResolvedStop, resolveStop } from './resolve-stop';
+import { resolveDirectedStop } from './resolve-direction';
+import type { ResolvedStop } from './resolve-stop';
 import type { ReplyContext, ReplyOption, ReplyRow, VoiceReply } from './voice-reply';
 
 function replyWithOutcome({ message }: AlarmOutcome): VoiceReply {
@@ -116,10 +117,9 @@ function findTripRole(stop: LineAndStop['stop']): 'alighting' | 'destination' | 
   return stop?.kind === 'trip' ? stop.role : null;
 }
 
-export function setAlarm(context: ReplyContext, { line, stop }: LineAndStop): Promise<VoiceReply> {
-  return resolveStop(context, {
-    line,
-    stop,
+export function setAlarm(context: ReplyContext, values: DirectedLineAndStop): Promise<VoiceReply> {
+  return resolveDirectedStop(context, {
+    ...values,
     continueWithStop: setAlarmAtStop,
     interceptStop: setTripAlarm,
   });

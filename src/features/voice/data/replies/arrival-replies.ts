@@ -14,7 +14,7 @@ import { getArrivalsQuery } from '@/features/arrivals/data/arrivals-queries';
 
 import { addOutdatedNotice, loadCurrentData, loadServiceMessages } from './load-data';
 import { joinSentences, MAX_SPOKEN_ITEM_COUNT } from './questions';
-import { isNamedLine, type ResolvedStop } from './resolve-stop';
+import { isRequestedService, type ResolvedStop } from './resolve-stop';
 import type { ReplyContext, VoiceReply } from './voice-reply';
 
 interface StopArrivals extends Pick<VoiceReply, 'outdatedNotice'> {
@@ -36,7 +36,9 @@ export async function loadStopArrivals(
     [...data.arrivals, ...data.arrivalsAfterClosure],
     messages.alerts,
     context.getNow(),
-  ).filter(({ line }) => isNamedLine(resolvedStop, line.id));
+  ).filter(({ line, directionId }) =>
+    isRequestedService(resolvedStop, { lineId: line.id, directionId }),
+  );
   const lineIds = lines.length > 0 ? lines.map(({ id }) => id) : stop.lineIds;
   const subject = getStopSubject({ ...stop, lineIds });
   const notices = selectNotices(messages.notices, subject, { start: context.getNow() });
@@ -46,7 +48,7 @@ export async function loadStopArrivals(
 /** Returns the sentences that describe the arrivals, or the reason why there are none. */
 export function describeStopArrivals(
   { t, formatters }: ReplyContext,
-  { stop, lines }: ResolvedStop,
+  { stop, lines, directions }: ResolvedStop,
   { response, groups, outdatedNotice }: StopArrivals,
 ): string {
   const line = formatters.formatList(lines.map(({ shortName }) => shortName));
@@ -56,6 +58,7 @@ export function describeStopArrivals(
     if (response.isDropOffOnly || response.isUnpublished)
       return describeNoArrivals(formatters, response);
     if (outdatedNotice) return t('arrivals.cacheExpiredMessage');
+    if (directions) return t('voice.arrivals.noneInDirection');
     return line ? t('voice.arrivals.noneOnLine', { line }) : t('arrivals.noArrivalsMessage');
   }
 

@@ -11,14 +11,18 @@ import {
   replyWithFares,
   replyWithLineRoute,
   replyWithNews,
+  replyWithTours,
 } from './information-replies';
 import { replyWithLinesToPlace } from './line-replies';
 import { replyAboutNearby } from './nearby-replies';
+import { replyWithParkedCar } from './parked-car-reply';
 import { replyToPartialCommand } from './partial-replies';
 import { replyDeclined } from './questions';
 import { remindToLeave } from './reminder-replies';
-import { resolveStop } from './resolve-stop';
+import { resolveDirectedStop } from './resolve-direction';
 import { savePlace, saveStop } from './save-replies';
+import { deleteSavedItem, replyWithSavedItems } from './saved-item-replies';
+import { changeSpeechRate } from './speech-rate-reply';
 import { replyWithTaxiStatus, requestTaxiCancellation, requestTaxiOrder } from './taxi-replies';
 import { replyWithTimetable } from './timetable-replies';
 import { planTrip, refineTrip } from './trip-replies';
@@ -59,13 +63,13 @@ function buildReply(
 ): VoiceReply | Promise<VoiceReply> | null {
   switch (command.kind) {
     case 'arrivals':
-      return resolveStop(context, {
+      return resolveDirectedStop(context, {
         ...command,
         canAssumeStop: true,
         continueWithStop: command.isPassageQuestion ? replyToPassageQuestion : replyWithArrivals,
       });
     case 'timetable':
-      return resolveStop(context, {
+      return resolveDirectedStop(context, {
         ...command,
         canAssumeStop: true,
         continueWithStop: (nextContext, stop) => replyWithTimetable(nextContext, stop, command),
@@ -80,6 +84,10 @@ function buildReply(
       return saveStop(context, command, lastReply);
     case 'savePlace':
       return savePlace(context, command);
+    case 'listSaved':
+      return replyWithSavedItems(context);
+    case 'deleteSaved':
+      return deleteSavedItem(context, command);
     case 'partial':
       return replyToPartialCommand(
         context,
@@ -120,6 +128,12 @@ function buildReply(
       return replyWithFares(context);
     case 'news':
       return replyWithNews(context);
+    case 'tours':
+      return replyWithTours(context);
+    case 'parkedCar':
+      return replyWithParkedCar(context);
+    case 'changeSpeechRate':
+      return changeSpeechRate(context, command.offset);
     case 'orderTaxi':
       return requestTaxiOrder(context, command.place);
     case 'taxiFare':

@@ -18,6 +18,9 @@ import type { StopReference } from '../../domain/voice-command';
 import { findLocation, loadCachedData } from './load-data';
 import type { ReplyContext, ReplyRow } from './voice-reply';
 
+/** The straight-line distance within which a stop serves a place. */
+export const WALKING_RADIUS_M = 500;
+
 /** @param label - Omit it for every favorite. "work" also matches the labels "My work" and "Office". */
 export function findFavoriteStops(
   { favoriteStopStore, formatters }: ReplyContext,
@@ -113,6 +116,19 @@ export async function findUsualStops(
   const location = await findLocation(context);
   const nearbyFavorites = location ? findNearbyStops(favorites, location).slice(0, 1) : [];
   return [nearbyFavorites, nearestStops].find((stops) => stops.length > 0) ?? favorites;
+}
+
+/** Returns the stops of `lines` near the rider, favorites first and then nearest first. */
+export async function findNearbyBoardingStops(
+  context: ReplyContext,
+  lines: readonly Line[],
+): Promise<Stop[] | null> {
+  const location = await findLocation(context);
+  if (!location) return null;
+  const favorites = (await findStops(context, { kind: 'favorite' }, lines)) ?? [];
+  const stops = groupPlatforms(await loadCachedData(context, getStopsQuery));
+  const lineStops = stops.filter((stop) => isServedBy(stop, lines));
+  return [...findNearbyStops(favorites, location), ...findNearbyStops(lineStops, location)];
 }
 
 /** The row includes the headsign, which distinguishes two stops with the same name. */

@@ -13,6 +13,9 @@ import {
 import { refreshBalances } from '@/features/cards/data/refresh-balances';
 import { describeLine } from '@/features/lines/domain/line-description';
 import { getLatestNewsQuery } from '@/features/news/data/news-queries';
+import { getTourSummary } from '@/features/tours/data/tour-messages';
+import { getToursQuery } from '@/features/tours/data/tour-queries';
+import { translateTour } from '@/features/tours/domain/translated-tour';
 
 import { addOutdatedNotice, loadCachedData, loadCurrentData } from './load-data';
 import { askChoice, MAX_SPOKEN_ITEM_COUNT } from './questions';
@@ -127,4 +130,19 @@ export async function replyWithNews(context: ReplyContext): Promise<VoiceReply> 
   });
   const emptySpeech = `${t('news.empty.title')}.`;
   return addOutdatedNotice(page, replyWithList(context, { items, emptySpeech, href: '/news' }));
+}
+
+export async function replyWithTours(context: ReplyContext): Promise<VoiceReply> {
+  const { t, formatters, core } = context;
+  const { walkSpeed } = core.tripOptionsStore.getState();
+  const tours = await loadCurrentData(context, getToursQuery);
+  const items = tours.data
+    .map((tour) => translateTour(tour, formatters.language))
+    .map((tour) => {
+      const { title } = tour;
+      const { text, spokenText } = getTourSummary(tour, walkSpeed, formatters);
+      return { topic: 'trip' as const, title, subtitle: text, speech: `${title}: ${spokenText}.` };
+    });
+  const emptySpeech = `${t('tours.empty.title')}.`;
+  return addOutdatedNotice(tours, replyWithList(context, { items, emptySpeech, href: '/tours' }));
 }

@@ -5,12 +5,8 @@ import type { StopLookup } from '@/core/api/use-stop-lookup';
 import { getPlanHref } from '@/core/navigation/hrefs';
 import { describeNotices } from '@/core/transit/notice-messages';
 import { getRideInterval, getRideSubject } from '@/core/transit/notice-subjects';
-import {
-  buildPlanRequest,
-  type TripEndpoint,
-  type TripRequest,
-} from '@/core/transit/trip-request';
-import { getGuidanceStartStatus } from '@/features/guidance/domain/start-rule';
+import { buildPlanRequest, type TripEndpoint, type TripRequest } from '@/core/transit/trip-request';
+import { getGuidanceStartStatus, hasDeparted } from '@/features/guidance/domain/start-rule';
 import {
   describeItinerary,
   formatFare,
@@ -33,7 +29,7 @@ import {
 import { joinSentences } from './questions';
 import { askForPlace, type PlaceRequest } from './resolve-place';
 import { formatSpokenTime } from './spoken-day';
-import type { Continuation, ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
+import type { Continuation, ReplyAction, ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
 
 const ENDPOINT_NAMES = ['origin', 'destination'] as const;
 
@@ -142,14 +138,66 @@ interface ItineraryReplyOptions {
   readonly missedDeadline?: string;
 }
 
-/** Reads the best itinerary and selects it, so that "start guidance" follows it. */
+interface PlanDetails
+  extends Pick<ItineraryReplyOptions, 'concludeReply'>, Pick<VoiceReply, 'outdatedNotice'> {
+  readonly trip: TripRequest;
+  readonly serviceGap?: string;
+  readonly deadlineNotice?: string;
+}
+
+/** Reads the first itinerary and selects it, so that "start guidance" follows it. "More" reads the next. */
+async function readItinerary(
+  context: ReplyContext,
+  [itinerary, ...otherItineraries]: readonly [Itinerary, ...Itinerary[]],
+  details: PlanDetails,
+): Promise<VoiceReply> {
+  const { t, formatters, planningStore } = context;
+  const { trip, serviceGap, deadlineNotice, outdatedNotice, concludeReply } = details;
+  planningStore.selectionStore.setState({ trip, itinerary });
+  const hasRide = itinerary.legs.some(({ mode }) => mode === 'bus');
+  const startStatus = getGuidanceStartStatus({ itinerary, guidance: null, now: context.getNow() });
+  const stops = await loadCachedData(context, getStopsQuery);
+  const findStop: StopLookup = (stopId) => stops.find(({ id }) => id === stopId);
+  const hintKey = startStatus === 'tooEarly' ? 'howToRemind' : 'howToStart';
+  const readMore: ReplyAction = (nextContext) => {
+    const [nextItinerary, ...laterItineraries] = otherItineraries.filter(
+      (other) => !hasDeparted(other, nextContext.getNow()),
+    );
+    return nextItinerary
+      ? readItinerary(nextContext, [nextItinerary, ...laterItineraries], { trip, outdatedNotice })
+      : { speech: t('voice.more.none') };
+  };
+
+  return addOutdatedNotice(details, {
+    speech: joinSentences(
+      deadlineNotice,
+      describeRequest(context, trip),
+      trip.origin !== 'currentLocation' && t('voice.trip.origin', { origin: trip.origin.name }),
+      serviceGap,
+      describeItinerary(formatters, itinerary, { ...trip.options, findStop }),
+      hasRide && outdatedNotice && t('voice.trip.scheduled'),
+      await describeItineraryNotices(context, itinerary),
+      (await concludeReply?.(itinerary)) ??
+        joinSentences(
+          t(`voice.trip.${hintKey}`),
+          otherItineraries.length > 0 && t('voice.trip.howToHearNext'),
+        ),
+    ),
+    caption: deadlineNotice ?? (itinerary.hasCut ? t('planning.spoken.hasCut') : serviceGap),
+    rows: [createItineraryRow(context, itinerary, getEndpointName(formatters, trip.destination))],
+    href: '/plan/itinerary',
+    readMore,
+  });
+}
+
+/** Plans `trip` and reads its best itinerary. */
 export async function replyWithItinerary(
   context: ReplyContext,
   trip: TripRequest,
   options: ItineraryReplyOptions = {},
 ): Promise<VoiceReply> {
   const { concludeReply, missedDeadline } = options;
-  const { t, formatters, core, planningStore } = context;
+  const { t, core } = context;
   const needsLocation = ENDPOINT_NAMES.some((name) => trip[name] === 'currentLocation');
   const request = buildPlanRequest(trip, needsLocation ? await findLocation(context) : null);
   if (!request)
@@ -176,7 +224,7 @@ export async function replyWithItinerary(
 
   const { itineraries, nextDepartureAt, requiresSteps } = result.value;
   const serviceGap = nextDepartureAt ? describeServiceGap(context, nextDepartureAt) : undefined;
-  const [itinerary] =
+  const [itinerary, ...otherItineraries] =
     trip.time.kind === 'arriveBy'
       ? listCatchableItineraries(itineraries, context.getNow())
       : itineraries;
@@ -190,32 +238,11 @@ export async function replyWithItinerary(
     return replyWithoutItinerary(context, reason, trip);
   }
 
-  planningStore.selectionStore.setState({ trip, itinerary });
-  const destination = getEndpointName(formatters, trip.destination);
-  const outdatedNotice = getLocalAnswerNotice(context, result.value);
-  const hasRide = itinerary.legs.some(({ mode }) => mode === 'bus');
-  const startStatus = getGuidanceStartStatus({ itinerary, guidance: null, now: context.getNow() });
-  const stops = await loadCachedData(context, getStopsQuery);
-  const findStop: StopLookup = (stopId) => stops.find(({ id }) => id === stopId);
-  const deadlineNotice =
-    missedDeadline && describeMissedDeadline(context, missedDeadline, itineraries);
-  const hintKey = startStatus === 'tooEarly' ? 'howToRemind' : 'howToStart';
-  return addOutdatedNotice(
-    { outdatedNotice },
-    {
-      speech: joinSentences(
-        deadlineNotice,
-        describeRequest(context, trip),
-        trip.origin !== 'currentLocation' && t('voice.trip.origin', { origin: trip.origin.name }),
-        serviceGap,
-        describeItinerary(formatters, itinerary, { ...trip.options, findStop }),
-        hasRide && outdatedNotice && t('voice.trip.scheduled'),
-        await describeItineraryNotices(context, itinerary),
-        (await concludeReply?.(itinerary)) ?? t(`voice.trip.${hintKey}`),
-      ),
-      caption: deadlineNotice ?? (itinerary.hasCut ? t('planning.spoken.hasCut') : serviceGap),
-      rows: [createItineraryRow(context, itinerary, destination)],
-      href: '/plan/itinerary',
-    },
-  );
+  return readItinerary(context, [itinerary, ...otherItineraries], {
+    trip,
+    serviceGap,
+    concludeReply,
+    deadlineNotice: missedDeadline && describeMissedDeadline(context, missedDeadline, itineraries),
+    outdatedNotice: getLocalAnswerNotice(context, result.value),
+  });
 }

@@ -6,15 +6,13 @@ import { capitalizeText } from '@/core/i18n/time-formatters';
 import { getPlanHref, type NamedPoint } from '@/core/navigation/hrefs';
 import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 
+import { WALKING_RADIUS_M } from './find-stops';
 import { findLocation, loadCachedData } from './load-data';
 import { joinSentences } from './questions';
 import { replyWithList } from './reply-with-list';
 import { resolvePlace } from './resolve-place';
 import { replyUnknownLine } from './resolve-stop';
 import type { ReplyContext, VoiceReply } from './voice-reply';
-
-/** The straight-line distance within which a stop serves a place. */
-const WALKING_RADIUS_M = 500;
 
 type NearbyStop = Stop & { readonly distanceM: number };
 

@@ -1,5 +1,5 @@
 import type { CompleteCommand, PartialCommand } from '../../domain/voice-command';
-import { askConfirmation, joinSentences } from './questions';
+import { addCaption, askConfirmation, joinSentences } from './questions';
 import type { ReplyAction, ReplyContext, VoiceReply } from './voice-reply';
 
 /** The commands that are offered without the unparsed words. A deletion never is. */
@@ -42,5 +42,5 @@ export function replyToPartialCommand(
     confirmTitle: t('voice.partial.confirm'),
     action,
   });
-  return { ...reply, caption, speech: joinSentences(caption, reply.speech) };
+  return addCaption(caption, reply);
 }

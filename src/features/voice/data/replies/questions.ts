@@ -18,6 +18,11 @@ export function joinSentences(...sentences: readonly (string | false | undefined
   return sentences.filter(Boolean).join(' ');
 }
 
+/** Returns `reply` with `caption` shown above it and spoken before it. */
+export function addCaption(caption: string, reply: VoiceReply): VoiceReply {
+  return { ...reply, caption, speech: joinSentences(caption, reply.speech) };
+}
+
 export function describeRow({ title, subtitle }: ReplyRow): string {
   return subtitle ? `${title}, ${subtitle.replaceAll(' · ', ', ')}` : title;
 }

@@ -9,7 +9,7 @@ import {
 
 import type { TripValues } from '../../domain/voice-command';
 import { replyWithItinerary } from './itinerary-replies';
-import { askConfirmation, joinSentences } from './questions';
+import { addCaption, askConfirmation, joinSentences } from './questions';
 import { planTrip } from './trip-replies';
 import type { ReplyContext, VoiceReply } from './voice-reply';
 
@@ -67,5 +67,5 @@ export async function addReminderOffer(
     resolveCorrection: async (_context, { command }) =>
       command.kind === 'remindToLeave' && !command.destination ? setOfferedReminder() : null,
   });
-  return { ...offer, caption, speech: joinSentences(caption, offer.speech) };
+  return addCaption(caption, offer);
 }

@@ -77,6 +77,18 @@ export async function searchPlaces(context: ReplyContext, name: string): Promise
   return matchPlaces(places, query).map((place) => labelInexactPlace(context.t, place));
 }
 
+/** Resolves to the place that `name` identifies without a question, or else to null. */
+export async function findUnambiguousPlace(
+  context: ReplyContext,
+  name: string,
+): Promise<Place | null> {
+  const [favoritePlace] = await findFavoritePlaces(context, name);
+  if (favoritePlace || findPersonalPlace(name, context.formatters.language))
+    return favoritePlace ?? null;
+  const [place, ...otherPlaces] = await searchPlaces(context, name).catch(() => []);
+  return place && otherPlaces.length === 0 && !isSpellingCorrected(place.name, name) ? place : null;
+}
+
 function createPlaceOptions(
   { t }: ReplyContext,
   { continueWithPlace }: PlaceRequest,

@@ -1,4 +1,4 @@
-import { isSignNumber, type Line, type Stop } from '@ochava/contract';
+import { type DirectionId, isSignNumber, type Line, type Stop } from '@ochava/contract';
 import { matchLines } from '@ochava/engine/search/line-search.ts';
 
 import { getLinesQuery } from '@/core/api/city-queries';
@@ -7,7 +7,7 @@ import { parseStopAnswer } from '../../domain/parse-answer';
 import type { LineAndStop, StopReference } from '../../domain/voice-command';
 import { createStopRow, findStops, findStopsNearPlace, findUsualStops } from './find-stops';
 import { describeMissingLocation, findLocation, loadCachedData } from './load-data';
-import { askChoice, askQuestion, joinSentences, MAX_OPTION_COUNT } from './questions';
+import { addCaption, askChoice, askQuestion, joinSentences, MAX_OPTION_COUNT } from './questions';
 import { searchPlaces } from './resolve-place';
 import type {
   Answer,
@@ -18,13 +18,20 @@ import type {
   VoiceReply,
 } from './voice-reply';
 
+export interface LineDirectionIds {
+  readonly lineId: string;
+  readonly directionId: DirectionId;
+}
+
 export interface ResolvedStop {
   readonly stop: Stop;
   /** The lines that the rider named, which may be none. */
   readonly lines: readonly Line[];
+  /** The directions that the rider asked for. It is absent for all directions. */
+  readonly directions?: readonly LineDirectionIds[];
 }
 
-interface StopRequest extends LineAndStop {
+export interface StopRequest extends LineAndStop {
   readonly continueWithStop: Continuation<ResolvedStop>;
   /** Whether a line without a stop means its favorite or nearest stop. Otherwise the rider is asked. */
   readonly canAssumeStop?: boolean;
@@ -38,6 +45,18 @@ interface StopRequest extends LineAndStop {
 /** Returns true for every line if the rider named none. */
 export function isNamedLine({ lines }: ResolvedStop, lineId: string): boolean {
   return lines.length === 0 || lines.some(({ id }) => id === lineId);
+}
+
+/** Returns whether a vehicle has one of the lines and directions that the rider asked for. */
+export function isRequestedService(
+  resolvedStop: ResolvedStop,
+  { lineId, directionId }: LineDirectionIds,
+): boolean {
+  const isRequestedDirection =
+    resolvedStop.directions?.some(
+      (direction) => direction.lineId === lineId && direction.directionId === directionId,
+    ) ?? true;
+  return isNamedLine(resolvedStop, lineId) && isRequestedDirection;
 }
 
 export function replyUnknownLine({ t }: ReplyContext, line: string): VoiceReply {
@@ -162,6 +181,5 @@ export async function resolveStop(
   if (!place || placeStops.length === 0) return askForStop(context, request, explanation);
 
   const caption = joinSentences(explanation, t('voice.stop.nearPlace', { name: place.name }));
-  const reply = askAmongStops(placeStops);
-  return { ...reply, caption, speech: joinSentences(caption, reply.speech) };
+  return addCaption(caption, askAmongStops(placeStops));
 }

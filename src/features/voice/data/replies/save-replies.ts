@@ -16,7 +16,7 @@ import type { StopReference } from '../../domain/voice-command';
 import { createStopRow, findStops } from './find-stops';
 import { describeMissingLocation, findLocation, loadCachedData } from './load-data';
 import { findPlaceAtLocation } from './nearby-replies';
-import { askChoice, askConfirmation, askQuestion, describeRow, joinSentences } from './questions';
+import { addCaption, askChoice, askConfirmation, askQuestion, describeRow } from './questions';
 import { askForPlace, resolvePlace } from './resolve-place';
 import { resolveStop } from './resolve-stop';
 import type { Continuation, ReplyContext, ReplyOption, VoiceReply } from './voice-reply';
@@ -129,7 +129,7 @@ function saveLabelledPlace(
     confirmTitle: t('savedPlaces.replace.confirm'),
     action: storePlace,
   });
-  return { ...reply, caption, speech: joinSentences(caption, reply.speech) };
+  return addCaption(caption, reply);
 }
 
 /** "This place" is the current location or the planned destination. The rider chooses if both exist. */

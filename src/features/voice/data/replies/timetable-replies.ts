@@ -24,7 +24,7 @@ import {
 } from './load-data';
 import { joinSentences, MAX_SPOKEN_ITEM_COUNT } from './questions';
 import { replyWithList } from './reply-with-list';
-import { isNamedLine, type ResolvedStop } from './resolve-stop';
+import { isNamedLine, isRequestedService, type ResolvedStop } from './resolve-stop';
 import { formatSpokenDay } from './spoken-day';
 import type { ReplyContext, VoiceReply } from './voice-reply';
 
@@ -47,8 +47,8 @@ async function loadServiceDay(
   if (edge !== 'last' || dayOffset > 0) return loadDate(date);
 
   const [previousDay, day] = await Promise.all([loadDate(addDaysToDate(date, -1)), loadDate(date)]);
-  const departures = previousDay.data.departures.filter(({ lineId }) =>
-    isNamedLine(resolvedStop, lineId),
+  const departures = previousDay.data.departures.filter((departure) =>
+    isRequestedService(resolvedStop, departure),
   );
   return findNextDeparture(departures, now) ? previousDay : day;
 }
@@ -119,8 +119,8 @@ export async function replyWithTimetable(
     loadServiceDay(context, resolvedStop, request),
     loadServiceMessages(context),
   ]);
-  const groups = groupDepartures(timetable.data).filter(({ line }) =>
-    isNamedLine(resolvedStop, line.id),
+  const groups = groupDepartures(timetable.data).filter(({ line, directionId }) =>
+    isRequestedService(resolvedStop, { lineId: line.id, directionId }),
   );
   const items = groups.flatMap((group) => {
     const { line, headsign } = group;

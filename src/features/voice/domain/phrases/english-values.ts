@@ -58,6 +58,9 @@ export const ENGLISH_VALUES = {
     `favorite*, favourite*, my stop, my bus stop, usual, saved, regular stop`,
   ),
   personalPlace: definePhrases(`home, house, place, work, office`),
+  savedPlaceWord: definePhrases(
+    `saved place*, saved address*, address$, my places, the place, place called`,
+  ),
   home: definePhrases(`home, house, place`),
   from: definePhrases(`from, starting at, starting from, im at, i am at`),
   /** Phrases that introduce an origin only directly after a trip phrase. */
@@ -88,8 +91,15 @@ export const ENGLISH_VALUES = {
   /** Phrases that contain a `restriction` phrase but are none. */
   falseRestriction: definePhrases(`maybe later, without fail`),
   /** Phrases that introduce the direction of a line. */
-  direction: definePhrases(`toward, towards, heading, bound for, northbound, southbound, eastbound,
-    westbound, inbound, outbound, other way, other direction, opposite direction`),
+  directionPreposition: definePhrases(`toward, towards, heading, headed, bound for,
+    in the direction of`),
+  /** Phrases that introduce a direction only directly after a line or a vehicle. */
+  ambiguousDirectionPreposition: definePhrases(`to, going to`),
+  /** Phrases that state a direction without a place. */
+  unnamedDirection: definePhrases(`northbound, southbound, eastbound, westbound, inbound, outbound,
+    the other way, the other direction, the opposite direction`),
+  /** Phrases that follow the name of a direction. */
+  directionEnd: definePhrases(`at, from, here, reach, reaches, get, gets, is, run, runs`),
   near: definePhrases(`near, nearest, closest, close, around`),
   conjunction: definePhrases(`and, and then, and also, then`),
   placePreposition: definePhrases(`at, to, near, from, in, on, for, around, by, toward, towards`),
