@@ -111,6 +111,20 @@ describe('the list of alerts', () => {
     expect(screen.getByText(/Every line is running its usual route/)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['/alerts', 'None is saved on this phone, but there may be new ones.'],
+    ['/alerts?lineId=107', 'None is saved for line 107, but there may be new ones.'],
+  ])(
+    'an empty list at %s does not claim normal service while offline',
+    async (path, expectedMessage) => {
+      const { services } = await renderApp(path);
+
+      await setNetworkMode(services, 'unreachable');
+
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    },
+  );
+
   test('shows a new alert within 30 seconds', async () => {
     const { services } = await renderApp('/alerts');
 

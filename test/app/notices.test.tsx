@@ -47,6 +47,16 @@ describe('notices', () => {
     expect(openUrl).toHaveBeenCalledWith(url);
   });
 
+  test('a link that no app opens is reported', async () => {
+    const url = 'https://transit.example/traffic';
+    jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity handles the URL'));
+    await renderWithRecords('/alerts/notice-1', () => ({ notices: [buildNotice({ url })] }));
+
+    await pressControl(/^More information/);
+
+    expect(screen.getByText('The link didn’t open')).toBeOnTheScreen();
+  });
+
   for (const path of ['/lines/120', '/stops/4512']) {
     test(`${path} shows a notice about line 120`, async () => {
       await renderWithRecords(path, () => ({ notices: [buildNotice()] }));

@@ -39,6 +39,14 @@ captureState('alerts-empty', async ({ page, apiBaseUrl, selectText }) => {
   await expect(page.getByText(selectText('Browse lines', 'Ver líneas'))).toBeVisible();
 });
 
+captureState('alerts-empty-offline', async ({ page, apiBaseUrl, devControls, selectText }) => {
+  await page.route(`${apiBaseUrl}/alerts`, (route) => route.fulfill({ json: { alerts: [] } }));
+  await page.goto('/alerts');
+  await expect(page.getByText(selectText('Browse lines', 'Ver líneas'))).toBeVisible();
+  await devControls.setNetworkMode('unreachable');
+  await expect(page.getByText(selectText('may be new ones', 'puede haber nuevas'))).toBeVisible();
+});
+
 captureState('alerts-loading', async ({ page, apiBaseUrl, selectText }) => {
   await page.route(`${apiBaseUrl}/alerts`, () => undefined);
   await page.goto('/alerts');

@@ -56,6 +56,11 @@ export const alerts = {
     message: 'It is running its usual route.',
     action: 'Show all alerts',
   },
+  outdated: {
+    title: 'Can’t check for alerts',
+    message: 'None is saved on this phone, but there may be new ones.',
+    lineMessage: 'None is saved for line {{line}}, but there may be new ones.',
+  },
   noneActive: 'No cuts or detours right now',
   noneActiveOnLine: 'No cuts or detours on line {{line}} right now',
   ended: {
@@ -72,6 +77,7 @@ export const alerts = {
     walkToNamedStop: 'Walk to {{name}}',
     moreInformation: 'More information',
     moreInformationHint: 'Opens {{host}} in your browser',
+    linkFailed: 'The link didn’t open',
     stops: 'Stops',
     lines: 'Lines',
     affectedStops: 'Affects {{stops}}',

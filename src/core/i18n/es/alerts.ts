@@ -59,6 +59,11 @@ export const alerts: typeof english = {
     message: 'Hace su recorrido habitual.',
     action: 'Ver todas las alertas',
   },
+  outdated: {
+    title: 'No se pueden consultar las alertas',
+    message: 'No hay ninguna guardada en este teléfono, pero puede haber nuevas.',
+    lineMessage: 'No hay ninguna guardada de la línea {{line}}, pero puede haber nuevas.',
+  },
   noneActive: 'Ahora no hay cortes ni desvíos',
   noneActiveOnLine: 'Ahora no hay cortes ni desvíos en la línea {{line}}',
   ended: {
@@ -75,6 +80,7 @@ export const alerts: typeof english = {
     walkToNamedStop: 'Caminar a {{name}}',
     moreInformation: 'Más información',
     moreInformationHint: 'Abre {{host}} en tu navegador',
+    linkFailed: 'No se pudo abrir el enlace',
     stops: 'Paradas',
     lines: 'Líneas',
     affectedStops: 'Afecta a {{stops}}',

@@ -1,6 +1,7 @@
 import type { Alert, Line, Notice } from '@ochava/contract';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,19 +20,38 @@ import { LineFilter } from './_line-filter';
 
 interface NoAlertsProps {
   readonly line: Line | undefined;
+  readonly isOutdated: boolean;
   readonly onClearFilter: () => void;
 }
 
-function NoAlerts({ line, onClearFilter }: NoAlertsProps): ReactNode {
+function NoAlerts({ line, isOutdated, onClearFilter }: NoAlertsProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const action = line
+    ? { title: t('alerts.emptyLine.action'), onPress: onClearFilter }
+    : { title: t('alerts.empty.action'), onPress: () => router.navigate('/lines') };
+  if (isOutdated) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        tone="neutral"
+        title={t('alerts.outdated.title')}
+        message={
+          line
+            ? t('alerts.outdated.lineMessage', { line: line.shortName })
+            : t('alerts.outdated.message')
+        }
+        action={action}
+      />
+    );
+  }
   if (line) {
     return (
       <EmptyState
         icon={CircleCheck}
         title={t('alerts.emptyLine.title', { line: line.shortName })}
         message={t('alerts.emptyLine.message')}
-        action={{ title: t('alerts.emptyLine.action'), onPress: onClearFilter }}
+        action={action}
       />
     );
   }
@@ -40,17 +60,19 @@ function NoAlerts({ line, onClearFilter }: NoAlertsProps): ReactNode {
       icon={CircleCheck}
       title={t('alerts.empty.title')}
       message={t('alerts.empty.message')}
-      action={{ title: t('alerts.empty.action'), onPress: () => router.navigate('/lines') }}
+      action={action}
     />
   );
 }
 
-/** The route parameter `lineId` preselects the filter. */
-export function AlertSections({
-  alerts,
-}: {
+interface AlertSectionsProps {
   readonly alerts: readonly (Alert | Notice)[];
-}): ReactNode {
+  /** True if `alerts` could not be refreshed, so an absent alert does not imply normal service. */
+  readonly isOutdated: boolean;
+}
+
+/** The route parameter `lineId` preselects the filter. */
+export function AlertSections({ alerts, isOutdated }: AlertSectionsProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const initialLineId = useLocalSearchParams<{ lineId?: string }>().lineId;
@@ -75,7 +97,7 @@ export function AlertSections({
       {filterLines.length > 0 && (
         <LineFilter lines={filterLines} selectedLineId={selectedLine?.id} onSelect={setLineId} />
       )}
-      {sections[0]?.name === 'upcoming' && (
+      {sections[0]?.name === 'upcoming' && !isOutdated && (
         <Banner
           tone="primary"
           icon={CircleCheck}
@@ -97,7 +119,11 @@ export function AlertSections({
       {sections.length > 0 ? (
         <CityTimeNote />
       ) : (
-        <NoAlerts line={selectedLine} onClearFilter={() => setLineId(undefined)} />
+        <NoAlerts
+          line={selectedLine}
+          isOutdated={isOutdated}
+          onClearFilter={() => setLineId(undefined)}
+        />
       )}
     </>
   );

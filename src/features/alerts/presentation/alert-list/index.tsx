@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getServiceMessagesQuery } from '@/core/api/city-queries';
+import { useIsOnline } from '@/core/api/connectivity';
 import { useApiQuery } from '@/core/api/use-api-query';
 import { SkeletonBlock } from '@/core/components/loading-state';
 import { QueryContent } from '@/core/components/query-content';
@@ -23,12 +24,13 @@ const SKELETON = (
 export function AlertListScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useApiQuery(getServiceMessagesQuery);
+  const isOutdated = !useIsOnline() || query.isError;
   return (
     <Screen title={t('alerts.title')} onRefresh={query.refetch}>
       <QueryContent query={query} skeleton={SKELETON}>
         {({ alerts, notices }) => (
           <>
-            <AlertSections alerts={[...alerts, ...notices]} />
+            <AlertSections alerts={[...alerts, ...notices]} isOutdated={isOutdated} />
             <RefreshButton query={query} />
           </>
         )}
