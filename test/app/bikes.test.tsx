@@ -79,6 +79,15 @@ test('the Docks switch labels the markers with their free dock counts', async ()
   expect(getMarkerLabel('plaza')).toBe('13');
 });
 
+test('of two overlapping stations, the one with bikes has the full marker', async () => {
+  await renderApp('/bikes', createServices({}, { lat: 41.4981, bikes: 0 }));
+
+  expect(getMapProps().scene.points).toMatchObject([
+    { id: 'plaza', minZoom: 0 },
+    { id: 'museum', minZoom: 18, label: '0' },
+  ]);
+});
+
 test('refreshes the counts after 30 s, in the same row element', async () => {
   const { services } = await renderApp('/bikes', createServices());
   const row = screen.getByRole('button', { name: /^Plaza López, 7 bikes/ });
@@ -152,10 +161,19 @@ test.each([
   },
 );
 
+test('the link to the nearest usable station gives the time of a stale count', async () => {
+  const services = createServices({ bikes: 0 });
+  services.transitApi.records.bikeStations[0].updatedAt = getInstantIn(-6);
+
+  await renderApp('/bikes?stationId=plaza', services);
+
+  expect(screen.getByRole('button', { name: /Nearest: Museum.*As of 9:35$/s })).toBeOnTheScreen();
+});
+
 test('an empty station shows a notice when no other station has a bike', async () => {
   await renderApp('/bikes?stationId=plaza', createServices({ bikes: 0 }, { isRenting: false }));
 
-  expect(screen.getByText('No other station has a bike right now.')).toBeOnTheScreen();
+  expect(screen.getByText('No other station has reported a bike.')).toBeOnTheScreen();
 });
 
 test('in Docks mode, "Ride here" plans a ride on the bike that the rider holds', async () => {

@@ -44,7 +44,7 @@ export interface MapPoint {
   readonly labelColor?: string;
   /** The point is hidden below this integer zoom level. */
   readonly minZoom?: number;
-  /** Draws a small dot, instead of nothing, below `minZoom`. */
+  /** Below `minZoom`, draws a small dot, with `label` beside it if there is room. */
   readonly isDotBelowMinZoom?: boolean;
 }
 

@@ -140,18 +140,42 @@ export function createLineLayers(palette: MapPalette, selectedId: string): Scene
   ];
 }
 
-export function createPointLayers(idPrefix: string): SceneLayer[] {
+export function createPointLayers(idPrefix: string, palette: MapPalette): SceneLayer[] {
   const filter: FilterSpecification = ['all', ['has', 'id'], ['>=', ['zoom'], ['get', 'minZoom']]];
+  const dotFilter: FilterSpecification = [
+    'all',
+    ['has', 'dotColor'],
+    ['<', ['zoom'], ['get', 'minZoom']],
+  ];
   return [
     {
       id: `${idPrefix}-dot`,
       type: 'circle',
-      filter: ['all', ['has', 'dotColor'], ['<', ['zoom'], ['get', 'minZoom']]],
+      filter: dotFilter,
       paint: {
         'circle-color': ['get', 'dotColor'],
         'circle-radius': 4,
         'circle-stroke-color': MAP_WHITE,
         'circle-stroke-width': 1,
+      },
+    },
+    {
+      id: `${idPrefix}-dot-label`,
+      type: 'symbol',
+      filter: dotFilter,
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-font': BOLD_FONT,
+        'text-size': 12,
+        'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
+        'text-radial-offset': 0.6,
+        // MapLibre detects collisions with labels only, so the padding must cover a label's circle.
+        'text-padding': 8,
+      },
+      paint: {
+        'text-color': palette.placeLabel,
+        'text-halo-color': palette.casing,
+        'text-halo-width': 1.6,
       },
     },
     {

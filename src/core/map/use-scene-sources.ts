@@ -79,14 +79,14 @@ export function useSceneSources(scene: MapScene, palette: MapPalette): readonly 
       {
         id: 'points',
         data: convertPoints(clusterStyle ? [] : points, palette),
-        layers: createPointLayers('point'),
+        layers: createPointLayers('point', palette),
         pressRadius: FINGER_RADIUS,
       },
       {
         id: 'clustered-points',
         data: convertPoints(clusterStyle ? points : [], palette),
         layers: [
-          ...createPointLayers('clustered-point'),
+          ...createPointLayers('clustered-point', palette),
           ...createClusterLayers(
             palette,
             clusterStyle ?? { color: palette.label, labelColor: palette.casing },
@@ -103,7 +103,7 @@ export function useSceneSources(scene: MapScene, palette: MapPalette): readonly 
     return {
       id: 'selected-point',
       data: convertSelectedPoint(point, palette),
-      layers: createPointLayers('selected-point'),
+      layers: createPointLayers('selected-point', palette),
       pressRadius: 1,
     };
   }, [points, palette, selectedPointId]);

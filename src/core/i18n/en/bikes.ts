@@ -31,8 +31,8 @@ export const bikes = {
     },
     alternative: 'Nearest: {{name}}\n{{availability}} · {{distance}}',
     noAlternative: {
-      bikes: 'No other station has a bike right now.',
-      docks: 'No other station has a free dock right now.',
+      bikes: 'No other station has reported a bike.',
+      docks: 'No other station has reported a free dock.',
     },
     asOf: 'As of {{time}}',
     staleTitle: 'These counts may have changed',

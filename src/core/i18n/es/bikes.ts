@@ -33,8 +33,8 @@ export const bikes: typeof english = {
     },
     alternative: 'La más cercana: {{name}}\n{{availability}} · {{distance}}',
     noAlternative: {
-      bikes: 'Ninguna otra estación tiene bicis ahora.',
-      docks: 'Ninguna otra estación tiene anclajes libres ahora.',
+      bikes: 'Ninguna otra estación informó que tenga bicis.',
+      docks: 'Ninguna otra estación informó que tenga anclajes libres.',
     },
     asOf: 'Último dato: {{time}}',
     staleTitle: 'Estos números pueden haber cambiado',

@@ -56,11 +56,26 @@ export function getOtherResource(resource: StationResource): StationResource {
   return resource === 'bikes' ? 'docks' : 'bikes';
 }
 
+function isStationUsable(station: BikeStation, resource: StationResource): boolean {
+  return getStationProblem(station, resource) === null;
+}
+
+/** Moves the stations that have `resource` to the front, and otherwise keeps the order. */
+export function sortUsableFirst(
+  stations: readonly BikeStation[],
+  resource: StationResource,
+): BikeStation[] {
+  return [
+    ...stations.filter((station) => isStationUsable(station, resource)),
+    ...stations.filter((station) => !isStationUsable(station, resource)),
+  ];
+}
+
 export function findNearestUsableStation(
   stations: readonly BikeStation[],
   origin: Point,
   resource: StationResource,
 ): WithDistance<BikeStation> | undefined {
-  const usableStations = stations.filter(resource === 'bikes' ? canRentBike : canReturnBike);
+  const usableStations = stations.filter((station) => isStationUsable(station, resource));
   return findNearest(usableStations, origin, { maxCount: 1 })[0];
 }

@@ -83,9 +83,9 @@ interface StationDetailProps {
   readonly onSelectStation: (stationId: string) => void;
 }
 
-export function StationDetail({ now, resource, ...bannerProps }: StationDetailProps): ReactNode {
+export function StationDetail({ resource, ...bannerProps }: StationDetailProps): ReactNode {
   const { t, formatTimestamp } = useFormatters();
-  const { station } = bannerProps;
+  const { station, now } = bannerProps;
   const isClosed = getStationProblem(station, resource) === 'closed';
   return (
     <>

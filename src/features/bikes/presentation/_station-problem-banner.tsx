@@ -7,7 +7,7 @@ import { Banner } from '@/core/components/banner';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTripOptions } from '@/core/settings/use-trip-options';
 
-import { describeCount, describeProximity } from '../data/bike-messages';
+import { describeCount, describeProximity, describeStaleCounts } from '../data/bike-messages';
 import {
   findNearestUsableStation,
   getStationProblem,
@@ -18,6 +18,7 @@ interface StationProblemBannerProps {
   readonly station: BikeStation;
   readonly stations: readonly BikeStation[];
   readonly resource: StationResource;
+  readonly now: Date;
   readonly onSelectStation: (stationId: string) => void;
 }
 
@@ -28,6 +29,7 @@ export function StationProblemBanner({
   station,
   stations,
   resource,
+  now,
   onSelectStation,
 }: StationProblemBannerProps): ReactNode {
   const formatters = useFormatters();
@@ -53,10 +55,16 @@ export function StationProblemBanner({
       ? describeProximity(alternative.distanceM, formatters, walkSpeed)
       : t('bikes.distanceAway', { distance: formatDistance(alternative.distanceM) });
   const availability = describeCount(alternative, resource, formatters);
+  const summary = t('bikes.station.alternative', {
+    name: alternative.name,
+    availability,
+    distance,
+  });
+  const age = describeStaleCounts(alternative, now, formatters);
   return (
     <Banner
       {...bannerProps}
-      message={t('bikes.station.alternative', { name: alternative.name, availability, distance })}
+      message={age === null ? summary : `${summary} · ${age}`}
       onPress={() => onSelectStation(alternative.id)}
     />
   );

@@ -21,7 +21,11 @@ import { useTheme } from '@/core/theme/theme';
 
 import { listMarkerMinZooms } from '../domain/marker-zooms';
 import type { MeasuredPath } from '../domain/measured-path';
-import { getStationAvailability, type StationResource } from '../domain/station-availability';
+import {
+  getStationAvailability,
+  sortUsableFirst,
+  type StationResource,
+} from '../domain/station-availability';
 import { getPathLineStyle, getStationMarkerStyle } from './bike-styles';
 import type { BikeNetwork } from './use-bike-network';
 import type { BikeSelection } from './use-bike-selection';
@@ -70,17 +74,19 @@ export function useBikeScene(
   const { colors } = useTheme();
   const { path: selectedPath } = findFeature({ stations, paths }, selectedFeature);
 
-  const minZooms = useMemo(() => listMarkerMinZooms(stations), [stations]);
+  // Of two overlapping markers, the earlier one is drawn in full.
+  const sortedStations = useMemo(() => sortUsableFirst(stations, resource), [stations, resource]);
+  const minZooms = useMemo(() => listMarkerMinZooms(sortedStations), [sortedStations]);
   const points = useMemo(
     () =>
-      stations.map((station, index) => ({
+      sortedStations.map((station, index) => ({
         minZoom: minZooms[index],
         isDotBelowMinZoom: true,
         id: station.id,
         coordinate: toCoordinate(station),
         ...getStationMarkerStyle(getStationAvailability(station, resource, now), colors),
       })),
-    [stations, minZooms, resource, now, colors],
+    [sortedStations, minZooms, resource, now, colors],
   );
   const lines = useMemo(
     () =>
