@@ -37,6 +37,8 @@ function Balance({ display, status, fareName }: ReturnType<typeof describeBalanc
   const { t, formatMoney } = useFormatters();
   const StatusIcon = STATUS_ICONS[display.kind];
   const isLargeText = useIsLargeText();
+  // A warning or large text leaves no room for the fare's name on the status line.
+  const isFareInline = !StatusIcon && !isLargeText;
   return (
     <View style={styles.balance}>
       {display.kind === 'unknown' ? (
@@ -54,8 +56,9 @@ function Balance({ display, status, fareName }: ReturnType<typeof describeBalanc
       )}
       <View style={styles.row}>
         {StatusIcon && !isLargeText && <StatusIcon size={ICON_SIZES.small} color={ON_CARD_COLOR} />}
-        <CardText>{fareName ? `${status} · ${fareName}` : status}</CardText>
+        <CardText>{fareName && isFareInline ? `${status} · ${fareName}` : status}</CardText>
       </View>
+      {fareName && !isFareInline && <CardText variant="caption">{fareName}</CardText>}
     </View>
   );
 }
