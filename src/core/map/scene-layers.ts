@@ -21,6 +21,8 @@ export type SceneLayer =
 
 const BOLD_FONT = [BASEMAP_FONTS.bold];
 const SHADOW_COLOR = '#000000';
+/** Below this zoom, dots are so dense that a label could belong to any of several. */
+const MIN_DOT_LABEL_ZOOM = 12;
 
 /**
  * Dash and gap lengths in multiples of the line width. A near-zero dash with round caps renders as
@@ -162,14 +164,15 @@ export function createPointLayers(idPrefix: string, palette: MapPalette): SceneL
     {
       id: `${idPrefix}-dot-label`,
       type: 'symbol',
+      minzoom: MIN_DOT_LABEL_ZOOM,
       filter: dotFilter,
       layout: {
         'text-field': ['get', 'label'],
         'text-font': BOLD_FONT,
         'text-size': 12,
         'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
-        'text-radial-offset': 0.6,
-        // MapLibre detects collisions with labels only, so the padding must cover a label's circle.
+        // The padding offsets the label from its dot. It also keeps the label off other points'
+        // circles, which take no part in collision detection.
         'text-padding': 8,
       },
       paint: {
