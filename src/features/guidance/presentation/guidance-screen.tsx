@@ -48,6 +48,7 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
   );
   // Only the top of that sheet is visible, so a warning precedes the instruction that it affects.
   const isCardFirst = !isRunning || (state.disruptions.length === 0 && !state.isLocationUncertain);
+  const cardAfterWarning = isCardInSheet && !isCardFirst && instructionCard;
   const controls = <GuidanceControls isRunning={isRunning} hasOffer={offer !== null} />;
 
   return (
@@ -61,9 +62,10 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
       footer={controls}
     >
       {isRunning && <GuidanceNotices state={state} />}
+      {!offer && cardAfterWarning}
       {isCardInSheet && tripSummary}
       {offer && <OfferDetails state={state} offer={offer} />}
-      {isCardInSheet && !isCardFirst && instructionCard}
+      {offer && cardAfterWarning}
       <BikeTime state={state} now={now} />
       <TourPlaceCard state={state} />
       {isRunning && !offer && !state.tour && <AlarmToggles state={state} />}
