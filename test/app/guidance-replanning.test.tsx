@@ -27,7 +27,7 @@ import {
   travelByBusTo,
   walkToStop,
 } from '../guidance/guided-app';
-import { advanceTime, pressControl, renderApp } from '../support/render-app';
+import { advanceTime, getMapProps, pressControl, renderApp } from '../support/render-app';
 import { createTestServices, type TestServices } from '../support/test-services';
 
 const { market, harbor, park, southTerminal } = FAKE_STOPS;
@@ -85,6 +85,17 @@ describe('after a passed stop', () => {
       walkSpeed: 'slow',
       modes: ['bus'],
     });
+  });
+
+  test('the map frames the offered route up to the destination', async () => {
+    await passStop();
+
+    const { focus } = getMapProps();
+
+    expect(focus.coordinates.at(-1)).toEqual([
+      expect.closeTo(FAKE_DESTINATION.lat, 5),
+      expect.closeTo(FAKE_DESTINATION.lon, 5),
+    ]);
   });
 
   test('one press continues on the offered route', async () => {

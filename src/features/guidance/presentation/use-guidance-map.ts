@@ -19,9 +19,10 @@ import {
   getDestination,
   getDeviation,
   type GuidanceState,
+  type RouteOffer,
   type RoutePosition,
 } from '../domain/guidance-state';
-import type { GuidedLeg } from '../domain/guided-leg';
+import { getLegPolyline, type GuidedLeg } from '../domain/guided-leg';
 import { getNextOnwardStop } from '../domain/vehicle-deviations';
 
 const TRAVELLED_COLORS = { light: '#A9B5AE', dark: '#56635C' };
@@ -90,6 +91,17 @@ function buildLegEndMarkers(legs: readonly GuidedLeg[], colorScheme: ColorScheme
   });
 }
 
+/** Frames the rest of the offered route, so that none of its markers is under a map button. */
+function getOfferFocus({ legs, position }: RouteOffer): MapFocus {
+  const coordinates = legs.slice(position.legIndex).flatMap((leg, index) =>
+    slicePolyline(getLegPolyline(leg), {
+      fromM: index === 0 ? Math.min(position.alongM, leg.lengthM) : 0,
+      toM: leg.lengthM,
+    }),
+  );
+  return { key: `offer ${position.alongM} ${legs.at(-1)?.end}`, coordinates, zoom: MAX_ZOOM };
+}
+
 function getRouteFocus(state: GuidanceState, riderCoordinate: Coordinate | null): MapFocus {
   const leg = getCurrentLeg(state);
   if (!leg)
@@ -127,7 +139,8 @@ export function useGuidanceMap(state: GuidanceState): GuidanceMap {
   const [pausedFocus, setPausedFocus] = useState<MapFocus | null>(null);
   const [recenterCount, setRecenterCount] = useState(0);
   // While a route is offered, the map previews it.
-  const legs = state.replanning?.offer?.legs ?? state.legs;
+  const offer = state.replanning?.offer;
+  const legs = offer?.legs ?? state.legs;
   const { legIndex, alongM } = state.position;
 
   const lines = useMemo(
@@ -136,7 +149,9 @@ export function useGuidanceMap(state: GuidanceState): GuidanceMap {
   );
   const points = useMemo(() => buildStopPoints(legs, colorScheme), [legs, colorScheme]);
   const markers = useMemo(() => buildLegEndMarkers(legs, colorScheme), [legs, colorScheme]);
-  const routeFocus = getRouteFocus(state, location && toCoordinate(location));
+  const routeFocus = offer
+    ? getOfferFocus(offer)
+    : getRouteFocus(state, location && toCoordinate(location));
   const focus = pausedFocus ?? { ...routeFocus, key: `${routeFocus.key} ${recenterCount}` };
 
   function recenterMap(): void {
