@@ -6,10 +6,10 @@ export const reminders: typeof english = {
   remove: 'Quitar el aviso',
   leaveAt: 'Sal a las {{time}}',
   leaveAt_named: 'Sal a las {{time}} hacia {{destination}}',
-  boarding: '{{line}} sale de {{stop}} a las {{time}}.',
+  boarding: 'La {{line}} sale de {{stop}} a las {{time}}.',
   withoutVehicle: 'Abre el viaje para ver el camino.',
   cancelledTitle: 'Tu viaje cambió',
-  cancelled: '{{line}} no va a parar en {{stop}} a las {{time}}. Busca otra opción.',
+  cancelled: 'La {{line}} no va a parar en {{stop}} a las {{time}}. Busca otra opción.',
   openHint: 'Abre el viaje o la parada',
   delete: 'Eliminar el aviso: {{title}}',
   offer: {

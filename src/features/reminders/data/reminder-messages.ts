@@ -30,13 +30,16 @@ export function describeReminder(
   if (!boarding) return { title, body: t('reminders.withoutVehicle') };
 
   const vehicle = {
-    line: capitalizeText(formatVehicleLine(t, boarding.line)),
+    line: formatVehicleLine(t, boarding.line),
     stop: boarding.stopName,
     time: formatClockTime(boarding.time),
   };
   return status === 'cancelled'
-    ? { title: t('reminders.cancelledTitle'), body: t('reminders.cancelled', vehicle) }
-    : { title, body: t('reminders.boarding', vehicle) };
+    ? {
+        title: t('reminders.cancelledTitle'),
+        body: capitalizeText(t('reminders.cancelled', vehicle)),
+      }
+    : { title, body: capitalizeText(t('reminders.boarding', vehicle)) };
 }
 
 /** States the walk to the stop of `arrival`, and the time to leave. */
