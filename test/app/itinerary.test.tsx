@@ -90,6 +90,16 @@ describe('an open itinerary', () => {
     expect(queryStartButton()).not.toBeOnTheScreen();
   });
 
+  test('returns to the results of its trip if it has no replacement', async () => {
+    const { services, records } = await openItinerary(buildRide());
+    records.alerts = [buildDetour()];
+    await refreshPlan(services, []);
+
+    await pressControl('See other options');
+
+    expect(screen.getByRole('button', { name: 'Destination: Maritime Museum' })).toBeOnTheScreen();
+  });
+
   async function openAtTemporaryStop() {
     const services = createTestServices();
     services.transitApi.records.alerts = [buildDetour()];

@@ -105,6 +105,19 @@ describe('the reminder of a trip', () => {
     expect(app.getPathname()).toBe('/plan/itinerary');
   });
 
+  test('opens a changed trip whose other options keep the destination', async () => {
+    const { services, unmount } = await setTripReminder();
+    await unmount();
+    services.transitApi.records.alerts = [buildAlert()];
+    await renderApp('/', services);
+    await act(() => services.notificationService.pressNotification(listScheduled(services)[0]));
+    await advanceTime(65_000);
+
+    await pressControl('See other options');
+
+    expect(screen.getByRole('button', { name: 'Destination: Maritime Museum' })).toBeOnTheScreen();
+  });
+
   test('is listed in Alarms, where deleting it cancels the notification', async () => {
     const { services, unmount } = await setTripReminder();
     await unmount();

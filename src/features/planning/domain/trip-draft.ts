@@ -2,7 +2,12 @@ import { type PlanMode, pointQuerySchema } from '@ochava/contract';
 import { z } from 'zod';
 
 import { listExclusiveModes } from '@/core/settings/trip-options';
-import type { TripEndpoint, TripTime } from '@/core/transit/trip-request';
+import {
+  type TripEndpoint,
+  type TripRequest,
+  tripRequestSchema,
+  type TripTime,
+} from '@/core/transit/trip-request';
 
 export type EndpointName = 'origin' | 'destination';
 
@@ -15,20 +20,48 @@ export interface TripDraft extends Readonly<Record<EndpointName, TripEndpoint | 
 
 const namedPointSchema = pointQuerySchema.extend({ name: z.string().min(1) });
 
-/** Reads the route parameters that `getPlanHref` writes, and ignores invalid ones. */
+function buildEndpointParams(
+  prefix: string,
+  endpoint: TripEndpoint,
+): Record<string, string | number> {
+  if (endpoint === 'currentLocation') return { [prefix]: endpoint };
+  const { name, lat, lon } = endpoint;
+  return { [`${prefix}Name`]: name, [`${prefix}Lat`]: lat, [`${prefix}Lon`]: lon };
+}
+
+/** Returns the route parameters with which `/plan` opens on the endpoints and the time of a trip. */
+export function buildTripParams({
+  origin,
+  destination,
+  time,
+}: TripRequest): Record<string, string | number> {
+  return {
+    ...buildEndpointParams('from', origin),
+    ...buildEndpointParams('to', destination),
+    ...(time.kind !== 'now' && { timeKind: time.kind, time: time.instant }),
+  };
+}
+
+/** Reads the route parameters of `getPlanHref` and `buildTripParams`, and ignores invalid ones. */
 export function parseTripDraft(params: Readonly<Record<string, unknown>>): TripDraft {
   const parseEndpoint = (prefix: string): TripEndpoint | undefined =>
-    namedPointSchema.safeParse({
-      name: params[`${prefix}Name`],
-      lat: params[`${prefix}Lat`],
-      lon: params[`${prefix}Lon`],
-    }).data;
+    params[prefix] === 'currentLocation'
+      ? 'currentLocation'
+      : namedPointSchema.safeParse({
+          name: params[`${prefix}Name`],
+          lat: params[`${prefix}Lat`],
+          lon: params[`${prefix}Lon`],
+        }).data;
   const linkedMode = z.enum(['walk', 'bus', 'bike', 'ownBike']).safeParse(params.mode).data;
+  const time = tripRequestSchema.shape.time.safeParse({
+    kind: params.timeKind,
+    instant: params.time,
+  }).data;
 
   return {
     origin: parseEndpoint('from') ?? 'currentLocation',
     destination: parseEndpoint('to') ?? null,
-    time: { kind: 'now' },
+    time: time ?? { kind: 'now' },
     linkedModes: linkedMode ? listExclusiveModes(linkedMode) : null,
   };
 }

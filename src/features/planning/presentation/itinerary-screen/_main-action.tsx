@@ -13,6 +13,7 @@ import { createTripReminder } from '@/features/reminders/domain/reminder';
 
 import { type ItinerarySelection, usePlanningStore } from '../../data/planning-store';
 import type { OpenItinerary } from '../../data/use-open-itinerary';
+import { buildTripParams } from '../../domain/trip-draft';
 import { ReminderButton } from '../reminder-button';
 import type { GuidanceStarter } from './use-start-guidance';
 
@@ -65,7 +66,7 @@ export function MainAction({ trip, openItinerary, starter }: MainActionProps): R
         icon={Route}
         title={t('itinerary.replacement.otherOptions')}
         isBusy={isChecking}
-        onPress={() => router.dismissTo('/plan')}
+        onPress={() => router.dismissTo({ pathname: '/plan', params: buildTripParams(trip) })}
       />
     );
   }

@@ -11,6 +11,7 @@ import { ConnectionBanner } from '@/core/components/connection-banner';
 import { MapScreen } from '@/core/components/map-screen';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { VoiceButton } from '@/core/components/voice-button';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 
@@ -33,6 +34,7 @@ function ItineraryDetail(selection: ItinerarySelection): ReactNode {
   const { t, formatClockTime, formatDayAndTime, formatDuration } = formatters;
   const { colorScheme } = useTheme();
   const now = useNow(60_000);
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const { trip } = selection;
   const openItinerary = useOpenItinerary(selection);
   const { itinerary, startStatus, change, replacement, isChecking, planQuery } = openItinerary;
@@ -60,7 +62,7 @@ function ItineraryDetail(selection: ItinerarySelection): ReactNode {
       header={
         <SheetHeader
           title={formatDuration(itinerary.durationMin)}
-          subtitle={`${formatDayAndTime(start, now)} – ${formatClockTime(end)} · ${formatFare(formatters, itinerary.fare)}`}
+          subtitle={`${formatDayAndTime(start, now)} – ${formatClockTime(end)}${separator}${formatFare(formatters, itinerary.fare)}`}
           actions={!change && <ShareButton trip={trip} itinerary={itinerary} />}
         />
       }
