@@ -28,7 +28,7 @@ export const taxi = {
   },
   unapplied: {
     title: 'Your first request stands',
-    message: 'It had already gone through, so these details were not applied: {{details}}.',
+    message: 'It had already gone through, so your new request was not applied: {{details}}.',
     spoken:
       'Your first request stands, without your changes. You can replace it on the Taxi screen.',
     question: 'That is your first request, without your changes. Replace it?',

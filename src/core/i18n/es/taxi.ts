@@ -30,7 +30,7 @@ export const taxi: typeof english = {
   },
   unapplied: {
     title: 'Tu primer pedido sigue en pie',
-    message: 'Ya se había enviado, así que estos datos no se aplicaron: {{details}}.',
+    message: 'Ya se había enviado, así que no se aplicó tu nuevo pedido: {{details}}.',
     spoken:
       'Tu primer pedido sigue en pie, sin tus cambios. Puedes reemplazarlo en la pantalla Taxi.',
     question: 'Es tu primer pedido, sin tus cambios. ¿Lo reemplazo?',
