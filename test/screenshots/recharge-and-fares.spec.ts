@@ -7,9 +7,9 @@ captureState('recharge-list', async ({ page }) => {
   await expect(page.getByRole('checkbox')).toBeVisible();
 });
 
-captureState('recharge-detail', async ({ page, selectText }) => {
+captureState('recharge-detail', async ({ page }) => {
   await page.goto('/recharge?id=1');
-  await expect(page.getByText(selectText('min walk', 'min a pie'))).toBeVisible();
+  await expect(page.getByText(/^[\d.,]+\sk?m · /)).toBeVisible();
 });
 
 captureState('recharge-detail-no-walk', async ({ page, apiBaseUrl, selectText }) => {
