@@ -95,6 +95,13 @@ describe('parking', () => {
     expect(screen.getByRole('button', { name: /^Zone A/ })).toBeOnTheScreen();
   });
 
+  test("a driver on a zone's boundary street is not told that they are outside the zones", async () => {
+    const services = createTestServices();
+    services.locationService.setLocation({ lat: 41.5031, lon: -90.5 });
+    await renderApp('/parking', services);
+    expect(screen.getByText('Parking may be paid here. Check the signs')).toBeOnTheScreen();
+  });
+
   test('groups many rates into four legend ranges', async () => {
     const services = createTestServices();
     const zones = [1, 2, 3, 4, 5, 10].map((rate) => buildZone(`Zone ${rate}`, rate));

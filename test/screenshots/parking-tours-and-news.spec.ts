@@ -1,4 +1,4 @@
-import { toPoint } from '@ochava/contract';
+import { type ParkingZone, toPoint } from '@ochava/contract';
 
 import { expect } from '../browser/support/fixtures.ts';
 import { captureState } from './support/capture-state.ts';
@@ -77,6 +77,14 @@ captureState('parking-other-zone', async ({ page }) => {
 captureState('parking-location-denied', async ({ page, selectText }) => {
   await page.goto('/parking?permissions=location:denied');
   await expect(page.getByText(selectText('Open settings', 'Abrir ajustes'))).toBeVisible();
+});
+
+captureState('parking-zone-edge', async ({ page, apiBaseUrl, devControls, selectText }) => {
+  const { zones } = await (await page.request.get(`${apiBaseUrl}/parking/zones`)).json();
+  const corner = toPoint(zones.find(({ id }: ParkingZone) => id === 'B').polygon[0]);
+  await page.goto('/parking');
+  await devControls.setLocation({ lat: corner.lat - 0.0001, lon: corner.lon });
+  await expect(page.getByText(selectText('may be paid', 'Puede que aquí'))).toBeVisible();
 });
 
 captureState('parking-car', async ({ page, selectText }) => {

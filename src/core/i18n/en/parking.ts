@@ -23,6 +23,7 @@ export const parking = {
   noCharge: 'Free',
   insideZone: 'You are in this zone',
   outsideZones: 'You are outside the metered zones',
+  nearPaidParking: 'Parking may be paid here. Check the signs',
   laterRate: 'Then {{rate}} per hour',
   addressInsideZone: 'The address is in this zone',
   addressOutsideZones: 'The address is outside the metered zones',

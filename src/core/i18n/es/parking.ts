@@ -25,6 +25,7 @@ export const parking: typeof english = {
   noCharge: 'Gratis',
   insideZone: 'Estás en esta zona',
   outsideZones: 'Estás fuera de las zonas de pago',
+  nearPaidParking: 'Puede que aquí se pague. Consulta las señales',
   laterRate: 'Después, {{rate}} por hora',
   addressInsideZone: 'La dirección está en esta zona',
   addressOutsideZones: 'La dirección está fuera de las zonas de pago',

@@ -1,6 +1,6 @@
 import type { ParkingZone } from '@ochava/contract';
 
-import { findZoneAt, findZonePoint } from './zone-geometry';
+import { findZoneAt, findZonePoint, isNearPaidParking } from './zone-geometry';
 
 function buildZone(id: string, polygon: ParkingZone['polygon']): ParkingZone {
   return { id, name: id, polygon, ratePerHour: 2, hours: '', weeklyIntervals: null };
@@ -36,4 +36,23 @@ test('the point of an L-shaped zone is inside it', () => {
     [0.01, 0],
   ]);
   expect(findZoneAt([zone], findZonePoint([zone], zone))).toBe(zone);
+});
+
+describe('isNearPaidParking', () => {
+  const parking = {
+    zones: [buildSquareZone('square', 0.01)],
+    meters: [{ id: 'meter', lat: 0.02, lon: 0 }],
+  };
+
+  test('is true across the boundary street of a zone', () => {
+    expect(isNearPaidParking(parking, { lat: -0.0102, lon: 0 })).toBe(true);
+  });
+
+  test('is true beside a meter that is in no zone', () => {
+    expect(isNearPaidParking(parking, { lat: 0.0205, lon: 0 })).toBe(true);
+  });
+
+  test('is false a block from every zone and meter', () => {
+    expect(isNearPaidParking(parking, { lat: 0.011, lon: 0 })).toBe(false);
+  });
 });

@@ -1,15 +1,22 @@
 import {
   calculateBounds,
+  createPolyline,
   findNearest,
   isInsidePolygon,
+  type ParkingResponse,
   type ParkingZone,
   type Point,
+  projectOntoPolyline,
   toCoordinate,
   toPoint,
 } from '@ochava/contract';
 
 /** `findZonePoint` samples this many rows and columns of a zone's bounding box. */
 const SAMPLE_GRID_SIZE = 9;
+/** Covers the width of a boundary street and the error of a location fix. */
+const ZONE_EDGE_MARGIN_M = 40;
+/** A meter serves about one block. */
+const METER_RANGE_M = 100;
 
 export function isInsideZone(point: Point, { polygon }: ParkingZone): boolean {
   return isInsidePolygon(toCoordinate(point), polygon);
@@ -25,6 +32,17 @@ export function findZoneAt(zones: readonly ParkingZone[], point: Point): Parking
   return zones
     .filter((zone) => isInsideZone(point, zone))
     .sort((left, right) => calculateBoundsArea(left) - calculateBoundsArea(right))[0];
+}
+
+/** True if `point` is near a zone's edge or a meter, so it may be paid although no zone contains it. */
+export function isNearPaidParking({ zones, meters }: ParkingResponse, point: Point): boolean {
+  const isNearEdge = ({ polygon }: ParkingZone): boolean => {
+    const edge = createPolyline([...polygon, ...polygon.slice(0, 1)]);
+    return projectOntoPolyline(edge, point).offsetM <= ZONE_EDGE_MARGIN_M;
+  };
+  return (
+    zones.some(isNearEdge) || findNearest(meters, point, { radiusM: METER_RANGE_M }).length > 0
+  );
 }
 
 export function calculateZoneCenter({ polygon }: ParkingZone): Point {

@@ -27,7 +27,7 @@ import type { MapCanvasProps, MapFocus } from '@/core/map/map-canvas-props';
 
 import { getParkingQuery } from '../data/parking-queries';
 import { useParkedCar } from '../data/use-parked-car';
-import { findZoneAt, isInsideZone } from '../domain/zone-geometry';
+import { findZoneAt, isInsideZone, isNearPaidParking } from '../domain/zone-geometry';
 import { MeterList } from './_meter-list';
 import { ParkedCarView } from './_parked-car';
 import { PlanTripButton, ZoneDetail, ZoneHeader } from './_zone-detail';
@@ -161,10 +161,13 @@ export function ParkingScreen(): ReactNode {
     );
   }
 
-  const summary =
-    location && !currentZone
-      ? t(search.place ? 'parking.addressOutsideZones' : 'parking.outsideZones')
-      : t('parking.zoneCount', { count: zones.length });
+  function getSummary(): string | undefined {
+    if (zones.length === 0) return undefined;
+    if (!location || currentZone) return t('parking.zoneCount', { count: zones.length });
+    if (isNearPaidParking(parking, location)) return t('parking.nearPaidParking');
+    return t(search.place ? 'parking.addressOutsideZones' : 'parking.outsideZones');
+  }
+
   return (
     <MapScreen
       map={map}
@@ -172,7 +175,7 @@ export function ParkingScreen(): ReactNode {
       sheetRatio={0.5}
       isScrollable={false}
       header={
-        <SheetHeader title={t('parking.title')} subtitle={zones.length > 0 ? summary : undefined}>
+        <SheetHeader title={t('parking.title')} subtitle={getSummary()}>
           {zones.length > 0 && search.chip}
         </SheetHeader>
       }

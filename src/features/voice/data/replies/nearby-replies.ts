@@ -18,7 +18,7 @@ import {
 } from '@/features/bikes/domain/station-availability';
 import { describeParkingZone, getPaymentStatus } from '@/features/parking/data/parking-messages';
 import { getParkingQuery } from '@/features/parking/data/parking-queries';
-import { findZoneAt } from '@/features/parking/domain/zone-geometry';
+import { findZoneAt, isNearPaidParking } from '@/features/parking/domain/zone-geometry';
 import { getRechargePointsQuery } from '@/features/recharge/data/recharge-queries';
 import { findNearestOpenPoint } from '@/features/recharge/domain/nearby-points';
 
@@ -119,11 +119,13 @@ async function replyWithParkingRate(context: ReplyContext, location: Point): Pro
   const { t, formatters, city, getNow } = context;
   const parking = await loadCurrentData(context, getParkingQuery);
   const zone = findZoneAt(parking.data.zones, location);
-  if (!zone)
+  if (!zone) {
+    const mayBePaid = isNearPaidParking(parking.data, location);
     return addOutdatedNotice(parking, {
-      speech: `${t('parking.outsideZones')}.`,
+      speech: `${t(mayBePaid ? 'parking.nearPaidParking' : 'parking.outsideZones')}.`,
       href: '/parking',
     });
+  }
 
   const parkingContext = { formatters, now: getNow(), timeZone: city.timeZone };
   const subtitle = getPaymentStatus(zone, parkingContext).text;
