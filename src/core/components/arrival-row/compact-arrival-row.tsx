@@ -78,7 +78,7 @@ export function CompactArrivalRow({ group, isStarred }: CompactArrivalRowProps):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 40 },
   stackedRow: { alignItems: 'flex-start', gap: SPACING.xs, paddingVertical: SPACING.xs },
-  rowWithTag: { paddingBottom: SPACING.xs },
+  rowWithTag: { paddingBottom: SPACING.md },
   texts: { flex: 1 },
   stackedTexts: { alignSelf: 'stretch' },
   group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

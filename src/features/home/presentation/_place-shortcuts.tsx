@@ -39,7 +39,6 @@ interface ShortcutProps {
 function Shortcut(props: ShortcutProps): ReactNode {
   const { kind, title, detail, spokenDetail = detail, isDetailEmphasized, hint, onPress } = props;
   const isLargeText = useIsLargeText();
-  const numberOfLines = isLargeText ? undefined : 1;
   return (
     <Touchable
       label={`${title}, ${spokenDetail}`}
@@ -49,14 +48,14 @@ function Shortcut(props: ShortcutProps): ReactNode {
     >
       <IconCircle {...SAVED_PLACE_STYLES[kind]} size={32} />
       <View style={styles.fill}>
-        <AppText variant="secondary" weight="semibold" numberOfLines={numberOfLines}>
+        <AppText variant="secondary" weight="semibold" numberOfLines={isLargeText ? undefined : 1}>
           {title}
         </AppText>
         <AppText
           variant="caption"
           color={isDetailEmphasized ? 'primary' : 'textSecondary'}
-          // A summary wraps, because truncation would cut off its time.
-          numberOfLines={props.spokenDetail ? undefined : numberOfLines}
+          // A summary has no line limit, because truncation would cut off its time.
+          numberOfLines={isLargeText || props.spokenDetail ? undefined : 2}
         >
           {detail}
         </AppText>
