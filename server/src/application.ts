@@ -39,7 +39,7 @@ const NO_BIKE_STATIONS: readonly BikeStation[] = [];
 interface ApplicationContext {
   readonly pool: WorkerPool;
   readonly configuration: Configuration;
-  readonly loadedCity: LoadedCity;
+  readonly loadedCity: Omit<LoadedCity, 'cityFileBytes'>;
   readonly database: Database;
   readonly hashValue: KeyedHasher;
 }
@@ -83,7 +83,6 @@ async function registerTransitFeatures(
   });
   registerPlaceRoutes(server, { placeIndex });
   registerCityRoutes(server, loadedCity);
-  await registerBundleRoutes(server, loadedCity);
   registerStopRoutes(server, loadedCity);
   registerLineRoutes(server, { lines, timetable, getRealtime });
   registerBikeRoutes(server, { bikePaths, bikeFeed });
@@ -117,7 +116,7 @@ function registerDatabaseFeatures(
  * and its `close()` stops everything that this started.
  */
 export async function createApplication(configuration: Configuration): Promise<HttpServer> {
-  const loadedCity = await loadCity(configuration.cityBuildDirectory);
+  const { cityFileBytes, ...loadedCity } = await loadCity(configuration.cityBuildDirectory);
   const database = await openDatabase(configuration.databaseUrl);
 
   const server = await createHttpServer(configuration);
@@ -141,6 +140,7 @@ export async function createApplication(configuration: Configuration): Promise<H
 
   const { pollers, listUnresolvedAlertIds } = await registerTransitFeatures(server, context);
   for (const poller of pollers) server.addHook('onClose', () => poller.stop());
+  await registerBundleRoutes(server, { ...loadedCity, cityFileBytes });
   registerDatabaseFeatures(server, context);
   registerHealthRoutes(server, {
     ...loadedCity,

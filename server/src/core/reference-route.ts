@@ -2,10 +2,10 @@ import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
-import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import { JSON_CONTENT_TYPE, sendGzippedBytes } from './gzip-response.ts';
 import type { HttpServer } from './http-server.ts';
 
 const compressWithGzip = promisify(gzip);
@@ -21,25 +21,24 @@ interface ReferenceRoute<Body extends object> {
 
 interface EncodedBody {
   readonly contentType: string;
-  readonly bytes: Buffer;
   readonly gzippedBytes: Buffer;
   readonly entityTag: string;
 }
 
 export async function encodeBody(bytes: Buffer, contentType: string): Promise<EncodedBody> {
   const entityTag = `"${hash('sha1', bytes, 'base64url')}"`;
-  return { contentType, bytes, gzippedBytes: await compressWithGzip(bytes), entityTag };
+  return { contentType, gzippedBytes: await compressWithGzip(bytes), entityTag };
 }
 
 function encodeJsonBody(body: unknown): Promise<EncodedBody> {
-  return encodeBody(Buffer.from(JSON.stringify(body)), 'application/json; charset=utf-8');
+  return encodeBody(Buffer.from(JSON.stringify(body)), JSON_CONTENT_TYPE);
 }
 
 /** Sends status 304 if the client has this body, and otherwise gzip if the client accepts it. */
 export function sendEncodedBody(
   request: FastifyRequest,
   reply: FastifyReply,
-  { contentType, bytes, gzippedBytes, entityTag }: EncodedBody,
+  { contentType, gzippedBytes, entityTag }: EncodedBody,
 ): FastifyReply {
   reply.headers({
     etag: `W/${entityTag}`,
@@ -48,11 +47,7 @@ export function sendEncodedBody(
   });
   if (request.headers['if-none-match']?.includes(entityTag)) return reply.code(304).send();
 
-  reply.type(contentType);
-  const acceptsGzip = negotiate(request.headers['accept-encoding'] ?? '', ['gzip']) === 'gzip';
-  return acceptsGzip
-    ? reply.header('content-encoding', 'gzip').send(gzippedBytes)
-    : reply.send(bytes);
+  return sendGzippedBytes(request, reply.type(contentType), gzippedBytes);
 }
 
 /** Registers a GET route for data that rarely changes: validated and compressed once, with an ETag. */

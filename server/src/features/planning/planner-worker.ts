@@ -1,4 +1,5 @@
 import { workerData } from 'node:worker_threads';
+import { gzipSync } from 'node:zlib';
 
 import { type PlanErrorCode, planResponseSchema } from '@ochava/contract';
 import { completeSteps } from '@ochava/engine/common/steps.ts';
@@ -17,9 +18,10 @@ export interface PlanTask {
 }
 
 /**
- * The worker validates and serializes the response, which would otherwise block the main thread.
+ * The worker validates, serializes and compresses the response, which would otherwise block the main thread.
  */
-export type PlanTaskResult = { json: string } | { readonly errorCode: PlanErrorCode };
+export type PlanTaskResult =
+  { readonly gzippedJson: Uint8Array } | { readonly errorCode: PlanErrorCode };
 
 function createTaskHandler(): (task: PlanTask) => PlanTaskResult {
   const responseSchema = z.compile(planResponseSchema);
@@ -35,7 +37,9 @@ function createTaskHandler(): (task: PlanTask) => PlanTaskResult {
       bikeStations: decodeBikeStations(task.bikeStations),
     });
     const result = completeSteps(steps);
-    return 'errorCode' in result ? result : { json: JSON.stringify(responseSchema.parse(result)) };
+    if ('errorCode' in result) return result;
+    // `gzipSync` returns a view of a larger buffer, all of which a message would copy.
+    return { gzippedJson: new Uint8Array(gzipSync(JSON.stringify(responseSchema.parse(result)))) };
   };
 }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
 
 import { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
 
@@ -43,6 +44,15 @@ test('POST /plan returns the itineraries as JSON', async () => {
 
   assert.match(response.headers['content-type'], /^application\/json/);
   assert.deepEqual(formatItineraries(response.json()), ['walk, A 08:05 120 E, walk']);
+});
+
+test('POST /plan compresses the response for a client that accepts gzip', async () => {
+  const headers = { 'accept-encoding': 'gzip' };
+
+  const response = await server.inject({ method: 'POST', url: '/plan', body: REQUEST, headers });
+
+  assert.equal(response.headers['content-encoding'], 'gzip');
+  assert.deepEqual(JSON.parse(gunzipSync(response.rawPayload)), (await postPlan()).json());
 });
 
 for (const field of ['origin', 'destination']) {

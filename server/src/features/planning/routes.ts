@@ -9,9 +9,9 @@ import {
 } from '@ochava/contract';
 import { EXTENDED_WALK_LIMIT_M } from '@ochava/engine/planning/bus-search.ts';
 import type { RealtimeSnapshot } from '@ochava/engine/timetable/timetable-realtime.ts';
-import type { FastifyReply } from 'fastify';
 
 import { FairQueue } from '../../core/fair-queue.ts';
+import { JSON_CONTENT_TYPE, sendGzippedBytes } from '../../core/gzip-response.ts';
 import { HttpError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import type { WorkerPool } from '../../core/worker-pool.ts';
@@ -36,11 +36,6 @@ function createOutsideCityError(code: PlanErrorCode, request: PlanRequest): Http
   const { lat, lon } = request[field];
   const message = `${field} (${lat}, ${lon}) has no stop within ${EXTENDED_WALK_LIMIT_M} m`;
   return new HttpError(422, code, message);
-}
-
-/** Fastify sends a string as it is, without the route's response serializer. */
-function sendJson(reply: FastifyReply, json: string): FastifyReply {
-  return reply.type('application/json').send(json);
 }
 
 export function registerPlanningRoutes(
@@ -78,7 +73,7 @@ export function registerPlanningRoutes(
         return pool.run(task, { filename: PLANNER_WORKER_FILENAME });
       });
       if ('errorCode' in result) throw createOutsideCityError(result.errorCode, request.body);
-      return sendJson(reply, result.json);
+      return sendGzippedBytes(request, reply.type(JSON_CONTENT_TYPE), result.gzippedJson);
     },
   );
 }
