@@ -12,6 +12,7 @@ export const TYPED_ARRAY_CONSTRUCTORS = {
   Float64Array,
 };
 export type TypedArrayName = keyof typeof TYPED_ARRAY_CONSTRUCTORS;
+export type TypedArray = InstanceType<(typeof TYPED_ARRAY_CONSTRUCTORS)[TypedArrayName]>;
 
 /**
  * Describes how a sequence of values is stored. The values of one field are adjacent in the file,

@@ -59,10 +59,12 @@ function* decodeTypedArrays(
   column: ColumnOfKind<'typedArrays'>,
   blocks: Uint8Array,
 ): Steps<unknown[]> {
-  const items = yield* decodeNumbers(column.items, blocks);
+  const ArrayType = TYPED_ARRAY_CONSTRUCTORS[column.type];
+  const items = yield* decodeNumbers(column.items, blocks, (length) => new ArrayType(length));
   let offset = 0;
   return yield* mapNumbers(column.lengths, blocks, (length) => {
-    const array = new TYPED_ARRAY_CONSTRUCTORS[column.type](length);
+    if (length > 0 && length === items.length && items instanceof ArrayType) return items;
+    const array = new ArrayType(length);
     array.set(items.subarray(offset, (offset += length)));
     return array;
   });

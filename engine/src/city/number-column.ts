@@ -1,5 +1,6 @@
 import { runRangesInSteps, type Steps } from '../common/steps.ts';
 import type { BlockRange, BlockWriter } from './blocks.ts';
+import type { TypedArray } from './column.ts';
 import { DeltaReader, encodeVarints } from './varints.ts';
 
 /** OpenStreetMap coordinates have 7 decimals. */
@@ -35,7 +36,7 @@ function encodeFloats(values: Float64Array): Uint8Array {
 }
 
 /** Copies the bytes, because a `Float64Array` needs an offset that is a multiple of 8. */
-function decodeFloats(bytes: Uint8Array): Float64Array {
+function decodeFloats(bytes: Uint8Array): Float64Array<ArrayBuffer> {
   return new Float64Array(new Uint8Array(bytes).buffer);
 }
 
@@ -83,7 +84,7 @@ export function encodeNumbers(values: Float64Array, blocks: BlockWriter): Number
 }
 
 function addResiduals(
-  values: Float64Array,
+  values: TypedArray,
   residuals: Float64Array,
   start: number,
   end: number,
@@ -93,11 +94,19 @@ function addResiduals(
   }
 }
 
-export function* decodeNumbers(column: NumberColumn, blocks: Uint8Array): Steps<Float64Array> {
+/**
+ * @param createArray - Creates the result if the numbers can be written to it without rounding
+ *   errors, which saves a temporary copy. Otherwise the result is a `Float64Array`.
+ */
+export function* decodeNumbers(
+  column: NumberColumn,
+  blocks: Uint8Array,
+  createArray = (length: number): TypedArray => new Float64Array(length),
+): Steps<TypedArray> {
   if (column.kind === 'floats') return decodeFloats(blocks.subarray(...column.floats));
 
   const { count, scale, deltaLag } = column;
-  const values = new Float64Array(count);
+  const values = column.residuals ? new Float64Array(count) : createArray(count);
   const reader = new DeltaReader(blocks.subarray(...column.deltas), deltaLag, scale);
   const residuals = column.residuals && decodeFloats(blocks.subarray(...column.residuals));
   yield* runRangesInSteps(count, NUMBERS_PER_STEP, (start, end) => {

@@ -1,3 +1,5 @@
+import type { TypedArray } from './column.ts';
+
 // A varint stores 7 bits in each byte, lowest first. The top bit is set if another byte follows.
 // Zigzag order (0, -1, 1, -2, …) keeps small negative integers short. The arithmetic avoids shift
 // operators, which truncate to 32 bits.
@@ -37,7 +39,7 @@ export class DeltaReader {
   }
 
   /** One loop with local state and no call, because it runs millions of times on a VM without a JIT. */
-  fillValues(values: Float64Array): void {
+  fillValues(values: TypedArray): void {
     const bytes = this.#bytes;
     const deltaLag = this.#deltaLag;
     const scale = this.#scale;

@@ -53,7 +53,10 @@ export class NetworkCache {
   }
 
   #dropOutdatedEntries({ alerts, realtime, nowMs }: NetworkInputs): void {
-    const freshUpdateCount = realtime.tripUpdates.filter((item) => isFresh(item, nowMs)).length;
+    const freshUpdateCount = realtime.tripUpdates.reduce(
+      (count, item) => count + Number(isFresh(item, nowMs)),
+      0,
+    );
     if (alerts !== this.#alerts) this.#daysByNumber.clear();
     if (realtime !== this.#realtime || freshUpdateCount !== this.#freshUpdateCount) {
       for (const day of this.#daysByNumber.values()) day.network = undefined;

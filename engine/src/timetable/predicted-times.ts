@@ -33,7 +33,7 @@ export function createTripUpdate(timetable: Timetable, deviation: TripDeviation)
   }
   return {
     ...deviation,
-    arrivalTimes: times.filter((_, index) => index % 2 === 0),
-    departureTimes: times.filter((_, index) => index % 2 === 1),
+    arrivalTimes: new Int32Array(times.filter((_, index) => index % 2 === 0)),
+    departureTimes: new Int32Array(times.filter((_, index) => index % 2 === 1)),
   };
 }

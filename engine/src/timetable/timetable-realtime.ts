@@ -37,8 +37,8 @@ export interface TripDeviation extends TripObservation {
 /** A deviation with the times that result from it. Create it with `createTripUpdate`. */
 export interface TripUpdate extends TripDeviation {
   /** The expected time at each position, in seconds since the start of the service day. */
-  readonly arrivalTimes: readonly number[];
-  readonly departureTimes: readonly number[];
+  readonly arrivalTimes: Int32Array;
+  readonly departureTimes: Int32Array;
 }
 
 /** What one entity of a trip updates feed resolves to. */
@@ -116,9 +116,11 @@ export class RealtimeSnapshot {
     this.#updatesByTrip = Map.groupBy(scheduledUpdates, ({ tripIndex }) => tripIndex);
     this.#vehiclesByTrip = Map.groupBy(this.vehicles, ({ tripIndex }) => tripIndex);
     for (const { arrivalDelays, departureDelays } of scheduledUpdates) {
-      for (const delay of arrivalDelays.concat(departureDelays)) {
-        this.minDelay = Math.min(this.minDelay, delay ?? 0);
-        this.maxDelay = Math.max(this.maxDelay, delay ?? 0);
+      for (let position = 0; position < arrivalDelays.length; position++) {
+        const arrivalDelay = arrivalDelays[position] ?? 0;
+        const departureDelay = departureDelays[position] ?? 0;
+        this.minDelay = Math.min(this.minDelay, arrivalDelay, departureDelay);
+        this.maxDelay = Math.max(this.maxDelay, arrivalDelay, departureDelay);
       }
     }
   }

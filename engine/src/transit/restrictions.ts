@@ -147,7 +147,10 @@ export function listTripRestrictions(
   trip: Trip,
   alertRestrictions: readonly AlertRestrictions[],
 ): Restriction[] {
-  const changes = trip.instance.update?.visitChanges ?? [];
+  const { update } = trip.instance;
+  if (!update && alertRestrictions.length === 0) return [];
+
+  const changes = update?.visitChanges ?? [];
   const active = alertRestrictions.flatMap((alert) =>
     followVisitChanges(alert, changes).filter(({ kind, position }) =>
       kind === 'cut'
@@ -164,7 +167,7 @@ export function listTripRestrictions(
     ),
   );
   // A feed reports a moved stop as skipped, although the trip serves its temporary stop.
-  const skipped = (trip.instance.update?.skippedPositions ?? [])
+  const skipped = (update?.skippedPositions ?? [])
     .filter(
       (position) => !active.some((item) => item.kind === 'moved' && item.position === position),
     )

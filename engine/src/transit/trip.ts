@@ -113,8 +113,8 @@ export function createTrip(
 
   return new Trip(instance, {
     baseTime: dayStartTime,
-    arrivalOffsets: new Int32Array(update.arrivalTimes),
-    departureOffsets: new Int32Array(update.departureTimes),
+    arrivalOffsets: update.arrivalTimes,
+    departureOffsets: update.departureTimes,
     firstIndex: 0,
     isMirror: false,
   });

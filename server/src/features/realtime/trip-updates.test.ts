@@ -133,7 +133,10 @@ describe('resolveTripReport calculates delays', () => {
     return fc.assert(
       fc.property(randomStopTimeUpdates, (stopTimeUpdate) => {
         const { arrivalTimes, departureTimes } = resolveUpdate({ stopTimeUpdate });
-        const times = arrivalTimes.flatMap((time, position) => [time, departureTimes[position]]);
+        const times = [...arrivalTimes].flatMap((time, position) => [
+          time,
+          departureTimes[position],
+        ]);
         assert.deepEqual(
           times,
           times.toSorted((left, right) => left - right),
