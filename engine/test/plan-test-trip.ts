@@ -28,7 +28,7 @@ import {
 import { StreetRouter } from '../src/streets/street-router.ts';
 import { Timetable } from '../src/timetable/timetable.ts';
 import { listWalkPoints } from '../src/timetable/timetable-data.ts';
-import { findFootpaths } from '../src/transit/find-footpaths.ts';
+import { findStopConnections } from '../src/transit/find-footpaths.ts';
 import { toClockTime, toInstant } from './build-disruption.ts';
 import { buildTimetable } from './build-timetable.ts';
 
@@ -93,7 +93,7 @@ export function buildPlannerData({ lines, stops, streets }: TestCity): PlannerDa
   return {
     timetable: timetable.data,
     streetGraph,
-    footpaths: findFootpaths(new StreetRouter(streetGraph), listWalkPoints(timetable.data)).data,
+    ...findStopConnections(new StreetRouter(streetGraph), listWalkPoints(timetable.data)),
     tariff: TEST_TARIFF,
   };
 }

@@ -59,6 +59,7 @@ export function createCityModel({ readSection }: CityFile): CityModel {
     return {
       timetable: yield* loadSection('timetable'),
       streetGraph: yield* loadSection('streetGraph'),
+      stopEdges: yield* loadSection('stopEdges'),
       footpaths: yield* loadSection('footpaths'),
       tariff: { currency, fareRules, fares: yield* loadSection('fares') },
     };

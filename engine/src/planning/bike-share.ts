@@ -13,16 +13,20 @@ import { PROFILE_SETTINGS } from '../streets/street-profiles.ts';
 import type { StreetRoute } from '../streets/street-route.ts';
 import type { StreetRouter } from '../streets/street-router.ts';
 import type { Walker } from '../transit/walker.ts';
-import { type StreetStage, sumWeightedDurationsS, type Waypoint } from './candidate.ts';
+import {
+  type StreetStage,
+  sumDurationsS,
+  sumWeightedDurationsS,
+  type Waypoint,
+} from './candidate.ts';
 import type { PlanContext } from './plan-context.ts';
 import {
   type Access,
+  type AccessStart,
   createAccess,
   createWalkStages,
-  reverseAccesses,
   reverseStages,
   type StopAccesses,
-  toStopWaypoint,
 } from './stop-access.ts';
 
 const UNLOCK_DURATION_S = 60;
@@ -56,7 +60,7 @@ export interface BikeOptions {
   readonly directStages: readonly StreetStage[] | undefined;
   /** The bike accesses from the origin to stops. */
   readonly sources: StopAccesses;
-  /** The bike accesses from stops to the destination. */
+  /** The bike accesses between stops and the destination. */
   readonly targets: StopAccesses;
 }
 
@@ -139,7 +143,11 @@ function findDirectStages(
   return [...pickup.walkStages, ride, ...reverseStages(dropOff.walkStages)];
 }
 
-function keepCheaperAccess(accesses: Map<number, Access>, key: number, access: Access): void {
+function keepCheaperAccess<Item extends Access | AccessStart>(
+  accesses: Map<number, Item>,
+  key: number,
+  access: Item,
+): void {
   if (access.costS < (accesses.get(key)?.costS ?? Infinity)) accesses.set(key, access);
 }
 
@@ -151,16 +159,19 @@ function findStationAccesses(
   { stationRouter, stations, walker, nowMs }: PlanContext,
   options: readonly StationOption[],
   transferRole: StationRole,
-): Map<number, Access> {
-  const accesses = new Map<number, Access>();
+): Map<number, AccessStart> {
+  const accesses = new Map<number, AccessStart>();
   const direction = transferRole === 'dropOff' ? 'forward' : 'backward';
   for (const option of options) {
     for (const reached of stationRouter.findFeederRides(option.stationIndex, direction)) {
       if (reached.distanceM < MIN_FEEDER_RIDE_M) continue;
       const station = getItem(stations, reached.targetIndex);
       const ride = createBikeStage(option.waypoint, toStationWaypoint(station), reached.durationS);
+      const stages = [...option.walkStages, ride];
       keepCheaperAccess(accesses, reached.targetIndex, {
-        ...createAccess([...option.walkStages, ride], walker),
+        waypoint: ride.to,
+        stages,
+        durationS: sumDurationsS(stages),
         costS:
           option.costS +
           sumWeightedDurationsS([ride], walker) +
@@ -180,19 +191,11 @@ function findBikeAccesses(
   options: readonly StationOption[],
   transferRole: StationRole,
 ): StopAccesses {
-  const { stations, stationRouter, stopGraph, walker } = context;
+  const { stationRouter, stopGraph } = context;
   const accesses = new Map<number, Access>();
-  for (const [stationIndex, ride] of findStationAccesses(context, options, transferRole)) {
-    const station = toStationWaypoint(getItem(stations, stationIndex));
-    const walks = stationRouter.findStopWalks(stationIndex, stopGraph);
-    for (const { targetIndex: stop, durationS } of walks) {
-      const stopWaypoint = toStopWaypoint(getItem(stopGraph.stops, stop));
-      const walk = createAccess(createWalkStages(station, stopWaypoint, durationS), walker);
-      keepCheaperAccess(accesses, stop, {
-        stages: [...ride.stages, ...walk.stages],
-        durationS: ride.durationS + walk.durationS,
-        costS: ride.costS + walk.costS,
-      });
+  for (const [stationIndex, start] of findStationAccesses(context, options, transferRole)) {
+    for (const walk of stationRouter.findStopWalks(stationIndex, stopGraph)) {
+      keepCheaperAccess(accesses, walk.targetIndex, createAccess(stopGraph, start, walk));
     }
   }
   return accesses;
@@ -210,6 +213,6 @@ export function* findBikeOptions(
   yield;
   const sources = findBikeAccesses(context, pickups, 'dropOff');
   yield;
-  const targets = reverseAccesses(findBikeAccesses(context, dropOffs, 'pickup'));
+  const targets = findBikeAccesses(context, dropOffs, 'pickup');
   return { directStages, sources, targets };
 }

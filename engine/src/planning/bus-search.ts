@@ -16,12 +16,7 @@ import { SEARCH_HORIZON_S } from './network-cache.ts';
 import type { PlanContext } from './plan-context.ts';
 import { calculateCostLimitS, MIN_VEHICLE_GAIN_S } from './select-candidates.ts';
 import { extendToPlatforms } from './station-access.ts';
-import {
-  filterNearestAccesses,
-  findWalkAccesses,
-  reverseAccesses,
-  type StopAccesses,
-} from './stop-access.ts';
+import { filterNearestAccesses, findWalkAccesses, type StopAccesses } from './stop-access.ts';
 
 export const MAX_RIDE_COUNT = 4;
 const DEFAULT_WALK_LIMIT_M = 1000;
@@ -111,6 +106,8 @@ export class BusSearch {
   readonly #context: PlanContext;
   readonly #request: BusRequest;
   readonly #walksByLimit = new Map<number, Accesses>();
+  /** Whether any search has had a result, even one that was then discarded. */
+  #hasFoundJourney = false;
 
   constructor(context: PlanContext, request: BusRequest) {
     this.#context = context;
@@ -156,6 +153,8 @@ export class BusSearch {
       const sources = filterNearestAccesses(walks.sources, toleranceS);
       const targets = filterNearestAccesses(walks.targets, toleranceS);
       yield* addCandidates({ sources, targets }, searchCount);
+      // If all stops yield no journey, neither do the nearest ones.
+      if (toleranceS === Infinity && !this.#hasFoundJourney) break;
     }
     if (candidates.every(({ idleS, waitS }) => idleS + waitS > LONG_WAIT_S)) {
       const extendedWalks = yield* this.#getWalks(EXTENDED_WALK_LIMIT_M);
@@ -169,7 +168,10 @@ export class BusSearch {
     return candidates;
   }
 
-  /** Returns the first bus candidate within `NEXT_DEPARTURE_RANGE_MS` after the requested time. */
+  /**
+   * Returns the first bus candidate within `NEXT_DEPARTURE_RANGE_MS` after the requested time. Call
+   * it after `findCandidates` has returned none.
+   */
   *findNextCandidate(): Steps<Candidate | undefined> {
     const { timetable, transfers } = this.#context;
     const walks = yield* this.#getWalks(EXTENDED_WALK_LIMIT_M);
@@ -181,9 +183,11 @@ export class BusSearch {
     // If no day can have a candidate, searching the next days would only cost time.
     if (!isConnectable) return undefined;
 
-    const firstTimeMs = this.#request.time.timeMs;
+    const { timeMs: firstTimeMs, isArriveBy } = this.#request.time;
     const stepMs = (SEARCH_HORIZON_S * 1000) / 2;
-    for (let offsetMs = 0; offsetMs < NEXT_DEPARTURE_RANGE_MS; offsetMs += stepMs) {
+    // `findCandidates` has already made the search at offset 0, unless it searched backward.
+    const firstOffsetMs = isArriveBy || this.#hasFoundJourney ? 0 : stepMs;
+    for (let offsetMs = firstOffsetMs; offsetMs < NEXT_DEPARTURE_RANGE_MS; offsetMs += stepMs) {
       const candidates = yield* this.#runSearch({
         ...walks,
         ...NO_LIMITS,
@@ -203,7 +207,7 @@ export class BusSearch {
     const { stopGraph } = this.#context;
     const { origin, destination } = this.#request;
     const sources = yield* findWalkAccesses(stopGraph, origin, limitM);
-    const targets = reverseAccesses(yield* findWalkAccesses(stopGraph, destination, limitM));
+    const targets = yield* findWalkAccesses(stopGraph, destination, limitM);
     const walks = this.#extendToPlatforms({ sources, targets });
     this.#walksByLimit.set(limitM, walks);
     return walks;
@@ -235,7 +239,9 @@ export class BusSearch {
       excludedLineIndexes: options.excludedLineIndexes,
       avoidsCuts: options.avoidsCuts,
     };
-    return (yield* findRefinedJourneys(network, query))
+    const journeys = yield* findRefinedJourneys(network, query);
+    this.#hasFoundJourney ||= journeys.length > 0;
+    return journeys
       .map((journey) =>
         listJourneyStages({ alerts, network, transfers, sources, targets }, journey),
       )

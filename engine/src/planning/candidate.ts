@@ -82,9 +82,15 @@ export function sumDurationsS(stages: readonly Stage[]): number {
   return stages.reduce((totalS, { durationS }) => totalS + durationS, 0);
 }
 
+export function getModeWeight(mode: Stage['mode'], { prefersLessWalking }: Walker): number {
+  return (prefersLessWalking ? LESS_WALKING_MODE_WEIGHTS : MODE_WEIGHTS)[mode];
+}
+
 export function sumWeightedDurationsS(stages: readonly Stage[], walker: Walker): number {
-  const weights = walker.prefersLessWalking ? LESS_WALKING_MODE_WEIGHTS : MODE_WEIGHTS;
-  return stages.reduce((totalS, { mode, durationS }) => totalS + durationS * weights[mode], 0);
+  return stages.reduce(
+    (totalS, { mode, durationS }) => totalS + durationS * getModeWeight(mode, walker),
+    0,
+  );
 }
 
 function calculateVehiclePenaltyS(vehicleCount: number): number {

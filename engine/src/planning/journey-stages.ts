@@ -13,7 +13,7 @@ import {
 import type { TransferTable } from '../transit/transfer-table.ts';
 import type { BusStage, Stage, StreetStage } from './candidate.ts';
 import { createSegmentStage } from './station-access.ts';
-import type { StopAccesses } from './stop-access.ts';
+import { type Access, listStreetStages, reverseStages, type StopAccesses } from './stop-access.ts';
 
 interface JourneyContext {
   readonly alerts: readonly Alert[];
@@ -44,12 +44,17 @@ function createBusStage({ alerts, network }: JourneyContext, ride: Ride): BusSta
 function createTransferStages(transfers: TransferTable, from: Ride, to: Ride): StreetStage[] {
   if (to.staysOnBoard) return [];
   const boardingNode = to.route.getNode(to.boardingPosition);
-  const transfer = transfers
-    .listTransfers(from.route.getNode(from.alightingPosition))
-    .find(({ toNode }) => toNode === boardingNode);
+  const [transfer] = transfers.listTransfers(
+    from.route.getNode(from.alightingPosition),
+    (toNode) => toNode === boardingNode,
+  );
   return (transfer?.segments ?? [])
     .filter(({ durationS }) => durationS > 0)
     .map((segment) => createSegmentStage(transfers, segment));
+}
+
+function listPathStages(transfers: TransferTable, { stationPath }: Access): StreetStage[] {
+  return stationPath ? [createSegmentStage(transfers, stationPath)] : [];
 }
 
 /** Returns the stages of `journey`, including its access, transfers and egress. */
@@ -62,5 +67,11 @@ export function listJourneyStages(context: JourneyContext, journey: Journey): St
     const transferStages = previousRide ? createTransferStages(transfers, previousRide, ride) : [];
     return [...transferStages, createBusStage(context, ride)];
   });
-  return [...(access?.stages ?? []), ...transitStages, ...(egress?.stages ?? [])];
+  return [
+    ...(access ? [...listStreetStages(access), ...listPathStages(transfers, access)] : []),
+    ...transitStages,
+    ...(egress
+      ? [...listPathStages(transfers, egress), ...reverseStages(listStreetStages(egress))]
+      : []),
+  ];
 }

@@ -1,10 +1,11 @@
 import { toCoordinate } from '@ochava/contract';
 
+import type { StationPath } from '../timetable/transfer-data.ts';
 import type { WalkSegment } from '../transit/station-walks.ts';
 import type { TransferTable } from '../transit/transfer-table.ts';
-import type { StreetStage } from './candidate.ts';
+import { getModeWeight, type StreetStage } from './candidate.ts';
 import type { PlanContext } from './plan-context.ts';
-import { type Access, createAccess, type StopAccesses, toStopWaypoint } from './stop-access.ts';
+import { type Access, type StopAccesses, toStopWaypoint } from './stop-access.ts';
 
 function getPathwayKind(
   transfers: TransferTable,
@@ -55,24 +56,24 @@ export function extendToPlatforms(
     if (isFaster && transfers.canUseStop(stop)) platformAccesses.set(stop, access);
   }
 
+  function listPlatformPaths(entrance: number): readonly StationPath[] {
+    if (side === 'origin') return transfers.listPathsFrom(entrance);
+    const reversedPaths = transfers.getMirror().listPathsFrom(entrance);
+    return reversedPaths.map((path) => ({ ...path, from: path.to, to: entrance }));
+  }
+
   for (const [point, access] of accesses) {
     if (!transfers.isEntrance(point)) {
       if (!transfers.isEnclosed(point)) addAccess(point, access);
-    } else if (side === 'origin') {
-      for (const path of transfers.listPathsFrom(point)) {
-        addAccess(
-          path.to,
-          createAccess([...access.stages, createSegmentStage(transfers, path)], walker),
-        );
-      }
-    } else {
-      for (const reversedPath of transfers.getMirror().listPathsFrom(point)) {
-        const path = { ...reversedPath, from: reversedPath.to, to: point };
-        addAccess(
-          path.from,
-          createAccess([createSegmentStage(transfers, path), ...access.stages], walker),
-        );
-      }
+      continue;
+    }
+    for (const stationPath of listPlatformPaths(point)) {
+      addAccess(side === 'origin' ? stationPath.to : stationPath.from, {
+        ...access,
+        stationPath,
+        durationS: access.durationS + stationPath.durationS,
+        costS: access.costS + stationPath.durationS * getModeWeight('walk', walker),
+      });
     }
   }
   return platformAccesses;

@@ -8,8 +8,11 @@ import { StreetRouter } from '../streets/street-router.ts';
 import { Timetable } from '../timetable/timetable.ts';
 import { listWalkPoints, type TimetableData } from '../timetable/timetable-data.ts';
 import { type FeedTripUpdate, RealtimeSnapshot } from '../timetable/timetable-realtime.ts';
-import { addTemporaryStops, type WalkableStopGraph } from '../transit/find-footpaths.ts';
-import { type FootpathData, Footpaths } from '../transit/footpaths.ts';
+import {
+  addTemporaryStops,
+  type StopConnections,
+  type WalkableStopGraph,
+} from '../transit/find-footpaths.ts';
 import type { NetworkStop } from '../transit/network.ts';
 import { TransferTable } from '../transit/transfer-table.ts';
 import type { Walker } from '../transit/walker.ts';
@@ -20,10 +23,9 @@ import { type ParsedPlanRequest, type PlanResult, planTrip } from './plan-trip.t
 import { StationRouter } from './station-router.ts';
 
 /** The immutable city data that a planner reads. */
-export interface PlannerData {
+export interface PlannerData extends StopConnections {
   readonly timetable: TimetableData;
   readonly streetGraph: StreetGraph;
-  readonly footpaths: FootpathData;
   readonly tariff: Tariff;
 }
 
@@ -73,10 +75,7 @@ function cacheWalkerNetworks(
 export function createTripPlanner(data: PlannerData): TripPlanner {
   const timetable = new Timetable(data.timetable);
   const streetRouter = new StreetRouter(data.streetGraph);
-  const scheduledStopGraph = {
-    stops: listWalkPoints(data.timetable),
-    footpaths: new Footpaths(data.footpaths),
-  };
+  const scheduledStopGraph = { ...data, stops: listWalkPoints(data.timetable) };
   const networkCache = new NetworkCache();
   const getRealtime = memoizeOne(
     (updates: readonly FeedTripUpdate[]) => new RealtimeSnapshot(updates),

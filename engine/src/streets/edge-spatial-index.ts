@@ -2,7 +2,7 @@ import type { Point } from '@ochava/contract';
 import Flatbush from 'flatbush';
 
 import type { Steps } from '../common/steps.ts';
-import { searchAroundPoint } from './line-locator.ts';
+import { getBoundsAround } from './line-locator.ts';
 import type { StreetGraph } from './street-graph.ts';
 
 /** Flatbush sorts its items in one call, so an index of at most this many edges keeps that step short. */
@@ -61,8 +61,14 @@ export class EdgeIndex {
 
   /** Returns the edges whose bounds intersect the square that extends `radiusM` from `point`. */
   findEdgesAround(point: Point, radiusM: number): number[] {
-    return this.#indexes.flatMap((index, indexNumber) =>
-      searchAroundPoint(index, point, radiusM).map((item) => indexNumber * EDGES_PER_INDEX + item),
-    );
+    const { west, south, east, north } = getBoundsAround(point, radiusM);
+    const edges: number[] = [];
+    this.#indexes.forEach((index, indexNumber) => {
+      if (west > index.maxX || east < index.minX || south > index.maxY || north < index.minY)
+        return;
+      for (const item of index.search(west, south, east, north))
+        edges.push(indexNumber * EDGES_PER_INDEX + item);
+    });
+    return edges;
   }
 }

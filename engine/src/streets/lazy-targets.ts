@@ -1,6 +1,3 @@
-import type { Point } from '@ochava/contract';
-
-import { getItem } from '../common/get-item.ts';
 import type { StreetLocation } from './street-location.ts';
 import type { StreetRouter, StreetTargets } from './street-router.ts';
 
@@ -12,24 +9,22 @@ export class LazyTargets implements StreetTargets {
   readonly locations: (StreetLocation | null | undefined)[];
   readonly targetIndexesByNode = new Map<number, number[]>();
   readonly #router: StreetRouter;
-  readonly #points: readonly Point[];
-  readonly #snapPoint: (point: Point) => StreetLocation | null;
+  readonly #snapTarget: (targetIndex: number) => StreetLocation | null;
 
   constructor(
     router: StreetRouter,
-    points: readonly Point[],
-    snapPoint: (point: Point) => StreetLocation | null,
+    targetCount: number,
+    snapTarget: (targetIndex: number) => StreetLocation | null,
   ) {
-    this.locations = points.map(() => undefined);
+    this.locations = new Array<undefined>(targetCount).fill(undefined);
     this.#router = router;
-    this.#points = points;
-    this.#snapPoint = snapPoint;
+    this.#snapTarget = snapTarget;
   }
 
   snapTargets(targetIndexes: readonly number[]): void {
     for (const targetIndex of targetIndexes) {
       if (this.locations[targetIndex] !== undefined) continue;
-      const location = this.#snapPoint(getItem(this.#points, targetIndex));
+      const location = this.#snapTarget(targetIndex);
       this.locations[targetIndex] = location;
       for (const node of location ? this.#router.getEdgeNodes(location) : []) {
         // Sorting makes the result of a search independent of earlier searches.

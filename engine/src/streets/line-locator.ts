@@ -1,4 +1,5 @@
 import {
+  type Bounds,
   calculateBearingDegrees,
   calculateBounds,
   type Coordinate,
@@ -34,19 +35,22 @@ function indexLineBounds(lines: readonly Line[]): Flatbush {
   return index;
 }
 
-/**
- * Returns the indexes of the items whose bounds intersect the square that extends `radiusM` from a
- * point.
- */
-export function searchAroundPoint(index: Flatbush, { lat, lon }: Point, radiusM: number): number[] {
+/** Returns the square that extends `radiusM` from a point. */
+export function getBoundsAround({ lat, lon }: Point, radiusM: number): Bounds {
   const latitudeRadius = radiusM / METERS_PER_LATITUDE_DEGREE;
   const longitudeRadius = radiusM / getMetersPerLongitudeDegree(lat);
-  return index.search(
-    lon - longitudeRadius,
-    lat - latitudeRadius,
-    lon + longitudeRadius,
-    lat + latitudeRadius,
-  );
+  return {
+    west: lon - longitudeRadius,
+    south: lat - latitudeRadius,
+    east: lon + longitudeRadius,
+    north: lat + latitudeRadius,
+  };
+}
+
+/** Returns the indexes of the items whose bounds intersect `getBoundsAround(point, radiusM)`. */
+export function searchAroundPoint(index: Flatbush, point: Point, radiusM: number): number[] {
+  const { west, south, east, north } = getBoundsAround(point, radiusM);
+  return index.search(west, south, east, north);
 }
 
 export function getBearingAlong(polyline: Polyline, alongM: number): number {

@@ -41,6 +41,18 @@ interface LocationQuery {
   readonly isAccepted?: (location: StreetLocation) => boolean;
 }
 
+/** Returns null if `edge` is more than `radiusM` from `point`. */
+export function locateOnEdge(
+  graph: StreetGraph,
+  edge: number,
+  { point, profile, radiusM }: LocationQuery,
+): StreetLocation | null {
+  const polyline = createPolyline(getArcCoordinates(graph, getForwardArc(edge)));
+  const { alongM, offsetM } = projectOntoPolyline(polyline, point);
+  if (offsetM > radiusM) return null;
+  return { point, profile, edge, alongM, streetPoint: getPointAlong(polyline, alongM), offsetM };
+}
+
 export function findNearestLocation(
   graph: StreetGraph,
   edgeIndex: EdgeIndex,
@@ -51,12 +63,12 @@ export function findNearestLocation(
 
   for (const edge of edgeIndex.findEdgesAround(point, radiusM)) {
     if (getEdgeArcs(edge).every((arc) => getArcPenalty(penalties, arc) === FORBIDDEN)) continue;
-    const polyline = createPolyline(getArcCoordinates(graph, getForwardArc(edge)));
-    const { alongM, offsetM } = projectOntoPolyline(polyline, point);
-    if (offsetM > (nearest?.offsetM ?? radiusM)) continue;
-    const streetPoint = getPointAlong(polyline, alongM);
-    const location = { point, profile, edge, alongM, streetPoint, offsetM };
-    if (isAccepted?.(location) ?? true) nearest = location;
+    const location = locateOnEdge(graph, edge, {
+      point,
+      profile,
+      radiusM: nearest?.offsetM ?? radiusM,
+    });
+    if (location && (isAccepted?.(location) ?? true)) nearest = location;
   }
   return nearest;
 }

@@ -158,6 +158,16 @@ test('a step on an unnamed sidewalk names the road beside it', () => {
   assert.equal(formatSteps(findRoute(streets, 'walk', '0,10', '300,10')), 'depart Main 300');
 });
 
+for (const profile of ['walk', 'stepFree']) {
+  test(`snapToWalkEdge equals snapPoint for the ${profile} profile`, () => {
+    const router = new StreetRouter(buildTestStreetGraph(createBlock()));
+    const point = parsePoint('300,20');
+    const { edge } = router.snapPoint(point, 'walk');
+
+    assert.deepEqual(router.snapToWalkEdge(point, profile, edge), router.snapPoint(point, profile));
+  });
+}
+
 test('snapPoint ignores a nearer street that is disconnected from the main component', () => {
   const island = createStreet('Island', '400,-60 600,-60');
   const router = new StreetRouter(buildTestStreetGraph([island, ...createBlock()]));

@@ -5,8 +5,8 @@ import { SearchLabels } from './search-labels.ts';
 import { type SearchDirection, SearchStates } from './search-states.ts';
 import { findStepFreeLocation } from './step-free-location.ts';
 import { getEdgeArcs, getTailNode, type StreetGraph } from './street-graph.ts';
-import { findNearestLocation, type StreetLocation } from './street-location.ts';
-import type { StreetProfile } from './street-profiles.ts';
+import { findNearestLocation, locateOnEdge, type StreetLocation } from './street-location.ts';
+import type { StreetProfile, WalkProfile } from './street-profiles.ts';
 import {
   buildStreetRoute,
   measureTravel,
@@ -79,6 +79,17 @@ export class StreetRouter {
       });
       if (location || radiusM >= maxOffsetM) return location;
     }
+  }
+
+  /** Equals `snapPoint`, without its search, for a point that is known to snap to `walkEdge`. */
+  snapToWalkEdge(
+    { lat, lon }: Point,
+    profile: WalkProfile,
+    walkEdge: number,
+  ): StreetLocation | null {
+    const query = { point: { lat, lon }, profile: 'walk', radiusM: Infinity } as const;
+    const location = locateOnEdge(this.#graph, walkEdge, query);
+    return profile === 'stepFree' ? this.#toStepFreeLocation(location) : location;
   }
 
   indexTargets(

@@ -17,11 +17,12 @@ class ConnectionSearch {
   readonly #alightedFlags: Uint8Array;
   readonly #boardedFlags: Uint8Array;
   /** The position of each variant from which its stops are already marked. */
-  readonly #scannedPositions: number[] = [];
+  readonly #scannedPositions: (number | undefined)[];
 
   constructor(timetable: Timetable, transfers: TransferTable) {
     this.#timetable = timetable;
     this.#transfers = transfers;
+    this.#scannedPositions = timetable.data.variants.map(() => undefined);
     this.#alightedFlags = new Uint8Array(transfers.nodes.nodeCount);
     this.#boardedFlags = new Uint8Array(transfers.nodes.nodeCount);
   }
@@ -33,14 +34,18 @@ class ConnectionSearch {
   /** Returns the stops that a ride from `boardingStop` reaches for the first time. */
   rideFrom(boardingStop: number): number[] {
     const timetable = this.#timetable;
+    // The loop reads the arrays directly, because a city has many more calls than stops.
+    const { callPatternIndexes, callPositions, patternVariantIndexes } = timetable.data;
+    const scannedPositions = this.#scannedPositions;
     const alightingStops: number[] = [];
     const callEnd = timetable.getStopCallEnd(boardingStop);
     for (let call = timetable.getStopCallStart(boardingStop); call < callEnd; call++) {
-      const pattern = timetable.getCallPattern(call);
-      const variant = timetable.getPatternVariant(pattern);
-      const startPosition = timetable.getCallPosition(call) + 1;
-      const endPosition = this.#scannedPositions[variant] ?? timetable.getPatternStopCount(pattern);
-      this.#scannedPositions[variant] = Math.min(startPosition, endPosition);
+      const pattern = callPatternIndexes[call] ?? 0;
+      const variant = patternVariantIndexes[pattern] ?? 0;
+      const startPosition = (callPositions[call] ?? 0) + 1;
+      const endPosition = scannedPositions[variant] ?? timetable.getPatternStopCount(pattern);
+      if (startPosition >= endPosition) continue;
+      scannedPositions[variant] = startPosition;
       for (let position = startPosition; position < endPosition; position++) {
         const stop = timetable.getPatternStop(pattern, position);
         if (!this.hasAlighted(stop)) alightingStops.push(stop);

@@ -1,12 +1,18 @@
 import type { StreetRouter } from '../streets/street-router.ts';
-import { type Footpath, Footpaths } from './footpaths.ts';
+import { type Footpath, type FootpathData, Footpaths } from './footpaths.ts';
 import type { NetworkStop, StopGraph } from './network.ts';
 import { DEFAULT_WALKER, type Walker } from './walker.ts';
-import { StopFinder } from './walks.ts';
+import { findStopEdges, StopFinder } from './walks.ts';
 
 const MAX_FOOTPATH_DISTANCE_M = 400;
 /** A ramp or a lowered kerb is often a detour. */
 const MAX_STEP_FREE_FOOTPATH_DISTANCE_M = 600;
+
+/** How the stops connect to the streets and to each other. */
+export interface StopConnections {
+  readonly stopEdges: Int32Array;
+  readonly footpaths: FootpathData;
+}
 
 /** A stop graph whose footpaths are those of `walker`. */
 export interface WalkableStopGraph extends StopGraph {
@@ -34,25 +40,34 @@ function listStopFootpaths(finder: StopFinder, stop: NetworkStop, fromStop: numb
     }));
 }
 
-export function findFootpaths(router: StreetRouter, stops: readonly NetworkStop[]): Footpaths {
-  const stopFinder = new StopFinder(router, stops);
+export function findStopConnections(
+  router: StreetRouter,
+  stops: readonly NetworkStop[],
+): StopConnections {
+  const stopEdges = findStopEdges(router, stops);
+  const stopFinder = new StopFinder(router, stops, stopEdges);
   const pairs = stops.flatMap((stop, index) => listStopFootpaths(stopFinder, stop, index));
-  return Footpaths.fromPairs(stops.length, pairs);
+  return { stopEdges, footpaths: Footpaths.fromPairs(stops.length, pairs).data };
 }
 
-/** Appends `temporaryStops` to the stops of `graph` and connects them to their neighbours. */
+/** Appends `temporaryStops` to the scheduled stops and connects them to their neighbours. */
 export function addTemporaryStops(
   router: StreetRouter,
-  graph: StopGraph,
+  scheduled: StopConnections & Pick<StopGraph, 'stops'>,
   temporaryStops: readonly NetworkStop[],
 ): WalkableStopGraph {
-  const stops = [...graph.stops, ...temporaryStops];
-  const walkable = { stops, stopFinder: new StopFinder(router, stops), walker: DEFAULT_WALKER };
-  if (temporaryStops.length === 0) return { ...walkable, ...graph };
+  const stops = [...scheduled.stops, ...temporaryStops];
+  const stopEdges = new Int32Array(stops.length);
+  stopEdges.set(scheduled.stopEdges);
+  stopEdges.set(findStopEdges(router, temporaryStops), scheduled.stops.length);
+  const stopFinder = new StopFinder(router, stops, stopEdges);
+  const footpaths = new Footpaths(scheduled.footpaths);
+  const graph = { stops, stopFinder, footpaths, walker: DEFAULT_WALKER };
+  if (temporaryStops.length === 0) return graph;
 
   const addedPairs = temporaryStops.flatMap((stop, index) =>
-    listStopFootpaths(walkable.stopFinder, stop, graph.stops.length + index),
+    listStopFootpaths(stopFinder, stop, scheduled.stops.length + index),
   );
-  const pairs = graph.footpaths.listPairs().concat(addedPairs);
-  return { ...walkable, footpaths: Footpaths.fromPairs(stops.length, pairs) };
+  const pairs = footpaths.listPairs().concat(addedPairs);
+  return { ...graph, footpaths: Footpaths.fromPairs(stops.length, pairs) };
 }

@@ -18,6 +18,12 @@ export interface StopGraph {
 /** This value is greater than any position in a route. */
 export const NO_POSITION = 2 ** 29;
 
+/** Both arrays have one entry per route. A route without a call has `NO_POSITION` and 0. */
+interface PositionRanges {
+  readonly firstPositions: Int32Array;
+  readonly lastPositions: Int32Array;
+}
+
 interface NetworkDefinition {
   readonly stops: readonly NetworkStop[];
   readonly routes: readonly Route[];
@@ -90,20 +96,22 @@ export class TransitNetwork {
     return this.#callPositions[call] ?? 0;
   }
 
-  /** Returns, by route index, the route's first position at any of `stops`, or `NO_POSITION`. */
-  findFirstPositions(stops: readonly number[]): Int32Array {
+  /** Returns the positions at which each route first and last calls at any of `stops`. */
+  findPositionRanges(stops: readonly number[]): PositionRanges {
     const starts = this.#callStarts;
     const routeIndexes = this.#callRouteIndexes;
     const positions = this.#callPositions;
     const firstPositions = new Int32Array(this.routes.length).fill(NO_POSITION);
+    const lastPositions = new Int32Array(this.routes.length);
     for (const stop of stops) {
       for (let call = starts[stop] ?? 0, end = starts[stop + 1] ?? 0; call < end; call++) {
         const routeIndex = routeIndexes[call] ?? 0;
         const position = positions[call] ?? 0;
         if (position < (firstPositions[routeIndex] ?? 0)) firstPositions[routeIndex] = position;
+        if (position > (lastPositions[routeIndex] ?? 0)) lastPositions[routeIndex] = position;
       }
     }
-    return firstPositions;
+    return { firstPositions, lastPositions };
   }
 
   toDate(time: number): Date {

@@ -60,7 +60,7 @@ function minimizeTransferWait(
     isArriveBy: !query.isArriveBy,
     maxDurationS: endTime - startTime,
     maxRideCount: boardingCount,
-    reachabilityLimits: search.getReachabilityLimits(),
+    oppositeBoardingTimes: search.boardingTimes,
   });
   return oppositeJourneys.at(-1) ?? journey;
 }
@@ -114,13 +114,15 @@ function chooseTransferStops(transfers: TransferTable, from: Ride, to: Ride): [R
     listAlightingPositions(mirrorRide(to)).map((position) => to.route.stopCount - 1 - position),
     (position) => to.route.getNode(position),
   );
+  const isBoardingNode = (node: number): boolean => boardingPositionsByNode.has(node);
   let bestRides: [Ride, Ride] = [from, to];
   let lowestCost = Infinity;
   for (const alightingPosition of listAlightingPositions(from)) {
     const arrivalTime = from.trip.getArrivalTime(alightingPosition);
     if (arrivalTime > getAlightingTime(to)) break;
 
-    for (const transfer of transfers.listTransfers(from.route.getNode(alightingPosition))) {
+    const alightingNode = from.route.getNode(alightingPosition);
+    for (const transfer of transfers.listTransfers(alightingNode, isBoardingNode)) {
       for (const boardingPosition of boardingPositionsByNode.get(transfer.toNode) ?? []) {
         const spareS = to.trip.getDepartureTime(boardingPosition) - arrivalTime - transfer.minTimeS;
         const bonusS = transfer.isPreferred ? PREFERRED_TRANSFER_BONUS_S : 0;

@@ -92,11 +92,12 @@ export class Route {
    * `endIndex` if there is none.
    */
   findEarliestTrip(position: number, time: number, endIndex = this.trips.length): number {
+    const { trips } = this;
     let low = 0;
     let high = endIndex;
     while (low < high) {
       const middle = (low + high) >> 1;
-      if (this.#departsAtOrAfter(middle, position, time)) high = middle;
+      if ((trips[middle]?.getDepartureTime(position) ?? Infinity) >= time) high = middle;
       else low = middle + 1;
     }
     return low;
@@ -121,10 +122,5 @@ export class Route {
 
   #hasFlag(position: number, flag: number): boolean {
     return ((this.#flags[position] ?? 0) & flag) !== 0;
-  }
-
-  #departsAtOrAfter(index: number, position: number, time: number): boolean {
-    const trip = this.trips[index];
-    return trip !== undefined && trip.getDepartureTime(position) >= time;
   }
 }

@@ -28,3 +28,19 @@ test('reachability limits admit a transfer at exactly the earliest boarding time
 
   assert.deepEqual(journeys, ['A 08:05 X-2 C 08:10, C 08:11 Y-1 Z 08:30']);
 });
+
+test('the feeder scope keeps a shorter journey that ends in the round before the last', () => {
+  const timetable = buildTimetable({ X: 'A 08:00, B 08:10', Y: 'B 08:15, Z 08:25' });
+
+  const journeys = listJourneys(timetable, A_TO_Z);
+
+  assert.deepEqual(journeys, ['A 08:00 X-1 B 08:10, B 08:15 Y-1 Z 08:25']);
+});
+
+test('the bound from the last trip to a target admits that trip and the walk after it', () => {
+  const timetable = buildTimetable({ X: ['A 07:00, Z 07:10', 'A 08:00, Z 08:10'] });
+
+  const journeys = listJourneys(timetable, { ...A_TO_Z, to: { Z: 600 } });
+
+  assert.deepEqual(journeys, ['A 08:00 X-2 Z 08:10']);
+});

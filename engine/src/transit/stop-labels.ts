@@ -11,42 +11,31 @@ export interface Label extends Ride {
 /** The earliest known time at each stop. A stop is *marked* if the current round improved it. */
 export class StopLabels {
   readonly markedStops: number[] = [];
+  /** The label of each of `markedStops`. It is undefined if the stop is reached without a ride. */
+  readonly markedLabels: (Label | undefined)[] = [];
   /** Inner loops read `times` and `marks` directly, because a call is slow without a JIT. */
   readonly times: Int32Array;
-  readonly marks: Uint8Array;
+  /** A marked stop has its index in `markedStops` plus 1, and any other stop has 0. */
+  readonly marks: Int32Array;
 
-  readonly #labels: (Label | undefined)[];
-
-  /** @param timeLimits - Only a time before a stop's limit counts as an improvement. */
-  constructor(stopCount: number, timeLimits?: Int32Array) {
-    this.times = timeLimits?.slice() ?? new Int32Array(stopCount).fill(UNREACHED);
-    this.#labels = new Array<Label | undefined>(stopCount);
-    this.marks = new Uint8Array(stopCount);
+  constructor(stopCount: number) {
+    this.times = new Int32Array(stopCount);
+    this.marks = new Int32Array(stopCount);
   }
 
   getTime(stop: number): number {
     return this.times[stop] ?? UNREACHED;
   }
 
-  /** Returns undefined if `stop` is unreached or is reached without a ride. */
+  /** Returns undefined if `stop` is not marked or is reached without a ride. */
   getLabel(stop: number): Label | undefined {
-    return this.#labels[stop];
+    return this.markedLabels[(this.marks[stop] ?? 0) - 1];
   }
 
   setLabel(stop: number, time: number, label: Label | undefined): void {
     this.times[stop] = time;
-    this.#labels[stop] = label;
-    if (this.marks[stop] === 1) return;
-    this.marks[stop] = 1;
-    this.markedStops.push(stop);
-  }
-
-  /** Returns the `timeLimits` in mirrored time that admit only the labelled times and later ones. */
-  createMirroredLimits(): Int32Array {
-    const limits = this.times.slice();
-    for (let stop = 0, count = limits.length; stop < count; stop++)
-      limits[stop] = 1 - (limits[stop] ?? 0);
-    return limits;
+    const mark = (this.marks[stop] ||= this.markedStops.push(stop));
+    this.markedLabels[mark - 1] = label;
   }
 
   hasMarkedStops(): boolean {
@@ -56,5 +45,11 @@ export class StopLabels {
   clearMarks(): void {
     this.marks.fill(0);
     this.markedStops.length = 0;
+    this.markedLabels.length = 0;
+  }
+
+  clearLabels(): void {
+    this.times.fill(UNREACHED);
+    this.clearMarks();
   }
 }

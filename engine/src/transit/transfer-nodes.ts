@@ -32,6 +32,10 @@ export class TransferNodes {
     return node < this.#stopCount ? node : this.getSide(node).stop;
   }
 
+  mapToStops(nodes: readonly number[]): readonly number[] {
+    return this.#additionalSides.length === 0 ? nodes : nodes.map((node) => this.getStop(node));
+  }
+
   getSide(node: number): TransferSide {
     return node < this.#stopCount
       ? { stop: node }

@@ -27,6 +27,8 @@ export interface Transfer {
   readonly isPreferred: boolean;
 }
 
+type NodeFilter = (node: number) => boolean;
+
 /** `footpaths` must already be those of `isStepFree` and `walkSpeed`. */
 interface TransferSource extends StopGraph {
   readonly timetable: Timetable;
@@ -52,6 +54,16 @@ function matchesSide(ruleSide: TransferSide, { stop, lineIndex, tripId }: Transf
 function calculateMinTimeS(walkS: number, rule: TransferRule | undefined): number {
   if (!rule || rule.kind === 'recommended') return walkS + TRANSFER_SLACK_S;
   return Math.max(walkS, rule.minTimeS);
+}
+
+function createTransfer(
+  toNode: number,
+  segments: readonly WalkSegment[],
+  rule?: TransferRule,
+): Transfer {
+  const walkS = sumSegmentDurationsS(segments);
+  const isPreferred = rule?.kind === 'recommended' || rule?.kind === 'timed';
+  return { toNode, minTimeS: calculateMinTimeS(walkS, rule), walkS, segments, isPreferred };
 }
 
 /** The transfers that one kind of rider can make: footpaths, station paths and the feed's rules. */
@@ -125,10 +137,14 @@ export class TransferTable {
     return this.#regularNodes[node] === 1;
   }
 
-  listTransfers(fromNode: number): readonly Transfer[] {
+  /** Lists the transfers to the nodes that `isTarget` accepts. */
+  listTransfers(fromNode: number, isTarget: NodeFilter = () => true): readonly Transfer[] {
+    // Caching the transfers of regular nodes would keep several objects per footpath of the city.
+    if (this.isRegular(fromNode)) return this.#buildFootpathTransfers(fromNode, isTarget);
+
     const transfers = this.#transfersByNode.get(fromNode) ?? this.#buildTransfers(fromNode);
     this.#transfersByNode.set(fromNode, transfers);
-    return transfers;
+    return transfers.filter(({ toNode }) => isTarget(toNode));
   }
 
   #markRegularNodes(): Uint8Array {
@@ -147,6 +163,17 @@ export class TransferTable {
     return regularNodes;
   }
 
+  #buildFootpathTransfers(from: number, isTarget: NodeFilter): Transfer[] {
+    const { footpaths } = this;
+    const transfers = isTarget(from) ? [createTransfer(from, [])] : [];
+    for (let row = footpaths.getRowStart(from), end = footpaths.getRowEnd(from); row < end; row++) {
+      const to = footpaths.getTargetStop(row);
+      if (isTarget(to))
+        transfers.push(createTransfer(to, [{ from, to, durationS: footpaths.getDurationS(row) }]));
+    }
+    return transfers;
+  }
+
   #buildTransfers(fromNode: number): Transfer[] {
     const from = this.nodes.getSide(fromNode);
     if (!this.canUseStop(from.stop)) return [];
@@ -163,11 +190,7 @@ export class TransferTable {
         const to = this.nodes.getSide(toNode);
         const rule = rules.find((candidate) => matchesSide(candidate.to, to));
         const segments = walks.get(to.stop) ?? (rule && this.#estimateWalk(from.stop, to.stop));
-        if (!segments || rule?.kind === 'forbidden') return [];
-
-        const walkS = sumSegmentDurationsS(segments);
-        const isPreferred = rule?.kind === 'recommended' || rule?.kind === 'timed';
-        return { toNode, minTimeS: calculateMinTimeS(walkS, rule), walkS, segments, isPreferred };
+        return segments && rule?.kind !== 'forbidden' ? createTransfer(toNode, segments, rule) : [];
       });
   }
 

@@ -27,6 +27,7 @@ const MAX_COST_RATIO = 2;
 /** No walk is shorter than the straight line. The margin covers rounding and projection errors. */
 const SNAP_RADIUS_RATIO = 1.05;
 const SNAPS_PER_STEP = 50;
+const NO_EDGE = -1;
 
 /**
  * An endpoint of a walk. A stop snaps to a street only within `COVERAGE_RADIUS_M`, which prevents
@@ -91,6 +92,17 @@ export function createStraightRoute(from: Point, to: Point): StreetRoute {
   };
 }
 
+/**
+ * Returns the edge that each stop snaps to, or `NO_EDGE` for an uncovered stop. The city file stores
+ * them, because this search would be the largest part of a phone's first plans.
+ */
+export function findStopEdges(router: StreetRouter, stops: readonly Point[]): Int32Array {
+  return Int32Array.from(
+    stops,
+    (stop) => router.snapPoint(stop, 'walk', COVERAGE_RADIUS_M)?.edge ?? NO_EDGE,
+  );
+}
+
 /** Finds the stops around a point: covered ones along streets, uncovered ones by an estimate. */
 export class StopFinder {
   readonly #router: StreetRouter;
@@ -98,11 +110,15 @@ export class StopFinder {
   readonly #targetsByProfile: Readonly<Record<'walk' | 'stepFree', LazyTargets>>;
   readonly #spatialIndex: Flatbush;
 
-  constructor(router: StreetRouter, stops: readonly Point[]) {
+  /** @param stopEdges - The `findStopEdges` of `stops`. */
+  constructor(router: StreetRouter, stops: readonly Point[], stopEdges: Int32Array) {
     this.#router = router;
     this.#stops = stops;
     const createTargets = (profile: 'walk' | 'stepFree'): LazyTargets =>
-      new LazyTargets(router, stops, (stop) => router.snapPoint(stop, profile, COVERAGE_RADIUS_M));
+      new LazyTargets(router, stops.length, (stop) => {
+        const edge = stopEdges[stop] ?? NO_EDGE;
+        return edge === NO_EDGE ? null : router.snapToWalkEdge(getItem(stops, stop), profile, edge);
+      });
     this.#targetsByProfile = { walk: createTargets('walk'), stepFree: createTargets('stepFree') };
     this.#spatialIndex = new Flatbush(stops.length);
     for (const { lat, lon } of stops) this.#spatialIndex.add(lon, lat);

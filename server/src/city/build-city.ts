@@ -11,7 +11,10 @@ import type { StreetGraph } from '@ochava/engine/streets/street-graph.ts';
 import { StreetRouter } from '@ochava/engine/streets/street-router.ts';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { listWalkPoints } from '@ochava/engine/timetable/timetable-data.ts';
-import { findFootpaths } from '@ochava/engine/transit/find-footpaths.ts';
+import {
+  findStopConnections,
+  type StopConnections,
+} from '@ochava/engine/transit/find-footpaths.ts';
 
 import { CITY_FILE_NAME, writeManifest } from '../core/city-build/build-manifest.ts';
 import { buildBasemap } from './basemap/build-basemap.ts';
@@ -109,14 +112,11 @@ async function buildStreets(
 function buildFootpaths(
   streetGraph: StreetGraph,
   timetable: CityData['timetable'],
-): BuildStepResult<'footpaths'> {
-  const { data: footpaths } = findFootpaths(
-    new StreetRouter(streetGraph),
-    listWalkPoints(timetable),
-  );
+): BuildStepResult<keyof StopConnections> {
+  const sections = findStopConnections(new StreetRouter(streetGraph), listWalkPoints(timetable));
   return {
-    sections: { footpaths },
-    summary: formatCounts({ 'footpaths between stops': footpaths.targetStops.length / 2 }),
+    sections,
+    summary: formatCounts({ 'footpaths between stops': sections.footpaths.targetStops.length / 2 }),
   };
 }
 
@@ -175,11 +175,11 @@ export async function buildCity({
     const streets = await runStep('streets and places', () =>
       buildStreets(cityDirectory, schedule),
     );
-    const { footpaths } = await runStep('footpaths', () =>
+    const connections = await runStep('footpaths', () =>
       buildFootpaths(streets.streetGraph, schedule.timetable),
     );
     await runStep('city file', () =>
-      writeCityFile(stagingDirectory, { ...schedule, ...points, ...streets, footpaths }),
+      writeCityFile(stagingDirectory, { ...schedule, ...points, ...streets, ...connections }),
     );
     await runStep('basemap', () =>
       buildTiles({ cityDirectory, outputDirectory: stagingDirectory }, schedule.city.bounds),

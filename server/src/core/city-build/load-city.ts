@@ -47,6 +47,7 @@ function* decodeCity(cityFileBytes: Buffer): Steps<LoadedCity> {
     fares: yield* model.loadSection('fares'),
     lastServiceDate: yield* model.loadSection('lastServiceDate'),
     streetGraph: yield* model.loadSection('streetGraph'),
+    stopEdges: yield* model.loadSection('stopEdges'),
     footpaths: yield* model.loadSection('footpaths'),
     gazetteer: yield* model.loadSection('gazetteer'),
     bikePaths: yield* model.loadSection('bikePaths'),
