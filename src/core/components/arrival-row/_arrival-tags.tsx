@@ -44,10 +44,6 @@ export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactN
   }
 
   const addedTrip = describeAddedTrip(formatters, group);
-  // The row is about one vehicle, so the shorter word suffices and keeps the tag on one line.
-  const facts = listArrivalFacts(t, next?.arrival).map((fact) =>
-    fact.kind === 'accessible' ? { ...fact, text: t('transit.accessible') } : fact,
-  );
   return (
     <View style={styles.tags}>
       {next && <RealtimeTag isRealtime={next.display.isRealtime} />}
@@ -55,7 +51,7 @@ export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactN
       {alert && !cutSection && (
         <Tag {...ALERT_KIND_STYLES[alert.kind]} text={t(`transit.alertKinds.${alert.kind}`)} />
       )}
-      <BoardingTags facts={facts} />
+      <BoardingTags facts={listArrivalFacts(t, next?.arrival)} />
       {missing && (
         <AppText variant="caption" weight="semibold" color="danger">
           <Text style={styles.missingTime}>{formatClockTime(missing.scheduledTime)}</Text>

@@ -20,7 +20,6 @@ export const transit = {
     askDriver: 'Ask the driver to let you off',
   },
   stopAccess: { accessible: 'Wheelchair access', inaccessible: 'No wheelchair access' },
-  accessible: 'Accessible',
   vehicleAccess: {
     unknown: 'Vehicle access not confirmed',
     accessible: 'Accessible vehicle',

@@ -25,7 +25,6 @@ export const transit: typeof english = {
     accessible: 'Con acceso para silla de ruedas',
     inaccessible: 'Sin acceso para silla de ruedas',
   },
-  accessible: 'Accesible',
   vehicleAccess: {
     unknown: 'Acceso al vehículo sin confirmar',
     accessible: 'Vehículo accesible',
