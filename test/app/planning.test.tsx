@@ -168,6 +168,14 @@ describe('the results', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('equal endpoints show a message instead of a walk', async () => {
+    const path = '/plan?fromName=A&fromLat=41.5&fromLon=-90.5&toName=A&toLat=41.5&toLon=-90.5';
+
+    await renderApp(path, createTestServices());
+
+    expect(screen.getByText('Both places are the same')).toBeOnTheScreen();
+  });
+
   test('an origin_outside_city error shows a specific message', async () => {
     const services = createTestServices();
     services.transitApi.errors.planTrip = new ApiError('refused', {

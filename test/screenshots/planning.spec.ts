@@ -140,6 +140,13 @@ captureState('plan-outside-city', async ({ page, selectText }) => {
     .scrollIntoViewIfNeeded();
 });
 
+captureState('plan-equal-endpoints', async ({ page, selectText }) => {
+  await page.goto(
+    '/plan?fromName=Market&fromLat=41.5&fromLon=-90.5&toName=Market&toLat=41.5&toLon=-90.5',
+  );
+  await page.getByText(selectText('are the same', 'son el mismo')).scrollIntoViewIfNeeded();
+});
+
 captureState('plan-location-denied', async ({ page, selectText }) => {
   await planTrip(page, '/plan?permissions=location:denied');
   await page.getByText(selectText('Where are you?', '¿Dónde estás?')).scrollIntoViewIfNeeded();

@@ -13,6 +13,7 @@ export const planning = {
     },
   },
   outsideCityMessage: 'Trips can be planned only where the city’s lines run.',
+  equalEndpoints: { title: 'Both places are the same', message: 'Choose another destination.' },
   choosePlace: 'Choose a place',
   editTrip: 'Change the trip',
   swap: 'Swap origin and destination',

@@ -29,6 +29,12 @@ function buildEndpointParams(
   return { [`${prefix}Name`]: name, [`${prefix}Lat`]: lat, [`${prefix}Lon`]: lon };
 }
 
+export function hasEqualEndpoints({ origin, destination }: TripRequest): boolean {
+  if (origin === 'currentLocation' || destination === 'currentLocation')
+    return origin === destination;
+  return origin.lat === destination.lat && origin.lon === destination.lon;
+}
+
 /** Returns the route parameters with which `/plan` opens on the endpoints and the time of a trip. */
 export function buildTripParams({
   origin,

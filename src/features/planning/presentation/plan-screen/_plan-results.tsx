@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ import { SPACING } from '@/core/theme/tokens';
 
 import { usePlanningStore } from '../../data/planning-store';
 import type { TripPlan } from '../../data/use-trip-plan';
+import { hasEqualEndpoints } from '../../domain/trip-draft';
 import { type ChosenTime, getAdjacentTimes } from '../../domain/trip-timing';
 import { FareCoverageNote } from '../fare-coverage-note';
 import { ItineraryCard } from './_itinerary-card';
@@ -81,6 +83,22 @@ export function PlanResults({ form, plan }: PlanResultsProps): ReactNode {
   function openItinerary(itinerary: Itinerary): void {
     selectionStore.setState({ trip, itinerary });
     router.navigate('/plan/itinerary');
+  }
+
+  if (hasEqualEndpoints(trip)) {
+    return (
+      <EmptyState
+        isCompact
+        icon={MapPin}
+        tone="accent"
+        title={t('planning.equalEndpoints.title')}
+        message={t('planning.equalEndpoints.message')}
+        action={{
+          title: t('planning.choosePlace'),
+          onPress: () => form.setEditedEndpoint('destination'),
+        }}
+      />
+    );
   }
 
   const unlocatedEndpoint = ENDPOINT_NAMES.find(
