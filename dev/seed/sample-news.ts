@@ -25,6 +25,12 @@ export const GENERIC_NEWS: readonly SampleNewsItem[] = [
   {
     ageHours: 220,
     title: 'Register your card to protect its balance',
+    translations: {
+      es: {
+        title: 'Una tarjeta registrada conserva su saldo',
+        body: 'Una tarjeta registrada con un documento se puede bloquear si se pierde, y su saldo pasa a la nueva.\n\nEl registro es gratuito y lleva unos minutos en cualquier centro de atención. Después, el número de documento permite agregar todas las tarjetas a la app.',
+      },
+    },
     paragraphs: [
       'A card that is registered to your ID can be blocked if you lose it, and its balance moves to the replacement.',
       'Registration is free and takes a few minutes at any customer service desk. Afterwards you can add all your cards to the app with your ID number.',
@@ -33,6 +39,12 @@ export const GENERIC_NEWS: readonly SampleNewsItem[] = [
   {
     ageHours: 530,
     title: 'What "Realtime" and "Scheduled" mean',
+    translations: {
+      es: {
+        title: 'De dónde salen los horarios de llegada',
+        body: 'Una llegada en vivo se calcula con la posición que el vehículo informó en los últimos dos minutos, así que tiene en cuenta el tránsito.\n\nCuando un vehículo deja de informar, mostramos el horario programado. En ese caso conviene llegar a la parada unos minutos antes.',
+      },
+    },
     paragraphs: [
       'A realtime arrival comes from the position that the bus reported in the last two minutes, so it allows for traffic.',
       'When a bus stops reporting, we show the time from the timetable and tag it "Scheduled". Get to the stop a few minutes early for those.',
@@ -41,6 +53,12 @@ export const GENERIC_NEWS: readonly SampleNewsItem[] = [
   {
     ageHours: 890,
     title: 'Left something on the bus?',
+    translations: {
+      es: {
+        title: 'Objetos perdidos',
+        body: 'Los conductores entregan lo que encuentran al final de cada turno, y lo guardamos durante 30 días.\n\nEn el centro de atención hay que indicar la línea, el sentido y la hora aproximada del viaje, y presentar un documento.',
+      },
+    },
     paragraphs: [
       'Drivers hand in what they find at the end of each shift, and we keep it for 30 days.',
       'Tell the customer service desk the line, the direction and roughly when you traveled. Bring an ID to collect your belongings.',
