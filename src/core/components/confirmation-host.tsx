@@ -14,8 +14,8 @@ export function ConfirmationHost(): ReactNode {
 
   const { title, message, confirmTitle, cancelTitle, isDestructive, submitAnswer } = confirmation;
   const cancelRequest = confirmation.isCancelable === false ? undefined : () => submitAnswer(false);
-  return (
-    <Dialog title={title} message={message} onClose={cancelRequest}>
+  const buttons = (
+    <>
       <Button
         title={confirmTitle}
         variant={isDestructive ? 'danger' : 'primary'}
@@ -28,6 +28,7 @@ export function ConfirmationHost(): ReactNode {
           onPress={cancelRequest}
         />
       )}
-    </Dialog>
+    </>
   );
+  return <Dialog title={title} message={message} onClose={cancelRequest} footer={buttons} />;
 }

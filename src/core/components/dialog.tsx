@@ -10,6 +10,8 @@ import { RADII, SPACING } from '../theme/tokens';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 
+const PADDING = SPACING.lg + SPACING.xs;
+
 interface DialogProps extends PropsWithChildren {
   readonly title: string;
   readonly message?: string;
@@ -18,10 +20,12 @@ interface DialogProps extends PropsWithChildren {
    * cannot be dismissed.
    */
   readonly onClose?: () => void;
+  /** The main buttons, which stay visible while the rest of the dialog scrolls. */
+  readonly footer?: ReactNode;
 }
 
 /** A modal panel at the bottom of the screen. Render it only while it is open. */
-export function Dialog({ title, message, onClose, children }: DialogProps): ReactNode {
+export function Dialog({ title, message, onClose, footer, children }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { insets } = useDisplayMetrics();
@@ -49,7 +53,10 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              footer !== undefined && styles.contentAboveFooter,
+            ]}
           >
             <View style={styles.header}>
               <AppText
@@ -75,6 +82,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
             )}
             {children}
           </ScrollView>
+          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -89,7 +97,9 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
     overflow: 'hidden',
   },
-  content: { gap: SPACING.md, padding: SPACING.lg + SPACING.xs },
+  content: { gap: SPACING.md, padding: PADDING },
+  contentAboveFooter: { paddingBottom: 0 },
+  footer: { gap: SPACING.md, padding: PADDING, paddingTop: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   title: { flex: 1, alignSelf: 'center' },
   enlargedTitle: { fontSize: 20, lineHeight: 26 },

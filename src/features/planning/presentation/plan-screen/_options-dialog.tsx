@@ -40,8 +40,20 @@ export function OptionsDialog({ form, hasOtherVehicles, onClose }: OptionsDialog
     });
   }
 
+  const buttons = (
+    <View style={styles.row}>
+      <Button
+        variant="secondary"
+        title={t('planning.options.reset')}
+        onPress={() => saveOptions(DEFAULT_TRIP_OPTIONS)}
+        style={styles.button}
+      />
+      <Button title={t('planning.options.done')} onPress={onClose} style={styles.button} />
+    </View>
+  );
+
   return (
-    <Dialog title={t('planning.options.dialogTitle')} onClose={onClose}>
+    <Dialog title={t('planning.options.dialogTitle')} onClose={onClose} footer={buttons}>
       <SectionHeading title={t('planning.options.modes')} />
       <View style={styles.row}>
         {PLAN_MODES.map((mode) => (
@@ -85,15 +97,6 @@ export function OptionsDialog({ form, hasOtherVehicles, onClose }: OptionsDialog
       <AppText variant="caption" color="textSecondary">
         {t('planning.options.scope')}
       </AppText>
-      <View style={styles.row}>
-        <Button
-          variant="secondary"
-          title={t('planning.options.reset')}
-          onPress={() => saveOptions(DEFAULT_TRIP_OPTIONS)}
-          style={styles.button}
-        />
-        <Button title={t('planning.options.done')} onPress={onClose} style={styles.button} />
-      </View>
     </Dialog>
   );
 }

@@ -72,8 +72,26 @@ export function TimeDialog({ time, onSubmit, onClose }: TimeDialogProps): ReactN
     return fromWallClock(new Date(Date.UTC(1970, 0, 1 + day, hour, minute)), timeZone);
   }
 
+  const buttons = (
+    <>
+      {' '}
+      <Button
+        title={t(`planning.time.${kind}`, { time: formatTimestamp(instant, now) })}
+        onPress={() => onSubmit({ kind, instant: instant.toISOString() })}
+      />
+      {time.kind !== 'now' && (
+        <Button
+          size="small"
+          variant="secondary"
+          title={t('planning.time.now')}
+          onPress={() => onSubmit({ kind: 'now' })}
+        />
+      )}
+    </>
+  );
+
   return (
-    <Dialog title={t('planning.time.title')} onClose={onClose}>
+    <Dialog title={t('planning.time.title')} onClose={onClose} footer={buttons}>
       <SegmentedControl
         label={t('planning.time.title')}
         options={TIME_KINDS.map((value) => ({ value, title: t(`planning.time.kinds.${value}`) }))}
@@ -119,18 +137,6 @@ export function TimeDialog({ time, onSubmit, onClose }: TimeDialogProps): ReactN
           },
         }))}
       />
-      <Button
-        title={t(`planning.time.${kind}`, { time: formatTimestamp(instant, now) })}
-        onPress={() => onSubmit({ kind, instant: instant.toISOString() })}
-      />
-      {time.kind !== 'now' && (
-        <Button
-          size="small"
-          variant="secondary"
-          title={t('planning.time.now')}
-          onPress={() => onSubmit({ kind: 'now' })}
-        />
-      )}
     </Dialog>
   );
 }
