@@ -71,7 +71,7 @@ export function ZoneRate({ zone, context }: ZoneDetailProps): ReactNode {
   return (
     <AccessibleGroup label={describeParkingZone(zone, context)} style={styles.rate}>
       {status.kind === 'free' ? (
-        <View>
+        <View style={styles.freeRate}>
           <AppText variant="instruction" color="primary">
             {t('parking.noCharge')}
           </AppText>
@@ -138,5 +138,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
+  freeRate: { flexShrink: 1 },
   hours: { gap: SPACING.sm, padding: 14, borderRadius: RADII.banner },
 });
