@@ -87,9 +87,12 @@ export function StationDetail({ resource, ...bannerProps }: StationDetailProps):
   const { t, formatTimestamp } = useFormatters();
   const { station, now } = bannerProps;
   const isClosed = getStationProblem(station, resource) === 'closed';
+  // With large text only the first item is visible, and a count without its warning would mislead.
+  const areWarningsFirst = useIsLargeText();
+  const counts = !isClosed && <StationCounts station={station} now={now} />;
   return (
     <>
-      {!isClosed && <StationCounts station={station} now={now} />}
+      {!areWarningsFirst && counts}
       <StationProblemBanner {...bannerProps} resource={resource} />
       {!isClosed && <StationProblemBanner {...bannerProps} resource={getOtherResource(resource)} />}
       {!isClosed && isStationStale(station, now) && (
@@ -102,6 +105,7 @@ export function StationDetail({ resource, ...bannerProps }: StationDetailProps):
           })}
         />
       )}
+      {areWarningsFirst && counts}
       <OperatorLinks key={station.id} station={station} />
     </>
   );
