@@ -15,7 +15,7 @@ export const planning: typeof english = {
     },
   },
   outsideCityMessage: 'Solo se pueden planear viajes donde llegan las líneas de la ciudad.',
-  equalEndpoints: { title: 'Los dos lugares son el mismo', message: 'Hace falta otro destino.' },
+  equalEndpoints: { title: 'Los dos lugares son el mismo', message: 'Elige otro destino.' },
   choosePlace: 'Elegir un lugar',
   editTrip: 'Cambiar el viaje',
   swap: 'Intercambiar origen y destino',

@@ -74,7 +74,6 @@ export function TimeDialog({ time, onSubmit, onClose }: TimeDialogProps): ReactN
 
   const buttons = (
     <>
-      {' '}
       <Button
         title={t(`planning.time.${kind}`, { time: formatTimestamp(instant, now) })}
         onPress={() => onSubmit({ kind, instant: instant.toISOString() })}
