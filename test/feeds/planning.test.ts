@@ -18,9 +18,8 @@ const REQUEST_COUNT = 100;
 const MAX_GEOMETRY_GAP_M = 250;
 
 async function loadPlanner(cityName) {
-  const { city, fares, timetable, streetGraph, footpaths, stops } = await loadRealCity(cityName);
-  const tariff = { ...city, fares };
-  const planner = createTripPlanner({ timetable: timetable.data, streetGraph, footpaths, tariff });
+  const { plannerData, stops } = await loadRealCity(cityName);
+  const planner = createTripPlanner(plannerData);
   const liveData = { nowMs: 0, tripUpdates: [], alerts: [], bikeStations: [] };
   const planTrip = (request) =>
     planResponseSchema.parse(completeSteps(planner(planRequestSchema.parse(request), liveData)));
