@@ -41,6 +41,7 @@ test('replays a planned trip from "Start guidance" to the arrival', async ({
 }) => {
   await startGuidance(page, 'toName=Alder%20Stadium&toLat=41.4973&toLon=-90.4631');
 
+  test.slow(true, 'Each fix of the replay redraws the map without a GPU');
   await devControls.replayItinerary(1000);
 
   await expect(page.getByText('You have arrived', { exact: true })).toBeVisible();
@@ -55,6 +56,7 @@ test('replays a rider who stays on board, and continues on the offered route', a
 }) => {
   await startGuidance(page, 'toName=Harbor%20Avenue&toLat=41.4925&toLon=-90.4975');
 
+  test.slow(true, 'Each fix of the replay redraws the map without a GPU');
   await devControls.replayItinerary(200, 'staysOnBoard');
   await page.getByRole('button', { name: 'Use this route' }).click();
 

@@ -33,6 +33,7 @@ test('after one visit to Home, a rider finds an address, plans and arrives offli
     .click();
   await page.getByRole('button', { name: 'Start guidance' }).click();
   await expect(page.getByRole('button', { name: 'Repeat' })).toBeVisible();
+  test.slow(true, 'Each fix of the replay redraws the map without a GPU');
   await devControls.replayItinerary(1000);
 
   await expect(page.getByText('You have arrived', { exact: true })).toBeVisible();
