@@ -321,7 +321,7 @@ describe('a new timetable', () => {
     });
   });
 
-  test('says so if the alighting stop is gone', async () => {
+  test('announces an unusable ride if the alighting stop was removed', async () => {
     const { services } = await renderGuidance();
 
     shiftStopIds(services);
@@ -372,7 +372,7 @@ describe('starting', () => {
     expect(getSpeech(services)).toMatch(/^Guiding you to your destination\./);
   });
 
-  test('a walk with stairs says so', async () => {
+  test('a walk with stairs has a stairs warning', async () => {
     const walk = buildWalkLeg(center, FAKE_DESTINATION, [0, 14]);
     const steps = walk.steps.map((step) => ({ ...step, hasStairs: true }));
 
@@ -397,7 +397,7 @@ describe('starting', () => {
     expect(getSpeech(services)).toBe(`Guiding you to Maritime Museum. ${expected}`);
   });
 
-  test('a pathway with stairs says so', async () => {
+  test('a pathway with stairs has a stairs warning', async () => {
     const pathway = { kind: 'exit', hasStairs: true, hasLift: false } as const;
     const walk = { ...buildWalkLeg(center, market, [0, 2]), steps: [], pathway };
 

@@ -161,7 +161,7 @@ describe('recharge points', () => {
     expect(await screen.findByText('900 m · 12 min walk')).toBeVisible();
   });
 
-  test('a point that no street reaches says so, without a walking time', async () => {
+  test('an unreachable point shows a notice instead of a walking time', async () => {
     const services = createServices();
     const code = 'destination_outside_city';
     services.transitApi.errors.planTrip = new ApiError('refused', {
@@ -176,7 +176,7 @@ describe('recharge points', () => {
     expect(screen.getByText('110 m in a straight line')).toBeVisible();
   });
 
-  test('a point that only stairs reach says so to a step-free rider', async () => {
+  test('a point that needs stairs shows a notice to a step-free rider', async () => {
     const services = createServices();
     services.transitApi.records.plan = {
       itineraries: [],

@@ -113,7 +113,7 @@ test('the independent reading finds stairs in trips that are not step-free', (co
   assert.ok(stairsCount >= TRIP_COUNT / 10);
 });
 
-test('each itinerary whose streets include stairs says so in its steps', () => {
+test('each itinerary whose streets include stairs marks them in its steps', () => {
   // The first and last point of a walk lie off the streets.
   const trimWalks = ({ legs }) => ({
     legs: legs.map((leg) => ({ ...leg, geometry: leg.geometry.slice(1, -1) })),

@@ -11,7 +11,7 @@ const PLACE = {
 };
 const t = (key, values) => [key, ...Object.values(values)].join('|');
 
-test('an approximate address says so in its name', () => {
+test('labelInexactPlace marks the name of an approximate address', () => {
   expect(labelInexactPlace(t, { ...PLACE, isApproximate: true })).toEqual({
     ...PLACE,
     name: 'places.approximateName|Mitre 6550',
