@@ -206,7 +206,7 @@ describe('the results', () => {
 
     expect(services.shareText).toHaveBeenCalledWith(
       expect.stringMatching(
-        /^To Maritime Museum\nMarch 4, 2026, 9:43 – 9:53 · 10 min · \$2\.25\n9:43 Walk.*\n9:44 At Central.*take line 120/,
+        /^To Maritime Museum\nMarch 4, 2026, 9:43 – 9:53 · 10\smin · \$2\.25\n9:43 Walk.*\n9:44 At Central.*take line 120/,
       ),
     );
   });

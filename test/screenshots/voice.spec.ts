@@ -17,7 +17,7 @@ const REPLY_STATES: readonly (readonly [string, string, string, RegExp])[] = [
   ],
   ['balance', 'my balance', 'mi saldo', /24[.,]50/],
   ['trip', 'take me to South Terminal', 'llévame a South Terminal', /\d – \d/],
-  ['bike', 'nearest bike', 'bici más cercana', /^\d+ m$/],
+  ['bike', 'nearest bike', 'bici más cercana', /^\d+\sm$/],
   ['alerts', 'any detours today?', '¿Hay desvíos hoy?', / · (Line|Línea)/],
   ['fares', 'how much is a ticket?', '¿Cuánto cuesta el boleto?', /2[.,]25/],
   ['sentence', 'list my alarms', 'mis alarmas', /no active alarms|No tienes alarmas/],
@@ -97,7 +97,7 @@ captureState('voice-offline', async ({ page, devControls, seedStore, selectText 
   await seedStore('settings', SILENT_SETTINGS);
   await page.goto('/voice');
   await chip.click();
-  await expect(page.getByText(/^\d+ m$/)).toBeVisible();
+  await expect(page.getByText(/^\d+\sm$/)).toBeVisible();
   await devControls.setNetworkMode('unreachable');
   await chip.click();
   await expect(page.getByText(selectText('No connection', 'Sin conexión'))).toBeVisible();

@@ -16,7 +16,7 @@ export function QuantityText({ value, unit, color }: QuantityTextProps): ReactNo
       {value}
       {unit !== undefined && (
         <AppText variant="caption" weight="semibold" color={color}>
-          {` ${unit}`}
+          {`\u00a0${unit}`}
         </AppText>
       )}
     </AppText>

@@ -50,11 +50,15 @@ test('a negative amount is spoken with its sign and its currency', () => {
 });
 
 test.each([
-  [176, '180 m'],
-  [997, '1 km'],
-  [1240, '1,2 km'],
+  [176, '180\u00a0m'],
+  [997, '1\u00a0km'],
+  [1240, '1,2\u00a0km'],
 ])('%d meters show as %s in Spanish', (distanceM, expectedText) => {
   expect(createSpanish().formatDistance(distanceM)).toBe(expectedText);
+});
+
+test('a duration can wrap only between its hours and its minutes', () => {
+  expect(createEnglish().formatDuration(65)).toBe('1\u00a0h 5\u00a0min');
 });
 
 test.each([

@@ -1,9 +1,10 @@
 export const units = {
+  // A no-break space keeps a number and its unit on one line.
   short: {
-    meters: '{{count}} m',
-    kilometers: '{{value}} km',
-    minutes: '{{count}} min',
-    hours: '{{count}} h',
+    meters: '{{count}}\u00a0m',
+    kilometers: '{{value}}\u00a0km',
+    minutes: '{{count}}\u00a0min',
+    hours: '{{count}}\u00a0h',
   },
   spoken: {
     meters: '{{count}} meters',

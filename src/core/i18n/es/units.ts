@@ -2,10 +2,10 @@ import type { units as english } from '../en/units';
 
 export const units: typeof english = {
   short: {
-    meters: '{{count}} m',
-    kilometers: '{{value}} km',
-    minutes: '{{count}} min',
-    hours: '{{count}} h',
+    meters: '{{count}}\u00a0m',
+    kilometers: '{{value}}\u00a0km',
+    minutes: '{{count}}\u00a0min',
+    hours: '{{count}}\u00a0h',
   },
   spoken: {
     meters: '{{count}} metros',
