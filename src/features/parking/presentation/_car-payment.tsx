@@ -11,9 +11,9 @@ import { Banner } from '@/core/components/banner';
 import { Chip } from '@/core/components/chip';
 import { SPACING } from '@/core/theme/tokens';
 
+import type { ParkedCarActions } from '../data/parked-car-actions';
 import { getPaymentStatus, type ParkingContext } from '../data/parking-messages';
 import type { ParkedCar } from '../data/parking-store';
-import type { ParkedCarActions } from '../data/use-parked-car';
 import { findParkingDeadline, REMINDER_LEAD_MIN } from '../domain/parking-deadline';
 
 const PAYMENT_DURATIONS_MIN = [30, 60, 120, 180];

@@ -15,9 +15,9 @@ import type { MapMarker, MapScene } from '@/core/map/map-canvas-props';
 import { getPlanHref } from '@/core/navigation/hrefs';
 import { LIGHT_COLORS } from '@/core/theme/colors';
 
+import type { ParkedCarActions } from '../data/parked-car-actions';
 import type { ParkingContext } from '../data/parking-messages';
 import type { ParkedCar } from '../data/parking-store';
-import type { ParkedCarActions } from '../data/use-parked-car';
 import { CarPayment } from './_car-payment';
 import { ZoneRate } from './_zone-detail';
 
