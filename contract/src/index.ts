@@ -29,6 +29,7 @@ export * from './polyline.ts';
 export * from './primitives.ts';
 export * from './recharge.ts';
 export * from './references.ts';
+export * from './save-guards.ts';
 export * from './search-text.ts';
 export * from './staff.ts';
 export * from './stops.ts';

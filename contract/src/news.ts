@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { editorTimeSchema } from './editor-time.ts';
 import { idSchema, instantSchema, languageSchema } from './primitives.ts';
+import { saveGuardsSchema } from './save-guards.ts';
 
 export const newsItemSchema = z.object({
   id: idSchema,
@@ -13,6 +14,9 @@ export const newsItemSchema = z.object({
     .optional(),
 });
 export type NewsItem = z.infer<typeof newsItemSchema>;
+
+export const editableNewsItemSchema = newsItemSchema.extend({ version: z.int32() });
+export type EditableNewsItem = z.infer<typeof editableNewsItemSchema>;
 
 export const newsQuerySchema = z.object({ cursor: z.string().max(200).optional() });
 
@@ -33,6 +37,7 @@ const newsTextSchema = z.strictObject({
  */
 export const newsDraftSchema = z.strictObject({
   id: idSchema.optional().describe('Ignored, so that a listed item is a valid body'),
+  ...saveGuardsSchema.shape,
   ...newsTextSchema.shape,
   translations: z.partialRecord(languageSchema, newsTextSchema).default({}),
   publishedAt: editorTimeSchema

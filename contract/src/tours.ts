@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { coordinateSchema } from './geo.ts';
 import { stepSchema } from './planning.ts';
 import { idSchema, languageSchema } from './primitives.ts';
+import { saveGuardsSchema } from './save-guards.ts';
 
 const tourModeSchema = z.enum(['walk', 'bike']);
 export type TourMode = z.infer<typeof tourModeSchema>;
@@ -55,6 +56,9 @@ export const adminTourSchema = tourSchema.extend({
 });
 export type AdminTour = z.infer<typeof adminTourSchema>;
 
+export const editableTourSchema = adminTourSchema.extend({ version: z.int32() });
+export type EditableTour = z.infer<typeof editableTourSchema>;
+
 export const adminToursResponseSchema = z.object({ tours: z.array(adminTourSchema) });
 
 const MAX_TOUR_POINT_COUNT = 500;
@@ -83,6 +87,7 @@ export const tourDraftSchema = z
   .strictObject({
     id: idSchema.optional().describe('Ignored, so that a listed tour is a valid body'),
     unresolvedStops: z.unknown().optional().describe('Ignored'),
+    ...saveGuardsSchema.shape,
     title: titleSchema,
     description: descriptionSchema,
     points: z.array(coordinateSchema).min(1).max(MAX_TOUR_POINT_COUNT),

@@ -1,6 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { newsPageSchema, taxiRequestSchema, toursResponseSchema } from '@ochava/contract';
+import {
+  newsPageSchema,
+  taxiRequestSchema,
+  toCoordinate,
+  toursResponseSchema,
+} from '@ochava/contract';
 import type { Page } from '@playwright/test';
 
 import { DEMO_CITY } from '../../dev/demo-city/city-profile.ts';
@@ -12,6 +17,7 @@ import {
   findPlace,
   openConsole,
   pressMap,
+  selectSearchResult,
   submitToken,
 } from './support/staff-console.ts';
 
@@ -137,6 +143,56 @@ test("a tour's points are picked on the map, each with its text", async ({
   });
   await deleteRecord(page, title);
 });
+
+for (const { collection, fields } of [
+  { collection: 'news', fields: { body: 'Text' } },
+  {
+    collection: 'tours',
+    fields: { description: 'Text', points: [toCoordinate(DEMO_CITY.center)] },
+  },
+]) {
+  test(`${collection}: a conflict shows the other version, and saving again replaces it`, async ({
+    page,
+    apiBaseUrl,
+    admin,
+  }) => {
+    const id = randomUUID();
+    const path = `/admin/${collection}`;
+    await admin.editor.sendRequest('POST', path, { ...fields, newId: id, title: 'First' });
+    await openConsole(page, apiBaseUrl, 'editor', `/${collection}/${id}`);
+    await page
+      .getByLabel(/^Title/)
+      .first()
+      .fill(`Mine ${id}`);
+    await admin.editor.sendRequest('PUT', `${path}/${id}`, { ...fields, title: 'Their title' });
+
+    await getButton(page, 'Save').click();
+    await expect(page.getByText('Their title')).toBeVisible();
+    await getButton(page, 'Save').click();
+
+    await deleteRecord(page, `Mine ${id}`);
+  });
+
+  test(`${collection}: publishing again after a lost response leaves one record`, async ({
+    page,
+    apiBaseUrl,
+  }) => {
+    const title = `Retry ${randomUUID()}`;
+    await openConsole(page, apiBaseUrl, 'editor', `/${collection}/new`);
+    await page.getByLabel('Title · English').fill(title);
+    await page.getByLabel(/^(Text|Description) · English/).fill('Text');
+    if (collection === 'tours') await selectSearchResult(page, 'Independence Park');
+    const loseResponse = (route) => route.fetch().then(() => route.abort());
+    await page.route(`**/admin/${collection}`, loseResponse, { times: 1 });
+    await getButton(page, 'Publish').click();
+    await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
+
+    await getButton(page, 'Publish').click();
+
+    await expect(page.getByRole('button', { name: title })).toHaveCount(1);
+    await deleteRecord(page, title);
+  });
+}
 
 test("a dispatcher takes a rider's taxi from request to arrival", async ({
   page: riderPage,

@@ -39,3 +39,12 @@ export function createFieldError(fieldPath: string, problem: string): HttpError 
 export function createSizeError(limit: string): HttpError {
   return new HttpError(413, 'payload_too_large', `body: exceeds the limit of ${limit}`);
 }
+
+/** Creates the 409 error for an update of a record that has changed since `version`. */
+export function createVersionConflictError(version: number): HttpError {
+  return new HttpError(
+    409,
+    'version_conflict',
+    `version: the record has changed since version ${version}; read it and edit again`,
+  );
+}

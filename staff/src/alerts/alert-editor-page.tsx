@@ -1,5 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type AlertPreview, type EditableAlert, editableAlertSchema } from '@ochava/contract';
+import {
+  type AlertCreation,
+  type AlertPreview,
+  type AlertUpdate,
+  type EditableAlert,
+  editableAlertSchema,
+  type ParsedAlertDraft,
+} from '@ochava/contract';
 import { useQuery } from '@tanstack/react-query';
 import { Sparkles } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
@@ -12,6 +19,7 @@ import { QueryState } from '../components/query-state.tsx';
 import { TitleAndTextFields } from '../components/translated-fields.tsx';
 import { ApiError } from '../core/api.ts';
 import { EDITED_RECORD_OPTIONS, getResourceQuery } from '../core/queries.ts';
+import { useRecordSaving } from '../core/use-record-saving.ts';
 import { describeError } from '../i18n/describe-error.ts';
 import { useFormatters } from '../i18n/use-formatters.ts';
 import { AlertEditorMap } from './alert-editor-map.tsx';
@@ -24,7 +32,6 @@ import { AlertSummary } from './alert-summary.tsx';
 import { ScheduleFields } from './schedule-fields.tsx';
 import { ScopeFields } from './scope-fields.tsx';
 import { useAlertPreview } from './use-alert-preview.ts';
-import { useAlertSaving } from './use-alert-saving.ts';
 import { useScopeEditor } from './use-scope-editor.ts';
 import { useSuggestedText } from './use-suggested-text.ts';
 
@@ -77,7 +84,18 @@ function AlertForm({ alert, isCopy }: AlertFormProps): ReactElement {
     },
   });
   const restoreSuggestion = useSuggestedText(form, evaluation, { startsBlank: !alert });
-  const { saveAlert, newerAlert } = useAlertSaving(storedAlert);
+  const { saveDraft, newerRecord } = useRecordSaving({
+    path: '/admin/alerts',
+    schema: editableAlertSchema,
+    storedRecord: storedAlert,
+    buildCreation: (draft: ParsedAlertDraft, id): AlertCreation => ({ ...draft, id }),
+    buildUpdate: (draft, version): AlertUpdate => ({
+      ...draft,
+      start: draft.start ?? new Date().toISOString(),
+      version,
+      keepTranslations: true,
+    }),
+  });
   const isFieldError = error instanceof ApiError && error.field !== undefined;
 
   return (
@@ -87,17 +105,10 @@ function AlertForm({ alert, isCopy }: AlertFormProps): ReactElement {
       title={t(storedAlert ? 'alerts.edit' : 'alerts.new')}
       isNew={!storedAlert}
       isBusy={isLoading}
-      onSave={saveAlert}
+      onSave={saveDraft}
       previewError={error}
       aside={<AlertEditorMap editor={editor} />}
-      warning={
-        newerAlert && (
-          <Banner tone="warning">
-            {t('alerts.newerVersion')} <strong>{newerAlert.title}</strong>{' '}
-            <span className="clamped">{newerAlert.body}</span>
-          </Banner>
-        )
-      }
+      newerVersion={newerRecord && { title: newerRecord.title, text: newerRecord.body }}
     >
       <ScopeFields editor={editor} />
       {error && !isFieldError && (

@@ -35,7 +35,8 @@ interface EditorFormProps<Values extends FieldValues, Draft> {
   readonly isNew: boolean;
   /** Blocks saving, while the values that the form shows are about to change. */
   readonly isBusy?: boolean;
-  readonly warning?: ReactNode;
+  /** The version that was saved after the form opened, which the next save replaces. */
+  readonly newerVersion?: { readonly title: string; readonly text: string };
   /** Resolves to the id of the saved record. */
   readonly onSave: (draft: Draft) => Promise<string>;
   /** An error that is shown at its field until a save fails. */
@@ -51,7 +52,7 @@ export function EditorForm<Values extends FieldValues, Draft>({
   title,
   isNew,
   isBusy = false,
-  warning,
+  newerVersion,
   onSave,
   previewError,
   aside,
@@ -92,7 +93,12 @@ export function EditorForm<Values extends FieldValues, Draft>({
           {isInvalid ? t('common.checkFields') : describeError(t, error)}
         </Banner>
       )}
-      {warning}
+      {newerVersion && (
+        <Banner tone="warning">
+          {t('common.newerVersion')} <strong>{newerVersion.title}</strong>{' '}
+          <span className="clamped">{newerVersion.text}</span>
+        </Banner>
+      )}
       <div className="row">
         <button className="button primary large grow" aria-busy={isSubmitting || isBusy}>
           {t(isNew ? 'common.publish' : 'common.save')}

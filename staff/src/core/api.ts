@@ -1,4 +1,4 @@
-import { errorResponseSchema, idParamsSchema } from '@ochava/contract';
+import { errorResponseSchema } from '@ochava/contract';
 import type { z } from 'zod';
 
 import { useSessionStore } from './session-store.ts';
@@ -69,16 +69,4 @@ export async function fetchResource<Body>(
   options?: RequestOptions,
 ): Promise<Body> {
   return schema.parse(await sendRequest(path, options));
-}
-
-/** Replaces the record `id` of a collection, or creates one if `id` is undefined. Resolves to its id. */
-export async function saveRecord(
-  path: string,
-  id: string | undefined,
-  body: object,
-): Promise<string> {
-  const record = id
-    ? await fetchResource(`${path}/${id}`, idParamsSchema, { method: 'PUT', body })
-    : await fetchResource(path, idParamsSchema, { method: 'POST', body });
-  return record.id;
 }

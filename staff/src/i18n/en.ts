@@ -32,6 +32,7 @@ export const en = {
     emptyMeansNow: 'City time. Empty means now.',
     ridersWillSee: 'Riders will see',
     staleTranslation: 'You changed the text but not its translation below.',
+    newerVersion: 'Saving again replaces this version:',
     needsReview: 'Needs review',
   },
   shell: {
@@ -141,7 +142,6 @@ export const en = {
     message: 'Message',
     useSuggestion: 'Use the suggested text',
     previewFailed: 'The preview failed.',
-    newerVersion: 'Saving again replaces their version:',
     hints: {
       streetEnd: 'Press the corner where the closure starts',
       secondEnd: 'Press the corner where it ends',
@@ -220,7 +220,7 @@ export const en = {
     forbidden: 'This token is not for these pages. Ask for an editor or dispatcher token.',
     rate_limited: 'Too many attempts. Wait a few minutes.',
     not_found: 'It has been deleted.',
-    version_conflict: 'Another editor changed this alert in the meantime.',
+    version_conflict: 'A newer version was saved after you opened this form.',
     taxi_status_conflict: 'Another dispatcher or the rider has changed this request.',
     unknownLine: 'This line is no longer in the timetable.',
     unknownStop: 'This stop is no longer in the timetable.',

@@ -33,6 +33,7 @@ export const es: typeof en = {
     emptyMeansNow: 'Hora de la ciudad. Vacío: ahora.',
     ridersWillSee: 'Los pasajeros verán',
     staleTranslation: 'Cambiaste el texto, pero no la traducción de abajo.',
+    newerVersion: 'Si vuelves a guardar, reemplazas esta versión:',
     needsReview: 'Hay que revisar',
   },
   shell: {
@@ -143,7 +144,6 @@ export const es: typeof en = {
     message: 'Mensaje',
     useSuggestion: 'Usar el texto sugerido',
     previewFailed: 'No se pudo calcular la vista previa.',
-    newerVersion: 'Si vuelves a guardar, reemplazas su versión:',
     hints: {
       streetEnd: 'Toca la esquina donde empieza el cierre',
       secondEnd: 'Toca la esquina donde termina',
@@ -220,7 +220,7 @@ export const es: typeof en = {
     forbidden: 'Este token no sirve para estas páginas. Pide uno de editor o de despacho.',
     rate_limited: 'Demasiados intentos. Espera unos minutos.',
     not_found: 'Ya se eliminó.',
-    version_conflict: 'Otra persona cambió esta alerta mientras tanto.',
+    version_conflict: 'Se guardó otra versión después de que abriste este formulario.',
     taxi_status_conflict: 'Otra persona cambió este pedido.',
     unknownLine: 'Esta línea ya no existe en los horarios.',
     unknownStop: 'Esta parada ya no existe en los horarios.',

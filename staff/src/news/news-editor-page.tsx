@@ -1,20 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { newsDraftSchema, type NewsItem, resolveEditorTime } from '@ochava/contract';
+import {
+  type EditableNewsItem,
+  editableNewsItemSchema,
+  type NewsDraft,
+  newsDraftSchema,
+  type NewsItem,
+  resolveEditorTime,
+} from '@ochava/contract';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { Navigate, useParams } from 'react-router';
+import { useParams } from 'react-router';
 import { z } from 'zod';
 
 import { EditorForm } from '../components/editor-form.tsx';
 import { TimeField } from '../components/fields.tsx';
 import { QueryState } from '../components/query-state.tsx';
 import { TitleAndTextFields } from '../components/translated-fields.tsx';
-import { saveRecord } from '../core/api.ts';
 import { toInputTime } from '../core/local-time.ts';
+import { EDITED_RECORD_OPTIONS, getResourceQuery } from '../core/queries.ts';
 import { getEditableTranslations, omitBlankTranslations } from '../core/translations.ts';
+import { useRecordSaving } from '../core/use-record-saving.ts';
 import { useFormatters } from '../i18n/use-formatters.ts';
 import { ArticlePreview } from './article-preview.tsx';
-import { useNewsItems } from './news-query.ts';
 
 /** `publishedAt` is a local time of the city, or empty for now. */
 type NewsFormValues = Required<Omit<NewsItem, 'id'>>;
@@ -30,7 +38,7 @@ const newsFormSchema = z
   }))
   .pipe(newsDraftSchema);
 
-function NewsForm({ item }: { readonly item?: NewsItem }): ReactElement {
+function NewsForm({ item }: { readonly item?: EditableNewsItem }): ReactElement {
   const { t, language, timeZone } = useFormatters();
   const form = useForm({
     resolver: zodResolver(newsFormSchema),
@@ -45,18 +53,25 @@ function NewsForm({ item }: { readonly item?: NewsItem }): ReactElement {
     control: form.control,
     name: ['title', 'body', 'publishedAt'],
   });
+  const { saveDraft, newerRecord } = useRecordSaving({
+    path: '/admin/news',
+    schema: editableNewsItemSchema,
+    storedRecord: item,
+    buildCreation: (draft: NewsDraft, newId): NewsDraft => ({ ...draft, newId }),
+    buildUpdate: (draft, version): NewsDraft => ({
+      ...draft,
+      publishedAt: draft.publishedAt ?? new Date().toISOString(),
+      version,
+    }),
+  });
   return (
     <EditorForm
       form={form}
       collection="news"
       title={t(item ? 'news.edit' : 'news.new')}
       isNew={!item}
-      onSave={(draft) =>
-        saveRecord('/admin/news', item?.id, {
-          ...draft,
-          publishedAt: draft.publishedAt ?? (item && new Date().toISOString()),
-        })
-      }
+      onSave={saveDraft}
+      newerVersion={newerRecord && { title: newerRecord.title, text: newerRecord.body }}
       aside={
         <ArticlePreview
           {...{ title, body }}
@@ -76,14 +91,11 @@ function NewsForm({ item }: { readonly item?: NewsItem }): ReactElement {
 
 export function NewsEditorPage(): ReactNode {
   const { id } = useParams();
-  const query = useNewsItems();
+  const query = useQuery({
+    ...getResourceQuery(`/admin/news/${id}`, editableNewsItemSchema),
+    ...EDITED_RECORD_OPTIONS,
+    enabled: Boolean(id),
+  });
   if (!id) return <NewsForm />;
-  return (
-    <QueryState query={query}>
-      {(items) => {
-        const item = items.find((candidate) => candidate.id === id);
-        return item ? <NewsForm key={id} item={item} /> : <Navigate to="/news" replace />;
-      }}
-    </QueryState>
-  );
+  return <QueryState query={query}>{(item) => <NewsForm key={id} item={item} />}</QueryState>;
 }

@@ -1,9 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Coordinate, Tour } from '@ochava/contract';
+import {
+  type Coordinate,
+  type EditableTour,
+  editableTourSchema,
+  type TourDraft,
+} from '@ochava/contract';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
-import { Navigate, useParams } from 'react-router';
+import { useParams } from 'react-router';
 
 import { EditorForm } from '../components/editor-form.tsx';
 import { FieldGroup, SegmentedControl } from '../components/fields.tsx';
@@ -11,19 +16,18 @@ import { StopPicker } from '../components/network-pickers.tsx';
 import { PlaceSearch } from '../components/place-search.tsx';
 import { QueryState } from '../components/query-state.tsx';
 import { TitleAndTextFields } from '../components/translated-fields.tsx';
-import { saveRecord } from '../core/api.ts';
-import { fetchAddress } from '../core/queries.ts';
+import { EDITED_RECORD_OPTIONS, fetchAddress, getResourceQuery } from '../core/queries.ts';
+import { useRecordSaving } from '../core/use-record-saving.ts';
 import { useFormatters } from '../i18n/use-formatters.ts';
 import { CityMap, MapFocus } from '../map/city-map.tsx';
 import { createTourFormValues, tourFormSchema } from './tour-form-values.ts';
 import { TourLayers } from './tour-layers.tsx';
 import { TourPointFields } from './tour-point-fields.tsx';
-import { toursQuery } from './tours-query.ts';
 
 const MODES = ['walk', 'bike'] as const;
 const DIRTY = { shouldDirty: true };
 
-function TourForm({ tour }: { readonly tour?: Tour }): ReactElement {
+function TourForm({ tour }: { readonly tour?: EditableTour }): ReactElement {
   const { t, language } = useFormatters();
   const form = useForm({
     resolver: zodResolver(tourFormSchema),
@@ -35,6 +39,13 @@ function TourForm({ tour }: { readonly tour?: Tour }): ReactElement {
   const [focus, setFocus] = useState<readonly Coordinate[]>(tour?.points ?? []);
   const points = places.map(({ coordinate }) => coordinate);
   const isRouteCurrent = String([mode, points]) === String([tour?.mode, tour?.points]);
+  const { saveDraft, newerRecord } = useRecordSaving({
+    path: '/admin/tours',
+    schema: editableTourSchema,
+    storedRecord: tour,
+    buildCreation: (draft: TourDraft, newId): TourDraft => ({ ...draft, newId }),
+    buildUpdate: (draft, version): TourDraft => ({ ...draft, version }),
+  });
 
   async function addPoint(coordinate: Coordinate, placeName?: string): Promise<void> {
     const name = placeName ?? (await fetchAddress(coordinate)) ?? t('map.point');
@@ -48,7 +59,8 @@ function TourForm({ tour }: { readonly tour?: Tour }): ReactElement {
       collection="tours"
       title={t(tour ? 'tours.edit' : 'tours.new')}
       isNew={!tour}
-      onSave={(draft) => saveRecord('/admin/tours', tour?.id, draft)}
+      onSave={saveDraft}
+      newerVersion={newerRecord && { title: newerRecord.title, text: newerRecord.description }}
       aside={
         <CityMap hint={t('tours.hint')} onPress={addPoint}>
           <MapFocus coordinates={focus} />
@@ -98,14 +110,11 @@ function TourForm({ tour }: { readonly tour?: Tour }): ReactElement {
 
 export function TourEditorPage(): ReactNode {
   const { id } = useParams();
-  const query = useQuery(toursQuery);
+  const query = useQuery({
+    ...getResourceQuery(`/admin/tours/${id}`, editableTourSchema),
+    ...EDITED_RECORD_OPTIONS,
+    enabled: Boolean(id),
+  });
   if (!id) return <TourForm />;
-  return (
-    <QueryState query={query}>
-      {({ tours }) => {
-        const tour = tours.find((candidate) => candidate.id === id);
-        return tour ? <TourForm key={id} tour={tour} /> : <Navigate to="/tours" replace />;
-      }}
-    </QueryState>
-  );
+  return <QueryState query={query}>{(tour) => <TourForm key={id} tour={tour} />}</QueryState>;
 }

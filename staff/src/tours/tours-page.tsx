@@ -1,3 +1,4 @@
+import { adminToursResponseSchema } from '@ochava/contract';
 import { useQuery } from '@tanstack/react-query';
 import { Bike, Compass, Footprints, TriangleAlert } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
@@ -8,10 +9,10 @@ import { Banner } from '../components/banner.tsx';
 import { Panel, SelectableCard } from '../components/panel.tsx';
 import { EmptyState, QueryState } from '../components/query-state.tsx';
 import { RecordActions } from '../components/record-actions.tsx';
+import { getResourceQuery } from '../core/queries.ts';
 import { useSavedId } from '../core/use-saved-id.ts';
 import { CityMap, MapFocus } from '../map/city-map.tsx';
 import { TourLayers } from './tour-layers.tsx';
-import { toursQuery } from './tours-query.ts';
 
 const MODE_STYLES = {
   walk: { tone: 'accent', icon: Footprints },
@@ -20,7 +21,7 @@ const MODE_STYLES = {
 
 export function ToursPage(): ReactElement {
   const { t } = useTranslation();
-  const query = useQuery(toursQuery);
+  const query = useQuery(getResourceQuery('/admin/tours', adminToursResponseSchema));
   const savedId = useSavedId();
   const [selectedId, setSelectedId] = useState(savedId);
   const tours = query.data?.tours ?? [];

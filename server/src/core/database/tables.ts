@@ -66,6 +66,7 @@ interface TaxiRequestsTable {
 
 interface NewsTable {
   readonly id: Generated<string>;
+  readonly version: Generated<number>;
   readonly title: string;
   readonly body: string;
   readonly publishedAt: Date;
@@ -74,6 +75,7 @@ interface NewsTable {
 
 interface ToursTable {
   readonly id: Generated<string>;
+  readonly version: Generated<number>;
   readonly title: string;
   readonly description: string;
   readonly points: JSONColumnType<Coordinate[]>;

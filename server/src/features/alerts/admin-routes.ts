@@ -21,11 +21,10 @@ import type { FastifyRequest } from 'fastify';
 
 import { runAuditedWrite } from '../../core/audit-log.ts';
 import type { Queryable } from '../../core/database/database.ts';
-import { InvalidFieldError } from '../../core/http-error.ts';
+import { createVersionConflictError, InvalidFieldError } from '../../core/http-error.ts';
 import type { HttpServer } from '../../core/http-server.ts';
 import { noContentResponse, uuidParamsSchema } from '../../core/route-schemas.ts';
 import {
-  createConflictError,
   deleteAlert,
   endAlert,
   insertAlert,
@@ -154,7 +153,8 @@ function registerDraftRoutes(server: HttpServer, dependencies: AdminDependencies
     { ...options, schema: { ...oneAlertSchema, summary: 'Replace an alert', body } },
     async (request) => {
       const stored = await readAlert(database, request.params.id);
-      if (stored.version !== request.body.version) throw createConflictError(request.body.version);
+      if (stored.version !== request.body.version)
+        throw createVersionConflictError(request.body.version);
       const content = await prepareAlert(applyAlertUpdate(stored.draft, request.body), geography);
       // An update may end an alert or correct an ended one, so a past occurrence is enough.
       assertOccursAfter(content.draft, new Date(content.draft.start), geography.timeZone);

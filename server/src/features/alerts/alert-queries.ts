@@ -10,7 +10,7 @@ import { type Insertable, sql } from 'kysely';
 
 import type { Queryable } from '../../core/database/database.ts';
 import type { Tables } from '../../core/database/tables.ts';
-import { HttpError } from '../../core/http-error.ts';
+import { createVersionConflictError, HttpError } from '../../core/http-error.ts';
 
 const MAX_LISTED_ALERT_COUNT = 500;
 
@@ -81,14 +81,6 @@ export function insertAlert(
     );
 }
 
-export function createConflictError(version: number): HttpError {
-  return new HttpError(
-    409,
-    'version_conflict',
-    `version: the alert has changed since version ${version}; read it and edit again`,
-  );
-}
-
 /** Throws an `HttpError` with status 409 unless `version` equals the stored version. */
 export function updateAlert(
   database: Queryable,
@@ -101,7 +93,7 @@ export function updateAlert(
     .where('id', '=', id)
     .where('version', '=', version)
     .returningAll()
-    .executeTakeFirstOrThrow(() => createConflictError(version));
+    .executeTakeFirstOrThrow(() => createVersionConflictError(version));
 }
 
 export async function endAlert(transaction: Queryable, id: string): Promise<StoredAlert> {

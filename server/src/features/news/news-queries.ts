@@ -1,10 +1,10 @@
-import type { NewsDraft, NewsItem, NewsPage } from '@ochava/contract';
+import type { EditableNewsItem, NewsDraft, NewsItem, NewsPage } from '@ochava/contract';
 import { type Selectable, sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Queryable } from '../../core/database/database.ts';
 import type { Tables } from '../../core/database/tables.ts';
-import { createFieldError, HttpError } from '../../core/http-error.ts';
+import { createFieldError, createVersionConflictError, HttpError } from '../../core/http-error.ts';
 
 export const NEWS_PAGE_SIZE = 20;
 
@@ -19,7 +19,7 @@ function createNotFoundError(id: string): HttpError {
   return new HttpError(404, 'news_item_not_found', `No news item has id "${id}"`);
 }
 
-function toNewsItem(row: Selectable<Tables['news']>): NewsItem {
+function toNewsItem(row: Selectable<Tables['news']>): EditableNewsItem {
   return { ...row, publishedAt: row.publishedAt.toISOString() };
 }
 
@@ -69,31 +69,51 @@ export async function getPublishedNewsItem(database: Queryable, id: string): Pro
   return toNewsItem(row);
 }
 
+export async function getEditableNewsItem(
+  database: Queryable,
+  id: string,
+): Promise<EditableNewsItem> {
+  const row = await database
+    .selectFrom('news')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => createNotFoundError(id));
+  return toNewsItem(row);
+}
+
+/** Throws an `HttpError` with status 409 if an item has `newId`. */
 export async function insertNewsItem(
   database: Queryable,
-  { title, body, translations, publishedAt }: NewsDraft,
+  { newId, title, body, translations, publishedAt }: NewsDraft,
 ): Promise<NewsItem> {
   const row = await database
     .insertInto('news')
     .values({
+      id: newId,
       title,
       body,
       translations: JSON.stringify(translations),
       publishedAt: new Date(publishedAt ?? Date.now()),
     })
+    .onConflict((conflict) => conflict.doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(
+      () =>
+        new HttpError(409, 'news_item_exists', `newId: news item "${newId}" is already published`),
+    );
   return toNewsItem(row);
 }
 
+/** Throws an `HttpError` with status 409, which rolls `transaction` back, if `version` is outdated. */
 export async function updateNewsItem(
-  database: Queryable,
+  transaction: Queryable,
   id: string,
-  { title, body, translations, publishedAt }: NewsDraft,
+  { version, title, body, translations, publishedAt }: NewsDraft,
 ): Promise<NewsItem> {
-  const row = await database
+  const row = await transaction
     .updateTable('news')
     .set({
+      version: sql`version + 1`,
       title,
       body,
       translations: JSON.stringify(translations),
@@ -102,6 +122,8 @@ export async function updateNewsItem(
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow(() => createNotFoundError(id));
+  if (version !== undefined && row.version !== version + 1)
+    throw createVersionConflictError(version);
   return toNewsItem(row);
 }
 

@@ -99,6 +99,25 @@ describe('news routes', () => {
     assert.deepEqual((await getPage()).news, [body]);
   });
 
+  test('a repeated POST with the same newId returns news_item_exists', async () => {
+    const newId = randomUUID();
+    await publishNews({ newId });
+
+    assert.equal((await publishNews({ newId })).code, 'news_item_exists');
+  });
+
+  test('an edit of an outdated version is refused and changes nothing', async () => {
+    const url = `/admin/news/${(await publishNews()).id}`;
+    const item = (await server.inject({ url, headers })).json();
+    await server.inject({ method: 'PUT', url, headers, body: { ...item, title: 'First' } });
+
+    const body = { ...item, title: 'Second' };
+    const response = await server.inject({ method: 'PUT', url, headers, body });
+
+    assert.equal(response.json().code, 'version_conflict');
+    assert.equal((await getPage()).news[0]?.title, 'First');
+  });
+
   test('markup in a body is returned unchanged', async () => {
     const body = '<b>Fares</b> & **passes**\n<script>alert(1)</script>';
     await publishNews({ body });

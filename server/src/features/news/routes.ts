@@ -1,4 +1,5 @@
 import {
+  editableNewsItemSchema,
   type NewsDraft,
   newsDraftSchema,
   newsItemSchema,
@@ -13,6 +14,7 @@ import type { HttpServer } from '../../core/http-server.ts';
 import { noContentResponse, uuidParamsSchema } from '../../core/route-schemas.ts';
 import {
   deleteNewsItem,
+  getEditableNewsItem,
   getPublishedNewsItem,
   insertNewsItem,
   listNews,
@@ -127,6 +129,19 @@ export function registerNewsRoutes(
     '/admin/news',
     { config, schema: { ...listSchema, summary: 'List published and scheduled news' } },
     ({ query }) => listNews(database, { ...query, includesScheduled: true }),
+  );
+  server.get(
+    '/admin/news/:id',
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Get a published or scheduled news item with its version',
+        params: uuidParamsSchema,
+        response: { 200: editableNewsItemSchema },
+      },
+    },
+    ({ params }) => getEditableNewsItem(database, params.id),
   );
   registerWriteRoutes(server, database, timeZone);
 }

@@ -102,6 +102,24 @@ describe('tour routes', () => {
     assert.deepEqual(await listTours(), [original, copy]);
   });
 
+  test('a repeated POST with the same newId returns tour_exists', async () => {
+    const newId = randomUUID();
+    await publishTour({ newId });
+
+    assert.equal((await publishTour({ newId })).code, 'tour_exists');
+  });
+
+  test('an edit of an outdated version is refused and changes nothing', async () => {
+    const { id } = await publishTour();
+    const tour = (await server.inject({ url: `/admin/tours/${id}`, headers })).json();
+    await replaceTour(id, { ...tour, title: 'First' });
+
+    const response = await replaceTour(id, { ...tour, title: 'Second' });
+
+    assert.equal(response.json().code, 'version_conflict');
+    assert.equal((await listTours())[0].title, 'First');
+  });
+
   test('the error for an unknown field names the field', async () => {
     const { id } = await publishTour();
     const body = { ...DRAFT, stops: ['A'] };

@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import {
-  type AdminTour,
   adminToursResponseSchema,
   type City,
+  type EditableTour,
+  editableTourSchema,
   type Stop,
   tourSchema,
   toursResponseSchema,
@@ -18,6 +19,7 @@ import type { WorkerPool } from '../../core/worker-pool.ts';
 import { createCityTourSchema } from './city-tour-schema.ts';
 import {
   backfillStopReferences,
+  createNotFoundError,
   deleteTour,
   insertTour,
   listTours,
@@ -104,14 +106,14 @@ function registerWriteRoutes(
 export async function listResolvedTours({
   database,
   stops,
-}: Pick<TourDependencies, 'database' | 'stops'>): Promise<AdminTour[]> {
+}: Pick<TourDependencies, 'database' | 'stops'>): Promise<EditableTour[]> {
   return (await listTours(database)).map((tour) => resolveTourStops(tour, stops));
 }
 
 export function registerTourRoutes(server: HttpServer, dependencies: TourDependencies): void {
   const { database, stops, pool } = dependencies;
   const addRoutes = createTourRouter(pool);
-  let lastBody: { tours: AdminTour[] } = { tours: [] };
+  let lastBody: { tours: EditableTour[] } = { tours: [] };
 
   /** An unchanged list returns the same object, which `registerReferenceRoute` encodes only once. */
   async function getBody(): Promise<typeof lastBody> {
@@ -139,6 +141,23 @@ export function registerTourRoutes(server: HttpServer, dependencies: TourDepende
       schema: { tags, summary: 'List the tours', response: { 200: adminToursResponseSchema } },
     },
     getBody,
+  );
+  server.get(
+    '/admin/tours/:id',
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Get a tour with its version',
+        params: uuidParamsSchema,
+        response: { 200: editableTourSchema },
+      },
+    },
+    async ({ params }) => {
+      const tour = (await getBody()).tours.find(({ id }) => id === params.id);
+      if (!tour) throw createNotFoundError(params.id);
+      return tour;
+    },
   );
   registerWriteRoutes(server, dependencies);
 }

@@ -1,13 +1,14 @@
-import type { Stop } from '@ochava/contract';
-import type { Insertable } from 'kysely';
+import type { SaveGuards, Stop } from '@ochava/contract';
+import { type Insertable, sql } from 'kysely';
 
 import type { Queryable } from '../../core/database/database.ts';
 import type { Tables } from '../../core/database/tables.ts';
-import { HttpError } from '../../core/http-error.ts';
+import { createVersionConflictError, HttpError } from '../../core/http-error.ts';
 import { inferStopReferences, type StoredTour } from './tour-stops.ts';
 
 const TOUR_COLUMNS = [
   'id',
+  'version',
   'title',
   'description',
   'points',
@@ -19,9 +20,9 @@ const TOUR_COLUMNS = [
   'stopReferences',
 ] as const;
 
-type TourFields = Omit<StoredTour, 'id' | 'route'>;
+type TourFields = Omit<StoredTour, 'id' | 'version' | 'route'> & SaveGuards;
 
-function createNotFoundError(id: string): HttpError {
+export function createNotFoundError(id: string): HttpError {
   return new HttpError(404, 'tour_not_found', `No tour has id "${id}"`);
 }
 
@@ -54,25 +55,33 @@ export function listTours(database: Queryable): Promise<StoredTour[]> {
   return database.selectFrom('tours').select(TOUR_COLUMNS).orderBy('createdAt').execute();
 }
 
+/** Throws an `HttpError` with status 409 if a tour has `newId`. */
 export function insertTour(database: Queryable, fields: TourFields): Promise<StoredTour> {
   return database
     .insertInto('tours')
-    .values(toTourRow(fields))
+    .values({ id: fields.newId, ...toTourRow(fields) })
+    .onConflict((conflict) => conflict.doNothing())
     .returning(TOUR_COLUMNS)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(
+      () => new HttpError(409, 'tour_exists', `newId: tour "${fields.newId}" is already published`),
+    );
 }
 
-export function updateTour(
-  database: Queryable,
+/** Throws an `HttpError` with status 409, which rolls `transaction` back, if `version` is outdated. */
+export async function updateTour(
+  transaction: Queryable,
   id: string,
-  fields: TourFields,
+  { version, ...fields }: TourFields,
 ): Promise<StoredTour> {
-  return database
+  const tour = await transaction
     .updateTable('tours')
-    .set(toTourRow(fields))
+    .set({ ...toTourRow(fields), version: sql`version + 1` })
     .where('id', '=', id)
     .returning(TOUR_COLUMNS)
     .executeTakeFirstOrThrow(() => createNotFoundError(id));
+  if (version !== undefined && tour.version !== version + 1)
+    throw createVersionConflictError(version);
+  return tour;
 }
 
 export function deleteTour(database: Queryable, id: string): Promise<{ id: string }> {

@@ -1,6 +1,6 @@
 import {
-  type AdminTour,
   createPolyline,
+  type EditableTour,
   projectOntoPolyline,
   resolveStopReference,
   type Stop,
@@ -13,6 +13,7 @@ import {
 const MAX_UNREFERENCED_STOP_OFFSET_M = 1500;
 
 export interface StoredTour extends Tour {
+  readonly version: number;
   readonly stopReferences: StopReference[] | null;
 }
 
@@ -45,7 +46,7 @@ export function inferStopReferences(
 export function resolveTourStops(
   { stopReferences, ...tour }: StoredTour,
   stops: readonly Stop[],
-): AdminTour {
+): EditableTour {
   const references = stopReferences ?? inferStopReferences(tour, stops);
   if (!references) return { ...tour, stopIds: [], unresolvedStops: tour.stopIds };
 

@@ -1,5 +1,0 @@
-import { adminToursResponseSchema } from '@ochava/contract';
-
-import { getResourceQuery } from '../core/queries.ts';
-
-export const toursQuery = getResourceQuery('/admin/tours', adminToursResponseSchema);
