@@ -1,25 +1,23 @@
 import { createWholeDirectionSegment } from '@ochava/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAlert, buildArrival, getInstantIn } from '../../dev/fakes/fake-builders';
 import { FAKE_CITY, FAKE_LINES } from '../../dev/fakes/fake-city';
+import type { FakeRecords } from '../../dev/fakes/fake-records';
 import {
   advanceTime,
   getMapProps,
   pressControl,
   renderApp,
+  renderWithRecords,
   setNetworkMode,
   typeText,
 } from '../support/render-app';
-import { createTestServices } from '../support/test-services';
+import { buildDropOffRecords, getLineRow } from '../support/stop-screens';
+import { createServicesWithRecords, createTestServices } from '../support/test-services';
 
-const getRow = (line: string) =>
-  screen.getByRole('button', { name: new RegExp(`^Line ${line} to`) });
-
-async function renderStop(buildRecords: () => object) {
-  const services = createTestServices();
-  Object.assign(services.transitApi.records, buildRecords());
-  return renderApp('/stops/4512', services);
+function renderStop(buildRecords: () => Partial<FakeRecords>) {
+  return renderWithRecords('/stops/4512', buildRecords);
 }
 
 describe('the arrivals of a stop', () => {
@@ -29,19 +27,19 @@ describe('the arrivals of a stop', () => {
 
     await pressControl(/^Central Ave & Market St, Stop 4512/);
 
-    expect(getRow('120')).toHaveTextContent(/South TerminalRealtime3 minthen 14, 26/);
-    expect(getRow('107')).toHaveTextContent(/OakwoodScheduled11 min/);
+    expect(getLineRow('120')).toHaveTextContent(/South TerminalRealtime3 minthen 14, 26/);
+    expect(getLineRow('107')).toHaveTextContent(/OakwoodScheduled11 min/);
   });
 
   test('the arrivals are refetched after 30 s and not earlier', async () => {
     const { services } = await renderApp('/stops/4512');
     services.transitApi.records.arrivals = [buildArrival(FAKE_LINES[120], 8)];
     await advanceTime(29_000);
-    expect(getRow('120')).toHaveTextContent(/3 min/);
+    expect(getLineRow('120')).toHaveTextContent(/3 min/);
 
     await advanceTime(1000);
 
-    expect(getRow('120')).toHaveTextContent(/8 min/);
+    expect(getLineRow('120')).toHaveTextContent(/8 min/);
   });
 
   test('the arrivals are not refetched while another screen is on top', async () => {
@@ -59,8 +57,8 @@ describe('the arrivals of a stop', () => {
       arrivals: [buildArrival(FAKE_LINES[120], -0.5), buildArrival(FAKE_LINES[107], 60)],
     }));
 
-    expect(getRow('120')).toHaveTextContent(/Arriving/);
-    expect(getRow('107')).toHaveTextContent(/10:41/);
+    expect(getLineRow('120')).toHaveTextContent(/Arriving/);
+    expect(getLineRow('107')).toHaveTextContent(/10:41/);
   });
 
   test('the countdown uses server time when the device clock is 4 minutes fast', async () => {
@@ -70,7 +68,7 @@ describe('the arrivals of a stop', () => {
 
     await renderApp('/stops/4512', services);
 
-    expect(getRow('120')).toHaveTextContent(/Realtime3 min/);
+    expect(getLineRow('120')).toHaveTextContent(/Realtime3 min/);
   });
 
   test('a device in another time zone shows clock times in city time, with a note', async () => {
@@ -80,7 +78,7 @@ describe('the arrivals of a stop', () => {
 
     await renderApp('/stops/4512', services);
 
-    expect(getRow('120')).toHaveTextContent(/8:00/);
+    expect(getLineRow('120')).toHaveTextContent(/8:00/);
     expect(screen.getByText('Times are local to Port Alder')).toBeOnTheScreen();
     offsetSpy.mockRestore();
   });
@@ -98,7 +96,7 @@ describe('the arrivals of a stop', () => {
 
     await advanceTime(120_000);
 
-    expect(getRow('120')).toHaveTextContent(/Scheduled4 min/);
+    expect(getLineRow('120')).toHaveTextContent(/Scheduled4 min/);
   });
 
   test('a cancelled trip is shown and spoken as cancelled', async () => {
@@ -109,43 +107,16 @@ describe('the arrivals of a stop', () => {
       ],
     }));
 
-    expect(getRow('120')).toHaveTextContent(/9:52 Cancelled29 min/);
-    expect(getRow('120')).toHaveAccessibleName(/The 9:52 bus is cancelled/);
-  });
-
-  test('only the row of a line that skips the stop shows the replacement stop instead of a countdown', async () => {
-    const replacement = {
-      ...FAKE_CITY.center,
-      closedStopId: '4512',
-      stopId: '4498',
-      code: '4498',
-      name: 'Oak St',
-      distanceM: 180,
-    };
-    const segment = {
-      ...createWholeDirectionSegment({ lineId: '120', directionId: 0 }),
-      closedStopIds: ['4512'],
-      replacementStops: [replacement],
-    };
-
-    await renderStop(() => ({
-      alerts: [buildAlert({ kind: 'detour', affectedSegments: [segment] })],
-    }));
-
-    expect(getRow('120')).toHaveTextContent('120South TerminalDetour · use stop 4498, 180 m away');
-    expect(getRow('107')).toHaveTextContent('107OakwoodScheduled11 min');
-  });
-
-  test('the label of a row includes the cut of its line', async () => {
-    await renderStop(() => ({ alerts: [buildAlert()] }));
-
-    expect(getRow('120')).toHaveAccessibleName(/This line is cut/);
+    expect(getLineRow('120')).toHaveTextContent(/9:52 Cancelled29 min/);
+    expect(getLineRow('120')).toHaveAccessibleName(/The 9:52 bus is cancelled/);
   });
 
   test('a row is one accessibility element whose label has the minutes and the status', async () => {
     await renderApp('/stops/4512');
 
-    expect(getRow('107')).toHaveAccessibleName('Line 107 to Oakwood, in 11 minutes, scheduled.');
+    expect(getLineRow('107')).toHaveAccessibleName(
+      'Line 107 to Oakwood, in 11 minutes, scheduled.',
+    );
   });
 
   describe('a refresh that reorders the rows', () => {
@@ -159,7 +130,7 @@ describe('the arrivals of a stop', () => {
 
     test('keeps the moved row mounted', async () => {
       const { services } = await renderApp('/stops/4512');
-      const rowBeforeRefresh = getRow('107');
+      const rowBeforeRefresh = getLineRow('107');
 
       await swapRows(services);
 
@@ -209,6 +180,113 @@ describe('the arrivals of a stop', () => {
 
     expect(screen.getByText('Stop not found')).toBeOnTheScreen();
   });
+
+  test('a drop-off stop leads to the boarding stop', async () => {
+    const app = await renderApp('/stops/4518', createServicesWithRecords(buildDropOffRecords));
+
+    await pressControl('Boarding stop, 100 m away');
+
+    expect(app.getPathname()).toBe('/stops/4516');
+  });
+
+  test('a stop without a published timetable does not claim that nothing leaves', async () => {
+    const services = createServicesWithRecords(() => ({ arrivals: [] }));
+    const { getArrivals } = services.transitApi;
+    jest
+      .spyOn(services.transitApi, 'getArrivals')
+      .mockImplementation((stopId) =>
+        getArrivals(stopId).map((response) => ({ ...response, isUnpublished: true })),
+      );
+
+    await renderApp('/stops/4512', services);
+
+    expect(screen.getByText(/has not published a timetable/)).toBeOnTheScreen();
+  });
+
+  test('the following times have one unit', async () => {
+    await renderStop(() => ({
+      arrivals: [3, 33, 90].map((minutes) => buildArrival(FAKE_LINES[120], minutes)),
+    }));
+
+    expect(getLineRow('120')).toHaveTextContent(/then 33 min$/);
+  });
+
+  test("tomorrow's time names its day", async () => {
+    await renderStop(() => ({ arrivals: [buildArrival(FAKE_LINES[120], 23 * 60)] }));
+
+    expect(getLineRow('120')).toHaveTextContent(/Tomorrow8:41/);
+    expect(getLineRow('120')).toHaveAccessibleName(/tomorrow at 8:41/);
+  });
+
+  test('offline, a line whose cached buses have passed keeps its row', async () => {
+    const { services } = await renderStop(() => ({
+      arrivals: [buildArrival(FAKE_LINES[120], 0), buildArrival(FAKE_LINES[107], 180)],
+    }));
+    await setNetworkMode(services, 'unreachable');
+
+    await advanceTime(70_000);
+
+    expect(getLineRow('120')).toHaveTextContent(/No current times/);
+  });
+});
+
+describe('a row with an alert', () => {
+  function buildSegmentCut(stopIds: string[], closedStopIds: string[], end: string | null = null) {
+    const segment = createWholeDirectionSegment({ lineId: '120', directionId: 0 });
+    return buildAlert({ end, affectedSegments: [{ ...segment, stopIds, closedStopIds }] });
+  }
+
+  test('only the row of a line that skips the stop shows the replacement stop instead of a countdown', async () => {
+    const replacement = {
+      ...FAKE_CITY.center,
+      closedStopId: '4512',
+      stopId: '4498',
+      code: '4498',
+      name: 'Oak St',
+      distanceM: 180,
+    };
+    const segment = {
+      ...createWholeDirectionSegment({ lineId: '120', directionId: 0 }),
+      closedStopIds: ['4512'],
+      replacementStops: [replacement],
+    };
+
+    await renderStop(() => ({
+      alerts: [buildAlert({ kind: 'detour', affectedSegments: [segment] })],
+    }));
+
+    expect(getLineRow('120')).toHaveTextContent(
+      '120South TerminalDetour · use stop 4498, 180 m away',
+    );
+    expect(getLineRow('107')).toHaveTextContent('107OakwoodScheduled11 min');
+  });
+
+  test('the label of a row includes the cut of its line', async () => {
+    await renderStop(() => ({ alerts: [buildAlert()] }));
+
+    expect(getLineRow('120')).toHaveAccessibleName(/This line is cut/);
+  });
+
+  test('a short closure shows its end and the next bus', async () => {
+    await renderStop(() => ({ alerts: [buildSegmentCut(['4512'], ['4512'], getInstantIn(15))] }));
+
+    expect(getLineRow('120')).toHaveTextContent(/Reopens 9:5626 min$/);
+    expect(getLineRow('120')).toHaveAccessibleName(/Reopens 9:56\. Next bus in 26 minutes\.$/);
+  });
+
+  test('a line that is cut at the stop has no countdown', async () => {
+    await renderStop(() => ({ alerts: [buildAlert()] }));
+
+    expect(getLineRow('120')).toHaveTextContent('120South TerminalCut · Not stopping here');
+  });
+
+  test('a line that is cut elsewhere says where', async () => {
+    await renderStop(() => ({ alerts: [buildSegmentCut(['4516', '4518'], [])] }));
+
+    expect(getLineRow('120')).toHaveTextContent(
+      /Cut from Independence Park to South TerminalRealtime3 min/,
+    );
+  });
 });
 
 describe('a failing connection', () => {
@@ -227,7 +305,7 @@ describe('a failing connection', () => {
       expect(
         screen.getByRole('button', { name: `${title}. Last updated 9:41. Retry` }),
       ).toBeOnTheScreen();
-      expect(getRow('107')).toHaveTextContent(/11 min/);
+      expect(getLineRow('107')).toHaveTextContent(/11 min/);
     },
   );
 
@@ -240,59 +318,5 @@ describe('a failing connection', () => {
     await advanceTime(10_000);
 
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-  });
-});
-
-describe('choosing a stop', () => {
-  test('lists nearby stops, nearest first', async () => {
-    await renderApp('/arrivals');
-
-    const labels = screen
-      .getAllByRole('button', { name: /, Stop \d+/ })
-      .map((row) => row.props.accessibilityLabel.replace(/\. .*/, ''));
-
-    expect(labels).toEqual([
-      'Central Ave & Market St, Stop 4512, 60 meters',
-      'Central Ave & Harbor Ave, Stop 4514, 500 meters',
-      'North Hills, Stop 4510, 610 meters',
-    ]);
-  });
-
-  test('a search result names the headsigns that depart from its stop, not those that end there', async () => {
-    await renderApp('/arrivals');
-
-    await typeText('Stop, address or place', 'north hills');
-
-    expect(screen.getByRole('button', { name: /^North Hills/ })).toHaveAccessibleName(
-      /, Toward South Terminal$/,
-    );
-  });
-
-  test('a stop pressed on the map opens its arrivals', async () => {
-    const app = await renderApp('/arrivals');
-
-    await act(() => getMapProps().onFeaturePress?.({ kind: 'point', id: '4510' }));
-
-    expect(app.getPathname()).toBe('/stops/4510');
-  });
-
-  test('submitting a stop number opens its arrivals', async () => {
-    const app = await renderApp('/arrivals');
-    await typeText('Stop, address or place', '4518');
-
-    await fireEvent(screen.getByLabelText('Stop, address or place'), 'submitEditing');
-
-    expect(app.getPathname()).toBe('/stops/4518');
-  });
-
-  test('with location denied the nearby list is hidden and text search remains', async () => {
-    const services = createTestServices();
-    services.locationService.setPermission('location', 'denied');
-    await renderApp('/arrivals', services);
-    expect(screen.queryByText('Nearby stops')).not.toBeOnTheScreen();
-
-    await typeText('Stop, address or place', 'harbor and central');
-
-    expect(screen.getByRole('button', { name: /Stop 4514/ })).toBeOnTheScreen();
   });
 });

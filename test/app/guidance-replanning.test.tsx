@@ -1,5 +1,5 @@
 import { type Itinerary, type Leg, offsetPoint } from '@ochava/contract';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { markLocalAnswer } from '@/core/api/local-answer';
 import { ApiError } from '@/core/errors/api-error';
@@ -13,21 +13,15 @@ import {
   FAKE_DESTINATION,
 } from '../../dev/fakes/fake-builders';
 import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
+import { getPointNorthOf } from '../guidance/fake-city-trip';
 import {
-  getPointNorthOf,
-  readStoredAlarms,
-  seedSettings,
-  seedStopAlarms,
-  STOPS_AT_ALARM_LIMIT,
-} from '../guidance/fake-city-trip';
-import {
+  getSpeech,
   METERS_PER_SECOND,
   renderGuidance,
   travelAlong,
   travelByBusTo,
-  walkToStop,
 } from '../guidance/guided-app';
-import { advanceTime, getMapProps, pressControl, renderApp } from '../support/render-app';
+import { advanceTime, getMapProps, pressControl } from '../support/render-app';
 import { createTestServices, type TestServices } from '../support/test-services';
 
 const { market, harbor, park, southTerminal } = FAKE_STOPS;
@@ -49,10 +43,6 @@ function mockPlans({ transitApi }: TestServices, ...itineraries: Itinerary[]) {
     };
     return planTrip(request);
   });
-}
-
-function getSpeech({ voice }: TestServices) {
-  return voice.getSpokenTexts().join(' ');
 }
 
 describe('after a passed stop', () => {
@@ -301,181 +291,4 @@ describe('on a public bike', () => {
     );
     expect(screen.getByText('Bike time: 1 min of 11 min included')).toBeOnTheScreen();
   });
-});
-
-describe('a new timetable', () => {
-  function shiftStopIds({ transitApi: { records } }: TestServices) {
-    records.stops = records.stops.map((stop) => ({ ...stop, id: `new-${stop.id}` }));
-    records.arrivals = [buildArrival(FAKE_LINES[120], 3, { stopId: `new-${market.id}` })];
-  }
-
-  test('moves the running trip to the new ids of its stops', async () => {
-    const { services, runtime } = await renderGuidance();
-
-    shiftStopIds(services);
-    await advanceTime(35_000);
-
-    expect(runtime.trips.guidanceService.store.getState().guidance).toMatchObject({
-      legs: [{}, { fromStopId: 'new-4512', toStopId: 'new-4516' }, {}],
-      disruptions: [],
-    });
-  });
-
-  test('announces an unusable ride if the alighting stop was removed', async () => {
-    const { services } = await renderGuidance();
-
-    shiftStopIds(services);
-    const { records } = services.transitApi;
-    records.stops = records.stops.filter(({ code }) => code !== park.code);
-    await advanceTime(35_000);
-
-    expect(getSpeech(services)).toContain(
-      'The timetable changed, and your ride on line 120 cannot be followed.',
-    );
-  });
-
-  test('moves a vehicle alarm to the same departure', async () => {
-    const services = createTestServices();
-    const arrival = buildArrival(FAKE_LINES[120], 20);
-    const { runtime } = await renderApp('/alarms', services);
-    await act(() => runtime.trips.alarmService.setVehicleAlarm(market, arrival));
-
-    shiftStopIds(services);
-    services.transitApi.records.arrivals = [
-      buildArrival(FAKE_LINES[107], 4, { tripId: arrival.tripId, stopId: 'new-4514' }),
-      { ...arrival, tripId: 'new-trip', stopId: 'new-4512' },
-    ];
-    await advanceTime(35_000);
-
-    expect(readStoredAlarms(services)).toMatchObject([{ status: 'active', targetId: 'new-trip' }]);
-  });
-});
-
-describe('starting', () => {
-  test('a double press speaks once', async () => {
-    const { services, runtime } = await renderApp('/guidance');
-    const startTrip = () =>
-      runtime.trips.guidanceService.startGuidance(buildBusItinerary(FAKE_LINES[120], 3), 'Museum');
-
-    await act(() => Promise.all([startTrip(), startTrip()]));
-
-    expect(getSpeech(services).match(/Guiding you to Museum/g)).toHaveLength(1);
-  });
-
-  test('a destination without a name is "your destination"', async () => {
-    const { services, runtime } = await renderApp('/guidance');
-
-    await act(() =>
-      runtime.trips.guidanceService.startGuidance(buildBusItinerary(FAKE_LINES[120], 3), null),
-    );
-
-    expect(getSpeech(services)).toMatch(/^Guiding you to your destination\./);
-  });
-
-  test('a walk with stairs has a stairs warning', async () => {
-    const walk = buildWalkLeg(center, FAKE_DESTINATION, [0, 14]);
-    const steps = walk.steps.map((step) => ({ ...step, hasStairs: true }));
-
-    const { services } = await renderGuidance(
-      undefined,
-      buildItinerary('walk', [{ ...walk, steps }]),
-    );
-
-    expect(getSpeech(services)).toContain('There are stairs on the way.');
-  });
-
-  test.each([
-    ['enter', 'B', 'Enter the station at Central Ave & Market St. Go to platform B.'],
-    ['transfer', '2', 'Change inside the station, to Central Ave & Market St. Go to platform 2.'],
-    ['exit', undefined, 'Leave the station.'],
-  ] as const)('a pathway of kind %s has no distance or heading', async (kind, code, expected) => {
-    const pathway = { kind, hasStairs: false, hasLift: true, toPlatformCode: code };
-    const walk = { ...buildWalkLeg(center, market, [0, 2]), steps: [], pathway };
-
-    const { services } = await renderGuidance(undefined, buildItinerary('walk', [walk]));
-
-    expect(getSpeech(services)).toBe(`Guiding you to Maritime Museum. ${expected}`);
-  });
-
-  test('a pathway with stairs has a stairs warning', async () => {
-    const pathway = { kind: 'exit', hasStairs: true, hasLift: false } as const;
-    const walk = { ...buildWalkLeg(center, market, [0, 2]), steps: [], pathway };
-
-    const { services } = await renderGuidance(undefined, buildItinerary('walk', [walk]));
-
-    expect(getSpeech(services)).toContain('Leave the station. There are stairs on the way.');
-  });
-
-  test('the card of a pathway names the platform instead of a distance', async () => {
-    const pathway = {
-      kind: 'enter',
-      hasStairs: false,
-      hasLift: true,
-      toPlatformCode: 'B',
-    } as const;
-    const walk = { ...buildWalkLeg(center, market, [0, 2]), steps: [], pathway };
-
-    await renderGuidance(undefined, buildItinerary('walk', [walk]));
-
-    expect(screen.getByText('Go to platform B')).toBeOnTheScreen();
-    expect(screen.getByLabelText(/Enter the station at .* Go to platform B\.$/)).toBeOnTheScreen();
-  });
-
-  async function startAtAlarmLimit() {
-    const services = createTestServices();
-    seedStopAlarms(services, STOPS_AT_ALARM_LIMIT);
-    return renderGuidance(services);
-  }
-
-  test('at the alarm limit, says that the stop has no alarm and links to the alarms', async () => {
-    const { services, getPathname } = await startAtAlarmLimit();
-
-    await pressControl(/^No alarm for your stop/);
-
-    expect([getSpeech(services), getPathname()]).toEqual([
-      expect.stringContaining('No alarm for your stop.'),
-      '/alarms',
-    ]);
-  });
-
-  test('at the alarm limit, the notice ends with the last ride', async () => {
-    const { services } = await startAtAlarmLimit();
-
-    await travelByBusTo(services, getPointNorthOf(park, -10));
-
-    expect(screen.queryByText('No alarm for your stop')).toBeNull();
-  });
-
-  test('at the alarm limit, deleting an alarm sets the alighting alarm', async () => {
-    const { services, runtime } = await startAtAlarmLimit();
-    const { deleteAlarm } = runtime.trips.alarmService;
-
-    await act(() => Promise.all(readStoredAlarms(services).slice(0, 1).map(deleteAlarm)));
-    await advanceTime(0);
-
-    expect(screen.getByRole('switch', { name: 'My stop alarm' })).toBeChecked();
-  });
-});
-
-test('"Announce every stop" names each next stop', async () => {
-  const services = createTestServices();
-  seedSettings(services, { announceEveryStop: true });
-  await renderGuidance(services);
-
-  await travelByBusTo(services, harbor);
-
-  expect(getSpeech(services)).toContain('Next stop: Central Ave & Harbor Ave.');
-});
-
-test("the boarding instruction names the stop's number and description", async () => {
-  const services = createTestServices();
-  const { records } = services.transitApi;
-  records.stops = records.stops.map((stop) => ({ ...stop, description: 'southwest corner' }));
-  await renderGuidance(services);
-
-  await walkToStop(services);
-
-  expect(getSpeech(services)).toContain(
-    'At Central Ave & Market St, stop 4512, southwest corner, take',
-  );
 });

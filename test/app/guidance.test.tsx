@@ -11,6 +11,7 @@ import {
   STOPS_AT_ALARM_LIMIT,
 } from '../guidance/fake-city-trip';
 import {
+  getSpeech,
   renderGuidance,
   travelByBusTo,
   travelToDestination,
@@ -19,24 +20,8 @@ import {
 import { advanceTime, getMapProps, pressControl, renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
-const { harbor } = FAKE_STOPS;
+const { harbor, park } = FAKE_STOPS;
 const MID_RIDE = getPointNorthOf(harbor, 100);
-
-test('speaks every instruction from the origin to the destination', async () => {
-  const { services } = await renderGuidance();
-
-  await travelToDestination(services);
-
-  const instructions = services.voice.utterances.filter(({ priority }) => priority === 'guidance');
-  expect(instructions.map(({ text }) => text)).toEqual([
-    'Guiding you to Maritime Museum. Walk 60 meters to Central Ave & Market St. Head north on Central Avenue. Then take line 120 to South Terminal. It leaves in 3 minutes, realtime.',
-    'At Central Ave & Market St, stop 4512, on the side heading south, take line 120 to South Terminal. It leaves in 3 minutes, realtime.',
-    'Check that you are on line 120 to South Terminal. Get off in 2 stops, at Independence Park.',
-    'Next stop is yours: Independence Park, stop 4516.',
-    'Get off here, at Independence Park. Walk 250 meters to Maritime Museum. Head east on Central Avenue.',
-    'You have arrived at Maritime Museum.',
-  ]);
-});
 
 test('fires the alighting alarm, then the destination alarm', async () => {
   const { services } = await renderGuidance();
@@ -173,6 +158,43 @@ test('guidance alarms count toward the limit of 5', async () => {
   expect(screen.getByRole('switch', { name: 'My stop alarm' })).toBeChecked();
   expect(screen.getByRole('switch', { name: 'Destination alarm' })).not.toBeChecked();
   expect(screen.getByText(/up to 5 active alarms/)).toBeOnTheScreen();
+});
+
+describe('at the alarm limit', () => {
+  async function startAtAlarmLimit() {
+    const services = createTestServices();
+    seedStopAlarms(services, STOPS_AT_ALARM_LIMIT);
+    return renderGuidance(services);
+  }
+
+  test('guidance says that the stop has no alarm and links to the alarms', async () => {
+    const { services, getPathname } = await startAtAlarmLimit();
+
+    await pressControl(/^No alarm for your stop/);
+
+    expect([getSpeech(services), getPathname()]).toEqual([
+      expect.stringContaining('No alarm for your stop.'),
+      '/alarms',
+    ]);
+  });
+
+  test('the notice ends with the last ride', async () => {
+    const { services } = await startAtAlarmLimit();
+
+    await travelByBusTo(services, getPointNorthOf(park, -10));
+
+    expect(screen.queryByText('No alarm for your stop')).toBeNull();
+  });
+
+  test('deleting an alarm sets the alighting alarm', async () => {
+    const { services, runtime } = await startAtAlarmLimit();
+    const { deleteAlarm } = runtime.trips.alarmService;
+
+    await act(() => Promise.all(readStoredAlarms(services).slice(0, 1).map(deleteAlarm)));
+    await advanceTime(0);
+
+    expect(screen.getByRole('switch', { name: 'My stop alarm' })).toBeChecked();
+  });
 });
 
 test('Home links to the running trip after an app restart', async () => {

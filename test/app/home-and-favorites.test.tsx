@@ -1,20 +1,25 @@
 import type { TaxiRequest } from '@ochava/contract';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildAlert, buildArrival, getInstantIn } from '../../dev/fakes/fake-builders';
 import { FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
 import { buildCard } from '../support/build-card';
 import { buildFavorite } from '../support/build-favorite';
 import { buildTaxiState } from '../support/build-taxi-state';
-import { advanceTime, pressControl, renderApp, typeText } from '../support/render-app';
-import { createTestServices, seedStore } from '../support/test-services';
+import { advanceTime, getButton, pressControl, renderApp, typeText } from '../support/render-app';
+import {
+  buildDropOffRecords,
+  countArrivalRequests,
+  createServicesWithFavorites,
+  getLineRow,
+  STAR_107,
+} from '../support/stop-screens';
+import { createServicesWithRecords, createTestServices, seedStore } from '../support/test-services';
 
-const LINE_120_ROW = { name: /^Line 120 to/ };
+const TWO_FAVORITES = [buildFavorite('4518', 'Gym'), buildFavorite('4512', 'Office')];
 
 function createServicesWithFavorite(stopCode: string) {
-  const services = createTestServices();
-  seedStore(services, 'favorite-stops', { favorites: [buildFavorite(stopCode, 'Office')] });
-  return services;
+  return createServicesWithFavorites({ favorites: [buildFavorite(stopCode, 'Office')] });
 }
 
 describe('favorites', () => {
@@ -59,7 +64,7 @@ describe('favorites', () => {
 
     await pressControl(/^Office/);
 
-    expect(screen.getByRole('button', LINE_120_ROW)).toHaveTextContent(/5 min/);
+    expect(getLineRow('120')).toHaveTextContent(/5 min/);
   });
 
   test('a favorite whose stop was removed shows "no longer in service"', async () => {
@@ -67,16 +72,36 @@ describe('favorites', () => {
 
     expect(screen.getByText('Stop 1111 is no longer in service')).toBeOnTheScreen();
   });
+
+  test('a favorite can be moved up', async () => {
+    await renderApp('/arrivals', createServicesWithFavorites({ favorites: TWO_FAVORITES }));
+    await pressControl('Edit Office');
+
+    await pressControl('Move up');
+    await pressControl('Close');
+
+    expect(screen.getAllByRole('button', { name: /^Edit/ })[0]).toHaveAccessibleName('Edit Office');
+  });
+
+  test('two stops that share a code do not share a star', async () => {
+    const twin = { ...FAKE_STOPS.market, id: 'twin', lat: 41.5007 };
+    const services = createServicesWithFavorite('4512');
+    services.transitApi.records.stops = [FAKE_STOPS.market, twin];
+
+    await renderApp('/stops/4512?id=twin', services);
+
+    expect(screen.getByRole('switch', { name: 'Favorite stop' })).not.toBeChecked();
+  });
 });
 
 describe('Home', () => {
-  test('Home shows the first favorite in place of the nearest stop', async () => {
+  test('shows the first favorite in place of the nearest stop', async () => {
     await renderApp('/', createServicesWithFavorite('4518'));
 
     expect(screen.getByRole('button', { name: 'Arrivals, Office, Stop 4518' })).toBeOnTheScreen();
   });
 
-  test('Home counts the active alerts, and those on the lines of favorites', async () => {
+  test('counts the active alerts, and those on the lines of favorites', async () => {
     const services = createServicesWithFavorite('4518');
     services.transitApi.records.alerts = [
       buildAlert(),
@@ -89,6 +114,51 @@ describe('Home', () => {
     expect(
       screen.getByRole('button', { name: '2 active alerts, 1 on your lines' }),
     ).toBeOnTheScreen();
+  });
+
+  test('lists the favorites nearest first', async () => {
+    await renderApp('/', createServicesWithFavorites({ favorites: TWO_FAVORITES }));
+
+    expect(getButton('Arrivals, Office, Stop 4512')).toBeOnTheScreen();
+    expect(getButton(/^Gym\. /)).toBeOnTheScreen();
+  });
+
+  test('lists a starred line before a sooner one', async () => {
+    await renderApp('/', createServicesWithFavorites({ starredLines: [STAR_107] }));
+
+    expect(getButton(/^Line 107 to Oakwood.* Line 120 to/)).toBeOnTheScreen();
+  });
+
+  test("counts a starred line's alert as on the rider's lines", async () => {
+    const services = createServicesWithFavorites({ starredLines: [STAR_107] });
+    services.transitApi.records.alerts = [buildAlert({ lineIds: ['107'] })];
+
+    await renderApp('/', services);
+
+    expect(getButton('1 active alert, 1 on your lines')).toBeOnTheScreen();
+  });
+
+  test('skips a nearer drop-off stop', async () => {
+    const services = createServicesWithRecords(buildDropOffRecords);
+    services.locationService.setLocation({ ...services.transitApi.records.stops[1], accuracyM: 5 });
+
+    await renderApp('/', services);
+
+    expect(getButton('Arrivals, Independence Park, Stop 4516')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['several favorites', { favorites: TWO_FAVORITES }],
+    ['no favorite', {}],
+  ])('with %s, a moving rider causes one arrivals request per 30 s', async (_title, state) => {
+    const { services } = await renderApp('/', createServicesWithFavorites(state));
+
+    for (const stop of [FAKE_STOPS.harbor, FAKE_STOPS.park, FAKE_STOPS.southTerminal]) {
+      await act(() => services.locationService.setLocation({ ...stop, accuracyM: 5 }));
+      await advanceTime(19_000);
+    }
+
+    expect(countArrivalRequests(services)).toBe(2);
   });
 });
 
@@ -148,7 +218,7 @@ describe('Home after a restart', () => {
 
     await renderApp('/', services);
 
-    expect(screen.getByRole('button', LINE_120_ROW)).toHaveTextContent(/South Terminal3 min/);
+    expect(getLineRow('120')).toHaveTextContent(/South Terminal3 min/);
     expect(screen.getByText('$24.50')).toBeOnTheScreen();
   });
 
@@ -161,6 +231,6 @@ describe('Home after a restart', () => {
 
     await renderApp('/', services);
 
-    expect(screen.getByRole('button', LINE_120_ROW)).toHaveTextContent(/South Terminal3 min/);
+    expect(getLineRow('120')).toHaveTextContent(/South Terminal3 min/);
   });
 });

@@ -12,10 +12,10 @@ import {
 import { FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
 import { buildNotice } from '../../dev/fakes/fake-notices';
 import { buildDetour } from '../support/build-detour';
+import { PLAN_PATH } from '../support/plan-screen';
 import { pressControl, renderApp } from '../support/render-app';
 import { createTestServices, seedStore, type TestServices } from '../support/test-services';
 
-const PLAN_PATH = '/plan?toName=Maritime%20Museum&toLat=41.4905&toLon=-90.497';
 const LINE = FAKE_LINES[120];
 
 const buildReplacement = () => buildBusItinerary(FAKE_LINES[107], 20);

@@ -3,23 +3,17 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildAlert, buildArrival, getInstantIn } from '../../dev/fakes/fake-builders';
 import { FAKE_LINES } from '../../dev/fakes/fake-city';
-import type { FakeRecords } from '../../dev/fakes/fake-records';
 import { buildDetour } from '../support/build-detour';
 import {
   advanceTime,
+  getButton,
   getMapProps,
   pressControl,
   renderApp,
+  renderWithRecords,
   setNetworkMode,
   typeText,
 } from '../support/render-app';
-import { createTestServices } from '../support/test-services';
-
-function renderWithRecords(path: string, buildRecords: () => Partial<FakeRecords>) {
-  const services = createTestServices();
-  Object.assign(services.transitApi.records, buildRecords());
-  return renderApp(path, services);
-}
 
 /** Returns the first capture group of `pattern` for each button whose label matches it. */
 function listMatches(pattern: RegExp) {
@@ -62,6 +56,24 @@ describe('the list of lines', () => {
     }));
 
     expect(listMatches(/^Line (\d+).*, (Detour|Cut)$/)).toEqual(['120']);
+  });
+
+  test('a starred line leads the list after a restart', async () => {
+    const { services, unmount } = await renderApp('/lines/120');
+    await pressControl('Star line 120', 'switch');
+    await unmount();
+
+    await renderApp('/lines', services);
+
+    expect(screen.getAllByRole('button', { name: /^Line \d/ })[0]).toHaveAccessibleName(
+      /^Line 120.*Starred/,
+    );
+  });
+
+  test('a line whose long name is its number shows where it goes', async () => {
+    await renderWithRecords('/lines', () => ({ lines: [{ ...FAKE_LINES[120], longName: '120' }] }));
+
+    expect(getButton('Line 120, North Hills – South Terminal')).toBeOnTheScreen();
   });
 });
 
@@ -179,5 +191,14 @@ describe("a line's detail", () => {
     await renderApp('/lines/999');
 
     expect(screen.getByText('This line is not in the timetable')).toBeOnTheScreen();
+  });
+
+  test('a temporary stop is in the list and on the map', async () => {
+    await renderWithRecords('/lines/120', () => ({ alerts: [buildDetour()] }));
+
+    expect(getButton('Pine St & Market St, Temporary stop')).toBeOnTheScreen();
+    expect(getMapProps().scene.markers).toContainEqual(
+      expect.objectContaining({ coordinate: [41.5005, -90.4985] }),
+    );
   });
 });

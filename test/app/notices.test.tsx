@@ -4,20 +4,13 @@ import { Linking } from 'react-native';
 import { buildArrival } from '../../dev/fakes/fake-builders';
 import { FAKE_LINES } from '../../dev/fakes/fake-city';
 import { buildNotice } from '../../dev/fakes/fake-notices';
-import { pressControl, renderApp } from '../support/render-app';
-import { createTestServices } from '../support/test-services';
+import { pressControl, renderWithRecords } from '../support/render-app';
 
 const NOTICE_LABEL = 'Delays: Heavy traffic near the stadium';
 const PLATFORM_CHANGE = {
   from: { stopId: 'one', name: 'Central', platformCode: '1' },
   to: { stopId: 'two', name: 'Central', platformCode: '2' },
 };
-
-async function renderWithRecords(path: string, buildRecords: () => object) {
-  const services = createTestServices();
-  Object.assign(services.transitApi.records, buildRecords());
-  return renderApp(path, services);
-}
 
 function findButton(name: string | RegExp) {
   return screen.queryByRole('button', { name });

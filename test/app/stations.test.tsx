@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildArrival, buildBusItinerary } from '../../dev/fakes/fake-builders';
 import { FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
+import { PLAN_PATH } from '../support/plan-screen';
 import { pressControl, renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
-
-const PLAN_PATH = '/plan?toName=Maritime%20Museum&toLat=41.4905&toLon=-90.497';
 
 describe('a station', () => {
   async function renderStation(path: string) {

@@ -63,3 +63,7 @@ export async function travelToDestination(services: TestServices) {
   await travelByBusTo(services, FAKE_STOPS.park);
   await travelAlong(services, [FAKE_STOPS.park, FAKE_DESTINATION], METERS_PER_SECOND.walk);
 }
+
+export function getSpeech({ voice }: TestServices) {
+  return voice.getSpokenTexts().join(' ');
+}

@@ -7,7 +7,8 @@ import type { MapCanvasProps } from '@/core/map/map-canvas-props';
 import { DOUBLE_PRESS_INTERVAL_MS } from '@/core/press-store';
 
 import type { NetworkMode } from '../../dev/fakes/fake-network';
-import { createTestServices, type TestServices } from './test-services';
+import type { FakeRecords } from '../../dev/fakes/fake-records';
+import { createServicesWithRecords, createTestServices, type TestServices } from './test-services';
 
 /**
  * Length of the longest chain in which a render starts a query whose result causes another render.
@@ -35,6 +36,12 @@ export async function renderApp(path = '/', services = createTestServices()) {
   await advanceTime(0);
   return { services, runtime, getPathname, getSearchParams, unmount };
 }
+
+export function renderWithRecords(path: string, buildRecords: () => Partial<FakeRecords>) {
+  return renderApp(path, createServicesWithRecords(buildRecords));
+}
+
+export const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 
 /** Presses a control, after the double-press guard has released it. */
 export async function pressControl(name: string | RegExp, role = 'button') {

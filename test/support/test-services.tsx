@@ -11,6 +11,7 @@ import { FakeHapticsService } from '../../dev/fakes/fake-haptics-service';
 import { FakeLocationService } from '../../dev/fakes/fake-location-service';
 import { FakeNetwork } from '../../dev/fakes/fake-network';
 import { FakeNotificationService } from '../../dev/fakes/fake-notification-service';
+import type { FakeRecords } from '../../dev/fakes/fake-records';
 import { FakeScreenReader } from '../../dev/fakes/fake-screen-reader';
 import { createFakeTransitApi } from '../../dev/fakes/fake-transit-api';
 import { FakeVoice } from '../../dev/fakes/fake-voice';
@@ -65,6 +66,13 @@ export function createTestServices({ now = TEST_NOW, keyValueStorage = new Memor
 }
 
 export type TestServices = ReturnType<typeof createTestServices>;
+
+/** `buildRecords` runs after the fake timers are enabled, so its times are relative to `TEST_NOW`. */
+export function createServicesWithRecords(buildRecords: () => Partial<FakeRecords>) {
+  const services = createTestServices();
+  Object.assign(services.transitApi.records, buildRecords());
+  return services;
+}
 
 /** Stores `state` as a previous run of the app would have. Call it before rendering. */
 export function seedStore(services: TestServices, storeName: string, state: object) {
