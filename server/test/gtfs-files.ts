@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { formatGtfsTime } from '@ochava/engine/timetable/gtfs-values.ts';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { zipSync } from 'fflate';
 
@@ -41,4 +42,15 @@ export async function importTestFeed(
 ): Promise<GtfsImport & { readonly timetable: Timetable }> {
   const result = await importGtfs(writeGtfsArchive({ ...MINIMAL_FEED, ...files }));
   return { ...result, timetable: new Timetable(result.timetableData) };
+}
+
+/** Formats the stops and arrival times of a trip, such as `A 08:00:00, B 08:10:00`. */
+export function formatTrip(timetable: Timetable, tripIndex = 0): string {
+  return timetable
+    .listPatternStops(timetable.getTripPattern(tripIndex))
+    .map(
+      ({ id }, position) =>
+        `${id} ${formatGtfsTime(timetable.getArrivalTime(tripIndex, position))}`,
+    )
+    .join(', ');
 }

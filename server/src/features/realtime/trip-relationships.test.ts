@@ -1,79 +1,39 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { findArrivals } from '@ochava/engine/timetable/arrival-search.ts';
-import type { ServiceState } from '@ochava/engine/timetable/stop-visits.ts';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { TripMatcher } from '@ochava/engine/timetable/trip-matcher.ts';
 import { findTripProgress } from '@ochava/engine/timetable/trip-progress.ts';
 import { findLineVehicles } from '@ochava/engine/timetable/vehicles.ts';
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
-import { TEST_DATE, toClockTime, toInstant } from '../../../../engine/test/build-disruption.ts';
+import { TEST_DATE, toInstant } from '../../../../engine/test/build-disruption.ts';
 import { buildTimetable } from '../../../../engine/test/build-timetable.ts';
 import {
   buildPlannerData,
-  createPoint,
   createTestPlanner,
   formatItineraries,
 } from '../../../../engine/test/plan-test-trip.ts';
 import { importTestFeed } from '../../../test/gtfs-files.ts';
 import { encodeTestMessage, resolveTestMessage } from '../../../test/realtime-messages.ts';
+import {
+  createState,
+  listArrivals,
+  listTimes,
+  NO_DATA,
+  NOW_MS,
+  parseStopTimes,
+  planFirstItinerary,
+  planTrip,
+  timetable,
+  toSeconds,
+} from '../../../test/realtime-state.ts';
 import { decodeFeedMessage } from './decode-feed-message.ts';
 import { resolveTripUpdates } from './trip-updates.ts';
 
-type Update = transit_realtime.ITripUpdate;
-
 const { ADDED, DELETED, DUPLICATED, NEW, REPLACEMENT, UNSCHEDULED } =
   bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
-const NO_DATA = 2;
-const NO_PICKUP = 1;
-const NOW_MS = Date.parse(toInstant('08:00'));
 const START_DATE = TEST_DATE.replaceAll('-', '');
-
-const CITY = {
-  lines: {
-    120: ['A 08:00, B 08:03, C 08:06, E 08:10', 'A 08:20, B 08:23, C 08:26, E 08:30'],
-    107: 'B2 12:00, G 12:30',
-  },
-  stops: { B2: createPoint(1020, 0) },
-};
-const timetable = new Timetable(buildPlannerData(CITY).timetable);
-const planTrip = createTestPlanner(CITY);
-
-function toSeconds(clockTime: string): number {
-  return Date.parse(toInstant(clockTime)) / 1000;
-}
-
-/** Parses stop times such as `A 08:05, B 08:08`. */
-function parseStopTimes(text: string) {
-  return text.split(', ').map((visit) => {
-    const [stopId, clockTime] = visit.split(' ');
-    return { stopId, arrival: { time: toSeconds(clockTime) } };
-  });
-}
-
-function createState(updates: Update[], source = timetable): ServiceState {
-  const realtime = resolveTestMessage(
-    source,
-    updates.map((tripUpdate) => ({ tripUpdate })),
-    NOW_MS,
-  );
-  return { timetable: source, realtime, alerts: [], nowMs: NOW_MS };
-}
-
-function listArrivals(state: ServiceState, stopId: string, startTime?: string) {
-  const arrivals = findArrivals(state, { stopId, startTime })?.arrivals ?? [];
-  return arrivals.filter(({ arrivalTime }) => arrivalTime < toInstant('10:00'));
-}
-
-function listTimes(...parameters: Parameters<typeof listArrivals>) {
-  return listArrivals(...parameters).map(({ arrivalTime }) => toClockTime(arrivalTime));
-}
-
-function planFirstItinerary({ realtime }: ServiceState, request = {}) {
-  return formatItineraries(planTrip(request, { tripUpdates: realtime.tripUpdates }))[0];
-}
 
 describe('added trips', () => {
   const newTrip = {
@@ -251,90 +211,9 @@ describe('replaced and deleted trips', () => {
   });
 });
 
-describe('stop time properties', () => {
-  function changeVisit(stopTimeProperties: object) {
-    return createState([
-      {
-        trip: { tripId: '120-2' },
-        stopTimeUpdate: [{ stopSequence: 2, scheduleRelationship: NO_DATA, stopTimeProperties }],
-      },
-    ]);
-  }
-  const state = changeVisit({ assignedStopId: 'B2' });
-  const platformChange = { from: { stopId: 'B' }, to: { stopId: 'B2' } };
-
-  test('assigned_stop_id lists the visit at the new platform', () => {
-    assert.partialDeepStrictEqual(listArrivals(state, 'B2'), [
-      { stopId: 'B2', status: 'normal', platformChange },
-    ]);
-  });
-
-  test('assigned_stop_id tells riders at the scheduled platform', () => {
-    assert.partialDeepStrictEqual(listArrivals(state, 'B')[1], {
-      stopId: 'B',
-      status: 'skipped',
-      platformChange,
-    });
-  });
-
-  test('a plan boards at the assigned stop', () => {
-    assert.equal(
-      planFirstItinerary(state, { origin: createPoint(1200, 200) }),
-      'walk, B2 08:23 120 E, walk',
-    );
-  });
-
-  test('pickup_type NONE removes the arrival', () => {
-    assert.deepEqual(listTimes(changeVisit({ pickupType: NO_PICKUP }), 'B'), ['08:03']);
-  });
-
-  test('stop_headsign replaces the headsign', () => {
-    assert.equal(listArrivals(changeVisit({ stopHeadsign: 'Depot' }), 'B')[1].headsign, 'Depot');
-  });
-});
-
-describe('predictions', () => {
-  const trip = { tripId: 'L-1' };
-  const loop = buildTimetable({ L: 'A 08:00, B 08:10, C 08:20, B 08:30, D 08:40' });
-
-  test('a late vehicle leaves without its scheduled wait', () => {
-    const source = buildTimetable({ L: 'A 08:00, B 08:10-08:15, C 08:20' });
-    const [update] = createState(
-      [{ trip, stopTimeUpdate: parseStopTimes('B 08:18, C 08:23') }],
-      source,
-    ).realtime.tripUpdates;
-
-    assert.partialDeepStrictEqual(update, { departureDelays: [null, 180, 180] });
-  });
-
-  test("an update without a sequence applies to a loop's nearest visit", () => {
-    assert.deepEqual(
-      listTimes(createState([{ trip, stopTimeUpdate: parseStopTimes('B 08:32') }], loop), 'B'),
-      ['08:10', '08:32'],
-    );
-  });
-
-  test('a very late visit of a loop still precedes the next reported stop', () => {
-    assert.deepEqual(
-      listTimes(
-        createState([{ trip, stopTimeUpdate: parseStopTimes('B 08:25, C 08:35') }], loop),
-        'B',
-      ),
-      ['08:25', '08:45'],
-    );
-  });
-
-  test('an early arrival at the last stop keeps the start of a trip that is not due yet', () => {
-    const source = buildTimetable({ L: 'A 08:02, B 08:10, C 08:20' });
-    const stopTimeUpdate = [{ stopId: 'C', arrival: { delay: -300 } }];
-
-    assert.deepEqual(listTimes(createState([{ trip, stopTimeUpdate }], source), 'A'), ['08:02']);
-  });
-});
-
 test('discarded updates are counted by reason', () => {
   const stopTimeUpdate = parseStopTimes('A 08:05, B 08:08');
-  const updates: Update[] = [
+  const updates: transit_realtime.ITripUpdate[] = [
     { trip: { tripId: 'unknown' } },
     { trip: { tripId: '120-1' }, delay: 60, timestamp: NOW_MS / 1000 - 300 },
     { trip: { tripId: '120-2' }, stopTimeUpdate: [{ stopId: 'Z', arrival: { delay: 5 } }] },
