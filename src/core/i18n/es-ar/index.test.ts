@@ -55,6 +55,7 @@ test.each([
   ['taxi.status.arrived.message', 'Revisá la patente antes de subir.'],
   ['taxi.cancel.message', 'Podés pedir otro cuando quieras.'],
   ['taxi.changePickupHint', 'Busca otro punto de partida'],
+  ['guidance.spoken.estimated', 'Es una estimación, así que confirmá el nombre de la parada.'],
   ['transit.vehicles.bus', 'colectivo'],
 ] as const)('%s reads "%s" in Argentina', (key, expected) => {
   expect(createI18n('es', 'AR').t(key)).toBe(expected);

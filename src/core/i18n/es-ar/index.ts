@@ -2,7 +2,7 @@ import { DESCRIPTIVE_CLAUSES, IMPERATIVE_REPLACEMENTS, WORD_REPLACEMENTS } from 
 
 /** Matches a placeholder as a whole, so that its name is never replaced. */
 const TOKEN_PATTERN = /\{\{.*?\}\}|[a-záéíóúñü]+/gi;
-const CLAUSE_START_PATTERN = /(^|[.,:;?!] |[“«¡]|(^| )([yeou]|luego) )$/i;
+const CLAUSE_START_PATTERN = /(^|[.,:;?!] |[“«¡]|(^| )([yeou]|luego|así que) )$/i;
 /** An accessibility hint describes a control in the third person: "Abre el viaje". */
 const HINT_KEY_PATTERN = /hint$|^\.common\.hints\./i;
 
