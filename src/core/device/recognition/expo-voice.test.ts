@@ -202,6 +202,15 @@ test('ends after a timeout when the module emits no event', async () => {
   expect(await result).toEqual({ kind: 'noSpeech' });
 });
 
+test('ends 3 s after an error that no end event follows', async () => {
+  await startRecognition();
+
+  mockListeners.get('error')?.({ error: 'not-allowed' });
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(mockListeners.size).toBe(0);
+});
+
 test('aborts when the app goes to the background', async () => {
   await startRecognition();
 

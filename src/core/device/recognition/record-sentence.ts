@@ -31,7 +31,7 @@ const RESULT_KINDS: Readonly<
 };
 
 /**
- * Resolves on the module's `end` event, which follows every outcome. Only a final result counts,
+ * Resolves on the module's `end` event, or after a timeout without it. Only a final result counts,
  * because half a sentence can be another command.
  */
 export function recordSentence(
@@ -44,9 +44,13 @@ export function recordSentence(
     let result: RecognitionResult | null = null;
     let timeoutId = setTimeout(() => requestEnd('stop'), MAX_RECORDING_DURATION_MS);
 
-    function requestEnd(methodName: 'stop' | 'abort'): void {
+    function startEndTimeout(): void {
       clearTimeout(timeoutId);
       timeoutId = setTimeout(finishRecording, END_EVENT_TIMEOUT_MS);
+    }
+
+    function requestEnd(methodName: 'stop' | 'abort'): void {
+      startEndTimeout();
       ExpoSpeechRecognitionModule[methodName]();
     }
 
@@ -71,6 +75,8 @@ export function recordSentence(
       }),
       ExpoSpeechRecognitionModule.addListener('error', ({ error }) => {
         result ??= { kind: RESULT_KINDS[error] };
+        // On iOS, no `end` event follows the error of a recognizer that could not be created.
+        startEndTimeout();
       }),
       ExpoSpeechRecognitionModule.addListener('end', finishRecording),
       // The app's background audio mode would otherwise keep the microphone on.
