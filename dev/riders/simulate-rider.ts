@@ -28,6 +28,9 @@ const EARLIER_BUS_LEAD_MS = 600_000;
 const UNPLANNED_RIDE_M = { min: 400, max: 900 };
 const UNPLANNED_WALK_M = { min: 300, max: 500 };
 
+/** The accuracy that a phone reports while its rider waits without a signal. */
+export const COARSE_ACCURACY_M = 80;
+
 export interface Journey {
   readonly startMs: number;
   /** One position per second from `startMs`. */
@@ -193,6 +196,3 @@ export function simulateRider(kind: RiderKind, scenario: Scenario): Journey | nu
   const positions = simulatePositions(kind, { ...scenario, startMs });
   return positions && { startMs, positions };
 }
-
-/** The accuracy that a phone reports while its rider waits without a signal. */
-export const COARSE_ACCURACY_M = 80;

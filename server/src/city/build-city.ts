@@ -2,8 +2,7 @@ import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { Bounds, FareRules } from '@ochava/contract';
-import { listOffsetTransitions } from '@ochava/contract';
+import { type Bounds, type FareRules, listOffsetTransitions } from '@ochava/contract';
 import type { CityData } from '@ochava/engine/city/city-data.ts';
 import { encodeCityFile } from '@ochava/engine/city/city-file.ts';
 import { getTimetableWarning } from '@ochava/engine/city/timetable-expiry.ts';

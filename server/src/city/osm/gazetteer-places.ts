@@ -7,7 +7,7 @@ import {
   toPoint,
 } from '@ochava/contract';
 import { getCountryLanguage } from '@ochava/engine/common/country-language.ts';
-import { type GazetteerPlace } from '@ochava/engine/search/gazetteer.ts';
+import type { GazetteerPlace } from '@ochava/engine/search/gazetteer.ts';
 import { PLACE_TYPE_PHRASES } from '@ochava/engine/search/place-types.ts';
 import { isMinorWord } from '@ochava/engine/search/search-vocabulary.ts';
 import { splitIntoWords } from '@ochava/engine/search/search-words.ts';
