@@ -52,7 +52,7 @@ describe('the arrivals of a stop', () => {
     expect(services.transitApi.calls.map(({ method }) => method)).not.toContain('getArrivals');
   });
 
-  test('rows render the arriving and clockTime displays', async () => {
+  test('a row shows "Arriving" for a due bus, and the clock time for one an hour away', async () => {
     await renderStop(() => ({
       arrivals: [buildArrival(FAKE_LINES[120], -0.5), buildArrival(FAKE_LINES[107], 60)],
     }));
@@ -203,7 +203,7 @@ describe('the arrivals of a stop', () => {
     expect(screen.getByText(/has not published a timetable/)).toBeOnTheScreen();
   });
 
-  test('the following times have one unit', async () => {
+  test('the later times omit an arrival that is shown as a clock time', async () => {
     await renderStop(() => ({
       arrivals: [3, 33, 90].map((minutes) => buildArrival(FAKE_LINES[120], minutes)),
     }));
@@ -280,7 +280,7 @@ describe('a row with an alert', () => {
     expect(getLineRow('120')).toHaveTextContent('120South TerminalCut · Not stopping here');
   });
 
-  test('a line that is cut elsewhere says where', async () => {
+  test('a line that is cut elsewhere names the ends of the cut', async () => {
     await renderStop(() => ({ alerts: [buildSegmentCut(['4516', '4518'], [])] }));
 
     expect(getLineRow('120')).toHaveTextContent(

@@ -3,7 +3,7 @@ import { readStoredAlarms, seedStopAlarms } from '../guidance/fake-city-trip';
 import { pressControl, renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
-test('a double press on a delete button spares the alarm that moves into its position', async () => {
+test('a double press on a delete button does not delete the alarm that moves into its position', async () => {
   const services = createTestServices();
   services.locationService.setLocation(null);
   seedStopAlarms(services, [FAKE_STOPS.park, FAKE_STOPS.market]);

@@ -55,7 +55,7 @@ describe('after a passed stop', () => {
     return { services, planTrip };
   }
 
-  test('names the next stop and speaks the way on with its arrival time', async () => {
+  test('names the next stop and speaks the new route with its arrival time', async () => {
     const { services } = await passStop();
 
     expect(services.voice.getSpokenTexts().slice(-2)).toEqual([
@@ -142,7 +142,7 @@ describe('after a cancellation', () => {
     );
   });
 
-  test("keeps the notice when the saved timetable answers in the server's place", async () => {
+  test('keeps the notice when a poll is answered from the bundle', async () => {
     const { services } = await renderGuidance(createServicesWithCancellation());
     await advanceTime(5000);
     const { transitApi } = services;
@@ -224,7 +224,7 @@ describe('while the alerts cannot be loaded', () => {
   });
 });
 
-test('a wrong turn on a walk reroutes without a question', async () => {
+test('a wrong turn on a walk reroutes without a confirmation', async () => {
   const services = createTestServices();
   const wrongPoint = offsetPoint(center, { eastM: -90 });
   mockPlans(services, buildItinerary('walk', [buildWalkLeg(wrongPoint, market, [0, 2])]));

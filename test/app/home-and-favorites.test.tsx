@@ -95,7 +95,7 @@ describe('favorites', () => {
 });
 
 describe('Home', () => {
-  test('shows the first favorite in place of the nearest stop', async () => {
+  test('shows a favorite in place of the nearest stop', async () => {
     await renderApp('/', createServicesWithFavorite('4518'));
 
     expect(screen.getByRole('button', { name: 'Arrivals, Office, Stop 4518' })).toBeOnTheScreen();

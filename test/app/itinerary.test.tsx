@@ -182,7 +182,7 @@ describe('an open itinerary', () => {
     expect(queryStartButton()).toBeOnTheScreen();
   });
 
-  test('stays usable if the planner merely prefers another trip', async () => {
+  test('stays usable if a refresh returns only other trips', async () => {
     const { services } = await openItinerary(buildRide());
 
     await refreshPlan(services);
@@ -202,6 +202,11 @@ describe('an open itinerary', () => {
 });
 
 describe('Start guidance', () => {
+  function getGuidedLineId({ runtime }: Awaited<ReturnType<typeof renderApp>>) {
+    const { guidance } = runtime.trips.guidanceService.store.getState();
+    return guidance?.legs.find(({ mode }) => mode === 'bus')?.lineId;
+  }
+
   async function openSecondItinerary() {
     const opened = await openItinerary(buildRide());
     await pressControl('Start guidance');
@@ -219,6 +224,7 @@ describe('Start guidance', () => {
     await pressControl('Keep the current trip');
 
     expect(app.getPathname()).toBe('/plan/itinerary');
+    expect(getGuidedLineId(app)).toBe('120');
   });
 
   test('replaces the running trip if the rider confirms', async () => {
@@ -228,6 +234,7 @@ describe('Start guidance', () => {
     await pressControl('Start the new trip');
 
     expect(app.getPathname()).toBe('/guidance');
+    expect(getGuidedLineId(app)).toBe('107');
   });
 
   test('becomes "Continue guidance" for the running trip', async () => {
@@ -248,7 +255,7 @@ describe('Start guidance', () => {
 });
 
 describe('the legs', () => {
-  test('of a 13-minute walk last 13 minutes', async () => {
+  test("of a walk-only trip show the trip's durationMin", async () => {
     const startMs = Math.ceil(Date.now() / 60_000) * 60_000;
     const leg = {
       ...buildWalkLeg(FAKE_STOPS.market, FAKE_STOPS.park, [0, 0]),
@@ -303,7 +310,7 @@ describe('the legs', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('of another trip do not mention unknown access', async () => {
+  test('of a trip without stepFree do not mention unknown access', async () => {
     await openItinerary(buildRide());
 
     expect(screen.queryByText('Vehicle access not confirmed')).not.toBeOnTheScreen();

@@ -12,9 +12,9 @@ import {
   setNetworkMode,
   typeText,
 } from '../support/render-app';
+import { getLineRow } from '../support/stop-screens';
 
 const testOnAndroid = Platform.OS === 'android' ? test : () => {};
-const getLine120Row = () => screen.getByRole('button', { name: /^Line 120 to/ });
 
 async function changeAppState(state: 'active' | 'background') {
   AppState.currentState = state;
@@ -58,7 +58,7 @@ describe('after the background', () => {
 
     await suspendApp(1);
 
-    expect(getLine120Row()).toHaveAccessibleName(/^Line 120 to South Terminal, in 2 minutes/);
+    expect(getLineRow('120')).toHaveAccessibleName(/^Line 120 to South Terminal, in 2 minutes/);
   });
 
   test('the arrivals refresh at once', async () => {
@@ -67,7 +67,7 @@ describe('after the background', () => {
 
     await suspendApp(1);
 
-    expect(getLine120Row()).toHaveAccessibleName(/in 8 minutes/);
+    expect(getLineRow('120')).toHaveAccessibleName(/in 8 minutes/);
   });
 
   test.each(['/', '/stops/4512'])(

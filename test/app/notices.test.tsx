@@ -12,7 +12,7 @@ const PLATFORM_CHANGE = {
   to: { stopId: 'two', name: 'Central', platformCode: '2' },
 };
 
-function findButton(name: string | RegExp) {
+function queryButton(name: string | RegExp) {
   return screen.queryByRole('button', { name });
 }
 
@@ -20,14 +20,14 @@ describe('notices', () => {
   test('Alerts lists a notice with its effect and line', async () => {
     await renderWithRecords('/alerts', () => ({ notices: [buildNotice()] }));
 
-    expect(findButton(/^Delays, Line 120\. Heavy traffic/)).toBeOnTheScreen();
+    expect(queryButton(/^Delays, Line 120\. Heavy traffic/)).toBeOnTheScreen();
   });
 
   test('a notice without a start shows no date', async () => {
     const start = new Date(0).toISOString();
     await renderWithRecords('/alerts', () => ({ notices: [buildNotice({ start })] }));
 
-    expect(findButton(/stadium\. Until further notice$/)).toBeOnTheScreen();
+    expect(queryButton(/stadium\. Until further notice$/)).toBeOnTheScreen();
   });
 
   test('a notice opens its link', async () => {
@@ -54,7 +54,7 @@ describe('notices', () => {
     test(`${path} shows a notice about line 120`, async () => {
       await renderWithRecords(path, () => ({ notices: [buildNotice()] }));
 
-      expect(findButton(NOTICE_LABEL)).toBeOnTheScreen();
+      expect(queryButton(NOTICE_LABEL)).toBeOnTheScreen();
     });
   }
 
@@ -62,7 +62,7 @@ describe('notices', () => {
     const selectors = [{ lineId: '120', stopId: 'elsewhere' }];
     await renderWithRecords('/stops/4512', () => ({ notices: [buildNotice({ selectors })] }));
 
-    expect(findButton(NOTICE_LABEL)).toBeNull();
+    expect(queryButton(NOTICE_LABEL)).toBeNull();
   });
 });
 
@@ -72,7 +72,7 @@ describe('an arrival row', () => {
       arrivals: [buildArrival(FAKE_LINES[120], 5, { isAdded: true })],
     }));
 
-    expect(findButton(/^Line 120.*Extra trip/)).toBeOnTheScreen();
+    expect(queryButton(/^Line 120.*Extra trip/)).toBeOnTheScreen();
   });
 
   test('names the platform to which a vehicle has moved', async () => {
@@ -87,7 +87,7 @@ describe('an arrival row', () => {
     }));
 
     expect(
-      findButton(/Platform change: the 9:46 departure leaves from platform 2/i),
+      queryButton(/Platform change: the 9:46 departure leaves from platform 2/i),
     ).toBeOnTheScreen();
   });
 });

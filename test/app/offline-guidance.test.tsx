@@ -2,7 +2,7 @@ import { createAppRuntime } from '@/app-runtime';
 import { readCachedAlerts } from '@/core/api/city-queries';
 
 import { buildAlert } from '../../dev/fakes/fake-builders';
-import { renderGuidance } from '../guidance/guided-app';
+import { getSpeech, renderGuidance } from '../guidance/guided-app';
 import { advanceTime, renderApp, setNetworkMode } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
@@ -29,7 +29,7 @@ test('guidance announces a cut that is only in the cached alerts', async () => {
   await renderGuidance(services);
   await advanceTime(POLL_DURATION_MS);
 
-  expect(services.voice.getSpokenTexts().join(' ')).toMatch(/\bcut\b/);
+  expect(getSpeech(services)).toMatch(/\bcut\b/);
 });
 
 test('a cached cut that the server has ended does not return offline', async () => {

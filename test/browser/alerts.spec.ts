@@ -1,7 +1,7 @@
 import { editableAlertSchema } from '@ochava/contract';
 import type { Page } from '@playwright/test';
 
-import { expect, test as browserTest } from './support/fixtures.ts';
+import { expect, getButton, test as browserTest } from './support/fixtures.ts';
 
 const TITLE = 'Parade on Central Avenue';
 const DETOUR = {
@@ -14,8 +14,6 @@ const DETOUR = {
 };
 
 const ALERT_POLL_INTERVAL_MS = 30_000;
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first();
 
 async function goBack(page: Page, screenCount: number) {
   for (let count = 0; count < screenCount; count++) await getButton(page, /^Back$/).click();

@@ -81,7 +81,7 @@ test('a swipe deletes an alarm', async ({ page, seedStore }) => {
   await expect(page.getByText('No alarms set')).toBeVisible();
 });
 
-test('noisy GPS traces in the demo city tell each kind of rider the truth', async ({
+test('guidance meets the accuracy targets on noisy GPS traces of each rider kind', async ({
   request,
   apiBaseUrl,
 }) => {

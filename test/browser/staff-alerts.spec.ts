@@ -6,8 +6,8 @@ import {
   SUGGESTED_TITLE,
   test,
 } from './support/alert-form.ts';
-import { expect } from './support/fixtures.ts';
-import { DESKTOP_VIEWPORT, getButton, openConsole, submitToken } from './support/staff-console.ts';
+import { expect, getButton } from './support/fixtures.ts';
+import { DESKTOP_VIEWPORT, openConsole, submitToken } from './support/staff-console.ts';
 
 test.use({ viewport: DESKTOP_VIEWPORT });
 

@@ -8,12 +8,11 @@ import {
   SUGGESTED_TITLE,
   test,
 } from './support/alert-form.ts';
-import { expect, waitForMapIdle } from './support/fixtures.ts';
+import { expect, getButton, waitForMapIdle } from './support/fixtures.ts';
 import {
   CLOSED_CORNERS,
   DESKTOP_VIEWPORT,
   findPlace,
-  getButton,
   openConsole,
   pressMap,
   selectSearchResult,

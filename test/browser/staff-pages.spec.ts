@@ -10,7 +10,7 @@ import type { Page } from '@playwright/test';
 
 import { DEMO_CITY } from '../../dev/demo-city/city-profile.ts';
 import { TEST_TOKENS } from '../../dev/seed/test-tokens.ts';
-import { expect, test, waitForMapIdle } from './support/fixtures.ts';
+import { expect, getButton, test, waitForMapIdle } from './support/fixtures.ts';
 import {
   CLOSED_CORNERS,
   DESKTOP_VIEWPORT,
@@ -22,8 +22,6 @@ import {
 } from './support/staff-console.ts';
 
 const MARKUP = '<img src=x> & <b>bold</b>';
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first();
 
 /** The simulated dispatcher ignores a phone that ends in 99. */
 const createIgnoredPhone = () => `312555${randomInt(10, 100)}99`;

@@ -59,7 +59,7 @@ test("BART's agency-wide delay is a notice about the whole network, with its lin
   assert.match(bart.notices[0].url ?? '', /^http/);
 });
 
-test('no Halifax visit is closed against its trip update', () => {
+test('no Halifax alert closes a visit that a trip update reports as served', () => {
   const { timetable, tripUpdates, matcher, alerts, nowMs } = halifax;
   const realtime = new RealtimeSnapshot(resolveTripUpdates(tripUpdates, matcher, nowMs).items);
   const state = { timetable, realtime, alerts, nowMs };

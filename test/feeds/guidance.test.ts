@@ -57,7 +57,7 @@ async function sampleRosario() {
 const sample = sampleRosario();
 
 for (const kind of RIDER_KINDS) {
-  test(`on 200 Rosario itineraries, a rider of kind ${kind} is told the truth`, async (context) => {
+  test(`on 200 Rosario itineraries, guidance for a rider of kind ${kind} meets the accuracy targets`, async (context) => {
     const { itineraries, network } = await sample;
 
     const score = scoreGuidance(kind, itineraries, network, { maxCount: TRIP_COUNT });

@@ -88,7 +88,7 @@ for (const { name, matchCount } of CAPTURES) {
   });
 }
 
-test('bart: no added trip is discarded for want of a line', async () => {
+test('bart: no added trip is discarded as unknown_line', async () => {
   const { message, matcher, nowMs } = await loadCapture('bart', 'trip_updates.pb');
 
   assert.equal(resolveTripUpdates(message, matcher, nowMs).discardCounts.unknown_line, undefined);

@@ -76,7 +76,7 @@ describe('a closed street', () => {
     });
   });
 
-  test('leaves an excluded line alone', async () => {
+  test('does not affect an excluded line', async () => {
     const { impact } = await evaluateClosure({ excludedLineIds: ['L'] });
 
     assert.deepEqual(impact.lineIds, ['route-120']);

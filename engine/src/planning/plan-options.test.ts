@@ -82,7 +82,7 @@ test('a step-free trip has no straight-line walk outside the street graph', () =
 describe('walkSpeed', () => {
   const METERS_PER_SECOND = { slow: 0.9, normal: 1.3, fast: 1.6 };
 
-  test('a slow walker misses a bus that a normal one catches', () => {
+  test('slow omits a bus that normal reaches', () => {
     const planTrip = createTestPlanner({
       lines: { 120: ['A 08:03, E 08:15', 'A 08:13, E 08:25'] },
     });
@@ -93,7 +93,7 @@ describe('walkSpeed', () => {
     );
   });
 
-  test('no walker is given a connection that they cannot make', async () => {
+  test('every connection is reachable at the requested speed', async () => {
     const formatTime = (minutes) =>
       `0${8 + Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
     const listTrips = (from, to, startMinutes) =>

@@ -46,7 +46,7 @@ describe('the first result', () => {
     ['extrapolates a number beyond the mapped ones', 'lagos 900', 'address Lagos 900 at 900,0'],
     ['follows a bend in the street', 'lagos 1800', 'address Lagos 1800 at 1701,526'],
     [
-      'interpolates across a wide gap, in the own town',
+      'interpolates across a wide gap, in the main town',
       'junin 1050',
       'address Junín 1050 at 1050,-500',
     ],

@@ -53,7 +53,7 @@ test('the OpenAPI document has admin routes for every role', () => {
 });
 
 for (const role of ROLES) {
-  test(`GET /admin/session tells a ${role} token its role`, async () => {
+  test(`GET /admin/session returns the role of a ${role} token`, async () => {
     const headers = await createAuthorizationHeaders(database, role);
 
     assert.equal((await server.inject({ url: '/admin/session', headers })).json().role, role);

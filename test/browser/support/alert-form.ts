@@ -1,10 +1,9 @@
 import { editableAlertSchema } from '@ochava/contract';
 import type { Page } from '@playwright/test';
 
-import { expect, test as browserTest } from './fixtures.ts';
+import { expect, getButton, test as browserTest } from './fixtures.ts';
 import {
   CLOSED_CORNERS,
-  getButton,
   listEditorAlerts,
   openConsole,
   selectSearchResult,

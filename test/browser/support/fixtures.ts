@@ -74,3 +74,6 @@ export async function waitForMapIdle(page: Page): Promise<void> {
 }
 
 export { expect };
+
+export const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).first();

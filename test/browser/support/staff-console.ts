@@ -20,9 +20,6 @@ export const TERMINUS_CORNERS = ['Tanner Street & Market Street', 'Tanner Street
 /** The console's map opens on the city's centre at zoom 15, with tiles of 512 pixels. */
 const INITIAL_WORLD_SIZE_PX = 512 * 2 ** 15;
 
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).first();
-
 export async function submitToken(page: Page, token: string): Promise<void> {
   await page.getByLabel(/token/i).fill(token);
   await page.getByLabel(/token/i).press('Enter');

@@ -170,7 +170,7 @@ describe('staying on board', () => {
     assert.equal(await findOneVehicle(feed), 'X2 Y1');
   });
 
-  test("a block's trip of another service day is passed over", async () => {
+  test("a block's trip of another service day is skipped", async () => {
     const feed = createFeed([...BLOCK, 'Z1 B 08:05 F 08:08 b mondays']);
 
     assert.equal(await findOneVehicle(feed), 'X1 Y1');

@@ -112,7 +112,7 @@ test('refuses PH in a country whose holidays are not known', (context) => {
   assert.throws(() => parseSchedule(context, '24/7; PH off', { countryCode: 'UY' }), /city\.json/);
 });
 
-test('hours that follow the sun are unknown', () => {
+test('hours with solar times are unknown', () => {
   assert.equal(parseWeeklyIntervals('sunrise-sunset'), null);
 });
 

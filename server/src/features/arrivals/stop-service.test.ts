@@ -130,7 +130,7 @@ describe('stop service routes', () => {
       assert.deepEqual([saturday.isPublished, laterDay.isPublished], [true, false]);
     });
 
-    test('answers stop_not_found for an unknown stop', async () => {
+    test('returns stop_not_found for an unknown stop', async () => {
       assert.match(JSON.stringify(await getJson('/stops/Z/timetable')), /stop_not_found/);
     });
   });
