@@ -33,7 +33,7 @@ export function toSeconds(clockTime: string): number {
 /** Parses stop times such as `A 08:05, B 08:08`. */
 export function parseStopTimes(text: string) {
   return text.split(', ').map((visit) => {
-    const [stopId, clockTime] = visit.split(' ');
+    const [stopId, clockTime = ''] = visit.split(' ');
     return { stopId, arrival: { time: toSeconds(clockTime) } };
   });
 }

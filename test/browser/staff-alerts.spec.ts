@@ -37,7 +37,7 @@ test('publishing again after a lost response leaves one alert, with the latest t
   expect((await listNewAlerts()).map(({ title }) => title)).toEqual(['Parade']);
 });
 
-test("the server's objection to an end time shows at that field", async ({ page, apiBaseUrl }) => {
+test("the server's error for an end time shows at that field", async ({ page, apiBaseUrl }) => {
   await draftClosure(page, apiBaseUrl);
   await page.getByLabel('Ends').fill('2020-01-01T06:00');
 
@@ -80,7 +80,7 @@ test('a form keeps its text across a new sign-in', async ({ page, apiBaseUrl, no
   await expect(getTitleField(page)).toHaveValue('My title');
 });
 
-test('leaving a changed form asks first', async ({ page, apiBaseUrl }) => {
+test('leaving a changed form requires a confirmation', async ({ page, apiBaseUrl }) => {
   await draftClosure(page, apiBaseUrl);
 
   await page.getByRole('link', { name: 'News' }).click();
@@ -89,7 +89,7 @@ test('leaving a changed form asks first', async ({ page, apiBaseUrl }) => {
   await expect(getTitleField(page)).toHaveValue(SUGGESTED_TITLE);
 });
 
-test('a copy is a second alert', async ({ page, apiBaseUrl, notice, listNewAlerts }) => {
+test('"Copy" publishes a second alert', async ({ page, apiBaseUrl, notice, listNewAlerts }) => {
   await openConsole(page, apiBaseUrl, 'editor');
   await getButton(page, notice.title).click();
   await page.getByRole('link', { name: 'Copy' }).click();
