@@ -2,6 +2,7 @@ import {
   type CardReference,
   findNearbyStops,
   findNearest,
+  getTaxiStatus,
   normalizeSearchText,
   type Stop,
   stopTimeSchema,
@@ -74,7 +75,7 @@ export function createFakeTransitApi(network = new FakeNetwork()): FakeTransitAp
     requireRecord(
       records.taxiRequests.find((request) => request.id === id),
       'taxi_request_not_found',
-    );
+    ).map((request) => ({ ...request, status: getTaxiStatus(request, new Date(getServerTime())) }));
 
   function defineMethod<Parameters extends unknown[], Value>(
     method: keyof TransitApi,
