@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { DEMO_CITY } from '../../dev/demo-city/city-profile.ts';
 import { expect } from '../browser/support/fixtures.ts';
+import { buildTaxiState } from '../support/build-taxi-state.ts';
 import { captureState } from './support/capture-state.ts';
 
 const NOTE = 'By the fountain, with a guide dog';
@@ -82,6 +83,34 @@ for (const { title, ...fields } of [
   });
 }
 
+captureState('taxi-overdue', async ({ page, apiBaseUrl, selectText }) => {
+  await stubTaxiRequest(page, apiBaseUrl, { status: 'assigned', plate: 'AB 123 CD', etaMin: -2 });
+  await fillForm(page);
+  await submitForm(page);
+  await expect(page.getByText(selectText('Later than', 'Tarda más'))).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('AB 123 CD').filter({ visible: true })).toBeInViewport({ ratio: 1 });
+});
+
+captureState('taxi-unconfirmed', async ({ page, seedStore, apiBaseUrl, selectText }) => {
+  await page.route(
+    (url) => url.href.startsWith(`${apiBaseUrl}/taxi`),
+    (route) => route.fulfill({ status: 503 }),
+  );
+  await seedStore('taxi', buildTaxiState({ status: 'failed' }));
+  await page.goto('/taxi');
+  await expect(page.getByText(selectText('No taxi confirmed', 'Taxi sin confirmar'))).toBeVisible();
+});
+
+captureState('taxi-no-answer', async ({ page, apiBaseUrl }) => {
+  await page.route(
+    (url) => url.href.startsWith(`${apiBaseUrl}/taxi`),
+    (route) => route.fulfill({ status: 503 }),
+  );
+  await fillForm(page);
+  await submitForm(page);
+  await expect(page.getByRole('alert')).toBeVisible();
+});
+
 captureState('taxi-cancel-confirmation', async ({ page, apiBaseUrl, selectText }) => {
   await stubTaxiRequest(page, apiBaseUrl);
   await fillForm(page);
@@ -103,5 +132,5 @@ captureState('taxi-first-request-stands', async ({ page, apiBaseUrl, selectText 
   await stubTaxiRequest(page, apiBaseUrl);
   await fillForm(page, '312 555 0177');
   await submitForm(page);
-  await expect(page.getByText(selectText('Replace request', 'Reemplazar pedido'))).toBeVisible();
+  await expect(page.getByText(selectText('Replace request', 'Reemplazarlo'))).toBeVisible();
 });

@@ -19,7 +19,8 @@ export const taxi = {
   requestedAt: 'Requested at {{time}}',
   overdue: 'Later than estimated',
   call: 'Call {{phone}}',
-  cannotCall: 'This device cannot make calls.',
+  callShort: 'Call',
+  cannotCall: 'This device cannot make calls. The number is {{phone}}.',
   notification: {
     title: 'Your taxi should be close',
     body: 'It was estimated to arrive at {{time}}. Plate {{plate}}.',
@@ -45,6 +46,10 @@ export const taxi = {
     arrived: { title: 'Your taxi is here', message: 'Check the plate before you get in.' },
     cancelled: { title: 'Taxi cancelled', message: 'No taxi is coming for this request.' },
     failed: { title: 'No taxi found', message: 'No driver could take your request.' },
+    unconfirmed: {
+      title: 'No taxi confirmed',
+      message: 'We cannot reach the taxi service. A taxi may still be coming.',
+    },
   },
   cancel: {
     action: 'Cancel request',
@@ -61,11 +66,9 @@ export const taxi = {
   },
   errors: {
     pickupRequired: 'Choose where the taxi picks you up.',
-    offline:
-      'Your request was not sent: there is no connection. Request again once you are online.',
+    offline: 'No connection. Your request was not sent.',
     notSent: 'Your request was not sent. Try again.',
-    unconfirmed:
-      'The taxi service did not answer, so no taxi is confirmed. Trying again will not order two.',
+    unconfirmed: 'There was no answer, so no taxi is confirmed. Trying again will not order two.',
     requestOpen: 'You already have a taxi request.',
     phoneInUse: 'This phone number already has a taxi request. Wait for it to end.',
     invalidPhone: 'Enter a valid phone number, with its area code.',

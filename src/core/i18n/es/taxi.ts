@@ -21,7 +21,8 @@ export const taxi: typeof english = {
   requestedAt: 'Pedido a las {{time}}',
   overdue: 'Tarda más de lo estimado',
   call: 'Llamar al {{phone}}',
-  cannotCall: 'Este dispositivo no puede hacer llamadas.',
+  callShort: 'Llamar',
+  cannotCall: 'Este dispositivo no puede hacer llamadas. El número es {{phone}}.',
   notification: {
     title: 'Tu taxi debería estar cerca',
     body: 'Su llegada estimada era a las {{time}}. Placa {{plate}}.',
@@ -34,8 +35,8 @@ export const taxi: typeof english = {
     spoken:
       'Tu primer pedido sigue en pie, sin tus cambios. Puedes reemplazarlo en la pantalla Taxi.',
     question: 'Es tu primer pedido, sin tus cambios. ¿Lo reemplazo?',
-    replace: 'Reemplazar pedido',
-    keep: 'Mantener el primero',
+    replace: 'Reemplazarlo',
+    keep: 'Mantenerlo',
   },
   steps: { searching: 'Pedido', assigned: 'En camino', arrived: 'Llegó' },
   status: {
@@ -47,6 +48,10 @@ export const taxi: typeof english = {
     arrived: { title: 'Tu taxi llegó', message: 'Revisa la placa antes de subir.' },
     cancelled: { title: 'Taxi cancelado', message: 'No irá ningún taxi por este pedido.' },
     failed: { title: 'No encontramos taxi', message: 'Ningún conductor pudo tomar tu pedido.' },
+    unconfirmed: {
+      title: 'Taxi sin confirmar',
+      message: 'El servicio de taxis no responde. Puede que un taxi esté en camino.',
+    },
   },
   cancel: {
     action: 'Cancelar pedido',
@@ -63,10 +68,9 @@ export const taxi: typeof english = {
   },
   errors: {
     pickupRequired: 'Elige dónde te busca el taxi.',
-    offline: 'Tu pedido no se envió: no hay conexión. Pide de nuevo cuando tengas conexión.',
+    offline: 'Sin conexión. Tu pedido no se envió.',
     notSent: 'Tu pedido no se envió. Inténtalo de nuevo.',
-    unconfirmed:
-      'El servicio de taxis no respondió y no hay un taxi confirmado. Si reintentas, no se pedirán dos.',
+    unconfirmed: 'Sin respuesta: no hay taxi confirmado. Si reintentas, no se piden dos.',
     requestOpen: 'Ya tienes un pedido de taxi.',
     phoneInUse: 'Este teléfono ya tiene un pedido de taxi. Espera a que termine.',
     invalidPhone: 'Escribe un teléfono válido, con su código de área.',

@@ -35,6 +35,11 @@ export function describeTaxiStatus(request: TaxiRequest, formatters: Formatters)
   return plate === null ? title : `${title} ${describeVehicle({ ...request, plate }, formatters)}`;
 }
 
+/** Returns the spoken status of a request that timed out while the server was unreachable. */
+export function describeUnconfirmedFailure({ t }: Formatters): string {
+  return `${t('taxi.status.unconfirmed.title')}. ${t('taxi.status.unconfirmed.message')}`;
+}
+
 /** Returns the visible plate and estimate, such as "AB 123 · 4 min", or null without a taxi. */
 export function formatVehicle(
   request: TaxiRequest,

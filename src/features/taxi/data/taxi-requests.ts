@@ -7,7 +7,7 @@ import type { AppCore } from '@/core/app-core';
 import type { ApiError } from '@/core/errors/api-error';
 
 import { countDownEta } from '../domain/taxi-countdown';
-import { NO_TAXI_REQUEST, type Pickup, type TaxiStore } from './taxi-store';
+import { NO_TAXI_REQUEST, type Pickup, type TaxiState, type TaxiStore } from './taxi-store';
 
 /** An order that is unknown to the server this long after it was sent counts as lost. */
 const MAX_ORDER_DELAY_MS = millisecondsInMinute;
@@ -44,8 +44,7 @@ function isRequestUnknown(result: Result<TaxiRequest, ApiError>): boolean {
   return result.isErr() && result.error.code === 'taxi_request_not_found';
 }
 
-function hasEndedWithoutTaxi(request: TaxiRequest, now: Date): boolean {
-  const status = getTaxiStatus(request, now);
+function hasEndedWithoutTaxi({ status }: TaxiRequest): boolean {
   return status === 'failed' || status === 'cancelled';
 }
 
@@ -61,8 +60,7 @@ async function saveRequest(
   { core, taxiStore }: TaxiDependencies,
   response: TaxiRequest,
 ): Promise<TaxiRequest> {
-  const now = core.serverClock.getNow();
-  const request = { ...countDownEta(response, now), status: getTaxiStatus(response, now) };
+  const request = countDownEta(response, core.serverClock.getNow());
   const endedAtMs = isTaxiStatusOpen(response.status) ? null : Date.now();
   await taxiStore.saveState({ request, endedAtMs, unansweredOrder: null });
   return request;
@@ -73,10 +71,12 @@ export function getOpenTaxiRequest(taxiStore: TaxiStore): TaxiRequest | null {
   return request && isTaxiStatusOpen(request.status) ? request : null;
 }
 
-/**
- * Removes the ended request from the store. One that timed out only on the device stays as the
- * unanswered order, as dispatch may have assigned it during the outage.
- */
+/** True if the request timed out only on the device. Dispatch may have assigned it in the outage. */
+export function isFailureUnconfirmed({ request, endedAtMs }: TaxiState): boolean {
+  return request?.status === 'failed' && endedAtMs === null;
+}
+
+/** Removes the ended request from the store. An unconfirmed failure stays as the unanswered order. */
 export async function dismissTaxiRequest(taxiStore: TaxiStore): Promise<void> {
   await taxiStore.saveState(({ request, endedAtMs }) =>
     request && endedAtMs === null
@@ -115,9 +115,7 @@ async function sendOrder(
   const order = { id, pickupLat: lat, pickupLon: lon, note, phone };
   const result = await core.transitApi.orderTaxi(order);
   if (result.isOk()) {
-    if (earlierId && hasEndedWithoutTaxi(result.value, core.serverClock.getNow())) {
-      return sendOrder(dependencies, details);
-    }
+    if (earlierId && hasEndedWithoutTaxi(result.value)) return sendOrder(dependencies, details);
     // Synchronizing prevents a device clock that is ahead from shortening the search timeout.
     if (!earlierId) core.serverClock.synchronizeClock({ serverTime: result.value.createdAt });
     return ok(await saveRequest(dependencies, result.value));
@@ -150,7 +148,7 @@ export async function orderTaxi(dependencies: TaxiDependencies, details: OrderDe
  * Reads the status of the request or of the unanswered order; it never sends an order. A request
  * that timed out on the device is still read, as dispatch may have assigned it during an outage.
  *
- * @returns The request, if this call changed its status or plate.
+ * @returns The request, if this call changed its status or plate, or confirmed its failure.
  */
 export async function refreshTaxiRequest(
   dependencies: TaxiDependencies,
@@ -179,26 +177,23 @@ export async function refreshTaxiRequest(
   if (result.isErr()) return result;
   // The ended request is not restored, because it would replace the form that the rider may be
   // editing.
-  if (unansweredOrder && hasEndedWithoutTaxi(result.value, core.serverClock.getNow())) {
+  if (unansweredOrder && hasEndedWithoutTaxi(result.value)) {
     await taxiStore.saveState(NO_TAXI_REQUEST);
     return ok(null);
   }
 
   const current = await saveRequest(dependencies, result.value);
-  return ok(current.status !== request?.status || current.plate !== request.plate ? current : null);
+  const hasChanged = current.status !== request?.status || current.plate !== request.plate;
+  return ok(hasChanged || isFailureUnconfirmed(state) ? current : null);
 }
 
-/** Applies the search timeout without the server. Returns the request if this call failed it. */
-export async function failTimedOutRequest({
-  core,
-  taxiStore,
-}: TaxiDependencies): Promise<TaxiRequest | null> {
+/** Applies the search timeout without the server. Returns true if this call failed the request. */
+export async function failTimedOutRequest({ core, taxiStore }: TaxiDependencies): Promise<boolean> {
   const openRequest = getOpenTaxiRequest(taxiStore);
   if (!openRequest || getTaxiStatus(openRequest, core.serverClock.getNow()) !== 'failed')
-    return null;
-  const request: TaxiRequest = { ...openRequest, status: 'failed' };
-  await taxiStore.saveState({ request });
-  return request;
+    return false;
+  await taxiStore.saveState({ request: { ...openRequest, status: 'failed' } });
+  return true;
 }
 
 export async function cancelTaxi(dependencies: TaxiDependencies): TaxiResult {

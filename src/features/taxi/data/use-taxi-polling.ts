@@ -1,4 +1,4 @@
-import type { TaxiRequest } from '@ochava/contract';
+import type { TaxiRequest, TaxiStatus } from '@ochava/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
@@ -8,7 +8,7 @@ import { useFormatters } from '@/core/i18n/use-formatters';
 import { announceText, speakText } from '@/core/speech/speak-text';
 
 import { findUnappliedOrder } from './order-change';
-import { describeTaxiStatus, formatVehicle } from './taxi-messages';
+import { describeTaxiStatus, describeUnconfirmedFailure, formatVehicle } from './taxi-messages';
 import { failTimedOutRequest, refreshTaxiRequest } from './taxi-requests';
 import { useTaxiStore } from './taxi-store';
 
@@ -18,36 +18,54 @@ const POLL_INTERVAL_MS = 10_000;
 export function useTaxiPolling(): RefreshableQuery {
   const core = useAppCore();
   const formatters = useFormatters();
+  const { t } = formatters;
   const taxiStore = useTaxiStore();
   const { request: storedRequest, unansweredOrder } = useStore(taxiStore);
   const id = (storedRequest ?? unansweredOrder)?.id;
 
-  async function announceStatus(request: TaxiRequest): Promise<void> {
-    const { t } = formatters;
-    const warning = findUnappliedOrder(taxiStore.getState()) && t('taxi.unapplied.spoken');
-    const speech = [describeTaxiStatus(request, formatters), warning].filter(Boolean).join(' ');
+  async function announceChange(
+    status: TaxiStatus,
+    message: string,
+    speech: string,
+  ): Promise<void> {
     // A screen reader would also read the toast, with the plate as a word.
     if (await core.screenReader.isEnabled()) {
       announceText(core, speech, 'alarm');
     } else {
-      const parts = [t(`taxi.status.${request.status}.title`), formatVehicle(request, formatters)];
-      core.showToast({ kind: 'alarm', message: parts.filter(Boolean).join(' · ') });
+      core.showToast({ kind: 'alarm', message });
       void speakText(core, speech, 'alarm');
     }
     if (!core.settingsStore.getState().vibrate) return;
-    if (request.status === 'arrived') core.hapticsService.playAlarm();
-    else if (request.status === 'assigned') core.hapticsService.playSuccess();
+    if (status === 'arrived') core.hapticsService.playAlarm();
+    else if (status === 'assigned') core.hapticsService.playSuccess();
     else core.hapticsService.playError();
+  }
+
+  function announceStatus(request: TaxiRequest): Promise<void> {
+    const visibleParts = [
+      t(`taxi.status.${request.status}.title`),
+      formatVehicle(request, formatters),
+    ];
+    const spokenParts = [describeTaxiStatus(request, formatters)];
+    if (findUnappliedOrder(taxiStore.getState())) {
+      visibleParts.push(t('taxi.unapplied.title'));
+      spokenParts.push(t('taxi.unapplied.spoken'));
+    }
+    const message = visibleParts.filter(Boolean).join(' · ');
+    return announceChange(request.status, message, spokenParts.join(' '));
   }
 
   async function pollStatus(): Promise<null> {
     const result = await refreshTaxiRequest({ core, taxiStore });
-    const changedRequest = result.isOk()
-      ? result.value
-      : await failTimedOutRequest({ core, taxiStore });
-    if (changedRequest) await announceStatus(changedRequest);
-    if (result.isErr()) throw result.error;
-    return null;
+    if (result.isOk()) {
+      if (result.value) await announceStatus(result.value);
+      return null;
+    }
+    if (await failTimedOutRequest({ core, taxiStore })) {
+      const title = t('taxi.status.unconfirmed.title');
+      await announceChange('failed', title, describeUnconfirmedFailure(formatters));
+    }
+    throw result.error;
   }
 
   const { error, dataUpdatedAt, refetch } = useQuery({

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useGoBack } from '@/core/navigation/use-go-back';
 
 import { findUnappliedOrder } from '../data/order-change';
-import { dismissTaxiRequest } from '../data/taxi-requests';
+import { dismissTaxiRequest, isFailureUnconfirmed } from '../data/taxi-requests';
 import { useTaxiStore } from '../data/taxi-store';
 import { TaxiOrder, type TaxiOrderDefaults } from './order';
 import { TaxiStatusView } from './status';
@@ -26,6 +26,7 @@ export function TaxiScreen(): ReactNode {
     <TaxiStatusView
       request={request}
       pickup={pickup}
+      isUnconfirmed={isFailureUnconfirmed(state)}
       unappliedOrder={findUnappliedOrder(state)}
       onReplace={(order) => setDefaults({ pickup: order.pickup, note: order.note ?? '' })}
       onRequestAgain={() => {

@@ -11,7 +11,12 @@ import { ICON_SIZES } from '@/core/theme/tokens';
 
 import type { TaxiForm } from '../../domain/taxi-form';
 
-export function ContactFields({ control }: { readonly control: Control<TaxiForm> }): ReactNode {
+interface ContactFieldsProps {
+  readonly control: Control<TaxiForm>;
+  readonly onFocus: () => void;
+}
+
+export function ContactFields({ control, onFocus }: ContactFieldsProps): ReactNode {
   const { t } = useFormatters();
   const iconProps = { size: ICON_SIZES.small, color: useTheme().colors.textSecondary };
   const maxLength = TAXI_NOTE_MAX_LENGTH;
@@ -29,6 +34,7 @@ export function ContactFields({ control }: { readonly control: Control<TaxiForm>
             placeholder={t('taxi.phonePlaceholder')}
             value={value}
             onChangeText={onChange}
+            onFocus={onFocus}
             error={fieldState.invalid ? t('taxi.errors.invalidPhone') : undefined}
             inputMode="tel"
             autoComplete="tel"
@@ -46,6 +52,7 @@ export function ContactFields({ control }: { readonly control: Control<TaxiForm>
             placeholder={t('taxi.notePlaceholder')}
             value={value}
             onChangeText={onChange}
+            onFocus={onFocus}
             maxLength={maxLength}
             helperText={
               value ? t('taxi.noteLength', { length: value.length, maxLength }) : undefined

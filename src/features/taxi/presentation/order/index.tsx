@@ -55,6 +55,7 @@ export function TaxiOrder({ defaults }: { readonly defaults: TaxiOrderDefaults }
   function selectPickup(place: Pickup | null): void {
     setChosenPickup(place);
     setIsPickerOpen(false);
+    form.clearError();
   }
 
   if (isPickerOpen) {
@@ -75,10 +76,10 @@ export function TaxiOrder({ defaults }: { readonly defaults: TaxiOrderDefaults }
       map={{
         scene: {},
         focus: { key: focusKey, coordinates: [pinCoordinate] },
-        onCameraIdle: (coordinate) => setChosenPickup(toPoint(coordinate)),
+        onCameraIdle: (coordinate) => selectPickup(toPoint(coordinate)),
       }}
       centerOverlay={<CenterPin />}
-      onLocate={() => setChosenPickup(null)}
+      onLocate={() => selectPickup(null)}
       sheetKey="order"
       sheetRatio={0.68}
       header={<SheetHeader title={t('taxi.title')} subtitle={t('taxi.moveMap')} />}
@@ -91,6 +92,7 @@ export function TaxiOrder({ defaults }: { readonly defaults: TaxiOrderDefaults }
             isBusy={form.isSubmitting}
             onPress={() => form.submitOrder(pickup && { ...pickup, name })}
           />
+          {form.error && !INPUT_ERRORS.includes(form.error) && <CallButton />}
         </>
       }
     >
@@ -98,15 +100,17 @@ export function TaxiOrder({ defaults }: { readonly defaults: TaxiOrderDefaults }
         onLayout={({ nativeEvent }) => setFieldsHeight(nativeEvent.layout.height)}
         style={styles.fields}
       >
-        {!isOnline && <Banner tone="neutral" icon={WifiOff} title={t('errors.offline')} />}
-        {form.error && !INPUT_ERRORS.includes(form.error) && <CallButton />}
+        {!isOnline && !form.error && (
+          <Banner tone="neutral" icon={WifiOff} title={t('errors.offline')} />
+        )}
         <PickupButton
           name={pickup && displayName}
           isCurrentLocation={location !== null && !chosenPickup}
           onPress={() => setIsPickerOpen(true)}
         />
         {!pickup && <LocationNotice deniedMessage={t('taxi.locationDenied')} />}
-        <ContactFields control={form.control} />
+        {/* The error leaves the footer, which would otherwise cover a field above the keyboard. */}
+        <ContactFields control={form.control} onFocus={form.clearError} />
       </View>
     </MapScreen>
   );

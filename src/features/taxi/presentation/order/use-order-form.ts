@@ -21,6 +21,7 @@ interface OrderForm {
   readonly error: OrderError | null;
   readonly isDirty: boolean;
   readonly isSubmitting: boolean;
+  readonly clearError: () => void;
   readonly submitOrder: (pickup: Pickup | null) => void;
 }
 
@@ -53,5 +54,5 @@ export function useOrderForm(defaultNote: string): OrderForm {
   }
 
   const { isDirty, isSubmitting } = formState;
-  return { control, error, isDirty, isSubmitting, submitOrder };
+  return { control, error, isDirty, isSubmitting, clearError: () => setError(null), submitOrder };
 }

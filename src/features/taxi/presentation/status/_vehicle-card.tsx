@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AccessibleGroup } from '@/core/components/accessible-group';
 import { AppText } from '@/core/components/app-text';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { LIGHT_COLORS } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
@@ -16,10 +17,34 @@ interface VehicleCardProps {
   readonly etaMin: number | null;
 }
 
+function Estimate({ etaMin }: { readonly etaMin: number }): ReactNode {
+  const { t, formatDuration } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const caption = t(etaMin === 0 ? 'transit.arriving' : 'taxi.arrivesIn');
+  if (etaMin < 0 || isLargeText) {
+    const estimate = etaMin === 0 ? caption : `${caption} ${formatDuration(etaMin)}`;
+    return (
+      <AppText variant="headline" weight="bold" style={styles.estimate}>
+        {etaMin < 0 ? t('taxi.overdue') : estimate}
+      </AppText>
+    );
+  }
+  return (
+    <View>
+      <AppText variant="caption" weight="semibold" color="primary">
+        {caption}
+      </AppText>
+      <AppText variant="instruction">
+        {etaMin === 0 ? t('taxi.now') : formatDuration(etaMin)}
+      </AppText>
+    </View>
+  );
+}
+
 export function VehicleCard({ plate, etaMin }: VehicleCardProps): ReactNode {
   const formatters = useFormatters();
-  const { t, formatDuration } = formatters;
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <AccessibleGroup
@@ -28,26 +53,18 @@ export function VehicleCard({ plate, etaMin }: VehicleCardProps): ReactNode {
         styles.card,
         { backgroundColor: colors.primaryTint },
         etaMin === null && styles.centeredCard,
+        isLargeText && styles.largeTextCard,
       ]}
     >
-      {etaMin !== null && etaMin < 0 && (
-        <AppText variant="headline" weight="bold">
-          {t('taxi.overdue')}
-        </AppText>
-      )}
-      {etaMin !== null && etaMin >= 0 && (
-        <View>
-          <AppText variant="caption" weight="semibold" color="primary">
-            {t(etaMin === 0 ? 'transit.arriving' : 'taxi.arrivesIn')}
-          </AppText>
-          <AppText variant="instruction">
-            {etaMin === 0 ? t('taxi.now') : formatDuration(etaMin)}
-          </AppText>
-        </View>
-      )}
+      {etaMin !== null && <Estimate etaMin={etaMin} />}
       <View style={styles.plate}>
         <View style={styles.plateBand} />
-        <AppText variant="minutes" align="center" style={styles.plateText}>
+        <AppText
+          variant={isLargeText ? 'headline' : 'minutes'}
+          weight="bold"
+          align="center"
+          style={styles.plateText}
+        >
           {plate}
         </AppText>
       </View>
@@ -66,6 +83,13 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   centeredCard: { justifyContent: 'center' },
+  largeTextCard: {
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    alignItems: 'stretch',
+    padding: SPACING.md,
+  },
+  estimate: { flexShrink: 1 },
   // The plate depicts a physical object, so it uses the light colours in both themes.
   plate: {
     maxWidth: '100%',

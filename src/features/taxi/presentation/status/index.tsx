@@ -8,6 +8,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -47,9 +48,10 @@ const STATUS_ICONS = {
   arrived: { icon: CarTaxiFront, tone: 'primary' },
   cancelled: { icon: Ban, tone: 'neutral' },
   failed: { icon: SearchX, tone: 'danger' },
+  unconfirmed: { icon: CloudOff, tone: 'warning' },
 } as const;
 
-function StatusIcon({ status }: { readonly status: TaxiStatus }): ReactNode {
+function StatusIcon({ status }: { readonly status: TaxiStatus | 'unconfirmed' }): ReactNode {
   const { colors } = useTheme();
   if (useIsLargeText()) return null;
   return status === 'searching' ? (
@@ -68,6 +70,8 @@ function KeepAwake(): null {
 interface TaxiStatusViewProps extends StatusActionHandlers {
   readonly request: TaxiRequest;
   readonly pickup: Pickup;
+  /** True if `request` timed out only on the device. */
+  readonly isUnconfirmed: boolean;
   readonly unappliedOrder: OrderDetails | null;
   /** Called before `unappliedOrder` replaces the request. */
   readonly onReplace: (order: OrderDetails) => void;
@@ -76,6 +80,7 @@ interface TaxiStatusViewProps extends StatusActionHandlers {
 export function TaxiStatusView({
   request,
   pickup,
+  isUnconfirmed,
   unappliedOrder,
   onReplace,
   ...handlers
@@ -87,6 +92,11 @@ export function TaxiStatusView({
   const { status, note, etaMin, expectedArrivalAt } = countDownEta(request, useNow());
   const isNotificationPending = useCanNotify() && status === 'assigned' && (etaMin ?? 0) > 0;
   const plate = getVehiclePlate(request);
+  const shownStatus = isUnconfirmed ? 'unconfirmed' : status;
+  // At large text, the plate and minutes fit without scrolling only directly under the title.
+  const isVehicleFirst = useIsLargeText() && plate !== null && !unappliedOrder;
+  const vehicleCard = plate !== null && <VehicleCard plate={plate} etaMin={etaMin} />;
+  const isOverdue = status === 'assigned' && (etaMin ?? 0) < 0;
   const pickupDetail = note || t('taxi.requestedAt', { time: formatClockTime(request.createdAt) });
 
   const marker: MapMarker = {
@@ -107,9 +117,11 @@ export function TaxiStatusView({
       sheetRatio={0.68}
       header={
         <SheetHeader
-          title={t(`taxi.status.${status}.title`)}
-          subtitle={unappliedOrder ? undefined : t(`taxi.status.${status}.message`)}
-          actions={<StatusIcon status={status} />}
+          title={t(`taxi.status.${shownStatus}.title`)}
+          subtitle={
+            unappliedOrder || isVehicleFirst ? undefined : t(`taxi.status.${shownStatus}.message`)
+          }
+          actions={<StatusIcon status={shownStatus} />}
         />
       }
       footer={
@@ -121,11 +133,12 @@ export function TaxiStatusView({
       }
     >
       {isTaxiStatusOpen(status) && <KeepAwake />}
+      {isVehicleFirst && vehicleCard}
       <ConnectionBanner query={statusQuery} />
       {unappliedOrder && <UnappliedOrderBanner order={unappliedOrder} />}
-      {status === 'failed' && <CallButton />}
       <StatusSteps status={status} />
-      {plate !== null && <VehicleCard plate={plate} etaMin={etaMin} />}
+      {!isVehicleFirst && vehicleCard}
+      {(status === 'failed' || isOverdue) && <CallButton />}
       <DividedRows>
         <ListRow
           icon={MapPin}
