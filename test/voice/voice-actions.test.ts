@@ -1,3 +1,4 @@
+import { ApiError } from '@/core/errors/api-error';
 import { NO_TAXI_REQUEST } from '@/features/taxi/data/taxi-store';
 
 import { FAKE_DESTINATION } from '../../dev/fakes/fake-builders';
@@ -216,6 +217,15 @@ describe('taxi', () => {
 
     const statuses = services.transitApi.records.taxiRequests.map(({ status }) => status);
     expect(statuses).toEqual(expectedStatuses);
+  });
+
+  test('a request that timed out offline may still have a taxi', async () => {
+    const services = createTestServices();
+    services.transitApi.errors.getTaxiRequest = new ApiError('timeout', { message: 'no response' });
+    seedStore(services, 'taxi', buildTaxiState({ status: 'failed' }));
+    const { saySentence } = await createVoiceRider(services);
+
+    expect(await saySentence('where is my taxi')).toContain('A taxi may still be coming');
   });
 
   test('replaces a request that lacks the pickup of the last order', async () => {

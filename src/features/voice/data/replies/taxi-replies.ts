@@ -3,10 +3,11 @@ import type { Result } from 'neverthrow';
 
 import { spellDigits } from '@/features/cards/domain/number-format';
 import { findUnappliedOrder, replaceTaxiOrder } from '@/features/taxi/data/order-change';
-import { describeTaxiStatus } from '@/features/taxi/data/taxi-messages';
+import { describeTaxiStatus, describeUnconfirmedFailure } from '@/features/taxi/data/taxi-messages';
 import {
   cancelTaxi,
   getOpenTaxiRequest,
+  isFailureUnconfirmed,
   orderTaxi,
   refreshTaxiRequest,
   type TaxiError,
@@ -148,6 +149,8 @@ export async function replyWithTaxiStatus(context: ReplyContext): Promise<VoiceR
   const { request, unansweredOrder } = taxiStore.getState();
   if (unansweredOrder) return { speech: t('taxi.errors.unconfirmed'), href: '/taxi' };
   if (!request) return { speech: t('voice.taxi.none') };
+  if (isFailureUnconfirmed(taxiStore.getState()))
+    return { speech: describeUnconfirmedFailure(formatters), href: '/taxi' };
 
   const speech = joinSentences(
     result.isErr() && `${t(result.error.messageKey)}. ${t('voice.taxi.lastKnownStatus')}`,
