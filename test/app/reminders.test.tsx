@@ -128,6 +128,15 @@ describe('the reminder of a trip', () => {
     expect(listScheduled(services)).toEqual([]);
   });
 
+  test('is not listed above "No alarms set"', async () => {
+    const { services, unmount } = await setTripReminder();
+    await unmount();
+
+    await renderApp('/alarms', services);
+
+    expect(screen.queryByText('No alarms set')).toBeNull();
+  });
+
   test('is outside the limit of 5 active alarms', async () => {
     const services = createTestServices();
     seedStopAlarms(services, STOPS_AT_ALARM_LIMIT);

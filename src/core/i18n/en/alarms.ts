@@ -4,6 +4,7 @@ export const alarms = {
   endedHeading: 'Earlier',
   empty: {
     title: 'No alarms set',
+    titleWithReminders: 'Add a stop alarm',
     message:
       'Tap the bell on an arrival or on a line’s stop, and your phone tells you when it is near.',
     action: 'Find a stop',

@@ -6,6 +6,7 @@ export const alarms: typeof english = {
   endedHeading: 'Anteriores',
   empty: {
     title: 'No tienes alarmas',
+    titleWithReminders: 'Agrega una alarma de parada',
     message:
       'Toca la campana en una llegada o en la parada de una línea y tu teléfono te avisará cuando esté cerca.',
     action: 'Buscar una parada',

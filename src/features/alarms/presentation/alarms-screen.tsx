@@ -49,7 +49,7 @@ export function AlarmsScreen(): ReactNode {
       {activeAlarms.length === 0 ? (
         <EmptyState
           icon={AlarmClock}
-          title={t('alarms.empty.title')}
+          title={t(reminders.length > 0 ? 'alarms.empty.titleWithReminders' : 'alarms.empty.title')}
           message={t('alarms.empty.message')}
           action={{
             title: t('alarms.empty.action'),
