@@ -97,10 +97,26 @@ describe('main card', () => {
   test('choosing a main card replaces the previous one', async () => {
     const { services } = await openEditForm([{ ...SCHOOL_CARD, isMain: true }, WORK_CARD]);
 
-    await pressControl(/^Main card/, 'radio');
+    await pressControl(/^Main card/, 'switch');
     await pressControl('Save');
 
     expect(readStoredCards(services).map(({ isMain }) => isMain)).toEqual([false, true]);
+  });
+
+  test('the choice can be undone before saving', async () => {
+    await openEditForm([{ ...SCHOOL_CARD, isMain: true }, WORK_CARD]);
+
+    await pressControl(/^Main card/, 'switch');
+    await advanceTime(1000);
+    await pressControl(/^Main card/, 'switch');
+
+    expect(screen.getByRole('switch', { name: /^Main card/ })).not.toBeChecked();
+  });
+
+  test('the main card says how to choose another one', async () => {
+    await openEditForm([WORK_CARD, SCHOOL_CARD]);
+
+    expect(screen.getByText(/To change it, edit another card/)).toBeVisible();
   });
 
   test('Home shows the main card', async () => {

@@ -8,7 +8,8 @@ const WORK_CARD = buildCard(TEST_CARDS.healthy, {
   ownerIdNumber: TEST_ID_NUMBERS.withTwoCards,
   lastBalance: null,
 });
-const CARDS = [WORK_CARD, buildCard(TEST_CARDS.low, { alias: 'School', colorIndex: 1 })];
+const SCHOOL_CARD = buildCard(TEST_CARDS.low, { alias: 'School', colorIndex: 1 });
+const CARDS = [WORK_CARD, SCHOOL_CARD];
 const WORK_BALANCE = /^Work: 24[.,]50/;
 
 captureState('cards-empty', async ({ page, selectText }) => {
@@ -108,6 +109,21 @@ captureState('cards-edit', async ({ page, seedStore }) => {
   await page.goto(`/cards/${WORK_CARD.id}/edit`);
   await expect(page.getByRole('textbox')).toHaveValue('Work');
 });
+
+for (const { stateName, card, text } of [
+  { stateName: 'cards-edit-main', card: WORK_CARD, text: /edit another card|abre otra tarjeta/ },
+  {
+    stateName: 'cards-edit-not-main',
+    card: SCHOOL_CARD,
+    text: /Shown on Home|Se muestra en el inicio/,
+  },
+]) {
+  captureState(stateName, async ({ page, seedStore }) => {
+    await seedStore('cards', { cards: CARDS });
+    await page.goto(`/cards/${card.id}/edit`);
+    await page.getByText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  });
+}
 
 captureState('cards-unlink', async ({ page, seedStore, selectText }) => {
   await seedStore('cards', { cards: CARDS });

@@ -1,5 +1,6 @@
 export const cards = {
   title: 'My cards',
+  cardTitle: 'My card',
   defaultName: 'Card {{lastFourDigits}}',
   refresh: 'Refresh balances',
   refreshed: 'Balances are up to date',
@@ -150,6 +151,8 @@ export const cards = {
     saved: 'Card saved',
     fareType: 'Fare type',
     mainCard: 'Main card',
+    isMainCard: 'This is your main card',
+    changeMainCard: 'To change it, edit another card.',
     mainCardHelp: 'Shown on Home and used for trip fares',
     owner: 'Registered to ID',
     spokenOwner: 'Registered to the ID ending in {{digits}}',
@@ -165,6 +168,6 @@ export const cards = {
   recharge: {
     nearby: 'Recharge nearby',
     browse: 'Find a place to recharge',
-    noneOpen: 'None is open right now',
+    noneOpen: 'None is listed as open now',
   },
 };

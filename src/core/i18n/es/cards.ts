@@ -2,6 +2,7 @@ import type { cards as english } from '../en/cards';
 
 export const cards: typeof english = {
   title: 'Mis tarjetas',
+  cardTitle: 'Mi tarjeta',
   defaultName: 'Tarjeta {{lastFourDigits}}',
   refresh: 'Actualizar los saldos',
   refreshed: 'Los saldos están al día',
@@ -157,6 +158,8 @@ export const cards: typeof english = {
     saved: 'Tarjeta guardada',
     fareType: 'Tipo de tarifa',
     mainCard: 'Tarjeta principal',
+    isMainCard: 'Es tu tarjeta principal',
+    changeMainCard: 'Para cambiarla, abre otra tarjeta y toca Editar.',
     mainCardHelp: 'Se muestra en el inicio y define el precio de los viajes',
     owner: 'Documento del titular',
     spokenOwner: 'Registrada con el documento terminado en {{digits}}',
@@ -172,6 +175,6 @@ export const cards: typeof english = {
   recharge: {
     nearby: 'Recarga cerca',
     browse: 'Busca dónde recargar',
-    noneOpen: 'Ninguno está abierto ahora',
+    noneOpen: 'Ninguno figura abierto ahora',
   },
 };

@@ -9,7 +9,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { Screen } from '@/core/components/screen';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
-import { getCardName, getSpokenCardName } from '../data/balance-messages';
+import { getSpokenCardName } from '../data/balance-messages';
 import { useCards } from '../data/card-store';
 import { useBalanceContext } from '../data/use-balance-context';
 import { useBalanceRefresh } from '../data/use-balance-refresh';
@@ -53,7 +53,7 @@ export function CardScreen(): ReactNode {
 
   return (
     <Screen
-      title={getCardName(t, card)}
+      title={t('cards.cardTitle')}
       onRefresh={refresh.refetch}
       actions={
         <IconButton

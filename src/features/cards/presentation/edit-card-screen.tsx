@@ -1,15 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CARD_NUMBER_LENGTH } from '@ochava/contract';
 import { useLocalSearchParams } from 'expo-router';
-import House from 'lucide-react-native/icons/house';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { useAppCore } from '@/core/app-core';
 import { Button } from '@/core/components/button';
-import { ListGroup } from '@/core/components/list-group';
-import { ListRow } from '@/core/components/list-row';
 import { Screen } from '@/core/components/screen';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
@@ -23,8 +20,8 @@ import { AliasField } from './_alias-field';
 import { CardDetails } from './_card-details';
 import { CardPreview } from './_card-preview';
 import { FareTypeField } from './_fare-type-field';
+import { MainCardField } from './_main-card-field';
 import { MissingCard } from './_missing-card';
-import { SelectionMark } from './_selection-mark';
 import { useFormExit } from './use-form-exit';
 
 function EditCardForm({ card }: { readonly card: Card }): ReactNode {
@@ -32,12 +29,13 @@ function EditCardForm({ card }: { readonly card: Card }): ReactNode {
   const cardStore = useCardStore();
   const { requestConfirmation } = useAppCore();
   const cards = useCards();
+  const [wasMain] = useState(findMainCard(cards)?.id === card.id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(editCardFormSchema),
     defaultValues: {
       alias: card.alias,
       fareId: card.fareId,
-      isMain: findMainCard(cards)?.id === card.id,
+      isMain: wasMain,
     },
   });
   const { field, fieldState } = useController({ control, name: 'alias' });
@@ -86,17 +84,7 @@ function EditCardForm({ card }: { readonly card: Card }): ReactNode {
       />
       <FareTypeField fareId={fareField.value} onChange={fareField.onChange} />
       {cards.length > 1 && (
-        <ListGroup>
-          <ListRow
-            role="radio"
-            aria-checked={mainField.value}
-            icon={House}
-            title={t('cards.edit.mainCard')}
-            subtitle={t('cards.edit.mainCardHelp')}
-            trailing={<SelectionMark isSelected={mainField.value} />}
-            onPress={() => mainField.onChange(true)}
-          />
-        </ListGroup>
+        <MainCardField wasMain={wasMain} isMain={mainField.value} onChange={mainField.onChange} />
       )}
       <CardDetails card={card} />
       <Button
