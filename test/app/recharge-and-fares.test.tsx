@@ -2,6 +2,7 @@ import type { RechargePoint } from '@ochava/contract';
 import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/core/errors/api-error';
+import { LIGHT_COLORS } from '@/core/theme/colors';
 
 import { buildBusItinerary, buildWalkLeg } from '../../dev/fakes/fake-builders';
 import { FAKE_LINES } from '../../dev/fakes/fake-city';
@@ -77,6 +78,24 @@ describe('recharge points', () => {
     expect(getRowLabels()[0]).toMatch(/^Kiosk, 1.2 kilometers/);
   });
 
+  test("after an address search, a point's detail says that it measures from the rider", async () => {
+    await renderApp('/recharge', createServices());
+    await pressControl('By address');
+    await pressControl(/^Maritime Museum/);
+
+    await pressControl(/^Kiosk/);
+
+    expect(screen.getByText(/ from your location$/)).toBeVisible();
+  });
+
+  test('the marker of a closed point does not have the colour of an open one', async () => {
+    await renderApp('/recharge', createServices());
+
+    await pressControl(/^Night Shop/);
+
+    expect(getMapProps().scene.markers).toMatchObject([{ color: LIGHT_COLORS.neutral }]);
+  });
+
   test('"Open now" filters the list and the map', async () => {
     await renderApp('/recharge', createServices());
 
@@ -113,7 +132,7 @@ describe('recharge points', () => {
 
     await advanceTime(90_000);
 
-    expect(screen.getByText('Nothing is open right now')).toBeVisible();
+    expect(screen.getByText('No point is listed as open')).toBeVisible();
   });
 
   test('pressing a point on the map shows its weekly hours', async () => {

@@ -12,6 +12,17 @@ captureState('recharge-detail', async ({ page }) => {
   await expect(page.getByText(/^[\d.,]+\sk?m · /)).toBeVisible();
 });
 
+captureState('recharge-detail-by-address', async ({ page, selectText }) => {
+  await page.goto('/recharge');
+  await page.getByText(selectText('By address', 'Por dirección')).click();
+  await page.getByRole('button', { name: /^Grand Opera House/ }).click();
+  await page
+    .getByRole('button', { name: /(meters|metros), / })
+    .first()
+    .click();
+  await expect(page.getByText(/walk from your location|a pie desde tu ubicación/)).toBeVisible();
+});
+
 captureState('recharge-detail-no-walk', async ({ page, apiBaseUrl, selectText }) => {
   await page.route(`${apiBaseUrl}/plan`, (route) =>
     route.fulfill({ json: { itineraries: [], nextDepartureAt: null } }),

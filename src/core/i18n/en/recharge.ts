@@ -7,13 +7,14 @@ export const recharge = {
   walkThere: 'Walk there',
   planTrip: 'Plan a trip here',
   straightDistance: '{{distance}} in a straight line',
+  fromLocation: '{{walk}} from your location',
   noWalk: 'We found no way to walk there',
   noStepFreeWalk: 'We found no step-free way to walk there',
   backToList: 'Back to the list',
   locationDenied: 'Move the map to list the points in another area.',
   noneOpen: {
-    title: 'Nothing is open right now',
-    message: 'See all the points to find out when they open.',
+    title: 'No point is listed as open',
+    message: 'They are closed, or their hours are unknown.',
     action: 'Show all',
   },
   empty: {

@@ -9,13 +9,14 @@ export const recharge: typeof english = {
   walkThere: 'Ir a pie',
   planTrip: 'Cómo llegar',
   straightDistance: '{{distance}} en línea recta',
+  fromLocation: '{{walk}} desde tu ubicación',
   noWalk: 'No encontramos un camino a pie',
   noStepFreeWalk: 'No encontramos un camino a pie sin escaleras',
   backToList: 'Volver a la lista',
   locationDenied: 'Mueve el mapa para ver los puntos de otra zona.',
   noneOpen: {
-    title: 'No hay nada abierto ahora',
-    message: 'Mira todos los puntos para saber cuándo abren.',
+    title: 'Ninguno figura abierto',
+    message: 'Están cerrados o sin horario conocido.',
     action: 'Ver todos',
   },
   empty: {

@@ -29,10 +29,13 @@ interface PointProps {
   readonly point: RechargePoint;
 }
 
-export function PointHeader({
-  point,
-  onClose,
-}: PointProps & { readonly onClose: () => void }): ReactNode {
+interface PointHeaderProps extends PointProps {
+  /** True if the list measures from a searched address. The walk still starts at the rider. */
+  readonly hasAddress: boolean;
+  readonly onClose: () => void;
+}
+
+export function PointHeader({ point, hasAddress, onClose }: PointHeaderProps): ReactNode {
   const { t, formatDistance, formatDuration } = useFormatters();
   const walk = usePointWalk(point);
 
@@ -44,10 +47,11 @@ export function PointHeader({
     return `${formatDistance(walk.route.distanceM)} · ${t('common.walkTime', { duration })}`;
   }
 
+  const walkText = formatWalk();
   return (
     <SheetHeader
       title={point.name}
-      subtitle={formatWalk()}
+      subtitle={walkText && hasAddress ? t('recharge.fromLocation', { walk: walkText }) : walkText}
       actions={
         <IconButton icon={X} variant="muted" label={t('recharge.backToList')} onPress={onClose} />
       }

@@ -34,7 +34,7 @@ export function useRechargeScene({ points, selectedPoint, localMinute }: SceneIn
           id: selectedPoint.id,
           coordinate: toCoordinate(selectedPoint),
           icon: Wallet,
-          color: colors.primary,
+          color: isPointOpen(selectedPoint, localMinute) ? colors.primary : colors.neutral,
           iconColor: colors.onPrimary,
           size: 'large',
         },

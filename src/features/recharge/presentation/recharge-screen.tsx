@@ -10,6 +10,7 @@ import { MapScreen } from '@/core/components/map-screen';
 import { useAddressSearch } from '@/core/components/map-screen/address-search';
 import { SheetList } from '@/core/components/map-screen/sheet-list';
 import { QueryContent } from '@/core/components/query-content';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import type { MapCanvasProps } from '@/core/map/map-canvas-props';
@@ -28,6 +29,7 @@ const CLOCK_INTERVAL_MS = 30_000;
 
 export function RechargeScreen(): ReactNode {
   const { t } = useFormatters();
+  const isLargeText = useIsLargeText();
   const city = useCity();
   const now = useNow(CLOCK_INTERVAL_MS);
   const { location } = useCurrentLocation();
@@ -54,7 +56,7 @@ export function RechargeScreen(): ReactNode {
 
   const scene = useRechargeScene({ points, selectedPoint, localMinute });
   const map: MapCanvasProps = {
-    scene: { ...scene, markers: scene.markers ?? search.markers },
+    scene: { ...scene, markers: [...search.markers, ...(scene.markers ?? [])] },
     focus: getRechargeFocus({
       listedPoints,
       selectedPoint,
@@ -71,7 +73,13 @@ export function RechargeScreen(): ReactNode {
     return (
       <MapScreen
         map={map}
-        header={<PointHeader point={selectedPoint} onClose={clearSelection} />}
+        header={
+          <PointHeader
+            point={selectedPoint}
+            hasAddress={search.place !== null}
+            onClose={clearSelection}
+          />
+        }
         onBack={selectedId === linkedId ? undefined : clearSelection}
         footer={<DirectionsButton point={selectedPoint} />}
       >
@@ -81,20 +89,22 @@ export function RechargeScreen(): ReactNode {
     );
   }
 
+  // At large text the header scrolls with the rows, because it would fill half of the sheet.
+  const listHeader = (
+    <ListHeader
+      pointCount={allPoints.length}
+      openCount={openPoints.length}
+      isOpenOnly={isOpenOnly}
+      onOpenOnlyChange={setIsOpenOnly}
+      searchChip={search.chip}
+    />
+  );
   return (
     <MapScreen
       map={map}
       legend={points.length > openPoints.length && <RechargeLegend />}
       isScrollable={false}
-      header={
-        <ListHeader
-          pointCount={allPoints.length}
-          openCount={openPoints.length}
-          isOpenOnly={isOpenOnly}
-          onOpenOnlyChange={setIsOpenOnly}
-          searchChip={search.chip}
-        />
-      }
+      header={!isLargeText && listHeader}
     >
       <SheetList
         resetKey={`${isOpenOnly} ${search.place?.id}`}
@@ -110,6 +120,7 @@ export function RechargeScreen(): ReactNode {
           />
         )}
       >
+        {isLargeText && listHeader}
         <QueryContent query={query} isCompact>
           {() =>
             points.length > 0 ? (
