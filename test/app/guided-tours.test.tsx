@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { buildTourItinerary } from '@/features/tours/domain/tour-itinerary';
 
 import { METERS_PER_SECOND, travelAlong } from '../guidance/guided-app';
-import { pressControl, renderApp, setNetworkMode } from '../support/render-app';
+import { getMapProps, pressControl, renderApp, setNetworkMode } from '../support/render-app';
 import { createTestServices, TEST_NOW, type TestServices } from '../support/test-services';
 
 const MARKET: [number, number] = [41.5, -90.5];
@@ -89,6 +89,58 @@ test('a rider near the tour is guided to its first place before its text is read
   expect(getSpeech(services)).not.toContain('Grain');
   await walkAlong(services, start, MARKET);
   expect(getSpeech(services)).toContain('Grain was traded here.');
+});
+
+describe('skipping a place', () => {
+  const GATE: [number, number] = [41.5, -90.497];
+
+  async function skipFountain() {
+    const services = createServicesWithTour({ points: [MARKET, FOUNTAIN, GATE] });
+    const way = {
+      id: 'walk',
+      mode: 'walk',
+      destination: GATE,
+      leg: buildLeg(MARKET, GATE),
+    } as const;
+    services.transitApi.records.plan.itineraries = [buildTourItinerary(way, TEST_NOW)];
+    await startTour(services);
+    await pressControl('Skip Fountain');
+    return services;
+  }
+
+  test("guides to the following place without the skipped one's text", async () => {
+    const services = await skipFountain();
+    await walkAlong(services, MARKET, GATE);
+    expect(getSpeech(services)).toMatch(/Gate\. This is the end of the tour\.$/);
+    expect(getSpeech(services)).not.toContain('1911');
+  });
+
+  test('keeps showing the place that was visited last', async () => {
+    await skipFountain();
+    expect(screen.getByText('Place 1 of 3')).toBeOnTheScreen();
+  });
+
+  test('is not counted as a visit', async () => {
+    await walkAlong(await skipFountain(), MARKET, GATE);
+    expect(screen.getByLabelText('Tour finished, You visited 2 of 3 places')).toBeOnTheScreen();
+  });
+
+  test('changes nothing if no route is found', async () => {
+    const services = createServicesWithTour();
+    services.transitApi.records.plan.itineraries = [];
+    await startTour(services);
+    await pressControl('Skip Fountain');
+    expect(screen.getByText('Nothing was skipped: no route to Gate was found.')).toBeOnTheScreen();
+  });
+});
+
+test('close places share a circle on the map until it is zoomed in', async () => {
+  await renderApp('/tours/loop', createServicesWithTour());
+  const listLabels = (zoom: number) =>
+    getMapProps()
+      .scene.points?.filter(({ minZoom }) => minZoom === zoom)
+      .map(({ label }) => label);
+  expect([listLabels(12), listLabels(15)]).toEqual([['1–3'], ['2', '1, 3']]);
 });
 
 test('a rider far from the tour is offered a trip to its start', async () => {

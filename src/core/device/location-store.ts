@@ -1,20 +1,24 @@
 import { calculateDistanceMeters, type Point } from '@ochava/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { LocationService } from './location-service';
+import type { LocationFix, LocationService } from './location-service';
 import type { PermissionStatus } from './permission-status';
 
 /** Minimum movement that updates `location`. GPS noise below it would re-sort lists. */
 const MIN_MOVEMENT_M = 10;
+/** A fix with a worse accuracy does not identify the rider's block. */
+const MAX_PRECISE_ACCURACY_M = 100;
 
 export interface LocationState {
   /** The permission status, or null until the first status request resolves. */
   readonly permission: PermissionStatus | null;
   /** The rider's position, or null without permission or before the first fix. */
   readonly location: Point | null;
+  /** True if the latest fix is too coarse to identify the rider's block. */
+  readonly isApproximate: boolean;
   readonly refreshPermission: () => Promise<void>;
   readonly requestPermission: () => Promise<PermissionStatus>;
-  readonly updateLocation: (point: Point | null) => void;
+  readonly updateLocation: (fix: LocationFix | null) => void;
 }
 
 export type LocationStore = StoreApi<LocationState>;
@@ -28,17 +32,20 @@ export function createLocationStore(locationService: LocationService): LocationS
     return {
       permission: null,
       location: null,
+      isApproximate: false,
       refreshPermission: async () => setPermission(await locationService.getForegroundPermission()),
       requestPermission: async () => {
         const permission = await locationService.requestForegroundPermission();
         setPermission(permission);
         return permission;
       },
-      updateLocation: (point) => {
+      updateLocation: (fix) => {
         const { permission, location } = getState();
-        if (!point || permission !== 'granted') return;
-        if (location && calculateDistanceMeters(location, point) < MIN_MOVEMENT_M) return;
-        setState({ location: { lat: point.lat, lon: point.lon } });
+        if (!fix || permission !== 'granted') return;
+        const isApproximate = fix.accuracyM > MAX_PRECISE_ACCURACY_M;
+        const hasMoved = !location || calculateDistanceMeters(location, fix) >= MIN_MOVEMENT_M;
+        if (!hasMoved && isApproximate === getState().isApproximate) return;
+        setState({ location: { lat: fix.lat, lon: fix.lon }, isApproximate });
       },
     };
   });

@@ -24,8 +24,8 @@ export interface MapPolygon {
   readonly label?: {
     readonly text: string;
     readonly coordinate: Coordinate;
-    /** Draws the text above the location dot or marker at `coordinate`. */
-    readonly isRaised?: boolean;
+    /** The label is hidden below this integer zoom level. */
+    readonly minZoom: number;
   };
 }
 
@@ -38,12 +38,16 @@ export interface MapPoint {
   readonly strokeColor?: string;
   /** Radius in points at street zoom. Defaults to 13 with a label and 5 without one. */
   readonly radius?: number;
-  /** Up to 3 characters inside the circle. */
+  /** Text inside the circle. Up to 3 characters fit at the default `labelSize`. */
   readonly label?: string;
+  /** Font size in points at street zoom. Defaults to the radius. */
+  readonly labelSize?: number;
   /** Defaults to white. */
   readonly labelColor?: string;
   /** The point is hidden below this integer zoom level. */
   readonly minZoom?: number;
+  /** The point is hidden from this integer zoom level on. */
+  readonly maxZoom?: number;
   /** Below `minZoom`, draws a small dot, with `label` beside it if there is room. */
   readonly isDotBelowMinZoom?: boolean;
 }

@@ -10,6 +10,7 @@ const LINE_CASING_WIDTH = 1.5;
 const LABELLED_POINT_RADIUS = 13;
 const PLAIN_POINT_RADIUS = 5;
 const SELECTION_RADIUS_INCREASE = 6;
+const UNREACHABLE_ZOOM = 99;
 
 function createCollection(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
@@ -43,7 +44,7 @@ export function convertPolygonLabels(polygons: readonly MapPolygon[] = []): Feat
       label
         ? createPointFeature(label.coordinate, {
             label: label.text,
-            isRaised: label.isRaised ?? false,
+            minZoom: label.minZoom,
           })
         : [],
     ),
@@ -91,11 +92,13 @@ export function convertPoints(
         strokeColor: point.strokeColor ?? palette.casing,
         radius: getPointRadius(point),
         label: point.label ?? '',
+        labelSize: point.labelSize ?? getPointRadius(point),
         labelColor: point.labelColor ?? MAP_WHITE,
         // MapLibre shows the overlapping label with the lower sort key, so the topmost circle gets
         // the lowest key.
         labelSortKey: -index,
         minZoom: point.minZoom ?? 0,
+        maxZoom: point.maxZoom ?? UNREACHABLE_ZOOM,
         ...(point.isDotBelowMinZoom && { dotColor: point.strokeColor ?? point.color }),
       }),
     ),
@@ -109,7 +112,7 @@ export function convertSelectedPoint(
 ): FeatureCollection {
   if (!point) return createCollection([]);
   const radius = getPointRadius(point) + SELECTION_RADIUS_INCREASE;
-  return convertPoints([{ ...point, radius, minZoom: 0 }], palette);
+  return convertPoints([{ ...point, radius, minZoom: 0, maxZoom: undefined }], palette);
 }
 
 export function convertUserLocation(coordinate: Coordinate | null | undefined): FeatureCollection {

@@ -78,16 +78,11 @@ export function createPolygonLabelLayers(palette: MapPalette): SceneLayer[] {
     {
       id: 'polygon-label',
       type: 'symbol',
+      filter: ['>=', ['zoom'], ['get', 'minZoom']],
       layout: {
         'text-field': ['get', 'label'],
         'text-font': BOLD_FONT,
         'text-size': 14,
-        'text-offset': [
-          'case',
-          ['==', ['get', 'isRaised'], true],
-          ['literal', [0, -2.6]],
-          ['literal', [0, 0]],
-        ],
       },
       paint: {
         'text-color': palette.placeLabel,
@@ -143,7 +138,12 @@ export function createLineLayers(palette: MapPalette, selectedId: string): Scene
 }
 
 export function createPointLayers(idPrefix: string, palette: MapPalette): SceneLayer[] {
-  const filter: FilterSpecification = ['all', ['has', 'id'], ['>=', ['zoom'], ['get', 'minZoom']]];
+  const filter: FilterSpecification = [
+    'all',
+    ['has', 'id'],
+    ['>=', ['zoom'], ['get', 'minZoom']],
+    ['<', ['zoom'], ['get', 'maxZoom']],
+  ];
   const dotFilter: FilterSpecification = [
     'all',
     ['has', 'dotColor'],
@@ -211,7 +211,7 @@ export function createPointLayers(idPrefix: string, palette: MapPalette): SceneL
       layout: {
         'text-field': ['get', 'label'],
         'text-font': BOLD_FONT,
-        'text-size': scaleWithZoom('radius'),
+        'text-size': scaleWithZoom('labelSize'),
         'text-padding': 3,
         'symbol-sort-key': ['get', 'labelSortKey'],
       },

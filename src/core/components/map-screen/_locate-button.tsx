@@ -22,9 +22,10 @@ export function LocateButton({
 
   async function locateRider(): Promise<void> {
     if (permission !== 'granted' && (await requestPermission()) !== 'granted') return;
-    const point = location ?? (await locationService.getCurrentLocation());
-    updateLocation(point);
-    if (point) onLocate(point);
+    if (location) return onLocate(location);
+    const fix = await locationService.getCurrentLocation();
+    updateLocation(fix);
+    if (fix) onLocate(fix);
     else showToast({ kind: 'error', message: t('common.location.unavailable') });
   }
 

@@ -29,6 +29,7 @@ export const parking = {
   addressOutsideZones: 'The address is outside the metered zones',
   car: {
     title: 'My car',
+    destination: 'Your car',
     park: 'I parked here',
     walkBack: 'Walk to my car',
     forget: 'I have left',
@@ -55,5 +56,9 @@ export const parking = {
   walkToMeter: 'Plans the walk there',
   planTrip: 'Plan trip to this zone',
   locationDenied: 'You can still choose a zone on the map or in the list.',
+  approximate: {
+    title: 'Your location is approximate',
+    message: 'Search by address to see the zone or to save where you parked.',
+  },
   empty: { title: 'No metered parking', message: 'The city has not published any parking zones.' },
 };

@@ -31,6 +31,7 @@ export const parking: typeof english = {
   addressOutsideZones: 'La dirección está fuera de las zonas de pago',
   car: {
     title: 'Mi auto',
+    destination: 'Tu auto',
     park: 'Estacioné aquí',
     walkBack: 'Ir a mi auto',
     forget: 'Ya me fui',
@@ -58,6 +59,10 @@ export const parking: typeof english = {
   walkToMeter: 'Muestra cómo llegar a pie',
   planTrip: 'Cómo llegar a esta zona',
   locationDenied: 'Igual puedes elegir una zona en el mapa o en la lista.',
+  approximate: {
+    title: 'Tu ubicación es aproximada',
+    message: 'Busca por dirección para ver la zona o guardar dónde estacionaste.',
+  },
   empty: {
     title: 'No hay zonas de pago',
     message: 'La ciudad no publicó zonas de estacionamiento.',

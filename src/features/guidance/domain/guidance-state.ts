@@ -61,6 +61,7 @@ const tourPlaceSchema = z.object({
   text: z.string(),
   /** The way to this place. Its times count only as a duration. */
   itinerary: itinerarySchema,
+  isSkipped: z.boolean().optional(),
 });
 export type TourPlace = Readonly<z.infer<typeof tourPlaceSchema>>;
 

@@ -37,6 +37,35 @@ function ProgressBar({ state }: { readonly state: GuidanceState }): ReactNode {
   );
 }
 
+function ArrivalSummary({ state }: { readonly state: GuidanceState }): ReactNode {
+  const { t, formatDistance, formatSpokenDistance } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const { tour, legs, destinationName } = state;
+  const title = tour ? t('tours.finished') : destinationName;
+  const distanceM = legs.reduce((totalM, leg) => totalM + leg.lengthM, 0);
+  // The legs of a tour are only the way to its last place, so their length is not the tour's.
+  const tourResult =
+    tour &&
+    t('tours.visitedPlaces', {
+      visited: tour.places.filter(({ isSkipped }) => !isSkipped).length,
+      count: tour.places.length,
+    });
+  const spokenResult =
+    tourResult ?? t('guidance.travelled', { distance: formatSpokenDistance(distanceM) });
+
+  return (
+    <AccessibleGroup label={`${title}, ${spokenResult}`} style={styles.summary}>
+      <View>
+        {!isLargeText && <AppText variant="title">{title}</AppText>}
+        <AppText variant="secondary" color="textSecondary">
+          {tourResult ?? t('guidance.travelled', { distance: formatDistance(distanceM) })}
+        </AppText>
+      </View>
+      <ProgressBar state={state} />
+    </AccessibleGroup>
+  );
+}
+
 export function TripSummary({
   state,
   now,
@@ -44,29 +73,10 @@ export function TripSummary({
   readonly state: GuidanceState;
   readonly now: Date;
 }): ReactNode {
-  const { t, formatClockTime, formatDistance, formatSpokenDistance, formatSpokenDuration } =
-    useFormatters();
-  const isLargeText = useIsLargeText();
+  const { t, formatClockTime, formatSpokenDuration } = useFormatters();
+  if (hasArrived(state)) return <ArrivalSummary state={state} />;
+
   const target = state.destinationName;
-
-  if (hasArrived(state)) {
-    const distanceM = state.legs.reduce((totalM, leg) => totalM + leg.lengthM, 0);
-    return (
-      <AccessibleGroup
-        label={`${target}, ${t('guidance.travelled', { distance: formatSpokenDistance(distanceM) })}`}
-        style={styles.summary}
-      >
-        <View>
-          {!isLargeText && <AppText variant="title">{target}</AppText>}
-          <AppText variant="secondary" color="textSecondary">
-            {t('guidance.travelled', { distance: formatDistance(distanceM) })}
-          </AppText>
-        </View>
-        <ProgressBar state={state} />
-      </AccessibleGroup>
-    );
-  }
-
   const arrivalTime = estimateArrivalTime(state, now);
   const time = formatClockTime(arrivalTime);
   const minutes = differenceInMinutes(arrivalTime, now, { roundingMethod: 'ceil' });

@@ -11,7 +11,7 @@ import {
   toPoint,
 } from '@ochava/contract';
 
-/** `findZonePoint` samples this many rows and columns of a zone's bounding box. */
+/** `listZonePoints` samples this many rows and columns of a zone's bounding box. */
 const SAMPLE_GRID_SIZE = 9;
 /** Covers the width of a boundary street and the error of a location fix. */
 const ZONE_EDGE_MARGIN_M = 40;
@@ -34,12 +34,14 @@ export function findZoneAt(zones: readonly ParkingZone[], point: Point): Parking
     .sort((left, right) => calculateBoundsArea(left) - calculateBoundsArea(right))[0];
 }
 
+export function calculateEdgeDistanceM({ polygon }: ParkingZone, point: Point): number {
+  return projectOntoPolyline(createPolyline([...polygon, ...polygon.slice(0, 1)]), point).offsetM;
+}
+
 /** True if `point` is near a zone's edge or a meter, so it may be paid although no zone contains it. */
 export function isNearPaidParking({ zones, meters }: ParkingResponse, point: Point): boolean {
-  const isNearEdge = ({ polygon }: ParkingZone): boolean => {
-    const edge = createPolyline([...polygon, ...polygon.slice(0, 1)]);
-    return projectOntoPolyline(edge, point).offsetM <= ZONE_EDGE_MARGIN_M;
-  };
+  const isNearEdge = (zone: ParkingZone): boolean =>
+    calculateEdgeDistanceM(zone, point) <= ZONE_EDGE_MARGIN_M;
   return (
     zones.some(isNearEdge) || findNearest(meters, point, { radiusM: METER_RANGE_M }).length > 0
   );
@@ -50,15 +52,8 @@ export function calculateZoneCenter({ polygon }: ParkingZone): Point {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
-/**
- * Returns a point near the centre of `zone` at which it applies. The centre itself can lie outside
- * a concave zone, or inside a nested zone with another rate.
- */
-export function findZonePoint(zones: readonly ParkingZone[], zone: ParkingZone): Point {
-  const center = calculateZoneCenter(zone);
-  const isInZone = (point: Point): boolean => findZoneAt(zones, point)?.id === zone.id;
-  if (isInZone(center)) return center;
-
+/** Lists grid points at which `zone` applies, nearest to its centre first. */
+export function listZonePoints(zones: readonly ParkingZone[], zone: ParkingZone): Point[] {
   const { south, west, north, east } = calculateBounds(zone.polygon.map(toPoint));
   const ratios = Array.from(
     { length: SAMPLE_GRID_SIZE },
@@ -70,6 +65,15 @@ export function findZonePoint(zones: readonly ParkingZone[], zone: ParkingZone):
       lon: west + columnRatio * (east - west),
     })),
   );
-  const { lat, lon } = findNearest(samples, center).find(isInZone) ?? center;
-  return { lat, lon };
+  return findNearest(samples, calculateZoneCenter(zone))
+    .filter((point) => findZoneAt(zones, point)?.id === zone.id)
+    .map(({ lat, lon }) => ({ lat, lon }));
+}
+
+/**
+ * Returns a point near the centre of `zone` at which it applies. The centre itself can lie outside
+ * a concave zone, or inside a nested zone with another rate.
+ */
+export function findZonePoint(zones: readonly ParkingZone[], zone: ParkingZone): Point {
+  return listZonePoints(zones, zone)[0] ?? calculateZoneCenter(zone);
 }

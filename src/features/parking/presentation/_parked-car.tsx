@@ -2,11 +2,13 @@ import { type ParkingZone, toCoordinate } from '@ochava/contract';
 import { useRouter } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { getPlaceAtQuery } from '@/core/api/place-queries';
 import { useApiQuery } from '@/core/api/use-api-query';
+import { Banner } from '@/core/components/banner';
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { MapScreen } from '@/core/components/map-screen';
@@ -24,19 +26,25 @@ import { ZoneRate } from './_zone-detail';
 interface ParkedCarViewProps {
   readonly car: ParkedCar;
   readonly zone: ParkingZone | undefined;
+  readonly isNearPaidParking: boolean;
   readonly scene: MapScene;
   readonly context: ParkingContext;
   readonly actions: ParkedCarActions;
   readonly onClose: () => void;
 }
 
-export function ParkedCarView({ scene, onClose, ...paymentProps }: ParkedCarViewProps): ReactNode {
+export function ParkedCarView({
+  isNearPaidParking,
+  scene,
+  onClose,
+  ...paymentProps
+}: ParkedCarViewProps): ReactNode {
   const { car, zone, context, actions } = paymentProps;
   const { t, formatTimestamp } = context.formatters;
   const router = useRouter();
   const address = useApiQuery((transitApi) => getPlaceAtQuery(transitApi, car)).data?.name;
   const details = [car.name ?? address, zone?.name, formatTimestamp(car.parkedAt, context.now)];
-  const destination = { lat: car.lat, lon: car.lon, name: t('parking.car.title') };
+  const destination = { lat: car.lat, lon: car.lon, name: t('parking.car.destination') };
   const marker: MapMarker = {
     id: 'car',
     coordinate: toCoordinate(car),
@@ -51,7 +59,7 @@ export function ParkedCarView({ scene, onClose, ...paymentProps }: ParkedCarView
         scene: { ...scene, markers: [marker] },
         focus: { key: 'car', coordinates: [marker.coordinate] },
       }}
-      sheetRatio={0.62}
+      sheetRatio={0.66}
       header={
         <SheetHeader
           title={t('parking.car.title')}
@@ -75,6 +83,9 @@ export function ParkedCarView({ scene, onClose, ...paymentProps }: ParkedCarView
       }
     >
       {zone && <ZoneRate zone={zone} context={context} />}
+      {!zone && isNearPaidParking && (
+        <Banner tone="warning" icon={Info} title={t('parking.nearPaidParking')} />
+      )}
       <CarPayment {...paymentProps} />
       <Button
         variant="secondary"

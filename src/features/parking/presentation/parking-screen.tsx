@@ -15,7 +15,6 @@ import { useNow } from '@/core/api/use-now';
 import { Button } from '@/core/components/button';
 import { ConnectionBanner } from '@/core/components/connection-banner';
 import { EmptyState } from '@/core/components/empty-state';
-import { LocationNotice } from '@/core/components/location-notice';
 import { MapScreen } from '@/core/components/map-screen';
 import { useAddressSearch } from '@/core/components/map-screen/address-search';
 import { MapLegend } from '@/core/components/map-screen/map-legend';
@@ -32,6 +31,7 @@ import { MeterList } from './_meter-list';
 import { ParkedCarView } from './_parked-car';
 import { PlanTripButton, ZoneDetail, ZoneHeader } from './_zone-detail';
 import { ZoneList } from './_zone-list';
+import { ZoneLocationNotice } from './_zone-location-notice';
 import { useParkingLayers } from './use-parking-layers';
 import { useParkingSelection } from './use-parking-selection';
 
@@ -59,9 +59,9 @@ export function ParkingScreen(): ReactNode {
   const { center, timeZone } = useCity();
   const now = useNow(CLOCK_INTERVAL_MS);
   const context = useMemo(() => ({ formatters, timeZone, now }), [formatters, timeZone, now]);
-  const riderLocation = useCurrentLocation().location;
+  const { location: riderLocation, isApproximate } = useCurrentLocation();
   const search = useAddressSearch();
-  const location = search.place ?? riderLocation;
+  const location = search.place ?? (isApproximate ? null : riderLocation);
   const query = useApiQuery(getParkingQuery);
   const parking = query.data ?? NO_PARKING;
   const { zones, meters } = parking;
@@ -121,6 +121,7 @@ export function ParkingScreen(): ReactNode {
       <ParkedCarView
         car={shownCar}
         zone={findZoneAt(zones, shownCar)}
+        isNearPaidParking={isNearPaidParking(parking, shownCar)}
         scene={{ polygons, points }}
         context={context}
         actions={carActions}
@@ -183,7 +184,7 @@ export function ParkingScreen(): ReactNode {
     >
       <ZoneList
         zones={zones}
-        origin={location ?? center}
+        origin={location ?? riderLocation ?? center}
         tiers={tiers}
         context={context}
         onSelect={selection.selectZone}
@@ -192,7 +193,7 @@ export function ParkingScreen(): ReactNode {
         <QueryContent query={query} isCompact>
           {() =>
             zones.length + meters.length > 0 ? (
-              !search.place && <LocationNotice deniedMessage={t('parking.locationDenied')} />
+              !search.place && <ZoneLocationNotice />
             ) : (
               <EmptyState
                 isCompact

@@ -3,11 +3,13 @@ import { useMemo } from 'react';
 
 import type { MapLegendItem } from '@/core/components/map-screen/map-legend';
 import type { MapPoint, MapPolygon } from '@/core/map/map-canvas-props';
+import { getZoomForScale } from '@/core/map/map-scale';
 import { useTheme } from '@/core/theme/theme';
 
 import { formatCurrentRate, type ParkingContext } from '../data/parking-messages';
 import { buildRateTiers, type RateTier } from '../domain/rate-tiers';
-import { findZoneAt, findZonePoint, isInsideZone } from '../domain/zone-geometry';
+import { isInsideZone } from '../domain/zone-geometry';
+import { listLabelCandidates, selectLabelPosition } from '../domain/zone-label';
 import { getRateStyle, RATE_STYLES } from './rate-styles';
 
 const METER_RADIUS = 4;
@@ -32,7 +34,7 @@ export function useParkingLayers(
   const { t, formatMoney } = context.formatters;
   const { colors } = useTheme();
   const locatedZones = useMemo(
-    () => zones.map((zone) => ({ zone, zonePoint: findZonePoint(zones, zone) })),
+    () => zones.map((zone) => ({ zone, labelCandidates: listLabelCandidates(zones, zone) })),
     [zones],
   );
 
@@ -50,17 +52,16 @@ export function useParkingLayers(
     if (meters.length > 0)
       legendItems.push({ title: t('parking.meterLegend'), color: colors.neutral, swatch: 'dot' });
 
-    const markedZones = markedPoints.map((point) => findZoneAt(zones, point));
-    const polygons = locatedZones.map(({ zone, zonePoint }): MapPolygon => {
-      const markedPoint = markedPoints.find((_, index) => markedZones[index] === zone);
+    const polygons = locatedZones.map(({ zone, labelCandidates }): MapPolygon => {
+      const position = selectLabelPosition(labelCandidates, markedPoints);
       return {
         id: zone.id,
         coordinates: zone.polygon,
         color: getColor(zone.ratePerHour),
-        label: {
+        label: position && {
           text: formatCurrentRate(zone, context),
-          coordinate: toCoordinate(markedPoint ?? zonePoint),
-          isRaised: markedPoint !== undefined,
+          coordinate: toCoordinate(position),
+          minZoom: Math.ceil(getZoomForScale(position.maxMetersPerPoint, position.lat)),
         },
       };
     });

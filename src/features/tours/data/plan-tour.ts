@@ -3,6 +3,7 @@ import { getItem } from '@ochava/engine/common/get-item.ts';
 import { err, ok, type Result } from 'neverthrow';
 
 import type { AppCore } from '@/core/app-core';
+import { planTourWay } from '@/features/guidance/data/tour-navigation';
 import type { PlanOptions, TourPlace } from '@/features/guidance/domain/guidance-state';
 
 import { buildTourItinerary } from '../domain/tour-itinerary';
@@ -63,13 +64,7 @@ export async function planTour(
   if (distanceM <= AT_PLACE_DISTANCE_M) return ok({ places, planOptions });
   if (distanceM > MAX_START_DISTANCE_M[tour.mode]) return err('tooFar');
 
-  const itineraries = await core.transitApi
-    .planTrip({ ...planOptions, origin, destination })
-    .map((response) => response.itineraries)
-    .unwrapOr([]);
-  // The planner offers only a walk for a very short ride.
-  const itinerary =
-    itineraries.find(({ legs }) => legs.some(({ mode }) => mode === tour.mode)) ?? itineraries[0];
+  const itinerary = await planTourWay(core, { ...planOptions, origin, destination });
   if (!itinerary) return err('noRouteToStart');
   return ok({ places: [{ ...getItem(places, 0), itinerary }, ...places.slice(1)], planOptions });
 }

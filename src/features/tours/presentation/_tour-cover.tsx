@@ -21,7 +21,7 @@ import Svg, {
 import { ON_CARD_COLOR } from '@/core/theme/colors';
 import { FONT_FAMILIES } from '@/core/theme/typography';
 
-import { BADGE_HEIGHT, buildCoverBadges } from '../domain/cover-badges';
+import { type BadgeSize, buildPlaceBadges } from '../domain/place-badges';
 import type { TranslatedTour } from '../domain/translated-tour';
 import type { TourGradient } from './tour-colors';
 
@@ -30,6 +30,9 @@ const HEIGHT = WIDTH / TOUR_COVER_ASPECT_RATIO;
 /** Maximum number of numbered points on a cover. More would hide the route. */
 const MAX_NUMBER_COUNT = 12;
 const START_HALO_WIDTH = 6;
+const BADGE_HEIGHT = 21;
+const CHARACTER_WIDTH = 7;
+const BADGE_PADDING = 12;
 
 type Projection = (coordinate: Coordinate) => [x: number, y: number];
 
@@ -55,6 +58,11 @@ function buildSvgPath(lines: readonly (readonly Coordinate[])[], projection: Pro
     .join('');
 }
 
+function measureBadge(label: string): BadgeSize {
+  const width = Math.max(BADGE_HEIGHT, label.length * CHARACTER_WIDTH + BADGE_PADDING);
+  return { width, height: BADGE_HEIGHT };
+}
+
 function buildRoundedRect(width: number, height: number): RectProps {
   return { x: -width / 2, y: -height / 2, width, height, rx: height / 2 };
 }
@@ -78,7 +86,7 @@ export function TourCover({ tour, gradient: [startColor, endColor] }: TourCoverP
         return { number, x, y };
       });
     return {
-      badges: buildCoverBadges(numberedPoints),
+      badges: buildPlaceBadges(numberedPoints, measureBadge),
       streetsPath: buildSvgPath(tour.route?.streets ?? [], projection),
       routePath: buildSvgPath([tour.path], projection),
     };

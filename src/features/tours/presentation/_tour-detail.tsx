@@ -17,16 +17,17 @@ import { Paragraphs } from '@/core/components/paragraphs';
 import { SectionHeading } from '@/core/components/section-heading';
 import { StopRow } from '@/core/components/stop-row';
 import { useFormatters } from '@/core/i18n/use-formatters';
-import type { MapFeatureReference, MapScene } from '@/core/map/map-canvas-props';
+import { MAP_ZOOM_LIMITS } from '@/core/map/map-camera';
+import type { MapFeatureReference, MapFocus, MapScene } from '@/core/map/map-canvas-props';
 import { getStopHref } from '@/core/navigation/hrefs';
 import { useTripOptions } from '@/core/settings/use-trip-options';
-import { ON_CARD_COLOR } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
 
 import { getTourSummary } from '../data/tour-messages';
 import type { TourPoint, TranslatedTour } from '../domain/translated-tour';
 import { PointRow } from './_point-row';
 import { TourActions } from './_tour-actions';
+import { buildPlacePoints } from './place-points';
 
 interface TourDetailProps {
   readonly tour: TranslatedTour;
@@ -41,6 +42,7 @@ export function TourDetail({ tour, color }: TourDetailProps): ReactNode {
   const findStop = useStopLookup();
   const cityLines = useApiQuery(getLinesQuery).data;
   const [selectedPoint, setSelectedPoint] = useState<TourPoint>();
+  const [sharedCircleFocus, setSharedCircleFocus] = useState<MapFocus>();
   const { walkSpeed } = useTripOptions();
   const points = tour.places;
   const hasStairs = tour.route?.legs.some(({ steps }) => steps.some((step) => step.hasStairs));
@@ -49,6 +51,7 @@ export function TourDetail({ tour, color }: TourDetailProps): ReactNode {
     () => [...new Set(tour.stopIds)].flatMap((stopId) => findStop(stopId) ?? []),
     [tour, findStop],
   );
+  const placePoints = useMemo(() => buildPlacePoints(points, color), [points, color]);
 
   const scene = useMemo<MapScene>(
     () => ({
@@ -60,17 +63,10 @@ export function TourDetail({ tour, color }: TourDetailProps): ReactNode {
           color: colors.surface,
           strokeColor: colors.primary,
         })),
-        // Later points draw on top, and the start must stay visible where places overlap.
-        ...[...points].reverse().map(({ number, coordinate }) => ({
-          id: `point ${number}`,
-          coordinate,
-          color,
-          strokeColor: ON_CARD_COLOR,
-          label: String(number),
-        })),
+        ...placePoints,
       ],
     }),
-    [tour, points, stops, color, colors],
+    [tour, placePoints, stops, color, colors],
   );
   const markers = selectedPoint && [
     {
@@ -89,14 +85,22 @@ export function TourDetail({ tour, color }: TourDetailProps): ReactNode {
   function handleFeaturePress({ id }: MapFeatureReference): void {
     const pressedStop = stops.find((stop) => id === `stop ${stop.id}`);
     if (pressedStop) router.navigate(getStopHref(pressedStop));
-    setSelectedPoint(points.find(({ number }) => id === `point ${number}`));
+    const places = placePoints.find((point) => point.id === id)?.places ?? [];
+    setSelectedPoint(places.length === 1 ? places[0] : undefined);
+    if (places.length <= 1) return;
+    setSharedCircleFocus((previous) => ({
+      // A new key moves the camera also if the same circle is pressed again.
+      key: `${previous?.key} ${id}`,
+      coordinates: places.map(({ coordinate }) => coordinate),
+      zoom: MAP_ZOOM_LIMITS.maxZoom,
+    }));
   }
 
   return (
     <MapScreen
       map={{
         scene: { ...scene, markers },
-        focus: { key: tour.id, coordinates: tour.extent },
+        focus: sharedCircleFocus ?? { key: tour.id, coordinates: tour.extent },
         onFeaturePress: handleFeaturePress,
         onMapPress: () => setSelectedPoint(undefined),
       }}

@@ -1,9 +1,10 @@
-import { buildCoverBadges } from './cover-badges';
+import { buildPlaceBadges } from './place-badges';
 
 /** Returns the labels for places that are numbered from 1 and lie at `xs` on one row. */
 function listLabels(xs: readonly number[]): string[] {
   const points = xs.map((x, index) => ({ number: index + 1, x, y: 0 }));
-  return buildCoverBadges(points).map(({ label }) => label);
+  const measureBadge = (label: string) => ({ width: 14 + 7 * label.length, height: 21 });
+  return buildPlaceBadges(points, measureBadge).map(({ label }) => label);
 }
 
 test('distant places have a badge each', () => {
