@@ -45,6 +45,15 @@ function listLaterDepartures({ stages }: Candidate, { isStepFree }: TransferTabl
     .map((date) => date.toISOString());
 }
 
+/**
+ * Returns the difference of the displayed start and end times, which omit seconds. A walk has its
+ * rounded duration instead, which does not depend on the second at which it starts.
+ */
+function getDurationMin({ stages, startMs, endMs }: Candidate): number {
+  if (stages.every(({ mode }) => mode === 'walk')) return Math.round((endMs - startMs) / 60_000);
+  return Math.floor(endMs / 60_000) - Math.floor(startMs / 60_000);
+}
+
 export function buildItinerary(
   { streetRouter, walker, tariff, transfers }: ItineraryContext,
   candidate: Candidate,
@@ -58,11 +67,7 @@ export function buildItinerary(
   );
   return {
     id: createItineraryId(legs),
-    // The duration is the difference of the displayed start and end times, which omit seconds.
-    durationMin: Math.max(
-      1,
-      Math.floor(candidate.endMs / 60_000) - Math.floor(candidate.startMs / 60_000),
-    ),
+    durationMin: Math.max(1, getDurationMin(candidate)),
     fare: calculateFare(legs, tariff),
     legs,
     hasCut: candidate.hasCut,

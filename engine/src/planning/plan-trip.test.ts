@@ -33,6 +33,14 @@ describe('an itinerary', () => {
     assert.equal(planTrip().itineraries[0].durationMin, 20);
   });
 
+  test('has the same durationMin for a walk at any second of departure', () => {
+    const durationsMin = ['08:00:00', '08:00:30', '08:00:59'].map(
+      (time) => planTrip({ modes: [], departAt: toInstant(time) }).itineraries[0].durationMin,
+    );
+
+    assert.equal(new Set(durationsMin).size, 1);
+  });
+
   test('does not start before departAt', () => {
     const [{ legs }] = planTrip({ departAt: toInstant('08:02') }).itineraries;
 

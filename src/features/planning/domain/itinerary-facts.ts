@@ -6,6 +6,7 @@ import {
   type Itinerary,
   type Leg,
 } from '@ochava/contract';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 /** A bike station's present status says nothing about a leg that starts later than this. */
 const STATION_STATUS_HORIZON_MS = 60 * 60_000;
@@ -33,8 +34,16 @@ export function countClockMinutes(start: Date | string, end: Date | string): num
   return toMinute(end) - toMinute(start);
 }
 
-export function getLegMinutes({ start, end }: Leg): number {
-  return Math.max(1, countClockMinutes(start, end));
+/**
+ * A ride on a line takes the difference of its clock times. A walk or a bike ride takes its rounded
+ * duration, which does not depend on the second at which it starts.
+ */
+export function getLegMinutes({ mode, start, end }: Leg): number {
+  const minutes =
+    mode === 'bus'
+      ? countClockMinutes(start, end)
+      : differenceInMinutes(end, start, { roundingMethod: 'round' });
+  return Math.max(1, minutes);
 }
 
 export function isStationStatusRelevant({ start }: BikeLeg, now: Date): boolean {
