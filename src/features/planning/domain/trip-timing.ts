@@ -44,6 +44,15 @@ export function findMissedArrival(
   return itineraries.length > 0 && arrivalMs > Date.parse(deadline) ? new Date(arrivalMs) : null;
 }
 
+/** Returns the last instant at which a rider can leave and catch the first vehicle without waiting. */
+function getLatestStartMs(itinerary: Itinerary): number {
+  const startMs = getItineraryTimes(itinerary).start.getTime();
+  const rideIndex = itinerary.legs.findIndex(({ mode }) => mode === 'bus');
+  const ride = itinerary.legs[rideIndex];
+  const accessLeg = itinerary.legs[rideIndex - 1];
+  return ride && accessLeg ? startMs + Date.parse(ride.start) - Date.parse(accessLeg.end) : startMs;
+}
+
 /**
  * Returns the times that "Earlier" and "Later" request. Each steps past one itinerary only, so that
  * no departure of a frequent line is skipped.
@@ -55,11 +64,11 @@ export function getAdjacentTimes(
   itineraries: readonly Itinerary[],
 ): { readonly earlier: ChosenTime; readonly later: ChosenTime } {
   const scheduled = itineraries.filter(hasVehicle);
-  const times = (scheduled.length > 0 ? scheduled : itineraries).map(getItineraryTimes);
+  const candidates = scheduled.length > 0 ? scheduled : itineraries;
   const stepMs = scheduled.length > 0 ? millisecondsInMinute : UNSCHEDULED_STEP_MS;
   const selectBest = time.kind === 'arriveBy' ? Math.max : Math.min;
-  const startMs = selectBest(...times.map(({ start }) => start.getTime()));
-  const endMs = selectBest(...times.map(({ end }) => end.getTime()));
+  const startMs = selectBest(...candidates.map(getLatestStartMs));
+  const endMs = selectBest(...candidates.map(getItineraryTimes).map(({ end }) => end.getTime()));
   return {
     earlier: { kind: 'arriveBy', instant: new Date(endMs - stepMs).toISOString() },
     later: { kind: 'departAt', instant: new Date(startMs + stepMs).toISOString() },
