@@ -21,6 +21,12 @@ test('several coordinates fill the space above the sheet, with a margin', () => 
   expect([getScreenY(NORTH, camera), getScreenY(SOUTH, camera)]).toEqual([136, 364]);
 });
 
+test('content stays centred in a strip that is lower than the minimum fit height', () => {
+  const camera = fitCamera({ coordinates: [NORTH, SOUTH] }, { ...VIEWPORT, bottom: 624 });
+
+  expect([getScreenY(NORTH, camera), getScreenY(SOUTH, camera)]).toEqual([126, 194]);
+});
+
 test('close coordinates are fitted at no more than the given zoom', () => {
   expect(fitCamera({ coordinates: [NORTH, [-32.90001, -60.65]], zoom: 16 }, VIEWPORT).zoom).toBe(
     16,

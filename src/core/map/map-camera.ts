@@ -17,10 +17,12 @@ const DEFAULT_ZOOM = 15.5;
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 /** Keeps a marker at the edge of the fitted content fully visible. */
 const FIT_MARGIN = 36;
+/** The same for a marker with a label, such as a line's name. */
+const FIT_SIDE_MARGIN = 56;
 /**
  * Minimum height into which content is fitted, even if the sheet leaves less of the map visible.
  */
-const MIN_VISIBLE_HEIGHT = 160;
+const MIN_FIT_HEIGHT = 140;
 
 /**
  * A camera position. `center` is the centre of the whole view, including the parts that the header
@@ -51,18 +53,18 @@ export function fitCamera(focus: Omit<MapFocus, 'key'>, viewport: MapViewport): 
   const northWest = projectToMercator({ lat: north, lon: west });
   const southEast = projectToMercator({ lat: south, lon: east });
   const { width, height, top, bottom } = viewport;
-  const visibleHeight = Math.max(height - top - bottom, Math.min(height, MIN_VISIBLE_HEIGHT));
+  const fitHeight = Math.max(height - top - bottom, Math.min(height, MIN_FIT_HEIGHT));
 
   const worldSize = Math.min(
-    Math.max(1, width - 2 * FIT_MARGIN) / (southEast.x - northWest.x),
-    Math.max(1, visibleHeight - 2 * FIT_MARGIN) / (southEast.y - northWest.y),
+    Math.max(1, width - 2 * FIT_SIDE_MARGIN) / (southEast.x - northWest.x),
+    Math.max(1, fitHeight - 2 * FIT_MARGIN) / (southEast.y - northWest.y),
   );
   const fittingZoom = Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0);
   const zoom = Math.max(MAP_ZOOM_LIMITS.minZoom, Math.min(focus.zoom ?? DEFAULT_ZOOM, fittingZoom));
 
   const middle = { x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 };
   const center = toCoordinate(unprojectFromMercator(middle));
-  return { center: shiftSouth({ center, zoom }, (height - visibleHeight) / 2 - top), zoom };
+  return { center: shiftSouth({ center, zoom }, (bottom - top) / 2), zoom };
 }
 
 export function getVisibleCenter(camera: MapCamera, { top, bottom }: MapPadding): Coordinate {

@@ -209,8 +209,9 @@ const styles = StyleSheet.create({
   actions: { width: ICON_BUTTON_SIZE, gap: SPACING.sm, pointerEvents: 'box-none' },
   legendRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
+    // A credit that does not fit moves above the legend, which stays inside the camera's padding.
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-start',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
