@@ -50,13 +50,12 @@ export function OfferSummary({
         .join(', ')}
       style={styles.summary}
     >
-      <AppText variant="title">
-        {time}
-        <AppText
-          variant="secondary"
-          color="textSecondary"
-        >{` ${t('guidance.offer.arrival')}`}</AppText>
-      </AppText>
+      <View style={styles.arrival}>
+        <AppText variant="title">{time}</AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {t('guidance.offer.arrival')}
+        </AppText>
+      </View>
       <AppText variant="secondary" weight="semibold" color="warning">
         {formatDelay(formatDuration)}
       </AppText>
@@ -126,6 +125,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
     paddingVertical: SPACING.xs,
+  },
+  arrival: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    maxWidth: '100%',
+    columnGap: SPACING.xs,
   },
   legs: { paddingHorizontal: SPACING.md, borderRadius: RADII.banner },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -5,10 +5,12 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useNow } from '@/core/api/use-now';
+import { Banner } from '@/core/components/banner';
 import { EmptyState } from '@/core/components/empty-state';
 import { MapScreen } from '@/core/components/map-screen';
 import { Screen } from '@/core/components/screen';
 import { useDisplayMetrics, useIsLargeText } from '@/core/device/display-metrics';
+import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 
 import { useGuidanceService } from '../data/guidance-service';
@@ -16,13 +18,13 @@ import { getDeviation, type GuidanceState, hasArrived } from '../domain/guidance
 import { AlarmToggles } from './_alarm-toggles';
 import { BikeTime } from './_bike-time';
 import { GuidanceControls } from './_guidance-controls';
-import { GuidanceNotices } from './_guidance-notices';
 import { InstructionCard } from './_instruction-card';
 import { MapButtons } from './_map-buttons';
 import { OfferDetails, OfferSummary } from './_route-offer';
 import { TourPlaceCard } from './_tour-place';
 import { TripSummary } from './_trip-summary';
 import { useGuidanceMap } from './use-guidance-map';
+import { useGuidanceNotices } from './use-guidance-notices';
 import { useKeepAwakeWhileFocused } from './use-keep-awake-while-focused';
 
 /** Height reserved above the sheet for the instruction card, the route and the map buttons. */
@@ -34,6 +36,8 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
   const now = useNow();
   const { height: windowHeight } = useDisplayMetrics();
   const { map, recenterMap } = useGuidanceMap(state);
+  const notices = useGuidanceNotices(state);
+  const { permission } = useCurrentLocation();
   const isRunning = !hasArrived(state);
   useKeepAwakeWhileFocused(isRunning);
   // With large text, a floating card would leave no room for the sheet, so it scrolls inside it.
@@ -47,7 +51,8 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
     <TripSummary state={state} now={now} />
   );
   // Only the top of that sheet is visible, so a warning precedes the instruction that it affects.
-  const isCardFirst = !isRunning || (state.disruptions.length === 0 && !state.isLocationUncertain);
+  const isPositionKnown = !state.isLocationUncertain && permission !== 'denied';
+  const isCardFirst = !isRunning || (state.disruptions.length === 0 && isPositionKnown);
   const cardAfterWarning = isCardInSheet && !isCardFirst && instructionCard;
   const controls = <GuidanceControls isRunning={isRunning} hasOffer={offer !== null} />;
 
@@ -56,12 +61,16 @@ function RunningGuidance({ state }: { readonly state: GuidanceState }): ReactNod
       map={map}
       sheetRatio={Math.max(MIN_SHEET_HEIGHT, windowHeight - HEIGHT_ABOVE_SHEET) / windowHeight}
       sheetKey={`${isRunning} ${getDeviation(state)} ${state.disruptions.length} ${offer?.itineraryId}`}
+      // The card alone fills a resting sheet.
+      isExpanded={isCardInSheet && (notices.length > 0 || offer !== null)}
       topBar={isCardInSheet ? mapButtons : instructionCard}
       legend={!isCardInSheet && mapButtons}
       header={isCardInSheet ? isCardFirst && instructionCard : tripSummary}
       footer={controls}
     >
-      {isRunning && <GuidanceNotices state={state} />}
+      {notices.map(({ id, ...bannerProps }) => (
+        <Banner key={id} {...bannerProps} />
+      ))}
       {!offer && cardAfterWarning}
       {isCardInSheet && tripSummary}
       {offer && <OfferDetails state={state} offer={offer} />}
