@@ -109,6 +109,12 @@ captureState('bikes-station-stale', async ({ page }) => {
   await expect(page.getByText(/may have changed|pueden haber cambiado/)).toBeVisible();
 });
 
+captureState('bikes-station-stale-alternative', async ({ page }) => {
+  await makeStationsStale(page);
+  await page.goto(`/bikes?stationId=${STATION_IDS.empty}`);
+  await page.getByText(/Nearest:|más cercana:/i).scrollIntoViewIfNeeded();
+});
+
 captureState('bikes-station-link-failed', async ({ page }) => {
   await overrideStationFields(page, { unlockUrls: { web: 'https://' } });
   await page.goto(`/bikes?stationId=${STATION_IDS.usable}`);

@@ -1,16 +1,24 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../device/display-metrics';
 import { useTheme } from '../theme/theme';
-import { RADII, SHADOWS, SPACING } from '../theme/tokens';
+import { ICON_SIZES, RADII, SHADOWS, SPACING } from '../theme/tokens';
 import { AppText } from './app-text';
 import { Touchable } from './touchable';
+
+interface SegmentOption<Value> {
+  readonly value: Value;
+  readonly title: string;
+  /** Replaces `title` in a floating control when text is large. */
+  readonly icon?: LucideIcon;
+}
 
 interface SegmentedControlProps<Value> {
   /** Names the group for a screen reader. */
   readonly label: string;
-  readonly options: readonly { readonly value: Value; readonly title: string }[];
+  readonly options: readonly SegmentOption<Value>[];
   readonly value: Value;
   readonly onChange: (value: Value) => void;
   /**
@@ -28,7 +36,8 @@ export function SegmentedControl<Value extends string | number>({
   isFloating = false,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText && !isFloating;
   const trackStyle = isFloating
     ? { backgroundColor: colors.surface, boxShadow: SHADOWS.floating }
     : { backgroundColor: colors.neutralTint };
@@ -41,6 +50,8 @@ export function SegmentedControl<Value extends string | number>({
     >
       {options.map((option) => {
         const isSelected = option.value === value;
+        const color = isSelected ? 'surface' : 'text';
+        const Icon = isLargeText && isFloating && option.icon;
         return (
           <Touchable
             key={option.value}
@@ -55,14 +66,13 @@ export function SegmentedControl<Value extends string | number>({
               isSelected && { backgroundColor: colors.text },
             ]}
           >
-            <AppText
-              variant="secondary"
-              weight="semibold"
-              align="center"
-              color={isSelected ? 'surface' : 'text'}
-            >
-              {option.title}
-            </AppText>
+            {Icon ? (
+              <Icon size={ICON_SIZES.large} color={colors[color]} />
+            ) : (
+              <AppText variant="secondary" weight="semibold" align="center" color={color}>
+                {option.title}
+              </AppText>
+            )}
           </Touchable>
         );
       })}

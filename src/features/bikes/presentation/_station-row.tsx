@@ -105,7 +105,9 @@ export function StationRow({
       onPress={onPress}
     >
       {closure !== null && <Tag icon={Ban} tone="danger" text={closure} />}
-      {electricCount !== null && <Tag icon={Zap} tone="bike" text={electricCount} />}
+      {electricCount !== null && !isLargeText && (
+        <Tag icon={Zap} tone="bike" text={electricCount} />
+      )}
       {age !== null && <Tag icon={Clock} tone="warning" text={age} />}
     </ListRow>
   );

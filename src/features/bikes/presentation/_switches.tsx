@@ -1,8 +1,10 @@
+import Bike from 'lucide-react-native/icons/bike';
 import Layers from 'lucide-react-native/icons/layers';
 import RouteOff from 'lucide-react-native/icons/route-off';
+import SquareParking from 'lucide-react-native/icons/square-parking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/core/components/chip';
@@ -16,18 +18,24 @@ import type { StationResource } from '../domain/station-availability';
 import type { BikeListState } from './use-bike-list';
 
 const RESOURCES: readonly StationResource[] = ['bikes', 'docks'];
+const RESOURCE_ICONS = { bikes: Bike, docks: SquareParking };
 const LIST_NAMES: readonly BikeListName[] = ['stations', 'paths'];
 
 interface ResourceSwitchProps {
   readonly value: StationResource;
   readonly onChange: (resource: StationResource) => void;
-  readonly isFloating: boolean;
 }
 
 export function ResourceSwitch(props: ResourceSwitchProps): ReactNode {
   const { t } = useTranslation();
-  const options = RESOURCES.map((value) => ({ value, title: t(`bikes.resources.${value}`) }));
-  return <SegmentedControl label={t('bikes.resourceSwitch')} options={options} {...props} />;
+  const options = RESOURCES.map((value) => ({
+    value,
+    title: t(`bikes.resources.${value}`),
+    icon: RESOURCE_ICONS[value],
+  }));
+  return (
+    <SegmentedControl label={t('bikes.resourceSwitch')} options={options} isFloating {...props} />
+  );
 }
 
 /**
@@ -52,6 +60,20 @@ export function ListSwitch({ list }: { readonly list: BikeListState }): ReactNod
   );
 }
 
+/** Keeps the switch on one row when large text makes it wider than the sheet. */
+export function ScrollableListSwitch({ list }: { readonly list: BikeListState }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      <ListSwitch list={list} />
+    </ScrollView>
+  );
+}
+
 export function PathLayerSwitch(): ReactNode {
   const { t } = useTranslation();
   const bikeStore = useBikeStore();
@@ -68,5 +90,7 @@ export function PathLayerSwitch(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  chips: { flexDirection: 'row', gap: SPACING.sm },
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  scrollContent: { paddingHorizontal: SPACING.lg },
 });

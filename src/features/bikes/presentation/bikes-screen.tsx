@@ -19,7 +19,7 @@ import { ListStatus } from './_list-status';
 import { PathAction, PathDetail, PathHeader } from './_path-detail';
 import { PathLegend } from './_path-legend';
 import { StationActions, StationDetail, StationHeader } from './_station-detail';
-import { ListSwitch, PathLayerSwitch, ResourceSwitch } from './_switches';
+import { PathLayerSwitch, ResourceSwitch, ScrollableListSwitch } from './_switches';
 import { findFeature, getBikeFocus, useBikeScene } from './bike-map';
 import { useBikeList } from './use-bike-list';
 import { useBikeNetwork } from './use-bike-network';
@@ -59,17 +59,15 @@ export function BikesScreen(): ReactNode {
     onMapPress: closeSelection,
     onCameraIdle: (center) => setMapCenter(toPoint(center)),
   };
-  const resourceSwitch = network.stations.length > 0 && (
-    <ResourceSwitch value={resource} onChange={setResource} isFloating={!isLargeText} />
-  );
   const hasRoomForLegend =
     !isLargeText && (!station || windowHeight >= MIN_WINDOW_HEIGHT_FOR_LEGEND);
-  // Large text leaves little of the map visible, so the switches move into the list.
   const mapScreenProps = {
     map,
     onBack,
     sheetRatio: onBack ? DETAIL_SHEET_RATIO : LIST_SHEET_RATIO,
-    topControl: !isLargeText && resourceSwitch,
+    topControl: network.stations.length > 0 && (
+      <ResourceSwitch value={resource} onChange={setResource} />
+    ),
     actions: network.paths.length > 0 && <PathLayerSwitch />,
     legend: isPathLayerVisible && hasRoomForLegend && <PathLegend paths={network.paths} />,
   };
@@ -109,9 +107,9 @@ export function BikesScreen(): ReactNode {
     <MapScreen
       {...mapScreenProps}
       isScrollable={false}
-      // With large text, the switches alone fill a resting sheet.
+      // With large text, the header and the list switch fill a resting sheet, so they scroll with the rows.
       isExpanded={list.isSearching || isLargeText}
-      header={<ListHeader list={list} />}
+      header={!isLargeText && <ListHeader list={list} />}
     >
       <BikeList
         contentKey={`${list.listName} ${list.searchText}`}
@@ -121,10 +119,11 @@ export function BikesScreen(): ReactNode {
         hasDistance={riderLocation !== null}
         onSelect={selectFeature}
       >
+        {isLargeText && <ListHeader list={list} />}
         {isLargeText && !list.isSearching && (
           <>
-            <ListSwitch list={list} />
-            {list.listName === 'stations' ? resourceSwitch : <PathLegend paths={network.paths} />}
+            <ScrollableListSwitch list={list} />
+            {list.listName === 'paths' && <PathLegend paths={network.paths} />}
           </>
         )}
         <QueryContent<unknown>
