@@ -1,5 +1,6 @@
 export const timetable = {
   title: 'Timetable',
+  lineTitle: 'Timetable {{line}}',
   openLine: 'Timetable of line {{line}}',
   fromStop: 'From {{name}}',
   line: 'Line',

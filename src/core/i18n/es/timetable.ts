@@ -2,6 +2,7 @@ import type { timetable as english } from '../en/timetable';
 
 export const timetable: typeof english = {
   title: 'Horarios',
+  lineTitle: 'Horarios {{line}}',
   openLine: 'Horarios de la línea {{line}}',
   fromStop: 'Desde {{name}}',
   line: 'Línea',

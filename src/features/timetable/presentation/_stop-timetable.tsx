@@ -13,6 +13,7 @@ import { EmptyState } from '@/core/components/empty-state';
 import { LineStarButton } from '@/core/components/line-star-button';
 import { QueryContent } from '@/core/components/query-content';
 import { Screen } from '@/core/components/screen';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { SPACING } from '@/core/theme/tokens';
 import { useStarredLines } from '@/features/arrivals/data/use-starred-lines';
 
@@ -50,6 +51,7 @@ function findSelectedGroup(
 /** The route parameters `lineId`, `headsign` and `direction` preselect the line. */
 export function StopTimetable({ stop }: { readonly stop: Stop }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const now = useNow(15_000);
   const [selection, setSelection] = useState<LineSelection>(useLocalSearchParams());
   const [selectedDate, setSelectedDate] = useState<string>();
@@ -71,6 +73,7 @@ export function StopTimetable({ stop }: { readonly stop: Stop }): ReactNode {
     : (groups.find(({ line }) => isLineStarred(line)) ?? groups[0]);
   const lineId = selection.lineId ?? group?.line.id;
   const cityLine = useApiQuery(getLinesQuery).data?.find(({ id }) => id === lineId);
+  const selectedLine = group?.line ?? cityLine;
 
   function selectGroup({ line, headsign, directionId }: LineDepartures): void {
     setSelection({ lineId: line.id, headsign, direction: String(directionId) });
@@ -86,7 +89,7 @@ export function StopTimetable({ stop }: { readonly stop: Stop }): ReactNode {
     <View style={styles.header}>
       <LineSelector
         stop={stop}
-        line={group?.line ?? cityLine}
+        line={selectedLine}
         headsign={group?.headsign ?? selection.headsign}
         groups={groups}
         onSelect={selectGroup}
@@ -99,7 +102,12 @@ export function StopTimetable({ stop }: { readonly stop: Stop }): ReactNode {
 
   return (
     <Screen
-      title={t('timetable.title')}
+      // With large text, the header scrolls out of view, so the title names the line.
+      title={
+        isLargeText && selectedLine
+          ? t('timetable.lineTitle', { line: selectedLine.shortName })
+          : t('timetable.title')
+      }
       isScrollable={false}
       actions={
         cityLine && (
