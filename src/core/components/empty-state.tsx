@@ -37,9 +37,11 @@ export function EmptyState({
   const isLargeText = useIsLargeText();
   const isWindowShort = useDisplayMetrics().height < MIN_WINDOW_HEIGHT_FOR_FULL_ILLUSTRATION;
   const isSmall = isCompact || isLargeText;
+  // A resting sheet in a short window has no room for both the illustration and the action.
+  const hasIllustration = !isLargeText && !(isCompact && isWindowShort && action);
   return (
     <View style={[styles.container, !isCompact && styles.fullScreen]}>
-      {!isLargeText && (
+      {hasIllustration && (
         <Illustration icon={icon} tone={tone} height={isCompact || isWindowShort ? 84 : 168} />
       )}
       <AppText
