@@ -25,6 +25,7 @@ export const transit = {
     accessible: 'Accessible vehicle',
     inaccessible: 'Vehicle not accessible',
   },
+  shortVehicleAccess: { accessible: 'Accessible', inaccessible: 'Not accessible' },
   vehicles: {
     bus: 'bus',
     trolleybus: 'trolleybus',
