@@ -95,6 +95,19 @@ captureState('alerts-recurring-stop-closure', async ({ page, admin, apiBaseUrl, 
   ).toBeVisible();
 });
 
+captureState('alerts-link-failed', async ({ page, admin, apiBaseUrl, selectText }) => {
+  const alert = { ...(await findSeededAlert(admin.editor, 'cut')), url: 'https://example.com' };
+  await page.route(`${apiBaseUrl}/alerts`, (route) => route.fulfill({ json: { alerts: [alert] } }));
+  await page.addInitScript(() => {
+    window.open = () => {
+      throw new Error('window.open is unavailable');
+    };
+  });
+  await page.goto(`/alerts/${alert.id}`);
+  await page.getByRole('button', { name: /^(More information|Más información)/ }).click();
+  await expect(page.getByText(selectText('didn’t open', 'No se pudo abrir'))).toBeVisible();
+});
+
 captureState('alerts-ended', async ({ page, selectText }) => {
   await page.goto('/alerts/unknown');
   await expect(

@@ -74,6 +74,7 @@ export const alerts = {
     useUnnumberedStop: 'Use this stop',
     useStop: 'Use stop {{code}}',
     useTemporaryStop: 'Use this temporary stop',
+    walkToStop: 'Walk to stop',
     walkToNamedStop: 'Walk to {{name}}',
     moreInformation: 'More information',
     moreInformationHint: 'Opens {{host}} in your browser',

@@ -14,6 +14,7 @@ import { ConnectionBanner, type RefreshableQuery } from '@/core/components/conne
 import { DividedRows } from '@/core/components/divider';
 import { MapScreen } from '@/core/components/map-screen';
 import { RouteLegend } from '@/core/components/map-screen/route-legend';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import type { MapFeatureReference } from '@/core/map/map-canvas-props';
 import { getPlanHref, getStopHref } from '@/core/navigation/hrefs';
@@ -35,6 +36,7 @@ const SHEET_RATIO = 0.58;
 function MainAction({ alert }: { readonly alert: Alert }): ReactNode {
   const { t } = useFormatters();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const destination = findOnlyReplacement(alert);
   if (!destination) {
     return (
@@ -45,10 +47,12 @@ function MainAction({ alert }: { readonly alert: Alert }): ReactNode {
       />
     );
   }
+  const label = t('alerts.detail.walkToNamedStop', { name: destination.name });
   return (
     <Button
       icon={Footprints}
-      title={t('alerts.detail.walkToNamedStop', { name: destination.name })}
+      title={isLargeText ? t('alerts.detail.walkToStop') : label}
+      label={label}
       onPress={() => router.navigate(getPlanHref({ destination, mode: 'walk' }))}
     />
   );
