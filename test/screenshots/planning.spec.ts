@@ -70,7 +70,7 @@ captureState('plan-map-point', async ({ page, selectText }) => {
 
 captureState('plan-time', async ({ page, selectText }) => {
   await page.goto('/plan');
-  await page.getByText(selectText('Leave now', 'Salir ahora')).click();
+  await page.getByText(selectText('Leave now', 'Ahora')).click();
   await expect(page.getByRole('dialog')).toBeVisible();
 });
 
@@ -101,6 +101,18 @@ captureState('plan-results-cut', async ({ page, apiBaseUrl }) => {
   await planTrip(page, '/plan?mode=bus');
   await page
     .getByRole('button', { name: /^(Line|La línea) \w+ (is cut|está cortada)/ })
+    .scrollIntoViewIfNeeded();
+});
+
+captureState('plan-results-departed', async ({ page, apiBaseUrl }) => {
+  await page.route('**/city/bundle', (route) => route.abort());
+  await planTrip(page, '/plan?mode=bus');
+  await expect(page.getByRole('button', BUS_ITINERARY).first()).toBeAttached();
+  await page.route(`${apiBaseUrl}/**`, (route) => route.abort());
+  await page.clock.setSystemTime(Date.now() + 20 * 60_000);
+  await page
+    .getByText(/was due at|estaba previst|debía/)
+    .first()
     .scrollIntoViewIfNeeded();
 });
 

@@ -25,6 +25,7 @@ export const planning = {
     title: 'When do you travel?',
     hint: 'Changes the departure or arrival time',
     now: 'Leave now',
+    nowChip: 'Leave now',
     departAt: 'Depart {{time}}',
     arriveBy: 'Arrive by {{time}}',
     kinds: { departAt: 'Depart at', arriveBy: 'Arrive by' },

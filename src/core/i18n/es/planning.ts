@@ -32,6 +32,7 @@ export const planning: typeof english = {
     title: '¿Cuándo viajas?',
     hint: 'Cambia la hora de salida o de llegada',
     now: 'Salir ahora',
+    nowChip: 'Ahora',
     departAt: 'Salida: {{time}}',
     arriveBy: 'Llegada: {{time}}',
     kinds: { departAt: 'Salir a las', arriveBy: 'Llegar a las' },

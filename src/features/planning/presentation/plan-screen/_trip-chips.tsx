@@ -45,7 +45,8 @@ export function TripChips({ form }: { readonly form: TripForm }): ReactNode {
       <Chip
         {...(timeText !== null && HIGHLIGHT_PROPS)}
         icon={Clock}
-        title={timeText ?? t('planning.time.now')}
+        title={timeText ?? t('planning.time.nowChip')}
+        label={timeText ?? t('planning.time.now')}
         hint={t('planning.time.hint')}
         onPress={() => setOpenDialog('time')}
       />
