@@ -37,7 +37,7 @@ describe('the list of alerts', () => {
     await renderApp('/alerts', createServices(buildAlerts));
 
     expect(listCardLabels()).toEqual([
-      'Detour, Lines 107 and 120. Roadworks on Central Avenue. From Today 8:41 until Friday 9:41. 1 stop is not served',
+      'Detour, Lines 107 and 120. Roadworks on Central Avenue. From today 8:41 until Friday 9:41. 1 stop is not served',
     ]);
   });
 

@@ -18,17 +18,24 @@ const singularHourProcessor: PostProcessorModule = {
   process: (message) => message.replace(/\b([Ll]a)s(?= 1:\d\d)/g, '$1'),
 };
 
+/** A name that ends with a period, such as "Ochava S.E.", also ends its sentence. */
+const singlePeriodProcessor: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'singlePeriod',
+  process: (message) => message.replace(/([^.])\.\.(?=\s|$)/g, '$1.'),
+};
+
 /** @param spanishRegion - The ISO 3166-1 code of the region whose Spanish the rider reads. */
 export function createI18n(language: Language = 'en', spanishRegion?: string | null): I18n {
   const regionalMessages =
     spanishRegion === 'AR' ? convertToArgentineSpanish(spanishMessages) : spanishMessages;
-  const i18n = createInstance().use(singularHourProcessor);
+  const i18n = createInstance().use(singularHourProcessor).use(singlePeriodProcessor);
   void i18n.init({
     lng: language,
     fallbackLng: 'en',
     resources: { en: { translation: englishMessages }, es: { translation: regionalMessages } },
     interpolation: { escapeValue: false },
-    postProcess: singularHourProcessor.name,
+    postProcess: [singularHourProcessor.name, singlePeriodProcessor.name],
   });
   return i18n;
 }

@@ -27,6 +27,15 @@ test.each([
 });
 
 test.each([
+  ['2026-03-04T21:00:00Z', 'las 18:00'],
+  ['2026-03-05T04:05:00Z', 'mañana a la 1:05'],
+  ['2026-03-06T21:00:00Z', 'el viernes a las 18:00'],
+  ['2026-03-11T15:00:00Z', 'el 11 de marzo a las 12:00'],
+])('%s follows a Spanish preposition as "%s"', (instant, expectedText) => {
+  expect(createSpanish().formatTimeInSentence(instant, WEDNESDAY_NOON)).toBe(expectedText);
+});
+
+test.each([
   [8450, '$8,450'],
   [24.5, '$24.50'],
   [-1.5, '-$1.50'],

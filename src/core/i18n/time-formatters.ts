@@ -13,12 +13,16 @@ export interface TimeFormatters {
   readonly formatDate: (instant: Instant) => string;
   /** "Yesterday", "Today", "Tomorrow", "Friday" within the coming week, otherwise "January 9". */
   readonly formatDay: (instant: Instant, now: Date) => string;
-  /** The same without capitalization, as in "yesterday". */
+  /** The same after a preposition, as in "yesterday" or the Spanish "el viernes". */
   readonly formatDayInSentence: (instant: Instant, now: Date) => string;
   /** "Friday 18:00" */
   readonly formatDayAndTime: (instant: Instant, now: Date) => string;
-  /** "9:05" today, otherwise "yesterday 9:05" or "Friday 9:05", for use inside a sentence. */
+  /** The same after "from" or "until", as in the Spanish "el viernes a las 18:00". */
+  readonly formatDayAndTimeInSentence: (instant: Instant, now: Date) => string;
+  /** "9:05" today, otherwise "yesterday 9:05" or "Friday 9:05", for use after a label. */
   readonly formatTimestamp: (instant: Instant, now: Date) => string;
+  /** The same after "from" or "until", as in the Spanish "las 9:05". */
+  readonly formatTimeInSentence: (instant: Instant, now: Date) => string;
 }
 
 export function capitalizeText(text: string): string {
@@ -56,6 +60,18 @@ export function createTimeFormatters(t: TFunction, timeZone: string): TimeFormat
       : t('units.fullDate', fields);
   }
 
+  function formatDayInSentence(instant: Instant, now: Date): string {
+    const day = formatRelativeDay(instant, now);
+    const isAdverb = Math.abs(getDayOffset(new Date(instant), now, timeZone)) <= 1;
+    return isAdverb ? day : t('units.inSentence.date', { date: day });
+  }
+
+  const formatDayAndTimeInSentence = (instant: Instant, now: Date): string =>
+    t('units.inSentence.dayAndTime', {
+      day: formatDayInSentence(instant, now),
+      time: formatClockTime(instant),
+    });
+
   const formatRelativeDayAndTime = (instant: Instant, now: Date): string =>
     `${formatRelativeDay(instant, now)} ${formatClockTime(instant)}`;
 
@@ -63,11 +79,16 @@ export function createTimeFormatters(t: TFunction, timeZone: string): TimeFormat
     formatClockTime,
     formatDate: (instant) => t('units.fullDate', getDateFields(instant)),
     formatDay: (instant, now) => capitalizeText(formatRelativeDay(instant, now)),
-    formatDayInSentence: formatRelativeDay,
+    formatDayInSentence,
+    formatDayAndTimeInSentence,
     formatDayAndTime: (instant, now) => capitalizeText(formatRelativeDayAndTime(instant, now)),
     formatTimestamp: (instant, now) =>
       getDayOffset(new Date(instant), now, timeZone) === 0
         ? formatClockTime(instant)
         : formatRelativeDayAndTime(instant, now),
+    formatTimeInSentence: (instant, now) =>
+      getDayOffset(new Date(instant), now, timeZone) === 0
+        ? t('units.inSentence.time', { time: formatClockTime(instant) })
+        : formatDayAndTimeInSentence(instant, now),
   };
 }

@@ -35,21 +35,30 @@ export interface PeriodOptions {
  * omitted.
  */
 export function describeOccurrence(
-  { t, formatDay, formatClockTime, formatDayAndTime, formatTimestamp }: Formatters,
+  formatters: Formatters,
   { start, end }: AlertOccurrence,
   { now, style = 'short' }: PeriodOptions,
 ): string {
+  const { t, formatDay, formatClockTime, formatDayAndTime, formatTimeInSentence } = formatters;
   if (!end) {
     // A feed's alert without a start has the Unix epoch as its start.
     if (start.getTime() === 0) return t('alerts.period.untilFurtherNotice');
-    const time = formatTimestamp(start, now);
+    const time = formatTimeInSentence(start, now);
     return start > now ? t('alerts.period.from', { time }) : t('alerts.period.since', { time });
   }
   if (now.getTime() - start.getTime() > millisecondsInWeek) {
-    return t('alerts.period.until', { time: formatTimestamp(end, now) });
+    return t('alerts.period.until', { time: formatTimeInSentence(end, now) });
   }
   const isOneDay = formatDay(start, now) === formatDay(end, now);
-  return t(`alerts.period.${style}Range`, {
+  if (style === 'spoken') {
+    return t('alerts.period.spokenRange', {
+      start: formatters.formatDayAndTimeInSentence(start, now),
+      end: isOneDay
+        ? formatTimeInSentence(end, start)
+        : formatters.formatDayAndTimeInSentence(end, now),
+    });
+  }
+  return t('alerts.period.shortRange', {
     start: formatDayAndTime(start, now),
     end: isOneDay ? formatClockTime(end) : formatDayAndTime(end, now),
   });

@@ -38,4 +38,6 @@ export const units = {
   ],
   monthAndDay: '{{month}} {{day}}',
   fullDate: '{{month}} {{day}}, {{year}}',
+  // The forms that follow "from" or "until".
+  inSentence: { date: '{{date}}', time: '{{time}}', dayAndTime: '{{day}} {{time}}' },
 };

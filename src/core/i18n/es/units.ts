@@ -39,4 +39,5 @@ export const units: typeof english = {
   ],
   monthAndDay: '{{day}} de {{month}}',
   fullDate: '{{day}} de {{month}} de {{year}}',
+  inSentence: { date: 'el {{date}}', time: 'las {{time}}', dayAndTime: '{{day}} a las {{time}}' },
 };

@@ -10,14 +10,16 @@ import { getAlertHref } from '@/core/navigation/hrefs';
 import type { LegAlert } from '../domain/itinerary-facts';
 
 export function LegAlertBanner({ alert, lineName, end }: LegAlert): ReactNode {
-  const { t, formatTimestamp } = useFormatters();
+  const { t, formatTimeInSentence } = useFormatters();
   const router = useRouter();
   const now = useNow(60_000);
   return (
     <Banner
       {...ALERT_KIND_STYLES[alert.kind]}
       title={t(`planning.alerts.${alert.kind}`, { line: lineName })}
-      suffix={end ? t('planning.alerts.until', { time: formatTimestamp(end, now) }) : undefined}
+      suffix={
+        end ? t('planning.alerts.until', { time: formatTimeInSentence(end, now) }) : undefined
+      }
       onPress={() => router.navigate(getAlertHref(alert.id))}
     />
   );
