@@ -105,13 +105,14 @@ captureState('plan-results-cut', async ({ page, apiBaseUrl }) => {
 });
 
 captureState('plan-results-departed', async ({ page, apiBaseUrl }) => {
+  await page.clock.install();
   await page.route('**/city/bundle', (route) => route.abort());
   await planTrip(page, '/plan?mode=bus');
   await expect(page.getByRole('button', BUS_ITINERARY).first()).toBeAttached();
   await page.route(`${apiBaseUrl}/**`, (route) => route.abort());
   await page.clock.setSystemTime(Date.now() + 20 * 60_000);
   await page
-    .getByText(/was due at|estaba previst|debía/)
+    .getByText(/was due at|debía pasar/)
     .first()
     .scrollIntoViewIfNeeded();
 });
