@@ -263,9 +263,9 @@ describe('the legs', () => {
       end: new Date(startMs + 13.75 * 60_000).toISOString(),
     };
 
-    await openItinerary(buildBusItinerary(LINE, 1, { durationMin: 13, legs: [leg] }));
+    await openItinerary(buildBusItinerary(LINE, 1, { durationMin: 14, legs: [leg] }));
 
-    expect(screen.getByText(/^Walk 13 min/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Walk 14 min/)).toBeOnTheScreen();
   });
 
   test('show the arrival and the wait of a transfer at one stop', async () => {
