@@ -3,10 +3,20 @@ import { DEFAULT_SETTINGS } from '../../src/core/settings/settings.ts';
 import { expect } from '../browser/support/fixtures.ts';
 import { buildCard } from '../support/build-card.ts';
 import { buildFavorite } from '../support/build-favorite.ts';
+import { buildTaxiState } from '../support/build-taxi-state.ts';
 import { captureState } from './support/capture-state.ts';
 
 /** With the voice off, a reply stays on screen for its reading time. */
 const SILENT_SETTINGS = { ...DEFAULT_SETTINGS, voiceOn: false };
+
+const PARKED_CAR = {
+  lat: 41.497,
+  lon: -90.503,
+  name: null,
+  parkedAt: new Date().toISOString(),
+  paidUntil: null,
+  reminderAt: null,
+};
 
 const REPLY_STATES: readonly (readonly [string, string, string, RegExp])[] = [
   [
@@ -45,6 +55,10 @@ const REPLY_STATES: readonly (readonly [string, string, string, RegExp])[] = [
   ],
   ['delete-saved', 'delete stop 4512', 'borra la parada 4512', /^(Delete|¿Eliminar) /],
   ['tours', 'what tours are there?', '¿Qué paseos hay?', /\d+ (places|lugares)/],
+  ['start-tour', 'start a tour', 'iniciar un paseo', /Which tour|Qué paseo/],
+  ['saved-items', 'my saved places', 'mis lugares', /(Stop|Parada) 4512/],
+  ['parked-car', 'where is my car?', '¿Dónde está mi auto?', /^(My car|Mi auto)$/],
+  ['replace-car', 'I parked here', 'estacioné aquí', /Replace it|La reemplazo/],
   ['save-place', 'save this place', 'guarda este lugar', /under what name|Con qué nombre/],
   ['not-understood', 'purple elephants', 'elefantes morados', /Try again|Inténtalo/],
   ['help', 'help', 'ayuda', /Things you can say|Puedes decir/],
@@ -65,12 +79,36 @@ for (const [stateName, english, spanish, expectedText] of REPLY_STATES) {
       request: null,
       endedAtMs: null,
     });
+    await seedStore('parking', { car: PARKED_CAR });
     await page.goto('/voice');
     await expect(page.getByText(selectText('Listening…', 'Escuchando…'))).toBeVisible();
     await devControls.submitTranscript(selectText(english, spanish));
     await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
   });
 }
+
+captureState('voice-car-saved', async ({ page, devControls, seedStore, selectText }) => {
+  await seedStore('settings', SILENT_SETTINGS);
+  await page.goto('/voice');
+  await devControls.submitTranscript(selectText('I parked here', 'estacioné aquí'));
+  await expect(page.getByText(selectText('My car', 'Mi auto'), { exact: true })).toBeVisible();
+});
+
+captureState('voice-taxi-status', async ({ page, devControls, seedStore, selectText }) => {
+  await seedStore('settings', SILENT_SETTINGS);
+  const state = buildTaxiState({ status: 'assigned', plate: 'TX 5901', etaMin: 4 });
+  await seedStore('taxi', state);
+  await page.route('**/taxi/*', (route) => route.fulfill({ json: state.request }));
+  await page.goto('/voice');
+  await devControls.submitTranscript(selectText('where is my taxi?', '¿Dónde está mi taxi?'));
+  await expect(page.getByText(/^TX 5901/)).toBeVisible();
+});
+
+captureState('voice-speech-rate', async ({ page, devControls, selectText }) => {
+  await page.goto('/voice');
+  await devControls.submitTranscript(selectText('speak slower', 'habla más despacio'));
+  await expect(page.getByText(/at this speed|a esta velocidad/)).toBeVisible();
+});
 
 captureState('voice-listening', async ({ page, selectText }) => {
   await page.goto('/voice');

@@ -34,3 +34,11 @@ export async function createVoiceRider(services = createTestServices()) {
 
   return { services, runtime, dialogue, openedHrefs, openVoice, saySentence };
 }
+
+/** Says `transcripts` in order. `reply` is the reply to the last one. */
+export async function runDialogue(transcripts: readonly string[], services = createTestServices()) {
+  const rider = await createVoiceRider(services);
+  let reply = '';
+  for (const transcript of transcripts) reply = await rider.saySentence(transcript);
+  return { ...rider, reply };
+}

@@ -66,11 +66,13 @@ export interface VoiceDialogue {
 export function createVoiceDialogue(dependencies: VoiceDependencies): VoiceDialogue {
   const { core, voiceStore } = dependencies;
   const { voice, i18n, screenReader } = core;
+  const { selectionStore } = dependencies.planningStore;
   const store = createStore(() => INITIAL_STATE);
   let turnController = new AbortController();
   let navigateTo: ((href: Href) => void) | null = null;
   let lastReply: VoiceReply | null = null;
   let isLastReplyRecent = false;
+  let selectionAtLastReply = selectionStore.getState();
   let rejectedInputCount = 0;
 
   function startTurn(change: Partial<DialogueState>): AbortSignal {
@@ -104,6 +106,7 @@ export function createVoiceDialogue(dependencies: VoiceDependencies): VoiceDialo
     if (reply.question || !reply.isInputRejected) {
       lastReply = reply;
       isLastReplyRecent = true;
+      selectionAtLastReply = selectionStore.getState();
     }
 
     store.setState({ status: 'replying', reply });
@@ -119,7 +122,12 @@ export function createVoiceDialogue(dependencies: VoiceDependencies): VoiceDialo
   }
 
   function replyToInput(transcripts: readonly string[], signal: AbortSignal): Promise<void> {
-    const history = { question: store.getState().reply?.question, lastReply, isLastReplyRecent };
+    const history = {
+      question: store.getState().reply?.question,
+      lastReply,
+      isLastReplyRecent,
+      hasNewerSelection: selectionStore.getState() !== selectionAtLastReply,
+    };
     store.setState({ transcript: transcripts[0] });
     return deliverReply((context) => replyToTranscripts(context, transcripts, history), signal);
   }

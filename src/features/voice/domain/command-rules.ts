@@ -12,6 +12,7 @@ import { cleanPlaceName, extractTrip } from './extract-trip';
 import { CORNER_TOKEN, LINE_TOKEN } from './mask-names';
 import type { PhraseSet } from './phrases/phrase-set';
 import { replaceText, type Sentence } from './sentence';
+import { matchParkedCar, matchTour } from './service-rules';
 import { type CompleteCommand, type NearestTarget, SCREEN_NAMES } from './voice-command';
 
 type CommandRule = (sentence: Sentence) => CompleteCommand | null;
@@ -164,10 +165,6 @@ function matchTopic(sentence: Sentence): CompleteCommand | null {
     : null;
 }
 
-function matchParkedCar({ hasIntent }: Sentence): CompleteCommand | null {
-  return hasIntent('parkedCar') && !hasIntent('fares') ? { kind: 'parkedCar' } : null;
-}
-
 function matchSpeechRate({ hasIntent }: Sentence): CompleteCommand | null {
   if (hasIntent('speakSlower')) return { kind: 'changeSpeechRate', offset: -1 };
   return hasIntent('speakFaster') ? { kind: 'changeSpeechRate', offset: 1 } : null;
@@ -199,7 +196,9 @@ function matchArrivals(sentence: Sentence): CompleteCommand | null {
     : !hasIntent('ambiguousTrip') &&
       hasTransitWord &&
       (stop !== null || line !== null || hasVehicle);
-  return isArrivalRequest ? { kind: 'arrivals', line, stop } : null;
+  if (!isArrivalRequest) return null;
+  const isSubjectOmitted = line === null && stop === null && !hasTransitWord;
+  return { kind: 'arrivals', line, stop, ...(isSubjectOmitted && { isSubjectOmitted }) };
 }
 
 function matchDialogueCommand({ hasIntent }: Sentence): CompleteCommand | null {
@@ -248,6 +247,7 @@ const COMMAND_RULES: readonly CommandRule[] = [
   matchShortAnswer,
   matchOpenScreen,
   matchSpeechRate,
+  matchTour,
   matchTaxi,
   matchParkedCar,
   matchReminder,

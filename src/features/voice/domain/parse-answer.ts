@@ -85,6 +85,11 @@ export function findPersonalPlace(name: string, language: Language): 'home' | 'w
   return values.home.isEqualTo(text) ? 'home' : 'work';
 }
 
+export function isParkedCarName(name: string, language: Language): boolean {
+  const { text, values } = createSentence(name, language);
+  return values.car.isEqualTo(text);
+}
+
 export function parseDigits(transcript: string, language: Language): string {
   return createSentence(transcript, language).text.replace(/\D/g, '');
 }
@@ -126,8 +131,24 @@ export function isConfirmation(
     ['no', 'unknown', 'deleteSaved'].includes(kind) && (hasIntent('cancel') || hasIntent('end'));
   return (
     kind === confirmedKind ||
-    (isEnding && ['cancelTaxi', 'endGuidance', 'deleteSaved'].includes(confirmedKind))
+    (isEnding && ['cancelTaxi', 'endGuidance', 'deleteSaved', 'forgetCar'].includes(confirmedKind))
   );
+}
+
+/** Returns true for "take me there", but not for "when do I get there?" */
+export function isTripToLastPlace(transcript: string, language: Language): boolean {
+  const { hasIntent } = createSentence(transcript, language);
+  return hasIntent('goThere') && !hasIntent('tripStatus') && !hasIntent('negation');
+}
+
+/** Like `findOptionIndex`, for a request such as "read the second one". */
+export function findItemIndex(
+  transcript: string,
+  language: Language,
+  titles: readonly string[],
+): number {
+  const { coreText, intents } = createSentence(transcript, language);
+  return findOptionIndex(intents.selectItem.trimStart(coreText), language, titles);
 }
 
 /**

@@ -16,12 +16,29 @@ test.each([
   ['es', 'quiero ir a la terminal pasado mañana a las 3 menos cuarto', '03-06T14:45', false],
   ['es', 'llevame a la terminal el lunes antes de las 18:15', '03-09T18:15', true],
   ['es', 'llevame a la terminal dentro de dos horas', '03-04T11:41', false],
+  ['en', 'take me to the terminal at half past ten', '03-04T10:30', false],
+  ['en', 'be at the terminal by a quarter to eleven', '03-04T10:45', true],
+  ['en', 'take me to the terminal in an hour and a half', '03-04T11:11', false],
+  ['en', 'take me to the terminal tonight at 1', '03-05T01:00', false],
+  ['es', 'llevame a la terminal a las doce de la noche', '03-05T00:00', false],
+  ['es', 'llevame a la terminal a las doce de la mañana', '03-04T12:00', false],
+  ['es', 'llevame a la terminal a la una menos cuarto', '03-04T12:45', false],
+  ['es', 'llevame a la terminal en un cuarto de hora', '03-04T09:56', false],
 ] as const)('parses the time of %s "%s"', (language, transcript, expectedTime, isDeadline) => {
   const command = parseVoiceCommand([transcript], language);
   const time = command.kind === 'planTrip' ? command.time : undefined;
 
   expect(command).toMatchObject({ destination: 'terminal', time: { isDeadline } });
   expect(time && resolveSpokenTime(time, NOW, 'UTC')).toEqual(new Date(`2026-${expectedTime}Z`));
+});
+
+test.each([
+  ['2026-03-04T23:00Z', undefined],
+  ['2026-03-05T00:30Z', 'night'],
+] as const)('at %s, one o’clock with the period %s is the coming one', (now, period) => {
+  const time = { clockMinute: 60, period, isDeadline: false };
+
+  expect(resolveSpokenTime(time, new Date(now), 'UTC')).toEqual(new Date('2026-03-05T01:00Z'));
 });
 
 test.each([

@@ -6,7 +6,7 @@ import type { PhraseSet } from './phrases/phrase-set';
 import type { Sentence } from './sentence';
 
 const NOON_MINUTE = 12 * 60;
-/** On a named day, an earlier hour without "am" means the afternoon. */
+/** On a named day, an earlier hour without "am" means the afternoon, or the end of its night. */
 const DAY_START_MINUTE = 5 * 60;
 
 /** The parts of a time that the rider said. */
@@ -16,7 +16,7 @@ export interface SpokenTime {
   readonly weekday?: number;
   /** Minutes after midnight as spoken, so "at 8 pm" is 480 with the period "evening". */
   readonly clockMinute?: number;
-  readonly period?: 'morning' | 'evening';
+  readonly period?: 'morning' | 'evening' | 'night';
   /** Minutes from now, as in "in half an hour". */
   readonly delayMin?: number;
   /** True for the latest acceptable time, as in "by 8". */
@@ -40,7 +40,9 @@ function parseClock(match: RegExpExecArray, { times }: Sentence): number | undef
       ? [Number(digits.slice(0, -2)), Number(digits.slice(-2))]
       : [Number(digits), parseNumber(times.numberWords.get(minuteWord) ?? minuteWord)];
   if (!(hour <= 24 && minute < 60)) return undefined;
-  return hour * 60 + (times.minus.isEqualTo(sign) ? -minute : minute);
+  if (!times.minus.isEqualTo(sign)) return hour * 60 + minute;
+  // A quarter to one is 12:45, which is as ambiguous as any other hour.
+  return (hour === 1 ? 13 : hour) * 60 - minute;
 }
 
 /** Finds "at 8", "by 8:30" or "a las ocho y media", but not the number of a stop or a house. */
@@ -87,6 +89,11 @@ function findDelay({ text, times }: Sentence): { phrase: string; delayMin: numbe
   return { phrase, delayMin: isHourCount ? count * 60 : count };
 }
 
+function findPeriod(text: string, { times }: Sentence): SpokenTime['period'] {
+  if (times.evening.isFoundIn(text)) return times.night.isFoundIn(text) ? 'night' : 'evening';
+  return times.morning.isFoundIn(text) ? 'morning' : undefined;
+}
+
 /** Separates the day and the time from the rest of `sentence`. "Today" alone is no time. */
 export function extractTime(sentence: Sentence): TimeExtraction {
   const { morning, evening, days, weekdays, deadline, deadlinePreposition, departure } =
@@ -99,8 +106,8 @@ export function extractTime(sentence: Sentence): TimeExtraction {
   const dayText = evening.removeFrom(morning.removeFrom(text));
   const dayOffset = days.map((day) => day.isFoundIn(dayText)).lastIndexOf(true);
   const weekday = weekdays.findIndex((day) => day.isFoundIn(dayText));
-  const isEvening = evening.isFoundIn(text) || sentence.times.noon.isFoundIn(phrase);
-  const period = isEvening ? 'evening' : morning.isFoundIn(text) && 'morning';
+  const isNoon = clock && sentence.times.noon.isFoundIn(sentence.text);
+  const period = isNoon ? 'evening' : findPeriod(text, sentence);
   if (!clock && !delay && !period && dayOffset < 1 && weekday === -1)
     return { time: null, remainingText: sentence.text };
 
@@ -136,6 +143,8 @@ function listClockMinutes(clockMinute: number, period: SpokenTime['period']): nu
   if (clockMinute >= NOON_MINUTE + 60) return [clockMinute];
   const morningMinute = clockMinute % NOON_MINUTE;
   const eveningMinute = morningMinute + NOON_MINUTE;
+  if (period === 'night')
+    return [morningMinute < DAY_START_MINUTE ? morningMinute + minutesInDay : eveningMinute];
   if (period === 'morning' || clockMinute < 60) return [morningMinute];
   if (period === 'evening') return [eveningMinute];
   return morningMinute < DAY_START_MINUTE
@@ -162,9 +171,9 @@ export function resolveSpokenTime(time: SpokenTime, now: Date, timeZone: string)
         timeZone,
       ),
     );
-  const instants = dayOffset
-    ? listInstants(dayOffset)
-    : listInstants(0).sort((left, right) => left.getTime() - right.getTime());
-  const fallback = dayOffset === undefined ? listInstants(1)[0] : instants.at(-1);
-  return instants.find((instant) => instant >= now) ?? fallback ?? null;
+  // The previous day's night can still be running.
+  const offsets = dayOffset === undefined ? [-1, 0, 1] : [dayOffset];
+  const instants = offsets.flatMap(listInstants);
+  if (!dayOffset) instants.sort((left, right) => left.getTime() - right.getTime());
+  return instants.find((instant) => instant >= now) ?? instants.at(-1) ?? null;
 }

@@ -9,6 +9,7 @@ import type { CompleteCommand } from './voice-command';
 const NAME_SENSITIVE_KINDS: readonly CompleteCommand['kind'][] = [
   ...(['arrivals', 'timetable', 'setAlarm', 'cancelAlarm', 'alerts', 'lineRoute', 'news'] as const),
   ...(['nearest', 'parkingRate', 'fares', 'orderTaxi', 'startGuidance', 'linesToPlace'] as const),
+  'parkCar',
 ];
 
 /** Returns the index of "and" in "cancel my alarm and order a taxi", or Infinity. */

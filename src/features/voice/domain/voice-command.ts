@@ -50,6 +50,13 @@ export interface DirectedLineAndStop extends LineAndStop {
   readonly direction?: string;
 }
 
+export interface ArrivalsValues extends DirectedLineAndStop {
+  /** Set for "Has the 120 passed?" */
+  readonly isPassageQuestion?: true;
+  /** Set for "How long?", which can also be about the running trip. */
+  readonly isSubjectOmitted?: true;
+}
+
 /** The rider's stored trip options apply to every option that is absent. */
 export interface SpokenTripOptions {
   readonly mode?: TravelMode | null;
@@ -92,6 +99,7 @@ type PlainCommandKind =
   | 'news'
   | 'tours'
   | 'parkedCar'
+  | 'forgetCar'
   | 'cancelTaxi'
   | 'taxiStatus'
   | 'whereAmI'
@@ -107,8 +115,7 @@ type PlainCommandKind =
   | 'unknown';
 
 export type CompleteCommand =
-  /** `isPassageQuestion` is set for "Has the 120 passed?" */
-  | ({ readonly kind: 'arrivals'; readonly isPassageQuestion?: true } & DirectedLineAndStop)
+  | ({ readonly kind: 'arrivals' } & ArrivalsValues)
   | ({ readonly kind: 'setAlarm' } & DirectedLineAndStop)
   | ({ readonly kind: 'timetable' } & TimetableValues)
   | ({ readonly kind: 'cancelAlarm' } & AlarmSelection)
@@ -128,6 +135,10 @@ export type CompleteCommand =
   | { readonly kind: 'deleteSaved'; readonly name: string | null; readonly isStop: boolean }
   /** An absent or null `place` means the current location. */
   | { readonly kind: 'orderTaxi' | 'parkingRate'; readonly place?: string | null }
+  /** A null `place` means the current location. */
+  | { readonly kind: 'parkCar'; readonly place: string | null }
+  /** `name` is a part of a tour's title, or its number in the list. */
+  | { readonly kind: 'startTour'; readonly name: string | null }
   /** `offset` is a number of steps in `SPEECH_RATES`. */
   | { readonly kind: 'changeSpeechRate'; readonly offset: -1 | 1 }
   | { readonly kind: 'alerts'; readonly line: string | null }
@@ -154,6 +165,9 @@ const STATE_CHANGING_KINDS: readonly VoiceCommand['kind'][] = [
   'endGuidance',
   'orderTaxi',
   'cancelTaxi',
+  'startTour',
+  'parkCar',
+  'forgetCar',
   'saveStop',
   'savePlace',
   'deleteSaved',
@@ -164,4 +178,13 @@ const STATE_CHANGING_KINDS: readonly VoiceCommand['kind'][] = [
 
 export function isStateChanging({ kind }: VoiceCommand): boolean {
   return STATE_CHANGING_KINDS.includes(kind);
+}
+
+/**
+ * Returns whether the sentence of `command` may only state a value for an open question. A bare number
+ * or corner is also the command for the arrivals at that stop.
+ */
+export function isPossibleValue(command: VoiceCommand): boolean {
+  const { kind } = command.kind === 'partial' ? command.command : command;
+  return kind === 'unknown' || kind === 'arrivals';
 }

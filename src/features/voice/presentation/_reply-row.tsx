@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bike from 'lucide-react-native/icons/bike';
+import CarFront from 'lucide-react-native/icons/car-front';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Check from 'lucide-react-native/icons/check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Landmark from 'lucide-react-native/icons/landmark';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Newspaper from 'lucide-react-native/icons/newspaper';
@@ -22,6 +24,7 @@ import { ListRow } from '@/core/components/list-row';
 import { QuantityText } from '@/core/components/quantity-text';
 import type { Tone } from '@/core/theme/colors';
 
+import { describeRow } from '../data/replies/questions';
 import type { ReplyRow, RowTopic } from '../data/replies/voice-reply';
 
 const TOPIC_STYLES: Readonly<Record<RowTopic, { icon: LucideIcon; tone: Tone }>> = {
@@ -37,6 +40,8 @@ const TOPIC_STYLES: Readonly<Record<RowTopic, { icon: LucideIcon; tone: Tone }>>
   recharge: { icon: Wallet, tone: 'primary' },
   fare: { icon: Ticket, tone: 'primary' },
   parking: { icon: SquareParking, tone: 'accent' },
+  car: { icon: CarFront, tone: 'accent' },
+  tour: { icon: Landmark, tone: 'bike' },
   news: { icon: Newspaper, tone: 'accent' },
   taxi: { icon: CarTaxiFront, tone: 'warning' },
   yes: { icon: Check, tone: 'primary' },
@@ -56,7 +61,7 @@ export function ReplyRowView({ row, onPress }: ReplyRowViewProps): ReactNode {
       leading={line && <LineBadge line={line} />}
       title={title}
       subtitle={subtitle}
-      label={[title, value, subtitle?.replaceAll(' · ', ', ')].filter(Boolean).join(', ')}
+      label={[describeRow(row), value].filter(Boolean).join(', ')}
       trailing={value !== undefined && <QuantityText value={value} />}
       onPress={onPress}
     />

@@ -4,18 +4,17 @@ import type { ParseKeys } from 'i18next';
 import { isStateChanging, type ScreenName, type VoiceCommand } from '../../domain/voice-command';
 import { cancelAlarm, replyWithAlarms, setAlarm } from './alarm-replies';
 import { replyToPassageQuestion, replyWithArrivals } from './arrival-replies';
-import { endGuidance, replanTrip, replyWithTripStatus, startGuidance } from './guidance-replies';
+import { endGuidance, replanTrip, startGuidance } from './guidance-replies';
 import {
   replyWithAlerts,
   replyWithBalances,
   replyWithFares,
   replyWithLineRoute,
   replyWithNews,
-  replyWithTours,
 } from './information-replies';
 import { replyWithLinesToPlace } from './line-replies';
 import { replyAboutNearby } from './nearby-replies';
-import { replyWithParkedCar } from './parked-car-reply';
+import { forgetCar, parkCar, replyWithParkedCar } from './parked-car-replies';
 import { replyToPartialCommand } from './partial-replies';
 import { replyDeclined } from './questions';
 import { remindToLeave } from './reminder-replies';
@@ -25,6 +24,8 @@ import { deleteSavedItem, replyWithSavedItems } from './saved-item-replies';
 import { changeSpeechRate } from './speech-rate-reply';
 import { replyWithTaxiStatus, requestTaxiCancellation, requestTaxiOrder } from './taxi-replies';
 import { replyWithTimetable } from './timetable-replies';
+import { replyWithTours, startTour } from './tour-replies';
+import { isAboutRunningTrip, replyWithTripProgress } from './trip-progress-reply';
 import { planTrip, refineTrip } from './trip-replies';
 import type { ReplyContext, VoiceReply } from './voice-reply';
 
@@ -63,6 +64,7 @@ function buildReply(
 ): VoiceReply | Promise<VoiceReply> | null {
   switch (command.kind) {
     case 'arrivals':
+      if (isAboutRunningTrip(context, command)) return replyWithTripProgress(context);
       return resolveDirectedStop(context, {
         ...command,
         canAssumeStop: true,
@@ -103,7 +105,7 @@ function buildReply(
     case 'endGuidance':
       return endGuidance(context);
     case 'tripStatus':
-      return replyWithTripStatus(context);
+      return replyWithTripProgress(context);
     case 'replanTrip':
       return replanTrip(context);
     case 'balance':
@@ -130,6 +132,12 @@ function buildReply(
       return replyWithNews(context);
     case 'tours':
       return replyWithTours(context);
+    case 'startTour':
+      return startTour(context, command.name);
+    case 'parkCar':
+      return parkCar(context, command.place);
+    case 'forgetCar':
+      return forgetCar(context);
     case 'parkedCar':
       return replyWithParkedCar(context);
     case 'changeSpeechRate':

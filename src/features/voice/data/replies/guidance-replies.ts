@@ -14,14 +14,14 @@ import { replyWithItinerary } from './itinerary-replies';
 import { askConfirmation, joinSentences } from './questions';
 import { formatSpokenTime } from './spoken-day';
 import { planTrip } from './trip-replies';
-import type { ReplyContext, VoiceReply } from './voice-reply';
+import type { ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
 
 export function findRunningGuidance({ trips }: ReplyContext): GuidanceState | null {
   const { guidance } = trips.guidanceService.store.getState();
   return guidance && !hasArrived(guidance) ? guidance : null;
 }
 
-export function replyWithTripStatus(context: ReplyContext): VoiceReply {
+export function replyWithInstruction(context: ReplyContext): VoiceReply {
   const { t, formatters, getNow } = context;
   const state = findRunningGuidance(context);
   if (!state) return { speech: t('voice.trip.notRunning') };
@@ -42,6 +42,11 @@ export function replanTrip(context: ReplyContext): Promise<VoiceReply> {
   });
 }
 
+/** The reply is silent, because guidance speaks its destination and its first instruction itself. */
+export function replyWithStartedGuidance(row: ReplyRow): VoiceReply {
+  return { speech: '', rows: [row], href: '/guidance', refreshReply: replyWithInstruction };
+}
+
 async function startSelection(
   context: ReplyContext,
   { itinerary, trip }: ItinerarySelection,
@@ -50,13 +55,7 @@ async function startSelection(
   const destination = getEndpointName(formatters, trip.destination);
   const name = trip.destination === 'currentLocation' ? null : destination;
   await trips.guidanceService.startGuidance(itinerary, name, trip.options);
-  return {
-    // Guidance speaks its destination and its first instruction itself.
-    speech: '',
-    rows: [{ topic: 'trip', title: t('home.runningTrip', { destination }) }],
-    href: '/guidance',
-    refreshReply: replyWithTripStatus,
-  };
+  return replyWithStartedGuidance({ topic: 'trip', title: t('home.runningTrip', { destination }) });
 }
 
 async function planAgain(context: ReplyContext, { trip }: ItinerarySelection): Promise<VoiceReply> {
@@ -70,7 +69,7 @@ export function startGuidance(context: ReplyContext): VoiceReply | Promise<Voice
   const guidance = findRunningGuidance(context);
   if (!selection)
     return guidance
-      ? replyWithTripStatus(context)
+      ? replyWithInstruction(context)
       : planTrip(context, { destination: null, origin: null });
 
   const { itinerary, trip } = selection;
@@ -81,9 +80,9 @@ export function startGuidance(context: ReplyContext): VoiceReply | Promise<Voice
     case 'alreadyRunning':
       return guidance?.isOffRoute
         ? startSelection(context, selection)
-        : replyWithTripStatus(context);
+        : replyWithInstruction(context);
     case 'departed':
-      return guidance ? replyWithTripStatus(context) : planAgain(context, selection);
+      return guidance ? replyWithInstruction(context) : planAgain(context, selection);
     case 'tooEarly': {
       const time = formatSpokenTime(context, getItineraryTimes(itinerary).start);
       return {
@@ -116,7 +115,7 @@ export async function answerRouteOffer(
     speech: isAccepted ? '' : caption,
     caption,
     href: '/guidance',
-    refreshReply: replyWithTripStatus,
+    refreshReply: replyWithInstruction,
   };
 }
 

@@ -1,8 +1,9 @@
 import { applyTranslation, getAlertText, isAlertActive, isNoticeAbout } from '@ochava/contract';
 import { matchLines } from '@ochava/engine/search/line-search.ts';
+import type { Href } from 'expo-router';
 
 import { getFaresQuery, getLinesQuery, getServiceMessagesQuery } from '@/core/api/city-queries';
-import { getLineHref } from '@/core/navigation/hrefs';
+import { getAlertHref, getLineHref } from '@/core/navigation/hrefs';
 import { describeAlertKind, describeAlertPeriod } from '@/core/transit/alert-messages';
 import { listDistinctNotices } from '@/core/transit/notice-messages';
 import {
@@ -13,13 +14,10 @@ import {
 import { refreshBalances } from '@/features/cards/data/refresh-balances';
 import { describeLine } from '@/features/lines/domain/line-description';
 import { getLatestNewsQuery } from '@/features/news/data/news-queries';
-import { getTourSummary } from '@/features/tours/data/tour-messages';
-import { getToursQuery } from '@/features/tours/data/tour-queries';
-import { translateTour } from '@/features/tours/domain/translated-tour';
 
 import { addOutdatedNotice, loadCachedData, loadCurrentData } from './load-data';
-import { askChoice, MAX_SPOKEN_ITEM_COUNT } from './questions';
-import { replyWithList } from './reply-with-list';
+import { askChoice, joinSentences, MAX_SPOKEN_ITEM_COUNT } from './questions';
+import { replyWithList, type SpokenItem } from './reply-with-list';
 import { replyUnknownLine } from './resolve-stop';
 import type { ReplyContext, ReplyOption, ReplyRow, VoiceReply } from './voice-reply';
 
@@ -78,12 +76,17 @@ export async function replyWithAlerts(
       const labels = names.length > 0 ? [kind, lines] : [kind];
       const speech = `${labels.join(', ')}: ${title}. ${period}.`;
       const topic = 'kind' in alert ? alert.kind : ('news' as const);
-      return { topic, title, subtitle: labels.join(' · '), speech };
+      const row = { topic, title, subtitle: labels.join(' · ') };
+      const details = joinSentences(speech, text.body !== title && text.body);
+      const readDetails = (): VoiceReply =>
+        addOutdatedNotice(messages, { speech: details, rows: [row], href: getAlertHref(alert.id) });
+      return { ...row, speech, readDetails };
     });
 
   const reply = replyWithList(context, {
     introduction: `${t('home.activeAlerts', { count: items.length })}.`,
     items,
+    conclusion: t('voice.more.details'),
     emptySpeech: line ? t('voice.alerts.noneOnLine', { line }) : t('voice.alerts.none'),
     href: { pathname: '/alerts', params: lineIds.length === 1 ? { lineId: lineIds[0] } : {} },
   });
@@ -123,26 +126,19 @@ export async function replyWithFares(context: ReplyContext): Promise<VoiceReply>
 export async function replyWithNews(context: ReplyContext): Promise<VoiceReply> {
   const { t, formatters, getNow } = context;
   const page = await loadCurrentData(context, getLatestNewsQuery);
-  const items = page.data.news.map((item) => {
-    const { title, publishedAt } = applyTranslation(item, formatters.language);
+  const items = page.data.news.map((item): SpokenItem => {
+    const { id, title, body, publishedAt } = applyTranslation(item, formatters.language);
     const day = formatters.formatDay(publishedAt, getNow());
-    return { topic: 'news' as const, title, subtitle: day, speech: `${day}: ${title}.` };
+    const row: ReplyRow = { topic: 'news', title, subtitle: day };
+    const href: Href = { pathname: '/news/[id]', params: { id } };
+    const readDetails = (): VoiceReply => ({ speech: `${title}. ${body}`, rows: [row], href });
+    return { ...row, speech: `${day}: ${title}.`, readDetails };
   });
-  const emptySpeech = `${t('news.empty.title')}.`;
-  return addOutdatedNotice(page, replyWithList(context, { items, emptySpeech, href: '/news' }));
-}
-
-export async function replyWithTours(context: ReplyContext): Promise<VoiceReply> {
-  const { t, formatters, core } = context;
-  const { walkSpeed } = core.tripOptionsStore.getState();
-  const tours = await loadCurrentData(context, getToursQuery);
-  const items = tours.data
-    .map((tour) => translateTour(tour, formatters.language))
-    .map((tour) => {
-      const { title } = tour;
-      const { text, spokenText } = getTourSummary(tour, walkSpeed, formatters);
-      return { topic: 'trip' as const, title, subtitle: text, speech: `${title}: ${spokenText}.` };
-    });
-  const emptySpeech = `${t('tours.empty.title')}.`;
-  return addOutdatedNotice(tours, replyWithList(context, { items, emptySpeech, href: '/tours' }));
+  const reply = replyWithList(context, {
+    items,
+    conclusion: t('voice.more.details'),
+    emptySpeech: `${t('news.empty.title')}.`,
+    href: '/news',
+  });
+  return addOutdatedNotice(page, reply);
 }

@@ -1,8 +1,8 @@
-import { type Itinerary, type Place, selectNotices } from '@ochava/contract';
+import { type Itinerary, selectNotices } from '@ochava/contract';
 
 import { getStopsQuery } from '@/core/api/city-queries';
 import type { StopLookup } from '@/core/api/use-stop-lookup';
-import { getPlanHref } from '@/core/navigation/hrefs';
+import { getPlanHref, type NamedPoint } from '@/core/navigation/hrefs';
 import { describeNotices } from '@/core/transit/notice-messages';
 import { getRideInterval, getRideSubject } from '@/core/transit/notice-subjects';
 import { buildPlanRequest, type TripEndpoint, type TripRequest } from '@/core/transit/trip-request';
@@ -46,7 +46,7 @@ async function describeItineraryNotices(
   return describeNotices(context.formatters, notices);
 }
 
-export function convertToEndpoint({ name, lat, lon }: Place): TripEndpoint {
+export function convertToEndpoint({ name, lat, lon }: NamedPoint): TripEndpoint {
   return { name, lat, lon };
 }
 

@@ -2,6 +2,7 @@ import {
   findNearest,
   getLocalMinute,
   groupPlatforms,
+  type ParkingResponse,
   type Place,
   type Point,
 } from '@ochava/contract';
@@ -16,7 +17,11 @@ import {
   isStationStale,
   type StationResource,
 } from '@/features/bikes/domain/station-availability';
-import { describeParkingZone, getPaymentStatus } from '@/features/parking/data/parking-messages';
+import {
+  describeParkingZone,
+  formatCurrentRate,
+  getPaymentStatus,
+} from '@/features/parking/data/parking-messages';
 import { getParkingQuery } from '@/features/parking/data/parking-queries';
 import { findZoneAt, isNearPaidParking } from '@/features/parking/domain/zone-geometry';
 import { getRechargePointsQuery } from '@/features/recharge/data/recharge-queries';
@@ -45,9 +50,7 @@ async function replyWithNearestStop(context: ReplyContext, location: Point): Pro
   const [stop] = findNearest(
     groupPlatforms(await loadCachedData(context, getStopsQuery)),
     location,
-    {
-      maxCount: 1,
-    },
+    { maxCount: 1 },
   );
   if (!stop) return { speech: t('voice.stop.notFound.here') };
 
@@ -92,6 +95,7 @@ async function replyWithNearestStation(
     ),
     rows: [{ topic: 'bike', title: name, subtitle, value: formatters.formatDistance(distanceM) }],
     href: { pathname: '/bikes', params: { stationId: id, resource } },
+    place: station,
   });
 }
 
@@ -112,26 +116,35 @@ async function replyWithRechargePoint(context: ReplyContext, location: Point): P
       { topic: 'recharge', title: name, subtitle, value: formatters.formatDistance(distanceM) },
     ],
     href: { pathname: '/recharge', params: { id } },
+    place: point,
   });
 }
 
+/** Returns the rate that applies at `location` now, or says that no zone contains it. */
+export function describeParkingAt(
+  { t, formatters, city, getNow }: ReplyContext,
+  parking: ParkingResponse,
+  location: Point,
+): string {
+  const zone = findZoneAt(parking.zones, location);
+  if (zone)
+    return describeParkingZone(zone, { formatters, now: getNow(), timeZone: city.timeZone });
+  if (isNearPaidParking(parking, location)) return `${t('parking.nearPaidParking')}.`;
+  return t(parking.zones.length > 0 ? 'voice.parking.outsideZones' : 'parking.empty.message');
+}
+
 async function replyWithParkingRate(context: ReplyContext, location: Point): Promise<VoiceReply> {
-  const { t, formatters, city, getNow } = context;
+  const { formatters, city, getNow } = context;
   const parking = await loadCurrentData(context, getParkingQuery);
+  const speech = describeParkingAt(context, parking.data, location);
   const zone = findZoneAt(parking.data.zones, location);
-  if (!zone) {
-    const mayBePaid = isNearPaidParking(parking.data, location);
-    return addOutdatedNotice(parking, {
-      speech: `${t(mayBePaid ? 'parking.nearPaidParking' : 'parking.outsideZones')}.`,
-      href: '/parking',
-    });
-  }
+  if (!zone) return addOutdatedNotice(parking, { speech, href: '/parking' });
 
   const parkingContext = { formatters, now: getNow(), timeZone: city.timeZone };
   const subtitle = getPaymentStatus(zone, parkingContext).text;
-  const value = t('parking.hourlyRate', { rate: formatters.formatMoney(zone.ratePerHour) });
+  const value = formatCurrentRate(zone, parkingContext);
   return addOutdatedNotice(parking, {
-    speech: describeParkingZone(zone, parkingContext),
+    speech,
     rows: [{ topic: 'parking', title: zone.name, subtitle, value }],
     href: '/parking',
   });

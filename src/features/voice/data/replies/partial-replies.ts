@@ -4,25 +4,24 @@ import type { ReplyAction, ReplyContext, VoiceReply } from './voice-reply';
 
 /** The commands that are offered without the unparsed words. A deletion never is. */
 const OFFERED_KINDS = [
-  ...([
-    'arrivals',
-    'timetable',
-    'planTrip',
-    'linesToPlace',
-    'lineRoute',
-    'alerts',
-    'news',
-  ] as const),
-  ...([
-    'setAlarm',
-    'remindToLeave',
-    'orderTaxi',
-    'startGuidance',
-    'tripStatus',
-    'balance',
-  ] as const),
-  ...(['nearest', 'parkingRate', 'fares'] as const),
-] satisfies CompleteCommand['kind'][];
+  'arrivals',
+  'timetable',
+  'planTrip',
+  'linesToPlace',
+  'lineRoute',
+  'alerts',
+  'news',
+  'setAlarm',
+  'remindToLeave',
+  'orderTaxi',
+  'startGuidance',
+  'tripStatus',
+  'balance',
+  'nearest',
+  'parkingRate',
+  'parkCar',
+  'fares',
+] as const satisfies CompleteCommand['kind'][];
 
 /** Names the words that were not understood, and asks before it runs `action` without them. */
 export function replyToPartialCommand(

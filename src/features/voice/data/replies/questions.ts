@@ -23,8 +23,8 @@ export function addCaption(caption: string, reply: VoiceReply): VoiceReply {
   return { ...reply, caption, speech: joinSentences(caption, reply.speech) };
 }
 
-export function describeRow({ title, subtitle }: ReplyRow): string {
-  return subtitle ? `${title}, ${subtitle.replaceAll(' · ', ', ')}` : title;
+export function describeRow({ title, subtitle, spokenSubtitle }: ReplyRow): string {
+  return [title, spokenSubtitle ?? subtitle?.replaceAll(' · ', ', ')].filter(Boolean).join(', ');
 }
 
 /** @param explanation - Why the previous input was rejected. It precedes the prompt. */

@@ -1,10 +1,11 @@
-import { isRefusal } from '../../domain/parse-answer';
+import { findItemIndex, isRefusal, isTripToLastPlace } from '../../domain/parse-answer';
 import { parseVoiceCommand } from '../../domain/parse-voice-command';
 import type { VoiceCommand } from '../../domain/voice-command';
 import { executeCommand } from './execute-command';
-import { answerRouteOffer, findRunningGuidance, replyWithTripStatus } from './guidance-replies';
+import { answerRouteOffer, findRunningGuidance, replyWithInstruction } from './guidance-replies';
 import { loadCityNames } from './load-data';
 import { askQuestion, joinSentences, replyDeclined } from './questions';
+import { planTripTo } from './trip-replies';
 import type { Question, ReplyAction, ReplyContext, VoiceReply } from './voice-reply';
 
 interface DialogueHistory {
@@ -13,6 +14,8 @@ interface DialogueHistory {
   readonly lastReply: VoiceReply | null;
   /** False if the dialogue was closed after `lastReply`. */
   readonly isLastReplyRecent: boolean;
+  /** True if the rider selected an itinerary on a screen after `lastReply`. */
+  readonly hasNewerSelection: boolean;
 }
 
 /** Repeats the last reply or, during a trip with no recent reply, the current instruction. */
@@ -20,9 +23,26 @@ function repeatReply(
   context: ReplyContext,
   { lastReply, isLastReplyRecent }: DialogueHistory,
 ): ReturnType<ReplyAction> {
-  if (!isLastReplyRecent && findRunningGuidance(context)) return replyWithTripStatus(context);
+  if (!isLastReplyRecent && findRunningGuidance(context)) return replyWithInstruction(context);
   if (!lastReply) return { speech: context.t('voice.nothingToRepeat') };
   return lastReply.refreshReply?.(context) ?? lastReply;
+}
+
+/** Answers "take me there" and "read the second one". Resolves to null for any other sentence. */
+async function replyToFollowUp(
+  context: ReplyContext,
+  { transcript, command }: { readonly transcript: string; readonly command: VoiceCommand },
+  { lastReply, hasNewerSelection }: DialogueHistory,
+): Promise<VoiceReply | null> {
+  const { language } = context.formatters;
+  const { stop, place = stop, rows = [], listRows = rows, readMore } = lastReply ?? {};
+  if (place && !hasNewerSelection && isTripToLastPlace(transcript, language))
+    return planTripTo(context, place);
+  if (command.kind !== 'unknown') return null;
+
+  const titles = listRows.map(({ title }) => title);
+  const readDetails = listRows[findItemIndex(transcript, language, titles)]?.readDetails;
+  return readDetails ? { ...(await readDetails(context)), listRows, readMore } : null;
 }
 
 function usesSelectedTrip(command: VoiceCommand): boolean {
@@ -76,6 +96,7 @@ export async function replyToTranscripts(
   if (offerReply) return offerReply;
   if (command.kind === 'no') return (question?.declineAction ?? replyDeclined)(context);
   return (
+    (await replyToFollowUp(context, { transcript, command }, history)) ??
     (await executeCommand(context, command, lastReply)) ??
     replyNotUnderstood(context, transcript, question)
   );

@@ -9,6 +9,7 @@ import { formatPlaceTitle } from '@/features/saved-places/data/saved-place-messa
 import { isSameName } from '../../domain/match-names';
 import {
   findPersonalPlace,
+  isParkedCarName,
   isPlaceNameOnly,
   parsePlaceAnswer,
   parseSearchQuery,
@@ -29,31 +30,40 @@ export interface PlaceRequest {
   readonly continueWithPlace: Continuation<Place>;
 }
 
-/** Returns the saved place with `label` or else the favorite stops with it, as for "take me home". */
-async function findFavoritePlaces(context: ReplyContext, label: string): Promise<Place[]> {
-  const { t, formatters, savedPlaceStore } = context;
-  const kind = findPersonalPlace(label, formatters.language);
+const PARKED_CAR_ID = 'parked-car';
+
+/** Returns whether `place` is a saved place or the parked car, which are never recent places. */
+export function isOwnPlace({ savedPlaceStore }: ReplyContext, { id }: Place): boolean {
+  return id === PARKED_CAR_ID || savedPlaceStore.getState().places.some((place) => place.id === id);
+}
+
+function findOwnPlace(context: ReplyContext, label: string): Place | undefined {
+  const { t, formatters, savedPlaceStore, parkingStore } = context;
+  const { language } = formatters;
+  const kind = findPersonalPlace(label, language);
   const savedPlace = savedPlaceStore
     .getState()
     .places.find(
       (place) =>
-        place.kind === kind ||
-        isSameName(parsePlaceAnswer(place.label, formatters.language) ?? '', label),
+        place.kind === kind || isSameName(parsePlaceAnswer(place.label, language) ?? '', label),
     );
   if (savedPlace) {
-    const { id, name, lat, lon } = savedPlace;
-    return [
-      {
-        id,
-        name: formatPlaceTitle(t, savedPlace),
-        kind: 'place',
-        category: null,
-        detail: name,
-        lat,
-        lon,
-      },
-    ];
+    const { id, name: detail, lat, lon } = savedPlace;
+    const name = formatPlaceTitle(t, savedPlace);
+    return { id, name, kind: 'place', category: null, detail, lat, lon };
   }
+
+  const { car } = parkingStore.getState();
+  if (!car || !isParkedCarName(label, language)) return undefined;
+  const { name: detail, lat, lon } = car;
+  const name = t('parking.car.title');
+  return { id: PARKED_CAR_ID, name, kind: 'place', category: null, detail, lat, lon };
+}
+
+/** Returns the rider's own place with `label` or else the favorite stops with it, as for "take me home". */
+async function findFavoritePlaces(context: ReplyContext, label: string): Promise<Place[]> {
+  const ownPlace = findOwnPlace(context, label);
+  if (ownPlace) return [ownPlace];
 
   const stops = await loadCachedData(context, getStopsQuery);
   return findFavoriteStops(context, stops, label).map(({ id, name, code, lat, lon }) => ({
@@ -161,6 +171,8 @@ export async function resolvePlace(
   const favoritePlaces = await findFavoritePlaces(context, name);
   if (favoritePlaces.length === 0 && findPersonalPlace(name, context.formatters.language))
     return askForPlace(context, request, t('voice.trip.notSaved', { name }));
+  if (favoritePlaces.length === 0 && isParkedCarName(name, context.formatters.language))
+    return { speech: t('voice.car.none') };
 
   const places = favoritePlaces.length > 0 ? favoritePlaces : await searchPlaces(context, name);
   const [place] = places;

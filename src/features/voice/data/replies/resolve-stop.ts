@@ -1,11 +1,18 @@
 import { type DirectionId, isSignNumber, type Line, type Stop } from '@ochava/contract';
 import { matchLines } from '@ochava/engine/search/line-search.ts';
+import { isSpellingCorrected } from '@ochava/engine/search/match-places.ts';
 
 import { getLinesQuery } from '@/core/api/city-queries';
 
 import { parseStopAnswer } from '../../domain/parse-answer';
-import type { LineAndStop, StopReference } from '../../domain/voice-command';
-import { createStopRow, findStops, findStopsNearPlace, findUsualStops } from './find-stops';
+import { isPossibleValue, type LineAndStop, type StopReference } from '../../domain/voice-command';
+import {
+  createStopRow,
+  findFavoriteStops,
+  findStops,
+  findStopsNearPlace,
+  findUsualStops,
+} from './find-stops';
 import { describeMissingLocation, findLocation, loadCachedData } from './load-data';
 import { addCaption, askChoice, askQuestion, joinSentences, MAX_OPTION_COUNT } from './questions';
 import { searchPlaces } from './resolve-place';
@@ -63,19 +70,36 @@ export function replyUnknownLine({ t }: ReplyContext, line: string): VoiceReply 
   return { speech: t('voice.unknownLine', { line }), isInputRejected: true };
 }
 
+/** An answer that is also a command, such as "my alarms", names no stop by a spelling correction. */
+function isStopAnswer(
+  context: ReplyContext,
+  { command }: Answer,
+  reference: StopReference,
+  stops: readonly Stop[],
+): boolean {
+  if (reference.kind !== 'name' || isPossibleValue(command)) return stops.length > 0;
+  return (
+    stops.some(({ name }) => !isSpellingCorrected(name, reference.name)) ||
+    findFavoriteStops(context, stops, reference.name).length > 0
+  );
+}
+
 /** Uses the first transcript that names an existing stop. */
 async function resolveStopAnswer(
   context: ReplyContext,
   request: StopRequest,
-  { transcripts, command, names }: Answer,
+  answer: Answer,
 ): Promise<VoiceReply | null> {
+  const { transcripts, command, names } = answer;
   const candidates = transcripts
     .flatMap((transcript) => parseStopAnswer(transcript, context.formatters.language, names) ?? [])
     .map(({ line, stop }) => ({ ...request, line: line ?? request.line, stop }));
 
   for (const candidate of candidates) {
-    const stops = candidate.stop && (await findStops(context, candidate.stop, []));
-    if (stops?.length) return resolveStop(context, candidate);
+    if (!candidate.stop) continue;
+    const stops = (await findStops(context, candidate.stop, [])) ?? [];
+    if (isStopAnswer(context, answer, candidate.stop, stops))
+      return resolveStop(context, candidate);
   }
   // Words that name no stop, such as "my balance", can be a new command.
   const [firstCandidate] = candidates;

@@ -32,7 +32,8 @@ async function saveFavorite(
   const existing = favorites.find(
     (favorite) => resolveFavoriteStop(favorite, stops)?.id === stop.id,
   );
-  const name = describeRow(createStopRow(context, stop, []));
+  // The message ends with a period, and so can a description such as "Ochava S.O.".
+  const name = describeRow(createStopRow(context, stop, [])).replace(/\.$/, '');
   const href = getStopHref(stop);
   if (existing && !spokenLabel) return { speech: t('voice.save.alreadyFavorite', { name }), href };
 

@@ -2,13 +2,13 @@ import { getDayOffset } from '@/core/i18n/day-offset';
 
 import type { ReplyContext } from './voice-reply';
 
-/** Returns "today", "tomorrow" or "on Friday". */
+/** Returns "yesterday", "today", "tomorrow" or "on Friday". */
 export function formatSpokenDay(
   { t, formatters, city, getNow }: ReplyContext,
   instant: Date | string,
 ): string {
-  const day = formatters.formatDay(instant, getNow()).toLowerCase();
-  return getDayOffset(new Date(instant), getNow(), city.timeZone) > 1
+  const day = formatters.formatDayInSentence(instant, getNow());
+  return Math.abs(getDayOffset(new Date(instant), getNow(), city.timeZone)) > 1
     ? t('voice.onDay', { day })
     : day;
 }

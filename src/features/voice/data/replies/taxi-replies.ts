@@ -2,8 +2,16 @@ import type { TaxiRequest } from '@ochava/contract';
 import type { Result } from 'neverthrow';
 
 import { spellDigits } from '@/features/cards/domain/number-format';
-import { findUnappliedOrder, replaceTaxiOrder } from '@/features/taxi/data/order-change';
-import { describeTaxiStatus, describeUnconfirmedFailure } from '@/features/taxi/data/taxi-messages';
+import {
+  findUnappliedOrder,
+  keepFirstOrder,
+  replaceTaxiOrder,
+} from '@/features/taxi/data/order-change';
+import {
+  describeTaxiStatus,
+  describeUnconfirmedFailure,
+  formatVehicle,
+} from '@/features/taxi/data/taxi-messages';
 import {
   cancelTaxi,
   getOpenTaxiRequest,
@@ -17,25 +25,59 @@ import { countDownEta } from '@/features/taxi/domain/taxi-countdown';
 import { createTaxiFormSchema, formatPhone } from '@/features/taxi/domain/taxi-form';
 
 import { parseDigits, parsePickupAnswer } from '../../domain/parse-answer';
+import { isPossibleValue } from '../../domain/voice-command';
 import { describeMissingLocation, findLocation } from './load-data';
 import { findPlaceAtLocation } from './nearby-replies';
 import { askConfirmation, askQuestion, joinSentences } from './questions';
 import { askForPlace, type PlaceRequest, resolvePlace } from './resolve-place';
-import type { Answer, Question, ReplyContext, VoiceReply } from './voice-reply';
+import type { Answer, Question, ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
+
+function spellPhone(phone: string): string {
+  return spellDigits(phone.replace(/\D/g, ''));
+}
+
+/** Adds the city's taxi phone number, if it has one, to the description of a failure. */
+function replyWithFailure({ t, city }: ReplyContext, failure: string): VoiceReply {
+  const { taxiPhone } = city;
+  if (!taxiPhone) return { speech: failure, href: '/taxi' };
+  return {
+    speech: joinSentences(failure, t('voice.taxi.phone', { phone: spellPhone(taxiPhone) })),
+    caption: joinSentences(failure, t('voice.taxi.phone', { phone: taxiPhone })),
+    href: '/taxi',
+  };
+}
 
 /** Offers to replace a request that lacks the changes of the rider's last order. */
-function replyWithStatus(context: ReplyContext, speech: string): VoiceReply {
-  const { t, taxiStore } = context;
+function replyWithRequest(
+  context: ReplyContext,
+  request: TaxiRequest,
+  introduction?: string,
+): VoiceReply {
+  const { t, formatters, taxiStore } = context;
+  const current = countDownEta(request, context.getNow());
+  const speech = joinSentences(introduction, describeTaxiStatus(current, formatters));
+  if (request.status === 'failed') return replyWithFailure(context, speech);
+
+  const row: ReplyRow = {
+    topic: 'taxi',
+    title: t(`taxi.status.${request.status}.title`),
+    subtitle: formatVehicle(current, formatters) ?? undefined,
+  };
+  const statusReply: VoiceReply = { speech, caption: introduction, rows: [row], href: '/taxi' };
   const order = findUnappliedOrder(taxiStore.getState());
-  if (!order) return { speech, href: '/taxi' };
+  if (!order) return statusReply;
 
   const reply = askConfirmation(context, {
     kind: 'orderTaxi',
     prompt: t('taxi.unapplied.question'),
     confirmTitle: t('taxi.unapplied.replace'),
     action: async () => replyWithResult(context, await replaceTaxiOrder(context, order)),
+    declineAction: async () => {
+      await keepFirstOrder(taxiStore);
+      return { speech: `${t('taxi.unapplied.title')}.`, href: '/taxi' };
+    },
   });
-  return { ...reply, caption: speech, speech: joinSentences(speech, reply.speech) };
+  return { ...reply, caption: `${row.title}.`, speech: joinSentences(speech, reply.speech) };
 }
 
 function replyWithResult(
@@ -43,8 +85,8 @@ function replyWithResult(
   result: Result<TaxiRequest, TaxiError>,
 ): VoiceReply {
   return result.match(
-    (request) => replyWithStatus(context, describeTaxiStatus(request, context.formatters)),
-    (error) => ({ speech: context.t(`taxi.errors.${error}`), href: '/taxi' }),
+    (request) => replyWithRequest(context, request),
+    (error) => replyWithFailure(context, context.t(`taxi.errors.${error}`)),
   );
 }
 
@@ -79,18 +121,12 @@ async function correctOrder(
   } = answer;
   const newPhone = findPhone(context, answer);
   if (newPhone) return confirmOrder(context, pickup, newPhone);
-  if (!isPossibleValue(answer) && command.kind !== 'orderTaxi') return null;
+  if (!isPossibleValue(command) && command.kind !== 'orderTaxi') return null;
 
   const pickupName = parsePickupAnswer(transcript, context.formatters.language);
   if (pickupName) return resolvePlace(context, createPickupRequest(context, phone), pickupName);
   const hasDigits = parseDigits(transcript, context.formatters.language) !== '';
   return hasDigits ? askForPhone(context, pickup, context.t('voice.taxi.invalidPhone')) : null;
-}
-
-/** A bare number or corner is also the command for the arrivals at that stop. */
-function isPossibleValue({ command }: Answer): boolean {
-  const { kind } = command.kind === 'partial' ? command.command : command;
-  return kind === 'unknown' || kind === 'arrivals';
 }
 
 function confirmOrder(context: ReplyContext, pickup: Pickup, phone: string): VoiceReply {
@@ -113,10 +149,7 @@ function confirmOrder(context: ReplyContext, pickup: Pickup, phone: string): Voi
   return {
     ...reply,
     caption: describeOrder(nationalPhone),
-    speech: joinSentences(
-      describeOrder(spellDigits(nationalPhone.replace(/\D/g, ''))),
-      reply.speech,
-    ),
+    speech: joinSentences(describeOrder(spellPhone(nationalPhone)), reply.speech),
   };
 }
 
@@ -125,7 +158,7 @@ function askForPhone(context: ReplyContext, pickup: Pickup, explanation?: string
   const resolveAnswer: Question['resolveAnswer'] = async (nextContext, answer) => {
     const phone = findPhone(nextContext, answer);
     if (phone) return confirmOrder(nextContext, pickup, phone);
-    return isPossibleValue(answer)
+    return isPossibleValue(answer.command)
       ? askForPhone(nextContext, pickup, t('voice.taxi.invalidPhone'))
       : null;
   };
@@ -143,20 +176,23 @@ function continueWithPickup(
   return phone ? confirmOrder(context, pickup, phone) : askForPhone(context, pickup);
 }
 
-export async function replyWithTaxiStatus(context: ReplyContext): Promise<VoiceReply> {
-  const { t, formatters, taxiStore } = context;
+/** Reads the request's status from the server. Resolves to a warning if that fails. */
+async function refreshRequest(context: ReplyContext): Promise<string | undefined> {
+  const { t } = context;
   const result = await refreshTaxiRequest(context);
-  const { request, unansweredOrder } = taxiStore.getState();
-  if (unansweredOrder) return { speech: t('taxi.errors.unconfirmed'), href: '/taxi' };
-  if (!request) return { speech: t('voice.taxi.none') };
-  if (isFailureUnconfirmed(taxiStore.getState()))
-    return { speech: describeUnconfirmedFailure(formatters), href: '/taxi' };
+  return result.isErr()
+    ? `${t(result.error.messageKey)}. ${t('voice.taxi.lastKnownStatus')}`
+    : undefined;
+}
 
-  const speech = joinSentences(
-    result.isErr() && `${t(result.error.messageKey)}. ${t('voice.taxi.lastKnownStatus')}`,
-    describeTaxiStatus(countDownEta(request, context.getNow()), formatters),
-  );
-  return replyWithStatus(context, speech);
+export async function replyWithTaxiStatus(context: ReplyContext): Promise<VoiceReply> {
+  const { t, taxiStore } = context;
+  const warning = await refreshRequest(context);
+  const { request, unansweredOrder } = taxiStore.getState();
+  if (unansweredOrder) return replyWithFailure(context, t('taxi.errors.unconfirmed'));
+  if (isFailureUnconfirmed(taxiStore.getState()))
+    return replyWithFailure(context, describeUnconfirmedFailure(context.formatters));
+  return request ? replyWithRequest(context, request, warning) : { speech: t('voice.taxi.none') };
 }
 
 /** @param pickupName - Omit it for the current location. */
@@ -164,11 +200,12 @@ export async function requestTaxiOrder(
   context: ReplyContext,
   pickupName?: string | null,
 ): Promise<VoiceReply> {
-  const { t, formatters, taxiStore } = context;
+  const { t, taxiStore } = context;
+  const warning = await refreshRequest(context);
   const openRequest = getOpenTaxiRequest(taxiStore);
   if (openRequest) {
-    const status = describeTaxiStatus(countDownEta(openRequest, context.getNow()), formatters);
-    return { speech: joinSentences(t('taxi.errors.requestOpen'), status), href: '/taxi' };
+    const introduction = joinSentences(t('taxi.errors.requestOpen'), warning);
+    return replyWithRequest(context, openRequest, introduction);
   }
 
   const { phone } = taxiStore.getState();
@@ -180,8 +217,11 @@ export async function requestTaxiOrder(
   return continueWithPickup(context, { ...location, name: place?.name }, phone);
 }
 
-export function requestTaxiCancellation(context: ReplyContext): VoiceReply {
+export async function requestTaxiCancellation(context: ReplyContext): Promise<VoiceReply> {
   const { t, taxiStore } = context;
+  if (!getOpenTaxiRequest(taxiStore)) await refreshTaxiRequest(context);
+  if (taxiStore.getState().unansweredOrder || isFailureUnconfirmed(taxiStore.getState()))
+    return replyWithFailure(context, t('voice.taxi.unconfirmedOrder'));
   if (!getOpenTaxiRequest(taxiStore)) return { speech: t('taxi.errors.nothingToCancel') };
   return askConfirmation(context, {
     kind: 'cancelTaxi',

@@ -1,5 +1,6 @@
 import type { Place } from '@ochava/contract';
 
+import type { NamedPoint } from '@/core/navigation/hrefs';
 import { listExclusiveModes, type TripOptions } from '@/core/settings/trip-options';
 import type { TripRequest, TripTime } from '@/core/transit/trip-request';
 
@@ -8,7 +9,7 @@ import { resolveSpokenTime, type SpokenTime } from '../../domain/spoken-time';
 import type { SpokenTripOptions, TripValues } from '../../domain/voice-command';
 import { convertToEndpoint, createOriginRequest, replyWithItinerary } from './itinerary-replies';
 import { askQuestion } from './questions';
-import { resolvePlace } from './resolve-place';
+import { isOwnPlace, resolvePlace } from './resolve-place';
 import type { Continuation, ReplyContext, VoiceReply } from './voice-reply';
 
 function applySpokenOptions(
@@ -62,8 +63,7 @@ export function planTrip(
   continueWithTrip: Continuation<TripRequest> = replyWithItinerary,
 ): Promise<VoiceReply> {
   const continueWithPlace: Continuation<Place> = (placeContext, place) => {
-    const isSaved = context.savedPlaceStore.getState().places.some(({ id }) => id === place.id);
-    if (!isSaved) context.planningStore.addRecentPlace(place);
+    if (!isOwnPlace(context, place)) context.planningStore.addRecentPlace(place);
     return resolveTripTime(placeContext, values.time, (nextContext, time) => {
       const trip: TripRequest = {
         origin: 'currentLocation',
@@ -90,4 +90,14 @@ export function refineTrip(context: ReplyContext, options: SpokenTripOptions): P
   return trip
     ? replyWithItinerary(context, { ...trip, options: applySpokenOptions(trip.options, options) })
     : planTrip(context, { ...options, destination: null, origin: null });
+}
+
+/** Plans a trip that starts now, from the current location and with the stored options. */
+export function planTripTo(context: ReplyContext, place: NamedPoint): Promise<VoiceReply> {
+  return replyWithItinerary(context, {
+    origin: 'currentLocation',
+    destination: convertToEndpoint(place),
+    time: { kind: 'now' },
+    options: context.core.tripOptionsStore.getState(),
+  });
 }

@@ -2,6 +2,7 @@ import type { City, LineSummary, Stop } from '@ochava/contract';
 import type { Href } from 'expo-router';
 
 import type { Formatters } from '@/core/i18n/formatters';
+import type { NamedPoint } from '@/core/navigation/hrefs';
 import type { ArrivalGroup } from '@/core/transit/arrival-groups';
 
 import type { CityNames } from '../../domain/mask-names';
@@ -35,6 +36,8 @@ export type RowTopic =
   | 'recharge'
   | 'fare'
   | 'parking'
+  | 'car'
+  | 'tour'
   | 'news'
   | 'taxi'
   | 'yes'
@@ -46,7 +49,11 @@ export interface ReplyRow {
   readonly line?: LineSummary;
   readonly title: string;
   readonly subtitle?: string;
+  /** Replaces a `subtitle` whose abbreviations speech synthesis would misread. */
+  readonly spokenSubtitle?: string;
   readonly value?: string;
+  /** Builds the reply with the row's details, for "read the second one". */
+  readonly readDetails?: ReplyAction;
 }
 
 export interface ReplyOption extends ReplyRow {
@@ -75,6 +82,8 @@ export interface VoiceReply {
   /** The text that the screen shows above the rows. */
   readonly caption?: string;
   readonly rows?: readonly ReplyRow[];
+  /** The list that this reply details one row of. The rider can choose another row of it. */
+  readonly listRows?: readonly ReplyRow[];
   readonly arrivalGroups?: readonly ArrivalGroup[];
   /** The cause (`title`) and the age (`message`) of outdated data. */
   readonly outdatedNotice?: { readonly title: string; readonly message: string };
@@ -89,6 +98,8 @@ export interface VoiceReply {
   readonly readMore?: ReplyAction;
   /** The stop that the reply is about, for "save this stop". */
   readonly stop?: Stop;
+  /** The place that the reply names, for "take me there". It defaults to `stop`. */
+  readonly place?: NamedPoint;
 }
 
 /** Returns `caption`, or `speech` if the reply has no other visible content. */

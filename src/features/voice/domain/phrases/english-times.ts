@@ -18,6 +18,8 @@ export const ENGLISH_TIMES = {
   evening: definePhrases(`pm, in the afternoon, in the evening, at night, tonight,
     this afternoon, this evening, afternoon$, evening$, night$, afternoon (at|by),
     evening (at|by), night (at|by)`),
+  /** The words of `evening` after which 12 to 4 mean the hours after midnight. */
+  night: definePhrases(`night, tonight`),
   noon: definePhrases(`noon, midday`),
   clockPreposition: definePhrases(`at, by, before, after, around, for`),
   /** Prepositions that also introduce a stop, a line or an address. */

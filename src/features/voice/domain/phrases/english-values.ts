@@ -61,6 +61,9 @@ export const ENGLISH_VALUES = {
   savedPlaceWord: definePhrases(
     `saved place*, saved address*, address$, my places, the place, place called`,
   ),
+  /** The names of the parked car as a place. */
+  car: definePhrases(`car, parked car, where i parked`),
+  tourWord: definePhrases(`tour, guided tour`),
   home: definePhrases(`home, house, place`),
   from: definePhrases(`from, starting at, starting from, im at, i am at`),
   /** Phrases that introduce an origin only directly after a trip phrase. */
@@ -123,5 +126,10 @@ export const ENGLISH_VALUES = {
     [/\bone hundredth\b/g, 'hundredth'],
     [/\bzero oh\b/g, 'zero zero'],
     [/\bdouble (zero|one|two|three|four|five|six|seven|eight|nine)\b/g, '$1 $1'],
+    [/\b(?:an|one|1) hour and a half\b/g, '90 minutes'],
+    [/\b(?:a )?quarter of an hour\b/g, '15 minutes'],
+    [/\bhalf past (\w+)/g, '$1 plus 30'],
+    [/\b(?:a )?quarter past (\w+)/g, '$1 plus 15'],
+    [/\b(at|by|before|after) (?:a )?quarter to (\w+)/g, '$1 $2 minus 15'],
   ]),
 };

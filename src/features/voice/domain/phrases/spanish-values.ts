@@ -53,6 +53,8 @@ export const SPANISH_VALUES: typeof ENGLISH_VALUES = {
   savedPlaceWord: definePhrases(
     `lugar* guardado*, direccion* guardada*, la direccion de, mis lugares, el lugar`,
   ),
+  car: definePhrases(`auto, coche, carro, donde estacione, donde deje el auto`),
+  tourWord: definePhrases(`paseo, paseo guiado, tour, recorrido turistico, circuito turistico`),
   home: definePhrases(`casa`),
   from: definePhrases(`desde, saliendo de, saliendo desde, partiendo de, estoy en`),
   ambiguousFrom: definePhrases(`desde, de, del`),
@@ -102,5 +104,8 @@ export const SPANISH_VALUES: typeof ENGLISH_VALUES = {
     Object.entries({ erre: 'r', ere: 'r', ene: 'n', uve: 'v', be: 'b', ce: 'c', ka: 'k', cu: 'q' }),
   ),
   ambiguousLetter: definePhrases(`a, y, e, o, u`),
-  numberReplacements: new Map(),
+  numberReplacements: new Map([
+    [/\b(?:una |1 )?hora y media\b/g, '90 minutos'],
+    [/\bun cuarto de hora\b/g, '15 minutos'],
+  ]),
 };

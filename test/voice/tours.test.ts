@@ -1,0 +1,41 @@
+import { createTestServices } from '../support/test-services';
+import { runDialogue } from './voice-rider';
+
+const START_TOUR = 'start the old port tour';
+
+test.each([
+  [['what tours are there'], /^The old port: 2 places, .* say “start a tour”\.$/],
+  [['start a tour'], /^Option 1: The old port, 2 places, .*kilometers.* Which tour\?$/],
+  [['start a tour', 'one'], /Grain was traded here\. Walk .* to Maritime Museum/],
+  [[START_TOUR], /Grain was traded here\. Walk .* to Maritime Museum/],
+  [['start the ghost tour'], /^I cannot tell which tour “ghost” is\. Option 1/],
+  [[START_TOUR, 'next place'], /^Next is Maritime Museum, place 2 of 2\. Walk /],
+  [[START_TOUR, 'end the tour', 'yes'], /^Guidance ended\.$/],
+  [
+    ['take me to the museum', 'start guidance', START_TOUR],
+    /^End the trip to Maritime Museum, and start the tour “The old port”\?/,
+  ],
+])('%j is answered with %s', async (transcripts, expectedReply) => {
+  const { reply } = await runDialogue(transcripts);
+
+  expect(reply).toMatch(expectedReply);
+});
+
+test('a tour with a distant start offers a trip there', async () => {
+  const services = createTestServices();
+  services.locationService.setLocation({ lat: 41.53, lon: -90.5 });
+
+  const { reply } = await runDialogue([START_TOUR, 'yes'], services);
+
+  expect(reply).toMatch(/^To Market Square\./);
+});
+
+test('a tour without a street route is not guided', async () => {
+  const services = createTestServices();
+  const { records } = services.transitApi;
+  records.tours = records.tours.map((tour) => ({ ...tour, route: undefined }));
+
+  const { reply } = await runDialogue([START_TOUR], services);
+
+  expect(reply).toMatch(/^This tour has no street route.* Plan a trip to its start/);
+});
