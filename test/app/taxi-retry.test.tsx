@@ -81,7 +81,9 @@ describe('changed retry of an unanswered order', () => {
   });
 
   test("the assignment's toast says that the first request stands", async () => {
-    updateRequest(await renderChangedRetry(), ASSIGNMENT);
+    const services = await renderChangedRetry();
+    await pressControl('Back');
+    updateRequest(services, ASSIGNMENT);
     await advanceTime(POLL_INTERVAL_MS);
     expect(screen.getByText(/AB 12 · 4 min · Your first request stands$/)).toBeOnTheScreen();
   });

@@ -65,8 +65,16 @@ describe('assigned taxi', () => {
     await advanceTime(POLL_INTERVAL_MS);
   }
 
-  test('the toast shows the plate as it is written', async () => {
+  test('no toast covers the Taxi screen', async () => {
     await renderAssignedTaxi();
+    expect(screen.queryByText(/^Your taxi is on its way · /)).toBeNull();
+  });
+
+  test('the toast on another screen shows the plate as it is written', async () => {
+    const { services } = await renderSubmittedOrder();
+    await pressControl('Back');
+    updateRequest(services, ASSIGNMENT);
+    await advanceTime(POLL_INTERVAL_MS);
     expect(screen.getByText('Your taxi is on its way · AB 12 · 4 min')).toBeOnTheScreen();
   });
 
@@ -77,7 +85,7 @@ describe('assigned taxi', () => {
 
   test('an overdue taxi is not shown as arriving', async () => {
     await waitOffline(await renderAssignedTaxi(), 6);
-    expect(screen.getByText('Later than estimated')).toBeOnTheScreen();
+    expect(screen.getByText('Past the estimated time')).toBeOnTheScreen();
   });
 
   test("an overdue taxi offers a call to the city's taxi phone", async () => {

@@ -87,8 +87,11 @@ captureState('taxi-overdue', async ({ page, apiBaseUrl, selectText }) => {
   await stubTaxiRequest(page, apiBaseUrl, { status: 'assigned', plate: 'AB 123 CD', etaMin: -2 });
   await fillForm(page);
   await submitForm(page);
-  await expect(page.getByText(selectText('Later than', 'Tarda más'))).toBeInViewport({ ratio: 1 });
-  await expect(page.getByText('AB 123 CD').filter({ visible: true })).toBeInViewport({ ratio: 1 });
+  const sheet = page.getByTestId('sheet');
+  await expect(sheet.getByText(selectText('Past the', 'Pasó la hora'))).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(sheet.getByText('AB 123 CD')).toBeInViewport({ ratio: 1 });
 });
 
 captureState('taxi-unconfirmed', async ({ page, seedStore, apiBaseUrl, selectText }) => {

@@ -17,7 +17,7 @@ export const taxi = {
   arrivesIn: 'Arrives in',
   now: 'Now',
   requestedAt: 'Requested at {{time}}',
-  overdue: 'Later than estimated',
+  overdue: 'Past the estimated time',
   call: 'Call {{phone}}',
   callShort: 'Call',
   cannotCall: 'This device cannot make calls. The number is {{phone}}.',

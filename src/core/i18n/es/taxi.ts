@@ -19,7 +19,7 @@ export const taxi: typeof english = {
   arrivesIn: 'Llega en',
   now: 'Ahora',
   requestedAt: 'Pedido a las {{time}}',
-  overdue: 'Tarda más de lo estimado',
+  overdue: 'Pasó la hora estimada',
   call: 'Llamar al {{phone}}',
   callShort: 'Llamar',
   cannotCall: 'Este dispositivo no puede hacer llamadas. El número es {{phone}}.',

@@ -1,5 +1,6 @@
 import type { TaxiRequest, TaxiStatus } from '@ochava/contract';
 import { useQuery } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { useAppCore } from '@/core/app-core';
@@ -21,6 +22,7 @@ export function useTaxiPolling(): RefreshableQuery {
   const { t } = formatters;
   const taxiStore = useTaxiStore();
   const { request: storedRequest, unansweredOrder } = useStore(taxiStore);
+  const isTaxiScreenOpen = usePathname() === '/taxi';
   const id = (storedRequest ?? unansweredOrder)?.id;
 
   async function announceChange(
@@ -32,7 +34,8 @@ export function useTaxiPolling(): RefreshableQuery {
     if (await core.screenReader.isEnabled()) {
       announceText(core, speech, 'alarm');
     } else {
-      core.showToast({ kind: 'alarm', message });
+      // The Taxi screen shows the same text, and a toast would cover its plate and buttons.
+      if (!isTaxiScreenOpen) core.showToast({ kind: 'alarm', message });
       void speakText(core, speech, 'alarm');
     }
     if (!core.settingsStore.getState().vibrate) return;

@@ -24,7 +24,7 @@ function Estimate({ etaMin }: { readonly etaMin: number }): ReactNode {
   if (etaMin < 0 || isLargeText) {
     const estimate = etaMin === 0 ? caption : `${caption} ${formatDuration(etaMin)}`;
     return (
-      <AppText variant="headline" weight="bold" style={styles.estimate}>
+      <AppText variant="headline" weight="bold" style={!isLargeText && styles.overdueText}>
         {etaMin < 0 ? t('taxi.overdue') : estimate}
       </AppText>
     );
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     alignItems: 'stretch',
     padding: SPACING.md,
   },
-  estimate: { flexShrink: 1 },
+  overdueText: { flexGrow: 1, flexBasis: 100 },
   // The plate depicts a physical object, so it uses the light colours in both themes.
   plate: {
     maxWidth: '100%',
