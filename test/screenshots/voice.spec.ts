@@ -56,6 +56,7 @@ const REPLY_STATES: readonly (readonly [string, string, string, RegExp])[] = [
   ['delete-saved', 'delete stop 4512', 'borra la parada 4512', /^(Delete|¿Eliminar) /],
   ['tours', 'what tours are there?', '¿Qué paseos hay?', /\d+ (places|lugares)/],
   ['start-tour', 'start a tour', 'iniciar un paseo', /Which tour|Qué paseo/],
+  ['parking-rate', 'parking rate here', '¿Cuánto cuesta estacionar aquí?', /^Civic Center$/],
   ['saved-items', 'my saved places', 'mis lugares', /(Stop|Parada) 4512/],
   ['parked-car', 'where is my car?', '¿Dónde está mi auto?', /^(My car|Mi auto)$/],
   ['replace-car', 'I parked here', 'estacioné aquí', /Replace it|La reemplazo/],
@@ -101,7 +102,7 @@ captureState('voice-taxi-status', async ({ page, devControls, seedStore, selectT
   await page.route('**/taxi/*', (route) => route.fulfill({ json: state.request }));
   await page.goto('/voice');
   await devControls.submitTranscript(selectText('where is my taxi?', '¿Dónde está mi taxi?'));
-  await expect(page.getByText(/^TX 5901/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /TX 5901/ })).toBeVisible();
 });
 
 captureState('voice-speech-rate', async ({ page, devControls, selectText }) => {

@@ -37,6 +37,7 @@ import {
   loadCurrentData,
 } from './load-data';
 import { joinSentences } from './questions';
+import type { SpokenItem } from './reply-with-list';
 import { resolvePlace } from './resolve-place';
 import type { Continuation, ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
 
@@ -120,34 +121,34 @@ async function replyWithRechargePoint(context: ReplyContext, location: Point): P
   });
 }
 
-/** Returns the rate that applies at `location` now, or says that no zone contains it. */
+/** Describes the rate that applies at `location` now, or says that no zone contains it. */
 export function describeParkingAt(
   { t, formatters, city, getNow }: ReplyContext,
   parking: ParkingResponse,
   location: Point,
-): string {
+): SpokenItem {
   const zone = findZoneAt(parking.zones, location);
-  if (zone)
-    return describeParkingZone(zone, { formatters, now: getNow(), timeZone: city.timeZone });
-  if (isNearPaidParking(parking, location)) return `${t('parking.nearPaidParking')}.`;
-  return t(parking.zones.length > 0 ? 'voice.parking.outsideZones' : 'parking.empty.message');
+  if (!zone) {
+    const speech = isNearPaidParking(parking, location)
+      ? `${t('parking.nearPaidParking')}.`
+      : t(parking.zones.length > 0 ? 'voice.parking.outsideZones' : 'parking.empty.message');
+    return { topic: 'parking', title: t('parking.title'), subtitle: speech, speech };
+  }
+
+  const parkingContext = { formatters, now: getNow(), timeZone: city.timeZone };
+  return {
+    topic: 'parking',
+    title: zone.name,
+    subtitle: getPaymentStatus(zone, parkingContext).text,
+    value: formatCurrentRate(zone, parkingContext),
+    speech: describeParkingZone(zone, parkingContext),
+  };
 }
 
 async function replyWithParkingRate(context: ReplyContext, location: Point): Promise<VoiceReply> {
-  const { formatters, city, getNow } = context;
   const parking = await loadCurrentData(context, getParkingQuery);
-  const speech = describeParkingAt(context, parking.data, location);
-  const zone = findZoneAt(parking.data.zones, location);
-  if (!zone) return addOutdatedNotice(parking, { speech, href: '/parking' });
-
-  const parkingContext = { formatters, now: getNow(), timeZone: city.timeZone };
-  const subtitle = getPaymentStatus(zone, parkingContext).text;
-  const value = formatCurrentRate(zone, parkingContext);
-  return addOutdatedNotice(parking, {
-    speech,
-    rows: [{ topic: 'parking', title: zone.name, subtitle, value }],
-    href: '/parking',
-  });
+  const item = describeParkingAt(context, parking.data, location);
+  return addOutdatedNotice(parking, { speech: item.speech, rows: [item], href: '/parking' });
 }
 
 /** Describes `location` by its place and its nearest stop; while offline, by the stop only. */

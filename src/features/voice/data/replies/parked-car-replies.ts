@@ -16,6 +16,7 @@ import type { ParkedCar } from '@/features/parking/data/parking-store';
 import { describeMissingLocation, findLocation, loadCachedData } from './load-data';
 import { describeParkingAt, findPlaceAtLocation } from './nearby-replies';
 import { addCaption, askConfirmation, joinSentences } from './questions';
+import type { SpokenItem } from './reply-with-list';
 import { askForPlace, resolvePlace } from './resolve-place';
 import { formatSpokenTime } from './spoken-day';
 import type { Continuation, ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
@@ -25,16 +26,26 @@ const AT_CAR_DISTANCE_M = 30;
 
 type CarPosition = Point & { readonly name?: string };
 
-function describeReminder(context: ReplyContext, { reminderAt }: ParkedCar): string {
-  return reminderAt !== null && new Date(reminderAt) > context.getNow()
-    ? context.t('voice.car.reminder', { time: formatSpokenTime(context, reminderAt) })
-    : context.t('voice.car.noReminder');
+function describeReminder(context: ReplyContext, { reminderAt }: ParkedCar): SpokenItem {
+  const { t, formatters, getNow } = context;
+  if (reminderAt === null || new Date(reminderAt) <= getNow())
+    return {
+      topic: 'alarm',
+      title: t('parking.car.noReminder'),
+      speech: t('voice.car.noReminder'),
+    };
+  return {
+    topic: 'alarm',
+    title: t('parking.car.reminder', { time: formatters.formatTimestamp(reminderAt, getNow()) }),
+    speech: t('voice.car.reminder', { time: formatSpokenTime(context, reminderAt) }),
+  };
 }
 
-function describePayment({ t, formatters, getNow }: ReplyContext, paidUntil: string): string {
+function describePayment({ t, formatters, getNow }: ReplyContext, paidUntil: string): SpokenItem {
   const time = formatters.formatTimestamp(paidUntil, getNow());
   const isPaid = new Date(paidUntil) > getNow();
-  return `${t(isPaid ? 'parking.car.paidUntil' : 'parking.car.expired', { time })}.`;
+  const title = t(isPaid ? 'parking.car.paidUntil' : 'parking.car.expired', { time });
+  return { topic: 'parking', title, speech: `${title}.` };
 }
 
 function describeWayToCar({ t, formatters }: ReplyContext, location: Point, car: Point): string {
@@ -62,10 +73,10 @@ export async function replyWithParkedCar(context: ReplyContext): Promise<VoiceRe
 
   const [location, address] = await Promise.all([findLocation(context), findAddress(context, car)]);
   const distanceM = location && calculateDistanceMeters(location, car);
-  const caption = joinSentences(
-    car.paidUntil !== null && describePayment(context, car.paidUntil),
+  const details = [
+    ...(car.paidUntil === null ? [] : [describePayment(context, car.paidUntil)]),
     describeReminder(context, car),
-  );
+  ];
   const row = createCarRow(context, [
     address,
     formatters.formatTimestamp(car.parkedAt, context.getNow()),
@@ -75,11 +86,13 @@ export async function replyWithParkedCar(context: ReplyContext): Promise<VoiceRe
       address && t('voice.car.address', { address }),
       location ? describeWayToCar(context, location, car) : describeMissingLocation(context),
       t('voice.car.savedAt', { time: formatSpokenTime(context, car.parkedAt) }),
-      caption,
+      ...details.map(({ speech }) => speech),
       distanceM !== null && distanceM > AT_CAR_DISTANCE_M && t('voice.car.howToReturn'),
     ),
-    caption,
-    rows: [{ ...row, ...(distanceM !== null && { value: formatters.formatDistance(distanceM) }) }],
+    rows: [
+      { ...row, ...(distanceM !== null && { value: formatters.formatDistance(distanceM) }) },
+      ...details,
+    ],
     href: '/parking',
     place: { lat: car.lat, lon: car.lon, name: row.title },
   };
@@ -101,15 +114,19 @@ async function saveCar(context: ReplyContext, position: CarPosition): Promise<Vo
   if (!isSaved || !car) return { speech: t('errors.saveFailed') };
 
   const address = await findAddress(context, car);
-  const confirmation = t('voice.car.saved');
-  const details = joinSentences(
-    parking ? describeParkingAt(context, parking, car) : t('voice.car.rateUnknown'),
+  const caption = joinSentences(t('voice.car.saved'), !parking && t('voice.car.rateUnknown'));
+  const details = [
+    ...(parking ? [describeParkingAt(context, parking, car)] : []),
     describeReminder(context, car),
-  );
+  ];
   return {
-    speech: joinSentences(confirmation, address && t('voice.car.address', { address }), details),
-    caption: joinSentences(confirmation, details),
-    rows: [createCarRow(context, [address])],
+    speech: joinSentences(
+      caption,
+      address && t('voice.car.address', { address }),
+      ...details.map(({ speech }) => speech),
+    ),
+    caption,
+    rows: [createCarRow(context, [address]), ...details],
     href: '/parking',
   };
 }
