@@ -60,6 +60,7 @@ const REPLY_STATES: readonly (readonly [string, string, string, RegExp])[] = [
   ['saved-items', 'my saved places', 'mis lugares', /(Stop|Parada) 4512/],
   ['parked-car', 'where is my car?', '¿Dónde está mi auto?', /^(My car|Mi auto)$/],
   ['replace-car', 'I parked here', 'estacioné aquí', /Replace it|La reemplazo/],
+  ['forget-car', 'delete my car', 'borra mi auto', /its reminder|su aviso/],
   ['save-place', 'save this place', 'guarda este lugar', /under what name|Con qué nombre/],
   ['not-understood', 'purple elephants', 'elefantes morados', /Try again|Inténtalo/],
   ['help', 'help', 'ayuda', /Things you can say|Puedes decir/],
@@ -103,6 +104,17 @@ captureState('voice-taxi-status', async ({ page, devControls, seedStore, selectT
   await page.goto('/voice');
   await devControls.submitTranscript(selectText('where is my taxi?', '¿Dónde está mi taxi?'));
   await expect(page.getByRole('button', { name: /TX 5901/ })).toBeVisible();
+});
+
+captureState('voice-trip-progress', async ({ page, devControls, seedStore, selectText }) => {
+  const askByVoice = page.getByRole('button', { name: /^(Ask by voice|Preguntar por voz)/ });
+  await seedStore('settings', SILENT_SETTINGS);
+  await page.goto('/voice');
+  await devControls.submitTranscript(selectText('start tour one', 'iniciar el primer paseo'));
+  await expect(page).toHaveURL(/\/guidance/);
+  await askByVoice.click();
+  await devControls.submitTranscript(selectText('next place', 'siguiente lugar'));
+  await expect(page.getByText(/You should reach|Llegarías a/)).toBeVisible();
 });
 
 captureState('voice-speech-rate', async ({ page, devControls, selectText }) => {

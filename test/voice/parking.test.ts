@@ -43,7 +43,7 @@ test('without the zones, the car is saved and the rate is unknown', async () => 
 
 test.each([
   ['no', '3 Dock Road'],
-  ['yes', 'Maritime Museum'],
+  ['yes, replace it', 'Maritime Museum'],
 ])('"%s" to replacing the saved car leaves it at %s', async (answer, expectedName) => {
   const { runtime } = await runDialogue(
     ['I parked at the museum', answer],

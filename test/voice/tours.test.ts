@@ -7,6 +7,7 @@ test.each([
   [['what tours are there'], /^The old port: 2 places, .* say “start a tour”\.$/],
   [['start a tour'], /^Option 1: The old port, 2 places, .*kilometers.* Which tour\?$/],
   [['start a tour', 'one'], /Grain was traded here\. Walk .* to Maritime Museum/],
+  [['what tours are there', 'the first', 'yes, start it'], /Grain was traded here\./],
   [[START_TOUR], /Grain was traded here\. Walk .* to Maritime Museum/],
   [['start the ghost tour'], /^I cannot tell which tour “ghost” is\. Option 1/],
   [[START_TOUR, 'next place'], /^Next is Maritime Museum, place 2 of 2\. Walk /],

@@ -137,7 +137,7 @@ const saveOrReplaceCar: Continuation<CarPosition> = (context, position) => {
   const { car } = parkingStore.getState();
   if (!car) return saveCar(context, position);
   const reply = askConfirmation(context, {
-    kind: 'parkCar',
+    kind: 'yes',
     prompt: t('voice.car.replacePrompt'),
     confirmTitle: t('savedPlaces.replace.confirm'),
     action: (nextContext) => saveCar(nextContext, position),

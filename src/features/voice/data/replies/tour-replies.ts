@@ -36,7 +36,7 @@ function offerTripToStart(context: ReplyContext, tour: TranslatedTour, reason: s
   const { t } = context;
   const { coordinate, name = tour.title } = getItem(tour.places, 0);
   const reply = askConfirmation(context, {
-    kind: 'planTrip',
+    kind: 'yes',
     prompt: t('voice.tours.planToStart', { name }),
     confirmTitle: t('tours.planToStart'),
     action: (nextContext) => planTripTo(nextContext, { ...toPoint(coordinate), name }),
@@ -63,7 +63,7 @@ async function startChosenTour(context: ReplyContext, tour: TranslatedTour): Pro
   const guidance = findRunningGuidance(context);
   if (!guidance) return action(context);
   return askConfirmation(context, {
-    kind: 'startTour',
+    kind: 'startGuidance',
     prompt: t('voice.tours.replacePrompt', { current: guidance.destinationName, tour: tour.title }),
     confirmTitle: t('tours.start'),
     action,
@@ -90,7 +90,7 @@ export async function startTour(context: ReplyContext, name: string | null): Pro
 function offerTour(context: ReplyContext, tour: TranslatedTour): VoiceReply {
   const { t } = context;
   const reply = askConfirmation(context, {
-    kind: 'startTour',
+    kind: 'startGuidance',
     prompt: t('voice.tours.startPrompt', { tour: tour.title }),
     confirmTitle: t('tours.start'),
     action: (nextContext) => startChosenTour(nextContext, tour),
