@@ -23,6 +23,8 @@ test.each([
 test.each([
   ['en', 'start a tour', { kind: 'startTour', name: null }],
   ['en', 'I want to do the bike tour', { kind: 'startTour', name: 'bike' }],
+  ['en', 'start tour one', { kind: 'startTour', name: 'one' }],
+  ['es', 'iniciá el primer paseo', { kind: 'startTour', name: 'primer' }],
   ['en', 'do you have a tour', { kind: 'tours' }],
   ['en', 'go to the next point', { kind: 'tripStatus' }],
   ['en', 'stop the tour', { kind: 'endGuidance' }],

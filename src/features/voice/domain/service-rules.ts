@@ -46,7 +46,7 @@ export function matchParkedCar(sentence: Sentence): CompleteCommand | null {
 /** The verb must lead the sentence, because a place's name can contain the word for a tour. */
 export function matchTour(sentence: Sentence): CompleteCommand | null {
   const { coreText, intents, values, hasIntent, restoreSpelling } = sentence;
-  const { tourWord, article, functionWord, numberWord, to } = values;
+  const { tourWord, article, numberWord, to } = values;
   const endedText = intents.cancel.trimStart(intents.end.trimStart(coreText));
   if (endedText !== coreText && tourWord.isEqualTo(article.trimStart(endedText)))
     return { kind: 'endGuidance' };
@@ -57,7 +57,6 @@ export function matchTour(sentence: Sentence): CompleteCommand | null {
   if (!isTourStart || to.isFoundIn(article.trimStart(textBeforeNoun))) return null;
   if (hasIntent('tripStatus') || intents.guidance.isFoundIn(textBeforeNoun)) return null;
 
-  const name = functionWord.trimStart(article.trimStart(tourWord.removeFrom(subject)));
-  const title = numberWord.trimStart(name);
-  return { kind: 'startTour', name: title ? restoreSpelling(title) : null };
+  const name = numberWord.trimStart(article.trimStart(tourWord.removeFrom(subject)));
+  return { kind: 'startTour', name: name ? restoreSpelling(name) : null };
 }
