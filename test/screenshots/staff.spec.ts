@@ -120,6 +120,11 @@ for (const collection of ['news', 'tours']) {
   });
 }
 
+captureConsoleState('news-schedule', async (page, apiBaseUrl) => {
+  await openConsole(page, apiBaseUrl, 'editor', '/news/new');
+  await page.locator('[name="publishedAt"]').fill('2098-12-28T22:48');
+});
+
 captureConsoleState('delete-question', async (page, apiBaseUrl) => {
   await openConsole(page, apiBaseUrl, 'editor', '/news');
   await page.getByRole('button', { name: /^(Delete|Eliminar)$/ }).click();

@@ -33,6 +33,8 @@ const MAX_FOCUS_ZOOM = 16.5;
 /** The camera stays still if its zoom is this close to the best one and the focus is in view. */
 const ZOOM_TOLERANCE = 1;
 const FOCUS_PADDING_RATIO = 0.2;
+/** The alert editor's preview card covers the bottom of the map. */
+const FOCUS_BOTTOM_PADDING_RATIO = 0.32;
 
 const resolveUrl = (path: string): string => new URL(path, location.href).href;
 const BASEMAP_LOCATION = {
@@ -51,7 +53,9 @@ export function MapFocus({ coordinates }: { readonly coordinates: readonly Coord
   useEffect(() => {
     if (!map || isEmpty) return;
     const { clientWidth, clientHeight } = map.getContainer();
-    const padding = Math.min(clientWidth, clientHeight) * FOCUS_PADDING_RATIO;
+    const side = Math.min(clientWidth, clientHeight) * FOCUS_PADDING_RATIO;
+    const bottom = clientHeight * FOCUS_BOTTOM_PADDING_RATIO;
+    const padding = { top: side, left: side, right: side, bottom };
     const options = { padding, maxZoom: MAX_FOCUS_ZOOM };
     const camera = map.cameraForBounds([west, south, east, north], options);
     const view = map.getBounds();

@@ -106,6 +106,7 @@ textarea {
   align-items: center;
   gap: var(--space-sm);
   min-height: 2rem;
+  padding-block: var(--space-xs);
   cursor: pointer;
   input {
     flex: none;
@@ -176,6 +177,13 @@ textarea {
   /* Safari zooms in on a field whose text is smaller than 16 pixels. */
   @media (pointer: coarse) {
     font-size: 1rem;
+  }
+}
+/* A date field neither wraps nor scrolls, so its text is limited to the size at which the time fits. */
+.field:has(> [type='datetime-local']) {
+  container-type: inline-size;
+  > input {
+    font-size: min(1em, (100cqi - 2 * var(--space-md)) / 13.5);
   }
 }
 textarea {
