@@ -48,6 +48,13 @@ export const DEMO_CITY_TOURS: readonly SampleTour[] = [
   },
   {
     title: 'Along the Riverwalk',
+    translations: {
+      es: {
+        title: 'Por la costanera',
+        description:
+          'Un paseo llano junto al agua, desde el desayuno en el mercado hasta los estanques del Jardín Botánico.',
+      },
+    },
     mode: 'bike',
     description:
       'A flat ride by the water.\n\nHave breakfast at the market, follow the water north past the monument, and rest among the lily ponds of the Botanical Garden.',
@@ -61,6 +68,13 @@ export const DEMO_CITY_TOURS: readonly SampleTour[] = [
   },
   {
     title: 'Mills and Makers',
+    translations: {
+      es: {
+        title: 'Molinos y talleres',
+        description:
+          'La orilla este hiló algodón y fundió hierro durante un siglo. Hoy sus talleres son estudios, panaderías y un museo cuyos telares aún funcionan.',
+      },
+    },
     description:
       'The east bank spun cotton and cast iron for a century. Its workshops now hold studios, bakeries and a museum whose looms still run every afternoon. Allow half a day.',
     placeNames: [
@@ -74,6 +88,13 @@ export const DEMO_CITY_TOURS: readonly SampleTour[] = [
   },
   {
     title: 'Museums and Gardens',
+    translations: {
+      es: {
+        title: 'Museos y jardines',
+        description:
+          'Pintura por la mañana, un pícnic junto al lago y el planetario por la tarde. El paseo termina en los jardines de la universidad.',
+      },
+    },
     description:
       'Paintings in the morning, a picnic by Swan Lake and the planetarium after lunch. The route ends on the university lawns, where lines 101 and 130 take you back Downtown.',
     placeNames: [
@@ -86,6 +107,13 @@ export const DEMO_CITY_TOURS: readonly SampleTour[] = [
   },
   {
     title: 'A Day Out with Children',
+    translations: {
+      es: {
+        title: 'Un día con niños',
+        description:
+          'Botes de remo, pingüinos y un remolcador de verdad. El faro tiene el mejor atardecer de la ciudad.',
+      },
+    },
     mode: 'bike',
     description:
       'Rowing boats, penguins and a real tugboat to climb on. Every stop has step-free access and somewhere to eat, and the lighthouse has the best sunset in the city.',

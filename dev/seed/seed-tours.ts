@@ -77,7 +77,7 @@ async function createGenericOutlines(
     {
       title: `The Heart of ${name}`,
       description:
-        'The best-known sights around the city center, in one circuit. Start at any of them, and take a bus when your feet get tired.',
+        'The best-known sights around the city center, in one circuit. Take a bus when your feet get tired.',
       translations: {
         es: {
           title: `El corazón de ${name}`,

@@ -4,6 +4,8 @@ import { DEMO_CITY } from '../../dev/demo-city/city-profile.ts';
 import { expect } from '../browser/support/fixtures.ts';
 import { captureState } from './support/capture-state.ts';
 
+const NEWS_TITLE = /Line 120 now runs|La línea 120 pasa/;
+
 const SCREENS = [
   {
     screenName: 'parking',
@@ -20,7 +22,7 @@ const SCREENS = [
   {
     screenName: 'news',
     endpoint: '/news',
-    loadedText: 'Line 120 now runs',
+    loadedText: NEWS_TITLE,
     emptyResponse: { news: [], nextCursor: null },
   },
 ];
@@ -133,6 +135,17 @@ captureState('tours-guidance', async ({ page, apiBaseUrl, devControls, selectTex
   await expect(page.getByText(selectText('Place 1 of 6', 'Lugar 1 de 6'))).toBeAttached();
 });
 
+captureState('tours-finished', async ({ page, apiBaseUrl, devControls, selectText }) => {
+  const [tour] = (await (await page.request.get(`${apiBaseUrl}/tours`)).json()).tours;
+  const route = { ...tour.route, legs: [] };
+  const tours = [{ ...tour, points: tour.points.slice(0, 1), route }];
+  await page.route(`${apiBaseUrl}/tours`, (request) => request.fulfill({ json: { tours } }));
+  await page.goto(`/tours/${tour.id}`);
+  await devControls.setLocation(toPoint(tour.points[0]));
+  await page.getByRole('button', { name: selectText('Start tour', 'Iniciar paseo') }).click();
+  await expect(page.getByText(selectText('You visited', 'Visitaste'))).toBeAttached();
+});
+
 captureState('tours-detail', async ({ page }) => {
   await page.goto('/tours');
   await page.getByRole('button', { name: 'Historic Downtown' }).click();
@@ -151,6 +164,6 @@ captureState('tours-stops', async ({ page }) => {
 
 captureState('news-detail', async ({ page }) => {
   await page.goto('/news');
-  await page.getByRole('button', { name: 'Line 120 now runs' }).click();
-  await expect(page.getByRole('heading', { name: 'Line 120 now runs' })).toBeVisible();
+  await page.getByRole('button', { name: NEWS_TITLE }).click();
+  await expect(page.getByRole('heading', { name: NEWS_TITLE })).toBeVisible();
 });
