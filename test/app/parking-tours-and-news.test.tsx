@@ -124,6 +124,7 @@ describe('parking', () => {
     const zones = [1, 2, 3, 4, 5, 10].map((rate) => buildZone(`Zone ${rate}`, rate));
     services.transitApi.records.parking.zones = zones;
     await renderApp('/parking', services);
+    await pressControl('Show all zones');
     expect(
       screen.getByLabelText('Map legend: $1/h, $2–$3/h, $4/h, $5–$10/h, Meter'),
     ).toBeOnTheScreen();

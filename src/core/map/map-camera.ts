@@ -9,12 +9,12 @@ import {
 } from '@ochava/contract';
 
 import type { MapFocus, MapPadding } from './map-canvas-props';
+import { getWorldSize } from './map-scale';
 
 export const MAP_ZOOM_LIMITS = { minZoom: BASEMAP_MIN_ZOOM, maxZoom: 18 } as const;
 export const CAMERA_ANIMATION_MS = 450;
 
 const DEFAULT_ZOOM = 15.5;
-const WORLD_SIZE_AT_ZOOM_0 = 512;
 /** Keeps a marker at the edge of the fitted content fully visible. */
 const FIT_MARGIN = 36;
 /** The same for a marker with a label, such as a line's name. */
@@ -40,7 +40,7 @@ export interface MapViewport extends MapPadding {
 
 function shiftSouth({ center, zoom }: MapCamera, screenDistance: number): Coordinate {
   const { x, y } = projectToMercator(toPoint(center));
-  const worldSize = WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
+  const worldSize = getWorldSize(zoom);
   return toCoordinate(unprojectFromMercator({ x, y: y + screenDistance / worldSize }));
 }
 
@@ -59,7 +59,7 @@ export function fitCamera(focus: Omit<MapFocus, 'key'>, viewport: MapViewport): 
     Math.max(1, width - 2 * FIT_SIDE_MARGIN) / (southEast.x - northWest.x),
     Math.max(1, fitHeight - 2 * FIT_MARGIN) / (southEast.y - northWest.y),
   );
-  const fittingZoom = Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0);
+  const fittingZoom = Math.log2(worldSize / getWorldSize(0));
   const zoom = Math.max(MAP_ZOOM_LIMITS.minZoom, Math.min(focus.zoom ?? DEFAULT_ZOOM, fittingZoom));
 
   const middle = { x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 };

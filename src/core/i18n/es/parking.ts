@@ -57,7 +57,7 @@ export const parking: typeof english = {
   meterCount_other: '{{count}} parquímetros',
   showMoreMeters: 'Ver más parquímetros',
   walkToMeter: 'Muestra cómo llegar a pie',
-  planTrip: 'Cómo llegar a esta zona',
+  planTrip: 'Cómo llegar',
   locationDenied: 'Igual puedes elegir una zona en el mapa o en la lista.',
   approximate: {
     title: 'Tu ubicación es aproximada',

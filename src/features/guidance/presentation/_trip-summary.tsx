@@ -26,7 +26,7 @@ function ProgressBar({ state }: { readonly state: GuidanceState }): ReactNode {
             key={legIndex}
             style={[
               styles.segment,
-              { flexGrow: getLegDurationMs(leg), backgroundColor: colors.divider },
+              { flexGrow: Math.max(1, getLegDurationMs(leg)), backgroundColor: colors.divider },
             ]}
           >
             <View style={{ flex: 1, width: `${percent}%`, backgroundColor: colors.primary }} />

@@ -92,24 +92,20 @@ export function ZoneRate({ zone, context }: ZoneDetailProps): ReactNode {
   );
 }
 
-export function ZoneDetail({ zone, context }: ZoneDetailProps): ReactNode {
+export function ZoneHours({ zone, context }: ZoneDetailProps): ReactNode {
   const { t } = context.formatters;
   const { colors } = useTheme();
   const week = getComingWeek(zone, getLocalMinute(context.now, context.timeZone));
+  if (!week || zone.ratePerHour === 0) return null;
 
   return (
-    <>
-      <ZoneRate zone={zone} context={context} />
-      {week && zone.ratePerHour > 0 && (
-        <View style={[styles.hours, { backgroundColor: colors.background }]}>
-          <AppText role="heading" variant="caption" weight="semibold" color="textSecondary">
-            {t('parking.paidHours')}
-          </AppText>
-          <WeeklyHours week={week} closedText={t('parking.noCharge')} />
-          <CityTimeNote />
-        </View>
-      )}
-    </>
+    <View style={[styles.hours, { backgroundColor: colors.background }]}>
+      <AppText role="heading" variant="caption" weight="semibold" color="textSecondary">
+        {t('parking.paidHours')}
+      </AppText>
+      <WeeklyHours week={week} closedText={t('parking.noCharge')} />
+      <CityTimeNote />
+    </View>
   );
 }
 

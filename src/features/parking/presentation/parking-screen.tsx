@@ -20,6 +20,7 @@ import { useAddressSearch } from '@/core/components/map-screen/address-search';
 import { MapLegend } from '@/core/components/map-screen/map-legend';
 import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { QueryContent } from '@/core/components/query-content';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import type { MapCanvasProps, MapFocus } from '@/core/map/map-canvas-props';
@@ -29,7 +30,7 @@ import { useParkedCar } from '../data/use-parked-car';
 import { findZoneAt, isInsideZone, isNearPaidParking } from '../domain/zone-geometry';
 import { MeterList } from './_meter-list';
 import { ParkedCarView } from './_parked-car';
-import { PlanTripButton, ZoneDetail, ZoneHeader } from './_zone-detail';
+import { PlanTripButton, ZoneHeader, ZoneHours, ZoneRate } from './_zone-detail';
 import { ZoneList } from './_zone-list';
 import { ZoneLocationNotice } from './_zone-location-notice';
 import { useParkingLayers } from './use-parking-layers';
@@ -60,6 +61,7 @@ export function ParkingScreen(): ReactNode {
   const now = useNow(CLOCK_INTERVAL_MS);
   const context = useMemo(() => ({ formatters, timeZone, now }), [formatters, timeZone, now]);
   const { location: riderLocation, isApproximate } = useCurrentLocation();
+  const isLargeText = useIsLargeText();
   const search = useAddressSearch();
   const location = search.place ?? (isApproximate ? null : riderLocation);
   const query = useApiQuery(getParkingQuery);
@@ -74,7 +76,7 @@ export function ParkingScreen(): ReactNode {
     () => [shownCar, search.place, riderLocation].filter((point) => point !== null),
     [shownCar, search.place, riderLocation],
   );
-  const { tiers, polygons, points, legendItems } = useParkingLayers(
+  const { tiers, polygons, points, rateLegendItems, meterLegendItems } = useParkingLayers(
     parking,
     selectedZone,
     markedPoints,
@@ -98,7 +100,7 @@ export function ParkingScreen(): ReactNode {
     onFeaturePress: selection.selectFeature,
     onMapPress: clearSelection,
   };
-  const legend = legendItems.length > 0 && <MapLegend items={legendItems} />;
+  const legendItems = [...rateLegendItems, ...meterLegendItems];
   const meterList = (
     <MeterList meters={listedMeters} selectedMeter={selectedMeter} location={location} />
   );
@@ -138,7 +140,8 @@ export function ParkingScreen(): ReactNode {
     return (
       <MapScreen
         map={map}
-        legend={legend}
+        // The sheet states the zone's rate, and the whole legend would cover the zone on a small phone.
+        legend={meterLegendItems.length > 0 && <MapLegend items={meterLegendItems} />}
         sheetRatio={0.58}
         onBack={selection.isPreselected ? undefined : clearSelection}
         header={
@@ -150,13 +153,16 @@ export function ParkingScreen(): ReactNode {
             meterCount={listedMeters.length}
             onClose={clearSelection}
           >
-            {search.chip}
+            {!isLargeText && search.chip}
           </ZoneHeader>
         }
         footer={isCurrentZone ? carButton : <PlanTripButton zone={selectedZone} zones={zones} />}
       >
+        <ZoneRate zone={selectedZone} context={context} />
         <ConnectionBanner query={query} />
-        <ZoneDetail zone={selectedZone} context={context} />
+        {/* Above the rate, a large chip would push it out of the sheet. */}
+        {isLargeText && search.chip}
+        <ZoneHours zone={selectedZone} context={context} />
         {meterList}
       </MapScreen>
     );
@@ -172,7 +178,7 @@ export function ParkingScreen(): ReactNode {
   return (
     <MapScreen
       map={map}
-      legend={legend}
+      legend={legendItems.length > 0 && <MapLegend items={legendItems} />}
       sheetRatio={0.5}
       isScrollable={false}
       header={

@@ -21,7 +21,8 @@ interface ParkingLayers {
   readonly tiers: readonly RateTier[];
   readonly polygons: readonly MapPolygon[];
   readonly points: readonly MapPoint[];
-  readonly legendItems: readonly MapLegendItem[];
+  readonly rateLegendItems: readonly MapLegendItem[];
+  readonly meterLegendItems: readonly MapLegendItem[];
 }
 
 /** @param markedPoints - The location dot and the markers, which no label may lie under. */
@@ -44,13 +45,15 @@ export function useParkingLayers(
     const formatRates = (rates: readonly number[]): string =>
       t('parking.hourlyRate', { rate: [...new Set(rates)].map(formatMoney).join('–') });
 
-    const legendItems = tiers.map(({ minRate, maxRate }): MapLegendItem => ({
+    const rateLegendItems = tiers.map(({ minRate, maxRate }): MapLegendItem => ({
       title: formatRates([minRate, maxRate]),
       color: getColor(minRate),
       swatch: 'area',
     }));
-    if (meters.length > 0)
-      legendItems.push({ title: t('parking.meterLegend'), color: colors.neutral, swatch: 'dot' });
+    const meterLegendItems: MapLegendItem[] =
+      meters.length > 0
+        ? [{ title: t('parking.meterLegend'), color: colors.neutral, swatch: 'dot' }]
+        : [];
 
     const polygons = locatedZones.map(({ zone, labelCandidates }): MapPolygon => {
       const position = selectLabelPosition(labelCandidates, markedPoints);
@@ -75,6 +78,6 @@ export function useParkingLayers(
           ? SELECTED_ZONE_METER_MIN_ZOOM
           : METER_MIN_ZOOM,
     }));
-    return { tiers, polygons, points, legendItems };
+    return { tiers, polygons, points, rateLegendItems, meterLegendItems };
   }, [zones, locatedZones, meters, selectedZone, markedPoints, context, colors, t, formatMoney]);
 }

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppCore } from '@/core/app-core';
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { getPlanHref } from '@/core/navigation/hrefs';
 import { SPACING } from '@/core/theme/tokens';
@@ -20,6 +21,7 @@ import type { TranslatedTour } from '../domain/translated-tour';
 
 export function TourActions({ tour }: { readonly tour: TranslatedTour }): ReactNode {
   const { t } = useFormatters();
+  const isLargeText = useIsLargeText();
   const core = useAppCore();
   const router = useRouter();
   const { store, startGuidance } = useGuidanceService();
@@ -72,13 +74,16 @@ export function TourActions({ tour }: { readonly tour: TranslatedTour }): ReactN
         }}
         style={styles.start}
       />
-      <IconButton
-        icon={Route}
-        variant="muted"
-        label={t('tours.planToStart')}
-        onPress={planTripToStart}
-        style={styles.plan}
-      />
+      {/* With large text it would wrap the main button. The first place's row has the same action. */}
+      {!isLargeText && (
+        <IconButton
+          icon={Route}
+          variant="muted"
+          label={t('tours.planToStart')}
+          onPress={planTripToStart}
+          style={styles.plan}
+        />
+      )}
     </View>
   );
 }
