@@ -24,3 +24,9 @@ test("closing a recharge point's detail restores the scroll offset", async ({ pa
   await page.getByRole('button', { name: 'Back to the list' }).click();
   await expect(getRows(page).nth(12)).toBeInViewport();
 });
+
+test('at 200% text the header scrolls away with the rows', async ({ page }) => {
+  await page.goto('/recharge?fontScale=2');
+  await getRows(page).nth(4).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('heading', { name: 'Recharge points' })).not.toBeInViewport();
+});
