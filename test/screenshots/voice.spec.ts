@@ -114,7 +114,7 @@ captureState('voice-trip-progress', async ({ page, devControls, seedStore, selec
   await expect(page).toHaveURL(/\/guidance/);
   await askByVoice.click();
   await devControls.submitTranscript(selectText('next place', 'siguiente lugar'));
-  await expect(page.getByText(/You should reach|Llegarías a/)).toBeVisible();
+  await expect(page.getByText(/^(Next is place|Lo próximo es)/)).toBeVisible();
 });
 
 captureState('voice-speech-rate', async ({ page, devControls, selectText }) => {

@@ -10,7 +10,7 @@ test.each([
   [['what tours are there', 'the first', 'yes, start it'], /Grain was traded here\./],
   [[START_TOUR], /Grain was traded here\. Walk .* to Maritime Museum/],
   [['start the ghost tour'], /^I cannot tell which tour “ghost” is\. Option 1/],
-  [[START_TOUR, 'next place'], /^Next is Maritime Museum, place 2 of 2\. Walk /],
+  [[START_TOUR, 'next place'], /^Next is place 2 of 2\. Walk .* to Maritime Museum/],
   [[START_TOUR, 'end the tour', 'yes'], /^Guidance ended\.$/],
   [
     ['take me to the museum', 'start guidance', START_TOUR],

@@ -152,7 +152,7 @@ export const voice = {
     notStarted: 'The tour did not start.',
     planToStart: 'Plan a trip to its start, {{name}}?',
     replacePrompt: 'End the trip to {{current}}, and start the tour “{{tour}}”?',
-    nextPlace: 'Next is {{name}}, place {{number}} of {{total}}.',
+    nextPlace: 'Next is place {{number}} of {{total}}.',
   },
   speechRate: {
     changed: 'I now speak at this speed.',

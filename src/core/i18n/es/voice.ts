@@ -160,7 +160,7 @@ export const voice: typeof english = {
     notStarted: 'No inicié el paseo.',
     planToStart: '¿Planeo un viaje hasta su inicio, {{name}}?',
     replacePrompt: '¿Termino el viaje hacia {{current}} e inicio el paseo “{{tour}}”?',
-    nextPlace: 'Lo próximo es {{name}}, lugar {{number}} de {{total}}.',
+    nextPlace: 'Lo próximo es el lugar {{number}} de {{total}}.',
   },
   speechRate: {
     changed: 'Ahora hablo a esta velocidad.',

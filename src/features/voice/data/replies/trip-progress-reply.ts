@@ -8,6 +8,7 @@ import { estimateArrivalTime } from '@/features/guidance/domain/trip-estimate';
 import type { ArrivalsValues } from '../../domain/voice-command';
 import { findRunningGuidance, replyWithInstruction } from './guidance-replies';
 import { joinSentences } from './questions';
+import type { SpokenItem } from './reply-with-list';
 import type { ReplyContext, VoiceReply } from './voice-reply';
 
 /** Returns false if the remaining legs may not be the ones that the rider travels. */
@@ -40,15 +41,26 @@ export function isAboutRunningTrip(context: ReplyContext, values: ArrivalsValues
   return isSubjectOmitted || listRidesAhead(state).length > 0;
 }
 
-function describeArrival({ t, formatters, getNow }: ReplyContext, state: GuidanceState): string {
-  const now = getNow();
-  const arrivalTime = estimateArrivalTime(state, now);
-  const minutes = differenceInMinutes(arrivalTime, now, { roundingMethod: 'ceil' });
-  return t('voice.trip.arrival', {
-    target: state.destinationName,
-    time: formatters.formatClockTime(arrivalTime),
-    duration: formatters.formatSpokenDuration(minutes),
-  });
+/** It has no time while the location is uncertain, because the estimate starts from it. */
+function describeArrival(
+  { t, formatters, getNow }: ReplyContext,
+  state: GuidanceState,
+): SpokenItem {
+  const title = state.destinationName;
+  const topic = state.tour ? 'tour' : 'trip';
+  if (state.isLocationUncertain) return { topic, title, speech: '' };
+
+  const arrivalTime = estimateArrivalTime(state, getNow());
+  const minutes = differenceInMinutes(arrivalTime, getNow(), { roundingMethod: 'ceil' });
+  const time = formatters.formatClockTime(arrivalTime);
+  const duration = formatters.formatSpokenDuration(minutes);
+  return {
+    topic,
+    title,
+    subtitle: `${time} ${t('guidance.arrival')}`,
+    value: formatters.formatDuration(minutes),
+    speech: t('voice.trip.arrival', { target: title, time, duration }),
+  };
 }
 
 /** Reads the current instruction and, while the plan holds, the stops and the time that remain. */
@@ -58,17 +70,13 @@ export function replyWithTripProgress(context: ReplyContext): VoiceReply {
   const state = findRunningGuidance(context);
   if (!state || !isPlanIntact(state)) return reply;
 
-  const { tour, destinationName: name } = state;
-  const speech = joinSentences(
+  const { tour } = state;
+  const arrival = describeArrival(context, state);
+  const caption = joinSentences(
     tour !== null &&
-      t('voice.tours.nextPlace', {
-        name,
-        number: tour.visitedCount + 1,
-        total: tour.places.length,
-      }),
+      t('voice.tours.nextPlace', { number: tour.visitedCount + 1, total: tour.places.length }),
     reply.speech,
     ...listRidesAhead(state).map((leg) => describeRide(context, leg)),
-    !state.isLocationUncertain && describeArrival(context, state),
   );
-  return { ...reply, speech };
+  return { ...reply, speech: joinSentences(caption, arrival.speech), caption, rows: [arrival] };
 }
