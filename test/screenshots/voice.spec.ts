@@ -89,6 +89,52 @@ for (const [stateName, english, spanish, expectedText] of REPLY_STATES) {
   });
 }
 
+const DETAIL_STATES = [
+  ['news-item', 'read the headlines', 'léeme las noticias'],
+  ['alert-item', 'any detours today?', '¿Hay desvíos hoy?'],
+  ['confirm-tour', 'what tours are there?', '¿Qué paseos hay?'],
+] as const;
+
+for (const [stateName, english, spanish] of DETAIL_STATES) {
+  captureState(`voice-${stateName}`, async ({ page, devControls, seedStore, selectText }) => {
+    const selection = selectText('the first', 'el primero');
+    await seedStore('settings', SILENT_SETTINGS);
+    await page.goto('/voice');
+    await devControls.submitTranscript(selectText(english, spanish));
+    await expect(page.getByText(selectText(english, spanish))).toBeVisible();
+    await expect(page.getByRole('progressbar')).toBeHidden();
+    await page.getByRole('button', { name: selectText('Speak', 'Hablar'), exact: true }).click();
+    await devControls.submitTranscript(selection);
+    await expect(page.getByText(selection).first()).toBeVisible();
+    await expect(page.getByRole('progressbar')).toBeHidden();
+  });
+}
+
+captureState('voice-taxi-failed', async ({ page, devControls, seedStore, selectText }) => {
+  await seedStore('settings', SILENT_SETTINGS);
+  await seedStore('taxi', { ...buildTaxiState({ status: 'failed' }), endedAtMs: Date.now() });
+  await page.goto('/voice');
+  await devControls.submitTranscript(selectText('where is my taxi?', '¿Dónde está mi taxi?'));
+  await expect(page.getByText(selectText('Taxi phone number', 'Teléfono de taxis'))).toBeVisible();
+});
+
+captureState('voice-approximate', async ({ page, devControls, seedStore, selectText }) => {
+  await seedStore('settings', SILENT_SETTINGS);
+  await page.goto('/voice');
+  await devControls.setLocation({ lat: 41.5, lon: -90.5, accuracyM: 500 });
+  await devControls.submitTranscript(selectText('I parked here', 'estacioné aquí'));
+  await expect(page.getByText(/not precise enough|bastante precisa/).first()).toBeVisible();
+});
+
+captureState('voice-walk-reason', async ({ page, devControls, seedStore, selectText }) => {
+  await seedStore('settings', SILENT_SETTINGS);
+  await page.goto('/voice');
+  await devControls.submitTranscript(
+    selectText('take me to stop 4512 by bus', 'llévame a la parada 4512 en colectivo'),
+  );
+  await expect(page.getByText(/than walking|que caminar/).first()).toBeVisible();
+});
+
 captureState('voice-car-saved', async ({ page, devControls, seedStore, selectText }) => {
   await seedStore('settings', SILENT_SETTINGS);
   await page.goto('/voice');

@@ -1,3 +1,4 @@
+import { seedSettings } from '../guidance/fake-city-trip';
 import { createTestServices } from '../support/test-services';
 import { runDialogue } from './voice-rider';
 
@@ -39,4 +40,49 @@ test('a tour without a street route is not guided', async () => {
   const { reply } = await runDialogue([START_TOUR], services);
 
   expect(reply).toMatch(/^This tour has no street route.* Plan a trip to its start/);
+});
+
+describe('"skip this place"', () => {
+  /** The tour leads to its first place, Market Square. */
+  function createServicesBeforeFirstPlace() {
+    const services = createTestServices();
+    services.locationService.setLocation({ lat: 41.503, lon: -90.5 });
+    return services;
+  }
+
+  test.each([
+    ['en', 'start tour one', 'skip this place'],
+    ['es', 'iniciar el primer paseo', 'saltear este lugar'],
+  ] as const)('guides to the following place in %s', async (language, ...transcripts) => {
+    const services = createServicesBeforeFirstPlace();
+    seedSettings(services, { language });
+
+    const { reply } = await runDialogue(transcripts, services);
+
+    expect(reply).toContain('Maritime Museum');
+  });
+
+  test('says that nothing was skipped without a route', async () => {
+    const { services, saySentence } = await runDialogue(
+      [START_TOUR],
+      createServicesBeforeFirstPlace(),
+    );
+    services.transitApi.records.plan.itineraries = [];
+
+    expect(await saySentence('skip this place')).toBe(
+      'Nothing was skipped: no route to Maritime Museum was found.',
+    );
+  });
+
+  test('does not skip the last place', async () => {
+    const { reply } = await runDialogue([START_TOUR, 'skip this place']);
+
+    expect(reply).toMatch(/^Maritime Museum is the last place\./);
+  });
+
+  test('says that no tour is running', async () => {
+    const { reply } = await runDialogue(['skip this place']);
+
+    expect(reply).toMatch(/^No tour is running/);
+  });
 });

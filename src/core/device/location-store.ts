@@ -23,6 +23,28 @@ export interface LocationState {
 
 export type LocationStore = StoreApi<LocationState>;
 
+type CurrentLocation = Pick<LocationState, 'location' | 'isApproximate'>;
+
+function convertFix({ lat, lon, accuracyM }: LocationFix): CurrentLocation {
+  return { location: { lat, lon }, isApproximate: accuracyM > MAX_PRECISE_ACCURACY_M };
+}
+
+interface LocationDependencies {
+  readonly locationStore: LocationStore;
+  readonly locationService: LocationService;
+}
+
+/** Requests the permission on first use. `location` is null without the permission or a fix. */
+export async function findCurrentLocation({
+  locationStore,
+  locationService,
+}: LocationDependencies): Promise<CurrentLocation> {
+  const { permission, requestPermission } = locationStore.getState();
+  if (permission !== 'granted') await requestPermission();
+  const fix = await locationService.getCurrentLocation();
+  return fix ? convertFix(fix) : { location: null, isApproximate: false };
+}
+
 export function createLocationStore(locationService: LocationService): LocationStore {
   return createStore<LocationState>((setState, getState) => {
     function setPermission(permission: PermissionStatus): void {
@@ -42,10 +64,10 @@ export function createLocationStore(locationService: LocationService): LocationS
       updateLocation: (fix) => {
         const { permission, location } = getState();
         if (!fix || permission !== 'granted') return;
-        const isApproximate = fix.accuracyM > MAX_PRECISE_ACCURACY_M;
+        const nextState = convertFix(fix);
         const hasMoved = !location || calculateDistanceMeters(location, fix) >= MIN_MOVEMENT_M;
-        if (!hasMoved && isApproximate === getState().isApproximate) return;
-        setState({ location: { lat: fix.lat, lon: fix.lon }, isApproximate });
+        if (!hasMoved && nextState.isApproximate === getState().isApproximate) return;
+        setState(nextState);
       },
     };
   });

@@ -152,6 +152,9 @@ export const voice = {
     notStarted: 'The tour did not start.',
     planToStart: 'Plan a trip to its start, {{name}}?',
     replacePrompt: 'End the trip to {{current}}, and start the tour “{{tour}}”?',
+    skipped: 'Skipped {{name}}',
+    notRunning: 'No tour is running, so there is no place to skip.',
+    lastPlace: '{{name}} is the last place. To finish now, say “end the tour”.',
     nextPlace: 'Next is place {{number}} of {{total}}.',
   },
   speechRate: {
@@ -167,6 +170,7 @@ export const voice = {
   location: {
     near: 'You are near {{name}}.',
     denied: 'Location is off. You can allow it in your phone’s settings.',
+    approximate: 'Your location is not precise enough.',
     unavailable: 'Your location is not available right now.',
   },
   stop: {
@@ -213,6 +217,20 @@ export const voice = {
     timePassed: 'That time has passed.',
     stepFree: 'Without stairs.',
     noStepFreeTrip: 'There is no step-free trip to that place.',
+    walkReason: {
+      faster: {
+        transit: 'Walking is faster than taking transit.',
+        bike: 'Walking is faster than going by bike.',
+      },
+      noBetterRide: {
+        transit: 'I found no transit trip that is better than walking.',
+        bike: 'I found no bike trip that is better than walking.',
+      },
+      rideExists: {
+        transit: 'I suggest walking, but there is also a transit trip.',
+        bike: 'I suggest walking, but there is also a bike trip.',
+      },
+    },
     scheduled: 'These times are scheduled.',
     tooEarly: 'The trip to {{destination}} leaves {{time}}, so guidance did not start.',
     howToRemind: 'For a reminder, ask by voice and say “remind me to leave”.',
@@ -266,6 +284,7 @@ export const voice = {
     invalidPhone: 'That is not a valid phone number. Include the area code.',
     fareUnknown: 'I cannot say what a taxi costs. Ask the driver.',
     phone: 'You can also call {{phone}}.',
+    phoneLabel: 'Taxi phone number',
     unconfirmedOrder:
       'I cannot tell whether a taxi is coming, so I cannot cancel it. Try again soon.',
     lastKnownStatus: 'This is the last known status.',

@@ -160,6 +160,9 @@ export const voice: typeof english = {
     notStarted: 'No inicié el paseo.',
     planToStart: '¿Planeo un viaje hasta su inicio, {{name}}?',
     replacePrompt: '¿Termino el viaje hacia {{current}} e inicio el paseo “{{tour}}”?',
+    skipped: 'Se omitió {{name}}',
+    notRunning: 'No hay ningún paseo en curso, así que no hay lugar que omitir.',
+    lastPlace: '{{name}} es el último lugar. Para terminar ahora, di “terminar el paseo”.',
     nextPlace: 'Lo próximo es el lugar {{number}} de {{total}}.',
   },
   speechRate: {
@@ -175,6 +178,7 @@ export const voice: typeof english = {
   location: {
     near: 'Estás cerca de {{name}}.',
     denied: 'La ubicación está desactivada. Puedes permitirla en los ajustes del teléfono.',
+    approximate: 'Tu ubicación no es lo bastante precisa.',
     unavailable: 'Tu ubicación no está disponible ahora.',
   },
   stop: {
@@ -218,6 +222,20 @@ export const voice: typeof english = {
     timePassed: 'Esa hora ya pasó.',
     stepFree: 'Sin escaleras.',
     noStepFreeTrip: 'No hay ningún viaje sin escaleras a ese lugar.',
+    walkReason: {
+      faster: {
+        transit: 'Caminar es más rápido que ir en transporte público.',
+        bike: 'Caminar es más rápido que ir en bici.',
+      },
+      noBetterRide: {
+        transit: 'No encontré un viaje en transporte público que sea mejor que caminar.',
+        bike: 'No encontré un viaje en bici que sea mejor que caminar.',
+      },
+      rideExists: {
+        transit: 'Te sugiero caminar, pero también hay un viaje en transporte público.',
+        bike: 'Te sugiero caminar, pero también hay un viaje en bici.',
+      },
+    },
     scheduled: 'Son horarios programados.',
     tooEarly: 'El viaje hacia {{destination}} sale {{time}}, así que no inicié la guía.',
     howToRemind: 'Para recibir un aviso, pregunta por voz y di “avísame cuándo salir”.',
@@ -271,6 +289,7 @@ export const voice: typeof english = {
     invalidPhone: 'Ese teléfono no es válido. Incluye el código de área.',
     fareUnknown: 'No puedo decirte cuánto cuesta un taxi. Pregúntale al conductor.',
     phone: 'También puedes llamar al {{phone}}.',
+    phoneLabel: 'Teléfono de taxis',
     unconfirmedOrder:
       'No sé si hay un taxi en camino, así que no puedo cancelarlo. Inténtalo de nuevo en un momento.',
     lastKnownStatus: 'Este es el último estado conocido.',

@@ -1,8 +1,9 @@
-import { calculateDistanceMeters, type Point, scaleWalkDurationS, toPoint } from '@ochava/contract';
+import { calculateDistanceMeters, scaleWalkDurationS, toPoint } from '@ochava/contract';
 import { getItem } from '@ochava/engine/common/get-item.ts';
 import { err, ok, type Result } from 'neverthrow';
 
 import type { AppCore } from '@/core/app-core';
+import { findCurrentLocation } from '@/core/device/location-store';
 import { planTourWay } from '@/features/guidance/data/tour-navigation';
 import type { PlanOptions, TourPlace } from '@/features/guidance/domain/guidance-state';
 
@@ -21,13 +22,6 @@ type TourError = 'noLocation' | 'tooFar' | 'noRouteToStart';
 interface TourPlan {
   readonly places: TourPlace[];
   readonly planOptions: PlanOptions;
-}
-
-async function findRiderPoint({ locationStore, locationService }: AppCore): Promise<Point | null> {
-  const { permission, requestPermission } = locationStore.getState();
-  if (permission !== 'granted') await requestPermission();
-  const fix = await locationService.getCurrentLocation();
-  return fix && { lat: fix.lat, lon: fix.lon };
 }
 
 /** Lists the tour's places with the way to each. The first way is empty. */
@@ -51,7 +45,7 @@ export async function planTour(
   core: AppCore,
   tour: TranslatedTour,
 ): Promise<Result<TourPlan, TourError>> {
-  const origin = await findRiderPoint(core);
+  const { location: origin } = await findCurrentLocation(core);
   if (!origin) return err('noLocation');
 
   const planOptions: PlanOptions = {

@@ -27,6 +27,10 @@ test.each([
   ['es', 'iniciá el primer paseo', { kind: 'startTour', name: 'primer' }],
   ['en', 'do you have a tour', { kind: 'tours' }],
   ['en', 'go to the next point', { kind: 'tripStatus' }],
+  ['en', 'skip this place', { kind: 'skipTourPlace' }],
+  ['en', 'please skip the next place', { kind: 'skipTourPlace' }],
+  ['es', 'saltear este lugar', { kind: 'skipTourPlace' }],
+  ['es', 'omití este lugar, por favor', { kind: 'skipTourPlace' }],
   ['en', 'stop the tour', { kind: 'endGuidance' }],
   ['es', 'empezá el paseo del río', { kind: 'startTour', name: 'río' }],
   ['es', 'siguiente lugar', { kind: 'tripStatus' }],
@@ -35,4 +39,14 @@ test.each([
   ['es', 'cómo voy para el Paseo del Siglo', { kind: 'planTrip' }],
 ] as const)('parses the tour command %s "%s"', (language, transcript, expectedCommand) => {
   expect(parseVoiceCommand([transcript], language)).toMatchObject(expectedCommand);
+});
+
+test.each([
+  ['en', "don't skip this place"],
+  ['en', 'does the 120 skip this stop'],
+  ['en', 'skip the museum'],
+  ['es', 'no saltees este lugar'],
+  ['es', 'Salta'],
+] as const)('%s "%s" skips no place', (language, transcript) => {
+  expect(parseVoiceCommand([transcript], language).kind).not.toBe('skipTourPlace');
 });

@@ -47,6 +47,10 @@ export function matchParkedCar(sentence: Sentence): CompleteCommand | null {
 export function matchTour(sentence: Sentence): CompleteCommand | null {
   const { coreText, intents, values, hasIntent, restoreSpelling } = sentence;
   const { tourWord, article, numberWord, to } = values;
+  const skippedText = intents.skip.trimStart(coreText);
+  if (skippedText !== coreText && values.tourPlace.removeFrom(skippedText) === '')
+    return { kind: 'skipTourPlace' };
+
   const endedText = intents.cancel.trimStart(intents.end.trimStart(coreText));
   if (endedText !== coreText && tourWord.isEqualTo(article.trimStart(endedText)))
     return { kind: 'endGuidance' };

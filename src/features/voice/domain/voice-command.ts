@@ -98,6 +98,7 @@ type PlainCommandKind =
   | 'taxiFare'
   | 'news'
   | 'tours'
+  | 'skipTourPlace'
   | 'parkedCar'
   | 'forgetCar'
   | 'cancelTaxi'
@@ -166,6 +167,7 @@ const STATE_CHANGING_KINDS: readonly VoiceCommand['kind'][] = [
   'orderTaxi',
   'cancelTaxi',
   'startTour',
+  'skipTourPlace',
   'parkCar',
   'forgetCar',
   'saveStop',

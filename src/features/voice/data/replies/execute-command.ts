@@ -24,7 +24,7 @@ import { deleteSavedItem, replyWithSavedItems } from './saved-item-replies';
 import { changeSpeechRate } from './speech-rate-reply';
 import { replyWithTaxiStatus, requestTaxiCancellation, requestTaxiOrder } from './taxi-replies';
 import { replyWithTimetable } from './timetable-replies';
-import { replyWithTours, startTour } from './tour-replies';
+import { replyWithTours, skipCurrentPlace, startTour } from './tour-replies';
 import { isAboutRunningTrip, replyWithTripProgress } from './trip-progress-reply';
 import { planTrip, refineTrip } from './trip-replies';
 import type { ReplyContext, VoiceReply } from './voice-reply';
@@ -134,6 +134,8 @@ function buildReply(
       return replyWithTours(context);
     case 'startTour':
       return startTour(context, command.name);
+    case 'skipTourPlace':
+      return skipCurrentPlace(context);
     case 'parkCar':
       return parkCar(context, command.place);
     case 'forgetCar':

@@ -1,4 +1,5 @@
 import { type Itinerary, selectNotices } from '@ochava/contract';
+import { isBefore } from 'date-fns/isBefore';
 
 import { getStopsQuery } from '@/core/api/city-queries';
 import type { StopLookup } from '@/core/api/use-stop-lookup';
@@ -131,6 +132,31 @@ function describeMissedDeadline(
   );
 }
 
+function isWalk({ legs }: Itinerary): boolean {
+  return legs.every(({ mode }) => mode === 'walk');
+}
+
+/** Explains why the first of `itineraries` is a walk although `trip` allows exactly one other mode. */
+function describeWalkReason(
+  { t }: ReplyContext,
+  { options, time }: TripRequest,
+  [itinerary, ...otherItineraries]: readonly [Itinerary, ...Itinerary[]],
+): string | undefined {
+  if (options.modes.length !== 1 || !isWalk(itinerary)) return undefined;
+  const mode = options.modes.includes('bus') ? 'transit' : 'bike';
+  const rides = otherItineraries.filter((other) => !isWalk(other));
+  // The planner omits a ride that takes more effort than the walk, so a ride may still exist.
+  if (rides.length === 0) return t(`voice.trip.walkReason.noBetterRide.${mode}`);
+
+  const walkTimes = getItineraryTimes(itinerary);
+  const isWalkFaster = rides
+    .map(getItineraryTimes)
+    .every(({ start, end }) =>
+      time.kind === 'arriveBy' ? isBefore(start, walkTimes.start) : isBefore(walkTimes.end, end),
+    );
+  return t(`voice.trip.walkReason.${isWalkFaster ? 'faster' : 'rideExists'}.${mode}`);
+}
+
 interface ItineraryReplyOptions {
   /** Resolves to the last sentence, in place of the hint on how to continue. */
   readonly concludeReply?: (itinerary: Itinerary) => Promise<string>;
@@ -142,6 +168,7 @@ interface PlanDetails
   extends Pick<ItineraryReplyOptions, 'concludeReply'>, Pick<VoiceReply, 'outdatedNotice'> {
   readonly trip: TripRequest;
   readonly serviceGap?: string;
+  readonly walkReason?: string;
   readonly deadlineNotice?: string;
 }
 
@@ -152,7 +179,7 @@ async function readItinerary(
   details: PlanDetails,
 ): Promise<VoiceReply> {
   const { t, formatters, planningStore } = context;
-  const { trip, serviceGap, deadlineNotice, outdatedNotice, concludeReply } = details;
+  const { trip, serviceGap, walkReason, deadlineNotice, outdatedNotice, concludeReply } = details;
   planningStore.selectionStore.setState({ trip, itinerary });
   const hasRide = itinerary.legs.some(({ mode }) => mode === 'bus');
   const startStatus = getGuidanceStartStatus({ itinerary, guidance: null, now: context.getNow() });
@@ -173,7 +200,7 @@ async function readItinerary(
       deadlineNotice,
       describeRequest(context, trip),
       trip.origin !== 'currentLocation' && t('voice.trip.origin', { origin: trip.origin.name }),
-      serviceGap,
+      serviceGap ?? walkReason,
       describeItinerary(formatters, itinerary, { ...trip.options, findStop }),
       hasRide && outdatedNotice && t('voice.trip.scheduled'),
       await describeItineraryNotices(context, itinerary),
@@ -183,7 +210,9 @@ async function readItinerary(
           otherItineraries.length > 0 && t('voice.trip.howToHearNext'),
         ),
     ),
-    caption: deadlineNotice ?? (itinerary.hasCut ? t('planning.spoken.hasCut') : serviceGap),
+    caption:
+      deadlineNotice ??
+      (itinerary.hasCut ? t('planning.spoken.hasCut') : (serviceGap ?? walkReason)),
     rows: [createItineraryRow(context, itinerary, getEndpointName(formatters, trip.destination))],
     href: '/plan/itinerary',
     readMore,
@@ -241,6 +270,7 @@ export async function replyWithItinerary(
   return readItinerary(context, [itinerary, ...otherItineraries], {
     trip,
     serviceGap,
+    walkReason: describeWalkReason(context, trip, [itinerary, ...otherItineraries]),
     concludeReply,
     deadlineNotice: missedDeadline && describeMissedDeadline(context, missedDeadline, itineraries),
     outdatedNotice: getLocalAnswerNotice(context, result.value),

@@ -1,5 +1,6 @@
 import type { AlertsResponse, Point } from '@ochava/contract';
 import type { UseQueryOptions } from '@tanstack/react-query';
+import { err, ok, type Result } from 'neverthrow';
 
 import {
   getLinesQuery,
@@ -11,6 +12,7 @@ import { describeDataAge } from '@/core/api/data-age';
 import { getLocalAnswer } from '@/core/api/local-answer';
 import { readCachedDataset } from '@/core/api/query-client';
 import type { TransitApi } from '@/core/api/transit-api';
+import { findCurrentLocation } from '@/core/device/location-store';
 import { waitForDuration } from '@/core/wait-for-duration';
 
 import type { CityNames } from '../../domain/mask-names';
@@ -105,16 +107,19 @@ export function addOutdatedNotice(
   return { ...reply, caption: getReplyCaption(reply), speech, outdatedNotice };
 }
 
-/** Requests the permission on first use. Resolves to null without the permission or a fix. */
+/** Resolves to the rider's position at any accuracy, or to null. */
 export async function findLocation({ core }: ReplyContext): Promise<Point | null> {
-  const { locationStore, locationService } = core;
-  if (locationStore.getState().permission !== 'granted')
-    await locationStore.getState().requestPermission();
-  const fix = await locationService.getCurrentLocation();
-  return fix && { lat: fix.lat, lon: fix.lon };
+  return (await findCurrentLocation(core)).location;
 }
 
 export function describeMissingLocation({ core, t }: ReplyContext): string {
   const isGranted = core.locationStore.getState().permission === 'granted';
   return t(isGranted ? 'voice.location.unavailable' : 'voice.location.denied');
+}
+
+/** Resolves to a position that identifies the rider's block, or to the spoken reason for its absence. */
+export async function findPreciseLocation(context: ReplyContext): Promise<Result<Point, string>> {
+  const { location, isApproximate } = await findCurrentLocation(context.core);
+  if (!location) return err(describeMissingLocation(context));
+  return isApproximate ? err(context.t('voice.location.approximate')) : ok(location);
 }

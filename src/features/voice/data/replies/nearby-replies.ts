@@ -33,12 +33,13 @@ import {
   addOutdatedNotice,
   describeMissingLocation,
   findLocation,
+  findPreciseLocation,
   loadCachedData,
   loadCurrentData,
 } from './load-data';
 import { joinSentences } from './questions';
 import type { SpokenItem } from './reply-with-list';
-import { resolvePlace } from './resolve-place';
+import { askForPlace, resolvePlace } from './resolve-place';
 import type { Continuation, ReplyContext, ReplyRow, VoiceReply } from './voice-reply';
 
 /** Resolves to the place at `location`, or to null if there is none or the request fails. */
@@ -191,12 +192,15 @@ export async function replyAboutNearby(
     const caption = reply.rows ? introduction : undefined;
     return { ...reply, caption, speech: joinSentences(introduction, reply.speech) };
   };
-  if (placeName)
-    return resolvePlace(
-      context,
-      { prompt: context.t('savedPlaces.pick.other'), continueWithPlace },
-      placeName,
-    );
+  const request = { prompt: context.t('savedPlaces.pick.other'), continueWithPlace };
+  if (placeName) return resolvePlace(context, request, placeName);
+
+  if (subject === 'parkingRate') {
+    const location = await findPreciseLocation(context);
+    return location.isOk()
+      ? replyWithParkingRate(context, location.value)
+      : askForPlace(context, request, location.error);
+  }
 
   const location = await findLocation(context);
   return location

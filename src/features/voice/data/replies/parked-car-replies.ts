@@ -13,7 +13,7 @@ import {
 import { getParkingQuery } from '@/features/parking/data/parking-queries';
 import type { ParkedCar } from '@/features/parking/data/parking-store';
 
-import { describeMissingLocation, findLocation, loadCachedData } from './load-data';
+import { findPreciseLocation, loadCachedData } from './load-data';
 import { describeParkingAt, findPlaceAtLocation } from './nearby-replies';
 import { addCaption, askConfirmation, joinSentences } from './questions';
 import type { SpokenItem } from './reply-with-list';
@@ -71,8 +71,11 @@ export async function replyWithParkedCar(context: ReplyContext): Promise<VoiceRe
   const { car } = parkingStore.getState();
   if (!car) return { speech: t('voice.car.none') };
 
-  const [location, address] = await Promise.all([findLocation(context), findAddress(context, car)]);
-  const distanceM = location && calculateDistanceMeters(location, car);
+  const [location, address] = await Promise.all([
+    findPreciseLocation(context),
+    findAddress(context, car),
+  ]);
+  const distanceM = location.isOk() ? calculateDistanceMeters(location.value, car) : null;
   const details = [
     ...(car.paidUntil === null ? [] : [describePayment(context, car.paidUntil)]),
     describeReminder(context, car),
@@ -84,7 +87,7 @@ export async function replyWithParkedCar(context: ReplyContext): Promise<VoiceRe
   return {
     speech: joinSentences(
       address && t('voice.car.address', { address }),
-      location ? describeWayToCar(context, location, car) : describeMissingLocation(context),
+      location.isOk() ? describeWayToCar(context, location.value, car) : location.error,
       t('voice.car.savedAt', { time: formatSpokenTime(context, car.parkedAt) }),
       ...details.map(({ speech }) => speech),
       distanceM !== null && distanceM > AT_CAR_DISTANCE_M && t('voice.car.howToReturn'),
@@ -153,10 +156,10 @@ export async function parkCar(
 ): Promise<VoiceReply> {
   const request = { prompt: context.t('voice.car.prompt'), continueWithPlace: saveOrReplaceCar };
   if (placeName) return resolvePlace(context, request, placeName);
-  const location = await findLocation(context);
-  return location
-    ? saveOrReplaceCar(context, location)
-    : askForPlace(context, request, describeMissingLocation(context));
+  const location = await findPreciseLocation(context);
+  return location.isOk()
+    ? saveOrReplaceCar(context, location.value)
+    : askForPlace(context, request, location.error);
 }
 
 export function forgetCar(context: ReplyContext): VoiceReply {

@@ -26,7 +26,7 @@ import { createTaxiFormSchema, formatPhone } from '@/features/taxi/domain/taxi-f
 
 import { parseDigits, parsePickupAnswer } from '../../domain/parse-answer';
 import { isPossibleValue } from '../../domain/voice-command';
-import { describeMissingLocation, findLocation } from './load-data';
+import { findPreciseLocation } from './load-data';
 import { findPlaceAtLocation } from './nearby-replies';
 import { askConfirmation, askQuestion, joinSentences } from './questions';
 import { askForPlace, type PlaceRequest, resolvePlace } from './resolve-place';
@@ -42,7 +42,8 @@ function replyWithFailure({ t, city }: ReplyContext, failure: string): VoiceRepl
   if (!taxiPhone) return { speech: failure, href: '/taxi' };
   return {
     speech: joinSentences(failure, t('voice.taxi.phone', { phone: spellPhone(taxiPhone) })),
-    caption: joinSentences(failure, t('voice.taxi.phone', { phone: taxiPhone })),
+    caption: failure,
+    rows: [{ topic: 'taxi', title: taxiPhone, subtitle: t('voice.taxi.phoneLabel') }],
     href: '/taxi',
   };
 }
@@ -211,10 +212,10 @@ export async function requestTaxiOrder(
   const { phone } = taxiStore.getState();
   const request = createPickupRequest(context, phone);
   if (pickupName) return resolvePlace(context, request, pickupName);
-  const location = await findLocation(context);
-  if (!location) return askForPlace(context, request, describeMissingLocation(context));
-  const place = await findPlaceAtLocation(context, location);
-  return continueWithPickup(context, { ...location, name: place?.name }, phone);
+  const location = await findPreciseLocation(context);
+  if (location.isErr()) return askForPlace(context, request, location.error);
+  const place = await findPlaceAtLocation(context, location.value);
+  return continueWithPickup(context, { ...location.value, name: place?.name }, phone);
 }
 
 export async function requestTaxiCancellation(context: ReplyContext): Promise<VoiceReply> {

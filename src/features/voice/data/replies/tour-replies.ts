@@ -1,13 +1,19 @@
 import { toPoint } from '@ochava/contract';
 import { getItem } from '@ochava/engine/common/get-item.ts';
 
+import { skipTourPlace } from '@/features/guidance/data/tour-navigation';
+import { getFollowingPlace } from '@/features/guidance/domain/continue-tour';
 import { planTour } from '@/features/tours/data/plan-tour';
 import { getTourSummary } from '@/features/tours/data/tour-messages';
 import { getToursQuery } from '@/features/tours/data/tour-queries';
 import { type TranslatedTour, translateTour } from '@/features/tours/domain/translated-tour';
 
 import { findOptionIndex } from '../../domain/parse-answer';
-import { findRunningGuidance, replyWithStartedGuidance } from './guidance-replies';
+import {
+  findRunningGuidance,
+  replyWithInstruction,
+  replyWithStartedGuidance,
+} from './guidance-replies';
 import {
   addOutdatedNotice,
   type CurrentData,
@@ -87,6 +93,25 @@ export async function startTour(context: ReplyContext, name: string | null): Pro
   return name ? addCaption(t('voice.tours.unclearName', { name }), reply) : reply;
 }
 
+/** Skips the place that the running tour leads to. */
+export async function skipCurrentPlace(context: ReplyContext): Promise<VoiceReply> {
+  const { t, core, trips } = context;
+  const initialState = findRunningGuidance(context);
+  if (!initialState?.tour) return { speech: t('voice.tours.notRunning') };
+  const { destinationName: name, itineraryId, tour } = initialState;
+  const followingPlace = getFollowingPlace(initialState);
+  if (!followingPlace) return { speech: t('voice.tours.lastPlace', { name }) };
+
+  await skipTourPlace(core, trips.guidanceService);
+  const state = findRunningGuidance(context);
+  if (state?.tour?.places[tour.visitedCount]?.isSkipped)
+    return replyWithStartedGuidance({ topic: 'tour', title: t('voice.tours.skipped', { name }) });
+  // A different `itineraryId` means that the rider arrived or ended the tour during the request.
+  return state?.itineraryId === itineraryId
+    ? { speech: t('tours.noRouteToPlace', { name: followingPlace.name }) }
+    : replyWithInstruction(context);
+}
+
 function offerTour(context: ReplyContext, tour: TranslatedTour): VoiceReply {
   const { t } = context;
   const reply = askConfirmation(context, {
@@ -95,7 +120,7 @@ function offerTour(context: ReplyContext, tour: TranslatedTour): VoiceReply {
     confirmTitle: t('tours.start'),
     action: (nextContext) => startChosenTour(nextContext, tour),
   });
-  return { ...reply, speech: joinSentences(tour.description, reply.speech) };
+  return addCaption(tour.description, reply);
 }
 
 export async function replyWithTours(context: ReplyContext): Promise<VoiceReply> {

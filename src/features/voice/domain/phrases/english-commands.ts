@@ -175,6 +175,7 @@ export const ENGLISH_INTENTS = {
   forgetCar: definePhrases(`delete … car$, remove … car$, forget my car$, forget my parked car$,
     ^forget where i parked$, delete where i parked$, delete my parking spot`),
   toCar: definePhrases(`to my car, to the car, to my parked car, to where i parked`),
+  skip: definePhrases(`skip, lets skip, leave out`),
   /** Verbs that start a tour if the request starts with one. */
   startTour: definePhrases(`start, begin, launch, lets start, lets begin, do (the|a), lets do, take,
     lets take, take me on, go on, lets go on, guide me on, guide me through, walk, follow`),

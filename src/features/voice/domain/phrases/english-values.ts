@@ -63,6 +63,9 @@ export const ENGLISH_VALUES = {
   ),
   /** The names of the parked car as a place. */
   car: definePhrases(`car, parked car, where i parked`),
+  /** The words that refer to the place that a tour leads to. */
+  tourPlace: definePhrases(`it, this, that, this one, that one, place, the place, point, this stop,
+    next place, the next place, the next one, of the tour`),
   tourWord: definePhrases(`tour, guided tour`),
   home: definePhrases(`home, house, place`),
   from: definePhrases(`from, starting at, starting from, im at, i am at`),

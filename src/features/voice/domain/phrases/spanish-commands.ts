@@ -174,6 +174,7 @@ export const SPANISH_INTENTS: typeof ENGLISH_INTENTS = {
   toCar: definePhrases(`a mi auto, a mi coche, a mi carro, al auto, al coche, al carro,
     hasta mi auto, hasta mi coche, hasta mi carro, hasta el auto, hasta el coche, hasta el carro,
     a donde estacione, a donde deje el auto`),
+  skip: definePhrases(`saltea*, saltee*, saltar*, saltate, salta (este|ese|esta|el), omit*`),
   startTour: definePhrases(`inicia*, inicie*, empez*, empiez*, empecemos, comenz*, comienz*,
     comencemos, arranc*, arranqu*, hacer, hagamos, haz, hace (el|un), dar, vamos a hacer, guiame por`),
   tours: definePhrases(`tours, paseos, el paseo$, un paseo$, el tour$, un tour$,

@@ -54,6 +54,8 @@ export const SPANISH_VALUES: typeof ENGLISH_VALUES = {
     `lugar* guardado*, direccion* guardada*, la direccion de, mis lugares, el lugar`,
   ),
   car: definePhrases(`auto, coche, carro, donde estacione, donde deje el auto`),
+  tourPlace: definePhrases(`este, esto, ese, lugar, el lugar, punto, esta parada, proximo lugar,
+    el proximo lugar, siguiente lugar, el siguiente lugar, del paseo`),
   tourWord: definePhrases(`paseo, paseo guiado, tour, recorrido turistico, circuito turistico`),
   home: definePhrases(`casa`),
   from: definePhrases(`desde, saliendo de, saliendo desde, partiendo de, estoy en`),
