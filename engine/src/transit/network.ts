@@ -18,12 +18,6 @@ export interface StopGraph {
 /** This value is greater than any position in a route. */
 export const NO_POSITION = 2 ** 29;
 
-/** Both arrays have one entry per route. A route without a call has `NO_POSITION` and 0. */
-interface PositionRanges {
-  readonly firstPositions: Int32Array;
-  readonly lastPositions: Int32Array;
-}
-
 interface NetworkDefinition {
   readonly stops: readonly NetworkStop[];
   readonly routes: readonly Route[];
@@ -46,12 +40,14 @@ export class TransitNetwork {
   readonly #callStarts: Int32Array;
   readonly #callRouteIndexes: Int32Array;
   readonly #callPositions: Int32Array;
+  readonly #firstPositions: Int32Array;
   #mirror: TransitNetwork | undefined;
 
   constructor({ stops, routes, continuations, epochMs }: NetworkDefinition) {
     this.stops = stops;
     this.routes = routes;
     this.epochMs = epochMs;
+    this.#firstPositions = new Int32Array(routes.length);
     this.continuationsByRoute = Map.groupBy(
       [...continuations].sort((left, right) => left.from.tripIndex - right.from.tripIndex),
       ({ from }) => from.route,
@@ -96,22 +92,39 @@ export class TransitNetwork {
     return this.#callPositions[call] ?? 0;
   }
 
-  /** Returns the positions at which each route first and last calls at any of `stops`. */
-  findPositionRanges(stops: readonly number[]): PositionRanges {
+  /**
+   * Returns the position at which each route first calls at any of `stops`, or `NO_POSITION`. Every
+   * round of a search needs this, so each call overwrites the previous result.
+   */
+  findFirstPositions(stops: readonly number[]): Int32Array {
     const starts = this.#callStarts;
     const routeIndexes = this.#callRouteIndexes;
     const positions = this.#callPositions;
-    const firstPositions = new Int32Array(this.routes.length).fill(NO_POSITION);
-    const lastPositions = new Int32Array(this.routes.length);
+    const firstPositions = this.#firstPositions.fill(NO_POSITION);
     for (const stop of stops) {
       for (let call = starts[stop] ?? 0, end = starts[stop + 1] ?? 0; call < end; call++) {
         const routeIndex = routeIndexes[call] ?? 0;
         const position = positions[call] ?? 0;
         if (position < (firstPositions[routeIndex] ?? 0)) firstPositions[routeIndex] = position;
+      }
+    }
+    return firstPositions;
+  }
+
+  /** Returns the position at which each route last calls at any of `stops`, or 0. */
+  findLastPositions(stops: readonly number[]): Int32Array {
+    const starts = this.#callStarts;
+    const routeIndexes = this.#callRouteIndexes;
+    const positions = this.#callPositions;
+    const lastPositions = new Int32Array(this.routes.length);
+    for (const stop of stops) {
+      for (let call = starts[stop] ?? 0, end = starts[stop + 1] ?? 0; call < end; call++) {
+        const routeIndex = routeIndexes[call] ?? 0;
+        const position = positions[call] ?? 0;
         if (position > (lastPositions[routeIndex] ?? 0)) lastPositions[routeIndex] = position;
       }
     }
-    return { firstPositions, lastPositions };
+    return lastPositions;
   }
 
   toDate(time: number): Date {

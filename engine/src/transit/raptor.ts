@@ -48,7 +48,7 @@ export interface RaptorQuery {
 export interface RaptorResult {
   /** The Pareto set: each journey has more rides and arrives earlier than the one before it. */
   readonly journeys: Journey[];
-  /** The earliest time at which the search could board at each node. */
+  /** The earliest time at which the search could board at each node. The next search overwrites it. */
   readonly boardingTimes: Int32Array;
 }
 
@@ -129,7 +129,7 @@ class RaptorSearch {
       this.#scanMarkedRoutes(scope);
       this.#relaxTransfers(scope);
     }
-    return { journeys: this.#journeys, boardingTimes: this.#boardings.times.slice() };
+    return { journeys: this.#journeys, boardingTimes: this.#boardings.times };
   }
 
   #markSources(): void {
@@ -143,7 +143,7 @@ class RaptorSearch {
   #scanMarkedRoutes(scope: RoundScope | undefined): void {
     const { routes } = this.#network;
     const markedStops = this.#query.transfers.nodes.mapToStops(this.#boardings.markedStops);
-    const { firstPositions } = this.#network.findPositionRanges(markedStops);
+    const firstPositions = this.#network.findFirstPositions(markedStops);
     const targetPositions = this.#targetScope.lastPositions;
 
     const scanRoutes = ({ mustLeadToTarget }: { mustLeadToTarget: boolean }): void => {

@@ -2,7 +2,6 @@ import { getItem } from '../common/get-item.ts';
 import { mapInSteps, type Steps } from '../common/steps.ts';
 import { findJourneys, type JourneyQuery } from './find-journeys.ts';
 import type { TransitNetwork } from './network.ts';
-import type { RaptorResult } from './raptor.ts';
 import {
   countBoardings,
   getAlightingStop,
@@ -39,7 +38,7 @@ function minimizeTransferWait(
   network: TransitNetwork,
   journey: Journey,
   query: JourneyQuery,
-  search: RaptorResult,
+  boardingTimes: Int32Array,
 ): Journey {
   const boardingCount = countBoardings(journey);
   if (boardingCount === 1) return journey;
@@ -60,7 +59,7 @@ function minimizeTransferWait(
     isArriveBy: !query.isArriveBy,
     maxDurationS: endTime - startTime,
     maxRideCount: boardingCount,
-    oppositeBoardingTimes: search.boardingTimes,
+    oppositeBoardingTimes: boardingTimes,
   });
   return oppositeJourneys.at(-1) ?? journey;
 }
@@ -163,8 +162,9 @@ export function* findRefinedJourneys(
   query: WeightedQuery,
 ): Steps<Journey[]> {
   const search = findJourneys(network, query);
+  const boardingTimes = search.boardingTimes.slice();
   yield;
   return yield* mapInSteps(search.journeys, (journey) =>
-    minimizeWalking(minimizeTransferWait(network, journey, query, search), query),
+    minimizeWalking(minimizeTransferWait(network, journey, query, boardingTimes), query),
   );
 }

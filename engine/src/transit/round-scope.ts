@@ -24,7 +24,7 @@ function createScope(
   alightingFlags: Uint8Array,
   alightingNodes: readonly number[],
 ): RoundScope {
-  const { lastPositions } = network.findPositionRanges(nodes.mapToStops(alightingNodes));
+  const lastPositions = network.findLastPositions(nodes.mapToStops(alightingNodes));
   // A route can also lead anywhere through the trips that its vehicles continue as.
   if (network.continuationsByRoute.size > 0) {
     network.routes.forEach((route, routeIndex) => {
