@@ -4,6 +4,7 @@ import { calculateDistanceMeters, findNearest, planRequestSchema, toPoint } from
 import { completeSteps } from '@ochava/engine/common/steps.ts';
 import { createTripPlanner } from '@ochava/engine/planning/trip-planner.ts';
 import { matchLines, searchLines } from '@ochava/engine/search/line-search.ts';
+import { unpackHouseNumbers } from '@ochava/engine/search/packed-geometry.ts';
 import { PlaceIndex } from '@ochava/engine/search/place-index.ts';
 import { matchStops, searchStops } from '@ochava/engine/search/stop-search.ts';
 import { getElementCenter } from '@ochava/server/city/osm/element-center.ts';
@@ -65,7 +66,7 @@ async function readCorners(cityName) {
 /** Lists the highest third of each street's house numbers. */
 function listHighestNumbers({ streets }) {
   return streets.flatMap((street) => {
-    const { houseNumbers } = street;
+    const houseNumbers = unpackHouseNumbers(street.houseNumbers);
     const lowestNumber = houseNumbers[Math.ceil((houseNumbers.length * 2) / 3)]?.number ?? Infinity;
     return houseNumbers
       .filter(({ number }) => number >= lowestNumber)
@@ -182,7 +183,7 @@ for (const { name: cityName, connector, lineWord, noon } of CITIES) {
       const reducedGazetteer = await buildGazetteerWithout(cityName, city, removed);
       const remainingKeys = new Set(
         reducedGazetteer.streets.flatMap(({ id, houseNumbers }) =>
-          houseNumbers.map(({ number }) => `${id} ${number}`),
+          unpackHouseNumbers(houseNumbers).map(({ number }) => `${id} ${number}`),
         ),
       );
       const absent = removed.filter(

@@ -5,7 +5,7 @@ import type { CityData } from './city-data.ts';
 import { encodeSections, openSections, type SectionReader } from './section-file.ts';
 
 /** Increment this when a release changes a type in `CityData` or the encoding. */
-export const CITY_FORMAT_VERSION = 3;
+export const CITY_FORMAT_VERSION = 4;
 
 /** The spatial index is derived on load, because it would add a quarter to the compressed file. */
 type StoredStreetGraph = Omit<StreetGraph, 'edgeSpatialIndexes'>;

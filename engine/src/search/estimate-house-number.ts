@@ -1,6 +1,7 @@
 import { calculateBearingDegrees, calculateDistanceMeters, type Point } from '@ochava/contract';
 
-import type { GazetteerStreet, HouseNumber } from './gazetteer.ts';
+import type { GazetteerStreet } from './gazetteer.ts';
+import { type HouseNumber, unpackHouseNumbers } from './packed-geometry.ts';
 import { followStreet } from './street-geometry.ts';
 
 /** Two known numbers give a direction if they differ by at least these amounts. */
@@ -76,8 +77,9 @@ export function estimateHouseNumber(
   number: number,
   citySpacingM: number,
 ): Point | undefined {
-  const lowerNumbers = street.houseNumbers.filter((known) => known.number < number).reverse();
-  const upperNumbers = street.houseNumbers.filter((known) => known.number > number);
+  const houseNumbers = unpackHouseNumbers(street.houseNumbers);
+  const lowerNumbers = houseNumbers.filter((known) => known.number < number).reverse();
+  const upperNumbers = houseNumbers.filter((known) => known.number > number);
   const [lower, upper] = [lowerNumbers[0], upperNumbers[0]];
   if (lower && upper && isBaseline(lower, upper, citySpacingM)) {
     return followStreet(street, lower, {

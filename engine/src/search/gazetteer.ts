@@ -1,5 +1,11 @@
 import type { Bounds, Coordinate, Place, PlaceType, Point } from '@ochava/contract';
 
+import {
+  type PackedCoordinates,
+  type PackedHouseNumbers,
+  unpackCoordinates,
+} from './packed-geometry.ts';
+
 interface GazetteerEntry extends Point {
   readonly id: string;
   readonly name: string;
@@ -17,11 +23,6 @@ export interface GazetteerPlace extends GazetteerEntry {
   readonly streetName: string | null;
 }
 
-export interface HouseNumber extends Point {
-  /** Negative for a "bis" number if `HouseNumbering.isBisMirrored`. */
-  readonly number: number;
-}
-
 export interface StreetCrossing extends Point {
   /** The id of the other street. */
   readonly streetId: string;
@@ -34,9 +35,9 @@ export interface GazetteerStreet extends GazetteerEntry {
    * " & ", " y " or " e ". The importer computes it, because Hermes has no `Intl.ListFormat`.
    */
   readonly conjunction: string;
-  readonly lines: readonly (readonly Coordinate[])[];
+  readonly lines: readonly PackedCoordinates[];
   /** Sorted by ascending `number`. */
-  readonly houseNumbers: readonly HouseNumber[];
+  readonly houseNumbers: PackedHouseNumbers;
   readonly crossings: readonly StreetCrossing[];
 }
 
@@ -69,8 +70,16 @@ export interface StreetLine<Street = GazetteerStreet> {
   readonly coordinates: readonly Coordinate[];
 }
 
-export function listStreetLines<Street extends GazetteerStreet>(
+/** Each line unpacks its `coordinates` on access, so that an index of the lines keeps no copy. */
+export function listStreetLines<Street extends Pick<GazetteerStreet, 'lines'>>(
   streets: readonly Street[],
 ): StreetLine<Street>[] {
-  return streets.flatMap((street) => street.lines.map((coordinates) => ({ street, coordinates })));
+  return streets.flatMap((street) =>
+    street.lines.map((line) => ({
+      street,
+      get coordinates() {
+        return unpackCoordinates(line);
+      },
+    })),
+  );
 }

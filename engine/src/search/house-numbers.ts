@@ -10,7 +10,8 @@ import {
 } from '@ochava/contract';
 
 import { estimateHouseNumber } from './estimate-house-number.ts';
-import type { GazetteerStreet, HouseNumber, HouseNumbering } from './gazetteer.ts';
+import type { GazetteerStreet, HouseNumbering } from './gazetteer.ts';
+import { type HouseNumber, unpackHouseNumbers } from './packed-geometry.ts';
 import type { AddressQuery } from './parse-place-query.ts';
 
 /** No number is interpolated between known numbers that exceed either of these two gaps. */
@@ -67,10 +68,11 @@ function interpolateNumber(
 
 /** `near` chooses between equal numbers, which a street has where it runs through two towns. */
 function locateHouseNumber(
-  { houseNumbers }: GazetteerStreet,
+  street: GazetteerStreet,
   number: number,
   near: Point,
 ): Point | undefined {
+  const houseNumbers = unpackHouseNumbers(street.houseNumbers);
   const findKnownNumber = (maxGap: number): HouseNumber | undefined =>
     houseNumbers
       .filter((known) => Math.abs(known.number - number) <= maxGap)
@@ -103,10 +105,8 @@ export function locateAddress(
 }
 
 /** The mapped or interpolated number that is nearest to `point`. */
-export function findHouseNumberAt(
-  { houseNumbers }: GazetteerStreet,
-  point: Point,
-): number | undefined {
+export function findHouseNumberAt(street: GazetteerStreet, point: Point): number | undefined {
+  const houseNumbers = unpackHouseNumbers(street.houseNumbers);
   const nearbyNumbers = findNearest(houseNumbers, point, {
     maxCount: NEIGHBOR_COUNT,
     radiusM: REVERSE_SEARCH_RADIUS_M,

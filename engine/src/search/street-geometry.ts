@@ -13,6 +13,7 @@ import {
 
 import { calculateTurnDegrees } from '../streets/street-graph.ts';
 import type { GazetteerStreet } from './gazetteer.ts';
+import { unpackCoordinates } from './packed-geometry.ts';
 
 /** A street that bends further than this from its heading has turned back. */
 const MAX_BEND_DEGREES = 60;
@@ -26,7 +27,7 @@ interface StreetPoint {
 export function snapToStreet({ lines }: GazetteerStreet, target: Point): StreetPoint {
   let nearest: StreetPoint = { point: target, offsetM: Infinity };
   for (const line of lines) {
-    const polyline = createPolyline(line);
+    const polyline = createPolyline(unpackCoordinates(line));
     const { alongM, offsetM } = projectOntoPolyline(polyline, target);
     if (offsetM < nearest.offsetM) nearest = { point: getPointAlong(polyline, alongM), offsetM };
   }
@@ -60,9 +61,13 @@ function intersectCircle({ lines }: GazetteerStreet, center: Point, radiusM: num
       .filter((fraction) => fraction >= 0 && fraction <= 1)
       .map((fraction) => interpolatePoint(from, to, fraction));
   };
-  return lines.flatMap((line) =>
-    line.slice(1).flatMap((to, index) => intersectSegment(toPoint(line[index] ?? to), toPoint(to))),
-  );
+  return lines
+    .map(unpackCoordinates)
+    .flatMap((line) =>
+      line
+        .slice(1)
+        .flatMap((to, index) => intersectSegment(toPoint(line[index] ?? to), toPoint(to))),
+    );
 }
 
 /**

@@ -1,5 +1,5 @@
 import { createPolyline, getPointAlong } from '@ochava/contract';
-import type { HouseNumber } from '@ochava/engine/search/gazetteer.ts';
+import type { HouseNumber } from '@ochava/engine/search/packed-geometry.ts';
 
 import { getElementCenter } from './element-center.ts';
 import {

@@ -1,6 +1,7 @@
 import { calculateDistanceMeters } from '@ochava/contract';
 import { calculateSpacingM, findMedian } from '@ochava/engine/search/estimate-house-number.ts';
 import type { GazetteerStreet } from '@ochava/engine/search/gazetteer.ts';
+import { unpackHouseNumbers } from '@ochava/engine/search/packed-geometry.ts';
 
 import type { OsmAddress } from './addresses.ts';
 
@@ -14,7 +15,8 @@ const MAX_SAME_STREET_DISTANCE_M = 5000;
 
 /** The median distance per house number, between each street's first and third quartile. */
 export function measureNumberSpacingM(streets: readonly GazetteerStreet[]): number {
-  const spacingsM = streets.flatMap(({ houseNumbers }) => {
+  const spacingsM = streets.flatMap((street) => {
+    const houseNumbers = unpackHouseNumbers(street.houseNumbers);
     const [from, to] = [0.25, 0.75].map(
       (ratio) => houseNumbers[Math.floor(houseNumbers.length * ratio)],
     );

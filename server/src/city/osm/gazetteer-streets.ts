@@ -9,11 +9,12 @@ import {
   toPoint,
 } from '@ochava/contract';
 import { getCountryLanguage } from '@ochava/engine/common/country-language.ts';
+import { type GazetteerStreet, listStreetLines } from '@ochava/engine/search/gazetteer.ts';
 import {
-  type GazetteerStreet,
   type HouseNumber,
-  listStreetLines,
-} from '@ochava/engine/search/gazetteer.ts';
+  packCoordinates,
+  packHouseNumbers,
+} from '@ochava/engine/search/packed-geometry.ts';
 import { LineLocator } from '@ochava/engine/streets/line-locator.ts';
 
 import type { OsmAddress } from './addresses.ts';
@@ -30,7 +31,7 @@ const LONG_STREET_LENGTH_M = 10_000;
 const PATH_PROMINENCE_FACTOR = 0.3;
 const MAX_ADDRESS_OFFSET_M = 80;
 
-interface StreetDraft extends GazetteerStreet {
+interface StreetDraft extends Omit<GazetteerStreet, 'houseNumbers'> {
   readonly ways: readonly StreetWay[];
   readonly bounds: Bounds;
   readonly houseNumbers: HouseNumber[];
@@ -77,7 +78,7 @@ function createStreetDraft(
     lat,
     lon,
     conjunction: getConjunction(name, listFormat),
-    lines,
+    lines: lines.map(packCoordinates),
     houseNumbers: [],
     crossings: [],
     ways,
@@ -152,7 +153,9 @@ export function buildGazetteerStreets(
   addHouseNumbers(streets, addresses);
   return streets.map(({ ways, bounds, ...street }) => ({
     ...street,
-    houseNumbers: street.houseNumbers.sort((left, right) => left.number - right.number),
+    houseNumbers: packHouseNumbers(
+      street.houseNumbers.sort((left, right) => left.number - right.number),
+    ),
     crossings: crossingsByStreetId.get(street.id) ?? [],
   }));
 }
