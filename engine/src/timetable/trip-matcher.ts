@@ -69,12 +69,12 @@ export class TripMatcher {
     if (tripId) {
       // A run that keeps a headway rather than exact times starts near a scheduled run.
       const runs = this.#runsByTripId.get(tripId) ?? [];
-      const nearestRun = findMinimum(runs, (run) => Math.abs(this.#getStartTime(run) - startTime));
+      const nearestRun = findMinimum(runs, (run) => this.#getStartOffset(run, startTime));
       return nearestRun === undefined ? [] : [nearestRun];
     }
     return (this.#tripsByLineId.get(lineId) ?? []).filter(
       (trip) =>
-        this.#getStartTime(trip) === startTime &&
+        this.#getStartOffset(trip, startTime) === 0 &&
         timetable.getPatternDirection(timetable.getTripPattern(trip)) === (directionId ?? 0),
     );
   }
@@ -88,9 +88,18 @@ export class TripMatcher {
       const marginMs = MILLISECONDS_PER_DAY / 2;
       return this.timetable.listServiceDays(feedTimeMs - marginMs, feedTimeMs + marginMs);
     }
-    // Some feeds write Saturday 01:30 for the trip that the schedule has on Friday at 25:30.
-    const isCalendarDate = startTime === this.#getStartTime(tripIndex) - SECONDS_PER_DAY;
+    const isCalendarDate = this.#isCalendarStartTime(tripIndex, startTime);
     return [this.timetable.getServiceDay(isCalendarDate ? dayNumber - 1 : dayNumber)];
+  }
+
+  /** Some feeds write Saturday 01:30 for the trip that the schedule has on Friday at 25:30. */
+  #isCalendarStartTime(tripIndex: number, startTime: number | undefined): boolean {
+    return startTime === this.#getStartTime(tripIndex) - SECONDS_PER_DAY;
+  }
+
+  #getStartOffset(tripIndex: number, startTime: number): number {
+    if (this.#isCalendarStartTime(tripIndex, startTime)) return 0;
+    return Math.abs(this.#getStartTime(tripIndex) - startTime);
   }
 
   #getStartTime(tripIndex: number): number {

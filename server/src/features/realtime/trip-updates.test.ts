@@ -187,6 +187,13 @@ describe('resolveTripUpdates matches trips', () => {
     ]);
   });
 
+  test('finds a trip after midnight by route, calendar date and time', () => {
+    assert.deepEqual(
+      listMatches({ routeId: 'N1', directionId: 0, startDate: '20260605', startTime: '01:30:00' }),
+      ['N1-1 2026-06-04'],
+    );
+  });
+
   test('finds the run of a frequency-based trip by its start time', async () => {
     const feed = await importTestFeed({
       'frequencies.txt': 'trip_id,start_time,end_time,headway_secs\nT,7:00:00,9:00:00,600',
