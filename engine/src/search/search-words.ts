@@ -4,7 +4,7 @@ import { joinNumberWords } from './number-words.ts';
 
 /** Bounds the work of one query. */
 const MAX_QUERY_WORD_COUNT = 16;
-const ORDINAL_SUFFIX_PATTERN = /\b(\d+)(?:st|nd|rd|th|ro|ra|er|do|da|to|ta)\b/g;
+const ORDINAL_SUFFIX_PATTERN = /\b(\d+)(?:st|nd|rd|th|ro|ra|er|do|da|to|ta|mo|ma|vo|va|no|na)\b/g;
 /** Bay "U13" is spoken as "U thirteen". */
 const LETTER_PREFIX_PATTERN = /\b([a-z])(\d+)\b/g;
 const THOUSANDS_SEPARATOR_PATTERN = /\b(\d{1,2})[.,](\d{3})\b/g;

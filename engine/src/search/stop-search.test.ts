@@ -44,6 +44,7 @@ for (const [title, query, expectedCodes] of [
   ['no code by its prefix', '450', []],
   ['no name by a number alone', '9', []],
   ['digits by a Spanish word', 'corrientes and nueve de julio', ['7002']],
+  ['a number by its Spanish ordinal', 'corrientes y 9no de julio', ['7002']],
   ['an ordinal by English words', 'central and twenty second street', ['0310']],
   ['number words by digits', 'paso y 33 orientales', ['7003']],
   ['initials by given names', 'juan josé paso', ['7003']],
