@@ -1,17 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import {
-  calculateDistanceMeters,
-  planRequestSchema,
-  planResponseSchema,
-  toPoint,
-} from '@ochava/contract';
-import { completeSteps } from '@ochava/engine/common/steps.ts';
-import { createTripPlanner } from '@ochava/engine/planning/trip-planner.ts';
+import { calculateDistanceMeters, toPoint } from '@ochava/contract';
 
 import { createRandom } from '../../benchmark/random.ts';
-import { loadRealCity } from './real-data.ts';
+import { createSchedulePlanner, loadRealCity } from './real-data.ts';
 
 const REQUEST_COUNT = 100;
 /** A feed's shapes can pass this far from its stops, at a station for example. */
@@ -19,11 +12,7 @@ const MAX_GEOMETRY_GAP_M = 250;
 
 async function loadPlanner(cityName) {
   const { plannerData, stops } = await loadRealCity(cityName);
-  const planner = createTripPlanner(plannerData);
-  const liveData = { nowMs: 0, tripUpdates: [], alerts: [], bikeStations: [] };
-  const planTrip = (request) =>
-    planResponseSchema.parse(completeSteps(planner(planRequestSchema.parse(request), liveData)));
-  return { stops, planTrip };
+  return { stops, planTrip: createSchedulePlanner(plannerData) };
 }
 
 /**

@@ -1,6 +1,14 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
+import {
+  type PlanRequest,
+  planRequestSchema,
+  type PlanResponse,
+  planResponseSchema,
+} from '@ochava/contract';
+import { completeSteps } from '@ochava/engine/common/steps.ts';
+import { createTripPlanner, type PlannerData } from '@ochava/engine/planning/trip-planner.ts';
 import { Timetable } from '@ochava/engine/timetable/timetable.ts';
 import { buildCity } from '@ochava/server/city/build-city.ts';
 import { importGtfs } from '@ochava/server/city/gtfs/import-gtfs.ts';
@@ -26,6 +34,14 @@ export async function loadRealCity(cityName: string): Promise<LoadedCity> {
     await buildCity({ cityDirectory: getDataPath(`cities/${cityName}`), outputDirectory });
   }
   return loadCity(outputDirectory);
+}
+
+/** Returns a function that plans a trip without realtime data, alerts or bikes. */
+export function createSchedulePlanner(data: PlannerData): (request: PlanRequest) => PlanResponse {
+  const planner = createTripPlanner(data);
+  const liveData = { nowMs: 0, tripUpdates: [], alerts: [], bikeStations: [] };
+  return (request) =>
+    planResponseSchema.parse(completeSteps(planner(planRequestSchema.parse(request), liveData)));
 }
 
 export async function importRealTimetable(relativePath: string): Promise<Timetable> {

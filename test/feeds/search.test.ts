@@ -1,8 +1,6 @@
 import { describe, test } from 'node:test';
 
-import { calculateDistanceMeters, findNearest, planRequestSchema, toPoint } from '@ochava/contract';
-import { completeSteps } from '@ochava/engine/common/steps.ts';
-import { createTripPlanner } from '@ochava/engine/planning/trip-planner.ts';
+import { calculateDistanceMeters, findNearest, toPoint } from '@ochava/contract';
 import { matchLines, searchLines } from '@ochava/engine/search/line-search.ts';
 import { unpackHouseNumbers } from '@ochava/engine/search/packed-geometry.ts';
 import { PlaceIndex } from '@ochava/engine/search/place-index.ts';
@@ -11,7 +9,7 @@ import { getElementCenter } from '@ochava/server/city/osm/element-center.ts';
 import { compileOsmExtract, readImportedElements } from '@ochava/server/city/osm/import-osm.ts';
 import { readOsmExtract } from '@ochava/server/city/osm/read-osm-extract.ts';
 
-import { getDataPath, loadRealCity } from './real-data.ts';
+import { createSchedulePlanner, getDataPath, loadRealCity } from './real-data.ts';
 import { assertSuccessRate, sampleEvenly } from './success-rate.ts';
 
 const CITIES = [
@@ -105,16 +103,11 @@ for (const { name: cityName, connector, lineWord, noon } of CITIES) {
     return { label, isPassed };
   }
 
-  const planTrip = createTripPlanner(plannerData);
+  const planTrip = createSchedulePlanner(plannerData);
 
   function hasPlan({ lat, lon }) {
-    const request = planRequestSchema.parse({
-      origin: city.center,
-      destination: { lat, lon },
-      departAt: noon,
-    });
-    const liveData = { nowMs: 0, tripUpdates: [], alerts: [], bikeStations: [] };
-    return completeSteps(planTrip(request, liveData)).itineraries.length > 0;
+    const request = { origin: city.center, destination: { lat, lon }, departAt: noon };
+    return planTrip(request).itineraries.length > 0;
   }
 
   function checkPlan(place) {

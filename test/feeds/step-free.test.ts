@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { planRequestSchema, planResponseSchema } from '@ochava/contract';
-import { completeSteps } from '@ochava/engine/common/steps.ts';
-import { createTripPlanner } from '@ochava/engine/planning/trip-planner.ts';
 import { createOSMStream } from 'osm-pbf-parser-node';
 
 import { createRandom } from '../../benchmark/random.ts';
-import { getDataPath, loadRealCity } from './real-data.ts';
+import { createSchedulePlanner, getDataPath, loadRealCity } from './real-data.ts';
 
 const TRIP_COUNT = 300;
 /** A route that comes this close to the middle of a flight, in its direction, uses it. */
@@ -79,14 +76,7 @@ function usesStairs({ legs }) {
 }
 
 const { plannerData } = await loadRealCity('washington-dc');
-const planner = createTripPlanner(plannerData);
-const liveData = { nowMs: 0, tripUpdates: [], alerts: [], bikeStations: [] };
-
-function planTrip(request) {
-  return planResponseSchema.parse(
-    completeSteps(planner(planRequestSchema.parse(request), liveData)),
-  );
-}
+const planTrip = createSchedulePlanner(plannerData);
 
 /** Returns a point within about 100 m of a random flight, where stairs are most likely to be used. */
 function generatePoint(random) {
