@@ -14,7 +14,7 @@ const BLEND_STEP = 0.08;
 
 export interface LineColors {
   readonly fill: string;
-  /** The text colour: black or white, whichever has the higher contrast with `fill`. */
+  /** The text colour: black on a light `fill`, and otherwise white. */
   readonly onFill: string;
 }
 
