@@ -107,6 +107,15 @@ test("About opens the city's privacy policy", async () => {
   expect(Linking.openURL).toHaveBeenCalledWith(privacyPolicyUrl);
 });
 
+test('About shows an error if no app opens a link', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No activity handles the URL'));
+  await renderApp('/about', createTestServices());
+
+  await pressControl(/OpenStreetMap/, 'link');
+
+  expect(screen.getByText('The link didn’t open')).toBeOnTheScreen();
+});
+
 test("times are right in a zone that Intl rejects, from the server's transitions", async () => {
   const services = createTestServices();
   const offsetTransitions = listOffsetTransitions(FAKE_CITY.timeZone);

@@ -78,7 +78,6 @@ export const alerts = {
     walkToNamedStop: 'Walk to {{name}}',
     moreInformation: 'More information',
     moreInformationHint: 'Opens {{host}} in your browser',
-    linkFailed: 'The link didn’t open',
     stops: 'Stops',
     lines: 'Lines',
     affectedStops: 'Affects {{stops}}',

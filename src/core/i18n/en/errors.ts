@@ -7,6 +7,7 @@ export const errors = {
   connectToUpdate: 'It does not cover this day. Connect to get the current one.',
   rateLimited: 'Too many attempts. Try again later',
   saveFailed: 'Your change could not be saved. Free some space on your phone and try again.',
+  linkFailed: 'The link didn’t open',
   lastUpdated: 'Last updated {{time}}',
   checkConnection: 'Check your connection and try again.',
   tryAgainSoon: 'Try again in a moment.',

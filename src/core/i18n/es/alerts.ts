@@ -81,7 +81,6 @@ export const alerts: typeof english = {
     walkToNamedStop: 'Caminar a {{name}}',
     moreInformation: 'Más información',
     moreInformationHint: 'Abre {{host}} en tu navegador',
-    linkFailed: 'No se pudo abrir el enlace',
     stops: 'Paradas',
     lines: 'Líneas',
     affectedStops: 'Afecta a {{stops}}',

@@ -9,6 +9,7 @@ export const errors: typeof english = {
   connectToUpdate: 'No incluyen este día. Conéctate para recibir los actuales.',
   rateLimited: 'Demasiados intentos. Prueba más tarde',
   saveFailed: 'No se pudo guardar el cambio. Libera espacio en tu teléfono e inténtalo de nuevo.',
+  linkFailed: 'No se pudo abrir el enlace',
   lastUpdated: 'Última actualización: {{time}}',
   checkConnection: 'Revisa tu conexión e inténtalo de nuevo.',
   tryAgainSoon: 'Inténtalo de nuevo en un momento.',

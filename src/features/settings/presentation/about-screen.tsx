@@ -8,7 +8,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Mic from 'lucide-react-native/icons/mic';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useCity } from '@/core/api/city-context';
 import { getAppVersion } from '@/core/app-config';
@@ -20,6 +20,7 @@ import { LogoMark } from '@/core/components/logo-mark';
 import { Screen } from '@/core/components/screen';
 import { SectionHeading } from '@/core/components/section-heading';
 import { useFormatters } from '@/core/i18n/use-formatters';
+import { useOpenLink } from '@/core/navigation/use-open-link';
 import { SPACING } from '@/core/theme/tokens';
 
 const OPENSTREETMAP_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
@@ -35,6 +36,7 @@ const PRIVACY_TOPICS = [
 export function AboutScreen(): ReactNode {
   const { t } = useFormatters();
   const { name: city, privacyPolicyUrl } = useCity();
+  const openLink = useOpenLink();
   const tagline = t('settings.about.tagline', { city });
   const version = t('settings.about.version', { version: getAppVersion() });
 
@@ -71,7 +73,7 @@ export function AboutScreen(): ReactNode {
             role="link"
             icon={FileText}
             title={t('settings.about.privacyPolicy')}
-            onPress={() => void Linking.openURL(privacyPolicyUrl)}
+            onPress={() => void openLink(privacyPolicyUrl)}
           />
         )}
       </ListGroup>
@@ -84,7 +86,7 @@ export function AboutScreen(): ReactNode {
           tone="accent"
           title={t('settings.about.credits.mapTitle')}
           subtitle={t('settings.about.credits.mapText')}
-          onPress={() => void Linking.openURL(OPENSTREETMAP_COPYRIGHT_URL)}
+          onPress={() => void openLink(OPENSTREETMAP_COPYRIGHT_URL)}
         />
         <ListRow
           icon={BusFront}
