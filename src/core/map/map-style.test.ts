@@ -45,3 +45,20 @@ describe.each(['light', 'dark'] as const)('the %s style', (colorScheme) => {
     expect(calculateContrastRatio(palette[text], palette[background])).toBeGreaterThanOrEqual(4.5);
   });
 });
+
+test('draws the location above a plain point and below a labelled one', async () => {
+  const point = { coordinate: [41.5, -90.5], color: '#000000' } as const;
+  const points = [
+    { ...point, id: 'labelled', label: '12' },
+    { ...point, id: 'plain' },
+  ];
+  const scene = { points, userLocation: point.coordinate };
+
+  const { result } = await renderHook(() => useSceneSources(scene, MAP_PALETTES.light));
+
+  expect(
+    result.current.flatMap(({ id, data }) =>
+      data.features.map(({ properties }) => properties?.id ?? id),
+    ),
+  ).toEqual(['plain', 'user-location', 'labelled']);
+});

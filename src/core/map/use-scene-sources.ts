@@ -73,16 +73,29 @@ export function useSceneSources(scene: MapScene, palette: MapPalette): readonly 
     }),
     [lines, palette, selectedLineId],
   );
-  // Both point sources always exist, because a native source cannot start or stop clustering.
-  const pointSources = useMemo(
-    () => [
-      {
+  // All three point sources always exist, because a native source cannot start or stop clustering.
+  const pointSources = useMemo(() => {
+    const singlePoints = clusterStyle ? [] : points;
+    return {
+      plain: {
         id: 'points',
-        data: convertPoints(clusterStyle ? [] : points, palette),
+        data: convertPoints(
+          singlePoints?.filter(({ label }) => !label),
+          palette,
+        ),
         layers: createPointLayers('point', palette),
         pressRadius: FINGER_RADIUS,
       },
-      {
+      labelled: {
+        id: 'labelled-points',
+        data: convertPoints(
+          singlePoints?.filter(({ label }) => label),
+          palette,
+        ),
+        layers: createPointLayers('labelled-point', palette),
+        pressRadius: FINGER_RADIUS,
+      },
+      clustered: {
         id: 'clustered-points',
         data: convertPoints(clusterStyle ? points : [], palette),
         layers: [
@@ -95,9 +108,8 @@ export function useSceneSources(scene: MapScene, palette: MapPalette): readonly 
         isClustered: true,
         pressRadius: FINGER_RADIUS,
       },
-    ],
-    [points, palette, clusterStyle],
-  );
+    };
+  }, [points, palette, clusterStyle]);
   const selectedPointSource = useMemo(() => {
     const point = points?.find(({ id }) => id === selectedPointId);
     return {
@@ -120,9 +132,12 @@ export function useSceneSources(scene: MapScene, palette: MapPalette): readonly 
     () => [
       polygonSource,
       lineSource,
-      ...pointSources,
+      pointSources.plain,
       polygonLabelSource,
+      // The location's halo is wider than a labelled point, so it stays visible below one.
       userLocationSource,
+      pointSources.labelled,
+      pointSources.clustered,
       selectedPointSource,
     ],
     [
