@@ -39,6 +39,16 @@ export function EmptyState({
   const isSmall = isCompact || isLargeText;
   // A resting sheet in a short window has no room for both the illustration and the action.
   const hasIllustration = !isLargeText && !(isCompact && isWindowShort && action);
+  // With large text, the message would push the action out of a resting sheet.
+  const isActionFirst = isCompact && isLargeText;
+  const actionButton = action && (
+    <Button
+      {...action}
+      variant={isCompact ? 'tinted' : 'primary'}
+      size={isCompact ? 'small' : 'medium'}
+      style={isActionFirst ? styles.leadingAction : styles.action}
+    />
+  );
   return (
     <View style={[styles.container, !isCompact && styles.fullScreen]}>
       {hasIllustration && (
@@ -52,6 +62,7 @@ export function EmptyState({
       >
         {title}
       </AppText>
+      {isActionFirst && actionButton}
       <AppText
         variant={isSmall ? 'secondary' : 'body'}
         color="textSecondary"
@@ -60,14 +71,7 @@ export function EmptyState({
       >
         {message}
       </AppText>
-      {action && (
-        <Button
-          {...action}
-          variant={isCompact ? 'tinted' : 'primary'}
-          size={isCompact ? 'small' : 'medium'}
-          style={styles.action}
-        />
-      )}
+      {!isActionFirst && actionButton}
     </View>
   );
 }
@@ -82,5 +86,6 @@ const styles = StyleSheet.create({
   },
   title: { maxWidth: '100%', marginTop: SPACING.sm },
   message: { maxWidth: '88%' },
+  leadingAction: { maxWidth: '100%', marginVertical: SPACING.xs },
   action: { maxWidth: '100%', marginTop: SPACING.md },
 });

@@ -11,6 +11,7 @@ import { SheetHeader } from '@/core/components/map-screen/sheet-header';
 import { NoticeBanners } from '@/core/components/notice-banners';
 import { QueryContent } from '@/core/components/query-content';
 import { RefreshButton } from '@/core/components/refresh-button';
+import { useIsLargeText } from '@/core/device/display-metrics';
 import { useCurrentLocation } from '@/core/device/use-current-location';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTripOptions } from '@/core/settings/use-trip-options';
@@ -31,6 +32,7 @@ const APPROACH_DISTANCE_M = 900;
 
 export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
   const formatters = useFormatters();
+  const isLargeText = useIsLargeText();
   const { walkSpeed } = useTripOptions();
   const { location } = useCurrentLocation();
   const query = useApiQuery((transitApi) => getArrivalsQuery(transitApi, stop));
@@ -61,6 +63,8 @@ export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
       map={{ scene, focus, onFeaturePress: ({ id }) => setSelectedKey(id) }}
       sheetKey={stop.id}
       sheetRatio={0.6}
+      // With large text, a resting sheet has no room for one whole arrival.
+      isExpanded={isLargeText}
       header={
         <SheetHeader
           title={stop.name}
