@@ -15,6 +15,8 @@ import {
 } from '@ochava/contract';
 import { z } from 'zod';
 
+import { isDistinctStop } from '@/core/transit/ride-stops';
+
 import { projectOntoEarliestPass } from './earliest-pass';
 
 /**
@@ -23,8 +25,6 @@ import { projectOntoEarliestPass } from './earliest-pass';
 const BOARDING_DISTANCE_M = 70;
 /** A stop counts as passed once the vehicle has left it, so that nobody alights one stop early. */
 const STOP_DEPARTURE_DISTANCE_M = 20;
-/** Stops within this distance count as one, because feeds list some corners as two stops. */
-const SAME_STOP_DISTANCE_M = 30;
 /** The minimum final approach: 30 s to request the stop, and the delay of two fixes. */
 const MIN_FINAL_APPROACH = { distanceM: 100, durationMs: 40_000 };
 const LEG_END_DISTANCE_M = { walk: 20, bike: 25, bus: 20 };
@@ -144,19 +144,16 @@ export function isLegComplete(leg: GuidedLeg, alongM: number): boolean {
   return leg.lengthM - alongM <= LEG_END_DISTANCE_M[leg.mode];
 }
 
-/** Lists the intermediate stops that are distinct from the following stop, with their distances. */
-function listDistinctStops(leg: GuidedLeg): { stop: IntermediateStop; alongM: number }[] {
+/** Lists the distinct intermediate stops with their distances along the leg. */
+function locateDistinctStops(leg: GuidedLeg): { stop: IntermediateStop; alongM: number }[] {
   return leg.intermediateStops
     .map((stop, index) => ({ stop, alongM: leg.stopDistancesM[index] ?? 0 }))
-    .filter(
-      ({ alongM }, index) =>
-        (leg.stopDistancesM[index + 1] ?? leg.lengthM) - alongM > SAME_STOP_DISTANCE_M,
-    );
+    .filter((_, index) => isDistinctStop(leg, index));
 }
 
 /** Returns the distance along a bus leg from which the rider must prepare to alight. */
 export function getFinalApproachStartM(leg: GuidedLeg): number {
-  const previousStopM = listDistinctStops(leg).at(-1)?.alongM ?? 0;
+  const previousStopM = locateDistinctStops(leg).at(-1)?.alongM ?? 0;
   const minLengthM = Math.max(
     MIN_FINAL_APPROACH.distanceM,
     (leg.lengthM * MIN_FINAL_APPROACH.durationMs) / Math.max(60_000, getLegDurationMs(leg)),
@@ -166,7 +163,7 @@ export function getFinalApproachStartM(leg: GuidedLeg): number {
 
 /** Lists the intermediate stops that the vehicle has not left yet. */
 export function listRemainingStops(leg: GuidedLeg, alongM: number): IntermediateStop[] {
-  return listDistinctStops(leg)
+  return locateDistinctStops(leg)
     .filter((visit) => alongM < visit.alongM + STOP_DEPARTURE_DISTANCE_M)
     .map(({ stop }) => stop);
 }

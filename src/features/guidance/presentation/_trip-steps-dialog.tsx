@@ -12,6 +12,7 @@ import type { Formatters } from '@/core/i18n/formatters';
 import { useFormatters } from '@/core/i18n/use-formatters';
 import { useTheme } from '@/core/theme/theme';
 import { SPACING } from '@/core/theme/tokens';
+import { countRideStops } from '@/core/transit/ride-stops';
 
 import { formatLegTitle, formatPathwayTitle, formatTurn } from '../data/instruction-text';
 import { getLeg, getTravelledM, type GuidanceState } from '../domain/guidance-state';
@@ -48,7 +49,7 @@ function LegSteps({
   const status = legIndex === state.position.legIndex && t('guidance.steps.current');
   const subtitle =
     leg.mode === 'bus'
-      ? t('guidance.steps.ride', { count: leg.stopCount, origin: leg.from.name })
+      ? t('guidance.steps.ride', { count: countRideStops(leg), origin: leg.from.name })
       : (formatPathwayTitle(leg, formatters) ?? formatSpokenDistance(leg.lengthM));
   const details = listRemainingDetails(leg, getTravelledM(state, legIndex), formatters);
   return (

@@ -7,6 +7,7 @@ import {
   formatVehicleLine,
   listBoardingFacts,
 } from '@/core/transit/boarding-messages';
+import { countRideStops } from '@/core/transit/ride-stops';
 import { listStopDetails } from '@/core/transit/stop-messages';
 import type { TripEndpoint } from '@/core/transit/trip-request';
 
@@ -139,7 +140,7 @@ function describeMovement(formatters: Formatters, leg: Leg): string {
     case 'bus':
       return t(leg.staysOnBoard ? 'planning.spoken.staysOnBoard' : 'planning.spoken.bus', {
         ...values,
-        count: leg.stopCount,
+        count: countRideStops(leg),
         line: formatVehicleLine(t, leg.line),
         headsign: leg.headsign,
         time: formatClockTime(leg.start),

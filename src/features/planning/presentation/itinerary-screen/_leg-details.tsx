@@ -24,6 +24,7 @@ import { useTheme } from '@/core/theme/theme';
 import { ICON_SIZES, MIN_TOUCH_TARGET, SPACING } from '@/core/theme/tokens';
 import { formatLineToHeadsign } from '@/core/transit/boarding-messages';
 import { getRideInterval, getRideSubject } from '@/core/transit/notice-subjects';
+import { countRideStops, listDistinctStops } from '@/core/transit/ride-stops';
 import type { StationResource } from '@/features/bikes/domain/station-availability';
 
 import { describeLeg, formatBikePathShare, formatPathway } from '../../data/itinerary-messages';
@@ -165,7 +166,7 @@ export function BusLegDetails({
       <NoticeBanners subject={getRideSubject(leg)} interval={getRideInterval(leg)} />
       <Disclosure
         summary={t('planning.rideFor', {
-          count: leg.stopCount,
+          count: countRideStops(leg),
           duration: formatDuration(getLegMinutes(leg)),
         })}
         label={
@@ -173,7 +174,7 @@ export function BusLegDetails({
             ? `${t('itinerary.changedLeg')}. ${describeLeg(formatters, { ...leg, realtime: false })}`
             : describeLeg(formatters, leg)
         }
-        items={leg.intermediateStops.map(({ name, arrivalTime }) => ({
+        items={listDistinctStops(leg).map(({ name, arrivalTime }) => ({
           text: name,
           value: formatClockTime(arrivalTime),
         }))}
