@@ -1,6 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildAlert, buildArrival, getInstantIn } from '../../dev/fakes/fake-builders';
+import {
+  buildAlert,
+  buildArrival,
+  buildBusItinerary,
+  buildWalkLeg,
+  FAKE_DESTINATION,
+  getInstantIn,
+} from '../../dev/fakes/fake-builders';
 import { FAKE_CITY, FAKE_LINES, FAKE_STOPS } from '../../dev/fakes/fake-city';
 import {
   getAlarmOutput,
@@ -42,6 +49,15 @@ test('shows the next instruction as one element that reads as a sentence', async
   expect(
     screen.getByLabelText('Line 120 to South Terminal. Get off in 2 stops, at Independence Park.'),
   ).toHaveTextContent(/^Get off in 2 stops/);
+});
+
+test("states the same remaining minutes in a walk's instruction and in the summary", async () => {
+  const legs = [buildWalkLeg(FAKE_CITY.center, FAKE_DESTINATION, [0, 10.3])];
+
+  await renderGuidance(createTestServices(), { ...buildBusItinerary(FAKE_LINES[120], 3), legs });
+
+  expect(screen.getByText('10 min to go')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Arrival at .*, in 10 minutes$/)).toBeOnTheScreen();
 });
 
 test('splits the current leg on the map into a travelled and a remaining part', async () => {

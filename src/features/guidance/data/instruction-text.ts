@@ -11,7 +11,7 @@ import {
   type GuidedLeg,
 } from '../domain/guided-leg';
 import { getInstruction } from '../domain/instruction';
-import { getDepartureCountdown } from '../domain/trip-estimate';
+import { getDepartureCountdown, roundToMinutes } from '../domain/trip-estimate';
 import { formatDeviation, getLegTargetName, getLineValues } from './announcement-text';
 import { listBoardingStopDetails } from './stop-text';
 
@@ -87,7 +87,7 @@ export function formatInstruction(
     ? t('guidance.instruction.ifOnBoard', getLineValues(instruction.leg))
     : formatLegTitle(leg, state, formatters);
   const duration = formatDuration(
-    Math.max(1, Math.round(getRemainingDurationMs(leg, state.position.alongM) / 60_000)),
+    roundToMinutes(getRemainingDurationMs(leg, state.position.alongM)),
   );
   const target = getLegTargetName(leg, state);
 

@@ -5,7 +5,7 @@ import type { SpeechFormatters } from '@/features/alarms/data/alarm-messages';
 import type { GuidanceState, RouteOffer } from '../domain/guidance-state';
 import { getLegDurationMs, type GuidedLeg } from '../domain/guided-leg';
 import { applyOffer } from '../domain/replanning';
-import { estimateArrivalTime } from '../domain/trip-estimate';
+import { estimateArrivalTime, roundToMinutes } from '../domain/trip-estimate';
 
 export interface OfferFormatters extends SpeechFormatters {
   /** Absent if the city's time zone has not been loaded. */
@@ -17,7 +17,7 @@ export function estimateOfferArrival(state: GuidanceState, offer: RouteOffer, no
 }
 
 export function getLegMinutes(leg: GuidedLeg): number {
-  return Math.max(1, Math.round(getLegDurationMs(leg) / 60_000));
+  return roundToMinutes(getLegDurationMs(leg));
 }
 
 /** Lists the new legs that define the offer: its rides or, without any, its walks. */
@@ -45,7 +45,7 @@ export function formatOfferExit(
 function formatTime(time: Date, now: Date, formatters: OfferFormatters): string {
   const { t, formatClockTime, formatSpokenDuration } = formatters;
   if (formatClockTime) return t('guidance.offer.atTime', { time: formatClockTime(time) });
-  const minutes = Math.max(1, Math.round((time.getTime() - now.getTime()) / 60_000));
+  const minutes = roundToMinutes(time.getTime() - now.getTime());
   return t('guidance.offer.inDuration', { duration: formatSpokenDuration(minutes) });
 }
 

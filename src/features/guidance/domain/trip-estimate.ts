@@ -13,6 +13,11 @@ interface DepartureCountdown {
   readonly isRealtime: boolean;
 }
 
+/** Returns the minutes that guidance states for a leg or a trip, which are at least 1. */
+export function roundToMinutes(durationMs: number): number {
+  return Math.max(1, Math.round(durationMs / 60_000));
+}
+
 export function getDepartureCountdown(
   { boardingStopTime, start, realtime }: GuidedBusLeg,
   now: Date,

@@ -1,4 +1,3 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +11,7 @@ import { RADII, SPACING } from '@/core/theme/tokens';
 
 import { getTravelledM, type GuidanceState, hasArrived } from '../domain/guidance-state';
 import { getLegDurationMs, getTravelledRatio } from '../domain/guided-leg';
-import { estimateArrivalTime } from '../domain/trip-estimate';
+import { estimateArrivalTime, roundToMinutes } from '../domain/trip-estimate';
 
 /** Renders one segment per leg, with a width proportional to the leg's duration. */
 function ProgressBar({ state }: { readonly state: GuidanceState }): ReactNode {
@@ -79,7 +78,7 @@ export function TripSummary({
   const target = state.destinationName;
   const arrivalTime = estimateArrivalTime(state, now);
   const time = formatClockTime(arrivalTime);
-  const minutes = differenceInMinutes(arrivalTime, now, { roundingMethod: 'ceil' });
+  const minutes = roundToMinutes(arrivalTime.getTime() - now.getTime());
   return (
     <AccessibleGroup
       label={t('guidance.summary', { target, time, duration: formatSpokenDuration(minutes) })}

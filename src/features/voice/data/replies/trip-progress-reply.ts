@@ -1,9 +1,7 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-
 import { getDeviation, type GuidanceState } from '@/features/guidance/domain/guidance-state';
 import { countRemainingStops, type GuidedBusLeg } from '@/features/guidance/domain/guided-leg';
 import { getRouteInstruction } from '@/features/guidance/domain/instruction';
-import { estimateArrivalTime } from '@/features/guidance/domain/trip-estimate';
+import { estimateArrivalTime, roundToMinutes } from '@/features/guidance/domain/trip-estimate';
 
 import type { ArrivalsValues } from '../../domain/voice-command';
 import { findRunningGuidance, replyWithInstruction } from './guidance-replies';
@@ -51,7 +49,7 @@ function describeArrival(
   if (state.isLocationUncertain) return { topic, title, speech: '' };
 
   const arrivalTime = estimateArrivalTime(state, getNow());
-  const minutes = differenceInMinutes(arrivalTime, getNow(), { roundingMethod: 'ceil' });
+  const minutes = roundToMinutes(arrivalTime.getTime() - getNow().getTime());
   const time = formatters.formatClockTime(arrivalTime);
   const duration = formatters.formatSpokenDuration(minutes);
   return {
