@@ -1,6 +1,5 @@
 import { calculateDistanceMeters, type PlanResponse, type RechargePoint } from '@ochava/contract';
 import { skipToken } from '@tanstack/react-query';
-import { millisecondsInMinute } from 'date-fns/constants';
 
 import { unwrapResult } from '@/core/api/query-client';
 import { useApiQuery } from '@/core/api/use-api-query';
@@ -49,13 +48,7 @@ export function usePointWalk(point: RechargePoint): PointWalk | null {
   const itinerary = data?.itineraries[0];
   if (itinerary) {
     const distanceM = itinerary.legs.reduce((sum, leg) => sum + leg.distanceM, 0);
-    // `itinerary.durationMin` subtracts clock minutes, so it varies with the second of the request.
-    const durationMs = itinerary.legs.reduce(
-      (sum, leg) => sum + Date.parse(leg.end) - Date.parse(leg.start),
-      0,
-    );
-    const durationMin = Math.max(1, Math.round(durationMs / millisecondsInMinute));
-    return { straightDistanceM, route: { distanceM, durationMin } };
+    return { straightDistanceM, route: { distanceM, durationMin: itinerary.durationMin } };
   }
   if (data?.requiresSteps) return { straightDistanceM, problem: 'noStepFreeWalk' };
   if (data || UNCONNECTED_ERROR_CODES.includes(error?.code ?? ''))
