@@ -1,6 +1,5 @@
 import { type ParkingZone, toPoint } from '@ochava/contract';
 
-import { DEMO_CITY } from '../../dev/demo-city/city-profile.ts';
 import { expect } from '../browser/support/fixtures.ts';
 import { captureState } from './support/capture-state.ts';
 
@@ -88,12 +87,6 @@ captureState('parking-zone-edge', async ({ page, apiBaseUrl, devControls, select
   await page.goto('/parking');
   await devControls.setLocation({ lat: corner.lat - 0.0001, lon: corner.lon });
   await expect(page.getByText(selectText('may be paid', 'Puede que aquí'))).toBeVisible();
-});
-
-captureState('parking-approximate', async ({ page, devControls, selectText }) => {
-  await page.goto('/parking');
-  await devControls.setLocation({ ...DEMO_CITY.center, accuracyM: 2000 });
-  await expect(page.getByText(selectText('is approximate', 'es aproximada'))).toBeVisible();
 });
 
 captureState('parking-car', async ({ page, selectText }) => {

@@ -12,6 +12,7 @@ test.each([
   ['en', 'I parked here', 'Your location is not precise enough. Where did you park?'],
   ['en', 'parking rate here', 'Your location is not precise enough. Which place?'],
   ['en', 'order a taxi', 'Your location is not precise enough. Where should the taxi pick you up?'],
+  ['en', 'save this place as gym', 'Your location is not precise enough. Which place?'],
   ['es', 'estacioné acá', 'Tu ubicación no es lo bastante precisa. ¿Dónde estacionaste?'],
 ] as const)('%s "%s" asks for a place', async (language, transcript, expectedReply) => {
   const services = createServicesWithAccuracy(101);
@@ -47,4 +48,19 @@ test('"where is my car" states no distance or direction', async () => {
   );
 
   expect(reply).toMatch(/Maritime Museum\. Your location is not precise enough\. You saved/);
+});
+
+test.each(['where am I', 'nearest bike station', 'how do I get to the museum'])(
+  'the reply to "%s" starts with a warning',
+  async (transcript) => {
+    const { reply } = await runDialogue([transcript], createServicesWithAccuracy(500));
+
+    expect(reply).toMatch(/^Your location is approximate\. \S/);
+  },
+);
+
+test('a reply that uses no location has no warning', async () => {
+  const { reply } = await runDialogue(['how much is the fare'], createServicesWithAccuracy(500));
+
+  expect(reply).not.toMatch(/approximate/);
 });

@@ -1,4 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,13 +14,21 @@ interface LocationNoticeProps {
    * denied.
    */
   readonly deniedMessage?: string;
+  /** Message that tells the rider what an approximate location affects. */
+  readonly approximateMessage?: string;
 }
 
-/** Explains and requests the location permission, or links to the system settings once it is denied. */
-export function LocationNotice({ deniedMessage }: LocationNoticeProps): ReactNode {
+/**
+ * Explains and requests the location permission, links to the system settings once it is denied,
+ * or warns of an approximate location.
+ */
+export function LocationNotice({
+  deniedMessage,
+  approximateMessage,
+}: LocationNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { openSystemSettings } = useAppCore();
-  const { permission, requestPermission } = useCurrentLocation();
+  const { permission, requestPermission, location, isApproximate } = useCurrentLocation();
 
   if (permission === 'undetermined') {
     return (
@@ -45,5 +54,13 @@ export function LocationNotice({ deniedMessage }: LocationNoticeProps): ReactNod
       />
     );
   }
-  return null;
+  if (!location || !isApproximate) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon={LocateOff}
+      title={t('common.location.approximateTitle')}
+      message={approximateMessage ?? t('common.location.approximateMessage')}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import type { Point } from '@ochava/contract';
 import { focusManager } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
@@ -9,12 +10,17 @@ import type { LocationState } from './location-store';
 /** Time in the background after which the last location is discarded as stale. */
 const MAX_ABSENCE_MS = 300_000;
 
+interface CurrentLocationState extends LocationState {
+  /** Equals `location` unless that is approximate. Use it where no `LocationNotice` warns the rider. */
+  readonly preciseLocation: Point | null;
+}
+
 /** Returns the rider's position and the location permission, without prompting for it. */
-export function useCurrentLocation(): LocationState {
+export function useCurrentLocation(): CurrentLocationState {
   const state = useStore(useAppCore().locationStore);
   const { refreshPermission } = state;
   useFocusEffect(useCallback(() => void refreshPermission(), [refreshPermission]));
-  return state;
+  return { ...state, preciseLocation: state.isApproximate ? null : state.location };
 }
 
 /** Updates the location store while the app is open. Mount it once. */

@@ -28,6 +28,8 @@ export const common = {
     requestMessage: 'Your location finds nearby stops and starts your trips.',
     allow: 'Use my location',
     unavailable: 'Your location is not available right now',
+    approximateTitle: 'Your location is approximate',
+    approximateMessage: 'Distances and times from it may be wrong.',
     deniedTitle: 'Location is off',
     deniedMessage: 'You can still search by name or number.',
   },

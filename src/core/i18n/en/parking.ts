@@ -56,9 +56,6 @@ export const parking = {
   walkToMeter: 'Plans the walk there',
   planTrip: 'Plan trip to this zone',
   locationDenied: 'You can still choose a zone on the map or in the list.',
-  approximate: {
-    title: 'Your location is approximate',
-    message: 'Search by address to see the zone or to save where you parked.',
-  },
+  locationApproximate: 'Search by address to see the zone or to save where you parked.',
   empty: { title: 'No metered parking', message: 'The city has not published any parking zones.' },
 };

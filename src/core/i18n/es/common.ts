@@ -30,6 +30,8 @@ export const common: typeof english = {
     requestMessage: 'Tu ubicación sirve para encontrar paradas cercanas e iniciar tus viajes.',
     allow: 'Usar mi ubicación',
     unavailable: 'Tu ubicación no está disponible en este momento',
+    approximateTitle: 'Tu ubicación es aproximada',
+    approximateMessage: 'Las distancias y los tiempos pueden ser incorrectos.',
     deniedTitle: 'La ubicación está desactivada',
     deniedMessage: 'Aún puedes buscar por nombre o número.',
   },

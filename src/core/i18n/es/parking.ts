@@ -59,10 +59,7 @@ export const parking: typeof english = {
   walkToMeter: 'Muestra cómo llegar a pie',
   planTrip: 'Cómo llegar',
   locationDenied: 'Igual puedes elegir una zona en el mapa o en la lista.',
-  approximate: {
-    title: 'Tu ubicación es aproximada',
-    message: 'Busca por dirección para ver la zona o guardar dónde estacionaste.',
-  },
+  locationApproximate: 'Busca por dirección para ver la zona o guardar dónde estacionaste.',
   empty: {
     title: 'No hay zonas de pago',
     message: 'La ciudad no publicó zonas de estacionamiento.',

@@ -48,7 +48,7 @@ export function ActiveAlarmCard({
   const { colors } = useTheme();
   const { showToast } = useAppCore();
   const { deleteAlarm } = useAlarmService();
-  const { location } = useCurrentLocation();
+  const { preciseLocation: location } = useCurrentLocation();
   const isLargeText = useIsLargeText();
   const router = useRouter();
   const [isSwiping, setIsSwiping] = useState(false);

@@ -42,7 +42,7 @@ export function StationHeader({ station, now, onClose }: StationHeaderProps): Re
   const formatters = useFormatters();
   const { walkSpeed } = useTripOptions();
   const { t, formatTimestamp } = formatters;
-  const { location } = useCurrentLocation();
+  const { preciseLocation: location } = useCurrentLocation();
   const isLargeText = useIsLargeText();
   const bikeStore = useBikeStore();
   const isFavorite = useStore(bikeStore, (state) => state.favoriteStationIds.includes(station.id));

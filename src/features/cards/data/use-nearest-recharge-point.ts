@@ -14,7 +14,7 @@ interface NearestRechargePoint {
 }
 
 export function useNearestRechargePoint(now: Date): NearestRechargePoint {
-  const { location } = useCurrentLocation();
+  const { preciseLocation: location } = useCurrentLocation();
   const points = useApiQuery(getRechargePointsQuery).data;
   const localMinute = getLocalMinute(now, useCity().timeZone);
   return useMemo(() => {

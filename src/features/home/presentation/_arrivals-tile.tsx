@@ -66,7 +66,7 @@ export function ArrivalsTile(): ReactNode {
   const { colors } = useTheme();
   const router = useRouter();
   const isLargeText = useIsLargeText();
-  const { location, permission } = useCurrentLocation();
+  const { location, preciseLocation, permission } = useCurrentLocation();
   const { query, stops } = useHomeArrivals(location);
   const hasFailed = !useIsOnline() || query.isError;
   const [first] = stops;
@@ -77,8 +77,8 @@ export function ArrivalsTile(): ReactNode {
   const formatCaption = ({ stop, label }: HomeStop): string =>
     [
       label,
-      location
-        ? formatProximity(formatters, calculateDistanceMeters(location, stop), walkSpeed)
+      preciseLocation
+        ? formatProximity(formatters, calculateDistanceMeters(preciseLocation, stop), walkSpeed)
         : listStopDetails(formatters, stop)[0],
     ]
       .filter(Boolean)

@@ -15,6 +15,7 @@ import { useNow } from '@/core/api/use-now';
 import { Button } from '@/core/components/button';
 import { ConnectionBanner } from '@/core/components/connection-banner';
 import { EmptyState } from '@/core/components/empty-state';
+import { LocationNotice } from '@/core/components/location-notice';
 import { MapScreen } from '@/core/components/map-screen';
 import { useAddressSearch } from '@/core/components/map-screen/address-search';
 import { MapLegend } from '@/core/components/map-screen/map-legend';
@@ -32,7 +33,6 @@ import { MeterList } from './_meter-list';
 import { ParkedCarView } from './_parked-car';
 import { PlanTripButton, ZoneHeader, ZoneHours, ZoneRate } from './_zone-detail';
 import { ZoneList } from './_zone-list';
-import { ZoneLocationNotice } from './_zone-location-notice';
 import { useParkingLayers } from './use-parking-layers';
 import { useParkingSelection } from './use-parking-selection';
 
@@ -60,10 +60,10 @@ export function ParkingScreen(): ReactNode {
   const { center, timeZone } = useCity();
   const now = useNow(CLOCK_INTERVAL_MS);
   const context = useMemo(() => ({ formatters, timeZone, now }), [formatters, timeZone, now]);
-  const { location: riderLocation, isApproximate } = useCurrentLocation();
+  const { location: riderLocation, preciseLocation } = useCurrentLocation();
   const isLargeText = useIsLargeText();
   const search = useAddressSearch();
-  const location = search.place ?? (isApproximate ? null : riderLocation);
+  const location = search.place ?? preciseLocation;
   const query = useApiQuery(getParkingQuery);
   const parking = query.data ?? NO_PARKING;
   const { zones, meters } = parking;
@@ -199,7 +199,12 @@ export function ParkingScreen(): ReactNode {
         <QueryContent query={query} isCompact>
           {() =>
             zones.length + meters.length > 0 ? (
-              !search.place && <ZoneLocationNotice />
+              !search.place && (
+                <LocationNotice
+                  deniedMessage={t('parking.locationDenied')}
+                  approximateMessage={t('parking.locationApproximate')}
+                />
+              )
             ) : (
               <EmptyState
                 isCompact

@@ -86,7 +86,7 @@ export function useTripSummary({ lat, lon }: Point): SpokenTripSummary | null {
   const formatters = useFormatters();
   const now = useNow();
   const options = useTripOptions();
-  const { location } = useCurrentLocation();
+  const { preciseLocation: location } = useCurrentLocation();
   const destination = { lat, lon };
   const hasArrived =
     location !== null && calculateDistanceMeters(location, destination) <= ARRIVAL_RADIUS_M;

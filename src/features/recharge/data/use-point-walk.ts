@@ -22,7 +22,7 @@ interface PointWalk {
  * location to about 100 m, so that a small location change does not refetch.
  */
 export function usePointWalk(point: RechargePoint): PointWalk | null {
-  const { location } = useCurrentLocation();
+  const { preciseLocation: location } = useCurrentLocation();
   const options = useTripOptions();
   const request = location && {
     ...options,

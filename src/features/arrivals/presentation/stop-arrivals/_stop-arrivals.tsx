@@ -34,7 +34,7 @@ export function StopArrivals({ stop }: { readonly stop: Stop }): ReactNode {
   const formatters = useFormatters();
   const isLargeText = useIsLargeText();
   const { walkSpeed } = useTripOptions();
-  const { location } = useCurrentLocation();
+  const { preciseLocation: location } = useCurrentLocation();
   const query = useApiQuery((transitApi) => getArrivalsQuery(transitApi, stop));
   const groupStopArrivals = useArrivalGrouping();
   const departures = query.data && groupStopArrivals(query.data);

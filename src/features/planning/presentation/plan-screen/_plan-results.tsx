@@ -150,6 +150,7 @@ export function PlanResults({ form, plan }: PlanResultsProps): ReactNode {
     <QueryContent isCompact query={query} skeleton={SKELETON}>
       {(response) => (
         <View style={styles.results}>
+          {ENDPOINT_NAMES.some((name) => trip[name] === 'currentLocation') && <LocationNotice />}
           {missedArrival && <MissedArrivalNotice {...missedArrival} />}
           <ServiceNotice form={form} response={response} />
           {itineraries.map((itinerary, index) => (

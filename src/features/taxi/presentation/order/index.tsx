@@ -38,7 +38,7 @@ export interface TaxiOrderDefaults {
 export function TaxiOrder({ defaults }: { readonly defaults: TaxiOrderDefaults }): ReactNode {
   const { t } = useFormatters();
   const { center } = useCity();
-  const { location } = useCurrentLocation();
+  const { location, preciseLocation } = useCurrentLocation();
   const isOnline = useIsOnline();
   const form = useOrderForm(defaults.note);
   const [chosenPickup, setChosenPickup] = useState(defaults.pickup);
@@ -46,9 +46,9 @@ export function TaxiOrder({ defaults }: { readonly defaults: TaxiOrderDefaults }
   const [fieldsHeight, setFieldsHeight] = useState(0);
   useDiscardConfirmation(form.isDirty && !form.isSubmitting && !isPickerOpen);
 
-  const pickup = chosenPickup ?? location;
+  const pickup = chosenPickup ?? preciseLocation;
   const { name, displayName } = usePickupName(pickup ?? center);
-  const pinCoordinate = toCoordinate(pickup ?? center);
+  const pinCoordinate = toCoordinate(pickup ?? location ?? center);
   // The pin moves with the sheet's height, so each change of height centres the pickup again.
   const focusKey = [chosenPickup ? 'chosen' : pinCoordinate, fieldsHeight, form.error].join();
 
@@ -63,7 +63,7 @@ export function TaxiOrder({ defaults }: { readonly defaults: TaxiOrderDefaults }
       <PlacePicker
         title={t('taxi.pickup')}
         onSelect={selectPickup}
-        onSelectCurrentLocation={location ? () => selectPickup(null) : undefined}
+        onSelectCurrentLocation={preciseLocation ? () => selectPickup(null) : undefined}
         onCancel={() => setIsPickerOpen(false)}
       >
         <SuggestedPlaces onSelect={selectPickup} />
@@ -105,10 +105,15 @@ export function TaxiOrder({ defaults }: { readonly defaults: TaxiOrderDefaults }
         )}
         <PickupButton
           name={pickup && displayName}
-          isCurrentLocation={location !== null && !chosenPickup}
+          isCurrentLocation={preciseLocation !== null && !chosenPickup}
           onPress={() => setIsPickerOpen(true)}
         />
-        {!pickup && <LocationNotice deniedMessage={t('taxi.locationDenied')} />}
+        {!pickup && (
+          <LocationNotice
+            deniedMessage={t('taxi.locationDenied')}
+            approximateMessage={t('taxi.locationDenied')}
+          />
+        )}
         {/* The error leaves the footer, which would otherwise cover a field above the keyboard. */}
         <ContactFields control={form.control} onFocus={form.clearError} />
       </View>

@@ -107,9 +107,11 @@ export function addOutdatedNotice(
   return { ...reply, caption: getReplyCaption(reply), speech, outdatedNotice };
 }
 
-/** Resolves to the rider's position at any accuracy, or to null. */
-export async function findLocation({ core }: ReplyContext): Promise<Point | null> {
-  return (await findCurrentLocation(core)).location;
+/** Resolves to the rider's position, or to null. The reply warns of an approximate one. */
+export async function findLocation(context: ReplyContext): Promise<Point | null> {
+  const { location, isApproximate } = await findCurrentLocation(context.core);
+  if (isApproximate) context.reportApproximateLocation();
+  return location;
 }
 
 export function describeMissingLocation({ core, t }: ReplyContext): string {

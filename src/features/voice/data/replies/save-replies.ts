@@ -14,7 +14,7 @@ import { findPlaceByTitle, LABEL_MAX_LENGTH } from '@/features/saved-places/doma
 import { findPersonalPlace, parsePlaceAnswer } from '../../domain/parse-answer';
 import type { StopReference } from '../../domain/voice-command';
 import { createStopRow, findStops } from './find-stops';
-import { describeMissingLocation, findLocation, loadCachedData } from './load-data';
+import { findPreciseLocation, loadCachedData } from './load-data';
 import { findPlaceAtLocation } from './nearby-replies';
 import { addCaption, askChoice, askConfirmation, askQuestion, describeRow } from './questions';
 import { askForPlace, resolvePlace } from './resolve-place';
@@ -144,7 +144,8 @@ export async function savePlace(
   const request = { prompt: t('savedPlaces.pick.other'), continueWithPlace };
   if (placeName) return resolvePlace(context, request, placeName);
 
-  const location = await findLocation(context);
+  const locationResult = await findPreciseLocation(context);
+  const location = locationResult.unwrapOr(null);
   const address = location && (await findPlaceAtLocation(context, location));
   const currentPlace = location && {
     ...location,
@@ -154,7 +155,7 @@ export async function savePlace(
   if (!destination || destination === 'currentLocation')
     return currentPlace
       ? continueWithPlace(context, currentPlace)
-      : askForPlace(context, request, describeMissingLocation(context));
+      : askForPlace(context, request, locationResult.isErr() ? locationResult.error : undefined);
   if (!currentPlace) return continueWithPlace(context, destination);
 
   const createOption = (place: NamedPoint, topic: 'place' | 'location'): ReplyOption => ({

@@ -14,6 +14,8 @@ export interface ReplyContext extends VoiceDependencies {
   readonly formatters: Formatters;
   readonly t: Formatters['t'];
   readonly getNow: () => Date;
+  /** Makes the reply start with a warning that it relies on an approximate location. */
+  readonly reportApproximateLocation: () => void;
 }
 
 export type ReplyAction = (context: ReplyContext) => VoiceReply | Promise<VoiceReply>;
