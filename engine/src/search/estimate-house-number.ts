@@ -1,7 +1,7 @@
 import { calculateBearingDegrees, calculateDistanceMeters, type Point } from '@ochava/contract';
 
-import type { GazetteerStreet } from './gazetteer.ts';
-import { type HouseNumber, unpackHouseNumbers } from './packed-geometry.ts';
+import { type GazetteerStreet, getStreetGeometry } from './gazetteer.ts';
+import type { HouseNumber } from './packed-geometry.ts';
 import { followStreet } from './street-geometry.ts';
 
 /** Two known numbers give a direction if they differ by at least these amounts. */
@@ -77,7 +77,7 @@ export function estimateHouseNumber(
   number: number,
   citySpacingM: number,
 ): Point | undefined {
-  const houseNumbers = unpackHouseNumbers(street.houseNumbers);
+  const { houseNumbers } = getStreetGeometry(street);
   const lowerNumbers = houseNumbers.filter((known) => known.number < number).reverse();
   const upperNumbers = houseNumbers.filter((known) => known.number > number);
   const [lower, upper] = [lowerNumbers[0], upperNumbers[0]];

@@ -1,9 +1,12 @@
 import type { Bounds, Coordinate, Place, PlaceType, Point } from '@ochava/contract';
+import QuickLRU from 'quick-lru';
 
 import {
+  type HouseNumber,
   type PackedCoordinates,
   type PackedHouseNumbers,
   unpackCoordinates,
+  unpackHouseNumbers,
 } from './packed-geometry.ts';
 
 interface GazetteerEntry extends Point {
@@ -63,6 +66,23 @@ export interface Gazetteer {
   readonly streets: readonly GazetteerStreet[];
   readonly towns: readonly GazetteerTown[];
   readonly numbering: HouseNumbering;
+}
+
+interface StreetGeometry {
+  readonly lines: readonly (readonly Coordinate[])[];
+  readonly houseNumbers: readonly HouseNumber[];
+}
+
+/** Each keystroke of an address examines about the same dozen streets. */
+const geometriesByStreet = new QuickLRU<GazetteerStreet, StreetGeometry>({ maxSize: 32 });
+
+export function getStreetGeometry(street: GazetteerStreet): StreetGeometry {
+  const geometry = geometriesByStreet.get(street) ?? {
+    lines: street.lines.map(unpackCoordinates),
+    houseNumbers: unpackHouseNumbers(street.houseNumbers),
+  };
+  geometriesByStreet.set(street, geometry);
+  return geometry;
 }
 
 export interface StreetLine<Street = GazetteerStreet> {

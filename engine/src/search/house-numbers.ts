@@ -10,8 +10,8 @@ import {
 } from '@ochava/contract';
 
 import { estimateHouseNumber } from './estimate-house-number.ts';
-import type { GazetteerStreet, HouseNumbering } from './gazetteer.ts';
-import { type HouseNumber, unpackHouseNumbers } from './packed-geometry.ts';
+import { type GazetteerStreet, getStreetGeometry, type HouseNumbering } from './gazetteer.ts';
+import type { HouseNumber } from './packed-geometry.ts';
 import type { AddressQuery } from './parse-place-query.ts';
 
 /** No number is interpolated between known numbers that exceed either of these two gaps. */
@@ -72,7 +72,7 @@ function locateHouseNumber(
   number: number,
   near: Point,
 ): Point | undefined {
-  const houseNumbers = unpackHouseNumbers(street.houseNumbers);
+  const { houseNumbers } = getStreetGeometry(street);
   const findKnownNumber = (maxGap: number): HouseNumber | undefined =>
     houseNumbers
       .filter((known) => Math.abs(known.number - number) <= maxGap)
@@ -106,7 +106,7 @@ export function locateAddress(
 
 /** The mapped or interpolated number that is nearest to `point`. */
 export function findHouseNumberAt(street: GazetteerStreet, point: Point): number | undefined {
-  const houseNumbers = unpackHouseNumbers(street.houseNumbers);
+  const { houseNumbers } = getStreetGeometry(street);
   const nearbyNumbers = findNearest(houseNumbers, point, {
     maxCount: NEIGHBOR_COUNT,
     radiusM: REVERSE_SEARCH_RADIUS_M,

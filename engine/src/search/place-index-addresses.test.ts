@@ -61,6 +61,7 @@ describe('the first result', () => {
       'address Lagos 150 bis at -150,10',
     ],
     ['ignores a floor', 'bv lagos 200 piso 3', 'address Lagos 200 at 200,10'],
+    ['ignores a floor that is an ordinal', 'lagos 200 3ro', 'address Lagos 200 at 200,10'],
     ['ignores an apartment', 'lagos 200 3 B', 'address Lagos 200 at 200,10'],
     ['keeps a number after a comma', 'Lagos, 200, Santa Fe', 'address Lagos 200 at 200,10'],
     ['reads a number in words', 'lagos doscientos cincuenta', 'address Lagos 250 at 250,10'],
@@ -80,6 +81,12 @@ describe('the first result', () => {
       assert.equal(formatPlace(placeIndex.searchPlaces(query)[0]), expectedPlace);
     });
   }
+});
+
+test('an ordinal is not a house number', () => {
+  const kinds = placeIndex.searchPlaces('2nd lagos').map(({ kind }) => kind);
+
+  assert.equal(kinds.includes('address'), false);
 });
 
 test('an extrapolated address is approximate', () => {

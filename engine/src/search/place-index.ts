@@ -14,7 +14,7 @@ import { NameIndex } from './name-index.ts';
 import { parsePlaceType } from './parse-place-query.ts';
 import { createPlaceFormatter, type PlaceMatch } from './place-formatter.ts';
 import { createPlaceCandidate, type PlaceCandidate, rankCandidates } from './place-ranking.ts';
-import { splitIntoWords, splitQuery } from './search-words.ts';
+import { mayHaveHouseNumber, splitIntoWords, splitQuery } from './search-words.ts';
 import { getStopIndex, type StopIndex } from './stop-search.ts';
 import { StreetGeocoder } from './street-geocoder.ts';
 import { selectSuggestedPlaces } from './suggested-places.ts';
@@ -73,8 +73,9 @@ export class PlaceIndex {
   searchPlaces(query: string, near: Point = this.#sources.city.center): Place[] {
     if (query.trim() === '') return this.#listSuggestedPlaces();
 
+    const canBeAddress = mayHaveHouseNumber(query);
     for (const variant of this.#listQueryVariants(query)) {
-      const matches = this.#findMatches(variant, near);
+      const matches = this.#findMatches(variant, near, canBeAddress);
       if (matches.length > 0) return this.#formatBestMatches(matches);
     }
     return [];
@@ -128,8 +129,8 @@ export class PlaceIndex {
     return [{ words }, ...shorterVariants.filter((variant) => variant.words.length < words.length)];
   }
 
-  #findMatches({ words, town }: QueryVariant, near: Point): PlaceMatch[] {
-    const candidates = this.#findCandidates(words, town ?? near);
+  #findMatches({ words, town }: QueryVariant, near: Point, canBeAddress: boolean): PlaceMatch[] {
+    const candidates = this.#findCandidates(words, town ?? near, canBeAddress);
     const type = parsePlaceType(words);
     if (!type) return this.#rankInTown(candidates, near, town);
 
@@ -176,7 +177,7 @@ export class PlaceIndex {
     return rankCandidates(weightedCandidates, near).map(({ match }) => match);
   }
 
-  #findCandidates(words: readonly string[], near: Point): PlaceCandidate[] {
+  #findCandidates(words: readonly string[], near: Point, canBeAddress: boolean): PlaceCandidate[] {
     // A single letter starts too many names to rank them within a keystroke.
     if (words.length === 1 && /^[a-z]$/.test(words.join(''))) return [];
     const places = [...this.#placeNames.findMatches(words)].map(([place, { score }]) =>
@@ -193,7 +194,7 @@ export class PlaceIndex {
       ...places,
       ...stops,
       ...this.#streetGeocoder.findStreets(words),
-      ...this.#streetGeocoder.findAddresses(words, near),
+      ...(canBeAddress ? this.#streetGeocoder.findAddresses(words, near) : []),
       ...this.#streetGeocoder.findIntersections(words),
       ...this.#streetGeocoder.findBlocks(words),
     ];

@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@ochava/contract';
 
-import { joinNumberWords } from './number-words.ts';
+import { convertToDigits, joinNumberWords } from './number-words.ts';
 
 /** Bounds the work of one query. */
 const MAX_QUERY_WORD_COUNT = 16;
@@ -19,6 +19,12 @@ export function splitIntoWords(text: string): string[] {
     .replace(ORDINAL_SUFFIX_PATTERN, '$1')
     .replace(LETTER_PREFIX_PATTERN, '$1 $2');
   return normalizedText === '' ? [] : joinNumberWords(normalizedText.split(' '));
+}
+
+/** Returns false if the only number of `query` is an ordinal, as in "33rd Street". */
+export function mayHaveHouseNumber(query: string): boolean {
+  const numberCount = splitQuery(query).filter((word) => /^\d/.test(convertToDigits(word))).length;
+  return numberCount > (normalizeSearchText(query).match(ORDINAL_SUFFIX_PATTERN)?.length ?? 0);
 }
 
 export function splitQuery(query: string): string[] {

@@ -1,12 +1,13 @@
 import { calculateDistanceMeters, type Point, type Stop } from '@ochava/contract';
 
-import type { Steps } from '../common/steps.ts';
+import { completeSteps, mapInSteps, memoizeSteps, type Steps } from '../common/steps.ts';
 import { type MatchOptions, NameIndex, type NameMatch } from './name-index.ts';
 import { convertToDigits } from './number-words.ts';
 import { isConnectorWord, isStopLabelWord } from './search-vocabulary.ts';
 import { splitIntoWords, splitQuery } from './search-words.ts';
 
 const MAX_RESULT_COUNT = 50;
+const CODES_PER_STEP = 1000;
 /** A search drops matches below this fraction of the best quality, typically typo matches. */
 const MIN_RELATIVE_QUALITY = 0.84;
 const CODE_MATCH: NameMatch = { quality: 1, isWholeName: true, score: 1 };
@@ -30,15 +31,18 @@ function listStopNames({ name }: Stop): string[] {
 
 export class StopIndex {
   readonly #nameIndex: NameIndex<Stop>;
-  readonly #codes: readonly { readonly code: string; readonly stop: Stop }[];
+  readonly #loadCodes: () => Steps<readonly { readonly code: string; readonly stop: Stop }[]>;
 
   constructor(stops: readonly Stop[]) {
     this.#nameIndex = new NameIndex(stops, listStopNames);
-    this.#codes = stops.map((stop) => ({ code: normalizeCode(stop.code), stop }));
+    this.#loadCodes = memoizeSteps(() =>
+      mapInSteps(stops, (stop) => ({ code: normalizeCode(stop.code), stop }), CODES_PER_STEP),
+    );
   }
 
-  buildIndex(): Steps<unknown> {
-    return this.#nameIndex.buildIndex();
+  *buildIndex(): Steps<void> {
+    yield* this.#loadCodes();
+    yield* this.#nameIndex.buildIndex();
   }
 
   /** Matches `words` as a code and as a name. A complete query that is only a number is a code. */
@@ -53,7 +57,7 @@ export class StopIndex {
         ? new Map<Stop, NameMatch>()
         : this.#nameIndex.findMatches(words, { isPartial });
     const canBePrefix = isPartial && /\d/.test(queryCode);
-    for (const { code, stop } of queryCode === '' ? [] : this.#codes) {
+    for (const { code, stop } of queryCode === '' ? [] : completeSteps(this.#loadCodes())) {
       if (code === queryCode) matches.set(stop, CODE_MATCH);
       else if (canBePrefix && code.startsWith(queryCode)) matches.set(stop, CODE_PREFIX_MATCH);
     }

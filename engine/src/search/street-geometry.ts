@@ -12,8 +12,7 @@ import {
 } from '@ochava/contract';
 
 import { calculateTurnDegrees } from '../streets/street-graph.ts';
-import type { GazetteerStreet } from './gazetteer.ts';
-import { unpackCoordinates } from './packed-geometry.ts';
+import { type GazetteerStreet, getStreetGeometry } from './gazetteer.ts';
 
 /** A street that bends further than this from its heading has turned back. */
 const MAX_BEND_DEGREES = 60;
@@ -24,10 +23,10 @@ interface StreetPoint {
   readonly offsetM: number;
 }
 
-export function snapToStreet({ lines }: GazetteerStreet, target: Point): StreetPoint {
+export function snapToStreet(street: GazetteerStreet, target: Point): StreetPoint {
   let nearest: StreetPoint = { point: target, offsetM: Infinity };
-  for (const line of lines) {
-    const polyline = createPolyline(unpackCoordinates(line));
+  for (const line of getStreetGeometry(street).lines) {
+    const polyline = createPolyline(line);
     const { alongM, offsetM } = projectOntoPolyline(polyline, target);
     if (offsetM < nearest.offsetM) nearest = { point: getPointAlong(polyline, alongM), offsetM };
   }
@@ -42,7 +41,7 @@ export function interpolatePoint(from: Point, to: Point, fraction: number): Poin
 }
 
 /** The points at which `street` crosses the circle of `radiusM` around `center`. */
-function intersectCircle({ lines }: GazetteerStreet, center: Point, radiusM: number): Point[] {
+function intersectCircle(street: GazetteerStreet, center: Point, radiusM: number): Point[] {
   const metersPerLongitudeDegree = getMetersPerLongitudeDegree(center.lat);
   const subtractPoints = (to: Point, from: Point): [eastM: number, northM: number] => [
     (to.lon - from.lon) * metersPerLongitudeDegree,
@@ -61,13 +60,9 @@ function intersectCircle({ lines }: GazetteerStreet, center: Point, radiusM: num
       .filter((fraction) => fraction >= 0 && fraction <= 1)
       .map((fraction) => interpolatePoint(from, to, fraction));
   };
-  return lines
-    .map(unpackCoordinates)
-    .flatMap((line) =>
-      line
-        .slice(1)
-        .flatMap((to, index) => intersectSegment(toPoint(line[index] ?? to), toPoint(to))),
-    );
+  return getStreetGeometry(street).lines.flatMap((line) =>
+    line.slice(1).flatMap((to, index) => intersectSegment(toPoint(line[index] ?? to), toPoint(to))),
+  );
 }
 
 /**
