@@ -1,9 +1,10 @@
-import { runRangesInSteps, type Steps } from '../common/steps.ts';
+import { mapInSteps, runRangesInSteps, type Steps } from '../common/steps.ts';
 import { decodeJson } from './blocks.ts';
-import { type Column, TYPED_ARRAY_CONSTRUCTORS } from './column.ts';
+import { type Column, TYPED_ARRAY_CONSTRUCTORS, type TypedArray } from './column.ts';
 import { decodeNumbers, type NumberColumn } from './number-column.ts';
 
 const ITEMS_PER_STEP = 10_000;
+const TYPED_ARRAYS_PER_STEP = 2000;
 
 type ColumnOfKind<Kind> = Extract<Column, { kind: Kind }>;
 
@@ -62,12 +63,14 @@ function* decodeTypedArrays(
   const ArrayType = TYPED_ARRAY_CONSTRUCTORS[column.type];
   const items = yield* decodeNumbers(column.items, blocks, (length) => new ArrayType(length));
   let offset = 0;
-  return yield* mapNumbers(column.lengths, blocks, (length) => {
+  function takeArray(length: number): TypedArray {
     if (length > 0 && length === items.length && items instanceof ArrayType) return items;
     const array = new ArrayType(length);
     array.set(items.subarray(offset, (offset += length)));
     return array;
-  });
+  }
+  const lengths = yield* mapNumbers(column.lengths, blocks, (length) => length);
+  return yield* mapInSteps(lengths, takeArray, TYPED_ARRAYS_PER_STEP);
 }
 
 function* decodeUnion(column: ColumnOfKind<'union'>, blocks: Uint8Array): Steps<unknown[]> {

@@ -1,6 +1,7 @@
 import type { Stop } from '@ochava/contract';
 
 import { getItem } from '../common/get-item.ts';
+import { mapInSteps, type Steps } from '../common/steps.ts';
 import { type Continuation, mirrorContinuation } from './continuations.ts';
 import type { Footpaths } from './footpaths.ts';
 import type { Route } from './route.ts';
@@ -14,6 +15,8 @@ export interface StopGraph {
   readonly stops: readonly NetworkStop[];
   readonly footpaths: Footpaths;
 }
+
+const MIRRORED_ROUTES_PER_STEP = 200;
 
 /** This value is greater than any position in a route. */
 export const NO_POSITION = 2 ** 29;
@@ -143,6 +146,14 @@ export class TransitNetwork {
       epochMs: this.epochMs,
     });
     return this.#mirror;
+  }
+
+  /** Builds the result of `getMirror`, which would otherwise make one long step. */
+  *prepareMirror(): Steps<void> {
+    if (this.#mirror) return;
+    yield* mapInSteps(this.routes, (route) => route.getMirror(), MIRRORED_ROUTES_PER_STEP);
+    this.getMirror();
+    yield;
   }
 
   #visitCalls(onCall: (stop: number, routeIndex: number, position: number) => void): void {

@@ -161,9 +161,12 @@ export function* findRefinedJourneys(
   network: TransitNetwork,
   query: WeightedQuery,
 ): Steps<Journey[]> {
+  if (query.isArriveBy) yield* network.prepareMirror();
   const search = findJourneys(network, query);
   const boardingTimes = search.boardingTimes.slice();
   yield;
+  if (search.journeys.some((journey) => countBoardings(journey) > 1))
+    yield* network.prepareMirror();
   return yield* mapInSteps(search.journeys, (journey) =>
     minimizeWalking(minimizeTransferWait(network, journey, query, boardingTimes), query),
   );
