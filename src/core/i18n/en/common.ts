@@ -29,7 +29,7 @@ export const common = {
     allow: 'Use my location',
     unavailable: 'Your location is not available right now',
     approximateTitle: 'Your location is approximate',
-    approximateMessage: 'Distances and times from it may be wrong.',
+    approximateMessage: 'Walking distances and times may be wrong.',
     deniedTitle: 'Location is off',
     deniedMessage: 'You can still search by name or number.',
   },

@@ -31,7 +31,7 @@ export const common: typeof english = {
     allow: 'Usar mi ubicación',
     unavailable: 'Tu ubicación no está disponible en este momento',
     approximateTitle: 'Tu ubicación es aproximada',
-    approximateMessage: 'Las distancias y los tiempos pueden ser incorrectos.',
+    approximateMessage: 'Las distancias y los tiempos a pie pueden variar.',
     deniedTitle: 'La ubicación está desactivada',
     deniedMessage: 'Aún puedes buscar por nombre o número.',
   },
