@@ -20,18 +20,12 @@ const FACT_STYLES: Readonly<Record<BoardingFact['kind'], { icon: LucideIcon; ton
   inaccessible: { icon: Ban, tone: 'warning' },
 };
 
-interface BoardingTagsProps {
-  readonly facts: readonly BoardingFact[];
-  /** Shows the `shortText` of the facts that have one. */
-  readonly isCompact?: boolean;
-}
-
-export function BoardingTags({ facts, isCompact = false }: BoardingTagsProps): ReactNode {
+export function BoardingTags({ facts }: { readonly facts: readonly BoardingFact[] }): ReactNode {
   if (facts.length === 0) return null;
   return (
     <View style={styles.tags}>
-      {facts.map(({ kind, text, shortText = text }) => (
-        <Tag key={text} {...FACT_STYLES[kind]} text={isCompact ? shortText : text} />
+      {facts.map(({ kind, text }) => (
+        <Tag key={text} {...FACT_STYLES[kind]} text={text} />
       ))}
     </View>
   );

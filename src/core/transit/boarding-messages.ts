@@ -15,8 +15,6 @@ type Translate = Formatters['t'];
 export interface BoardingFact {
   readonly kind: 'platform' | 'request' | 'unknown' | WheelchairAccess;
   readonly text: string;
-  /** Replaces `text` in the narrow column of an arrival row. */
-  readonly shortText?: string;
 }
 
 interface BoardingDetails {
@@ -47,12 +45,7 @@ export function listBoardingFacts(t: Translate, details: BoardingDetails): Board
     pickupRequest && { kind: 'request', text: t(`transit.pickupRequests.${pickupRequest}`) },
     dropOffRequest && { kind: 'request', text: t(`transit.dropOffRequests.${dropOffRequest}`) },
     stopAccess && { kind: stopAccess, text: t(`transit.stopAccess.${stopAccess}`) },
-    vehicleAccess && {
-      kind: vehicleAccess,
-      text: t(`transit.vehicleAccess.${vehicleAccess}`),
-      shortText:
-        vehicleAccess === 'unknown' ? undefined : t(`transit.shortVehicleAccess.${vehicleAccess}`),
-    },
+    vehicleAccess && { kind: vehicleAccess, text: t(`transit.vehicleAccess.${vehicleAccess}`) },
   ];
   return facts.filter((fact) => fact !== undefined);
 }

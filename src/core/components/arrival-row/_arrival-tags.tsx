@@ -51,7 +51,7 @@ export function ArrivalTags({ group }: { readonly group: ArrivalGroup }): ReactN
       {alert && !cutSection && (
         <Tag {...ALERT_KIND_STYLES[alert.kind]} text={t(`transit.alertKinds.${alert.kind}`)} />
       )}
-      <BoardingTags isCompact facts={listArrivalFacts(t, next?.arrival)} />
+      <BoardingTags facts={listArrivalFacts(t, next?.arrival)} />
       {missing && (
         <AppText variant="caption" weight="semibold" color="danger">
           <Text style={styles.missingTime}>{formatClockTime(missing.scheduledTime)}</Text>

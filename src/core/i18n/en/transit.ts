@@ -25,7 +25,6 @@ export const transit = {
     accessible: 'Accessible vehicle',
     inaccessible: 'Vehicle not accessible',
   },
-  shortVehicleAccess: { accessible: 'Accessible', inaccessible: 'Not accessible' },
   vehicles: {
     bus: 'bus',
     trolleybus: 'trolleybus',

@@ -30,7 +30,6 @@ export const transit: typeof english = {
     accessible: 'Vehículo accesible',
     inaccessible: 'Vehículo no accesible',
   },
-  shortVehicleAccess: { accessible: 'Accesible', inaccessible: 'No accesible' },
   vehicles: {
     bus: 'autobús',
     trolleybus: 'trolebús',
