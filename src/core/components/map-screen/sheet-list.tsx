@@ -56,7 +56,8 @@ export function SheetList<Item>({
       onScrollBeginDrag={() => (pendingOffsetRef.current = 0)}
       onScroll={({ nativeEvent: { contentOffset } }) => {
         if (Math.ceil(contentOffset.y) >= pendingOffsetRef.current) pendingOffsetRef.current = 0;
-        if (offsetRef) offsetRef.current = contentOffset.y;
+        // A throttled event can arrive after the list has unmounted, with an offset of 0.
+        if (offsetRef && listRef.current) offsetRef.current = contentOffset.y;
       }}
       {...listProps}
     />
