@@ -1,5 +1,5 @@
 import type { Steps } from '../common/steps.ts';
-import { indexEdgeBounds } from '../streets/edge-spatial-index.ts';
+import { type EdgeSpatialIndex, indexEdgeBounds } from '../streets/edge-spatial-index.ts';
 import type { StreetGraph } from '../streets/street-graph.ts';
 import type { CityData } from './city-data.ts';
 import { encodeSections, openSections, type SectionReader } from './section-file.ts';
@@ -8,7 +8,7 @@ import { encodeSections, openSections, type SectionReader } from './section-file
 export const CITY_FORMAT_VERSION = 4;
 
 /** The spatial index is derived on load, because it would add a quarter to the compressed file. */
-type StoredStreetGraph = Omit<StreetGraph, 'edgeSpatialIndexes'>;
+type StoredStreetGraph = Omit<StreetGraph, keyof EdgeSpatialIndex>;
 
 interface StoredCityData extends Omit<CityData, 'streetGraph'> {
   readonly streetGraph: StoredStreetGraph;
@@ -20,7 +20,7 @@ export interface CityFile {
 }
 
 export function encodeCityFile(data: CityData): Uint8Array {
-  const { edgeSpatialIndexes, ...streetGraph } = data.streetGraph;
+  const { edgeChainStarts, edgeSpatialIndexes, ...streetGraph } = data.streetGraph;
   const sections: StoredCityData = { ...data, streetGraph };
   return encodeSections(sections, CITY_FORMAT_VERSION);
 }
@@ -31,7 +31,7 @@ export function openCityFile(bytes: Uint8Array): CityFile {
 
   function* readStreetGraph(): Steps<StreetGraph> {
     const graph = yield* readStoredSection('streetGraph');
-    return { ...graph, edgeSpatialIndexes: yield* indexEdgeBounds(graph) };
+    return { ...graph, ...(yield* indexEdgeBounds(graph)) };
   }
 
   function readSection<Name extends keyof CityData>(name: Name): Steps<CityData[Name]> {

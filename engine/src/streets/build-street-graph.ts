@@ -128,7 +128,7 @@ export function buildStreetGraph(
       Number,
     ),
     ...geometry,
-    edgeSpatialIndexes: completeSteps(indexEdgeBounds(geometry)),
+    ...completeSteps(indexEdgeBounds(geometry)),
     streetNames: [...nameIndexes.keys()],
   };
 }

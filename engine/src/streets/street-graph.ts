@@ -41,7 +41,9 @@ export type StreetGraph = {
   readonly edgeGeometryOffsets: Uint32Array;
   /** Latitudes and longitudes, interleaved. */
   readonly edgeGeometry: Float64Array;
-  /** Flatbush indexes of the bounding boxes of consecutive ranges of edges; see `EdgeIndex`. */
+  /** Entries `i` and `i + 1` delimit the consecutive edges that form chain `i`. */
+  readonly edgeChainStarts: Uint32Array;
+  /** Flatbush indexes of the bounding boxes of consecutive ranges of chains; see `EdgeIndex`. */
   readonly edgeSpatialIndexes: readonly Uint8Array[];
   readonly streetNames: readonly string[];
 };
