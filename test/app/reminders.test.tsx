@@ -158,10 +158,13 @@ describe('the reminder of a trip', () => {
 });
 
 describe('a vehicle alarm', () => {
-  async function setVehicleAlarm(northM: number) {
+  async function setVehicleAlarm(northM: number, accuracyM = 10) {
     const services = createTestServices();
     services.transitApi.records.arrivals = [buildArrival(FAKE_LINES[120], 20)];
-    services.locationService.setLocation(offsetPoint(FAKE_CITY.center, { northM }));
+    services.locationService.setLocation({
+      ...offsetPoint(FAKE_CITY.center, { northM }),
+      accuracyM,
+    });
     await renderApp('/stops/4512', services);
     await pressControl(/120/, 'switch');
     return services;
@@ -175,6 +178,12 @@ describe('a vehicle alarm', () => {
     expect(listScheduled(services)).toMatchObject([
       { title: expect.stringMatching(/at 9:5[0-3]$/) },
     ]);
+  });
+
+  test('set from an approximate location offers no reminder', async () => {
+    await setVehicleAlarm(600, 500);
+
+    expect(screen.queryByText('Remind you when to leave?')).not.toBeOnTheScreen();
   });
 
   test('set near the stop offers no reminder', async () => {

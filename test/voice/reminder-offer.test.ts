@@ -6,10 +6,10 @@ import { readStoredAlarms } from '../guidance/fake-city-trip';
 import { createTestServices } from '../support/test-services';
 import { createVoiceRider } from './voice-rider';
 
-async function setVehicleAlarm(northM: number) {
+async function setVehicleAlarm(northM: number, accuracyM = 10) {
   const services = createTestServices();
   services.transitApi.records.arrivals = [buildArrival(FAKE_LINES[120], 20)];
-  services.locationService.setLocation(offsetPoint(FAKE_CITY.center, { northM }));
+  services.locationService.setLocation({ ...offsetPoint(FAKE_CITY.center, { northM }), accuracyM });
   const rider = await createVoiceRider(services);
   return { ...rider, reply: await rider.saySentence('set an alarm for the 120 at stop 4512') };
 }
@@ -24,6 +24,10 @@ test('a vehicle alarm set from far away offers a reminder', async () => {
 
 test('a vehicle alarm set near the stop offers no reminder', async () => {
   expect((await setVehicleAlarm(0)).reply).toMatch(/^Alarm set[^?]*$/);
+});
+
+test('a vehicle alarm set from an approximate location offers no reminder', async () => {
+  expect((await setVehicleAlarm(600, 500)).reply).toMatch(/^Alarm set[^?]*$/);
 });
 
 test.each([

@@ -25,8 +25,12 @@ export type LocationStore = StoreApi<LocationState>;
 
 type CurrentLocation = Pick<LocationState, 'location' | 'isApproximate'>;
 
-function convertFix({ lat, lon, accuracyM }: LocationFix): CurrentLocation {
-  return { location: { lat, lon }, isApproximate: accuracyM > MAX_PRECISE_ACCURACY_M };
+export function isApproximateFix({ accuracyM }: LocationFix): boolean {
+  return accuracyM > MAX_PRECISE_ACCURACY_M;
+}
+
+function convertFix(fix: LocationFix): CurrentLocation {
+  return { location: { lat: fix.lat, lon: fix.lon }, isApproximate: isApproximateFix(fix) };
 }
 
 interface LocationDependencies {

@@ -22,9 +22,10 @@ export function useReminderOffer(): (
   const { setReminder } = useReminderService();
 
   return async (stop, arrival) => {
-    const { location } = locationStore.getState();
+    const { location, isApproximate } = locationStore.getState();
+    if (!location || isApproximate) return null;
     const { walkSpeed } = tripOptionsStore.getState();
-    const reminder = location && createArrivalReminder(stop, arrival, { location, walkSpeed });
+    const reminder = createArrivalReminder(stop, arrival, { location, walkSpeed });
     if (!reminder || !canScheduleReminder(reminder, serverClock.getNow())) return null;
 
     const isConfirmed = await requestConfirmation({

@@ -1,5 +1,6 @@
 import type { Arrival, Stop } from '@ochava/contract';
 
+import { isApproximateFix } from '@/core/device/location-store';
 import { describeReminderOffer } from '@/features/reminders/data/reminder-messages';
 import {
   canScheduleReminder,
@@ -46,8 +47,9 @@ export async function addReminderOffer(
 ): Promise<VoiceReply> {
   const { t, formatters, core, trips } = context;
   const location = await core.locationService.getCurrentLocation();
+  if (!location || isApproximateFix(location)) return alarmReply;
   const { walkSpeed } = core.tripOptionsStore.getState();
-  const reminder = location && createArrivalReminder(stop, arrival, { location, walkSpeed });
+  const reminder = createArrivalReminder(stop, arrival, { location, walkSpeed });
   if (!reminder || !canScheduleReminder(reminder, context.getNow())) return alarmReply;
 
   const caption = joinSentences(
