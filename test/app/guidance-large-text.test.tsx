@@ -1,22 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import type { PropsWithChildren } from 'react';
-
-import { DisplayMetricsContext } from '@/core/device/display-metrics';
 
 import { seedSettings } from '../guidance/fake-city-trip';
 import { renderGuidance } from '../guidance/guided-app';
-import { createTestServices } from '../support/test-services';
+import { createDisplayMetricsProvider, createTestServices } from '../support/test-services';
 
-const LARGE_TEXT_METRICS = {
-  width: 320,
-  height: 693,
-  fontScale: 2,
-  insets: { top: 47, right: 0, bottom: 34, left: 0 },
-};
-
-function LargeTextProvider({ children }: PropsWithChildren) {
-  return <DisplayMetricsContext value={LARGE_TEXT_METRICS}>{children}</DisplayMetricsContext>;
-}
+const LargeTextProvider = createDisplayMetricsProvider({ width: 320, height: 693, fontScale: 2 });
 
 function createLargeTextServices() {
   return { ...createTestServices(), DisplayMetricsProvider: LargeTextProvider };

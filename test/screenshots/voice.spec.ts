@@ -126,6 +126,14 @@ captureState('voice-approximate', async ({ page, devControls, seedStore, selectT
   await expect(page.getByText(/not precise enough|bastante precisa/).first()).toBeVisible();
 });
 
+captureState('voice-approximate-warning', async ({ page, devControls, seedStore, selectText }) => {
+  await seedStore('settings', SILENT_SETTINGS);
+  await page.goto('/voice');
+  await devControls.setLocation({ lat: 41.5, lon: -90.5, accuracyM: 500 });
+  await devControls.submitTranscript(selectText('where am I', 'dónde estoy'));
+  await expect(page.getByText(/is approximate|es aproximada/).first()).toBeVisible();
+});
+
 captureState('voice-walk-reason', async ({ page, devControls, seedStore, selectText }) => {
   await seedStore('settings', SILENT_SETTINGS);
   await page.goto('/voice');

@@ -29,8 +29,11 @@ const DISPLAY_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-function FakeDisplayMetricsProvider({ children }: PropsWithChildren) {
-  return <DisplayMetricsContext value={DISPLAY_METRICS}>{children}</DisplayMetricsContext>;
+export function createDisplayMetricsProvider(overrides: Partial<typeof DISPLAY_METRICS> = {}) {
+  const metrics = { ...DISPLAY_METRICS, ...overrides };
+  return function FakeDisplayMetricsProvider({ children }: PropsWithChildren) {
+    return <DisplayMetricsContext value={metrics}>{children}</DisplayMetricsContext>;
+  };
 }
 
 function FakeMapCanvas(props: MapCanvasProps) {
@@ -61,7 +64,7 @@ export function createTestServices({ now = TEST_NOW, keyValueStorage = new Memor
     MapCanvas: FakeMapCanvas,
     CameraPreview: FakeCameraPreview,
     OcrHost: FakeOcrHost,
-    DisplayMetricsProvider: FakeDisplayMetricsProvider,
+    DisplayMetricsProvider: createDisplayMetricsProvider(),
   };
 }
 
